@@ -1,0 +1,60 @@
+const expoConfig = require("eslint-config-expo/flat");
+const { defineConfig } = require("eslint/config");
+const globals = require("globals");
+
+const REACT = ["react", "react-native", "react-native-.*", "expo", "expo-.*"];
+const FIREBASE = ["firebase", "firebase-admin", "firebase-functions"];
+const NOT_SHIPPED = ["@/dev", "@/tests"];
+const NOT_THE_APP = [...NOT_SHIPPED, "@/functions", "@/device/phone", "@/device/browser"];
+const SCREEN_SIDE = ["@/app", "@/components", "@/hooks"];
+
+/** Imports run one way. Each row is a layer and what it may not import. */
+const LAYERS = [
+  ["index*.ts", [...NOT_SHIPPED, "@/functions"]],
+  ["app/**", [...NOT_THE_APP, ...FIREBASE]],
+  ["{components,theme}/**", [...NOT_THE_APP, ...FIREBASE, "@/app"]],
+  ["hooks/**", [...NOT_THE_APP, ...FIREBASE, "@/app", "@/components"]],
+  ["sync/**", [...NOT_THE_APP, ...FIREBASE, ...SCREEN_SIDE, ...REACT]],
+  ["stores/**", [...NOT_THE_APP, ...FIREBASE, ...SCREEN_SIDE, ...REACT, "@/sync"]],
+  ["services/**", [...NOT_THE_APP, ...SCREEN_SIDE, ...REACT, "@/sync", "@/stores"]],
+  ["device/**", [...NOT_SHIPPED, "@/functions", "@/app", "@/hooks", "@/sync", "@/stores"]],
+  ["functions/**", [...REACT, "firebase", "@/(?!domain|functions).*"]],
+  ["domain/**", [...REACT, ...FIREBASE, "@/(?!domain).*"]],
+  ["dev/**/*.{ts,tsx}", ["@/tests"]],
+];
+
+function layerRule([files, forbidden]) {
+  const patterns = [
+    { regex: `^(${forbidden.join("|")})(/|$)`, message: "See the layers in docs/architecture.md." },
+    { regex: "^\\.\\./", message: "Import other folders through the @/ alias." },
+  ];
+  return { files: [files], rules: { "no-restricted-imports": ["error", { patterns }] } };
+}
+
+module.exports = defineConfig([
+  { ignores: ["**/dist/", "**/.expo/", ".scratch/", "**/android/", "**/ios/"] },
+  expoConfig,
+  {
+    rules: {
+      // TypeScript checks what these rules check, and they take most of a lint run.
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/default": "off",
+      "no-nested-ternary": "error",
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx}"],
+    ignores: ["tests/**"],
+    rules: {
+      "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+      "@typescript-eslint/consistent-type-imports": ["error", { fixStyle: "inline-type-imports" }],
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+    },
+  },
+  { files: ["**/*.js"], languageOptions: { globals: globals.node } },
+  { files: ["tests/**"], languageOptions: { globals: globals.jest } },
+  ...LAYERS.map(layerRule),
+]);
