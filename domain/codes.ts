@@ -1,0 +1,31 @@
+export const CODE_FIELDS = ["serialNumber", "internalNumber", "tagCode"] as const;
+export type CodeField = (typeof CODE_FIELDS)[number];
+export type ToolCodes = Record<CodeField, string | null>;
+
+export const CODE_LABELS: Record<CodeField, string> = {
+  serialNumber: "Serial number",
+  internalNumber: "Internal number",
+  tagCode: "Tag code",
+};
+
+export interface ToolCode {
+  field: CodeField;
+  code: string;
+}
+
+/** Two codes are the same when this gives the same text for both. */
+export function normalizeCode(code: string): string {
+  return code.trim().toLowerCase();
+}
+
+export function codesOf(tool: ToolCodes): ToolCode[] {
+  return CODE_FIELDS.flatMap((field) => {
+    const code = tool[field];
+    return code ? [{ field, code }] : [];
+  });
+}
+
+/** What must be unique in a company. One tool's serial may be another's internal number. */
+export function claimOf({ field, code }: ToolCode): string {
+  return `${field}:${normalizeCode(code)}`;
+}

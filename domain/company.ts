@@ -1,0 +1,22 @@
+import { z } from "zod";
+
+import { instant } from "./instant";
+
+export const companySchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  plan: z.enum(["free", "pro"]),
+  fieldTransfersEnabled: z.boolean(),
+  toolLimit: z.number().nullable(),
+  /** Tools that are not retired. Kept here so that checking the limit reads one document. */
+  activeToolCount: z.number(),
+  createdAt: instant,
+});
+export type Company = z.infer<typeof companySchema>;
+
+export function hasRoomFor(
+  newTools: number,
+  company: Pick<Company, "toolLimit" | "activeToolCount">,
+): boolean {
+  return company.toolLimit === null || company.activeToolCount + newTools <= company.toolLimit;
+}

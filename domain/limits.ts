@@ -1,0 +1,31 @@
+const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+const MEGABYTE = 1024 * 1024;
+
+export const MAX_NAME_LENGTH = 80;
+export const MAX_CODE_LENGTH = 1000;
+export const MAX_TEXT_LENGTH = 4000;
+export const MAX_EMAIL_LENGTH = 254;
+export const MAX_COST_CENTS = 1_000_000_000;
+export const MAX_STOCK_AMOUNT = 1_000_000;
+
+export const FREE_TOOL_LIMIT = 25;
+
+export const MAX_TOOL_PHOTOS = 5;
+export const MAX_TRANSFER_PHOTOS = 3;
+export const MAX_PHOTO_BYTES = 5 * MEGABYTE;
+export const PHOTO_LONGEST_SIDE = 1600;
+export const THUMBNAIL_LONGEST_SIDE = 480;
+export const MAX_URLS_A_CALL = 200;
+
+export const MAX_IMPORT_ROWS = 2000;
+export const MAX_IMPORT_BYTES = 5 * MEGABYTE;
+
+export const SIGN_IN_CODE_LENGTH = 6;
+export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
+export const MAX_SIGN_IN_TRIES = 5;
+export const MAX_SIGN_IN_CODES_AN_HOUR = 5;
+export const MAX_SIGN_IN_CODES_A_DAY = 15;
+
+export const INVITE_LIFETIME_MS = 14 * DAY_MS;
+export const MAX_INVITES_A_DAY = 200;

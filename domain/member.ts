@@ -1,0 +1,20 @@
+import { z } from "zod";
+
+import { instant } from "./instant";
+
+export const roleSchema = z.enum(["admin", "field"]);
+export type Role = z.infer<typeof roleSchema>;
+
+export const memberSchema = z.object({
+  /** Always the same as `authUserId`. */
+  id: z.string(),
+  companyId: z.string(),
+  authUserId: z.string(),
+  name: z.string(),
+  email: z.string(),
+  role: roleSchema,
+  /** False once removed. The document stays, so that history keeps the name. */
+  active: z.boolean(),
+  createdAt: instant,
+});
+export type Member = z.infer<typeof memberSchema>;

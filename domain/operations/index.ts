@@ -1,0 +1,39 @@
+import { z } from "zod";
+
+import { idField } from "@/domain/fields";
+
+import { companyOperations } from "./company";
+import { importOperations } from "./import";
+import { photoOperations } from "./photos";
+import { planOperations } from "./plan";
+import { signInOperations } from "./sign-in";
+import { toolOperations } from "./tools";
+
+export const operations = {
+  ...signInOperations,
+  ...toolOperations,
+  ...photoOperations,
+  ...companyOperations,
+  ...importOperations,
+  ...planOperations,
+};
+
+type All = typeof operations;
+export type OperationName = keyof All;
+export type AccessOf<Name extends OperationName> = All[Name]["access"];
+export type InputOf<Name extends OperationName> = z.input<All[Name]["input"]>;
+export type ParsedInputOf<Name extends OperationName> = z.output<All[Name]["input"]>;
+export type OutputOf<Name extends OperationName> = z.output<All[Name]["output"]>;
+
+/** One callable serves every operation, so a rarely used one never meets a cold start. */
+export const API_FUNCTION = "api";
+
+export const callSchema = z.object({
+  operation: z.custom<OperationName>(
+    (name) => typeof name === "string" && Object.keys(operations).includes(name),
+    "This version of Toolhand is not known to the server. Update the app.",
+  ),
+  companyId: idField.nullable(),
+  input: z.unknown(),
+});
+export type Call = z.infer<typeof callSchema>;

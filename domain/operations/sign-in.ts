@@ -1,0 +1,28 @@
+import { z } from "zod";
+
+import { emailField, nameField } from "@/domain/fields";
+import { SIGN_IN_CODE_LENGTH } from "@/domain/limits";
+
+import { nothing, type Operations } from "./operation";
+
+const codeField = z
+  .string()
+  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), "Enter the six digits from the email.");
+
+export const signInOperations = {
+  requestSignInCode: {
+    access: "anyone",
+    input: z.object({ email: emailField }),
+    output: nothing,
+  },
+  verifySignInCode: {
+    access: "anyone",
+    input: z.object({ email: emailField, code: codeField }),
+    output: z.object({ token: z.string() }),
+  },
+  createCompany: {
+    access: "signedIn",
+    input: z.object({ companyName: nameField, memberName: nameField }),
+    output: z.object({ companyId: z.string() }),
+  },
+} as const satisfies Operations;

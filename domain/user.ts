@@ -1,0 +1,10 @@
+import { z } from "zod";
+
+/** The server's word on who a signed-in person is, and which company they are in. */
+export const userSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  companyId: z.string().nullable(),
+  isSupportStaff: z.boolean(),
+});
+export type User = z.infer<typeof userSchema>;

@@ -1,0 +1,41 @@
+import type { Company } from "./company";
+import { applyServiceEntry, applyTransfer } from "./custody";
+import type { Member } from "./member";
+import { needsApproval } from "./permissions";
+import type { OrderedRecord } from "./records";
+import { addToStock } from "./stock";
+import type { Tool } from "./tool";
+
+export const RETIRED_REASON = "The office has retired this tool.";
+
+export type Verdict =
+  { state: "applied"; tool: Tool } | { state: "pending" } | { state: "refused"; reason: string };
+
+/** The tool after the record. It is the same object when the record changes nothing. */
+export function applyRecord(tool: Tool, record: OrderedRecord): Tool {
+  switch (record.kind) {
+    case "transfer":
+      return applyTransfer(tool, record);
+    case "service":
+      return applyServiceEntry(tool, record);
+    case "stock":
+      return tool.stock ? { ...tool, stock: addToStock(tool.stock, record) } : tool;
+    case "note":
+      return tool;
+  }
+}
+
+/** What becomes of a record. The server decides by this, and a phone uses it to show its queue. */
+export function judgeRecord(
+  record: OrderedRecord,
+  { tool, author, company }: { tool: Tool; author: Member; company: Company },
+): Verdict {
+  if (record.kind !== "note" && tool.status === "retired") {
+    return { state: "refused", reason: RETIRED_REASON };
+  }
+  if (record.kind === "stock" && tool.stock === null) {
+    return { state: "refused", reason: "This item is no longer counted as a consumable." };
+  }
+  if (record.kind === "transfer" && needsApproval(author, company)) return { state: "pending" };
+  return { state: "applied", tool: applyRecord(tool, record) };
+}

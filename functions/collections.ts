@@ -1,0 +1,52 @@
+import type {
+  CollectionReference,
+  DocumentData,
+  DocumentReference,
+  Firestore,
+  QueryDocumentSnapshot,
+} from "firebase-admin/firestore";
+import type { z } from "zod";
+
+import { type Activity, activitySchema } from "@/domain/activity";
+import { type Category, categorySchema } from "@/domain/category";
+import { type Company, companySchema } from "@/domain/company";
+import { type Member, memberSchema } from "@/domain/member";
+import { type Project, projectSchema } from "@/domain/project";
+import { type Tool, toolSchema } from "@/domain/tool";
+import { type User, userSchema } from "@/domain/user";
+
+/** Reads are parsed and `set` is encoded. `update` is neither, so give it a Date for a time. */
+export function typed<Value>(
+  collection: CollectionReference,
+  schema: z.ZodType<Value, DocumentData>,
+): CollectionReference<Value> {
+  return collection.withConverter({
+    toFirestore: (value: Value) => schema.encode(value),
+    fromFirestore: (snapshot: QueryDocumentSnapshot) => schema.parse(snapshot.data()),
+  });
+}
+
+export function usersIn(db: Firestore): CollectionReference<User> {
+  return typed(db.collection("users"), userSchema);
+}
+
+export interface CompanyData {
+  company: DocumentReference<Company>;
+  members: CollectionReference<Member>;
+  projects: CollectionReference<Project>;
+  categories: CollectionReference<Category>;
+  tools: CollectionReference<Tool>;
+  activity: CollectionReference<Activity>;
+}
+
+export function companyData(db: Firestore, companyId: string): CompanyData {
+  const company = typed(db.collection("companies"), companySchema).doc(companyId);
+  return {
+    company,
+    members: typed(company.collection("members"), memberSchema),
+    projects: typed(company.collection("projects"), projectSchema),
+    categories: typed(company.collection("categories"), categorySchema),
+    tools: typed(company.collection("tools"), toolSchema),
+    activity: typed(company.collection("activity"), activitySchema),
+  };
+}

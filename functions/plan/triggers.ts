@@ -1,0 +1,5 @@
+import type { Backend } from "@/functions/backend";
+
+export function createPlanTriggers(_getBackend: () => Backend): Record<string, unknown> {
+  return {};
+}

@@ -1,0 +1,139 @@
+import { withStatus } from "@/domain/tool";
+
+/** A time of day on one fixed date: at("09:30"). */
+export const at = (time) => Date.parse(`2027-01-04T${time}Z`);
+
+export const aPhotoKey = (id = "photo", userId = "ana") => `companies/acme/${userId}/${id}.jpg`;
+
+export const aCompany = (fields = {}) => ({
+  id: "acme",
+  name: "Acme Builders",
+  plan: "free",
+  fieldTransfersEnabled: true,
+  toolLimit: 25,
+  activeToolCount: 0,
+  createdAt: at("06:00"),
+  ...fields,
+});
+
+export const aMember = ({ id = "ana", ...fields } = {}) => ({
+  id,
+  companyId: "acme",
+  authUserId: id,
+  name: "Ana Reyes",
+  email: `${id}@example.com`,
+  role: "field",
+  active: true,
+  createdAt: at("06:00"),
+  ...fields,
+});
+
+export const aProject = ({ name = "Harbor Clinic", ...fields } = {}) => ({
+  id: "clinic",
+  companyId: "acme",
+  name,
+  nameLower: name.toLowerCase(),
+  address: null,
+  status: "active",
+  createdBy: "ana",
+  ...fields,
+});
+
+export const aCategory = ({ name = "Drills", ...fields } = {}) => ({
+  id: "drills",
+  companyId: "acme",
+  name,
+  nameLower: name.toLowerCase(),
+  ...fields,
+});
+
+export const aStock = (fields = {}) => ({
+  amount: 10,
+  unit: "boxes",
+  reorderLevel: 2,
+  recentChangeIds: [],
+  ...fields,
+});
+
+/** Status follows from the fields, as it does in the product. */
+export const aTool = ({ name = "Hammer drill", ...fields } = {}) =>
+  withStatus({
+    id: "drill",
+    companyId: "acme",
+    name,
+    nameLower: name.toLowerCase(),
+    categoryId: null,
+    description: "",
+    brand: null,
+    model: null,
+    serialNumber: null,
+    internalNumber: null,
+    tagCode: null,
+    photoKeys: [],
+    holderType: "none",
+    holderId: null,
+    lastTransfer: null,
+    inServiceSince: null,
+    retirement: null,
+    stock: null,
+    createdBy: "ana",
+    createdAt: at("06:00"),
+    updatedAt: at("06:00"),
+    revision: 1,
+    ...fields,
+  });
+
+export const aRetiredTool = (fields = {}) =>
+  aTool({ retirement: { reason: "worn_out", at: at("07:00") }, ...fields });
+
+/** An applied record from a phone with a good clock and a good link. */
+const aRecord = ({ capturedAt = at("08:00"), ...fields }) => ({
+  id: `${fields.kind}-${capturedAt}`,
+  companyId: "acme",
+  toolId: "drill",
+  byMemberId: "ana",
+  capturedAt,
+  followsAt: null,
+  sentAt: capturedAt,
+  createdAt: capturedAt,
+  orderedAt: capturedAt,
+  state: "applied",
+  reason: null,
+  decidedBy: null,
+  toolRevision: 1,
+  ...fields,
+});
+
+export const aTransfer = (fields = {}) =>
+  aRecord({
+    kind: "transfer",
+    fromType: "none",
+    fromId: null,
+    toType: "project",
+    toId: "clinic",
+    photoKeys: [aPhotoKey()],
+    comment: null,
+    lat: null,
+    lng: null,
+    ...fields,
+  });
+
+export const aServiceEntry = (fields = {}) =>
+  aRecord({
+    kind: "service",
+    date: "2027-01-04",
+    type: "inspection",
+    costCents: null,
+    text: "Guard and cord checked.",
+    photoKey: null,
+    setsInService: false,
+    ...fields,
+  });
+
+export const aRepair = (fields = {}) =>
+  aServiceEntry({ type: "repair", setsInService: true, ...fields });
+
+export const aNote = (fields = {}) => aRecord({ kind: "note", text: "Chuck sticks.", ...fields });
+
+export const aStockChange = (fields = {}) =>
+  aRecord({ kind: "stock", type: "used", change: -1, ...fields });
