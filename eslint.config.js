@@ -18,7 +18,7 @@ const LAYERS = [
   ["stores/**", [...NOT_THE_APP, ...FIREBASE, ...SCREEN_SIDE, ...REACT, "@/sync"]],
   ["services/**", [...NOT_THE_APP, ...SCREEN_SIDE, ...REACT, "@/sync", "@/stores"]],
   ["device/**", [...NOT_SHIPPED, "@/functions", "@/app", "@/hooks", "@/sync", "@/stores"]],
-  ["functions/**", [...REACT, "firebase", "@/(?!domain|functions).*"]],
+  ["functions/**", [...REACT, "firebase", "@/(?!domain|functions|package.json).*"]],
   ["domain/**", [...REACT, ...FIREBASE, "@/(?!domain).*"]],
   ["dev/**/*.{ts,tsx}", ["@/tests"]],
 ];
