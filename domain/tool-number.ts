@@ -1,0 +1,28 @@
+import type { CodeField, ToolCode, ToolCodes } from "./codes";
+
+const LONGEST_SHOWN_CODE = 16;
+
+const SHORT_LABELS: Record<CodeField, string> = {
+  internalNumber: "No.",
+  tagCode: "Tag",
+  serialNumber: "Serial",
+};
+
+/** The company's own number comes first, because that is the one painted on the tool. */
+const MOST_TELLING_FIRST = ["internalNumber", "tagCode", "serialNumber"] as const;
+
+/** "Serial DW-4471". Long codes share their beginnings, so it is the end that is kept. */
+export function describeCode({ field, code }: ToolCode): string {
+  const isLong = code.length > LONGEST_SHOWN_CODE;
+  return `${SHORT_LABELS[field]} ${isLong ? `…${code.slice(-LONGEST_SHOWN_CODE / 2)}` : code}`;
+}
+
+/** What tells a tool from others of its name. Null when it has no code at all. */
+export function toolNumberOf(tool: ToolCodes): string | null {
+  const codes = MOST_TELLING_FIRST.flatMap((field) => {
+    const code = tool[field];
+    return code ? [{ field, code }] : [];
+  });
+  const best = codes.find(({ code }) => code.length <= LONGEST_SHOWN_CODE) ?? codes[0];
+  return best ? describeCode(best) : null;
+}

@@ -1,0 +1,4 @@
+export { countTools, type ToolCounts } from "./counts";
+export { filterTools, isNarrowed, NO_FILTER, type ToolFilter } from "./filter";
+export { fold } from "./fold";
+export { type Catalog, createToolSearch, type ToolSearch } from "./search";
