@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+
+import { Button } from "./button";
+import { InlineError } from "./inline-error";
+import { Sheet, type SheetProps } from "./sheet";
+import { Text } from "./text";
+
+interface ConfirmSheetProps extends Omit<SheetProps, "scroll" | "footer"> {
+  message?: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  confirmDisabled?: boolean;
+  loading?: boolean;
+  error?: string | null;
+  onConfirm: () => void;
+}
+
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel = "Cancel",
+  destructive = false,
+  confirmDisabled = false,
+  loading = false,
+  error,
+  onConfirm,
+  onClose,
+  children,
+  ...sheet
+}: ConfirmSheetProps): ReactElement {
+  // Closing mid-way would look like a cancel, and would hide a failure.
+  function closeWhenIdle(): void {
+    if (!loading) onClose();
+  }
+
+  return (
+    <Sheet
+      {...sheet}
+      onClose={closeWhenIdle}
+      footer={
+        <>
+          <InlineError message={error} />
+          <Button
+            label={confirmLabel}
+            variant={destructive ? "danger" : "primary"}
+            loading={loading}
+            disabled={confirmDisabled}
+            onPress={onConfirm}
+          />
+          <Button
+            label={cancelLabel}
+            variant="neutral"
+            size="medium"
+            disabled={loading}
+            onPress={onClose}
+          />
+        </>
+      }
+    >
+      {!!message && <Text tone="soft">{message}</Text>}
+      {children}
+    </Sheet>
+  );
+}

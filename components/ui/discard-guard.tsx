@@ -1,0 +1,71 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
+import { useRef, useState, type ReactElement } from "react";
+
+import { ConfirmSheet } from "./confirm-sheet";
+
+export interface Guard {
+  /** Leaves without asking, as after a save. It goes back unless told where to go. */
+  leave: (go?: () => void) => void;
+  question: { visible: boolean; onConfirm: () => void; onClose: () => void; onClosed: () => void };
+}
+
+export function useDiscardGuard(hasUnsavedWork: boolean): Guard {
+  const navigation = useNavigation();
+  const isSaved = useRef(false);
+  const confirmedExit = useRef<NavigationAction | null>(null);
+  const [askedExit, setAskedExit] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasUnsavedWork, ({ data }) => {
+    if (isSaved.current) navigation.dispatch(data.action);
+    else setAskedExit(data.action);
+  });
+
+  return {
+    leave: (go) => {
+      isSaved.current = true;
+      if (go) go();
+      else navigation.goBack();
+    },
+    question: {
+      visible: askedExit !== null,
+      onClose: () => setAskedExit(null),
+      onConfirm: () => {
+        confirmedExit.current = askedExit;
+        setAskedExit(null);
+      },
+      onClosed: () => {
+        if (confirmedExit.current) navigation.dispatch(confirmedExit.current);
+        confirmedExit.current = null;
+      },
+    },
+  };
+}
+
+interface DiscardGuardProps {
+  guard: Guard;
+  title?: string;
+  message?: string;
+  onDiscard?: () => void;
+}
+
+export function DiscardGuard({
+  guard,
+  title = "Discard your changes?",
+  message = "What you entered here hasn't been saved.",
+  onDiscard,
+}: DiscardGuardProps): ReactElement {
+  return (
+    <ConfirmSheet
+      {...guard.question}
+      title={title}
+      message={message}
+      destructive
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={() => {
+        guard.question.onConfirm();
+        onDiscard?.();
+      }}
+    />
+  );
+}

@@ -1,0 +1,116 @@
+import { useState, type ReactElement } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { spacing, type Tone } from "@/theme";
+
+import { Avatar } from "./avatar";
+import type { IconName } from "./icon";
+import { ListRow } from "./list-row";
+import { SearchBox } from "./search-box";
+import { Text } from "./text";
+
+const MOST_OPTIONS_WITHOUT_SEARCH = 6;
+
+export interface PickerOption<Value extends string = string> {
+  value: Value;
+  label: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Shows the label's initials, for a person. */
+  avatar?: boolean;
+}
+
+export interface PickerListProps<Value extends string> {
+  options: readonly PickerOption<Value>[];
+  value?: Value | null;
+  onSelect: (value: Value) => void;
+  /** Offers to create what was typed, when no option has that name. */
+  onCreate?: (name: string) => void;
+  createLabel?: (name: string) => string;
+  searchPlaceholder?: string;
+  emptyText?: string;
+}
+
+function fold(text: string): string {
+  return text
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]/g, "")
+    .toLowerCase();
+}
+
+function matches(option: PickerOption, typed: string): boolean {
+  const text = fold(`${option.label} ${option.subtitle ?? ""}`);
+  return fold(typed)
+    .split(/\s+/)
+    .every((word) => text.includes(word));
+}
+
+export function PickerList<Value extends string>({
+  options,
+  value,
+  onSelect,
+  onCreate,
+  createLabel,
+  searchPlaceholder = "Search",
+  emptyText = "Nothing to choose from yet.",
+}: PickerListProps<Value>): ReactElement {
+  const [query, setQuery] = useState("");
+  const typed = query.trim();
+  const isSearchable = Boolean(onCreate) || options.length > MOST_OPTIONS_WITHOUT_SEARCH;
+  const isNewName = typed !== "" && !options.some((option) => fold(option.label) === fold(typed));
+  const createRow =
+    onCreate && isNewName ? (
+      <ListRow
+        title={createLabel?.(typed) ?? `Create “${typed}”`}
+        icon="add"
+        titleTone="brand"
+        chevron={false}
+        onPress={() => onCreate(typed)}
+      />
+    ) : null;
+
+  return (
+    <View style={[styles.picker, isSearchable && styles.steady]}>
+      {isSearchable && (
+        <View style={styles.search}>
+          <SearchBox label={searchPlaceholder} value={query} onChangeText={setQuery} />
+        </View>
+      )}
+      <FlatList
+        data={options.filter((option) => matches(option, typed))}
+        keyExtractor={(option) => option.value}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.rows}
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.label}
+            subtitle={item.subtitle}
+            icon={item.icon}
+            tone={item.tone}
+            leading={item.avatar ? <Avatar name={item.label} tone={item.tone} /> : undefined}
+            checked={item.value === value}
+            onPress={() => onSelect(item.value)}
+          />
+        )}
+        ListFooterComponent={createRow}
+        ListEmptyComponent={
+          createRow ? null : (
+            <Text tone="muted" align="center" style={styles.empty}>
+              {typed === "" ? emptyText : `Nothing matches “${typed}”. Try fewer letters.`}
+            </Text>
+          )
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  picker: { flexShrink: 1, paddingBottom: spacing.md },
+  // A set height keeps the search box still while the matches thin out.
+  steady: { height: 480 },
+  search: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  rows: { paddingHorizontal: spacing.sm },
+  empty: { padding: spacing.xxl },
+});

@@ -1,0 +1,40 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import { use, type ReactElement, type Ref } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useLayout } from "@/hooks/use-layout";
+import { spacing } from "@/theme";
+
+import { GutterContext } from "./gutter-context";
+import { ScreenColumnContext } from "./screen-column";
+
+type ScreenListProps<Item> = Omit<FlashListProps<Item>, "contentContainerStyle"> & {
+  ref?: Ref<FlashListRef<Item>>;
+};
+
+/** The body of a `<Screen body="list">`. */
+export function ScreenList<Item>(props: ScreenListProps<Item>): ReactElement {
+  const column = use(ScreenColumnContext);
+  const { gutter } = useLayout();
+  return (
+    <GutterContext value={gutter}>
+      <FlashList
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        ItemSeparatorComponent={Gap}
+        ListHeaderComponentStyle={styles.header}
+        contentContainerStyle={column}
+        {...props}
+      />
+    </GutterContext>
+  );
+}
+
+function Gap(): ReactElement {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  gap: { height: spacing.md },
+});

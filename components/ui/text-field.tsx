@@ -1,0 +1,68 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+
+import { colors, spacing, typography } from "@/theme";
+
+import { Field, inputStyles, type FieldProps } from "./field";
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, "style"> {
+  /** An IconButton at the end of the box. */
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  trailing,
+  onFocus,
+  onBlur,
+  ...input
+}: TextFieldProps): ReactElement {
+  const [focused, setFocused] = useState(false);
+  const invalid = Boolean(error);
+
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <View
+        style={[
+          inputStyles.box,
+          focused && inputStyles.focused,
+          invalid && inputStyles.invalid,
+          focused && invalid && inputStyles.focusedInvalid,
+          input.editable === false && styles.locked,
+        ]}
+      >
+        <TextInput
+          aria-label={label}
+          aria-invalid={invalid}
+          accessibilityHint={error ?? hint}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.brand}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[typography.input, inputStyles.text, input.multiline && styles.multiline]}
+          {...input}
+        />
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: {
+    minHeight: 96,
+    maxHeight: 200,
+    paddingVertical: spacing.md,
+    textAlignVertical: "top",
+  },
+  locked: { backgroundColor: colors.fill },
+});
