@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { spacing, type Tone } from "@/theme";
+import type { Tone } from "@/theme";
 
 import type { IconName } from "./icon";
 import { IconTile } from "./icon-tile";
