@@ -29,3 +29,9 @@ export function codesOf(tool: ToolCodes): ToolCode[] {
 export function claimOf({ field, code }: ToolCode): string {
   return `${field}:${normalizeCode(code)}`;
 }
+
+/** The codes of one tool that the other lacks. */
+export function codesOnlyOn(tool: ToolCodes, other: ToolCodes): ToolCode[] {
+  const otherClaims = codesOf(other).map(claimOf);
+  return codesOf(tool).filter((code) => !otherClaims.includes(claimOf(code)));
+}

@@ -24,7 +24,8 @@ export function trueTimeOf({ capturedAt, sentAt, createdAt, followsAt }: Times):
   const clockError = createdAt - sentAt;
   const corrected =
     Math.abs(clockError) > CLOCK_TOLERANCE_MS ? capturedAt + clockError : capturedAt;
-  return Math.min(afterKnownEvents(corrected, followsAt), createdAt);
+  // A clock that jumped between capture and sending can give a time too early to store.
+  return Math.min(afterKnownEvents(Math.max(corrected, 0), followsAt), createdAt);
 }
 
 /** Orders text the same way on every phone and on the server, unlike `localeCompare`. */

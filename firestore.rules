@@ -1,0 +1,191 @@
+rules_version = '2';
+
+// The app writes only its own records and support messages. Everything else is written by Cloud
+// Functions, which these rules don't bind. What is not named here can be neither read nor written.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isUser(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    function hasExactly(data, fields) {
+      return data.keys().toSet() == fields.toSet();
+    }
+
+    function isId(value) {
+      return value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
+    }
+
+    // The app counts an emoji as one character. So does a pattern, where size() counts two.
+    function isText(value) {
+      return value.size() > 0 && value.replace('(?s).', 'x').size() <= 4000;
+    }
+
+    function isBetween(value, least, most) {
+      return value >= least && value <= most;
+    }
+
+    match /users/{userId} {
+      allow get: if isUser(userId);
+    }
+
+    match /supportThreads/{userId} {
+      function callerAccount() {
+        return /databases/$(database)/documents/users/$(request.auth.uid);
+      }
+
+      function isInThread() {
+        return isUser(userId) || get(callerAccount()).data.isSupportStaff == true;
+      }
+
+      function isOwnMessage(message, messageId) {
+        return hasExactly(message, ['id', 'authorId', 'text', 'createdAt'])
+          && isId(messageId)
+          && message.id == messageId
+          && isUser(message.authorId)
+          && isText(message.text)
+          && message.createdAt == request.time;
+      }
+
+      allow read: if isInThread();
+
+      match /messages/{messageId} {
+        allow read: if isInThread();
+        // A session outlives a deleted account by up to an hour, and must not start a new thread.
+        allow create: if isInThread()
+          && exists(callerAccount())
+          && isOwnMessage(request.resource.data, messageId);
+      }
+    }
+
+    match /companies/{companyId} {
+      function caller() {
+        return get(/databases/$(database)/documents/companies/$(companyId)/members/$(request.auth.uid)).data;
+      }
+
+      function isMember() {
+        return request.auth != null && caller().active == true;
+      }
+
+      function isAdmin() {
+        return isMember() && caller().role == 'admin';
+      }
+
+      function isOwnPhoto(key) {
+        let parts = key.split('/');
+        return key.matches('companies/[^/]+/[^/]+/[A-Za-z0-9_-]{1,128}[.]jpg')
+          && parts[1] == companyId
+          && isUser(parts[2]);
+      }
+
+      function isHolder(type, id) {
+        return (type == 'none' && id == null) || (type in ['member', 'project'] && isId(id));
+      }
+
+      function isOwnRecord(record, recordId, kind, fieldsOfKind) {
+        let commonFields = ['id', 'kind', 'companyId', 'toolId', 'byMemberId', 'capturedAt', 'followsAt', 'sentAt', 'createdAt'];
+        return hasExactly(record, commonFields.concat(fieldsOfKind))
+          && isId(recordId)
+          && record.id == recordId
+          && record.kind == kind
+          && record.companyId == companyId
+          && isId(record.toolId)
+          && isUser(record.byMemberId)
+          && record.capturedAt is timestamp
+          && (record.followsAt == null || record.followsAt is timestamp)
+          && record.sentAt is timestamp
+          && record.createdAt == request.time;
+      }
+
+      function isOwnTransfer(transfer, id) {
+        let fields = ['fromType', 'fromId', 'toType', 'toId', 'photoKeys', 'comment', 'lat', 'lng'];
+        let photos = transfer.photoKeys;
+        return isOwnRecord(transfer, id, 'transfer', fields)
+          && isHolder(transfer.fromType, transfer.fromId)
+          && isHolder(transfer.toType, transfer.toId)
+          && isBetween(photos.size(), 1, 3)
+          && isOwnPhoto(photos[0])
+          && (photos.size() < 2 || isOwnPhoto(photos[1]))
+          && (photos.size() < 3 || isOwnPhoto(photos[2]))
+          && (transfer.comment == null || isText(transfer.comment))
+          && (transfer.lat == null || isBetween(transfer.lat, -90, 90))
+          && (transfer.lng == null || isBetween(transfer.lng, -180, 180));
+      }
+
+      function isCalendarDay(day) {
+        return day.matches('[0-9]{4}-[0-9]{2}-[0-9]{2}')
+          && timestamp.date(int(day[0:4]), int(day[5:7]), int(day[8:10])).day() == int(day[8:10]);
+      }
+
+      function isOwnServiceEntry(entry, id) {
+        let fields = ['date', 'type', 'costCents', 'text', 'photoKey', 'setsInService'];
+        let cost = entry.costCents;
+        return isOwnRecord(entry, id, 'service', fields)
+          && isCalendarDay(entry.date)
+          && entry.type in ['repair', 'calibration', 'inspection', 'other']
+          && (cost == null || (cost is int && isBetween(cost, 0, 1000000000)))
+          && isText(entry.text)
+          && (entry.photoKey == null || isOwnPhoto(entry.photoKey))
+          && entry.setsInService is bool;
+      }
+
+      function isOwnStockChange(stockChange, id) {
+        return isOwnRecord(stockChange, id, 'stock', ['type', 'change'])
+          && stockChange.type in ['used', 'restocked', 'recounted']
+          && isBetween(stockChange.change, -1000000, 1000000);
+      }
+
+      function isOwnNote(note, id) {
+        return isOwnRecord(note, id, 'note', ['text'])
+          && isText(note.text);
+      }
+
+      allow get: if isMember();
+
+      match /members/{id} {
+        allow read: if isMember();
+      }
+      match /projects/{id} {
+        allow read: if isMember();
+      }
+      match /categories/{id} {
+        allow read: if isMember();
+      }
+      match /tools/{id} {
+        allow read: if isMember();
+      }
+      match /subscriptions/{id} {
+        allow read: if isMember();
+      }
+
+      match /activity/{id} {
+        allow read: if isAdmin();
+      }
+      match /invites/{id} {
+        allow read: if isAdmin();
+      }
+      match /imports/{id} {
+        allow read: if isAdmin();
+      }
+
+      match /transfers/{id} {
+        allow read: if isMember();
+        allow create: if isMember() && isOwnTransfer(request.resource.data, id);
+      }
+      match /serviceEntries/{id} {
+        allow read: if isMember();
+        allow create: if isMember() && isOwnServiceEntry(request.resource.data, id);
+      }
+      match /stockChanges/{id} {
+        allow read: if isMember();
+        allow create: if isMember() && isOwnStockChange(request.resource.data, id);
+      }
+      match /notes/{id} {
+        allow read: if isMember();
+        allow create: if isMember() && isOwnNote(request.resource.data, id);
+        // A delete whose reply was lost is sent again, and finds the note gone.
+        allow delete: if isMember() && (resource == null || isUser(resource.data.byMemberId));
+      }
+    }
+  }
+}

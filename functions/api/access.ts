@@ -1,0 +1,53 @@
+import { AppError } from "@/domain/app-error";
+import type { Access } from "@/domain/operations/operation";
+import { isAdmin } from "@/domain/permissions";
+import type { Backend } from "@/functions/backend";
+import { companyData } from "@/functions/collections";
+
+import type { Callers, MemberCaller, SignedInCaller } from "./handler";
+
+/** The user is Firebase's word. The company is only the caller's, until it is checked here. */
+export interface Identity {
+  userId: string | null;
+  companyId: string | null;
+}
+
+async function requireSignedIn(_backend: Backend, { userId }: Identity): Promise<SignedInCaller> {
+  if (userId === null) throw new AppError("signed-out", "Sign in to continue.");
+  return { userId };
+}
+
+async function requireMember(backend: Backend, identity: Identity): Promise<MemberCaller> {
+  const { userId } = await requireSignedIn(backend, identity);
+  const { companyId } = identity;
+  if (companyId === null) throw new AppError("not-a-member", "Join or create a company first.");
+
+  const member = (await companyData(backend.db, companyId).members.doc(userId).get()).data();
+  if (!member?.active) {
+    throw new AppError("not-a-member", "You are not in this company. Ask an admin for an invite.");
+  }
+  return { userId, companyId, member };
+}
+
+async function requireAdmin(backend: Backend, identity: Identity): Promise<MemberCaller> {
+  const caller = await requireMember(backend, identity);
+  if (!isAdmin(caller.member)) throw new AppError("not-allowed", "Only an admin can do that.");
+  return caller;
+}
+
+const checks: {
+  [Level in Access]: (backend: Backend, identity: Identity) => Promise<Callers[Level]>;
+} = {
+  anyone: () => Promise.resolve(null),
+  signedIn: requireSignedIn,
+  member: requireMember,
+  admin: requireAdmin,
+};
+
+export function admit<Level extends Access>(
+  backend: Backend,
+  identity: Identity,
+  access: Level,
+): Promise<Callers[Level]> {
+  return checks[access](backend, identity);
+}

@@ -1,0 +1,69 @@
+import type { z } from "zod";
+
+import { parseInput } from "@/domain/app-error";
+import {
+  type AccessOf,
+  callSchema,
+  type OperationName,
+  operations,
+  type OutputOf,
+  type ParsedInputOf,
+} from "@/domain/operations";
+import type { Backend } from "@/functions/backend";
+import { companyHandlers } from "@/functions/company/handlers";
+import { importHandlers } from "@/functions/import/handlers";
+import { signDownloads, signUploads } from "@/functions/photos/sign-urls";
+import { planHandlers } from "@/functions/plan/handlers";
+import { confirmTransfer, declineTransfer } from "@/functions/records/approvals";
+import { createCompany } from "@/functions/sign-in/create-company";
+import { requestSignInCode } from "@/functions/sign-in/request-code";
+import { verifySignInCode } from "@/functions/sign-in/verify-code";
+import { addTool } from "@/functions/tools/add-tool";
+import { editTool } from "@/functions/tools/edit-tool";
+import { restoreTool, retireTool } from "@/functions/tools/retirement";
+
+import { admit, type Identity } from "./access";
+import type { HandlersFor } from "./handler";
+
+const handlers: HandlersFor<OperationName> = {
+  requestSignInCode,
+  verifySignInCode,
+  createCompany,
+  addTool,
+  editTool,
+  retireTool,
+  restoreTool,
+  confirmTransfer,
+  declineTransfer,
+  signUploads,
+  signDownloads,
+  ...companyHandlers,
+  ...importHandlers,
+  ...planHandlers,
+};
+
+/** Typed by name, so that the compiler can pair each operation with its own handler. */
+const contracts: {
+  [Name in OperationName]: { access: AccessOf<Name>; input: z.ZodType<ParsedInputOf<Name>> };
+} = operations;
+
+async function run<Name extends OperationName>(
+  backend: Backend,
+  identity: Identity,
+  name: Name,
+  input: unknown,
+): Promise<OutputOf<Name>> {
+  const contract = contracts[name];
+  const caller = await admit<AccessOf<Name>>(backend, identity, contract.access);
+  return handlers[name](backend, caller, parseInput(contract.input, input));
+}
+
+/** Serves one call from the app. It refuses by AppError. */
+export async function dispatch(
+  backend: Backend,
+  userId: string | null,
+  call: unknown,
+): Promise<unknown> {
+  const { operation, companyId, input } = parseInput(callSchema, call);
+  return run(backend, { userId, companyId }, operation, input);
+}

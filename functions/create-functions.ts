@@ -1,0 +1,29 @@
+import { type CallableFunction, onCall } from "firebase-functions/https";
+
+import { dispatch } from "./api/dispatch";
+import { toHttpsError } from "./api/https-error";
+import type { Backend } from "./backend";
+import { createPlanTriggers } from "./plan/triggers";
+import { createRecordTriggers } from "./records/triggers";
+
+/** An import of 2,000 rows and the deletion of a company are the calls that need this much. */
+const API_OPTIONS = { timeoutSeconds: 300, memory: "512MiB" } as const;
+
+/** An entry exports all three. Firebase names a group's members `records-transfer` and so on. */
+export interface Functions {
+  api: CallableFunction<unknown, Promise<unknown>>;
+  records: Record<string, unknown>;
+  plan: Record<string, unknown>;
+}
+
+/** The backend is asked for only when a function runs, because a deploy loads this with no settings. */
+export function createFunctions(getBackend: () => Backend): Functions {
+  const api = onCall<unknown>(API_OPTIONS, async (request) => {
+    try {
+      return await dispatch(getBackend(), request.auth?.uid ?? null, request.data);
+    } catch (error) {
+      throw toHttpsError(error);
+    }
+  });
+  return { api, records: createRecordTriggers(getBackend), plan: createPlanTriggers(getBackend) };
+}

@@ -1,0 +1,34 @@
+import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+
+import { AppError } from "@/domain/app-error";
+import { companyPhotoPrefix, type Owner, ownPhotoPrefix } from "@/domain/photo-keys";
+import type { Handler } from "@/functions/api/handler";
+
+const UPLOAD_LIFETIME_MS = 15 * millisecondsInMinute;
+const DOWNLOAD_LIFETIME_MS = millisecondsInHour;
+
+export function requireOwnPhotos(owner: Owner, keys: readonly string[]): void {
+  if (keys.every((key) => key.startsWith(ownPhotoPrefix(owner)))) return;
+  throw new AppError("not-allowed", "You can only add photos that you took.");
+}
+
+export const signUploads: Handler<"signUploads"> = async ({ bucket }, caller, { uploads }) => {
+  const keys = uploads.map(({ key }) => key);
+  requireOwnPhotos(caller, keys);
+
+  const urls: Record<string, string> = {};
+  for (const { key, bytes } of uploads) {
+    urls[key] = await bucket.signUpload(key, bytes, UPLOAD_LIFETIME_MS);
+  }
+  return { urls, lifetimeMs: UPLOAD_LIFETIME_MS };
+};
+
+export const signDownloads: Handler<"signDownloads"> = async ({ bucket }, caller, { keys }) => {
+  if (!keys.every((key) => key.startsWith(companyPhotoPrefix(caller.companyId)))) {
+    throw new AppError("not-allowed", "That photo belongs to another company.");
+  }
+
+  const urls: Record<string, string> = {};
+  for (const key of keys) urls[key] = await bucket.signDownload(key, DOWNLOAD_LIFETIME_MS);
+  return { urls, lifetimeMs: DOWNLOAD_LIFETIME_MS };
+};

@@ -1,0 +1,66 @@
+import {
+  DeleteObjectsCommand,
+  GetObjectCommand,
+  paginateListObjectsV2,
+  PutObjectCommand,
+  S3Client,
+} from "@aws-sdk/client-s3";
+import { getSignedUrl } from "@aws-sdk/s3-request-presigner";
+
+import { UPLOAD_HEADERS } from "@/domain/operations/photos";
+
+import type { Bucket } from "./backend";
+
+export interface BucketSettings {
+  endpoint: string;
+  region: string;
+  name: string;
+  accessKeyId: string;
+  secretAccessKey: string;
+}
+
+export function createS3Bucket(settings: BucketSettings): Bucket {
+  const { endpoint, region, name, accessKeyId, secretAccessKey } = settings;
+  const client = new S3Client({
+    endpoint,
+    region,
+    credentials: { accessKeyId, secretAccessKey },
+    forcePathStyle: true,
+    // Otherwise the SDK signs the checksum of an empty body into every upload URL.
+    requestChecksumCalculation: "WHEN_REQUIRED",
+  });
+
+  return {
+    signUpload(key, bytes, lifetimeMs) {
+      const upload = new PutObjectCommand({
+        Bucket: name,
+        Key: key,
+        ContentLength: bytes,
+        ContentType: UPLOAD_HEADERS["Content-Type"],
+        IfNoneMatch: UPLOAD_HEADERS["If-None-Match"],
+      });
+      return getSignedUrl(client, upload, {
+        expiresIn: lifetimeMs / 1000,
+        signableHeaders: new Set(["content-type"]),
+      });
+    },
+
+    signDownload(key, lifetimeMs) {
+      const download = new GetObjectCommand({ Bucket: name, Key: key });
+      return getSignedUrl(client, download, { expiresIn: lifetimeMs / 1000 });
+    },
+
+    async deleteAllUnder(prefix) {
+      const pages = paginateListObjectsV2({ client }, { Bucket: name, Prefix: prefix });
+      for await (const { Contents = [] } of pages) {
+        if (Contents.length === 0) continue;
+        const Objects = Contents.map(({ Key }) => ({ Key }));
+        const { Errors = [] } = await client.send(
+          new DeleteObjectsCommand({ Bucket: name, Delete: { Objects } }),
+        );
+        // S3 answers 200 even when it kept some of the objects.
+        if (Errors.length > 0) throw new Error(`The bucket kept ${Errors.length} of ${prefix}.`);
+      }
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import type { DocumentReference, Transaction } from "firebase-admin/firestore";
+import { z } from "zod";
+
+import { AppError } from "@/domain/app-error";
+import { claimOf, CODE_LABELS, codesOf, type ToolCode } from "@/domain/codes";
+import type { Tool } from "@/domain/tool";
+import { type CompanyData, typed } from "@/functions/collections";
+
+import { hashOf } from "./hash";
+import { readTool } from "./tools";
+import type { Writer } from "./writer";
+
+const claimSchema = z.object({ companyId: z.string(), toolId: z.string() });
+type Claim = z.infer<typeof claimSchema>;
+
+export interface TakenCode extends ToolCode {
+  toolId: string;
+}
+
+function claimDocument(data: CompanyData, code: ToolCode): DocumentReference<Claim> {
+  return typed(data.company.collection("codes"), claimSchema).doc(hashOf(claimOf(code)));
+}
+
+/** Those of the codes that some tool already has, in one round trip. */
+export async function findTakenCodes(
+  transaction: Transaction,
+  data: CompanyData,
+  codes: readonly ToolCode[],
+): Promise<TakenCode[]> {
+  if (codes.length === 0) return [];
+  const claims = await transaction.getAll(...codes.map((code) => claimDocument(data, code)));
+  return codes.flatMap((code, position) => {
+    const claim = claims[position]?.data();
+    return claim ? [{ ...code, toolId: claim.toolId }] : [];
+  });
+}
+
+export async function requireFreeCodes(
+  transaction: Transaction,
+  data: CompanyData,
+  codes: readonly ToolCode[],
+): Promise<void> {
+  const [taken] = await findTakenCodes(transaction, data, codes);
+  if (!taken) return;
+
+  const other = await readTool(transaction, data, taken.toolId);
+  const otherName = other.status === "retired" ? `${other.name} (retired)` : other.name;
+  const message = `${CODE_LABELS[taken.field]} ${taken.code} is already on ${otherName}.`;
+  throw new AppError("code-taken", message, { toolId: other.id });
+}
+
+export function claimCodes(
+  writer: Writer,
+  data: CompanyData,
+  tool: Tool,
+  codes: readonly ToolCode[] = codesOf(tool),
+): void {
+  for (const code of codes) {
+    writer.set(claimDocument(data, code), { companyId: tool.companyId, toolId: tool.id });
+  }
+}
+
+export function releaseCodes(writer: Writer, data: CompanyData, codes: readonly ToolCode[]): void {
+  for (const code of codes) writer.delete(claimDocument(data, code));
+}

@@ -1,0 +1,26 @@
+import { FieldValue, type Transaction } from "firebase-admin/firestore";
+
+import { AppError } from "@/domain/app-error";
+import { type Company, hasRoomFor } from "@/domain/company";
+import { FREE_TOOL_LIMIT } from "@/domain/limits";
+import { formatCount } from "@/domain/wording";
+import type { CompanyData } from "@/functions/collections";
+
+import type { Writer } from "./writer";
+
+export async function readCompany(transaction: Transaction, data: CompanyData): Promise<Company> {
+  const company = (await transaction.get(data.company)).data();
+  if (!company) throw new AppError("not-a-member", "This company has been deleted.");
+  return company;
+}
+
+export function requireRoomFor(newTools: number, company: Company): void {
+  if (hasRoomFor(newTools, company)) return;
+  const limit = formatCount(company.toolLimit ?? FREE_TOOL_LIMIT, "tool");
+  throw new AppError("tool-limit", `The free plan holds ${limit}. Move to Pro, or retire a tool.`);
+}
+
+/** Goes in the same commit as every tool that is added, retired or restored. */
+export function changeToolCount(writer: Writer, data: CompanyData, change: number): void {
+  writer.update(data.company, { activeToolCount: FieldValue.increment(change) });
+}

@@ -1,0 +1,37 @@
+import { FieldValue, type Transaction } from "firebase-admin/firestore";
+
+import { AppError } from "@/domain/app-error";
+import { type Tool, toolSchema } from "@/domain/tool";
+import type { CompanyData } from "@/functions/collections";
+
+import type { Writer } from "./writer";
+
+export const UNKNOWN_TOOL = "That tool is not in this company's inventory.";
+
+export async function readTool(
+  transaction: Transaction,
+  data: CompanyData,
+  toolId: string,
+): Promise<Tool> {
+  const tool = (await transaction.get(data.tools.doc(toolId))).data();
+  if (!tool) throw new AppError("not-found", UNKNOWN_TOOL);
+  return tool;
+}
+
+/**
+ * The only way to write a tool: phones find changes by `updatedAt` and order them by `revision`.
+ * The result has the new revision but the old `updatedAt`, which is not known before the commit.
+ */
+export function saveTool(writer: Writer, data: CompanyData, tool: Tool): Tool {
+  const saved = { ...tool, revision: tool.revision + 1 };
+  writer.set(data.tools.doc(tool.id).withConverter(null), {
+    ...toolSchema.encode(saved),
+    updatedAt: FieldValue.serverTimestamp(),
+  });
+  return saved;
+}
+
+/** Names one write to a tool, for the activity row of something that can happen to it again. */
+export function revisionIdOf(tool: Tool): string {
+  return `${tool.id}-${tool.revision}`;
+}

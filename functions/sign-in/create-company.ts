@@ -1,0 +1,69 @@
+import type { Transaction } from "firebase-admin/firestore";
+
+import { AppError } from "@/domain/app-error";
+import { STARTER_CATEGORIES } from "@/domain/category";
+import { FREE_TOOL_LIMIT } from "@/domain/limits";
+import { isAdmin } from "@/domain/permissions";
+import type { Handler } from "@/functions/api/handler";
+import { type CompanyData, companyData, usersIn } from "@/functions/collections";
+import { readCompany } from "@/functions/shared/tool-limit";
+
+import { readUser } from "./accounts";
+
+/** A second tap, or a retry after a lost reply, finds the company that the first one made. */
+async function requireRepeat(
+  transaction: Transaction,
+  data: CompanyData,
+  userId: string,
+  companyName: string,
+): Promise<void> {
+  const company = await readCompany(transaction, data);
+  const member = (await transaction.get(data.members.doc(userId))).data();
+  if (member && isAdmin(member) && company.name === companyName) return;
+  throw new AppError("already-in-company", `You are already in ${company.name}.`);
+}
+
+export const createCompany: Handler<"createCompany"> = (backend, { userId }, input) => {
+  const { db } = backend;
+  return db.runTransaction(async (transaction) => {
+    const user = await readUser(transaction, db, userId);
+    if (user.companyId !== null) {
+      await requireRepeat(transaction, companyData(db, user.companyId), userId, input.companyName);
+      return { companyId: user.companyId };
+    }
+
+    const companyId = db.collection("companies").doc().id;
+    const data = companyData(db, companyId);
+    const createdAt = backend.now();
+    transaction.set(data.company, {
+      id: companyId,
+      name: input.companyName,
+      plan: "free",
+      fieldTransfersEnabled: true,
+      toolLimit: FREE_TOOL_LIMIT,
+      activeToolCount: 0,
+      createdAt,
+    });
+    transaction.set(data.members.doc(userId), {
+      id: userId,
+      companyId,
+      authUserId: userId,
+      name: input.memberName,
+      email: user.email,
+      role: "admin",
+      active: true,
+      createdAt,
+    });
+    for (const name of STARTER_CATEGORIES) {
+      const category = data.categories.doc();
+      transaction.set(category, {
+        id: category.id,
+        companyId,
+        name,
+        nameLower: name.toLowerCase(),
+      });
+    }
+    transaction.update(usersIn(db).doc(userId), { companyId });
+    return { companyId };
+  });
+};
