@@ -25,6 +25,7 @@ export function useDiscardGuard(hasUnsavedWork: boolean): Guard {
       isSaved.current = true;
       if (go) go();
       else navigation.goBack();
+      isSaved.current = false;
     },
     question: {
       visible: askedExit !== null,

@@ -2,11 +2,12 @@ import { useRef, type ReactElement } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { Dropdown as ElementDropdown, type IDropdownRef } from "react-native-element-dropdown";
 
-import { colors, radius, spacing, typography, widths } from "@/theme";
+import { colors, radius, spacing, typography } from "@/theme";
 
 import { Field, inputStyles, type FieldProps } from "./field";
 import { Icon, type IconName } from "./icon";
 import { ListRow } from "./list-row";
+import { Text } from "./text";
 
 export interface DropdownOption<Value extends string> {
   value: Value;
@@ -59,7 +60,15 @@ export function Dropdown<Value extends string>({
           suppressHighlighting: true,
           onPress: () => list.current.open(),
         }}
-        flatListProps={{ role: "radiogroup", accessibilityLabel: field.label }}
+        flatListProps={{
+          role: "radiogroup",
+          accessibilityLabel: field.label,
+          ListHeaderComponent: (
+            <Text variant="overline" tone="muted" style={styles.title}>
+              {field.label}
+            </Text>
+          ),
+        }}
         renderItem={(option: DropdownOption<Value>) => (
           <ListRow
             title={option.label}
@@ -90,9 +99,9 @@ const styles = StyleSheet.create({
     color: colors.text,
   },
   placeholder: { color: colors.textMuted },
+  title: { padding: spacing.md, paddingBottom: spacing.xs },
   list: {
-    maxWidth: widths.dialog,
-    maxHeight: "70%",
+    maxHeight: 420,
     padding: spacing.sm,
     borderWidth: 0,
     borderRadius: radius.sheet,

@@ -1,6 +1,7 @@
 import { Fragment, type ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
+import { useLayout } from "@/hooks/use-layout";
 import { colors, radius, spacing, TIGHT_FONT_SCALE, touch } from "@/theme";
 
 import { Text } from "./text";
@@ -20,25 +21,33 @@ interface HeroCountsProps {
 }
 
 export function HeroCounts({ counts, style }: HeroCountsProps): ReactElement {
+  const { isTablet } = useLayout();
+  const isCrowded = !isTablet && counts.length > 3;
   return (
     <View style={[styles.strip, style]}>
       {counts.map((count, index) => (
         <Fragment key={count.label}>
           {index > 0 && <View style={styles.rule} />}
-          <Count {...count} />
+          <Count {...count} small={isCrowded} />
         </Fragment>
       ))}
     </View>
   );
 }
 
-function Count({ label, value, onPress, selected }: HeroCount): ReactElement {
+function Count({
+  label,
+  value,
+  onPress,
+  selected,
+  small,
+}: HeroCount & { small: boolean }): ReactElement {
   const figure = typeof value === "number" ? value.toLocaleString() : value;
   const ink = selected ? colors.brandText : colors.textInverse;
   const content = (
     <>
       <Text
-        variant="title"
+        variant={small ? "heading" : "title"}
         color={ink}
         numberOfLines={1}
         adjustsFontSizeToFit

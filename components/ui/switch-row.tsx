@@ -33,7 +33,8 @@ export function SwitchRow({
       </Pressable>
       <Switch
         {...THUMB}
-        aria-label={content.title}
+        // Switch, unlike View, passes aria-label to the phone untranslated.
+        accessibilityLabel={content.title}
         value={value}
         onValueChange={onValueChange}
         disabled={disabled}

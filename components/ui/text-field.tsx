@@ -40,6 +40,8 @@ export function TextField({
           accessibilityHint={error ?? hint}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.brand}
+          // A box that grows, rather than scrolls, lets iOS keep the caret above the keyboard.
+          scrollEnabled={!input.multiline}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);
@@ -60,7 +62,6 @@ export function TextField({
 const styles = StyleSheet.create({
   multiline: {
     minHeight: 96,
-    maxHeight: 200,
     paddingVertical: spacing.md,
     textAlignVertical: "top",
   },

@@ -6,7 +6,10 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-na
 const SpringPressable = Animated.createAnimatedComponent(Pressable);
 const SPRING = { mass: 0.5, damping: 18, stiffness: 420 };
 
-export interface TouchableProps extends Omit<PressableProps, "style" | "children" | "onPress"> {
+export interface TouchableProps extends Omit<
+  PressableProps,
+  "style" | "children" | "onPress" | "onPressIn" | "onPressOut"
+> {
   onPress?: () => void;
   pressedScale?: number;
   style?: StyleProp<ViewStyle>;
