@@ -2,14 +2,14 @@ import { PROJECT_ID, type StackAddresses } from "./addresses";
 import { LOOPBACK } from "./ports";
 
 /** Without these, the server libraries look for a cloud host to get credentials from. */
-export const NO_CLOUD_HOST = {
+const NO_CLOUD_HOST = {
   METADATA_SERVER_DETECTION: "none",
   AWS_EC2_METADATA_DISABLED: "true",
 };
 
-/** What server code needs in its environment to run against a stack. */
-export function serverEnvironment(stack: StackAddresses): Record<string, string> {
-  return {
+/** Points the server code of this process, and of any that it starts, at a stack. */
+export function pointEnvironmentAt(stack: StackAddresses): void {
+  Object.assign(process.env, {
     ...NO_CLOUD_HOST,
     TOOLHAND_STACK_PORT: String(stack.port("app")),
 
@@ -27,5 +27,6 @@ export function serverEnvironment(stack: StackAddresses): Record<string, string>
     S3_BUCKET: "toolhand",
     S3_ACCESS_KEY_ID: "development",
     S3_SECRET_ACCESS_KEY: "development",
-  };
+    AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED: "true",
+  });
 }

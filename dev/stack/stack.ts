@@ -6,7 +6,7 @@ import { stackAt, type StackAddresses } from "./addresses";
 import { startBucket } from "./bucket";
 import { functionsFolder } from "./emulator-config";
 import { startEmulators, type Emulator } from "./emulators";
-import { serverEnvironment } from "./environment";
+import { pointEnvironmentAt } from "./environment";
 import { startInbox } from "./inbox";
 import type { InboxMessage } from "./inbox-reader";
 import { ROOT } from "./paths";
@@ -31,7 +31,7 @@ export async function startStack(purpose: Purpose, options: StackOptions = {}): 
   const { emulators = ALL_EMULATORS, lanHost, onMail } = options;
   const stack = stackAt(lanHost ?? LOOPBACK, firstPortFor(purpose));
   const listenOn = lanHost ? EVERY_INTERFACE : LOOPBACK;
-  Object.assign(process.env, serverEnvironment(stack));
+  pointEnvironmentAt(stack);
 
   if (emulators.includes("functions")) await bundleFunctions(devFunctions(stack));
   const parts = [

@@ -1,0 +1,3 @@
+import { testBucketContract } from "@/tests/support/bucket-contract";
+
+describe("the stand-in bucket", testBucketContract);
