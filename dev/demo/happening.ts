@@ -1,0 +1,53 @@
+import { type Holder, NOBODY } from "@/domain/holder";
+import type { ServiceType, StockChangeType } from "@/domain/records";
+
+import type { Moment } from "./calendar";
+import { crew, type PersonId, site, type SiteId } from "./company";
+import type { Subject } from "./pictures/picture";
+
+interface HandOverDetails {
+  comment?: string;
+  photoCount?: number;
+  /** What the photos show, when the tool no longer looks as it did. */
+  looks?: Subject;
+  /** When it reached the server, if the phone had no signal at the time. */
+  synced?: Moment;
+  /** Who the phone thought had the tool, if it had missed a transfer. */
+  from?: Holder;
+  /** Made while field transfers were switched off. */
+  isRequest?: boolean;
+}
+
+export type HandOver = { kind: "transfer"; to: Holder; place: SiteId } & HandOverDetails;
+
+export type Deed =
+  | HandOver
+  | { kind: "service"; type: ServiceType; text: string; costCents: number | null }
+  | { kind: "note"; text: string }
+  | { kind: "stock"; type: StockChangeType; change: number };
+
+export type Happening = [when: Moment, by: PersonId, deed: Deed];
+
+export function sentTo(place: SiteId, details?: HandOverDetails): Deed {
+  return { kind: "transfer", to: site(place), place, ...details };
+}
+
+export function handedTo(person: PersonId, place: SiteId, details?: HandOverDetails): Deed {
+  return { kind: "transfer", to: crew(person), place, ...details };
+}
+
+export function returned(details?: HandOverDetails): Deed {
+  return { kind: "transfer", to: NOBODY, place: "main-yard", ...details };
+}
+
+export function serviced(type: ServiceType, text: string, costCents: number | null = null): Deed {
+  return { kind: "service", type, text, costCents };
+}
+
+export function noted(text: string): Deed {
+  return { kind: "note", text };
+}
+
+export function counted(type: StockChangeType, change: number): Deed {
+  return { kind: "stock", type, change };
+}

@@ -1,0 +1,26 @@
+import type { Backend } from "@/functions/backend";
+import { confirmTransfer, declineTransfer } from "@/functions/records/approvals";
+import { editTool } from "@/functions/tools/edit-tool";
+import { retireTool } from "@/functions/tools/retirement";
+
+import { type Moment, workdaysAgo } from "./calendar";
+import { ADMIN_ID, demoMember, ownerOf } from "./company";
+
+/** What the admin decided, done by the real handlers with their clock set back. */
+export async function doOfficeWork(backend: Backend, now: number): Promise<void> {
+  const admin = { ...ownerOf(ADMIN_ID), member: demoMember(ADMIN_ID, now) };
+  const at = (moment: Moment): Backend => ({ ...backend, now: () => moment(now) });
+
+  await retireTool(at(workdaysAgo(7, 11, 5)), admin, { toolId: "old-grinder", reason: "worn_out" });
+  await editTool(at(workdaysAgo(3, 10, 30)), admin, {
+    toolId: "compressor",
+    changes: { tagCode: "QR-0016" },
+  });
+  await confirmTransfer(at(workdaysAgo(1, 8, 32)), admin, {
+    transferId: "framing-nailer-transfer-2",
+  });
+  await declineTransfer(at(workdaysAgo(1, 9, 40)), admin, {
+    transferId: "mitre-saw-transfer-2",
+    reason: "Cedar Ridge needs it until the trim is done.",
+  });
+}

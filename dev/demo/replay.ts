@@ -1,0 +1,119 @@
+import { formatISO } from "date-fns/formatISO";
+
+import type { Company } from "@/domain/company";
+import type { Member } from "@/domain/member";
+import { buildTool } from "@/domain/new-tool";
+import { trueTimeOf } from "@/domain/ordering";
+import { captureRecord, lastEventAt, type RecordEntry } from "@/domain/record-entry";
+import type { ArrivedRecord, ToolRecord } from "@/domain/records";
+import type { Tool } from "@/domain/tool";
+import { judgeRecord } from "@/domain/verdict";
+
+import { demoMember, ownerOf, SITES } from "./company";
+import type { Deed, HandOver, Happening } from "./happening";
+import { HISTORIES } from "./histories";
+import { type DemoPhoto, photosOfHandOver, photosOfTool } from "./photos";
+import type { DemoTool } from "./tools";
+
+export interface ToolStory {
+  asAdded: Tool;
+  tool: Tool;
+  records: ToolRecord[];
+  photos: DemoPhoto[];
+}
+
+function keysOf(photos: DemoPhoto[]): string[] {
+  return photos.map(({ key }) => key);
+}
+
+function handOverIn(deed: Deed): Partial<HandOver> {
+  return deed.kind === "transfer" ? deed : {};
+}
+
+function entryOf(
+  deed: Deed,
+  ids: { id: string; toolId: string },
+  at: number,
+  photos: DemoPhoto[],
+): RecordEntry {
+  if (deed.kind === "transfer") {
+    const { to, place, comment = null } = deed;
+    const { lat, lng } = SITES[place];
+    return { ...ids, kind: "transfer", to, comment, lat, lng, photoKeys: keysOf(photos) };
+  }
+  if (deed.kind === "service") {
+    const date = formatISO(at, { representation: "date" });
+    return { ...ids, ...deed, date, photoKey: null, setsInService: deed.type === "repair" };
+  }
+  return { ...ids, ...deed };
+}
+
+function sendFromPhone(
+  entry: RecordEntry,
+  tool: Tool,
+  [when, by, deed]: Happening,
+  now: number,
+): ArrivedRecord {
+  const { from, synced = when } = handOverIn(deed);
+  const captured = captureRecord(entry, {
+    owner: ownerOf(by),
+    tool: from ? { ...tool, holderType: from.type, holderId: from.id } : tool,
+    capturedAt: when(now),
+    followsAt: from ? null : lastEventAt(tool),
+  });
+  return { ...captured, sentAt: synced(now), createdAt: synced(now) };
+}
+
+function withRecord(
+  story: ToolStory,
+  arrived: ArrivedRecord,
+  author: Member,
+  company: Company,
+): ToolStory {
+  const record = { ...arrived, orderedAt: trueTimeOf(arrived) };
+  const verdict = judgeRecord(record, { tool: story.tool, author, company });
+  if (verdict.state === "refused") throw new Error(`${record.id} was refused: ${verdict.reason}`);
+
+  // Each tool is stored once, so its first revision holds the effect of all its records.
+  const judged = {
+    ...record,
+    state: verdict.state,
+    reason: null,
+    decidedBy: null,
+    toolRevision: 1,
+  };
+  const tool = verdict.state === "applied" ? verdict.tool : story.tool;
+  return { ...story, tool, records: [...story.records, judged] };
+}
+
+/**
+ * Runs a tool's history through the product's own rules, in memory. Sending each record to the
+ * emulator's triggers instead would be slow, and would date every row of the feed today.
+ */
+export function replayHistory(given: DemoTool, company: Company, now: number): ToolStory {
+  const ownPhotos = photosOfTool(given);
+  const asAdded = buildTool(given, {
+    id: given.id,
+    owner: ownerOf(given.addedBy),
+    photoKeys: keysOf(ownPhotos),
+    categoryId: given.categoryId,
+    holder: given.startsWith,
+    at: given.added(now),
+  });
+
+  let story: ToolStory = { asAdded, tool: asAdded, records: [], photos: ownPhotos };
+  for (const happening of HISTORIES[given.id] ?? []) {
+    const [when, by, deed] = happening;
+    const number = story.records.filter(({ kind }) => kind === deed.kind).length + 1;
+    const id = `${given.id}-${deed.kind}-${number}`;
+    const photos = deed.kind === "transfer" ? photosOfHandOver(id, given, by, deed) : [];
+    const entry = entryOf(deed, { id, toolId: given.id }, when(now), photos);
+    story = withRecord(
+      { ...story, photos: [...story.photos, ...photos] },
+      sendFromPhone(entry, story.tool, happening, now),
+      demoMember(by, now),
+      { ...company, fieldTransfersEnabled: !handOverIn(deed).isRequest },
+    );
+  }
+  return story;
+}

@@ -1,0 +1,85 @@
+import { addDays } from "date-fns/addDays";
+
+import { RECORD_COLLECTIONS, toolRecordSchema } from "@/domain/records";
+import { holderOf } from "@/domain/tool";
+import type { Backend } from "@/functions/backend";
+import { type CompanyData, companyData } from "@/functions/collections";
+import { activityOf } from "@/functions/records/record-activity";
+import { doneBy, logActivity } from "@/functions/shared/activity";
+import { claimCodes } from "@/functions/shared/code-claims";
+import { saveTool } from "@/functions/shared/tools";
+import type { Writer } from "@/functions/shared/writer";
+import { saveUser } from "@/functions/sign-in/accounts";
+
+import { ADMIN_ID, CATEGORIES, demoCompany, demoMembers, PROJECTS, USERS } from "./company";
+import { doOfficeWork } from "./office-work";
+import { uploadPhoto } from "./photos";
+import { replayHistory, type ToolStory } from "./replay";
+import { DEMO_TOOLS } from "./tools";
+
+const SEATS = 8;
+const DAYS_TO_RENEWAL = 9;
+
+/** Only an import makes a tool with no photo. */
+function wasImported({ asAdded }: ToolStory): boolean {
+  return asAdded.photoKeys.length === 0;
+}
+
+function logArrivals(writer: Writer, data: CompanyData, stories: ToolStory[]): void {
+  for (const { asAdded: tool } of stories.filter((story) => !wasImported(story))) {
+    logActivity(writer, data, tool.id, {
+      ...doneBy(tool.createdBy, tool.id, tool.createdAt),
+      kind: "tool_added",
+      photoKeys: tool.photoKeys,
+      to: holderOf(tool),
+    });
+  }
+
+  const importTimes = stories.filter(wasImported).map(({ tool }) => tool.createdAt);
+  logActivity(writer, data, "hand-tools", {
+    ...doneBy(ADMIN_ID, null, Math.max(...importTimes)),
+    kind: "import",
+    text: "hand-tools.csv",
+    toolCount: importTimes.length,
+  });
+}
+
+/** The records already have their verdicts, so the triggers leave them alone. */
+function saveStory(writer: Writer, data: CompanyData, { tool, records }: ToolStory): void {
+  saveTool(writer, data, tool);
+  claimCodes(writer, data, tool);
+  for (const record of records) {
+    const document = data.company.collection(RECORD_COLLECTIONS[record.kind]).doc(record.id);
+    writer.set(document, toolRecordSchema.encode(record));
+    logActivity(writer, data, record.id, activityOf(record, tool, record.createdAt));
+  }
+}
+
+export async function seedDemoCompany(backend: Backend): Promise<void> {
+  const now = backend.now();
+  const company = demoCompany(DEMO_TOOLS.length, now);
+  const stories = DEMO_TOOLS.map((tool) => replayHistory(tool, company, now));
+  const data = companyData(backend.db, company.id);
+
+  const batch = backend.db.batch();
+  batch.set(data.company, company);
+  batch.set(data.company.collection("subscriptions").doc("current"), {
+    companyId: company.id,
+    seats: SEATS,
+    status: "active",
+    renewsAt: addDays(now, DAYS_TO_RENEWAL),
+  });
+  for (const user of USERS) saveUser(batch, backend.db, user);
+  for (const member of demoMembers(now)) batch.set(data.members.doc(member.id), member);
+  for (const project of PROJECTS) batch.set(data.projects.doc(project.id), project);
+  for (const category of CATEGORIES) batch.set(data.categories.doc(category.id), category);
+  for (const story of stories) saveStory(batch, data, story);
+  logArrivals(batch, data, stories);
+  await batch.commit();
+
+  const photos = stories.flatMap((story) => story.photos);
+  await Promise.all([
+    doOfficeWork(backend, now),
+    ...photos.map((photo) => uploadPhoto(backend.bucket, photo)),
+  ]);
+}

@@ -1,0 +1,105 @@
+import sharp from "sharp";
+
+import { minutesAgo } from "@/dev/demo/calendar";
+import { DEMO_COMPANY_ID } from "@/dev/demo/company";
+import { HISTORIES } from "@/dev/demo/histories";
+import { DEMO_LOGINS } from "@/dev/demo/logins";
+import { seedDemoCompany } from "@/dev/demo/seed";
+import { codesOf } from "@/domain/codes";
+import { crossedTransferIds } from "@/domain/custody";
+import { thumbnailKeyOf } from "@/domain/photo-keys";
+import { transferSchema } from "@/domain/records";
+import { isLowStock } from "@/domain/stock";
+import { companyData, typed } from "@/functions/collections";
+import { createBackend } from "@/functions/create-backend";
+import { noStoreChecker } from "@/functions/plan/receipt-checker";
+import { findTakenCodes } from "@/functions/shared/code-claims";
+import { findOrMakeUser } from "@/functions/sign-in/accounts";
+
+const backend = createBackend(noStoreChecker);
+const data = companyData(backend.db, DEMO_COMPANY_ID);
+const readAll = async (collection) => (await collection.get()).docs.map((doc) => doc.data());
+const idsOf = (items) => items.map(({ id }) => id);
+let tools, transfers;
+
+async function storedWidthOf(key) {
+  const reply = await fetch(await backend.bucket.signDownload(key, 600_000));
+  return (await sharp(Buffer.from(await reply.arrayBuffer())).metadata()).width;
+}
+
+beforeAll(async () => {
+  await seedDemoCompany(backend);
+  tools = await readAll(data.tools);
+  transfers = await readAll(typed(data.company.collection("transfers"), transferSchema));
+});
+
+test.each(DEMO_LOGINS)("$email signs in as the seeded user", async ({ id, email }) => {
+  expect(await findOrMakeUser(backend.db, email)).toBe(id);
+});
+
+test("the company's count is its tools that are not retired", async () => {
+  const { activeToolCount } = (await data.company.get()).data();
+
+  expect(tools.filter((tool) => tool.status !== "retired")).toHaveLength(activeToolCount);
+});
+
+test("every code is claimed by its tool", async () => {
+  const codes = tools.flatMap((tool) =>
+    codesOf(tool).map((code) => ({ ...code, toolId: tool.id })),
+  );
+
+  const taken = await backend.db.runTransaction((reads) => findTakenCodes(reads, data, codes));
+
+  expect(taken).toEqual(codes);
+});
+
+test("every photo is in the bucket at both sizes", async () => {
+  const keys = [...tools, ...transfers].flatMap(({ photoKeys }) => photoKeys);
+
+  const widths = await Promise.all(
+    keys.map((key) => Promise.all([key, thumbnailKeyOf(key)].map(storedWidthOf))),
+  );
+
+  expect(new Set(widths.map(String))).toEqual(new Set(["1600,480"]));
+});
+
+test("every history belongs to a tool", () => {
+  expect(idsOf(tools)).toEqual(expect.arrayContaining(Object.keys(HISTORIES)));
+});
+
+test("exactly one pair of transfers crossed", () => {
+  const applied = transfers.filter(({ state }) => state === "applied");
+
+  const crossed = tools.flatMap(({ id }) => [
+    ...crossedTransferIds(applied.filter(({ toolId }) => toolId === id)),
+  ]);
+
+  expect(crossed.sort()).toEqual(["reciprocating-saw-transfer-2", "reciprocating-saw-transfer-3"]);
+});
+
+test.each([
+  ["pending", "rotary-laser-transfer-1"],
+  ["declined", "mitre-saw-transfer-2"],
+])("one request is %s", (state, id) => {
+  expect(idsOf(transfers.filter((transfer) => transfer.state === state))).toEqual([id]);
+});
+
+test.each([
+  ["in_service", "rotary-laser-2"],
+  ["retired", "old-grinder"],
+])("one tool is %s", (status, id) => {
+  expect(idsOf(tools.filter((tool) => tool.status === status))).toEqual([id]);
+});
+
+test("two consumables are low", () => {
+  expect(idsOf(tools.filter(({ stock }) => isLowStock(stock)))).toEqual([
+    "deck-screws",
+    "saw-blades",
+  ]);
+});
+
+test("today's work still falls today when seeded just after midnight", () => {
+  const now = new Date(2027, 0, 5, 0, 10).getTime();
+
+  expect(new Date(minutesAgo(240)(now)).getDate()).toBe(5);
+});
