@@ -1,0 +1,3 @@
+export { type Coded, type CodeIndex, indexCodes, updateIndex } from "./code-index";
+export { isRetailBarcode, tidyCode } from "./label";
+export { codeFoundBy, type CodeLookup, lookUpCode, MAX_SUGGESTIONS } from "./look-up";
