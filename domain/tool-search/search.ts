@@ -14,8 +14,12 @@ export interface Catalog extends Directory {
   categories: ReadonlyMap<string, Category>;
 }
 
-/** The tools that have every word of the query. With no words, all of them. */
-export type ToolSearch = (catalog: Catalog, query: string) => readonly Tool[];
+export interface ToolSearch {
+  /** The tools that have every word of the query. With no words, all of them. */
+  find(catalog: Catalog, query: string): readonly Tool[];
+  /** Does ahead of time what the first keystroke would. It may be given part of the tools. */
+  prepare(catalog: Catalog): void;
+}
 
 interface PreparedTool {
   tool: Tool;
@@ -68,8 +72,8 @@ function isSameCatalog(a: Catalog, b: Catalog): boolean {
 }
 
 /**
- * Prepares nothing until the first word is typed. After that it prepares a tool again only when
- * its object is replaced, or its holder or category is renamed.
+ * Prepares nothing unasked, so it costs start-up nothing. A tool is prepared again only when its
+ * object is replaced, or its holder or category is renamed.
  */
 export function createToolSearch(): ToolSearch {
   const vocabulary = createVocabulary();
@@ -90,7 +94,7 @@ export function createToolSearch(): ToolSearch {
     });
   }
 
-  return (catalog, query) => {
+  function find(catalog: Catalog, query: string): readonly Tool[] {
     const words = query.split(/\s+/).flatMap((word) => fold(word).trim() || []);
     if (words.length === 0) return catalog.tools;
 
@@ -100,5 +104,7 @@ export function createToolSearch(): ToolSearch {
     const terms = termsOf(words, vocabulary);
     const found = terms.reduce(havingAny, latest.tools);
     return wordStartsFirst(found, terms).map(({ tool }) => tool);
-  };
+  }
+
+  return { find, prepare };
 }
