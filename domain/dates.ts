@@ -1,0 +1,42 @@
+import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
+import { format } from "date-fns/format";
+import { isSameYear } from "date-fns/isSameYear";
+import { parseISO } from "date-fns/parseISO";
+
+// Everything here is in the viewer's time zone.
+
+/** A calendar day as it is stored: "2027-01-31". */
+export function dayOf(time: number | Date): string {
+  return format(time, "yyyy-MM-dd");
+}
+
+/** The first moment of a stored day. */
+export function startOf(day: string): number {
+  return parseISO(day).getTime();
+}
+
+/** "7:41 AM". */
+export function formatTime(time: number): string {
+  return format(time, "h:mm a");
+}
+
+/** "Today", "Yesterday", "Mon, Jan 4" or "Jan 4, 2026". */
+export function formatDay(time: number, now: number): string {
+  const daysAgo = differenceInCalendarDays(now, time);
+  if (daysAgo === 0) return "Today";
+  if (daysAgo === 1) return "Yesterday";
+  return format(time, isSameYear(time, now) ? "EEE, MMM d" : "MMM d, yyyy");
+}
+
+/** "Today, 7:41 AM". */
+export function formatMoment(time: number, now: number): string {
+  return `${formatDay(time, now)}, ${formatTime(time)}`;
+}
+
+/** To follow the word "since": "today, 7:41 AM", "yesterday", "Monday" or "Mon, Jan 4". */
+export function formatSince(time: number, now: number): string {
+  const daysAgo = differenceInCalendarDays(now, time);
+  if (daysAgo === 0) return `today, ${formatTime(time)}`;
+  if (daysAgo === 1) return "yesterday";
+  return daysAgo > 1 && daysAgo < 7 ? format(time, "EEEE") : formatDay(time, now);
+}

@@ -1,0 +1,26 @@
+import { oldestFirst } from "./ordering";
+import type { OfKind, OrderedRecord, RecordKind, RecordState, ToolRecord } from "./records";
+
+/** A record as history shows it. "queued" is one that the server has given no verdict yet. */
+export type HistoryEntry = OrderedRecord & {
+  state: RecordState | "queued";
+  reason: string | null;
+  decidedBy: string | null;
+};
+
+export type EntryOf<Kind extends RecordKind> = OfKind<HistoryEntry, Kind>;
+
+/** One tool's entries of one kind, newest first. The server's copy of a record wins. */
+export function historyOf<Kind extends RecordKind>(
+  { toolId, kind }: { toolId: string; kind: Kind },
+  stored: readonly ToolRecord[],
+  queued: readonly HistoryEntry[],
+): EntryOf<Kind>[] {
+  const wanted = [...queued, ...stored].filter(
+    (entry): entry is EntryOf<Kind> => entry.toolId === toolId && entry.kind === kind,
+  );
+  const onceEach = new Map(wanted.map((entry) => [entry.id, entry]));
+  return [...onceEach.values()]
+    .filter((entry) => entry.state !== "refused")
+    .sort((a, b) => oldestFirst(b, a));
+}

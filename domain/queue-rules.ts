@@ -1,0 +1,87 @@
+import type { Mirror } from "./mirror";
+import { photosOf, type QueueItem, type RecordItem, toolIdOf } from "./queue-item";
+import type { CapturedRecord } from "./records";
+import { syncedId, unsyncedIdOf } from "./unsynced";
+
+function withSyncedProjects(record: CapturedRecord, { projects }: Mirror): CapturedRecord {
+  if (record.kind !== "transfer") return record;
+  return {
+    ...record,
+    fromId: record.fromId && syncedId(record.fromId, projects),
+    toId: record.toId && syncedId(record.toId, projects),
+  };
+}
+
+/** The ids of the tool and of any holders that an item needs the server to be done with. */
+function needsOf(item: QueueItem, mirror: Mirror): (string | null)[] {
+  if (item.type === "newTool") return [];
+  const record = withSyncedProjects(item.record, mirror);
+  return record.kind === "transfer" ? [record.toolId, record.fromId, record.toId] : [record.toolId];
+}
+
+/** The ids that later items must wait for because of this one. */
+function holdsOf(item: QueueItem): string[] {
+  const { stage } = item.progress;
+  if (item.type === "record") {
+    return stage === "waiting" || stage === "sent" ? [item.record.toolId] : [];
+  }
+  const { id, holder } = item.tool;
+  const newProject = holder.type === "newProject" ? [unsyncedIdOf(holder.name)] : [];
+  return stage === "accepted" ? newProject : [id, ...newProject];
+}
+
+/** The waiting items that nothing holds up, oldest first. Each is for a different tool. */
+export function readyToSend(items: readonly QueueItem[], mirror: Mirror): QueueItem[] {
+  const held = new Set<string | null>();
+  const ready: QueueItem[] = [];
+  for (const item of items) {
+    const isHeld = needsOf(item, mirror).some((id) => held.has(id));
+    if (item.progress.stage === "waiting" && !isHeld) ready.push(item);
+    for (const id of holdsOf(item)) held.add(id);
+  }
+  return ready;
+}
+
+/** The record as it goes out: after this phone's own earlier work on the tool, with real ids. */
+export function recordToSend(
+  item: RecordItem,
+  items: readonly QueueItem[],
+  mirror: Mirror,
+): CapturedRecord {
+  let { followsAt } = item.record;
+  for (const other of items) {
+    const isEarlierWork = other.capturedAt < item.capturedAt && toolIdOf(other) === toolIdOf(item);
+    if (isEarlierWork && other.type === "record" && other.progress.stage === "accepted") {
+      followsAt = Math.max(followsAt ?? 0, other.progress.orderedAt);
+    }
+  }
+  return withSyncedProjects({ ...item.record, followsAt }, mirror);
+}
+
+/** Items that the mirror now shows by itself, whose photos are up and that nothing waits behind. */
+export function settledItems(
+  items: readonly QueueItem[],
+  uploaded: ReadonlySet<string>,
+  mirror: Mirror,
+): QueueItem[] {
+  const waiting = items.filter(({ progress }) => progress.stage === "waiting");
+  const toolsWithWaitingWork = new Set(waiting.map(toolIdOf));
+
+  return items.filter((item) => {
+    if (item.progress.stage !== "accepted") return false;
+    const mirroredRevision = mirror.toolsById.get(toolIdOf(item))?.revision ?? 0;
+    return (
+      mirroredRevision >= item.progress.toolRevision &&
+      photosOf(item).every((key) => uploaded.has(key)) &&
+      !toolsWithWaitingWork.has(toolIdOf(item))
+    );
+  });
+}
+
+/** The queued work on a tool that has not reached the server. It stands or falls with the tool. */
+export function dependentsOf(item: QueueItem, items: readonly QueueItem[]): RecordItem[] {
+  if (item.type !== "newTool") return [];
+  return items
+    .filter((other) => other.type === "record")
+    .filter(({ record }) => record.toolId === item.tool.id);
+}
