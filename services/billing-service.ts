@@ -1,0 +1,22 @@
+import { AppError } from "@/domain/app-error";
+
+export type BillingStatus = { isConnected: false } | { isConnected: true; pricePerSeat: string };
+
+/** The app store's billing. Its receipts mean nothing until the server has checked them. */
+export interface BillingService {
+  getStatus(): Promise<BillingStatus>;
+  purchase(seats: number): Promise<{ receipt: string }>;
+  restore(): Promise<{ receipt: string } | null>;
+}
+
+function refuse(): Promise<never> {
+  return Promise.reject(
+    new AppError("no-store", "Pro can't be bought here. Ask support about it."),
+  );
+}
+
+export const noStoreBilling: BillingService = {
+  getStatus: () => Promise.resolve({ isConnected: false }),
+  purchase: refuse,
+  restore: refuse,
+};

@@ -1,0 +1,23 @@
+import { type FirebaseOptions, initializeApp } from "firebase/app";
+import { type Auth, initializeAuth, type Persistence } from "firebase/auth";
+import { type Firestore, getFirestore } from "firebase/firestore";
+import { type Functions, getFunctions } from "firebase/functions";
+
+export interface FirebaseClient {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}
+
+export function createFirebaseClient(
+  options: FirebaseOptions,
+  persistence: Persistence,
+  appName = "toolhand",
+): FirebaseClient {
+  const app = initializeApp(options, appName);
+  return {
+    auth: initializeAuth(app, { persistence }),
+    firestore: getFirestore(app),
+    functions: getFunctions(app),
+  };
+}

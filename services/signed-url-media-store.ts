@@ -1,0 +1,85 @@
+import DataLoader from "dataloader";
+
+import { AppError } from "@/domain/app-error";
+import { MAX_URLS_A_CALL } from "@/domain/limits";
+import type { OutputOf } from "@/domain/operations";
+import { UPLOAD_HEADERS } from "@/domain/operations/photos";
+
+import { callOperation } from "./api.service";
+import { noConnection } from "./connection-errors";
+import type { FirebaseClient } from "./firebase";
+import type { MediaStore, Uploader } from "./media-store";
+
+/** Long enough for a screenful of tiles to ask, so that they share one signing call. */
+const GATHER_MS = 40;
+const ALREADY_STORED = 412;
+const UPLOAD_GRACE_MS = 20_000;
+const SLOWEST_BYTES_A_MS = 2;
+
+interface Upload {
+  key: string;
+  bytes: number;
+}
+
+interface SignedUrl {
+  url: string;
+  goodUntil: number;
+}
+
+type Sign<Request> = (companyId: string, requests: Request[]) => Promise<OutputOf<"signUploads">>;
+
+function signerOf<Request extends { key: string }>(
+  sign: Sign<Request>,
+): DataLoader<Request, SignedUrl> {
+  async function signAll(requests: readonly Request[]): Promise<(SignedUrl | Error)[]> {
+    const companyId = requests[0]?.key.split("/")[1] ?? "";
+    const { urls, lifetimeMs } = await sign(companyId, [...requests]);
+    const goodUntil = Date.now() + lifetimeMs / 2;
+    return requests.map(({ key }) => {
+      const url = urls[key];
+      return url ? { url, goodUntil } : new Error(`No URL was signed for ${key}`);
+    });
+  }
+
+  return new DataLoader(signAll, {
+    cache: false,
+    maxBatchSize: MAX_URLS_A_CALL,
+    batchScheduleFn: (send) => setTimeout(send, GATHER_MS),
+  });
+}
+
+/** Keeps photos in any S3-compatible bucket, through URLs that the server signs. */
+export function createSignedUrlMediaStore(
+  firebase: FirebaseClient,
+  uploader: Uploader,
+): MediaStore {
+  const uploadSigner = signerOf<Upload>((companyId, uploads) =>
+    callOperation(firebase, companyId, "signUploads", { uploads }),
+  );
+  const downloadSigner = signerOf<{ key: string }>((companyId, requests) =>
+    callOperation(firebase, companyId, "signDownloads", { keys: requests.map(({ key }) => key) }),
+  );
+  const downloadUrls = new Map<string, SignedUrl>();
+
+  async function put(localUri: string, key: string): Promise<void> {
+    const bytes = await uploader.sizeOf(localUri);
+    const { url } = await uploadSigner.load({ key, bytes });
+    const signal = AbortSignal.timeout(UPLOAD_GRACE_MS + Math.ceil(bytes / SLOWEST_BYTES_A_MS));
+    const status = await uploader
+      .put(localUri, url, { headers: UPLOAD_HEADERS, signal })
+      .catch(() => Promise.reject(noConnection()));
+
+    const isStored = (status >= 200 && status < 300) || status === ALREADY_STORED;
+    if (!isStored) throw new AppError("unexpected", `The photo store answered ${status}.`);
+  }
+
+  async function getUrl(key: string): Promise<string> {
+    const known = downloadUrls.get(key);
+    if (known && known.goodUntil > Date.now()) return known.url;
+    const signed = await downloadSigner.load({ key });
+    downloadUrls.set(key, signed);
+    return signed.url;
+  }
+
+  return { put, getUrl };
+}
