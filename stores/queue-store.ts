@@ -1,0 +1,17 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import type { QueueItem } from "@/domain/queue-item";
+
+/** What is on disk, and never more: a change shows here only after it has been written. */
+export interface QueueState {
+  /** Oldest first. */
+  items: readonly QueueItem[];
+  /** The keys of this phone's photos and thumbnails that have reached the bucket. */
+  uploaded: ReadonlySet<string>;
+}
+
+export type QueueStore = StoreApi<QueueState>;
+
+export function createQueueStore(): QueueStore {
+  return createStore<QueueState>(() => ({ items: [], uploaded: new Set() }));
+}

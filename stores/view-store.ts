@@ -1,0 +1,28 @@
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { type CompanyView, viewOf } from "@/domain/company-view";
+import type { Owner } from "@/domain/photo-keys";
+
+import type { MirrorStore } from "./mirror-store";
+import type { QueueStore } from "./queue-store";
+
+export type ViewStore = StoreApi<CompanyView | null>;
+
+/** Follows the mirror and the queue, so the overlay is worked out once for all screens. */
+export function createViewStore(mirror: MirrorStore, queue: QueueStore, owner: Owner): ViewStore {
+  const current = (): CompanyView | null =>
+    viewOf(mirror.getState(), queue.getState().items, owner);
+  const view = createStore(current);
+
+  mirror.subscribe(() => view.setState(current(), true));
+  queue.subscribe((state, before) => {
+    if (state.items !== before.items) view.setState(current(), true);
+  });
+  return view;
+}
+
+/** Company screens open only once there is a view, and a view never goes back to null. */
+export function loaded(view: CompanyView | null): CompanyView {
+  if (!view) throw new Error("The company has not loaded yet.");
+  return view;
+}

@@ -1,0 +1,83 @@
+import { AppError, parseInput } from "@/domain/app-error";
+import type { NewTool } from "@/domain/new-tool";
+import { type NewToolItem, photosOf, type QueueItem, WAITING } from "@/domain/queue-item";
+import { dependentsOf } from "@/domain/queue-rules";
+import { captureRecord, type RecordEntry, recordEntrySchema } from "@/domain/record-entry";
+import type { Tool } from "@/domain/tool";
+import { loaded } from "@/stores/view-store";
+
+import { parseNewTool } from "./field-work";
+import type { Workspace } from "./workspace";
+
+/** Puts a refused item back in line, in its old place in time. A second tap changes nothing. */
+async function requeue(
+  { outbox, services }: Workspace,
+  itemId: string,
+  correct: (item: QueueItem) => QueueItem,
+): Promise<void> {
+  const photosBefore = outbox.queue.items.filter(({ id }) => id === itemId).flatMap(photosOf);
+  await outbox.queue.update([itemId], (refused) => {
+    if (refused.progress.stage !== "refused") return refused;
+    const item = { ...correct(refused), progress: WAITING };
+    // The server keeps a refused record under its id, so the next try needs another.
+    return item.type === "record"
+      ? { ...item, record: { ...item.record, id: services.newId() } }
+      : item;
+  });
+  await outbox.releasePhotos(photosBefore);
+}
+
+export function retryItem(workspace: Workspace, itemId: string): Promise<void> {
+  return requeue(workspace, itemId, (item) => item);
+}
+
+export async function correctNewTool(
+  workspace: Workspace,
+  itemId: string,
+  given: NewTool,
+): Promise<void> {
+  const tool = parseNewTool(workspace, given);
+  await requeue(workspace, itemId, (item) => {
+    if (item.type !== "newTool") return item;
+    return { ...item, toolName: tool.name, tool: { ...tool, id: item.tool.id } };
+  });
+}
+
+export async function correctRecord(
+  workspace: Workspace,
+  itemId: string,
+  given: RecordEntry,
+): Promise<void> {
+  const entry = parseInput(recordEntrySchema, given);
+  const tool = loaded(workspace.view.getState()).toolById(entry.toolId);
+  if (!tool) throw new AppError("not-found", "This tool is no longer in the inventory.");
+
+  await requeue(workspace, itemId, (item) => {
+    if (item.type !== "record") return item;
+    const { capturedAt, followsAt } = item.record;
+    const record = captureRecord(entry, { owner: workspace.owner, tool, capturedAt, followsAt });
+    return { ...item, record };
+  });
+}
+
+/** For a new tool that turns out to be one the company has: its queued work goes to that tool. */
+export async function moveWorkToExistingTool(
+  { outbox }: Workspace,
+  refused: NewToolItem,
+  existing: Tool,
+): Promise<void> {
+  const work = dependentsOf(refused, outbox.queue.items);
+  const firstTransfer = work.find(({ record }) => record.kind === "transfer");
+  const origin = { fromType: existing.holderType, fromId: existing.holderId };
+
+  await outbox.queue.update(
+    work.map(({ id }) => id),
+    (item) => {
+      if (item.type !== "record") return item;
+      const moved = { ...item.record, toolId: existing.id };
+      const record = item.id === firstTransfer?.id ? { ...moved, ...origin } : moved;
+      return { ...item, toolName: existing.name, record };
+    },
+  );
+  await outbox.discard(refused);
+}

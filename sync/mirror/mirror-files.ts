@@ -1,0 +1,128 @@
+import { z } from "zod";
+
+import { categorySchema } from "@/domain/category";
+import { companySchema } from "@/domain/company";
+import { memberSchema } from "@/domain/member";
+import { byId, withTools } from "@/domain/mirror";
+import { projectSchema } from "@/domain/project";
+import { transferSchema } from "@/domain/records";
+import type { Tool } from "@/domain/tool";
+import type { MirrorState, MirrorStore } from "@/stores/mirror-store";
+import { fileFormat } from "@/sync/file-format";
+import { createTurns } from "@/sync/in-turn";
+import type { SyncServices } from "@/sync/sync-services";
+import { logUnexpected } from "@/sync/worker";
+
+const SAVE_DELAY_MS = 500;
+const TOOLS_A_PART = 1000;
+const SPARE_PARTS = 50;
+
+const indexFile = fileFormat(
+  1,
+  z.object({
+    company: companySchema.nullable(),
+    members: z.array(memberSchema),
+    projects: z.array(projectSchema),
+    categories: z.array(categorySchema),
+    requests: z.array(transferSchema),
+    isComplete: z.boolean(),
+    cursor: z.object({ updatedAt: z.number(), id: z.string() }).nullable(),
+    parts: z.array(z.string()),
+  }),
+);
+
+// Each tool was parsed when it arrived. Parsing them all again would slow every start-up.
+const partFile = fileFormat(1, z.custom<Tool[]>(Array.isArray));
+
+/**
+ * The mirror on disk: an index that lists parts, each holding some tools. A save adds one part with
+ * the tools that changed, so it costs the same in a large company as in a small one.
+ */
+export class MirrorFiles {
+  private readonly inTurn = createTurns();
+  private parts: string[] = [];
+  private savedTools: MirrorState["toolsById"] = new Map();
+  private timer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly services: Pick<SyncServices, "files" | "newId">,
+    private readonly folder: string,
+    private readonly store: MirrorStore,
+  ) {}
+
+  /** If any file is missing or damaged the mirror stays empty, and the first load rebuilds it. */
+  async load(): Promise<void> {
+    const { files } = this.services;
+    const index = await indexFile.read(files, `${this.folder}/index.json`);
+    if (!index) return;
+    const { parts, members, projects, categories, ...rest } = index;
+    const tools = await Promise.all(parts.map((name) => partFile.read(files, this.pathOf(name))));
+    if (!tools.every((part) => part !== null)) return;
+
+    this.store.setState((empty) => ({
+      ...withTools(empty, tools.flat()),
+      ...rest,
+      members: byId(members),
+      projects: byId(projects),
+      categories: byId(categories),
+    }));
+    this.parts = parts;
+    this.savedTools = this.store.getState().toolsById;
+  }
+
+  saveSoon(): void {
+    this.timer ??= setTimeout(() => void this.flush(), SAVE_DELAY_MS);
+  }
+
+  /** A save that fails loses nothing: the last index stands, and the server has the rest. */
+  flush(): Promise<void> {
+    const isDue = this.timer !== undefined;
+    clearTimeout(this.timer);
+    this.timer = undefined;
+    return this.inTurn(async () => {
+      if (isDue) await this.save(this.store.getState()).catch(logUnexpected);
+    });
+  }
+
+  private async save({ tools, toolsById, ...rest }: MirrorState): Promise<void> {
+    const { files } = this.services;
+    const startsAfresh =
+      this.parts.length === 0 || this.parts.length > tools.length / TOOLS_A_PART + SPARE_PARTS;
+    const changed = tools.filter((tool) => startsAfresh || this.savedTools.get(tool.id) !== tool);
+    const parts = [...(startsAfresh ? [] : this.parts), ...(await this.writeParts(changed))];
+
+    await indexFile.write(files, `${this.folder}/index.json`, {
+      ...rest,
+      members: [...rest.members.values()],
+      projects: [...rest.projects.values()],
+      categories: [...rest.categories.values()],
+      requests: [...rest.requests],
+      parts,
+    });
+    this.parts = parts;
+    this.savedTools = toolsById;
+    if (startsAfresh) await this.removeUnlistedParts();
+  }
+
+  private async writeParts(tools: readonly Tool[]): Promise<string[]> {
+    const names: string[] = [];
+    for (let start = 0; start < tools.length; start += TOOLS_A_PART) {
+      const name = `${this.services.newId()}.json`;
+      const part = tools.slice(start, start + TOOLS_A_PART);
+      await partFile.write(this.services.files, this.pathOf(name), part);
+      names.push(name);
+    }
+    return names;
+  }
+
+  private async removeUnlistedParts(): Promise<void> {
+    const { files } = this.services;
+    for (const name of await files.list(`${this.folder}/tools`)) {
+      if (!this.parts.includes(name)) await files.remove(this.pathOf(name));
+    }
+  }
+
+  private pathOf(part: string): string {
+    return `${this.folder}/tools/${part}`;
+  }
+}

@@ -1,0 +1,88 @@
+import { AppError } from "@/domain/app-error";
+import { type Owner, ownPhotoPrefix, photoKeyFor, thumbnailKeyOf } from "@/domain/photo-keys";
+import type { QueueStore } from "@/stores/queue-store";
+import { diskFull } from "@/sync/file-format";
+import { outboxFolder } from "@/sync/folders";
+import type { SyncServices } from "@/sync/sync-services";
+
+/** An empty file with this ending stands beside each photo that has reached the bucket. */
+const UPLOADED = ".uploaded";
+
+export interface ResizedPhoto {
+  fullUri: string;
+  thumbnailUri: string;
+}
+
+/** Photos taken on this phone that a queued item or a draft still needs. */
+export class OwnPhotos {
+  private readonly folder: string;
+  private readonly prefix: string;
+
+  constructor(
+    private readonly services: SyncServices,
+    private readonly owner: Owner,
+    private readonly store: QueueStore,
+  ) {
+    this.folder = `${outboxFolder(owner)}/photos`;
+    this.prefix = ownPhotoPrefix(owner);
+  }
+
+  async load(): Promise<void> {
+    const names = await this.services.files.list(this.folder);
+    const keys = names
+      .filter((name) => name.endsWith(UPLOADED))
+      .map((name) => this.prefix + name.slice(0, -UPLOADED.length));
+    this.store.setState(({ uploaded }) => ({ uploaded: new Set([...uploaded, ...keys]) }));
+  }
+
+  /** Takes a photo out of the cache, which the system may purge, and gives it its key. */
+  async keep({ fullUri, thumbnailUri }: ResizedPhoto): Promise<string> {
+    const { files, now, newId } = this.services;
+    const key = photoKeyFor(this.owner, `${now()}-${newId()}`);
+    await files.copyIn(fullUri, this.pathOf(key)).catch(diskFull);
+    await files.copyIn(thumbnailUri, this.pathOf(thumbnailKeyOf(key))).catch(diskFull);
+    return key;
+  }
+
+  async keysTakenBefore(time: number): Promise<string[]> {
+    const names = await this.services.files.list(this.folder);
+    const ids = new Set(names.map((name) => name.replace(/\..*/, "")));
+    return [...ids]
+      .filter((id) => Number.parseInt(id, 10) < time)
+      .map((id) => photoKeyFor(this.owner, id));
+  }
+
+  async uriOf(key: string): Promise<string | null> {
+    return key.startsWith(this.prefix) ? this.services.files.uriOf(this.pathOf(key)) : null;
+  }
+
+  isUploaded(key: string): boolean {
+    return this.store.getState().uploaded.has(key);
+  }
+
+  async upload(key: string): Promise<void> {
+    if (this.isUploaded(key)) return;
+    const uri = await this.uriOf(key);
+    if (!uri)
+      throw new AppError("not-found", "Its photo is no longer on this device. Take a new one.");
+
+    await this.services.media.put(uri, key);
+    await this.services.files.writeText(this.pathOf(key) + UPLOADED, "").catch(diskFull);
+    this.store.setState(({ uploaded }) => ({ uploaded: new Set(uploaded).add(key) }));
+  }
+
+  async remove(photoKey: string): Promise<void> {
+    const keys = [photoKey, thumbnailKeyOf(photoKey)];
+    for (const key of keys) {
+      await this.services.files.remove(this.pathOf(key));
+      await this.services.files.remove(this.pathOf(key) + UPLOADED);
+    }
+    this.store.setState(({ uploaded }) => ({
+      uploaded: new Set([...uploaded].filter((key) => !keys.includes(key))),
+    }));
+  }
+
+  private pathOf(key: string): string {
+    return `${this.folder}/${key.slice(this.prefix.length)}`;
+  }
+}

@@ -1,0 +1,122 @@
+import { createStore } from "zustand/vanilla";
+
+import { type User, userSchema } from "@/domain/user";
+import { signOutOfFirebase, watchSignIn, watchUser } from "@/services/auth.service";
+import type { Stop } from "@/services/listen";
+
+import { fileFormat } from "./file-format";
+import { mirrorFolder, userFolder } from "./folders";
+import { createTurns } from "./in-turn";
+import type { SyncServices } from "./sync-services";
+import { logUnexpected } from "./worker";
+import { Workspace } from "./workspace";
+
+const LAST_USER_PATH = "last-user.json";
+const lastUserFile = fileFormat(1, userSchema);
+
+export type SessionState =
+  | { status: "starting" }
+  | { status: "signedOut" }
+  /** Signed in, and the server has not yet said who this is. */
+  | { status: "connecting" }
+  | { status: "noCompany"; user: User }
+  | { status: "inCompany"; user: User; workspace: Workspace }
+  /** The device's storage could not be read. */
+  | { status: "failed"; error: unknown };
+
+/** Who is using the app, and the workspace that goes with that. */
+export class Session {
+  readonly store = createStore<SessionState>(() => ({ status: "starting" }));
+  private readonly inTurn = createTurns();
+  private stopWatchingSignIn: Stop | undefined;
+  private stopWatchingUser: Stop | undefined;
+
+  constructor(readonly services: SyncServices) {}
+
+  get workspace(): Workspace | null {
+    const state = this.store.getState();
+    return state.status === "inCompany" ? state.workspace : null;
+  }
+
+  /** Opens as the last user without waiting for Firebase, which can take a minute on a bad link. */
+  start(): void {
+    this.change(async () => {
+      const lastUser = await lastUserFile.read(this.services.files, LAST_USER_PATH);
+      if (lastUser) await this.enter(lastUser);
+    });
+    this.stopWatchingSignIn = watchSignIn(this.services.firebase, (id) => this.follow(id));
+  }
+
+  stop(): Promise<void> {
+    this.stopWatchingSignIn?.();
+    this.stopWatchingUser?.();
+    return this.inTurn(async () => {
+      const { workspace } = this;
+      this.store.setState({ status: "starting" }, true);
+      await workspace?.close();
+    });
+  }
+
+  /** Unsent work stays on the phone, and goes out when the same user signs in again. */
+  signOut(): Promise<void> {
+    return signOutOfFirebase(this.services.firebase);
+  }
+
+  /** For a deleted account: signs out and removes its unsent work too. */
+  async erase(userId: string): Promise<void> {
+    await this.signOut();
+    await this.inTurn(async () => {
+      await this.leave({ status: "signedOut" });
+      await this.services.files.removeFolder(userFolder(userId));
+    });
+  }
+
+  private follow(userId: string | null): void {
+    this.stopWatchingUser?.();
+    this.change(async () => {
+      const state = this.store.getState();
+      if ("user" in state && state.user.id === userId) return this.workspace?.connect();
+      await this.services.files.remove(LAST_USER_PATH);
+      await this.leave({ status: userId ? "connecting" : "signedOut" });
+    });
+    if (!userId) return;
+
+    this.stopWatchingUser = watchUser(this.services.firebase, userId, (user) => {
+      this.change(() => (user ? this.confirm(user) : this.signOut()));
+    });
+  }
+
+  private async confirm(user: User): Promise<void> {
+    await lastUserFile.write(this.services.files, LAST_USER_PATH, user).catch(logUnexpected);
+    await this.enter(user);
+    this.workspace?.connect();
+  }
+
+  private async enter(user: User): Promise<void> {
+    const { id: userId, companyId } = user;
+    if (companyId === null) return this.leave({ status: "noCompany", user });
+
+    if (this.workspace && this.workspace.owner.companyId !== companyId) {
+      await this.leave({ status: "connecting" });
+    }
+    const workspace =
+      this.workspace ?? (await Workspace.open(this.services, { userId, companyId }));
+    this.store.setState({ status: "inCompany", user, workspace }, true);
+  }
+
+  /** Someone who signs out or is removed leaves no copy of the company's data behind. */
+  private async leave(next: SessionState): Promise<void> {
+    const { workspace } = this;
+    this.store.setState(next, true);
+    if (!workspace) return;
+    await workspace.close();
+    await this.services.files.removeFolder(mirrorFolder(workspace.owner));
+  }
+
+  private change(task: () => Promise<void>): void {
+    this.inTurn(task).catch((error: unknown) => {
+      void this.workspace?.close();
+      this.store.setState({ status: "failed", error }, true);
+    });
+  }
+}

@@ -1,0 +1,82 @@
+import type { Owner } from "@/domain/photo-keys";
+import { type Stop, stopAll } from "@/services/listen";
+import { createLinkStore } from "@/stores/link-store";
+import { createMirrorStore } from "@/stores/mirror-store";
+import { createViewStore, type ViewStore } from "@/stores/view-store";
+
+import { mirrorFolder } from "./folders";
+import { startLiveSync } from "./live-sync";
+import { Histories } from "./mirror/histories";
+import { MirrorFiles } from "./mirror/mirror-files";
+import { Thumbnails } from "./mirror/thumbnails";
+import { Outbox } from "./outbox/outbox";
+import type { SyncServices } from "./sync-services";
+import { logUnexpected, type Worker } from "./worker";
+
+/** A link that hangs reports nothing, so this much silence counts as no signal. */
+const SILENCE_MS = 8000;
+
+/** One user's data in one company, on this device. */
+export class Workspace {
+  readonly mirror = createMirrorStore();
+  readonly link = createLinkStore();
+  readonly view: ViewStore;
+  readonly outbox: Outbox;
+  readonly histories: Histories;
+  readonly thumbnails: Thumbnails;
+  isClosed = false;
+
+  private readonly mirrorFiles: MirrorFiles;
+  private readonly stops: Stop[] = [];
+  private liveSync: Worker | undefined;
+
+  private constructor(
+    readonly services: SyncServices,
+    readonly owner: Owner,
+  ) {
+    this.outbox = new Outbox(services, owner);
+    this.view = createViewStore(this.mirror, this.outbox.store, owner);
+    this.histories = new Histories(services, owner);
+    this.thumbnails = new Thumbnails(services, owner);
+    this.mirrorFiles = new MirrorFiles(services, mirrorFolder(owner), this.mirror);
+  }
+
+  /** Opens from disk alone, so that a cold start never waits for the network. */
+  static async open(services: SyncServices, owner: Owner): Promise<Workspace> {
+    const workspace = new Workspace(services, owner);
+    const { outbox, mirror, mirrorFiles, link, stops } = workspace;
+    await Promise.all([outbox.load(), mirrorFiles.load().catch(logUnexpected)]);
+
+    const silence = setTimeout(() => {
+      if (link.getState().connection === "connecting") link.setState({ connection: "offline" });
+    }, SILENCE_MS);
+    stops.push(
+      () => clearTimeout(silence),
+      mirror.subscribe(() => mirrorFiles.saveSoon()),
+    );
+    return workspace;
+  }
+
+  /** Starts syncing. Call it only once Firebase says that the workspace's owner is signed in. */
+  connect(): void {
+    this.liveSync ??= startLiveSync(this);
+  }
+
+  /** Tries everything now, and picks up work that another browser tab has queued. */
+  async wake(): Promise<void> {
+    await this.outbox.load().catch(logUnexpected);
+    if (!this.isClosed) this.liveSync?.wake();
+  }
+
+  saveMirror(): Promise<void> {
+    return this.mirrorFiles.flush();
+  }
+
+  async close(): Promise<void> {
+    this.isClosed = true;
+    this.liveSync?.stop();
+    stopAll(this.stops)();
+    this.thumbnails.close();
+    await Promise.all([this.mirrorFiles.flush(), this.histories.close()]);
+  }
+}
