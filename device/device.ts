@@ -1,0 +1,40 @@
+import type { Persistence } from "firebase/auth";
+import type { ComponentType } from "react";
+
+import type { FileStore } from "@/services/file-store";
+import type { Uploader } from "@/services/media-store";
+
+export interface DateFieldProps {
+  label: string;
+  /** A calendar day: "2027-01-31". */
+  value: string;
+  /** A browser gives "" while the day is half typed. */
+  onChange: (day: string) => void;
+  latest?: string;
+  error?: string | null;
+}
+
+export interface PickedContact {
+  name: string;
+  emails: string[];
+}
+
+export interface SharedFile {
+  name: string;
+  text: string;
+}
+
+/** The few things that a phone and a browser do differently. Null means this device can't. */
+export interface Device {
+  files: FileStore;
+  uploader: Uploader;
+  thumbnailCapBytes: number;
+  sessionPersistence: Persistence;
+  DateField: ComponentType<DateFieldProps>;
+  /** The share sheet on a phone, a download in a browser. */
+  shareCsv: (file: SharedFile) => Promise<void>;
+  /** Resolves with null if the user backs out. */
+  pickContact: (() => Promise<PickedContact | null>) | null;
+  /** The lines of text in a photo. */
+  readPlate: ((uri: string) => Promise<string[]>) | null;
+}

@@ -1,0 +1,20 @@
+import type { Device } from "@/device/device";
+
+import { pickContact } from "./contacts";
+import { DateField } from "./date-field";
+import { phoneFiles } from "./files";
+import { readPlate } from "./plate-reader";
+import { securePersistence } from "./session-persistence";
+import { shareCsv } from "./share-csv";
+import { phoneUploader } from "./uploader";
+
+export const phoneDevice: Device = {
+  files: phoneFiles,
+  uploader: phoneUploader,
+  thumbnailCapBytes: 150_000_000,
+  sessionPersistence: securePersistence,
+  DateField,
+  shareCsv,
+  pickContact,
+  readPlate,
+};
