@@ -1,0 +1,49 @@
+import type { LinkingOptions } from "@react-navigation/native";
+import { createURL } from "expo-linking";
+
+import type { StackParams } from "./routes";
+
+/** Each screen's address: a link into the phone app, and a page of the web admin. */
+const ADDRESSES: LinkingOptions<StackParams>["config"] = {
+  // Back from a screen opened by its address leads to the tabs.
+  initialRouteName: "Tabs",
+  screens: {
+    SignIn: "sign-in",
+    Connecting: "connecting",
+    Start: "start",
+    LeftoverWork: "unsent-work",
+    Join: "join/:code",
+    Tabs: {
+      screens: { Inventory: "inventory", Crew: "crew", Projects: "projects", Activity: "activity" },
+    },
+    Scan: "scan",
+    AddTool: "add-tool",
+    ToolDetail: "tools/:toolId",
+    EditTool: "tools/:toolId/edit",
+    ServiceEntry: "tools/:toolId/service",
+    Note: "tools/:toolId/note",
+    Transfer: {
+      path: "transfer/:toolIds",
+      parse: { toolIds: (text) => text.split(",") },
+      stringify: { toolIds: (ids: string[]) => ids.join(",") },
+    },
+    PendingSync: "pending-sync",
+    Approvals: "approvals",
+    Member: "crew/:memberId",
+    Invite: "invite",
+    Project: "projects/:projectId",
+    ProjectForm: "project-form",
+    Import: "import",
+    Settings: "settings",
+    Categories: "categories",
+    Plan: "plan",
+    Guide: "guide",
+    Support: "support",
+    SupportDesk: "support-desk",
+    DeleteAccount: "delete-account",
+  },
+};
+
+export function createLinking(webUrl: string): LinkingOptions<StackParams> {
+  return { prefixes: [createURL("/"), webUrl], config: ADDRESSES };
+}

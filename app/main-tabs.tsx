@@ -1,0 +1,36 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+
+import { TabBar } from "@/components/navigation/tab-bar";
+import { isAdmin } from "@/domain/permissions";
+import { useMe } from "@/hooks/use-company-view";
+import { useFirstTab } from "@/hooks/use-first-tab";
+import { useLayout } from "@/hooks/use-layout";
+
+import type { TabParams } from "./routes";
+import { ActivityScreen } from "./screens/activity-screen";
+import { CrewScreen } from "./screens/crew-screen";
+import { InventoryScreen } from "./screens/inventory-screen";
+import { ProjectsScreen } from "./screens/projects-screen";
+
+const Tabs = createBottomTabNavigator<TabParams>();
+
+export function MainTabs(): ReactElement {
+  const me = useMe();
+  const { isWide } = useLayout();
+  const firstTab = useFirstTab();
+
+  return (
+    <Tabs.Navigator
+      initialRouteName={firstTab}
+      backBehavior={isWide ? "fullHistory" : "firstRoute"}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => (isWide ? null : <TabBar {...props} />)}
+    >
+      <Tabs.Screen name="Inventory" component={InventoryScreen} />
+      <Tabs.Screen name="Crew" component={CrewScreen} />
+      <Tabs.Screen name="Projects" component={ProjectsScreen} />
+      {isAdmin(me) && <Tabs.Screen name="Activity" component={ActivityScreen} />}
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,103 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import type { ReactElement } from "react";
+
+import { useLoadedWorkspace } from "@/hooks/use-loaded-workspace";
+import { useSessionState, useUser } from "@/hooks/use-session";
+import { WorkspaceContext } from "@/hooks/use-workspace";
+
+import { MainTabs } from "./main-tabs";
+import type { StackParams } from "./routes";
+import { AddToolScreen } from "./screens/add-tool-screen";
+import { ApprovalsScreen } from "./screens/approvals-screen";
+import { CategoriesScreen } from "./screens/categories-screen";
+import { ConnectingScreen } from "./screens/connecting-screen";
+import { DeleteAccountScreen } from "./screens/delete-account-screen";
+import { EditToolScreen } from "./screens/edit-tool-screen";
+import { GuideScreen } from "./screens/guide-screen";
+import { ImportScreen } from "./screens/import-screen";
+import { InviteScreen } from "./screens/invite-screen";
+import { JoinScreen } from "./screens/join-screen";
+import { LeftoverWorkScreen } from "./screens/leftover-work-screen";
+import { MemberScreen } from "./screens/member-screen";
+import { NoteScreen } from "./screens/note-screen";
+import { PendingSyncScreen } from "./screens/pending-sync-screen";
+import { PlanScreen } from "./screens/plan-screen";
+import { ProjectFormScreen } from "./screens/project-form-screen";
+import { ProjectScreen } from "./screens/project-screen";
+import { ScanScreen } from "./screens/scan-screen";
+import { ServiceEntryScreen } from "./screens/service-entry-screen";
+import { SettingsScreen } from "./screens/settings-screen";
+import { SignInScreen } from "./screens/sign-in-screen";
+import { StartScreen } from "./screens/start-screen";
+import { SupportDeskScreen } from "./screens/support-desk-screen";
+import { SupportScreen } from "./screens/support-screen";
+import { ToolDetailScreen } from "./screens/tool-detail-screen";
+import { TransferScreen } from "./screens/transfer-screen";
+import { SidebarLayout } from "./sidebar-layout";
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+/** A screen exists only for those who may use it, so no link or stale history can reach it. */
+export function RootNavigator(): ReactElement {
+  const { status } = useSessionState();
+  const user = useUser();
+  const { workspace, role } = useLoadedWorkspace();
+  const isConnecting = status === "connecting" || (status === "inCompany" && !workspace);
+
+  return (
+    <WorkspaceContext value={workspace}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        // An address opened before sign-in is opened again after it.
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        layout={({ children }) => <SidebarLayout>{children}</SidebarLayout>}
+      >
+        {status === "signedOut" && <Stack.Screen name="SignIn" component={SignInScreen} />}
+        {isConnecting && <Stack.Screen name="Connecting" component={ConnectingScreen} />}
+        {workspace && (
+          <>
+            <Stack.Screen name="Tabs" component={MainTabs} />
+            <Stack.Screen name="ToolDetail" component={ToolDetailScreen} />
+            <Stack.Screen name="PendingSync" component={PendingSyncScreen} />
+            <Stack.Screen name="Member" component={MemberScreen} />
+            <Stack.Screen name="Project" component={ProjectScreen} />
+            <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="Plan" component={PlanScreen} />
+            <Stack.Screen name="Guide" component={GuideScreen} />
+            <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>
+              <Stack.Screen name="Scan" component={ScanScreen} />
+              <Stack.Screen name="AddTool" component={AddToolScreen} />
+              <Stack.Screen name="EditTool" component={EditToolScreen} />
+              <Stack.Screen name="Transfer" component={TransferScreen} />
+              <Stack.Screen name="ServiceEntry" component={ServiceEntryScreen} />
+              <Stack.Screen name="Note" component={NoteScreen} />
+              <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
+            </Stack.Group>
+          </>
+        )}
+        {role === "admin" && (
+          <>
+            <Stack.Screen name="Approvals" component={ApprovalsScreen} />
+            <Stack.Screen name="Invite" component={InviteScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen name="Categories" component={CategoriesScreen} />
+          </>
+        )}
+        {user?.isSupportStaff && <Stack.Screen name="SupportDesk" component={SupportDeskScreen} />}
+        {status === "noCompany" && (
+          <>
+            <Stack.Screen name="Start" component={StartScreen} />
+            <Stack.Screen name="LeftoverWork" component={LeftoverWorkScreen} />
+          </>
+        )}
+        {user && (
+          <>
+            <Stack.Screen name="Support" component={SupportScreen} />
+            <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+          </>
+        )}
+        <Stack.Screen name="Join" component={JoinScreen} />
+      </Stack.Navigator>
+    </WorkspaceContext>
+  );
+}

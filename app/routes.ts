@@ -1,0 +1,54 @@
+import type { NavigatorScreenParams } from "@react-navigation/native";
+import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+
+/** Opens a form on a refused item of the queue, to correct it. */
+interface Correction {
+  correctItemId?: string;
+}
+
+export type TabParams = {
+  Inventory: { show?: "lowStock" | "needsHolder" | "inService" } | undefined;
+  Crew: undefined;
+  Projects: undefined;
+  Activity: undefined;
+};
+
+export type StackParams = {
+  SignIn: undefined;
+  Connecting: undefined;
+  Start: undefined;
+  LeftoverWork: undefined;
+  Join: { code: string };
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Scan: undefined;
+  ToolDetail: { toolId: string };
+  AddTool: (Correction & { code?: string }) | undefined;
+  EditTool: { toolId: string };
+  Transfer: Correction & { toolIds: string[] };
+  ServiceEntry: Correction & { toolId: string };
+  Note: { toolId: string };
+  PendingSync: undefined;
+  Approvals: undefined;
+  Member: { memberId: string };
+  Invite: undefined;
+  Project: { projectId: string };
+  ProjectForm: { projectId?: string } | undefined;
+  Import: undefined;
+  Settings: undefined;
+  Categories: undefined;
+  Plan: { blocked?: "tool" | "import" | "restore" } | undefined;
+  Guide: undefined;
+  Support: { topic?: "pro" } | undefined;
+  SupportDesk: { userId?: string } | undefined;
+  DeleteAccount: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+// This types useNavigation() everywhere, with no import from app/.
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackParams {}
+  }
+}

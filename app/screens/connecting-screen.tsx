@@ -1,0 +1,34 @@
+import type { ReactElement } from "react";
+
+import { AuthLayout } from "@/components/ui/auth-layout";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import { useCountdown } from "@/hooks/use-countdown";
+import { useSession } from "@/hooks/use-session";
+
+const PATIENT_SECONDS = 10;
+
+/** Shown only the first time on a device. After that the app opens from its own copy. */
+export function ConnectingScreen(): ReactElement {
+  const session = useSession();
+  const isSlow = useCountdown(PATIENT_SECONDS).secondsLeft === 0;
+
+  return (
+    <AuthLayout title="Opening Toolhand">
+      {isSlow ? (
+        <>
+          <Banner
+            tone="amber"
+            icon="cloud-off"
+            title="Still trying"
+            text="The first start on this device needs signal. It will carry on by itself when you are in range."
+          />
+          <Button label="Sign out" variant="neutral" onPress={() => void session.signOut()} />
+        </>
+      ) : (
+        <SkeletonRows count={2} label="Loading your company" />
+      )}
+    </AuthLayout>
+  );
+}

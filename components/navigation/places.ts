@@ -1,0 +1,17 @@
+import type { IconName } from "@/components/ui/icon";
+
+/** The icon of each place that the tabs or the sidebar lead to. Its label is its name. */
+export const PLACE_ICONS = {
+  Inventory: "handyman",
+  Crew: "groups",
+  Projects: "apartment",
+  Activity: "history",
+  Import: "upload-file",
+  Settings: "settings",
+} as const satisfies Record<string, IconName>;
+
+export type Place = keyof typeof PLACE_ICONS;
+
+export function isPlace(name: string | undefined): name is Place {
+  return name !== undefined && name in PLACE_ICONS;
+}

@@ -1,0 +1,85 @@
+import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Badge } from "@/components/ui/badge";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { useCompanyView } from "@/hooks/use-company-view";
+import { colors, radius, spacing, TIGHT_FONT_SCALE, touch } from "@/theme";
+
+import { isPlace, PLACE_ICONS } from "./places";
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const requestCount = useCompanyView((view) => view.requests.length);
+
+  function open({ key, name }: { key: string; name: string }): void {
+    navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, position) => {
+        const isCurrent = position === state.index;
+        const color = isCurrent ? colors.brand : colors.textMuted;
+        const waiting = route.name === "Activity" ? requestCount : 0;
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            aria-selected={isCurrent}
+            aria-label={waiting > 0 ? `${route.name}, ${waiting} awaiting approval` : route.name}
+            onPress={() => open(route)}
+            style={styles.tab}
+          >
+            {isCurrent && <View style={styles.marker} />}
+            <View>
+              {isPlace(route.name) && (
+                <Icon name={PLACE_ICONS[route.name]} size={26} color={color} />
+              )}
+              <Badge count={waiting} style={styles.badge} />
+            </View>
+            <Text
+              variant="caption"
+              weight={isCurrent ? "bold" : "medium"}
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+            >
+              {route.name}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: "row",
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  tab: {
+    flex: 1,
+    minHeight: touch.main,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.xxs,
+    paddingVertical: spacing.sm,
+    outlineOffset: -2,
+  },
+  marker: {
+    position: "absolute",
+    top: -1,
+    width: 44,
+    height: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.brand,
+  },
+  badge: { position: "absolute", top: -4, left: 18 },
+});

@@ -1,0 +1,72 @@
+import { Image, type ImageContentFit } from "expo-image";
+import type { ReactElement } from "react";
+import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { thumbnailKeyOf } from "@/domain/photo-keys";
+import { usePhotoSource } from "@/hooks/use-photo-source";
+import { colors, radius } from "@/theme";
+
+interface PhotoProps {
+  /** Null shows a placeholder. */
+  photoKey: string | null;
+  /** A full photo shows its thumbnail until it has loaded. */
+  quality?: "thumbnail" | "full";
+  fit?: ImageContentFit;
+  /** Makes it a rounded square of this size. Otherwise the style sizes it. */
+  size?: number;
+  /** Leave it out where the words beside the photo say what it shows. */
+  label?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Photo({
+  photoKey,
+  quality = "thumbnail",
+  fit = "cover",
+  size,
+  label,
+  style,
+}: PhotoProps): ReactElement {
+  const square = size !== undefined && { width: size, height: size, borderRadius: radius.input };
+  const description = label
+    ? ({ role: "img", accessible: true, "aria-label": label } as const)
+    : {};
+  return (
+    <View {...description} style={[styles.frame, square, style]}>
+      <Icon
+        name={photoKey ? "image" : "handyman"}
+        size={size ? size * 0.45 : 44}
+        color={colors.borderStrong}
+      />
+      {photoKey && <Layer imageKey={thumbnailKeyOf(photoKey)} fit={fit} />}
+      {photoKey && quality === "full" && <Layer imageKey={photoKey} fit={fit} />}
+    </View>
+  );
+}
+
+function Layer({ imageKey, fit }: { imageKey: string; fit: ImageContentFit }): ReactElement | null {
+  const { uri, tryAgainLater } = usePhotoSource(imageKey);
+  if (!uri) return null;
+  return (
+    <Image
+      // A signed URL changes each time, so the cache goes by the key.
+      source={{ uri, cacheKey: imageKey }}
+      recyclingKey={imageKey}
+      cachePolicy="memory-disk"
+      contentFit={fit}
+      accessibilityLabel=""
+      onError={tryAgainLater}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    alignItems: "center",
+    justifyContent: "center",
+    overflow: "hidden",
+    backgroundColor: colors.fill,
+  },
+});

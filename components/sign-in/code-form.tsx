@@ -1,0 +1,76 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { InlineError } from "@/components/ui/inline-error";
+import { useToast } from "@/components/ui/toast";
+import { isPassing, parseInput } from "@/domain/app-error";
+import { SIGN_IN_CODE_LENGTH } from "@/domain/limits";
+import { operations } from "@/domain/operations";
+import { useAction } from "@/hooks/use-action";
+import { useCountdown } from "@/hooks/use-countdown";
+import { useSignIn } from "@/hooks/use-sign-in";
+
+import { CodeBoxes } from "./code-boxes";
+
+const SECONDS_BEFORE_RESEND = 30;
+
+interface CodeFormProps {
+  email: string;
+  onChangeEmail: () => void;
+}
+
+export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement {
+  const { requestCode, verifyCode } = useSignIn();
+  const toast = useToast();
+  const wait = useCountdown(SECONDS_BEFORE_RESEND);
+  const [code, setCode] = useState("");
+
+  const verify = useAction(async (typed: string) => {
+    parseInput(operations.verifySignInCode.input, { email, code: typed });
+    await verifyCode(email, typed);
+  });
+  const resend = useAction(async () => {
+    verify.clearProblem();
+    await requestCode(email);
+    setCode("");
+    wait.restart();
+    toast("We sent a new code.");
+  });
+
+  function type(typed: string): void {
+    if (typed === code) return;
+    setCode(typed);
+    verify.clearProblem();
+    if (typed.length === SIGN_IN_CODE_LENGTH) void verify.run(typed);
+  }
+
+  const canRetry = verify.problem !== null && isPassing(verify.problem);
+  const clock = `0:${String(wait.secondsLeft).padStart(2, "0")}`;
+  return (
+    <>
+      <CodeBoxes code={code} isWrong={verify.problem !== null && !canRetry} onChange={type} />
+      <InlineError message={(verify.problem ?? resend.problem)?.message} />
+      <Button
+        label={canRetry ? "Try again" : "Sign in"}
+        loading={verify.isRunning}
+        onPress={() => void verify.run(code)}
+      />
+      <View style={styles.links}>
+        <Button label="Use another email" variant="link" size="medium" onPress={onChangeEmail} />
+        <Button
+          label={wait.secondsLeft > 0 ? `Resend in ${clock}` : "Resend code"}
+          variant="link"
+          size="medium"
+          disabled={wait.secondsLeft > 0}
+          loading={resend.isRunning}
+          onPress={() => void resend.run()}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
+});

@@ -1,0 +1,60 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+
+import { Button } from "@/components/ui/button";
+import { FormTextField } from "@/components/ui/form-text-field";
+import { isPassing } from "@/domain/app-error";
+import { operations } from "@/domain/operations";
+import { useAction } from "@/hooks/use-action";
+import { useSignIn } from "@/hooks/use-sign-in";
+
+interface EmailFormProps {
+  lastEmail: string;
+  onSent: (email: string) => void;
+}
+
+export function EmailForm({ lastEmail, onSent }: EmailFormProps): ReactElement {
+  const { requestCode } = useSignIn();
+  const form = useForm({
+    resolver: zodResolver(operations.requestSignInCode.input),
+    defaultValues: { email: lastEmail },
+  });
+  const send = useAction(async (email: string) => {
+    await requestCode(email);
+    onSent(email);
+  });
+  const submit = form.handleSubmit(({ email }) => send.run(email));
+
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="email"
+        label="Email"
+        placeholder="name@company.com"
+        error={send.problem?.message}
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onChangeText={send.clearProblem}
+        onSubmitEditing={() => void submit()}
+      />
+      <Button
+        label={send.problem && isPassing(send.problem) ? "Try again" : "Email me a code"}
+        loading={send.isRunning}
+        onPress={() => void submit()}
+      />
+      {send.problem?.code === "too-many" && (
+        <Button
+          label="I already have a code"
+          variant="link"
+          size="medium"
+          onPress={() => void form.handleSubmit(({ email }) => onSent(email))()}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm } from "react-hook-form";
+
+import { Button } from "@/components/ui/button";
+import { FormTextField } from "@/components/ui/form-text-field";
+import { InlineError } from "@/components/ui/inline-error";
+import { type InputOf, operations } from "@/domain/operations";
+import { useAction } from "@/hooks/use-action";
+import { useCall } from "@/hooks/use-call";
+
+/** The app moves on by itself, once the server says that the user has a company. */
+export function CreateCompanyForm(): ReactElement {
+  const call = useCall();
+  const form = useForm({
+    resolver: zodResolver(operations.createCompany.input),
+    defaultValues: { companyName: "", memberName: "" },
+  });
+  const create = useAction((names: InputOf<"createCompany">) => call("createCompany", names));
+  const submit = form.handleSubmit((names) => create.run(names));
+
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name="companyName"
+        label="Company name"
+        autoCapitalize="words"
+        autoComplete="organization"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus("memberName")}
+      />
+      <FormTextField
+        control={form.control}
+        name="memberName"
+        label="Your name"
+        hint="Your crew sees this on every hand-over."
+        autoCapitalize="words"
+        autoComplete="name"
+        enterKeyHint="done"
+        onSubmitEditing={() => void submit()}
+      />
+      <InlineError message={create.problem?.message} />
+      <Button label="Create company" loading={create.isRunning} onPress={() => void submit()} />
+    </>
+  );
+}

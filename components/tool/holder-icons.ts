@@ -1,0 +1,8 @@
+import type { IconName } from "@/components/ui/icon";
+import type { HolderType } from "@/domain/holder";
+
+export const HOLDER_ICONS: Record<HolderType, IconName> = {
+  member: "person",
+  project: "apartment",
+  none: "warehouse",
+};

@@ -1,0 +1,40 @@
+import { useStore } from "zustand";
+
+import type { Company } from "@/domain/company";
+import type { CompanyView } from "@/domain/company-view";
+import { type Directory, type Holder, holderName } from "@/domain/holder";
+import type { Member } from "@/domain/member";
+import type { Tool } from "@/domain/tool";
+import { loaded } from "@/stores/view-store";
+
+import { useWorkspace } from "./use-workspace";
+
+/** Picks a part of the mirror, with the queue laid over it. `pick` must not build a new object. */
+export function useCompanyView<Part>(pick: (view: CompanyView) => Part): Part {
+  return useStore(useWorkspace().view, (view) => pick(loaded(view)));
+}
+
+export function useCompany(): Company {
+  return useCompanyView((view) => view.company);
+}
+
+export function useMe(): Member {
+  return useCompanyView((view) => view.me);
+}
+
+export function useTool(id: string | null): Tool | undefined {
+  return useCompanyView((view) => (id === null ? undefined : view.toolById(id)));
+}
+
+export function useDirectory(): Directory {
+  const members = useCompanyView((view) => view.members);
+  const projects = useCompanyView((view) => view.projects);
+  return { members, projects };
+}
+
+/** Names holders as the viewer would: "You", "Ana Reyes", "Harbor Clinic". */
+export function useHolderName(): (holder: Holder) => string {
+  const directory = useDirectory();
+  const { userId } = useWorkspace().owner;
+  return (holder) => holderName(holder, directory, userId);
+}

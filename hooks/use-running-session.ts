@@ -1,0 +1,42 @@
+import { randomUUID } from "expo-crypto";
+import { addNetworkStateListener } from "expo-network";
+import { useEffect, useState } from "react";
+import { AppState } from "react-native";
+
+import { Session } from "@/sync/session";
+
+import type { Services } from "./use-services";
+
+function createSession({ firebase, media, device }: Services): Session {
+  const { files, thumbnailCapBytes } = device;
+  return new Session({
+    firebase,
+    media,
+    files,
+    thumbnailCapBytes,
+    now: () => Date.now(),
+    newId: randomUUID,
+  });
+}
+
+/** Runs the session for as long as the app is mounted, and wakes it when signal may be back. */
+export function useRunningSession(services: Services): Session {
+  const [session] = useState(() => createSession(services));
+
+  useEffect(() => {
+    session.start();
+    const network = addNetworkStateListener(({ isConnected }) => {
+      if (isConnected) void session.workspace?.wake();
+    });
+    const appState = AppState.addEventListener("change", (state) => {
+      void (state === "active" ? session.workspace?.wake() : session.workspace?.saveMirror());
+    });
+    return () => {
+      network.remove();
+      appState.remove();
+      void session.stop();
+    };
+  }, [session]);
+
+  return session;
+}
