@@ -1,0 +1,167 @@
+import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
+import { Bytes, doc, setDoc } from "firebase/firestore";
+
+import { textField } from "@/domain/fields";
+import {
+  MAX_COST_CENTS,
+  MAX_STOCK_AMOUNT,
+  MAX_TEXT_LENGTH,
+  MAX_TRANSFER_PHOTOS,
+} from "@/domain/limits";
+import { serviceTypeSchema, stockChangeTypeSchema } from "@/domain/records";
+import { aNote, aPhotoKey, aServiceEntry, aStockChange, aTransfer } from "@/tests/support/builders";
+
+import { asSent, setUpWorld, without } from "./world";
+
+const { as } = setUpWorld();
+
+const own = aPhotoKey();
+const bens = aPhotoKey("photo", "ben");
+const tooLong = "a".repeat(MAX_TEXT_LENGTH + 1);
+
+/** Ana sends a good record but for the given fields. */
+function send(built, fields = {}) {
+  const { path, data } = asSent(built);
+  return setDoc(doc(as("Ana"), path), { ...data, ...fields });
+}
+
+describe.each([aTransfer(), aServiceEntry(), aStockChange(), aNote()])(
+  "a $kind record",
+  (built) => {
+    test.each([
+      ["a known earlier event", { followsAt: new Date() }],
+      ["times from a clock that is years out", { capturedAt: new Date(0), sentAt: new Date(0) }],
+    ])("is accepted with %s", (_what, fields) => assertSucceeds(send(built, fields)));
+
+    test.each([
+      ["a verdict of its own", { state: "applied" }],
+      ["a place in time of its own", { orderedAt: new Date() }],
+      ["an id that is not its document's", { id: "other" }],
+      ["another kind", { kind: "other" }],
+      ["another company's id", { companyId: "zenith" }],
+      ["a path for a tool id", { toolId: "drill/parts/chuck" }],
+      ["a tool id that Firestore reserves", { toolId: "__drill__" }],
+      ["an empty tool id", { toolId: "" }],
+      ["a tool id of 129 characters", { toolId: "a".repeat(129) }],
+      ["a number for a tool id", { toolId: 7 }],
+      ["a number for its capture time", { capturedAt: 1 }],
+      ["text for the event that it follows", { followsAt: "today" }],
+      ["no sending time", { sentAt: null }],
+      ["an arrival time from the phone", { createdAt: new Date() }],
+    ])("is denied with %s", (_what, fields) => assertFails(send(built, fields)));
+
+    test.each(Object.keys(asSent(built).data))("is denied without %s", (field) => {
+      const { path, data } = asSent(built);
+
+      return assertFails(setDoc(doc(as("Ana"), path), without(field, data)));
+    });
+
+    test("is denied under an id with a space in it", () => {
+      const { path, data } = asSent(built);
+
+      return assertFails(setDoc(doc(as("Ana"), `${path} 2`), { ...data, id: `${data.id} 2` }));
+    });
+  },
+);
+
+describe("a transfer", () => {
+  test.each([
+    ["the most photos", { photoKeys: Array(MAX_TRANSFER_PHOTOS).fill(own) }],
+    ["nobody as its destination", { toType: "none", toId: null }],
+    ["a member at each end", { fromType: "member", fromId: "ana", toType: "member", toId: "ben" }],
+    ["a comment", { comment: "Case is cracked." }],
+    ["a place", { lat: 47.6062, lng: -122.3321 }],
+    ["the furthest place north-east", { lat: 90, lng: 180 }],
+    ["the furthest place south-west", { lat: -90, lng: -180 }],
+  ])("is accepted with %s", (_what, fields) => assertSucceeds(send(aTransfer(), fields)));
+
+  test.each([
+    ["no photo", { photoKeys: [] }],
+    ["one photo too many", { photoKeys: Array(MAX_TRANSFER_PHOTOS + 1).fill(own) }],
+    ["another member's photo first", { photoKeys: [bens, own, own] }],
+    ["another member's photo second", { photoKeys: [own, bens] }],
+    ["another member's photo third", { photoKeys: [own, own, bens] }],
+    ["a photo under another company", { photoKeys: ["companies/zenith/ana/photo.jpg"] }],
+    ["a photo key that climbs out", { photoKeys: ["companies/acme/ana/../ben/photo.jpg"] }],
+    ["a thumbnail for a photo", { photoKeys: ["companies/acme/ana/photo.thumb.jpg"] }],
+    ["a map of photos", { photoKeys: { 0: own } }],
+    ["an unknown kind of destination", { toType: "truck" }],
+    ["a project with no id", { toType: "project", toId: null }],
+    ["nobody with an id", { toType: "none", toId: "clinic" }],
+    ["a path for a destination", { toId: "clinic/rooms/one" }],
+    ["an origin with no id", { fromType: "member", fromId: null }],
+    ["too long a comment", { comment: tooLong }],
+    ["a latitude past the north pole", { lat: 90.1 }],
+    ["a latitude past the south pole", { lat: -90.1 }],
+    ["a longitude out of range", { lng: 180.1 }],
+    ["a latitude that is not a number", { lat: NaN }],
+    ["text for a longitude", { lng: "12" }],
+  ])("is denied with %s", (_what, fields) => assertFails(send(aTransfer(), fields)));
+});
+
+describe("a service entry", () => {
+  test.each([
+    ...serviceTypeSchema.options.map((type) => [`the type ${type}`, { type }]),
+    ["a leap day", { date: "2028-02-29" }],
+    ["a month and day with leading zeros", { date: "2027-08-09" }],
+    ["a cost of nothing", { costCents: 0 }],
+    ["the highest cost", { costCents: MAX_COST_CENTS }],
+    ["a photo", { photoKey: own }],
+  ])("is accepted with %s", (_what, fields) => assertSucceeds(send(aServiceEntry(), fields)));
+
+  test.each([
+    ["a time after its day", { date: "2027-01-04T09:00" }],
+    ["a day that the month lacks", { date: "2027-02-29" }],
+    ["a thirteenth month", { date: "2027-13-01" }],
+    ["an unknown type", { type: "polish" }],
+    ["a negative cost", { costCents: -1 }],
+    ["part of a cent", { costCents: 1.5 }],
+    ["too high a cost", { costCents: MAX_COST_CENTS + 1 }],
+    ["too long a text", { text: tooLong }],
+    ["another member's photo", { photoKey: bens }],
+    ["text for its in-service switch", { setsInService: "yes" }],
+  ])("is denied with %s", (_what, fields) => assertFails(send(aServiceEntry(), fields)));
+});
+
+describe("a stock change", () => {
+  test.each([
+    ...stockChangeTypeSchema.options.map((type) => [`the type ${type}`, { type }]),
+    ["a fraction", { change: -0.5 }],
+    ["the largest gain", { change: MAX_STOCK_AMOUNT }],
+    ["the largest loss", { change: -MAX_STOCK_AMOUNT }],
+  ])("is accepted with %s", (_what, fields) => assertSucceeds(send(aStockChange(), fields)));
+
+  test.each([
+    ["an unknown type", { type: "lost" }],
+    ["too large a gain", { change: MAX_STOCK_AMOUNT + 1 }],
+    ["too large a loss", { change: -MAX_STOCK_AMOUNT - 1 }],
+    ["an amount that is not a number", { change: NaN }],
+    ["text for an amount", { change: "3" }],
+  ])("is denied with %s", (_what, fields) => assertFails(send(aStockChange(), fields)));
+});
+
+describe("a note's text", () => {
+  const longest = (character) => `a${character.repeat(MAX_TEXT_LENGTH - 2)}a`;
+  const CHARACTERS = [
+    ["letters", "a"],
+    ["accented letters", "é"],
+    ["Chinese characters", "锯"],
+    ["emoji", "🔨"],
+    ["line breaks", "\n"],
+  ];
+
+  test.each(CHARACTERS)("can hold as many %s as the app allows", (_what, character) =>
+    assertSucceeds(send(aNote(), { text: textField.parse(longest(character)) })),
+  );
+
+  test.each(CHARACTERS)("cannot hold more %s than the app allows", (_what, character) =>
+    assertFails(send(aNote(), { text: `${longest(character)}a` })),
+  );
+
+  test.each([
+    ["empty", ""],
+    ["null", null],
+    ["a list", ["Chuck sticks."]],
+    ["bytes", Bytes.fromBase64String("AAAA")],
+  ])("cannot be %s", (_what, text) => assertFails(send(aNote(), { text })));
+});
