@@ -1,0 +1,63 @@
+import { MAX_PHOTO_BYTES } from "@/domain/limits";
+import { thumbnailKeyOf } from "@/domain/photo-keys";
+import { outcomeOf, QUIET_PROJECT, testBackend } from "@/tests/support/backend";
+import { makeCompany, photoBy } from "@/tests/support/company";
+
+const backend = testBackend({ projectId: QUIET_PROJECT });
+
+let admin, field;
+beforeAll(async () => {
+  ({ admin, field } = await makeCompany(backend));
+});
+
+const upload = (keys, bytes = 1000) =>
+  backend.call(field, "signUploads", { uploads: keys.map((key) => ({ key, bytes })) });
+const download = (keys) => backend.call(field, "signDownloads", { keys });
+
+describe("uploading", () => {
+  test("a photo and its thumbnail each get a URL for their size", async () => {
+    const photo = photoBy(field);
+    const thumbnail = thumbnailKeyOf(photo);
+
+    const { urls } = await upload([photo, thumbnail], 1234);
+
+    expect(urls).toEqual({
+      [photo]: `https://bucket.test/${photo}?upload=1234`,
+      [thumbnail]: `https://bucket.test/${thumbnail}?upload=1234`,
+    });
+  });
+
+  test("under another member's prefix is refused", async () => {
+    expect(await outcomeOf(upload([photoBy(field), photoBy(admin)]))).toBe("not-allowed");
+  });
+
+  test("under an id that only starts like the caller's is refused", async () => {
+    const key = photoBy({ ...field, id: `${field.id}2` });
+
+    expect(await outcomeOf(upload([key]))).toBe("not-allowed");
+  });
+
+  test.each(["../other/photo.jpg", "page.html"])("to %s is refused", async (name) => {
+    const key = `companies/${field.companyId}/${field.id}/${name}`;
+
+    expect(await outcomeOf(upload([key]))).toBe("invalid");
+  });
+
+  test("more than 5 MB is refused with the limit", async () => {
+    await expect(upload([photoBy(field)], MAX_PHOTO_BYTES + 1)).rejects.toThrow("at most 5 MB");
+  });
+});
+
+describe("downloading", () => {
+  test("a member can see anyone's photos in the company, many to a call", async () => {
+    const keys = [photoBy(admin), photoBy(field)];
+
+    expect(Object.keys((await download(keys)).urls)).toEqual(keys);
+  });
+
+  test("another company's photo is refused", async () => {
+    const outside = photoBy({ ...field, companyId: `${field.companyId}2` });
+
+    expect(await outcomeOf(download([photoBy(field), outside]))).toBe("not-allowed");
+  });
+});
