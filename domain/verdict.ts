@@ -2,7 +2,7 @@ import type { Company } from "./company";
 import { applyServiceEntry, applyTransfer } from "./custody";
 import type { Member } from "./member";
 import { needsApproval } from "./permissions";
-import type { OrderedRecord } from "./records";
+import type { OfKind, OrderedRecord } from "./records";
 import { addToStock } from "./stock";
 import type { Tool } from "./tool";
 
@@ -10,6 +10,11 @@ export const RETIRED_REASON = "The office has retired this tool.";
 
 export type Verdict =
   { state: "applied"; tool: Tool } | { state: "pending" } | { state: "refused"; reason: string };
+
+function applyStockChange(tool: Tool, change: OfKind<OrderedRecord, "stock">): Tool {
+  const stock = tool.stock && addToStock(tool.stock, change);
+  return stock === tool.stock ? tool : { ...tool, stock };
+}
 
 /** The tool after the record. It is the same object when the record changes nothing. */
 export function applyRecord(tool: Tool, record: OrderedRecord): Tool {
@@ -19,7 +24,7 @@ export function applyRecord(tool: Tool, record: OrderedRecord): Tool {
     case "service":
       return applyServiceEntry(tool, record);
     case "stock":
-      return tool.stock ? { ...tool, stock: addToStock(tool.stock, record) } : tool;
+      return applyStockChange(tool, record);
     case "note":
       return tool;
   }
