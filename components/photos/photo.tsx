@@ -17,6 +17,8 @@ interface PhotoProps {
   size?: number;
   /** Leave it out where the words beside the photo say what it shows. */
   label?: string;
+  /** Reports width over height once the photo has loaded. */
+  onShape?: (shape: number) => void;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,6 +28,7 @@ export function Photo({
   fit = "cover",
   size,
   label,
+  onShape,
   style,
 }: PhotoProps): ReactElement {
   const square = size !== undefined && { width: size, height: size, borderRadius: radius.input };
@@ -39,13 +42,17 @@ export function Photo({
         size={size ? size * 0.45 : 44}
         color={colors.borderStrong}
       />
-      {photoKey && <Layer imageKey={thumbnailKeyOf(photoKey)} fit={fit} />}
-      {photoKey && quality === "full" && <Layer imageKey={photoKey} fit={fit} />}
+      {photoKey && <Layer imageKey={thumbnailKeyOf(photoKey)} fit={fit} onShape={onShape} />}
+      {photoKey && quality === "full" && <Layer imageKey={photoKey} fit={fit} onShape={onShape} />}
     </View>
   );
 }
 
-function Layer({ imageKey, fit }: { imageKey: string; fit: ImageContentFit }): ReactElement | null {
+interface LayerProps extends Pick<PhotoProps, "fit" | "onShape"> {
+  imageKey: string;
+}
+
+function Layer({ imageKey, fit, onShape }: LayerProps): ReactElement | null {
   const { uri, tryAgainLater } = usePhotoSource(imageKey);
   if (!uri) return null;
   return (
@@ -55,7 +62,10 @@ function Layer({ imageKey, fit }: { imageKey: string; fit: ImageContentFit }): R
       recyclingKey={imageKey}
       cachePolicy="memory-disk"
       contentFit={fit}
+      // A photo shown whole can be zoomed, so it needs every pixel.
+      allowDownscaling={fit !== "contain"}
       accessibilityLabel=""
+      onLoad={({ source }) => onShape?.(source.width / source.height)}
       onError={tryAgainLater}
       style={StyleSheet.absoluteFill}
     />
