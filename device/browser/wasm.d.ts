@@ -1,0 +1,5 @@
+declare module "*.wasm" {
+  /** The file's address on this site. */
+  const url: string;
+  export default url;
+}
