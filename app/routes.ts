@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { CodeField } from "@/domain/codes";
+
 /** Opens a form on a refused item of the queue, to correct it. */
 interface Correction {
   correctItemId?: string;
@@ -22,7 +24,7 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Scan: undefined;
   ToolDetail: { toolId: string };
-  AddTool: (Correction & { code?: string }) | undefined;
+  AddTool: (Correction & { code?: string; codeField?: CodeField }) | undefined;
   EditTool: { toolId: string };
   Transfer: Correction & { toolIds: string[] };
   ServiceEntry: Correction & { toolId: string };

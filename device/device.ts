@@ -35,6 +35,8 @@ export interface Device {
   shareCsv: (file: SharedFile) => Promise<void>;
   /** Resolves with null if the user backs out. */
   pickContact: (() => Promise<PickedContact | null>) | null;
+  /** Opens the app's page in the system's settings, where a permission can be given. */
+  openSettings: (() => Promise<void>) | null;
   /** The lines of text in a photo. */
   readPlate: ((uri: string) => Promise<string[]>) | null;
 }

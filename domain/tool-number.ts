@@ -11,10 +11,14 @@ const SHORT_LABELS: Record<CodeField, string> = {
 /** The company's own number comes first, because that is the one painted on the tool. */
 const MOST_TELLING_FIRST = ["internalNumber", "tagCode", "serialNumber"] as const;
 
-/** "Serial DW-4471". Long codes share their beginnings, so it is the end that is kept. */
+/** Long codes share their beginnings, so it is the end that is kept. */
+export function shortenCode(code: string): string {
+  return code.length > LONGEST_SHOWN_CODE ? `…${code.slice(-LONGEST_SHOWN_CODE / 2)}` : code;
+}
+
+/** "Serial DW-4471". */
 export function describeCode({ field, code }: ToolCode): string {
-  const isLong = code.length > LONGEST_SHOWN_CODE;
-  return `${SHORT_LABELS[field]} ${isLong ? `…${code.slice(-LONGEST_SHOWN_CODE / 2)}` : code}`;
+  return `${SHORT_LABELS[field]} ${shortenCode(code)}`;
 }
 
 /** What tells a tool from others of its name. Null when it has no code at all. */

@@ -1,7 +1,107 @@
-import type { ReactElement } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { type ReactElement, useEffect, useState } from "react";
 
-import { Screen } from "@/components/ui/screen";
+import type { ScreenProps } from "@/app/routes";
+import { AttachSheet } from "@/components/scan/attach-sheet";
+import { CodeResultSheet } from "@/components/scan/code-result-sheet";
+import { ScanTray } from "@/components/scan/scan-tray";
+import { Scanner } from "@/components/scan/scanner";
+import { DiscardGuard, useDiscardGuard } from "@/components/ui/discard-guard";
+import { SegmentedTabs } from "@/components/ui/segmented-tabs";
+import { useToast } from "@/components/ui/toast";
+import { tidyCode } from "@/domain/code-lookup";
+import { likelyFieldOf, type ScannedCode } from "@/domain/scanning/scanned-code";
+import { describeScan, soleMatchOf, type TrayRow } from "@/domain/scanning/tray";
+import type { Tool } from "@/domain/tool";
+import { useCodeLookup } from "@/hooks/use-code-lookup";
+import { useScanTray } from "@/hooks/use-scan-tray";
 
-export function ScanScreen(): ReactElement {
-  return <Screen title="Scan">{null}</Screen>;
+const MODES = [
+  { value: "one", label: "One tool" },
+  { value: "several", label: "Several" },
+] as const;
+
+const { Success, Warning } = NotificationFeedbackType;
+
+export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
+  const isFocused = useIsFocused();
+  const toast = useToast();
+  const lookUp = useCodeLookup();
+  const tray = useScanTray();
+  const guard = useDiscardGuard(!tray.isEmpty);
+  const [mode, setMode] = useState<"one" | "several">("one");
+  const [news, setNews] = useState<string | null>(null);
+  const [sheet, setSheet] = useState<{ kind: "result" | "attach"; code: ScannedCode } | null>(null);
+  const isGathering = mode === "several";
+
+  useEffect(() => {
+    if (isFocused && tray.isFinished) navigation.goBack();
+  }, [isFocused, navigation, tray.isFinished]);
+
+  function show({ code, tool }: TrayRow): void {
+    if (tool) navigation.push("ToolDetail", { toolId: tool.id });
+    else setSheet({ kind: "result", code });
+  }
+
+  function take(code: ScannedCode, tool: Tool | null): void {
+    // A second label can be read before the first one's screen has covered the camera.
+    if (!navigation.isFocused()) return;
+    void notificationAsync(tool ? Success : Warning);
+    setSheet(null);
+    if (!isGathering) return show({ code, tool });
+
+    setNews(describeScan({ code, tool }, tray));
+    tray.put({ code, tool });
+    // Whoever stopped to type a code or read a plate wants the answer now.
+    if (!tool && code.source !== "barcode") show({ code, tool });
+  }
+
+  function addAsNewTool(code: ScannedCode): void {
+    setSheet(null);
+    navigation.navigate("AddTool", { code: tidyCode(code.text), codeField: likelyFieldOf(code) });
+  }
+
+  return (
+    <>
+      <Scanner
+        isInFront={isFocused && !tray.isFinished}
+        isPaused={sheet !== null || guard.question.visible}
+        header={<SegmentedTabs onDark options={MODES} value={mode} onChange={setMode} />}
+        hint={isGathering && news && !tray.isEmpty ? news : "Any barcode or QR code"}
+        typedCodeAction="Find tool"
+        footer={
+          isGathering && (
+            <ScanTray
+              tray={tray}
+              onSortOut={show}
+              onTransfer={(toolIds) => navigation.navigate("Transfer", { toolIds })}
+            />
+          )
+        }
+        onCode={(code) => take(code, soleMatchOf(lookUp(code.text)))}
+        onClose={() => navigation.goBack()}
+      />
+      <CodeResultSheet
+        code={sheet?.kind === "result" ? sheet.code : null}
+        onPick={take}
+        onAdd={addAsNewTool}
+        onAttach={(code) => setSheet({ kind: "attach", code })}
+        onClose={() => setSheet(null)}
+      />
+      <AttachSheet
+        code={sheet?.kind === "attach" ? sheet.code : null}
+        onAttached={(code, tool) => {
+          toast("Code attached");
+          take(code, tool);
+        }}
+        onClose={() => setSheet(null)}
+      />
+      <DiscardGuard
+        guard={guard}
+        title="Discard these scans?"
+        message="What is in the tray hasn't been transferred."
+      />
+    </>
+  );
 }

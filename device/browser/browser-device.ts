@@ -15,5 +15,6 @@ export const browserDevice: Device = {
   DateField,
   shareCsv: downloadCsv,
   pickContact: null,
+  openSettings: null,
   readPlate: null,
 };

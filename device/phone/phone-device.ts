@@ -1,3 +1,5 @@
+import { Linking } from "react-native";
+
 import type { Device } from "@/device/device";
 
 import { pickContact } from "./contacts";
@@ -16,5 +18,6 @@ export const phoneDevice: Device = {
   DateField,
   shareCsv,
   pickContact,
+  openSettings: () => Linking.openSettings(),
   readPlate,
 };

@@ -1,0 +1,57 @@
+import { type ReactElement, useState } from "react";
+
+import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
+import { InlineError } from "@/components/ui/inline-error";
+import { ListRow } from "@/components/ui/list-row";
+import { RowGroup } from "@/components/ui/row-group";
+import { Section } from "@/components/ui/section";
+import { tidyCode } from "@/domain/code-lookup";
+import { CODE_FIELDS, CODE_LABELS } from "@/domain/codes";
+import { freeFieldFor, type ScannedCode } from "@/domain/scanning/scanned-code";
+import type { Tool } from "@/domain/tool";
+import { shortenCode } from "@/domain/tool-number";
+import { useAttachCode } from "@/hooks/use-attach-code";
+
+import { CodeReadout } from "./code-readout";
+
+interface AttachFormProps {
+  code: ScannedCode;
+  tool: Tool;
+  onAttached: (tool: Tool) => void;
+  onBack: () => void;
+}
+
+export function AttachForm({ code, tool, onAttached, onBack }: AttachFormProps): ReactElement {
+  const [chosen, setChosen] = useState(freeFieldFor(code, tool));
+  const attach = useAttachCode(tool.id, onAttached);
+
+  return (
+    <>
+      <CodeReadout code={code} />
+      <Section label="Save it as">
+        <RowGroup>
+          {CODE_FIELDS.map((field) => (
+            <ListRow
+              key={field}
+              title={CODE_LABELS[field]}
+              subtitle={tool[field] ? `Replaces ${shortenCode(tool[field])}` : "Not set"}
+              checked={field === chosen}
+              onPress={() => setChosen(field)}
+            />
+          ))}
+        </RowGroup>
+      </Section>
+      <InlineError message={attach.problem?.message} />
+      <ButtonRow>
+        <Button label="Back" variant="neutral" disabled={attach.isRunning} onPress={onBack} />
+        <Button
+          label="Attach"
+          disabled={chosen === null}
+          loading={attach.isRunning}
+          onPress={() => chosen && attach.run({ field: chosen, code: tidyCode(code.text) })}
+        />
+      </ButtonRow>
+    </>
+  );
+}

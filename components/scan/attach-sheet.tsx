@@ -1,0 +1,87 @@
+import { type ReactElement, useState } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+
+import { ToolRow } from "@/components/tool/tool-row";
+import { SearchBox } from "@/components/ui/search-box";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { isAdmin } from "@/domain/permissions";
+import { mayAttachTo, type ScannedCode } from "@/domain/scanning/scanned-code";
+import type { Tool } from "@/domain/tool";
+import { NO_FILTER } from "@/domain/tool-search";
+import { useMe, useTool } from "@/hooks/use-company-view";
+import { useToolSearch } from "@/hooks/use-tool-search";
+import { spacing } from "@/theme";
+
+import { AttachForm } from "./attach-form";
+
+interface AttachSheetProps {
+  /** Null hides the sheet. */
+  code: ScannedCode | null;
+  onAttached: (code: ScannedCode, tool: Tool) => void;
+  onClose: () => void;
+}
+
+export function AttachSheet({ code, onAttached, onClose }: AttachSheetProps): ReactElement {
+  const [toolId, setToolId] = useState<string | null>(null);
+  const tool = useTool(toolId);
+
+  return (
+    <Sheet
+      visible={code !== null}
+      title={tool ? `Attach to ${tool.name}` : "Attach to which tool?"}
+      scroll={tool !== undefined}
+      onClose={onClose}
+      onClosed={() => setToolId(null)}
+    >
+      {code && tool ? (
+        <AttachForm
+          code={code}
+          tool={tool}
+          onAttached={(changed) => onAttached(code, changed)}
+          onBack={() => setToolId(null)}
+        />
+      ) : (
+        <ChangeableTools onPick={setToolId} />
+      )}
+    </Sheet>
+  );
+}
+
+function ChangeableTools({ onPick }: { onPick: (toolId: string) => void }): ReactElement {
+  const me = useMe();
+  const [text, setText] = useState("");
+  const tools = useToolSearch({ ...NO_FILTER, text }).filter((tool) => mayAttachTo(me, tool));
+
+  return (
+    <View style={styles.picker}>
+      <View style={styles.search}>
+        <SearchBox label="Search tools" value={text} onChangeText={setText} />
+        {!isAdmin(me) && (
+          <Text variant="label" tone="muted">
+            These are the tools that you added. For another, ask an admin.
+          </Text>
+        )}
+      </View>
+      <FlatList
+        data={tools}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.rows}
+        renderItem={({ item }) => <ToolRow tool={item} onPress={() => onPick(item.id)} />}
+        ListEmptyComponent={
+          <Text tone="muted" align="center" style={styles.empty}>
+            No tools match. Try fewer words.
+          </Text>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A set height keeps the search box still while the matches thin out.
+  picker: { height: 480, flexShrink: 1, paddingBottom: spacing.md },
+  search: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingVertical: spacing.xs },
+  rows: { paddingHorizontal: spacing.sm },
+  empty: { padding: spacing.xxl },
+});

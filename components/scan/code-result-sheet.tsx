@@ -1,0 +1,106 @@
+import type { ReactElement } from "react";
+
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { InlineError } from "@/components/ui/inline-error";
+import { RowGroup } from "@/components/ui/row-group";
+import { Section } from "@/components/ui/section";
+import { Sheet } from "@/components/ui/sheet";
+import { tidyCode } from "@/domain/code-lookup";
+import { MAX_CODE_LENGTH } from "@/domain/limits";
+import { mayAttachTo, type ScannedCode } from "@/domain/scanning/scanned-code";
+import type { Tool } from "@/domain/tool";
+import { formatCount } from "@/domain/wording";
+import { useCodeLookup } from "@/hooks/use-code-lookup";
+import { useCompanyView } from "@/hooks/use-company-view";
+
+import { CodeReadout } from "./code-readout";
+import { FoundToolRow } from "./code-row";
+
+interface NewCodeActionsProps {
+  code: ScannedCode;
+  onAdd: (code: ScannedCode) => void;
+  onAttach: (code: ScannedCode) => void;
+}
+
+interface CodeResultSheetProps extends Omit<NewCodeActionsProps, "code"> {
+  /** Null hides the sheet. */
+  code: ScannedCode | null;
+  onPick: (code: ScannedCode, tool: Tool) => void;
+  onClose: () => void;
+}
+
+function titleOf(matchCount: number, isComplete: boolean): string {
+  if (matchCount > 0) return `${formatCount(matchCount, "tool has", "tools have")} this code`;
+  return isComplete ? "No tool has this code" : "Still loading your tools";
+}
+
+/** For a code that does not lead to exactly one tool. It follows the tools as they load. */
+export function CodeResultSheet({
+  code,
+  onPick,
+  onClose,
+  ...actions
+}: CodeResultSheetProps): ReactElement {
+  const lookUp = useCodeLookup();
+  const isComplete = useCompanyView((view) => view.isComplete);
+  if (!code) return <Sheet visible={false} title="" onClose={onClose} />;
+
+  const { matches, suggestions } = lookUp(code.text);
+  const isMiss = matches.length === 0;
+  const tools = isMiss ? suggestions : matches;
+  return (
+    <Sheet
+      visible
+      title={titleOf(matches.length, isComplete)}
+      onClose={onClose}
+      footer={isMiss && isComplete && <NewCodeActions code={code} {...actions} />}
+    >
+      <CodeReadout code={code} />
+      {isMiss && !isComplete && (
+        <Banner
+          tone="blue"
+          icon="cloud-download"
+          text="Not every tool is on this device yet. With signal, this one shows here as soon as it arrives."
+        />
+      )}
+      {tools.length > 0 && (
+        <Section label={isMiss ? "Is it one of these?" : "Which one is it?"}>
+          <RowGroup>
+            {tools.map((tool) => (
+              <FoundToolRow
+                key={tool.id}
+                tool={tool}
+                text={code.text}
+                onPress={() => onPick(code, tool)}
+              />
+            ))}
+          </RowGroup>
+        </Section>
+      )}
+    </Sheet>
+  );
+}
+
+function NewCodeActions({ code, onAdd, onAttach }: NewCodeActionsProps): ReactElement {
+  const mayAttach = useCompanyView(({ me, tools }) => tools.some((tool) => mayAttachTo(me, tool)));
+  if (tidyCode(code.text).length > MAX_CODE_LENGTH) {
+    const limit = formatCount(MAX_CODE_LENGTH, "character");
+    return <InlineError message={`A tool's code holds at most ${limit}. Scan another label.`} />;
+  }
+
+  return (
+    <>
+      <Button label="Add as new tool" icon="add" onPress={() => onAdd(code)} />
+      {mayAttach && (
+        <Button
+          label="Attach to an existing tool"
+          icon="link"
+          variant="tinted"
+          size="medium"
+          onPress={() => onAttach(code)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ComponentProps, ReactElement } from "react";
+
+import { ToolRow } from "@/components/tool/tool-row";
+import { IconTile } from "@/components/ui/icon-tile";
+import { ListRow } from "@/components/ui/list-row";
+import { codeFoundBy, tidyCode } from "@/domain/code-lookup";
+import { holderOf, STATUS_LABELS, type Tool } from "@/domain/tool";
+import { describeCode } from "@/domain/tool-number";
+import { useHolderName } from "@/hooks/use-company-view";
+
+interface CodeRowProps extends Partial<ComponentProps<typeof ListRow>> {
+  text: string;
+}
+
+/** A tool, with the code that it was found by and where it is. */
+export function FoundToolRow({ tool, text, ...row }: CodeRowProps & { tool: Tool }): ReactElement {
+  const nameOf = useHolderName();
+  const found = codeFoundBy(tool, text);
+  const place = tool.status === "retired" ? STATUS_LABELS.retired : nameOf(holderOf(tool));
+  return (
+    <ToolRow tool={tool} subtitle={found ? `${describeCode(found)} · ${place}` : place} {...row} />
+  );
+}
+
+/** A code that leads to no one tool. */
+export function LoneCodeRow({ text, tone = "grey", ...row }: CodeRowProps): ReactElement {
+  return (
+    <ListRow
+      leading={<IconTile icon="tag" tone={tone} size={56} />}
+      title={tidyCode(text)}
+      {...row}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
+import { type ReactElement, useEffect } from "react";
+import { Keyboard, Modal } from "react-native";
+
+import { tidyCode } from "@/domain/code-lookup";
+import { CODE_LABELS, type CodeField } from "@/domain/codes";
+import type { ScannedCode } from "@/domain/scanning/scanned-code";
+
+import { Scanner } from "./scanner";
+
+interface CodeScannerModalProps {
+  visible: boolean;
+  field: CodeField;
+  onScanned: (code: string) => void;
+  onClose: () => void;
+}
+
+/** Scans one code into a form's field, and closes itself. */
+export function CodeScannerModal({
+  visible,
+  field,
+  onScanned,
+  onClose,
+}: CodeScannerModalProps): ReactElement {
+  const task = `Scan the ${CODE_LABELS[field].toLowerCase()}`;
+
+  useEffect(() => {
+    if (visible) Keyboard.dismiss();
+  }, [visible]);
+
+  function take({ text }: ScannedCode): void {
+    void notificationAsync(NotificationFeedbackType.Success);
+    onScanned(tidyCode(text));
+    onClose();
+  }
+
+  return (
+    <Modal
+      visible={visible}
+      animationType="slide"
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={task}
+      onRequestClose={onClose}
+    >
+      <Scanner
+        isInFront={visible}
+        hint={task}
+        typedCodeAction="Use this code"
+        onCode={take}
+        onClose={onClose}
+      />
+    </Modal>
+  );
+}

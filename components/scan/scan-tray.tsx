@@ -1,0 +1,105 @@
+import type { ReactElement } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Button } from "@/components/ui/button";
+import { IconButton } from "@/components/ui/icon-button";
+import { Pill } from "@/components/ui/pill";
+import { Text } from "@/components/ui/text";
+import { tidyCode } from "@/domain/code-lookup";
+import type { TrayRow } from "@/domain/scanning/tray";
+import { formatCount } from "@/domain/wording";
+import type { ScanTrayState } from "@/hooks/use-scan-tray";
+import { colors, radius, spacing, widths } from "@/theme";
+
+import { FoundToolRow, LoneCodeRow } from "./code-row";
+
+interface ScanTrayProps {
+  tray: ScanTrayState;
+  /** For a row that was set aside. */
+  onSortOut: (row: TrayRow) => void;
+  onTransfer: (toolIds: string[]) => void;
+}
+
+export function ScanTray({ tray, onSortOut, onTransfer }: ScanTrayProps): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const { ready, setAside } = tray;
+  const count = formatCount(ready.length, "tool");
+
+  function renderRow({ item }: { item: TrayRow }): ReactElement {
+    const { code, tool } = item;
+    const name = tool?.name ?? tidyCode(code.text);
+    const action = (
+      <IconButton icon="close" label={`Remove ${name}`} onPress={() => tray.remove(item)} />
+    );
+    const row = { text: code.text, action };
+    const onPress = (): void => onSortOut(item);
+
+    if (!tool)
+      return <LoneCodeRow {...row} tone="amber" subtitle="Tap to sort it out" onPress={onPress} />;
+    if (tool.status !== "retired") return <FoundToolRow {...row} tool={tool} />;
+    return (
+      <FoundToolRow
+        {...row}
+        tool={tool}
+        titleTone="muted"
+        subtitle="Retired, so it can't be transferred"
+        onPress={onPress}
+      />
+    );
+  }
+
+  return (
+    <View style={[styles.tray, { paddingBottom: bottom + spacing.md }]}>
+      <View style={styles.header}>
+        <Text role="heading" variant="heading">
+          {tray.isEmpty ? "Scan the first tool" : `${count} scanned`}
+        </Text>
+        {setAside.length > 0 && <Pill tone="amber" label={`${setAside.length} set aside`} />}
+      </View>
+      <FlatList
+        data={[...ready, ...setAside]}
+        keyExtractor={({ code }) => code.text}
+        renderItem={renderRow}
+        style={styles.rows}
+        ListEmptyComponent={
+          <Text tone="muted" style={styles.empty}>
+            The camera stays on. Scan one after another, then hand them all over at once.
+          </Text>
+        }
+      />
+      {ready.length > 0 && (
+        <Button
+          label={`Transfer ${count}`}
+          icon="swap-horiz"
+          style={styles.transfer}
+          onPress={() => onTransfer(ready.map(({ tool }) => tool.id))}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tray: {
+    width: "100%",
+    maxWidth: widths.form,
+    maxHeight: "42%",
+    alignSelf: "center",
+    gap: spacing.xs,
+    paddingTop: spacing.lg,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  header: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    paddingHorizontal: spacing.lg,
+  },
+  rows: { flexGrow: 0, paddingLeft: spacing.xs },
+  empty: { paddingHorizontal: spacing.md },
+  transfer: { marginHorizontal: spacing.lg },
+});

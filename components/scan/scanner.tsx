@@ -1,0 +1,150 @@
+import type { CameraView } from "expo-camera";
+import { StatusBar } from "expo-status-bar";
+import { type ReactElement, type ReactNode, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Button } from "@/components/ui/button";
+import { certainSerial } from "@/domain/scanning/plate";
+import { likelySerials, type PlateSerial } from "@/domain/scanning/plate-text";
+import type { ScannedCode } from "@/domain/scanning/scanned-code";
+import { useAction } from "@/hooks/use-action";
+import { useCameraAccess } from "@/hooks/use-camera-access";
+import { useCodeLookup } from "@/hooks/use-code-lookup";
+import { useServices } from "@/hooks/use-services";
+import { colors } from "@/theme";
+
+import { CodeCamera } from "./code-camera";
+import { NoCameraCard } from "./no-camera-card";
+import { PlateSheet } from "./plate-sheet";
+import { ScannerBar } from "./scanner-bar";
+import { TypeCodeSheet } from "./type-code-sheet";
+import { Viewfinder } from "./viewfinder";
+
+const PLATE_FAILED = "That didn't work. Read the plate again, or type the code.";
+
+interface ScannerProps {
+  /** A phone runs one camera preview at a time, so a covered scanner gives its own up. */
+  isInFront?: boolean;
+  isPaused?: boolean;
+  header?: ReactNode;
+  hint: string;
+  typedCodeAction: string;
+  footer?: ReactNode;
+  onCode: (code: ScannedCode) => void;
+  onClose: () => void;
+}
+
+/** A full screen that takes a code in any of three ways: by barcode, by plate or by keyboard. */
+export function Scanner({
+  isInFront = true,
+  isPaused = false,
+  header,
+  hint,
+  typedCodeAction,
+  footer,
+  onCode,
+  onClose,
+}: ScannerProps): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const { readPlate } = useServices().device;
+  const lookUp = useCodeLookup();
+  const access = useCameraAccess();
+  const camera = useRef<CameraView>(null);
+  const [hasFailed, setFailed] = useState(false);
+  const [isTorchOn, setTorchOn] = useState(false);
+  const [zoom, setZoom] = useState(0);
+  const [isTyping, setTyping] = useState(false);
+  const [serials, setSerials] = useState<PlateSerial[] | null>(null);
+
+  const plate = useAction(async (read: (uri: string) => Promise<string[]>) => {
+    const photo = await camera.current?.takePictureAsync({ shutterSound: false });
+    const found = likelySerials(photo ? await read(photo.uri) : []);
+    // The user may have left while the plate was being read.
+    if (!camera.current) return;
+
+    const certain = certainSerial(found, lookUp);
+    if (certain) onCode({ text: certain, source: "plate" });
+    else setSerials(found);
+  });
+
+  function give(code: ScannedCode): void {
+    setTyping(false);
+    setSerials(null);
+    plate.clearProblem();
+    onCode(code);
+  }
+
+  function startTyping(): void {
+    setSerials(null);
+    setTyping(true);
+  }
+
+  const state = hasFailed ? "failed" : access.state;
+  return (
+    <View style={[styles.scanner, { paddingTop: top, paddingBottom: footer ? 0 : bottom }]}>
+      {isInFront && <StatusBar style="light" />}
+      {isInFront && state === "granted" && (
+        <CodeCamera
+          ref={camera}
+          isTorchOn={isTorchOn}
+          zoom={zoom}
+          isWanted={!isPaused && !isTyping && !plate.isRunning && serials === null}
+          isKnown={(text) => lookUp(text).matches.length > 0}
+          onCode={(text) => give({ text, source: "barcode" })}
+          onFail={() => setFailed(true)}
+        />
+      )}
+      <ScannerBar
+        isTorchOn={state === "granted" ? isTorchOn : null}
+        onTorch={setTorchOn}
+        onClose={onClose}
+      >
+        {header}
+      </ScannerBar>
+      {state === "granted" || state === "asking" ? (
+        <Viewfinder hint={plate.problem ? PLATE_FAILED : hint} zoom={zoom} onZoom={setZoom}>
+          {readPlate && state === "granted" && (
+            <Button
+              label="Read a plate"
+              icon="document-scanner"
+              variant="onDark"
+              loading={plate.isRunning}
+              onPress={() => plate.run(readPlate)}
+            />
+          )}
+          <Button
+            label="Type a code"
+            icon="keyboard"
+            variant="onDark"
+            disabled={plate.isRunning}
+            onPress={startTyping}
+          />
+        </Viewfinder>
+      ) : (
+        <NoCameraCard
+          reason={state}
+          onRetry={hasFailed ? () => setFailed(false) : access.ask}
+          onType={startTyping}
+        />
+      )}
+      {footer}
+      <TypeCodeSheet
+        visible={isTyping}
+        submitLabel={typedCodeAction}
+        onSubmit={(text) => give({ text, source: "typed" })}
+        onClose={() => setTyping(false)}
+      />
+      <PlateSheet
+        serials={serials}
+        onPick={(text) => give({ text, source: "plate" })}
+        onType={startTyping}
+        onClose={() => setSerials(null)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scanner: { flex: 1, backgroundColor: colors.dark },
+});

@@ -1,0 +1,70 @@
+import type { CodeLookup } from "@/domain/code-lookup";
+import { normalizeCode } from "@/domain/codes";
+import type { Tool } from "@/domain/tool";
+
+import type { ScannedCode } from "./scanned-code";
+
+export interface Scan {
+  code: ScannedCode;
+  /** Null while it is not known which tool was meant. */
+  toolId: string | null;
+}
+
+export interface TrayRow {
+  code: ScannedCode;
+  tool: Tool | null;
+}
+
+export interface Tray {
+  /** The tools to transfer, each once. */
+  ready: (TrayRow & { tool: Tool })[];
+  /** Codes that lead to no one tool, or to a retired one. */
+  setAside: TrayRow[];
+}
+
+interface Known {
+  toolById: (id: string) => Tool | undefined;
+  lookUp: (text: string) => CodeLookup<Tool>;
+}
+
+export function soleMatchOf({ matches }: CodeLookup<Tool>): Tool | null {
+  return matches.length === 1 ? (matches[0] ?? null) : null;
+}
+
+/** A code that was set aside finds its tool by itself once that is added or has loaded. */
+function toolOf({ code, toolId }: Scan, { toolById, lookUp }: Known): Tool | null {
+  return toolId === null ? soleMatchOf(lookUp(code.text)) : (toolById(toolId) ?? null);
+}
+
+/** Newest first. Scanning a code again replaces its earlier scan. */
+export function withScan(scans: readonly Scan[], scan: Scan): Scan[] {
+  const text = normalizeCode(scan.code.text);
+  return [scan, ...scans.filter(({ code }) => normalizeCode(code.text) !== text)];
+}
+
+/** A tool leaves with every one of its labels that was scanned. */
+export function withoutTool(scans: readonly Scan[], toolId: string, known: Known): Scan[] {
+  return scans.filter((scan) => toolOf(scan, known)?.id !== toolId);
+}
+
+export function trayOf(scans: readonly Scan[], known: Known): Tray {
+  const tray: Tray = { ready: [], setAside: [] };
+  const seen = new Set<Tool>();
+  for (const scan of scans) {
+    const tool = toolOf(scan, known);
+    if (tool && seen.has(tool)) continue;
+    if (tool) seen.add(tool);
+
+    if (tool && tool.status !== "retired") tray.ready.push({ code: scan.code, tool });
+    else tray.setAside.push({ code: scan.code, tool });
+  }
+  return tray;
+}
+
+/** What becomes of a scan that is put in this tray, in words. */
+export function describeScan({ tool }: TrayRow, { ready }: Tray): string {
+  if (!tool) return "Code set aside for later";
+  if (tool.status === "retired") return `Retired, set aside: ${tool.name}`;
+  const isRepeat = ready.some((row) => row.tool.id === tool.id);
+  return `${isRepeat ? "Already scanned" : "Added"}: ${tool.name}`;
+}
