@@ -1,0 +1,46 @@
+import { z } from "zod";
+
+const CURRENCY = /^(?:[A-Z]{0,2}[$€£]|USD)\s*|\s*(?:[$€£]|USD)$/gi;
+const LEADING_MINUS = /^(\D*)[-−]/;
+
+/** The ways that people write a number. Each captures its whole part and its fraction. */
+const NOTATIONS = [
+  /^(\d*)(?:\.(\d*))?$/, // 1250.50
+  /^(\d*),(\d{0,2})$/, // 1250,50
+  /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/, // 1,250.50
+  /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/, // 1.250,50
+  /^([1-9]\d{0,2}(?:[\s']\d{3})+)(?:[.,](\d*))?$/, // 1 250,50
+];
+
+/** Every number that the text could mean: "1.250" gives 1.25 and 1250. */
+function readingsOf(typed: string): number[] {
+  if (!/\d/.test(typed)) return [];
+  const sign = LEADING_MINUS.test(typed) ? "-" : "";
+  const digits = typed.replace(LEADING_MINUS, "$1").trim().replace(CURRENCY, "");
+  return NOTATIONS.flatMap((notation) => {
+    const [, whole, fraction = ""] = notation.exec(digits) ?? [];
+    return whole === undefined ? [] : [Number(`${sign}${whole.replace(/\D/g, "")}.${fraction}`)];
+  });
+}
+
+/**
+ * An amount as a person types it, to two decimal places, or null when left blank. Text that could
+ * mean two amounts is refused, because the wrong guess would be out by a thousand times.
+ */
+export const typedAmountField = z
+  .string()
+  .trim()
+  .max(30, "That number is too long.")
+  .transform((typed, context): number | null => {
+    const refuse = (message: string): never => {
+      context.addIssue({ code: "custom", message });
+      return z.NEVER;
+    };
+    if (typed === "") return null;
+
+    const [amount, other] = readingsOf(typed);
+    if (amount === undefined) return refuse("Enter a number, like 40 or 12.50.");
+    const rounded = Number(amount.toFixed(2));
+    if (other !== undefined) return refuse(`That reads two ways. Type ${other} or ${rounded}.`);
+    return rounded === amount ? rounded : refuse("Use at most two decimal places.");
+  });
