@@ -1,0 +1,76 @@
+import { indexCodes, lookUpCode } from "@/domain/code-lookup";
+import { freeFieldFor, mayAttachTo } from "@/domain/scanning/scanned-code";
+import { trayOf, withoutTool, withScan } from "@/domain/scanning/tray";
+import { aMember, aRetiredTool, aTool } from "@/tests/support/builders";
+
+const drill = aTool({ serialNumber: "DW-4471", tagCode: "QR-0012" });
+
+const aScan = (text, toolId = null) => ({ code: { text, source: "barcode" }, toolId });
+const knowing = (...tools) => ({
+  toolById: (id) => tools.find((tool) => tool.id === id),
+  lookUp: (text) => lookUpCode(indexCodes(tools), text),
+});
+
+describe("the tray", () => {
+  const bothLabels = [aScan("DW-4471", "drill"), aScan("QR-0012", "drill")];
+
+  test("holds a tool once when two of its labels are scanned", () => {
+    expect(trayOf(bothLabels, knowing(drill)).ready).toHaveLength(1);
+  });
+
+  test("lets a tool go with all of its labels", () => {
+    expect(withoutTool(bothLabels, "drill", knowing(drill))).toEqual([]);
+  });
+
+  test("sets an unknown code aside once", () => {
+    const scans = withScan([aScan("NEW-1")], aScan("new-1"));
+
+    expect(trayOf(scans, knowing(drill))).toMatchObject({ ready: [], setAside: [{ tool: null }] });
+  });
+
+  test("sets a retired tool aside", () => {
+    const tool = aRetiredTool();
+
+    const tray = trayOf([aScan("QR-0012", tool.id)], knowing(tool));
+
+    expect(tray).toMatchObject({ ready: [], setAside: [{ tool }] });
+  });
+
+  test("sets aside a code that two tools have", () => {
+    const saw = aTool({ id: "saw", internalNumber: "DW-4471" });
+
+    expect(trayOf([aScan("DW-4471")], knowing(drill, saw)).ready).toEqual([]);
+  });
+
+  test("takes in a code that was set aside once a tool has it", () => {
+    expect(trayOf([aScan("QR-0012")], knowing(drill)).ready).toMatchObject([{ tool: drill }]);
+  });
+});
+
+describe("attaching a code", () => {
+  const { code } = aScan("NEW-1");
+
+  test("proposes the tag field for a barcode", () => {
+    expect(freeFieldFor(code, aTool())).toBe("tagCode");
+  });
+
+  test("proposes an empty field over replacing a tag", () => {
+    expect(freeFieldFor(code, drill)).toBe("internalNumber");
+  });
+
+  test("proposes nothing when every field has a code", () => {
+    expect(freeFieldFor(code, { ...drill, internalNumber: "42" })).toBeNull();
+  });
+
+  test("is for a field employee's own tool", () => {
+    expect(mayAttachTo(aMember(), aTool())).toBe(true);
+  });
+
+  test("is not for a tool that someone else added", () => {
+    expect(mayAttachTo(aMember(), aTool({ createdBy: "ben" }))).toBe(false);
+  });
+
+  test("is not for a tool that is still queued", () => {
+    expect(mayAttachTo(aMember(), aTool({ revision: 0 }))).toBe(false);
+  });
+});
