@@ -9,7 +9,8 @@ interface Correction {
 }
 
 export type TabParams = {
-  Inventory: { show?: "lowStock" | "needsHolder" | "inService" } | undefined;
+  Inventory:
+    { show?: "lowStock" | "needsHolder" | "inService"; view?: "grid" | "table" } | undefined;
   Crew: undefined;
   Projects: undefined;
   Activity: undefined;

@@ -1,7 +1,75 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import type { TabParams } from "@/app/routes";
+import { ApprovalsBanner } from "@/components/inventory/approvals-banner";
+import { FirstLoadCard } from "@/components/inventory/first-load-card";
+import { InventoryFilters } from "@/components/inventory/inventory-filters";
+import { InventoryHero } from "@/components/inventory/inventory-hero";
+import { InventoryToolbar } from "@/components/inventory/inventory-toolbar";
+import { NothingToShow } from "@/components/inventory/nothing-to-show";
+import { SelectionBar } from "@/components/inventory/selection-bar";
+import { ToolGrid } from "@/components/inventory/tool-grid";
+import { ToolTable } from "@/components/inventory/tool-table";
+import { FloatingButton } from "@/components/ui/floating-button";
 import { Screen } from "@/components/ui/screen";
+import { useCompanyView } from "@/hooks/use-company-view";
+import { useInventoryFilter } from "@/hooks/use-inventory-filter";
+import { useLayout } from "@/hooks/use-layout";
+import { useToolCounts } from "@/hooks/use-tool-counts";
+import { useToolSearch } from "@/hooks/use-tool-search";
+import { useToolSelection } from "@/hooks/use-tool-selection";
 
-export function InventoryScreen(): ReactElement {
-  return <Screen title="Inventory">{null}</Screen>;
+export function InventoryScreen({
+  route: { params },
+  navigation: tab,
+}: BottomTabScreenProps<TabParams, "Inventory">): ReactElement {
+  const navigation = useNavigation();
+  const { isWide } = useLayout();
+  const hasTools = useCompanyView((view) => view.tools.length > 0);
+  const isComplete = useCompanyView((view) => view.isComplete);
+  const counts = useToolCounts();
+  const control = useInventoryFilter(params?.show, () => tab.setParams({ show: undefined }));
+  const tools = useToolSearch(control.filter);
+  const selection = useToolSelection();
+
+  const view = isWide && params?.view === "table" ? "table" : "grid";
+  const table = view === "table" ? <ToolTable tools={tools} selection={selection} /> : null;
+  const scan = (): void => navigation.navigate("Scan");
+
+  return (
+    <Screen
+      hero
+      body="list"
+      width="grid"
+      footer={selection.picked && <SelectionBar {...selection} />}
+      floating={
+        !selection.picked && <FloatingButton label="Scan" icon="qr-code-scanner" onPress={scan} />
+      }
+    >
+      <ToolGrid
+        tools={tools}
+        selection={selection}
+        instead={tools.length === 0 ? <NothingToShow {...control} /> : table}
+        header={
+          <>
+            <InventoryHero counts={counts} {...control} />
+            <ApprovalsBanner />
+            {!isComplete && <FirstLoadCard loadedCount={counts.all} />}
+            {hasTools && (
+              <InventoryFilters
+                {...control}
+                view={view}
+                onChangeView={(next) => tab.setParams({ view: next })}
+              />
+            )}
+            {tools.length > 0 && (
+              <InventoryToolbar {...control} tools={tools} selection={selection} />
+            )}
+          </>
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,0 +1,75 @@
+import type { ReactElement } from "react";
+
+import { categoryOptions, memberOptions, projectOptions } from "@/components/tool/picker-options";
+import { Chip } from "@/components/ui/chip";
+import { ChipRow } from "@/components/ui/chip-row";
+import { STATUS_LABELS, toolStatusSchema } from "@/domain/tool";
+import { useCompanyView, useDirectory } from "@/hooks/use-company-view";
+import type { FilterControl } from "@/hooks/use-inventory-filter";
+
+import { ChoiceChip } from "./choice-chip";
+
+const STATUS_OPTIONS = toolStatusSchema.options.map((value) => ({
+  value,
+  label: STATUS_LABELS[value],
+}));
+
+export function FilterChips({ filter, onChange }: FilterControl): ReactElement {
+  const categories = useCompanyView((view) => view.categories);
+  const { members, projects } = useDirectory();
+  const { holder, lowStock, needsHolder, showRetired } = filter;
+
+  /** Crew and Project share one filter, so "any" in one must not clear the other. */
+  function chooseHolder(type: "member" | "project", id: string | null): void {
+    if (id) onChange({ holder: { type, id } });
+    else if (holder?.type === type) onChange({ holder: null });
+  }
+
+  return (
+    <ChipRow>
+      <ChoiceChip
+        label="Category"
+        any={{ label: "All categories" }}
+        options={categoryOptions(categories.values())}
+        value={filter.categoryId}
+        onChange={(categoryId) => onChange({ categoryId })}
+      />
+      <ChoiceChip
+        label="Crew"
+        any={{ label: "Anyone", icon: "groups", tone: "grey" }}
+        options={memberOptions(members.values())}
+        value={holder?.type === "member" ? holder.id : null}
+        onChange={(id) => chooseHolder("member", id)}
+      />
+      <ChoiceChip
+        label="Project"
+        any={{ label: "Anywhere", icon: "map", tone: "grey" }}
+        options={projectOptions(projects.values())}
+        value={holder?.type === "project" ? holder.id : null}
+        onChange={(id) => chooseHolder("project", id)}
+      />
+      <ChoiceChip
+        label="Status"
+        any={{ label: "Any status" }}
+        options={STATUS_OPTIONS}
+        value={filter.status}
+        onChange={(status) => onChange({ status })}
+      />
+      <Chip
+        label="Low stock"
+        selected={lowStock}
+        onPress={() => onChange({ lowStock: !lowStock })}
+      />
+      <Chip
+        label="Needs a holder"
+        selected={needsHolder}
+        onPress={() => onChange({ needsHolder: !needsHolder })}
+      />
+      <Chip
+        label="Show retired"
+        selected={showRetired}
+        onPress={() => onChange({ showRetired: !showRetired })}
+      />
+    </ChipRow>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import type { Tool } from "@/domain/tool";
+import { hasAll, type Selection, type SelectionChange } from "@/domain/tool-selection";
+import { formatNumber } from "@/domain/wording";
+import type { ToolSelection } from "@/hooks/use-tool-selection";
+import { spacing } from "@/theme";
+
+interface GridToolbarProps {
+  /** Says what the grid shows. */
+  summary: string;
+  tools: readonly Tool[];
+  selection: ToolSelection;
+  /** More controls, which make way while tools are being picked. */
+  children?: ReactNode;
+}
+
+function nextStep(picked: Selection, tools: readonly Tool[]): [string, SelectionChange] {
+  if (!picked) return ["Select", { type: "start" }];
+  if (hasAll(picked, tools)) return ["Select none", { type: "start" }];
+  return ["Select all shown", { type: "addAll", tools }];
+}
+
+export function GridToolbar({
+  summary,
+  tools,
+  selection: { picked, change },
+  children,
+}: GridToolbarProps): ReactElement {
+  const [label, step] = nextStep(picked, tools);
+  return (
+    <View style={styles.toolbar}>
+      <Text variant="control" tone="soft" aria-live="polite" style={styles.summary}>
+        {picked ? `${formatNumber(picked.size)} selected` : summary}
+      </Text>
+      {!picked && children}
+      <Button label={label} icon="checklist" variant="link" onPress={() => change(step)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Its links are tall enough for a glove, and need no more room above and below.
+  toolbar: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.lg,
+    marginVertical: -spacing.md,
+  },
+  summary: { flex: 1 },
+});

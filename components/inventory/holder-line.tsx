@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { HOLDER_ICONS } from "@/components/tool/holder-icons";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { holderName } from "@/domain/holder";
+import { holderOf, type Tool } from "@/domain/tool";
+import { useCompanyView } from "@/hooks/use-company-view";
+import { spacing } from "@/theme";
+
+export function HolderLine({ tool }: { tool: Tool }): ReactElement {
+  const name = useCompanyView((view) => holderName(holderOf(tool), view, view.me.id));
+  return (
+    <View style={styles.line}>
+      <Icon name={HOLDER_ICONS[tool.holderType]} size={15} />
+      <Text variant="label" tone="muted" numberOfLines={1} style={styles.name}>
+        {name}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center", gap: spacing.xs },
+  name: { flex: 1 },
+});

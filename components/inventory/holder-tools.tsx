@@ -1,0 +1,69 @@
+import type { ReactElement, ReactNode } from "react";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/screen";
+import type { ScreenHeaderProps } from "@/components/ui/screen-header";
+import type { Holder } from "@/domain/holder";
+import { filterTools, NO_FILTER } from "@/domain/tool-search";
+import { formatCount } from "@/domain/wording";
+import { useCompanyView, useDirectory } from "@/hooks/use-company-view";
+import { useToolSelection } from "@/hooks/use-tool-selection";
+
+import { GridSkeleton } from "./grid-skeleton";
+import { GridToolbar } from "./grid-toolbar";
+import { SelectionBar } from "./selection-bar";
+import { ToolGrid } from "./tool-grid";
+
+interface HolderToolsProps extends ScreenHeaderProps {
+  holder: Holder;
+  header: ReactNode;
+  emptyText: string;
+  /** Sheets that the header opens. */
+  children?: ReactNode;
+}
+
+/** A whole screen of one member's or project's tools. */
+export function HolderTools({
+  holder,
+  header,
+  emptyText,
+  children,
+  ...screen
+}: HolderToolsProps): ReactElement {
+  const allTools = useCompanyView((view) => view.tools);
+  const isComplete = useCompanyView((view) => view.isComplete);
+  const directory = useDirectory();
+  const selection = useToolSelection();
+
+  const tools = filterTools(allTools, { ...NO_FILTER, holder }, directory);
+  const summary = formatCount(tools.length, "tool");
+  const nothing = isComplete ? (
+    <EmptyState illustration="tools" title="No tools here" text={emptyText} compact />
+  ) : (
+    <GridSkeleton />
+  );
+
+  return (
+    <Screen
+      {...screen}
+      body="list"
+      width="grid"
+      footer={selection.picked && <SelectionBar {...selection} />}
+    >
+      <ToolGrid
+        tools={tools}
+        selection={selection}
+        instead={tools.length === 0 ? nothing : null}
+        header={
+          <>
+            {header}
+            {tools.length > 0 && (
+              <GridToolbar summary={summary} tools={tools} selection={selection} />
+            )}
+          </>
+        }
+      />
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Hero } from "@/components/ui/hero";
+import { IconButton } from "@/components/ui/icon-button";
+import { NO_FILTER, type ToolCounts, type ToolFilter } from "@/domain/tool-search";
+import { useCompanyView } from "@/hooks/use-company-view";
+import type { FilterControl } from "@/hooks/use-inventory-filter";
+
+interface InventoryHeroProps extends FilterControl {
+  counts: ToolCounts;
+}
+
+export function InventoryHero({ counts, filter, onChange }: InventoryHeroProps): ReactElement {
+  const navigation = useNavigation();
+  const companyName = useCompanyView((view) => view.company.name);
+  const myId = useCompanyView((view) => view.me.id);
+  const isMine = filter.holder?.id === myId;
+  const isInService = filter.status === "in_service";
+
+  /** Other filters are dropped, so that the grid shows as many tools as the count promised. */
+  function showOnly(part: Partial<ToolFilter>): void {
+    onChange({ ...NO_FILTER, ...part });
+  }
+
+  return (
+    <Hero
+      eyebrow={companyName}
+      title="Inventory"
+      actions={
+        <>
+          <IconButton
+            icon="add"
+            label="Add tool"
+            variant="onHero"
+            onPress={() => navigation.navigate("AddTool")}
+          />
+          <IconButton
+            icon="settings"
+            label="Settings"
+            variant="onHero"
+            onPress={() => navigation.navigate("Settings")}
+          />
+        </>
+      }
+      counts={[
+        {
+          label: counts.all === 1 ? "Tool" : "Tools",
+          value: counts.all,
+          onPress: () => showOnly({}),
+        },
+        {
+          label: "With me",
+          value: counts.withMe,
+          selected: isMine,
+          onPress: () =>
+            isMine
+              ? onChange({ holder: null })
+              : showOnly({ holder: { type: "member", id: myId } }),
+        },
+        {
+          label: "In service",
+          value: counts.inService,
+          selected: isInService,
+          onPress: () =>
+            isInService ? onChange({ status: null }) : showOnly({ status: "in_service" }),
+        },
+      ]}
+    />
+  );
+}

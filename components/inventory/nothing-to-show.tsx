@@ -1,0 +1,49 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { isAdmin } from "@/domain/permissions";
+import { isNarrowed, NO_FILTER } from "@/domain/tool-search";
+import { useCompanyView } from "@/hooks/use-company-view";
+import type { FilterControl } from "@/hooks/use-inventory-filter";
+
+import { GridSkeleton } from "./grid-skeleton";
+
+/** Says why the inventory's grid is empty, and what to do about it. */
+export function NothingToShow({ filter, onChange }: FilterControl): ReactElement {
+  const navigation = useNavigation();
+  const isComplete = useCompanyView((view) => view.isComplete);
+  const canImport = useCompanyView((view) => isAdmin(view.me));
+
+  if (!isComplete) return <GridSkeleton />;
+  if (isNarrowed(filter)) {
+    return (
+      <EmptyState
+        compact
+        illustration="noResults"
+        title="No tools match"
+        text="Try fewer words, or a part of the code."
+      >
+        <Button label="Clear filters" variant="tinted" onPress={() => onChange(NO_FILTER)} />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      illustration="tools"
+      title="No tools yet"
+      text="A photo and a name are all it takes. Any brand, with or without a tag."
+    >
+      <Button label="Add tool" icon="add" onPress={() => navigation.navigate("AddTool")} />
+      {canImport && (
+        <Button
+          label="Import"
+          icon="upload-file"
+          variant="tinted"
+          onPress={() => navigation.navigate("Import")}
+        />
+      )}
+    </EmptyState>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import type { SortColumn, ToolSort } from "@/domain/tool-sort";
+import { colors, spacing, touch } from "@/theme";
+
+import { TABLE_COLUMNS } from "./table-columns";
+
+const ARROWS = { ascending: "arrow-upward", descending: "arrow-downward" } as const;
+
+interface TableHeadProps {
+  sort: ToolSort | null;
+  onSort: (column: SortColumn) => void;
+}
+
+export function TableHead({ sort, onSort }: TableHeadProps): ReactElement {
+  return (
+    <View role="row" style={styles.row}>
+      {TABLE_COLUMNS.map(({ name, title, size }) => {
+        const direction = sort?.column === name ? sort.direction : undefined;
+        return (
+          <View key={name} role="columnheader" aria-sort={direction} style={[styles.cell, size]}>
+            <Touchable
+              aria-label={`Sort by ${title}`}
+              onPress={() => onSort(name)}
+              style={styles.button}
+            >
+              <Text variant="overline" tone={direction ? "brand" : "muted"} numberOfLines={1}>
+                {title}
+              </Text>
+              <Icon
+                name={direction ? ARROWS[direction] : "unfold-more"}
+                size={16}
+                color={direction ? colors.brand : colors.control}
+              />
+            </Touchable>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", paddingHorizontal: spacing.sm },
+  cell: { paddingHorizontal: spacing.sm },
+  button: {
+    minHeight: touch.target,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.xxs,
+    outlineOffset: -2,
+  },
+});

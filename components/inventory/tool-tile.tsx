@@ -1,0 +1,96 @@
+import { memo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Photo } from "@/components/photos/photo";
+import { ToolStatusPill } from "@/components/tool/tool-status-pill";
+import { CheckMark } from "@/components/ui/check-mark";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { coverKeyOf } from "@/domain/tool";
+import { toolNumberOf } from "@/domain/tool-number";
+import { canBePicked } from "@/domain/tool-selection";
+import { formatNumber } from "@/domain/wording";
+import { colors, radius, shadows, spacing, TIGHT_FONT_SCALE } from "@/theme";
+
+import { TILE_GAP, TILE_PHOTO_RATIO } from "./grid-layout";
+import { HolderLine } from "./holder-line";
+import { type PickableTool, useToolPress } from "./use-tool-press";
+
+// The list asks for every tile again when one tool changes, which the compiler cannot see.
+export const ToolTile = memo(function ToolTile(props: PickableTool): ReactElement {
+  const { tool, isPicked } = props;
+  const press = useToolPress(props);
+  const figure = tool.stock
+    ? `${formatNumber(tool.stock.amount)} ${tool.stock.unit}`
+    : toolNumberOf(tool);
+
+  return (
+    <Touchable {...press} pressedScale={0.98} style={[styles.tile, isPicked && styles.picked]}>
+      <Photo photoKey={coverKeyOf(tool)} style={styles.photo} />
+      <View style={styles.words}>
+        <Text variant="strong" numberOfLines={2}>
+          {tool.name}
+        </Text>
+        <HolderLine tool={tool} />
+      </View>
+      <View style={styles.overPhoto}>
+        <ToolStatusPill tool={tool} />
+        <View style={styles.photoFoot}>
+          {figure !== null && (
+            <View style={styles.figure}>
+              <Text
+                variant="caption"
+                weight="semibold"
+                tone="inverse"
+                numberOfLines={1}
+                ellipsizeMode="head"
+                maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+              >
+                {figure}
+              </Text>
+            </View>
+          )}
+          {isPicked !== undefined && canBePicked(tool) && (
+            <View style={styles.mark}>
+              <CheckMark checked={isPicked} />
+            </View>
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    marginHorizontal: TILE_GAP / 2,
+    marginBottom: TILE_GAP,
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: shadows.card,
+  },
+  picked: { boxShadow: `0 0 0 3px ${colors.brand}` },
+  photo: {
+    aspectRatio: TILE_PHOTO_RATIO,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+  },
+  words: { gap: spacing.xxs, paddingHorizontal: spacing.md, paddingVertical: 10 },
+  overPhoto: {
+    position: "absolute",
+    width: "100%",
+    aspectRatio: TILE_PHOTO_RATIO,
+    justifyContent: "space-between",
+    padding: spacing.sm,
+  },
+  photoFoot: { flexDirection: "row", alignItems: "flex-end", gap: spacing.xs },
+  figure: {
+    flexShrink: 1,
+    paddingHorizontal: 6,
+    paddingVertical: spacing.xxs,
+    borderRadius: radius.small,
+    backgroundColor: colors.scrim,
+  },
+  mark: { marginLeft: "auto", borderRadius: radius.pill, backgroundColor: colors.card },
+});

@@ -1,0 +1,39 @@
+import type { PickerOption } from "@/components/ui/picker-sheet";
+import type { Category } from "@/domain/category";
+import type { Member } from "@/domain/member";
+import type { Project } from "@/domain/project";
+
+import { HOLDER_ICONS } from "./holder-icons";
+
+/** By name, with the removed and the archived, which alone have a subtitle, at the end. */
+function inOrder(options: PickerOption[]): PickerOption[] {
+  return options.sort(
+    (a, b) => Number(!!a.subtitle) - Number(!!b.subtitle) || a.label.localeCompare(b.label),
+  );
+}
+
+export function categoryOptions(categories: Iterable<Category>): PickerOption[] {
+  return inOrder(Array.from(categories, ({ id, name }) => ({ value: id, label: name })));
+}
+
+export function memberOptions(members: Iterable<Member>): PickerOption[] {
+  return inOrder(
+    Array.from(members, ({ id, name, active }) => ({
+      value: id,
+      label: name,
+      subtitle: active ? undefined : "Removed",
+      avatar: true,
+    })),
+  );
+}
+
+export function projectOptions(projects: Iterable<Project>): PickerOption[] {
+  return inOrder(
+    Array.from(projects, ({ id, name, status }) => ({
+      value: id,
+      label: name,
+      subtitle: status === "active" ? undefined : "Archived",
+      icon: HOLDER_ICONS.project,
+    })),
+  );
+}
