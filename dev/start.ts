@@ -1,0 +1,75 @@
+import { networkInterfaces } from "node:os";
+import { parseArgs } from "node:util";
+
+import { context } from "esbuild";
+
+import { bundleOptions } from "@/functions/bundle";
+
+import { DEMO_LOGINS } from "./demo/logins";
+import { startDemoStack } from "./demo-stack";
+import type { StackAddresses } from "./stack/addresses";
+import { emulatorLog } from "./stack/emulators";
+import type { InboxMessage } from "./stack/inbox-reader";
+import { runCommand } from "./stack/run-command";
+import { devFunctions } from "./stack/stack";
+
+async function main(): Promise<void> {
+  const { lan } = parseArgs({ options: { lan: { type: "boolean", default: false } } }).values;
+
+  console.log("Starting the emulators and adding the demo company…");
+  const stack = await startDemoStack("dev", {
+    lanHost: lan ? lanAddress() : undefined,
+    onMail: printMail,
+  });
+  const functionsBuild = await context(bundleOptions(devFunctions(stack)));
+  await functionsBuild.watch();
+  printGuide(stack, lan);
+
+  // Ctrl-C reaches Metro too. Outlive it, to stop the stack before the prompt comes back.
+  process.on("SIGINT", () => {});
+  const endedWell = await runMetro(stack, lan);
+  await stack.stop();
+  process.exit(endedWell ? 0 : 1);
+}
+
+function lanAddress(): string {
+  const addresses = Object.values(networkInterfaces()).flatMap((list) => list ?? []);
+  const found = addresses.find(({ family, internal }) => family === "IPv4" && !internal);
+  const address = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? found?.address;
+  if (!address) throw new Error("--lan needs this machine to be on a network.");
+  return address;
+}
+
+function runMetro(stack: StackAddresses, lan: boolean): Promise<boolean> {
+  const address = [lan ? "--lan" : "--localhost", "--port", String(stack.port("app"))];
+  return runCommand("expo", ["start", "dev", "--dev-client", "--scheme", "toolhand", ...address], {
+    env: {
+      ...process.env,
+      REACT_NATIVE_PACKAGER_HOSTNAME: stack.host,
+      // Metro can't serve lazy bundles of files outside its project root.
+      EXPO_NO_METRO_LAZY: "1",
+    },
+  });
+}
+
+function printMail({ to, subject, text }: InboxMessage): void {
+  console.log(`\nMail to ${to.join(", ")}: ${subject}\n${text.replace(/^/gm, "  | ")}\n`);
+}
+
+function printGuide(stack: StackAddresses, lan: boolean): void {
+  const phone = lan
+    ? "scan the QR code below with a phone that has the development build"
+    : "run `npm run dev -- --lan` (see docs/development.md for the development build)";
+  console.log(`
+Toolhand is running. Ctrl-C stops everything.
+
+  Browser      ${stack.url("app")}
+  Phone        ${phone}
+  Test logins  ${DEMO_LOGINS.map(({ email }) => email).join(", ")}
+               Any other address can start a new company.
+  Mail         printed here, and listed at ${stack.url("inbox")}
+  Server log   ${emulatorLog(stack)}
+`);
+}
+
+void main();
