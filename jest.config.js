@@ -1,3 +1,13 @@
+/** The starts of the names of libraries that ship code which Node can't run as it is. */
+const NEED_BABEL = [
+  "@?react-native",
+  "@?expo",
+  "@react-navigation",
+  "standard-navigation",
+  "@shopify/flash-list",
+  "@?firebase",
+];
+
 function nodeProject(name) {
   return {
     displayName: name,
@@ -8,8 +18,37 @@ function nodeProject(name) {
   };
 }
 
+function phoneProject(platform) {
+  const support = "<rootDir>/tests/phone/support";
+  const caller = { name: "metro", bundler: "jest", platform };
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ["<rootDir>/tests"],
+    testMatch: ["<rootDir>/tests/phone/**/*.test.{ts,tsx}"],
+    testEnvironment: `${support}/environment.js`,
+    setupFiles: [`${support}/setup-libraries.ts`, `${support}/setup-native-modules.ts`],
+    setupFilesAfterEnv: [`${support}/setup-tests.ts`],
+    transform: {
+      // The app is tested as it ships, after React Compiler. Jest can't run `import()` itself.
+      "^(?!.*/(node_modules|tests)/).*\\.tsx?$": [
+        "babel-jest",
+        {
+          caller: { ...caller, supportsReactCompiler: true },
+          plugins: ["@babel/plugin-transform-dynamic-import"],
+        },
+      ],
+      "\\.mjs$": ["babel-jest", { caller }],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${NEED_BABEL.join("|")})`],
+  };
+}
+
 module.exports = {
-  projects: ["domain", "rules", "functions", "sync", "dev", "s3"].map(nodeProject),
+  projects: [
+    ...["domain", "rules", "functions", "sync", "dev", "s3"].map(nodeProject),
+    ...["ios", "android"].map(phoneProject),
+  ],
   // The emulators need a share of the machine too.
   maxWorkers: 2,
   workerIdleMemoryLimit: "1.5GB",

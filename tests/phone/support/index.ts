@@ -1,0 +1,18 @@
+export { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+
+export { fillIn, pressAndroidBack, tap } from "./actions";
+export { setAppState } from "./native/app-state";
+export { camera } from "./native/camera";
+export { contacts } from "./native/contacts";
+export { datePicker } from "./native/date-picker";
+export { disk } from "./native/disk";
+export { documentPicker } from "./native/document-picker";
+export { haptics } from "./native/haptics";
+export { links } from "./native/links";
+export { gps } from "./native/location";
+export { network } from "./native/network";
+export { permissions } from "./native/permissions";
+export { plateReader } from "./native/plate-reader";
+export { scanner } from "./native/scanner";
+export { shareSheet } from "./native/share-sheet";
+export { closeApp, openApp, openApp as restartApp, openAppAs } from "./open-app";

@@ -1,0 +1,68 @@
+import sharp from "sharp";
+
+import { aPhoto } from "@/tests/support/photo";
+
+import { disk } from "./disk";
+import { permissions } from "./permissions";
+import { never, phoneState } from "./phone-state";
+
+type PickerResult = { canceled: boolean; assets: object[] | null };
+
+const state = phoneState(() => ({
+  planned: [] as (() => Promise<PickerResult>)[],
+  pending: null as PickerResult | null,
+  opened: [] as ("camera" | "library")[],
+}));
+
+async function resultWith(photo: Buffer): Promise<PickerResult> {
+  const { width, height } = (await sharp(photo).metadata()).autoOrient;
+  const uri = disk.addToCache(".jpg", photo);
+  return {
+    canceled: false,
+    assets: [{ uri, width, height, type: "image", mimeType: "image/jpeg" }],
+  };
+}
+
+async function open(source: "camera" | "library") {
+  state.opened.push(source);
+  return state.planned.shift()?.() ?? resultWith(await aPhoto());
+}
+
+/** The system's camera and photo library. Unless told otherwise, the user takes a small photo. */
+export const camera = {
+  get opened() {
+    return state.opened;
+  },
+  willTake(photo: Buffer) {
+    state.planned.push(() => resultWith(photo));
+  },
+  willCancel() {
+    state.planned.push(async () => ({ canceled: true, assets: null }));
+  },
+  /** The next photo waits for a restart, as when Android kills the app behind the camera. */
+  async willOutliveTheApp() {
+    const result = await resultWith(await aPhoto());
+    state.planned.push(() => {
+      state.pending = result;
+      return never();
+    });
+  },
+};
+
+export const nativeModule = {
+  getCameraPermissionsAsync: permissions.camera.get,
+  requestCameraPermissionsAsync: permissions.camera.request,
+  getMediaLibraryPermissionsAsync: permissions.photoLibrary.get,
+  requestMediaLibraryPermissionsAsync: permissions.photoLibrary.request,
+  async launchCameraAsync() {
+    const { granted } = await permissions.camera.get();
+    if (!granted) throw new Error("Missing camera permission");
+    return open("camera");
+  },
+  launchImageLibraryAsync: () => open("library"),
+  async getPendingResultAsync() {
+    const { pending } = state;
+    state.pending = null;
+    return pending;
+  },
+};

@@ -1,0 +1,61 @@
+import { render, screen, waitFor } from "@testing-library/react-native";
+import { deleteApp } from "firebase/app";
+
+import { App } from "@/app/app";
+import { createDevServices } from "@/dev/services";
+import type { Device } from "@/device/device";
+import { phoneDevice } from "@/device/phone/phone-device";
+import type { Services } from "@/hooks/use-services";
+import { signInWithToken } from "@/services/auth.service";
+import { testBackend } from "@/tests/support/backend";
+
+import { links } from "./native/links";
+import { network } from "./native/network";
+
+interface Launch {
+  /** Starts the app from a link to this address, such as "tools/tool-1". */
+  at?: string;
+  device?: Partial<Device>;
+  services?: Partial<Services>;
+}
+
+let stopRunningApp: (() => Promise<void>) | null = null;
+
+/** Starts the app on what the phone has stored. If it is running, it is closed first. */
+export async function openApp(launch: Launch = {}) {
+  await closeApp();
+  await start(servicesFor(launch), launch);
+}
+
+/** Starts the app signed in as a member or user, and waits until their company has opened. */
+export async function openAppAs(user: { id: string }, launch: Launch = {}) {
+  await closeApp();
+  const services = servicesFor(launch);
+  await signInWithToken(services.firebase, await testBackend().auth.createCustomToken(user.id));
+  await start(services, launch);
+  await waitFor(() => expect(screen.queryAllByText("Opening Toolhand").length).toBe(0));
+}
+
+export async function closeApp() {
+  const stop = stopRunningApp;
+  stopRunningApp = null;
+  await stop?.();
+}
+
+function servicesFor({ device, services }: Launch): Services {
+  return {
+    ...createDevServices({ ...phoneDevice, ...device }, network.link.addresses),
+    ...services,
+  };
+}
+
+async function start(services: Services, { at }: Launch) {
+  if (at) links.initial = `toolhand://${at.replace(/^\//, "")}`;
+  const { unmount } = render(<App services={services} />);
+  stopRunningApp = async () => {
+    unmount();
+    links.initial = null;
+    await deleteApp(services.firebase.auth.app);
+  };
+  await screen.findAllByText(/./);
+}
