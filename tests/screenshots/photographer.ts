@@ -1,0 +1,77 @@
+import type { Browser, BrowserContext, BrowserContextOptions } from "@playwright/test";
+
+import { signIn, untilAppIsOpen } from "@/tests/browser/support/actions";
+import { stack } from "@/tests/support/stack";
+
+import type { Scene, SceneUser, Viewport } from "./scene";
+import { watchActivity } from "./stillness";
+
+const OPENING_TIMEOUT_MS = 60_000;
+const STEP_TIMEOUT_MS = 20_000;
+
+type Session = Awaited<ReturnType<BrowserContext["storageState"]>>;
+
+/** Captures each scene in a browser context of its own, and signs each person in only once. */
+export class Photographer {
+  private readonly sessions = new Map<SceneUser, Promise<Session>>();
+
+  constructor(
+    private readonly browser: Browser,
+    private readonly deviceScaleFactor: number,
+  ) {}
+
+  /** Returns what went wrong. The picture is taken either way, since it shows how far things got. */
+  async capture(scene: Scene, viewport: Viewport, file: string) {
+    const storageState = scene.as ? await this.sessionOf(scene.as) : undefined;
+    const page = await this.openPage({ viewport, storageState });
+    const untilStill = watchActivity(page);
+    const problems: string[] = [];
+    page.on("pageerror", (error) => problems.push(error.stack ?? error.message));
+    page.on("console", (message) => {
+      const isFromTheApp = message.type() === "error" && message.args().length > 0;
+      if (isFromTheApp) console.warn(`  console.error: ${message.text()}`);
+    });
+
+    try {
+      await scene.prepare?.(page);
+      await page.goto(scene.path ?? "/");
+      await untilAppIsOpen(page);
+      page.setDefaultTimeout(STEP_TIMEOUT_MS);
+      await scene.steps?.(page);
+      await untilStill();
+    } catch (error) {
+      problems.push(String(error));
+    }
+    await page.screenshot({ path: file });
+    await page.context().close();
+    return problems;
+  }
+
+  private sessionOf(user: SceneUser) {
+    const session = this.sessions.get(user) ?? this.startSession(user);
+    this.sessions.set(user, session);
+    return session;
+  }
+
+  private async startSession(user: SceneUser) {
+    const page = await this.openPage({});
+    // Playwright can't copy stored photos into another context, so this one must store none.
+    await page.route(`${stack.url("bucket")}/**`, (route) => route.abort());
+    await page.goto("/");
+    await signIn(page, typeof user === "string" ? user : await user());
+    const session = await page.context().storageState({ indexedDB: true });
+    await page.context().close();
+    return session;
+  }
+
+  private async openPage(options: BrowserContextOptions) {
+    const context = await this.browser.newContext({
+      ...options,
+      baseURL: stack.url("app"),
+      deviceScaleFactor: this.deviceScaleFactor,
+      reducedMotion: "reduce",
+    });
+    context.setDefaultTimeout(OPENING_TIMEOUT_MS);
+    return context.newPage();
+  }
+}
