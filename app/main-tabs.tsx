@@ -2,10 +2,12 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
 import { TabBar } from "@/components/navigation/tab-bar";
+import { useToast } from "@/components/ui/toast";
 import { isAdmin } from "@/domain/permissions";
 import { useMe } from "@/hooks/use-company-view";
 import { useFirstTab } from "@/hooks/use-first-tab";
 import { useLayout } from "@/hooks/use-layout";
+import { useReopenDraft } from "@/hooks/use-reopen-draft";
 
 import type { TabParams } from "./routes";
 import { ActivityScreen } from "./screens/activity-screen";
@@ -19,6 +21,10 @@ export function MainTabs(): ReactElement {
   const me = useMe();
   const { isWide } = useLayout();
   const firstTab = useFirstTab();
+  const toast = useToast();
+  useReopenDraft((photoProblem) =>
+    photoProblem ? toast(photoProblem.message, "error") : toast("Back where you left off", "info"),
+  );
 
   return (
     <Tabs.Navigator

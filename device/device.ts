@@ -27,6 +27,8 @@ export interface SharedFile {
 /** The few things that a phone and a browser do differently. Null means this device can't. */
 export interface Device {
   files: FileStore;
+  /** Frees a temporary copy, such as the camera's original once it has been resized. */
+  removeCached: (uri: string) => Promise<void>;
   uploader: Uploader;
   thumbnailCapBytes: number;
   sessionPersistence: Persistence;

@@ -9,6 +9,7 @@ import { browserUploader } from "./uploader";
 
 export const browserDevice: Device = {
   files: browserFiles,
+  removeCached: async (uri) => URL.revokeObjectURL(uri),
   uploader: browserUploader,
   thumbnailCapBytes: 20_000_000,
   sessionPersistence: indexedDBLocalPersistence,

@@ -6,12 +6,14 @@ import { pickContact } from "./contacts";
 import { DateField } from "./date-field";
 import { phoneFiles } from "./files";
 import { readPlate } from "./plate-reader";
+import { removeCached } from "./remove-cached";
 import { securePersistence } from "./session-persistence";
 import { shareCsv } from "./share-csv";
 import { phoneUploader } from "./uploader";
 
 export const phoneDevice: Device = {
   files: phoneFiles,
+  removeCached,
   uploader: phoneUploader,
   thumbnailCapBytes: 150_000_000,
   sessionPersistence: securePersistence,

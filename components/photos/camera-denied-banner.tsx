@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+
+import { Banner } from "@/components/ui/banner";
+import type { CameraDenial } from "@/hooks/use-photo-taker";
+import { useServices } from "@/hooks/use-services";
+
+const ADVICE: Record<CameraDenial, string> = {
+  forNow: "Try again and allow it when asked, or allow it in Settings.",
+  forGood: "Allow it in Settings, then come back. What you entered is kept.",
+};
+
+export function CameraDeniedBanner({ denial }: { denial: CameraDenial }): ReactElement {
+  const { openSettings } = useServices().device;
+  const link = openSettings && { actionLabel: "Open Settings", onPress: () => void openSettings() };
+  return (
+    <Banner
+      tone="amber"
+      icon="no-photography"
+      title="The camera is off for Toolhand"
+      text={`It is needed to photograph tools. ${ADVICE[denial]}`}
+      {...link}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+
+import { Banner } from "@/components/ui/banner";
+import { formatCount } from "@/domain/wording";
+import { useConnection } from "@/hooks/use-connection";
+import { useHasLasted } from "@/hooks/use-has-lasted";
+import { useWorkspace } from "@/hooks/use-workspace";
+
+/** With signal a save is through well within this, and the screen should not jump for it. */
+const QUICK_SEND_MS = 8000;
+
+export function SyncBanner(): ReactElement | null {
+  const navigation = useNavigation();
+  const items = useStore(useWorkspace().outbox.store, (queue) => queue.items);
+  const isOffline = useConnection() === "offline";
+  const refused = items.filter(({ progress }) => progress.stage === "refused").length;
+  const isSlow = useHasLasted(items.length > 0, QUICK_SEND_MS);
+  const open = (): void => navigation.navigate("PendingSync");
+
+  if (refused > 0) {
+    return (
+      <Banner
+        tone="red"
+        icon="error-outline"
+        title={formatCount(refused, "item needs you", "items need you")}
+        text="Not sent. See why and what to do."
+        onPress={open}
+      />
+    );
+  }
+  if (isOffline) {
+    const text =
+      items.length > 0
+        ? `${formatCount(items.length, "item")} saved here, waiting to send.`
+        : "Keep working. It sends when you're back in range.";
+    return <Banner tone="amber" icon="cloud-off" title="No signal" text={text} onPress={open} />;
+  }
+  if (!isSlow) return null;
+  const title = `Sending ${formatCount(items.length, "item")}`;
+  return <Banner tone="blue" icon="cloud-upload" title={title} onPress={open} />;
+}

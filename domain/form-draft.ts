@@ -1,0 +1,70 @@
+import { z } from "zod";
+
+import type { QueueItem } from "./queue-item";
+import type { Tool } from "./tool";
+
+const correction = z.object({ correctItemId: z.string().optional() });
+
+/** The forms that take photos, each with the parameters that say which one it is. */
+export const formRouteSchema = z.discriminatedUnion("name", [
+  z.object({
+    name: z.literal("Transfer"),
+    params: correction.extend({ toolIds: z.array(z.string()) }),
+  }),
+  z.object({
+    name: z.literal("AddTool"),
+    params: correction.extend({ code: z.string().optional() }).default({}),
+  }),
+  z.object({ name: z.literal("EditTool"), params: z.object({ toolId: z.string() }) }),
+  z.object({ name: z.literal("ServiceEntry"), params: correction.extend({ toolId: z.string() }) }),
+]);
+export type FormRoute = z.infer<typeof formRouteSchema>;
+
+const photoSlotSchema = z.object({
+  /** The form field that holds the list of photo keys. */
+  field: z.string(),
+  /** The photo being retaken. */
+  replaces: z.string().nullable(),
+});
+export type PhotoSlot = z.infer<typeof photoSlotSchema>;
+
+export const formDraftSchema = z.object({
+  name: z.string(),
+  /** Every photo taken in the form. */
+  photoKeys: z.array(z.string()),
+  form: z.object({
+    route: formRouteSchema,
+    values: z.record(z.string(), z.unknown()),
+    /** Set while the camera is open: where its photo belongs. */
+    awaiting: photoSlotSchema.nullable(),
+  }),
+});
+export type StoredDraft = z.infer<typeof formDraftSchema>;
+
+export function isSameForm(a: FormRoute, b: FormRoute): boolean {
+  return JSON.stringify(a) === JSON.stringify(b);
+}
+
+/** A retaken photo keeps its place in the list, and stays if the camera was cancelled. */
+export function withNewPhotos(
+  keys: readonly string[],
+  added: readonly string[],
+  replaces: string | null,
+): string[] {
+  if (replaces === null || added.length === 0) return [...keys, ...added];
+  return keys.flatMap((key) => (key === replaces ? added : key));
+}
+
+/** True for an edit that reached the server, or a correction with nothing left to correct. */
+export function isSpent(
+  { photoKeys, form: { route } }: StoredDraft,
+  items: readonly QueueItem[],
+  toolById: (id: string) => Tool | undefined,
+): boolean {
+  if (route.name === "EditTool") {
+    return photoKeys.some((key) => toolById(route.params.toolId)?.photoKeys.includes(key));
+  }
+  const { correctItemId } = route.params;
+  if (correctItemId === undefined) return false;
+  return !items.some(({ id, progress }) => id === correctItemId && progress.stage === "refused");
+}

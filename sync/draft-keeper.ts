@@ -1,0 +1,66 @@
+import { type FormRoute, isSameForm, type PhotoSlot } from "@/domain/form-draft";
+
+import { unfinishedDrafts } from "./form-drafts";
+import type { Workspace } from "./workspace";
+
+/** Keeps one open form on disk, from the moment that it first asks for a photo. */
+export class DraftKeeper {
+  readonly id: string;
+  private readonly untouched: string;
+  private readonly photoKeys: string[] = [];
+  private awaiting: PhotoSlot | null = null;
+  private stage: "unused" | "kept" | "dropped" = "unused";
+
+  constructor(
+    private readonly workspace: Workspace,
+    private readonly route: FormRoute,
+    private readonly getValues: () => object,
+  ) {
+    this.id = workspace.services.newId();
+    this.untouched = JSON.stringify(getValues());
+  }
+
+  /**
+   * Takes over what an earlier run left of this form. It goes on under this form's own id, so a
+   * browser tab that still has the first one open can't have its save taken for a repeat.
+   */
+  async resume(showValues: (values: Record<string, unknown>) => void): Promise<void> {
+    const drafts = await unfinishedDrafts(this.workspace);
+    const earlier = drafts.find(
+      ({ name, form }) => name !== this.id && isSameForm(form.route, this.route),
+    );
+    if (!earlier) return;
+
+    this.holdPhotos(earlier.photoKeys);
+    showValues(earlier.form.values);
+    await this.awaitPhoto(null);
+    await this.workspace.outbox.drafts.remove(earlier.name);
+  }
+
+  /** Says where the next photo belongs, or with null that none is on its way. */
+  awaitPhoto(slot: PhotoSlot | null): Promise<void> {
+    this.awaiting = slot;
+    if (this.stage === "unused") this.stage = "kept";
+    return this.write();
+  }
+
+  holdPhotos(keys: readonly string[]): void {
+    this.photoKeys.push(...keys);
+  }
+
+  async write(): Promise<void> {
+    if (this.stage !== "kept") return;
+    const { id: name, photoKeys, route, awaiting } = this;
+    const { drafts } = this.workspace.outbox;
+    const values = this.getValues();
+    // An untouched form closes without a question, so it must leave nothing to reopen.
+    if (!awaiting && JSON.stringify(values) === this.untouched) return drafts.remove(name);
+    await drafts.save({ name, photoKeys, form: { route, values, awaiting } });
+  }
+
+  async drop(): Promise<void> {
+    this.stage = "dropped";
+    await this.workspace.outbox.drafts.remove(this.id);
+    await this.workspace.outbox.releasePhotos(this.photoKeys);
+  }
+}
