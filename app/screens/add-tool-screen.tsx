@@ -1,7 +1,49 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
-import { Screen } from "@/components/ui/screen";
+import type { ScreenProps, StackParams } from "@/app/routes";
+import { AddToolForm } from "@/components/tool-form/add-tool-form";
+import { CODE_FIELDS } from "@/domain/codes";
+import type { NewTool } from "@/domain/new-tool";
+import {
+  BLANK_TOOL_FORM,
+  formForAnother,
+  formForCorrection,
+  formForScan,
+  type ToolFormValues,
+} from "@/domain/tool-form";
+import { useWorkspace } from "@/hooks/use-workspace";
 
-export function AddToolScreen(): ReactElement {
-  return <Screen title="Add tool">{null}</Screen>;
+function formFor(params: StackParams["AddTool"]): ToolFormValues {
+  if (!params?.code) return BLANK_TOOL_FORM;
+  // An address can name any field at all.
+  const field = CODE_FIELDS.find((known) => known === params.codeField) ?? "tagCode";
+  return formForScan({ field, code: params.code });
+}
+
+export function AddToolScreen({ route, navigation }: ScreenProps<"AddTool">): ReactElement {
+  const { queue } = useWorkspace().outbox;
+  const [refused] = useState(() =>
+    queue.items
+      .filter((item) => item.type === "newTool")
+      .find(
+        ({ id, progress }) => id === route.params?.correctItemId && progress.stage === "refused",
+      ),
+  );
+  const [previous, setPrevious] = useState<NewTool | null>(null);
+  const first = refused ? formForCorrection(refused.tool) : formFor(route.params);
+
+  function addAnother(saved: NewTool): void {
+    navigation.setParams({ code: undefined, codeField: undefined });
+    setPrevious(saved);
+  }
+
+  return (
+    <AddToolForm
+      // Each tool gets a form of its own, and with it a new id.
+      key={previous?.id}
+      start={previous ? formForAnother(previous) : first}
+      refused={refused}
+      onAddAnother={addAnother}
+    />
+  );
 }

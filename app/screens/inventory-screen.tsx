@@ -12,6 +12,7 @@ import { NothingToShow } from "@/components/inventory/nothing-to-show";
 import { SelectionBar } from "@/components/inventory/selection-bar";
 import { ToolGrid } from "@/components/inventory/tool-grid";
 import { ToolTable } from "@/components/inventory/tool-table";
+import { SyncBanner } from "@/components/sync/sync-banner";
 import { FloatingButton } from "@/components/ui/floating-button";
 import { Screen } from "@/components/ui/screen";
 import { useCompanyView } from "@/hooks/use-company-view";
@@ -55,6 +56,7 @@ export function InventoryScreen({
         header={
           <>
             <InventoryHero counts={counts} {...control} />
+            <SyncBanner />
             <ApprovalsBanner />
             {!isComplete && <FirstLoadCard loadedCount={counts.all} />}
             {hasTools && (

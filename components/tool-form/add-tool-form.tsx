@@ -1,0 +1,97 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
+import { useDiscardGuard } from "@/components/ui/discard-guard";
+import { useToast } from "@/components/ui/toast";
+import { hasRoomFor } from "@/domain/company";
+import type { NewTool } from "@/domain/new-tool";
+import type { NewToolItem } from "@/domain/queue-item";
+import type { ParsedToolForm, ToolFormValues } from "@/domain/tool-form";
+import { useAction } from "@/hooks/use-action";
+import { useCompany } from "@/hooks/use-company-view";
+import { useToolForm } from "@/hooks/use-tool-form";
+import { useWorkspace } from "@/hooks/use-workspace";
+import { correctNewTool } from "@/sync/corrections";
+import { saveNewTool } from "@/sync/field-work";
+
+import { ToolFormScreen } from "./tool-form-screen";
+
+interface AddToolFormProps {
+  start: ToolFormValues;
+  /** The refused tool that is being corrected. */
+  refused: NewToolItem | undefined;
+  onAddAnother: (saved: NewTool) => void;
+}
+
+export function AddToolForm({ start, refused, onAddAnother }: AddToolFormProps): ReactElement {
+  const navigation = useNavigation();
+  const workspace = useWorkspace();
+  const company = useCompany();
+  const toast = useToast();
+  const toolForm = useToolForm(start, refused?.tool.id);
+  const guard = useDiscardGuard(toolForm.isDirty);
+  const { toolId, draft, submit } = toolForm;
+
+  const hasRoom = hasRoomFor(1, company);
+  const openPlan = (): void => navigation.navigate("Plan", { blocked: "tool" });
+
+  function leave(): void {
+    if (refused) guard.leave();
+    else guard.leave(() => navigation.dispatch(StackActions.replace("ToolDetail", { toolId })));
+  }
+
+  const save = useAction(async (values: ParsedToolForm, then: (saved: NewTool) => void) => {
+    if (!hasRoom) return openPlan();
+    const tool = { ...values, id: toolId };
+    await (refused ? correctNewTool(workspace, refused.id, tool) : saveNewTool(workspace, tool));
+    await draft.drop();
+    toast("Tool saved");
+    then(tool);
+  });
+
+  return (
+    <ToolFormScreen
+      title="Add tool"
+      toolForm={toolForm}
+      guard={guard}
+      problem={save.problem}
+      notices={
+        <>
+          {refused?.progress.stage === "refused" && (
+            <Banner tone="red" icon="error-outline" text={refused.progress.problem.message} />
+          )}
+          {!hasRoom && !save.isRunning && (
+            <Banner
+              tone="amber"
+              icon="workspace-premium"
+              title="Your plan is full"
+              text={`It holds ${company.toolLimit} tools. Retire one, or move to Pro.`}
+              onPress={openPlan}
+            />
+          )}
+        </>
+      }
+      buttons={
+        <ButtonRow>
+          {!refused && (
+            <Button
+              label="Save and add another"
+              variant="tinted"
+              disabled={draft.isAddingPhoto}
+              onPress={() => submit((values) => save.run(values, onAddAnother))}
+            />
+          )}
+          <Button
+            label="Save tool"
+            loading={save.isRunning}
+            disabled={draft.isAddingPhoto}
+            onPress={() => submit((values) => save.run(values, leave))}
+          />
+        </ButtonRow>
+      }
+    />
+  );
+}

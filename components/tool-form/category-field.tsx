@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+import { get, useController } from "react-hook-form";
+
+import { categoryOptions } from "@/components/tool/picker-options";
+import { Dropdown } from "@/components/ui/dropdown";
+import { TextField } from "@/components/ui/text-field";
+import type { CategoryChoice } from "@/domain/new-tool";
+import { syncedId } from "@/domain/unsynced";
+import { useCompanyView } from "@/hooks/use-company-view";
+import type { ToolControl } from "@/hooks/use-tool-form";
+
+// Neither can be an id.
+const NONE = "(none)";
+const NEW = "(new)";
+
+function choiceOf(option: string): CategoryChoice {
+  if (option === NONE) return { type: "none" };
+  return option === NEW ? { type: "new", name: "" } : { type: "existing", id: option };
+}
+
+export function CategoryField({ control }: { control: ToolControl }): ReactElement {
+  const categories = useCompanyView((view) => view.categories);
+  const { field, formState } = useController({ control, name: "category" });
+  const choice = field.value;
+  const existingId = choice.type === "existing" ? syncedId(choice.id, categories) : null;
+
+  return (
+    <>
+      <Dropdown
+        label="Category"
+        placeholder="No category"
+        value={choice.type === "new" ? NEW : existingId}
+        options={[
+          { value: NEW, label: "New category", icon: "add" },
+          ...categoryOptions(categories.values()),
+          { value: NONE, label: "No category" },
+        ]}
+        onChange={(option) => field.onChange(choiceOf(option))}
+      />
+      {choice.type === "new" && (
+        <TextField
+          label="Category name"
+          value={choice.name}
+          error={get(formState.errors, "category.name.message")}
+          onChangeText={(name) => field.onChange({ type: "new", name })}
+        />
+      )}
+    </>
+  );
+}

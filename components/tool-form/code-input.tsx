@@ -1,0 +1,79 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { useWatch } from "react-hook-form";
+
+import { CodeScannerModal } from "@/components/scan/code-scanner-modal";
+import { ToolRow } from "@/components/tool/tool-row";
+import { Card } from "@/components/ui/card";
+import { FormTextField } from "@/components/ui/form-text-field";
+import { IconButton } from "@/components/ui/icon-button";
+import { isRetailBarcode } from "@/domain/code-lookup";
+import { CODE_LABELS, type CodeField } from "@/domain/codes";
+import { holderOf, STATUS_LABELS, type Tool } from "@/domain/tool";
+import { useHolderName } from "@/hooks/use-company-view";
+import type { ToolForm } from "@/hooks/use-tool-form";
+
+export const RETAIL_HINT =
+  "This is a shop's barcode, and every such tool carries the same one. A serial number tells them apart.";
+
+const PLACEHOLDERS: Record<CodeField, string> = {
+  serialNumber: "From the maker's plate",
+  internalNumber: "Your own number for it",
+  tagCode: "Any barcode or QR label",
+};
+
+interface CodeInputProps extends Pick<ToolForm, "form" | "ownerOf"> {
+  field: CodeField;
+}
+
+export function CodeInput({ field, form, ownerOf }: CodeInputProps): ReactElement {
+  const [isScanning, setScanning] = useState(false);
+  const code = useWatch({ control: form.control, name: field }) ?? "";
+  const owner = ownerOf({ field, code });
+  const noun = CODE_LABELS[field].toLowerCase();
+
+  return (
+    <>
+      <FormTextField
+        control={form.control}
+        name={field}
+        label={CODE_LABELS[field]}
+        placeholder={PLACEHOLDERS[field]}
+        hint={isRetailBarcode(code) ? RETAIL_HINT : undefined}
+        error={owner && `Another tool already has this ${noun}.`}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        trailing={
+          <IconButton
+            icon="qr-code-scanner"
+            label={`Scan ${noun}`}
+            onPress={() => setScanning(true)}
+          />
+        }
+      />
+      {owner && <OwnerCard tool={owner} />}
+      <CodeScannerModal
+        visible={isScanning}
+        field={field}
+        onScanned={(scanned) =>
+          form.setValue(field, scanned, { shouldDirty: true, shouldValidate: true })
+        }
+        onClose={() => setScanning(false)}
+      />
+    </>
+  );
+}
+
+function OwnerCard({ tool }: { tool: Tool }): ReactElement {
+  const navigation = useNavigation();
+  const holderName = useHolderName();
+  return (
+    <Card padding="none">
+      <ToolRow
+        tool={tool}
+        subtitle={tool.status === "retired" ? STATUS_LABELS.retired : holderName(holderOf(tool))}
+        onPress={() => navigation.navigate("ToolDetail", { toolId: tool.id })}
+      />
+    </Card>
+  );
+}

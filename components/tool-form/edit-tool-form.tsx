@@ -1,0 +1,75 @@
+import { type ReactElement, useState } from "react";
+import { useStore } from "zustand";
+
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { useDiscardGuard } from "@/components/ui/discard-guard";
+import { useToast } from "@/components/ui/toast";
+import type { Tool } from "@/domain/tool";
+import { formForEdit, type ParsedToolForm } from "@/domain/tool-form";
+import { useAction } from "@/hooks/use-action";
+import { useConnection } from "@/hooks/use-connection";
+import { useToolForm } from "@/hooks/use-tool-form";
+import { useWorkspace } from "@/hooks/use-workspace";
+import { saveToolEdit } from "@/sync/tool-edits";
+
+import { ToolFormScreen } from "./tool-form-screen";
+
+export function EditToolForm({ tool }: { tool: Tool }): ReactElement {
+  const workspace = useWorkspace();
+  const toast = useToast();
+  const [start] = useState(() => formForEdit(tool));
+  const toolForm = useToolForm(start, tool.id);
+  const guard = useDiscardGuard(toolForm.isDirty);
+
+  const save = useAction(async ({ original, ...edited }: ParsedToolForm) => {
+    if (original) await saveToolEdit(workspace, original, { ...edited, id: tool.id });
+    await toolForm.draft.drop();
+    toast("Changes saved");
+    guard.leave();
+  });
+
+  return (
+    <ToolFormScreen
+      title="Edit tool"
+      toolForm={toolForm}
+      guard={guard}
+      problem={save.problem}
+      notices={<CannotSaveYet toolId={tool.id} />}
+      buttons={
+        <Button
+          label="Save changes"
+          loading={save.isRunning}
+          disabled={toolForm.draft.isAddingPhoto}
+          onPress={() => toolForm.submit(save.run)}
+        />
+      }
+    />
+  );
+}
+
+/** Warns before any typing is done. */
+function CannotSaveYet({ toolId }: { toolId: string }): ReactElement | null {
+  const isSynced = useStore(useWorkspace().mirror, (mirror) => mirror.toolsById.has(toolId));
+  const isOffline = useConnection() === "offline";
+
+  if (!isSynced) {
+    return (
+      <Banner
+        tone="amber"
+        icon="cloud-upload"
+        title="Not synced yet"
+        text="Changes can be saved once this tool has reached the office."
+      />
+    );
+  }
+  if (!isOffline) return null;
+  return (
+    <Banner
+      tone="amber"
+      icon="cloud-off"
+      title="No signal"
+      text="Changes can be saved once you are back in range."
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { type ReactElement, useState } from "react";
+import { get, useController } from "react-hook-form";
+
+import { HOLDER_ICONS } from "@/components/tool/holder-icons";
+import { memberOptions, projectOptions } from "@/components/tool/picker-options";
+import { type PickerOption, PickerSheet } from "@/components/ui/picker-sheet";
+import { SelectField } from "@/components/ui/select-field";
+import { TextField } from "@/components/ui/text-field";
+import { type Directory, NOBODY } from "@/domain/holder";
+import type { Member } from "@/domain/member";
+import type { StartingHolder } from "@/domain/new-tool";
+import { syncedId } from "@/domain/unsynced";
+import { useDirectory, useMe } from "@/hooks/use-company-view";
+import type { ToolControl } from "@/hooks/use-tool-form";
+
+// Neither can be an id.
+const NONE = "(none)";
+const NEW = "(new)";
+
+function optionsFor(me: Member, { members, projects }: Directory): PickerOption[] {
+  return [
+    { value: me.id, label: "Me", icon: HOLDER_ICONS.member },
+    { value: NONE, label: "Unassigned", icon: HOLDER_ICONS.none, tone: "green" },
+    { value: NEW, label: "New project", icon: "add" },
+    ...projectOptions([...projects.values()].filter(({ status }) => status === "active")),
+    ...memberOptions([...members.values()].filter(({ id, active }) => active && id !== me.id)),
+  ];
+}
+
+function optionOf(holder: StartingHolder, { projects }: Directory): string {
+  if (holder.type === "newProject") return NEW;
+  return holder.type === "none" ? NONE : syncedId(holder.id, projects);
+}
+
+function holderFor(option: string, { members }: Directory): StartingHolder {
+  if (option === NONE) return NOBODY;
+  if (option === NEW) return { type: "newProject", name: "" };
+  return { type: members.has(option) ? "member" : "project", id: option };
+}
+
+export function HolderField({ control }: { control: ToolControl }): ReactElement {
+  const me = useMe();
+  const directory = useDirectory();
+  const { field, formState } = useController({ control, name: "holder" });
+  const [isOpen, setOpen] = useState(false);
+  const holder = field.value;
+  const options = optionsFor(me, directory);
+  const chosen = options.find(({ value }) => value === optionOf(holder, directory));
+  const nameProject = (name: string): void => field.onChange({ type: "newProject", name });
+
+  return (
+    <>
+      <SelectField
+        label="Who has it"
+        value={chosen?.label}
+        icon={HOLDER_ICONS[holder.type === "newProject" ? "project" : holder.type]}
+        onPress={() => setOpen(true)}
+      />
+      {holder.type === "newProject" && (
+        <TextField
+          label="Project name"
+          value={holder.name}
+          error={get(formState.errors, "holder.name.message")}
+          autoCapitalize="words"
+          onChangeText={nameProject}
+        />
+      )}
+      <PickerSheet
+        visible={isOpen}
+        title="Who has it?"
+        options={options}
+        value={chosen?.value}
+        searchPlaceholder="Search crew and projects"
+        createLabel={(name) => `New project “${name}”`}
+        onSelect={(option) => field.onChange(holderFor(option, directory))}
+        onCreate={nameProject}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}

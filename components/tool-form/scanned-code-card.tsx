@@ -1,0 +1,48 @@
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/ui/card";
+import { RowContent } from "@/components/ui/row-content";
+import { SegmentedTabs } from "@/components/ui/segmented-tabs";
+import { isRetailBarcode } from "@/domain/code-lookup";
+import { CODE_FIELDS, CODE_LABELS, type CodeField } from "@/domain/codes";
+import type { ToolForm } from "@/hooks/use-tool-form";
+import { spacing } from "@/theme";
+
+import { RETAIL_HINT } from "./code-input";
+
+const OPTIONS = CODE_FIELDS.map((value) => ({ value, label: CODE_LABELS[value] }));
+
+interface ScannedCodeCardProps extends Pick<ToolForm, "form"> {
+  field: CodeField;
+}
+
+/** A scan can't tell which kind of code it read, so the user says. */
+export function ScannedCodeCard({ field, form }: ScannedCodeCardProps): ReactElement {
+  const code = useWatch({ control: form.control })[field] ?? "";
+
+  /** The two fields trade places, so a code typed into the other one isn't lost. */
+  function moveTo(other: CodeField): void {
+    form.setValue(field, form.getValues(other), { shouldDirty: true, shouldValidate: true });
+    form.setValue(other, code, { shouldDirty: true, shouldValidate: true });
+    form.setValue("scannedField", other);
+  }
+
+  return (
+    <Card padding="tight">
+      <View style={styles.row}>
+        <RowContent
+          icon="qr-code-scanner"
+          title={code || "No code"}
+          subtitle={isRetailBarcode(code) ? RETAIL_HINT : "Save the scanned code as"}
+        />
+      </View>
+      <SegmentedTabs options={OPTIONS} value={field} onChange={moveTo} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+});

@@ -1,0 +1,99 @@
+import type { ReactElement } from "react";
+import { useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { PhotoField } from "@/components/photos/photo-field";
+import { FormTextField } from "@/components/ui/form-text-field";
+import { Text } from "@/components/ui/text";
+import { CODE_FIELDS } from "@/domain/codes";
+import { MAX_TOOL_PHOTOS } from "@/domain/limits";
+import type { ToolForm } from "@/hooks/use-tool-form";
+import { colors, spacing } from "@/theme";
+
+import { CategoryField } from "./category-field";
+import { CodeInput } from "./code-input";
+import { FieldRow } from "./field-row";
+import { HolderField } from "./holder-field";
+import { ScannedCodeCard } from "./scanned-code-card";
+import { StockFields } from "./stock-fields";
+
+/** All that a tool needs comes first, so that adding one takes no scrolling. */
+export function ToolFields({ form, draft, ownerOf }: ToolForm): ReactElement {
+  const { control } = form;
+  const scannedField = useWatch({ control, name: "scannedField" });
+  const isNew = useWatch({ control, name: "original" }) === null;
+
+  return (
+    <>
+      {scannedField && <ScannedCodeCard form={form} field={scannedField} />}
+      <PhotoField
+        control={control}
+        name="photoKeys"
+        draft={draft}
+        label="Photos"
+        max={MAX_TOOL_PHOTOS}
+        source="cameraOrLibrary"
+        hasCover
+      />
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name"
+        placeholder="What the crew calls it"
+        enterKeyHint="done"
+      />
+      <CategoryField control={control} />
+      {isNew && <HolderField control={control} />}
+
+      <OptionalHeading title="Codes" />
+      {CODE_FIELDS.map((field) => (
+        <CodeInput key={field} field={field} form={form} ownerOf={ownerOf} />
+      ))}
+
+      <OptionalHeading title="Details" />
+      <FieldRow>
+        <FormTextField
+          control={control}
+          name="brand"
+          label="Brand"
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        <FormTextField
+          control={control}
+          name="model"
+          label="Model"
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </FieldRow>
+      <FormTextField control={control} name="description" label="Description" multiline />
+      <StockFields control={control} />
+    </>
+  );
+}
+
+function OptionalHeading({ title }: { title: string }): ReactElement {
+  return (
+    <View style={styles.heading}>
+      <Text role="heading" aria-level={2} variant="heading">
+        {title}
+      </Text>
+      <Text variant="label" tone="muted">
+        Optional
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: "row",
+    alignItems: "baseline",
+    justifyContent: "space-between",
+    marginTop: spacing.sm,
+    paddingTop: spacing.xl,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});
