@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { CodeField } from "@/domain/codes";
+import type { RecordKind } from "@/domain/records";
 
 /** Opens a form on a refused item of the queue, to correct it. */
 interface Correction {
@@ -24,7 +25,7 @@ export type StackParams = {
   Join: { code: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Scan: undefined;
-  ToolDetail: { toolId: string };
+  ToolDetail: { toolId: string; tab?: RecordKind };
   AddTool: (Correction & { code?: string; codeField?: CodeField }) | undefined;
   EditTool: { toolId: string };
   Transfer: Correction & { toolIds: string[] };

@@ -28,12 +28,16 @@ export const stockDetailsSchema = z.object({
 });
 export type StockDetails = z.infer<typeof stockDetailsSchema>;
 
+/** So that 0.3 less 0.1 is 0.2. */
+export function roundAmount(amount: number): number {
+  return Math.round(amount * 1000) / 1000;
+}
+
 export function addToStock(stock: Stock, { id, change }: { id: string; change: number }): Stock {
   if (stock.recentChangeIds.includes(id)) return stock;
   return {
     ...stock,
-    // Rounded so that 0.3 less 0.1 is 0.2.
-    amount: Math.round((stock.amount + change) * 1000) / 1000,
+    amount: roundAmount(stock.amount + change),
     recentChangeIds: [...stock.recentChangeIds, id].slice(-REMEMBERED_CHANGES),
   };
 }

@@ -1,7 +1,28 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
-import { Screen } from "@/components/ui/screen";
+import type { ScreenProps } from "@/app/routes";
+import { ServiceForm } from "@/components/service/service-form";
+import { MissingTool } from "@/components/tool-detail/missing-tool";
+import { refusedServiceOf } from "@/domain/service-log";
+import { useTool } from "@/hooks/use-company-view";
+import { useWorkspace } from "@/hooks/use-workspace";
 
-export function ServiceEntryScreen(): ReactElement {
-  return <Screen title="Service entry">{null}</Screen>;
+export function ServiceEntryScreen({
+  route,
+  navigation,
+}: ScreenProps<"ServiceEntry">): ReactElement {
+  const { toolId, correctItemId } = route.params;
+  const { queue } = useWorkspace().outbox;
+  const [refused] = useState(() =>
+    refusedServiceOf(queue.items.find(({ id }) => id === correctItemId)),
+  );
+  const tool = useTool(toolId);
+  if (!tool) return <MissingTool toolId={toolId} />;
+
+  function leave(): void {
+    if (refused) navigation.goBack();
+    else navigation.popTo("ToolDetail", { toolId, tab: "service" });
+  }
+
+  return <ServiceForm tool={tool} refused={refused} onSaved={leave} />;
 }

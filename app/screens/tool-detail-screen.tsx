@@ -1,7 +1,20 @@
 import type { ReactElement } from "react";
 
-import { Screen } from "@/components/ui/screen";
+import type { ScreenProps } from "@/app/routes";
+import { MissingTool } from "@/components/tool-detail/missing-tool";
+import { ToolDetail } from "@/components/tool-detail/tool-detail";
+import { useTool } from "@/hooks/use-company-view";
 
-export function ToolDetailScreen(): ReactElement {
-  return <Screen title="Tool detail">{null}</Screen>;
+export function ToolDetailScreen({ route, navigation }: ScreenProps<"ToolDetail">): ReactElement {
+  const { toolId, tab } = route.params;
+  const tool = useTool(toolId);
+  if (!tool) return <MissingTool toolId={toolId} />;
+  return (
+    <ToolDetail
+      key={toolId}
+      tool={tool}
+      askedTab={tab}
+      onTabChange={(next) => navigation.setParams({ tab: next })}
+    />
+  );
 }

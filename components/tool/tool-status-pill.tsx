@@ -25,11 +25,15 @@ export function SyncPill({ state }: { state: SyncState }): ReactElement {
   return <Pill {...SYNC_PILLS[state]} />;
 }
 
+export function StatusPill({ status }: { status: ToolStatus }): ReactElement {
+  return <Pill label={STATUS_LABELS[status]} tone={STATUS_TONES[status]} />;
+}
+
 /** The one thing most worth knowing about a tool right now. */
 export function ToolStatusPill({ tool }: { tool: Tool }): ReactElement {
   const syncState = useCompanyView((view) => view.syncStates.get(tool.id));
   const isStranded = useCompanyView((view) => needsHolder(tool, view));
-  const status = <Pill label={STATUS_LABELS[tool.status]} tone={STATUS_TONES[tool.status]} />;
+  const status = <StatusPill status={tool.status} />;
 
   if (tool.status === "retired") return status;
   if (syncState) return <SyncPill state={syncState} />;

@@ -1,0 +1,81 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ZoomPager } from "@/components/photos/zoom-pager";
+import { Pill } from "@/components/ui/pill";
+import { Text } from "@/components/ui/text";
+import type { Zoom } from "@/hooks/use-zoom";
+import { colors, radius, spacing, TIGHT_FONT_SCALE } from "@/theme";
+
+const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: TIGHT_FONT_SCALE };
+
+/** The tool as it was photographed at one time. */
+export interface Sighting {
+  id: string;
+  photoKeys: readonly string[];
+  title: string;
+  detail: string;
+  comment: string | null;
+}
+
+interface ComparisonPaneProps {
+  side: "Before" | "After";
+  sighting: Sighting;
+  zoom: Zoom;
+}
+
+/** Both panes have words of the same height, so that their photos are at the same scale. */
+export function ComparisonPane({ side, sighting, zoom }: ComparisonPaneProps): ReactElement {
+  const [index, setIndex] = useState(0);
+  const { photoKeys, title, detail, comment } = sighting;
+
+  return (
+    <View role="group" aria-label={side} style={styles.pane}>
+      <View style={styles.words}>
+        <View style={styles.title}>
+          <Text {...ONE_LINE} variant="strong" tone="inverse" style={styles.fill}>
+            {title}
+          </Text>
+          <Pill label={side} tone={side === "Before" ? "grey" : "blue"} dot={false} />
+        </View>
+        <Text {...ONE_LINE} variant="caption" color={colors.borderStrong}>
+          {detail}
+        </Text>
+      </View>
+      <View style={styles.fill}>
+        <ZoomPager
+          photoKeys={photoKeys}
+          index={index}
+          onIndexChange={setIndex}
+          zoom={zoom}
+          noun={`${side.toLowerCase()} photo`}
+        />
+        {!!comment && !zoom.isZoomed && (
+          <View style={styles.comment}>
+            <Text {...ONE_LINE} numberOfLines={2} variant="caption" tone="inverse">
+              {`“${comment}”`}
+            </Text>
+          </View>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1, overflow: "hidden", borderRadius: radius.card, backgroundColor: colors.glass },
+  fill: { flex: 1 },
+  words: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  title: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  comment: {
+    position: "absolute",
+    left: spacing.md,
+    bottom: spacing.md,
+    maxWidth: "70%",
+    paddingHorizontal: 10,
+    paddingVertical: spacing.xs,
+    borderRadius: radius.input,
+    backgroundColor: colors.scrim,
+    pointerEvents: "none",
+  },
+});

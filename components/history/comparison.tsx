@@ -1,0 +1,123 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { PhotoHeader, PhotoToolbar } from "@/components/photos/photo-bars";
+import { PhotoModal } from "@/components/photos/photo-modal";
+import { ZoomButtons } from "@/components/photos/zoom-buttons";
+import { IconButton } from "@/components/ui/icon-button";
+import { formatDay } from "@/domain/dates";
+import type { HandOver, TransferEntry } from "@/domain/hand-overs";
+import type { Tool } from "@/domain/tool";
+import { useLayout } from "@/hooks/use-layout";
+import { useNow } from "@/hooks/use-now";
+import { useTransferWords } from "@/hooks/use-transfer-words";
+import { useZoom } from "@/hooks/use-zoom";
+import { spacing } from "@/theme";
+
+import { ComparisonPane, type Sighting } from "./comparison-pane";
+import { StepButton } from "./step-button";
+
+const TITLE = "Before and after";
+
+interface ComparisonProps {
+  tool: Tool;
+  /** Those that have something to be compared with, newest first. */
+  handOvers: readonly HandOver[];
+  shownId: string | null;
+  onShow: (transferId: string | null) => void;
+}
+
+/** A hand-over's photos beside the ones before. Stepping back finds where damage first shows. */
+export function Comparison({ shownId, ...props }: ComparisonProps): ReactElement {
+  const shown = props.handOvers.find(({ transfer }) => transfer.id === shownId);
+  return (
+    <PhotoModal label={TITLE} onClose={() => props.onShow(null)}>
+      {shown && <OpenComparison {...props} shown={shown} />}
+    </PhotoModal>
+  );
+}
+
+interface OpenComparisonProps extends Omit<ComparisonProps, "shownId"> {
+  shown: HandOver;
+}
+
+function OpenComparison({ tool, handOvers, shown, onShow }: OpenComparisonProps): ReactElement {
+  const { width, height } = useLayout();
+  const now = useNow();
+  const wordsOf = useTransferWords(now);
+  const beforeZoom = useZoom();
+  const ownAfterZoom = useZoom();
+  const [isLinked, setLinked] = useState(true);
+  const zooms = isLinked ? [beforeZoom] : [beforeZoom, ownAfterZoom];
+
+  const position = handOvers.indexOf(shown);
+  const earlier = handOvers[position + 1];
+  const later = handOvers[position - 1];
+
+  function sightingOf(transfer: TransferEntry): Sighting {
+    const { route, when, who } = wordsOf(transfer);
+    return { ...transfer, title: route, detail: `${when} · ${who}` };
+  }
+  const asListed: Sighting = {
+    id: tool.id,
+    photoKeys: tool.photoKeys,
+    title: "The tool's own photos",
+    detail: `Added to the inventory: ${formatDay(tool.createdAt, now)}`,
+    comment: null,
+  };
+  const before = shown.previous ? sightingOf(shown.previous) : asListed;
+  const after = sightingOf(shown.transfer);
+
+  function stepTo({ transfer }: HandOver): void {
+    zooms.forEach((zoom) => zoom.reset());
+    onShow(transfer.id);
+  }
+
+  function toggleLink(): void {
+    ownAfterZoom.settle(beforeZoom.lens.get());
+    setLinked(!isLinked);
+  }
+
+  return (
+    <>
+      <PhotoHeader
+        title={TITLE}
+        subtitle={isLinked ? "Both photos zoom together" : "Each photo zooms by itself"}
+        closeLabel="Close comparison"
+        onClose={() => onShow(null)}
+        action={
+          <IconButton
+            icon={isLinked ? "link" : "link-off"}
+            label={isLinked ? "Zoom separately" : "Zoom together"}
+            variant="onHero"
+            onPress={toggleLink}
+          />
+        }
+      />
+      <View style={[styles.panes, width > height && styles.sideBySide]}>
+        <ComparisonPane
+          key={`before-${before.id}`}
+          side="Before"
+          sighting={before}
+          zoom={beforeZoom}
+        />
+        <ComparisonPane
+          key={`after-${after.id}`}
+          side="After"
+          sighting={after}
+          zoom={isLinked ? beforeZoom : ownAfterZoom}
+        />
+      </View>
+      <PhotoToolbar>
+        <StepButton direction="Earlier" onPress={earlier && (() => stepTo(earlier))} />
+        <ZoomButtons zooms={zooms} />
+        <StepButton direction="Later" onPress={later && (() => stepTo(later))} />
+      </PhotoToolbar>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, gap: spacing.sm, paddingHorizontal: spacing.sm },
+  sideBySide: { flexDirection: "row" },
+});

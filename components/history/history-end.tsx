@@ -1,0 +1,79 @@
+import type { ComponentProps, ReactElement } from "react";
+
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import { Text } from "@/components/ui/text";
+import type { RecordKind } from "@/domain/records";
+import { useConnection } from "@/hooks/use-connection";
+import type { HistoryExtent } from "@/hooks/use-tool-history";
+
+const NOTHING_YET: Record<RecordKind, ComponentProps<typeof EmptyState>> = {
+  transfer: {
+    illustration: "history",
+    title: "No transfers yet",
+    text: "Each hand-over shows here, with photos of the tool's condition.",
+  },
+  service: {
+    illustration: "service",
+    title: "No service logged",
+    text: "Keep track of repairs, calibrations and inspections, and what they cost.",
+  },
+  note: {
+    illustration: "notes",
+    title: "No notes yet",
+    text: "Leave a word for whoever has it next.",
+  },
+  stock: {
+    illustration: "history",
+    title: "Nothing used yet",
+    text: "Each use, restock and recount shows here.",
+  },
+};
+
+interface HistoryEndProps {
+  kind: RecordKind;
+  extent: HistoryExtent;
+  isEmpty: boolean;
+  onShowOlder: () => void;
+}
+
+/** What follows the last entry: the way to older ones, or why there are no more. */
+export function HistoryEnd({
+  kind,
+  extent,
+  isEmpty,
+  onShowOlder,
+}: HistoryEndProps): ReactElement | null {
+  const isOffline = useConnection() === "offline";
+
+  if (extent === "whole") return isEmpty ? <EmptyState compact {...NOTHING_YET[kind]} /> : null;
+  if (extent === "unknown") {
+    if (!isOffline) return <SkeletonRows count={isEmpty ? 3 : 1} label="Loading history" />;
+    return (
+      <Banner
+        tone="grey"
+        icon="cloud-off"
+        title="This history isn't on this phone"
+        text="It will load when you have a signal. Anything you save now is kept."
+      />
+    );
+  }
+  if (isOffline) {
+    return (
+      <Text variant="label" tone="muted" align="center">
+        Older entries need a signal.
+      </Text>
+    );
+  }
+  return (
+    <Button
+      label="Show older"
+      variant="tinted"
+      size="medium"
+      loading={extent === "loadingOlder"}
+      onPress={onShowOlder}
+    />
+  );
+}

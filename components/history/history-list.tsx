@@ -1,0 +1,109 @@
+import { type ReactElement, useState } from "react";
+
+import { DeleteNoteSheet } from "@/components/notes/delete-note-sheet";
+import { NoteCard } from "@/components/notes/note-card";
+import { PhotoViewer } from "@/components/photos/photo-viewer";
+import { ServiceCard } from "@/components/service/service-card";
+import { ServiceTotal } from "@/components/service/service-total";
+import { StockChangeCard } from "@/components/stock/stock-change-card";
+import { ScreenList } from "@/components/ui/screen-list";
+import { comparableHandOvers, handOversOf } from "@/domain/hand-overs";
+import type { EntryOf, HistoryEntry } from "@/domain/history";
+import { needsApproval } from "@/domain/permissions";
+import type { RecordKind } from "@/domain/records";
+import { latestWorkFirst } from "@/domain/service-log";
+import type { Tool } from "@/domain/tool";
+import { useCompany, useMe } from "@/hooks/use-company-view";
+import { useNow } from "@/hooks/use-now";
+import { useToolHistory } from "@/hooks/use-tool-history";
+
+import { Comparison } from "./comparison";
+import type { Album } from "./entry-photo";
+import { HistoryEnd } from "./history-end";
+import { TimelineRow } from "./timeline-row";
+import { TransferCard } from "./transfer-card";
+
+interface HistoryListProps {
+  tool: Tool;
+  kind: RecordKind;
+  /** Scrolls with the entries, above them. */
+  header: ReactElement;
+  onScroll: (offset: number) => void;
+}
+
+/** Cards are recycled as they scroll, so whatever they open is held here. */
+export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps): ReactElement {
+  const now = useNow();
+  const { entriesOf, extentOf, showOlder } = useToolHistory(tool.id);
+  const queuedAreRequests = needsApproval(useMe(), useCompany());
+  const [album, setAlbum] = useState<Album | null>(null);
+  const [comparedId, setComparedId] = useState<string | null>(null);
+  const [noteToDelete, setNoteToDelete] = useState<EntryOf<"note"> | null>(null);
+
+  const serviceLog = latestWorkFirst(entriesOf("service"));
+  const entries: HistoryEntry[] = kind === "service" ? serviceLog : entriesOf(kind);
+  const handOvers = handOversOf(entriesOf("transfer"), { queuedAreRequests });
+  const comparable = comparableHandOvers(handOvers, {
+    hasOwnPhotos: tool.photoKeys.length > 0,
+    hasOlder: extentOf("transfer") !== "whole",
+  });
+
+  function cardOf(entry: HistoryEntry, index: number): ReactElement | null {
+    switch (entry.kind) {
+      case "service":
+        return <ServiceCard entry={entry} now={now} onView={setAlbum} />;
+      case "note":
+        return <NoteCard note={entry} now={now} onDelete={() => setNoteToDelete(entry)} />;
+      case "stock":
+        return <StockChangeCard entry={entry} unit={tool.stock?.unit ?? ""} now={now} />;
+      case "transfer": {
+        const handOver = handOvers[index];
+        if (!handOver) return null;
+        const onCompare = comparable.includes(handOver) ? () => setComparedId(entry.id) : undefined;
+        return (
+          <TransferCard handOver={handOver} now={now} onView={setAlbum} onCompare={onCompare} />
+        );
+      }
+    }
+  }
+
+  return (
+    <>
+      <ScreenList
+        data={entries}
+        keyExtractor={(entry) => `${entry.kind}/${entry.id}`}
+        getItemType={(entry) => entry.kind}
+        renderItem={({ item, index }) => (
+          <TimelineRow state={item.state}>{cardOf(item, index)}</TimelineRow>
+        )}
+        ItemSeparatorComponent={null}
+        ListHeaderComponent={
+          <>
+            {header}
+            {kind === "service" && (
+              <ServiceTotal entries={serviceLog} isWhole={extentOf(kind) === "whole"} />
+            )}
+          </>
+        }
+        ListFooterComponent={
+          <HistoryEnd
+            kind={kind}
+            extent={extentOf(kind)}
+            isEmpty={entries.length === 0}
+            onShowOlder={showOlder}
+          />
+        }
+        onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
+      />
+      <PhotoViewer
+        photoKeys={[]}
+        title=""
+        {...album}
+        openAt={album && 0}
+        onClose={() => setAlbum(null)}
+      />
+      <Comparison tool={tool} handOvers={comparable} shownId={comparedId} onShow={setComparedId} />
+      <DeleteNoteSheet note={noteToDelete} onClose={() => setNoteToDelete(null)} />
+    </>
+  );
+}

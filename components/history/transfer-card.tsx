@@ -1,0 +1,90 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { MapLink } from "@/components/ui/map-link";
+import { Text } from "@/components/ui/text";
+import type { HandOver } from "@/domain/hand-overs";
+import { isAdmin } from "@/domain/permissions";
+import { useMe } from "@/hooks/use-company-view";
+import { useTransferWords } from "@/hooks/use-transfer-words";
+import { colors, spacing } from "@/theme";
+
+import { EntryHeading } from "./entry-heading";
+import { type Album, EntryPhoto } from "./entry-photo";
+import { TransferRemarks } from "./transfer-remarks";
+
+interface TransferCardProps {
+  handOver: HandOver;
+  now: number;
+  onView: (album: Album) => void;
+  /** Left out when there are no earlier photos to compare with. */
+  onCompare?: () => void;
+}
+
+export function TransferCard({
+  handOver,
+  now,
+  onView,
+  onCompare,
+}: TransferCardProps): ReactElement {
+  const navigation = useNavigation();
+  const { photoKeys, comment, lat, lng, state } = handOver.transfer;
+  const { route, when, who } = useTransferWords(now)(handOver.transfer);
+  const caption = [`${when} · ${who}`, comment].filter(Boolean).join("\n");
+  const hasPlace = lat !== null && lng !== null;
+  const mayAnswer = isAdmin(useMe()) && state === "pending";
+
+  return (
+    <>
+      <EntryHeading title={route} lines={[when, who]} state={state}>
+        <EntryPhoto
+          album={{ photoKeys, title: route, caption }}
+          label="Condition photo 1"
+          onView={onView}
+        />
+      </EntryHeading>
+      {!!comment && (
+        <Text tone="soft" selectable>
+          {comment}
+        </Text>
+      )}
+      <TransferRemarks handOver={handOver} now={now} />
+      {mayAnswer && (
+        <Button
+          label="Answer the request"
+          variant="tinted"
+          size="medium"
+          onPress={() => navigation.navigate("Approvals")}
+        />
+      )}
+      {(onCompare || hasPlace) && (
+        <View style={styles.links}>
+          {onCompare && (
+            <Button
+              label="Compare photos"
+              icon="compare"
+              variant="link"
+              size="medium"
+              onPress={onCompare}
+            />
+          )}
+          {hasPlace && <MapLink place={`${lat.toFixed(6)},${lng.toFixed(6)}`} />}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.xxl,
+    marginTop: spacing.xs,
+    marginBottom: -spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+});

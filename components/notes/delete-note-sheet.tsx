@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { Text } from "@/components/ui/text";
+import { useToast } from "@/components/ui/toast";
+import type { EntryOf } from "@/domain/history";
+import { useAction } from "@/hooks/use-action";
+import { useWorkspace } from "@/hooks/use-workspace";
+import { deleteNote } from "@/sync/field-work";
+
+interface DeleteNoteSheetProps {
+  note: EntryOf<"note"> | null;
+  onClose: () => void;
+}
+
+export function DeleteNoteSheet({ note, onClose }: DeleteNoteSheetProps): ReactElement {
+  const workspace = useWorkspace();
+  const toast = useToast();
+  const remove = useAction(async () => {
+    if (!note) return;
+    await deleteNote(workspace, note);
+    onClose();
+    toast("Note deleted");
+  });
+
+  return (
+    <ConfirmSheet
+      visible={note !== null}
+      title="Delete this note for everyone?"
+      destructive
+      confirmLabel="Delete"
+      loading={remove.isRunning}
+      error={remove.problem?.message}
+      onConfirm={() => void remove.run()}
+      onClose={onClose}
+      onClosed={remove.clearProblem}
+    >
+      <Text tone="soft" numberOfLines={4}>
+        {`“${note?.text}”`}
+      </Text>
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,59 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { type ReactElement, useState } from "react";
+import { useForm, useFormState } from "react-hook-form";
+
+import { Button } from "@/components/ui/button";
+import { DiscardGuard, useDiscardGuard } from "@/components/ui/discard-guard";
+import { FormTextField } from "@/components/ui/form-text-field";
+import { InlineError } from "@/components/ui/inline-error";
+import { Screen } from "@/components/ui/screen";
+import { useToast } from "@/components/ui/toast";
+import { noteEntrySchema } from "@/domain/record-entry";
+import type { Tool } from "@/domain/tool";
+import { useAction } from "@/hooks/use-action";
+import { useWorkspace } from "@/hooks/use-workspace";
+import { saveRecords } from "@/sync/field-work";
+
+const noteFormSchema = noteEntrySchema.pick({ text: true });
+
+export function NoteForm({ tool, onSaved }: { tool: Tool; onSaved: () => void }): ReactElement {
+  const workspace = useWorkspace();
+  const toast = useToast();
+  const [id] = useState(() => workspace.services.newId());
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(noteFormSchema),
+    defaultValues: { text: "" },
+  });
+  const guard = useDiscardGuard(useFormState({ control }).isDirty);
+  const save = useAction(async (text: string) => {
+    await saveRecords(workspace, [{ kind: "note", id, toolId: tool.id, text }]);
+    toast("Note saved");
+    guard.leave(onSaved);
+  });
+  const submit = handleSubmit(({ text }) => save.run(text));
+
+  return (
+    <Screen
+      title="Add note"
+      subtitle={tool.name}
+      leading="close"
+      footer={
+        <>
+          <InlineError message={save.problem?.message} />
+          <Button label="Save note" loading={save.isRunning} onPress={() => void submit()} />
+        </>
+      }
+    >
+      <FormTextField
+        control={control}
+        name="text"
+        label="Note"
+        placeholder="What should the next person know?"
+        hint="Everyone on the crew can read it."
+        multiline
+        autoFocus
+      />
+      <DiscardGuard guard={guard} title="Discard this note?" />
+    </Screen>
+  );
+}

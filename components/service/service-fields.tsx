@@ -1,0 +1,74 @@
+import type { ReactElement } from "react";
+import { type Control, useController } from "react-hook-form";
+
+import { Card } from "@/components/ui/card";
+import { Dropdown } from "@/components/ui/dropdown";
+import { FormTextField } from "@/components/ui/form-text-field";
+import type { IconName } from "@/components/ui/icon";
+import { SwitchRow } from "@/components/ui/switch-row";
+import { SERVICE_TYPE_LABELS } from "@/domain/record-entry";
+import { type ServiceType, serviceTypeSchema } from "@/domain/records";
+import type { ServiceFormValues, ServiceWork } from "@/domain/service-log";
+import { useServices } from "@/hooks/use-services";
+
+const TYPE_ICONS: Record<ServiceType, IconName> = {
+  repair: "build",
+  calibration: "straighten",
+  inspection: "fact-check",
+  other: "handyman",
+};
+
+const TYPE_OPTIONS = serviceTypeSchema.options.map((value) => ({
+  value,
+  label: SERVICE_TYPE_LABELS[value],
+  icon: TYPE_ICONS[value],
+}));
+
+interface ServiceFieldsProps {
+  control: Control<ServiceFormValues, unknown, ServiceWork>;
+  today: string;
+}
+
+export function ServiceFields({ control, today }: ServiceFieldsProps): ReactElement {
+  const { DateField } = useServices().device;
+  const type = useController({ control, name: "type" }).field;
+  const setsInService = useController({ control, name: "setsInService" }).field;
+  const date = useController({ control, name: "date" });
+
+  return (
+    <>
+      <Dropdown label="Type" options={TYPE_OPTIONS} value={type.value} onChange={type.onChange} />
+      <FormTextField
+        control={control}
+        name="text"
+        label="What was done"
+        placeholder="New brushes fitted"
+        multiline
+      />
+      <FormTextField
+        control={control}
+        name="cost"
+        label="Cost (optional)"
+        placeholder="$0.00"
+        inputMode="decimal"
+      />
+      <DateField
+        label="Date"
+        value={date.field.value}
+        onChange={date.field.onChange}
+        latest={today}
+        error={date.fieldState.error?.message}
+      />
+      {type.value === "repair" && (
+        <Card padding="none">
+          <SwitchRow
+            title="Out for repair"
+            subtitle="Shows as In service until its next transfer"
+            value={setsInService.value}
+            onValueChange={setsInService.onChange}
+          />
+        </Card>
+      )}
+    </>
+  );
+}

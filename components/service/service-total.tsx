@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+
+import { Card } from "@/components/ui/card";
+import { ListRow } from "@/components/ui/list-row";
+import { Text } from "@/components/ui/text";
+import type { EntryOf } from "@/domain/history";
+import { formatCents } from "@/domain/money";
+import { totalCostOf } from "@/domain/service-log";
+import { formatCount } from "@/domain/wording";
+
+interface ServiceTotalProps {
+  entries: readonly EntryOf<"service">[];
+  /** False while the server may hold entries that this phone hasn't loaded. */
+  isWhole: boolean;
+}
+
+export function ServiceTotal({ entries, isWhole }: ServiceTotalProps): ReactElement | null {
+  const total = totalCostOf(entries);
+  if (total === 0) return null;
+
+  const count = formatCount(entries.length, "entry", "entries");
+  return (
+    <Card padding="none">
+      <ListRow
+        icon="payments"
+        title={isWhole ? "Total spent" : "Spent lately"}
+        subtitle={isWhole ? count : `The ${count} shown`}
+        trailing={<Text variant="heading">{formatCents(total)}</Text>}
+      />
+    </Card>
+  );
+}

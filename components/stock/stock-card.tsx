@@ -1,0 +1,96 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
+import { Card } from "@/components/ui/card";
+import { Pill } from "@/components/ui/pill";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import type { StockChangeType } from "@/domain/records";
+import { isLowStock, needsRecount, type Stock } from "@/domain/stock";
+import type { Tool } from "@/domain/tool";
+import { formatNumber } from "@/domain/wording";
+import { useLayout } from "@/hooks/use-layout";
+import { spacing } from "@/theme";
+
+import { StockForm } from "./stock-form";
+
+const QUESTIONS: Record<StockChangeType, string> = {
+  used: "How much was used?",
+  restocked: "How much came in?",
+  recounted: "How much is there now?",
+};
+
+export function StockCard({ tool, stock }: { tool: Tool; stock: Stock }): ReactElement {
+  const { isCompact } = useLayout();
+  const [asked, setAsked] = useState<StockChangeType | null>(null);
+  const close = (): void => setAsked(null);
+  const isInUse = tool.status !== "retired";
+  const isShort = isInUse && needsRecount(stock);
+
+  return (
+    <Card padding="tight" style={styles.card}>
+      <View style={styles.row}>
+        <Text variant="hero" style={styles.words}>
+          {formatNumber(stock.amount)}
+          <Text variant="heading" tone="soft">{` ${stock.unit}`}</Text>
+        </Text>
+        {isShort && <Pill label="Needs a recount" tone="red" />}
+        {isInUse && !isShort && isLowStock(stock) && <Pill label="Low stock" tone="amber" />}
+      </View>
+      <View style={styles.hint}>
+        <Text variant="label" tone="muted" style={styles.words}>
+          {isShort
+            ? "More was used than was on record."
+            : `Reorder at ${formatNumber(stock.reorderLevel)}`}
+        </Text>
+        {isInUse && (
+          <Button
+            label="Recount"
+            variant="link"
+            size="medium"
+            onPress={() => setAsked("recounted")}
+            style={styles.recount}
+          />
+        )}
+      </View>
+      {isInUse && (
+        <ButtonRow>
+          <Button
+            label="Used"
+            icon={isCompact ? undefined : "remove"}
+            variant="tinted"
+            size="medium"
+            onPress={() => setAsked("used")}
+          />
+          <Button
+            label="Restocked"
+            icon={isCompact ? undefined : "add"}
+            variant="tinted"
+            size="medium"
+            onPress={() => setAsked("restocked")}
+          />
+        </ButtonRow>
+      )}
+      <Sheet visible={asked !== null} title={asked ? QUESTIONS[asked] : ""} onClose={close}>
+        {asked && (
+          <StockForm key={asked} toolId={tool.id} stock={stock} type={asked} onSaved={close} />
+        )}
+      </Sheet>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.sm },
+  hint: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+  words: { flexGrow: 1, flexShrink: 1 },
+  recount: {
+    marginTop: -spacing.md,
+    marginBottom: -spacing.xs,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+});

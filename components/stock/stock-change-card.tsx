@@ -1,0 +1,36 @@
+import type { ReactElement } from "react";
+
+import { EntryHeading } from "@/components/history/entry-heading";
+import { Text } from "@/components/ui/text";
+import { formatMoment } from "@/domain/dates";
+import type { EntryOf } from "@/domain/history";
+import { formatNumber } from "@/domain/wording";
+import { useHolderName } from "@/hooks/use-company-view";
+import { colors, tones } from "@/theme";
+
+interface StockChangeCardProps {
+  entry: EntryOf<"stock">;
+  unit: string;
+  now: number;
+}
+
+export function StockChangeCard({ entry, unit, now }: StockChangeCardProps): ReactElement {
+  const nameOf = useHolderName();
+  const size = formatNumber(Math.abs(entry.change));
+  const titles = {
+    used: `Used ${size} ${unit}`,
+    restocked: `Restocked ${size} ${unit}`,
+    recounted: "Recounted",
+  };
+  const line = `${formatMoment(entry.orderedAt, now)} · ${nameOf({ type: "member", id: entry.byMemberId })}`;
+
+  return (
+    <EntryHeading title={titles[entry.type]} lines={[line]} state={entry.state}>
+      {entry.change !== 0 && (
+        <Text variant="heading" color={entry.change > 0 ? tones.green.text : colors.textSoft}>
+          {`${entry.change > 0 ? "+" : "−"}${size}`}
+        </Text>
+      )}
+    </EntryHeading>
+  );
+}

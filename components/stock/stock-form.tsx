@@ -1,0 +1,109 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { type ReactElement, useState } from "react";
+import { useController, useForm } from "react-hook-form";
+import { StyleSheet, TextInput, View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { inputStyles } from "@/components/ui/field";
+import { IconButton } from "@/components/ui/icon-button";
+import { InlineError } from "@/components/ui/inline-error";
+import { Text } from "@/components/ui/text";
+import { useToast } from "@/components/ui/toast";
+import type { StockChangeType } from "@/domain/records";
+import { roundAmount, type Stock } from "@/domain/stock";
+import { changeFor, stockFormSchema } from "@/domain/stock-form";
+import { formatNumber } from "@/domain/wording";
+import { useAction } from "@/hooks/use-action";
+import { useWorkspace } from "@/hooks/use-workspace";
+import { saveRecords } from "@/sync/field-work";
+import { colors, spacing, touch, typography } from "@/theme";
+
+interface StockFormProps {
+  toolId: string;
+  stock: Stock;
+  type: StockChangeType;
+  onSaved: () => void;
+}
+
+export function StockForm({ toolId, stock, type, onSaved }: StockFormProps): ReactElement {
+  const workspace = useWorkspace();
+  const toast = useToast();
+  const [id] = useState(() => workspace.services.newId());
+  const schema = stockFormSchema(type);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { amount: String(type === "recounted" ? Math.max(stock.amount, 0) : 1) },
+  });
+  const { field, fieldState } = useController({ control, name: "amount" });
+
+  const save = useAction(async (amount: number) => {
+    await saveRecords(workspace, [
+      { kind: "stock", id, toolId, type, change: changeFor(type, amount, stock) },
+    ]);
+    onSaved();
+    toast("Stock updated");
+  });
+  const submit = handleSubmit(({ amount }) => save.run(amount));
+
+  const typed = schema.safeParse({ amount: field.value }).data?.amount;
+  const step = (by: number): void =>
+    field.onChange(String(roundAmount(Math.max(0, (typed ?? 0) + by))));
+  const left =
+    typed === undefined ? null : roundAmount(stock.amount + changeFor(type, typed, stock));
+
+  return (
+    <>
+      <View style={styles.stepper}>
+        <IconButton
+          icon="remove"
+          label="One less"
+          variant="tinted"
+          size="large"
+          onPress={() => step(-1)}
+        />
+        <TextInput
+          aria-label="Amount"
+          aria-invalid={fieldState.invalid}
+          inputMode="decimal"
+          selectTextOnFocus
+          value={field.value}
+          onChangeText={field.onChange}
+          onSubmitEditing={() => void submit()}
+          style={[inputStyles.box, styles.amount, fieldState.invalid && inputStyles.invalid]}
+        />
+        <IconButton
+          icon="add"
+          label="One more"
+          variant="tinted"
+          size="large"
+          onPress={() => step(1)}
+        />
+      </View>
+      <Text tone="muted" align="center" aria-live="polite">
+        {describeOutcome(stock, left)}
+      </Text>
+      <InlineError message={fieldState.error?.message ?? save.problem?.message} />
+      <Button label="Save" loading={save.isRunning} onPress={() => void submit()} />
+    </>
+  );
+}
+
+function describeOutcome({ amount, unit }: Stock, left: number | null): string {
+  const recorded = `${formatNumber(amount)} ${unit} on record`;
+  if (left === null || left === amount) return recorded;
+  if (left < 0) return `${recorded}. It will need a recount.`;
+  return `${left < amount ? "Leaves" : "Makes"} ${formatNumber(left)} ${unit}`;
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: "row", gap: spacing.md, marginTop: spacing.sm },
+  amount: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: touch.main,
+    textAlign: "center",
+    fontFamily: typography.hero.fontFamily,
+    fontSize: typography.hero.fontSize,
+    color: colors.text,
+  },
+});

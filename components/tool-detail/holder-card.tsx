@@ -1,0 +1,47 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { HOLDER_ICONS } from "@/components/tool/holder-icons";
+import { Card } from "@/components/ui/card";
+import { ListRow } from "@/components/ui/list-row";
+import { formatSince } from "@/domain/dates";
+import { holderOf, needsHolder, type Tool } from "@/domain/tool";
+import { useDirectory, useHolderName } from "@/hooks/use-company-view";
+import { useNow } from "@/hooks/use-now";
+
+export function HolderCard({ tool }: { tool: Tool }): ReactElement | null {
+  const navigation = useNavigation();
+  const nameOf = useHolderName();
+  const isStranded = needsHolder(tool, useDirectory());
+  const since = `Since ${formatSince(tool.lastTransfer?.orderedAt ?? tool.createdAt, useNow())}`;
+  const holder = holderOf(tool);
+  const isRetired = tool.status === "retired";
+
+  if (holder.type === "none") {
+    if (isRetired) return null;
+    return (
+      <Card padding="none">
+        <ListRow icon={HOLDER_ICONS.none} tone="green" title="Nobody has it" subtitle={since} />
+      </Card>
+    );
+  }
+
+  const open = (): void => {
+    if (holder.type === "member") navigation.navigate("Member", { memberId: holder.id });
+    else navigation.navigate("Project", { projectId: holder.id });
+  };
+  const subtitle = isRetired ? "Had it last" : since;
+
+  return (
+    <Card padding="none">
+      <ListRow
+        icon={HOLDER_ICONS[holder.type]}
+        tone={isStranded ? "amber" : "blue"}
+        title={nameOf(holder)}
+        subtitle={subtitle}
+        aria-label={`Held by ${nameOf(holder)}. ${subtitle}`}
+        onPress={open}
+      />
+    </Card>
+  );
+}

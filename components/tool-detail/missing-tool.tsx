@@ -1,0 +1,79 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { Screen } from "@/components/ui/screen";
+import { useCompany, useCompanyView } from "@/hooks/use-company-view";
+import { useConnection } from "@/hooks/use-connection";
+import { useWorkspace } from "@/hooks/use-workspace";
+
+/** Takes the place of a screen about a tool that this phone doesn't have, and says why. */
+export function MissingTool({ toolId }: { toolId: string }): ReactElement {
+  return (
+    <Screen title="Tool">
+      <Reason toolId={toolId} />
+    </Screen>
+  );
+}
+
+function Reason({ toolId }: { toolId: string }): ReactElement {
+  const navigation = useNavigation();
+  const connection = useConnection();
+  const { activeToolCount } = useCompany();
+  const isComplete = useCompanyView((view) => view.isComplete);
+  const loadedCount = useCompanyView((view) => view.tools.length);
+  const queued = useStore(useWorkspace().outbox.store, ({ items }) =>
+    items.find((item) => item.type === "newTool" && item.tool.id === toolId),
+  );
+
+  if (queued?.progress.stage === "refused") {
+    return (
+      <EmptyState
+        illustration="error"
+        title={`${queued.toolName} wasn't added`}
+        text={queued.progress.problem.message}
+      >
+        <Button label="Sort it out" onPress={() => navigation.navigate("PendingSync")} />
+      </EmptyState>
+    );
+  }
+  if (connection === "offline") {
+    return (
+      <EmptyState
+        illustration="offline"
+        title="This tool isn't on this phone"
+        text="If it's one of your company's, it will show here once you have a signal."
+      />
+    );
+  }
+  if (!isComplete || connection === "connecting") {
+    return (
+      <EmptyState
+        illustration="tools"
+        title="Loading your tools"
+        text="This one will open as soon as it arrives."
+      >
+        <ProgressBar
+          value={loadedCount}
+          max={Math.max(activeToolCount, loadedCount + 1)}
+          label="Tools loaded"
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <EmptyState
+      illustration="noResults"
+      title="No such tool"
+      text="The link may be mistyped, or for another company's tool."
+    >
+      <Button
+        label="Go to Inventory"
+        onPress={() => navigation.navigate("Tabs", { screen: "Inventory" }, { pop: true })}
+      />
+    </EmptyState>
+  );
+}

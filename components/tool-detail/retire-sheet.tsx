@@ -1,0 +1,79 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import type { IconName } from "@/components/ui/icon";
+import { ListRow } from "@/components/ui/list-row";
+import { useToast } from "@/components/ui/toast";
+import { AppError } from "@/domain/app-error";
+import {
+  RETIRE_REASON_LABELS,
+  type RetireReason,
+  retireReasonSchema,
+  type Tool,
+} from "@/domain/tool";
+import { useAction } from "@/hooks/use-action";
+import { useRetirement } from "@/hooks/use-retirement";
+import { spacing } from "@/theme";
+
+const REASON_ICONS: Record<RetireReason, IconName> = {
+  worn_out: "construction",
+  sold: "sell",
+  lost: "location-off",
+  stolen: "report",
+};
+
+interface RetireSheetProps {
+  visible: boolean;
+  tool: Tool;
+  onClose: () => void;
+}
+
+export function RetireSheet({ visible, tool, onClose }: RetireSheetProps): ReactElement {
+  const toast = useToast();
+  const retirement = useRetirement(tool.id);
+  const [reason, setReason] = useState<RetireReason | null>(null);
+  const retire = useAction(async () => {
+    if (!reason) throw new AppError("invalid", "Pick a reason first.");
+    await retirement.retire(reason);
+    onClose();
+    toast("Tool retired");
+  });
+
+  function choose(choice: RetireReason | null): void {
+    setReason(choice);
+    retire.clearProblem();
+  }
+
+  return (
+    <ConfirmSheet
+      visible={visible}
+      title={`Retire ${tool.name}?`}
+      message="It leaves the inventory and keeps its history. You can restore it later."
+      destructive
+      confirmLabel="Retire tool"
+      loading={retire.isRunning}
+      error={retire.problem?.message}
+      onConfirm={() => void retire.run()}
+      onClose={onClose}
+      onClosed={() => choose(null)}
+    >
+      <View role="radiogroup" aria-label="Reason" style={styles.reasons}>
+        {retireReasonSchema.options.map((option) => (
+          <ListRow
+            key={option}
+            title={RETIRE_REASON_LABELS[option]}
+            icon={REASON_ICONS[option]}
+            tone="grey"
+            checked={option === reason}
+            onPress={() => choose(option)}
+          />
+        ))}
+      </View>
+    </ConfirmSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  reasons: { marginHorizontal: -spacing.md, marginVertical: -spacing.sm },
+});

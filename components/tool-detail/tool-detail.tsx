@@ -1,0 +1,83 @@
+import { type ReactElement, useState } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { HistoryList } from "@/components/history/history-list";
+import { IconButton } from "@/components/ui/icon-button";
+import { Screen } from "@/components/ui/screen";
+import { SegmentedTabs } from "@/components/ui/segmented-tabs";
+import type { RecordKind } from "@/domain/records";
+import type { Tool } from "@/domain/tool";
+import { useLayout } from "@/hooks/use-layout";
+import { touch } from "@/theme";
+
+import { FloatingHeader } from "./floating-header";
+import { ToolActions } from "./tool-actions";
+import { ToolOverview } from "./tool-overview";
+import { type ToolSheet, ToolSheets } from "./tool-sheets";
+
+const TOOL_TABS = [
+  { value: "transfer", label: "Transfer history" },
+  { value: "service", label: "Service log" },
+  { value: "note", label: "Notes" },
+] as const;
+
+const CONSUMABLE_TABS = [
+  { value: "stock", label: "Stock" },
+  { value: "transfer", label: "Transfers" },
+  { value: "service", label: "Service" },
+  { value: "note", label: "Notes" },
+] as const;
+
+interface ToolDetailProps {
+  tool: Tool;
+  /** It can come from an address, so it may name no tab. */
+  askedTab?: string;
+  onTabChange: (tab: RecordKind) => void;
+}
+
+export function ToolDetail({ tool, askedTab, onTabChange }: ToolDetailProps): ReactElement {
+  const { width, height, isTablet } = useLayout();
+  const { top } = useSafeAreaInsets();
+  const [sheet, setSheet] = useState<ToolSheet | null>(null);
+  const [isPastPhoto, setPastPhoto] = useState(false);
+
+  const tabs = tool.stock ? CONSUMABLE_TABS : TOOL_TABS;
+  const tab = (tabs.find(({ value }) => value === askedTab) ?? tabs[0]).value;
+  const photoHeight = Math.round(Math.min(width * 0.75, height / 3));
+  const openMenu = (): void => setSheet("menu");
+
+  return (
+    <Screen
+      body="list"
+      width="detail"
+      title={isTablet ? "Tool" : undefined}
+      action={<IconButton icon="more-horiz" label="More" variant="neutral" onPress={openMenu} />}
+      statusBar={isTablet || isPastPhoto ? "dark" : "light"}
+      footer={
+        <ToolActions
+          tool={tool}
+          onTransfer={() => onTabChange("transfer")}
+          onRestore={() => setSheet("restore")}
+        />
+      }
+    >
+      {!isTablet && <FloatingHeader title={isPastPhoto ? tool.name : null} onMore={openMenu} />}
+      <HistoryList
+        tool={tool}
+        kind={tab}
+        onScroll={(offset) => setPastPhoto(offset > photoHeight - top - touch.main)}
+        header={
+          <>
+            <ToolOverview
+              tool={tool}
+              photoHeight={photoHeight}
+              onShowDetails={() => setSheet("details")}
+            />
+            <SegmentedTabs<RecordKind> options={tabs} value={tab} onChange={onTabChange} />
+          </>
+        }
+      />
+      <ToolSheets tool={tool} open={sheet} onOpen={setSheet} />
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { StatusPill } from "@/components/tool/tool-status-pill";
+import { Button } from "@/components/ui/button";
+import { Text } from "@/components/ui/text";
+import { codesOf } from "@/domain/codes";
+import type { Tool } from "@/domain/tool";
+import { describeCode } from "@/domain/tool-number";
+import { useCompanyView } from "@/hooks/use-company-view";
+import { spacing } from "@/theme";
+
+const SHOWN_LINES = 3;
+const SHOWN_CHARACTERS = 160;
+
+interface ToolFactsProps {
+  tool: Tool;
+  onShowDetails: () => void;
+}
+
+export function ToolFacts({ tool, onShowDetails }: ToolFactsProps): ReactElement {
+  const category = useCompanyView((view) => view.categories.get(tool.categoryId ?? ""));
+  const { description } = tool;
+  const codes = codesOf(tool);
+  const make = [tool.brand, tool.model].filter(Boolean).join(" ");
+  // Spaces that don't break keep each code on the line of its label.
+  const shortCodes = codes.map((code) => describeCode(code).replace(" ", "\u00A0"));
+  const labels = [category?.name, ...shortCodes].filter(Boolean).join(" · ");
+
+  const isLong =
+    description.length > SHOWN_CHARACTERS || description.split("\n").length > SHOWN_LINES;
+  const hasCutCode = codes.some((each) => !describeCode(each).endsWith(each.code));
+
+  return (
+    <View style={styles.facts}>
+      <View style={styles.title}>
+        <Text role="heading" variant="title" selectable style={styles.name}>
+          {tool.name}
+        </Text>
+        <StatusPill status={tool.status} />
+      </View>
+      {!!make && (
+        <Text variant="control" tone="soft" selectable>
+          {make}
+        </Text>
+      )}
+      {!!labels && (
+        <Text variant="label" tone="muted" selectable>
+          {labels}
+        </Text>
+      )}
+      {!!description && (
+        <Text
+          tone="soft"
+          numberOfLines={isLong ? SHOWN_LINES : undefined}
+          style={styles.description}
+        >
+          {description}
+        </Text>
+      )}
+      {(isLong || hasCutCode) && (
+        <Button
+          label="Show all details"
+          variant="link"
+          size="medium"
+          onPress={onShowDetails}
+          style={styles.more}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  facts: { gap: spacing.xxs },
+  title: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.xs,
+    marginBottom: spacing.xxs,
+  },
+  name: { flexShrink: 1 },
+  description: { marginTop: spacing.xs },
+  more: { alignSelf: "flex-start", marginVertical: -spacing.sm },
+});

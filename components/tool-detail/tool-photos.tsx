@@ -1,0 +1,109 @@
+import { type ReactElement, useRef, useState } from "react";
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+
+import { PageArrows } from "@/components/photos/page-arrows";
+import { Photo } from "@/components/photos/photo";
+import { PhotoCount } from "@/components/photos/photo-count";
+import { PhotoViewer } from "@/components/photos/photo-viewer";
+import { Illustration } from "@/components/ui/illustration";
+import { Pill } from "@/components/ui/pill";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { coverKeyOf, type Tool } from "@/domain/tool";
+import { useLayout } from "@/hooks/use-layout";
+import { colors, spacing } from "@/theme";
+
+const BORROWED = "Last condition photo";
+
+interface ToolPhotosProps {
+  tool: Tool;
+  style: StyleProp<ViewStyle>;
+}
+
+export function ToolPhotos({ tool, style }: ToolPhotosProps): ReactElement {
+  const layout = useLayout();
+  const pager = useRef<ScrollView>(null);
+  const [width, setWidth] = useState(layout.width);
+  const [page, setPage] = useState(0);
+  const [viewed, setViewed] = useState<number | null>(null);
+
+  const coverKey = coverKeyOf(tool);
+  if (coverKey === null) {
+    return (
+      <View style={[styles.frame, styles.empty, style]}>
+        <Illustration name="tools" width={140} />
+        <Text variant="control" tone="muted">
+          No photo yet
+        </Text>
+      </View>
+    );
+  }
+
+  const isBorrowed = tool.photoKeys.length === 0;
+  const photoKeys = isBorrowed ? [coverKey] : tool.photoKeys;
+  const count = photoKeys.length;
+  const index = Math.max(0, Math.min(page, count - 1));
+
+  return (
+    // A screen that another one covers can measure as nothing.
+    <View
+      style={[styles.frame, style]}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
+    >
+      <ScrollView
+        ref={pager}
+        horizontal
+        pagingEnabled
+        alwaysBounceHorizontal={false}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) => setPage(Math.round(nativeEvent.contentOffset.x / width))}
+      >
+        {photoKeys.map((photoKey, position) => (
+          <Touchable
+            key={photoKey}
+            aria-label={`Tool photo ${position + 1}`}
+            pressedScale={1}
+            onPress={() => setViewed(position)}
+            style={{ width }}
+          >
+            <Photo
+              photoKey={photoKey}
+              quality={position <= index ? "full" : "thumbnail"}
+              style={styles.photo}
+            />
+          </Touchable>
+        ))}
+      </ScrollView>
+      {layout.isTablet && (
+        <PageArrows
+          index={index}
+          count={count}
+          noun="tool photo"
+          onTurn={(next) => pager.current?.scrollTo({ x: next * width })}
+        />
+      )}
+      <PhotoCount index={index} count={count} />
+      {isBorrowed && <Pill label={BORROWED} tone="grey" icon="history" style={styles.borrowed} />}
+      <PhotoViewer
+        photoKeys={photoKeys}
+        openAt={viewed}
+        title={tool.name}
+        caption={isBorrowed ? BORROWED : undefined}
+        onClose={() => setViewed(null)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: "hidden", backgroundColor: colors.track },
+  empty: {
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.sm,
+    paddingTop: spacing.xl,
+  },
+  photo: { flex: 1 },
+  borrowed: { position: "absolute", left: spacing.lg, bottom: spacing.md, pointerEvents: "none" },
+});

@@ -1,0 +1,64 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { type MenuAction, MenuSheet } from "@/components/ui/menu-sheet";
+import { isAdmin, mayChange } from "@/domain/permissions";
+import type { Tool } from "@/domain/tool";
+import { useMe } from "@/hooks/use-company-view";
+import { useIsSyncedTool } from "@/hooks/use-is-synced-tool";
+
+import { DetailsSheet } from "./details-sheet";
+import { RestoreSheet } from "./restore-sheet";
+import { RetireSheet } from "./retire-sheet";
+
+export type ToolSheet = "menu" | "details" | "retire" | "restore";
+
+interface ToolSheetsProps {
+  tool: Tool;
+  open: ToolSheet | null;
+  onOpen: (sheet: ToolSheet | null) => void;
+}
+
+/** A tool's menu, and the sheets that it leads to. */
+export function ToolSheets({ tool, open, onOpen }: ToolSheetsProps): ReactElement {
+  const navigation = useNavigation();
+  const me = useMe();
+  const isSynced = useIsSyncedTool(tool.id);
+  const close = (): void => onOpen(null);
+
+  const details: MenuAction = {
+    label: "Details",
+    icon: "info-outline",
+    onPress: () => onOpen("details"),
+  };
+  const edit: MenuAction = {
+    label: "Edit",
+    icon: "edit",
+    onPress: () => navigation.navigate("EditTool", { toolId: tool.id }),
+  };
+  const restore: MenuAction = {
+    label: "Restore",
+    icon: "unarchive",
+    onPress: () => onOpen("restore"),
+  };
+  const retire: MenuAction = {
+    label: "Retire",
+    icon: "archive",
+    destructive: true,
+    disabled: !isSynced,
+    subtitle: isSynced ? undefined : "Once this tool has synced",
+    onPress: () => onOpen("retire"),
+  };
+  const actions = [details];
+  if (mayChange(me, tool)) actions.push(edit);
+  if (isAdmin(me)) actions.push(tool.retirement ? restore : retire);
+
+  return (
+    <>
+      <MenuSheet visible={open === "menu"} title={tool.name} actions={actions} onClose={close} />
+      <DetailsSheet visible={open === "details"} tool={tool} onClose={close} />
+      <RetireSheet visible={open === "retire"} tool={tool} onClose={close} />
+      <RestoreSheet visible={open === "restore"} tool={tool} onClose={close} />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import { crossedTransferIds } from "./custody";
+import type { EntryOf } from "./history";
+import { isSyncedLate } from "./late-sync";
+
+/** It has a time of arrival once it is the server's copy. */
+export type TransferEntry = EntryOf<"transfer"> & { createdAt?: number };
+
+/** A transfer with what its neighbours in history say about it. */
+export interface HandOver {
+  transfer: TransferEntry;
+  /** The last one before it that moved the tool. */
+  previous: TransferEntry | null;
+  /** The other transfer, when the two were logged without knowing of each other. */
+  crossed: { other: TransferEntry; otherWas: "earlier" | "later" } | null;
+}
+
+/** Links a history, newest first. A request moves nothing until it is confirmed. */
+export function handOversOf(
+  transfers: readonly TransferEntry[],
+  { queuedAreRequests }: { queuedAreRequests: boolean },
+): HandOver[] {
+  const handOvers: HandOver[] = [];
+  let lastMove: HandOver | undefined;
+  for (const transfer of [...transfers].reverse()) {
+    const handOver: HandOver = { transfer, previous: lastMove?.transfer ?? null, crossed: null };
+    handOvers.push(handOver);
+    const isMove = transfer.state === "queued" ? !queuedAreRequests : transfer.state === "applied";
+    if (!isMove) continue;
+
+    if (lastMove && crossedTransferIds([lastMove.transfer, transfer]).size > 0) {
+      handOver.crossed = { other: lastMove.transfer, otherWas: "earlier" };
+      lastMove.crossed = { other: transfer, otherWas: "later" };
+    }
+    lastMove = handOver;
+  }
+  return handOvers.reverse();
+}
+
+/** The very first hand-over is compared with the tool's own photos, if it has any. */
+export function comparableHandOvers(
+  handOvers: readonly HandOver[],
+  { hasOwnPhotos, hasOlder }: { hasOwnPhotos: boolean; hasOlder: boolean },
+): HandOver[] {
+  return handOvers.filter(({ previous }) => previous !== null || (hasOwnPhotos && !hasOlder));
+}
+
+/** When the transfer reached the server, if that was well after it was made. */
+export function lateArrivalOf({ orderedAt, createdAt }: TransferEntry): number | null {
+  return createdAt !== undefined && isSyncedLate(orderedAt, createdAt) ? createdAt : null;
+}
