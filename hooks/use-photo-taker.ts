@@ -11,7 +11,7 @@ import type { FormDraft } from "./use-draft";
 /** Once it is denied for good, the system no longer asks and only Settings can allow it. */
 export type CameraDenial = "forNow" | "forGood";
 
-interface PhotoList {
+export interface PhotoList {
   name: string;
   value: readonly string[];
   onChange: (keys: string[]) => void;

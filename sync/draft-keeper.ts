@@ -8,6 +8,7 @@ export class DraftKeeper {
   readonly id: string;
   private readonly untouched: string;
   private readonly photoKeys: string[] = [];
+  private earlierNames: string[] = [];
   private awaiting: PhotoSlot | null = null;
   private stage: "unused" | "kept" | "dropped" = "unused";
 
@@ -26,15 +27,17 @@ export class DraftKeeper {
    */
   async resume(showValues: (values: Record<string, unknown>) => void): Promise<void> {
     const drafts = await unfinishedDrafts(this.workspace);
-    const earlier = drafts.find(
+    const earlier = drafts.filter(
       ({ name, form }) => name !== this.id && isSameForm(form.route, this.route),
     );
-    if (!earlier) return;
+    const [draft] = earlier;
+    if (!draft) return;
 
-    this.holdPhotos(earlier.photoKeys);
-    showValues(earlier.form.values);
+    this.earlierNames = earlier.map(({ name }) => name);
+    this.holdPhotos(draft.photoKeys);
+    showValues(draft.form.values);
     await this.awaitPhoto(null);
-    await this.workspace.outbox.drafts.remove(earlier.name);
+    await this.remove(this.earlierNames);
   }
 
   /** Says where the next photo belongs, or with null that none is on its way. */
@@ -60,7 +63,11 @@ export class DraftKeeper {
 
   async drop(): Promise<void> {
     this.stage = "dropped";
-    await this.workspace.outbox.drafts.remove(this.id);
+    await this.remove([...this.earlierNames, this.id]);
     await this.workspace.outbox.releasePhotos(this.photoKeys);
+  }
+
+  private async remove(names: readonly string[]): Promise<void> {
+    for (const name of names) await this.workspace.outbox.drafts.remove(name);
   }
 }

@@ -1,7 +1,25 @@
 import type { ReactElement } from "react";
 
-import { Screen } from "@/components/ui/screen";
+import type { ScreenProps, StackParams } from "@/app/routes";
+import { NoTransfer } from "@/components/transfer/no-transfer";
+import { TransferForm } from "@/components/transfer/transfer-form";
+import { useTransferTools } from "@/hooks/use-transfer-tools";
 
-export function TransferScreen(): ReactElement {
-  return <Screen title="Transfer">{null}</Screen>;
+/** These show the result themselves. From anywhere else a single transfer goes on to its tool. */
+const WAIT_FOR_THE_RESULT: (keyof StackParams)[] = ["ToolDetail", "Scan", "PendingSync"];
+
+export function TransferScreen({ route, navigation }: ScreenProps<"Transfer">): ReactElement {
+  const { toolIds, correctItemId } = route.params;
+  const { tools, refused, obstacle } = useTransferTools(toolIds, correctItemId);
+
+  function leave(): void {
+    const [toolId, ...others] = toolIds;
+    const opener = navigation.getState().routes.at(-2);
+    const isAwaited = opener !== undefined && WAIT_FOR_THE_RESULT.includes(opener.name);
+    if (toolId && others.length === 0 && !isAwaited) navigation.replace("ToolDetail", { toolId });
+    else navigation.goBack();
+  }
+
+  if (obstacle) return <NoTransfer obstacle={obstacle} />;
+  return <TransferForm tools={tools} refused={refused} onDone={leave} />;
 }

@@ -1,0 +1,115 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { HOLDER_ICONS } from "@/components/tool/holder-icons";
+import { Avatar } from "@/components/ui/avatar";
+import { Field } from "@/components/ui/field";
+import { Icon } from "@/components/ui/icon";
+import { ListRow } from "@/components/ui/list-row";
+import { type PickerOption, PickerSheet } from "@/components/ui/picker-sheet";
+import { RowGroup } from "@/components/ui/row-group";
+import { allDestinations, holderKey, quickDestinations, wouldMoveAny } from "@/domain/destinations";
+import { type Holder, holderName, isSameHolder, NOBODY } from "@/domain/holder";
+import type { Tool } from "@/domain/tool";
+import { useDirectory, useMe } from "@/hooks/use-company-view";
+import { useRecentDestinations } from "@/hooks/use-recent-destinations";
+import { colors } from "@/theme";
+
+interface DestinationFieldProps {
+  tools: readonly Tool[];
+  value: Holder | null;
+  error: string | undefined;
+  onChange: (to: Holder) => void;
+}
+
+export function DestinationField({
+  tools,
+  value,
+  error,
+  onChange,
+}: DestinationFieldProps): ReactElement {
+  const directory = useDirectory();
+  const me = useMe();
+  const recent = useRecentDestinations();
+  const [isSearching, setSearching] = useState(false);
+
+  const context = { tools, directory, myId: me.id };
+  const everywhere = new Map(allDestinations(context).map((to) => [holderKey(to), to]));
+  const quick = quickDestinations(context, recent);
+  const isChosen = (to: Holder): boolean => value !== null && isSameHolder(to, value);
+  const searchedFor = value && value.type !== "none" && !quick.some(isChosen) ? [value] : [];
+
+  function optionFor(to: Holder): PickerOption {
+    const isMe = to.type === "member" && to.id === me.id;
+    const kind = to.type === "project" ? "Project" : "Crew";
+    const isLastUsed = recent[0] !== undefined && isSameHolder(to, recent[0]);
+    return {
+      value: holderKey(to),
+      label: isMe ? "Me" : holderName(to, directory),
+      subtitle: (isMe ? me.name : kind) + (isLastUsed ? " · last used" : ""),
+      icon: HOLDER_ICONS[to.type],
+      avatar: to.type === "member" && !isMe,
+    };
+  }
+
+  function choose(key: string): void {
+    const to = everywhere.get(key);
+    if (to) onChange(to);
+  }
+
+  return (
+    <Field label="Hand over to" error={error}>
+      <RowGroup>
+        {[...quick, ...searchedFor].map((to) => {
+          const { value: key, label, subtitle, icon, avatar } = optionFor(to);
+          return (
+            <ListRow
+              key={key}
+              title={label}
+              subtitle={subtitle}
+              icon={icon}
+              leading={avatar ? <Avatar name={label} /> : undefined}
+              checked={isChosen(to)}
+              onPress={() => onChange(to)}
+            />
+          );
+        })}
+        {wouldMoveAny(tools, NOBODY) && (
+          <ListRow
+            title="Return"
+            subtitle="Available to anyone"
+            icon={HOLDER_ICONS.none}
+            tone="green"
+            checked={isChosen(NOBODY)}
+            onPress={() => onChange(NOBODY)}
+          />
+        )}
+        <ListRow
+          title="All crew and projects"
+          titleTone="brand"
+          leading={
+            <View style={styles.search}>
+              <Icon name="search" size={24} color={colors.brand} />
+            </View>
+          }
+          chevron={false}
+          onPress={() => setSearching(true)}
+        />
+      </RowGroup>
+      <PickerSheet
+        visible={isSearching}
+        title="Hand over to"
+        searchPlaceholder="Search crew and projects"
+        emptyText="There is no other crew member or project yet."
+        options={[...everywhere.values()].map(optionFor)}
+        value={value && holderKey(value)}
+        onSelect={choose}
+        onClose={() => setSearching(false)}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { width: 42, alignItems: "center" },
+});

@@ -1,0 +1,66 @@
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { CameraDeniedBanner } from "@/components/photos/camera-denied-banner";
+import { Photo } from "@/components/photos/photo";
+import { PhotoViewer } from "@/components/photos/photo-viewer";
+import { ToolRow } from "@/components/tool/tool-row";
+import { IconButton } from "@/components/ui/icon-button";
+import { InlineError } from "@/components/ui/inline-error";
+import { Touchable } from "@/components/ui/touchable";
+import type { Tool } from "@/domain/tool";
+import type { FormDraft } from "@/hooks/use-draft";
+import { type PhotoList, usePhotoTaker } from "@/hooks/use-photo-taker";
+import { colors, spacing, touch } from "@/theme";
+
+interface ToolPhotoRowProps {
+  tool: Tool;
+  draft: FormDraft;
+  photos: PhotoList;
+}
+
+/** One of several tools, with the close-up that only its own transfer will carry. */
+export function ToolPhotoRow({ tool, draft, photos }: ToolPhotoRowProps): ReactElement {
+  const taker = usePhotoTaker(draft, photos);
+  const [viewed, setViewed] = useState<number | null>(null);
+  const [closeUp] = photos.value;
+
+  const action = closeUp ? (
+    <Touchable aria-label={`View close-up of ${tool.name}`} onPress={() => setViewed(0)}>
+      <Photo photoKey={closeUp} size={touch.target} style={styles.closeUp} />
+    </Touchable>
+  ) : (
+    <IconButton
+      icon="add-a-photo"
+      label={`Take close-up of ${tool.name}`}
+      variant="tinted"
+      loading={taker.isBusy}
+      onPress={taker.take}
+    />
+  );
+
+  return (
+    <View>
+      <ToolRow tool={tool} action={action} />
+      <View style={styles.trouble}>
+        <InlineError message={taker.error} />
+        {taker.denial && <CameraDeniedBanner denial={taker.denial} />}
+      </View>
+      <PhotoViewer
+        photoKeys={photos.value}
+        openAt={viewed}
+        title={tool.name}
+        actions={[
+          { label: "Retake", icon: "photo-camera", onPress: taker.retake },
+          { label: "Remove", icon: "delete", onPress: taker.remove },
+        ]}
+        onClose={() => setViewed(null)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  closeUp: { borderWidth: 2, borderColor: colors.brand },
+  trouble: { paddingHorizontal: spacing.md },
+});

@@ -1,0 +1,137 @@
+import { type ReactElement, useRef } from "react";
+import { type FieldErrors, useFormState } from "react-hook-form";
+import { type ScrollView, View } from "react-native";
+
+import { PhotoField } from "@/components/photos/photo-field";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { DiscardGuard, useDiscardGuard } from "@/components/ui/discard-guard";
+import { FormTextField } from "@/components/ui/form-text-field";
+import { InlineError } from "@/components/ui/inline-error";
+import { Screen } from "@/components/ui/screen";
+import { useToast } from "@/components/ui/toast";
+import { type HandOverValues, MAX_GROUP_PHOTOS, whyLeftOut } from "@/domain/hand-over";
+import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
+import { needsApproval } from "@/domain/permissions";
+import type { Tool } from "@/domain/tool";
+import { formatCount } from "@/domain/wording";
+import { useCompanyView } from "@/hooks/use-company-view";
+import { type RefusedTransfer, useTransferForm } from "@/hooks/use-transfer-form";
+
+import { DestinationField } from "./destination-field";
+import { OneToolCard } from "./one-tool-card";
+import { SeveralToolsCard } from "./several-tools-card";
+import { StampNote } from "./stamp-note";
+
+interface TransferFormProps {
+  tools: readonly Tool[];
+  refused: RefusedTransfer | null;
+  onDone: () => void;
+}
+
+function savedMessage(count: number, isRequest: boolean): string {
+  if (isRequest) return "Request saved. An admin has to confirm it.";
+  return count > 1 ? `${formatCount(count, "transfer")} saved` : "Transfer saved";
+}
+
+export function TransferForm({ tools: picked, refused, onDone }: TransferFormProps): ReactElement {
+  const { form, draft, place, tools, to, lineup, save, isSaving } = useTransferForm(
+    picked,
+    refused,
+  );
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const isRequest = useCompanyView(({ me, company }) => needsApproval(me, company));
+  const guard = useDiscardGuard(isDirty || draft.isAddingPhoto);
+  const toast = useToast();
+  const scroll = useRef<ScrollView>(null);
+  const fieldTops = useRef({ to: 0, photos: 0 });
+
+  const onlyTool = tools.length === 1 ? tools[0] : undefined;
+  const leftOut = tools.length - lineup.going.length;
+  const what = lineup.going.length > 1 ? formatCount(lineup.going.length, "transfer") : "transfer";
+
+  function finish(count: number): void {
+    toast(savedMessage(count, isRequest));
+    guard.leave(onDone);
+  }
+
+  function showWhatIsMissing({ to, photoKeys }: FieldErrors<HandOverValues>): void {
+    if (to || photoKeys) scroll.current?.scrollTo({ y: fieldTops.current[to ? "to" : "photos"] });
+  }
+
+  function submit(): void {
+    void form.handleSubmit((handOver) => save.run(handOver, finish), showWhatIsMissing)();
+  }
+
+  return (
+    <Screen
+      title={refused ? "Correct transfer" : "Transfer"}
+      leading="close"
+      scrollRef={scroll}
+      footer={
+        <>
+          <InlineError message={save.problem?.message} />
+          <Button
+            label={`${isRequest ? "Request" : "Save"} ${what}`}
+            loading={isSaving}
+            disabled={draft.isAddingPhoto}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      {onlyTool ? (
+        <OneToolCard tool={onlyTool} />
+      ) : (
+        <SeveralToolsCard tools={lineup.going} form={form} draft={draft} />
+      )}
+      {isRequest && (
+        <Banner
+          tone="amber"
+          icon="hourglass-top"
+          text="The holder changes once an admin confirms your request."
+        />
+      )}
+      <View onLayout={({ nativeEvent }) => (fieldTops.current.to = nativeEvent.layout.y)}>
+        <DestinationField
+          tools={tools}
+          value={to}
+          error={errors.to?.message}
+          onChange={(next) =>
+            form.setValue("to", next, { shouldDirty: true, shouldValidate: true })
+          }
+        />
+      </View>
+      {leftOut > 0 && (
+        <Banner
+          tone="blue"
+          icon="info-outline"
+          title={`${formatCount(leftOut, "tool")} left out`}
+          text={whyLeftOut(lineup)}
+        />
+      )}
+      <View onLayout={({ nativeEvent }) => (fieldTops.current.photos = nativeEvent.layout.y)}>
+        <PhotoField
+          control={form.control}
+          name="photoKeys"
+          draft={draft}
+          label={onlyTool ? "Condition photos" : "Group photos"}
+          max={onlyTool ? MAX_TRANSFER_PHOTOS : MAX_GROUP_PHOTOS}
+        />
+      </View>
+      <FormTextField
+        control={form.control}
+        name="comment"
+        label="Comment (optional)"
+        placeholder="Damage, missing parts, anything to know"
+        multiline
+      />
+      <StampNote place={place} isCorrection={refused !== null} />
+      <DiscardGuard
+        guard={guard}
+        title={refused ? "Discard your changes?" : "Discard this transfer?"}
+        onDiscard={draft.drop}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { z } from "zod";
+
+import { type Holder, holderSchema, isSameHolder } from "./holder";
+import { MAX_TRANSFER_PHOTOS } from "./limits";
+import { photoKeyField } from "./photo-keys";
+import type { Place } from "./place";
+import { type RecordEntry, transferEntrySchema } from "./record-entry";
+import { holderOf, type Tool } from "./tool";
+import { formatCount } from "./wording";
+
+/** One place is kept free, for a photo of the single tool. */
+export const MAX_GROUP_PHOTOS = MAX_TRANSFER_PHOTOS - 1;
+
+/** One trip through the Transfer form, which gives each of its tools a transfer. */
+export const handOverSchema = transferEntrySchema.pick({ photoKeys: true, comment: true }).extend({
+  to: holderSchema
+    .nullable()
+    .refine((to): boolean => to !== null, "Choose who or where it goes to.")
+    .pipe(holderSchema),
+  /** By tool id. */
+  toolPhotos: z.record(z.string(), z.array(photoKeyField)),
+});
+export type HandOverValues = z.input<typeof handOverSchema>;
+export type HandOver = z.output<typeof handOverSchema>;
+
+export interface Lineup {
+  going: Tool[];
+  alreadyThere: Tool[];
+  retired: Tool[];
+}
+
+export function lineUp(tools: readonly Tool[], to: Holder | null): Lineup {
+  const lineup: Lineup = { going: [], alreadyThere: [], retired: [] };
+  for (const tool of tools) {
+    if (tool.status === "retired") lineup.retired.push(tool);
+    else if (to && isSameHolder(holderOf(tool), to)) lineup.alreadyThere.push(tool);
+    else lineup.going.push(tool);
+  }
+  return lineup;
+}
+
+function sayOf([first, ...others]: readonly Tool[], state: string): string[] {
+  if (!first) return [];
+  if (others.length === 0) return [`${first.name} is ${state}.`];
+  return [`${formatCount(others.length + 1, "tool")} are ${state}.`];
+}
+
+export function whyLeftOut({ alreadyThere, retired }: Lineup): string {
+  return [...sayOf(alreadyThere, "already there"), ...sayOf(retired, "retired")].join(" ");
+}
+
+/** The id follows from the form's, so saving the form again makes the same transfer. */
+export function transferOf(
+  toolId: string,
+  { to, photoKeys, toolPhotos, comment }: HandOver,
+  { formId, place }: { formId: string; place: Place },
+): RecordEntry {
+  return {
+    kind: "transfer",
+    id: `${formId}_${toolId}`,
+    toolId,
+    to,
+    photoKeys: [...(toolPhotos[toolId] ?? []), ...photoKeys],
+    comment,
+    lat: place.lat,
+    lng: place.lng,
+  };
+}
