@@ -1,7 +1,53 @@
 import type { ReactElement } from "react";
 
+import { RequestCard } from "@/components/approvals/request-card";
+import { Banner } from "@/components/ui/banner";
+import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
+import { ScreenList } from "@/components/ui/screen-list";
+import { SectionLabel } from "@/components/ui/section-label";
+import { formatCount } from "@/domain/wording";
+import { useCompany, useCompanyView } from "@/hooks/use-company-view";
+import { useConnection } from "@/hooks/use-connection";
 
 export function ApprovalsScreen(): ReactElement {
-  return <Screen title="Approvals">{null}</Screen>;
+  const requests = useCompanyView((view) => view.requests);
+  const { fieldTransfersEnabled } = useCompany();
+  const isOffline = useConnection() === "offline";
+
+  return (
+    <Screen title="Approvals" body="list">
+      <ScreenList
+        data={requests}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <RequestCard request={item} />}
+        ListHeaderComponent={
+          <>
+            {isOffline && (
+              <Banner
+                tone="amber"
+                icon="cloud-off"
+                title="No signal"
+                text="This list may be out of date, and answering needs a connection."
+              />
+            )}
+            {requests.length > 0 && (
+              <SectionLabel>{`${formatCount(requests.length, "request")} · oldest first`}</SectionLabel>
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration="allDone"
+            title="Nothing to approve"
+            text={
+              fieldTransfersEnabled
+                ? "Field transfers are on, so the crew hands tools over without asking. You can change that in Settings."
+                : "When the crew requests a transfer, it shows up here with its photos."
+            }
+          />
+        }
+      />
+    </Screen>
+  );
 }

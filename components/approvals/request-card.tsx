@@ -1,0 +1,112 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
+import { Card } from "@/components/ui/card";
+import { InlineError } from "@/components/ui/inline-error";
+import { Text } from "@/components/ui/text";
+import { useToast } from "@/components/ui/toast";
+import { Touchable } from "@/components/ui/touchable";
+import { destinationOf, hasMovedSince, originOf } from "@/domain/custody";
+import { formatMoment } from "@/domain/dates";
+import type { Transfer } from "@/domain/records";
+import { holderOf } from "@/domain/tool";
+import { useHolderName, useTool } from "@/hooks/use-company-view";
+import { useNow } from "@/hooks/use-now";
+import { useRequestAnswer } from "@/hooks/use-request-answer";
+import { spacing } from "@/theme";
+
+import { DeclineSheet } from "./decline-sheet";
+import { RequestPhotos } from "./request-photos";
+
+interface RequestCardProps {
+  request: Transfer;
+  heading?: string;
+}
+
+export function RequestCard(props: RequestCardProps): ReactElement {
+  // Lists reuse their cells, and one request's typed reason must never pass to the next.
+  return <AnswerableRequest key={props.request.id} {...props} />;
+}
+
+function AnswerableRequest({ request, heading }: RequestCardProps): ReactElement {
+  const navigation = useNavigation();
+  const tool = useTool(request.toolId);
+  const nameOf = useHolderName();
+  const when = formatMoment(request.orderedAt, useNow());
+  const answer = useRequestAnswer(request, useToast());
+
+  const toolName = tool?.name ?? "A tool";
+  const requester = nameOf({ type: "member", id: request.byMemberId });
+  const isAnswered = answer.stage === "answered";
+  const isRetired = tool?.status === "retired";
+  const hasMoved = tool !== undefined && !isRetired && hasMovedSince(tool, request);
+
+  return (
+    <Card>
+      {!!heading && (
+        <Text role="heading" aria-level={2} variant="heading">
+          {heading}
+        </Text>
+      )}
+      <RequestPhotos photoKeys={request.photoKeys} title={toolName} caption={when} />
+      <Touchable
+        role="link"
+        pressedScale={0.99}
+        style={styles.words}
+        onPress={() => navigation.navigate("ToolDetail", { toolId: request.toolId })}
+      >
+        <Text variant="strong">{toolName}</Text>
+        <Text>{`${nameOf(originOf(request))} → ${nameOf(destinationOf(request))}`}</Text>
+        <Text variant="label" tone="muted">{`${requester} · ${when}`}</Text>
+      </Touchable>
+      {!!request.comment && <Text tone="soft">{`“${request.comment}”`}</Text>}
+      {isRetired && (
+        <Banner
+          tone="grey"
+          icon="block"
+          title="This tool has been retired"
+          text="Restore it to confirm, or decline."
+        />
+      )}
+      {hasMoved && (
+        <Banner
+          tone="amber"
+          icon="swap-horiz"
+          title="This tool has moved since"
+          text={`Its holder stays as it is now: ${nameOf(holderOf(tool))}.`}
+        />
+      )}
+      <InlineError message={answer.confirm.problem?.message} />
+      <ButtonRow>
+        <Button
+          label="Decline"
+          variant="neutral"
+          size="medium"
+          disabled={isAnswered || answer.confirm.isRunning}
+          onPress={answer.askForReason}
+        />
+        <Button
+          label={hasMoved ? "Add to history" : "Confirm"}
+          size="medium"
+          loading={answer.confirm.isRunning}
+          disabled={isAnswered || isRetired}
+          onPress={() => void answer.confirm.run()}
+        />
+      </ButtonRow>
+      <DeclineSheet
+        visible={answer.stage === "givingReason"}
+        requester={requester}
+        decline={answer.decline}
+        onClose={answer.cancelDecline}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: { gap: spacing.xxs },
+});
