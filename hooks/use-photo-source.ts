@@ -1,9 +1,13 @@
-import { useEffect, useState } from "react";
+import { createContext, use, useEffect, useState } from "react";
 
+import type { OwnPhotos } from "@/sync/outbox/own-photos";
 import { photoUriOf } from "@/sync/photo-uri";
 import { retryDelayMs } from "@/sync/worker";
 
-import { useWorkspace } from "./use-workspace";
+import { WorkspaceContext } from "./use-workspace";
+
+/** A removed member has no workspace, only the photos of their own unsent work. */
+export const LeftoverPhotosContext = createContext<OwnPhotos | null>(null);
 
 export interface PhotoSource {
   uri: string | null;
@@ -19,7 +23,8 @@ interface Lookup {
 
 /** Finds where a photo can be loaded from, and keeps trying while it is on screen. */
 export function usePhotoSource(key: string | null): PhotoSource {
-  const workspace = useWorkspace();
+  const workspace = use(WorkspaceContext);
+  const leftovers = use(LeftoverPhotosContext);
   const [lookup, setLookup] = useState<Lookup>({ key, uri: null, failures: 0 });
   // A recycled list cell still holds the lookup of the photo that it showed before.
   const { uri, failures } = lookup.key === key ? lookup : { uri: null, failures: 0 };
@@ -28,7 +33,8 @@ export function usePhotoSource(key: string | null): PhotoSource {
     if (key === null || uri !== null) return;
     let isWanted = true;
     const look = async (): Promise<void> => {
-      const found = await photoUriOf(workspace, key).catch(() => null);
+      const search = workspace ? photoUriOf(workspace, key) : leftovers?.uriOf(key);
+      const found = (await search?.catch(() => null)) ?? null;
       if (isWanted) setLookup({ key, uri: found, failures: found ? failures : failures + 1 });
     };
     const timer = setTimeout(() => void look(), failures === 0 ? 0 : retryDelayMs(failures));
@@ -36,7 +42,7 @@ export function usePhotoSource(key: string | null): PhotoSource {
       isWanted = false;
       clearTimeout(timer);
     };
-  }, [workspace, key, uri, failures]);
+  }, [workspace, leftovers, key, uri, failures]);
 
   return { uri, tryAgainLater: () => setLookup({ key, uri: null, failures: failures + 1 }) };
 }

@@ -1,7 +1,59 @@
 import type { ReactElement } from "react";
 
+import { DiscardButton } from "@/components/sync/discard-button";
+import { LeftoverCard } from "@/components/sync/leftover-card";
+import { Banner } from "@/components/ui/banner";
+import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
+import { ScreenList } from "@/components/ui/screen-list";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import { formatCount } from "@/domain/wording";
+import { useLeftoverWork } from "@/hooks/use-leftover-work";
 
 export function LeftoverWorkScreen(): ReactElement {
-  return <Screen title="Leftover work">{null}</Screen>;
+  const { leftovers, discard } = useLeftoverWork();
+
+  if (!leftovers?.length) {
+    return (
+      <Screen title="Unsent work">
+        {leftovers ? (
+          <EmptyState
+            illustration="allDone"
+            title="Nothing left"
+            text="No unsent work is kept on this device."
+          />
+        ) : (
+          <SkeletonRows label="Loading unsent work" />
+        )}
+      </Screen>
+    );
+  }
+
+  const discardAll = leftovers.length > 1 && (
+    <DiscardButton
+      label="Discard all"
+      question={`Discard all ${formatCount(leftovers.length, "item")}?`}
+      warning="They will be deleted from this device, with their photos. This can't be undone."
+      onDiscard={() => discard(leftovers)}
+    />
+  );
+  return (
+    <Screen title="Unsent work" body="list" footer={discardAll}>
+      <ScreenList
+        data={leftovers}
+        keyExtractor={({ item }) => item.id}
+        renderItem={({ item: leftover }) => (
+          <LeftoverCard {...leftover} onDiscard={() => discard([leftover])} />
+        )}
+        ListHeaderComponent={
+          <Banner
+            tone="red"
+            icon="person-off"
+            title="You were removed from the company"
+            text="This work had not been sent. If an admin invites you back, it goes out by itself."
+          />
+        }
+      />
+    </Screen>
+  );
 }

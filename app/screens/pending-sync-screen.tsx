@@ -1,7 +1,53 @@
 import type { ReactElement } from "react";
+import { useStore } from "zustand";
 
+import { FaultBanner } from "@/components/sync/fault-banner";
+import { RefusedCard } from "@/components/sync/refused-card";
+import { WaitingCard } from "@/components/sync/waiting-card";
+import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
+import { ScreenList } from "@/components/ui/screen-list";
+import { SectionLabel } from "@/components/ui/section-label";
+import { blockerOf, refusalOf } from "@/domain/pending-work";
+import type { QueueItem } from "@/domain/queue-item";
+import { useWorkspace } from "@/hooks/use-workspace";
+
+/** An item, or the label of the section that follows. */
+type Row = QueueItem | string;
+
+function section(label: string, items: readonly QueueItem[]): Row[] {
+  return items.length > 0 ? [label, ...items] : [];
+}
 
 export function PendingSyncScreen(): ReactElement {
-  return <Screen title="Pending sync">{null}</Screen>;
+  const items = useStore(useWorkspace().outbox.store, (queue) => queue.items);
+  const refused = items.filter(refusalOf);
+  const waiting = items.filter((item) => !refusalOf(item));
+
+  function renderRow(row: Row): ReactElement {
+    if (typeof row === "string") return <SectionLabel>{row}</SectionLabel>;
+    const problem = refusalOf(row);
+    // Keyed, so that a reused cell never asks "Discard?" about a different item.
+    if (problem) return <RefusedCard key={row.id} item={row} problem={problem} />;
+    return <WaitingCard item={row} blocker={blockerOf(row, refused)} />;
+  }
+
+  return (
+    <Screen title="Pending sync" body="list">
+      <ScreenList
+        data={[...section("Needs you", refused), ...section("Waiting · oldest first", waiting)]}
+        keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
+        getItemType={(row) => typeof row}
+        renderItem={({ item }) => renderRow(item)}
+        ListHeaderComponent={<FaultBanner hasWaitingWork={waiting.length > 0} />}
+        ListEmptyComponent={
+          <EmptyState
+            illustration="allDone"
+            title="Everything is sent"
+            text="The office has all the work that was saved on this device."
+          />
+        }
+      />
+    </Screen>
+  );
 }

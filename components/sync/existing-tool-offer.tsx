@@ -1,0 +1,65 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useStore } from "zustand";
+
+import { ToolRow } from "@/components/tool/tool-row";
+import { Button } from "@/components/ui/button";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { useToast } from "@/components/ui/toast";
+import type { NewToolItem } from "@/domain/queue-item";
+import { dependentsOf } from "@/domain/queue-rules";
+import type { Tool } from "@/domain/tool";
+import { formatCount } from "@/domain/wording";
+import { useAction } from "@/hooks/use-action";
+import { useWorkspace } from "@/hooks/use-workspace";
+import { moveWorkToExistingTool } from "@/sync/corrections";
+import { colors, radius } from "@/theme";
+
+interface ExistingToolOfferProps {
+  item: NewToolItem;
+  /** The tool that already has the new tool's code. */
+  existing: Tool;
+}
+
+export function ExistingToolOffer({ item, existing }: ExistingToolOfferProps): ReactElement {
+  const workspace = useWorkspace();
+  const navigation = useNavigation();
+  const toast = useToast();
+  const [isAsking, setAsking] = useState(false);
+  const waiting = useStore(workspace.outbox.store, ({ items }) => dependentsOf(item, items).length);
+  const move = useAction(async () => {
+    await moveWorkToExistingTool(workspace, item, existing);
+    toast(`Now using ${existing.name}`);
+  });
+
+  const whatMoves =
+    waiting > 0
+      ? ` The ${formatCount(waiting, "item")} behind it will go to ${existing.name}.`
+      : "";
+  return (
+    <>
+      <View style={styles.existing}>
+        <ToolRow
+          tool={existing}
+          onPress={() => navigation.navigate("ToolDetail", { toolId: existing.id })}
+        />
+      </View>
+      <Button label="Use the existing tool" size="medium" onPress={() => setAsking(true)} />
+      <ConfirmSheet
+        visible={isAsking}
+        title="Is it the same tool?"
+        message={`The one that you added will be dropped, with its details and photos.${whatMoves}`}
+        confirmLabel="Yes, same tool"
+        loading={move.isRunning}
+        error={move.problem?.message}
+        onConfirm={() => void move.run()}
+        onClose={() => setAsking(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  existing: { borderRadius: radius.input, backgroundColor: colors.page },
+});

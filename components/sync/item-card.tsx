@@ -1,0 +1,73 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Photo } from "@/components/photos/photo";
+import { PhotoViewer } from "@/components/photos/photo-viewer";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { Touchable } from "@/components/ui/touchable";
+import { formatMoment } from "@/domain/dates";
+import { photosOf, type QueueItem } from "@/domain/queue-item";
+import { formatCount } from "@/domain/wording";
+import { useNow } from "@/hooks/use-now";
+import { spacing } from "@/theme";
+
+interface ItemCardProps {
+  item: QueueItem;
+  title: string;
+  /** Takes the place of the time and the count of photos. */
+  status?: string;
+  /** For an item with no photo of its own. */
+  coverKey?: string | null;
+  children?: ReactNode;
+}
+
+export function ItemCard({
+  item,
+  title,
+  status,
+  coverKey = null,
+  children,
+}: ItemCardProps): ReactElement {
+  const [viewedItemId, setViewedItemId] = useState<string | null>(null);
+  const when = formatMoment(item.capturedAt, useNow());
+  const photoKeys = photosOf(item);
+  const [firstPhoto] = photoKeys;
+  const photoCount = formatCount(photoKeys.length, "photo");
+
+  return (
+    <Card padding="tight">
+      <View style={styles.summary}>
+        {firstPhoto ? (
+          <Touchable
+            aria-label={`View ${photoCount} of ${item.toolName}`}
+            onPress={() => setViewedItemId(item.id)}
+          >
+            <Photo photoKey={firstPhoto} size={56} />
+          </Touchable>
+        ) : (
+          <Photo photoKey={coverKey} size={56} />
+        )}
+        <View style={styles.words}>
+          <Text variant="strong">{title}</Text>
+          <Text variant="label" tone="muted">
+            {status ?? (firstPhoto ? `${when} · ${photoCount}` : when)}
+          </Text>
+        </View>
+      </View>
+      {children}
+      <PhotoViewer
+        photoKeys={photoKeys}
+        openAt={viewedItemId === item.id ? 0 : null}
+        title={item.toolName}
+        caption={when}
+        onClose={() => setViewedItemId(null)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,71 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+
+import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
+import { InlineError } from "@/components/ui/inline-error";
+import { Text } from "@/components/ui/text";
+import type { Problem } from "@/domain/app-error";
+import { correctionFormOf, discardWarning, kindLabelOf, typedTextOf } from "@/domain/pending-work";
+import type { QueueItem } from "@/domain/queue-item";
+import { useAction } from "@/hooks/use-action";
+import { useTool } from "@/hooks/use-company-view";
+import { useWorkspace } from "@/hooks/use-workspace";
+import { retryItem } from "@/sync/corrections";
+
+import { DiscardButton } from "./discard-button";
+import { ExistingToolOffer } from "./existing-tool-offer";
+import { QueuedCard } from "./queued-card";
+
+interface RefusedCardProps {
+  item: QueueItem;
+  problem: Problem;
+}
+
+export function RefusedCard({ item, problem }: RefusedCardProps): ReactElement {
+  const workspace = useWorkspace();
+  const navigation = useNavigation();
+  const existing = useTool(problem.toolId ?? null);
+  const warning = useStore(workspace.outbox.store, ({ items }) => discardWarning(item, items));
+  const retry = useAction(() => retryItem(workspace, item.id));
+  const form = correctionFormOf(item, problem);
+  const typed = typedTextOf(item);
+
+  return (
+    <QueuedCard item={item}>
+      {!!typed && <Text tone="soft" selectable>{`“${typed}”`}</Text>}
+      <InlineError message={retry.problem?.message ?? problem.message} />
+      {item.type === "newTool" && existing && <ExistingToolOffer item={item} existing={existing} />}
+      {problem.code === "tool-limit" && (
+        <Button
+          label="See the plan"
+          size="medium"
+          onPress={() => navigation.navigate("Plan", { blocked: "tool" })}
+        />
+      )}
+      {form && (
+        <Button
+          label={problem.code === "code-taken" ? "Change the code" : "Correct"}
+          variant={existing ? "tinted" : "primary"}
+          size="medium"
+          onPress={() => navigation.dispatch(StackActions.push(form.name, form.params))}
+        />
+      )}
+      <ButtonRow>
+        <DiscardButton
+          question={`Discard this ${kindLabelOf(item).toLowerCase()}?`}
+          warning={warning}
+          onDiscard={() => workspace.outbox.discard(item)}
+        />
+        <Button
+          label="Try again"
+          variant="tinted"
+          size="medium"
+          loading={retry.isRunning}
+          onPress={() => void retry.run()}
+        />
+      </ButtonRow>
+    </QueuedCard>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from "react";
+import { useStore } from "zustand";
+
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { Text } from "@/components/ui/text";
+import { kindLabelOf } from "@/domain/pending-work";
+import { type NewToolItem, photosOf, type QueueItem } from "@/domain/queue-item";
+import { formatCount } from "@/domain/wording";
+import { useWorkspace } from "@/hooks/use-workspace";
+import { tones } from "@/theme";
+
+import { QueuedCard } from "./queued-card";
+
+interface WaitingCardProps {
+  item: QueueItem;
+  blocker: NewToolItem | undefined;
+}
+
+export function WaitingCard({ item, blocker }: WaitingCardProps): ReactElement {
+  const photoKeys = photosOf(item);
+  const uploadedCount = useStore(
+    useWorkspace().outbox.store,
+    ({ uploaded }) => photoKeys.filter((key) => uploaded.has(key)).length,
+  );
+
+  if (item.progress.stage === "waiting") {
+    return (
+      <QueuedCard item={item}>
+        {blocker && (
+          <Text variant="label" weight="medium" color={tones.amber.text}>
+            {`On hold until you sort out the new tool “${blocker.toolName}” above.`}
+          </Text>
+        )}
+      </QueuedCard>
+    );
+  }
+
+  const sent = `${kindLabelOf(item)} sent`;
+  if (photoKeys.length === 0) return <QueuedCard item={item} status={sent} />;
+
+  const uploads = `${uploadedCount} of ${formatCount(photoKeys.length, "full photo")} uploaded`;
+  return (
+    <QueuedCard item={item} status={`${sent} · ${uploads}`}>
+      <ProgressBar value={uploadedCount} max={photoKeys.length} label={uploads} />
+    </QueuedCard>
+  );
+}
