@@ -1,0 +1,16 @@
+import { doc } from "firebase/firestore";
+
+import { type Subscription, SUBSCRIPTION_ID, subscriptionSchema } from "@/domain/subscription";
+
+import { companyCollection } from "./company.service";
+import type { FirebaseClient } from "./firebase";
+import { type Stop, watchDocument } from "./listen";
+
+export function watchSubscription(
+  firebase: FirebaseClient,
+  companyId: string,
+  onChange: (subscription: Subscription | null) => void,
+): Stop {
+  const current = doc(companyCollection(firebase, companyId, "subscriptions"), SUBSCRIPTION_ID);
+  return watchDocument(current, subscriptionSchema, onChange);
+}
