@@ -25,8 +25,6 @@ async function main(): Promise<void> {
   await functionsBuild.watch();
   printGuide(stack, lan);
 
-  // Ctrl-C reaches Metro too. Outlive it, to stop the stack before the prompt comes back.
-  process.on("SIGINT", () => {});
   const endedWell = await runMetro(stack, lan);
   await stack.stop();
   process.exit(endedWell ? 0 : 1);
@@ -45,7 +43,10 @@ function runMetro(stack: StackAddresses, lan: boolean): Promise<boolean> {
   return runCommand("expo", ["start", "dev", "--dev-client", "--scheme", "toolhand", ...address], {
     env: {
       ...process.env,
+      EXPO_OFFLINE: "1",
       REACT_NATIVE_PACKAGER_HOSTNAME: stack.host,
+      // Metro listens on "localhost", which must mean the same address as the rest of the stack's.
+      NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ""} --dns-result-order=ipv4first`,
       // Metro can't serve lazy bundles of files outside its project root.
       EXPO_NO_METRO_LAZY: "1",
     },

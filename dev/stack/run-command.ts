@@ -20,6 +20,13 @@ export async function runCommand(
     stdio: "inherit",
     ...options,
   });
+  function quit(): void {
+    child.kill();
+    process.exit(1);
+  }
+
+  process.on("SIGINT", quit).on("SIGTERM", quit);
   await once(child, "exit");
+  process.off("SIGINT", quit).off("SIGTERM", quit);
   return child.exitCode === 0;
 }
