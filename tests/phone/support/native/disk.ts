@@ -9,7 +9,7 @@ export const memory = jest.requireActual(
 
 const state = phoneState(() => {
   memory.__resetMockFileSystem();
-  return { isFull: false };
+  return { isFull: false, documentsFolder: String(memory.documentDirectory) };
 });
 
 for (const method of ["write", "copySync"]) {
@@ -28,7 +28,8 @@ function filesUnder(folder: string): string[] {
 }
 
 export const disk = {
-  documents: () => filesUnder(memory.documentDirectory),
+  documentsFolder: () => state.documentsFolder,
+  documents: () => filesUnder(state.documentsFolder),
   cache: () => filesUnder(memory.cacheDirectory),
   read: (uri: string) => Buffer.from(new memory.FileSystemFile(uri).bytesSync()),
   write(uri: string, content: string | Uint8Array) {
@@ -41,6 +42,12 @@ export const disk = {
   },
   purgeCache() {
     for (const uri of disk.cache()) new memory.FileSystemFile(uri).delete();
+  },
+  /** As iOS does with each update of the app. */
+  moveDocuments() {
+    const name = `document-${randomUUID()}`;
+    new memory.FileSystemDirectory(state.documentsFolder).rename(name);
+    state.documentsFolder = new URL(`../${name}/`, state.documentsFolder).href;
   },
   fillUp() {
     state.isFull = true;

@@ -37,3 +37,5 @@ async function downloadFileAsync(
 }
 
 export const nativeModule = { ...memory, FileSystemUploadTask: UploadTask, downloadFileAsync };
+
+Object.defineProperty(nativeModule, "documentDirectory", { get: disk.documentsFolder });
