@@ -1,11 +1,12 @@
-const path = require("node:path");
-
 const { getDefaultConfig } = require("expo/metro-config");
+
+const appConfig = require("../metro.config");
 
 const config = getDefaultConfig(__dirname);
 
 // The app's code and its node_modules are outside this project root.
-config.watchFolders = [path.dirname(__dirname)];
+config.watchFolders = [appConfig.projectRoot];
 config.resolver.blockList.push(/[\\/]\.scratch[\\/]/);
+config.resolver.assetExts = appConfig.resolver.assetExts;
 
 module.exports = config;
