@@ -1,6 +1,12 @@
 import { z } from "zod";
 
-import { MAX_CODE_LENGTH, MAX_EMAIL_LENGTH, MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from "./limits";
+import {
+  MAX_ADDRESS_LENGTH,
+  MAX_CODE_LENGTH,
+  MAX_EMAIL_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_TEXT_LENGTH,
+} from "./limits";
 import { formatCount } from "./wording";
 
 function textUpTo(limit: number): z.ZodString {
@@ -20,6 +26,7 @@ export const idField = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/, "That is no
 
 export const nameField = textUpTo(MAX_NAME_LENGTH).min(1, "Enter a name.");
 export const optionalNameField = optional(textUpTo(MAX_NAME_LENGTH));
+export const optionalAddressField = optional(textUpTo(MAX_ADDRESS_LENGTH));
 export const textField = textUpTo(MAX_TEXT_LENGTH);
 export const optionalTextField = optional(textField);
 export const optionalCodeField = optional(textUpTo(MAX_CODE_LENGTH));

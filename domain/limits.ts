@@ -3,6 +3,7 @@ const DAY_MS = 24 * 60 * MINUTE_MS;
 const MEGABYTE = 1024 * 1024;
 
 export const MAX_NAME_LENGTH = 80;
+export const MAX_ADDRESS_LENGTH = 200;
 export const MAX_CODE_LENGTH = 1000;
 export const MAX_TEXT_LENGTH = 4000;
 export const MAX_EMAIL_LENGTH = 254;
@@ -28,5 +29,6 @@ export const MAX_SIGN_IN_TRIES = 5;
 export const MAX_SIGN_IN_CODES_AN_HOUR = 5;
 export const MAX_SIGN_IN_CODES_A_DAY = 15;
 
-export const INVITE_LIFETIME_MS = 14 * DAY_MS;
+export const INVITE_LIFETIME_DAYS = 14;
+export const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * DAY_MS;
 export const MAX_INVITES_A_DAY = 200;

@@ -5,6 +5,8 @@ import { instant } from "./instant";
 export const roleSchema = z.enum(["admin", "field"]);
 export type Role = z.infer<typeof roleSchema>;
 
+export const ROLE_LABELS: Record<Role, string> = { admin: "Admin", field: "Field crew" };
+
 export const memberSchema = z.object({
   /** Always the same as `authUserId`. */
   id: z.string(),

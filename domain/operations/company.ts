@@ -1,3 +1,86 @@
-import type { Operations } from "./operation";
+import { z } from "zod";
 
-export const companyOperations = {} as const satisfies Operations;
+import {
+  emailField,
+  idField,
+  nameField,
+  optionalAddressField,
+  optionalNameField,
+} from "@/domain/fields";
+import { inviteOfferSchema } from "@/domain/invite";
+import { roleSchema } from "@/domain/member";
+import { projectSchema } from "@/domain/project";
+import { isUnsynced } from "@/domain/unsynced";
+
+import { nothing, type Operations } from "./operation";
+
+/** The form makes the id of something new, so saving twice saves it once. */
+const savedIdField = idField.refine((id) => !isUnsynced(id), "Wait until this has synced.");
+
+const inviteCode = z.object({ code: idField });
+
+/** The most that a function may run. Clearing out thousands of tools can need it. */
+export const LONG_CALL = { deadlineMs: 300_000 };
+
+export const companyOperations = {
+  /** Also resends: an address has one waiting invite, whose link stays the same. */
+  sendInvite: {
+    access: "admin",
+    input: z.object({ email: emailField }),
+    output: z.object({ code: z.string(), email: z.string(), isMailed: z.boolean() }),
+  },
+  revokeInvite: { access: "admin", input: inviteCode, output: nothing },
+  previewInvite: { access: "anyone", input: inviteCode, output: inviteOfferSchema },
+  /** A preview that also refuses an invite that the caller could not use. */
+  checkInvite: { access: "signedIn", input: inviteCode, output: inviteOfferSchema },
+  listOwnInvites: {
+    access: "signedIn",
+    input: nothing,
+    output: z.object({ offers: z.array(inviteOfferSchema) }),
+  },
+  joinCompany: {
+    access: "signedIn",
+    input: inviteCode.extend({ memberName: nameField }),
+    output: nothing,
+  },
+
+  setRole: {
+    access: "admin",
+    input: z.object({ memberId: idField, role: roleSchema }),
+    output: nothing,
+  },
+  removeMember: { access: "admin", input: z.object({ memberId: idField }), output: nothing },
+
+  saveProject: {
+    access: "member",
+    input: z.object({ projectId: savedIdField, name: nameField, address: optionalAddressField }),
+    output: nothing,
+  },
+  setProjectStatus: {
+    access: "member",
+    input: z.object({ projectId: idField, status: projectSchema.shape.status }),
+    output: nothing,
+  },
+
+  saveCategory: {
+    access: "admin",
+    input: z.object({ categoryId: savedIdField, name: nameField }),
+    output: nothing,
+  },
+  deleteCategory: { access: "admin", input: z.object({ categoryId: idField }), output: nothing },
+
+  renameSelf: { access: "member", input: z.object({ name: nameField }), output: nothing },
+  renameCompany: { access: "admin", input: z.object({ name: nameField }), output: nothing },
+  setFieldTransfers: {
+    access: "admin",
+    input: z.object({ enabled: z.boolean() }),
+    output: nothing,
+  },
+
+  /** A company's only member deletes the company too, and confirms that by typing its name. */
+  deleteAccount: {
+    access: "signedIn",
+    input: z.object({ companyName: optionalNameField }),
+    output: nothing,
+  },
+} as const satisfies Operations;

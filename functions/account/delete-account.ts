@@ -1,0 +1,61 @@
+import { FirebaseAuthError } from "firebase-admin/auth";
+import type { Firestore, Transaction } from "firebase-admin/firestore";
+
+import { asFormerMember } from "@/domain/account-deletion";
+import { AppError } from "@/domain/app-error";
+import { memberSchema } from "@/domain/member";
+import type { Handler } from "@/functions/api/handler";
+import type { Backend } from "@/functions/backend";
+import { usersIn } from "@/functions/collections";
+import { invitesSentTo } from "@/functions/invites/invites";
+import { addressDocument } from "@/functions/sign-in/accounts";
+import { signInStateOf } from "@/functions/sign-in/sign-in-state";
+
+import { eraseCompaniesClosedBy, leaveCompany } from "./leave-company";
+
+async function deleteSignIn({ auth }: Backend, userId: string): Promise<void> {
+  try {
+    await auth.deleteUser(userId);
+  } catch (error) {
+    const isGone = error instanceof FirebaseAuthError && error.code === "auth/user-not-found";
+    if (!isGone) throw error;
+  }
+}
+
+/** Takes the person's name and address out of every company that they were in or invited to. */
+async function forgetUser(transaction: Transaction, db: Firestore, userId: string): Promise<void> {
+  const user = (await transaction.get(usersIn(db).doc(userId))).data();
+  if (!user) return;
+  if (user.companyId !== null) {
+    throw new AppError("conflict", "You have just joined a company. Check it, and try again.");
+  }
+  const memberships = await transaction.get(
+    db.collectionGroup("members").where("authUserId", "==", userId),
+  );
+  const invites = await transaction.get(invitesSentTo(db, user.email));
+
+  for (const membership of memberships.docs) {
+    const member = memberSchema.parse(membership.data());
+    transaction.set(membership.ref, memberSchema.encode(asFormerMember(member)));
+  }
+  for (const invite of invites.docs) transaction.delete(invite.ref);
+  transaction.delete(db.collection("supportThreads").doc(userId));
+  transaction.delete(signInStateOf(db, user.email));
+  transaction.delete(addressDocument(db, user.email));
+  transaction.delete(usersIn(db).doc(userId));
+}
+
+/** Every step can run twice, and the account goes last, so its owner can always try again. */
+export const deleteAccount: Handler<"deleteAccount"> = async (backend, { userId }, input) => {
+  const { db } = backend;
+  await db.runTransaction(async (transaction) => {
+    const companyId = (await transaction.get(usersIn(db).doc(userId))).data()?.companyId;
+    if (companyId)
+      await leaveCompany(transaction, db, { userId, companyId }, input.companyName ?? "");
+  });
+  await eraseCompaniesClosedBy(backend, userId);
+  await db.recursiveDelete(db.collection(`supportThreads/${userId}/messages`));
+  await deleteSignIn(backend, userId);
+  await db.runTransaction((transaction) => forgetUser(transaction, db, userId));
+  return {};
+};

@@ -1,0 +1,53 @@
+import type { Transaction } from "firebase-admin/firestore";
+
+import { AppError } from "@/domain/app-error";
+import { isLastAdmin } from "@/domain/crew";
+import type { Member } from "@/domain/member";
+import { isAdmin } from "@/domain/permissions";
+import type { Handler } from "@/functions/api/handler";
+import { type CompanyData, companyData, usersIn } from "@/functions/collections";
+import { readActiveMembers } from "@/functions/shared/seats";
+
+/** Another admin may have demoted or removed the caller since the call was let in. */
+async function readCrewAsAdmin(
+  transaction: Transaction,
+  data: CompanyData,
+  callerId: string,
+): Promise<Member[]> {
+  const crew = await readActiveMembers(transaction, data);
+  if (crew.some((member) => member.id === callerId && isAdmin(member))) return crew;
+  throw new AppError("not-allowed", "You are no longer an admin.");
+}
+
+export function requireAnotherAdmin(memberId: string, crew: readonly Member[]): void {
+  if (!isLastAdmin(memberId, crew)) return;
+  throw new AppError("last-admin", "A company needs an admin. Make someone else an admin first.");
+}
+
+export const setRole: Handler<"setRole"> = ({ db }, caller, { memberId, role }) => {
+  const data = companyData(db, caller.companyId);
+  return db.runTransaction(async (transaction) => {
+    const crew = await readCrewAsAdmin(transaction, data, caller.userId);
+    if (!crew.some(({ id }) => id === memberId)) {
+      throw new AppError("not-found", "That person is not on your crew.");
+    }
+    if (role !== "admin") requireAnotherAdmin(memberId, crew);
+
+    transaction.update(data.members.doc(memberId), { role });
+    return {};
+  });
+};
+
+export const removeMember: Handler<"removeMember"> = ({ db }, caller, { memberId }) => {
+  const data = companyData(db, caller.companyId);
+  return db.runTransaction(async (transaction) => {
+    const crew = await readCrewAsAdmin(transaction, data, caller.userId);
+    // Someone who was removed before may be in another company by now.
+    if (!crew.some(({ id }) => id === memberId)) return {};
+    requireAnotherAdmin(memberId, crew);
+
+    transaction.update(data.members.doc(memberId), { active: false });
+    transaction.update(usersIn(db).doc(memberId), { companyId: null });
+    return {};
+  });
+};

@@ -1,0 +1,17 @@
+import type { Handler } from "@/functions/api/handler";
+import { companyData } from "@/functions/collections";
+
+export const renameSelf: Handler<"renameSelf"> = async ({ db }, caller, { name }) => {
+  await companyData(db, caller.companyId).members.doc(caller.userId).update({ name });
+  return {};
+};
+
+export const renameCompany: Handler<"renameCompany"> = async ({ db }, caller, { name }) => {
+  await companyData(db, caller.companyId).company.update({ name });
+  return {};
+};
+
+export const setFieldTransfers: Handler<"setFieldTransfers"> = async ({ db }, caller, input) => {
+  await companyData(db, caller.companyId).company.update({ fieldTransfersEnabled: input.enabled });
+  return {};
+};

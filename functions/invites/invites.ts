@@ -1,0 +1,68 @@
+import type { CollectionReference, Firestore, Query, Transaction } from "firebase-admin/firestore";
+
+import { AppError, type ProblemCode } from "@/domain/app-error";
+import { type Invite, inviteSchema, type InviteState, inviteStateOf } from "@/domain/invite";
+import type { User } from "@/domain/user";
+import type { Backend } from "@/functions/backend";
+import { type CompanyData, companyData, typed } from "@/functions/collections";
+import { readCompany } from "@/functions/shared/tool-limit";
+
+const REFUSALS: Record<Exclude<InviteState, "open">, [ProblemCode, string]> = {
+  expired: ["expired", "This invite has expired. Ask the office to send it again."],
+  used: ["invite-used", "This invite has been used. If you still need one, ask the office."],
+  revoked: ["invite-revoked", "The office has withdrawn this invite. Ask them for a new one."],
+};
+
+export function invitesOf(data: CompanyData): CollectionReference<Invite> {
+  return typed(data.company.collection("invites"), inviteSchema);
+}
+
+/** From every company, in every state. */
+export function invitesSentTo(db: Firestore, email: string): Query {
+  return db.collectionGroup("invites").where("email", "==", email);
+}
+
+export async function readInvite(
+  transaction: Transaction,
+  db: Firestore,
+  code: string,
+): Promise<Invite> {
+  const withCode = db.collectionGroup("invites").where("code", "==", code);
+  const [found] = (await transaction.get(withCode)).docs;
+  if (!found) {
+    throw new AppError("not-found", "This link leads to no invite. Ask the office for a new one.");
+  }
+  return inviteSchema.parse(found.data());
+}
+
+export function requireOpen(invite: Invite, now: number): void {
+  const state = inviteStateOf(invite, now);
+  if (state !== "open") throw new AppError(...REFUSALS[state]);
+}
+
+/** True after a second tap, a lost reply, or when the mail's link is opened again. */
+export function hasJoinedBy(invite: Invite, user: User): boolean {
+  return invite.usedBy === user.id && user.companyId === invite.companyId;
+}
+
+export async function requireUsableBy(
+  transaction: Transaction,
+  backend: Backend,
+  invite: Invite,
+  user: User,
+): Promise<void> {
+  requireOpen(invite, backend.now());
+  if (invite.email !== user.email) {
+    throw new AppError(
+      "wrong-address",
+      `You are signed in as ${user.email}. Use the address that the invite was sent to.`,
+    );
+  }
+  if (user.companyId !== null) {
+    const { name } = await readCompany(transaction, companyData(backend.db, user.companyId));
+    throw new AppError(
+      "already-in-company",
+      `You are in ${name}, and an account has one company. Ask an admin there to remove you, or ask for an invite to another address.`,
+    );
+  }
+}

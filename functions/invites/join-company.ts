@@ -1,0 +1,56 @@
+import { AppError } from "@/domain/app-error";
+import type { ParsedInputOf } from "@/domain/operations";
+import { hasFreeSeat } from "@/domain/subscription";
+import type { Handler } from "@/functions/api/handler";
+import type { Backend } from "@/functions/backend";
+import { companyData, usersIn } from "@/functions/collections";
+import { readActiveMembers, subscriptionOf } from "@/functions/shared/seats";
+import { readUser } from "@/functions/sign-in/accounts";
+
+import { hasJoinedBy, invitesOf, readInvite, requireUsableBy } from "./invites";
+
+/** It returns "noSeat", because throwing would roll back the mark that tells admins why. */
+function redeem(
+  backend: Backend,
+  userId: string,
+  { code, memberName }: ParsedInputOf<"joinCompany">,
+): Promise<"joined" | "noSeat"> {
+  const { db } = backend;
+  return db.runTransaction(async (transaction) => {
+    const user = await readUser(transaction, db, userId);
+    const invite = await readInvite(transaction, db, code);
+    if (hasJoinedBy(invite, user)) return "joined";
+    await requireUsableBy(transaction, backend, invite, user);
+
+    const { companyId } = invite;
+    const data = companyData(db, companyId);
+    const subscription = (await transaction.get(subscriptionOf(data))).data() ?? null;
+    const crew = await readActiveMembers(transaction, data);
+    if (!hasFreeSeat(subscription, crew.length)) {
+      transaction.update(invitesOf(data).doc(code), { metSeatLimit: true });
+      return "noSeat";
+    }
+
+    transaction.set(data.members.doc(userId), {
+      id: userId,
+      companyId,
+      authUserId: userId,
+      name: memberName,
+      email: user.email,
+      role: invite.role,
+      active: true,
+      createdAt: backend.now(),
+    });
+    transaction.update(invitesOf(data).doc(code), { usedBy: userId });
+    transaction.update(usersIn(db).doc(userId), { companyId });
+    return "joined";
+  });
+}
+
+export const joinCompany: Handler<"joinCompany"> = async (backend, { userId }, input) => {
+  if ((await redeem(backend, userId, input)) === "joined") return {};
+  throw new AppError(
+    "seat-limit",
+    "Every seat on this company's plan is taken. Your invite is still good: ask the office to add a seat, then try again.",
+  );
+};

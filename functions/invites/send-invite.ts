@@ -1,0 +1,69 @@
+import { randomBytes } from "node:crypto";
+
+import * as logger from "firebase-functions/logger";
+
+import { AppError } from "@/domain/app-error";
+import { inviteLink } from "@/domain/invite";
+import { INVITE_LIFETIME_MS } from "@/domain/limits";
+import type { Handler, MemberCaller } from "@/functions/api/handler";
+import type { Backend } from "@/functions/backend";
+import { companyData } from "@/functions/collections";
+import { readCompany } from "@/functions/shared/tool-limit";
+
+import { countInviteMail } from "./daily-limit";
+import { inviteMail } from "./invite-mail";
+import { invitesOf } from "./invites";
+
+const CODE_BYTES = 16;
+
+function storeInvite(
+  backend: Backend,
+  { companyId, userId }: MemberCaller,
+  email: string,
+): Promise<{ code: string; companyName: string }> {
+  const data = companyData(backend.db, companyId);
+  const onCrew = data.members.where("email", "==", email).where("active", "==", true);
+  const waiting = invitesOf(data)
+    .where("email", "==", email)
+    .where("usedBy", "==", null)
+    .where("isRevoked", "==", false);
+
+  return backend.db.runTransaction(async (transaction) => {
+    const company = await readCompany(transaction, data);
+    const [member] = (await transaction.get(onCrew)).docs;
+    if (member) throw new AppError("conflict", `${member.data().name} is already on your crew.`);
+    const [earlier] = (await transaction.get(waiting)).docs;
+
+    const code = earlier?.id ?? randomBytes(CODE_BYTES).toString("hex");
+    const sentAt = backend.now();
+    await countInviteMail(transaction, data, sentAt);
+    transaction.set(invitesOf(data).doc(code), {
+      code,
+      companyId,
+      email,
+      role: "field",
+      invitedBy: userId,
+      sentAt,
+      expiresAt: sentAt + INVITE_LIFETIME_MS,
+      usedBy: null,
+      isRevoked: false,
+      metSeatLimit: earlier?.data().metSeatLimit ?? false,
+    });
+    return { code, companyName: company.name };
+  });
+}
+
+export const sendInvite: Handler<"sendInvite"> = async (backend, caller, { email }) => {
+  const { code, companyName } = await storeInvite(backend, caller, email);
+  const link = inviteLink(backend.settings.webUrl, code);
+  try {
+    await backend.mailer.send(
+      inviteMail({ to: email, inviterName: caller.member.name, companyName, link }),
+    );
+  } catch (error) {
+    // The invite stands, and the admin can pass its link on by hand.
+    logger.error("An invite could not be mailed.", error);
+    return { code, email, isMailed: false };
+  }
+  return { code, email, isMailed: true };
+};

@@ -1,0 +1,130 @@
+import { usersIn } from "@/functions/collections";
+import {
+  countOutcomes,
+  outcomeOf,
+  QUIET_PROJECT,
+  testBackend,
+  times,
+} from "@/tests/support/backend";
+import { makeCompany } from "@/tests/support/company";
+
+const backend = testBackend({ projectId: QUIET_PROJECT });
+
+let company;
+beforeEach(async () => {
+  company = await makeCompany(backend);
+});
+
+const setRole = (member, role, by = company.admin) =>
+  backend.call(by, "setRole", { memberId: member.id, role });
+const remove = (member, by = company.admin) =>
+  backend.call(by, "removeMember", { memberId: member.id });
+const stored = async (member) => (await company.data.members.doc(member.id).get()).data();
+const companyIdOf = async ({ id }) => (await usersIn(backend.db).doc(id).get()).data().companyId;
+const admins = async () =>
+  (await company.list("members")).filter(({ active, role }) => active && role === "admin");
+
+describe("roles", () => {
+  test("an admin promotes a field employee", async () => {
+    await setRole(company.field, "admin");
+
+    expect((await stored(company.field)).role).toBe("admin");
+  });
+
+  test("an admin can step down while there is another", async () => {
+    await company.addMember({ role: "admin" });
+
+    await setRole(company.admin, "field");
+
+    expect((await stored(company.admin)).role).toBe("field");
+  });
+
+  test("a removed member cannot be promoted", async () => {
+    const ben = await company.addMember({ active: false });
+
+    expect(await outcomeOf(setRole(ben, "admin"))).toBe("not-found");
+  });
+});
+
+describe("the last admin", () => {
+  test("cannot be demoted", async () => {
+    expect(await outcomeOf(setRole(company.admin, "field"))).toBe("last-admin");
+  });
+
+  test("cannot be removed", async () => {
+    expect(await outcomeOf(remove(company.admin))).toBe("last-admin");
+  });
+
+  test("stays when two admins remove each other at once", async () => {
+    const ben = await company.addMember({ role: "admin" });
+
+    await countOutcomes([remove(ben), remove(company.admin, ben)]);
+
+    expect(await admins()).toHaveLength(1);
+  });
+
+  test("stays when four admins step down at once", async () => {
+    await Promise.all(times(3, () => company.addMember({ role: "admin" })));
+
+    const calls = (await admins()).map((admin) => setRole(admin, "field", admin));
+
+    expect(await countOutcomes(calls)).toEqual({ ok: 3, "last-admin": 1 });
+  });
+});
+
+describe("removing", () => {
+  test("keeps the member's name for history", async () => {
+    await remove(company.field);
+
+    expect(await stored(company.field)).toMatchObject({ name: "Ana Reyes", active: false });
+  });
+
+  test("leaves their account with no company", async () => {
+    await remove(company.field);
+
+    expect(await companyIdOf(company.field)).toBeNull();
+  });
+
+  test("cannot reach someone in another company", async () => {
+    const other = await makeCompany(backend);
+
+    await remove(other.field);
+
+    expect(await companyIdOf(other.field)).toBe(other.id);
+  });
+});
+
+describe("settings", () => {
+  test("renaming oneself changes the name and nothing else", async () => {
+    await backend.call(company.field, "renameSelf", { name: " Ana Cole ", role: "admin" });
+
+    expect(await stored(company.field)).toEqual({ ...company.field, name: "Ana Cole" });
+  });
+
+  test("renaming the company changes the name and nothing else", async () => {
+    const before = await company.read();
+
+    await backend.call(company.admin, "renameCompany", { name: "Birch Roofing", plan: "pro" });
+
+    expect(await company.read()).toEqual({ ...before, name: "Birch Roofing" });
+  });
+
+  test("an admin turns field transfers off", async () => {
+    await backend.call(company.admin, "setFieldTransfers", { enabled: false });
+
+    expect((await company.read()).fieldTransfersEnabled).toBe(false);
+  });
+});
+
+test.each([
+  "sendInvite",
+  "revokeInvite",
+  "setRole",
+  "removeMember",
+  "saveCategory",
+  "deleteCategory",
+  "renameCompany",
+  "setFieldTransfers",
+])("%s is for admins", async (operation) => {
+  expect(await outcomeOf(backend.call(company.field, operation))).toBe("not-allowed");
+});
