@@ -22,20 +22,23 @@ export function PageArrows({
   if (count < 2) return null;
   return (
     <View style={[StyleSheet.absoluteFill, styles.arrows]}>
-      <IconButton
-        icon="chevron-left"
-        label={`Previous ${noun}`}
-        variant="onPhoto"
-        disabled={index === 0}
-        onPress={() => onTurn(index - 1)}
-      />
-      <IconButton
-        icon="chevron-right"
-        label={`Next ${noun}`}
-        variant="onPhoto"
-        disabled={index === count - 1}
-        onPress={() => onTurn(index + 1)}
-      />
+      {index > 0 && (
+        <IconButton
+          icon="chevron-left"
+          label={`Previous ${noun}`}
+          variant="onPhoto"
+          onPress={() => onTurn(index - 1)}
+        />
+      )}
+      {index < count - 1 && (
+        <IconButton
+          icon="chevron-right"
+          label={`Next ${noun}`}
+          variant="onPhoto"
+          onPress={() => onTurn(index + 1)}
+          style={styles.next}
+        />
+      )}
     </View>
   );
 }
@@ -44,8 +47,8 @@ const styles = StyleSheet.create({
   arrows: {
     flexDirection: "row",
     alignItems: "center",
-    justifyContent: "space-between",
     padding: spacing.sm,
     pointerEvents: "box-none",
   },
+  next: { marginLeft: "auto" },
 });

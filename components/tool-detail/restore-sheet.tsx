@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
-import { problemOf } from "@/domain/app-error";
 import type { Tool } from "@/domain/tool";
 import { useAction } from "@/hooks/use-action";
 import { useRetirement } from "@/hooks/use-retirement";
@@ -19,22 +18,22 @@ export function RestoreSheet({ visible, tool, onClose }: RestoreSheetProps): Rea
   const toast = useToast();
   const retirement = useRetirement(tool.id);
   const restore = useAction(async () => {
-    await retirement.restore().catch((error: unknown) => {
-      if (problemOf(error).code === "tool-limit") onClose();
-      throw error;
-    });
+    await retirement.restore();
     onClose();
     toast("Tool restored");
   });
+  const isAtLimit = restore.problem?.code === "tool-limit";
 
   function afterClosing(): void {
-    if (restore.problem?.code === "tool-limit") navigation.navigate("Plan", { blocked: "restore" });
     restore.clearProblem();
+    if (!isAtLimit) return;
+    onClose();
+    navigation.navigate("Plan", { blocked: "restore" });
   }
 
   return (
     <ConfirmSheet
-      visible={visible}
+      visible={visible && !isAtLimit}
       title={`Restore ${tool.name}?`}
       message="It goes back into the inventory, with whoever had it last."
       confirmLabel="Restore tool"

@@ -1,5 +1,12 @@
 import { type ReactElement, useRef, useState } from "react";
-import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
+import {
+  type LayoutChangeEvent,
+  ScrollView,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from "react-native";
 
 import { PageArrows } from "@/components/photos/page-arrows";
 import { Photo } from "@/components/photos/photo";
@@ -23,7 +30,7 @@ interface ToolPhotosProps {
 export function ToolPhotos({ tool, style }: ToolPhotosProps): ReactElement {
   const layout = useLayout();
   const pager = useRef<ScrollView>(null);
-  const [width, setWidth] = useState(layout.width);
+  const [{ width, height }, setFrame] = useState({ width: layout.width, height: 0 });
   const [page, setPage] = useState(0);
   const [viewed, setViewed] = useState<number | null>(null);
 
@@ -44,12 +51,13 @@ export function ToolPhotos({ tool, style }: ToolPhotosProps): ReactElement {
   const count = photoKeys.length;
   const index = Math.max(0, Math.min(page, count - 1));
 
-  return (
+  function measure({ nativeEvent }: LayoutChangeEvent): void {
     // A screen that another one covers can measure as nothing.
-    <View
-      style={[styles.frame, style]}
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-    >
+    if (nativeEvent.layout.width > 0) setFrame(nativeEvent.layout);
+  }
+
+  return (
+    <View style={[styles.frame, style]} onLayout={measure}>
       <ScrollView
         ref={pager}
         horizontal
@@ -65,7 +73,7 @@ export function ToolPhotos({ tool, style }: ToolPhotosProps): ReactElement {
             aria-label={`Tool photo ${position + 1}`}
             pressedScale={1}
             onPress={() => setViewed(position)}
-            style={{ width }}
+            style={{ width, height }}
           >
             <Photo
               photoKey={photoKey}
