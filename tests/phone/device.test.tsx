@@ -1,0 +1,68 @@
+import { render } from "@testing-library/react-native";
+
+import { phoneDevice } from "@/device/phone/phone-device";
+
+import { contacts, datePicker, disk, permissions, shareSheet, tap } from "./support";
+
+const { files, pickContact, shareCsv, DateField } = phoneDevice;
+
+describe("files", () => {
+  test("a file is still there after the documents folder has moved", async () => {
+    await files.writeText("queue/item.json", "saved");
+
+    disk.moveDocuments();
+
+    expect(await files.readText("queue/item.json")).toBe("saved");
+  });
+
+  test("a photo that was copied in outlives a purge of the cache", async () => {
+    await files.copyIn(disk.addToCache(".jpg", "photo"), "photos/a.jpg");
+
+    disk.purgeCache();
+
+    expect(await files.readText("photos/a.jpg")).toBe("photo");
+  });
+
+  test("a write to a full disk fails and leaves the old text", async () => {
+    await files.writeText("queue/item.json", "old");
+    disk.fillUp();
+
+    await expect(files.writeText("queue/item.json", "new")).rejects.toThrow("ENOSPC");
+    expect(await files.readText("queue/item.json")).toBe("old");
+  });
+});
+
+describe("contacts", () => {
+  const ana = { name: "Ana Reyes", emails: ["ana@example.com", "ana@home.example"] };
+
+  test("a picked contact comes with each of their addresses", async () => {
+    contacts.willPick(ana);
+
+    expect(await pickContact()).toEqual(ana);
+  });
+
+  test("without the permission, picking a contact says how to allow it", async () => {
+    contacts.willPick(ana);
+    permissions.contacts.refuseWhenAsked();
+
+    await expect(pickContact()).rejects.toThrow("Allow Contacts in Settings");
+  });
+});
+
+test("a shared CSV reaches the share sheet under its name", async () => {
+  const file = { name: "All tools.csv", text: "Name\r\nNivel láser" };
+
+  await shareCsv(file);
+
+  expect(shareSheet.files).toEqual([{ ...file, mimeType: "text/csv" }]);
+});
+
+test("a date chosen late in the evening keeps its calendar day", async () => {
+  const onChange = jest.fn();
+  render(<DateField label="Date" value="2026-03-10" onChange={onChange} />);
+
+  await tap(/^Date/);
+  await datePicker.choose(new Date(2026, 2, 4, 23, 30));
+
+  expect(onChange).toHaveBeenCalledWith("2026-03-04");
+});
