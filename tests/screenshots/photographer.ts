@@ -7,7 +7,7 @@ import type { Scene, SceneUser, Viewport } from "./scene";
 import { watchActivity } from "./stillness";
 
 const OPENING_TIMEOUT_MS = 60_000;
-const STEP_TIMEOUT_MS = 20_000;
+const STEP_TIMEOUT_MS = 15_000;
 
 type Session = Awaited<ReturnType<BrowserContext["storageState"]>>;
 

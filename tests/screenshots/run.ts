@@ -38,10 +38,19 @@ async function main() {
   const browser = await chromium.launch(launchOptions());
   const photographer = new Photographer(browser, Number(options.scale));
 
-  for (const { feature, scenes } of features) {
-    for (const viewport of viewports) await captureFeature(photographer, feature, scenes, viewport);
-  }
+  const sheets = features.flatMap(({ feature, scenes }) =>
+    viewports.map((viewport) => () => captureFeature(photographer, feature, scenes, viewport)),
+  );
+  await twoAtATime(sheets);
   await Promise.all([browser.close(), stack.stop()]);
+}
+
+async function twoAtATime(jobs: (() => Promise<void>)[]) {
+  const waiting = jobs.values();
+  async function work() {
+    for (const job of waiting) await job();
+  }
+  await Promise.all([work(), work()]);
 }
 
 async function captureFeature(

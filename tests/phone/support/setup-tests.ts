@@ -15,7 +15,7 @@ const PHONE_SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
 setUpTests();
 // Firestore logs every connection that a test cuts.
 setLogLevel("silent");
-configure({ asyncUtilTimeout: 40_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 // A dropdown opens only once it knows where its field is.
 View.prototype.measureInWindow = (reply: MeasureInWindowOnSuccessCallback) => reply(0, 0, 358, 48);
