@@ -1,20 +1,19 @@
 import { requireOptionalNativeModule } from "expo";
-import { ImageManipulator } from "expo-image-manipulator";
 
 import type { Device } from "@/device/device";
+import { resizePhoto } from "@/device/resize-photo";
 
-/** iOS stores a photo on its side with a note of the rotation, which its text reader ignores. */
-async function uprightCopyOf(uri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
-  const image = await context.renderAsync().finally(() => context.release());
-  const copy = await image.saveAsync().finally(() => image.release());
-  return copy.uri;
-}
+import { removeCached } from "./remove-cached";
+
+/** Larger than a condition photo, so that small stamped digits stay legible. */
+const LONGEST_SIDE = 2400;
 
 async function readText(uri: string): Promise<string[]> {
   // Imported late, because the import throws where the native module is missing.
   const { extractTextFromImage } = await import("expo-text-extractor");
-  return extractTextFromImage(await uprightCopyOf(uri));
+  // iOS stores a photo on its side with a note of the rotation, which its text reader ignores.
+  const upright = await resizePhoto(uri, LONGEST_SIDE).finally(() => removeCached(uri));
+  return extractTextFromImage(upright).finally(() => removeCached(upright));
 }
 
 export const readPlate: Device["readPlate"] = requireOptionalNativeModule("ExpoTextExtractor")
