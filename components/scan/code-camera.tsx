@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 
 import { codeOfEvent } from "@/domain/scanning/camera-event";
 import { createScanGate } from "@/domain/scanning/scan-gate";
+import type { ScannedCode } from "@/domain/scanning/scanned-code";
 
 const EVERY_TYPE: BarcodeSettings = {
   barcodeTypes: [
@@ -30,7 +31,7 @@ interface CodeCameraProps {
   /** False keeps the picture live and passes no code on. */
   isWanted: boolean;
   isKnown: (code: string) => boolean;
-  onCode: (code: string) => void;
+  onCode: (code: ScannedCode) => void;
   onFail: () => void;
 }
 
@@ -48,7 +49,10 @@ export function CodeCamera({
 
   function read(event: BarcodeScanningResult): void {
     const code = codeOfEvent(event);
-    if (code && passes({ code, at: Date.now(), isWanted, isKnown })) onCode(code);
+    const symbology = event.type;
+    if (code && passes({ code, symbology, at: Date.now(), isWanted, isKnown })) {
+      onCode({ text: code, source: "barcode", symbology });
+    }
   }
 
   // In a browser, expo-camera keeps calling the first handler that it was given.

@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { isRetailBarcode, tidyCode } from "@/domain/code-lookup";
-import type { ScannedCode } from "@/domain/scanning/scanned-code";
+import { tidyCode } from "@/domain/code-lookup";
+import { namesOnlyProduct, type ScannedCode } from "@/domain/scanning/scanned-code";
 import { colors, radius, spacing } from "@/theme";
 
 const SOURCE_ICONS: Record<ScannedCode["source"], IconName> = {
@@ -24,7 +24,7 @@ export function CodeReadout({ code }: { code: ScannedCode }): ReactElement {
           {tidyCode(code.text)}
         </Text>
       </View>
-      {isRetailBarcode(code.text) && (
+      {namesOnlyProduct(code) && (
         <Banner
           tone="amber"
           icon="storefront"

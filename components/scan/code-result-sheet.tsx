@@ -65,7 +65,7 @@ export function CodeResultSheet({
         />
       )}
       {tools.length > 0 && (
-        <Section label={isMiss ? "Is it one of these?" : "Which one is it?"}>
+        <Section label={isMiss ? "Is it one of these?" : "Pick the tool"}>
           <RowGroup>
             {tools.map((tool) => (
               <FoundToolRow

@@ -25,6 +25,7 @@ export function ScanTray({ tray, onSortOut, onTransfer }: ScanTrayProps): ReactE
   const { bottom } = useSafeAreaInsets();
   const { ready, setAside } = tray;
   const count = formatCount(ready.length, "tool");
+  const titleWithNoTools = tray.isEmpty ? "Scan the first tool" : "Left to sort out";
 
   function renderRow({ item }: { item: TrayRow }): ReactElement {
     const { code, tool } = item;
@@ -53,7 +54,7 @@ export function ScanTray({ tray, onSortOut, onTransfer }: ScanTrayProps): ReactE
     <View style={[styles.tray, { paddingBottom: bottom + spacing.md }]}>
       <View style={styles.header}>
         <Text role="heading" variant="heading">
-          {tray.isEmpty ? "Scan the first tool" : `${count} scanned`}
+          {ready.length > 0 ? `${count} scanned` : titleWithNoTools}
         </Text>
         {setAside.length > 0 && <Pill tone="amber" label={`${setAside.length} set aside`} />}
       </View>

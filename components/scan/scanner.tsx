@@ -12,7 +12,7 @@ import { useAction } from "@/hooks/use-action";
 import { useCameraAccess } from "@/hooks/use-camera-access";
 import { useCodeLookup } from "@/hooks/use-code-lookup";
 import { useServices } from "@/hooks/use-services";
-import { colors } from "@/theme";
+import { colors, radius } from "@/theme";
 
 import { CodeCamera } from "./code-camera";
 import { NoCameraCard } from "./no-camera-card";
@@ -82,52 +82,60 @@ export function Scanner({
 
   const state = hasFailed ? "failed" : access.state;
   return (
-    <View style={[styles.scanner, { paddingTop: top, paddingBottom: footer ? 0 : bottom }]}>
+    <View style={styles.scanner}>
       {isInFront && <StatusBar style="light" />}
-      {isInFront && state === "granted" && (
-        <CodeCamera
-          ref={camera}
-          isTorchOn={isTorchOn}
-          zoom={zoom}
-          isWanted={!isPaused && !isTyping && !plate.isRunning && serials === null}
-          isKnown={(text) => lookUp(text).matches.length > 0}
-          onCode={(text) => give({ text, source: "barcode" })}
-          onFail={() => setFailed(true)}
-        />
-      )}
-      <ScannerBar
-        isTorchOn={state === "granted" ? isTorchOn : null}
-        onTorch={setTorchOn}
-        onClose={onClose}
+      <View
+        style={[
+          styles.picture,
+          { paddingTop: top },
+          footer ? styles.aboveFooter : { paddingBottom: bottom },
+        ]}
       >
-        {header}
-      </ScannerBar>
-      {state === "granted" || state === "asking" ? (
-        <Viewfinder hint={plate.problem ? PLATE_FAILED : hint} zoom={zoom} onZoom={setZoom}>
-          {readPlate && state === "granted" && (
-            <Button
-              label="Read a plate"
-              icon="document-scanner"
-              variant="onDark"
-              loading={plate.isRunning}
-              onPress={() => plate.run(readPlate)}
-            />
-          )}
-          <Button
-            label="Type a code"
-            icon="keyboard"
-            variant="onDark"
-            disabled={plate.isRunning}
-            onPress={startTyping}
+        {isInFront && state === "granted" && (
+          <CodeCamera
+            ref={camera}
+            isTorchOn={isTorchOn}
+            zoom={zoom}
+            isWanted={!isPaused && !isTyping && !plate.isRunning && serials === null}
+            isKnown={(text) => lookUp(text).matches.length > 0}
+            onCode={give}
+            onFail={() => setFailed(true)}
           />
-        </Viewfinder>
-      ) : (
-        <NoCameraCard
-          reason={state}
-          onRetry={hasFailed ? () => setFailed(false) : access.ask}
-          onType={startTyping}
-        />
-      )}
+        )}
+        <ScannerBar
+          isTorchOn={state === "granted" ? isTorchOn : null}
+          onTorch={setTorchOn}
+          onClose={onClose}
+        >
+          {header}
+        </ScannerBar>
+        {state === "granted" || state === "asking" ? (
+          <Viewfinder hint={plate.problem ? PLATE_FAILED : hint} zoom={zoom} onZoom={setZoom}>
+            {readPlate && state === "granted" && (
+              <Button
+                label="Read a plate"
+                icon="document-scanner"
+                variant="onDark"
+                loading={plate.isRunning}
+                onPress={() => plate.run(readPlate)}
+              />
+            )}
+            <Button
+              label="Type a code"
+              icon="keyboard"
+              variant="onDark"
+              disabled={plate.isRunning}
+              onPress={startTyping}
+            />
+          </Viewfinder>
+        ) : (
+          <NoCameraCard
+            reason={state}
+            onRetry={hasFailed ? () => setFailed(false) : access.ask}
+            onType={startTyping}
+          />
+        )}
+      </View>
       {footer}
       <TypeCodeSheet
         visible={isTyping}
@@ -147,4 +155,7 @@ export function Scanner({
 
 const styles = StyleSheet.create({
   scanner: { flex: 1, backgroundColor: colors.dark },
+  picture: { flex: 1 },
+  // The camera focuses on the middle of its picture, so that must stay inside the frame.
+  aboveFooter: { marginBottom: -radius.sheet, paddingBottom: radius.sheet },
 });

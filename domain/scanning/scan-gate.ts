@@ -1,10 +1,14 @@
 /** A camera held still repeats a label every half second, so a longer gap means it was moved. */
 export const OUT_OF_VIEW_MS = 2000;
 
-const FRAMES_TO_TRUST_UNKNOWN = 2;
+const FRAMES_TO_BE_SURE = 2;
+
+/** Nothing in these shows a misread, so half a label can come out as another tool's number. */
+const UNCHECKED_SYMBOLOGIES = ["codabar", "code39", "itf14"];
 
 interface Frame {
   code: string;
+  symbology: string;
   at: number;
   /** False while the user is busy with an earlier code. */
   isWanted: boolean;
@@ -21,13 +25,13 @@ interface Sighting {
 export type ScanGate = (frame: Frame) => boolean;
 
 /**
- * Lets a label through once for each time that it comes into view. A known code passes at once.
- * An unknown one may be a misread, so a second frame must agree.
+ * Lets a label through once for each time that it comes into view. A known code in a barcode that
+ * checks itself passes at once. Any other may be a misread, so a second frame must agree.
  */
 export function createScanGate(): ScanGate {
   const inView = new Map<string, Sighting>();
 
-  return ({ code, at, isWanted, isKnown }) => {
+  return ({ code, symbology, at, isWanted, isKnown }) => {
     for (const [seen, { lastAt }] of inView) {
       if (at - lastAt > OUT_OF_VIEW_MS) inView.delete(seen);
     }
@@ -37,7 +41,8 @@ export function createScanGate(): ScanGate {
     sighting.frames++;
     if (sighting.hasPassed || !isWanted) return false;
 
-    sighting.hasPassed = sighting.frames >= FRAMES_TO_TRUST_UNKNOWN || isKnown(code);
+    const isChecked = !UNCHECKED_SYMBOLOGIES.includes(symbology);
+    sighting.hasPassed = sighting.frames >= FRAMES_TO_BE_SURE || (isChecked && isKnown(code));
     return sighting.hasPassed;
   };
 }

@@ -1,11 +1,21 @@
+import { isRetailBarcode, tidyCode } from "@/domain/code-lookup";
 import { CODE_FIELDS, type CodeField, type ToolCodes } from "@/domain/codes";
 import type { Member } from "@/domain/member";
 import { mayChange } from "@/domain/permissions";
 import type { Tool } from "@/domain/tool";
 
-export interface ScannedCode {
-  text: string;
-  source: "barcode" | "plate" | "typed";
+const RETAIL_SYMBOLOGIES = ["ean8", "ean13", "itf14", "upc_a", "upc_e"];
+const PLAIN_NUMBER = /^\d{1,14}$/;
+
+export type ScannedCode =
+  | { text: string; source: "barcode"; symbology: string }
+  | { text: string; source: "plate" | "typed" };
+
+/** One serial in ten ends in a good check digit by chance, so where it was read counts too. */
+export function namesOnlyProduct(code: ScannedCode): boolean {
+  if (code.source === "plate" || !isRetailBarcode(code.text)) return false;
+  if (code.source !== "barcode") return true;
+  return RETAIL_SYMBOLOGIES.includes(code.symbology) || !PLAIN_NUMBER.test(tidyCode(code.text));
 }
 
 /** Where a code most likely belongs. The user can still move it. */

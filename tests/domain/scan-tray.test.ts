@@ -5,7 +5,10 @@ import { aMember, aRetiredTool, aTool } from "@/tests/support/builders";
 
 const drill = aTool({ serialNumber: "DW-4471", tagCode: "QR-0012" });
 
-const aScan = (text, toolId = null) => ({ code: { text, source: "barcode" }, toolId });
+const aScan = (text, toolId = null) => ({
+  code: { text, source: "barcode" as const, symbology: "qr" },
+  toolId,
+});
 const knowing = (...tools) => ({
   toolById: (id) => tools.find((tool) => tool.id === id),
   lookUp: (text) => lookUpCode(indexCodes(tools), text),
