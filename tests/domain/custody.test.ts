@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { crossedTransferIds } from "@/domain/custody";
 import { oldestFirst } from "@/domain/ordering";
-import { needsHolder } from "@/domain/tool";
+import { coverKeyOf, needsHolder } from "@/domain/tool";
 import { applyRecord } from "@/domain/verdict";
 import {
   aMember,
@@ -44,6 +44,12 @@ describe("who holds a tool", () => {
       status: "available",
     });
   });
+});
+
+test("a tool with no photo of its own shows its last condition photo", () => {
+  const tool = toolAfter(aTransfer({ photoKeys: ["front.jpg", "back.jpg"] }));
+
+  expect(coverKeyOf(tool)).toBe("front.jpg");
 });
 
 describe("a repair", () => {
