@@ -19,9 +19,11 @@ const COLLECTIONS = [
   ["companies/acme/invites", ["an admin"]],
   ["companies/acme/imports", ["an admin"]],
   ["companies/acme/codes", []],
+  ["companies/acme/counters", []],
   ["supportThreads/ana/messages", ["Ana", "support staff"]],
   ["signInCodes", []],
   ["addresses", []],
+  ["closedCompanies", []],
 ];
 
 function isOpenOnlyTo(readers, what, read) {

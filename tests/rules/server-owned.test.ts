@@ -16,10 +16,12 @@ const COLLECTIONS = [
   "companies/acme/invites",
   "companies/acme/imports",
   "companies/acme/codes",
+  "companies/acme/counters",
   "users",
   "supportThreads",
   "signInCodes",
   "addresses",
+  "closedCompanies",
 ];
 
 const anas = { companyId: "acme", createdBy: "ana" };
