@@ -1,11 +1,15 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
+import { ConfirmAllSheet } from "@/components/approvals/confirm-all-sheet";
 import { RequestCard } from "@/components/approvals/request-card";
 import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
 import { ScreenList } from "@/components/ui/screen-list";
 import { SectionLabel } from "@/components/ui/section-label";
+import type { Transfer } from "@/domain/records";
+import { routineRequests } from "@/domain/requests";
 import { formatCount } from "@/domain/wording";
 import { useCompany, useCompanyView } from "@/hooks/use-company-view";
 import { useConnection } from "@/hooks/use-connection";
@@ -14,9 +18,26 @@ export function ApprovalsScreen(): ReactElement {
   const requests = useCompanyView((view) => view.requests);
   const { fieldTransfersEnabled } = useCompany();
   const isOffline = useConnection() === "offline";
+  const toolById = useCompanyView((view) => view.toolById);
+  const routine = routineRequests(requests, toolById);
+  const [batch, setBatch] = useState<readonly Transfer[]>([]);
+  const [isAsking, setAsking] = useState(false);
+
+  function askToConfirmAll(): void {
+    setBatch(routine);
+    setAsking(true);
+  }
 
   return (
-    <Screen title="Approvals" body="list">
+    <Screen
+      title="Approvals"
+      body="list"
+      footer={
+        routine.length > 1 && (
+          <Button label="Confirm all" variant="tinted" onPress={askToConfirmAll} />
+        )
+      }
+    >
       <ScreenList
         data={requests}
         keyExtractor={({ id }) => id}
@@ -48,6 +69,7 @@ export function ApprovalsScreen(): ReactElement {
           />
         }
       />
+      <ConfirmAllSheet visible={isAsking} requests={batch} onClose={() => setAsking(false)} />
     </Screen>
   );
 }

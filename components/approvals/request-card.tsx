@@ -77,7 +77,7 @@ function AnswerableRequest({ request, heading }: RequestCardProps): ReactElement
           tone="amber"
           icon="swap-horiz"
           title="This tool has moved since"
-          text={`Its holder stays as it is now: ${nameOf(holderOf(tool))}.`}
+          text={`This request no longer changes who has it (${nameOf(holderOf(tool))}).`}
         />
       )}
       <InlineError message={answer.confirm.problem?.message} />

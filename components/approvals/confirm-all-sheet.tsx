@@ -1,0 +1,54 @@
+import { type ReactElement, useState } from "react";
+
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { ProgressBar } from "@/components/ui/progress-bar";
+import { useToast } from "@/components/ui/toast";
+import { problemOf } from "@/domain/app-error";
+import type { Transfer } from "@/domain/records";
+import { formatCount } from "@/domain/wording";
+import { useAction } from "@/hooks/use-action";
+import { useCall } from "@/hooks/use-call";
+
+interface ConfirmAllSheetProps {
+  visible: boolean;
+  /** As they stood when the sheet opened, so that none that arrives later is confirmed unseen. */
+  requests: readonly Transfer[];
+  onClose: () => void;
+}
+
+function unlessAlreadyAnswered(error: unknown): null {
+  if (problemOf(error).code !== "conflict") throw error;
+  return null;
+}
+
+export function ConfirmAllSheet({ requests, ...sheet }: ConfirmAllSheetProps): ReactElement {
+  const call = useCall();
+  const toast = useToast();
+  const [sent, setSent] = useState(0);
+
+  const confirmAll = useAction(async () => {
+    const replies = [];
+    for (const { id: transferId } of requests) {
+      setSent(replies.length);
+      replies.push(await call("confirmTransfer", { transferId }).catch(unlessAlreadyAnswered));
+    }
+    toast(`${formatCount(replies.filter(Boolean).length, "transfer")} confirmed`);
+    sheet.onClose();
+  });
+
+  return (
+    <ConfirmSheet
+      {...sheet}
+      title={`Confirm ${formatCount(requests.length, "request")}?`}
+      message="Each tool goes to its new holder. Any that has moved, was retired or was asked for twice stays on the list."
+      confirmLabel="Confirm them"
+      loading={confirmAll.isRunning}
+      error={confirmAll.problem?.message}
+      onConfirm={() => void confirmAll.run()}
+    >
+      {confirmAll.isRunning && (
+        <ProgressBar value={sent} max={requests.length} label="Confirming" />
+      )}
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,22 @@
+import { applyTransfer } from "@/domain/custody";
+import { routineRequests } from "@/domain/requests";
+import { aRetiredTool, at, aTool, aTransfer } from "@/tests/support/builders";
+
+const request = aTransfer({ capturedAt: at("08:00") });
+const later = aTransfer({ capturedAt: at("09:00") });
+
+test("the only request for a tool that has not moved is routine", () => {
+  expect(routineRequests([request], () => aTool())).toEqual([request]);
+});
+
+test("a request for a tool that has moved since is not routine", () => {
+  expect(routineRequests([request], () => applyTransfer(aTool(), later))).toEqual([]);
+});
+
+test("a request for a retired tool is not routine", () => {
+  expect(routineRequests([request], () => aRetiredTool())).toEqual([]);
+});
+
+test("two requests for one tool are not routine", () => {
+  expect(routineRequests([request, later], () => aTool())).toEqual([]);
+});
