@@ -2,6 +2,7 @@ import {
   Accuracy,
   getCurrentPositionAsync,
   getLastKnownPositionAsync,
+  PermissionStatus,
   useForegroundPermissions,
 } from "expo-location";
 import { useEffect, useRef } from "react";
@@ -29,7 +30,12 @@ export interface PlaceStamp {
 export function usePlace(): PlaceStamp {
   const [permission, requestPermission] = useForegroundPermissions();
   const isAllowed = permission?.granted ?? false;
+  const wasNeverAsked = permission?.status === PermissionStatus.UNDETERMINED;
   const latest = useRef<Fix | null>(null);
+
+  useEffect(() => {
+    if (wasNeverAsked) void requestPermission();
+  }, [wasNeverAsked, requestPermission]);
 
   useEffect(() => {
     if (!isAllowed) return;

@@ -3,8 +3,16 @@ import { useStore } from "zustand";
 
 import { Banner } from "@/components/ui/banner";
 import { useToast } from "@/components/ui/toast";
+import type { ProblemCode } from "@/domain/app-error";
 import { useConnection } from "@/hooks/use-connection";
 import { useWorkspace } from "@/hooks/use-workspace";
+
+/** Their own messages tell the user to try again, which the queue does by itself. */
+const EXPLANATIONS: Partial<Record<ProblemCode, string>> = {
+  offline: "The connection keeps dropping. Nothing is lost.",
+  slow: "The connection is very slow. Nothing is lost.",
+  unexpected: "The server is having trouble. Nothing is lost.",
+};
 
 /** Why nothing is going out just now. */
 export function FaultBanner({ hasWaitingWork }: { hasWaitingWork: boolean }): ReactElement | null {
@@ -36,7 +44,7 @@ export function FaultBanner({ hasWaitingWork }: { hasWaitingWork: boolean }): Re
       tone="amber"
       icon="sync-problem"
       title="Held up, and still trying"
-      text={fault.message}
+      text={EXPLANATIONS[fault.code] ?? fault.message}
       {...action}
     />
   );

@@ -33,8 +33,8 @@ export function SyncBanner(): ReactElement | null {
   if (isOffline) {
     const text =
       items.length > 0
-        ? `${formatCount(items.length, "item")} saved here, waiting to send.`
-        : "Keep working. It sends when you're back in range.";
+        ? `${formatCount(items.length, "item")} waiting to send.`
+        : "You can keep working.";
     return <Banner tone="amber" icon="cloud-off" title="No signal" text={text} onPress={open} />;
   }
   if (!isSlow) return null;

@@ -28,7 +28,7 @@ export function WaitingCard({ item, blocker }: WaitingCardProps): ReactElement {
       <QueuedCard item={item}>
         {blocker && (
           <Text variant="label" weight="medium" color={tones.amber.text}>
-            {`On hold until you sort out the new tool “${blocker.toolName}” above.`}
+            {`On hold until “${blocker.toolName}” above is sorted out.`}
           </Text>
         )}
       </QueuedCard>

@@ -35,7 +35,9 @@ export function SeveralToolsCard({ tools, form, draft }: SeveralToolsCardProps):
     <Card padding="none">
       <ListRow
         title={title}
-        subtitle={closeUps > 0 ? formatCount(closeUps, "close-up") : "See all, add close-ups"}
+        subtitle={
+          closeUps > 0 ? formatCount(closeUps, "close-up") : "See all or add a photo of one"
+        }
         leading={
           <View style={styles.covers}>
             {tools.slice(0, COVERS_SHOWN).map((tool, index) => (

@@ -11,17 +11,23 @@ import { InlineError } from "@/components/ui/inline-error";
 import { Screen } from "@/components/ui/screen";
 import { useToast } from "@/components/ui/toast";
 import { type HandOverValues, MAX_GROUP_PHOTOS, whyLeftOut } from "@/domain/hand-over";
+import type { Holder } from "@/domain/holder";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import { needsApproval } from "@/domain/permissions";
 import type { Tool } from "@/domain/tool";
 import { formatCount } from "@/domain/wording";
 import { useCompanyView } from "@/hooks/use-company-view";
+import { useLayout } from "@/hooks/use-layout";
 import { type RefusedTransfer, useTransferForm } from "@/hooks/use-transfer-form";
+import { spacing } from "@/theme";
 
 import { DestinationField } from "./destination-field";
 import { OneToolCard } from "./one-tool-card";
 import { SeveralToolsCard } from "./several-tools-card";
 import { StampNote } from "./stamp-note";
+
+/** On a screen shorter than this, the camera tile starts out of sight. */
+const SHORT_SCREEN = 760;
 
 interface TransferFormProps {
   tools: readonly Tool[];
@@ -43,6 +49,7 @@ export function TransferForm({ tools: picked, refused, onDone }: TransferFormPro
   const isRequest = useCompanyView(({ me, company }) => needsApproval(me, company));
   const guard = useDiscardGuard(isDirty || draft.isAddingPhoto);
   const toast = useToast();
+  const { height } = useLayout();
   const scroll = useRef<ScrollView>(null);
   const fieldTops = useRef({ to: 0, photos: 0 });
 
@@ -55,8 +62,17 @@ export function TransferForm({ tools: picked, refused, onDone }: TransferFormPro
     guard.leave(onDone);
   }
 
+  function scrollTo(field: "to" | "photos", roomAbove: number): void {
+    scroll.current?.scrollTo({ y: fieldTops.current[field] - roomAbove });
+  }
+
+  function chooseDestination(next: Holder): void {
+    form.setValue("to", next, { shouldDirty: true, shouldValidate: true });
+    if (height < SHORT_SCREEN) scrollTo("photos", height / 2);
+  }
+
   function showWhatIsMissing({ to, photoKeys }: FieldErrors<HandOverValues>): void {
-    if (to || photoKeys) scroll.current?.scrollTo({ y: fieldTops.current[to ? "to" : "photos"] });
+    if (to || photoKeys) scrollTo(to ? "to" : "photos", spacing.lg);
   }
 
   function submit(): void {
@@ -97,9 +113,7 @@ export function TransferForm({ tools: picked, refused, onDone }: TransferFormPro
           tools={tools}
           value={to}
           error={errors.to?.message}
-          onChange={(next) =>
-            form.setValue("to", next, { shouldDirty: true, shouldValidate: true })
-          }
+          onChange={chooseDestination}
         />
       </View>
       {leftOut > 0 && (
