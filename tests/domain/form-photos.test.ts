@@ -1,0 +1,49 @@
+import { formRouteSchema, isSameForm, isSpent, withNewPhotos } from "@/domain/form-draft";
+import { fitWithin } from "@/domain/photo-size";
+import { aTool } from "@/tests/support/builders";
+
+test.each([
+  ["a wide photo is scaled by its width", [4032, 3024], [1600, 1200]],
+  ["a tall photo is scaled by its height", [3024, 4032], [1200, 1600]],
+  ["a small photo is not enlarged", [640, 480], [640, 480]],
+  ["a sliver keeps at least one pixel", [8000, 1], [1600, 1]],
+])("%s", (_, [width, height], fitted) => {
+  expect(Object.values(fitWithin({ width, height }, 1600))).toEqual(fitted);
+});
+
+test("a retaken photo keeps its place", () => {
+  expect(withNewPhotos(["a", "b", "c"], ["new"], "b")).toEqual(["a", "new", "c"]);
+});
+
+test("a cancelled retake keeps the old photo", () => {
+  expect(withNewPhotos(["a"], [], "a")).toEqual(["a"]);
+});
+
+describe("a draft", () => {
+  const aDraft = (name, params) => ({ photoKeys: ["new"], form: { route: { name, params } } });
+  const edit = aDraft("EditTool", { toolId: "drill" });
+  const correction = aDraft("AddTool", { correctItemId: "item" });
+  const anItem = (stage) => ({ id: "item", progress: { stage } });
+
+  test("of one tool's transfer is not taken for another's", () => {
+    const formFor = (id) => formRouteSchema.parse({ name: "Transfer", params: { toolIds: [id] } });
+
+    expect(isSameForm(formFor("drill"), formFor("saw"))).toBe(false);
+  });
+
+  test("of an edit is spent once the tool has its photo", () => {
+    expect(isSpent(edit, [], () => aTool({ photoKeys: ["new"] }))).toBe(true);
+  });
+
+  test("of an edit that never reached the server is kept", () => {
+    expect(isSpent(edit, [], () => aTool({ photoKeys: ["old"] }))).toBe(false);
+  });
+
+  test("of a correction is spent once its item is back in line", () => {
+    expect(isSpent(correction, [anItem("waiting")], aTool)).toBe(true);
+  });
+
+  test("of a correction is kept while its item is still refused", () => {
+    expect(isSpent(correction, [anItem("refused")], aTool)).toBe(false);
+  });
+});

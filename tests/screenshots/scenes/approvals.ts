@@ -1,0 +1,81 @@
+import { button, LONG_NAME } from "@/tests/screenshots/hand-over";
+import type { Scene } from "@/tests/screenshots/scene";
+import { testBackend } from "@/tests/support/backend";
+import { at, aTransfer } from "@/tests/support/builders";
+import { makeCompany, photoBy } from "@/tests/support/company";
+import { sendRecord } from "@/tests/support/records";
+
+const as = "dana@demo.test";
+const path = "/approvals";
+
+async function adminWithOvertakenRequests() {
+  const backend = testBackend();
+  const company = await makeCompany(backend, { fieldTransfersEnabled: false });
+  const { admin, field } = company;
+  const site = await company.addProject({ name: LONG_NAME });
+  const [moved, retired] = await company.addTools([{ name: LONG_NAME }, {}]);
+  const request = { toId: site.id, photoKeys: [photoBy(field), photoBy(field)] };
+
+  await sendRecord(backend, field, aTransfer({ ...request, toolId: moved.id }));
+  const later = { ...request, capturedAt: at("09:00") };
+  await sendRecord(backend, field, aTransfer({ ...later, toolId: retired.id }));
+  const toAdmin = { toolId: moved.id, toType: "member", toId: admin.id };
+  await sendRecord(backend, admin, aTransfer({ ...later, ...toAdmin }));
+  await backend.call(admin, "retireTool", { toolId: retired.id, reason: "sold" });
+  for (const { id } of await company.addTools([{ name: "Saw" }, { name: "Ladder" }])) {
+    await sendRecord(
+      backend,
+      field,
+      aTransfer({ ...request, capturedAt: at("10:00"), toolId: id }),
+    );
+  }
+  return admin.email;
+}
+
+export const scenes: Scene[] = [
+  { name: "request", as, path, steps: (page) => button(page, "Confirm").waitFor() },
+  {
+    name: "decline",
+    as,
+    path,
+    async steps(page) {
+      await button(page, "Decline").click();
+      await button(page, "Decline request").click();
+    },
+  },
+  {
+    name: "overtaken",
+    as: adminWithOvertakenRequests,
+    path,
+    steps: (page) => button(page, "Add to history").scrollIntoViewIfNeeded(),
+  },
+  {
+    name: "retired",
+    as: adminWithOvertakenRequests,
+    path,
+    steps: (page) => page.getByText("has been retired").scrollIntoViewIfNeeded(),
+  },
+  {
+    name: "confirm all",
+    as: adminWithOvertakenRequests,
+    path,
+    steps: (page) => button(page, "Confirm all").click(),
+  },
+  {
+    name: "offline",
+    as,
+    path,
+    async steps(page) {
+      await page.getByRole("link", { name: "Rotary laser" }).waitFor();
+      await page.context().setOffline(true);
+      await button(page, "Confirm").click();
+      await page.getByText("answering needs a connection").waitFor();
+    },
+  },
+  {
+    name: "empty",
+    as: async () => (await makeCompany(testBackend())).admin.email,
+    path,
+    steps: (page) => page.getByText("Nothing to approve").waitFor(),
+  },
+];

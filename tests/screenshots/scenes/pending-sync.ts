@@ -1,0 +1,126 @@
+import type { Page } from "@playwright/test";
+
+import { signIn } from "@/tests/browser/support/actions";
+import { button, LONG_NAME, photograph } from "@/tests/screenshots/hand-over";
+import type { Scene } from "@/tests/screenshots/scene";
+import { testBackend } from "@/tests/support/backend";
+import { makeCompany, makeUser } from "@/tests/support/company";
+import { stack } from "@/tests/support/stack";
+
+const as = "marco@demo.test";
+
+async function handOver(page: Page, toolName: string) {
+  await page.getByRole("button", { name: toolName }).first().click();
+  await page.getByRole("button", { name: "Transfer", exact: true }).click();
+  await page.getByRole("radio").first().click();
+  await photograph(page, "hammerDrill");
+  await button(page, "Save transfer").click();
+  await button(page, "Back").click();
+}
+
+async function addGenerator(page: Page) {
+  await button(page, "Add tool").click();
+  await photograph(page, "generator");
+  await page.getByLabel("Name", { exact: true }).fill("Generator");
+  await page.getByRole("textbox", { name: "Serial number" }).fill("GEN-7");
+  await button(page, "Save tool").click();
+  await button(page, "Back").click();
+}
+
+/** A company of its own for each picture, since these scenes change it. Nothing can be sent yet. */
+async function signInWithUploadsBlocked(page: Page) {
+  const company = await makeCompany(testBackend());
+  const tool = await company.addTool({ name: LONG_NAME });
+  await signIn(page, company.field.email);
+  await page.route(`${stack.url("bucket")}/**`, (route) => route.abort());
+  return { company, tool };
+}
+
+async function withoutToast(page: Page) {
+  await page.getByText("Transfer saved").waitFor({ state: "hidden" });
+}
+
+export const scenes: Scene[] = [
+  {
+    name: "banner",
+    as,
+    async steps(page) {
+      await button(page, "Circular saw").waitFor();
+      await page.context().setOffline(true);
+      await handOver(page, "Circular saw");
+      await withoutToast(page);
+    },
+  },
+  {
+    name: "uploading",
+    async steps(page) {
+      await signInWithUploadsBlocked(page);
+      await page.route(/\.thumb\.jpg/, (route) => route.continue());
+      await handOver(page, LONG_NAME);
+      await button(page, "1 item").click();
+      await page.getByText("Transfer sent").waitFor();
+    },
+  },
+  {
+    name: "retired",
+    async steps(page) {
+      const { company, tool } = await signInWithUploadsBlocked(page);
+      await company.addTool({ name: "Hammer drill" });
+      await handOver(page, LONG_NAME);
+      await testBackend().call(company.admin, "retireTool", { toolId: tool.id, reason: "sold" });
+      await page.unrouteAll();
+      await button(page, "1 item needs you").waitFor();
+      await page.context().setOffline(true);
+      await handOver(page, "Hammer drill");
+      await button(page, "1 item needs you").click();
+      await withoutToast(page);
+    },
+  },
+  {
+    name: "code taken",
+    async steps(page) {
+      const { company } = await signInWithUploadsBlocked(page);
+      await addGenerator(page);
+      await handOver(page, "Generator");
+      await company.addTool({ name: "Honda 5 kW", serialNumber: "GEN-7" });
+      await page.unrouteAll();
+      await button(page, "1 item needs you").click();
+      await withoutToast(page);
+    },
+  },
+  {
+    name: "removed member",
+    async steps(page) {
+      const { company } = await signInWithUploadsBlocked(page);
+      await addGenerator(page);
+      await handOver(page, LONG_NAME);
+      await makeUser(testBackend(), { id: company.field.id, email: company.field.email });
+      await page.getByText("Generator").waitFor({ state: "detached" });
+      await page.goto("/unsent-work");
+      await button(page, "Discard all").waitFor();
+    },
+  },
+  {
+    name: "500 transfers",
+    widths: [390],
+    async steps(page) {
+      const { company } = await signInWithUploadsBlocked(page);
+      await company.addTools(Array.from({ length: 499 }, (_, n) => ({ name: `Clamp ${n + 1}` })));
+      await button(page, "500 Tools").waitFor();
+      for (const name of ["Select", "Select all shown", "Transfer 500 tools"]) {
+        await button(page, name).click();
+      }
+      await page.getByRole("radio").first().click();
+      await photograph(page, "hammerDrill");
+      await button(page, "Save 500 transfers").click();
+      await button(page, "500 items").click();
+      await page.getByText("oldest first").waitFor();
+    },
+  },
+  {
+    name: "all sent",
+    as,
+    path: "/pending-sync",
+    steps: (page) => page.getByText("Everything is sent").waitFor(),
+  },
+];
