@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
+import { ActivityIndicator } from "react-native";
 
 import { AuthLayout } from "@/components/ui/auth-layout";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { SkeletonRows } from "@/components/ui/skeleton";
 import { useCountdown } from "@/hooks/use-countdown";
 import { useSession } from "@/hooks/use-session";
+import { colors } from "@/theme";
 
 const PATIENT_SECONDS = 10;
 
@@ -15,7 +16,7 @@ export function ConnectingScreen(): ReactElement {
   const isSlow = useCountdown(PATIENT_SECONDS).secondsLeft === 0;
 
   return (
-    <AuthLayout title="Opening Toolhand">
+    <AuthLayout title="Opening Toolhand" subtitle="Getting this device ready.">
       {isSlow ? (
         <>
           <Banner
@@ -27,7 +28,11 @@ export function ConnectingScreen(): ReactElement {
           <Button label="Sign out" variant="neutral" onPress={() => void session.signOut()} />
         </>
       ) : (
-        <SkeletonRows count={2} label="Loading your company" />
+        <ActivityIndicator
+          size="large"
+          color={colors.brand}
+          accessibilityLabel="Loading your company"
+        />
       )}
     </AuthLayout>
   );

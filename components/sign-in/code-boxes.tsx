@@ -4,7 +4,7 @@ import { StyleSheet, TextInput, View } from "react-native";
 import { inputStyles } from "@/components/ui/field";
 import { Text } from "@/components/ui/text";
 import { SIGN_IN_CODE_LENGTH } from "@/domain/limits";
-import { signInCodeIn } from "@/domain/sign-in-code";
+import { nextSignInCode } from "@/domain/sign-in-code";
 import { colors, spacing, TIGHT_FONT_SCALE, touch, typography } from "@/theme";
 
 const POSITIONS = Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, position) => position);
@@ -41,13 +41,15 @@ export function CodeBoxes({ code, isWrong, onChange }: CodeBoxesProps): ReactEle
       <TextInput
         aria-label="Six-digit code"
         value={code}
-        onChangeText={(text) => onChange(signInCodeIn(text))}
+        onChangeText={(text) => onChange(nextSignInCode(code, text))}
         onFocus={() => setFocused(true)}
         onBlur={() => setFocused(false)}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
         caretHidden
+        // The caret can't be seen, so a tap must not leave it between two digits.
+        selection={{ start: code.length, end: code.length }}
         selectionColor={colors.transparent}
         style={[StyleSheet.absoluteFill, styles.input]}
       />

@@ -8,8 +8,10 @@ import { isPassing, parseInput } from "@/domain/app-error";
 import { SIGN_IN_CODE_LENGTH } from "@/domain/limits";
 import { operations } from "@/domain/operations";
 import { useAction } from "@/hooks/use-action";
+import { useBackButton } from "@/hooks/use-back-button";
 import { useCountdown } from "@/hooks/use-countdown";
 import { useSignIn } from "@/hooks/use-sign-in";
+import { spacing } from "@/theme";
 
 import { CodeBoxes } from "./code-boxes";
 
@@ -25,6 +27,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
   const toast = useToast();
   const wait = useCountdown(SECONDS_BEFORE_RESEND);
   const [code, setCode] = useState("");
+  useBackButton(onChangeEmail);
 
   const verify = useAction(async (typed: string) => {
     parseInput(operations.verifySignInCode.input, { email, code: typed });
@@ -72,5 +75,10 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-between" },
+  links: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-between",
+    marginVertical: -spacing.sm,
+  },
 });

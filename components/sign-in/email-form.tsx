@@ -4,6 +4,7 @@ import { useForm } from "react-hook-form";
 
 import { Button } from "@/components/ui/button";
 import { FormTextField } from "@/components/ui/form-text-field";
+import { InlineError } from "@/components/ui/inline-error";
 import { isPassing } from "@/domain/app-error";
 import { operations } from "@/domain/operations";
 import { useAction } from "@/hooks/use-action";
@@ -33,7 +34,6 @@ export function EmailForm({ lastEmail, onSent }: EmailFormProps): ReactElement {
         name="email"
         label="Email"
         placeholder="name@company.com"
-        error={send.problem?.message}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -42,6 +42,7 @@ export function EmailForm({ lastEmail, onSent }: EmailFormProps): ReactElement {
         onChangeText={send.clearProblem}
         onSubmitEditing={() => void submit()}
       />
+      <InlineError message={send.problem?.message} />
       <Button
         label={send.problem && isPassing(send.problem) ? "Try again" : "Email me a code"}
         loading={send.isRunning}
