@@ -42,6 +42,11 @@ export function addToStock(stock: Stock, { id, change }: { id: string; change: n
   };
 }
 
+/** "3 boxes". */
+export function describeStock({ amount, unit }: Stock): string {
+  return `${formatNumber(amount)} ${unit}`;
+}
+
 export function isLowStock(stock: Stock | null): boolean {
   return stock !== null && stock.amount <= stock.reorderLevel;
 }

@@ -1,6 +1,6 @@
 import { type Dispatch, useEffect, useReducer } from "react";
 
-import type { QueueItem } from "@/domain/queue-item";
+import { type QueueItem, toolIdOf } from "@/domain/queue-item";
 import { changeSelection, type Selection, type SelectionChange } from "@/domain/tool-selection";
 
 import { useBackButton } from "./use-back-button";
@@ -11,26 +11,28 @@ export interface ToolSelection {
   change: Dispatch<SelectionChange>;
 }
 
-function hasNewTransfer(items: readonly QueueItem[], before: readonly QueueItem[]): boolean {
+function newlyTransferredIds(items: readonly QueueItem[], before: readonly QueueItem[]): string[] {
   const known = new Set(before.map(({ id }) => id));
-  return items.some(
-    (item) => !known.has(item.id) && item.type === "record" && item.record.kind === "transfer",
-  );
+  return items
+    .filter(
+      (item) => !known.has(item.id) && item.type === "record" && item.record.kind === "transfer",
+    )
+    .map(toolIdOf);
 }
 
 export function useToolSelection(): ToolSelection {
   const { outbox } = useWorkspace();
   const [picked, change] = useReducer(changeSelection, null);
-  const isPicking = picked !== null;
-  useBackButton(isPicking ? () => change({ type: "stop" }) : null);
+  useBackButton(picked ? () => change({ type: "stop" }) : null);
 
   // Picks stay until their transfer is saved, so backing out of Transfer to add one loses none.
   useEffect(() => {
-    if (!isPicking) return;
+    if (!picked) return;
     return outbox.store.subscribe(({ items }, before) => {
-      if (hasNewTransfer(items, before.items)) change({ type: "stop" });
+      const isHandedOver = newlyTransferredIds(items, before.items).some((id) => picked.has(id));
+      if (isHandedOver) change({ type: "stop" });
     });
-  }, [outbox, isPicking]);
+  }, [outbox, picked]);
 
   return { picked, change };
 }

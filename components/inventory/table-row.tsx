@@ -7,6 +7,7 @@ import { CheckMark } from "@/components/ui/check-mark";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { formatDay } from "@/domain/dates";
+import { describeStock } from "@/domain/stock";
 import { coverKeyOf } from "@/domain/tool";
 import { toolNumberOf } from "@/domain/tool-number";
 import type { SortColumn } from "@/domain/tool-sort";
@@ -44,6 +45,7 @@ function NameCell(props: PickableTool): ReactElement {
   const { tool, isPicked } = props;
   const press = useToolPress(props);
   const make = [tool.brand, tool.model].filter(Boolean).join(" ");
+  const detail = tool.stock ? describeStock(tool.stock) : make;
   return (
     <Touchable {...press} pressedScale={0.99} style={styles.name}>
       {isPicked !== undefined && <CheckMark checked={isPicked} />}
@@ -52,7 +54,7 @@ function NameCell(props: PickableTool): ReactElement {
         <Text variant="strong" tone="brand" numberOfLines={1}>
           {tool.name}
         </Text>
-        {make !== "" && <Plain text={make} />}
+        {detail !== "" && <Plain text={detail} />}
       </View>
     </Touchable>
   );

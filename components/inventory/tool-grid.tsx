@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, use, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { ScreenColumnContext } from "@/components/ui/screen-column";
 import { ScreenList } from "@/components/ui/screen-list";
@@ -45,6 +45,7 @@ export function ToolGrid({ tools, selection, header, instead }: ToolGridProps): 
         )}
         onEndReached={reachFurther}
         onEndReachedThreshold={2}
+        onScrollBeginDrag={() => Keyboard.dismiss()}
         ItemSeparatorComponent={null}
         ListHeaderComponent={<>{header}</>}
         ListHeaderComponentStyle={[styles.inset, styles.header]}

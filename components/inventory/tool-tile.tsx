@@ -6,10 +6,10 @@ import { ToolStatusPill } from "@/components/tool/tool-status-pill";
 import { CheckMark } from "@/components/ui/check-mark";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { describeStock } from "@/domain/stock";
 import { coverKeyOf } from "@/domain/tool";
 import { toolNumberOf } from "@/domain/tool-number";
 import { canBePicked } from "@/domain/tool-selection";
-import { formatNumber } from "@/domain/wording";
 import { colors, radius, shadows, spacing, TIGHT_FONT_SCALE } from "@/theme";
 
 import { TILE_GAP, TILE_PHOTO_RATIO } from "./grid-layout";
@@ -20,9 +20,7 @@ import { type PickableTool, useToolPress } from "./use-tool-press";
 export const ToolTile = memo(function ToolTile(props: PickableTool): ReactElement {
   const { tool, isPicked } = props;
   const press = useToolPress(props);
-  const figure = tool.stock
-    ? `${formatNumber(tool.stock.amount)} ${tool.stock.unit}`
-    : toolNumberOf(tool);
+  const figure = tool.stock ? describeStock(tool.stock) : toolNumberOf(tool);
 
   return (
     <Touchable {...press} pressedScale={0.98} style={[styles.tile, isPicked && styles.picked]}>
@@ -42,8 +40,7 @@ export const ToolTile = memo(function ToolTile(props: PickableTool): ReactElemen
                 variant="caption"
                 weight="semibold"
                 tone="inverse"
-                numberOfLines={1}
-                ellipsizeMode="head"
+                numberOfLines={2}
                 maxFontSizeMultiplier={TIGHT_FONT_SCALE}
               >
                 {figure}

@@ -40,7 +40,7 @@ export function Photo({
       <Icon
         name={photoKey ? "image" : "handyman"}
         size={size ? size * 0.45 : 44}
-        color={colors.borderStrong}
+        color={photoKey ? colors.borderStrong : colors.control}
       />
       {photoKey && <Layer imageKey={thumbnailKeyOf(photoKey)} fit={fit} onShape={onShape} />}
       {photoKey && quality === "full" && <Layer imageKey={photoKey} fit={fit} onShape={onShape} />}
@@ -77,6 +77,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden",
-    backgroundColor: colors.fill,
+    backgroundColor: colors.border,
   },
 });

@@ -1,5 +1,6 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
@@ -16,6 +17,7 @@ import { useToolForm } from "@/hooks/use-tool-form";
 import { useWorkspace } from "@/hooks/use-workspace";
 import { correctNewTool } from "@/sync/corrections";
 import { saveNewTool } from "@/sync/field-work";
+import { spacing } from "@/theme";
 
 import { ToolFormScreen } from "./tool-form-screen";
 
@@ -68,7 +70,7 @@ export function AddToolForm({ start, refused, onAddAnother }: AddToolFormProps):
               tone="amber"
               icon="workspace-premium"
               title="Your plan is full"
-              text={`It holds ${company.toolLimit} tools. Retire one, or move to Pro.`}
+              text={`It holds ${company.toolLimit} tools. Pro has no limit.`}
               onPress={openPlan}
             />
           )}
@@ -80,6 +82,7 @@ export function AddToolForm({ start, refused, onAddAnother }: AddToolFormProps):
             <Button
               label="Save and add another"
               variant="tinted"
+              style={styles.longLabel}
               disabled={draft.isAddingPhoto}
               onPress={() => submit((values) => save.run(values, onAddAnother))}
             />
@@ -95,3 +98,7 @@ export function AddToolForm({ start, refused, onAddAnother }: AddToolFormProps):
     />
   );
 }
+
+const styles = StyleSheet.create({
+  longLabel: { paddingHorizontal: spacing.sm },
+});

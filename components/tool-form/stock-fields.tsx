@@ -18,7 +18,7 @@ export function StockFields({ control }: { control: ToolControl }): ReactElement
     <RowGroup>
       <SwitchRow
         title="Consumable"
-        subtitle="It gets used up, like screws or blades."
+        subtitle="Gets used up, like screws."
         icon="inventory-2"
         value={field.value}
         onValueChange={field.onChange}
@@ -38,7 +38,7 @@ export function StockFields({ control }: { control: ToolControl }): ReactElement
               control={control}
               name="stock.unit"
               label="Unit"
-              placeholder="boxes"
+              placeholder="e.g. boxes"
               hint={hasAmount ? "Change the amount with Used or Restocked." : undefined}
               autoCapitalize="none"
             />
