@@ -20,7 +20,9 @@ test("picking all that are shown keeps the picks from an earlier search", () => 
 });
 
 test("a retired tool is never picked", () => {
-  expect(changeSelection(null, { type: "addAll", tools: [saw, retired] })).toEqual(new Set(["saw"]));
+  expect(changeSelection(null, { type: "addAll", tools: [saw, retired] })).toEqual(
+    new Set(["saw"]),
+  );
 });
 
 test("all are picked when only retired tools are left", () => {
