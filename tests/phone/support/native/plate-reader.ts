@@ -1,3 +1,6 @@
+import sharp from "sharp";
+
+import { disk } from "./disk";
 import { phoneState } from "./phone-state";
 
 const state = phoneState(() => ({ lines: [] as string[] }));
@@ -10,5 +13,9 @@ export const plateReader = {
 
 export const nativeModule = {
   isSupported: true,
-  extractTextFromImage: async () => state.lines,
+  /** Like iOS, it ignores EXIF rotation, and so reads nothing in a photo that lies on its side. */
+  async extractTextFromImage(path: string) {
+    const { orientation = 1 } = await sharp(disk.read(`file://${path}`)).metadata();
+    return orientation === 1 ? state.lines : [];
+  },
 };

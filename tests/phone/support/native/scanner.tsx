@@ -1,6 +1,11 @@
 import { act, screen } from "@testing-library/react-native/pure";
+import { type Ref, useImperativeHandle } from "react";
 import { Platform, View } from "react-native";
+import sharp from "sharp";
 
+import { aPhoto } from "@/tests/support/photo";
+
+import { disk } from "./disk";
 import { permissions } from "./permissions";
 
 let frameNumber = 0;
@@ -27,7 +32,16 @@ export const scanner = {
   },
 };
 
-export function NativeView(props: object) {
+/** As on an iPhone held upright, the pixels lie on their side and EXIF says so. */
+async function takePicture() {
+  const photo = await sharp(await aPhoto())
+    .withMetadata({ orientation: 6 })
+    .toBuffer();
+  return { uri: disk.addToCache(".jpg", photo) };
+}
+
+export function NativeView({ ref, ...props }: { ref: Ref<object> }) {
+  useImperativeHandle(ref, () => ({ takePicture }));
   return <View {...props} testID="camera-preview" />;
 }
 
