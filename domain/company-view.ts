@@ -5,12 +5,16 @@ import { byId, type Mirror } from "./mirror";
 import { afterKnownEvents } from "./ordering";
 import type { Owner } from "./photo-keys";
 import { type QueueItem, type RecordItem, toolIdOf } from "./queue-item";
+import { isInMirror, withSyncedProjects } from "./queue-rules";
 import { previewNewTools } from "./queued-tools";
+import { lastEventAt } from "./record-entry";
 import type { Tool } from "./tool";
 import { withChanges } from "./tool-list";
 import { applyRecord, judgeRecord } from "./verdict";
 
 export type SyncState = "pendingSync" | "awaitingApproval" | "refused";
+
+const LEAST_PRESSING_FIRST: SyncState[] = ["awaitingApproval", "pendingSync", "refused"];
 
 /** What screens show: the mirror with the queue laid over it. */
 export interface CompanyView extends Omit<Mirror, "company" | "toolsById"> {
@@ -23,13 +27,17 @@ export interface CompanyView extends Omit<Mirror, "company" | "toolsById"> {
   queuedEntries: readonly HistoryEntry[];
 }
 
+function syncStateOf({ progress }: QueueItem): SyncState | null {
+  if (progress.stage === "refused") return "refused";
+  if (progress.stage !== "accepted") return "pendingSync";
+  return progress.state === "pending" ? "awaitingApproval" : null;
+}
+
 function syncStatesOf(mirror: Mirror, items: readonly QueueItem[]): Map<string, SyncState> {
   const states = new Map<string, SyncState>();
   for (const request of mirror.requests) states.set(request.toolId, "awaitingApproval");
-  for (const item of items) {
-    const { stage } = item.progress;
-    if (stage === "accepted" || states.get(toolIdOf(item)) === "refused") continue;
-    states.set(toolIdOf(item), stage === "refused" ? "refused" : "pendingSync");
+  for (const state of LEAST_PRESSING_FIRST) {
+    for (const item of items) if (syncStateOf(item) === state) states.set(toolIdOf(item), state);
   }
   return states;
 }
@@ -37,16 +45,12 @@ function syncStatesOf(mirror: Mirror, items: readonly QueueItem[]): Map<string, 
 /** The server's word on the record where there is one, and else this phone's best guess. */
 function entryOf(
   { record, progress }: RecordItem,
-  tool: Tool,
+  mirror: Mirror,
   ownLast: number | null,
 ): HistoryEntry {
-  const entry = { ...record, reason: null, decidedBy: null };
+  const entry = { ...withSyncedProjects(record, mirror), reason: null, decidedBy: null };
   if (progress.stage === "accepted") {
     return { ...entry, state: progress.state, orderedAt: progress.orderedAt };
-  }
-  // The changed tool can reach the mirror a moment before the verdict reaches the queue.
-  if (tool.lastTransfer?.id === record.id) {
-    return { ...entry, state: "applied", orderedAt: tool.lastTransfer.orderedAt };
   }
   const guess = afterKnownEvents(afterKnownEvents(record.capturedAt, record.followsAt), ownLast);
   return { ...entry, state: "queued", orderedAt: guess };
@@ -55,12 +59,35 @@ function entryOf(
 function toolAfter(entry: HistoryEntry, tool: Tool, author: Member, company: Company): Tool {
   if (entry.state === "applied") return applyRecord(tool, entry);
   if (entry.state !== "queued") return tool;
-  const verdict = judgeRecord(entry, { tool, author, company });
+
+  // Only the server can tell whether this phone's clock is right. Until it has, the record counts
+  // as the latest, so that the holder never goes to someone else and then comes back.
+  const orderedAt = afterKnownEvents(entry.orderedAt, lastEventAt(tool));
+  const verdict = judgeRecord({ ...entry, orderedAt }, { tool, author, company });
   return verdict.state === "applied" ? verdict.tool : tool;
 }
 
-function isInMirror({ progress }: RecordItem, tool: Tool): boolean {
-  return progress.stage === "accepted" && tool.revision >= progress.toolRevision;
+/** The company's own count can take in a new tool before the mirror does, so the mirror is counted. */
+function withToolsCounted(company: Company, mirror: Mirror, newTools: readonly Tool[]): Company {
+  const known = mirror.isComplete
+    ? mirror.tools.filter((tool) => tool.status !== "retired").length
+    : company.activeToolCount;
+  return { ...company, activeToolCount: known + newTools.length };
+}
+
+/** A tool that looks the same stays the same object, so that its tile is not drawn again. */
+function reuseUnchanged(overlaid: Map<string, Tool>, previous: CompanyView): void {
+  for (const [id, tool] of overlaid) {
+    const shown = previous.toolById(id);
+    if (shown && JSON.stringify(shown) === JSON.stringify(tool)) overlaid.set(id, shown);
+  }
+}
+
+function lookUpIn(
+  overlaid: Mirror["toolsById"],
+  mirrored: Mirror["toolsById"],
+): CompanyView["toolById"] {
+  return (id) => overlaid.get(id) ?? mirrored.get(id);
 }
 
 /** Null until the mirror knows the company and the viewer. */
@@ -68,40 +95,42 @@ export function viewOf(
   mirror: Mirror,
   items: readonly QueueItem[],
   owner: Owner,
+  previous: CompanyView | null = null,
 ): CompanyView | null {
-  const { company, toolsById, ...rest } = mirror;
-  const me = mirror.members.get(owner.userId);
+  const { company, toolsById, members, requests, isComplete } = mirror;
+  const me = members.get(owner.userId);
   if (!company || !me) return null;
 
   const standing = items.filter(({ progress }) => progress.stage !== "refused");
-  const newToolItems = standing
-    .filter((item) => item.type === "newTool")
-    .filter(({ tool }) => !toolsById.has(tool.id));
-  const { tools: newTools, ...groups } = previewNewTools(newToolItems, mirror, owner);
+  const added = standing.filter((item) => item.type === "newTool");
+  const unmirrored = added.filter((item) => !isInMirror(item, mirror));
+  const { tools: previews, projects, categories } = previewNewTools(unmirrored, mirror, owner);
+  const newTools = previews.filter(({ id }) => !toolsById.has(id));
 
   const overlaid = byId(newTools);
-  const toolById = (id: string): Tool | undefined => overlaid.get(id) ?? toolsById.get(id);
   const ownLastTimes = new Map<string, number>();
   const queuedEntries: HistoryEntry[] = [];
+  const toolById = lookUpIn(overlaid, toolsById);
   for (const item of standing.filter((item) => item.type === "record")) {
     const tool = toolById(item.record.toolId);
     if (!tool) continue;
-    const entry = entryOf(item, tool, ownLastTimes.get(tool.id) ?? null);
+    const entry = entryOf(item, mirror, ownLastTimes.get(tool.id) ?? null);
     queuedEntries.push(entry);
     ownLastTimes.set(tool.id, entry.orderedAt);
-    const after = isInMirror(item, tool) ? tool : toolAfter(entry, tool, me, company);
+    const after = isInMirror(item, mirror) ? tool : toolAfter(entry, tool, me, company);
     if (after !== tool) overlaid.set(tool.id, after);
   }
+  if (previous) reuseUnchanged(overlaid, previous);
 
   const changes = [...overlaid].map(([id, after]) => ({ before: toolsById.get(id), after }));
   return {
-    ...rest,
-    ...groups,
-    company:
-      newTools.length > 0
-        ? { ...company, activeToolCount: company.activeToolCount + newTools.length }
-        : company,
+    company: added.length > 0 ? withToolsCounted(company, mirror, newTools) : company,
     me,
+    members,
+    projects,
+    categories,
+    requests,
+    isComplete,
     tools: withChanges(mirror.tools, changes),
     toolById,
     syncStates: syncStatesOf(mirror, items),

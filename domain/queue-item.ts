@@ -3,10 +3,15 @@ import { z } from "zod";
 import { problemSchema } from "./app-error";
 import { newToolSchema } from "./new-tool";
 import { compareText } from "./ordering";
+import { thumbnailKeyOf } from "./photo-keys";
 import { capturedRecordSchema, photoKeysOf } from "./records";
 
 const progressSchema = z.discriminatedUnion("stage", [
-  z.object({ stage: z.literal("waiting") }),
+  z.object({
+    stage: z.literal("waiting"),
+    /** Set on a note just before it is written: with no reply, the server may still have it. */
+    mayBeStored: z.literal(true).optional(),
+  }),
   /** Stored on the server, which has given no verdict yet. */
   z.object({ stage: z.literal("sent") }),
   z.object({
@@ -44,6 +49,10 @@ export function toolIdOf(item: QueueItem): string {
 
 export function photosOf(item: QueueItem): string[] {
   return item.type === "newTool" ? item.tool.photoKeys : photoKeysOf(item.record);
+}
+
+export function thumbnailsOf(item: QueueItem): string[] {
+  return photosOf(item).map(thumbnailKeyOf);
 }
 
 export function inQueueOrder(a: QueueItem, b: QueueItem): number {

@@ -1,9 +1,10 @@
 import type { Mirror } from "./mirror";
-import { photosOf, type QueueItem, type RecordItem, toolIdOf } from "./queue-item";
+import { inQueueOrder, photosOf, type QueueItem, type RecordItem, toolIdOf } from "./queue-item";
 import type { CapturedRecord } from "./records";
+import { holderOf } from "./tool";
 import { syncedId, unsyncedIdOf } from "./unsynced";
 
-function withSyncedProjects(record: CapturedRecord, { projects }: Mirror): CapturedRecord {
+export function withSyncedProjects(record: CapturedRecord, { projects }: Mirror): CapturedRecord {
   if (record.kind !== "transfer") return record;
   return {
     ...record,
@@ -50,12 +51,32 @@ export function recordToSend(
 ): CapturedRecord {
   let { followsAt } = item.record;
   for (const other of items) {
-    const isEarlierWork = other.capturedAt < item.capturedAt && toolIdOf(other) === toolIdOf(item);
+    const isEarlierWork = toolIdOf(other) === toolIdOf(item) && inQueueOrder(other, item) < 0;
     if (isEarlierWork && other.type === "record" && other.progress.stage === "accepted") {
       followsAt = Math.max(followsAt ?? 0, other.progress.orderedAt);
     }
   }
   return withSyncedProjects({ ...item.record, followsAt }, mirror);
+}
+
+/** The server has yet to judge it, or an admin has yet to answer it. */
+export function awaitsVerdict({ progress }: QueueItem): boolean {
+  return (
+    progress.stage === "sent" || (progress.stage === "accepted" && progress.state === "pending")
+  );
+}
+
+/** Whether the mirror by itself shows all that the item brought about. */
+export function isInMirror(item: QueueItem, mirror: Mirror): boolean {
+  const { progress } = item;
+  const tool = mirror.toolsById.get(toolIdOf(item));
+  if (progress.stage !== "accepted" || !tool || tool.revision < progress.toolRevision) return false;
+
+  if (item.type === "newTool") {
+    const holder = holderOf(tool);
+    return holder.type !== "project" || mirror.projects.has(holder.id);
+  }
+  return progress.state !== "pending" || mirror.requests.some(({ id }) => id === item.record.id);
 }
 
 /** Items that the mirror now shows by itself, whose photos are up and that nothing waits behind. */
@@ -67,15 +88,12 @@ export function settledItems(
   const waiting = items.filter(({ progress }) => progress.stage === "waiting");
   const toolsWithWaitingWork = new Set(waiting.map(toolIdOf));
 
-  return items.filter((item) => {
-    if (item.progress.stage !== "accepted") return false;
-    const mirroredRevision = mirror.toolsById.get(toolIdOf(item))?.revision ?? 0;
-    return (
-      mirroredRevision >= item.progress.toolRevision &&
+  return items.filter(
+    (item) =>
       photosOf(item).every((key) => uploaded.has(key)) &&
-      !toolsWithWaitingWork.has(toolIdOf(item))
-    );
-  });
+      !toolsWithWaitingWork.has(toolIdOf(item)) &&
+      isInMirror(item, mirror),
+  );
 }
 
 /** The queued work on a tool that has not reached the server. It stands or falls with the tool. */

@@ -1,9 +1,6 @@
 import { compareText } from "./ordering";
 import type { Tool } from "./tool";
 
-/** Past this many changes, sorting again is quicker than moving each tool to its place. */
-const FEW = 50;
-
 export interface ToolChange {
   before: Tool | undefined;
   after: Tool;
@@ -29,6 +26,18 @@ function placeOf(sorted: readonly Tool[], tool: Tool): number {
   return low;
 }
 
+function merged(sorted: readonly Tool[], added: Tool[]): Tool[] {
+  const result: Tool[] = [];
+  let taken = 0;
+  for (const tool of added.sort(byName)) {
+    const place = placeOf(sorted, tool);
+    for (const earlier of sorted.slice(taken, place)) result.push(earlier);
+    result.push(tool);
+    taken = place;
+  }
+  return result.concat(sorted.slice(taken));
+}
+
 /** A list sorted by name, with some of its tools changed or added. The rest keep their identity. */
 export function withChanges(
   sorted: readonly Tool[],
@@ -36,16 +45,19 @@ export function withChanges(
 ): readonly Tool[] {
   if (changes.length === 0) return sorted;
 
-  if (changes.length > FEW) {
-    const replaced = new Set(changes.map(({ before }) => before));
-    const kept = sorted.filter((tool) => !replaced.has(tool));
-    return kept.concat(changes.map(({ after }) => after)).sort(byName);
-  }
-
   const result = sorted.slice();
+  const renamed = new Set<Tool>();
+  const unplaced: Tool[] = [];
   for (const { before, after } of changes) {
-    if (before) result.splice(placeOf(result, before), 1);
-    result.splice(placeOf(result, after), 0, after);
+    if (before && byName(before, after) === 0) {
+      result[placeOf(sorted, before)] = after;
+      continue;
+    }
+    if (before) renamed.add(before);
+    unplaced.push(after);
   }
-  return result;
+  if (unplaced.length === 0) return result;
+
+  const staying = result.filter((tool) => !renamed.has(tool));
+  return merged(staying, unplaced);
 }

@@ -15,11 +15,15 @@ export function isUnsynced(id: string): boolean {
   return id.startsWith(PREFIX);
 }
 
-/** The server's id for it, if the server has made it by now. Any other id comes back as it is. */
+/**
+ * The server's id for it, if the server has made it by now. Any other id comes back as it is.
+ * Like the server, this passes over an archived project of the same name.
+ */
 export function syncedId(
   id: string,
-  known: ReadonlyMap<string, { id: string; name: string }>,
+  known: ReadonlyMap<string, { id: string; name: string; status?: string }>,
 ): string {
   if (!isUnsynced(id)) return id;
-  return [...known.values()].find(({ name }) => unsyncedIdOf(name) === id)?.id ?? id;
+  const open = [...known.values()].filter(({ status }) => status !== "archived");
+  return open.find(({ name }) => unsyncedIdOf(name) === id)?.id ?? id;
 }

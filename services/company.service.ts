@@ -1,12 +1,4 @@
-import {
-  collection,
-  type CollectionReference,
-  disableNetwork,
-  doc,
-  enableNetwork,
-  query,
-  where,
-} from "firebase/firestore";
+import { collection, type CollectionReference, doc, query, where } from "firebase/firestore";
 
 import { categorySchema } from "@/domain/category";
 import { companySchema } from "@/domain/company";
@@ -17,7 +9,7 @@ import { projectSchema } from "@/domain/project";
 import { transferSchema } from "@/domain/records";
 
 import type { FirebaseClient } from "./firebase";
-import { listenToDocument, type Stop, stopAll, watchDocument, watchQuery } from "./listen";
+import { type Stop, stopAll, watchDocument, watchQuery } from "./listen";
 
 export function companyCollection(
   { firestore }: FirebaseClient,
@@ -47,21 +39,4 @@ export function watchCompany(
       onChange({ requests: all.sort(oldestFirst) }),
     ),
   ]);
-}
-
-/** Whether listeners are hearing from the server, which is truer than what the radio reports. */
-export function watchConnection(
-  { firestore }: FirebaseClient,
-  companyId: string,
-  onChange: (isLive: boolean) => void,
-): Stop {
-  return listenToDocument(doc(firestore, "companies", companyId), (snapshot) =>
-    onChange(!snapshot.metadata.fromCache),
-  );
-}
-
-/** Cuts short Firestore's own wait between attempts, which grows to a minute. */
-export async function reconnectNow({ firestore }: FirebaseClient): Promise<void> {
-  await disableNetwork(firestore);
-  await enableNetwork(firestore);
 }

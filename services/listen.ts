@@ -4,6 +4,7 @@ import {
   onSnapshot,
   type Query,
   type QuerySnapshot,
+  snapshotEqual,
 } from "firebase/firestore";
 import type { z } from "zod";
 
@@ -42,26 +43,43 @@ export function listenToDocument(
   return keepListening((onError) => onSnapshot(reference, WITH_METADATA, onChange, onError));
 }
 
-/** Reports only the server's word. Offline, Firestore's cache would claim that there is nothing. */
+/**
+ * Reports only the server's word, and only when it is news. Offline, Firestore's cache would claim
+ * that there is nothing. A document that has not changed stays the same object.
+ */
 export function watchQuery<Value>(
   query: Query,
   schema: z.ZodType<Value>,
   onChange: (values: Value[]) => void,
 ): Stop {
-  return listenToQuery(query, (snapshot) => {
-    if (snapshot.metadata.fromCache) return;
-    onChange(snapshot.docs.map((document) => schema.parse(document.data())));
+  return keepListening((onError) => {
+    const values: Value[] = [];
+    let hasNews = true;
+
+    function takeIn(snapshot: QuerySnapshot): void {
+      for (const { type, doc, oldIndex, newIndex } of snapshot.docChanges()) {
+        if (type !== "added") values.splice(oldIndex, 1);
+        if (type !== "removed") values.splice(newIndex, 0, schema.parse(doc.data()));
+        hasNews = true;
+      }
+      if (snapshot.metadata.fromCache || !hasNews) return;
+      hasNews = false;
+      onChange([...values]);
+    }
+    return onSnapshot(query, WITH_METADATA, takeIn, onError);
   });
 }
 
-/** Reports only the server's word, with null when the server says that there is no such document. */
+/** The same for one document, with null when the server says that there is no such document. */
 export function watchDocument<Value>(
   reference: DocumentReference,
   schema: z.ZodType<Value>,
   onChange: (value: Value | null) => void,
 ): Stop {
+  let reported: DocumentSnapshot | undefined;
   return listenToDocument(reference, (snapshot) => {
-    if (snapshot.metadata.fromCache) return;
+    if (snapshot.metadata.fromCache || (reported && snapshotEqual(reported, snapshot))) return;
+    reported = snapshot;
     onChange(snapshot.exists() ? schema.parse(snapshot.data()) : null);
   });
 }

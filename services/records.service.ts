@@ -29,16 +29,17 @@ function referenceTo(firebase: FirebaseClient, record: RecordAddress): DocumentR
   return doc(records, record.id);
 }
 
+/** `isStillWanted` is asked just before the write, which on a bad link can be minutes from now. */
 export function storeRecord(
   firebase: FirebaseClient,
   record: CapturedRecord,
-  now: () => number,
+  { now, isStillWanted }: { now: () => number; isStillWanted: () => Promise<boolean> },
 ): Promise<void> {
-  return createIfAbsent(referenceTo(firebase, record), () => ({
-    ...capturedRecordSchema.encode(record),
-    sentAt: new Date(now()),
-    createdAt: serverTimestamp(),
-  }));
+  return createIfAbsent(referenceTo(firebase, record), async () => {
+    if (!(await isStillWanted())) return null;
+    const arrival = { sentAt: new Date(now()), createdAt: serverTimestamp() };
+    return { ...capturedRecordSchema.encode(record), ...arrival };
+  });
 }
 
 export function deleteStoredRecord(firebase: FirebaseClient, record: RecordAddress): Promise<void> {

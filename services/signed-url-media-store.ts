@@ -1,7 +1,7 @@
 import DataLoader from "dataloader";
 
 import { AppError } from "@/domain/app-error";
-import { MAX_URLS_A_CALL } from "@/domain/limits";
+import { MAX_PHOTO_BYTES, MAX_URLS_A_CALL } from "@/domain/limits";
 import type { OutputOf } from "@/domain/operations";
 import { UPLOAD_HEADERS } from "@/domain/operations/photos";
 
@@ -63,6 +63,10 @@ export function createSignedUrlMediaStore(
 
   async function put(localUri: string, key: string): Promise<void> {
     const bytes = await uploader.sizeOf(localUri);
+    // Checked here, since the server would refuse every photo that is signed along with this one.
+    if (bytes === 0 || bytes > MAX_PHOTO_BYTES) {
+      throw new AppError("invalid", "Its photo is damaged or over 5 MB. Take a new one.");
+    }
     const { url } = await uploadSigner.load({ key, bytes });
     const signal = AbortSignal.timeout(UPLOAD_GRACE_MS + Math.ceil(bytes / SLOWEST_BYTES_A_MS));
     const status = await uploader

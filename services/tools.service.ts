@@ -12,12 +12,23 @@ import {
 import { type Tool, toolSchema } from "@/domain/tool";
 
 import { companyCollection } from "./company.service";
-import { noConnection } from "./connection-errors";
+import { noConnection, withDeadline } from "./connection-errors";
 import type { FirebaseClient } from "./firebase";
 import { listenToQuery, type Stop } from "./listen";
 
+const PAGE_DEADLINE_MS = 40_000;
+
 /** A place among a company's tools, in the order that they last changed. */
 export type ToolCursor = Pick<Tool, "updatedAt" | "id">;
+
+/**
+ * The server keeps microseconds, which arrive as a fraction of a millisecond. `fromMillis` would be
+ * a hair off, and a page would then repeat or skip every tool that shares the cursor's time.
+ */
+function exactTimestamp(millis: number): Timestamp {
+  const micros = Math.round(millis * 1000);
+  return new Timestamp(Math.floor(micros / 1_000_000), (micros % 1_000_000) * 1000);
+}
 
 export async function fetchToolPage(
   firebase: FirebaseClient,
@@ -28,10 +39,11 @@ export async function fetchToolPage(
     companyCollection(firebase, companyId, "tools"),
     orderBy("updatedAt"),
     orderBy(documentId()),
-    ...(after ? [startAfter(Timestamp.fromMillis(after.updatedAt), after.id)] : []),
+    ...(after ? [startAfter(exactTimestamp(after.updatedAt), after.id)] : []),
     limit(size),
   );
-  const snapshot = await getDocsFromServer(page).catch(() => Promise.reject(noConnection()));
+  const reply = getDocsFromServer(page).catch(() => Promise.reject(noConnection()));
+  const snapshot = await withDeadline(reply, PAGE_DEADLINE_MS);
   return snapshot.docs.map((document) => toolSchema.parse(document.data()));
 }
 

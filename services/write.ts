@@ -34,10 +34,13 @@ function transact<Result>(
   return withDeadline(attempt, DEADLINE_MS);
 }
 
-/** Creates the document unless it is there, so that a repeat after a lost reply changes nothing. */
+/**
+ * Creates the document unless it is there, so that a repeat after a lost reply changes nothing.
+ * `makeData` runs at the last moment before the write, and can call it off by giving null.
+ */
 export async function createIfAbsent(
   reference: DocumentReference,
-  makeData: () => DocumentData,
+  makeData: () => DocumentData | Promise<DocumentData | null>,
 ): Promise<void> {
   const { firestore } = reference;
   const exists = async (transaction: Transaction): Promise<boolean> =>
@@ -45,7 +48,8 @@ export async function createIfAbsent(
 
   try {
     await transact(firestore, async (transaction) => {
-      if (!(await exists(transaction))) transaction.set(reference, makeData());
+      const data = (await exists(transaction)) ? null : await makeData();
+      if (data) transaction.set(reference, data);
     });
   } catch (error) {
     if (problemOf(error).code !== "signed-out") throw error;

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { QueueItem } from "@/domain/queue-item";
 
-/** What is on disk, and never more: a change shows here only after it has been written. */
+/** An item shows here only after it has been written to disk. */
 export interface QueueState {
   /** Oldest first. */
   items: readonly QueueItem[];

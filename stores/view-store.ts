@@ -10,13 +10,13 @@ export type ViewStore = StoreApi<CompanyView | null>;
 
 /** Follows the mirror and the queue, so the overlay is worked out once for all screens. */
 export function createViewStore(mirror: MirrorStore, queue: QueueStore, owner: Owner): ViewStore {
-  const current = (): CompanyView | null =>
-    viewOf(mirror.getState(), queue.getState().items, owner);
-  const view = createStore(current);
+  const next = (previous: CompanyView | null): CompanyView | null =>
+    viewOf(mirror.getState(), queue.getState().items, owner, previous);
+  const view = createStore(() => next(null));
 
-  mirror.subscribe(() => view.setState(current(), true));
+  mirror.subscribe(() => view.setState(next, true));
   queue.subscribe((state, before) => {
-    if (state.items !== before.items) view.setState(current(), true);
+    if (state.items !== before.items) view.setState(next, true);
   });
   return view;
 }

@@ -11,19 +11,14 @@ import type { Workspace } from "./workspace";
 
 /** Puts a refused item back in line, in its old place in time. A second tap changes nothing. */
 async function requeue(
-  { outbox, services }: Workspace,
+  { outbox }: Workspace,
   itemId: string,
   correct: (item: QueueItem) => QueueItem,
 ): Promise<void> {
   const photosBefore = outbox.queue.items.filter(({ id }) => id === itemId).flatMap(photosOf);
-  await outbox.queue.update([itemId], (refused) => {
-    if (refused.progress.stage !== "refused") return refused;
-    const item = { ...correct(refused), progress: WAITING };
-    // The server keeps a refused record under its id, so the next try needs another.
-    return item.type === "record"
-      ? { ...item, record: { ...item.record, id: services.newId() } }
-      : item;
-  });
+  await outbox.queue.update([itemId], (item) =>
+    item.progress.stage === "refused" ? { ...correct(item), progress: WAITING } : item,
+  );
   await outbox.releasePhotos(photosBefore);
 }
 
@@ -49,14 +44,20 @@ export async function correctRecord(
   given: RecordEntry,
 ): Promise<void> {
   const entry = parseInput(recordEntrySchema, given);
-  const tool = loaded(workspace.view.getState()).toolById(entry.toolId);
-  if (!tool) throw new AppError("not-found", "This tool is no longer in the inventory.");
+  const toolNow = loaded(workspace.view.getState()).toolById(entry.toolId);
+  if (!toolNow) throw new AppError("not-found", "This tool is no longer in the inventory.");
 
   await requeue(workspace, itemId, (item) => {
     if (item.type !== "record") return item;
-    const { capturedAt, followsAt } = item.record;
-    const record = captureRecord(entry, { owner: workspace.owner, tool, capturedAt, followsAt });
-    return { ...item, record };
+    const { record } = item;
+    const { id, capturedAt, followsAt } = record;
+    // A transfer still starts where the tool was at the time, wherever it has gone since.
+    const tool =
+      record.kind === "transfer"
+        ? { ...toolNow, holderType: record.fromType, holderId: record.fromId }
+        : toolNow;
+    const circumstances = { owner: workspace.owner, tool, capturedAt, followsAt };
+    return { ...item, record: captureRecord({ ...entry, id }, circumstances) };
   });
 }
 

@@ -1,7 +1,7 @@
 import { AppError, parseInput } from "@/domain/app-error";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
 import { type NewTool, newToolSchema } from "@/domain/new-tool";
-import { nextCaptureTime, type RecordItem, WAITING } from "@/domain/queue-item";
+import { nextCaptureTime, type QueueItem, type RecordItem, WAITING } from "@/domain/queue-item";
 import { withUnsyncedByName } from "@/domain/queued-tools";
 import {
   captureRecord,
@@ -64,6 +64,10 @@ export async function saveNewTool(workspace: Workspace, given: NewTool): Promise
   });
 }
 
+function hasNeverLeft({ progress }: QueueItem): boolean {
+  return progress.stage === "waiting" && !progress.mayBeStored;
+}
+
 /** A note that has not left the phone is deleted with no signal. Any other needs the server. */
 export async function deleteNote(
   { outbox, histories, services }: Workspace,
@@ -72,8 +76,9 @@ export async function deleteNote(
   const queued = outbox.queue.items.find(
     (item) => item.type === "record" && item.record.id === note.id,
   );
-  const isOnlyHere = queued?.progress.stage === "waiting" && !histories.has(note);
-  if (!isOnlyHere) await deleteStoredRecord(services.firebase, note);
+  if (queued && (await outbox.queue.removeIf(queued.id, hasNeverLeft))) return;
+
+  await deleteStoredRecord(services.firebase, note);
   if (queued) await outbox.discard(queued);
   await histories.forget(note);
 }

@@ -1,7 +1,10 @@
 import type { Owner } from "@/domain/photo-keys";
+import type { FileStore } from "@/services/file-store";
+
+const USERS = "users";
 
 export function userFolder(userId: string): string {
-  return `users/${userId}`;
+  return `${USERS}/${userId}`;
 }
 
 /** Unsent work: the queue, drafts and their photos. It cannot be rebuilt. */
@@ -12,4 +15,14 @@ export function outboxFolder({ userId, companyId }: Owner): string {
 /** Copies of what the server holds. Deleting it loses nothing. */
 export function mirrorFolder({ userId, companyId }: Owner): string {
   return `${userFolder(userId)}/${companyId}/mirror`;
+}
+
+/** Goes by what is on disk, so that it also finishes a removal that a crash cut short. */
+export async function removeMirrorsExcept(files: FileStore, kept: Owner | null): Promise<void> {
+  for (const userId of await files.list(USERS)) {
+    for (const companyId of await files.list(userFolder(userId))) {
+      const isKept = userId === kept?.userId && companyId === kept.companyId;
+      if (!isKept) await files.removeFolder(mirrorFolder({ userId, companyId }));
+    }
+  }
 }

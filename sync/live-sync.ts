@@ -1,7 +1,11 @@
-import { reconnectNow, watchCompany, watchConnection } from "@/services/company.service";
+import { watchCompany } from "@/services/company.service";
+import { reconnectNow } from "@/services/connection.service";
 import { stopAll } from "@/services/listen";
+import type { LinkState } from "@/stores/link-store";
 
+import { keepConnected } from "./connection";
 import { startDrain } from "./drain/drain";
+import { createIntake } from "./mirror/intake";
 import { keepThumbnails } from "./mirror/thumbnail-keeper";
 import { startToolFeed } from "./mirror/tool-feed";
 import { logUnexpected, type Worker } from "./worker";
@@ -9,30 +13,34 @@ import type { Workspace } from "./workspace";
 
 /** Everything in a workspace that uses the network. Waking it says that signal may be back. */
 export function startLiveSync(workspace: Workspace): Worker {
-  const { mirror, link } = workspace;
-  const { firebase } = workspace.services;
-  const { companyId } = workspace.owner;
-  const workers = [startDrain(workspace), startToolFeed(firebase, companyId, mirror)];
+  const { link, services, owner } = workspace;
+  const intake = createIntake(workspace);
+  // Before the tools, so that on a slow link the app opens while they are still loading.
+  const stopWatchingCompany = watchCompany(services.firebase, owner.companyId, intake.add);
+  const connection = keepConnected(workspace);
+  const workers = [connection, startDrain(workspace), startToolFeed(workspace, intake)];
 
   function wake(): void {
-    if (link.getState().connection === "offline") reconnectNow(firebase).catch(logUnexpected);
     workers.forEach((worker) => worker.wake());
   }
 
-  const stop = stopAll([
-    watchCompany(firebase, companyId, (part) => mirror.setState(part)),
-    watchConnection(firebase, companyId, (isLive) => {
-      const connection = isLive ? "online" : "offline";
-      if (link.getState().connection !== connection) link.setState({ connection });
-    }),
-    // Whichever of the listeners and the queue gets through first tells the other.
-    link.subscribe((now, before) => {
-      const isHearingAgain = now.connection === "online" && before.connection !== "online";
-      const isSendingAgain = now.sendFault === null && before.sendFault !== null;
-      if (isHearingAgain || isSendingAgain) wake();
-    }),
-    keepThumbnails(workspace),
-    ...workers.map((worker) => worker.stop),
-  ]);
-  return { wake, stop };
+  /** The listeners and the queue use separate connections, so each tells the other what it finds. */
+  function passOnNews(now: LinkState, before: LinkState): void {
+    if (now.connection === "online" && before.connection !== "online") wake();
+    if (now.sendFault === null && before.sendFault !== null) connection.wake();
+    if (now.sendFault?.code === "slow" && before.sendFault?.code !== "slow") {
+      reconnectNow(services.firebase).catch(logUnexpected);
+    }
+  }
+
+  return {
+    wake,
+    stop: stopAll([
+      stopWatchingCompany,
+      link.subscribe(passOnNews),
+      keepThumbnails(workspace),
+      intake.stop,
+      ...workers.map((worker) => worker.stop),
+    ]),
+  };
 }

@@ -5,7 +5,7 @@ import { signOutOfFirebase, watchSignIn, watchUser } from "@/services/auth.servi
 import type { Stop } from "@/services/listen";
 
 import { fileFormat } from "./file-format";
-import { mirrorFolder, userFolder } from "./folders";
+import { removeMirrorsExcept, userFolder } from "./folders";
 import { createTurns } from "./in-turn";
 import type { SyncServices } from "./sync-services";
 import { logUnexpected } from "./worker";
@@ -28,6 +28,7 @@ export type SessionState =
 export class Session {
   readonly store = createStore<SessionState>(() => ({ status: "starting" }));
   private readonly inTurn = createTurns();
+  private signedInUserId: string | null = null;
   private stopWatchingSignIn: Stop | undefined;
   private stopWatchingUser: Stop | undefined;
 
@@ -50,6 +51,7 @@ export class Session {
   stop(): Promise<void> {
     this.stopWatchingSignIn?.();
     this.stopWatchingUser?.();
+    this.setSignedInUser(null);
     return this.inTurn(async () => {
       const { workspace } = this;
       this.store.setState({ status: "starting" }, true);
@@ -58,8 +60,10 @@ export class Session {
   }
 
   /** Unsent work stays on the phone, and goes out when the same user signs in again. */
-  signOut(): Promise<void> {
-    return signOutOfFirebase(this.services.firebase);
+  async signOut(): Promise<void> {
+    // First, so that a crash in between can't open this user's data for whoever comes next.
+    await this.services.files.remove(LAST_USER_PATH).catch(logUnexpected);
+    await signOutOfFirebase(this.services.firebase);
   }
 
   /** For a deleted account: signs out and removes its unsent work too. */
@@ -71,25 +75,38 @@ export class Session {
     });
   }
 
+  /** Does not wait its turn, because every request from now on carries the new user's name. */
+  private setSignedInUser(userId: string | null): void {
+    this.signedInUserId = userId;
+    if (this.workspace?.owner.userId !== userId) this.workspace?.disconnect();
+  }
+
+  private connectIfSignedIn(): void {
+    if (this.workspace?.owner.userId === this.signedInUserId) this.workspace.connect();
+  }
+
   private follow(userId: string | null): void {
     this.stopWatchingUser?.();
+    this.setSignedInUser(userId);
     this.change(async () => {
       const state = this.store.getState();
-      if ("user" in state && state.user.id === userId) return this.workspace?.connect();
+      if ("user" in state && state.user.id === userId) return this.connectIfSignedIn();
       await this.services.files.remove(LAST_USER_PATH);
       await this.leave({ status: userId ? "connecting" : "signedOut" });
     });
     if (!userId) return;
 
     this.stopWatchingUser = watchUser(this.services.firebase, userId, (user) => {
-      this.change(() => (user ? this.confirm(user) : this.signOut()));
+      this.change(async () => {
+        if (this.signedInUserId === userId) await (user ? this.confirm(user) : this.signOut());
+      });
     });
   }
 
   private async confirm(user: User): Promise<void> {
     await lastUserFile.write(this.services.files, LAST_USER_PATH, user).catch(logUnexpected);
     await this.enter(user);
-    this.workspace?.connect();
+    this.connectIfSignedIn();
   }
 
   private async enter(user: User): Promise<void> {
@@ -102,15 +119,15 @@ export class Session {
     const workspace =
       this.workspace ?? (await Workspace.open(this.services, { userId, companyId }));
     this.store.setState({ status: "inCompany", user, workspace }, true);
+    await removeMirrorsExcept(this.services.files, workspace.owner).catch(logUnexpected);
   }
 
   /** Someone who signs out or is removed leaves no copy of the company's data behind. */
   private async leave(next: SessionState): Promise<void> {
     const { workspace } = this;
     this.store.setState(next, true);
-    if (!workspace) return;
-    await workspace.close();
-    await this.services.files.removeFolder(mirrorFolder(workspace.owner));
+    await workspace?.close();
+    await removeMirrorsExcept(this.services.files, null).catch(logUnexpected);
   }
 
   private change(task: () => Promise<void>): void {

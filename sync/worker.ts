@@ -15,6 +15,10 @@ export function retryDelayMs(failures: number): number {
   return Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
 }
 
+export function pause(ms: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, ms));
+}
+
 /** An AppError is an everyday event in the field. Anything else is worth a line in the log. */
 export function logUnexpected(error: unknown): void {
   if (!(error instanceof AppError)) console.warn(error);

@@ -46,6 +46,7 @@ export class Workspace {
     const workspace = new Workspace(services, owner);
     const { outbox, mirror, mirrorFiles, link, stops } = workspace;
     await Promise.all([outbox.load(), mirrorFiles.load().catch(logUnexpected)]);
+    await outbox.tidy().catch(logUnexpected);
 
     const silence = setTimeout(() => {
       if (link.getState().connection === "connecting") link.setState({ connection: "offline" });
@@ -59,24 +60,30 @@ export class Workspace {
 
   /** Starts syncing. Call it only once Firebase says that the workspace's owner is signed in. */
   connect(): void {
-    this.liveSync ??= startLiveSync(this);
+    if (!this.isClosed) this.liveSync ??= startLiveSync(this);
   }
 
   /** Tries everything now, and picks up work that another browser tab has queued. */
   async wake(): Promise<void> {
     await this.outbox.load().catch(logUnexpected);
-    if (!this.isClosed) this.liveSync?.wake();
+    this.liveSync?.wake();
   }
 
   saveMirror(): Promise<void> {
     return this.mirrorFiles.flush();
   }
 
-  async close(): Promise<void> {
+  /** Stops all use of the network, at once and for good. */
+  disconnect(): void {
     this.isClosed = true;
     this.liveSync?.stop();
+    this.liveSync = undefined;
     stopAll(this.stops)();
-    this.thumbnails.close();
-    await Promise.all([this.mirrorFiles.flush(), this.histories.close()]);
+  }
+
+  /** Once this resolves, nothing more is written to the mirror's folder. */
+  async close(): Promise<void> {
+    this.disconnect();
+    await Promise.all([this.mirrorFiles.flush(), this.histories.close(), this.thumbnails.close()]);
   }
 }

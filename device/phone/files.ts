@@ -24,12 +24,14 @@ function removeIfThere(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
-async function replace(path: string, fill: (part: File) => unknown): Promise<void> {
+/** A `fill` that is not asynchronous is followed at once by the move, so no other write slips in. */
+async function replace(path: string, fill: (part: File) => Promise<unknown> | void): Promise<void> {
   const part = fileAt(path + PART);
   part.parentDirectory.create({ intermediates: true, idempotent: true });
   removeIfThere(part);
   try {
-    await fill(part);
+    const filling = fill(part);
+    if (filling) await filling;
   } catch (error) {
     removeIfThere(part);
     throw error;

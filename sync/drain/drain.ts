@@ -1,55 +1,68 @@
-import { thumbnailKeyOf } from "@/domain/photo-keys";
-import { photosOf } from "@/domain/queue-item";
+import { thumbnailsOf } from "@/domain/queue-item";
 import { settledItems } from "@/domain/queue-rules";
 import { stopAll } from "@/services/listen";
+import { rest } from "@/sync/pace";
 import { createWorker, logUnexpected, type Step, type Worker } from "@/sync/worker";
 import type { Workspace } from "@/sync/workspace";
 
-import { sendRecords } from "./send-records";
-import { uploadFullPhoto } from "./upload-photos";
+import { PhotoLane } from "./photo-lane";
+import { RecordLane } from "./record-lane";
 import { followVerdicts } from "./verdicts";
 
 /** Takes finished items out of the queue. Their thumbnails stay, so they still show offline. */
-async function settle(
-  { outbox, mirror, thumbnails }: Workspace,
-  lostPhotos: ReadonlySet<string>,
-): ReturnType<Step> {
+async function settle(workspace: Workspace, lostPhotos: ReadonlySet<string>): ReturnType<Step> {
+  const { outbox, mirror, thumbnails } = workspace;
   const { items, uploaded } = outbox.store.getState();
   const settled = settledItems(items, new Set([...uploaded, ...lostPhotos]), mirror.getState());
+  if (settled.length === 0) return "idle";
 
-  for (const key of new Set(settled.flatMap(photosOf).map(thumbnailKeyOf))) {
+  // Or else a restart with no signal would find the work in neither the queue nor the mirror.
+  await workspace.saveMirror();
+  for (const key of new Set(settled.flatMap(thumbnailsOf))) {
     const uri = await outbox.photos.uriOf(key);
     if (uri) await thumbnails.copyIn(key, uri).catch(logUnexpected);
   }
-  await outbox.remove(settled);
+  await outbox.finish(settled);
+  await rest(workspace);
   return "idle";
 }
 
 /** Empties the queue: records first, then full photos. Each lane retries by itself. */
 export function startDrain(workspace: Workspace): Worker {
   const { outbox, mirror, link } = workspace;
-  const lostPhotos = new Set<string>();
+  const recordLane = new RecordLane(workspace);
+  const photoLane = new PhotoLane(workspace);
 
-  const settling = createWorker(() => settle(workspace, lostPhotos));
-  const records = createWorker(
-    () => sendRecords(workspace),
-    (sendFault) => link.setState({ sendFault }),
-  );
+  const settling = createWorker(() => settle(workspace, photoLane.lost));
   const photos = createWorker(
-    () => uploadFullPhoto(workspace, lostPhotos).finally(settling.wake),
+    async () => (recordLane.needsLink() ? "idle" : photoLane.step().finally(settling.wake)),
     (uploadFault) => link.setState({ uploadFault }),
   );
-  const lanes = [records, photos, settling];
-  const wake = (): void => lanes.forEach((lane) => lane.wake());
+  const records = createWorker(
+    () => recordLane.step(),
+    (sendFault) => {
+      link.setState({ sendFault });
+      photos.wake();
+    },
+  );
+  const workers = [records, photos, settling];
+  const wake = (): void => workers.forEach((worker) => worker.wake());
 
   wake();
   return {
     wake,
     stop: stopAll([
       followVerdicts(workspace),
-      outbox.store.subscribe(wake),
-      mirror.subscribe(wake),
-      ...lanes.map((lane) => lane.stop),
+      outbox.store.subscribe((now, before) => {
+        if (now.items !== before.items) wake();
+        else settling.wake();
+      }),
+      mirror.subscribe((now, before) => {
+        // A transfer may be waiting for the id of a new project.
+        if (now.projects !== before.projects) records.wake();
+        settling.wake();
+      }),
+      ...workers.map((worker) => worker.stop),
     ]),
   };
 }

@@ -1,49 +1,79 @@
-import type { Progress, RecordItem } from "@/domain/queue-item";
+import { type QueueItem, type RecordItem, WAITING } from "@/domain/queue-item";
+import { awaitsVerdict } from "@/domain/queue-rules";
 import type { ToolRecord } from "@/domain/records";
 import { RETIRED_REASON } from "@/domain/verdict";
 import type { Stop } from "@/services/listen";
 import { watchVerdict } from "@/services/records.service";
+import { rest } from "@/sync/pace";
 import { createWorker, type Step } from "@/sync/worker";
 import type { Workspace } from "@/sync/workspace";
 
-function progressOf({ state, reason, orderedAt, toolRevision }: ToolRecord): Progress {
-  if (state !== "refused") return { stage: "accepted", state, orderedAt, toolRevision };
+/** Firestore advises at most a hundred listeners on a device. The rest wait their turn. */
+const MOST_LISTENERS = 60;
+
+function judged(item: RecordItem, verdict: ToolRecord, newId: () => string): RecordItem {
+  const { state, reason, orderedAt, toolRevision } = verdict;
+  if (state !== "refused") {
+    return { ...item, progress: { stage: "accepted", state, orderedAt, toolRevision } };
+  }
   const code = reason === RETIRED_REASON ? "tool-retired" : "conflict";
-  return { stage: "refused", problem: { code, message: reason ?? "The server refused this." } };
+  return {
+    ...item,
+    // The server keeps a refused record under its id, so the next try needs another. Nothing else
+    // may change the id: an earlier try could still land, and the work would then be there twice.
+    record: { ...item.record, id: newId() },
+    progress: {
+      stage: "refused",
+      problem: { code, message: reason ?? "The server refused this." },
+    },
+  };
 }
 
 /** Listens to each sent record until the server has judged it, and writes that into the queue. */
-export function followVerdicts({ outbox, histories, services }: Workspace): Stop {
+export function followVerdicts(workspace: Workspace): Stop {
+  const { outbox, histories, services } = workspace;
   const listeners = new Map<string, Stop>();
+  /** Not yet written, by record id. Null when the server has no such record. */
   const heard = new Map<string, ToolRecord | null>();
   const writer = createWorker(writeVerdicts);
 
-  function sentItems(): RecordItem[] {
-    return outbox.queue.items
-      .filter((item) => item.type === "record")
-      .filter(({ progress }) => progress.stage === "sent");
+  function unjudgedItems(): RecordItem[] {
+    return outbox.queue.items.filter((item) => item.type === "record").filter(awaitsVerdict);
   }
 
   async function writeVerdicts(): ReturnType<Step> {
-    const judged = sentItems().filter(({ record }) => heard.get(record.id));
-    await histories.remember(judged.flatMap(({ record }) => heard.get(record.id) ?? []));
-    await outbox.queue.update(
-      judged.map(({ id }) => id),
-      (item) => {
-        const verdict = item.type === "record" && heard.get(item.record.id);
-        return verdict ? { ...item, progress: progressOf(verdict) } : item;
-      },
-    );
+    const news = new Map(heard);
+    const items = unjudgedItems().filter(({ record }) => news.has(record.id));
+    if (items.length === 0) return "idle";
 
-    // Only a note can vanish, deleted by its author on another device.
-    await outbox.remove(
-      sentItems().filter(({ record }) => record.kind === "note" && heard.get(record.id) === null),
+    function withNews(item: QueueItem): QueueItem {
+      if (item.type !== "record" || !awaitsVerdict(item) || !news.has(item.record.id)) return item;
+      const verdict = news.get(item.record.id);
+      return verdict ? judged(item, verdict, services.newId) : { ...item, progress: WAITING };
+    }
+
+    // A note that is gone was deleted by its author. Anything else that is gone is sent again.
+    await outbox.finish(
+      items.filter(({ record }) => record.kind === "note" && !news.get(record.id)),
     );
+    await histories.remember(items.flatMap(({ record }) => news.get(record.id) ?? []));
+    await outbox.queue.advance(
+      items.map(({ id }) => id),
+      withNews,
+    );
+    for (const [id, verdict] of news) if (heard.get(id) === verdict) heard.delete(id);
+    await rest(workspace);
     return "idle";
   }
 
-  function listenToSentRecords(): void {
-    const records = new Map(sentItems().map(({ record }) => [record.id, record]));
+  function listenToUnjudged(): void {
+    // A request can wait for days, so it takes only a place that is left over.
+    const isRequest = ({ progress }: RecordItem): number => Number(progress.stage === "accepted");
+    const followed = unjudgedItems()
+      .sort((a, b) => isRequest(a) - isRequest(b))
+      .slice(0, MOST_LISTENERS);
+    const records = new Map(followed.map(({ record }) => [record.id, record]));
+
     for (const [id, stop] of listeners) {
       if (records.has(id)) continue;
       stop();
@@ -60,8 +90,10 @@ export function followVerdicts({ outbox, histories, services }: Workspace): Stop
     }
   }
 
-  listenToSentRecords();
-  const unsubscribe = outbox.store.subscribe(listenToSentRecords);
+  listenToUnjudged();
+  const unsubscribe = outbox.store.subscribe((now, before) => {
+    if (now.items !== before.items) listenToUnjudged();
+  });
   return () => {
     unsubscribe();
     writer.stop();

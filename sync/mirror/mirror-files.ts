@@ -11,7 +11,7 @@ import type { MirrorState, MirrorStore } from "@/stores/mirror-store";
 import { fileFormat } from "@/sync/file-format";
 import { createTurns } from "@/sync/in-turn";
 import type { SyncServices } from "@/sync/sync-services";
-import { logUnexpected } from "@/sync/worker";
+import { logUnexpected, pause } from "@/sync/worker";
 
 const SAVE_DELAY_MS = 500;
 const TOOLS_A_PART = 1000;
@@ -32,7 +32,10 @@ const indexFile = fileFormat(
 );
 
 // Each tool was parsed when it arrived. Parsing them all again would slow every start-up.
-const partFile = fileFormat(1, z.custom<Tool[]>(Array.isArray));
+const partFile = fileFormat(
+  1,
+  z.custom<Tool[]>((part) => Array.isArray(part) && part.every((tool) => tool?.id)),
+);
 
 /**
  * The mirror on disk: an index that lists parts, each holding some tools. A save adds one part with
@@ -86,6 +89,10 @@ export class MirrorFiles {
 
   private async save({ tools, toolsById, ...rest }: MirrorState): Promise<void> {
     const { files } = this.services;
+    // Another browser tab has written the mirror afresh. From then on it is that tab's to keep.
+    const onDisk = await files.list(`${this.folder}/tools`);
+    if (this.parts.some((name) => !onDisk.includes(name))) return;
+
     const startsAfresh =
       this.parts.length === 0 || this.parts.length > tools.length / TOOLS_A_PART + SPARE_PARTS;
     const changed = tools.filter((tool) => startsAfresh || this.savedTools.get(tool.id) !== tool);
@@ -101,24 +108,25 @@ export class MirrorFiles {
     });
     this.parts = parts;
     this.savedTools = toolsById;
-    if (startsAfresh) await this.removeUnlistedParts();
+    if (startsAfresh) for (const name of onDisk) await files.remove(this.pathOf(name));
   }
 
   private async writeParts(tools: readonly Tool[]): Promise<string[]> {
+    const { files, newId } = this.services;
     const names: string[] = [];
-    for (let start = 0; start < tools.length; start += TOOLS_A_PART) {
-      const name = `${this.services.newId()}.json`;
-      const part = tools.slice(start, start + TOOLS_A_PART);
-      await partFile.write(this.services.files, this.pathOf(name), part);
-      names.push(name);
-    }
-    return names;
-  }
-
-  private async removeUnlistedParts(): Promise<void> {
-    const { files } = this.services;
-    for (const name of await files.list(`${this.folder}/tools`)) {
-      if (!this.parts.includes(name)) await files.remove(this.pathOf(name));
+    try {
+      for (let start = 0; start < tools.length; start += TOOLS_A_PART) {
+        // A phone writes without letting go of the thread, so taps get their turn in between.
+        if (start > 0) await pause(0);
+        const name = `${newId()}.json`;
+        await partFile.write(files, this.pathOf(name), tools.slice(start, start + TOOLS_A_PART));
+        names.push(name);
+      }
+      return names;
+    } catch (error) {
+      // Half a save is of no use, and would take the last room that the queue has.
+      for (const name of names) await files.remove(this.pathOf(name));
+      throw error;
     }
   }
 

@@ -3,6 +3,7 @@ import { readyToSend } from "@/domain/queue-rules";
 import { photoKeysOf } from "@/domain/records";
 import { coverKeyOf, type Tool } from "@/domain/tool";
 import { type Stop, stopAll } from "@/services/listen";
+import { Setbacks } from "@/sync/setbacks";
 import { createWorker, type Step } from "@/sync/worker";
 import type { Workspace } from "@/sync/workspace";
 
@@ -30,31 +31,46 @@ function wantedThumbnails({ mirror, histories, owner }: Workspace): string[] {
 /** Fetches thumbnails ahead of need, so that the grid has its pictures with no signal. */
 export function keepThumbnails(workspace: Workspace): Stop {
   const { mirror, link, outbox, histories, thumbnails, services } = workspace;
-  /** Each key gets one try for each stretch of signal, so that a missing photo costs little. */
-  const tried = new Set<string>();
+  /** One that was fetched and then lost its room is not fetched again until the next start. */
+  const fetched = new Set<string>();
+  const setbacks = new Setbacks(link);
   const worker = createWorker(step);
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function isLinkFree(): boolean {
-    const isSending = readyToSend(outbox.queue.items, mirror.getState()).length > 0;
-    return !workspace.isClosed && link.getState().connection === "online" && !isSending;
+    const { connection, sendFault } = link.getState();
+    const isSending = !sendFault && readyToSend(outbox.queue.items, mirror.getState()).length > 0;
+    return !workspace.isClosed && connection === "online" && !isSending;
   }
 
   async function download(key: string): Promise<void> {
-    tried.add(key);
-    await thumbnails.download(key, await services.media.getUrl(key));
+    try {
+      await thumbnails.download(key, await services.media.getUrl(key));
+      fetched.add(key);
+    } catch (error) {
+      setbacks.note(key);
+      throw error;
+    }
+  }
+
+  /** Rejects if all of them fail, so that a bucket that is down is not asked for every photo. */
+  async function downloadTogether(keys: string[]): Promise<void> {
+    const downloads = keys.map(download);
+    const results = await Promise.allSettled(downloads);
+    if (results.every(({ status }) => status === "rejected")) await Promise.all(downloads);
   }
 
   async function step(): ReturnType<Step> {
     if (!isLinkFree() || !mirror.getState().isComplete) return "idle";
-    const missing = await thumbnails.makeRoomFor(wantedThumbnails(workspace));
-    const keys = missing.filter((key) => !tried.has(key)).slice(0, SIGNED_AT_ONCE);
+    const wanted = wantedThumbnails(workspace).filter((key) => !setbacks.isStuck(key));
+    const missing = (await thumbnails.plan(wanted)).filter((key) => !fetched.has(key));
+    const keys = setbacks.leastFailedFirst(missing, (key) => key).slice(0, SIGNED_AT_ONCE);
     if (keys.length === 0) return "idle";
 
     // Asked for together, the URLs are signed in one call.
     await Promise.all(keys.map((key) => services.media.getUrl(key)));
     while (keys.length > 0 && isLinkFree()) {
-      await Promise.allSettled(keys.splice(0, DOWNLOADED_AT_ONCE).map(download));
+      await downloadTogether(keys.splice(0, DOWNLOADED_AT_ONCE));
     }
     return "more";
   }
@@ -67,12 +83,14 @@ export function keepThumbnails(workspace: Workspace): Stop {
   }
 
   return stopAll([
-    mirror.subscribe(wakeSoon),
+    mirror.subscribe((now, before) => {
+      if (now.tools !== before.tools || now.isComplete !== before.isComplete) wakeSoon();
+    }),
     outbox.store.subscribe(wakeSoon),
     histories.store.subscribe(wakeSoon),
-    link.subscribe(() => {
-      tried.clear();
-      wakeSoon();
+    link.subscribe((now, before) => {
+      if (now.connection !== before.connection) setbacks.clear();
+      if (now.connection === "online") wakeSoon();
     }),
     () => clearTimeout(timer),
     worker.stop,

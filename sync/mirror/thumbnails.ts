@@ -1,5 +1,8 @@
 import { companyPhotoPrefix, type Owner } from "@/domain/photo-keys";
+import { noConnection } from "@/services/connection-errors";
+import { diskFull } from "@/sync/file-format";
 import { mirrorFolder } from "@/sync/folders";
+import { createTurns } from "@/sync/in-turn";
 import type { SyncServices } from "@/sync/sync-services";
 
 const DOWNLOAD_DEADLINE_MS = 30_000;
@@ -10,7 +13,15 @@ const GUESSED_BYTES = 60_000;
 /** Thumbnails kept on the phone, under a size cap. The system cannot purge them, unlike a cache. */
 export class Thumbnails {
   private readonly folder: string;
-  private sizes: Promise<Map<string, number>> | undefined;
+  private readonly inTurn = createTurns();
+  /** Of the files that are here, by path. */
+  private readonly sizes = new Map<string, number>();
+  private readonly arriving = new Map<string, Promise<void>>();
+  private readonly downloads = new Set<AbortController>();
+  /** Paths that may go when room is needed, the least wanted last. */
+  private spare: string[] = [];
+  private totalBytes = 0;
+  private isMeasured = false;
   private isClosed = false;
 
   constructor(
@@ -24,71 +35,93 @@ export class Thumbnails {
     return this.services.files.uriOf(this.pathOf(key));
   }
 
-  async copyIn(key: string, uri: string): Promise<void> {
-    await this.services.files.copyIn(uri, this.pathOf(key));
-    await this.admit(this.pathOf(key));
+  copyIn(key: string, uri: string): Promise<void> {
+    return this.bringIn(key, (path) => this.services.files.copyIn(uri, path).catch(diskFull));
   }
 
-  async download(key: string, url: string): Promise<void> {
-    const signal = AbortSignal.timeout(DOWNLOAD_DEADLINE_MS);
-    await this.services.files.download(url, this.pathOf(key), signal);
-    await this.admit(this.pathOf(key));
+  download(key: string, url: string): Promise<void> {
+    return this.bringIn(key, async (path) => {
+      const download = new AbortController();
+      const deadline = setTimeout(() => download.abort(), DOWNLOAD_DEADLINE_MS);
+      this.downloads.add(download);
+      try {
+        await this.services.files.download(url, path, download.signal);
+      } catch {
+        throw noConnection();
+      } finally {
+        clearTimeout(deadline);
+        this.downloads.delete(download);
+      }
+    });
   }
 
   /**
    * Takes keys from most to least wanted, and gives back those that fit under the cap and are not
-   * here yet. Other thumbnails are removed only as far as their room is needed.
+   * here yet. Nothing is removed until a more wanted thumbnail has arrived and needs the room.
    */
-  async makeRoomFor(wanted: readonly string[]): Promise<string[]> {
-    const sizes = await this.sizesByPath();
-    const fitting = new Set<string>();
-    const missing: string[] = [];
-    let room = this.services.thumbnailCapBytes;
+  plan(wanted: readonly string[]): Promise<string[]> {
+    return this.inTurn(async () => {
+      await this.measure();
+      const missing: string[] = [];
+      const beyondCap: string[] = [];
+      const unwanted = new Set(this.sizes.keys());
+      let room = this.services.thumbnailCapBytes;
 
-    for (const key of wanted) {
-      const path = this.pathOf(key);
-      const bytes = sizes.get(path) ?? GUESSED_BYTES;
-      if (bytes > room) continue;
-      room -= bytes;
-      fitting.add(path);
-      if (!sizes.has(path)) missing.push(key);
-    }
-    for (const [path, bytes] of sizes) {
-      if (fitting.has(path)) continue;
-      if (bytes <= room) room -= bytes;
-      else await this.remove(path);
-    }
-    return missing;
+      for (const key of wanted) {
+        const path = this.pathOf(key);
+        const isHere = unwanted.delete(path);
+        room -= this.sizes.get(path) ?? GUESSED_BYTES;
+        if (room >= 0 && !isHere) missing.push(key);
+        if (room < 0 && isHere) beyondCap.push(path);
+      }
+      this.spare = [...beyondCap, ...unwanted];
+      return missing;
+    });
   }
 
-  close(): void {
+  async close(): Promise<void> {
     this.isClosed = true;
+    this.downloads.forEach((download) => download.abort());
+    await Promise.allSettled([...this.arriving.values()]);
+  }
+
+  private async bringIn(key: string, write: (path: string) => Promise<void>): Promise<void> {
+    const path = this.pathOf(key);
+    if (this.isClosed || this.sizes.has(path)) return;
+
+    const arrival =
+      this.arriving.get(path) ?? write(path).then(() => this.inTurn(() => this.admit(path)));
+    this.arriving.set(path, arrival);
+    await arrival.finally(() => this.arriving.delete(path));
   }
 
   private async admit(path: string): Promise<void> {
-    const sizes = await this.sizesByPath();
-    sizes.set(path, await this.services.files.sizeOf(path));
-    const total = [...sizes.values()].reduce((sum, bytes) => sum + bytes, 0);
-    if (this.isClosed || total > this.services.thumbnailCapBytes) await this.remove(path);
+    await this.measure();
+    await this.weigh(path);
+    while (this.totalBytes > this.services.thumbnailCapBytes && this.sizes.has(path)) {
+      await this.remove(this.spare.pop() ?? path);
+    }
+  }
+
+  private async measure(): Promise<void> {
+    if (this.isMeasured) return;
+    for (const name of await this.services.files.list(this.folder)) {
+      await this.weigh(`${this.folder}/${name}`);
+    }
+    this.isMeasured = true;
+  }
+
+  private async weigh(path: string): Promise<void> {
+    if (this.sizes.has(path)) return;
+    const bytes = await this.services.files.sizeOf(path);
+    this.sizes.set(path, bytes);
+    this.totalBytes += bytes;
   }
 
   private async remove(path: string): Promise<void> {
     await this.services.files.remove(path);
-    (await this.sizesByPath()).delete(path);
-  }
-
-  private sizesByPath(): Promise<Map<string, number>> {
-    return (this.sizes ??= this.measure());
-  }
-
-  private async measure(): Promise<Map<string, number>> {
-    const { files } = this.services;
-    const sizes = new Map<string, number>();
-    for (const name of await files.list(this.folder)) {
-      const path = `${this.folder}/${name}`;
-      sizes.set(path, await files.sizeOf(path));
-    }
-    return sizes;
+    this.totalBytes -= this.sizes.get(path) ?? 0;
+    this.sizes.delete(path);
   }
 
   private pathOf(key: string): string {

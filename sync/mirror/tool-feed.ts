@@ -1,12 +1,16 @@
+import { problemOf } from "@/domain/app-error";
 import { withTools } from "@/domain/mirror";
 import type { Tool } from "@/domain/tool";
-import type { FirebaseClient } from "@/services/firebase";
+import { reconnectNow } from "@/services/connection.service";
 import type { Stop } from "@/services/listen";
 import { fetchToolPage, type ToolCursor, watchToolsChangedAfter } from "@/services/tools.service";
-import { type MirrorStore, takeInTools } from "@/stores/mirror-store";
 import { createWorker, type Step, type Worker } from "@/sync/worker";
+import type { Workspace } from "@/sync/workspace";
+
+import type { Intake } from "./intake";
 
 const PAGE_SIZE = 500;
+const SLOW_LINK_PAGE_SIZE = 50;
 
 /** A write's time is set before it commits, so a slightly older one may still be on its way. */
 const OVERLAP_MS = 5 * 60_000;
@@ -27,40 +31,53 @@ function listeningPoint(cursor: ToolCursor | null): number {
 }
 
 /** Loads every tool once, page by page, and from then on listens only for changes. */
-export function startToolFeed(
-  firebase: FirebaseClient,
-  companyId: string,
-  mirror: MirrorStore,
-): Worker {
+export function startToolFeed({ mirror, services, owner }: Workspace, intake: Intake): Worker {
+  const { firebase } = services;
+  let pageSize = PAGE_SIZE;
   let stopListening: Stop | undefined;
 
-  function listen(): void {
-    let newest = mirror.getState().cursor;
-    const point = listeningPoint(newest);
+  function listenAfter(cursor: ToolCursor | null): void {
+    const point = listeningPoint(cursor);
+    let newest = cursor;
+    let reached = cursor;
 
     stopListening?.();
-    stopListening = watchToolsChangedAfter(firebase, companyId, point, (news) => {
+    stopListening = watchToolsChangedAfter(firebase, owner.companyId, point, (news) => {
       newest = newestOf(newest, news.changed);
-      if (!news.isCurrent) return takeInTools(mirror, news.changed);
-
-      mirror.setState((state) => ({ ...withTools(state, news.changed), cursor: newest }));
-      if (news.size > CROWDED && listeningPoint(newest) > point + OVERLAP_MS) listen();
+      const movesCursor = news.isCurrent && newest !== reached;
+      if (movesCursor) reached = newest;
+      if (movesCursor || news.changed.length > 0) intake.add({ cursor: reached }, news.changed);
+      if (news.size > CROWDED && listeningPoint(reached) > point + OVERLAP_MS) listenAfter(reached);
     });
+  }
+
+  async function fetchPage(after: ToolCursor | null): Promise<Tool[]> {
+    try {
+      return await fetchToolPage(firebase, owner.companyId, { after, size: pageSize });
+    } catch (error) {
+      // The link is either dead or too slow for this much, and there is no telling which.
+      if (problemOf(error).code === "slow") {
+        pageSize = SLOW_LINK_PAGE_SIZE;
+        await reconnectNow(firebase);
+      }
+      throw error;
+    }
   }
 
   async function step(): ReturnType<Step> {
     const { isComplete, cursor } = mirror.getState();
     if (isComplete) {
-      if (!stopListening) listen();
+      if (!stopListening) listenAfter(cursor);
       return "idle";
     }
 
-    const page = await fetchToolPage(firebase, companyId, { after: cursor, size: PAGE_SIZE });
+    const page = await fetchPage(cursor);
     mirror.setState((state) => ({
       ...withTools(state, page),
       cursor: newestOf(cursor, page),
-      isComplete: page.length < PAGE_SIZE,
+      isComplete: page.length < pageSize,
     }));
+    pageSize = Math.min(pageSize + SLOW_LINK_PAGE_SIZE, PAGE_SIZE);
     return "more";
   }
 

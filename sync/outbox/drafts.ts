@@ -5,7 +5,7 @@ import { fileFormat } from "@/sync/file-format";
 import { createTurns } from "@/sync/in-turn";
 
 const draftSchema = z.object({
-  /** Names the draft's file. */
+  /** The form's id. What the form saves has that id, or that id followed by "_" and more. */
   name: z.string(),
   /** Photos that a draft names stay on the phone. */
   photoKeys: z.array(z.string()),

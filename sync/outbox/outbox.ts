@@ -8,6 +8,7 @@ import type { SyncServices } from "@/sync/sync-services";
 import { Drafts } from "./drafts";
 import { OwnPhotos } from "./own-photos";
 import { Queue } from "./queue";
+import { QueueFiles } from "./queue-files";
 
 /** A younger photo may be on its way into a draft, here or in another browser tab. */
 const STRAY_PHOTO_AGE_MS = 24 * 60 * 60_000;
@@ -23,28 +24,36 @@ export class Outbox {
     private readonly services: SyncServices,
     owner: Owner,
   ) {
-    this.queue = new Queue(services.files, `${outboxFolder(owner)}/queue`, this.store);
+    this.queue = new Queue(new QueueFiles(services.files, outboxFolder(owner)), this.store);
     this.drafts = new Drafts(services.files, `${outboxFolder(owner)}/drafts`);
     this.photos = new OwnPhotos(services, owner, this.store);
   }
 
-  /** Reads the outbox from disk, and clears away photos that were taken and never used. */
   async load(): Promise<void> {
-    await this.photos.load();
-    await this.releasePhotos(
-      await this.photos.keysTakenBefore(this.services.now() - STRAY_PHOTO_AGE_MS),
-    );
-    await this.queue.load();
+    await Promise.all([this.photos.load(), this.queue.load()]);
   }
 
-  async remove(items: readonly QueueItem[]): Promise<void> {
-    await this.queue.remove(items.map(({ id }) => id));
+  /** Clears away what a crash left: drafts of forms that were saved, and photos that nothing names. */
+  async tidy(): Promise<void> {
+    for (const { name } of await this.drafts.all()) {
+      const wasSaved = this.queue.items.some(({ id }) => id === name || id.startsWith(`${name}_`));
+      if (wasSaved) await this.dropDraft(name);
+    }
+    const cutOff = this.services.now() - STRAY_PHOTO_AGE_MS;
+    await this.releasePhotos(await this.photos.keysTakenBefore(cutOff));
+  }
+
+  /** For items that have arrived. */
+  async finish(items: readonly QueueItem[]): Promise<void> {
+    await this.queue.finish(items.map(({ id }) => id));
     await this.releasePhotos(items.flatMap(photosOf));
   }
 
   /** Throws an item away. A new tool takes its queued work with it. */
-  discard(item: QueueItem): Promise<void> {
-    return this.remove([...dependentsOf(item, this.queue.items), item]);
+  async discard(item: QueueItem): Promise<void> {
+    const items = [...dependentsOf(item, this.queue.items), item];
+    await this.queue.remove(items.map(({ id }) => id));
+    await this.releasePhotos(items.flatMap(photosOf));
   }
 
   async dropDraft(name: string): Promise<void> {
@@ -63,11 +72,10 @@ export class Outbox {
 
     // Drafts are read first, since a save writes the item before it drops the draft.
     const drafted = (await this.drafts.all()).flatMap((draft) => draft.photoKeys);
-    const isWholeQueueKnown = await this.queue.load();
-    if (!isWholeQueueKnown) return;
-    for (const key of unqueued()) {
-      if (!drafted.includes(key)) await this.photos.remove(key);
-    }
+    const unknownItems = await this.queue.textOfUnknownFiles();
+    await this.photos.remove(
+      unqueued().filter((key) => !drafted.includes(key) && !unknownItems.includes(key)),
+    );
   }
 }
 

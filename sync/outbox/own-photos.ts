@@ -32,6 +32,7 @@ export class OwnPhotos {
     const keys = names
       .filter((name) => name.endsWith(UPLOADED))
       .map((name) => this.prefix + name.slice(0, -UPLOADED.length));
+    if (keys.every((key) => this.isUploaded(key))) return;
     this.store.setState(({ uploaded }) => ({ uploaded: new Set([...uploaded, ...keys]) }));
   }
 
@@ -63,22 +64,27 @@ export class OwnPhotos {
   async upload(key: string): Promise<void> {
     if (this.isUploaded(key)) return;
     const uri = await this.uriOf(key);
-    if (!uri)
+    if (!uri) {
       throw new AppError("not-found", "Its photo is no longer on this device. Take a new one.");
+    }
 
     await this.services.media.put(uri, key);
-    await this.services.files.writeText(this.pathOf(key) + UPLOADED, "").catch(diskFull);
+    // Without the mark the photo is only put again after a restart, so a full disk stops nothing.
+    await Promise.allSettled([this.services.files.writeText(this.pathOf(key) + UPLOADED, "")]);
     this.store.setState(({ uploaded }) => ({ uploaded: new Set(uploaded).add(key) }));
   }
 
-  async remove(photoKey: string): Promise<void> {
-    const keys = [photoKey, thumbnailKeyOf(photoKey)];
+  async remove(photoKeys: readonly string[]): Promise<void> {
+    const own = photoKeys.filter((key) => key.startsWith(this.prefix));
+    const keys = new Set(own.flatMap((key) => [key, thumbnailKeyOf(key)]));
+    if (keys.size === 0) return;
+
     for (const key of keys) {
       await this.services.files.remove(this.pathOf(key));
       await this.services.files.remove(this.pathOf(key) + UPLOADED);
     }
     this.store.setState(({ uploaded }) => ({
-      uploaded: new Set([...uploaded].filter((key) => !keys.includes(key))),
+      uploaded: new Set([...uploaded].filter((key) => !keys.has(key))),
     }));
   }
 

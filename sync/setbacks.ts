@@ -1,0 +1,35 @@
+import type { LinkStore } from "@/stores/link-store";
+
+const FAILURES_WHEN_STUCK = 3;
+
+/** Counts how often each piece of work has failed, so that one that always fails holds up no other. */
+export class Setbacks {
+  private readonly failures = new Map<string, number>();
+
+  constructor(private readonly link: LinkStore) {}
+
+  /** With no signal everything fails, which says nothing about the work. */
+  note(key: string): void {
+    if (this.link.getState().connection === "online") this.failures.set(key, this.countOf(key) + 1);
+  }
+
+  isStuck(key: string): boolean {
+    return this.countOf(key) >= FAILURES_WHEN_STUCK;
+  }
+
+  /** Work that has failed equally often keeps its order. */
+  leastFailedFirst<Work>(work: readonly Work[], keyOf: (work: Work) => string): Work[] {
+    return work
+      .map((piece) => ({ piece, failures: this.countOf(keyOf(piece)) }))
+      .sort((a, b) => a.failures - b.failures)
+      .map(({ piece }) => piece);
+  }
+
+  clear(): void {
+    this.failures.clear();
+  }
+
+  private countOf(key: string): number {
+    return this.failures.get(key) ?? 0;
+  }
+}
