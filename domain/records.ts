@@ -117,6 +117,13 @@ export type ServiceEntry = OfKind<ToolRecord, "service">;
 export type Note = OfKind<ToolRecord, "note">;
 export type StockChange = OfKind<ToolRecord, "stock">;
 
+export const RECORD_KINDS = [
+  "transfer",
+  "service",
+  "note",
+  "stock",
+] as const satisfies RecordKind[];
+
 export const RECORD_COLLECTIONS = {
   transfer: "transfers",
   service: "serviceEntries",

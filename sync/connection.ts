@@ -1,31 +1,42 @@
 import { reachServer, reconnectNow, watchConnection } from "@/services/connection.service";
 import { stopAll } from "@/services/listen";
+import type { Connection } from "@/stores/link-store";
 
 import { createWorker, logUnexpected, type Worker } from "./worker";
 import type { Workspace } from "./workspace";
 
+/** A break shorter than this, such as a change of connection, is not worth telling the user. */
+const BLIP_MS = 1500;
+
 /** Tracks whether listeners hear the server, and brings them back as soon as there is signal. */
 export function keepConnected({ link, services, owner }: Workspace): Worker {
   const { firebase } = services;
-  const isOffline = (): boolean => link.getState().connection === "offline";
+  let isCutOff = false;
+  let blip: ReturnType<typeof setTimeout> | undefined;
 
   // The radio says nothing when one useless bar becomes three, so the server is asked.
   const probe = createWorker(async () => {
-    if (isOffline()) await reachServer(firebase, owner.companyId);
-    if (isOffline()) await reconnectNow(firebase);
+    if (isCutOff) await reachServer(firebase, owner.companyId);
+    if (isCutOff) await reconnectNow(firebase);
     return "idle";
   });
 
-  const stopWatching = watchConnection(firebase, owner.companyId, (isLive) => {
-    const connection = isLive ? "online" : "offline";
+  function report(connection: Connection): void {
     if (link.getState().connection !== connection) link.setState({ connection });
     probe.wake();
+  }
+
+  const stopWatching = watchConnection(firebase, owner.companyId, (isLive) => {
+    isCutOff = !isLive;
+    clearTimeout(blip);
+    if (isLive) report("online");
+    else blip = setTimeout(() => report("offline"), BLIP_MS);
   });
 
   return {
     wake: () => {
-      if (isOffline()) reconnectNow(firebase).catch(logUnexpected);
+      if (isCutOff) reconnectNow(firebase).catch(logUnexpected);
     },
-    stop: stopAll([stopWatching, probe.stop]),
+    stop: stopAll([stopWatching, probe.stop, () => clearTimeout(blip)]),
   };
 }

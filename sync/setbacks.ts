@@ -6,7 +6,12 @@ const FAILURES_WHEN_STUCK = 3;
 export class Setbacks {
   private readonly failures = new Map<string, number>();
 
-  constructor(private readonly link: LinkStore) {}
+  constructor(private readonly link: LinkStore) {
+    // The last failures before signal was lost were most likely the link's too.
+    link.subscribe((now, before) => {
+      if (now.connection !== before.connection) this.failures.clear();
+    });
+  }
 
   /** With no signal everything fails, which says nothing about the work. */
   note(key: string): void {
@@ -23,10 +28,6 @@ export class Setbacks {
       .map((piece) => ({ piece, failures: this.countOf(keyOf(piece)) }))
       .sort((a, b) => a.failures - b.failures)
       .map(({ piece }) => piece);
-  }
-
-  clear(): void {
-    this.failures.clear();
   }
 
   private countOf(key: string): number {

@@ -1,8 +1,9 @@
 import { z } from "zod";
 
 import { idField, textField } from "@/domain/fields";
+import { MAX_RECORDS_A_CALL } from "@/domain/limits";
 import { newToolSchema, toolDetailsSchema } from "@/domain/new-tool";
-import { recordStateSchema } from "@/domain/records";
+import { RECORD_KINDS, recordStateSchema } from "@/domain/records";
 import { retireReasonSchema, toolSchema } from "@/domain/tool";
 
 import type { Operations } from "./operation";
@@ -31,6 +32,16 @@ export const toolOperations = {
     access: "admin",
     input: z.object({ toolId: idField }),
     output: toolReply,
+  },
+  /** For a phone whose stored records have waited too long for their trigger. */
+  judgeRecords: {
+    access: "member",
+    input: z.object({
+      records: z
+        .array(z.object({ kind: z.enum(RECORD_KINDS), id: idField }))
+        .max(MAX_RECORDS_A_CALL),
+    }),
+    output: z.object({}),
   },
   confirmTransfer: {
     access: "admin",

@@ -15,6 +15,7 @@ import { importHandlers } from "@/functions/import/handlers";
 import { signDownloads, signUploads } from "@/functions/photos/sign-urls";
 import { planHandlers } from "@/functions/plan/handlers";
 import { confirmTransfer, declineTransfer } from "@/functions/records/approvals";
+import { judgeRecords } from "@/functions/records/judge-records";
 import { createCompany } from "@/functions/sign-in/create-company";
 import { requestSignInCode } from "@/functions/sign-in/request-code";
 import { verifySignInCode } from "@/functions/sign-in/verify-code";
@@ -33,6 +34,7 @@ const handlers: HandlersFor<OperationName> = {
   editTool,
   retireTool,
   restoreTool,
+  judgeRecords,
   confirmTransfer,
   declineTransfer,
   signUploads,

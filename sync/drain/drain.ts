@@ -8,6 +8,7 @@ import type { Workspace } from "@/sync/workspace";
 import { PhotoLane } from "./photo-lane";
 import { RecordLane } from "./record-lane";
 import { followVerdicts } from "./verdicts";
+import { watchForSilence } from "./watchdog";
 
 /** Takes finished items out of the queue. Their thumbnails stay, so they still show offline. */
 async function settle(workspace: Workspace, lostPhotos: ReadonlySet<string>): ReturnType<Step> {
@@ -53,6 +54,7 @@ export function startDrain(workspace: Workspace): Worker {
     wake,
     stop: stopAll([
       followVerdicts(workspace),
+      watchForSilence(workspace),
       outbox.store.subscribe((now, before) => {
         if (now.items !== before.items) wake();
         else settling.wake();

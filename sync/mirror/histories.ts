@@ -4,6 +4,7 @@ import { createStore } from "zustand/vanilla";
 import type { Owner } from "@/domain/photo-keys";
 import {
   type CapturedRecord,
+  RECORD_KINDS,
   type RecordKind,
   type ToolRecord,
   toolRecordSchema,
@@ -16,13 +17,12 @@ import { createTurns } from "@/sync/in-turn";
 import type { SyncServices } from "@/sync/sync-services";
 import { logUnexpected } from "@/sync/worker";
 
-const KINDS = ["transfer", "service", "note", "stock"] as const satisfies RecordKind[];
 const KEPT_HISTORIES = 100;
 
 /** A kind is absent until the server has answered for it. */
 export type History = Partial<Record<RecordKind, ToolRecord[]>>;
 
-const historyFile = fileFormat(1, z.partialRecord(z.enum(KINDS), z.array(toolRecordSchema)));
+const historyFile = fileFormat(1, z.partialRecord(z.enum(RECORD_KINDS), z.array(toolRecordSchema)));
 const recentFile = fileFormat(1, z.array(z.string()));
 
 function without(records: ToolRecord[], { id }: CapturedRecord): ToolRecord[] {
@@ -49,7 +49,7 @@ export class Histories {
     void this.queueUp(() => this.open(toolId));
     const { companyId } = this.owner;
     return stopAll(
-      KINDS.map((kind) =>
+      RECORD_KINDS.map((kind) =>
         watchNewestRecords(this.services.firebase, { companyId, toolId, kind, size }, (records) => {
           void this.queueUp(() => this.write(toolId, kind, records));
         }),

@@ -88,9 +88,8 @@ export function keepThumbnails(workspace: Workspace): Stop {
     }),
     outbox.store.subscribe(wakeSoon),
     histories.store.subscribe(wakeSoon),
-    link.subscribe((now, before) => {
-      if (now.connection !== before.connection) setbacks.clear();
-      if (now.connection === "online") wakeSoon();
+    link.subscribe(({ connection }) => {
+      if (connection === "online") wakeSoon();
     }),
     () => clearTimeout(timer),
     worker.stop,
