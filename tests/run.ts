@@ -14,11 +14,14 @@ const jestProjects =
 
 const playwright = (args: string[]) => runCommand("playwright", ["test", ...args]);
 
+/** They run alone, because the emulator can fail a commit while any listener is being cut off. */
+const syncTests = (args: string[]) => jestProjects("sync")([...args, "--runInBand"]);
+
 const SUITES: Record<string, Suite> = {
   domain: { emulators: [], run: jestProjects("domain") },
   rules: { emulators: ["firestore"], run: jestProjects("rules") },
   functions: { emulators: ALL_EMULATORS, run: jestProjects("functions") },
-  sync: { emulators: ALL_EMULATORS, run: jestProjects("sync") },
+  sync: { emulators: ALL_EMULATORS, run: syncTests },
   dev: { emulators: ["auth", "firestore"], run: jestProjects("dev") },
   ios: { emulators: ALL_EMULATORS, run: jestProjects("ios") },
   android: { emulators: ALL_EMULATORS, run: jestProjects("android") },
@@ -27,9 +30,10 @@ const SUITES: Record<string, Suite> = {
   all: {
     emulators: ALL_EMULATORS,
     async run() {
-      const jestPassed = await runCommand("jest", ["--ignoreProjects", "s3"]);
+      const jestPassed = await runCommand("jest", ["--ignoreProjects", "s3", "sync"]);
+      const syncPassed = await syncTests([]);
       const browserPassed = await playwright([]);
-      return jestPassed && browserPassed;
+      return jestPassed && syncPassed && browserPassed;
     },
   },
 };

@@ -86,6 +86,13 @@ export class Link {
     await once(this.events, "answered");
   }
 
+  /** A list that fills with all that the service sends to the device from now on. */
+  recordReplies(service: Service) {
+    const chunks: Buffer[] = [];
+    this.events.on(`reply-from-${service}`, (chunk) => chunks.push(chunk));
+    return chunks;
+  }
+
   throttle(speed: Speed | null) {
     this.up.speed = speed;
     this.down.speed = speed;
@@ -158,6 +165,7 @@ export class Link {
         continue;
       }
       this.bytesReceived[connection.service] += chunk.length;
+      this.events.emit(`reply-from-${connection.service}`, chunk);
       yield chunk;
     }
   }

@@ -1,0 +1,108 @@
+import { findLeftoverWork } from "@/sync/outbox/outbox";
+
+import { aSite, phoneOf, waitUntil } from "./support";
+
+/** Ana's phone, with a transfer that a dead bucket keeps from leaving. */
+async function withUnsentWork() {
+  const site = await aSite();
+  const phone = await phoneOf(site.ana);
+  phone.link.cut("bucket");
+  await phone.transfer(site.drill, site.clinic);
+  return { ...site, phone };
+}
+
+describe("signing out", () => {
+  test("removes the mirror", async () => {
+    const { phone } = await withUnsentWork();
+
+    await phone.signOut();
+
+    expect(phone.disk.find(/mirror/)).toEqual([]);
+  });
+
+  test("keeps unsent work until the same user is back", async () => {
+    const { phone, ana, stored } = await withUnsentWork();
+    await phone.signOut();
+    await phone.goOnline();
+
+    await phone.signIn(ana);
+    await phone.loaded();
+    await phone.drained();
+
+    expect(await stored("transfer")).toMatchObject([{ byMemberId: ana.id }]);
+  });
+});
+
+describe("the phone's next user", () => {
+  test("from another company sees neither the work nor the tools", async () => {
+    const [{ phone }, other] = await Promise.all([withUnsentWork(), aSite()]);
+    await phone.signOut();
+
+    await phone.signIn(other.olga);
+    await phone.loaded();
+
+    expect(phone.queue).toEqual([]);
+    expect(phone.view.tools.map(({ id }) => id)).toEqual([other.drill.id]);
+  });
+
+  test("sends none of the work, even if its upload ends after they sign in", async () => {
+    const { ana, olga, drill, clinic, company } = await aSite();
+    const phone = await phoneOf(ana);
+    phone.link.hang("bucket");
+    await phone.addTool();
+    await waitUntil("the upload starts", () => phone.app.calls.some(({ name }) => name === "put"));
+    await phone.signOut();
+    await phone.signIn(olga);
+    await phone.loaded();
+
+    await phone.goOnline();
+    await phone.transfer(drill, clinic);
+    await phone.drained();
+
+    const [anasOutbox] = await findLeftoverWork(phone.session.services, ana.id);
+    expect(anasOutbox.queue.items).toMatchObject([{ progress: { stage: "waiting" } }]);
+    expect(await company.list("tools")).toHaveLength(1);
+  });
+});
+
+describe("a removed member", () => {
+  test("loses the mirror", async () => {
+    const { phone, ana, remove } = await withUnsentWork();
+
+    await remove(ana);
+    await phone.reaches("noCompany");
+
+    expect(phone.disk.find(/mirror/)).toEqual([]);
+  });
+
+  test("loses it at the next start if the app was killed first", async () => {
+    const { phone, ana, remove } = await withUnsentWork();
+    phone.killAt(({ name }) => name === "removeFolder");
+    await remove(ana);
+    await phone.killed();
+    phone.goOffline();
+
+    await phone.restart();
+
+    expect(phone.disk.find(/mirror/)).toEqual([]);
+  });
+
+  test("keeps unsent work, with its photo", async () => {
+    const { phone, ana, remove } = await withUnsentWork();
+
+    await remove(ana);
+    await phone.reaches("noCompany");
+
+    const [outbox] = await findLeftoverWork(phone.session.services, ana.id);
+    const [key] = outbox.queue.items[0].record.photoKeys;
+    expect(await outbox.photos.uriOf(key)).not.toBeNull();
+  });
+});
+
+test("erasing an account leaves no file", async () => {
+  const { phone, ana } = await withUnsentWork();
+
+  await phone.session.erase(ana.id);
+
+  expect(phone.disk.find(/./)).toEqual([]);
+});
