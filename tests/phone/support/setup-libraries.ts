@@ -1,6 +1,7 @@
 import "react-native-gesture-handler/jestSetup";
 
 import { plainNode } from "./plain-node";
+import "./server-transactions";
 
 /** Tests arrange data with these. They must not be resolved or compiled as a phone's code is. */
 const SERVER_LIBRARIES = [
