@@ -34,7 +34,7 @@ export type StackParams = {
   PendingSync: undefined;
   Approvals: undefined;
   Member: { memberId: string };
-  Invite: undefined;
+  Invite: { removedMemberId?: string } | undefined;
   Project: { projectId: string };
   ProjectForm: { projectId?: string } | undefined;
   Import: undefined;

@@ -35,6 +35,8 @@ export interface Device {
   DateField: ComponentType<DateFieldProps>;
   /** The share sheet on a phone, a download in a browser. */
   shareCsv: (file: SharedFile) => Promise<void>;
+  /** Offers a message to the system's share sheet. */
+  shareText: ((text: string) => Promise<unknown>) | null;
   /** Resolves with null if the user backs out. */
   pickContact: (() => Promise<PickedContact | null>) | null;
   /** Opens the app's page in the system's settings, where a permission can be given. */

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import type { Tool } from "./tool";
+
 export const categorySchema = z.object({
   id: z.string(),
   companyId: z.string(),
@@ -16,3 +18,13 @@ export const STARTER_CATEGORIES = [
   "Ladders",
   "Power and air",
 ];
+
+/** Tools that are not retired, by their category's id. */
+export function countByCategory(tools: readonly Tool[]): ReadonlyMap<string, number> {
+  const counts = new Map<string, number>();
+  for (const { categoryId, status } of tools) {
+    if (categoryId === null || status === "retired") continue;
+    counts.set(categoryId, (counts.get(categoryId) ?? 0) + 1);
+  }
+  return counts;
+}

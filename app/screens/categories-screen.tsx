@@ -1,7 +1,90 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
+import { CategoryRow } from "@/components/categories/category-row";
+import { DeleteCategorySheet } from "@/components/categories/delete-category-sheet";
+import { NameSheet } from "@/components/settings/name-sheet";
+import { NeedsSignal } from "@/components/sync/needs-signal";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
+import { ScreenList } from "@/components/ui/screen-list";
+import { Text } from "@/components/ui/text";
+import { type Category, countByCategory } from "@/domain/category";
+import { useCall } from "@/hooks/use-call";
+import { useCompanyView } from "@/hooks/use-company-view";
+import { useWorkspace } from "@/hooks/use-workspace";
+
+type CategorySheet = "name" | "delete";
 
 export function CategoriesScreen(): ReactElement {
-  return <Screen title="Categories">{null}</Screen>;
+  const call = useCall();
+  const { services } = useWorkspace();
+  const categories = useCompanyView((view) => view.categories);
+  const tools = useCompanyView((view) => view.tools);
+  const [sheet, setSheet] = useState<CategorySheet | null>(null);
+  const [chosen, setChosen] = useState({ id: "", name: "" });
+  const counts = countByCategory(tools);
+
+  function open(next: CategorySheet, category: Pick<Category, "id" | "name">): void {
+    setChosen(category);
+    setSheet(next);
+  }
+
+  return (
+    <Screen
+      title="Categories"
+      body="list"
+      footer={
+        <Button
+          label="Add category"
+          icon="add"
+          onPress={() => open("name", { id: services.newId(), name: "" })}
+        />
+      }
+    >
+      <ScreenList
+        data={[...categories.values()].sort((a, b) => a.name.localeCompare(b.name))}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <CategoryRow
+            category={item}
+            toolCount={counts.get(item.id) ?? 0}
+            onRename={() => open("name", item)}
+            onDelete={() => open("delete", item)}
+          />
+        )}
+        ListHeaderComponent={
+          <>
+            <NeedsSignal text="Changing categories needs a connection." />
+            {categories.size > 0 && (
+              <Text variant="label" tone="muted">
+                Tap a category to rename it.
+              </Text>
+            )}
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            illustration="tools"
+            title="No categories"
+            text="Add a few, such as Drills or Ladders, so the crew can narrow the inventory."
+          />
+        }
+      />
+      <NameSheet
+        visible={sheet === "name"}
+        title={chosen.name ? "Rename category" : "New category"}
+        label="Category name"
+        name={chosen.name}
+        onSave={(name) => call("saveCategory", { categoryId: chosen.id, name })}
+        onClose={() => setSheet(null)}
+      />
+      <DeleteCategorySheet
+        visible={sheet === "delete"}
+        category={chosen}
+        toolCount={counts.get(chosen.id) ?? 0}
+        onClose={() => setSheet(null)}
+      />
+    </Screen>
+  );
 }

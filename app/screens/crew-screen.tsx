@@ -1,7 +1,87 @@
-import type { ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
 
+import { CrewNotices } from "@/components/crew/crew-notices";
+import { MemberRow } from "@/components/crew/member-row";
+import { HoldersHero } from "@/components/holders/holders-hero";
+import { NoMatches } from "@/components/holders/no-matches";
+import { SyncBanner } from "@/components/sync/sync-banner";
+import { EmptyState } from "@/components/ui/empty-state";
+import { FloatingButton } from "@/components/ui/floating-button";
 import { Screen } from "@/components/ui/screen";
+import { ScreenList } from "@/components/ui/screen-list";
+import { SearchBox } from "@/components/ui/search-box";
+import { activeOf, inCrewOrder } from "@/domain/crew";
+import { countHeldBy } from "@/domain/holdings";
+import { isAdmin } from "@/domain/permissions";
+import { mentions } from "@/domain/tool-search/mentions";
+import { useDirectory, useMe } from "@/hooks/use-company-view";
+import { useHoldings } from "@/hooks/use-holdings";
 
 export function CrewScreen(): ReactElement {
-  return <Screen title="Crew">{null}</Screen>;
+  const navigation = useNavigation();
+  const me = useMe();
+  const { members } = useDirectory();
+  const holdings = useHoldings("member");
+  const [search, setSearch] = useState("");
+
+  const crew = inCrewOrder(activeOf(members.values()), me.id);
+  const adminCount = crew.filter(isAdmin).length;
+  const isAlone = crew.length === 1;
+
+  return (
+    <Screen
+      hero
+      body="list"
+      width="grid"
+      floating={
+        isAdmin(me) && (
+          <FloatingButton
+            label="Invite"
+            icon="person-add"
+            variant="primary"
+            onPress={() => navigation.navigate("Invite")}
+          />
+        )
+      }
+    >
+      <ScreenList
+        data={crew.filter(({ name }) => mentions(name, search))}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <MemberRow member={item} tools={holdings.get(item.id) ?? []} />}
+        ListHeaderComponent={
+          <>
+            <HoldersHero
+              title="Crew"
+              counts={[
+                { label: isAlone ? "Person" : "People", value: crew.length },
+                { label: adminCount === 1 ? "Admin" : "Admins", value: adminCount },
+                { label: "Tools held", value: countHeldBy(crew, holdings) },
+              ]}
+            />
+            <SyncBanner />
+            {isAdmin(me) && <CrewNotices holdings={holdings} />}
+            {!isAlone && (
+              <SearchBox
+                label="Search crew"
+                placeholder="Search by name"
+                value={search}
+                onChangeText={setSearch}
+              />
+            )}
+          </>
+        }
+        ListEmptyComponent={<NoMatches onClear={() => setSearch("")} />}
+        ListFooterComponent={
+          isAlone ? (
+            <EmptyState
+              illustration="crew"
+              title="Just you so far"
+              text="Invite your crew, so they can find tools and hand them over from their own phones."
+            />
+          ) : null
+        }
+      />
+    </Screen>
+  );
 }

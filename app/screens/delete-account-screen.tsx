@@ -1,7 +1,58 @@
-import type { ReactElement } from "react";
+import { type ReactElement, use, useState } from "react";
 
+import { MemberDeletion } from "@/components/account/member-deletion";
+import { UserDeletion } from "@/components/account/user-deletion";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Screen } from "@/components/ui/screen";
+import { useToast } from "@/components/ui/toast";
+import { LONG_CALL } from "@/domain/operations/company";
+import { useAction } from "@/hooks/use-action";
+import { useCall } from "@/hooks/use-call";
+import { useLeaveScreen } from "@/hooks/use-leave-screen";
+import { useSession, useUser } from "@/hooks/use-session";
+import { WorkspaceContext } from "@/hooks/use-workspace";
 
+/** The user loses their company part-way through, so the sheet lives here, above either body. */
 export function DeleteAccountScreen(): ReactElement {
-  return <Screen title="Delete account">{null}</Screen>;
+  const call = useCall();
+  const toast = useToast();
+  const session = useSession();
+  const userId = useUser()?.id;
+  const leave = useLeaveScreen();
+  const isInCompany = use(WorkspaceContext) !== null;
+  const [isAsking, setAsking] = useState(false);
+  const [companyName, setCompanyName] = useState<string | null>(null);
+
+  const deletion = useAction(async () => {
+    await call("deleteAccount", { companyName }, LONG_CALL);
+    if (userId) await session.erase(userId);
+    toast("Your account is deleted");
+  });
+
+  function ask(typedCompanyName: string | null): void {
+    setCompanyName(typedCompanyName);
+    setAsking(true);
+  }
+
+  return (
+    <Screen title="Delete account" onBack={leave}>
+      {isInCompany ? (
+        <MemberDeletion onDelete={ask} />
+      ) : (
+        <UserDeletion onDelete={() => ask(null)} />
+      )}
+      <ConfirmSheet
+        visible={isAsking}
+        title={companyName ? "Delete your account and the company?" : "Delete your account?"}
+        message="This can't be undone."
+        confirmLabel="Delete for good"
+        destructive
+        loading={deletion.isRunning}
+        error={deletion.problem?.message}
+        onConfirm={() => void deletion.run()}
+        onClose={() => setAsking(false)}
+        onClosed={deletion.clearProblem}
+      />
+    </Screen>
+  );
 }

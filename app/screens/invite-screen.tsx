@@ -1,7 +1,36 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
+import type { ScreenProps } from "@/app/routes";
+import { InviteForm } from "@/components/invites/invite-form";
+import { SentInviteCard } from "@/components/invites/sent-invite-card";
+import { WaitingInvites } from "@/components/invites/waiting-invites";
+import { NeedsSignal } from "@/components/sync/needs-signal";
+import { Banner } from "@/components/ui/banner";
 import { Screen } from "@/components/ui/screen";
+import type { OutputOf } from "@/domain/operations";
+import { useDirectory } from "@/hooks/use-company-view";
+import { useInvites } from "@/hooks/use-invites";
 
-export function InviteScreen(): ReactElement {
-  return <Screen title="Invite">{null}</Screen>;
+export function InviteScreen({ route, navigation }: ScreenProps<"Invite">): ReactElement {
+  const invites = useInvites();
+  const returning = useDirectory().members.get(route.params?.removedMemberId ?? "");
+  const [sent, setSent] = useState<OutputOf<"sendInvite"> | null>(null);
+
+  return (
+    <Screen title="Invite crew">
+      <NeedsSignal text="Invites need a connection." />
+      {invites.areSeatsFull && (
+        <Banner
+          tone="amber"
+          icon="event-seat"
+          title="Every seat is taken"
+          text="Invites stay good, but nobody can join until you add a seat in Plan."
+          onPress={() => navigation.navigate("Plan")}
+        />
+      )}
+      <InviteForm email={returning?.email ?? ""} onSent={setSent} />
+      {sent && <SentInviteCard key={sent.code} {...sent} />}
+      <WaitingInvites {...invites} onChanged={() => setSent(null)} />
+    </Screen>
+  );
 }

@@ -1,7 +1,31 @@
 import type { ReactElement } from "react";
 
-import { Screen } from "@/components/ui/screen";
+import type { ScreenProps } from "@/app/routes";
+import { MemberCard } from "@/components/crew/member-card";
+import { MissingHolder } from "@/components/holders/missing-holder";
+import { HolderTools } from "@/components/inventory/holder-tools";
+import { SyncBanner } from "@/components/sync/sync-banner";
+import { useCompanyView } from "@/hooks/use-company-view";
 
-export function MemberScreen(): ReactElement {
-  return <Screen title="Member">{null}</Screen>;
+export function MemberScreen({ route }: ScreenProps<"Member">): ReactElement {
+  const member = useCompanyView((view) => view.members.get(route.params.memberId));
+  if (!member) return <MissingHolder title="Crew member" />;
+
+  return (
+    <HolderTools
+      title="Crew member"
+      holder={{ type: "member", id: member.id }}
+      header={
+        <>
+          <SyncBanner />
+          <MemberCard member={member} />
+        </>
+      }
+      emptyText={
+        member.active
+          ? "Tools show up here as they are handed over."
+          : "Nothing is left to collect."
+      }
+    />
+  );
 }

@@ -1,7 +1,19 @@
 import type { ReactElement } from "react";
 
-import { Screen } from "@/components/ui/screen";
+import type { ScreenProps } from "@/app/routes";
+import { MissingHolder } from "@/components/holders/missing-holder";
+import { ProjectForm } from "@/components/projects/project-form";
+import { useDirectory } from "@/hooks/use-company-view";
 
-export function ProjectFormScreen(): ReactElement {
-  return <Screen title="Project form">{null}</Screen>;
+export function ProjectFormScreen({ route }: ScreenProps<"ProjectForm">): ReactElement {
+  const { projects } = useDirectory();
+  const projectId = route.params?.projectId;
+  if (!projectId) return <ProjectForm project={null} />;
+
+  const project = projects.get(projectId);
+  return project ? (
+    <ProjectForm key={project.id} project={project} />
+  ) : (
+    <MissingHolder title="Project" />
+  );
 }

@@ -1,7 +1,33 @@
 import type { ReactElement } from "react";
 
-import { Screen } from "@/components/ui/screen";
+import type { ScreenProps } from "@/app/routes";
+import { MissingHolder } from "@/components/holders/missing-holder";
+import { HolderTools } from "@/components/inventory/holder-tools";
+import { ProjectCard } from "@/components/projects/project-card";
+import { SyncBanner } from "@/components/sync/sync-banner";
+import { syncedId } from "@/domain/unsynced";
+import { useDirectory } from "@/hooks/use-company-view";
 
-export function ProjectScreen(): ReactElement {
-  return <Screen title="Project">{null}</Screen>;
+export function ProjectScreen({ route }: ScreenProps<"Project">): ReactElement {
+  const { projects } = useDirectory();
+  const project = projects.get(syncedId(route.params.projectId, projects));
+  if (!project) return <MissingHolder title="Project" />;
+
+  return (
+    <HolderTools
+      title="Project"
+      holder={{ type: "project", id: project.id }}
+      header={
+        <>
+          <SyncBanner />
+          <ProjectCard project={project} />
+        </>
+      }
+      emptyText={
+        project.status === "active"
+          ? "Tools show up here as they are sent to this project."
+          : "Nothing was left behind."
+      }
+    />
+  );
 }

@@ -1,7 +1,102 @@
-import type { ReactElement } from "react";
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
 
+import { HoldersHero } from "@/components/holders/holders-hero";
+import { NoMatches } from "@/components/holders/no-matches";
+import { NoProjects } from "@/components/projects/no-projects";
+import { ProjectRow } from "@/components/projects/project-row";
+import { SyncBanner } from "@/components/sync/sync-banner";
+import { Banner } from "@/components/ui/banner";
+import { FloatingButton } from "@/components/ui/floating-button";
 import { Screen } from "@/components/ui/screen";
+import { ScreenList } from "@/components/ui/screen-list";
+import { SearchBox } from "@/components/ui/search-box";
+import { SegmentedTabs } from "@/components/ui/segmented-tabs";
+import { countHeldBy } from "@/domain/holdings";
+import { isAdmin } from "@/domain/permissions";
+import type { Project } from "@/domain/project";
+import { mentions } from "@/domain/tool-search/mentions";
+import { formatCount } from "@/domain/wording";
+import { useDirectory, useMe } from "@/hooks/use-company-view";
+import { useHoldings } from "@/hooks/use-holdings";
+
+const TABS = [
+  { value: "active", label: "Active" },
+  { value: "archived", label: "Archived" },
+] as const;
 
 export function ProjectsScreen(): ReactElement {
-  return <Screen title="Projects">{null}</Screen>;
+  const navigation = useNavigation();
+  const me = useMe();
+  const { projects } = useDirectory();
+  const holdings = useHoldings("project");
+  const [search, setSearch] = useState("");
+  const [tab, setTab] = useState<Project["status"]>("active");
+
+  const byName = [...projects.values()].sort((a, b) => a.name.localeCompare(b.name));
+  const active = byName.filter(({ status }) => status === "active");
+  const archived = byName.filter(({ status }) => status === "archived");
+  const listed = tab === "archived" && archived.length > 0 ? archived : active;
+  const strandedCount = countHeldBy(archived, holdings);
+
+  function addProject(): void {
+    setTab("active");
+    setSearch("");
+    navigation.navigate("ProjectForm");
+  }
+
+  return (
+    <Screen
+      hero
+      body="list"
+      width="grid"
+      floating={
+        <FloatingButton label="New project" icon="add" variant="primary" onPress={addProject} />
+      }
+    >
+      <ScreenList
+        data={listed.filter(({ name, address }) => mentions(`${name} ${address ?? ""}`, search))}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <ProjectRow project={item} tools={holdings.get(item.id) ?? []} />}
+        ListHeaderComponent={
+          <>
+            <HoldersHero
+              title="Projects"
+              counts={[
+                { label: "Active", value: active.length },
+                { label: "Archived", value: archived.length },
+                { label: "Tools on site", value: countHeldBy(active, holdings) },
+              ]}
+            />
+            <SyncBanner />
+            {isAdmin(me) && strandedCount > 0 && (
+              <Banner
+                tone="amber"
+                icon="inventory-2"
+                title={`${formatCount(strandedCount, "tool needs", "tools need")} a holder`}
+                text="Left at an archived project."
+                onPress={() => setTab("archived")}
+              />
+            )}
+            {projects.size > 1 && (
+              <SearchBox
+                label="Search projects"
+                placeholder="Name or address"
+                value={search}
+                onChangeText={setSearch}
+              />
+            )}
+            {archived.length > 0 && <SegmentedTabs options={TABS} value={tab} onChange={setTab} />}
+          </>
+        }
+        ListEmptyComponent={
+          listed.length > 0 ? (
+            <NoMatches onClear={() => setSearch("")} />
+          ) : (
+            <NoProjects hasArchived={archived.length > 0} />
+          )
+        }
+      />
+    </Screen>
+  );
 }

@@ -1,7 +1,36 @@
+import Constants from "expo-constants";
 import type { ReactElement } from "react";
 
+import { AccountRows } from "@/components/settings/account-rows";
+import { CompanyRows } from "@/components/settings/company-rows";
+import { HelpRows } from "@/components/settings/help-rows";
+import { ProfileCard } from "@/components/settings/profile-card";
+import { SyncRow } from "@/components/settings/sync-row";
+import { NeedsSignal } from "@/components/sync/needs-signal";
 import { Screen } from "@/components/ui/screen";
+import { Section } from "@/components/ui/section";
+import { Text } from "@/components/ui/text";
 
 export function SettingsScreen(): ReactElement {
-  return <Screen title="Settings">{null}</Screen>;
+  return (
+    <Screen title="Settings">
+      <NeedsSignal text="Changing a setting needs a connection." />
+      <ProfileCard />
+      <Section label="Company">
+        <CompanyRows />
+      </Section>
+      <Section label="This device">
+        <SyncRow />
+      </Section>
+      <Section label="Help">
+        <HelpRows />
+      </Section>
+      <Section label="Account">
+        <AccountRows />
+      </Section>
+      <Text variant="caption" tone="muted" align="center">
+        Toolhand {Constants.expoConfig?.version}
+      </Text>
+    </Screen>
+  );
 }

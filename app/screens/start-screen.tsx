@@ -1,26 +1,71 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { CreateCompanyForm } from "@/components/start/create-company-form";
+import { InviteCheck } from "@/components/start/invite-check";
+import { InviteOffers } from "@/components/start/invite-offers";
+import { LeftoverBanner } from "@/components/start/leftover-banner";
+import { StartLinks } from "@/components/start/start-links";
 import { AuthLayout } from "@/components/ui/auth-layout";
 import { Button } from "@/components/ui/button";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { FREE_TOOL_LIMIT } from "@/domain/limits";
-import { useSession } from "@/hooks/use-session";
+import { useCall } from "@/hooks/use-call";
+import { useReopenInvite } from "@/hooks/use-kept-invite";
+import { useLookup } from "@/hooks/use-lookup";
 
 export function StartScreen(): ReactElement {
-  const session = useSession();
+  const call = useCall();
+  const invites = useLookup(() => call("listOwnInvites", {}));
+  const [wantsOwnCompany, setWantsOwnCompany] = useState(false);
+  const offers = invites.answer?.offers ?? [];
+  useReopenInvite();
+
+  function checkAgain(): void {
+    setWantsOwnCompany(false);
+    invites.askAgain();
+  }
+
+  if (invites.isFirstAsk) {
+    return (
+      <AuthLayout title="Welcome" footer={<StartLinks />}>
+        <SkeletonRows count={2} label="Looking for invites" />
+      </AuthLayout>
+    );
+  }
+  if (offers.length > 0 && !wantsOwnCompany) {
+    return (
+      <AuthLayout
+        title="You're invited"
+        subtitle="Join your crew to see its tools and hand them over."
+        footer={<StartLinks />}
+      >
+        <LeftoverBanner />
+        <InviteOffers offers={offers} />
+        <Button
+          label="Create a company instead"
+          variant="link"
+          size="medium"
+          onPress={() => setWantsOwnCompany(true)}
+        />
+      </AuthLayout>
+    );
+  }
   return (
     <AuthLayout
       title="Set up your company"
       subtitle={`Free for up to ${FREE_TOOL_LIMIT} tools, with all your crew and projects.`}
       footer={
-        <Button
-          label="Sign out"
-          variant="link"
-          size="medium"
-          onPress={() => void session.signOut()}
-        />
+        <>
+          <InviteCheck
+            isChecking={invites.isAsking}
+            problem={invites.problem}
+            onCheck={checkAgain}
+          />
+          <StartLinks />
+        </>
       }
     >
+      <LeftoverBanner />
       <CreateCompanyForm />
     </AuthLayout>
   );

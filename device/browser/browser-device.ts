@@ -15,6 +15,7 @@ export const browserDevice: Device = {
   sessionPersistence: indexedDBLocalPersistence,
   DateField,
   shareCsv: downloadCsv,
+  shareText: null,
   pickContact: null,
   openSettings: null,
   readPlate: null,

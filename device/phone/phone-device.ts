@@ -1,4 +1,4 @@
-import { Linking } from "react-native";
+import { Linking, Share } from "react-native";
 
 import type { Device } from "@/device/device";
 
@@ -19,6 +19,7 @@ export const phoneDevice: Device = {
   sessionPersistence: securePersistence,
   DateField,
   shareCsv,
+  shareText: (message) => Share.share({ message }),
   pickContact,
   openSettings: () => Linking.openSettings(),
   readPlate,

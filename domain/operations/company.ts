@@ -8,6 +8,7 @@ import {
   optionalNameField,
 } from "@/domain/fields";
 import { inviteOfferSchema } from "@/domain/invite";
+import { MAX_CODE_LENGTH } from "@/domain/limits";
 import { roleSchema } from "@/domain/member";
 import { projectSchema } from "@/domain/project";
 import { isUnsynced } from "@/domain/unsynced";
@@ -17,10 +18,14 @@ import { nothing, type Operations } from "./operation";
 /** The form makes the id of something new, so saving twice saves it once. */
 const savedIdField = idField.refine((id) => !isUnsynced(id), "Wait until this has synced.");
 
-const inviteCode = z.object({ code: idField });
+/** Any text, so that a mangled link is "not found" like any other unknown one. */
+const inviteCode = z.object({ code: z.string().max(MAX_CODE_LENGTH, "That link is too long.") });
 
 /** The most that a function may run. Clearing out thousands of tools can need it. */
 export const LONG_CALL = { deadlineMs: 300_000 };
+
+/** Longer than the server waits for mail, so that a mail outage is reported as one. */
+export const INVITE_CALL = { deadlineMs: 30_000 };
 
 export const companyOperations = {
   /** Also resends: an address has one waiting invite, whose link stays the same. */
@@ -29,7 +34,7 @@ export const companyOperations = {
     input: z.object({ email: emailField }),
     output: z.object({ code: z.string(), email: z.string(), isMailed: z.boolean() }),
   },
-  revokeInvite: { access: "admin", input: inviteCode, output: nothing },
+  revokeInvite: { access: "admin", input: z.object({ code: idField }), output: nothing },
   previewInvite: { access: "anyone", input: inviteCode, output: inviteOfferSchema },
   /** A preview that also refuses an invite that the caller could not use. */
   checkInvite: { access: "signedIn", input: inviteCode, output: inviteOfferSchema },

@@ -9,7 +9,10 @@ import { readCompany } from "@/functions/shared/tool-limit";
 
 const REFUSALS: Record<Exclude<InviteState, "open">, [ProblemCode, string]> = {
   expired: ["expired", "This invite has expired. Ask the office to send it again."],
-  used: ["invite-used", "This invite has been used. If you still need one, ask the office."],
+  used: [
+    "invite-used",
+    "An invite works once. If you are on the crew, just sign in. If not, ask the office for a new one.",
+  ],
   revoked: ["invite-revoked", "The office has withdrawn this invite. Ask them for a new one."],
 };
 

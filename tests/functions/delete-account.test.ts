@@ -1,14 +1,8 @@
 import { usersIn } from "@/functions/collections";
 import { addressDocument, findOrMakeUser } from "@/functions/sign-in/accounts";
 import { signInStateOf } from "@/functions/sign-in/sign-in-state";
-import {
-  countOutcomes,
-  makeUser,
-  outcomeOf,
-  QUIET_PROJECT,
-  testBackend,
-} from "@/tests/support/backend";
-import { makeCompany } from "@/tests/support/company";
+import { countOutcomes, outcomeOf, QUIET_PROJECT, testBackend } from "@/tests/support/backend";
+import { makeCompany, makeUser } from "@/tests/support/company";
 import { makeInvitee } from "@/tests/support/invites";
 
 let backend, company;

@@ -4,14 +4,13 @@ import { INVITE_LIFETIME_MS, MAX_INVITES_A_DAY } from "@/domain/limits";
 import { createSmtpMailer } from "@/functions/smtp-mailer";
 import {
   countOutcomes,
-  makeUser,
   outcomeOf,
   QUIET_PROJECT,
   testBackend,
   times,
   uniqueId,
 } from "@/tests/support/backend";
-import { makeCompany } from "@/tests/support/company";
+import { makeCompany, makeUser } from "@/tests/support/company";
 import { listInvites, makeInvitee } from "@/tests/support/invites";
 import { inboxOf } from "@/tests/support/stack";
 

@@ -2,13 +2,12 @@ import { INVITE_LIFETIME_MS } from "@/domain/limits";
 import { usersIn } from "@/functions/collections";
 import {
   countOutcomes,
-  makeUser,
   outcomeOf,
   QUIET_PROJECT,
   testBackend,
   times,
 } from "@/tests/support/backend";
-import { makeCompany } from "@/tests/support/company";
+import { makeCompany, makeUser } from "@/tests/support/company";
 import { giveSeats, listInvites, makeInvitee } from "@/tests/support/invites";
 
 let backend, company, sam;

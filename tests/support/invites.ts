@@ -1,7 +1,7 @@
 import { invitesOf } from "@/functions/invites/invites";
 import { subscriptionOf } from "@/functions/shared/seats";
 
-import { makeUser } from "./backend";
+import { makeUser } from "./company";
 
 /** Someone with an account and no company, and the code of the company's invite to them. */
 export async function makeInvitee(backend, company) {

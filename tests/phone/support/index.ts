@@ -3,6 +3,7 @@ export { act, fireEvent, screen, waitFor, within } from "@testing-library/react-
 export { fillIn, pressAndroidBack, tap } from "./actions";
 export { setAppState } from "./native/app-state";
 export { camera } from "./native/camera";
+export { clipboard } from "./native/clipboard";
 export { contacts } from "./native/contacts";
 export { datePicker } from "./native/date-picker";
 export { disk } from "./native/disk";

@@ -4,6 +4,7 @@
  */
 const NATIVE_MODULES: Record<string, string> = {
   ExpoCamera: "./native/scanner",
+  ExpoClipboard: "./native/clipboard",
   ExpoContactsNext: "./native/contacts",
   ExpoCrypto: "./native/crypto",
   ExpoDocumentPicker: "./native/document-picker",

@@ -1,0 +1,90 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { NeedsSignal } from "@/components/sync/needs-signal";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListRow } from "@/components/ui/list-row";
+import { departureOf } from "@/domain/account-deletion";
+import { isAdmin } from "@/domain/permissions";
+import { formatCount } from "@/domain/wording";
+import { useCompany, useDirectory, useMe } from "@/hooks/use-company-view";
+import { useHoldings } from "@/hooks/use-holdings";
+import { useUnsentCount } from "@/hooks/use-unsent-count";
+
+import { CloseCompanyForm } from "./close-company-form";
+import { DeletionEffects, HistoryStaysRow } from "./deletion-effects";
+
+interface MemberDeletionProps {
+  /** Gets the company's name as typed, if the company goes too. */
+  onDelete: (companyName: string | null) => void;
+}
+
+export function MemberDeletion({ onDelete }: MemberDeletionProps): ReactElement {
+  const navigation = useNavigation();
+  const me = useMe();
+  const company = useCompany();
+  const { members } = useDirectory();
+  const unsentCount = useUnsentCount();
+  const heldCount = useHoldings("member").get(me.id)?.length ?? 0;
+  const departure = departureOf(me.id, members.values());
+  const closesCompany = departure === "closesCompany";
+
+  if (departure === "mustNameAdmin") {
+    return (
+      <EmptyState
+        illustration="crew"
+        title="Name another admin first"
+        text="You are the company's only admin. Pick someone in Crew and change their role, then come back."
+      >
+        <Button
+          label="Go to Crew"
+          onPress={() => navigation.navigate("Tabs", { screen: "Crew" }, { pop: true })}
+        />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <NeedsSignal text="Deleting your account needs a connection." />
+      {isAdmin(me) && company.plan === "pro" && (
+        <Banner
+          tone="amber"
+          icon="payments"
+          title="Pro is still running"
+          text="Deleting your account doesn't stop its charges. If you pay for it, cancel it first where you bought it."
+        />
+      )}
+      <DeletionEffects
+        unsentCount={unsentCount}
+        onSeeUnsent={() => navigation.navigate("PendingSync")}
+      >
+        {closesCompany ? (
+          <ListRow
+            icon="domain-disabled"
+            tone="red"
+            title="The company is erased too"
+            subtitle={`You are its only member. Its ${formatCount(company.activeToolCount, "tool")}, projects, history and photos all go.`}
+          />
+        ) : (
+          <HistoryStaysRow />
+        )}
+        {!closesCompany && heldCount > 0 && (
+          <ListRow
+            icon="handyman"
+            tone="amber"
+            title={`You still hold ${formatCount(heldCount, "tool")}`}
+            subtitle="What you don't hand over is flagged for the office."
+            onPress={() => navigation.navigate("Member", { memberId: me.id })}
+          />
+        )}
+      </DeletionEffects>
+      {closesCompany ? (
+        <CloseCompanyForm company={company} onDelete={onDelete} />
+      ) : (
+        <Button label="Delete my account" variant="danger" onPress={() => onDelete(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { type ReactElement, use } from "react";
+
+import { Banner } from "@/components/ui/banner";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import type { SheetProps } from "@/components/ui/sheet";
+import { formatCount } from "@/domain/wording";
+import { useAction } from "@/hooks/use-action";
+import { useSession } from "@/hooks/use-session";
+import { useUnsentCount } from "@/hooks/use-unsent-count";
+import { WorkspaceContext } from "@/hooks/use-workspace";
+
+export function SignOutSheet(sheet: Pick<SheetProps, "visible" | "onClose">): ReactElement {
+  const session = useSession();
+  const isInCompany = use(WorkspaceContext) !== null;
+  const signOut = useAction(() => session.signOut());
+  return (
+    <ConfirmSheet
+      {...sheet}
+      title="Sign out?"
+      message="To get back in you will need signal and a new code from your email."
+      confirmLabel="Sign out now"
+      destructive
+      loading={signOut.isRunning}
+      error={signOut.problem?.message}
+      onConfirm={() => void signOut.run()}
+    >
+      {isInCompany && <UnsentWarning />}
+    </ConfirmSheet>
+  );
+}
+
+function UnsentWarning(): ReactElement | null {
+  const count = useUnsentCount();
+  if (count === 0) return null;
+  return (
+    <Banner
+      tone="amber"
+      icon="cloud-upload"
+      title={`${formatCount(count, "item")} not sent yet`}
+      text="Unsent work stays on this device. The office won't see it until you sign in here again."
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/ui/button";
+import { useLeftoverCount } from "@/hooks/use-leftover-work";
+
+import { DeletionEffects, HistoryStaysRow } from "./deletion-effects";
+
+/** For someone who is in no company. */
+export function UserDeletion({ onDelete }: { onDelete: () => void }): ReactElement {
+  const navigation = useNavigation();
+  const unsentCount = useLeftoverCount();
+  return (
+    <>
+      <DeletionEffects
+        unsentCount={unsentCount}
+        onSeeUnsent={() => navigation.navigate("LeftoverWork")}
+      >
+        <HistoryStaysRow />
+      </DeletionEffects>
+      <Button label="Delete my account" variant="danger" onPress={onDelete} />
+    </>
+  );
+}

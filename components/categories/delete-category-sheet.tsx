@@ -1,0 +1,50 @@
+import type { ReactElement } from "react";
+
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { useToast } from "@/components/ui/toast";
+import type { Category } from "@/domain/category";
+import { LONG_CALL } from "@/domain/operations/company";
+import { formatCount } from "@/domain/wording";
+import { useAction } from "@/hooks/use-action";
+import { useCall } from "@/hooks/use-call";
+
+interface DeleteCategorySheetProps {
+  visible: boolean;
+  category: Pick<Category, "id" | "name">;
+  toolCount: number;
+  onClose: () => void;
+}
+
+export function DeleteCategorySheet({
+  visible,
+  category,
+  toolCount,
+  onClose,
+}: DeleteCategorySheetProps): ReactElement {
+  const call = useCall();
+  const toast = useToast();
+  const remove = useAction(async () => {
+    await call("deleteCategory", { categoryId: category.id }, LONG_CALL);
+    onClose();
+    toast("Category deleted");
+  });
+
+  return (
+    <ConfirmSheet
+      visible={visible}
+      title={`Delete ${category.name}?`}
+      message={
+        toolCount === 0
+          ? "No tools are in it."
+          : `Its ${formatCount(toolCount, "tool")} will stay in the inventory, with no category.`
+      }
+      confirmLabel="Delete category"
+      destructive
+      loading={remove.isRunning}
+      error={remove.problem?.message}
+      onConfirm={() => void remove.run()}
+      onClose={onClose}
+      onClosed={remove.clearProblem}
+    />
+  );
+}

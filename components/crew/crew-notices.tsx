@@ -1,0 +1,57 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Banner } from "@/components/ui/banner";
+import type { Tool } from "@/domain/tool";
+import { formatCount } from "@/domain/wording";
+import { useDirectory } from "@/hooks/use-company-view";
+import { useInvites } from "@/hooks/use-invites";
+
+interface CrewNoticesProps {
+  holdings: ReadonlyMap<string, readonly Tool[]>;
+}
+
+/** What about the crew is waiting on an admin. */
+export function CrewNotices({ holdings }: CrewNoticesProps): ReactElement {
+  const navigation = useNavigation();
+  const { members } = useDirectory();
+  const { waiting, areSeatsFull } = useInvites();
+
+  const invites = waiting ?? [];
+  const turnedAway = areSeatsFull ? invites.filter((invite) => invite.metSeatLimit) : [];
+  const removedWithTools = [...members.values()].filter(
+    ({ id, active }) => !active && holdings.has(id),
+  );
+
+  return (
+    <>
+      {removedWithTools.map(({ id, name }) => (
+        <Banner
+          key={id}
+          tone="amber"
+          icon="person-off"
+          title={`${formatCount(holdings.get(id)?.length ?? 0, "tool needs", "tools need")} a holder`}
+          text={`${name} is no longer on the crew.`}
+          onPress={() => navigation.navigate("Member", { memberId: id })}
+        />
+      ))}
+      {turnedAway.length > 0 && (
+        <Banner
+          tone="amber"
+          icon="event-seat"
+          title={`${formatCount(turnedAway.length, "person", "people")} couldn't join`}
+          text="Every seat is taken. Add one in Plan."
+          onPress={() => navigation.navigate("Plan")}
+        />
+      )}
+      {invites.length > 0 && (
+        <Banner
+          tone="blue"
+          icon="mail-outline"
+          title={`${formatCount(invites.length, "invite")} waiting`}
+          onPress={() => navigation.navigate("Invite")}
+        />
+      )}
+    </>
+  );
+}

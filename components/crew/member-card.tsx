@@ -1,0 +1,62 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { TransferAllButton } from "@/components/holders/transfer-all-button";
+import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
+import { Card } from "@/components/ui/card";
+import { Text } from "@/components/ui/text";
+import { isLastAdmin } from "@/domain/crew";
+import type { Member } from "@/domain/member";
+import { isAdmin } from "@/domain/permissions";
+import { useDirectory, useMe } from "@/hooks/use-company-view";
+import { useHoldings } from "@/hooks/use-holdings";
+
+import { ChangeRoleButton } from "./change-role-button";
+import { MemberIdentity } from "./member-identity";
+import { RemoveMemberButton } from "./remove-member-button";
+
+export function MemberCard({ member }: { member: Member }): ReactElement {
+  const me = useMe();
+  return (
+    <Card>
+      <MemberIdentity member={member} />
+      {isAdmin(me) && <AdminActions member={member} />}
+    </Card>
+  );
+}
+
+function AdminActions({ member }: { member: Member }): ReactElement {
+  const navigation = useNavigation();
+  const { members } = useDirectory();
+  const tools = useHoldings("member").get(member.id) ?? [];
+
+  if (!member.active) {
+    return (
+      <>
+        {tools.length > 0 && <TransferAllButton tools={tools} />}
+        {!!member.email && (
+          <Button
+            label="Invite back"
+            variant="tinted"
+            size="medium"
+            onPress={() => navigation.navigate("Invite", { removedMemberId: member.id })}
+          />
+        )}
+      </>
+    );
+  }
+  if (isLastAdmin(member.id, members.values())) {
+    return (
+      <Text variant="label" tone="muted">
+        You are the only admin. To step down or leave, first make someone else an admin.
+      </Text>
+    );
+  }
+  return (
+    <ButtonRow>
+      <ChangeRoleButton member={member} />
+      <RemoveMemberButton member={member} toolCount={tools.length} />
+    </ButtonRow>
+  );
+}

@@ -1,0 +1,71 @@
+import { type ReactElement, useState } from "react";
+
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { useToast } from "@/components/ui/toast";
+import type { Member } from "@/domain/member";
+import { formatCount } from "@/domain/wording";
+import { useAction } from "@/hooks/use-action";
+import { useCall } from "@/hooks/use-call";
+import { useMe } from "@/hooks/use-company-view";
+
+interface RemoveMemberButtonProps {
+  member: Member;
+  toolCount: number;
+}
+
+export function RemoveMemberButton({ member, toolCount }: RemoveMemberButtonProps): ReactElement {
+  const call = useCall();
+  const toast = useToast();
+  const isMe = useMe().id === member.id;
+  const [isOpen, setOpen] = useState(false);
+  const remove = useAction(async () => {
+    await call("removeMember", { memberId: member.id });
+    setOpen(false);
+    toast(isMe ? "You have left the company" : "Removed from the crew");
+  });
+
+  const question = isMe
+    ? {
+        title: "Leave the company?",
+        message: "You lose access at once, and will need a new invite to come back.",
+        confirmLabel: "Leave company",
+      }
+    : {
+        title: `Remove ${member.name}?`,
+        message:
+          "They lose access at once, and work that their phone hasn't sent stays unsent. Their name stays in history.",
+        confirmLabel: "Remove from crew",
+      };
+
+  return (
+    <>
+      <Button
+        label={isMe ? "Leave" : "Remove"}
+        variant="dangerQuiet"
+        size="medium"
+        onPress={() => setOpen(true)}
+      />
+      <ConfirmSheet
+        {...question}
+        visible={isOpen}
+        destructive
+        loading={remove.isRunning}
+        error={remove.problem?.message}
+        onConfirm={() => void remove.run()}
+        onClose={() => setOpen(false)}
+        onClosed={remove.clearProblem}
+      >
+        {toolCount > 0 && (
+          <Banner
+            tone="amber"
+            icon="handyman"
+            title={`${formatCount(toolCount, "tool")} will need a holder`}
+            text="An admin can move the lot in one transfer."
+          />
+        )}
+      </ConfirmSheet>
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/ui/button";
+import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
+import { needsApproval } from "@/domain/permissions";
+import type { Tool } from "@/domain/tool";
+import { formatCount } from "@/domain/wording";
+import { useCompanyView } from "@/hooks/use-company-view";
+
+interface TransferAllButtonProps {
+  tools: readonly Tool[];
+  onPress?: () => void;
+}
+
+/** Starts one transfer of all these tools, or of as many as a transfer takes. */
+export function TransferAllButton({ tools, onPress }: TransferAllButtonProps): ReactElement {
+  const navigation = useNavigation();
+  const isRequest = useCompanyView((view) => needsApproval(view.me, view.company));
+  const toolIds = tools.slice(0, MAX_TOOLS_A_TRANSFER).map(({ id }) => id);
+  const verb = isRequest ? "Request transfer of" : "Transfer";
+  const count = formatCount(toolIds.length, "tool");
+
+  return (
+    <Button
+      label={toolIds.length < tools.length ? `${verb} the first ${count}` : `${verb} ${count}`}
+      icon="swap-horiz"
+      onPress={() => {
+        onPress?.();
+        navigation.navigate("Transfer", { toolIds });
+      }}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm, useFormState } from "react-hook-form";
+import { Keyboard } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { DiscardGuard, useDiscardGuard } from "@/components/ui/discard-guard";
+import { FormTextField } from "@/components/ui/form-text-field";
+import { INVITE_LIFETIME_DAYS } from "@/domain/limits";
+import { operations, type OutputOf } from "@/domain/operations";
+import { INVITE_CALL } from "@/domain/operations/company";
+import { useAction } from "@/hooks/use-action";
+import { useCall } from "@/hooks/use-call";
+
+import { ContactButton } from "./contact-button";
+
+interface InviteFormProps {
+  email: string;
+  onSent: (invite: OutputOf<"sendInvite">) => void;
+}
+
+export function InviteForm({ email, onSent }: InviteFormProps): ReactElement {
+  const call = useCall();
+  const form = useForm({
+    resolver: zodResolver(operations.sendInvite.input),
+    defaultValues: { email },
+  });
+  const guard = useDiscardGuard(useFormState({ control: form.control }).isDirty);
+  const send = useAction(async (address: string) => {
+    onSent(await call("sendInvite", { email: address }, INVITE_CALL));
+    form.reset({ email: "" });
+    Keyboard.dismiss();
+  });
+  const submit = form.handleSubmit((values) => send.run(values.email));
+
+  function fillIn(address: string): void {
+    send.clearProblem();
+    form.setValue("email", address, { shouldDirty: true, shouldValidate: true });
+  }
+
+  return (
+    <Card>
+      <FormTextField
+        control={form.control}
+        name="email"
+        label="Email"
+        placeholder="name@company.com"
+        hint={`They get a link to join as field crew. It is good for ${INVITE_LIFETIME_DAYS} days.`}
+        error={send.problem?.message}
+        inputMode="email"
+        autoComplete="off"
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        onChangeText={send.clearProblem}
+        onSubmitEditing={() => void submit()}
+      />
+      <ContactButton onPicked={fillIn} />
+      <Button
+        label="Send invite"
+        icon="send"
+        loading={send.isRunning}
+        onPress={() => void submit()}
+      />
+      <DiscardGuard guard={guard} title="Discard this invite?" message="It hasn't been sent." />
+    </Card>
+  );
+}

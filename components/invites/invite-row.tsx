@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from "react";
+
+import type { IconName } from "@/components/ui/icon";
+import { ListRow } from "@/components/ui/list-row";
+import { formatSince } from "@/domain/dates";
+import { type Invite, inviteStateOf } from "@/domain/invite";
+import type { Tone } from "@/theme";
+
+import { InviteSheet } from "./invite-sheet";
+
+interface InviteRowProps {
+  invite: Invite;
+  now: number;
+  areSeatsFull: boolean;
+  onChanged: () => void;
+}
+
+function describe({ invite, now, areSeatsFull }: InviteRowProps): {
+  icon: IconName;
+  tone: Tone;
+  subtitle: string;
+} {
+  if (inviteStateOf(invite, now) === "expired") {
+    return { icon: "schedule", tone: "grey", subtitle: "Expired. Resend it to renew the link." };
+  }
+  if (invite.metSeatLimit && areSeatsFull) {
+    return { icon: "event-seat", tone: "amber", subtitle: "Tried to join, but no seat is free." };
+  }
+  if (invite.metSeatLimit) {
+    return {
+      icon: "event-seat",
+      tone: "green",
+      subtitle: "A seat is free. Ask them to try again.",
+    };
+  }
+  return {
+    icon: "mail-outline",
+    tone: "blue",
+    subtitle: `Sent ${formatSince(invite.sentAt, now)}`,
+  };
+}
+
+export function InviteRow(props: InviteRowProps): ReactElement {
+  const { invite, onChanged } = props;
+  const [isOpen, setOpen] = useState(false);
+  const description = describe(props);
+  return (
+    <>
+      <ListRow {...description} title={invite.email} onPress={() => setOpen(true)} />
+      <InviteSheet
+        visible={isOpen}
+        invite={invite}
+        status={description.subtitle}
+        onChanged={onChanged}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactElement } from "react";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { RowGroup } from "@/components/ui/row-group";
+import { Section } from "@/components/ui/section";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import { useConnection } from "@/hooks/use-connection";
+import type { Invites } from "@/hooks/use-invites";
+import { useNow } from "@/hooks/use-now";
+
+import { InviteRow } from "./invite-row";
+
+interface WaitingInvitesProps extends Invites {
+  /** An invite was resent or revoked. */
+  onChanged: () => void;
+}
+
+export function WaitingInvites({ waiting, ...row }: WaitingInvitesProps): ReactElement | null {
+  const isOffline = useConnection() === "offline";
+  const now = useNow();
+
+  if (!waiting) return isOffline ? null : <SkeletonRows count={2} label="Loading invites" />;
+  if (waiting.length === 0) {
+    return (
+      <EmptyState
+        illustration="crew"
+        title="No invites waiting"
+        text="An invite stays here until the person joins."
+        compact
+      />
+    );
+  }
+  return (
+    <Section label={`Waiting to join · ${waiting.length}`}>
+      <RowGroup>
+        {waiting.map((invite) => (
+          <InviteRow key={invite.code} invite={invite} now={now} {...row} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

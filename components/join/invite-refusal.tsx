@@ -1,0 +1,44 @@
+import type { ReactElement } from "react";
+
+import { AuthLayout } from "@/components/ui/auth-layout";
+import { Button } from "@/components/ui/button";
+import type { Problem, ProblemCode } from "@/domain/app-error";
+import { useUser } from "@/hooks/use-session";
+
+import { SwitchAccountButton } from "./switch-account-button";
+
+const TITLES: Partial<Record<ProblemCode, string>> = {
+  "not-found": "Invite not found",
+  expired: "Invite expired",
+  "invite-used": "Invite already used",
+  "invite-revoked": "Invite withdrawn",
+  "wrong-address": "This invite is for another email",
+  "already-in-company": "You already have a company",
+};
+
+/** Trying again cannot help, as it can with a lost signal or a full plan. */
+export function endsInvite(problem: Problem): boolean {
+  return problem.code in TITLES;
+}
+
+interface InviteRefusalProps {
+  problem: Problem;
+  onLeave: () => void;
+}
+
+export function InviteRefusal({ problem, onLeave }: InviteRefusalProps): ReactElement {
+  const user = useUser();
+  const isWrongAddress = problem.code === "wrong-address";
+  const signedInExit = user?.companyId ? "Back to my company" : "Continue";
+
+  return (
+    <AuthLayout title={TITLES[problem.code] ?? "Can't join"} subtitle={problem.message}>
+      {isWrongAddress && <SwitchAccountButton />}
+      <Button
+        label={user ? signedInExit : "Go to sign-in"}
+        variant={isWrongAddress ? "neutral" : "primary"}
+        onPress={onLeave}
+      />
+    </AuthLayout>
+  );
+}

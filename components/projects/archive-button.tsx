@@ -1,0 +1,68 @@
+import { type ReactElement, useState } from "react";
+
+import { TransferAllButton } from "@/components/holders/transfer-all-button";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { InlineError } from "@/components/ui/inline-error";
+import { Sheet } from "@/components/ui/sheet";
+import { Text } from "@/components/ui/text";
+import { useToast } from "@/components/ui/toast";
+import type { Project } from "@/domain/project";
+import type { Tool } from "@/domain/tool";
+import { formatCount } from "@/domain/wording";
+import { useAction } from "@/hooks/use-action";
+import { useCall } from "@/hooks/use-call";
+
+interface ArchiveButtonProps {
+  project: Project;
+  tools: readonly Tool[];
+}
+
+export function ArchiveButton({ project, tools }: ArchiveButtonProps): ReactElement {
+  const call = useCall();
+  const toast = useToast();
+  const [isOpen, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  const archive = useAction(async () => {
+    await call("setProjectStatus", { projectId: project.id, status: "archived" });
+    close();
+    toast("Project archived");
+  });
+  const hasTools = tools.length > 0;
+
+  return (
+    <>
+      <Button label="Archive" variant="neutral" size="medium" onPress={() => setOpen(true)} />
+      <Sheet
+        visible={isOpen}
+        title={`Archive ${project.name}?`}
+        onClose={close}
+        onClosed={archive.clearProblem}
+        footer={
+          <>
+            <InlineError message={archive.problem?.message} />
+            {hasTools && <TransferAllButton tools={tools} onPress={close} />}
+            <Button
+              label={hasTools ? "Archive anyway" : "Archive project"}
+              variant={hasTools ? "neutral" : "primary"}
+              loading={archive.isRunning}
+              onPress={() => void archive.run()}
+            />
+          </>
+        }
+      >
+        <Text tone="soft">
+          It will no longer be offered in a transfer. Its history stays, and you can restore it.
+        </Text>
+        {hasTools && (
+          <Banner
+            tone="amber"
+            icon="handyman"
+            title={`It still holds ${formatCount(tools.length, "tool")}`}
+            text="Whatever stays is flagged as needing a holder."
+          />
+        )}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,10 @@
+import type { ReactElement } from "react";
+
+import { HOLDER_ICONS } from "@/components/tool/holder-icons";
+import { IconTile } from "@/components/ui/icon-tile";
+import type { Project } from "@/domain/project";
+
+export function ProjectTile({ project, size }: { project: Project; size?: number }): ReactElement {
+  const tone = project.status === "active" ? "blue" : "grey";
+  return <IconTile icon={HOLDER_ICONS.project} tone={tone} size={size} />;
+}

@@ -1,0 +1,36 @@
+import { type ReactElement, useState } from "react";
+
+import { Button } from "@/components/ui/button";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { useToast } from "@/components/ui/toast";
+import type { Project } from "@/domain/project";
+import { useAction } from "@/hooks/use-action";
+import { useCall } from "@/hooks/use-call";
+
+export function RestoreButton({ project }: { project: Project }): ReactElement {
+  const call = useCall();
+  const toast = useToast();
+  const [isOpen, setOpen] = useState(false);
+  const restore = useAction(async () => {
+    await call("setProjectStatus", { projectId: project.id, status: "active" });
+    setOpen(false);
+    toast("Project restored");
+  });
+
+  return (
+    <>
+      <Button label="Restore" variant="neutral" size="medium" onPress={() => setOpen(true)} />
+      <ConfirmSheet
+        visible={isOpen}
+        title={`Restore ${project.name}?`}
+        message="The crew can hand tools over to it again."
+        confirmLabel="Restore project"
+        loading={restore.isRunning}
+        error={restore.problem?.message}
+        onConfirm={() => void restore.run()}
+        onClose={() => setOpen(false)}
+        onClosed={restore.clearProblem}
+      />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+
+import { SignOutSheet } from "@/components/account/sign-out-sheet";
+import { ListRow } from "@/components/ui/list-row";
+import { RowGroup } from "@/components/ui/row-group";
+
+export function AccountRows(): ReactElement {
+  const navigation = useNavigation();
+  const [isSigningOut, setSigningOut] = useState(false);
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="logout"
+          tone="grey"
+          title="Sign out"
+          chevron={false}
+          onPress={() => setSigningOut(true)}
+        />
+        <ListRow
+          icon="delete-forever"
+          tone="red"
+          title="Delete account"
+          titleTone="danger"
+          onPress={() => navigation.navigate("DeleteAccount")}
+        />
+      </RowGroup>
+      <SignOutSheet visible={isSigningOut} onClose={() => setSigningOut(false)} />
+    </>
+  );
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+
+import { ListRow } from "@/components/ui/list-row";
+import { RowGroup } from "@/components/ui/row-group";
+import type { Company } from "@/domain/company";
+import { isAdmin } from "@/domain/permissions";
+import { formatCount, formatNumber } from "@/domain/wording";
+import { useCall } from "@/hooks/use-call";
+import { useCompany, useCompanyView, useMe } from "@/hooks/use-company-view";
+
+import { FieldTransfersRow } from "./field-transfers-row";
+import { NameSheet } from "./name-sheet";
+
+function describePlan({ activeToolCount, toolLimit }: Company): string {
+  if (toolLimit === null) return `Pro · ${formatCount(activeToolCount, "tool")}`;
+  return `Free · ${formatNumber(activeToolCount)} of ${formatCount(toolLimit, "tool")}`;
+}
+
+export function CompanyRows(): ReactElement {
+  const navigation = useNavigation();
+  const call = useCall();
+  const me = useMe();
+  const company = useCompany();
+  const categoryCount = useCompanyView((view) => view.categories.size);
+  const [isRenaming, setRenaming] = useState(false);
+
+  const planRow = (
+    <ListRow
+      icon="workspace-premium"
+      tone="purple"
+      title="Plan"
+      subtitle={describePlan(company)}
+      onPress={() => navigation.navigate("Plan")}
+    />
+  );
+  if (!isAdmin(me)) {
+    return (
+      <RowGroup>
+        <ListRow icon="business" title={company.name} />
+        {planRow}
+      </RowGroup>
+    );
+  }
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="business"
+          title="Company name"
+          subtitle={company.name}
+          onPress={() => setRenaming(true)}
+        />
+        <FieldTransfersRow />
+        <ListRow
+          icon="sell"
+          title="Categories"
+          value={formatNumber(categoryCount)}
+          onPress={() => navigation.navigate("Categories")}
+        />
+        <ListRow
+          icon="upload-file"
+          title="Import tools"
+          onPress={() => navigation.navigate("Import")}
+        />
+        {planRow}
+      </RowGroup>
+      <NameSheet
+        visible={isRenaming}
+        title="Rename the company"
+        label="Company name"
+        name={company.name}
+        onSave={(name) => call("renameCompany", { name })}
+        onClose={() => setRenaming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { Linking } from "react-native";
+
+import { Icon, type IconName } from "@/components/ui/icon";
+import { ListRow } from "@/components/ui/list-row";
+import { RowGroup } from "@/components/ui/row-group";
+import { useToast } from "@/components/ui/toast";
+import { useServices } from "@/hooks/use-services";
+import { useUser } from "@/hooks/use-session";
+import { colors } from "@/theme";
+
+export function HelpRows(): ReactElement {
+  const navigation = useNavigation();
+  const { privacyUrl, termsUrl } = useServices().settings;
+  const user = useUser();
+  return (
+    <RowGroup>
+      <ListRow
+        icon="support-agent"
+        title="Support"
+        onPress={() => navigation.navigate("Support")}
+      />
+      {user?.isSupportStaff && (
+        <ListRow
+          icon="forum"
+          title="Support desk"
+          onPress={() => navigation.navigate("SupportDesk")}
+        />
+      )}
+      <ListRow icon="menu-book" title="Guide" onPress={() => navigation.navigate("Guide")} />
+      <WebPageRow icon="privacy-tip" title="Privacy policy" url={privacyUrl} />
+      <WebPageRow icon="description" title="Terms of use" url={termsUrl} />
+    </RowGroup>
+  );
+}
+
+interface WebPageRowProps {
+  icon: IconName;
+  title: string;
+  url: string;
+}
+
+function WebPageRow({ url, ...row }: WebPageRowProps): ReactElement {
+  const toast = useToast();
+  function open(): void {
+    Linking.openURL(url).catch(() => toast(`No browser could open ${url}`, "error"));
+  }
+  return (
+    <ListRow
+      {...row}
+      tone="grey"
+      trailing={<Icon name="open-in-new" size={20} color={colors.control} />}
+      chevron={false}
+      onPress={open}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { type ReactElement, useState } from "react";
+
+import { MemberIdentity } from "@/components/crew/member-identity";
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { useCall } from "@/hooks/use-call";
+import { useMe } from "@/hooks/use-company-view";
+
+import { NameSheet } from "./name-sheet";
+
+export function ProfileCard(): ReactElement {
+  const call = useCall();
+  const me = useMe();
+  const [isRenaming, setRenaming] = useState(false);
+  return (
+    <Card>
+      <MemberIdentity member={me} />
+      <Button
+        label="Change your name"
+        variant="tinted"
+        size="medium"
+        onPress={() => setRenaming(true)}
+      />
+      <NameSheet
+        visible={isRenaming}
+        title="What should the crew call you?"
+        label="Your name"
+        name={me.name}
+        onSave={(name) => call("renameSelf", { name })}
+        onClose={() => setRenaming(false)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/ui/button";
+import { Card } from "@/components/ui/card";
+import { InlineError } from "@/components/ui/inline-error";
+import { Text } from "@/components/ui/text";
+import type { Problem } from "@/domain/app-error";
+import { useUser } from "@/hooks/use-session";
+
+interface InviteCheckProps {
+  isChecking: boolean;
+  problem: Problem | null;
+  onCheck: () => void;
+}
+
+export function InviteCheck({ isChecking, problem, onCheck }: InviteCheckProps): ReactElement {
+  const email = useUser()?.email;
+  return (
+    <Card>
+      <Text tone="muted">
+        <Text variant="strong">Joining a crew? </Text>
+        {!problem && "No invite is waiting yet. "}
+        Ask the office to invite {email}.
+      </Text>
+      <InlineError message={problem?.message} />
+      <Button
+        label="Check for an invite"
+        variant="tinted"
+        size="medium"
+        loading={isChecking}
+        onPress={onCheck}
+      />
+    </Card>
+  );
+}

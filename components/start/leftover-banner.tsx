@@ -1,0 +1,21 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Banner } from "@/components/ui/banner";
+import { formatCount } from "@/domain/wording";
+import { useLeftoverCount } from "@/hooks/use-leftover-work";
+
+export function LeftoverBanner(): ReactElement | null {
+  const navigation = useNavigation();
+  const count = useLeftoverCount();
+  if (count === 0) return null;
+  return (
+    <Banner
+      tone="amber"
+      icon="cloud-off"
+      title={formatCount(count, "item was never sent", "items were never sent")}
+      text="You are no longer in that company."
+      onPress={() => navigation.navigate("LeftoverWork")}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Button } from "@/components/ui/button";
+import { useSession } from "@/hooks/use-session";
+import { spacing } from "@/theme";
+
+const LINK = { variant: "link", size: "medium" } as const;
+
+/** What Settings offers, for someone who has no company and so no Settings. */
+export function StartLinks(): ReactElement {
+  const navigation = useNavigation();
+  const session = useSession();
+  return (
+    <View style={styles.links}>
+      <Button {...LINK} label="Support" onPress={() => navigation.navigate("Support")} />
+      <Button {...LINK} label="Sign out" onPress={() => void session.signOut()} />
+      <Button
+        {...LINK}
+        label="Delete account"
+        onPress={() => navigation.navigate("DeleteAccount")}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    columnGap: spacing.xxl,
+  },
+});

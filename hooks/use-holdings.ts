@@ -1,0 +1,11 @@
+import { holdingsOf } from "@/domain/holdings";
+import type { Tool } from "@/domain/tool";
+
+import { useCompanyView } from "./use-company-view";
+
+export function useHoldings(
+  holderType: "member" | "project",
+): ReadonlyMap<string, readonly Tool[]> {
+  const tools = useCompanyView((view) => view.tools);
+  return holdingsOf(tools, holderType);
+}
