@@ -1,0 +1,60 @@
+import { adminOfLongNames, loneAdmin } from "@/tests/screenshots/companies";
+import type { Scene } from "@/tests/screenshots/scene";
+import { inOrder, loseSignal, press, see, type } from "@/tests/screenshots/steps";
+
+const dana = "dana@demo.test";
+const sendInvite = inOrder(type("Email", "sam.lee@example.com"), press("Send invite"));
+
+export const scenes: Scene[] = [
+  { name: "tab", as: dana, path: "/crew", steps: see("3 tools need a holder") },
+  { name: "tab alone", as: loneAdmin, path: "/crew", steps: see("Just you so far") },
+  {
+    name: "tab offline",
+    as: "marco@demo.test",
+    path: "/crew",
+    steps: inOrder(see("6 tools"), loseSignal, see("No signal")),
+  },
+  { name: "tab long names", as: adminOfLongNames, path: "/crew", steps: see("couldn't join") },
+  { name: "member", as: dana, path: "/crew/marco", steps: see("6 tools") },
+  { name: "member removed", as: dana, path: "/crew/ray", steps: see("Transfer 3 tools") },
+  { name: "member empty", as: loneAdmin, path: "/crew", steps: press(/^Olga Marsh/) },
+  { name: "member long names", as: adminOfLongNames, path: "/crew/long", steps: see("1 tool") },
+  {
+    name: "change role",
+    as: dana,
+    path: "/crew/marco",
+    steps: inOrder(press("Change role"), see("Save role")),
+  },
+  {
+    name: "remove offline",
+    as: adminOfLongNames,
+    path: "/crew/long",
+    steps: inOrder(
+      see("1 tool"),
+      loseSignal,
+      press("Remove"),
+      press("Remove from crew"),
+      see("This needs a connection"),
+    ),
+  },
+  { name: "invite empty", as: loneAdmin, path: "/invite", steps: see("No invites waiting") },
+  {
+    name: "invite sent",
+    as: () => loneAdmin(),
+    path: "/invite",
+    steps: inOrder(sendInvite, see("Invite sent")),
+  },
+  {
+    name: "invite offline",
+    as: dana,
+    path: "/invite",
+    steps: inOrder(see("No invites waiting"), loseSignal, sendInvite, see("No signal")),
+  },
+  { name: "invite seats full", as: adminOfLongNames, path: "/invite", steps: see("Tried to join") },
+  {
+    name: "invite actions",
+    as: adminOfLongNames,
+    path: "/invite",
+    steps: inOrder(press(/bartholomew/), see("Revoke invite")),
+  },
+];

@@ -1,0 +1,45 @@
+import { adminOfLongNames, loneAdmin } from "@/tests/screenshots/companies";
+import type { Scene } from "@/tests/screenshots/scene";
+import { inOrder, loseSignal, press, see, type } from "@/tests/screenshots/steps";
+
+const dana = "dana@demo.test";
+const saveAs = (name: string) => inOrder(type("Name", name), press("Save project"));
+
+export const scenes: Scene[] = [
+  { name: "tab", as: dana, path: "/projects", steps: see("needs a holder") },
+  { name: "tab empty", as: loneAdmin, path: "/projects", steps: see("No projects yet") },
+  {
+    name: "tab offline",
+    as: "marco@demo.test",
+    path: "/projects",
+    steps: inOrder(press("Archived", "tab"), see("1 tool"), loseSignal, see("No signal")),
+  },
+  { name: "tab long names", as: adminOfLongNames, path: "/projects", steps: see("1 tool") },
+  { name: "project", as: dana, path: "/projects/harbor-clinic", steps: see("Select") },
+  { name: "archived", as: dana, path: "/projects/lakeside-school", steps: see("Transfer 1 tool") },
+  { name: "long names", as: adminOfLongNames, path: "/projects/long", steps: see("1 tool") },
+  {
+    name: "archive",
+    as: dana,
+    path: "/projects/harbor-clinic",
+    steps: inOrder(press("Archive"), see("It still holds")),
+  },
+  {
+    name: "form edit",
+    as: adminOfLongNames,
+    path: "/projects/long",
+    steps: inOrder(press("Edit"), see("Edit project")),
+  },
+  {
+    name: "form name taken",
+    as: dana,
+    path: "/project-form",
+    steps: inOrder(saveAs("mill street"), see("already called")),
+  },
+  {
+    name: "form offline",
+    as: dana,
+    path: "/project-form",
+    steps: inOrder(loseSignal, saveAs("Elm Court"), see("No signal")),
+  },
+];
