@@ -5,4 +5,8 @@ const config = getDefaultConfig(__dirname);
 // The browser's barcode decoder ships with the site.
 config.resolver.assetExts.push("wasm");
 
+// Settings are compiled into the code, and Metro's cache would keep the old ones after a change.
+const settings = Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_"));
+config.cacheVersion += settings.sort().join();
+
 module.exports = config;
