@@ -130,7 +130,9 @@ service cloud.firestore {
       }
 
       function isOwnStockChange(stockChange, id) {
-        return isOwnRecord(stockChange, id, 'stock', ['type', 'change'])
+        let isRecount = stockChange.type == 'recounted';
+        return isOwnRecord(stockChange, id, 'stock', isRecount ? ['type', 'change', 'counted'] : ['type', 'change'])
+          && (!isRecount || isBetween(stockChange.counted, 0, 1000000))
           && stockChange.type in ['used', 'restocked', 'recounted']
           && isBetween(stockChange.change, -1000000, 1000000);
       }

@@ -10,6 +10,7 @@ import {
   serviceTypeSchema,
   stockChangeTypeSchema,
 } from "./records";
+import { lastStockEventAt, stockAmountField } from "./stock";
 import type { Tool } from "./tool";
 import { formatNumber } from "./wording";
 
@@ -62,6 +63,7 @@ export const stockEntrySchema = entry.extend({
       (change) => Math.abs(change) <= MAX_STOCK_AMOUNT,
       `An amount can change by at most ${formatNumber(MAX_STOCK_AMOUNT)}.`,
     ),
+  counted: stockAmountField.optional(),
 });
 
 /** What a form gives. The phone adds who, when and from where to make it a record. */
@@ -73,9 +75,10 @@ export const recordEntrySchema = z.discriminatedUnion("kind", [
 ]);
 export type RecordEntry = z.infer<typeof recordEntrySchema>;
 
-/** A repair that is still open is always later than the last transfer. */
 export function lastEventAt(tool: Tool): number | null {
-  return tool.inServiceSince ?? tool.lastTransfer?.orderedAt ?? null;
+  const times = [tool.inServiceSince, tool.lastTransfer?.orderedAt, lastStockEventAt(tool.stock)];
+  const known = times.filter((time) => typeof time === "number");
+  return known.length > 0 ? Math.max(...known) : null;
 }
 
 interface Circumstances {

@@ -76,8 +76,10 @@ const note = captured.extend({ kind: z.literal("note"), text: z.string() });
 const stockChange = captured.extend({
   kind: z.literal("stock"),
   type: stockChangeTypeSchema,
-  /** What to add to the amount: negative when used. */
+  /** What to add to the amount: negative when used. For a recount, the gap that its author saw. */
   change: z.number(),
+  /** What a recount found. No other type has it. */
+  counted: z.number().optional(),
 });
 
 export const capturedRecordSchema = z.discriminatedUnion("kind", [

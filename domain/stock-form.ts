@@ -1,6 +1,7 @@
 import { z } from "zod";
 
-import type { StockChangeType } from "./records";
+import { MAX_STOCK_AMOUNT } from "./limits";
+import type { StockChange, StockChangeType } from "./records";
 import { roundAmount, type Stock, stockAmountField } from "./stock";
 import { typedAmountField } from "./typed-amount";
 
@@ -12,8 +13,14 @@ export function stockFormSchema(
   return z.object({ amount: typedAmountField.pipe(amount) });
 }
 
-/** What a typed amount adds to the stock. */
-export function changeFor(type: StockChangeType, amount: number, stock: Stock): number {
-  if (type === "recounted") return roundAmount(amount - stock.amount);
-  return type === "used" ? -amount : amount;
+export function stockChangeFor(
+  type: StockChangeType,
+  amount: number,
+  stock: Stock,
+): Pick<StockChange, "type" | "change" | "counted"> {
+  if (type !== "recounted") return { type, change: type === "used" ? -amount : amount };
+
+  // Held within the limit, so that a recount can put right any amount, however far out.
+  const gap = Math.min(Math.max(amount - stock.amount, -MAX_STOCK_AMOUNT), MAX_STOCK_AMOUNT);
+  return { type, change: roundAmount(gap), counted: amount };
 }

@@ -6,6 +6,16 @@ import { formatNumber } from "./wording";
 
 const REMEMBERED_CHANGES = 30;
 
+/** What it takes to put a recount in its place in time, since work arrives in any order. */
+const tallySchema = z.object({
+  countedAt: z.number(),
+  /** The latest changes made since that count, oldest first. */
+  changes: z.array(z.object({ orderedAt: z.number(), change: z.number() })),
+});
+type Tally = z.infer<typeof tallySchema>;
+
+const NEVER_COUNTED: Tally = { countedAt: 0, changes: [] };
+
 export const stockSchema = z.object({
   /** Below zero when the crew used more than was recorded. */
   amount: z.number(),
@@ -13,6 +23,8 @@ export const stockSchema = z.object({
   reorderLevel: z.number(),
   /** Lets a phone see that the amount already counts a change that is still in its queue. */
   recentChangeIds: z.array(z.string()),
+  /** Absent until the first change. */
+  tally: tallySchema.optional(),
 });
 export type Stock = z.infer<typeof stockSchema>;
 
@@ -33,13 +45,43 @@ export function roundAmount(amount: number): number {
   return Math.round(amount * 1000) / 1000;
 }
 
-export function addToStock(stock: Stock, { id, change }: { id: string; change: number }): Stock {
+interface StockEvent {
+  id: string;
+  orderedAt: number;
+  change: number;
+  counted?: number;
+}
+
+/** The amount is the latest count plus what changed after it, in whatever order they arrive. */
+export function addToStock(stock: Stock, { id, orderedAt, change, counted }: StockEvent): Stock {
   if (stock.recentChangeIds.includes(id)) return stock;
-  return {
+  const noted = {
     ...stock,
-    amount: roundAmount(stock.amount + change),
     recentChangeIds: [...stock.recentChangeIds, id].slice(-REMEMBERED_CHANGES),
   };
+
+  const tally = stock.tally ?? NEVER_COUNTED;
+  const isInLastCount = orderedAt < tally.countedAt;
+  if (isInLastCount) return noted;
+  if (counted !== undefined) return afterCount(noted, tally, counted, orderedAt);
+
+  const changes = [...tally.changes, { orderedAt, change }]
+    .sort((a, b) => a.orderedAt - b.orderedAt)
+    .slice(-REMEMBERED_CHANGES);
+  return { ...noted, amount: roundAmount(stock.amount + change), tally: { ...tally, changes } };
+}
+
+function afterCount(stock: Stock, tally: Tally, counted: number, countedAt: number): Stock {
+  const changes = tally.changes.filter(({ orderedAt }) => orderedAt >= countedAt);
+  const isTooOldToPlace = changes.length === REMEMBERED_CHANGES;
+  if (isTooOldToPlace) return stock;
+
+  const amount = roundAmount(changes.reduce((sum, { change }) => sum + change, counted));
+  return { ...stock, amount, tally: { countedAt, changes } };
+}
+
+export function lastStockEventAt(stock: Stock | null): number | null {
+  return stock?.tally?.changes.at(-1)?.orderedAt ?? stock?.tally?.countedAt ?? null;
 }
 
 /** "3 boxes". */

@@ -8,6 +8,8 @@ import { keptInFrame, type Point, WHOLE_PHOTO, zoomedBy } from "@/domain/zoom";
 import type { Zoom } from "./use-zoom";
 
 const DOUBLE_TAP_SCALE = 3;
+/** Any less looks like the whole photo, yet would stop a swipe from turning the page. */
+const SMALLEST_ZOOM = 1.1;
 const TAP_SLOP = 24;
 /** A flick counts as a drag that went on for this long. */
 const FLICK_SECONDS = 0.25;
@@ -44,7 +46,7 @@ export function usePhotoGestures(
     })
     .onEnd(() => {
       "worklet";
-      scheduleOnRN(settle, lens.get());
+      scheduleOnRN(settle, lens.get().scale < SMALLEST_ZOOM ? WHOLE_PHOTO : lens.get());
     });
 
   const drag = Gesture.Pan()
@@ -66,8 +68,8 @@ export function usePhotoGestures(
       const neighbour = clamp(thrownTo, Math.max(index - 1, 0), Math.min(index + 1, count - 1));
       const page = wasSwipe ? neighbour : index;
       position.set(withTiming(page));
-      if (page === index) scheduleOnRN(settle, lens.get());
-      else scheduleOnRN(onTurn, page);
+      if (page !== index) scheduleOnRN(onTurn, page);
+      if (lens.get().scale >= SMALLEST_ZOOM) scheduleOnRN(settle, lens.get());
     });
 
   const doubleTap = Gesture.Tap()

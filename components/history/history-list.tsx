@@ -55,7 +55,7 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
       case "note":
         return <NoteCard note={entry} now={now} onDelete={() => setNoteToDelete(entry)} />;
       case "stock":
-        return <StockChangeCard entry={entry} unit={tool.stock?.unit ?? ""} now={now} />;
+        return <StockChangeCard entry={entry} now={now} />;
       case "transfer": {
         const handOver = handOvers[index];
         if (!handOver) return null;

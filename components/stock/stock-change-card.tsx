@@ -8,24 +8,21 @@ import { formatNumber } from "@/domain/wording";
 import { useHolderName } from "@/hooks/use-company-view";
 import { colors, tones } from "@/theme";
 
+const VERBS = { used: "Used", restocked: "Restocked", recounted: "Counted" };
+
 interface StockChangeCardProps {
   entry: EntryOf<"stock">;
-  unit: string;
   now: number;
 }
 
-export function StockChangeCard({ entry, unit, now }: StockChangeCardProps): ReactElement {
+export function StockChangeCard({ entry, now }: StockChangeCardProps): ReactElement {
   const nameOf = useHolderName();
   const size = formatNumber(Math.abs(entry.change));
-  const titles = {
-    used: `Used ${size} ${unit}`,
-    restocked: `Restocked ${size} ${unit}`,
-    recounted: "Recounted",
-  };
+  const title = `${VERBS[entry.type]} ${entry.counted === undefined ? size : formatNumber(entry.counted)}`;
   const line = `${formatMoment(entry.orderedAt, now)} · ${nameOf({ type: "member", id: entry.byMemberId })}`;
 
   return (
-    <EntryHeading title={titles[entry.type]} lines={[line]} state={entry.state}>
+    <EntryHeading title={title} lines={[line]} state={entry.state}>
       {entry.change !== 0 && (
         <Text variant="heading" color={entry.change > 0 ? tones.green.text : colors.textSoft}>
           {`${entry.change > 0 ? "+" : "−"}${size}`}

@@ -11,7 +11,7 @@ import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
 import type { StockChangeType } from "@/domain/records";
 import { roundAmount, type Stock } from "@/domain/stock";
-import { changeFor, stockFormSchema } from "@/domain/stock-form";
+import { stockChangeFor, stockFormSchema } from "@/domain/stock-form";
 import { formatNumber } from "@/domain/wording";
 import { useAction } from "@/hooks/use-action";
 import { useWorkspace } from "@/hooks/use-workspace";
@@ -38,7 +38,7 @@ export function StockForm({ toolId, stock, type, onSaved }: StockFormProps): Rea
 
   const save = useAction(async (amount: number) => {
     await saveRecords(workspace, [
-      { kind: "stock", id, toolId, type, change: changeFor(type, amount, stock) },
+      { kind: "stock", id, toolId, ...stockChangeFor(type, amount, stock) },
     ]);
     onSaved();
     toast("Stock updated");
@@ -48,8 +48,8 @@ export function StockForm({ toolId, stock, type, onSaved }: StockFormProps): Rea
   const typed = schema.safeParse({ amount: field.value }).data?.amount;
   const step = (by: number): void =>
     field.onChange(String(roundAmount(Math.max(0, (typed ?? 0) + by))));
-  const left =
-    typed === undefined ? null : roundAmount(stock.amount + changeFor(type, typed, stock));
+  const outcome = typed === undefined ? null : stockChangeFor(type, typed, stock);
+  const left = outcome && (outcome.counted ?? roundAmount(stock.amount + outcome.change));
 
   return (
     <>
@@ -92,7 +92,8 @@ function describeOutcome({ amount, unit }: Stock, left: number | null): string {
   const recorded = `${formatNumber(amount)} ${unit} on record`;
   if (left === null || left === amount) return recorded;
   if (left < 0) return `${recorded}. It will need a recount.`;
-  return `${left < amount ? "Leaves" : "Makes"} ${formatNumber(left)} ${unit}`;
+  if (left < amount) return `Leaves ${formatNumber(left)} of ${formatNumber(amount)} ${unit}`;
+  return `Makes ${formatNumber(left)} in all`;
 }
 
 const styles = StyleSheet.create({

@@ -24,7 +24,7 @@ export type Deed =
   | HandOver
   | { kind: "service"; type: ServiceType; text: string; costCents: number | null }
   | { kind: "note"; text: string }
-  | { kind: "stock"; type: StockChangeType; change: number };
+  | { kind: "stock"; type: StockChangeType; change: number; counted?: number };
 
 export type Happening = [when: Moment, by: PersonId, deed: Deed];
 

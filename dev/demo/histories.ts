@@ -102,7 +102,7 @@ export const HISTORIES: Record<string, Happening[]> = {
   ],
   "saw-blades": [
     [workdaysAgo(8, 7, 0), "tom", counted("used", -8)],
-    [workdaysAgo(2, 16, 5), "dana", counted("recounted", -2)],
+    [workdaysAgo(2, 16, 5), "dana", { kind: "stock", type: "recounted", change: -2, counted: 2 }],
   ],
   caulk: [
     [workdaysAgo(6, 14, 20), "priya", counted("used", -14)],

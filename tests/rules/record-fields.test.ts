@@ -8,7 +8,7 @@ import {
   MAX_TEXT_LENGTH,
   MAX_TRANSFER_PHOTOS,
 } from "@/domain/limits";
-import { serviceTypeSchema, stockChangeTypeSchema } from "@/domain/records";
+import { serviceTypeSchema } from "@/domain/records";
 import { aNote, aPhotoKey, aServiceEntry, aStockChange, aTransfer } from "@/tests/support/builders";
 
 import { asSent, setUpWorld, without } from "./world";
@@ -125,7 +125,8 @@ describe("a service entry", () => {
 
 describe("a stock change", () => {
   test.each([
-    ...stockChangeTypeSchema.options.map((type) => [`the type ${type}`, { type }]),
+    ["the type restocked", { type: "restocked" }],
+    ["what a recount found", { type: "recounted", counted: 0 }],
     ["a fraction", { change: -0.5 }],
     ["the largest gain", { change: MAX_STOCK_AMOUNT }],
     ["the largest loss", { change: -MAX_STOCK_AMOUNT }],
@@ -133,6 +134,9 @@ describe("a stock change", () => {
 
   test.each([
     ["an unknown type", { type: "lost" }],
+    ["a recount with no count", { type: "recounted" }],
+    ["a count below zero", { type: "recounted", counted: -1 }],
+    ["a count on another type", { counted: 0 }],
     ["too large a gain", { change: MAX_STOCK_AMOUNT + 1 }],
     ["too large a loss", { change: -MAX_STOCK_AMOUNT - 1 }],
     ["an amount that is not a number", { change: NaN }],

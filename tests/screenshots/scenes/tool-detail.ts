@@ -115,5 +115,15 @@ export const scenes: Scene[] = [
   scene("no photo or history", crewWhoMustAsk, "drill", see("No transfers yet")),
   scene("long names", adminOfLongNames, "long", see("Logged by")),
   scene("long names in history", adminOfLongNames, "long", scrollTo("Logged by")),
+  {
+    name: "never opened offline",
+    as: CREW,
+    steps: async (page) => {
+      await see("Angle grinder")(page);
+      await goOffline(page);
+      await page.getByText("Angle grinder").first().click();
+      await scrollTo("This history isn't on this phone")(page);
+    },
+  },
   scene("bad address", CREW, "nothing-here", see("No such tool")),
 ];
