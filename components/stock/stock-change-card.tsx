@@ -18,7 +18,8 @@ interface StockChangeCardProps {
 export function StockChangeCard({ entry, now }: StockChangeCardProps): ReactElement {
   const nameOf = useHolderName();
   const size = formatNumber(Math.abs(entry.change));
-  const title = `${VERBS[entry.type]} ${entry.counted === undefined ? size : formatNumber(entry.counted)}`;
+  const verb = VERBS[entry.type];
+  const title = entry.counted === undefined ? verb : `${verb} ${formatNumber(entry.counted)}`;
   const line = `${formatMoment(entry.orderedAt, now)} · ${nameOf({ type: "member", id: entry.byMemberId })}`;
 
   return (

@@ -20,10 +20,11 @@ interface ToolActionsProps {
 
 export function ToolActions({ tool, onTransfer, onRestore }: ToolActionsProps): ReactElement {
   const navigation = useNavigation();
-  const { isCompact } = useLayout();
+  const { isCompact, isTablet } = useLayout();
   const me = useMe();
   const isRequest = needsApproval(me, useCompany());
   const toolId = tool.id;
+  const logService = (): void => navigation.navigate("ServiceEntry", { toolId });
   const addNote = (): void => navigation.navigate("Note", { toolId });
 
   function transfer(): void {
@@ -39,16 +40,18 @@ export function ToolActions({ tool, onTransfer, onRestore }: ToolActionsProps): 
       </ButtonRow>
     );
   }
+
+  const SideButton = isTablet ? Button : IconButton;
   return (
     <View style={[styles.row, isCompact && styles.tight]}>
-      <IconButton
+      <SideButton
         icon="build"
         label="Log service"
         variant="tinted"
         size="large"
-        onPress={() => navigation.navigate("ServiceEntry", { toolId })}
+        onPress={logService}
       />
-      <IconButton
+      <SideButton
         icon="edit-note"
         label="Add note"
         variant="tinted"

@@ -43,7 +43,7 @@ export function ToolDetail({ tool, askedTab, onTabChange }: ToolDetailProps): Re
 
   const tabs = tool.stock ? CONSUMABLE_TABS : TOOL_TABS;
   const tab = (tabs.find(({ value }) => value === askedTab) ?? tabs[0]).value;
-  const photoHeight = Math.round(Math.min(width * 0.75, height / 3));
+  const photoHeight = Math.round(Math.min(width * 0.72, height * 0.36));
   const openMenu = (): void => setSheet("menu");
 
   return (

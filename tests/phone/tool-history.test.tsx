@@ -6,7 +6,6 @@ import { makeCompany, photoBy } from "@/tests/support/company";
 import { sendRecord } from "@/tests/support/records";
 
 import { fireEvent, links, network, openAppAs, restartApp, screen, tap, within } from "./support";
-import "./support/server-transactions";
 
 const backend = testBackend();
 

@@ -16,7 +16,6 @@ import {
   tap,
   waitFor,
 } from "./support";
-import "./support/server-transactions";
 
 const backend = testBackend();
 

@@ -119,9 +119,10 @@ export const scenes: Scene[] = [
     name: "never opened offline",
     as: CREW,
     steps: async (page) => {
-      await see("Angle grinder")(page);
+      const tile = page.getByRole("button", { name: "Angle grinder" }).first();
+      await tile.locator("img").evaluate((image) => image.decode());
       await goOffline(page);
-      await page.getByText("Angle grinder").first().click();
+      await tile.click();
       await scrollTo("This history isn't on this phone")(page);
     },
   },
