@@ -13,7 +13,9 @@ function nodeProject(name) {
     displayName: name,
     roots: ["<rootDir>/tests"],
     testMatch: [`<rootDir>/tests/${name}/**/*.test.ts`],
-    transform: { "\\.ts$": "<rootDir>/tests/support/transform.js" },
+    transform: { "\\.ts$|/iconv-lite/.*\\.js$": "<rootDir>/tests/support/transform.js" },
+    // iconv-lite ships only as an ES module.
+    transformIgnorePatterns: ["/node_modules/(?!iconv-lite/dist)"],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   };
 }

@@ -22,6 +22,7 @@ export const THUMBNAIL_LONGEST_SIDE = 480;
 export const MAX_URLS_A_CALL = 200;
 
 export const MAX_IMPORT_ROWS = 2000;
+export const MAX_IMPORT_COLUMNS = 200;
 export const MAX_IMPORT_BYTES = 5 * MEGABYTE;
 
 export const SIGN_IN_CODE_LENGTH = 6;

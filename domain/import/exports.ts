@@ -1,0 +1,39 @@
+import { type CsvCell, toCsv } from "@/domain/csv";
+import { holderName } from "@/domain/holder";
+import { holderOf, type Tool } from "@/domain/tool";
+
+import { FIELD_LABELS, IMPORT_FIELDS, type ImportField } from "./columns";
+import type { KnownCompany } from "./preview";
+import type { RowError, Sheet } from "./sheet";
+import { statusCellOf } from "./status-cell";
+
+type Names = Omit<KnownCompany, "tools">;
+
+function cellsOf(tool: Tool, names: Names): Record<ImportField, CsvCell> {
+  const holder = holderName(holderOf(tool), names);
+  return {
+    ...tool,
+    category: names.categories.get(tool.categoryId ?? "")?.name ?? null,
+    crewMember: tool.holderType === "member" ? holder : null,
+    project: tool.holderType === "project" ? holder : null,
+    stockAmount: tool.stock?.amount ?? null,
+    stockUnit: tool.stock?.unit ?? null,
+    reorderLevel: tool.stock?.reorderLevel ?? null,
+    status: statusCellOf(tool),
+  };
+}
+
+/** Has the columns that import reads, so an export can be imported as it is. */
+export function inventoryCsv(tools: readonly Tool[], names: Names): string {
+  const rows = [FIELD_LABELS, ...tools.map((tool) => cellsOf(tool, names))];
+  return toCsv(rows.map((cells) => IMPORT_FIELDS.map((field) => cells[field])));
+}
+
+/** The skipped rows under their own headings, ready to be mended and imported. */
+export function skippedRowsCsv(sheet: Sheet, errors: readonly RowError[]): string {
+  const cellsByRow = new Map(sheet.rows.map(({ row, cells }) => [row, cells]));
+  return toCsv([
+    ["Row", "Problem", ...sheet.headings],
+    ...errors.map(({ row, message }) => [row, message, ...(cellsByRow.get(row) ?? [])]),
+  ]);
+}

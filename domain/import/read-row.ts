@@ -1,0 +1,100 @@
+import { AppError } from "@/domain/app-error";
+import type { CodeField } from "@/domain/codes";
+import { typedAmountField } from "@/domain/typed-amount";
+
+import { type Columns, FIELD_LABELS, type ImportField, importFieldSchema } from "./columns";
+import { type ImportedTool, importedToolSchema } from "./imported-tool";
+import type { SheetRow } from "./sheet";
+import { readStatusCell } from "./status-cell";
+
+/** What people write where there is nothing to write. */
+const NOTHING = /^(#?n[/\\.]?a\.?|nil|null|none|unknown|unassigned|tbd|no serial|[-–—_?.]+)$/i;
+const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
+const SPREADSHEET_ERROR = /^#(REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#{3,})$/;
+const RULED_LINE = /^[-=_*`]*$/;
+const TOTALS_LINE = /^(grand |sub ?)?totals?:?$/i;
+const COUNTING_UNIT = /^(ea\.?|each|units?|pcs?\.?|pieces?|items?)?$/i;
+const DEFAULT_UNIT = "pcs";
+
+export interface RowContext {
+  columns: Columns;
+  /** The stock column counts ordinary tools too, so a row must show that it is a consumable. */
+  isMixedQuantity: boolean;
+  memberIdFor: (nameOrEmail: string) => string | null;
+}
+
+type TextOf = (field: ImportField) => string;
+
+function refuse(message: string): never {
+  throw new AppError("invalid", message);
+}
+
+function textIn({ cells }: SheetRow, columns: Columns, field: ImportField): string {
+  const text = cells[columns.indexOf(field)] ?? "";
+  if (field === "description") return text;
+
+  const label = FIELD_LABELS[field];
+  if (SPREADSHEET_ERROR.test(text)) refuse(`${label} holds the spreadsheet error ${text}.`);
+  // An open quote and a later inch mark make one valid cell out of several rows.
+  if (text.includes("\n") && (columns.length === 1 || /[,;\t]/.test(text))) {
+    refuse(`${label} runs over several lines. Look for a quote mark (") that is never closed.`);
+  }
+  if (field !== "name" && NOTHING.test(text)) return "";
+  return text
+    .split("\n")
+    .map((line) => line.trim())
+    .join(" ");
+}
+
+function codeIn(textOf: TextOf, field: CodeField): string {
+  const code = textOf(field);
+  if (!ROUNDED_NUMBER.test(code)) return code;
+  return refuse(
+    `The spreadsheet rounded this ${FIELD_LABELS[field].toLowerCase()} to ${code}. Format the column as text and type it again.`,
+  );
+}
+
+function amountIn(textOf: TextOf, field: "stockAmount" | "reorderLevel"): number | null {
+  const { data, error } = typedAmountField.safeParse(textOf(field));
+  return error ? refuse(`${FIELD_LABELS[field]}: ${error.issues[0]?.message}`) : data;
+}
+
+function stockIn(textOf: TextOf, { isMixedQuantity }: RowContext): ImportedTool["stock"] {
+  const unit = textOf("stockUnit");
+  const reorderLevel = amountIn(textOf, "reorderLevel") ?? 0;
+  if (isMixedQuantity && reorderLevel === 0 && COUNTING_UNIT.test(unit)) return null;
+
+  const amount = amountIn(textOf, "stockAmount");
+  return amount === null ? null : { amount, unit: unit || DEFAULT_UNIT, reorderLevel };
+}
+
+/** The tool that a row describes. It refuses with what is wrong with the row. */
+export function readRow(row: SheetRow, context: RowContext): ImportedTool {
+  if (row.fault) refuse(row.fault);
+  const textOf: TextOf = (field) => textIn(row, context.columns, field);
+  const name = textOf("name");
+  if (RULED_LINE.test(name)) refuse("The name is missing.");
+  if (TOTALS_LINE.test(name)) refuse("This looks like a line of totals, not a tool.");
+
+  const memberId = textOf("crewMember") ? context.memberIdFor(textOf("crewMember")) : null;
+  const { data, error } = importedToolSchema.safeParse({
+    row: row.row,
+    name,
+    category: textOf("category"),
+    description: textOf("description"),
+    brand: textOf("brand"),
+    model: textOf("model"),
+    serialNumber: codeIn(textOf, "serialNumber"),
+    internalNumber: codeIn(textOf, "internalNumber"),
+    tagCode: codeIn(textOf, "tagCode"),
+    memberId,
+    project: memberId ? null : textOf("project"),
+    stock: stockIn(textOf, context),
+    ...readStatusCell(textOf("status")),
+  } satisfies ImportedTool);
+  if (!error) return data;
+
+  const [issue] = error.issues;
+  const field = importFieldSchema.catch("stockAmount").parse(issue?.path.at(-1));
+  return refuse(`${FIELD_LABELS[field]}: ${issue?.message}`);
+}

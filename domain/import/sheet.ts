@@ -1,0 +1,28 @@
+import { z } from "zod";
+
+export const sheetRowSchema = z.object({
+  /** The row's number as a spreadsheet shows it. */
+  row: z.number(),
+  cells: z.array(z.string()),
+  /** Set when the row could not be split into its cells with any certainty. */
+  fault: z.string().nullable(),
+});
+export type SheetRow = z.infer<typeof sheetRowSchema>;
+
+/** A file as headings and rows of text, with titles and empty rows left out. */
+export const sheetSchema = z.object({
+  headings: z.array(z.string()),
+  rows: z.array(sheetRowSchema),
+});
+export type Sheet = z.infer<typeof sheetSchema>;
+
+export const rowErrorSchema = z.object({ row: z.number(), message: z.string() });
+export type RowError = z.infer<typeof rowErrorSchema>;
+
+export function columnName(sheet: Sheet, column: number): string {
+  return sheet.headings[column] || `Column ${column + 1}`;
+}
+
+export function firstValueIn(sheet: Sheet, column: number): string | undefined {
+  return sheet.rows.find(({ cells }) => cells[column])?.cells[column];
+}

@@ -1,0 +1,20 @@
+import { analyse } from "chardet";
+import iconv from "iconv-lite";
+
+import { AppError } from "@/domain/app-error";
+
+/** How .xlsx, .ods and .numbers files start, and how .xls files do. */
+const WORKBOOK_SIGNATURES = ["504b0304", "d0cf11e0"];
+
+const HOW_TO_SAVE = "Open it in your spreadsheet, choose File > Save As > CSV, and pick that file.";
+
+export function decodeFile(bytes: Buffer): string {
+  if (WORKBOOK_SIGNATURES.includes(bytes.toString("hex", 0, 4))) {
+    throw new AppError("invalid", `This is a workbook, such as .xlsx, not a CSV. ${HOW_TO_SAVE}`);
+  }
+  // A short list gives too little to tell one code page from another, so only Unicode is detected.
+  const encoding = analyse(bytes).find(({ name }) => name.startsWith("UTF"))?.name;
+  const text = iconv.decode(bytes, encoding ?? "windows-1252");
+  if (text.includes("\0")) throw new AppError("invalid", `This is not a CSV file. ${HOW_TO_SAVE}`);
+  return text;
+}

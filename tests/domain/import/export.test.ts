@@ -1,0 +1,87 @@
+import { toCsv } from "@/domain/csv";
+import { inventoryCsv, skippedRowsCsv } from "@/domain/import/exports";
+import { byId, EMPTY_MIRROR } from "@/domain/mirror";
+import { readSheet } from "@/functions/import/read-sheet";
+import { aCategory, aProject, aStock, aTool, at } from "@/tests/support/builders";
+import { importedValues, previewOf } from "@/tests/support/import";
+
+const cellOf = (value) => toCsv([[value]]).trim();
+
+function exportedAndImported(fields, names = {}) {
+  return previewOf(inventoryCsv([aTool(fields)], { ...EMPTY_MIRROR, ...names })).tools[0];
+}
+
+test("an export tells Excel that it is UTF-8", () => {
+  expect(toCsv([["láser"]])).toBe("\uFEFFláser\r\n");
+});
+
+test.each([
+  "=SUM(A1)",
+  "+1",
+  "-2",
+  "@cmd",
+  "=A1\nB",
+  "004200",
+  "451234567890123456",
+  "12E345",
+  "3-14",
+])("%j stays text behind an apostrophe", (text) => {
+  expect(cellOf(text)).toBe(`"'${text}"`);
+});
+
+test("a negative amount stays a number", () => {
+  expect(cellOf(-3)).toBe("-3");
+});
+
+test.each([
+  { name: "=SUM(A1)" },
+  { name: "'=already quoted" },
+  { name: "'70s table saw" },
+  { name: '14" saw, wet; láser' },
+  { description: "- guard\n- fence, long" },
+  { brand: "DeWalt", model: "2804-20" },
+  { serialNumber: "004200", internalNumber: "3-14", tagCode: "451234567890123456" },
+])("%j comes back unchanged from an export", (fields) => {
+  expect(exportedAndImported(fields)).toMatchObject(fields);
+});
+
+test.each([10, 0, -3, 2.5])("a stock of %d comes back unchanged from an export", (amount) => {
+  const { stock } = exportedAndImported({
+    stock: aStock({ amount, unit: "each", reorderLevel: 0 }),
+  });
+
+  expect(stock).toEqual({ amount, unit: "each", reorderLevel: 0 });
+});
+
+test("a category and a project come back by name", () => {
+  const names = { categories: byId([aCategory()]), projects: byId([aProject()]) };
+
+  const tool = exportedAndImported(
+    { categoryId: "drills", holderType: "project", holderId: "clinic" },
+    names,
+  );
+
+  expect(tool).toMatchObject({ category: "Drills", project: "Harbor Clinic" });
+});
+
+test("a retired tool comes back retired, for the same reason", () => {
+  const tool = exportedAndImported({ retirement: { reason: "stolen", at: at("07:00") } });
+
+  expect(tool.retiredAs).toBe("stolen");
+});
+
+test("a tool in service comes back in service", () => {
+  expect(exportedAndImported({ inServiceSince: at("07:00") }).isInService).toBe(true);
+});
+
+test("another tracker's status of In service does not send a tool to repair", () => {
+  expect(importedValues("isInService", "Name,Status\nDrill,In service")).toEqual([false]);
+});
+
+test("skipped rows are saved under their headings, with the reason", () => {
+  const file = "Name,Serial\nDrill,A1\n,A2";
+
+  const saved = skippedRowsCsv(readSheet(Buffer.from(file)), previewOf(file).errors);
+
+  expect(saved.trim()).toBe("Row,Problem,Name,Serial\r\n3,The name is missing.,,A2");
+});

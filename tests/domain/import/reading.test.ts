@@ -1,0 +1,121 @@
+import iconv from "iconv-lite";
+
+import { aToolList, importedValues, previewOf } from "@/tests/support/import";
+
+const namesAndSerials = (file) =>
+  previewOf(file).tools.map((tool) => [tool.name, tool.serialNumber]);
+
+test.each([
+  ["UTF-8", "utf8", false],
+  ["UTF-8 with a byte order mark", "utf8", true],
+  ["UTF-16 LE", "utf16le", true],
+  ["UTF-16 BE", "utf16be", true],
+  ["Windows-1252", "windows-1252", false],
+])("a file saved as %s keeps its accents", (_, encoding, addBOM) => {
+  const file = iconv.encode("Name\nNivel láser ½ in\n", encoding, { addBOM });
+
+  expect(importedValues("name", file)).toEqual(["Nivel láser ½ in"]);
+});
+
+test.each([
+  ["commas", "Name,Serial\nDrill,A1\nSaw,A2\n"],
+  ["semicolons", "Name;Serial\nDrill;A1\nSaw;A2"],
+  ["tabs", "Name\tSerial\nDrill\tA1\nSaw\tA2"],
+  ["CRLF", "Name,Serial\r\nDrill,A1\r\nSaw,A2\r\n"],
+  ["CR", "Name,Serial\rDrill,A1\rSaw,A2\r"],
+  ["mixed line ends", "Name,Serial\r\nDrill,A1\nSaw,A2\r"],
+  ["a sep= line", "sep=;\nName;Serial\nDrill;A1\nSaw;A2"],
+  ["a title above the header", "Tool list, spring\n\nName;Serial\nDrill;A1\nSaw;A2"],
+  ["a title that is also a heading", "Tools,\nName,Serial\nDrill,A1\nSaw,A2"],
+  ["empty rows", "\nName,Serial\n,\nDrill,A1\n\n  \nSaw,A2\n,\n"],
+  ["empty headings", ",Name,,Serial,\n1,Drill,x,A1,\n2,Saw,y,A2,"],
+  ["a repeated heading", "Name,Serial,Serial\nDrill,,A1\nSaw,,A2"],
+  ["its header repeated on each page", "Name,Serial\nDrill,A1\nName,Serial\nSaw,A2"],
+  ["headings in any case", " NAME ,sErIaL\nDrill,A1\nSaw,A2"],
+  ["spaces before quoted cells", '"Name", "Serial"\n"Drill", "A1"\n"Saw", "A2"'],
+  ["codes wrapped as formulas", 'Name,Serial\nDrill,="A1"\nSaw,="A2"'],
+])("a file with %s reads like the clean one", (_, file) => {
+  expect(namesAndSerials(file)).toEqual([
+    ["Drill", "A1"],
+    ["Saw", "A2"],
+  ]);
+});
+
+test("commas inside a cell don't outvote the header's semicolon", () => {
+  expect(importedValues("description", 'Name;Description\nKit;"a,b,c,d,e,f"')).toEqual([
+    "a,b,c,d,e,f",
+  ]);
+});
+
+test("a single column keeps the commas and semicolons in its names", () => {
+  const file = 'Name\nDrill, cordless\n"Saw, 10 in"\nKit; large';
+
+  expect(importedValues("name", file)).toEqual(["Drill, cordless", "Saw, 10 in", "Kit; large"]);
+});
+
+test("inch marks are kept", () => {
+  const file = 'Name,Serial\n14" saw,A1\n1/2" drill,A2';
+
+  expect(importedValues("name", file)).toEqual(['14" saw', '1/2" drill']);
+});
+
+test("rows are numbered as the spreadsheet numbers them", () => {
+  const file = 'Our tools\n\nName,Notes\nDrill,"two\nlines"\n\n,no name';
+
+  expect(previewOf(file).errors).toEqual([{ row: 6, message: "The name is missing." }]);
+});
+
+describe("a quote that never closes", () => {
+  const file = 'Name,Serial\nDrill,A1\n"Saw,A2\nLevel,A3\n"Rake",A4';
+
+  test("is an error on its row", () => {
+    expect(previewOf(file).errors).toEqual([{ row: 3, message: expect.stringContaining("quote") }]);
+  });
+
+  test("swallows no other row", () => {
+    expect(importedValues("name", file)).toEqual(["Drill", "Level", "Rake"]);
+  });
+
+  test("is found even when a later inch mark seems to close it", () => {
+    const { errors } = previewOf('Name,Serial\n"Saw,A2\nBit 1/2",A3');
+
+    expect(errors).toEqual([{ row: 2, message: expect.stringContaining("quote") }]);
+  });
+
+  test("refuses the file when row after row has one", () => {
+    expect(() => previewOf(`Name,Serial\n${'"Saw" x,A\n'.repeat(40)}`)).toThrow(/^Row 2: .*quote/);
+  });
+});
+
+test("a row with more cells than headings is not guessed at", () => {
+  const { errors } = previewOf("Name,Serial\nDrill, cordless,A1");
+
+  expect(errors).toEqual([{ row: 2, message: expect.stringContaining("more cells") }]);
+});
+
+test.each([
+  ["names and codes", "Drill,A1\nSaw,A2"],
+  ["names alone", "Drill\nSaw"],
+  ["a category that is also a heading", "Ladder,Equipment,L-1\nSaw,Saws,S-1"],
+])("a file of %s with no header is told that it needs one", (_, file) => {
+  expect(() => previewOf(file)).toThrow("needs a header row");
+});
+
+test.each([
+  ["an empty file", "", "empty"],
+  ["a header alone", "Name,Serial\n", "no tools"],
+  ["an .xlsx", Buffer.from("504b030414000600", "hex"), "Save As > CSV"],
+  ["a picture", Buffer.from("89504e470d0a1a0a0000000d", "hex"), "not a CSV"],
+  ["2,001 rows", aToolList(2001), "has 2,001 rows, and an import takes at most 2,000"],
+  [
+    "a file over 5 MB",
+    Buffer.alloc(6 * 1024 * 1024, "a"),
+    "is 6 MB, and an import takes at most 5 MB",
+  ],
+])("%s is refused with the reason", (_, file, reason) => {
+  expect(() => previewOf(file)).toThrow(reason);
+});
+
+test("2,000 rows are taken", () => {
+  expect(previewOf(aToolList(2000)).tools).toHaveLength(2000);
+});
