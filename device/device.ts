@@ -33,6 +33,8 @@ export interface Device {
   thumbnailCapBytes: number;
   sessionPersistence: Persistence;
   DateField: ComponentType<DateFieldProps>;
+  /** Reads a file that the user picked. */
+  readBase64: (uri: string) => Promise<string>;
   /** The share sheet on a phone, a download in a browser. */
   shareCsv: (file: SharedFile) => Promise<void>;
   /** Offers a message to the system's share sheet. */

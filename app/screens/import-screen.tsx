@@ -1,7 +1,10 @@
 import type { ReactElement } from "react";
 
-import { Screen } from "@/components/ui/screen";
+import { ImportReview } from "@/components/import/import-review";
+import { PickFile } from "@/components/import/pick-file";
+import { useImportFile } from "@/hooks/use-import-file";
 
 export function ImportScreen(): ReactElement {
-  return <Screen title="Import">{null}</Screen>;
+  const { file, pick, putAway } = useImportFile();
+  return file ? <ImportReview file={file} onPickAnother={putAway} /> : <PickFile pick={pick} />;
 }

@@ -5,6 +5,7 @@ import type { Device } from "@/device/device";
 import { DateField } from "./date-field";
 import { downloadCsv } from "./download-csv";
 import { browserFiles } from "./files";
+import { readBase64 } from "./read-base64";
 import { browserUploader } from "./uploader";
 
 export const browserDevice: Device = {
@@ -14,6 +15,7 @@ export const browserDevice: Device = {
   thumbnailCapBytes: 20_000_000,
   sessionPersistence: indexedDBLocalPersistence,
   DateField,
+  readBase64,
   shareCsv: downloadCsv,
   shareText: null,
   pickContact: null,

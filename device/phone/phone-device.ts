@@ -1,3 +1,4 @@
+import { File } from "expo-file-system";
 import { Linking, Share } from "react-native";
 
 import type { Device } from "@/device/device";
@@ -18,6 +19,7 @@ export const phoneDevice: Device = {
   thumbnailCapBytes: 150_000_000,
   sessionPersistence: securePersistence,
   DateField,
+  readBase64: (uri) => new File(uri).base64(),
   shareCsv,
   shareText: (message) => Share.share({ message }),
   pickContact,

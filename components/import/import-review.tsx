@@ -1,0 +1,128 @@
+import { type ReactElement, useState } from "react";
+
+import { Banner } from "@/components/ui/banner";
+import { Card } from "@/components/ui/card";
+import { IconButton } from "@/components/ui/icon-button";
+import { ListRow } from "@/components/ui/list-row";
+import { Screen } from "@/components/ui/screen";
+import { ScreenList } from "@/components/ui/screen-list";
+import { SegmentedTabs } from "@/components/ui/segmented-tabs";
+import { formatMoment } from "@/domain/dates";
+import type { ImportedTool } from "@/domain/import/imported-tool";
+import { NO_NAME_COLUMN } from "@/domain/import/preview";
+import type { RowError } from "@/domain/import/sheet";
+import { formatCount, formatNumber } from "@/domain/wording";
+import { useImport } from "@/hooks/use-import";
+import type { ImportFile } from "@/hooks/use-import-file";
+import { useNow } from "@/hooks/use-now";
+
+import { ColumnList } from "./column-list";
+import { ImportFooter } from "./import-footer";
+import { ImportNotices } from "./import-notices";
+import { ImportResult } from "./import-result";
+import { ImportedToolCard, SkippedRowCard } from "./row-cards";
+import { SaveSkippedButton } from "./save-skipped-button";
+
+type Tab = "tools" | "skipped" | "columns";
+
+interface ImportReviewProps {
+  file: ImportFile;
+  onPickAnother: () => void;
+}
+
+export function ImportReview({ file, onPickAnother }: ImportReviewProps): ReactElement {
+  const now = useNow();
+  const job = useImport(file);
+  const { columns, preview, run, start } = job;
+  const { sheet, earlier } = file;
+  const hasNames = columns.includes("name");
+  const [tab, setTab] = useState<Tab>(hasNames ? "tools" : "columns");
+
+  if (run?.isFinished) {
+    const errors = [...preview.errors, ...run.skipped].sort((a, b) => a.row - b.row);
+    const onceEach = errors.filter(({ row }, position) => row !== errors[position - 1]?.row);
+    return (
+      <ImportResult
+        sheet={sheet}
+        toolCount={run.toolCount}
+        errors={onceEach}
+        onPickAnother={onPickAnother}
+      />
+    );
+  }
+
+  const rows: Record<Tab, (ImportedTool | RowError)[]> = {
+    tools: preview.tools,
+    skipped: preview.errors,
+    columns: [],
+  };
+  const header = (
+    <>
+      <Card padding="none">
+        <ListRow
+          icon="description"
+          title={file.name}
+          subtitle={formatCount(sheet.rows.length, "row")}
+          action={
+            <IconButton
+              icon="close"
+              label="Pick another file"
+              disabled={start.isRunning}
+              onPress={onPickAnother}
+            />
+          }
+        />
+      </Card>
+      {earlier?.isFinished && (
+        <Banner
+          tone="amber"
+          icon="history"
+          title="This file was imported before"
+          text={`${formatMoment(earlier.at, now)}. Importing it again doubles every tool that has no code.`}
+        />
+      )}
+      {!hasNames && (
+        <Banner tone="red" icon="error-outline" text={`${NO_NAME_COLUMN} Tap the one that does.`} />
+      )}
+      <SegmentedTabs
+        value={tab}
+        onChange={setTab}
+        options={[
+          { value: "tools", label: formatCount(preview.tools.length, "tool") },
+          { value: "skipped", label: `${formatNumber(preview.errors.length)} skipped` },
+          { value: "columns", label: "Columns" },
+        ]}
+      />
+      {tab === "tools" && <ImportNotices preview={preview} />}
+      {tab === "skipped" && <SaveSkippedButton sheet={sheet} errors={preview.errors} />}
+      {tab === "skipped" && preview.errors.length === 0 && (
+        <Banner tone="green" icon="check-circle" text="Every row can be imported." />
+      )}
+      {tab === "columns" && (
+        <ColumnList
+          sheet={sheet}
+          columns={columns}
+          isLocked={run !== null || start.isRunning}
+          onChange={job.setColumns}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen
+      title="Import tools"
+      body="list"
+      footer={<ImportFooter {...job} isRepeat={earlier?.isFinished ?? false} />}
+    >
+      <ScreenList
+        data={rows[tab]}
+        keyExtractor={({ row }) => String(row)}
+        renderItem={({ item }) =>
+          "message" in item ? <SkippedRowCard error={item} /> : <ImportedToolCard tool={item} />
+        }
+        ListHeaderComponent={header}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactElement } from "react";
+
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { ListRow } from "@/components/ui/list-row";
+import { RowGroup } from "@/components/ui/row-group";
+import { Screen } from "@/components/ui/screen";
+import { inventoryCsv } from "@/domain/import/exports";
+import { MAX_IMPORT_ROWS } from "@/domain/limits";
+import { EMPTY_MIRROR } from "@/domain/mirror";
+import { formatCount } from "@/domain/wording";
+import type { Action } from "@/hooks/use-action";
+
+import { useShareCsv } from "./use-share-csv";
+
+export function PickFile({ pick }: { pick: Action<[]> }): ReactElement {
+  const shareBlank = useShareCsv("blank tool list", () => inventoryCsv([], EMPTY_MIRROR));
+
+  return (
+    <Screen
+      title="Import tools"
+      footer={
+        <Button
+          label="Pick a CSV file"
+          icon="upload-file"
+          loading={pick.isRunning}
+          onPress={() => void pick.run()}
+        />
+      }
+    >
+      {pick.problem && (
+        <Banner
+          tone="red"
+          icon="error-outline"
+          title="That file wasn't read"
+          text={pick.problem.message}
+        />
+      )}
+      <EmptyState
+        illustration="import"
+        title="Bring in your tool list"
+        text="You see every row before anything is added."
+      />
+      <RowGroup>
+        <ListRow
+          icon="table-chart"
+          title="Save your spreadsheet as CSV"
+          subtitle="From Excel, Google Sheets or another tracker"
+        />
+        <ListRow
+          icon="view-week"
+          title="Keep your own headings"
+          subtitle={`Only a name is needed. Up to ${formatCount(MAX_IMPORT_ROWS, "row")} a file.`}
+        />
+        <ListRow
+          icon="file-download"
+          title="Get a blank list to fill in"
+          titleTone="brand"
+          onPress={() => void shareBlank.run()}
+        />
+      </RowGroup>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from "react";
+
+import { Card } from "@/components/ui/card";
+import { ListRow } from "@/components/ui/list-row";
+import { codesOf } from "@/domain/codes";
+import type { ImportedTool } from "@/domain/import/imported-tool";
+import type { RowError } from "@/domain/import/sheet";
+import { describeCode } from "@/domain/tool-number";
+import { formatNumber } from "@/domain/wording";
+import { useHolderName } from "@/hooks/use-company-view";
+
+export function ImportedToolCard({ tool }: { tool: ImportedTool }): ReactElement {
+  const nameOf = useHolderName();
+  const facts = [
+    [tool.brand, tool.model].filter(Boolean).join(" "),
+    tool.category,
+    ...codesOf(tool).map(describeCode),
+    tool.stock && `${formatNumber(tool.stock.amount)} ${tool.stock.unit}`,
+    tool.memberId ? nameOf({ type: "member", id: tool.memberId }) : tool.project,
+  ];
+  return (
+    <Card padding="none">
+      <ListRow
+        title={tool.name}
+        subtitle={facts.filter(Boolean).join(" · ")}
+        value={`Row ${tool.row}`}
+      />
+    </Card>
+  );
+}
+
+export function SkippedRowCard({ error }: { error: RowError }): ReactElement {
+  return (
+    <Card padding="none">
+      <ListRow
+        icon="error-outline"
+        tone="red"
+        title={`Row ${error.row}`}
+        subtitle={error.message}
+      />
+    </Card>
+  );
+}

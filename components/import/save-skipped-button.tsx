@@ -1,0 +1,26 @@
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/ui/button";
+import { skippedRowsCsv } from "@/domain/import/exports";
+import type { RowError, Sheet } from "@/domain/import/sheet";
+
+import { useShareCsv } from "./use-share-csv";
+
+interface SaveSkippedButtonProps {
+  sheet: Sheet;
+  errors: readonly RowError[];
+}
+
+export function SaveSkippedButton({ sheet, errors }: SaveSkippedButtonProps): ReactElement | null {
+  const share = useShareCsv("skipped rows", () => skippedRowsCsv(sheet, errors));
+  if (errors.length === 0) return null;
+  return (
+    <Button
+      label="Save skipped rows"
+      icon="file-download"
+      variant="tinted"
+      size="medium"
+      onPress={() => void share.run()}
+    />
+  );
+}

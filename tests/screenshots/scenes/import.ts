@@ -1,0 +1,45 @@
+import { readFileSync } from "node:fs";
+
+import type { Scene } from "@/tests/screenshots/scene";
+import { testBackend } from "@/tests/support/backend";
+import { makeCompany } from "@/tests/support/company";
+
+const TOOL_LIST = readFileSync("dev/demo/tool-list.csv");
+const newAdmin = async () => (await makeCompany(testBackend(), { toolLimit: null })).admin.email;
+const screen = { as: "dana@demo.test", path: "/import" };
+
+async function pick(page, buffer) {
+  const chooser = page.waitForEvent("filechooser");
+  await page.getByRole("button", { name: "Pick a CSV file" }).click();
+  await (await chooser).setFiles({ name: "Tool list 2026.csv", mimeType: "text/csv", buffer });
+}
+
+const previewTab = (name) => async (page) => {
+  await pick(page, TOOL_LIST);
+  await page.getByRole("tab", { name }).click();
+};
+
+export const scenes: Scene[] = [
+  { ...screen, name: "pick a file" },
+  { ...screen, name: "preview", steps: previewTab("5 tools") },
+  { ...screen, name: "skipped rows", steps: previewTab("3 skipped") },
+  { ...screen, name: "columns", steps: previewTab("Columns") },
+  {
+    ...screen,
+    name: "a workbook",
+    async steps(page) {
+      await pick(page, Buffer.from("504b0304", "hex"));
+      await page.getByText("That file wasn't read").waitFor();
+    },
+  },
+  {
+    ...screen,
+    as: newAdmin,
+    name: "done",
+    async steps(page) {
+      await pick(page, Buffer.from("Name,Make\nShovel,Razor-Back\nRake,Ames\n,Ames"));
+      await page.getByRole("button", { name: "Import 2 tools" }).click();
+      await page.getByRole("heading", { name: "2 tools imported" }).waitFor();
+    },
+  },
+];
