@@ -70,15 +70,7 @@ export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
         header={<SegmentedTabs onDark options={MODES} value={mode} onChange={setMode} />}
         hint={isGathering && news && !tray.isEmpty ? news : "Any barcode or QR code"}
         typedCodeAction="Find tool"
-        footer={
-          isGathering && (
-            <ScanTray
-              tray={tray}
-              onSortOut={show}
-              onTransfer={(toolIds) => navigation.navigate("Transfer", { toolIds })}
-            />
-          )
-        }
+        footer={isGathering && <ScanTray tray={tray} onSortOut={show} />}
         onCode={(code) => take(code, soleMatchOf(lookUp(code.text)))}
         onClose={() => navigation.goBack()}
       />

@@ -61,7 +61,7 @@ export function CodeResultSheet({
         <Banner
           tone="blue"
           icon="cloud-download"
-          text="Not every tool is on this device yet. With signal, this one shows here as soon as it arrives."
+          text="Not every tool is on this device yet. If one has this code, it shows here as soon as it loads."
         />
       )}
       {tools.length > 0 && (

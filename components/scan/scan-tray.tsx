@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Button } from "@/components/ui/button";
+import { TransferAllButton } from "@/components/holders/transfer-all-button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
@@ -18,10 +18,9 @@ interface ScanTrayProps {
   tray: ScanTrayState;
   /** For a row that was set aside. */
   onSortOut: (row: TrayRow) => void;
-  onTransfer: (toolIds: string[]) => void;
 }
 
-export function ScanTray({ tray, onSortOut, onTransfer }: ScanTrayProps): ReactElement {
+export function ScanTray({ tray, onSortOut }: ScanTrayProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const { ready, setAside } = tray;
   const count = formatCount(ready.length, "tool");
@@ -60,7 +59,7 @@ export function ScanTray({ tray, onSortOut, onTransfer }: ScanTrayProps): ReactE
       </View>
       <FlatList
         data={[...ready, ...setAside]}
-        keyExtractor={({ code }) => code.text}
+        keyExtractor={({ code, tool }) => tool?.id ?? code.text}
         renderItem={renderRow}
         style={styles.rows}
         ListEmptyComponent={
@@ -70,12 +69,9 @@ export function ScanTray({ tray, onSortOut, onTransfer }: ScanTrayProps): ReactE
         }
       />
       {ready.length > 0 && (
-        <Button
-          label={`Transfer ${count}`}
-          icon="swap-horiz"
-          style={styles.transfer}
-          onPress={() => onTransfer(ready.map(({ tool }) => tool.id))}
-        />
+        <View style={styles.transfer}>
+          <TransferAllButton tools={ready.map(({ tool }) => tool)} />
+        </View>
       )}
     </View>
   );

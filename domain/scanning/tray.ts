@@ -36,15 +36,20 @@ function toolOf({ code, toolId }: Scan, { toolById, lookUp }: Known): Tool | nul
   return toolId === null ? soleMatchOf(lookUp(code.text)) : (toolById(toolId) ?? null);
 }
 
-/** Newest first. Scanning a code again replaces its earlier scan. */
+/** Newest first. A repeat replaces its earlier scan, unless that was settled on another tool. */
 export function withScan(scans: readonly Scan[], scan: Scan): Scan[] {
-  const text = normalizeCode(scan.code.text);
-  return [scan, ...scans.filter(({ code }) => normalizeCode(code.text) !== text)];
+  const isRepeated = ({ code, toolId }: Scan): boolean =>
+    normalizeCode(code.text) === normalizeCode(scan.code.text) &&
+    (toolId === null || toolId === scan.toolId);
+  return [scan, ...scans.filter((earlier) => !isRepeated(earlier))];
 }
 
 /** A tool leaves with every one of its labels that was scanned. */
-export function withoutTool(scans: readonly Scan[], toolId: string, known: Known): Scan[] {
-  return scans.filter((scan) => toolOf(scan, known)?.id !== toolId);
+export function withoutTools(scans: readonly Scan[], toolIds: string[], known: Known): Scan[] {
+  return scans.filter((scan) => {
+    const tool = toolOf(scan, known);
+    return tool === null || !toolIds.includes(tool.id);
+  });
 }
 
 export function trayOf(scans: readonly Scan[], known: Known): Tray {

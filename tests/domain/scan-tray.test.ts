@@ -1,6 +1,6 @@
 import { indexCodes, lookUpCode } from "@/domain/code-lookup";
 import { freeFieldFor, mayAttachTo } from "@/domain/scanning/scanned-code";
-import { trayOf, withoutTool, withScan } from "@/domain/scanning/tray";
+import { trayOf, withoutTools, withScan } from "@/domain/scanning/tray";
 import { aMember, aRetiredTool, aTool } from "@/tests/support/builders";
 
 const drill = aTool({ serialNumber: "DW-4471", tagCode: "QR-0012" });
@@ -22,13 +22,19 @@ describe("the tray", () => {
   });
 
   test("lets a tool go with all of its labels", () => {
-    expect(withoutTool(bothLabels, "drill", knowing(drill))).toEqual([]);
+    expect(withoutTools(bothLabels, ["drill"], knowing(drill))).toEqual([]);
   });
 
   test("sets an unknown code aside once", () => {
     const scans = withScan([aScan("NEW-1")], aScan("new-1"));
 
     expect(trayOf(scans, knowing(drill))).toMatchObject({ ready: [], setAside: [{ tool: null }] });
+  });
+
+  test("keeps a tool that was picked by hand when its code is scanned again", () => {
+    const scans = withScan([aScan("4471", "drill")], aScan("4471"));
+
+    expect(trayOf(scans, knowing(drill)).ready).toMatchObject([{ tool: drill }]);
   });
 
   test("sets a retired tool aside", () => {

@@ -7,7 +7,7 @@ export type Symbology = "qrcode" | "code128" | "datamatrix" | "gs1datamatrix" | 
 
 /** A camera frame, as a PNG, that shows a real barcode on a white label. */
 export async function frameWithBarcode(bcid: Symbology, text: string) {
-  const bars = bcid === "code128" || bcid === "upca" ? { height: 14, includetext: true } : {};
+  const bars = bcid === "code128" || bcid === "upca" ? { height: 14 } : {};
   const label = await toBuffer({
     bcid,
     text,
