@@ -3,11 +3,12 @@ import { onInit } from "firebase-functions/core";
 import type { Backend } from "@/functions/backend";
 import { createBackend } from "@/functions/create-backend";
 import { createFunctions } from "@/functions/create-functions";
-import { noStoreChecker } from "@/functions/plan/receipt-checker";
+
+import { createFakeChecker } from "./billing/fake-checker";
 
 let backend: Backend;
 onInit(() => {
-  backend = createBackend(noStoreChecker);
+  backend = createBackend(createFakeChecker());
 });
 
-export const { api, records, plan } = createFunctions(() => backend);
+export const { api, records, plan, support } = createFunctions(() => backend);

@@ -1,8 +1,8 @@
 import type { Device } from "@/device/device";
 import type { Services } from "@/hooks/use-services";
-import { noStoreBilling } from "@/services/billing-service";
 import { createSignedUrlMediaStore } from "@/services/signed-url-media-store";
 
+import { createFakeStore } from "./billing/fake-store";
 import { createEmulatorClient } from "./emulator-client";
 import type { StackAddresses } from "./stack/addresses";
 
@@ -11,7 +11,7 @@ export function createDevServices(device: Device, stack: StackAddresses): Servic
   return {
     firebase,
     media: createSignedUrlMediaStore(firebase, device.uploader),
-    billing: noStoreBilling,
+    billing: createFakeStore(),
     device,
     settings: {
       webUrl: stack.url("app"),

@@ -20,3 +20,12 @@ export function hasRoomFor(
 ): boolean {
   return company.toolLimit === null || company.activeToolCount + newTools <= company.toolLimit;
 }
+
+/** What someone was doing when they met the tool limit. */
+export const blockedWorkSchema = z.enum(["tool", "import", "restore"]);
+export type BlockedWork = z.infer<typeof blockedWorkSchema>;
+
+/** An import's size isn't known here, so only a plan with no limit is sure to hold it. */
+export function isUnblocked(work: BlockedWork, company: Company): boolean {
+  return work === "import" ? company.toolLimit === null : hasRoomFor(1, company);
+}

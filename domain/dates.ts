@@ -20,12 +20,17 @@ export function formatTime(time: number): string {
   return format(time, "h:mm a");
 }
 
+/** "Jan 4, 2027". */
+export function formatDate(time: number): string {
+  return format(time, "MMM d, yyyy");
+}
+
 /** "Today", "Yesterday", "Mon, Jan 4" or "Jan 4, 2026". */
 export function formatDay(time: number, now: number): string {
   const daysAgo = differenceInCalendarDays(now, time);
   if (daysAgo === 0) return "Today";
   if (daysAgo === 1) return "Yesterday";
-  return format(time, isSameYear(time, now) ? "EEE, MMM d" : "MMM d, yyyy");
+  return isSameYear(time, now) ? format(time, "EEE, MMM d") : formatDate(time);
 }
 
 /** "Today, 7:41 AM". */

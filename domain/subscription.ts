@@ -1,6 +1,8 @@
 import { z } from "zod";
 
 import { instant } from "./instant";
+import { MAX_SEATS } from "./limits";
+import { formatCount } from "./wording";
 
 /** A company has one subscription at most, under this id. */
 export const SUBSCRIPTION_ID = "current";
@@ -10,6 +12,8 @@ export const subscriptionSchema = z.object({
   seats: z.number(),
   status: z.enum(["active", "lapsed"]),
   renewsAt: instant,
+  /** The member whose store account is charged. Null when the operator granted Pro. */
+  paidBy: z.string().nullable(),
 });
 export type Subscription = z.infer<typeof subscriptionSchema>;
 
@@ -22,3 +26,22 @@ export function seatsCover(seats: number, activeMembers: number): boolean {
 export function hasFreeSeat(subscription: Subscription | null, activeMembers: number): boolean {
   return subscription?.status !== "active" || seatsCover(subscription.seats, activeMembers + 1);
 }
+
+export const seatsField = z
+  .int("Enter the seats as a whole number.")
+  .min(1, "Pro needs at least 1 seat.")
+  .max(MAX_SEATS, `Pro goes up to ${formatCount(MAX_SEATS, "seat")}.`);
+
+/** The seats that a company with this many active members may have. */
+export function seatsFieldFor(activeMembers: number): z.ZodType<number, number> {
+  return seatsField.refine(
+    (seats) => seatsCover(seats, activeMembers),
+    `Everyone on the crew needs a seat, so Pro needs at least ${formatCount(activeMembers, "seat")}.`,
+  );
+}
+
+export const typedSeats = z
+  .string()
+  .trim()
+  .regex(/^\d+$/, "Enter the seats as a whole number.")
+  .transform(Number);

@@ -5,15 +5,17 @@ import { toHttpsError } from "./api/https-error";
 import type { Backend } from "./backend";
 import { createPlanTriggers } from "./plan/triggers";
 import { createRecordTriggers } from "./records/triggers";
+import { createSupportTriggers } from "./support/triggers";
 
 /** An import of 2,000 rows and the deletion of a company are the calls that need this much. */
 const API_OPTIONS = { timeoutSeconds: 300, memory: "512MiB" } as const;
 
-/** An entry exports all three. Firebase names a group's members `records-transfer` and so on. */
+/** An entry exports all four. Firebase names a group's members `records-transfer` and so on. */
 export interface Functions {
   api: CallableFunction<unknown, Promise<unknown>>;
   records: Record<string, unknown>;
   plan: Record<string, unknown>;
+  support: Record<string, unknown>;
 }
 
 /** The backend is asked for only when a function runs, because a deploy loads this with no settings. */
@@ -25,5 +27,10 @@ export function createFunctions(getBackend: () => Backend): Functions {
       throw toHttpsError(error);
     }
   });
-  return { api, records: createRecordTriggers(getBackend), plan: createPlanTriggers(getBackend) };
+  return {
+    api,
+    records: createRecordTriggers(getBackend),
+    plan: createPlanTriggers(getBackend),
+    support: createSupportTriggers(getBackend),
+  };
 }

@@ -5,7 +5,9 @@ export type BillingStatus = { isConnected: false } | { isConnected: true; priceP
 /** The app store's billing. Its receipts mean nothing until the server has checked them. */
 export interface BillingService {
   getStatus(): Promise<BillingStatus>;
+  /** Starts the subscription, or changes its seats. It rejects with "cancelled" if the buyer backs out. */
   purchase(seats: number): Promise<{ receipt: string }>;
+  /** The receipt of this store account's subscription, or null if it has none. */
   restore(): Promise<{ receipt: string } | null>;
 }
 

@@ -1,5 +1,3 @@
-import { addDays } from "date-fns/addDays";
-
 import { RECORD_COLLECTIONS, toolRecordSchema } from "@/domain/records";
 import { holderOf } from "@/domain/tool";
 import type { Backend } from "@/functions/backend";
@@ -15,10 +13,9 @@ import { ADMIN_ID, CATEGORIES, demoCompany, demoMembers, PROJECTS, USERS } from 
 import { doOfficeWork } from "./office-work";
 import { uploadPhoto } from "./photos";
 import { replayHistory, type ToolStory } from "./replay";
+import { buyPro } from "./subscription";
+import { holdSupportChats } from "./support-threads";
 import { DEMO_TOOLS } from "./tools";
-
-const SEATS = 8;
-const DAYS_TO_RENEWAL = 9;
 
 /** Only an import makes a tool with no photo. */
 function wasImported({ asAdded }: ToolStory): boolean {
@@ -63,12 +60,6 @@ export async function seedDemoCompany(backend: Backend): Promise<void> {
 
   const batch = backend.db.batch();
   batch.set(data.company, company);
-  batch.set(data.company.collection("subscriptions").doc("current"), {
-    companyId: company.id,
-    seats: SEATS,
-    status: "active",
-    renewsAt: addDays(now, DAYS_TO_RENEWAL),
-  });
   for (const user of USERS) saveUser(batch, backend.db, user);
   for (const member of demoMembers(now)) batch.set(data.members.doc(member.id), member);
   for (const project of PROJECTS) batch.set(data.projects.doc(project.id), project);
@@ -76,10 +67,12 @@ export async function seedDemoCompany(backend: Backend): Promise<void> {
   for (const story of stories) saveStory(batch, data, story);
   logArrivals(batch, data, stories);
   await batch.commit();
+  await buyPro(backend, now);
 
   const photos = stories.flatMap((story) => story.photos);
   await Promise.all([
     doOfficeWork(backend, now),
     ...photos.map((photo) => uploadPhoto(backend.bucket, photo)),
   ]);
+  await holdSupportChats(backend, now);
 }

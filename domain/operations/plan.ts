@@ -1,3 +1,24 @@
-import type { Operations } from "./operation";
+import { z } from "zod";
 
-export const planOperations = {} as const satisfies Operations;
+import { idField } from "@/domain/fields";
+import { MAX_RECEIPT_LENGTH } from "@/domain/limits";
+import { seatsField } from "@/domain/subscription";
+import { sideSchema } from "@/domain/support";
+
+import { nothing, type Operations } from "./operation";
+
+export const planOperations = {
+  /** Asked before the store charges anyone, so that nobody pays for seats that would be refused. */
+  checkSeats: { access: "admin", input: z.object({ seats: seatsField }), output: nothing },
+  /** Seats and dates come from the store's word on the receipt, so the caller sends neither. */
+  redeemReceipt: {
+    access: "admin",
+    input: z.object({ receipt: z.string().max(MAX_RECEIPT_LENGTH, "That receipt is too long.") }),
+    output: nothing,
+  },
+  markSupportRead: {
+    access: "signedIn",
+    input: z.object({ threadId: idField, side: sideSchema, upToMessageId: idField }),
+    output: nothing,
+  },
+} as const satisfies Operations;

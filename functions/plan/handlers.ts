@@ -1,4 +1,11 @@
 import type { planOperations } from "@/domain/operations/plan";
 import type { HandlersFor } from "@/functions/api/handler";
+import { markSupportRead } from "@/functions/support/mark-read";
 
-export const planHandlers: HandlersFor<keyof typeof planOperations> = {};
+import { checkSeats, redeemReceipt } from "./purchase";
+
+export const planHandlers: HandlersFor<keyof typeof planOperations> = {
+  checkSeats,
+  redeemReceipt,
+  markSupportRead,
+};

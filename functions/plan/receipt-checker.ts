@@ -1,3 +1,4 @@
+/** `purchaseId` names the subscription, and stays the same through renewals and seat changes. */
 export type ReceiptCheck =
   | { status: "active"; purchaseId: string; seats: number; renewsAt: number }
   | { status: "ended" }

@@ -1,5 +1,13 @@
+import { onSchedule, type ScheduleFunction } from "firebase-functions/scheduler";
+
 import type { Backend } from "@/functions/backend";
 
-export function createPlanTriggers(_getBackend: () => Backend): Record<string, unknown> {
-  return {};
+import { renewDueSubscriptions } from "./renewals";
+
+export function createPlanTriggers(getBackend: () => Backend): { renewals: ScheduleFunction } {
+  return {
+    renewals: onSchedule({ schedule: "every 60 minutes", timeoutSeconds: 540 }, () =>
+      renewDueSubscriptions(getBackend()),
+    ),
+  };
 }

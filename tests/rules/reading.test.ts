@@ -20,6 +20,7 @@ const COLLECTIONS = [
   ["companies/acme/imports", ["an admin"]],
   ["companies/acme/codes", []],
   ["companies/acme/counters", []],
+  ["companies/acme/receipts", []],
   ["supportThreads/ana/messages", ["Ana", "support staff"]],
   ["signInCodes", []],
   ["addresses", []],

@@ -17,6 +17,7 @@ const COLLECTIONS = [
   "companies/acme/imports",
   "companies/acme/codes",
   "companies/acme/counters",
+  "companies/acme/receipts",
   "users",
   "supportThreads",
   "signInCodes",

@@ -19,6 +19,7 @@ export async function giveSeats(company, seats, status = "active") {
     seats,
     status,
     renewsAt: Date.UTC(2100, 0),
+    paidBy: null,
   });
   if (status === "active") await company.update({ plan: "pro", toolLimit: null });
 }
