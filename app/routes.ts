@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { CodeField } from "@/domain/codes";
+import type { BlockedWork } from "@/domain/company";
 import type { RecordKind } from "@/domain/records";
 
 /** Opens a form on a refused item of the queue, to correct it. */
@@ -40,9 +41,9 @@ export type StackParams = {
   Import: undefined;
   Settings: undefined;
   Categories: undefined;
-  Plan: { blocked?: "tool" | "import" | "restore" } | undefined;
+  Plan: { blocked?: BlockedWork } | undefined;
   Guide: undefined;
-  Support: { topic?: "pro" } | undefined;
+  Support: { topic?: "pro" | "seats" } | undefined;
   SupportDesk: { userId?: string } | undefined;
   DeleteAccount: undefined;
 };

@@ -1,7 +1,60 @@
 import type { ReactElement } from "react";
 
+import type { ScreenProps } from "@/app/routes";
+import { AdminList } from "@/components/plan/admin-list";
+import { BlockedBanner } from "@/components/plan/blocked-banner";
+import { PlanActions } from "@/components/plan/plan-actions";
+import { PlanCard } from "@/components/plan/plan-card";
+import { ProOfferCard } from "@/components/plan/pro-offer-card";
+import { ProTerms } from "@/components/plan/pro-terms";
+import { NeedsSignal } from "@/components/sync/needs-signal";
+import { Banner } from "@/components/ui/banner";
+import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/screen";
+import { blockedWorkSchema, isUnblocked } from "@/domain/company";
+import { activeOf } from "@/domain/crew";
+import { formatDate } from "@/domain/dates";
+import { isAdmin } from "@/domain/permissions";
+import { useCompany, useCompanyView, useMe } from "@/hooks/use-company-view";
+import { useLookup } from "@/hooks/use-lookup";
+import { useServices } from "@/hooks/use-services";
+import { useSubscription } from "@/hooks/use-subscription";
 
-export function PlanScreen(): ReactElement {
-  return <Screen title="Plan">{null}</Screen>;
+export function PlanScreen({ route, navigation }: ScreenProps<"Plan">): ReactElement {
+  const { billing } = useServices();
+  const company = useCompany();
+  const me = useMe();
+  const crew = activeOf(useCompanyView((view) => view.members).values());
+  const subscription = useSubscription();
+  const store = useLookup(() => billing.getStatus());
+
+  const blocked = blockedWorkSchema.safeParse(route.params?.blocked).data;
+  const running = subscription?.status === "active" ? subscription : null;
+  const footer =
+    blocked && isUnblocked(blocked, company) ? (
+      <Button label="Go back and finish" icon="arrow-back" onPress={() => navigation.goBack()} />
+    ) : (
+      isAdmin(me) && <PlanActions store={store} running={running} crewCount={crew.length} />
+    );
+
+  return (
+    <Screen title="Plan" subtitle={company.name} footer={footer}>
+      {blocked && <BlockedBanner work={blocked} />}
+      <NeedsSignal text="This is the plan as last seen. Changing it needs a connection." />
+      {subscription?.status === "lapsed" && (
+        <Banner
+          tone="grey"
+          icon="event-busy"
+          title={`Pro ended on ${formatDate(subscription.renewsAt)}`}
+          text="Every tool is still here, and can still be transferred."
+        />
+      )}
+      <PlanCard company={company} running={running} crewCount={crew.length} />
+      {!isAdmin(me) && <AdminList admins={crew.filter(isAdmin)} />}
+      {isAdmin(me) && running && <ProTerms subscription={running} />}
+      {isAdmin(me) && company.plan === "free" && (
+        <ProOfferCard pricePerSeat={store.answer?.isConnected ? store.answer.pricePerSeat : null} />
+      )}
+    </Screen>
+  );
 }

@@ -1,0 +1,19 @@
+import type { ReactElement } from "react";
+
+import { Avatar } from "@/components/ui/avatar";
+import { ListRow } from "@/components/ui/list-row";
+import { RowGroup } from "@/components/ui/row-group";
+import { Section } from "@/components/ui/section";
+import type { Member } from "@/domain/member";
+
+export function AdminList({ admins }: { admins: readonly Member[] }): ReactElement {
+  return (
+    <Section label="Who can change the plan">
+      <RowGroup>
+        {admins.map(({ id, name, email }) => (
+          <ListRow key={id} title={name} subtitle={email} leading={<Avatar name={name} />} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+
+import { Banner } from "@/components/ui/banner";
+import { type BlockedWork, isUnblocked } from "@/domain/company";
+import { FREE_TOOL_LIMIT } from "@/domain/limits";
+import { isAdmin } from "@/domain/permissions";
+import { useCompany, useMe } from "@/hooks/use-company-view";
+
+const WORDS: Record<BlockedWork, { title: string; kept: string }> = {
+  tool: { title: "No room for another tool", kept: "What you entered is still there." },
+  import: { title: "No room for this import", kept: "Your list is still there." },
+  restore: { title: "No room to restore this tool", kept: "It keeps its history." },
+};
+
+export function BlockedBanner({ work }: { work: BlockedWork }): ReactElement {
+  const company = useCompany();
+  const me = useMe();
+  const { title, kept } = WORDS[work];
+
+  if (isUnblocked(work, company)) {
+    return <Banner tone="green" icon="check-circle" title="There's room now" text={kept} />;
+  }
+  const remedy = isAdmin(me) ? "Move to Pro" : "Ask an admin to move to Pro";
+  return (
+    <Banner
+      tone="amber"
+      icon="inventory-2"
+      title={title}
+      text={`The free plan holds ${FREE_TOOL_LIMIT} tools. ${remedy} or retire some. ${kept}`}
+    />
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { BrandGradient } from "@/components/ui/brand-gradient";
+import { Card } from "@/components/ui/card";
+import { Divider } from "@/components/ui/divider";
+import { Icon } from "@/components/ui/icon";
+import { Text } from "@/components/ui/text";
+import type { Company } from "@/domain/company";
+import { formatDate } from "@/domain/dates";
+import type { Subscription } from "@/domain/subscription";
+import { colors, radius, spacing, touch } from "@/theme";
+
+import { UsageRow } from "./usage-row";
+
+interface PlanCardProps {
+  company: Company;
+  /** Null on the free plan, and on Pro until the server has answered. */
+  running: Subscription | null;
+  crewCount: number;
+}
+
+function termsOf(company: Company, running: Subscription | null): string {
+  if (company.plan === "free") return "For as long as you like";
+  if (!running) return "No limit on tools";
+  return `${running.paidBy ? "Renews" : "Runs until"} ${formatDate(running.renewsAt)}`;
+}
+
+export function PlanCard({ company, running, crewCount }: PlanCardProps): ReactElement {
+  const isPro = company.plan === "pro";
+  return (
+    <Card padding="none">
+      <BrandGradient style={styles.top}>
+        <View style={styles.words}>
+          <Text variant="overline" tone="inverse">
+            Your plan
+          </Text>
+          <Text role="heading" aria-level={2} variant="display" tone="inverse">
+            {isPro ? "Pro" : "Free"}
+          </Text>
+          <Text variant="control" weight="medium" tone="inverse">
+            {termsOf(company, running)}
+          </Text>
+        </View>
+        <View style={styles.emblem}>
+          <Icon
+            name={isPro ? "workspace-premium" : "handyman"}
+            size={30}
+            color={colors.textInverse}
+          />
+        </View>
+      </BrandGradient>
+      <UsageRow
+        icon="handyman"
+        label="Tools"
+        used={company.activeToolCount}
+        limit={company.toolLimit}
+      />
+      <Divider />
+      {isPro ? (
+        <UsageRow icon="groups" label="Seats" used={crewCount} limit={running?.seats} />
+      ) : (
+        <UsageRow icon="groups" label="Crew" used={crewCount} limit={null} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: spacing.xl },
+  words: { flex: 1, gap: spacing.xxs },
+  emblem: {
+    width: touch.main,
+    height: touch.main,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: radius.pill,
+    backgroundColor: colors.glassStrong,
+  },
+});

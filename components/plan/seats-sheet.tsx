@@ -1,0 +1,98 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { z } from "zod";
+
+import { Banner } from "@/components/ui/banner";
+import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { FormTextField } from "@/components/ui/form-text-field";
+import { IconButton } from "@/components/ui/icon-button";
+import { MAX_SEATS } from "@/domain/limits";
+import { seatsFieldFor, type Subscription, typedSeats } from "@/domain/subscription";
+import { formatCount } from "@/domain/wording";
+import type { Action } from "@/hooks/use-action";
+import { useCompanyView, useMe } from "@/hooks/use-company-view";
+
+interface SeatsSheetProps {
+  visible: boolean;
+  running: Subscription | null;
+  crewCount: number;
+  pricePerSeat: string;
+  pay: Action<[seats: number]>;
+  onClose: () => void;
+}
+
+export function SeatsSheet({
+  visible,
+  running,
+  crewCount,
+  pricePerSeat,
+  pay,
+  onClose,
+}: SeatsSheetProps): ReactElement {
+  const me = useMe();
+  const payer = useCompanyView((view) => view.members.get(running?.paidBy ?? me.id));
+  const newSeats = seatsFieldFor(crewCount).refine(
+    (count) => count !== running?.seats,
+    "That is what you have now.",
+  );
+  const { control, handleSubmit, setValue, reset } = useForm({
+    resolver: zodResolver(z.object({ seats: typedSeats.pipe(newSeats) })),
+    values: { seats: String(running?.seats ?? crewCount) },
+  });
+  const seats = Number(useWatch({ control, name: "seats" })) || 0;
+  const submit = handleSubmit((form) => pay.run(form.seats));
+
+  function step(change: number): void {
+    setValue("seats", String(Math.max(crewCount, seats + change)), { shouldValidate: true });
+  }
+
+  return (
+    <ConfirmSheet
+      visible={visible}
+      title="How many seats?"
+      message={`${pricePerSeat} a seat, charged by your app store each month until you cancel there.`}
+      confirmLabel="Continue to payment"
+      loading={pay.isRunning}
+      error={pay.problem?.message}
+      onConfirm={() => void submit()}
+      onClose={onClose}
+      onClosed={() => {
+        reset();
+        pay.clearProblem();
+      }}
+    >
+      {payer && payer.id !== me.id && (
+        <Banner
+          tone="amber"
+          icon="credit-card"
+          text={`${payer.name} pays for Pro now. This starts a subscription of your own, so ask them to cancel theirs.`}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="seats"
+        label="Number of seats"
+        hint={`Your crew is ${formatCount(crewCount, "person", "people")}. Add a seat for each one you plan to invite.`}
+        keyboardType="number-pad"
+        selectTextOnFocus
+        trailing={
+          <>
+            <IconButton
+              icon="remove"
+              label="One seat fewer"
+              disabled={seats <= crewCount}
+              onPress={() => step(-1)}
+            />
+            <IconButton
+              icon="add"
+              label="One seat more"
+              disabled={seats >= MAX_SEATS}
+              onPress={() => step(1)}
+            />
+          </>
+        }
+      />
+    </ConfirmSheet>
+  );
+}

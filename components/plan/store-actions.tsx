@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from "react";
+
+import { Button } from "@/components/ui/button";
+import { InlineError } from "@/components/ui/inline-error";
+import { useToast } from "@/components/ui/toast";
+import type { Subscription } from "@/domain/subscription";
+import { useAction } from "@/hooks/use-action";
+import { useBilling } from "@/hooks/use-billing";
+import { useCompany } from "@/hooks/use-company-view";
+import { useConnection } from "@/hooks/use-connection";
+
+import { SeatsSheet } from "./seats-sheet";
+
+interface StoreActionsProps {
+  running: Subscription | null;
+  crewCount: number;
+  pricePerSeat: string;
+}
+
+export function StoreActions(terms: StoreActionsProps): ReactElement {
+  const billing = useBilling();
+  const toast = useToast();
+  const isPro = useCompany().plan === "pro";
+  const isOffline = useConnection() === "offline";
+  const [isChoosing, setChoosing] = useState(false);
+
+  // Once the store has charged, a failure shows beside Restore, and not where it could charge again.
+  const confirm = useAction(async (work: () => Promise<void>, done: string) => {
+    await work();
+    toast(done);
+  });
+  const pay = useAction(async (seats: number) => {
+    const purchase = await billing.pay(seats);
+    if (!purchase) return;
+    setChoosing(false);
+    await confirm.run(() => billing.redeem(purchase), isPro ? "Seats changed" : "You're on Pro");
+  });
+
+  return (
+    <>
+      <InlineError message={confirm.problem?.message} />
+      <Button
+        label={isPro ? "Change seats" : "Subscribe to Pro"}
+        icon={isPro ? "group-add" : "workspace-premium"}
+        loading={confirm.isRunning}
+        disabled={isOffline || (isPro && !terms.running)}
+        onPress={() => setChoosing(true)}
+      />
+      <Button
+        label="Restore purchase"
+        variant="link"
+        size="medium"
+        disabled={isOffline || confirm.isRunning}
+        onPress={() => void confirm.run(billing.restore, "Purchase restored")}
+      />
+      <SeatsSheet {...terms} visible={isChoosing} pay={pay} onClose={() => setChoosing(false)} />
+    </>
+  );
+}
