@@ -7,6 +7,11 @@ export function userFolder(userId: string): string {
   return `${USERS}/${userId}`;
 }
 
+/** Unsent messages and drafts. It sits beside the user's companies, since support needs none. */
+export function supportFolder(userId: string): string {
+  return `${userFolder(userId)}/support/threads`;
+}
+
 /** Unsent work: the queue, drafts and their photos. It cannot be rebuilt. */
 export function outboxFolder({ userId, companyId }: Owner): string {
   return `${userFolder(userId)}/${companyId}/outbox`;

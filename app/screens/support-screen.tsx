@@ -1,7 +1,32 @@
 import type { ReactElement } from "react";
 
+import type { ScreenProps } from "@/app/routes";
+import { Conversation } from "@/components/support/conversation";
 import { Screen } from "@/components/ui/screen";
+import { useLeaveScreen } from "@/hooks/use-leave-screen";
+import { useUser } from "@/hooks/use-session";
 
-export function SupportScreen(): ReactElement {
-  return <Screen title="Support">{null}</Screen>;
+const OPENINGS = new Map([
+  ["pro", "We'd like to move to Pro. How do we get it?"],
+  ["seats", "We'd like to change our number of seats."],
+]);
+
+export function SupportScreen({ route }: ScreenProps<"Support">): ReactElement {
+  const user = useUser();
+  const leave = useLeaveScreen();
+  const topic = route.params?.topic;
+  return (
+    <Screen title="Support" body="list" onBack={leave}>
+      {user && (
+        <Conversation
+          key={user.id}
+          viewerId={user.id}
+          threadId={user.id}
+          side="user"
+          otherSideName="Toolhand support"
+          opening={topic && OPENINGS.get(topic)}
+        />
+      )}
+    </Screen>
+  );
 }

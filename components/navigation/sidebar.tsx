@@ -9,6 +9,7 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { Role } from "@/domain/member";
 import { useCompanyView, useMe } from "@/hooks/use-company-view";
+import { useUnreadReplies } from "@/hooks/use-support-threads";
 import { colors, radius, spacing, touch, widths } from "@/theme";
 
 import { type Place, PLACE_ICONS } from "./places";
@@ -27,6 +28,7 @@ export function Sidebar({ current, onOpen }: SidebarProps): ReactElement {
   const { top } = useSafeAreaInsets();
   const { role } = useMe();
   const requestCount = useCompanyView((view) => view.requests.length);
+  const unreadReplies = useUnreadReplies();
 
   return (
     <View role="navigation" style={[styles.sidebar, { paddingTop: top + spacing.xl }]}>
@@ -50,6 +52,7 @@ export function Sidebar({ current, onOpen }: SidebarProps): ReactElement {
                 {place}
               </Text>
               {place === "Activity" && <Badge count={requestCount} />}
+              {place === "Settings" && <Badge count={unreadReplies} />}
             </Touchable>
           );
         })}

@@ -2,23 +2,27 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Linking } from "react-native";
 
+import { Badge } from "@/components/ui/badge";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { useToast } from "@/components/ui/toast";
 import { useServices } from "@/hooks/use-services";
 import { useUser } from "@/hooks/use-session";
+import { useUnreadReplies } from "@/hooks/use-support-threads";
 import { colors } from "@/theme";
 
 export function HelpRows(): ReactElement {
   const navigation = useNavigation();
   const { privacyUrl, termsUrl } = useServices().settings;
   const user = useUser();
+  const unreadReplies = useUnreadReplies();
   return (
     <RowGroup>
       <ListRow
         icon="support-agent"
         title="Support"
+        trailing={<Badge count={unreadReplies} />}
         onPress={() => navigation.navigate("Support")}
       />
       {user?.isSupportStaff && (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { useSession } from "@/hooks/use-session";
+import { useUnreadReplies } from "@/hooks/use-support-threads";
 import { spacing } from "@/theme";
 
 const LINK = { variant: "link", size: "medium" } as const;
@@ -12,9 +13,14 @@ const LINK = { variant: "link", size: "medium" } as const;
 export function StartLinks(): ReactElement {
   const navigation = useNavigation();
   const session = useSession();
+  const unreadReplies = useUnreadReplies();
   return (
     <View style={styles.links}>
-      <Button {...LINK} label="Support" onPress={() => navigation.navigate("Support")} />
+      <Button
+        {...LINK}
+        label={unreadReplies > 0 ? `Support (${unreadReplies} new)` : "Support"}
+        onPress={() => navigation.navigate("Support")}
+      />
       <Button {...LINK} label="Sign out" onPress={() => void session.signOut()} />
       <Button
         {...LINK}

@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+
+import { EmptyState } from "@/components/ui/empty-state";
+import { ScreenList } from "@/components/ui/screen-list";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import { useNow } from "@/hooks/use-now";
+import type { DeskThreads } from "@/hooks/use-support-threads";
+
+import { NoAnswerYet } from "./no-answer-yet";
+import { ThreadRow } from "./thread-row";
+
+interface ThreadListProps extends DeskThreads {
+  openId: string | undefined;
+  onOpen: (threadId: string) => void;
+}
+
+export function ThreadList({ threads, showMore, openId, onOpen }: ThreadListProps): ReactElement {
+  const now = useNow();
+  return (
+    <ScreenList
+      data={threads ?? []}
+      keyExtractor={({ id }) => id}
+      onEndReached={showMore}
+      renderItem={({ item }) => (
+        <ThreadRow
+          thread={item}
+          isOpen={item.id === openId}
+          now={now}
+          onPress={() => onOpen(item.id)}
+        />
+      )}
+      ListEmptyComponent={
+        threads ? (
+          <EmptyState
+            compact
+            illustration="allDone"
+            title="No questions yet"
+            text="When someone writes to support, it shows up here."
+          />
+        ) : (
+          <NoAnswerYet
+            skeleton={<SkeletonRows label="Loading questions" />}
+            offlineText="Questions show once you're connected again."
+          />
+        )
+      }
+    />
+  );
+}
