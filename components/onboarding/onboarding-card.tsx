@@ -1,0 +1,84 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { IconButton } from "@/components/ui/icon-button";
+import { Text } from "@/components/ui/text";
+import { useToast } from "@/components/ui/toast";
+import { Touchable } from "@/components/ui/touchable";
+import { countDone } from "@/domain/onboarding";
+import { isAdmin } from "@/domain/permissions";
+import { useChecklist } from "@/hooks/use-checklist";
+import { useCompanyView } from "@/hooks/use-company-view";
+import { useDeviceFlag } from "@/hooks/use-device-flag";
+import { useLayout } from "@/hooks/use-layout";
+import { colors, radius, spacing, touch } from "@/theme";
+
+import { StepTile } from "./step-tile";
+
+/** On a shorter screen the steps would push the inventory out of sight, so they wait in the Guide. */
+const LEAST_HEIGHT_FOR_STEPS = 760;
+
+/** For an admin, until every step is done or they hide it. */
+export function OnboardingCard(): ReactElement | null {
+  const navigation = useNavigation();
+  const toast = useToast();
+  const { height } = useLayout();
+  const isOffered = useCompanyView((view) => view.isComplete && isAdmin(view.me));
+  const [isHidden, hide] = useDeviceFlag("checklist-hidden");
+  const checklist = useChecklist();
+  const doneCount = countDone(checklist);
+  if (!isOffered || isHidden !== false || doneCount === checklist.length) return null;
+
+  function dismiss(): void {
+    hide();
+    toast("The checklist stays in Settings, under Guide", "info");
+  }
+
+  return (
+    <Card padding="none">
+      <View style={styles.top}>
+        <Touchable
+          onPress={() => navigation.navigate("Guide")}
+          pressedScale={0.985}
+          style={styles.title}
+        >
+          <Text variant="strong">Get set up</Text>
+          <View style={styles.top}>
+            <Text variant="label" weight="semibold" tone="brand">
+              {doneCount} of {checklist.length} done
+            </Text>
+            <Icon name="chevron-right" size={20} color={colors.brand} />
+          </View>
+        </Touchable>
+        <IconButton icon="close" label="Hide checklist" onPress={dismiss} />
+      </View>
+      {height >= LEAST_HEIGHT_FOR_STEPS && (
+        <View style={styles.steps}>
+          {checklist.map((item) => (
+            <StepTile key={item.step} {...item} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexDirection: "row", alignItems: "center" },
+  title: {
+    flex: 1,
+    minHeight: touch.target,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    columnGap: spacing.sm,
+    paddingLeft: spacing.lg,
+    borderRadius: radius.card,
+    outlineOffset: -2,
+  },
+  steps: { flexDirection: "row", paddingHorizontal: spacing.xs, paddingBottom: spacing.md },
+});
