@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { CodeField } from "@/domain/codes";
+import type { FeedFilter } from "@/domain/feed/filter";
 import type { BlockedWork } from "@/domain/company";
 import type { RecordKind } from "@/domain/records";
 
@@ -15,7 +16,7 @@ export type TabParams = {
     { show?: "lowStock" | "needsHolder" | "inService"; view?: "grid" | "table" } | undefined;
   Crew: undefined;
   Projects: undefined;
-  Activity: undefined;
+  Activity: FeedFilter | undefined;
 };
 
 export type StackParams = {

@@ -26,6 +26,7 @@ export const MAX_URLS_A_CALL = 200;
 export const MAX_IMPORT_ROWS = 2000;
 export const MAX_IMPORT_COLUMNS = 200;
 export const MAX_IMPORT_BYTES = 5 * MEGABYTE;
+export const MAX_ACTIVITY_EXPORT_ROWS = 50_000;
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;

@@ -1,7 +1,69 @@
+import type { BottomTabScreenProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
+import type { TabParams } from "@/app/routes";
+import { ActivityHero } from "@/components/activity/activity-hero";
+import { FeedFilters } from "@/components/activity/feed-filters";
+import { FeedList } from "@/components/activity/feed-list";
+import { NeedsAttention } from "@/components/activity/needs-attention";
+import { OfficeDesk } from "@/components/activity/office-desk";
+import { useShareCsv } from "@/components/import/use-share-csv";
+import { SyncBanner } from "@/components/sync/sync-banner";
+import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/screen";
+import { feedFilterSchema } from "@/domain/feed/filter";
+import { useFeed } from "@/hooks/use-feed";
+import { useLayout } from "@/hooks/use-layout";
+import { useNow } from "@/hooks/use-now";
 
-export function ActivityScreen(): ReactElement {
-  return <Screen title="Activity">{null}</Screen>;
+export function ActivityScreen({
+  route,
+  navigation,
+}: BottomTabScreenProps<TabParams, "Activity">): ReactElement {
+  const { isWide } = useLayout();
+  const now = useNow();
+  const filter = feedFilterSchema.parse(route.params ?? {});
+  const feedRows = useFeed(filter, now);
+  const exportCsv = useShareCsv("activity", feedRows.toCsv);
+
+  const filters = <FeedFilters filter={filter} now={now} onChange={navigation.replaceParams} />;
+  const isFiltered = Object.values(filter).some(Boolean);
+  const list = {
+    feedRows,
+    now,
+    onClearFilter: isFiltered ? () => navigation.replaceParams({}) : null,
+  };
+
+  if (isWide) {
+    return (
+      <OfficeDesk now={now} filters={filters} exportCsv={exportCsv}>
+        <FeedList {...list} />
+      </OfficeDesk>
+    );
+  }
+
+  const exportButton = (
+    <IconButton
+      icon="file-download"
+      label="Export CSV"
+      variant="onHero"
+      loading={exportCsv.isRunning}
+      onPress={() => void exportCsv.run()}
+    />
+  );
+  return (
+    <Screen hero body="list" width="detail">
+      <FeedList
+        {...list}
+        header={
+          <>
+            <ActivityHero now={now} actions={exportButton} />
+            <SyncBanner />
+            <NeedsAttention />
+            {filters}
+          </>
+        }
+      />
+    </Screen>
+  );
 }

@@ -137,3 +137,16 @@ export const aNote = (fields = {}) => aRecord({ kind: "note", text: "Chuck stick
 
 export const aStockChange = (fields = {}) =>
   aRecord({ kind: "stock", type: "used", change: -1, ...fields });
+
+export const anActivity = ({ at: arrivedAt = at("08:00"), ...fields } = {}) => ({
+  id: `note-${arrivedAt}`,
+  companyId: "acme",
+  kind: "note",
+  toolId: "drill",
+  byMemberId: "ana",
+  at: arrivedAt,
+  happenedAt: arrivedAt,
+  photoKeys: [],
+  text: null,
+  ...fields,
+});

@@ -1,0 +1,35 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+
+import { Hero } from "@/components/ui/hero";
+import { dayOf, startOf } from "@/domain/dates";
+import { useCompanyView } from "@/hooks/use-company-view";
+import { useLayout } from "@/hooks/use-layout";
+import { useToolCounts } from "@/hooks/use-tool-counts";
+
+export function ActivityHero({ now, actions }: { now: number; actions?: ReactNode }): ReactElement {
+  const navigation = useNavigation();
+  const { isTablet } = useLayout();
+  const companyName = useCompanyView((view) => view.company.name);
+  const tools = useCompanyView((view) => view.tools);
+  const { all, inService, lowStock } = useToolCounts();
+  const midnight = startOf(dayOf(now));
+  const movedToday = tools.filter(({ lastTransfer }) => (lastTransfer?.orderedAt ?? 0) >= midnight);
+
+  const openInventory = (show: "inService" | "lowStock"): void =>
+    navigation.navigate("Tabs", { screen: "Inventory", params: { show } });
+
+  return (
+    <Hero
+      eyebrow={companyName}
+      title="Activity"
+      actions={actions}
+      counts={[
+        ...(isTablet ? [{ label: all === 1 ? "Tool" : "Tools", value: all }] : []),
+        { label: "Moved today", value: movedToday.length },
+        { label: "In service", value: inService, onPress: () => openInventory("inService") },
+        { label: "Low stock", value: lowStock, onPress: () => openInventory("lowStock") },
+      ]}
+    />
+  );
+}

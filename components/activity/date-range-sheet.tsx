@@ -1,0 +1,60 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import type { ReactElement } from "react";
+import { Controller, useForm } from "react-hook-form";
+
+import { Button } from "@/components/ui/button";
+import { Sheet } from "@/components/ui/sheet";
+import { type DayRange, dayRangeSchema } from "@/domain/feed/filter";
+import { useServices } from "@/hooks/use-services";
+
+const ENDS = [
+  { name: "from", label: "First day" },
+  { name: "to", label: "Last day" },
+] as const;
+
+interface DateRangeSheetProps {
+  visible: boolean;
+  range: DayRange;
+  today: string;
+  onPick: (range: DayRange) => void;
+  onClose: () => void;
+}
+
+export function DateRangeSheet({
+  range,
+  today,
+  onPick,
+  ...sheet
+}: DateRangeSheetProps): ReactElement {
+  const { DateField } = useServices().device;
+  const form = useForm({ resolver: zodResolver(dayRangeSchema), values: range });
+  const submit = form.handleSubmit((picked) => {
+    sheet.onClose();
+    onPick(picked);
+  });
+
+  return (
+    <Sheet
+      {...sheet}
+      title="Pick dates"
+      footer={<Button label="Show these days" onPress={() => void submit()} />}
+    >
+      {ENDS.map(({ name, label }) => (
+        <Controller
+          key={name}
+          control={form.control}
+          name={name}
+          render={({ field, fieldState }) => (
+            <DateField
+              label={label}
+              value={field.value}
+              latest={today}
+              error={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      ))}
+    </Sheet>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement } from "react";
+
+import { Button } from "@/components/ui/button";
+import { EmptyState } from "@/components/ui/empty-state";
+import { InlineError } from "@/components/ui/inline-error";
+import { SkeletonRows } from "@/components/ui/skeleton";
+import { useConnection } from "@/hooks/use-connection";
+import type { FeedRows } from "@/hooks/use-feed";
+
+interface FeedEndProps extends FeedRows {
+  onClearFilter: (() => void) | null;
+}
+
+/** What stands below the last row, or in place of the rows. */
+export function FeedEnd({
+  rows,
+  hasOlder,
+  loadOlder,
+  onClearFilter,
+}: FeedEndProps): ReactElement | null {
+  const isOffline = useConnection() === "offline";
+
+  if (rows === null && isOffline) {
+    return (
+      <EmptyState
+        illustration="offline"
+        title="No signal"
+        text="The feed comes back by itself when you are in range."
+      />
+    );
+  }
+  if (rows === null) return <SkeletonRows count={5} label="Loading activity" />;
+  if (rows.length === 0 && onClearFilter) {
+    return (
+      <EmptyState
+        illustration="noResults"
+        title="Nothing to show"
+        text="Try other days, or another kind."
+      >
+        <Button label="Show everything" variant="tinted" onPress={onClearFilter} />
+      </EmptyState>
+    );
+  }
+  if (rows.length === 0) {
+    return (
+      <EmptyState
+        illustration="activity"
+        title="No activity yet"
+        text="Every hand-over, repair and new tool shows up here as it happens."
+      />
+    );
+  }
+  if (!hasOlder) return null;
+  return (
+    <>
+      <InlineError message={loadOlder.problem?.message} />
+      <Button
+        label="Show older"
+        variant="link"
+        size="medium"
+        loading={loadOlder.isRunning}
+        onPress={() => void loadOlder.run()}
+      />
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { type ReactElement, useState } from "react";
+
+import { ChoiceChip } from "@/components/inventory/choice-chip";
+import { Chip } from "@/components/ui/chip";
+import { ChipRow } from "@/components/ui/chip-row";
+import { dayOf, formatDay, startOf } from "@/domain/dates";
+import { type FeedFilter, KIND_GROUPS, kindGroupSchema } from "@/domain/feed/filter";
+
+import { DateRangeSheet } from "./date-range-sheet";
+
+const RECENT = [
+  { value: "today", label: "Today" },
+  { value: "week", label: "Last 7 days" },
+] as const;
+
+const KINDS = kindGroupSchema.options.map((value) => ({ value, label: KIND_GROUPS[value].label }));
+
+interface FeedFiltersProps {
+  filter: FeedFilter;
+  now: number;
+  onChange: (filter: FeedFilter) => void;
+}
+
+export function FeedFilters({ filter, now, onChange }: FeedFiltersProps): ReactElement {
+  const [isPicking, setPicking] = useState(false);
+  const { kind, from, to } = filter;
+  const today = dayOf(now);
+  const pickedDays = [...new Set([from, to])].flatMap((day) =>
+    day ? formatDay(startOf(day), now) : [],
+  );
+
+  return (
+    <>
+      <ChipRow>
+        {RECENT.map(({ value, label }) => (
+          <Chip
+            key={value}
+            label={label}
+            selected={filter.recent === value}
+            onPress={() => onChange(filter.recent === value ? { kind } : { kind, recent: value })}
+          />
+        ))}
+        <Chip
+          dropdown
+          label={pickedDays.join(" – ") || "Dates"}
+          selected={pickedDays.length > 0}
+          onPress={() => setPicking(true)}
+        />
+        <ChoiceChip
+          label="Kind"
+          any={{ label: "Every kind" }}
+          options={KINDS}
+          value={kind ?? null}
+          onChange={(picked) => onChange({ ...filter, kind: picked ?? undefined })}
+        />
+      </ChipRow>
+      <DateRangeSheet
+        visible={isPicking}
+        range={{ from: from ?? today, to: to ?? today }}
+        today={today}
+        onPick={(range) => onChange({ kind, ...range })}
+        onClose={() => setPicking(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ScreenList } from "@/components/ui/screen-list";
+import { SectionLabel } from "@/components/ui/section-label";
+import { formatDay } from "@/domain/dates";
+import { type FeedEntry, groupedByDay } from "@/domain/feed/days";
+import type { FeedRows } from "@/hooks/use-feed";
+import { colors, radius, spacing } from "@/theme";
+
+import { ActivityRow } from "./activity-row";
+import { FeedEnd } from "./feed-end";
+
+interface FeedListProps {
+  feedRows: FeedRows;
+  now: number;
+  header?: ReactElement;
+  /** Null when no filter is on. */
+  onClearFilter: (() => void) | null;
+}
+
+export function FeedList({ feedRows, now, header, onClearFilter }: FeedListProps): ReactElement {
+  const { feed, rows, loadOlder } = feedRows;
+  return (
+    <ScreenList
+      data={groupedByDay(rows ?? [], feed.clock)}
+      keyExtractor={({ row }) => row.id}
+      renderItem={({ item }) => <DaySlice entry={item} now={now} />}
+      ItemSeparatorComponent={null}
+      ListHeaderComponent={header}
+      ListFooterComponent={<FeedEnd {...feedRows} onClearFilter={onClearFilter} />}
+      onEndReached={loadOlder.problem ? undefined : () => void loadOlder.run()}
+    />
+  );
+}
+
+/** The rows of one day join into one card. */
+function DaySlice({ entry, now }: { entry: FeedEntry; now: number }): ReactElement {
+  return (
+    <View style={styles.slice}>
+      {entry.startsDay && <SectionLabel>{formatDay(entry.listedAt, now)}</SectionLabel>}
+      <View style={[styles.card, entry.startsDay && styles.first, entry.endsDay && styles.last]}>
+        <ActivityRow entry={entry} now={now} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  slice: { gap: spacing.sm },
+  card: {
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  last: {
+    marginBottom: spacing.lg,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+});

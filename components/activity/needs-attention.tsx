@@ -1,0 +1,79 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { RequestCard } from "@/components/approvals/request-card";
+import { ListRow } from "@/components/ui/list-row";
+import { RowGroup } from "@/components/ui/row-group";
+import { formatCount } from "@/domain/wording";
+import { useCompanyView } from "@/hooks/use-company-view";
+import { useLayout } from "@/hooks/use-layout";
+import { useToolCounts } from "@/hooks/use-tool-counts";
+
+/** What waits on the office. Beside a wide feed there is room to answer the oldest request too. */
+export function NeedsAttention(): ReactElement {
+  const navigation = useNavigation();
+  const { isWide } = useLayout();
+  const requests = useCompanyView((view) => view.requests);
+  const { needsHolder, lowStock } = useToolCounts();
+  const shownRequest = isWide ? requests[0] : undefined;
+  const otherRequests = requests.length - (shownRequest ? 1 : 0);
+
+  const openInventory = (show: "needsHolder" | "lowStock"): void =>
+    navigation.navigate("Tabs", { screen: "Inventory", params: { show } });
+
+  const matters = [
+    {
+      count: otherRequests,
+      icon: "hourglass-top",
+      title: `${formatCount(otherRequests, shownRequest ? "more request" : "request")} to answer`,
+      subtitle: "Transfers awaiting approval",
+      onPress: () => navigation.navigate("Approvals"),
+    },
+    {
+      count: needsHolder,
+      icon: "person-off",
+      title: `${formatCount(needsHolder, "tool needs", "tools need")} a holder`,
+      subtitle: "Their holder is gone",
+      onPress: () => openInventory("needsHolder"),
+    },
+    {
+      count: lowStock,
+      icon: "inventory-2",
+      title: `${formatCount(lowStock, "item is", "items are")} low on stock`,
+      subtitle: "At or under the reorder level",
+      onPress: () => openInventory("lowStock"),
+    },
+  ] as const;
+  // A phone's hero already counts low stock, and the feed should start on the first screen.
+  const open = matters.slice(0, isWide ? undefined : -1).filter(({ count }) => count > 0);
+
+  return (
+    <>
+      {shownRequest && <RequestCard request={shownRequest} heading="Awaiting approval" />}
+      {open.length > 0 && (
+        <RowGroup>
+          {open.map(({ icon, title, subtitle, onPress }) => (
+            <ListRow
+              key={icon}
+              icon={icon}
+              tone="amber"
+              title={title}
+              subtitle={isWide ? subtitle : null}
+              onPress={onPress}
+            />
+          ))}
+        </RowGroup>
+      )}
+      {isWide && !shownRequest && open.length === 0 && (
+        <RowGroup>
+          <ListRow
+            icon="check-circle"
+            tone="green"
+            title="Nothing needs you"
+            subtitle="Requests and low stock show up here."
+          />
+        </RowGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+
+import { SyncBanner } from "@/components/sync/sync-banner";
+import { Button } from "@/components/ui/button";
+import { Pill } from "@/components/ui/pill";
+import { Screen } from "@/components/ui/screen";
+import { ScreenColumnContext } from "@/components/ui/screen-column";
+import type { Action } from "@/hooks/use-action";
+import { useConnection } from "@/hooks/use-connection";
+import { spacing } from "@/theme";
+
+import { ActivityHero } from "./activity-hero";
+import { NeedsAttention } from "./needs-attention";
+
+const SIDE_WIDTH = 330;
+
+const CONNECTION_PILLS = {
+  online: { label: "Live", tone: "green" },
+  connecting: { label: "Connecting", tone: "grey" },
+  offline: { label: "Offline", tone: "amber" },
+} as const;
+
+interface OfficeDeskProps {
+  now: number;
+  filters: ReactNode;
+  exportCsv: Action<[]>;
+  /** The feed. */
+  children: ReactNode;
+}
+
+/** Activity in a wide window: the feed, with what needs attention beside it. */
+export function OfficeDesk({ now, filters, exportCsv, children }: OfficeDeskProps): ReactElement {
+  const connection = useConnection();
+  return (
+    <Screen hero body="fixed" width="grid">
+      <View style={styles.page}>
+        <ActivityHero now={now} />
+        <SyncBanner />
+        <View style={styles.toolbar}>
+          <View style={styles.fill}>{filters}</View>
+          <View>
+            <Pill {...CONNECTION_PILLS[connection]} />
+          </View>
+          <Button
+            label="Export CSV"
+            icon="file-download"
+            variant="tinted"
+            size="medium"
+            loading={exportCsv.isRunning}
+            onPress={() => void exportCsv.run()}
+          />
+        </View>
+        <View style={styles.columns}>
+          <View style={styles.fill}>
+            <ScreenColumnContext value={styles.feed}>{children}</ScreenColumnContext>
+          </View>
+          <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
+            <NeedsAttention />
+          </ScrollView>
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, gap: spacing.md, padding: spacing.xxl, paddingBottom: 0 },
+  fill: { flex: 1 },
+  toolbar: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  columns: { flex: 1, flexDirection: "row", gap: spacing.lg },
+  feed: { paddingBottom: spacing.xxl },
+  side: { flexGrow: 0, width: SIDE_WIDTH },
+  // The padding leaves room for the cards' shadows, which a scroll view would cut off.
+  sideContent: { gap: spacing.md, padding: spacing.xs, paddingVertical: spacing.xxl },
+});

@@ -1,0 +1,90 @@
+import {
+  documentId,
+  endAt,
+  getCountFromServer,
+  getDocsFromServer,
+  limit,
+  orderBy,
+  query,
+  type Query,
+  startAfter,
+  where,
+} from "firebase/firestore";
+
+import { type Activity, activitySchema } from "@/domain/activity";
+import { AppError } from "@/domain/app-error";
+import { type FeedQuery, KIND_GROUPS } from "@/domain/feed/filter";
+import { MAX_ACTIVITY_EXPORT_ROWS } from "@/domain/limits";
+import { formatNumber } from "@/domain/wording";
+
+import { companyCollection } from "./company.service";
+import { noConnection, withDeadline } from "./connection-errors";
+import type { FirebaseClient } from "./firebase";
+import { type Stop, watchQuery } from "./listen";
+
+export const FEED_PAGE_SIZE = 40;
+const EXPORT_PAGE_SIZE = 500;
+const READ_DEADLINE_MS = 30_000;
+
+export interface Feed extends FeedQuery {
+  firebase: FirebaseClient;
+  companyId: string;
+}
+
+function newestFirst({ firebase, companyId, clock, since, before, kind }: Feed): Query {
+  return query(
+    companyCollection(firebase, companyId, "activity"),
+    ...(kind ? [where("kind", "in", KIND_GROUPS[kind].kinds)] : []),
+    ...(since === null ? [] : [where(clock, ">=", new Date(since))]),
+    ...(before === null ? [] : [where(clock, "<", new Date(before))]),
+    orderBy(clock, "desc"),
+    orderBy(documentId(), "desc"),
+  );
+}
+
+function placeOf(row: Activity, { clock }: Feed): [Date, string] {
+  return [new Date(row[clock]), row.id];
+}
+
+function fromServer<Result>(read: Promise<Result>): Promise<Result> {
+  return withDeadline(
+    read.catch(() => Promise.reject(noConnection())),
+    READ_DEADLINE_MS,
+  );
+}
+
+/** Follows the newest page, or every row down to `oldest` once older pages are shown below it. */
+export function watchFeed(
+  feed: Feed,
+  oldest: Activity | null,
+  onChange: (rows: Activity[]) => void,
+): Stop {
+  const end = oldest ? endAt(...placeOf(oldest, feed)) : limit(FEED_PAGE_SIZE);
+  return watchQuery(query(newestFirst(feed), end), activitySchema, onChange);
+}
+
+export async function fetchFeedPage(
+  feed: Feed,
+  after: Activity | undefined,
+  size = FEED_PAGE_SIZE,
+): Promise<Activity[]> {
+  const start = after ? [startAfter(...placeOf(after, feed))] : [];
+  const page = await fromServer(getDocsFromServer(query(newestFirst(feed), ...start, limit(size))));
+  return page.docs.map((document) => activitySchema.parse(document.data()));
+}
+
+export async function fetchWholeFeed(feed: Feed): Promise<Activity[]> {
+  const { count } = (await fromServer(getCountFromServer(newestFirst(feed)))).data();
+  if (count > MAX_ACTIVITY_EXPORT_ROWS) {
+    const sizes = `${formatNumber(count)} rows, and an export takes at most ${formatNumber(MAX_ACTIVITY_EXPORT_ROWS)}`;
+    throw new AppError("too-many", `That is ${sizes}. Pick fewer days.`);
+  }
+
+  const rows: Activity[] = [];
+  let page: Activity[];
+  do {
+    page = await fetchFeedPage(feed, rows.at(-1), EXPORT_PAGE_SIZE);
+    rows.push(...page);
+  } while (page.length === EXPORT_PAGE_SIZE);
+  return rows;
+}
