@@ -27,7 +27,7 @@ export function InventoryScreen({
   navigation: tab,
 }: BottomTabScreenProps<TabParams, "Inventory">): ReactElement {
   const navigation = useNavigation();
-  const { isWide } = useLayout();
+  const { isWide, isCompact } = useLayout();
   const hasTools = useCompanyView((view) => view.tools.length > 0);
   const isComplete = useCompanyView((view) => view.isComplete);
   const counts = useToolCounts();
@@ -37,6 +37,8 @@ export function InventoryScreen({
 
   const view = isWide && params?.view === "table" ? "table" : "grid";
   const table = view === "table" ? <ToolTable tools={tools} selection={selection} /> : null;
+  // On the smallest phones, Scan would cover the buttons of an empty grid.
+  const showsScan = !selection.picked && !(isCompact && tools.length === 0);
   const scan = (): void => navigation.navigate("Scan");
 
   return (
@@ -46,7 +48,7 @@ export function InventoryScreen({
       width="grid"
       footer={selection.picked && <SelectionBar {...selection} />}
       floating={
-        !selection.picked && <FloatingButton label="Scan" icon="qr-code-scanner" onPress={scan} />
+        showsScan && <FloatingButton label="Scan" icon="qr-code-scanner" onPress={scan} />
       }
     >
       <ToolGrid

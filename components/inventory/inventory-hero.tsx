@@ -15,6 +15,8 @@ export function InventoryHero({ counts, filter, onChange }: InventoryHeroProps):
   const navigation = useNavigation();
   const companyName = useCompanyView((view) => view.company.name);
   const myId = useCompanyView((view) => view.me.id);
+  const isKnown = useCompanyView((view) => view.isComplete || view.tools.length > 0);
+  const figure = (count: number): number | string => (isKnown ? count : "–");
   const isMine = filter.holder?.id === myId;
   const isInService = filter.status === "in_service";
 
@@ -46,12 +48,12 @@ export function InventoryHero({ counts, filter, onChange }: InventoryHeroProps):
       counts={[
         {
           label: counts.all === 1 ? "Tool" : "Tools",
-          value: counts.all,
+          value: figure(counts.all),
           onPress: () => showOnly({}),
         },
         {
           label: "With me",
-          value: counts.withMe,
+          value: figure(counts.withMe),
           selected: isMine,
           onPress: () =>
             isMine
@@ -60,7 +62,7 @@ export function InventoryHero({ counts, filter, onChange }: InventoryHeroProps):
         },
         {
           label: "In service",
-          value: counts.inService,
+          value: figure(counts.inService),
           selected: isInService,
           onPress: () =>
             isInService ? onChange({ status: null }) : showOnly({ status: "in_service" }),

@@ -7,12 +7,14 @@ import { isAdmin } from "@/domain/permissions";
 import { isNarrowed, NO_FILTER } from "@/domain/tool-search";
 import { useCompanyView } from "@/hooks/use-company-view";
 import type { FilterControl } from "@/hooks/use-inventory-filter";
+import { useLayout } from "@/hooks/use-layout";
 
 import { GridSkeleton } from "./grid-skeleton";
 
 /** Says why the inventory's grid is empty, and what to do about it. */
 export function NothingToShow({ filter, onChange }: FilterControl): ReactElement {
   const navigation = useNavigation();
+  const { isCompact } = useLayout();
   const isComplete = useCompanyView((view) => view.isComplete);
   const canImport = useCompanyView((view) => isAdmin(view.me));
 
@@ -23,9 +25,9 @@ export function NothingToShow({ filter, onChange }: FilterControl): ReactElement
         compact
         illustration="noResults"
         title="No tools match"
-        text="Try fewer words, or a part of the code."
+        text={isCompact ? undefined : "Try fewer words, or a part of the code."}
       >
-        <Button label="Clear filters" variant="tinted" onPress={() => onChange(NO_FILTER)} />
+        <Button label="Clear filters" variant="tinted" size="medium" onPress={() => onChange(NO_FILTER)} />
       </EmptyState>
     );
   }

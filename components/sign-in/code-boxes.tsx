@@ -48,8 +48,6 @@ export function CodeBoxes({ code, isWrong, onChange }: CodeBoxesProps): ReactEle
         autoComplete="one-time-code"
         autoFocus
         caretHidden
-        // The caret can't be seen, so a tap must not leave it between two digits.
-        selection={{ start: code.length, end: code.length }}
         selectionColor={colors.transparent}
         style={[StyleSheet.absoluteFill, styles.input]}
       />
