@@ -47,9 +47,7 @@ export function InventoryScreen({
       body="list"
       width="grid"
       footer={selection.picked && <SelectionBar {...selection} />}
-      floating={
-        showsScan && <FloatingButton label="Scan" icon="qr-code-scanner" onPress={scan} />
-      }
+      floating={showsScan && <FloatingButton label="Scan" icon="qr-code-scanner" onPress={scan} />}
     >
       <ToolGrid
         tools={tools}

@@ -27,7 +27,12 @@ export function NothingToShow({ filter, onChange }: FilterControl): ReactElement
         title="No tools match"
         text={isCompact ? undefined : "Try fewer words, or a part of the code."}
       >
-        <Button label="Clear filters" variant="tinted" size="medium" onPress={() => onChange(NO_FILTER)} />
+        <Button
+          label="Clear filters"
+          variant="tinted"
+          size="medium"
+          onPress={() => onChange(NO_FILTER)}
+        />
       </EmptyState>
     );
   }

@@ -1,6 +1,5 @@
 import * as toolPress from "@/components/inventory/use-tool-press";
 import { testBackend } from "@/tests/support/backend";
-import { changeTool } from "@/tests/support/change-tool";
 import { makeCompany } from "@/tests/support/company";
 
 import { act, fillIn, fireEvent, openAppAs, screen, tap } from "./support";
@@ -67,7 +66,10 @@ test("when one tool changes, only its tile renders again", async () => {
   await screen.findByText("Impact driver");
   tileRenders.mockClear();
 
-  await changeTool(company, company.tools[1], { internalNumber: "42" });
+  await backend.call(company.admin, "editTool", {
+    toolId: company.tools[1].id,
+    changes: { internalNumber: "42" },
+  });
 
   await screen.findByText("No. 42");
   expect(tileRenders.mock.calls.map(([{ tool }]) => tool.name)).toEqual(["Impact driver"]);

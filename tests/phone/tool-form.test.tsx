@@ -1,6 +1,5 @@
 import { FREE_TOOL_LIMIT } from "@/domain/limits";
 import { testBackend, times } from "@/tests/support/backend";
-import { changeTool } from "@/tests/support/change-tool";
 import { makeCompany } from "@/tests/support/company";
 
 import { disk, fillIn, network, openAppAs, scanner, screen, tap, waitFor } from "./support";
@@ -183,7 +182,7 @@ describe("editing", () => {
     const { saw, ...company } = await aCompanyWithASaw();
     await openAppAs(company.admin, { at: `tools/${saw.id}/edit` });
     await fillIn("Name", "Track saw");
-    await changeTool(company, saw, { brand: "Makita" });
+    await backend.call(company.admin, "editTool", { toolId: saw.id, changes: { brand: "Makita" } });
 
     await tap("Save changes");
 
