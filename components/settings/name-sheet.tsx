@@ -7,34 +7,47 @@ import { Button } from "@/components/ui/button";
 import { FormTextField } from "@/components/ui/form-text-field";
 import { Sheet, type SheetProps } from "@/components/ui/sheet";
 import { nameField } from "@/domain/fields";
-import { useAction } from "@/hooks/use-action";
+import { type Action, useAction } from "@/hooks/use-action";
 
 const nameFormSchema = z.object({ name: nameField });
 
-interface NameFormProps {
+interface NameSheetProps extends Pick<SheetProps, "visible" | "title" | "onClose"> {
   label: string;
   name: string;
   /** If it rejects, the sheet stays open with the reason and what was typed. */
   onSave: (name: string) => Promise<unknown>;
-  onClose: () => void;
 }
 
-type NameSheetProps = NameFormProps & Pick<SheetProps, "visible" | "title">;
-
-export function NameSheet({ visible, title, ...form }: NameSheetProps): ReactElement {
-  return (
-    <Sheet visible={visible} title={title} onClose={form.onClose}>
-      <NameForm {...form} />
-    </Sheet>
-  );
-}
-
-function NameForm({ label, name, onSave, onClose }: NameFormProps): ReactElement {
-  const form = useForm({ resolver: zodResolver(nameFormSchema), defaultValues: { name } });
+export function NameSheet({
+  label,
+  name,
+  onSave,
+  onClose,
+  ...sheet
+}: NameSheetProps): ReactElement {
   const save = useAction(async (newName: string) => {
     await onSave(newName);
     onClose();
   });
+
+  // Closing mid-way would hide a failure.
+  function closeWhenIdle(): void {
+    if (!save.isRunning) onClose();
+  }
+
+  return (
+    <Sheet {...sheet} onClose={closeWhenIdle} onClosed={save.clearProblem}>
+      <NameForm label={label} name={name} save={save} />
+    </Sheet>
+  );
+}
+
+interface NameFormProps extends Pick<NameSheetProps, "label" | "name"> {
+  save: Action<[string]>;
+}
+
+function NameForm({ label, name, save }: NameFormProps): ReactElement {
+  const form = useForm({ resolver: zodResolver(nameFormSchema), defaultValues: { name } });
   const submit = form.handleSubmit((values) => save.run(values.name));
 
   return (

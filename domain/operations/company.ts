@@ -21,8 +21,8 @@ const savedIdField = idField.refine((id) => !isUnsynced(id), "Wait until this ha
 /** Any text, so that a mangled link is "not found" like any other unknown one. */
 const inviteCode = z.object({ code: z.string().max(MAX_CODE_LENGTH, "That link is too long.") });
 
-/** The most that a function may run. Clearing out thousands of tools can need it. */
-export const LONG_CALL = { deadlineMs: 300_000 };
+/** For clearing out thousands of tools. Past it the server carries on, and a retry is safe. */
+export const LONG_CALL = { deadlineMs: 60_000 };
 
 /** Longer than the server waits for mail, so that a mail outage is reported as one. */
 export const INVITE_CALL = { deadlineMs: 30_000 };

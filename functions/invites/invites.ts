@@ -65,7 +65,7 @@ export async function requireUsableBy(
     const { name } = await readCompany(transaction, companyData(backend.db, user.companyId));
     throw new AppError(
       "already-in-company",
-      `You are in ${name}, and an account has one company. Ask an admin there to remove you, or ask for an invite to another address.`,
+      `You are in ${name}, and an account has one company. Ask an admin there to remove you. If it is only you, delete your account in Settings and ask for a new invite.`,
     );
   }
 }
