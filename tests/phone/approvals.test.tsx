@@ -1,0 +1,70 @@
+import { at, aTransfer } from "@/tests/support/builders";
+import { readRecord, sendRecord } from "@/tests/support/records";
+
+import { fillIn, network, openAppAs, screen, tap } from "./support";
+import { aJobSite } from "./support/hand-over";
+
+/** The admin has Approvals open on Ana's request to move the drill to the clinic. */
+async function anOpenRequest() {
+  const site = await aJobSite({ fieldTransfersEnabled: false });
+  const { backend, company, clinic, drill } = site;
+  const asked = aTransfer({ toolId: drill.id, toId: clinic.id, capturedAt: at("08:00") });
+  const request = await sendRecord(backend, company.field, asked);
+  await openAppAs(company.admin, { at: "approvals" });
+  await screen.findByText("Hammer drill");
+  return { ...site, request };
+}
+
+test("a request is declined with the admin's reason", async () => {
+  const { backend, request } = await anOpenRequest();
+
+  await tap("Decline");
+  await fillIn("Reason", "Needed at the yard");
+  await tap("Decline request");
+
+  await screen.findByText("Request declined");
+  expect(await readRecord(backend, request)).toMatchObject({
+    state: "declined",
+    reason: "Needed at the yard",
+  });
+});
+
+test("a request for a tool that has moved since is only added to history", async () => {
+  const { backend, company, drill } = await anOpenRequest();
+  const toAdmin = { toolId: drill.id, toType: "member", toId: company.admin.id };
+  await sendRecord(backend, company.admin, aTransfer({ ...toAdmin, capturedAt: at("09:00") }));
+
+  await screen.findByText("This tool has moved since");
+  await tap("Add to history");
+
+  await screen.findByText("Nothing to approve");
+  expect((await company.readTool(drill.id)).holderId).toBe(company.admin.id);
+});
+
+test("the slower of two admins is told the other's answer", async () => {
+  const { backend, company, request } = await anOpenRequest();
+  const other = await company.addMember({ name: "Ben Okafor", role: "admin" });
+  network.link.cut("firestore");
+  await backend.call(other, "declineTransfer", { transferId: request.id, reason: "No" });
+
+  await tap("Confirm");
+
+  expect(
+    await screen.findByText("Ben Okafor has already declined this request."),
+  ).toBeOnTheScreen();
+});
+
+test("Confirm all moves every requested tool", async () => {
+  const { backend, company, clinic } = await anOpenRequest();
+  const saw = await company.addTool({ name: "Saw" });
+  await sendRecord(backend, company.field, aTransfer({ toolId: saw.id, toId: clinic.id }));
+
+  await tap("Confirm all");
+  await tap("Confirm them");
+
+  await screen.findByText("2 transfers confirmed");
+  expect(await company.list("tools")).toMatchObject([
+    { holderId: clinic.id },
+    { holderId: clinic.id },
+  ]);
+});
