@@ -40,9 +40,26 @@ export const formDraftSchema = z.object({
   }),
 });
 export type StoredDraft = z.infer<typeof formDraftSchema>;
+export type FormValues = StoredDraft["form"]["values"];
 
 export function isSameForm(a: FormRoute, b: FormRoute): boolean {
   return JSON.stringify(a) === JSON.stringify(b);
+}
+
+/**
+ * What a draft holds: the fields that were changed, and the one that awaits a photo. The rest are
+ * read afresh, so that a reopened edit does not undo what someone else has changed meanwhile.
+ */
+export function fieldsToKeep(
+  values: FormValues,
+  untouched: FormValues,
+  awaiting: PhotoSlot | null,
+): FormValues {
+  const kept = Object.entries(values).filter(
+    ([field, value]) =>
+      field === awaiting?.field || JSON.stringify(value) !== JSON.stringify(untouched[field]),
+  );
+  return Object.fromEntries(kept);
 }
 
 /** A retaken photo keeps its place in the list, and stays if the camera was cancelled. */

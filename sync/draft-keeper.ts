@@ -1,4 +1,10 @@
-import { type FormRoute, isSameForm, type PhotoSlot } from "@/domain/form-draft";
+import {
+  fieldsToKeep,
+  type FormRoute,
+  type FormValues,
+  isSameForm,
+  type PhotoSlot,
+} from "@/domain/form-draft";
 
 import { unfinishedDrafts } from "./form-drafts";
 import type { Workspace } from "./workspace";
@@ -6,7 +12,7 @@ import type { Workspace } from "./workspace";
 /** Keeps one open form on disk, from the moment that it first asks for a photo. */
 export class DraftKeeper {
   readonly id: string;
-  private readonly untouched: string;
+  private readonly untouched: FormValues;
   private readonly photoKeys: string[] = [];
   private earlierNames: string[] = [];
   private awaiting: PhotoSlot | null = null;
@@ -15,17 +21,18 @@ export class DraftKeeper {
   constructor(
     private readonly workspace: Workspace,
     private readonly route: FormRoute,
-    private readonly getValues: () => object,
+    private readonly getValues: () => FormValues,
   ) {
     this.id = workspace.services.newId();
-    this.untouched = JSON.stringify(getValues());
+    // A copy, because the form changes its nested values in place.
+    this.untouched = JSON.parse(JSON.stringify(getValues()));
   }
 
   /**
    * Takes over what an earlier run left of this form. It goes on under this form's own id, so a
    * browser tab that still has the first one open can't have its save taken for a repeat.
    */
-  async resume(showValues: (values: Record<string, unknown>) => void): Promise<void> {
+  async resume(showValues: (values: FormValues) => void): Promise<void> {
     const drafts = await unfinishedDrafts(this.workspace);
     const earlier = drafts.filter(
       ({ name, form }) => name !== this.id && isSameForm(form.route, this.route),
@@ -55,9 +62,9 @@ export class DraftKeeper {
     if (this.stage !== "kept") return;
     const { id: name, photoKeys, route, awaiting } = this;
     const { drafts } = this.workspace.outbox;
-    const values = this.getValues();
+    const values = fieldsToKeep(this.getValues(), this.untouched, awaiting);
     // An untouched form closes without a question, so it must leave nothing to reopen.
-    if (!awaiting && JSON.stringify(values) === this.untouched) return drafts.remove(name);
+    if (!awaiting && Object.keys(values).length === 0) return drafts.remove(name);
     await drafts.save({ name, photoKeys, form: { route, values, awaiting } });
   }
 

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { ConfirmAllSheet } from "@/components/approvals/confirm-all-sheet";
 import { RequestCard } from "@/components/approvals/request-card";
-import { Banner } from "@/components/ui/banner";
+import { NeedsSignal } from "@/components/sync/needs-signal";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/screen";
@@ -12,12 +12,10 @@ import type { Transfer } from "@/domain/records";
 import { routineRequests } from "@/domain/requests";
 import { formatCount } from "@/domain/wording";
 import { useCompany, useCompanyView } from "@/hooks/use-company-view";
-import { useConnection } from "@/hooks/use-connection";
 
 export function ApprovalsScreen(): ReactElement {
   const requests = useCompanyView((view) => view.requests);
   const { fieldTransfersEnabled } = useCompany();
-  const isOffline = useConnection() === "offline";
   const toolById = useCompanyView((view) => view.toolById);
   const routine = routineRequests(requests, toolById);
   const [batch, setBatch] = useState<readonly Transfer[]>([]);
@@ -44,14 +42,7 @@ export function ApprovalsScreen(): ReactElement {
         renderItem={({ item }) => <RequestCard request={item} />}
         ListHeaderComponent={
           <>
-            {isOffline && (
-              <Banner
-                tone="amber"
-                icon="cloud-off"
-                title="No signal"
-                text="This list may be out of date, and answering needs a connection."
-              />
-            )}
+            <NeedsSignal text="This list may be out of date, and answering needs a connection." />
             {requests.length > 0 && (
               <SectionLabel>{`${formatCount(requests.length, "request")} · oldest first`}</SectionLabel>
             )}

@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xxs,
+    paddingHorizontal: HALF_GAP,
     borderWidth: 2,
     borderStyle: "dashed",
     borderColor: colors.brandSoft,

@@ -1,4 +1,10 @@
-import { formRouteSchema, isSameForm, isSpent, withNewPhotos } from "@/domain/form-draft";
+import {
+  fieldsToKeep,
+  formRouteSchema,
+  isSameForm,
+  isSpent,
+  withNewPhotos,
+} from "@/domain/form-draft";
 import { fitWithin } from "@/domain/photo-size";
 import { aTool } from "@/tests/support/builders";
 
@@ -24,6 +30,19 @@ describe("a draft", () => {
   const edit = aDraft("EditTool", { toolId: "drill" });
   const correction = aDraft("AddTool", { correctItemId: "item" });
   const anItem = (stage) => ({ id: "item", progress: { stage } });
+
+  test("holds only the fields that were changed", () => {
+    const untouched = { name: "Drill", brand: "Bosch" };
+
+    expect(fieldsToKeep({ ...untouched, name: "Saw" }, untouched, null)).toEqual({ name: "Saw" });
+  });
+
+  test("holds the photos that the camera's next one will join", () => {
+    const untouched = { name: "Drill", photoKeys: ["old"] };
+    const slot = { field: "photoKeys", replaces: null };
+
+    expect(fieldsToKeep(untouched, untouched, slot)).toEqual({ photoKeys: ["old"] });
+  });
 
   test("of one tool's transfer is not taken for another's", () => {
     const formFor = (id) => formRouteSchema.parse({ name: "Transfer", params: { toolIds: [id] } });
