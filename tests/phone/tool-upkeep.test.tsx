@@ -42,7 +42,7 @@ describe("service", () => {
     await tap("Date, Today");
     await datePicker.choose(new Date(2026, 0, 31, 23, 30));
     await tap(/^Take photo/);
-    fireEvent(screen.getByRole("switch", { name: "Out for repair" }), "valueChange", true);
+    fireEvent(screen.getByLabelText("Out for repair"), "valueChange", true);
     await screen.findByRole("button", { name: /^Remove photo/ });
     await tap("Save entry");
 
