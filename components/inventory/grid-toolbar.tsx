@@ -37,7 +37,7 @@ export function GridToolbar({
         {picked ? `${formatNumber(picked.size)} selected` : summary}
       </Text>
       {!picked && children}
-      <Button label={label} icon="checklist" variant="link" onPress={() => change(step)} />
+      <Button label={label} variant="link" onPress={() => change(step)} />
     </View>
   );
 }
@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   toolbar: {
     flexDirection: "row",
     alignItems: "center",
-    gap: spacing.lg,
+    gap: spacing.md,
     marginVertical: -spacing.md,
   },
   summary: { flex: 1 },

@@ -1,12 +1,15 @@
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
+import { isAdmin } from "@/domain/permissions";
 import { STATUS_LABELS, type Tool } from "@/domain/tool";
 import { isNarrowed, NO_FILTER, type ToolFilter } from "@/domain/tool-search";
 import { formatCount } from "@/domain/wording";
+import { useCompanyView } from "@/hooks/use-company-view";
 import type { FilterControl } from "@/hooks/use-inventory-filter";
 import type { ToolSelection } from "@/hooks/use-tool-selection";
 
+import { ExportButton } from "./export-button";
 import { GridToolbar } from "./grid-toolbar";
 
 interface InventoryToolbarProps extends FilterControl {
@@ -31,6 +34,8 @@ export function InventoryToolbar({
   filter,
   onChange,
 }: InventoryToolbarProps): ReactElement {
+  // During the first load an export would silently leave tools out.
+  const canExport = useCompanyView((view) => isAdmin(view.me) && view.isComplete);
   return (
     <GridToolbar summary={summaryOf(tools.length, filter)} tools={tools} selection={selection}>
       {isNarrowed(filter) && (
@@ -41,6 +46,7 @@ export function InventoryToolbar({
           onPress={() => onChange(NO_FILTER)}
         />
       )}
+      {canExport && <ExportButton tools={tools} />}
     </GridToolbar>
   );
 }

@@ -2,7 +2,7 @@ import * as toolPress from "@/components/inventory/use-tool-press";
 import { testBackend } from "@/tests/support/backend";
 import { makeCompany } from "@/tests/support/company";
 
-import { act, fillIn, fireEvent, openAppAs, screen, tap } from "./support";
+import { act, fillIn, fireEvent, openAppAs, screen, shareSheet, tap, waitFor } from "./support";
 
 const backend = testBackend();
 
@@ -56,6 +56,18 @@ test("all the tools that a count shows can be picked for one transfer", async ()
   await tap(/See all/);
   await screen.findByText("Circular saw");
   expect(namesShown(company.tools)).toEqual(["Hammer drill", "Circular saw"]);
+});
+
+test("an admin's export holds the tools as filtered", async () => {
+  const company = await aCompanyWithDrillsAndSaws();
+  await openAppAs(company.admin);
+  await fillIn("Search tools", "hammer");
+
+  await tap("Export");
+
+  await waitFor(() => expect(shareSheet.files).toHaveLength(1));
+  const exported = company.tools.filter(({ name }) => shareSheet.files[0].text.includes(name));
+  expect(exported.map(({ name }) => name)).toEqual(["Hammer drill", "Hammer band saw"]);
 });
 
 test("when one tool changes, only its tile renders again", async () => {

@@ -49,7 +49,7 @@ export const scenes: Scene[] = [
   { name: "crew filter", ...MARCO, widths: [390], steps: (page) => press(page, "Crew") },
   {
     name: "low stock",
-    ...MARCO,
+    ...DANA,
     path: "/inventory?show=lowStock",
     widths: [320, 390],
     steps: (page) => page.getByText("2 tools").waitFor(),
