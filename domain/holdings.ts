@@ -1,4 +1,5 @@
 import type { Tool } from "./tool";
+import { formatCount } from "./wording";
 
 /** The tools of each member, or of each project, by its id. Retired tools count for nobody. */
 export function holdingsOf(
@@ -20,4 +21,8 @@ export function countHeldBy(
   holdings: ReadonlyMap<string, readonly Tool[]>,
 ): number {
   return holders.reduce((sum, { id }) => sum + (holdings.get(id)?.length ?? 0), 0);
+}
+
+export function describeHolding(tools: readonly Tool[]): string {
+  return tools.length === 0 ? "No tools" : formatCount(tools.length, "tool");
 }

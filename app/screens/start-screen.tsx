@@ -57,6 +57,7 @@ export function StartScreen(): ReactElement {
       footer={
         <>
           <InviteCheck
+            hasOffers={offers.length > 0}
             isChecking={invites.isAsking}
             problem={invites.problem}
             onCheck={checkAgain}

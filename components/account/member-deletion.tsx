@@ -65,7 +65,7 @@ export function MemberDeletion({ onDelete }: MemberDeletionProps): ReactElement 
             icon="domain-disabled"
             tone="red"
             title="The company is erased too"
-            subtitle={`You are its only member. Its ${formatCount(company.activeToolCount, "tool")}, projects, history and photos all go.`}
+            subtitle="You are its only member. All its tools, projects, history and photos go."
           />
         ) : (
           <HistoryStaysRow />

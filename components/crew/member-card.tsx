@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { IdentityCard } from "@/components/holders/identity-card";
 import { TransferAllButton } from "@/components/holders/transfer-all-button";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
-import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { isLastAdmin } from "@/domain/crew";
 import type { Member } from "@/domain/member";
@@ -19,10 +19,10 @@ import { RemoveMemberButton } from "./remove-member-button";
 export function MemberCard({ member }: { member: Member }): ReactElement {
   const me = useMe();
   return (
-    <Card>
-      <MemberIdentity member={member} />
-      {isAdmin(me) && <AdminActions member={member} />}
-    </Card>
+    <IdentityCard
+      identity={<MemberIdentity member={member} />}
+      actions={isAdmin(me) && <AdminActions member={member} />}
+    />
   );
 }
 

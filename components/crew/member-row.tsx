@@ -1,11 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { HolderRow } from "@/components/holders/holder-row";
+import { ToolStack } from "@/components/holders/tool-stack";
 import { Avatar } from "@/components/ui/avatar";
+import { Card } from "@/components/ui/card";
+import { ListRow } from "@/components/ui/list-row";
+import { describeHolding } from "@/domain/holdings";
 import type { Member } from "@/domain/member";
 import type { Tool } from "@/domain/tool";
 import { useMe } from "@/hooks/use-company-view";
+import { useLayout } from "@/hooks/use-layout";
 
 import { standingOf } from "./standing";
 
@@ -16,15 +20,21 @@ interface MemberRowProps {
 
 export function MemberRow({ member, tools }: MemberRowProps): ReactElement {
   const navigation = useNavigation();
-  const isMe = useMe().id === member.id;
+  const { isCompact, isTablet } = useLayout();
+  const name = useMe().id === member.id ? `${member.name} (you)` : member.name;
+  const holding = describeHolding(tools);
   const { label, tone } = standingOf(member);
+
   return (
-    <HolderRow
-      name={isMe ? `${member.name} (you)` : member.name}
-      remark={label}
-      leading={<Avatar name={member.name} tone={tone} />}
-      tools={tools}
-      onPress={() => navigation.navigate("Member", { memberId: member.id })}
-    />
+    <Card padding="none">
+      <ListRow
+        aria-label={`${name}, ${holding}, ${label}`}
+        title={name}
+        subtitle={`${holding} · ${label}`}
+        leading={<Avatar name={member.name} tone={tone} />}
+        trailing={!isCompact && <ToolStack tools={tools} max={isTablet ? 8 : 2} size={44} />}
+        onPress={() => navigation.navigate("Member", { memberId: member.id })}
+      />
+    </Card>
   );
 }

@@ -23,7 +23,7 @@ export function RemoveMemberButton({ member, toolCount }: RemoveMemberButtonProp
   const remove = useAction(async () => {
     await call("removeMember", { memberId: member.id });
     setOpen(false);
-    toast(isMe ? "You have left the company" : "Removed from the crew");
+    if (!isMe) toast("Removed from the crew");
   });
 
   const question = isMe

@@ -3,30 +3,29 @@ import { StyleSheet, View } from "react-native";
 
 import { Photo } from "@/components/photos/photo";
 import { coverKeyOf, type Tool } from "@/domain/tool";
-import { useLayout } from "@/hooks/use-layout";
 import { colors, spacing } from "@/theme";
 
-const PHOTO_SIZE = 40;
+interface ToolStackProps {
+  tools: readonly Tool[];
+  max: number;
+  size: number;
+}
 
 /** A glimpse of what someone holds: a few cover photos, overlapping. */
-export function ToolStack({ tools }: { tools: readonly Tool[] }): ReactElement | null {
-  const { isCompact, isTablet } = useLayout();
-  const phoneRoom = isCompact ? 1 : 3;
-  const shown = tools
-    .filter((tool) => coverKeyOf(tool) !== null)
-    .slice(0, isTablet ? 8 : phoneRoom);
+export function ToolStack({ tools, max, size }: ToolStackProps): ReactElement | null {
+  const shown = tools.filter((tool) => coverKeyOf(tool) !== null).slice(0, max);
   if (shown.length === 0) return null;
 
   return (
     <View aria-hidden style={styles.stack}>
       {shown.map((tool) => (
-        <Photo key={tool.id} photoKey={coverKeyOf(tool)} size={PHOTO_SIZE} style={styles.photo} />
+        <Photo key={tool.id} photoKey={coverKeyOf(tool)} size={size} style={styles.photo} />
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stack: { flexDirection: "row", paddingLeft: spacing.md },
-  photo: { marginLeft: -spacing.md, borderWidth: 2, borderColor: colors.card },
+  stack: { flexDirection: "row", paddingLeft: spacing.sm },
+  photo: { marginLeft: -spacing.sm, borderWidth: 2, borderColor: colors.card },
 });

@@ -46,7 +46,7 @@ export function InviteForm({ email, onSent }: InviteFormProps): ReactElement {
         name="email"
         label="Email"
         placeholder="name@company.com"
-        hint={`They get a link to join as field crew. It is good for ${INVITE_LIFETIME_DAYS} days.`}
+        hint={`They join as field crew. The link lasts ${INVITE_LIFETIME_DAYS} days.`}
         error={send.problem?.message}
         inputMode="email"
         autoComplete="off"

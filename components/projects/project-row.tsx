@@ -1,10 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
-import { HolderRow } from "@/components/holders/holder-row";
+import { ToolStack } from "@/components/holders/tool-stack";
+import { Card } from "@/components/ui/card";
+import { Icon } from "@/components/ui/icon";
+import { Pill } from "@/components/ui/pill";
+import { RowContent } from "@/components/ui/row-content";
+import { describeHolding } from "@/domain/holdings";
 import type { Project } from "@/domain/project";
 import type { Tool } from "@/domain/tool";
 import { isUnsynced } from "@/domain/unsynced";
+import { useLayout } from "@/hooks/use-layout";
+import { colors, spacing } from "@/theme";
 
 import { ProjectTile } from "./project-tile";
 
@@ -15,13 +23,36 @@ interface ProjectRowProps {
 
 export function ProjectRow({ project, tools }: ProjectRowProps): ReactElement {
   const navigation = useNavigation();
+  const { isCompact, isTablet } = useLayout();
+  const holding = describeHolding(tools);
+  const remark = isUnsynced(project.id) ? "Pending sync" : project.address;
+
+  const glimpse = (
+    <View style={styles.row}>
+      <ToolStack tools={tools} max={isCompact ? 3 : 5} size={52} />
+      <Pill label={holding} tone={tools.length > 0 ? "blue" : "grey"} dot={false} />
+    </View>
+  );
   return (
-    <HolderRow
-      name={project.name}
-      remark={isUnsynced(project.id) ? "Pending sync" : project.address}
-      leading={<ProjectTile project={project} />}
-      tools={tools}
+    <Card
+      padding="tight"
+      aria-label={[project.name, holding, remark].filter(Boolean).join(", ")}
       onPress={() => navigation.navigate("Project", { projectId: project.id })}
-    />
+    >
+      <View style={styles.row}>
+        <RowContent
+          title={project.name}
+          subtitle={remark}
+          leading={<ProjectTile project={project} />}
+        />
+        {isTablet && glimpse}
+        <Icon name="chevron-right" color={colors.control} />
+      </View>
+      {!isTablet && glimpse}
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+});

@@ -8,23 +8,30 @@ import type { Problem } from "@/domain/app-error";
 import { useUser } from "@/hooks/use-session";
 
 interface InviteCheckProps {
+  hasOffers: boolean;
   isChecking: boolean;
   problem: Problem | null;
   onCheck: () => void;
 }
 
-export function InviteCheck({ isChecking, problem, onCheck }: InviteCheckProps): ReactElement {
+export function InviteCheck({
+  hasOffers,
+  isChecking,
+  problem,
+  onCheck,
+}: InviteCheckProps): ReactElement {
   const email = useUser()?.email;
   return (
     <Card>
       <Text tone="muted">
         <Text variant="strong">Joining a crew? </Text>
-        {!problem && "No invite is waiting yet. "}
-        Ask the office to invite {email}.
+        {hasOffers
+          ? "You have an invite waiting."
+          : `No invite found. Ask the office to invite ${email}.`}
       </Text>
       <InlineError message={problem?.message} />
       <Button
-        label="Check for an invite"
+        label={hasOffers ? "See your invite" : "Check again"}
         variant="tinted"
         size="medium"
         loading={isChecking}

@@ -14,7 +14,7 @@ export function LeftoverBanner(): ReactElement | null {
       tone="amber"
       icon="cloud-off"
       title={formatCount(count, "item was never sent", "items were never sent")}
-      text="You are no longer in that company."
+      text="From a company that you were in."
       onPress={() => navigation.navigate("LeftoverWork")}
     />
   );

@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.xl,
     paddingRight: spacing.sm,
   },
-  title: { flex: 1, paddingTop: 13, paddingBottom: spacing.xs },
+  title: { flex: 1, minWidth: 0, paddingTop: 13, paddingBottom: spacing.xs },
   body: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.xs },
   footer: { gap: spacing.sm, padding: spacing.xl, paddingTop: 0 },
 });

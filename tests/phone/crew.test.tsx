@@ -80,6 +80,14 @@ test("a removed member's phone drops its copy of the company", async () => {
   await waitFor(() => expect(mirrorFiles()).toEqual([]));
 });
 
+test("a member who is removed while using the app is told", async () => {
+  await openAppAs(company.field);
+
+  await backend.call(company.admin, "removeMember", { memberId: company.field.id });
+
+  expect(await screen.findByText("You are no longer in that company")).toBeOnTheScreen();
+});
+
 test("an admin invites a contact, choosing among their addresses", async () => {
   contacts.willPick({ name: "Sam Lee", emails: ["sam@home.test", "sam@work.test"] });
   await openAppAs(company.admin, { at: "invite" });
