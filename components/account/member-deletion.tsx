@@ -7,10 +7,10 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { departureOf } from "@/domain/account-deletion";
-import { isAdmin } from "@/domain/permissions";
 import { formatCount } from "@/domain/wording";
 import { useCompany, useDirectory, useMe } from "@/hooks/use-company-view";
 import { useHoldings } from "@/hooks/use-holdings";
+import { useSubscription } from "@/hooks/use-subscription";
 import { useUnsentCount } from "@/hooks/use-unsent-count";
 
 import { CloseCompanyForm } from "./close-company-form";
@@ -28,6 +28,7 @@ export function MemberDeletion({ onDelete }: MemberDeletionProps): ReactElement 
   const { members } = useDirectory();
   const unsentCount = useUnsentCount();
   const heldCount = useHoldings("member").get(me.id)?.length ?? 0;
+  const isPayer = useSubscription()?.paidBy === me.id;
   const departure = departureOf(me.id, members.values());
   const closesCompany = departure === "closesCompany";
 
@@ -48,7 +49,7 @@ export function MemberDeletion({ onDelete }: MemberDeletionProps): ReactElement 
   return (
     <>
       <NeedsSignal text="Deleting your account needs a connection." />
-      {isAdmin(me) && company.plan === "pro" && (
+      {company.plan === "pro" && (isPayer || closesCompany) && (
         <Banner
           tone="amber"
           icon="payments"

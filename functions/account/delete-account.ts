@@ -10,6 +10,7 @@ import { usersIn } from "@/functions/collections";
 import { invitesSentTo } from "@/functions/invites/invites";
 import { addressDocument } from "@/functions/sign-in/accounts";
 import { signInStateOf } from "@/functions/sign-in/sign-in-state";
+import { messagesOf, threadOf } from "@/functions/support/threads";
 
 import { eraseCompaniesClosedBy, leaveCompany } from "./leave-company";
 
@@ -39,7 +40,7 @@ async function forgetUser(transaction: Transaction, db: Firestore, userId: strin
     transaction.set(membership.ref, memberSchema.encode(asFormerMember(member)));
   }
   for (const invite of invites.docs) transaction.delete(invite.ref);
-  transaction.delete(db.collection("supportThreads").doc(userId));
+  transaction.delete(threadOf(db, userId));
   transaction.delete(signInStateOf(db, user.email));
   transaction.delete(addressDocument(db, user.email));
   transaction.delete(usersIn(db).doc(userId));
@@ -54,7 +55,7 @@ export const deleteAccount: Handler<"deleteAccount"> = async (backend, { userId 
       await leaveCompany(transaction, db, { userId, companyId }, input.companyName ?? "");
   });
   await eraseCompaniesClosedBy(backend, userId);
-  await db.recursiveDelete(db.collection(`supportThreads/${userId}/messages`));
+  await db.recursiveDelete(messagesOf(db, userId));
   await deleteSignIn(backend, userId);
   await db.runTransaction((transaction) => forgetUser(transaction, db, userId));
   return {};

@@ -1,5 +1,6 @@
 import { testBackend } from "@/tests/support/backend";
 import { makeCompany } from "@/tests/support/company";
+import { giveSeats } from "@/tests/support/invites";
 
 import { act, disk, fillIn, fireEvent, network, openAppAs, screen, tap, waitFor } from "./support";
 
@@ -110,4 +111,13 @@ test("an admin who is alone deletes the company by typing its name", async () =>
 
   await screen.findByRole("heading", { name: "Sign in" });
   expect(await company.read()).toBeUndefined();
+});
+
+test("deleting a company on Pro warns that the subscription runs on", async () => {
+  await backend.call(company.admin, "removeMember", { memberId: company.field.id });
+  await giveSeats(company, 3);
+
+  await openAppAs(company.admin, { at: "delete-account" });
+
+  expect(await screen.findByText("Pro is still running")).toBeOnTheScreen();
 });
