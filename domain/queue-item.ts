@@ -43,6 +43,11 @@ export type NewToolItem = Extract<QueueItem, { type: "newTool" }>;
 
 export const WAITING: Progress = { stage: "waiting" };
 
+/** Known only for a note. */
+export function hasNeverLeft({ progress }: QueueItem): boolean {
+  return progress.stage === "waiting" && !progress.mayBeStored;
+}
+
 export function toolIdOf(item: QueueItem): string {
   return item.type === "newTool" ? item.tool.id : item.record.toolId;
 }

@@ -1,7 +1,7 @@
 import { AppError, parseInput } from "@/domain/app-error";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
 import { type NewTool, newToolSchema } from "@/domain/new-tool";
-import { nextCaptureTime, type QueueItem, type RecordItem, WAITING } from "@/domain/queue-item";
+import { hasNeverLeft, nextCaptureTime, type RecordItem, WAITING } from "@/domain/queue-item";
 import { withUnsyncedByName } from "@/domain/queued-tools";
 import {
   captureRecord,
@@ -62,10 +62,6 @@ export async function saveNewTool(workspace: Workspace, given: NewTool): Promise
       { type: "newTool", id: tool.id, capturedAt, toolName: tool.name, progress: WAITING, tool },
     ];
   });
-}
-
-function hasNeverLeft({ progress }: QueueItem): boolean {
-  return progress.stage === "waiting" && !progress.mayBeStored;
 }
 
 /** A note that has not left the phone is deleted with no signal. Any other needs the server. */

@@ -97,8 +97,10 @@ export class Session {
     if (!userId) return;
 
     this.stopWatchingUser = watchUser(this.services.firebase, userId, (user) => {
+      // The account was deleted, perhaps on another device.
+      if (!user) return void this.erase(userId).catch(logUnexpected);
       this.change(async () => {
-        if (this.signedInUserId === userId) await (user ? this.confirm(user) : this.signOut());
+        if (this.signedInUserId === userId) await this.confirm(user);
       });
     });
   }

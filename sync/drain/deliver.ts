@@ -1,5 +1,6 @@
 import { isPassing, type Problem, problemOf } from "@/domain/app-error";
 import {
+  hasNeverLeft,
   type NewToolItem,
   type Progress,
   type QueueItem,
@@ -28,8 +29,7 @@ async function sendNewTool({ services, owner }: Workspace, item: NewToolItem): P
 }
 
 function asLeaving(item: QueueItem): QueueItem {
-  const isWaiting = item.progress.stage === "waiting";
-  return isWaiting ? { ...item, progress: { stage: "waiting", mayBeStored: true } } : item;
+  return hasNeverLeft(item) ? { ...item, progress: { stage: "waiting", mayBeStored: true } } : item;
 }
 
 async function sendRecord(workspace: Workspace, item: RecordItem): Promise<Progress> {
@@ -38,7 +38,9 @@ async function sendRecord(workspace: Workspace, item: RecordItem): Promise<Progr
 
   async function isStillWanted(): Promise<boolean> {
     // From here on, deleting the note takes the server.
-    if (item.record.kind === "note") await queue.advance([item.id], asLeaving);
+    if (item.record.kind === "note" && hasNeverLeft(item)) {
+      await queue.advance([item.id], asLeaving);
+    }
     return !workspace.isClosed && queue.items.some(({ id }) => id === item.id);
   }
 

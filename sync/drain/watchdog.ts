@@ -24,7 +24,7 @@ export function watchForSilence({ outbox, mirror, link, services, owner }: Works
 
   async function askAgain(): Promise<void> {
     const silent = outbox.queue.items.filter(expectsNews);
-    if (silent.length === 0 || link.getState().connection !== "online") return;
+    if (silent.length === 0) return;
 
     await reconnectNow(services.firebase);
     const records = silent
@@ -40,6 +40,7 @@ export function watchForSilence({ outbox, mirror, link, services, owner }: Works
     clearTimeout(timer);
     if (!outbox.queue.items.some(expectsNews)) return;
     timer = setTimeout(() => {
+      if (link.getState().connection !== "online") return wait(ms);
       wait(Math.min(2 * ms, LONGEST_WAIT_MS));
       askAgain().catch(logUnexpected);
     }, ms);

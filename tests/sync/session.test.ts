@@ -1,6 +1,6 @@
 import { findLeftoverWork } from "@/sync/outbox/outbox";
 
-import { aSite, phoneOf, waitUntil } from "./support";
+import { aSite, backend, phoneOf, waitUntil } from "./support";
 
 /** Ana's phone, with a transfer that a dead bucket keeps from leaving. */
 async function withUnsentWork() {
@@ -99,10 +99,11 @@ describe("a removed member", () => {
   });
 });
 
-test("erasing an account leaves no file", async () => {
+test("an account that is deleted on another device leaves no file on this one", async () => {
   const { phone, ana } = await withUnsentWork();
 
-  await phone.session.erase(ana.id);
+  await backend.db.doc(`users/${ana.id}`).delete();
+  await phone.reaches("signedOut");
 
   expect(phone.disk.find(/./)).toEqual([]);
 });
