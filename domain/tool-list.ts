@@ -27,9 +27,12 @@ function placeOf(sorted: readonly Tool[], tool: Tool): number {
 }
 
 function merged(sorted: readonly Tool[], added: Tool[]): Tool[] {
+  added.sort(byName);
+  if (sorted.length === 0) return added;
+
   const result: Tool[] = [];
   let taken = 0;
-  for (const tool of added.sort(byName)) {
+  for (const tool of added) {
     const place = placeOf(sorted, tool);
     for (const earlier of sorted.slice(taken, place)) result.push(earlier);
     result.push(tool);

@@ -15,10 +15,11 @@ import type { Workspace } from "./workspace";
 export function startLiveSync(workspace: Workspace): Worker {
   const { link, services, owner } = workspace;
   const intake = createIntake(workspace);
-  // Before the tools, so that on a slow link the app opens while they are still loading.
+  // Listeners are answered in turn, and who holds what is the news that matters most.
+  const toolFeed = startToolFeed(workspace, intake);
   const stopWatchingCompany = watchCompany(services.firebase, owner.companyId, intake.add);
   const connection = keepConnected(workspace);
-  const workers = [connection, startDrain(workspace), startToolFeed(workspace, intake)];
+  const workers = [connection, startDrain(workspace), toolFeed];
 
   function wake(): void {
     workers.forEach((worker) => worker.wake());

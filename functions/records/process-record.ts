@@ -1,6 +1,8 @@
-import type { Transaction } from "firebase-admin/firestore";
+import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 
+import { type Company, companySchema } from "@/domain/company";
 import { destinationOf } from "@/domain/custody";
+import { type Member, memberSchema } from "@/domain/member";
 import { trueTimeOf } from "@/domain/ordering";
 import {
   arrivedRecordSchema,
@@ -10,12 +12,12 @@ import {
   type ToolRecord,
   toolRecordSchema,
 } from "@/domain/records";
-import type { Tool } from "@/domain/tool";
+import { type Tool, toolSchema } from "@/domain/tool";
 import { judgeRecord, type Verdict } from "@/domain/verdict";
 import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData } from "@/functions/collections";
 import { activityRow, logActivity } from "@/functions/shared/activity";
-import { isKnownHolder, UNKNOWN_HOLDER } from "@/functions/shared/holders";
+import { holderDocument, UNKNOWN_HOLDER } from "@/functions/shared/holders";
 import { saveTool, UNKNOWN_TOOL } from "@/functions/shared/tools";
 
 import { activityOf } from "./record-activity";
@@ -26,17 +28,42 @@ export interface RecordAddress {
   id: string;
 }
 
+interface Facts {
+  tool: Tool | undefined;
+  author: Member | undefined;
+  company: Company | undefined;
+  hasDestination: boolean;
+}
+
+/** In one request, because the office is waiting to see the tool move. */
+async function readFacts(
+  transaction: Transaction,
+  data: CompanyData,
+  record: OrderedRecord,
+): Promise<Facts> {
+  const documents: (DocumentReference | null)[] = [
+    data.tools.doc(record.toolId),
+    data.members.doc(record.byMemberId),
+    data.company,
+    record.kind === "transfer" ? holderDocument(data, destinationOf(record)) : null,
+  ];
+  const [tool, author, company, destination] = await transaction.getAll(
+    ...documents.flatMap((document) => document?.withConverter(null) ?? []),
+  );
+  return {
+    tool: toolSchema.optional().parse(tool?.data()),
+    author: memberSchema.optional().parse(author?.data()),
+    company: companySchema.optional().parse(company?.data()),
+    hasDestination: destination?.exists ?? true,
+  };
+}
+
 async function judge(
   transaction: Transaction,
   data: CompanyData,
   record: OrderedRecord,
 ): Promise<{ verdict: Verdict; before: Tool | undefined }> {
-  const [tool, author, company, hasDestination] = await Promise.all([
-    transaction.get(data.tools.doc(record.toolId)).then((snapshot) => snapshot.data()),
-    transaction.get(data.members.doc(record.byMemberId)).then((snapshot) => snapshot.data()),
-    transaction.get(data.company).then((snapshot) => snapshot.data()),
-    record.kind !== "transfer" || isKnownHolder(transaction, data, destinationOf(record)),
-  ]);
+  const { tool, author, company, hasDestination } = await readFacts(transaction, data, record);
 
   function decide(): Verdict {
     if (!author || !company) return { state: "refused", reason: "You are not in this company." };

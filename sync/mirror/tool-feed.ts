@@ -4,7 +4,7 @@ import type { Tool } from "@/domain/tool";
 import { reconnectNow } from "@/services/connection.service";
 import type { Stop } from "@/services/listen";
 import { fetchToolPage, type ToolCursor, watchToolsChangedAfter } from "@/services/tools.service";
-import { createWorker, type Step, type Worker } from "@/sync/worker";
+import { createWorker, pause, type Step, type Worker } from "@/sync/worker";
 import type { Workspace } from "@/sync/workspace";
 
 import type { Intake } from "./intake";
@@ -71,6 +71,8 @@ export function startToolFeed({ mirror, services, owner }: Workspace, intake: In
       return "idle";
     }
 
+    // Lets the company and its crew be asked for first, so the app opens while tools are loading.
+    await pause(0);
     const page = await fetchPage(cursor);
     mirror.setState((state) => ({
       ...withTools(state, page),
