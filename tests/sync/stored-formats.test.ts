@@ -5,7 +5,7 @@ import { thumbnailKeyOf } from "@/domain/photo-keys";
 import { unfinishedDrafts } from "@/sync/form-drafts";
 import { readRecentDestinations } from "@/sync/recent-destinations";
 
-import { newPhone, waitUntil } from "./support";
+import { newPhone } from "./support";
 
 // A phone can be updated with unsent work on it. So a fixture is never edited: a new one is added.
 describe.each(["version-1"])("a phone with the files of %s", (fixture) => {
