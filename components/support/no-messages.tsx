@@ -15,11 +15,11 @@ export function NoMessages({ hasLoaded }: { hasLoaded: boolean }): ReactElement 
         <EmptyState
           illustration="support"
           title="How can we help?"
-          text="A person at Toolhand reads every message. The reply shows up here, and we email you too."
+          text="A person at Toolhand reads every message. You get the reply here, and by email."
         />
       ) : (
         <NoAnswerYet
-          offlineText="Earlier messages show once you're back in range."
+          offlineText="Your earlier messages will show here once you're back in range."
           skeleton={
             <SkeletonGroup label="Loading the conversation" style={styles.bubbles}>
               <Skeleton width="65%" height={64} style={[styles.bubble, styles.ours]} />

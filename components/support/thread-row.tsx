@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     borderColor: colors.transparent,
   },
   open: { borderColor: colors.brand },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   preview: { marginTop: spacing.xs },
 });
