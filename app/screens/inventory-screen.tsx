@@ -12,6 +12,7 @@ import { NothingToShow } from "@/components/inventory/nothing-to-show";
 import { SelectionBar } from "@/components/inventory/selection-bar";
 import { ToolGrid } from "@/components/inventory/tool-grid";
 import { ToolTable } from "@/components/inventory/tool-table";
+import { OnboardingCard } from "@/components/onboarding/onboarding-card";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { FloatingButton } from "@/components/ui/floating-button";
 import { Screen } from "@/components/ui/screen";
@@ -58,6 +59,7 @@ export function InventoryScreen({
             <InventoryHero counts={counts} {...control} />
             <SyncBanner />
             <ApprovalsBanner />
+            <OnboardingCard />
             {!isComplete && <FirstLoadCard loadedCount={counts.all} />}
             {hasTools && (
               <InventoryFilters

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { SettingsButton } from "@/components/navigation/settings-button";
 import { Hero } from "@/components/ui/hero";
 import { IconButton } from "@/components/ui/icon-button";
 import { NO_FILTER, type ToolCounts, type ToolFilter } from "@/domain/tool-search";
@@ -37,12 +38,7 @@ export function InventoryHero({ counts, filter, onChange }: InventoryHeroProps):
             variant="onHero"
             onPress={() => navigation.navigate("AddTool")}
           />
-          <IconButton
-            icon="settings"
-            label="Settings"
-            variant="onHero"
-            onPress={() => navigation.navigate("Settings")}
-          />
+          <SettingsButton />
         </>
       }
       counts={[

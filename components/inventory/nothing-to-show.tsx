@@ -38,6 +38,7 @@ export function NothingToShow({ filter, onChange }: FilterControl): ReactElement
   }
   return (
     <EmptyState
+      compact
       illustration="tools"
       title="No tools yet"
       text="A photo and a name are all it takes. Any brand, with or without a tag."

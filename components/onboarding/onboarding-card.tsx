@@ -18,14 +18,14 @@ import { colors, radius, spacing, touch } from "@/theme";
 
 import { StepTile } from "./step-tile";
 
-/** On a shorter screen the steps would push the inventory out of sight, so they wait in the Guide. */
+/** On a shorter phone the steps would push the inventory out of sight, so they wait in the Guide. */
 const LEAST_HEIGHT_FOR_STEPS = 760;
 
 /** For an admin, until every step is done or they hide it. */
 export function OnboardingCard(): ReactElement | null {
   const navigation = useNavigation();
   const toast = useToast();
-  const { height } = useLayout();
+  const { height, isWide } = useLayout();
   const isOffered = useCompanyView((view) => view.isComplete && isAdmin(view.me));
   const [isHidden, hide] = useDeviceFlag("checklist-hidden");
   const checklist = useChecklist();
@@ -55,7 +55,7 @@ export function OnboardingCard(): ReactElement | null {
         </Touchable>
         <IconButton icon="close" label="Hide checklist" onPress={dismiss} />
       </View>
-      {height >= LEAST_HEIGHT_FOR_STEPS && (
+      {(isWide || height >= LEAST_HEIGHT_FOR_STEPS) && (
         <View style={styles.steps}>
           {checklist.map((item) => (
             <StepTile key={item.step} {...item} />
