@@ -15,15 +15,14 @@ const isStaff = async ({ id }) => (await usersIn(backend.db).doc(id).get()).data
 
 /** Runs the real command, with the emulator's address and none of the server's settings. */
 function runCommand(line) {
-  const { PATH, FIRESTORE_EMULATOR_HOST, METADATA_SERVER_DETECTION } = process.env;
   return promisify(execFile)(
     "node_modules/.bin/tsx",
     ["functions/operator/command.ts", ...line.split(" ")],
     {
       env: {
-        PATH,
-        FIRESTORE_EMULATOR_HOST,
-        METADATA_SERVER_DETECTION,
+        PATH: process.env.PATH,
+        FIRESTORE_EMULATOR_HOST: process.env.FIRESTORE_EMULATOR_HOST,
+        METADATA_SERVER_DETECTION: "none",
         GCLOUD_PROJECT: QUIET_PROJECT,
       },
     },
