@@ -115,8 +115,6 @@ export type RecordKind = ToolRecord["kind"];
 export type OfKind<Records, Kind extends RecordKind> = Extract<Records, { kind: Kind }>;
 
 export type Transfer = OfKind<ToolRecord, "transfer">;
-export type ServiceEntry = OfKind<ToolRecord, "service">;
-export type Note = OfKind<ToolRecord, "note">;
 export type StockChange = OfKind<ToolRecord, "stock">;
 
 export const RECORD_KINDS = [
