@@ -4,6 +4,8 @@ import type { SheetRow } from "./sheet";
 /** How many rows from the top a header is looked for in. */
 export const HEADER_SEARCH_DEPTH = 30;
 
+const NEVER_A_VALUE = /name|title|descr|serial|s\/n|code|number|#|categor|model|brand|make/i;
+
 export interface HeaderRow {
   position: number;
   /** Higher for more known headings, and then for surer ones. */
@@ -19,17 +21,19 @@ function scoreOf(meanings: readonly Meaning[]): number {
   return fields.size - Math.min(...meanings.map(({ doubt }) => doubt)) / 100;
 }
 
-/** One known word proves little: a tool's category may well be "Equipment". */
+/** Words such as "Equipment" and "Assigned" are headings in one list and values in the next. */
 function couldBeATool(candidate: SheetRow, rows: readonly SheetRow[]): boolean {
-  const column = candidate.cells.findIndex(meaningOf);
-  const word = candidate.cells[column] ?? "";
-  if (/name|description/i.test(word)) return false;
+  const { cells } = candidate;
+  if (cells.some((cell) => meaningOf(cell) && NEVER_A_VALUE.test(cell))) return false;
 
-  const width = Math.max(filledCells(candidate).length, 2);
+  const above = rows.find(({ row }) => row === candidate.row - 1);
+  const others = rows.filter((other) => other.cells.join() !== cells.join());
+  const recurs = (cell: string, column: number): boolean =>
+    meaningOf(cell) !== undefined && others.some((other) => other.cells[column] === cell);
   return (
-    candidate.cells.some((cell) => /\d/.test(cell)) ||
-    rows.some((other) => other !== candidate && other.cells[column] === word) ||
-    rows.some((other) => other.row < candidate.row && filledCells(other).length >= width)
+    cells.some((cell) => /\d/.test(cell) && !cell.includes(" ")) ||
+    cells.some(recurs) ||
+    (above !== undefined && filledCells(above).length >= Math.max(filledCells(candidate).length, 2))
   );
 }
 
@@ -39,7 +43,7 @@ export function findHeaderRow(rows: readonly SheetRow[]): HeaderRow | null {
   let best: HeaderRow | null = null;
   for (const [position, row] of top.entries()) {
     const meanings = [...new Set(row.cells.flatMap((cell) => meaningOf(cell) ?? []))];
-    if (meanings.length === 0 || (meanings.length === 1 && couldBeATool(row, top))) continue;
+    if (meanings.length === 0 || couldBeATool(row, top)) continue;
     const score = scoreOf(meanings);
     if (!best || score > best.score) best = { position, score };
   }

@@ -29,17 +29,20 @@ function refuse(message: string): never {
   throw new AppError("invalid", message);
 }
 
-function textIn({ cells }: SheetRow, columns: Columns, field: ImportField): string {
-  const text = cells[columns.indexOf(field)] ?? "";
-  if (field === "description") return text;
+/** A row of our own export holds exactly what the company had, so nothing in it is second-guessed. */
+function isOwnExport({ cells }: SheetRow, columns: Columns): boolean {
+  return Boolean(cells[columns.indexOf("status")]);
+}
 
-  const label = FIELD_LABELS[field];
-  if (SPREADSHEET_ERROR.test(text)) refuse(`${label} holds the spreadsheet error ${text}.`);
-  // An open quote and a later inch mark make one valid cell out of several rows.
-  if (text.includes("\n") && (columns.length === 1 || /[,;\t]/.test(text))) {
-    refuse(`${label} runs over several lines. Look for a quote mark (") that is never closed.`);
-  }
-  if (field !== "name" && NOTHING.test(text)) return "";
+function textIn(row: SheetRow, columns: Columns, field: ImportField): string {
+  const text = row.cells[columns.indexOf(field)] ?? "";
+  if (field === "description" || isOwnExport(row, columns)) return text;
+
+  if (SPREADSHEET_ERROR.test(text))
+    refuse(`${FIELD_LABELS[field]} holds the spreadsheet error ${text}.`);
+  if (field === "name" && TOTALS_LINE.test(text))
+    refuse("This looks like a line of totals, not a tool.");
+  if ((field === "name" ? RULED_LINE : NOTHING).test(text)) return "";
   return text
     .split("\n")
     .map((line) => line.trim())
@@ -73,8 +76,7 @@ export function readRow(row: SheetRow, context: RowContext): ImportedTool {
   if (row.fault) refuse(row.fault);
   const textOf: TextOf = (field) => textIn(row, context.columns, field);
   const name = textOf("name");
-  if (RULED_LINE.test(name)) refuse("The name is missing.");
-  if (TOTALS_LINE.test(name)) refuse("This looks like a line of totals, not a tool.");
+  if (name === "") refuse("The name is missing.");
 
   const memberId = textOf("crewMember") ? context.memberIdFor(textOf("crewMember")) : null;
   const { data, error } = importedToolSchema.safeParse({

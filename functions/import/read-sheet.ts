@@ -59,7 +59,7 @@ export function readSheet(bytes: Buffer): Sheet {
   const { delimiter, position } = layoutOf(text);
   const all = splitRows(text, delimiter);
 
-  const broken = all.filter(({ fault }) => fault);
+  const broken = all.filter(({ fault }) => fault === OPEN_QUOTE);
   const [header, ...below] = all.slice(position);
   if (!header || header.fault || broken.length >= MAX_OPEN_QUOTES) {
     throw new AppError(

@@ -6,6 +6,9 @@ import type { SheetRow } from "@/domain/import/sheet";
 export const OPEN_QUOTE =
   'A cell starts with a quote mark (") that is never closed at its end. Close it or remove it.';
 
+const RUNS_ON =
+  'A quote mark (") that is never closed makes this row take in the rows below it. Close it or remove it.';
+
 /** Each one makes the parser read to the end of the file, so only so many are put up with. */
 export const MAX_OPEN_QUOTES = 25;
 
@@ -14,6 +17,16 @@ const INVISIBLE = /[\u200B\u2060\uFEFF\x1A]/g;
 
 /** A quoted cell typed after a space, as in `Drill, "DW-1"`. */
 const QUOTED_AFTER_SPACE = /^ +"([^"]*)" *$/;
+
+/** An open quote and a later inch mark make one well-formed cell out of several rows. */
+function swallowsRows(cells: readonly string[], delimiter: string): boolean {
+  return cells.some((cell, column) => {
+    if (!cell.includes("\n") || !/[\d¼½¾]$/.test(cell)) return false;
+    const lastLine = cell.slice(cell.lastIndexOf("\n") + 1);
+    const endsInItsOwnColumn = lastLine.split(delimiter).length === column + 1;
+    return endsInItsOwnColumn && (cells.length === 1 || cell.includes(delimiter));
+  });
+}
 
 function tidy(cell: string): string {
   const visible = cell.replace(INVISIBLE, "").replaceAll(NO_BREAK_SPACE, " ");
@@ -45,7 +58,8 @@ export function splitRows(text: string, delimiter: string, limit = Infinity): Sh
           return parser.abort();
         }
         const cells = data.map(tidy);
-        if (cells.some(Boolean)) rows.push({ row: rowNumber, cells, fault: null });
+        const fault = swallowsRows(cells, delimiter) ? RUNS_ON : null;
+        if (cells.some(Boolean)) rows.push({ row: rowNumber, cells, fault });
         if (rows.length >= limit) parser.abort();
         rowStart = meta.cursor;
       },

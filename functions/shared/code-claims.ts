@@ -2,7 +2,8 @@ import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { AppError } from "@/domain/app-error";
-import { claimOf, CODE_LABELS, codesOf, type ToolCode } from "@/domain/codes";
+import { claimOf, codesOf, type ToolCode } from "@/domain/codes";
+import { alreadyOn, nameAsOwner } from "@/domain/taken-code";
 import type { Tool } from "@/domain/tool";
 import { type CompanyData, typed } from "@/functions/collections";
 
@@ -44,9 +45,7 @@ export async function requireFreeCodes(
   if (!taken) return;
 
   const other = await readTool(transaction, data, taken.toolId);
-  const otherName = other.status === "retired" ? `${other.name} (retired)` : other.name;
-  const message = `${CODE_LABELS[taken.field]} ${taken.code} is already on ${otherName}.`;
-  throw new AppError("code-taken", message, { toolId: other.id });
+  throw new AppError("code-taken", alreadyOn(taken, nameAsOwner(other)), { toolId: other.id });
 }
 
 export function claimCodes(

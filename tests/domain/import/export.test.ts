@@ -39,6 +39,8 @@ test.each([
   { name: "'70s table saw" },
   { name: '14" saw, wet; láser' },
   { description: "- guard\n- fence, long" },
+  { name: "Total", brand: "Unknown" },
+  { tagCode: "Acme, Ltd\nID 17" },
   { brand: "DeWalt", model: "2804-20" },
   { serialNumber: "004200", internalNumber: "3-14", tagCode: "451234567890123456" },
 ])("%j comes back unchanged from an export", (fields) => {

@@ -53,6 +53,12 @@ test("a single column keeps the commas and semicolons in its names", () => {
   expect(importedValues("name", file)).toEqual(["Drill, cordless", "Saw, 10 in", "Kit; large"]);
 });
 
+test("a row whose values are also headings is not taken for the header", () => {
+  const file = "Name,Kind,Status\nSaw,Tool,Available\nDrill,Tool,Assigned";
+
+  expect(importedValues("name", file)).toEqual(["Saw", "Drill"]);
+});
+
 test("inch marks are kept", () => {
   const file = 'Name,Serial\n14" saw,A1\n1/2" drill,A2';
 
@@ -76,10 +82,12 @@ describe("a quote that never closes", () => {
     expect(importedValues("name", file)).toEqual(["Drill", "Level", "Rake"]);
   });
 
-  test("is found even when a later inch mark seems to close it", () => {
-    const { errors } = previewOf('Name,Serial\n"Saw,A2\nBit 1/2",A3');
-
-    expect(errors).toEqual([{ row: 2, message: expect.stringContaining("quote") }]);
+  test.each([
+    ["a name", 'Name,Serial\n"Saw,A2\nBit 1/2",A3'],
+    ["a single column", 'Name\n"Saw\nBit 1/2"'],
+    ["a note", 'Name,Notes\nDrill,"left in van\nLadder,ok\nSaw,blade 14"'],
+  ])("is found in %s even when a later inch mark seems to close it", (_, text) => {
+    expect(previewOf(text).errors).toEqual([{ row: 2, message: expect.stringContaining("quote") }]);
   });
 
   test("refuses the file when row after row has one", () => {
@@ -95,6 +103,7 @@ test("a row with more cells than headings is not guessed at", () => {
 
 test.each([
   ["names and codes", "Drill,A1\nSaw,A2"],
+  ["two values that are also headings", "Generator,Equipment,Assigned\nLift,Equipment,Free"],
   ["names alone", "Drill\nSaw"],
   ["a category that is also a heading", "Ladder,Equipment,L-1\nSaw,Saws,S-1"],
 ])("a file of %s with no header is told that it needs one", (_, file) => {
