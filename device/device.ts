@@ -26,6 +26,8 @@ export interface SharedFile {
 
 /** The few things that a phone and a browser do differently. Null means this device can't. */
 export interface Device {
+  /** False in a browser, where a draft on disk may belong to a form that is open in another tab. */
+  hasOneWindow: boolean;
   files: FileStore;
   /** Frees a temporary copy, such as the camera's original once it has been resized. */
   removeCached: (uri: string) => Promise<void>;

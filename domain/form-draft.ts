@@ -1,7 +1,9 @@
 import { z } from "zod";
 
+import { CODE_FIELDS } from "./codes";
+import type { CompanyView } from "./company-view";
+import { mayChange } from "./permissions";
 import type { QueueItem } from "./queue-item";
-import type { Tool } from "./tool";
 
 const correction = z.object({ correctItemId: z.string().optional() });
 
@@ -13,7 +15,12 @@ export const formRouteSchema = z.discriminatedUnion("name", [
   }),
   z.object({
     name: z.literal("AddTool"),
-    params: correction.extend({ code: z.string().optional() }).default({}),
+    params: correction
+      .extend({
+        code: z.string().optional(),
+        codeField: z.enum(CODE_FIELDS).optional().catch(undefined),
+      })
+      .default({}),
   }),
   z.object({ name: z.literal("EditTool"), params: z.object({ toolId: z.string() }) }),
   z.object({ name: z.literal("ServiceEntry"), params: correction.extend({ toolId: z.string() }) }),
@@ -72,15 +79,20 @@ export function withNewPhotos(
   return keys.flatMap((key) => (key === replaces ? added : key));
 }
 
-/** True for an edit that reached the server, or a correction with nothing left to correct. */
+/** True when the form's work is done, or the form could no longer be opened. */
 export function isSpent(
   { photoKeys, form: { route } }: StoredDraft,
   items: readonly QueueItem[],
-  toolById: (id: string) => Tool | undefined,
+  { toolById, me }: Pick<CompanyView, "toolById" | "me">,
 ): boolean {
   if (route.name === "EditTool") {
-    return photoKeys.some((key) => toolById(route.params.toolId)?.photoKeys.includes(key));
+    const tool = toolById(route.params.toolId);
+    if (!tool) return false;
+    return !mayChange(me, tool) || photoKeys.some((key) => tool.photoKeys.includes(key));
   }
+  const isRetired = (toolId: string): boolean => toolById(toolId)?.status === "retired";
+  if (route.name === "Transfer" && route.params.toolIds.every(isRetired)) return true;
+
   const { correctItemId } = route.params;
   if (correctItemId === undefined) return false;
   return !items.some(({ id, progress }) => id === correctItemId && progress.stage === "refused");

@@ -10,6 +10,7 @@ import { unfinishedDrafts } from "@/sync/form-drafts";
 import { logUnexpected } from "@/sync/worker";
 
 import { useKeepPhotos } from "./use-keep-photos";
+import { useServices } from "./use-services";
 import { useWorkspace } from "./use-workspace";
 
 function fillSlot(draft: StoredDraft, { field, replaces }: PhotoSlot, keys: string[]): void {
@@ -22,6 +23,7 @@ function fillSlot(draft: StoredDraft, { field, replaces }: PhotoSlot, keys: stri
 /** On start-up, goes back to a form that the app was ended in, with the photo that was being taken. */
 export function useReopenDraft(onReopened: (photoProblem: Problem | null) => void): void {
   const workspace = useWorkspace();
+  const { device } = useServices();
   const navigation = useNavigation();
   const keepPhotos = useKeepPhotos();
 
@@ -36,7 +38,9 @@ export function useReopenDraft(onReopened: (photoProblem: Problem | null) => voi
   }
 
   const reopen = useEffectEvent(async () => {
-    const [draft] = await unfinishedDrafts(workspace);
+    if (!device.hasOneWindow) return;
+    const drafts = await unfinishedDrafts(workspace);
+    const draft = drafts.find(({ form }) => form.awaiting) ?? drafts[0];
     if (!draft) return;
     const problem = await collectPhoto(draft).catch(problemOf);
     // Someone who came by a link stays where it led. The form resumes when it is next opened.

@@ -9,6 +9,7 @@ import { readBase64 } from "./read-base64";
 import { browserUploader } from "./uploader";
 
 export const browserDevice: Device = {
+  hasOneWindow: false,
   files: browserFiles,
   removeCached: async (uri) => URL.revokeObjectURL(uri),
   uploader: browserUploader,

@@ -13,6 +13,7 @@ import { shareCsv } from "./share-csv";
 import { phoneUploader } from "./uploader";
 
 export const phoneDevice: Device = {
+  hasOneWindow: true,
   files: phoneFiles,
   removeCached,
   uploader: phoneUploader,

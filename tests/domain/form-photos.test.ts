@@ -6,7 +6,7 @@ import {
   withNewPhotos,
 } from "@/domain/form-draft";
 import { fitWithin } from "@/domain/photo-size";
-import { aTool } from "@/tests/support/builders";
+import { aMember, at, aTool } from "@/tests/support/builders";
 
 test.each([
   ["a wide photo is scaled by its width", [4032, 3024], [1600, 1200]],
@@ -29,6 +29,7 @@ describe("a draft", () => {
   const aDraft = (name, params) => ({ photoKeys: ["new"], form: { route: { name, params } } });
   const edit = aDraft("EditTool", { toolId: "drill" });
   const correction = aDraft("AddTool", { correctItemId: "item" });
+  const viewWith = (fields = {}) => ({ me: aMember(), toolById: () => aTool(fields) });
   const anItem = (stage) => ({ id: "item", progress: { stage } });
 
   test("holds only the fields that were changed", () => {
@@ -51,18 +52,35 @@ describe("a draft", () => {
   });
 
   test("of an edit is spent once the tool has its photo", () => {
-    expect(isSpent(edit, [], () => aTool({ photoKeys: ["new"] }))).toBe(true);
+    expect(isSpent(edit, [], viewWith({ photoKeys: ["new"] }))).toBe(true);
   });
 
   test("of an edit that never reached the server is kept", () => {
-    expect(isSpent(edit, [], () => aTool({ photoKeys: ["old"] }))).toBe(false);
+    expect(isSpent(edit, [], viewWith({ photoKeys: ["old"] }))).toBe(false);
+  });
+
+  test("of an edit is spent once its author may no longer edit the tool", () => {
+    expect(isSpent(edit, [], viewWith({ createdBy: "olga" }))).toBe(true);
+  });
+
+  test("of a transfer is spent once its tool is retired", () => {
+    const transfer = aDraft("Transfer", { toolIds: ["drill"] });
+    const retirement = { reason: "sold", at: at("09:00") };
+
+    expect(isSpent(transfer, [], viewWith({ retirement }))).toBe(true);
+  });
+
+  test("of a new tool remembers which field its scanned code was in", () => {
+    const params = { code: "DW-4471", codeField: "serialNumber" };
+
+    expect(formRouteSchema.parse({ name: "AddTool", params }).params).toEqual(params);
   });
 
   test("of a correction is spent once its item is back in line", () => {
-    expect(isSpent(correction, [anItem("waiting")], aTool)).toBe(true);
+    expect(isSpent(correction, [anItem("waiting")], viewWith())).toBe(true);
   });
 
   test("of a correction is kept while its item is still refused", () => {
-    expect(isSpent(correction, [anItem("refused")], aTool)).toBe(false);
+    expect(isSpent(correction, [anItem("refused")], viewWith())).toBe(false);
   });
 });
