@@ -31,8 +31,13 @@ export function stillOpen(holder: Holder, { members, projects }: Directory): Hol
   return projects.get(id)?.status === "active" ? { type: "project", id } : null;
 }
 
+/** A tool back from repair can be returned even if nobody held it, since that makes it available. */
+export function isAlreadyAt(tool: Tool, to: Holder): boolean {
+  return to.type === "none" ? tool.status === "available" : isSameHolder(holderOf(tool), to);
+}
+
 export function wouldMoveAny(tools: readonly Tool[], to: Holder): boolean {
-  return tools.some((tool) => tool.status !== "retired" && !isSameHolder(holderOf(tool), to));
+  return tools.some((tool) => tool.status !== "retired" && !isAlreadyAt(tool, to));
 }
 
 /** Active projects, then active crew, each by name. Whoever has all the tools already is left out. */

@@ -1,11 +1,12 @@
 import { z } from "zod";
 
-import { type Holder, holderSchema, isSameHolder } from "./holder";
+import { isAlreadyAt } from "./destinations";
+import { type Holder, holderSchema } from "./holder";
 import { MAX_TRANSFER_PHOTOS } from "./limits";
 import { photoKeyField } from "./photo-keys";
 import type { Place } from "./place";
 import { type RecordEntry, transferEntrySchema } from "./record-entry";
-import { holderOf, type Tool } from "./tool";
+import type { Tool } from "./tool";
 import { formatCount } from "./wording";
 
 /** One place is kept free, for a photo of the single tool. */
@@ -33,7 +34,7 @@ export function lineUp(tools: readonly Tool[], to: Holder | null): Lineup {
   const lineup: Lineup = { going: [], alreadyThere: [], retired: [] };
   for (const tool of tools) {
     if (tool.status === "retired") lineup.retired.push(tool);
-    else if (to && isSameHolder(holderOf(tool), to)) lineup.alreadyThere.push(tool);
+    else if (to && isAlreadyAt(tool, to)) lineup.alreadyThere.push(tool);
     else lineup.going.push(tool);
   }
   return lineup;

@@ -32,6 +32,12 @@ test("tools that are retired or already at the destination do not go", () => {
   expect(lineUp([atClinic("Ladder"), saw, aRetiredTool()], CLINIC).going).toEqual([saw]);
 });
 
+test("a tool back from repair can be returned though nobody held it", () => {
+  const repaired = aTool({ inServiceSince: at("07:00") });
+
+  expect(lineUp([repaired], { type: "none", id: null }).going).toEqual([repaired]);
+});
+
 test("one tool that is left out is named, and several are counted", () => {
   const tools = [atClinic("Ladder"), atClinic("Level"), aRetiredTool({ name: "Grinder" })];
 
