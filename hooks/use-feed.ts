@@ -1,6 +1,7 @@
 import { useEffect, useMemo, useState } from "react";
 
 import type { Activity } from "@/domain/activity";
+import { AppError } from "@/domain/app-error";
 import { activityCsv } from "@/domain/feed/activity-csv";
 import { type FeedFilter, feedQueryOf } from "@/domain/feed/filter";
 import {
@@ -69,8 +70,12 @@ export function useFeed(filter: FeedFilter, now: number): FeedRows {
     });
   });
 
-  const toCsv = async (): Promise<string> =>
-    activityCsv(await fetchWholeFeed(feed), loaded(view.getState()));
+  async function toCsv(): Promise<string> {
+    if (!view.getState()?.isComplete) {
+      throw new AppError("slow", "Your tools are still loading. Export once they are all here.");
+    }
+    return activityCsv(await fetchWholeFeed(feed), loaded(view.getState()));
+  }
 
   return { feed, rows, hasOlder, loadOlder, toCsv };
 }

@@ -16,8 +16,10 @@ interface ConfirmAllSheetProps {
   onClose: () => void;
 }
 
-function unlessAlreadyAnswered(error: unknown): null {
-  if (problemOf(error).code !== "conflict") throw error;
+/** Passes over a request that was answered, or whose tool was retired, since the sheet opened. */
+function unlessOvertaken(error: unknown): null {
+  const { code } = problemOf(error);
+  if (code !== "conflict" && code !== "tool-retired") throw error;
   return null;
 }
 
@@ -30,7 +32,7 @@ export function ConfirmAllSheet({ requests, ...sheet }: ConfirmAllSheetProps): R
     const replies = [];
     for (const { id: transferId } of requests) {
       setSent(replies.length);
-      replies.push(await call("confirmTransfer", { transferId }).catch(unlessAlreadyAnswered));
+      replies.push(await call("confirmTransfer", { transferId }).catch(unlessOvertaken));
     }
     toast(`${formatCount(replies.filter(Boolean).length, "transfer")} confirmed`);
     sheet.onClose();
