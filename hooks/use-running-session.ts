@@ -1,4 +1,5 @@
 import { randomUUID } from "expo-crypto";
+import { Image } from "expo-image";
 import { addNetworkStateListener } from "expo-network";
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
@@ -31,7 +32,13 @@ export function useRunningSession(services: Services): Session {
     const appState = AppState.addEventListener("change", (state) => {
       void (state === "active" ? session.workspace?.wake() : session.workspace?.saveMirror());
     });
+    // The session deletes its own files. Photos that were looked at are in the image cache too.
+    const unsubscribe = session.store.subscribe(({ status }, before) => {
+      const hasLeft = status === "signedOut" || status === "noCompany";
+      if (before.status === "inCompany" && hasLeft) void Image.clearDiskCache();
+    });
     return () => {
+      unsubscribe();
       network.remove();
       appState.remove();
       void session.stop();
