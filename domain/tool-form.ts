@@ -33,7 +33,7 @@ export const toolFormSchema = newToolSchema.omit({ id: true }).extend({
   stock: stockFieldsSchema,
   /** Where the code is that the form was opened with. */
   scannedField: z.enum(CODE_FIELDS).nullable(),
-  /** The tool as it was when an edit began. It is a value of the form, so that a draft keeps it. */
+  /** The tool as it was when an edit began. */
   original: z.custom<ToolDetails | null>(),
 });
 export type ToolFormValues = z.input<typeof toolFormSchema>;

@@ -1,6 +1,6 @@
 import { destinationOf, originOf } from "@/domain/custody";
 import { formatMoment } from "@/domain/dates";
-import type { TransferEntry } from "@/domain/hand-overs";
+import type { TransferEntry } from "@/domain/transfer-timeline";
 
 import { useHolderName } from "./use-company-view";
 import { useMemberName } from "./use-member-name";

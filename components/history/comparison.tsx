@@ -6,7 +6,7 @@ import { PhotoModal } from "@/components/photos/photo-modal";
 import { ZoomButtons } from "@/components/photos/zoom-buttons";
 import { IconButton } from "@/components/ui/icon-button";
 import { formatDay } from "@/domain/dates";
-import type { HandOver, TransferEntry } from "@/domain/hand-overs";
+import type { TimelineEntry, TransferEntry } from "@/domain/transfer-timeline";
 import type { Tool } from "@/domain/tool";
 import { useLayout } from "@/hooks/use-layout";
 import { useNow } from "@/hooks/use-now";
@@ -22,7 +22,7 @@ const TITLE = "Before and after";
 interface ComparisonProps {
   tool: Tool;
   /** Those that have something to be compared with, newest first. */
-  handOvers: readonly HandOver[];
+  handOvers: readonly TimelineEntry[];
   shownId: string | null;
   onShow: (transferId: string | null) => void;
 }
@@ -38,7 +38,7 @@ export function Comparison({ shownId, ...props }: ComparisonProps): ReactElement
 }
 
 interface OpenComparisonProps extends Omit<ComparisonProps, "shownId"> {
-  shown: HandOver;
+  shown: TimelineEntry;
 }
 
 function OpenComparison({ tool, handOvers, shown, onShow }: OpenComparisonProps): ReactElement {
@@ -68,7 +68,7 @@ function OpenComparison({ tool, handOvers, shown, onShow }: OpenComparisonProps)
   const before = shown.previous ? sightingOf(shown.previous) : asListed;
   const after = sightingOf(shown.transfer);
 
-  function stepTo({ transfer }: HandOver): void {
+  function stepTo({ transfer }: TimelineEntry): void {
     zooms.forEach((zoom) => zoom.reset());
     onShow(transfer.id);
   }

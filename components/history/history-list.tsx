@@ -7,7 +7,7 @@ import { ServiceCard } from "@/components/service/service-card";
 import { ServiceTotal } from "@/components/service/service-total";
 import { StockChangeCard } from "@/components/stock/stock-change-card";
 import { ScreenList } from "@/components/ui/screen-list";
-import { comparableHandOvers, handOversOf } from "@/domain/hand-overs";
+import { comparableHandOvers, timelineOf } from "@/domain/transfer-timeline";
 import type { EntryOf, HistoryEntry } from "@/domain/history";
 import { needsApproval } from "@/domain/permissions";
 import type { RecordKind } from "@/domain/records";
@@ -42,7 +42,7 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
 
   const serviceLog = latestWorkFirst(entriesOf("service"));
   const entries: HistoryEntry[] = kind === "service" ? serviceLog : entriesOf(kind);
-  const handOvers = handOversOf(entriesOf("transfer"), { queuedAreRequests });
+  const handOvers = timelineOf(entriesOf("transfer"), { queuedAreRequests });
   const comparable = comparableHandOvers(handOvers, {
     hasOwnPhotos: tool.photoKeys.length > 0,
     hasOlder: extentOf("transfer") !== "whole",

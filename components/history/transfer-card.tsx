@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { MapLink } from "@/components/ui/map-link";
 import { Text } from "@/components/ui/text";
-import type { HandOver } from "@/domain/hand-overs";
+import type { TimelineEntry } from "@/domain/transfer-timeline";
 import { isAdmin } from "@/domain/permissions";
 import { useMe } from "@/hooks/use-company-view";
 import { useTransferWords } from "@/hooks/use-transfer-words";
@@ -16,7 +16,7 @@ import { type Album, EntryPhoto } from "./entry-photo";
 import { TransferRemarks } from "./transfer-remarks";
 
 interface TransferCardProps {
-  handOver: HandOver;
+  handOver: TimelineEntry;
   now: number;
   onView: (album: Album) => void;
   /** Left out when there are no earlier photos to compare with. */

@@ -5,7 +5,7 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { destinationOf } from "@/domain/custody";
 import { formatMoment } from "@/domain/dates";
-import { type HandOver, lateArrivalOf } from "@/domain/hand-overs";
+import { type TimelineEntry, lateArrivalOf } from "@/domain/transfer-timeline";
 import { useHolderName } from "@/hooks/use-company-view";
 import { useMemberName } from "@/hooks/use-member-name";
 import { radius, spacing, type Tone, tones } from "@/theme";
@@ -15,7 +15,7 @@ export function TransferRemarks({
   handOver,
   now,
 }: {
-  handOver: HandOver;
+  handOver: TimelineEntry;
   now: number;
 }): ReactElement {
   const { transfer, crossed } = handOver;
@@ -44,7 +44,7 @@ export function TransferRemarks({
   );
 }
 
-function Crossing({ other, otherWas }: NonNullable<HandOver["crossed"]>): ReactElement {
+function Crossing({ other, otherWas }: NonNullable<TimelineEntry["crossed"]>): ReactElement {
   const memberName = useMemberName();
   const nameOf = useHolderName();
   const to = destinationOf(other);

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { SearchBox } from "@/components/ui/search-box";
+import { soleMatchOf } from "@/domain/scanning/tray";
 import { useCodeLookup } from "@/hooks/use-code-lookup";
 import type { FilterControl } from "@/hooks/use-inventory-filter";
 
@@ -11,8 +12,8 @@ export function ToolSearchBox({ filter, onChange }: FilterControl): ReactElement
 
   /** A keyboard-style scanner types a code and presses Enter. The box is left ready for the next. */
   function openMatch(code: string): void {
-    const [match, ...others] = lookUp(code).matches;
-    if (!match || others.length > 0) return;
+    const match = soleMatchOf(lookUp(code));
+    if (!match) return;
     onChange({ text: "" });
     navigation.navigate("ToolDetail", { toolId: match.id });
   }

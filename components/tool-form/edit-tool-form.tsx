@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
-import { useStore } from "zustand";
 
+import { NeedsSignal } from "@/components/sync/needs-signal";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { useDiscardGuard } from "@/components/ui/discard-guard";
@@ -8,7 +8,7 @@ import { useToast } from "@/components/ui/toast";
 import type { Tool } from "@/domain/tool";
 import { formForEdit, type ParsedToolForm } from "@/domain/tool-form";
 import { useAction } from "@/hooks/use-action";
-import { useConnection } from "@/hooks/use-connection";
+import { useIsSyncedTool } from "@/hooks/use-is-synced-tool";
 import { useToolForm } from "@/hooks/use-tool-form";
 import { useWorkspace } from "@/hooks/use-workspace";
 import { saveToolEdit } from "@/sync/tool-edits";
@@ -50,10 +50,7 @@ export function EditToolForm({ tool }: { tool: Tool }): ReactElement {
 
 /** Warns before any typing is done. */
 function CannotSaveYet({ toolId }: { toolId: string }): ReactElement | null {
-  const isSynced = useStore(useWorkspace().mirror, (mirror) => mirror.toolsById.has(toolId));
-  const isOffline = useConnection() === "offline";
-
-  if (!isSynced) {
+  if (!useIsSyncedTool(toolId)) {
     return (
       <Banner
         tone="amber"
@@ -63,13 +60,5 @@ function CannotSaveYet({ toolId }: { toolId: string }): ReactElement | null {
       />
     );
   }
-  if (!isOffline) return null;
-  return (
-    <Banner
-      tone="amber"
-      icon="cloud-off"
-      title="No signal"
-      text="Changes can be saved once you are back in range."
-    />
-  );
+  return <NeedsSignal text="Changes can be saved once you are back in range." />;
 }

@@ -1,6 +1,8 @@
 import { useState, type ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
+import { fold } from "@/domain/tool-search/fold";
+import { mentions } from "@/domain/tool-search/mentions";
 import { spacing, type Tone } from "@/theme";
 
 import { Avatar } from "./avatar";
@@ -32,18 +34,8 @@ export interface PickerListProps<Value extends string> {
   emptyText?: string;
 }
 
-function fold(text: string): string {
-  return text
-    .normalize("NFD")
-    .replace(/[\u0300-\u036f]/g, "")
-    .toLowerCase();
-}
-
 function matches(option: PickerOption, typed: string): boolean {
-  const text = fold(`${option.label} ${option.subtitle ?? ""}`);
-  return fold(typed)
-    .split(/\s+/)
-    .every((word) => text.includes(word));
+  return mentions(`${option.label} ${option.subtitle ?? ""}`, typed);
 }
 
 export function PickerList<Value extends string>({

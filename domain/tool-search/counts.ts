@@ -6,7 +6,6 @@ import { needsHolder, type Tool } from "@/domain/tool";
 export interface ToolCounts {
   all: number;
   withMe: number;
-  available: number;
   inService: number;
   lowStock: number;
   needsHolder: number;
@@ -17,12 +16,11 @@ export function countTools(
   directory: Directory,
   viewerId: string,
 ): ToolCounts {
-  const counts = { all: 0, withMe: 0, available: 0, inService: 0, lowStock: 0, needsHolder: 0 };
+  const counts = { all: 0, withMe: 0, inService: 0, lowStock: 0, needsHolder: 0 };
   for (const tool of tools) {
     if (tool.status === "retired") continue;
     counts.all++;
     if (tool.holderType === "member" && tool.holderId === viewerId) counts.withMe++;
-    if (tool.status === "available") counts.available++;
     if (tool.status === "in_service") counts.inService++;
     if (isLowStock(tool.stock)) counts.lowStock++;
     if (needsHolder(tool, directory)) counts.needsHolder++;

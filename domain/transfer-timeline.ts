@@ -6,7 +6,7 @@ import { isSyncedLate } from "./late-sync";
 export type TransferEntry = EntryOf<"transfer"> & { createdAt?: number };
 
 /** A transfer with what its neighbours in history say about it. */
-export interface HandOver {
+export interface TimelineEntry {
   transfer: TransferEntry;
   /** The last one before it that moved the tool. */
   previous: TransferEntry | null;
@@ -15,14 +15,18 @@ export interface HandOver {
 }
 
 /** Links a history, newest first. A request moves nothing until it is confirmed. */
-export function handOversOf(
+export function timelineOf(
   transfers: readonly TransferEntry[],
   { queuedAreRequests }: { queuedAreRequests: boolean },
-): HandOver[] {
-  const handOvers: HandOver[] = [];
-  let lastMove: HandOver | undefined;
+): TimelineEntry[] {
+  const handOvers: TimelineEntry[] = [];
+  let lastMove: TimelineEntry | undefined;
   for (const transfer of [...transfers].reverse()) {
-    const handOver: HandOver = { transfer, previous: lastMove?.transfer ?? null, crossed: null };
+    const handOver: TimelineEntry = {
+      transfer,
+      previous: lastMove?.transfer ?? null,
+      crossed: null,
+    };
     handOvers.push(handOver);
     const isMove = transfer.state === "queued" ? !queuedAreRequests : transfer.state === "applied";
     if (!isMove) continue;
@@ -38,9 +42,9 @@ export function handOversOf(
 
 /** The very first hand-over is compared with the tool's own photos, if it has any. */
 export function comparableHandOvers(
-  handOvers: readonly HandOver[],
+  handOvers: readonly TimelineEntry[],
   { hasOwnPhotos, hasOlder }: { hasOwnPhotos: boolean; hasOlder: boolean },
-): HandOver[] {
+): TimelineEntry[] {
   return handOvers.filter(({ previous }) => previous !== null || (hasOwnPhotos && !hasOlder));
 }
 

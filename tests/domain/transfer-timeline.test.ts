@@ -1,10 +1,10 @@
-import { comparableHandOvers, handOversOf, lateArrivalOf } from "@/domain/hand-overs";
+import { comparableHandOvers, timelineOf, lateArrivalOf } from "@/domain/transfer-timeline";
 import { at, aTransfer } from "@/tests/support/builders";
 
 const move = (time, fromId, toId, fields = {}) =>
   aTransfer({ capturedAt: at(time), fromType: "project", fromId, toId, ...fields });
 const link = (newestFirst, queuedAreRequests = false) =>
-  handOversOf(newestFirst, { queuedAreRequests });
+  timelineOf(newestFirst, { queuedAreRequests });
 
 const first = move("08:00", "yard", "clinic");
 
