@@ -3,10 +3,10 @@ import { createElement } from "react";
 
 import { App } from "@/app/app";
 import { createProductionServices } from "@/app/production-services";
-import { selfHostBarcodeDecoder } from "@/device/browser/barcode-decoder";
 import { browserDevice } from "@/device/browser/browser-device";
+import { preparePage } from "@/device/browser/prepare-page";
 
 const services = createProductionServices(browserDevice);
 
-selfHostBarcodeDecoder();
+preparePage();
 registerRootComponent(() => createElement(App, { services }));

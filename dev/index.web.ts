@@ -1,7 +1,7 @@
-import { selfHostBarcodeDecoder } from "@/device/browser/barcode-decoder";
 import { browserDevice } from "@/device/browser/browser-device";
+import { preparePage } from "@/device/browser/prepare-page";
 
 import { registerDevApp } from "./register-app";
 
-selfHostBarcodeDecoder();
+preparePage();
 registerDevApp(browserDevice, window.location.origin);

@@ -1,5 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
-import { useRef, useState, type ReactElement } from "react";
+import { useEffect, useRef, useState, type ReactElement } from "react";
+
+import { useServices } from "@/hooks/use-services";
 
 import { ConfirmSheet } from "./confirm-sheet";
 
@@ -11,6 +13,7 @@ export interface Guard {
 
 export function useDiscardGuard(hasUnsavedWork: boolean): Guard {
   const navigation = useNavigation();
+  const { askBeforeClosing } = useServices().device;
   const isSaved = useRef(false);
   const confirmedExit = useRef<NavigationAction | null>(null);
   const [askedExit, setAskedExit] = useState<NavigationAction | null>(null);
@@ -19,6 +22,10 @@ export function useDiscardGuard(hasUnsavedWork: boolean): Guard {
     if (isSaved.current) navigation.dispatch(data.action);
     else setAskedExit(data.action);
   });
+  useEffect(
+    () => (hasUnsavedWork ? askBeforeClosing?.() : undefined),
+    [hasUnsavedWork, askBeforeClosing],
+  );
 
   return {
     leave: (go) => {

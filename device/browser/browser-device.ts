@@ -2,6 +2,7 @@ import { indexedDBLocalPersistence } from "firebase/auth";
 
 import type { Device } from "@/device/device";
 
+import { askBeforeClosing } from "./ask-before-closing";
 import { DateField } from "./date-field";
 import { downloadCsv } from "./download-csv";
 import { browserFiles } from "./files";
@@ -21,5 +22,6 @@ export const browserDevice: Device = {
   shareText: null,
   pickContact: null,
   openSettings: null,
+  askBeforeClosing,
   readPlate: null,
 };

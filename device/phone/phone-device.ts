@@ -25,5 +25,6 @@ export const phoneDevice: Device = {
   shareText: (message) => Share.share({ message }),
   pickContact,
   openSettings: () => Linking.openSettings(),
+  askBeforeClosing: null,
   readPlate,
 };

@@ -1,0 +1,37 @@
+/** react-native-web leaves these keys to the browser, which acts only on its own elements. */
+const PRESSED_BY = new Map([
+  [" ", "div:is([role=checkbox], [role=radio], [role=tab], [role=switch])"],
+  ["Enter", "div[role=link]"],
+]);
+
+const LIST_CELL = '[style*="position: absolute"]';
+
+function pressControl(event: KeyboardEvent, control: HTMLElement): void {
+  const selector = PRESSED_BY.get(event.key);
+  if (!selector || !control.matches(selector)) return;
+  event.preventDefault();
+  if (!event.repeat) control.click();
+}
+
+/** A list reuses its cells as it scrolls, and Tab follows their order in the page. */
+function putCellsInOrder(control: HTMLElement): void {
+  const cell = control.closest<HTMLElement>(LIST_CELL);
+  if (!cell?.parentElement) return;
+  const cells = [...cell.parentElement.querySelectorAll<HTMLElement>(`:scope > ${LIST_CELL}`)];
+  if (cells.length < cell.parentElement.childElementCount) return;
+
+  cells.sort((a, b) => a.offsetTop - b.offsetTop || a.offsetLeft - b.offsetLeft);
+  // The others move around this one, which would lose the focus if it moved.
+  cell.before(...cells.slice(0, cells.indexOf(cell)));
+  cell.after(...cells.slice(cells.indexOf(cell) + 1));
+}
+
+function onKeyDown(event: KeyboardEvent): void {
+  if (!(event.target instanceof HTMLElement)) return;
+  if (event.key === "Tab") putCellsInOrder(event.target);
+  else pressControl(event, event.target);
+}
+
+export function completeKeyboardSupport(): void {
+  document.addEventListener("keydown", onKeyDown, { capture: true });
+}
