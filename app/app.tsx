@@ -9,12 +9,14 @@ import { SignInExtrasContext } from "@/components/sign-in/sign-in-extras";
 import { ErrorBoundary } from "@/components/ui/error-boundary";
 import { ToastProvider } from "@/components/ui/toast";
 import { useAppFonts } from "@/hooks/use-app-fonts";
+import { useLayout } from "@/hooks/use-layout";
 import { useRunningSession } from "@/hooks/use-running-session";
 import { type Services, ServicesContext } from "@/hooks/use-services";
 import { SessionContext } from "@/hooks/use-session";
 import { navigationTheme } from "@/theme";
 
 import { createLinking } from "./linking";
+import { formatDocumentTitle } from "./pages";
 import { RootNavigator } from "./root-navigator";
 
 void SplashScreen.preventAutoHideAsync();
@@ -50,6 +52,7 @@ function RunningApp({ services }: { services: Services }): ReactElement {
   const session = useRunningSession(services);
   const state = useStore(session.store);
   const hasFonts = useAppFonts();
+  const { isWide } = useLayout();
 
   if (state.status === "failed") throw state.error;
   if (state.status === "starting" || !hasFonts) return <Splash />;
@@ -58,8 +61,8 @@ function RunningApp({ services }: { services: Services }): ReactElement {
       <ToastProvider>
         <NavigationContainer
           theme={navigationTheme}
-          linking={createLinking(services.settings.webUrl)}
-          documentTitle={{ formatter: () => "Toolhand" }}
+          linking={createLinking(services.settings.webUrl, isWide)}
+          documentTitle={{ formatter: formatDocumentTitle }}
         >
           <RootNavigator />
         </NavigationContainer>

@@ -1,6 +1,9 @@
-import type { LinkingOptions } from "@react-navigation/native";
+import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { createURL } from "expo-linking";
 
+import { isTab } from "@/components/navigation/places";
+
+import { pageNamed } from "./pages";
 import type { StackParams } from "./routes";
 
 /** Each screen's address: a link into the phone app, and a page of the web admin. */
@@ -44,6 +47,23 @@ const ADDRESSES: LinkingOptions<StackParams>["config"] = {
   },
 };
 
-export function createLinking(webUrl: string): LinkingOptions<StackParams> {
-  return { prefixes: [createURL("/"), webUrl], config: ADDRESSES };
+/** Opens a page on top of its place, which the sidebar then marks and Back leads to. */
+function getStateOverPlace(path: string): ReturnType<typeof getStateFromPath> {
+  const state = getStateFromPath(path, ADDRESSES);
+  const page = state?.routes.at(-1);
+  const place = pageNamed(page?.name)?.under;
+  if (!page || !place) return state;
+
+  const beneath = isTab(place)
+    ? [{ name: "Tabs", state: { routes: [{ name: place }] } }]
+    : [{ name: "Tabs" }, { name: place }];
+  return { index: beneath.length, routes: [...beneath, page] };
+}
+
+export function createLinking(webUrl: string, hasSidebar: boolean): LinkingOptions<StackParams> {
+  return {
+    prefixes: [createURL("/"), webUrl],
+    config: ADDRESSES,
+    getStateFromPath: hasSidebar ? getStateOverPlace : getStateFromPath,
+  };
 }

@@ -10,6 +10,7 @@ import { useLayout } from "@/hooks/use-layout";
 import { useOnRemoval } from "@/hooks/use-on-removal";
 import { useReopenDraft } from "@/hooks/use-reopen-draft";
 
+import { PAGES } from "./pages";
 import type { TabParams } from "./routes";
 import { ActivityScreen } from "./screens/activity-screen";
 import { CrewScreen } from "./screens/crew-screen";
@@ -32,7 +33,7 @@ export function MainTabs(): ReactElement {
     <Tabs.Navigator
       initialRouteName={firstTab}
       backBehavior={isWide ? "fullHistory" : "firstRoute"}
-      screenOptions={{ headerShown: false }}
+      screenOptions={({ route }) => ({ headerShown: false, title: PAGES[route.name].title })}
       tabBar={(props) => (isWide ? null : <TabBar {...props} />)}
     >
       <Tabs.Screen name="Inventory" component={InventoryScreen} />

@@ -5,7 +5,9 @@ import { useLoadedWorkspace } from "@/hooks/use-loaded-workspace";
 import { useSessionState, useUser } from "@/hooks/use-session";
 import { WorkspaceContext } from "@/hooks/use-workspace";
 
+import { forwardRouter } from "./forward-router";
 import { MainTabs } from "./main-tabs";
+import { pageNamed } from "./pages";
 import type { StackParams } from "./routes";
 import { AddToolScreen } from "./screens/add-tool-screen";
 import { ApprovalsScreen } from "./screens/approvals-screen";
@@ -47,9 +49,10 @@ export function RootNavigator(): ReactElement {
   return (
     <WorkspaceContext value={workspace}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={({ route }) => ({ headerShown: false, title: pageNamed(route.name)?.title })}
         // An address opened before sign-in is opened again after it.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        UNSTABLE_router={forwardRouter}
         layout={({ children }) => <SidebarLayout>{children}</SidebarLayout>}
       >
         {status === "signedOut" && <Stack.Screen name="SignIn" component={SignInScreen} />}

@@ -1,14 +1,9 @@
-import {
-  getFocusedRouteNameFromRoute,
-  useNavigation,
-  useNavigationState,
-} from "@react-navigation/native";
-import { type ReactElement, type ReactNode, use } from "react";
+import { NavigationContainerRefContext, useNavigation } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, use, useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { isPlace, type Place } from "@/components/navigation/places";
+import { isPlace, isTab, type Place } from "@/components/navigation/places";
 import { Sidebar } from "@/components/navigation/sidebar";
-import { useFirstTab } from "@/hooks/use-first-tab";
 import { useLayout } from "@/hooks/use-layout";
 import { WorkspaceContext } from "@/hooks/use-workspace";
 
@@ -26,20 +21,29 @@ export function SidebarLayout({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
+/** Only the root state names the tab that shows. The stack's has the one an address asked for. */
+function useCurrentPlace(): Place | undefined {
+  const root = use(NavigationContainerRefContext);
+  return useSyncExternalStore(
+    (onChange) => root?.addListener("state", onChange) ?? (() => {}),
+    () =>
+      root
+        ?.getRootState()
+        ?.routes.map(({ name, state }) => state?.routes[state.index ?? 0]?.name ?? name)
+        .findLast(isPlace),
+  );
+}
+
 function NavigatingSidebar(): ReactElement {
   const navigation = useNavigation();
-  const firstTab = useFirstTab();
-  const current = useNavigationState(({ routes }) =>
-    routes.map((route) => getFocusedRouteNameFromRoute(route) ?? route.name).findLast(isPlace),
-  );
+  const current = useCurrentPlace();
 
   function open(place: Place): void {
-    if (place === "Import" || place === "Settings")
-      navigation.navigate(place, undefined, { pop: true });
-    else navigation.navigate("Tabs", { screen: place }, { pop: true });
+    if (isTab(place)) navigation.navigate("Tabs", { screen: place }, { pop: true });
+    else navigation.navigate(place, undefined, { pop: true });
   }
 
-  return <Sidebar current={current ?? firstTab} onOpen={open} />;
+  return <Sidebar current={current} onOpen={open} />;
 }
 
 const styles = StyleSheet.create({

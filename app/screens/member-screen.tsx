@@ -6,9 +6,11 @@ import { MissingHolder } from "@/components/holders/missing-holder";
 import { HolderTools } from "@/components/inventory/holder-tools";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { useCompanyView } from "@/hooks/use-company-view";
+import { usePageTitle } from "@/hooks/use-page-title";
 
 export function MemberScreen({ route }: ScreenProps<"Member">): ReactElement {
   const member = useCompanyView((view) => view.members.get(route.params.memberId));
+  usePageTitle(member?.name);
   if (!member) return <MissingHolder title="Crew member" />;
 
   return (

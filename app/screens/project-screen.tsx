@@ -7,10 +7,12 @@ import { ProjectCard } from "@/components/projects/project-card";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { syncedId } from "@/domain/unsynced";
 import { useDirectory } from "@/hooks/use-company-view";
+import { usePageTitle } from "@/hooks/use-page-title";
 
 export function ProjectScreen({ route }: ScreenProps<"Project">): ReactElement {
   const { projects } = useDirectory();
   const project = projects.get(syncedId(route.params.projectId, projects));
+  usePageTitle(project?.name);
   if (!project) return <MissingHolder title="Project" />;
 
   return (

@@ -15,3 +15,8 @@ export type Place = keyof typeof PLACE_ICONS;
 export function isPlace(name: string | undefined): name is Place {
   return name !== undefined && name in PLACE_ICONS;
 }
+
+/** The other places are screens on top of the tabs. */
+export function isTab(place: Place): place is Exclude<Place, "Import" | "Settings"> {
+  return place !== "Import" && place !== "Settings";
+}

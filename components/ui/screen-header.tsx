@@ -1,8 +1,10 @@
-import { useNavigation } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { isPlace } from "@/components/navigation/places";
+import { useLayout } from "@/hooks/use-layout";
 import { colors, spacing, TIGHT_FONT_SCALE, touch } from "@/theme";
 
 import { IconButton } from "./icon-button";
@@ -30,11 +32,13 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
+  const { name } = useRoute();
+  const isInSidebar = useLayout().isWide && isPlace(name);
 
   return (
     <View style={[styles.header, { paddingTop: top + spacing.sm }]}>
       <View style={styles.side}>
-        {leading !== "none" && (
+        {leading !== "none" && !isInSidebar && (
           <IconButton
             {...LEADING[leading]}
             variant="neutral"
