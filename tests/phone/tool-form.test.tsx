@@ -31,7 +31,7 @@ async function aCompanyWithASaw(fields = {}) {
 }
 
 describe("adding", () => {
-  test("acceptance 2: a tool added with a photo and a serial is in the grid and the activity", async () => {
+  test("acceptance 2: a tool added with a photo and a serial is in the grid and the feed", async () => {
     const company = await makeCompany(backend);
     await openAppAs(company.admin, { at: "add-tool" });
 
@@ -43,8 +43,10 @@ describe("adding", () => {
     expect(await screen.findByRole("button", { name: "Hammer drill" })).toHaveTextContent(
       /DW-4471/,
     );
-    const { id } = await storedTool(company, "Hammer drill");
-    expect(await company.list("activity")).toMatchObject([{ kind: "tool_added", toolId: id }]);
+    await tap("Activity", "tab");
+    expect(await screen.findByRole("button", { name: /Olga Marsh added it/ })).toHaveTextContent(
+      /Hammer drill/,
+    );
   });
 
   test("acceptance 5: tool 26 on the free plan opens Plan, and waits unsaved in its form", async () => {

@@ -80,7 +80,7 @@ test("acceptance 8: with field transfers off, the holder is unchanged until an a
 });
 
 test("acceptance 10: an offline transfer shows as pending, then syncs and reaches the feed", async () => {
-  const { company, drill, openTransferForm, storedTransfers } = await aJobSite();
+  const { company, openTransferForm, storedTransfers } = await aJobSite();
   await openTransferForm();
   await network.goOffline();
 
@@ -92,7 +92,11 @@ test("acceptance 10: an offline transfer shows as pending, then syncs and reache
   await network.goOnline();
 
   await waitFor(() => expect(screen.queryAllByText("Pending sync").length).toBe(0));
-  expect(await company.list("activity")).toMatchObject([{ kind: "transfer", toolId: drill.id }]);
+  await openAppAs(company.admin);
+  await tap("Activity", "tab");
+  expect(
+    await screen.findByRole("button", { name: /Ana Reyes moved it to Harbor Clinic/ }),
+  ).toHaveTextContent(/Hammer drill/);
 });
 
 test("a destination found by search is, after a restart, part of a five-tap transfer", async () => {

@@ -3,8 +3,7 @@ import type { Locator, Page } from "@playwright/test";
 import { aPhoto } from "@/tests/support/photo";
 import { signInCodeSentTo } from "@/tests/support/stack";
 
-/** Signs in from the sign-in screen with the e-mailed code, and waits until the app has opened. */
-export async function signIn(page: Page, email: string) {
+export async function enterEmailedCode(page: Page, email: string) {
   await page.getByRole("textbox", { name: "Email" }).fill(email);
   await page.getByRole("button", { name: "Email me a code" }).click();
 
@@ -12,6 +11,11 @@ export async function signIn(page: Page, email: string) {
   await codeField.waitFor();
   await codeField.fill(await signInCodeSentTo(email));
   await codeField.waitFor({ state: "detached" });
+}
+
+/** Signs in from the sign-in screen with the e-mailed code, and waits until the app has opened. */
+export async function signIn(page: Page, email: string) {
+  await enterEmailedCode(page, email);
   await untilAppIsOpen(page);
 }
 

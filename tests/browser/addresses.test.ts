@@ -1,0 +1,171 @@
+import type { Page } from "@playwright/test";
+
+import { button, DESKTOP, expect, heading, place, test } from "./support/office";
+
+async function expectPage(page: Page, title: string, address: string) {
+  await expect(heading(page, title)).toBeVisible();
+  await expect(page).toHaveURL(address);
+}
+
+test("Back and Forward retrace each step taken through the sidebar", async ({ visit }) => {
+  const page = await visit("/");
+  const steps = [
+    ["Inventory", "/inventory", place(page, "Inventory")],
+    ["Hammer drill", "/tools/drill", button(page, /^Hammer drill/)],
+    ["Crew", "/crew", place(page, "Crew")],
+    ["Settings", "/settings", place(page, "Settings")],
+    ["Import tools", "/import", place(page, "Import")],
+    ["Projects", "/projects", place(page, "Projects")],
+  ] as const;
+  for (const [title, address, control] of steps) {
+    await control.click();
+    await expectPage(page, title, address);
+  }
+
+  for (const [title, address] of steps.toReversed()) {
+    await expectPage(page, title, address);
+    await page.goBack();
+  }
+  await expectPage(page, "Activity", "/activity");
+  for (const [title, address] of steps) {
+    await page.goForward();
+    await expectPage(page, title, address);
+  }
+});
+
+test("Back still leads to the page before after a reload", async ({ visit }) => {
+  const page = await visit("/projects");
+  await button(page, /^Harbor Clinic/).click();
+  await expectPage(page, "Project", "/projects/clinic");
+  await page.reload();
+  await expectPage(page, "Project", "/projects/clinic");
+
+  await page.goBack();
+
+  await expectPage(page, "Projects", "/projects");
+});
+
+test("Activity's filters survive a reload", async ({ visit }) => {
+  const page = await visit("/activity");
+  await page.getByRole("checkbox", { name: "Last 7 days" }).click();
+  await button(page, "Kind").click();
+  await page.getByRole("radio", { name: "Service" }).click();
+  await expect(page).toHaveURL(/kind=service/);
+
+  await page.reload();
+
+  await expect(page.getByRole("checkbox", { name: "Last 7 days" })).toBeChecked();
+  await expect(button(page, "Kind, Service")).toBeVisible();
+});
+
+test("Activity's filters survive a visit to another place and Back", async ({ visit }) => {
+  const page = await visit("/activity");
+  await page.getByRole("checkbox", { name: "Today" }).click();
+  await place(page, "Crew").click();
+  await expectPage(page, "Crew", "/crew");
+
+  await page.goBack();
+
+  await expectPage(page, "Activity", "/activity?recent=today");
+});
+
+test("Inventory's table survives a reload", async ({ visit }) => {
+  const page = await visit("/inventory");
+  await page.getByRole("tab", { name: "Table" }).click();
+  await expect(page).toHaveURL("/inventory?view=table");
+
+  await page.reload();
+
+  await expect(page.getByRole("table")).toBeVisible();
+});
+
+test("an admin's address opened while signed out continues after sign-in", async ({
+  openAppAs,
+  company,
+}) => {
+  const path = "/activity?kind=notes";
+
+  const page = await openAppAs(company.admin, { viewport: DESKTOP, path });
+
+  await expect(button(page, "Kind, Notes")).toBeVisible();
+  await expect(page).toHaveURL(path);
+  await expect(page).toHaveTitle("Activity · Toolhand");
+});
+
+test("an unknown address opens the first page", async ({ visit }) => {
+  await expectPage(await visit("/no/such/page"), "Activity", "/activity");
+});
+
+test("a field employee who opens an admin's address gets a page of their own", async ({
+  openAppAs,
+  company,
+}) => {
+  const page = await openAppAs(company.field, { viewport: DESKTOP, path: "/approvals" });
+  await expectPage(page, "Inventory", "/inventory");
+
+  for (const address of ["/activity", "/approvals", "/import"]) {
+    await page.goto(address);
+    await expectPage(page, "Inventory", "/inventory");
+    await expect(place(page, "Inventory")).toHaveAttribute("aria-selected", "true");
+  }
+});
+
+for (const [address, title, parent] of [
+  ["/tools/drill", "Inventory", "/inventory"],
+  ["/categories", "Settings", "/settings"],
+]) {
+  test(`the app's own Back leads from ${address} to ${title}`, async ({ visit }) => {
+    const page = await visit(address);
+
+    await button(page, "Back").click();
+
+    await expectPage(page, title, parent);
+  });
+}
+
+test("a page opened by its address marks its place in the sidebar", async ({ visit }) => {
+  const page = await visit("/projects/clinic");
+
+  await expect(place(page, "Projects")).toHaveAttribute("aria-selected", "true");
+});
+
+test("a place in the sidebar has no back arrow", async ({ visit }) => {
+  const page = await visit("/settings");
+
+  await expectPage(page, "Settings", "/settings");
+  await expect(button(page, "Back")).toBeHidden();
+});
+
+test.describe("with a note half typed", () => {
+  let page: Page;
+  const note = () => page.getByRole("textbox", { name: "Note" });
+
+  test.beforeEach(async ({ visit }) => {
+    page = await visit("/tools/drill");
+    await button(page, "Add note").click();
+    await note().fill("Chuck is loose");
+  });
+
+  test("the browser's Back asks first, and the note can be kept", async () => {
+    await page.goBack();
+    await button(page, "Keep editing").click();
+
+    await expect(note()).toHaveValue("Chuck is loose");
+    await expect(page).toHaveURL("/tools/drill/note");
+  });
+
+  test("the sidebar asks first, and goes on once the note is discarded", async () => {
+    await place(page, "Crew").click();
+    await button(page, "Discard").click();
+
+    await expectPage(page, "Crew", "/crew");
+  });
+
+  test("a reload asks first, and the note can be kept", async () => {
+    const asked = page.waitForEvent("dialog");
+    await page.evaluate(() => void setTimeout(() => location.reload()));
+    await (await asked).dismiss();
+
+    await expect(note()).toHaveValue("Chuck is loose");
+  });
+});
