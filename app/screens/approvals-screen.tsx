@@ -12,8 +12,10 @@ import type { Transfer } from "@/domain/records";
 import { routineRequests } from "@/domain/requests";
 import { formatCount } from "@/domain/wording";
 import { useCompany, useCompanyView } from "@/hooks/use-company-view";
+import { useLayout } from "@/hooks/use-layout";
 
 export function ApprovalsScreen(): ReactElement {
+  const { isTablet } = useLayout();
   const requests = useCompanyView((view) => view.requests);
   const { fieldTransfersEnabled } = useCompany();
   const toolById = useCompanyView((view) => view.toolById);
@@ -30,6 +32,7 @@ export function ApprovalsScreen(): ReactElement {
     <Screen
       title="Approvals"
       body="list"
+      width="detail"
       footer={
         routine.length > 1 && (
           <Button label="Confirm all" variant="tinted" onPress={askToConfirmAll} />
@@ -39,7 +42,7 @@ export function ApprovalsScreen(): ReactElement {
       <ScreenList
         data={requests}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <RequestCard request={item} />}
+        renderItem={({ item }) => <RequestCard request={item} sideBySide={isTablet} />}
         ListHeaderComponent={
           <>
             <NeedsSignal text="This list may be out of date, and answering needs a connection." />

@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
@@ -25,6 +25,8 @@ import { RequestPhotos } from "./request-photos";
 interface RequestCardProps {
   request: Transfer;
   heading?: string;
+  /** Puts the photo beside the words, so that a wide list shows several requests at once. */
+  sideBySide?: boolean;
 }
 
 export function RequestCard(props: RequestCardProps): ReactElement {
@@ -32,7 +34,7 @@ export function RequestCard(props: RequestCardProps): ReactElement {
   return <AnswerableRequest key={props.request.id} {...props} />;
 }
 
-function AnswerableRequest({ request, heading }: RequestCardProps): ReactElement {
+function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): ReactElement {
   const navigation = useNavigation();
   const tool = useTool(request.toolId);
   const nameOf = useHolderName();
@@ -46,57 +48,61 @@ function AnswerableRequest({ request, heading }: RequestCardProps): ReactElement
   const hasMoved = tool !== undefined && !isRetired && hasMovedSince(tool, request);
 
   return (
-    <Card>
+    <Card style={sideBySide && styles.row}>
       {!!heading && (
         <Text role="heading" aria-level={2} variant="heading">
           {heading}
         </Text>
       )}
-      <RequestPhotos photoKeys={request.photoKeys} title={toolName} caption={when} />
-      <Touchable
-        role="link"
-        pressedScale={0.99}
-        style={styles.words}
-        onPress={() => navigation.navigate("ToolDetail", { toolId: request.toolId })}
-      >
-        <Text variant="strong">{toolName}</Text>
-        <Text>{`${nameOf(originOf(request))} → ${nameOf(destinationOf(request))}`}</Text>
-        <Text variant="label" tone="muted">{`${requester} · ${when}`}</Text>
-      </Touchable>
-      {!!request.comment && <Text tone="soft">{`“${request.comment}”`}</Text>}
-      {isRetired && (
-        <Banner
-          tone="grey"
-          icon="block"
-          title="This tool has been retired"
-          text="Restore it to confirm, or decline."
-        />
-      )}
-      {hasMoved && (
-        <Banner
-          tone="amber"
-          icon="swap-horiz"
-          title="This tool has moved since"
-          text={`This request no longer changes who has it (${nameOf(holderOf(tool))}).`}
-        />
-      )}
-      <InlineError message={answer.confirm.problem?.message} />
-      <ButtonRow>
-        <Button
-          label="Decline"
-          variant="neutral"
-          size="medium"
-          disabled={isAnswered || answer.confirm.isRunning}
-          onPress={answer.askForReason}
-        />
-        <Button
-          label={hasMoved ? "Add to history" : "Confirm"}
-          size="medium"
-          loading={answer.confirm.isRunning}
-          disabled={isAnswered || isRetired}
-          onPress={() => void answer.confirm.run()}
-        />
-      </ButtonRow>
+      <View style={sideBySide && styles.sidePhoto}>
+        <RequestPhotos photoKeys={request.photoKeys} title={toolName} caption={when} />
+      </View>
+      <View style={[styles.details, sideBySide && styles.fill]}>
+        <Touchable
+          role="link"
+          pressedScale={0.99}
+          style={styles.words}
+          onPress={() => navigation.navigate("ToolDetail", { toolId: request.toolId })}
+        >
+          <Text variant="strong">{toolName}</Text>
+          <Text>{`${nameOf(originOf(request))} → ${nameOf(destinationOf(request))}`}</Text>
+          <Text variant="label" tone="muted">{`${requester} · ${when}`}</Text>
+        </Touchable>
+        {!!request.comment && <Text tone="soft">{`“${request.comment}”`}</Text>}
+        {isRetired && (
+          <Banner
+            tone="grey"
+            icon="block"
+            title="This tool has been retired"
+            text="Restore it to confirm, or decline."
+          />
+        )}
+        {hasMoved && (
+          <Banner
+            tone="amber"
+            icon="swap-horiz"
+            title="This tool has moved since"
+            text={`This request no longer changes who has it (${nameOf(holderOf(tool))}).`}
+          />
+        )}
+        <InlineError message={answer.confirm.problem?.message} />
+        <ButtonRow>
+          <Button
+            label="Decline"
+            variant="neutral"
+            size="medium"
+            disabled={isAnswered || answer.confirm.isRunning}
+            onPress={answer.askForReason}
+          />
+          <Button
+            label={hasMoved ? "Add to history" : "Confirm"}
+            size="medium"
+            loading={answer.confirm.isRunning}
+            disabled={isAnswered || isRetired}
+            onPress={() => void answer.confirm.run()}
+          />
+        </ButtonRow>
+      </View>
       <DeclineSheet
         visible={answer.stage === "givingReason"}
         requester={requester}
@@ -108,5 +114,9 @@ function AnswerableRequest({ request, heading }: RequestCardProps): ReactElement
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: spacing.lg },
+  sidePhoto: { width: 280 },
+  details: { gap: spacing.md, justifyContent: "space-between" },
+  fill: { flex: 1 },
   words: { gap: spacing.xxs },
 });

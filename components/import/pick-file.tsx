@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
@@ -37,11 +38,14 @@ export function PickFile({ pick }: { pick: Action<[]> }): ReactElement {
           text={pick.problem.message}
         />
       )}
-      <EmptyState
-        illustration="import"
-        title="Bring in your tool list"
-        text="You see every row before anything is added."
-      />
+      {/* Left alone it fills a tall window, and pushes the steps far below it. */}
+      <View>
+        <EmptyState
+          illustration="import"
+          title="Bring in your tool list"
+          text="You see every row before anything is added."
+        />
+      </View>
       <RowGroup>
         <ListRow
           icon="table-chart"

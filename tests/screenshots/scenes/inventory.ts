@@ -52,7 +52,7 @@ export const scenes: Scene[] = [
     ...DANA,
     path: "/inventory?show=lowStock",
     widths: [320, 390],
-    steps: (page) => page.getByText("2 tools").waitFor(),
+    steps: (page) => page.getByText("2 tools").scrollIntoViewIfNeeded(),
   },
   {
     name: "picking",
