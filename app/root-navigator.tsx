@@ -87,15 +87,11 @@ export function RootNavigator(): ReactElement {
           </>
         )}
         {user?.isSupportStaff && <Stack.Screen name="SupportDesk" component={SupportDeskScreen} />}
-        {status === "noCompany" && (
-          <>
-            <Stack.Screen name="Start" component={StartScreen} />
-            <Stack.Screen name="LeftoverWork" component={LeftoverWorkScreen} />
-          </>
-        )}
+        {status === "noCompany" && <Stack.Screen name="Start" component={StartScreen} />}
         {user && (
           <>
             <Stack.Screen name="Support" component={SupportScreen} />
+            <Stack.Screen name="LeftoverWork" component={LeftoverWorkScreen} />
             <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           </>
         )}

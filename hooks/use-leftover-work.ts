@@ -25,14 +25,14 @@ function itemsIn(outboxes: Iterable<Outbox>): Leftover[] {
 /** What the user had not yet sent when they were removed from their company. */
 export function useLeftoverWork(): LeftoverWork {
   const { services } = useSession();
-  const userId = useUser()?.id;
+  const { id: userId, companyId } = useUser() ?? {};
   const isFocused = useIsFocused();
   const [leftovers, setLeftovers] = useState<readonly Leftover[] | null>(null);
 
   useEffect(() => {
     if (!userId || !isFocused) return;
-    findLeftoverWork(services, userId).then(itemsIn).then(setLeftovers, logUnexpected);
-  }, [services, userId, isFocused]);
+    findLeftoverWork(services, userId, companyId).then(itemsIn).then(setLeftovers, logUnexpected);
+  }, [services, userId, companyId, isFocused]);
 
   async function discard(unwanted: readonly Leftover[]): Promise<void> {
     for (const { item, outbox } of unwanted) await outbox.discard(item);

@@ -6,6 +6,7 @@ import { CompanyRows } from "@/components/settings/company-rows";
 import { HelpRows } from "@/components/settings/help-rows";
 import { ProfileCard } from "@/components/settings/profile-card";
 import { SyncRow } from "@/components/settings/sync-row";
+import { LeftoverBanner } from "@/components/sync/leftover-banner";
 import { NeedsSignal } from "@/components/sync/needs-signal";
 import { Screen } from "@/components/ui/screen";
 import { Section } from "@/components/ui/section";
@@ -21,6 +22,7 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <Section label="This device">
         <SyncRow />
+        <LeftoverBanner />
       </Section>
       <Section label="Help">
         <HelpRows />

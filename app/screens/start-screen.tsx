@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { CreateCompanyForm } from "@/components/start/create-company-form";
 import { InviteCheck } from "@/components/start/invite-check";
 import { InviteOffers } from "@/components/start/invite-offers";
-import { LeftoverBanner } from "@/components/start/leftover-banner";
+import { LeftoverBanner } from "@/components/sync/leftover-banner";
 import { StartLinks } from "@/components/start/start-links";
 import { AuthLayout } from "@/components/ui/auth-layout";
 import { Button } from "@/components/ui/button";

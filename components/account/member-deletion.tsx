@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { LeftoverBanner } from "@/components/sync/leftover-banner";
 import { NeedsSignal } from "@/components/sync/needs-signal";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
@@ -57,6 +58,7 @@ export function MemberDeletion({ onDelete }: MemberDeletionProps): ReactElement 
           text="Deleting your account doesn't stop its charges. If you pay for it, cancel it first where you bought it."
         />
       )}
+      <LeftoverBanner />
       <DeletionEffects
         unsentCount={unsentCount}
         onSeeUnsent={() => navigation.navigate("PendingSync")}

@@ -21,13 +21,14 @@ export function InviteCheck({
   onCheck,
 }: InviteCheckProps): ReactElement {
   const email = useUser()?.email;
+  const noOffer = problem
+    ? "We couldn't look for your invite. Check again before you create a company."
+    : `No invite found. Ask the office to invite ${email}.`;
   return (
     <Card>
       <Text tone="muted">
         <Text variant="strong">Joining a crew? </Text>
-        {hasOffers
-          ? "You have an invite waiting."
-          : `No invite found. Ask the office to invite ${email}.`}
+        {hasOffers ? "You have an invite waiting." : noOffer}
       </Text>
       <InlineError message={problem?.message} />
       <Button

@@ -79,10 +79,16 @@ export class Outbox {
   }
 }
 
-/** What a user with no company still has on this phone from the companies that they were in. */
-export async function findLeftoverWork(services: SyncServices, userId: string): Promise<Outbox[]> {
+/** What a user still has on this phone from companies that they are no longer in. */
+export async function findLeftoverWork(
+  services: SyncServices,
+  userId: string,
+  presentCompanyId: string | null = null,
+): Promise<Outbox[]> {
   const companyIds = await services.files.list(userFolder(userId));
-  const outboxes = companyIds.map((companyId) => new Outbox(services, { userId, companyId }));
+  const outboxes = companyIds
+    .filter((companyId) => companyId !== presentCompanyId)
+    .map((companyId) => new Outbox(services, { userId, companyId }));
   await Promise.all(outboxes.map((outbox) => outbox.load()));
   return outboxes.filter((outbox) => outbox.queue.items.length > 0);
 }
