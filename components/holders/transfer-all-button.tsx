@@ -3,10 +3,9 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
-import { needsApproval } from "@/domain/permissions";
 import type { Tool } from "@/domain/tool";
 import { formatCount } from "@/domain/wording";
-import { useCompanyView } from "@/hooks/use-company-view";
+import { useTransferVerb } from "@/hooks/use-transfer-verb";
 
 interface TransferAllButtonProps {
   tools: readonly Tool[];
@@ -16,9 +15,8 @@ interface TransferAllButtonProps {
 /** Starts one transfer of all these tools, or of as many as a transfer takes. */
 export function TransferAllButton({ tools, onPress }: TransferAllButtonProps): ReactElement {
   const navigation = useNavigation();
-  const isRequest = useCompanyView((view) => needsApproval(view.me, view.company));
+  const verb = useTransferVerb();
   const toolIds = tools.slice(0, MAX_TOOLS_A_TRANSFER).map(({ id }) => id);
-  const verb = isRequest ? "Request transfer of" : "Transfer";
   const count = formatCount(toolIds.length, "tool");
 
   return (

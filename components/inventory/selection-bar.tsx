@@ -6,11 +6,11 @@ import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { InlineError } from "@/components/ui/inline-error";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
-import { needsApproval } from "@/domain/permissions";
 import { canBePicked } from "@/domain/tool-selection";
 import { formatCount } from "@/domain/wording";
 import { useCompanyView } from "@/hooks/use-company-view";
 import type { ToolSelection } from "@/hooks/use-tool-selection";
+import { useTransferVerb } from "@/hooks/use-transfer-verb";
 import { spacing } from "@/theme";
 
 const TOO_MANY = `One transfer takes at most ${MAX_TOOLS_A_TRANSFER} tools. Pick fewer.`;
@@ -18,12 +18,11 @@ const TOO_MANY = `One transfer takes at most ${MAX_TOOLS_A_TRANSFER} tools. Pick
 export function SelectionBar({ picked, change }: ToolSelection): ReactElement {
   const navigation = useNavigation();
   const toolById = useCompanyView((view) => view.toolById);
-  const isRequest = useCompanyView((view) => needsApproval(view.me, view.company));
+  const verb = useTransferVerb();
 
   // The office can retire a tool after it was picked.
   const tools = [...(picked ?? [])].flatMap((id) => toolById(id) ?? []).filter(canBePicked);
   const isTooMany = tools.length > MAX_TOOLS_A_TRANSFER;
-  const verb = isRequest ? "Request transfer of" : "Transfer";
 
   return (
     <>

@@ -2,6 +2,7 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 
+import { OWN_NAME_FIELD } from "@/components/start/own-name-field";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { FormTextField } from "@/components/ui/form-text-field";
@@ -25,12 +26,7 @@ export function JoinForm({ code, join }: JoinFormProps): ReactElement {
     <>
       <FormTextField
         control={form.control}
-        name="memberName"
-        label="Your name"
-        hint="Your crew sees this on every hand-over."
-        autoCapitalize="words"
-        autoComplete="name"
-        enterKeyHint="done"
+        {...OWN_NAME_FIELD}
         onSubmitEditing={() => void submit()}
       />
       {join.problem?.code === "seat-limit" ? (

@@ -9,6 +9,8 @@ import { type InputOf, operations } from "@/domain/operations";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 
+import { OWN_NAME_FIELD } from "./own-name-field";
+
 /** The app moves on by itself, once the server says that the user has a company. */
 export function CreateCompanyForm(): ReactElement {
   const call = useCall();
@@ -33,12 +35,7 @@ export function CreateCompanyForm(): ReactElement {
       />
       <FormTextField
         control={form.control}
-        name="memberName"
-        label="Your name"
-        hint="Your crew sees this on every hand-over."
-        autoCapitalize="words"
-        autoComplete="name"
-        enterKeyHint="done"
+        {...OWN_NAME_FIELD}
         onSubmitEditing={() => void submit()}
       />
       <InlineError message={create.problem?.message} />
