@@ -11,4 +11,4 @@ onInit(() => {
   backend = createBackend(createFakeChecker());
 });
 
-export const { api, records, plan, support } = createFunctions(() => backend);
+export const { api, records, plan, support, account } = createFunctions(() => backend);

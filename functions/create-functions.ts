@@ -1,5 +1,6 @@
 import { type CallableFunction, onCall } from "firebase-functions/https";
 
+import { createAccountTriggers } from "./account/erasure";
 import { dispatch } from "./api/dispatch";
 import { toHttpsError } from "./api/https-error";
 import type { Backend } from "./backend";
@@ -10,12 +11,13 @@ import { createSupportTriggers } from "./support/triggers";
 /** An import of 2,000 rows and the deletion of a company are the calls that need this much. */
 const API_OPTIONS = { timeoutSeconds: 300, memory: "512MiB" } as const;
 
-/** An entry exports all four. Firebase names a group's members `records-transfer` and so on. */
+/** An entry exports all of these. Firebase names a group's members `records-transfer` and so on. */
 export interface Functions {
   api: CallableFunction<unknown, Promise<unknown>>;
   records: Record<string, unknown>;
   plan: Record<string, unknown>;
   support: Record<string, unknown>;
+  account: Record<string, unknown>;
 }
 
 /** The backend is asked for only when a function runs, because a deploy loads this with no settings. */
@@ -32,5 +34,6 @@ export function createFunctions(getBackend: () => Backend): Functions {
     records: createRecordTriggers(getBackend),
     plan: createPlanTriggers(getBackend),
     support: createSupportTriggers(getBackend),
+    account: createAccountTriggers(getBackend),
   };
 }

@@ -15,4 +15,4 @@ onInit(() => {
   backend = createBackend(noStoreChecker);
 });
 
-export const { api, records, plan, support } = createFunctions(() => backend);
+export const { api, records, plan, support, account } = createFunctions(() => backend);

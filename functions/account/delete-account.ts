@@ -12,7 +12,8 @@ import { addressDocument } from "@/functions/sign-in/accounts";
 import { signInStateOf } from "@/functions/sign-in/sign-in-state";
 import { messagesOf, threadOf } from "@/functions/support/threads";
 
-import { eraseCompaniesClosedBy, leaveCompany } from "./leave-company";
+import { eraseCompaniesClosedBy } from "./erasure";
+import { leaveCompany } from "./leave-company";
 
 async function deleteSignIn({ auth }: Backend, userId: string): Promise<void> {
   try {

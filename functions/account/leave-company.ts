@@ -2,16 +2,14 @@ import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import { departureOf, namesCompany } from "@/domain/account-deletion";
 import { AppError } from "@/domain/app-error";
-import { companyPhotoPrefix, type Owner } from "@/domain/photo-keys";
-import type { Backend } from "@/functions/backend";
+import type { Owner } from "@/domain/photo-keys";
 import { companyData, usersIn } from "@/functions/collections";
 import { requireAnotherAdmin } from "@/functions/company/members";
 import { invitesOf } from "@/functions/invites/invites";
 import { readActiveMembers } from "@/functions/shared/seats";
 import { readCompany } from "@/functions/shared/tool-limit";
 
-/** Companies that have no members left and are not yet erased. It is how a retry finds them. */
-const CLOSED_COMPANIES = "closedCompanies";
+import { closedCompanies } from "./erasure";
 
 /** Ends the member's access. If they were alone in the company, that closes it. */
 export async function leaveCompany(
@@ -30,22 +28,10 @@ export async function leaveCompany(
     // Nobody may join while the rest is being erased.
     const invites = await transaction.get(invitesOf(data).where("usedBy", "==", null));
     for (const invite of invites.docs) transaction.delete(invite.ref);
-    transaction.set(db.collection(CLOSED_COMPANIES).doc(companyId), { closedBy: userId });
+    transaction.set(closedCompanies(db).doc(companyId), { closedBy: userId });
   } else {
     requireAnotherAdmin(userId, crew);
   }
   transaction.update(data.members.doc(userId), { active: false });
   transaction.update(usersIn(db).doc(userId), { companyId: null });
-}
-
-export async function eraseCompaniesClosedBy(
-  { db, bucket }: Backend,
-  userId: string,
-): Promise<void> {
-  const closed = await db.collection(CLOSED_COMPANIES).where("closedBy", "==", userId).get();
-  for (const { id, ref } of closed.docs) {
-    await db.recursiveDelete(companyData(db, id).company);
-    await bucket.deleteAllUnder(companyPhotoPrefix(id));
-    await ref.delete();
-  }
 }

@@ -1,3 +1,4 @@
+import { createAccountTriggers } from "@/functions/account/erasure";
 import { usersIn } from "@/functions/collections";
 import { addressDocument, findOrMakeUser } from "@/functions/sign-in/accounts";
 import { signInStateOf } from "@/functions/sign-in/sign-in-state";
@@ -146,6 +147,15 @@ describe("an admin who is alone", () => {
 
     expect(backend.bucket.deletedPrefixes).toEqual([`companies/${company.id}/`]);
     expect(await hasAccount(company.admin)).toBe(false);
+  });
+
+  test("is finished by the daily sweep if nobody tries again", async () => {
+    jest.spyOn(backend.bucket, "deleteAllUnder").mockRejectedValueOnce(new Error("Bucket down"));
+    await expect(deleteCompany()).rejects.toThrow("Bucket down");
+
+    await createAccountTriggers(() => backend).erasures.run({});
+
+    expect(backend.bucket.deletedPrefixes).toContain(`companies/${company.id}/`);
   });
 
   test("never deletes the company from under someone who joins at that moment", async () => {
