@@ -2,6 +2,7 @@ import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { type ReactElement, useEffect } from "react";
 import { Keyboard, Modal } from "react-native";
 
+import { useSheetHostPresence } from "@/components/ui/use-sheet-presence";
 import { tidyCode } from "@/domain/code-lookup";
 import { CODE_LABELS, type CodeField } from "@/domain/codes";
 import type { ScannedCode } from "@/domain/scanning/scanned-code";
@@ -22,6 +23,7 @@ export function CodeScannerModal({
   onScanned,
   onClose,
 }: CodeScannerModalProps): ReactElement {
+  const isPresent = useSheetHostPresence(visible);
   const task = `Scan the ${CODE_LABELS[field].toLowerCase()}`;
 
   useEffect(() => {
@@ -36,7 +38,7 @@ export function CodeScannerModal({
 
   return (
     <Modal
-      visible={visible}
+      visible={isPresent}
       animationType="slide"
       statusBarTranslucent
       navigationBarTranslucent

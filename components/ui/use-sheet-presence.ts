@@ -52,3 +52,22 @@ export function useSheetPresence(visible: boolean, onClosed?: () => void): boole
 
   return present;
 }
+
+/**
+ * Whether a modal that opens sheets of its own is shown. It stays until they are gone: asked to
+ * dismiss a modal that still has one on top, iOS dismisses that one and leaves the first for good.
+ */
+export function useSheetHostPresence(visible: boolean): boolean {
+  const [present, setPresent] = useState(visible);
+  if (visible && !present) setPresent(true);
+  const mayLeave = useClosingCount((count) => present && !visible && count === 0);
+
+  useEffect(() => {
+    if (!mayLeave) return;
+    // A tick later, so that a sheet closed by the same press has been counted.
+    const timer = setTimeout(() => setPresent(false));
+    return () => clearTimeout(timer);
+  }, [mayLeave]);
+
+  return present;
+}

@@ -95,6 +95,17 @@ describe("adding", () => {
     await waitFor(() => expect(screen.getByLabelText("Tag code")).toHaveDisplayValue("QR-0012"));
   });
 
+  test("the scanner closes once a code has been typed into it", async () => {
+    await openAppAs((await makeCompany(backend)).field, { at: "add-tool" });
+    await tap("Scan tag code");
+    await tap("Type a code");
+    await fillIn("Code", "QR-0012");
+
+    await tap("Use this code");
+
+    await waitFor(() => expect(screen.queryByText("Scan the tag code")).not.toBeOnTheScreen());
+  });
+
   test("a scanned code is saved in the field that it was moved to", async () => {
     const company = await makeCompany(backend);
     await openAppAs(company.field, { at: "add-tool?code=0042" });
