@@ -144,7 +144,8 @@ export function Scanner({
         onClose={() => setTyping(false)}
       />
       <PlateSheet
-        serials={serials}
+        // Another sheet can open while a plate is being read, and iOS shows only one at a time.
+        serials={isPaused ? null : serials}
         onPick={(text) => give({ text, source: "plate" })}
         onType={startTyping}
         onClose={() => setSerials(null)}
