@@ -1,5 +1,6 @@
 import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
 import { createURL } from "expo-linking";
+import { Linking } from "react-native";
 
 import { isTab } from "@/components/navigation/places";
 
@@ -65,5 +66,7 @@ export function createLinking(webUrl: string, hasSidebar: boolean): LinkingOptio
     prefixes: [createURL("/"), webUrl],
     config: ADDRESSES,
     getStateFromPath: hasSidebar ? getStateOverPlace : getStateFromPath,
+    // Left to itself, the navigator drops the link if a slow start takes 150 ms to report it.
+    getInitialURL: () => Linking.getInitialURL(),
   };
 }
