@@ -47,7 +47,7 @@ export function CodeBoxes({ code, isWrong, onChange }: CodeBoxesProps): ReactEle
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
-        caretHidden
+        // This hides the caret. With `caretHidden`, Android would not offer Paste.
         selectionColor={colors.transparent}
         style={[StyleSheet.absoluteFill, styles.input]}
       />
