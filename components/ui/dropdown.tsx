@@ -1,12 +1,15 @@
-import { useRef, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { Dropdown as ElementDropdown, type IDropdownRef } from "react-native-element-dropdown";
 
+import { useVoiceOver } from "@/hooks/use-voice-over";
 import { colors, radius, spacing, typography } from "@/theme";
 
 import { Field, inputStyles, type FieldProps } from "./field";
 import { Icon, type IconName } from "./icon";
 import { ListRow } from "./list-row";
+import { PickerSheet } from "./picker-sheet";
+import { SelectField } from "./select-field";
 import { Text } from "./text";
 
 export interface DropdownOption<Value extends string> {
@@ -22,7 +25,36 @@ interface DropdownProps<Value extends string> extends FieldProps {
   placeholder?: string;
 }
 
-export function Dropdown<Value extends string>({
+export function Dropdown<Value extends string>(props: DropdownProps<Value>): ReactElement {
+  // The library wraps its whole list in one touchable, which hides the rows from VoiceOver.
+  return useVoiceOver() ? <SheetDropdown {...props} /> : <ListDropdown {...props} />;
+}
+
+function SheetDropdown<Value extends string>({
+  options,
+  value,
+  onChange,
+  ...field
+}: DropdownProps<Value>): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+
+  return (
+    <>
+      <SelectField {...field} value={chosen?.label} onPress={() => setOpen(true)} />
+      <PickerSheet
+        visible={isOpen}
+        title={field.label}
+        options={options}
+        value={value}
+        onSelect={onChange}
+        onClose={() => setOpen(false)}
+      />
+    </>
+  );
+}
+
+function ListDropdown<Value extends string>({
   options,
   value,
   onChange,
