@@ -23,6 +23,13 @@ describe("files", () => {
     expect(await files.readText("photos/a.jpg")).toBe("photo");
   });
 
+  test("removing a cached copy that the system has purged is no error", async () => {
+    const uri = disk.addToCache(".jpg", "photo");
+    disk.purgeCache();
+
+    await expect(phoneDevice.removeCached(uri)).resolves.toBeUndefined();
+  });
+
   test("a write to a full disk fails and leaves the old text", async () => {
     await files.writeText("queue/item.json", "old");
     disk.fillUp();
