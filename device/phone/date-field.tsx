@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/d
 import { type ReactElement, useState } from "react";
 import { Platform, StyleSheet } from "react-native";
 
+import { Button } from "@/components/ui/button";
 import { SelectField } from "@/components/ui/select-field";
 import { Sheet } from "@/components/ui/sheet";
 import type { DateFieldProps } from "@/device/device";
@@ -11,15 +12,13 @@ import { colors } from "@/theme";
 export function DateField({ value, onChange, latest, ...field }: DateFieldProps): ReactElement {
   const [openedAt] = useState(Date.now);
   const [isSheetOpen, setSheetOpen] = useState(false);
+  const close = (): void => setSheetOpen(false);
 
   const picker = {
     mode: "date" as const,
     value: new Date(startOf(value)),
     maximumDate: latest ? new Date(startOf(latest)) : undefined,
-    onValueChange: (_event: unknown, date: Date): void => {
-      setSheetOpen(false);
-      onChange(dayOf(date));
-    },
+    onValueChange: (_event: unknown, date: Date): void => onChange(dayOf(date)),
   };
 
   /** Android's calendar is a dialog of its own. The one on iOS is a view that needs a sheet. */
@@ -36,7 +35,13 @@ export function DateField({ value, onChange, latest, ...field }: DateFieldProps)
         value={formatDay(startOf(value), openedAt)}
         onPress={open}
       />
-      <Sheet visible={isSheetOpen} title={field.label} onClose={() => setSheetOpen(false)}>
+      {/* It stays open after a change, since turning the month wheel is one too. */}
+      <Sheet
+        visible={isSheetOpen}
+        title={field.label}
+        onClose={close}
+        footer={<Button label="Done" onPress={close} />}
+      >
         <DateTimePicker
           {...picker}
           display="inline"

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from "@testing-library/react-native/pure";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native/pure";
 import { NativeModules, Platform } from "react-native";
 
 import { phoneState } from "./phone-state";
@@ -31,7 +31,10 @@ function openDialog(): Choose {
 
 function inlinePicker(): Choose {
   const picker = screen.UNSAFE_root.find(({ type }) => String(type) === "RNDateTimePicker");
-  return (nativeEvent) => picker.props.onChange({ nativeEvent });
+  return (nativeEvent) => {
+    picker.props.onChange({ nativeEvent });
+    fireEvent.press(screen.getByText("Done"));
+  };
 }
 
 export const datePicker = {
