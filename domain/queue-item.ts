@@ -19,6 +19,8 @@ const progressSchema = z.discriminatedUnion("stage", [
     state: z.enum(["applied", "pending", "declined"]),
     orderedAt: z.number(),
     toolRevision: z.number(),
+    /** For a new tool: the id of the project that it started at. */
+    projectId: z.string().optional(),
   }),
   z.object({ stage: z.literal("refused"), problem: problemSchema }),
 ]);

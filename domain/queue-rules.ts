@@ -20,15 +20,30 @@ function needsOf(item: QueueItem, mirror: Mirror): (string | null)[] {
   return record.kind === "transfer" ? [record.toolId, record.fromId, record.toId] : [record.toolId];
 }
 
+/** The id that a new tool's new project goes by until the server has made it. */
+function newProjectsOf(item: QueueItem): string[] {
+  if (item.type !== "newTool" || item.tool.holder.type !== "newProject") return [];
+  return [unsyncedIdOf(item.tool.holder.name)];
+}
+
 /** The ids that later items must wait for because of this one. */
-function holdsOf(item: QueueItem): string[] {
+function holdsOf(item: QueueItem, mirror: Mirror): string[] {
   const { stage } = item.progress;
   if (item.type === "record") {
     return stage === "waiting" || stage === "sent" ? [item.record.toolId] : [];
   }
-  const { id, holder } = item.tool;
-  const newProject = holder.type === "newProject" ? [unsyncedIdOf(holder.name)] : [];
-  return stage === "accepted" ? newProject : [id, ...newProject];
+  if (stage !== "accepted") return [item.tool.id, ...newProjectsOf(item)];
+  return isInMirror(item, mirror) ? [] : newProjectsOf(item);
+}
+
+/** By the server's reply to the new tool, which holds even if the project is renamed or archived. */
+function withRepliedProjects(record: CapturedRecord, items: readonly QueueItem[]): CapturedRecord {
+  if (record.kind !== "transfer") return record;
+  const realId = (id: string | null): string | null => {
+    const progress = items.find((item) => id && newProjectsOf(item).includes(id))?.progress;
+    return (progress?.stage === "accepted" && progress.projectId) || id;
+  };
+  return { ...record, fromId: realId(record.fromId), toId: realId(record.toId) };
 }
 
 /** The waiting items that nothing holds up, oldest first. Each is for a different tool. */
@@ -38,7 +53,7 @@ export function readyToSend(items: readonly QueueItem[], mirror: Mirror): QueueI
   for (const item of items) {
     const isHeld = needsOf(item, mirror).some((id) => held.has(id));
     if (item.progress.stage === "waiting" && !isHeld) ready.push(item);
-    for (const id of holdsOf(item)) held.add(id);
+    for (const id of holdsOf(item, mirror)) held.add(id);
   }
   return ready;
 }
@@ -56,7 +71,7 @@ export function recordToSend(
       followsAt = Math.max(followsAt ?? 0, other.progress.orderedAt);
     }
   }
-  return withSyncedProjects({ ...item.record, followsAt }, mirror);
+  return withSyncedProjects(withRepliedProjects({ ...item.record, followsAt }, items), mirror);
 }
 
 /** The server has yet to judge it, or an admin has yet to answer it. */
@@ -86,12 +101,12 @@ export function settledItems(
   mirror: Mirror,
 ): QueueItem[] {
   const waiting = items.filter(({ progress }) => progress.stage === "waiting");
-  const toolsWithWaitingWork = new Set(waiting.map(toolIdOf));
+  const needed = new Set(waiting.flatMap((item) => needsOf(item, mirror)));
 
   return items.filter(
     (item) =>
       photosOf(item).every((key) => uploaded.has(key)) &&
-      !toolsWithWaitingWork.has(toolIdOf(item)) &&
+      ![toolIdOf(item), ...newProjectsOf(item)].some((id) => needed.has(id)) &&
       isInMirror(item, mirror),
   );
 }

@@ -34,6 +34,8 @@ const verdict = {
   state: recordStateSchema,
   /** Why it was refused or declined. */
   reason: z.string().nullable(),
+  /** With a refusal, for the app to act on. The wording of `reason` may change. */
+  refusalCode: z.string().optional(),
   /** The admin who confirmed or declined it. */
   decidedBy: z.string().nullable(),
   /** When it really happened. */

@@ -13,7 +13,7 @@ import {
   toolRecordSchema,
 } from "@/domain/records";
 import { type Tool, toolSchema } from "@/domain/tool";
-import { judgeRecord, type Verdict } from "@/domain/verdict";
+import { judgeRecord, RETIRED_REASON, type Verdict } from "@/domain/verdict";
 import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData } from "@/functions/collections";
 import { activityRow, logActivity } from "@/functions/shared/activity";
@@ -101,6 +101,9 @@ export function processRecord(backend: Backend, address: RecordAddress): Promise
       ...record,
       state: verdict.state,
       reason: verdict.state === "refused" ? verdict.reason : null,
+      ...(verdict.state === "refused" && {
+        refusalCode: verdict.reason === RETIRED_REASON ? "tool-retired" : "conflict",
+      }),
       decidedBy: null,
       toolRevision: tool?.revision ?? 0,
     };

@@ -1,4 +1,5 @@
 import { isPassing, type Problem, problemOf } from "@/domain/app-error";
+import { NOBODY } from "@/domain/holder";
 import {
   hasNeverLeft,
   type NewToolItem,
@@ -8,6 +9,7 @@ import {
   thumbnailsOf,
 } from "@/domain/queue-item";
 import { recordToSend } from "@/domain/queue-rules";
+import { holderOf } from "@/domain/tool";
 import { callOperation } from "@/services/api.service";
 import { storeRecord } from "@/services/records.service";
 import type { Workspace } from "@/sync/workspace";
@@ -25,7 +27,10 @@ async function sendNewTool({ services, owner }: Workspace, item: NewToolItem): P
     sentAt: services.now(),
   });
   const verdict = { orderedAt: tool.createdAt, toolRevision: tool.revision };
-  return { stage: "accepted", state: "applied", ...verdict };
+  // The reply to a repeat can show the tool after it has moved on.
+  const start = tool.lastTransfer ? NOBODY : holderOf(tool);
+  const project = start.type === "project" && { projectId: start.id };
+  return { stage: "accepted", state: "applied", ...verdict, ...project };
 }
 
 function asLeaving(item: QueueItem): QueueItem {

@@ -1,7 +1,6 @@
 import { type QueueItem, type RecordItem, WAITING } from "@/domain/queue-item";
 import { awaitsVerdict } from "@/domain/queue-rules";
 import type { ToolRecord } from "@/domain/records";
-import { RETIRED_REASON } from "@/domain/verdict";
 import type { Stop } from "@/services/listen";
 import { watchVerdict } from "@/services/records.service";
 import { rest } from "@/sync/pace";
@@ -16,7 +15,7 @@ function judged(item: RecordItem, verdict: ToolRecord, newId: () => string): Rec
   if (state !== "refused") {
     return { ...item, progress: { stage: "accepted", state, orderedAt, toolRevision } };
   }
-  const code = reason === RETIRED_REASON ? "tool-retired" : "conflict";
+  const code = verdict.refusalCode === "tool-retired" ? "tool-retired" : "conflict";
   return {
     ...item,
     // The server keeps a refused record under its id, so the next try needs another. Nothing else

@@ -57,10 +57,6 @@ export class Histories {
     );
   }
 
-  has({ toolId, kind, id }: CapturedRecord): boolean {
-    return this.store.getState()[toolId]?.[kind]?.some((record) => record.id === id) ?? false;
-  }
-
   /** Adds this phone's own judged records to the histories that it keeps. */
   async remember(judged: readonly ToolRecord[]): Promise<void> {
     for (const record of judged) {

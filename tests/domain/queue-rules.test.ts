@@ -50,6 +50,26 @@ describe("a record goes out", () => {
   });
 });
 
+describe("when a project made offline is renamed before the phone hears of it", () => {
+  const items = [accepted(sawAtThePier, { projectId: "pier" }), toThePier];
+  const mirror = aMirror({
+    tools: [aTool({ id: "saw", holderType: "project", holderId: "pier" })],
+    projects: [aProject({ id: "pier", name: "Pier Nine" })],
+  });
+
+  test("a transfer to it is no longer held up", () => {
+    expect(readyToSend(items, mirror)).toEqual([toThePier]);
+  });
+
+  test("the transfer goes to that project", () => {
+    expect(recordToSend(toThePier, items, mirror).toId).toBe("pier");
+  });
+
+  test("the new tool, which knows the project's id, stays until the transfer has gone", () => {
+    expect(settledItems(items, new Set([aPhotoKey()]), mirror)).toEqual([]);
+  });
+});
+
 describe("an accepted item", () => {
   const settles = (items, mirror = aMirror(), uploaded = [aPhotoKey()]) =>
     settledItems(items, new Set(uploaded), mirror).includes(items[0]);
