@@ -38,9 +38,9 @@ test("a message that could not be sent outlasts a restart, and a retry sends it 
 
 test("a message whose reply was lost shows once, as sent", async () => {
   const ana = await openSupport();
-  const lost = network.link.dropReplies({ only: "firestore", after: "Where is my saw" });
+  void network.link.dropReplies({ only: "firestore", after: "Where is my saw" });
   await send("Where is my saw?");
-  await lost;
+  await waitFor(async () => expect(await textsIn(backend, ana)).toHaveLength(1));
 
   network.goOnline();
 
