@@ -24,6 +24,18 @@ function companyOf(db: Firestore, { email, companyId }: User): CompanyData {
   return companyData(db, companyId);
 }
 
+/** The store would go on charging, whatever was changed here. */
+async function requireNoStoreSubscription(
+  transaction: Transaction,
+  data: CompanyData,
+): Promise<void> {
+  if (!(await transaction.get(receiptOf(data))).exists) return;
+  throw new AppError(
+    "conflict",
+    "This company pays through an app store, and must change its plan there.",
+  );
+}
+
 async function grantPro(
   transaction: Transaction,
   data: CompanyData,
@@ -33,6 +45,7 @@ async function grantPro(
   const renewsAt = Date.parse(`${until}T23:59:59Z`);
   if (renewsAt <= now) throw new AppError("invalid", `${until} has already passed.`);
   const { name } = await readCompany(transaction, data);
+  await requireNoStoreSubscription(transaction, data);
   await putOnPro(transaction, data, { seats, renewsAt, paidBy: null });
   return `${name} is on Pro with ${formatCount(seats, "seat")} until the end of ${until} (UTC).`;
 }
@@ -43,9 +56,7 @@ async function revokePro(
   now: number,
 ): Promise<string> {
   const { name, plan } = await readCompany(transaction, data);
-  if ((await transaction.get(receiptOf(data))).exists) {
-    throw new AppError("conflict", `${name} pays through an app store, and must cancel there.`);
-  }
+  await requireNoStoreSubscription(transaction, data);
   if (plan === "pro") returnToFree(transaction, data, now);
   return `${name} is on the free plan.`;
 }

@@ -89,6 +89,14 @@ test("Pro that is paid for cannot be taken away", async () => {
   await expect(order(`revoke-pro ${email}`)).rejects.toThrow("pays through an app store");
 });
 
+test("Pro that is paid for cannot be replaced by a grant", async () => {
+  await redeem(backend, company);
+
+  await expect(order(`grant-pro ${email} --seats 9 --until 2099-12-31`)).rejects.toThrow(
+    "pays through an app store",
+  );
+});
+
 test("a user is made support staff, however their address is capitalised", async () => {
   const user = await makeUser(backend);
 
