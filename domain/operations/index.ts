@@ -7,6 +7,7 @@ import { importOperations } from "./import";
 import { photoOperations } from "./photos";
 import { planOperations } from "./plan";
 import { signInOperations } from "./sign-in";
+import { supportOperations } from "./support";
 import { toolOperations } from "./tools";
 
 export const operations = {
@@ -16,6 +17,7 @@ export const operations = {
   ...companyOperations,
   ...importOperations,
   ...planOperations,
+  ...supportOperations,
 };
 
 type All = typeof operations;

@@ -1,9 +1,7 @@
 import { z } from "zod";
 
-import { idField } from "@/domain/fields";
 import { MAX_RECEIPT_LENGTH } from "@/domain/limits";
 import { seatsField } from "@/domain/subscription";
-import { sideSchema } from "@/domain/support";
 
 import { nothing, type Operations } from "./operation";
 
@@ -14,11 +12,6 @@ export const planOperations = {
   redeemReceipt: {
     access: "admin",
     input: z.object({ receipt: z.string().max(MAX_RECEIPT_LENGTH, "That receipt is too long.") }),
-    output: nothing,
-  },
-  markSupportRead: {
-    access: "signedIn",
-    input: z.object({ threadId: idField, side: sideSchema, upToMessageId: idField }),
     output: nothing,
   },
 } as const satisfies Operations;

@@ -19,6 +19,7 @@ import { judgeRecords } from "@/functions/records/judge-records";
 import { createCompany } from "@/functions/sign-in/create-company";
 import { requestSignInCode } from "@/functions/sign-in/request-code";
 import { verifySignInCode } from "@/functions/sign-in/verify-code";
+import { markSupportRead } from "@/functions/support/mark-read";
 import { addTool } from "@/functions/tools/add-tool";
 import { editTool } from "@/functions/tools/edit-tool";
 import { restoreTool, retireTool } from "@/functions/tools/retirement";
@@ -39,6 +40,7 @@ const handlers: HandlersFor<OperationName> = {
   declineTransfer,
   signUploads,
   signDownloads,
+  markSupportRead,
   ...companyHandlers,
   ...importHandlers,
   ...planHandlers,

@@ -1,11 +1,9 @@
 import type { planOperations } from "@/domain/operations/plan";
 import type { HandlersFor } from "@/functions/api/handler";
-import { markSupportRead } from "@/functions/support/mark-read";
 
 import { checkSeats, redeemReceipt } from "./purchase";
 
 export const planHandlers: HandlersFor<keyof typeof planOperations> = {
   checkSeats,
   redeemReceipt,
-  markSupportRead,
 };
