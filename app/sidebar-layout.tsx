@@ -7,6 +7,8 @@ import { Sidebar } from "@/components/navigation/sidebar";
 import { useLayout } from "@/hooks/use-layout";
 import { WorkspaceContext } from "@/hooks/use-workspace";
 
+import { pageNamed } from "./pages";
+
 /** In a wide window the sidebar takes the place of the tabs, and stays beside every screen. */
 export function SidebarLayout({ children }: { children: ReactNode }): ReactElement {
   const { isWide } = useLayout();
@@ -26,11 +28,11 @@ function useCurrentPlace(): Place | undefined {
   const root = use(NavigationContainerRefContext);
   return useSyncExternalStore(
     (onChange) => root?.addListener("state", onChange) ?? (() => {}),
-    () =>
-      root
-        ?.getRootState()
-        ?.routes.map(({ name, state }) => state?.routes[state.index ?? 0]?.name ?? name)
-        .findLast(isPlace),
+    () => {
+      const routes = root?.getRootState()?.routes ?? [];
+      const names = routes.map(({ name, state }) => state?.routes[state.index ?? 0]?.name ?? name);
+      return names.findLast(isPlace) ?? pageNamed(names.at(-1))?.under;
+    },
   );
 }
 

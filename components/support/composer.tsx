@@ -10,6 +10,7 @@ import { centredColumn } from "@/components/ui/screen-column";
 import { useBottomInset } from "@/components/ui/use-bottom-inset";
 import { messageFormSchema } from "@/domain/support";
 import { useAction } from "@/hooks/use-action";
+import { useAskBeforeClosing } from "@/hooks/use-ask-before-closing";
 import { useLayout } from "@/hooks/use-layout";
 import type { SupportChat } from "@/sync/support-chat";
 import { colors, spacing, touch, typography } from "@/theme";
@@ -46,6 +47,7 @@ export function Composer({ chat, draft, opening = "" }: ComposerProps): ReactEle
     chat.keepDraft(text === opening ? "" : text);
   });
   useEffect(() => () => keepDraft(), []);
+  useAskBeforeClosing(field.value !== "" && field.value !== opening);
 
   return (
     <View style={[styles.bar, { paddingBottom: bottom }]}>

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
-import { useEffect, useRef, useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 
-import { useServices } from "@/hooks/use-services";
+import { useAskBeforeClosing } from "@/hooks/use-ask-before-closing";
 
 import { ConfirmSheet } from "./confirm-sheet";
 
@@ -13,7 +13,6 @@ export interface Guard {
 
 export function useDiscardGuard(hasUnsavedWork: boolean): Guard {
   const navigation = useNavigation();
-  const { askBeforeClosing } = useServices().device;
   const isSaved = useRef(false);
   const confirmedExit = useRef<NavigationAction | null>(null);
   const [askedExit, setAskedExit] = useState<NavigationAction | null>(null);
@@ -22,10 +21,7 @@ export function useDiscardGuard(hasUnsavedWork: boolean): Guard {
     if (isSaved.current) navigation.dispatch(data.action);
     else setAskedExit(data.action);
   });
-  useEffect(
-    () => (hasUnsavedWork ? askBeforeClosing?.() : undefined),
-    [hasUnsavedWork, askBeforeClosing],
-  );
+  useAskBeforeClosing(hasUnsavedWork);
 
   return {
     leave: (go) => {

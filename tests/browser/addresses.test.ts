@@ -7,6 +7,12 @@ async function expectPage(page: Page, title: string, address: string) {
   await expect(page).toHaveURL(address);
 }
 
+async function reloadAndDecline(page: Page) {
+  const question = page.waitForEvent("dialog");
+  await page.evaluate(() => void setTimeout(() => location.reload()));
+  await (await question).dismiss();
+}
+
 test("Back and Forward retrace each step taken through the sidebar", async ({ visit }) => {
   const page = await visit("/");
   const steps = [
@@ -162,10 +168,18 @@ test.describe("with a note half typed", () => {
   });
 
   test("a reload asks first, and the note can be kept", async () => {
-    const asked = page.waitForEvent("dialog");
-    await page.evaluate(() => void setTimeout(() => location.reload()));
-    await (await asked).dismiss();
+    await reloadAndDecline(page);
 
     await expect(note()).toHaveValue("Chuck is loose");
   });
+});
+
+test("a reload asks before it drops a message to support", async ({ visit }) => {
+  const page = await visit("/support");
+  const message = page.getByRole("textbox", { name: "Message" });
+  await message.fill("One more thing");
+
+  await reloadAndDecline(page);
+
+  await expect(message).toHaveValue("One more thing");
 });

@@ -22,6 +22,7 @@ interface Fixtures {
 
 /** Tests of the web admin share one company and one sign-in, so none may change what others read. */
 export const test = base.extend<Fixtures, SharedFixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads what a fixture needs from it.
   company: [async ({}, provide) => provide(await makeOfficeCompany()), { scope: "worker" }],
 
   adminsBrowser: [
