@@ -17,7 +17,6 @@ export const scenes: Scene[] = [
   { name: "email", steps: (page) => page.getByRole("textbox", { name: "Email" }).waitFor() },
   {
     name: "no signal",
-    widths: [320, 390],
     async steps(page) {
       await page.getByRole("textbox", { name: "Email" }).waitFor();
       await page.context().setOffline(true);
@@ -34,7 +33,6 @@ export const scenes: Scene[] = [
   },
   {
     name: "wrong code",
-    widths: [320, 390],
     async steps(page) {
       const email = await askForCode(page);
       const codeField = page.getByLabel("Six-digit code");
@@ -45,7 +43,6 @@ export const scenes: Scene[] = [
   },
   {
     name: "connecting",
-    widths: [320, 390],
     prepare: (page) => page.route("**/google.firestore.v1.Firestore/**", () => {}),
     async steps(page) {
       await press(page, "Priya");

@@ -5,8 +5,7 @@ import type { Scene } from "@/tests/screenshots/scene";
 import { testBackend } from "@/tests/support/backend";
 import { makeCompany } from "@/tests/support/company";
 
-const PHONES = [320, 390];
-const ADD = { as: "marco@demo.test", path: "/add-tool", widths: PHONES };
+const ADD = { as: "marco@demo.test", path: "/add-tool" };
 const EDIT = { as: "dana@demo.test", path: "/tools/hammer-drill/edit" };
 
 const button = (page, name) => page.getByRole("button", { name });
@@ -21,7 +20,6 @@ export const scenes: Scene[] = [
   {
     name: "filled in",
     ...ADD,
-    widths: undefined,
     async steps(page) {
       const picture = await renderPicture(
         { subject: "circularSaw", brand: "Makita", backdrop: "brick", framing: "leaning" },
@@ -74,7 +72,6 @@ export const scenes: Scene[] = [
   {
     name: "edit offline",
     ...EDIT,
-    widths: PHONES,
     async steps(page) {
       await field(page, "Name").fill("Hammer drill, 20 V");
       await page.context().setOffline(true);
@@ -86,7 +83,6 @@ export const scenes: Scene[] = [
     name: "edit not allowed",
     ...EDIT,
     as: "marco@demo.test",
-    widths: PHONES,
     steps: (page) => page.getByText("Ask an admin").waitFor(),
   },
 ];
