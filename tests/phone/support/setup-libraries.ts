@@ -26,6 +26,9 @@ for (const name of SERVER_LIBRARIES) jest.doMock(name, () => plainNode.require(n
 globalThis.fetch = plainNode.fetch;
 
 const NodeRequest: typeof XMLHttpRequest = plainNode.require("xhr2");
+// The emulator closes each connection without saying so. Reusing one fails, and Firestore then
+// waits up to 15 s before it asks again.
+plainNode.require("xhr2").nodejsSet({ httpAgent: new (plainNode.require("node:http").Agent)() });
 globalThis.XMLHttpRequest = class extends NodeRequest {
   // Firestore sends "" with each GET, which xhr2 would warn about.
   override send(body?: string) {
