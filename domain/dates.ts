@@ -38,6 +38,11 @@ export function formatMoment(time: number, now: number): string {
   return `${formatDay(time, now)}, ${formatTime(time)}`;
 }
 
+/** For the middle of a sentence: "yesterday, 3:40 PM". */
+export function formatMomentInSentence(time: number, now: number): string {
+  return formatMoment(time, now).replace(/^(Today|Yesterday)/, (day) => day.toLowerCase());
+}
+
 /** To follow the word "since": "today, 7:41 AM", "yesterday", "Monday" or "Mon, Jan 4". */
 export function formatSince(time: number, now: number): string {
   const daysAgo = differenceInCalendarDays(now, time);

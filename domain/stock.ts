@@ -5,6 +5,8 @@ import { MAX_STOCK_AMOUNT } from "./limits";
 import { formatNumber } from "./wording";
 
 const REMEMBERED_CHANGES = 30;
+const COMMON_PLURAL_UNIT =
+  /^(bag|bit|blade|bottle|box|bucket|bundle|can|case|disc|gallon|pack|pair|pc|piece|roll|set|sheet|tube|unit)e?s\b/i;
 
 /** What it takes to put a recount in its place in time, since work arrives in any order. */
 const tallySchema = z.object({
@@ -84,9 +86,17 @@ export function lastStockEventAt(stock: Stock | null): number | null {
   return stock?.tally?.changes.at(-1)?.orderedAt ?? stock?.tally?.countedAt ?? null;
 }
 
-/** "3 boxes". */
-export function describeStock({ amount, unit }: Stock): string {
-  return `${formatNumber(amount)} ${unit}`;
+type Quantity = Pick<Stock, "amount" | "unit">;
+
+/** People type a unit in the plural and in any language, so only known words are made singular. */
+export function unitOf({ amount, unit }: Quantity): string {
+  if (Math.abs(amount) !== 1) return unit;
+  return unit.replace(COMMON_PLURAL_UNIT, "$1");
+}
+
+/** "1 box", "3 boxes". */
+export function describeStock(quantity: Quantity): string {
+  return `${formatNumber(quantity.amount)} ${unitOf(quantity)}`;
 }
 
 export function isLowStock(stock: Stock | null): boolean {

@@ -47,5 +47,5 @@ export const tones: Record<Tone, ToneColors> = {
   purple: { text: "#6B21A8", fill: "#F3E8FF", border: "#E4CEFC", solid: "#9333EA" },
   amber: { text: "#92400E", fill: "#FEF3C7", border: "#FBE28A", solid: "#D97706" },
   red: { text: colors.danger, fill: "#FEE2E2", border: "#FBC5C5", solid: "#DC2626" },
-  grey: { text: "#4B5563", fill: colors.fill, border: colors.border, solid: colors.control },
+  grey: { text: "#4B5563", fill: colors.track, border: colors.border, solid: colors.control },
 };

@@ -8,7 +8,7 @@ import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { ActivityKind } from "@/domain/activity";
-import { formatMoment, formatTime } from "@/domain/dates";
+import { formatMomentInSentence, formatTime } from "@/domain/dates";
 import type { FeedEntry } from "@/domain/feed/days";
 import { detailOf, KIND_LABELS, sentenceOf } from "@/domain/feed/sentences";
 import { isSyncedLate } from "@/domain/late-sync";
@@ -62,7 +62,7 @@ export function ActivityRow({ entry, now }: { entry: FeedEntry; now: number }): 
         <Text tone="soft">{sentenceOf(row, directory)}</Text>
         {isSyncedLate(row.happenedAt, row.at) && (
           <Text variant="label" weight="semibold" color={tones.amber.text}>
-            {`Synced late · Happened ${formatMoment(row.happenedAt, now)}`}
+            {`Synced late · Happened ${formatMomentInSentence(row.happenedAt, now)}`}
           </Text>
         )}
         <View style={[styles.line, styles.lastLine]}>

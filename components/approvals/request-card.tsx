@@ -82,7 +82,7 @@ function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): 
             tone="amber"
             icon="swap-horiz"
             title="This tool has moved since"
-            text={`This request no longer changes who has it (${nameOf(holderOf(tool))}).`}
+            text={`Who has it now: ${nameOf(holderOf(tool))}. This request won't change that.`}
           />
         )}
         <InlineError message={answer.confirm.problem?.message} />

@@ -5,8 +5,8 @@ import { ListRow } from "@/components/ui/list-row";
 import { codesOf } from "@/domain/codes";
 import type { ImportedTool } from "@/domain/import/imported-tool";
 import type { RowError } from "@/domain/import/sheet";
+import { describeStock } from "@/domain/stock";
 import { describeCode } from "@/domain/tool-number";
-import { formatNumber } from "@/domain/wording";
 import { useHolderName } from "@/hooks/use-company-view";
 
 export function ImportedToolCard({ tool }: { tool: ImportedTool }): ReactElement {
@@ -15,7 +15,7 @@ export function ImportedToolCard({ tool }: { tool: ImportedTool }): ReactElement
     [tool.brand, tool.model].filter(Boolean).join(" "),
     tool.category,
     ...codesOf(tool).map(describeCode),
-    tool.stock && `${formatNumber(tool.stock.amount)} ${tool.stock.unit}`,
+    tool.stock && describeStock(tool.stock),
     tool.memberId ? nameOf({ type: "member", id: tool.memberId }) : tool.project,
   ];
   return (

@@ -42,7 +42,7 @@ export function ServiceFields({ control, today }: ServiceFieldsProps): ReactElem
         control={control}
         name="text"
         label="What was done"
-        placeholder="New brushes fitted"
+        placeholder="e.g. New brushes fitted"
         multiline
       />
       <FormTextField

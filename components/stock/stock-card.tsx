@@ -8,7 +8,7 @@ import { Pill } from "@/components/ui/pill";
 import { Sheet } from "@/components/ui/sheet";
 import { Text } from "@/components/ui/text";
 import type { StockChangeType } from "@/domain/records";
-import { isLowStock, needsRecount, type Stock } from "@/domain/stock";
+import { isLowStock, needsRecount, type Stock, unitOf } from "@/domain/stock";
 import type { Tool } from "@/domain/tool";
 import { formatNumber } from "@/domain/wording";
 import { useLayout } from "@/hooks/use-layout";
@@ -34,7 +34,7 @@ export function StockCard({ tool, stock }: { tool: Tool; stock: Stock }): ReactE
       <View style={styles.row}>
         <Text variant="hero" style={styles.words}>
           {formatNumber(stock.amount)}
-          <Text variant="heading" tone="soft">{` ${stock.unit}`}</Text>
+          <Text variant="heading" tone="soft">{` ${unitOf(stock)}`}</Text>
         </Text>
         {isShort && <Pill label="Needs a recount" tone="red" />}
         {isInUse && !isShort && isLowStock(stock) && <Pill label="Low stock" tone="amber" />}

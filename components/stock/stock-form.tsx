@@ -10,7 +10,7 @@ import { InlineError } from "@/components/ui/inline-error";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
 import type { StockChangeType } from "@/domain/records";
-import { roundAmount, type Stock } from "@/domain/stock";
+import { describeStock, roundAmount, type Stock } from "@/domain/stock";
 import { stockChangeFor, stockFormSchema } from "@/domain/stock-form";
 import { formatNumber } from "@/domain/wording";
 import { useAction } from "@/hooks/use-action";
@@ -88,11 +88,11 @@ export function StockForm({ toolId, stock, type, onSaved }: StockFormProps): Rea
   );
 }
 
-function describeOutcome({ amount, unit }: Stock, left: number | null): string {
-  const recorded = `${formatNumber(amount)} ${unit} on record`;
-  if (left === null || left === amount) return recorded;
+function describeOutcome(stock: Stock, left: number | null): string {
+  const recorded = `${describeStock(stock)} on record`;
+  if (left === null || left === stock.amount) return recorded;
   if (left < 0) return `${recorded}. It will need a recount.`;
-  if (left < amount) return `Leaves ${formatNumber(left)} of ${formatNumber(amount)} ${unit}`;
+  if (left < stock.amount) return `Leaves ${formatNumber(left)} of ${describeStock(stock)}`;
   return `Makes ${formatNumber(left)} in all`;
 }
 

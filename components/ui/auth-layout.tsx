@@ -16,6 +16,9 @@ const CARD_OVERLAP = 44;
 /** With less room, as on a small phone or above a keyboard, the brand shrinks to one line. */
 const ROOM_FOR_FULL_HERO = 600;
 
+/** On a tall screen the hero grows, which brings the card down to the middle. */
+const HERO_SHARE = 1 / 3;
+
 interface AuthLayoutProps {
   title: string;
   subtitle?: ReactNode;
@@ -40,7 +43,7 @@ export function AuthLayout({ title, subtitle, footer, children }: AuthLayoutProp
         keyboardShouldPersistTaps="handled"
         onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
       >
-        <BrandGradient style={[styles.hero, isShort && styles.shortHero]}>
+        <BrandGradient style={[styles.hero, isShort ? styles.shortHero : { minHeight: room * HERO_SHARE }]}>
           <AppMark size={isShort ? 40 : 80} />
           <View style={styles.words}>
             <Text

@@ -2,8 +2,9 @@ import type { Activity, ActivityKind, FieldChange } from "@/domain/activity";
 import { type Directory, type Holder, holderName } from "@/domain/holder";
 import { formatCents } from "@/domain/money";
 import type { ServiceType } from "@/domain/records";
+import { describeStock } from "@/domain/stock";
 import { RETIRE_REASON_LABELS } from "@/domain/tool";
-import { formatCount, formatNumber } from "@/domain/wording";
+import { formatCount } from "@/domain/wording";
 
 export const KIND_LABELS: Record<ActivityKind, string> = {
   tool_added: "Added",
@@ -50,7 +51,7 @@ function movementSentence(
 }
 
 function stockDeed({ type, change, unit }: Extract<Activity, { kind: "stock" }>): string {
-  const amount = `${formatNumber(Math.abs(change))} ${unit}`;
+  const amount = describeStock({ amount: Math.abs(change), unit });
   if (type !== "recounted") return `${type} ${amount}`;
   if (change === 0) return "recounted it and found it right";
   return `recounted it and found it ${amount} ${change < 0 ? "short" : "over"}`;

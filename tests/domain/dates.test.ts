@@ -1,4 +1,4 @@
-import { dayOf, formatDay, formatSince, startOf } from "@/domain/dates";
+import { dayOf, formatDay, formatMomentInSentence, formatSince, startOf } from "@/domain/dates";
 
 const local = (time: string) => new Date(time).getTime();
 const now = local("2027-01-07T00:05");
@@ -15,4 +15,11 @@ test.each([
   ["2026-12-31T08:00", "Dec 31, 2026", "Dec 31, 2026"],
 ])("just after midnight on January 7, %s reads as %s", (time, day, since) => {
   expect([formatDay(local(time), now), formatSince(local(time), now)]).toEqual([day, since]);
+});
+
+test.each([
+  ["2027-01-06T15:40", "yesterday, 3:40 PM"],
+  ["2027-01-04T15:40", "Mon, Jan 4, 3:40 PM"],
+])("inside a sentence, %s reads as %s", (time, words) => {
+  expect(formatMomentInSentence(local(time), now)).toBe(words);
 });

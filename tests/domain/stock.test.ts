@@ -1,4 +1,4 @@
-import { addToStock, isLowStock, needsRecount } from "@/domain/stock";
+import { addToStock, describeStock, isLowStock, needsRecount } from "@/domain/stock";
 import { aStock } from "@/tests/support/builders";
 
 const stockAfter = (amount, ...changes) =>
@@ -46,4 +46,14 @@ test.each([
 
 test("a tool that is not a consumable is never low", () => {
   expect(isLowStock(null)).toBe(false);
+});
+
+test.each([
+  [3, "boxes", "3 boxes"],
+  [1, "boxes", "1 box"],
+  [1, "tubes", "1 tube"],
+  [1, "boxes of fifty", "1 box of fifty"],
+  [1, "gross", "1 gross"],
+])("%d of the unit %s reads as %s", (amount, unit, words) => {
+  expect(describeStock({ amount, unit })).toBe(words);
 });

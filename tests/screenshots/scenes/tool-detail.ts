@@ -89,7 +89,7 @@ export const scenes: Scene[] = [
     tap("Retire tool"),
     see(/signal|connection/),
   ),
-  scene("stock", CREW, "deck-screws", see("Used 4")),
+  scene("stock", CREW, "deck-screws", see("−4")),
   scene("stock used", CREW, "deck-screws", tap("Used"), tap("One more")),
   scene("stock short", adminOfLongNames, "short", see("Nothing used yet")),
   scene("service form", CREW, "hammer-drill/service", see("What was done")),
