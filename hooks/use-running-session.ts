@@ -26,8 +26,12 @@ export function useRunningSession(services: Services): Session {
 
   useEffect(() => {
     session.start();
+    let wasCutOff = false;
     const network = addNetworkStateListener(({ isConnected }) => {
-      if (isConnected) void session.workspace?.wake();
+      // Android also reports each change in signal strength, which needs no new connection.
+      if (isConnected && wasCutOff) void session.workspace?.wakeOnNewNetwork();
+      else if (isConnected) void session.workspace?.wake();
+      wasCutOff = !isConnected;
     });
     const appState = AppState.addEventListener("change", (state) => {
       void (state === "active" ? session.workspace?.wake() : session.workspace?.saveMirror());

@@ -1,4 +1,5 @@
 import type { Owner } from "@/domain/photo-keys";
+import { reconnectNow } from "@/services/connection.service";
 import { type Stop, stopAll } from "@/services/listen";
 import { createLinkStore } from "@/stores/link-store";
 import { createMirrorStore } from "@/stores/mirror-store";
@@ -67,6 +68,12 @@ export class Workspace {
   async wake(): Promise<void> {
     await this.outbox.load().catch(logUnexpected);
     this.liveSync?.wake();
+  }
+
+  /** After a short break the listeners still count as live, while Firestore waits up to 15 s to retry. */
+  async wakeOnNewNetwork(): Promise<void> {
+    if (this.liveSync) reconnectNow(this.services.firebase).catch(logUnexpected);
+    await this.wake();
   }
 
   saveMirror(): Promise<void> {

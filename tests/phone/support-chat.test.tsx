@@ -1,5 +1,5 @@
 import { testBackend, uniqueId } from "@/tests/support/backend";
-import { say, storeMessage, textsIn } from "@/tests/support/chat";
+import { storeMessage, textsIn } from "@/tests/support/chat";
 import { makeCompany, makeUser } from "@/tests/support/company";
 import { inboxOf } from "@/tests/support/stack";
 
@@ -77,7 +77,7 @@ test("a reply shows a badge on the way to Support, until it is read", async () =
 test("staff with no company land on the desk, where a reply emails the user", async () => {
   const name = uniqueId("Acme");
   const { field } = await makeCompany(backend, { name });
-  await say(backend, field, "Where is my saw?");
+  await storeMessage(backend, field, "Where is my saw?");
   await openAppAs(await makeStaff());
 
   await tap(name);
