@@ -1,4 +1,5 @@
 import { emulatorLog, type Emulator } from "@/dev/stack/emulators";
+import type { Purpose } from "@/dev/stack/ports";
 import { runCommand } from "@/dev/stack/run-command";
 import { ALL_EMULATORS, startStack } from "@/dev/stack/stack";
 
@@ -14,7 +15,7 @@ const jestProjects =
 
 const playwright = (args: string[]) => runCommand("playwright", ["test", ...args]);
 
-/** They run alone, because the emulator can fail a commit while any listener is being cut off. */
+/** One at a time, because the emulator can fail a commit while any listener is being cut off. */
 const syncTests = (args: string[]) => jestProjects("sync")([...args, "--runInBand"]);
 
 const SUITES: Record<string, Suite> = {
@@ -27,30 +28,43 @@ const SUITES: Record<string, Suite> = {
   android: { emulators: ALL_EMULATORS, run: jestProjects("android") },
   phone: { emulators: ALL_EMULATORS, run: jestProjects("ios", "android") },
   browser: { emulators: ALL_EMULATORS, run: playwright },
-  all: {
-    emulators: ALL_EMULATORS,
-    async run() {
-      const jestPassed = await runCommand("jest", ["--ignoreProjects", "s3", "sync"]);
-      const syncPassed = await syncTests([]);
-      const browserPassed = await playwright([]);
-      return jestPassed && syncPassed && browserPassed;
-    },
+};
+
+const ALL_BUT_SYNC: Suite = {
+  emulators: ALL_EMULATORS,
+  async run() {
+    const jestPassed = await runCommand("jest", ["--ignoreProjects", "s3", "sync"]);
+    const browserPassed = await playwright([]);
+    return jestPassed && browserPassed;
   },
 };
 
-async function runSuite([name = "all", ...args]: string[]) {
-  const suite = SUITES[name];
-  if (!suite) {
-    console.error(`Usage: npm test -- [${Object.keys(SUITES).join("|")}] [file or pattern]`);
-    return false;
-  }
-  if (suite.emulators.length === 0) return suite.run(args);
+/** Resolves once the suite is under way, having taken its stack's address from the environment. */
+async function startSuite(suite: Suite, purpose: Purpose, args: string[] = []) {
+  if (suite.emulators.length === 0) return { passes: suite.run(args) };
 
-  const stack = await startStack("test", { emulators: suite.emulators });
-  const passed = await suite.run(args);
-  await stack.stop();
-  if (!passed) console.error(`The server's log is in ${emulatorLog(stack)}`);
-  return passed;
+  const stack = await startStack(purpose, { emulators: suite.emulators });
+  const passes = suite.run(args).then(async (passed) => {
+    await stack.stop();
+    if (!passed) console.error(`The server's log is in ${emulatorLog(stack)}`);
+    return passed;
+  });
+  return { passes };
+}
+
+/** The sync tests mostly wait, so they run beside the rest, on a stack of their own. */
+async function runEverything() {
+  const sync = await startSuite(SUITES.sync, "syncTest");
+  const rest = await startSuite(ALL_BUT_SYNC, "test");
+  return (await Promise.all([sync.passes, rest.passes])).every(Boolean);
+}
+
+async function runSuite([name, ...args]: string[]) {
+  if (!name) return runEverything();
+  if (SUITES[name]) return (await startSuite(SUITES[name], "test", args)).passes;
+
+  console.error(`Usage: npm test -- [${Object.keys(SUITES).join("|")}] [file or pattern]`);
+  return false;
 }
 
 runSuite(process.argv.slice(2)).then((passed) => process.exit(passed ? 0 : 1));

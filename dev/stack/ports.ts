@@ -4,8 +4,8 @@ const BASE_PORT = 19000;
 const OFFSET_STEP = 100;
 const MAX_OFFSET = 2000;
 
-/** Each purpose has twenty ports of its own, so all of them can run at once. */
-const PURPOSE_STEPS = { dev: 0, test: 20, screenshots: 40, measure: 60, s3: 80 };
+/** Each purpose has sixteen ports of its own, so all of them can run at once. */
+const PURPOSE_STEPS = { dev: 0, test: 16, syncTest: 32, screenshots: 48, measure: 64, s3: 80 };
 
 export type Purpose = keyof typeof PURPOSE_STEPS;
 
