@@ -43,7 +43,9 @@ export function AuthLayout({ title, subtitle, footer, children }: AuthLayoutProp
         keyboardShouldPersistTaps="handled"
         onLayout={(event) => setRoom(event.nativeEvent.layout.height)}
       >
-        <BrandGradient style={[styles.hero, isShort ? styles.shortHero : { minHeight: room * HERO_SHARE }]}>
+        <BrandGradient
+          style={[styles.hero, isShort ? styles.shortHero : { minHeight: room * HERO_SHARE }]}
+        >
           <AppMark size={isShort ? 40 : 80} />
           <View style={styles.words}>
             <Text
