@@ -36,8 +36,9 @@ export function ToolPhotos({ tool, style }: ToolPhotosProps): ReactElement {
 
   const coverKey = coverKeyOf(tool);
   if (coverKey === null) {
+    // This frame stays when the first photo arrives, and is not laid out again then.
     return (
-      <View style={[styles.frame, styles.empty, style]}>
+      <View style={[styles.frame, styles.empty, style]} onLayout={measure}>
         <Illustration name="tools" width={140} />
         <Text variant="control" tone="muted">
           No photo yet
