@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
@@ -18,6 +19,7 @@ export function FeedEnd({
   loadOlder,
   onClearFilter,
 }: FeedEndProps): ReactElement | null {
+  const navigation = useNavigation();
   const isOffline = useConnection() === "offline";
 
   if (rows === null && isOffline) {
@@ -47,7 +49,18 @@ export function FeedEnd({
         illustration="activity"
         title="No activity yet"
         text="Every hand-over, repair and new tool shows up here as it happens."
-      />
+      >
+        <Button
+          label="Import your tool list"
+          icon="upload-file"
+          onPress={() => navigation.navigate("Import")}
+        />
+        <Button
+          label="See the first steps"
+          variant="tinted"
+          onPress={() => navigation.navigate("Guide")}
+        />
+      </EmptyState>
     );
   }
   if (!hasOlder) return null;
