@@ -62,7 +62,7 @@ export function RemoveMemberButton({ member, toolCount }: RemoveMemberButtonProp
             tone="amber"
             icon="handyman"
             title={`${formatCount(toolCount, "tool")} will need a holder`}
-            text="An admin can move the lot in one transfer."
+            text="An admin can move them all in one transfer."
           />
         )}
       </ConfirmSheet>

@@ -27,7 +27,7 @@ export function ImportResult({
   const navigation = useNavigation();
   const text =
     errors.length > 0
-      ? `${formatCount(errors.length, "row was", "rows were")} skipped. Save, mend and import again to add the rest.`
+      ? `${formatCount(errors.length, "row was", "rows were")} skipped. Save the skipped rows, correct them and import that file.`
       : "Each tool gets a photo at its first hand-over, or when you edit it.";
 
   return (

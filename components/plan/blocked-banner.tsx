@@ -6,16 +6,28 @@ import { FREE_TOOL_LIMIT } from "@/domain/limits";
 import { isAdmin } from "@/domain/permissions";
 import { useCompany, useMe } from "@/hooks/use-company-view";
 
-const WORDS: Record<BlockedWork, { title: string; kept: string }> = {
-  tool: { title: "No room for another tool", kept: "What you entered is still there." },
-  import: { title: "No room for this import", kept: "Your list is still there." },
-  restore: { title: "No room to restore this tool", kept: "It keeps its history." },
+const WORDS: Record<BlockedWork, { title: string; otherWay: string; kept: string }> = {
+  tool: {
+    title: "No room for another tool",
+    otherWay: "retire some",
+    kept: "What you entered is still there.",
+  },
+  import: {
+    title: "No room for this import",
+    otherWay: "import fewer",
+    kept: "Your list is still there.",
+  },
+  restore: {
+    title: "No room to restore this tool",
+    otherWay: "retire some",
+    kept: "It keeps its history.",
+  },
 };
 
 export function BlockedBanner({ work }: { work: BlockedWork }): ReactElement {
   const company = useCompany();
   const me = useMe();
-  const { title, kept } = WORDS[work];
+  const { title, otherWay, kept } = WORDS[work];
 
   if (isUnblocked(work, company)) {
     return <Banner tone="green" icon="check-circle" title="There's room now" text={kept} />;
@@ -26,7 +38,7 @@ export function BlockedBanner({ work }: { work: BlockedWork }): ReactElement {
       tone="amber"
       icon="inventory-2"
       title={title}
-      text={`The free plan holds ${FREE_TOOL_LIMIT} tools. ${remedy} or retire some. ${kept}`}
+      text={`The free plan holds ${FREE_TOOL_LIMIT} tools. ${remedy} or ${otherWay}. ${kept}`}
     />
   );
 }

@@ -24,7 +24,7 @@ export function ServiceTotal({ entries, isWhole }: ServiceTotalProps): ReactElem
       <ListRow
         icon="payments"
         title={isWhole ? "Total spent" : "Spent lately"}
-        subtitle={isWhole ? count : `The ${count} shown`}
+        subtitle={isWhole ? count : `${count} loaded so far`}
         trailing={<Text variant="heading">{formatCents(total)}</Text>}
       />
     </Card>
