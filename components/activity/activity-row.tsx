@@ -10,6 +10,7 @@ import { Touchable } from "@/components/ui/touchable";
 import type { ActivityKind } from "@/domain/activity";
 import { formatMomentInSentence, formatTime } from "@/domain/dates";
 import type { FeedEntry } from "@/domain/feed/days";
+import { overtakenNoteOf } from "@/domain/feed/overtaken";
 import { detailOf, KIND_LABELS, sentenceOf } from "@/domain/feed/sentences";
 import { isSyncedLate } from "@/domain/late-sync";
 import { coverKeyOf } from "@/domain/tool";
@@ -31,13 +32,21 @@ const KIND_TONES: Record<ActivityKind, Tone> = {
   retired: "grey",
 };
 
-export function ActivityRow({ entry, now }: { entry: FeedEntry; now: number }): ReactElement {
+export interface ActivityRowProps {
+  entry: FeedEntry;
+  now: number;
+  /** No transfer of the same tool is listed above it. */
+  isTopTransfer: boolean;
+}
+
+export function ActivityRow({ entry, now, isTopTransfer }: ActivityRowProps): ReactElement {
   const { row, listedAt } = entry;
   const navigation = useNavigation();
   const tool = useTool(row.toolId);
   const directory = useDirectory();
   const size = useLayout().isTablet ? 76 : 56;
   const detail = detailOf(row);
+  const overtakenNote = isTopTransfer && tool ? overtakenNoteOf(row, tool, directory) : null;
   const isOwnWords = row.kind !== "edited" && row.kind !== "import";
 
   function open(): void {
@@ -63,6 +72,11 @@ export function ActivityRow({ entry, now }: { entry: FeedEntry; now: number }): 
         {isSyncedLate(row.happenedAt, row.at) && (
           <Text variant="label" weight="semibold" color={tones.amber.text}>
             {`Synced late · Happened ${formatMomentInSentence(row.happenedAt, now)}`}
+          </Text>
+        )}
+        {overtakenNote && (
+          <Text variant="label" weight="semibold" color={tones.amber.text}>
+            {overtakenNote}
           </Text>
         )}
         <View style={[styles.line, styles.lastLine]}>

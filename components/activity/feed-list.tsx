@@ -4,11 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { ScreenList } from "@/components/ui/screen-list";
 import { SectionLabel } from "@/components/ui/section-label";
 import { formatDay } from "@/domain/dates";
-import { type FeedEntry, groupedByDay } from "@/domain/feed/days";
+import { groupedByDay } from "@/domain/feed/days";
+import { topTransfersOf } from "@/domain/feed/overtaken";
 import type { FeedRows } from "@/hooks/use-feed";
 import { colors, radius, spacing } from "@/theme";
 
-import { ActivityRow } from "./activity-row";
+import { ActivityRow, type ActivityRowProps } from "./activity-row";
 import { FeedEnd } from "./feed-end";
 
 interface FeedListProps {
@@ -21,11 +22,14 @@ interface FeedListProps {
 
 export function FeedList({ feedRows, now, header, onClearFilter }: FeedListProps): ReactElement {
   const { feed, rows, loadOlder } = feedRows;
+  const topTransfers = topTransfersOf(rows ?? []);
   return (
     <ScreenList
       data={groupedByDay(rows ?? [], feed.clock)}
       keyExtractor={({ row }) => row.id}
-      renderItem={({ item }) => <DaySlice entry={item} now={now} />}
+      renderItem={({ item }) => (
+        <DaySlice entry={item} now={now} isTopTransfer={topTransfers.has(item.row)} />
+      )}
       ItemSeparatorComponent={null}
       ListHeaderComponent={header}
       ListFooterComponent={<FeedEnd {...feedRows} onClearFilter={onClearFilter} />}
@@ -35,12 +39,12 @@ export function FeedList({ feedRows, now, header, onClearFilter }: FeedListProps
 }
 
 /** The rows of one day join into one card. */
-function DaySlice({ entry, now }: { entry: FeedEntry; now: number }): ReactElement {
+function DaySlice({ entry, now, isTopTransfer }: ActivityRowProps): ReactElement {
   return (
     <View style={styles.slice}>
       {entry.startsDay && <SectionLabel>{formatDay(entry.listedAt, now)}</SectionLabel>}
       <View style={[styles.card, entry.startsDay && styles.first, entry.endsDay && styles.last]}>
-        <ActivityRow entry={entry} now={now} />
+        <ActivityRow entry={entry} now={now} isTopTransfer={isTopTransfer} />
       </View>
     </View>
   );
