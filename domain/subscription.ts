@@ -27,6 +27,11 @@ export function hasFreeSeat(subscription: Subscription | null, activeMembers: nu
   return subscription?.status !== "active" || seatsCover(subscription.seats, activeMembers + 1);
 }
 
+/** How many seats must be added before all of these people fit. */
+export function seatsMissingFor(people: number, subscription: Subscription | null): number {
+  return subscription?.status === "active" ? Math.max(0, people - subscription.seats) : 0;
+}
+
 export const seatsField = z
   .int("Enter the seats as a whole number.")
   .min(1, "Pro needs at least 1 seat.")

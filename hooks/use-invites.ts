@@ -1,11 +1,12 @@
 import { useEffect, useState } from "react";
 
 import { activeOf } from "@/domain/crew";
-import type { Invite } from "@/domain/invite";
-import { hasFreeSeat } from "@/domain/subscription";
+import { type Invite, inviteStateOf } from "@/domain/invite";
+import { hasFreeSeat, seatsMissingFor } from "@/domain/subscription";
 import { watchWaitingInvites } from "@/services/invites.service";
 
 import { useCompanyView } from "./use-company-view";
+import { useNow } from "./use-now";
 import { useServices } from "./use-services";
 import { useSubscription } from "./use-subscription";
 import { useWorkspace } from "./use-workspace";
@@ -14,6 +15,8 @@ export interface Invites {
   /** Null until the server has answered. */
   waiting: readonly Invite[] | null;
   areSeatsFull: boolean;
+  /** How many more seats it takes for everyone invited to join. */
+  seatsMissing: number;
 }
 
 /** For admins only. */
@@ -22,8 +25,16 @@ export function useInvites(): Invites {
   const { companyId } = useWorkspace().owner;
   const subscription = useSubscription() ?? null;
   const members = useCompanyView((view) => view.members);
+  const now = useNow();
   const [waiting, setWaiting] = useState<readonly Invite[] | null>(null);
 
   useEffect(() => watchWaitingInvites(firebase, companyId, setWaiting), [firebase, companyId]);
-  return { waiting, areSeatsFull: !hasFreeSeat(subscription, activeOf(members.values()).length) };
+
+  const crewCount = activeOf(members.values()).length;
+  const open = (waiting ?? []).filter((invite) => inviteStateOf(invite, now) === "open");
+  return {
+    waiting,
+    areSeatsFull: !hasFreeSeat(subscription, crewCount),
+    seatsMissing: seatsMissingFor(crewCount + open.length, subscription),
+  };
 }

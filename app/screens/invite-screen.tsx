@@ -8,6 +8,7 @@ import { NeedsSignal } from "@/components/sync/needs-signal";
 import { Banner } from "@/components/ui/banner";
 import { Screen } from "@/components/ui/screen";
 import type { OutputOf } from "@/domain/operations";
+import { formatCount } from "@/domain/wording";
 import { useDirectory } from "@/hooks/use-company-view";
 import { useInvites } from "@/hooks/use-invites";
 
@@ -25,6 +26,15 @@ export function InviteScreen({ route, navigation }: ScreenProps<"Invite">): Reac
           icon="event-seat"
           title="Every seat is taken"
           text="Invites stay good, but nobody can join until you add a seat in Plan."
+          onPress={() => navigation.navigate("Plan")}
+        />
+      )}
+      {!invites.areSeatsFull && invites.seatsMissing > 0 && (
+        <Banner
+          tone="amber"
+          icon="event-seat"
+          title="More invites than free seats"
+          text={`Add ${formatCount(invites.seatsMissing, "seat")} in Plan so that everyone can join.`}
           onPress={() => navigation.navigate("Plan")}
         />
       )}

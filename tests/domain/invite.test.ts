@@ -1,5 +1,5 @@
 import { inviteLink, inviteStateOf, maskEmail } from "@/domain/invite";
-import { hasFreeSeat } from "@/domain/subscription";
+import { hasFreeSeat, seatsMissingFor } from "@/domain/subscription";
 import { at } from "@/tests/support/builders";
 
 const anInvite = (fields = {}) => ({
@@ -41,5 +41,19 @@ describe("a seat is free", () => {
 
   test("always, for a company that never subscribed", () => {
     expect(hasFreeSeat(null, 500)).toBe(true);
+  });
+});
+
+describe("the seats missing for the crew and those invited", () => {
+  test("are one for each person past the paid seats", () => {
+    expect(seatsMissingFor(5, { status: "active", seats: 3 })).toBe(2);
+  });
+
+  test("are none while seats are left over", () => {
+    expect(seatsMissingFor(2, { status: "active", seats: 3 })).toBe(0);
+  });
+
+  test("are none once Pro has lapsed", () => {
+    expect(seatsMissingFor(5, { status: "lapsed", seats: 3 })).toBe(0);
   });
 });
