@@ -7,7 +7,6 @@ import { isAdmin } from "@/domain/permissions";
 import { useMe } from "@/hooks/use-company-view";
 import { useFirstTab } from "@/hooks/use-first-tab";
 import { useLayout } from "@/hooks/use-layout";
-import { useOnRemoval } from "@/hooks/use-on-removal";
 import { useReopenDraft } from "@/hooks/use-reopen-draft";
 
 import { PAGES } from "./pages";
@@ -24,7 +23,6 @@ export function MainTabs(): ReactElement {
   const { isWide } = useLayout();
   const firstTab = useFirstTab();
   const toast = useToast();
-  useOnRemoval(() => toast("You are no longer in that company", "info"));
   useReopenDraft((photoProblem) =>
     photoProblem ? toast(photoProblem.message, "error") : toast("Back where you left off", "info"),
   );

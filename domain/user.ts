@@ -5,6 +5,8 @@ export const userSchema = z.object({
   id: z.string(),
   email: z.string(),
   companyId: z.string().nullable(),
+  /** An admin has removed them from a company, which explains it whenever they have none. */
+  wasRemoved: z.boolean().optional(),
   isSupportStaff: z.boolean(),
 });
 export type User = z.infer<typeof userSchema>;

@@ -6,15 +6,18 @@ import { InviteOffers } from "@/components/start/invite-offers";
 import { LeftoverBanner } from "@/components/sync/leftover-banner";
 import { StartLinks } from "@/components/start/start-links";
 import { AuthLayout } from "@/components/ui/auth-layout";
+import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { FREE_TOOL_LIMIT } from "@/domain/limits";
 import { useCall } from "@/hooks/use-call";
 import { useReopenInvite } from "@/hooks/use-kept-invite";
 import { useLookup } from "@/hooks/use-lookup";
+import { useUser } from "@/hooks/use-session";
 
 export function StartScreen(): ReactElement {
   const call = useCall();
+  const user = useUser();
   const invites = useLookup(() => call("listOwnInvites", {}));
   const [wantsOwnCompany, setWantsOwnCompany] = useState(false);
   const offers = invites.answer?.offers ?? [];
@@ -66,6 +69,14 @@ export function StartScreen(): ReactElement {
         </>
       }
     >
+      {user?.wasRemoved && (
+        <Banner
+          tone="grey"
+          icon="person-off"
+          title="You are no longer in that company"
+          text="An admin took you off its crew. If that was a mistake, ask them to invite you back."
+        />
+      )}
       <LeftoverBanner />
       <CreateCompanyForm />
     </AuthLayout>

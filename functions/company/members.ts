@@ -47,7 +47,7 @@ export const removeMember: Handler<"removeMember"> = ({ db }, caller, { memberId
     requireAnotherAdmin(memberId, crew);
 
     transaction.update(data.members.doc(memberId), { active: false });
-    transaction.update(usersIn(db).doc(memberId), { companyId: null });
+    transaction.update(usersIn(db).doc(memberId), { companyId: null, wasRemoved: true });
     return {};
   });
 };

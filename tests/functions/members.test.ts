@@ -85,6 +85,13 @@ describe("removing", () => {
     expect(await companyIdOf(company.field)).toBeNull();
   });
 
+  test("marks their account, so that any of their devices can say why", async () => {
+    await remove(company.field);
+
+    const user = await usersIn(backend.db).doc(company.field.id).get();
+    expect(user.data().wasRemoved).toBe(true);
+  });
+
   test("cannot reach someone in another company", async () => {
     const other = await makeCompany(backend);
 
