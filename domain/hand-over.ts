@@ -50,6 +50,14 @@ export function whyLeftOut({ alreadyThere, retired }: Lineup): string {
   return [...sayOf(alreadyThere, "already there"), ...sayOf(retired, "retired")].join(" ");
 }
 
+/** A transfer ends a repair, which is easy to miss in a load of many tools. */
+export function repairWarningOf({ going }: Lineup): string | null {
+  const inRepair = going.filter((tool) => tool.status === "in_service");
+  const [fact] = sayOf(inRepair, "out for repair");
+  if (!fact) return null;
+  return `${fact} A transfer puts ${inRepair.length === 1 ? "it" : "them"} back to work.`;
+}
+
 /** The id follows from the form's, so saving the form again makes the same transfer. */
 export function transferOf(
   toolId: string,

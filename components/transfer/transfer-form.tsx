@@ -10,7 +10,12 @@ import { FormTextField } from "@/components/ui/form-text-field";
 import { InlineError } from "@/components/ui/inline-error";
 import { Screen } from "@/components/ui/screen";
 import { useToast } from "@/components/ui/toast";
-import { type HandOverValues, MAX_GROUP_PHOTOS, whyLeftOut } from "@/domain/hand-over";
+import {
+  type HandOverValues,
+  MAX_GROUP_PHOTOS,
+  repairWarningOf,
+  whyLeftOut,
+} from "@/domain/hand-over";
 import type { Holder } from "@/domain/holder";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import { needsApproval } from "@/domain/permissions";
@@ -55,6 +60,7 @@ export function TransferForm({ tools: picked, refused, onDone }: TransferFormPro
 
   const onlyTool = tools.length === 1 ? tools[0] : undefined;
   const leftOut = tools.length - lineup.going.length;
+  const repairWarning = repairWarningOf(lineup);
   const what = lineup.going.length > 1 ? formatCount(lineup.going.length, "transfer") : "transfer";
 
   function finish(count: number): void {
@@ -101,6 +107,7 @@ export function TransferForm({ tools: picked, refused, onDone }: TransferFormPro
       ) : (
         <SeveralToolsCard tools={lineup.going} form={form} draft={draft} />
       )}
+      {repairWarning && <Banner tone="amber" icon="build" text={repairWarning} />}
       {isRequest && (
         <Banner
           tone="amber"

@@ -2,6 +2,7 @@ import {
   handOverSchema,
   lineUp,
   MAX_GROUP_PHOTOS,
+  repairWarningOf,
   transferOf,
   whyLeftOut,
 } from "@/domain/hand-over";
@@ -75,5 +76,25 @@ describe("the place", () => {
 
   test("never comes from a fix that may be a kilometre off", () => {
     expect(placeOf(aFix({ accuracy: 1000 }), at("09:00"))).toEqual(NO_PLACE);
+  });
+});
+
+describe("the warning that a transfer ends a repair", () => {
+  const inRepair = (name) => aTool({ name, status: "in_service", inServiceSince: 1 });
+
+  test("names the one tool of a load that is out for repair", () => {
+    expect(repairWarningOf(lineUp([aTool(), inRepair("Grinder")], CLINIC))).toBe(
+      "Grinder is out for repair. A transfer puts it back to work.",
+    );
+  });
+
+  test("counts several", () => {
+    expect(repairWarningOf(lineUp([inRepair("Saw"), inRepair("Grinder")], CLINIC))).toBe(
+      "2 tools are out for repair. A transfer puts them back to work.",
+    );
+  });
+
+  test("is not given for tools that work", () => {
+    expect(repairWarningOf(lineUp([aTool()], CLINIC))).toBeNull();
   });
 });
