@@ -52,7 +52,7 @@ export function ActivityScreen({
     />
   );
   return (
-    <Screen hero body="list" width="detail">
+    <Screen hero body="list" width="grid">
       <FeedList
         {...list}
         header={

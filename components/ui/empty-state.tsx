@@ -11,7 +11,7 @@ interface EmptyStateProps {
   illustration: IllustrationName;
   title: string;
   text?: string;
-  /** For a part of a screen, such as one tab. */
+  /** Smaller on a phone, for a part of a screen such as one tab. */
   compact?: boolean;
   /** Buttons for what to do next. */
   children?: ReactNode;
@@ -24,8 +24,8 @@ export function EmptyState({
   compact = false,
   children,
 }: EmptyStateProps): ReactElement {
-  const { isCompact } = useLayout();
-  const isSmall = compact || isCompact;
+  const { isCompact, isTablet } = useLayout();
+  const isSmall = isCompact || (compact && !isTablet);
   return (
     <View style={[styles.empty, { paddingVertical: isSmall ? spacing.md : spacing.xxxl }]}>
       <Illustration name={illustration} width={isSmall ? 120 : 180} />

@@ -62,6 +62,7 @@ export const scenes: Scene[] = [
     as: marco,
     path: "/delete-account",
     steps: inOrder(
+      see("You still hold"),
       loseSignal,
       see("No signal"),
       press("Delete my account"),
