@@ -73,8 +73,8 @@ export function StartScreen(): ReactElement {
         <Banner
           tone="grey"
           icon="person-off"
-          title="You are no longer in that company"
-          text="An admin took you off its crew. If that was a mistake, ask them to invite you back."
+          title="You were taken off the crew"
+          text="If that was a mistake, ask the office to invite you back."
         />
       )}
       <LeftoverBanner />

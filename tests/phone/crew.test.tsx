@@ -85,7 +85,7 @@ test("a member who is removed while using the app is told", async () => {
 
   await backend.call(company.admin, "removeMember", { memberId: company.field.id });
 
-  expect(await screen.findByText("You are no longer in that company")).toBeOnTheScreen();
+  expect(await screen.findByText("You were taken off the crew")).toBeOnTheScreen();
 });
 
 test("an admin invites a contact, choosing among their addresses", async () => {
