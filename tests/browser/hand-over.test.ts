@@ -49,3 +49,21 @@ test("a tool added and handed over in one browser shows in another, with photos 
       .toMatchObject({ format: "jpeg", width: 1600, height: 1200 });
   }
 });
+
+test("a tool with no photo shows the one from its first hand-over on a page that is open", async ({
+  openAppAs,
+}) => {
+  const company = await makeCompany(backend);
+  await company.addProject({ name: "Harbor Clinic" });
+  const path = `/tools/${(await company.addTool({ photoKeys: [] })).id}`;
+  const office = await openAppAs(company.admin, { path });
+  await office.getByText("No photo yet").waitFor();
+  const field = await openAppAs(company.field, { path });
+
+  await field.getByRole("button", { name: "Transfer", exact: true }).click();
+  await field.getByRole("radio", { name: "Harbor Clinic" }).click();
+  await takePhoto(field);
+  await field.getByRole("button", { name: "Save transfer" }).click();
+
+  await expect(office.getByRole("button", { name: "Tool photo 1" })).toBeVisible();
+});
