@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 
 import { type Problem, problemOf } from "@/domain/app-error";
-import { logUnexpected } from "@/sync/worker";
+import { logUnexpected } from "@/sync/log";
 
 export interface Action<Args extends unknown[]> {
   /** Never rejects. A tap while it is running is ignored. */

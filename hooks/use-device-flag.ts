@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
 import { type DeviceFlag, raiseFlag, readFlag } from "@/sync/device-flags";
-import { logUnexpected } from "@/sync/worker";
+import { logUnexpected } from "@/sync/log";
 
 import { useWorkspace } from "./use-workspace";
 

@@ -4,7 +4,7 @@ import type { FieldValues, UseFormReturn } from "react-hook-form";
 
 import { formRouteSchema, type PhotoSlot } from "@/domain/form-draft";
 import { DraftKeeper } from "@/sync/draft-keeper";
-import { logUnexpected } from "@/sync/worker";
+import { logUnexpected } from "@/sync/log";
 
 import { type KeptPhotos, useKeepPhotos } from "./use-keep-photos";
 import { useWorkspace } from "./use-workspace";

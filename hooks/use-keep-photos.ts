@@ -3,7 +3,7 @@ import { resizePhoto } from "@/device/resize-photo";
 import { type Problem, problemOf } from "@/domain/app-error";
 import { PHOTO_LONGEST_SIDE, THUMBNAIL_LONGEST_SIDE } from "@/domain/limits";
 import type { OwnPhotos } from "@/sync/outbox/own-photos";
-import { logUnexpected } from "@/sync/worker";
+import { logUnexpected } from "@/sync/log";
 
 import { useServices } from "./use-services";
 import { useWorkspace } from "./use-workspace";

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
 import { forgetInvite, keepInvite, readKeptInvite } from "@/sync/kept-invite";
-import { logUnexpected } from "@/sync/worker";
+import { logUnexpected } from "@/sync/log";
 
 import { useLeaveScreen } from "./use-leave-screen";
 import { useSession, useUser } from "./use-session";

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 
 import type { QueueItem } from "@/domain/queue-item";
 import { findLeftoverWork, type Outbox } from "@/sync/outbox/outbox";
-import { logUnexpected } from "@/sync/worker";
+import { logUnexpected } from "@/sync/log";
 
 import { useSession, useUser } from "./use-session";
 

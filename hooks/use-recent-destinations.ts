@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 import type { Holder } from "@/domain/holder";
 import { readRecentDestinations } from "@/sync/recent-destinations";
-import { logUnexpected } from "@/sync/worker";
+import { logUnexpected } from "@/sync/log";
 
 import { useWorkspace } from "./use-workspace";
 

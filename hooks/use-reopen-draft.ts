@@ -7,7 +7,7 @@ import { collectPendingPhotos } from "@/device/photo-picker";
 import { type Problem, problemOf } from "@/domain/app-error";
 import { type PhotoSlot, type StoredDraft, withNewPhotos } from "@/domain/form-draft";
 import { unfinishedDrafts } from "@/sync/form-drafts";
-import { logUnexpected } from "@/sync/worker";
+import { logUnexpected } from "@/sync/log";
 
 import { useKeepPhotos } from "./use-keep-photos";
 import { useServices } from "./use-services";

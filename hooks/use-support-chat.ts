@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 
 import { type ChatLine, chatLinesOf, type Side } from "@/domain/support";
 import { SupportChat } from "@/sync/support-chat";
-import { logUnexpected } from "@/sync/worker";
+import { logUnexpected } from "@/sync/log";
 
 import { useMarkRead } from "./use-mark-read";
 import { useSession } from "./use-session";

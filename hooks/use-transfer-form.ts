@@ -20,7 +20,7 @@ import type { Tool } from "@/domain/tool";
 import { correctRecord } from "@/sync/corrections";
 import { saveRecords } from "@/sync/field-work";
 import { rememberDestination } from "@/sync/recent-destinations";
-import { logUnexpected } from "@/sync/worker";
+import { logUnexpected } from "@/sync/log";
 
 import { type Action, useAction } from "./use-action";
 import { useDirectory } from "./use-company-view";

@@ -2,7 +2,8 @@ import { reachServer, reconnectNow, watchConnection } from "@/services/connectio
 import { stopAll } from "@/services/listen";
 import type { Connection } from "@/stores/link-store";
 
-import { createWorker, logUnexpected, type Worker } from "./worker";
+import { logUnexpected } from "./log";
+import { createWorker, type Worker } from "./worker";
 import type { Workspace } from "./workspace";
 
 /** A break shorter than this, such as a change of connection, is not worth telling the user. */

@@ -8,7 +8,8 @@ import { startDrain } from "./drain/drain";
 import { createIntake } from "./mirror/intake";
 import { keepThumbnails } from "./mirror/thumbnail-keeper";
 import { startToolFeed } from "./mirror/tool-feed";
-import { logUnexpected, type Worker } from "./worker";
+import { logUnexpected } from "./log";
+import type { Worker } from "./worker";
 import type { Workspace } from "./workspace";
 
 /** Everything in a workspace that uses the network. Waking it says that signal may be back. */

@@ -8,7 +8,7 @@ import { fileFormat } from "./file-format";
 import { removeMirrorsExcept, userFolder } from "./folders";
 import { createTurns } from "./in-turn";
 import type { SyncServices } from "./sync-services";
-import { logUnexpected } from "./worker";
+import { logUnexpected } from "./log";
 import { Workspace } from "./workspace";
 
 const LAST_USER_PATH = "last-user.json";

@@ -8,7 +8,7 @@ import { sendMessage, watchLatestMessages } from "@/services/support.service";
 import { fileFormat } from "./file-format";
 import { supportFolder } from "./folders";
 import type { SyncServices } from "./sync-services";
-import { logUnexpected } from "./worker";
+import { logUnexpected } from "./log";
 
 const messageFile = fileFormat(1, supportMessageSchema);
 const draftFile = fileFormat(1, z.string());

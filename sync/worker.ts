@@ -1,4 +1,6 @@
-import { AppError, type Problem, problemOf } from "@/domain/app-error";
+import { type Problem, problemOf } from "@/domain/app-error";
+
+import { logUnexpected } from "./log";
 
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
@@ -17,11 +19,6 @@ export function retryDelayMs(failures: number): number {
 
 export function pause(ms: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, ms));
-}
-
-/** An AppError is an everyday event in the field. Anything else is worth a line in the log. */
-export function logUnexpected(error: unknown): void {
-  if (!(error instanceof AppError)) console.warn(error);
 }
 
 /** Takes steps, one at a time, until there is nothing to do. After a fault it waits, and never gives up. */

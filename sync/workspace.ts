@@ -12,7 +12,8 @@ import { MirrorFiles } from "./mirror/mirror-files";
 import { Thumbnails } from "./mirror/thumbnails";
 import { Outbox } from "./outbox/outbox";
 import type { SyncServices } from "./sync-services";
-import { logUnexpected, type Worker } from "./worker";
+import { logUnexpected } from "./log";
+import type { Worker } from "./worker";
 
 /** A link that hangs reports nothing, so this much silence counts as no signal. */
 const SILENCE_MS = 8000;

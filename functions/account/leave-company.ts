@@ -6,8 +6,7 @@ import type { Owner } from "@/domain/photo-keys";
 import { companyData, usersIn } from "@/functions/collections";
 import { requireAnotherAdmin } from "@/functions/company/members";
 import { invitesOf } from "@/functions/invites/invites";
-import { readActiveMembers } from "@/functions/shared/seats";
-import { readCompany } from "@/functions/shared/tool-limit";
+import { readActiveMembers, readCompany } from "@/functions/shared/company";
 
 import { closedCompanies } from "./erasure";
 

@@ -6,7 +6,7 @@ import type { Member } from "@/domain/member";
 import { isAdmin } from "@/domain/permissions";
 import type { Handler } from "@/functions/api/handler";
 import { type CompanyData, companyData, usersIn } from "@/functions/collections";
-import { readActiveMembers } from "@/functions/shared/seats";
+import { readActiveMembers } from "@/functions/shared/company";
 
 /** Another admin may have demoted or removed the caller since the call was let in. */
 async function readCrewAsAdmin(

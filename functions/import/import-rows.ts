@@ -16,7 +16,8 @@ import type { Handler } from "@/functions/api/handler";
 import { type CompanyData, companyData, typed } from "@/functions/collections";
 import { doneBy, logActivity } from "@/functions/shared/activity";
 import { claimCodes, findTakenCodes } from "@/functions/shared/code-claims";
-import { changeToolCount, readCompany, requireRoomFor } from "@/functions/shared/tool-limit";
+import { readCompany } from "@/functions/shared/company";
+import { changeToolCount, requireRoomFor } from "@/functions/shared/tool-limit";
 import { readTool, saveTool } from "@/functions/shared/tools";
 
 import { findPlaces } from "./places";

@@ -10,7 +10,7 @@ import {
   findOrMakeProject,
   type FoundOrMade,
 } from "@/functions/shared/find-or-make";
-import { readActiveMembers } from "@/functions/shared/seats";
+import { readActiveMembers } from "@/functions/shared/company";
 
 export interface Places {
   of(tool: ImportedTool): Pick<Placement, "categoryId" | "holder">;

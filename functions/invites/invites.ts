@@ -5,7 +5,7 @@ import { type Invite, inviteSchema, type InviteState, inviteStateOf } from "@/do
 import type { User } from "@/domain/user";
 import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData, typed } from "@/functions/collections";
-import { readCompany } from "@/functions/shared/tool-limit";
+import { readCompany } from "@/functions/shared/company";
 
 const REFUSALS: Record<Exclude<InviteState, "open">, [ProblemCode, string]> = {
   expired: ["expired", "This invite has expired. Ask the office to send it again."],

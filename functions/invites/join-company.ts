@@ -4,7 +4,8 @@ import { hasFreeSeat } from "@/domain/subscription";
 import type { Handler } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
 import { companyData, usersIn } from "@/functions/collections";
-import { readActiveMembers, subscriptionOf } from "@/functions/shared/seats";
+import { readActiveMembers } from "@/functions/shared/company";
+import { subscriptionOf } from "@/functions/shared/seats";
 import { readUser } from "@/functions/sign-in/accounts";
 
 import { hasJoinedBy, invitesOf, readInvite, requireUsableBy } from "./invites";

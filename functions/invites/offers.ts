@@ -9,7 +9,7 @@ import {
 } from "@/domain/invite";
 import type { Handler } from "@/functions/api/handler";
 import { companyData } from "@/functions/collections";
-import { readCompany } from "@/functions/shared/tool-limit";
+import { readCompany } from "@/functions/shared/company";
 import { readUser } from "@/functions/sign-in/accounts";
 
 import { hasJoinedBy, invitesSentTo, readInvite, requireOpen, requireUsableBy } from "./invites";

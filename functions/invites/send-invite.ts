@@ -8,7 +8,7 @@ import { INVITE_LIFETIME_MS } from "@/domain/limits";
 import type { Handler, MemberCaller } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
 import { companyData } from "@/functions/collections";
-import { readCompany } from "@/functions/shared/tool-limit";
+import { readCompany } from "@/functions/shared/company";
 
 import { countInviteMail } from "./daily-limit";
 import { inviteMail } from "./invite-mail";

@@ -7,7 +7,7 @@ import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData, usersIn } from "@/functions/collections";
 import { receiptOf } from "@/functions/plan/receipts";
 import { putOnPro, returnToFree } from "@/functions/plan/subscriptions";
-import { readCompany } from "@/functions/shared/tool-limit";
+import { readCompany } from "@/functions/shared/company";
 import { addressDocument, readUser } from "@/functions/sign-in/accounts";
 
 import type { Order } from "./parse-order";

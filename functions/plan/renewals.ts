@@ -3,7 +3,8 @@ import { isDeepStrictEqual } from "node:util";
 import { seatsCover } from "@/domain/subscription";
 import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData } from "@/functions/collections";
-import { readActiveMembers, subscriptionOf } from "@/functions/shared/seats";
+import { readActiveMembers } from "@/functions/shared/company";
+import { subscriptionOf } from "@/functions/shared/seats";
 
 import { receiptOf } from "./receipts";
 import { type ProTerms, putOnPro, returnToFree } from "./subscriptions";

@@ -4,7 +4,8 @@ import { AppError } from "@/domain/app-error";
 import { FREE_TOOL_LIMIT } from "@/domain/limits";
 import { seatsFieldFor, type Subscription } from "@/domain/subscription";
 import type { CompanyData } from "@/functions/collections";
-import { readActiveMembers, subscriptionOf } from "@/functions/shared/seats";
+import { readActiveMembers } from "@/functions/shared/company";
+import { subscriptionOf } from "@/functions/shared/seats";
 
 import { receiptOf } from "./receipts";
 

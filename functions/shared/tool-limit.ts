@@ -1,4 +1,4 @@
-import { FieldValue, type Transaction } from "firebase-admin/firestore";
+import { FieldValue } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
 import { type Company, hasRoomFor } from "@/domain/company";
@@ -7,12 +7,6 @@ import { formatCount } from "@/domain/wording";
 import type { CompanyData } from "@/functions/collections";
 
 import type { Writer } from "./writer";
-
-export async function readCompany(transaction: Transaction, data: CompanyData): Promise<Company> {
-  const company = (await transaction.get(data.company)).data();
-  if (!company) throw new AppError("not-a-member", "This company has been deleted.");
-  return company;
-}
 
 export function requireRoomFor(newTools: number, company: Company): void {
   if (hasRoomFor(newTools, company)) return;

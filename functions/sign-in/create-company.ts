@@ -6,7 +6,7 @@ import { FREE_TOOL_LIMIT } from "@/domain/limits";
 import { isAdmin } from "@/domain/permissions";
 import type { Handler } from "@/functions/api/handler";
 import { type CompanyData, companyData, usersIn } from "@/functions/collections";
-import { readCompany } from "@/functions/shared/tool-limit";
+import { readCompany } from "@/functions/shared/company";
 
 import { readUser } from "./accounts";
 

@@ -7,7 +7,8 @@ import { companyData } from "@/functions/collections";
 import { requireOwnPhotos } from "@/functions/photos/sign-urls";
 import { doneBy, logActivity } from "@/functions/shared/activity";
 import { claimCodes, requireFreeCodes } from "@/functions/shared/code-claims";
-import { changeToolCount, readCompany, requireRoomFor } from "@/functions/shared/tool-limit";
+import { readCompany } from "@/functions/shared/company";
+import { changeToolCount, requireRoomFor } from "@/functions/shared/tool-limit";
 import { saveTool } from "@/functions/shared/tools";
 
 import { resolveCategory, resolveHolder } from "./choices";

@@ -2,7 +2,8 @@ import { withStatus } from "@/domain/tool";
 import type { Handler } from "@/functions/api/handler";
 import { companyData } from "@/functions/collections";
 import { doneBy, logActivity } from "@/functions/shared/activity";
-import { changeToolCount, readCompany, requireRoomFor } from "@/functions/shared/tool-limit";
+import { readCompany } from "@/functions/shared/company";
+import { changeToolCount, requireRoomFor } from "@/functions/shared/tool-limit";
 import { readTool, revisionIdOf, saveTool } from "@/functions/shared/tools";
 
 export const retireTool: Handler<"retireTool"> = (backend, caller, { toolId, reason }) => {

@@ -2,7 +2,8 @@ import { thumbnailsOf } from "@/domain/queue-item";
 import { settledItems } from "@/domain/queue-rules";
 import { stopAll } from "@/services/listen";
 import { rest } from "@/sync/pace";
-import { createWorker, logUnexpected, type Step, type Worker } from "@/sync/worker";
+import { logUnexpected } from "@/sync/log";
+import { createWorker, type Step, type Worker } from "@/sync/worker";
 import type { Workspace } from "@/sync/workspace";
 
 import { PhotoLane } from "./photo-lane";

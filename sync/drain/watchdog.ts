@@ -4,7 +4,7 @@ import { isInMirror } from "@/domain/queue-rules";
 import { callOperation } from "@/services/api.service";
 import { reconnectNow } from "@/services/connection.service";
 import { type Stop, stopAll } from "@/services/listen";
-import { logUnexpected } from "@/sync/worker";
+import { logUnexpected } from "@/sync/log";
 import type { Workspace } from "@/sync/workspace";
 
 const FIRST_WAIT_MS = 10_000;

@@ -15,7 +15,7 @@ import { fileFormat } from "@/sync/file-format";
 import { mirrorFolder } from "@/sync/folders";
 import { createTurns } from "@/sync/in-turn";
 import type { SyncServices } from "@/sync/sync-services";
-import { logUnexpected } from "@/sync/worker";
+import { logUnexpected } from "@/sync/log";
 
 const KEPT_HISTORIES = 100;
 

@@ -11,7 +11,8 @@ import type { MirrorState, MirrorStore } from "@/stores/mirror-store";
 import { fileFormat } from "@/sync/file-format";
 import { createTurns } from "@/sync/in-turn";
 import type { SyncServices } from "@/sync/sync-services";
-import { logUnexpected, pause } from "@/sync/worker";
+import { logUnexpected } from "@/sync/log";
+import { pause } from "@/sync/worker";
 
 const SAVE_DELAY_MS = 500;
 const TOOLS_A_PART = 1000;

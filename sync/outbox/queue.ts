@@ -1,7 +1,7 @@
 import { inQueueOrder, type QueueItem } from "@/domain/queue-item";
 import type { QueueStore } from "@/stores/queue-store";
 import { createTurns } from "@/sync/in-turn";
-import { logUnexpected } from "@/sync/worker";
+import { logUnexpected } from "@/sync/log";
 
 import type { QueueFiles } from "./queue-files";
 
