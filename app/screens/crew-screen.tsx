@@ -28,6 +28,7 @@ export function CrewScreen(): ReactElement {
   const crew = inCrewOrder(activeOf(members.values()), me.id);
   const adminCount = crew.filter(isAdmin).length;
   const isAlone = crew.length === 1;
+  const toolCount = countHeldBy(crew, holdings);
 
   return (
     <Screen
@@ -56,7 +57,7 @@ export function CrewScreen(): ReactElement {
               counts={[
                 { label: isAlone ? "Person" : "People", value: crew.length },
                 { label: adminCount === 1 ? "Admin" : "Admins", value: adminCount },
-                { label: "Tools held", value: countHeldBy(crew, holdings) },
+                { label: toolCount === 1 ? "Tool held" : "Tools held", value: toolCount },
               ]}
             />
             <SyncBanner />

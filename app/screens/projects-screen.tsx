@@ -35,6 +35,7 @@ export function ProjectsScreen(): ReactElement {
 
   const byName = [...projects.values()].sort((a, b) => a.name.localeCompare(b.name));
   const active = byName.filter(({ status }) => status === "active");
+  const toolCount = countHeldBy(active, holdings);
   const archived = byName.filter(({ status }) => status === "archived");
   const listed = tab === "archived" && archived.length > 0 ? archived : active;
   const strandedCount = countHeldBy(archived, holdings);
@@ -65,7 +66,7 @@ export function ProjectsScreen(): ReactElement {
               counts={[
                 { label: "Active", value: active.length },
                 { label: "Archived", value: archived.length },
-                { label: "Tools on site", value: countHeldBy(active, holdings) },
+                { label: toolCount === 1 ? "Tool on site" : "Tools on site", value: toolCount },
               ]}
             />
             <SyncBanner />

@@ -32,8 +32,11 @@ export function CategoryField({ control }: { control: ToolControl }): ReactEleme
         value={choice.type === "new" ? NEW : existingId}
         options={[
           { value: NEW, label: "New category", icon: "add" },
-          ...categoryOptions(categories.values()),
-          { value: NONE, label: "No category" },
+          ...categoryOptions(categories.values()).map((option) => ({
+            ...option,
+            icon: "sell" as const,
+          })),
+          { value: NONE, label: "No category", icon: "label-off" },
         ]}
         onChange={(option) => field.onChange(choiceOf(option))}
       />

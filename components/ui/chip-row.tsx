@@ -28,5 +28,5 @@ export function ChipRow({ children }: { children: ReactNode }): ReactElement {
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
   chips: { flexDirection: "row", alignItems: "center", columnGap: spacing.sm },
-  wrapped: { flexWrap: "wrap", flexShrink: 1 },
+  wrapped: { flexWrap: "wrap", flexShrink: 1, columnGap: 6 },
 });

@@ -34,14 +34,7 @@ export function Chip({
       style={styles.target}
       {...props}
     >
-      <View
-        style={[
-          styles.chip,
-          dropdown && styles.dropdown,
-          selected && styles.selected,
-          props.disabled && styles.disabled,
-        ]}
-      >
+      <View style={[styles.chip, selected && styles.selected, props.disabled && styles.disabled]}>
         {icon && <Icon name={icon} size={18} color={ink} />}
         <Text variant="control" color={ink} numberOfLines={1} style={styles.label}>
           {label}
@@ -71,7 +64,6 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     backgroundColor: colors.card,
   },
-  dropdown: { paddingRight: spacing.sm },
   selected: { borderColor: colors.brand, backgroundColor: colors.brand },
   disabled: { opacity: 0.5 },
   label: { flexShrink: 1, paddingHorizontal: spacing.xxs },
