@@ -133,7 +133,8 @@ const styles = StyleSheet.create({
   placeholder: { color: colors.textMuted },
   title: { padding: spacing.md, paddingBottom: spacing.xs },
   list: {
-    maxHeight: 420,
+    // Ends part-way through a row, which shows that a long list scrolls.
+    maxHeight: 390,
     padding: spacing.sm,
     borderWidth: 0,
     borderRadius: radius.sheet,
