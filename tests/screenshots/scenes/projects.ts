@@ -40,6 +40,6 @@ export const scenes: Scene[] = [
     name: "form offline",
     as: dana,
     path: "/project-form",
-    steps: inOrder(loseSignal, saveAs("Elm Court"), see("No signal")),
+    steps: inOrder(loseSignal, saveAs("Elm Court"), see("This needs a connection")),
   },
 ];
