@@ -20,7 +20,7 @@ import { readCompany } from "@/functions/shared/company";
 import { changeToolCount, requireRoomFor } from "@/functions/shared/tool-limit";
 import { readTool, saveTool } from "@/functions/shared/tools";
 
-import { findPlaces } from "./places";
+import { makePlaces, readKnownPlaces } from "./places";
 
 const NOT_STARTED = { lastRow: 0, toolCount: 0, skipped: [] };
 
@@ -56,13 +56,14 @@ export const importRows: Handler<"importRows"> = (backend, caller, input) => {
         `An import takes at most ${formatCount(MAX_IMPORT_ROWS, "row")}.`,
       );
     }
-    const { tools, errors } = withoutRepeatedCodes(
-      rows,
-      await toolsWithCodesOf(transaction, data, rows),
-    );
-    const places = await findPlaces(transaction, data, tools, caller.userId);
+    const [rivals, known, company] = await Promise.all([
+      toolsWithCodesOf(transaction, data, rows),
+      readKnownPlaces(transaction, data, rows),
+      readCompany(transaction, data),
+    ]);
+    const { tools, errors } = withoutRepeatedCodes(rows, rivals);
     const placesNeeded = placesNeededFor(tools);
-    requireRoomFor(placesNeeded + input.placesNeededLater, await readCompany(transaction, data));
+    requireRoomFor(placesNeeded + input.placesNeededLater, company);
 
     const run: ImportRun = {
       fileHash,
@@ -78,10 +79,10 @@ export const importRows: Handler<"importRows"> = (backend, caller, input) => {
     transaction.set(importRunOf(data, fileHash), run);
     if (tools.length === 0) return run;
 
-    places.save();
+    const placeOf = makePlaces(transaction, data, { tools, known, createdBy: caller.userId });
     for (const imported of tools) {
       const id = `${runIdOf(run)}-${imported.row}`;
-      const placement = { id, owner: caller, photoKeys: [], at, ...places.of(imported) };
+      const placement = { id, owner: caller, photoKeys: [], at, ...placeOf(imported) };
       claimCodes(
         transaction,
         data,

@@ -5,57 +5,75 @@ import type { ImportedTool } from "@/domain/import/imported-tool";
 import { newNames } from "@/domain/import/preview";
 import type { Placement } from "@/domain/new-tool";
 import type { CompanyData } from "@/functions/collections";
-import {
-  findOrMakeCategory,
-  findOrMakeProject,
-  type FoundOrMade,
-} from "@/functions/shared/find-or-make";
 import { readActiveMembers } from "@/functions/shared/company";
+import { type FoundOrMade, newCategory, newProject } from "@/functions/shared/find-or-make";
 
-export interface Places {
-  of(tool: ImportedTool): Pick<Placement, "categoryId" | "holder">;
-  /** Writes the categories and projects that are new. */
-  save(): void;
+interface Named {
+  id: string;
+  nameLower: string;
 }
 
-type ByLowerName = Map<string | undefined, FoundOrMade>;
-
-async function findEach(
-  names: (string | null)[],
-  find: (name: string) => Promise<FoundOrMade>,
-): Promise<ByLowerName> {
-  const entries = newNames(names).map(
-    async (name) => [name.toLowerCase(), await find(name)] as const,
-  );
-  return new Map(await Promise.all(entries));
+interface KnownPlaces {
+  categories: Named[];
+  projects: Named[];
+  memberIds: (string | null)[];
 }
 
-/** Finds or makes the categories and holders that the rows name. */
-export async function findPlaces(
+/** Reads each kind whole, in one query, since a list can name dozens. */
+export async function readKnownPlaces(
   transaction: Transaction,
   data: CompanyData,
-  tools: readonly ImportedTool[],
-  createdBy: string,
-): Promise<Places> {
+  rows: readonly ImportedTool[],
+): Promise<KnownPlaces> {
   const [categories, projects, members] = await Promise.all([
-    findEach(
-      tools.map(({ category }) => category),
-      (name) => findOrMakeCategory(transaction, data, name),
-    ),
-    findEach(
-      tools.map(({ project }) => project),
-      (name) => findOrMakeProject(transaction, data, name, createdBy),
-    ),
-    readActiveMembers(transaction, data),
+    transaction.get(data.categories),
+    transaction.get(data.projects.where("status", "==", "active")),
+    rows.some(({ memberId }) => memberId) ? readActiveMembers(transaction, data) : [],
   ]);
-
   return {
-    of: ({ category, project, memberId }) => ({
-      categoryId: categories.get(category?.toLowerCase())?.id ?? null,
-      holder: members.some(({ id }) => id === memberId)
-        ? toHolder("member", memberId)
-        : toHolder("project", projects.get(project?.toLowerCase())?.id ?? null),
-    }),
-    save: () => [...categories.values(), ...projects.values()].forEach((place) => place.save()),
+    categories: categories.docs.map((document) => document.data()),
+    projects: projects.docs.map((document) => document.data()),
+    memberIds: members.map(({ id }) => id),
   };
+}
+
+function idsByLowerName(
+  names: (string | null)[],
+  known: readonly Named[],
+  make: (name: string) => FoundOrMade,
+): Map<string | undefined, string> {
+  const ids = new Map<string | undefined, string>(
+    known.map(({ nameLower, id }) => [nameLower, id]),
+  );
+  for (const name of newNames(names, known)) {
+    const made = make(name);
+    made.save();
+    ids.set(name.toLowerCase(), made.id);
+  }
+  return ids;
+}
+
+/** Writes the categories and projects that are new, and gives back where each tool goes. */
+export function makePlaces(
+  transaction: Transaction,
+  data: CompanyData,
+  { tools, known, createdBy }: { tools: ImportedTool[]; known: KnownPlaces; createdBy: string },
+): (tool: ImportedTool) => Pick<Placement, "categoryId" | "holder"> {
+  const categories = idsByLowerName(
+    tools.map(({ category }) => category),
+    known.categories,
+    (name) => newCategory(transaction, data, name),
+  );
+  const projects = idsByLowerName(
+    tools.map(({ project }) => project),
+    known.projects,
+    (name) => newProject(transaction, data, name, createdBy),
+  );
+
+  return ({ category, project, memberId }) => ({
+    categoryId: categories.get(category?.toLowerCase()) ?? null,
+    holder: known.memberIds.includes(memberId)
+      ? toHolder("member", memberId)
+      : toHolder("project", projects.get(project?.toLowerCase()) ?? null),
+  });
 }

@@ -21,8 +21,15 @@ export async function findOrMakeCategory(
   const nameLower = name.toLowerCase();
   const sameName = data.categories.where("nameLower", "==", nameLower);
   const [existing] = (await transaction.get(sameName.limit(1))).docs;
-  if (existing) return found(existing.id);
+  return existing ? found(existing.id) : newCategory(transaction, data, name);
+}
 
+export function newCategory(
+  transaction: Transaction,
+  data: CompanyData,
+  name: string,
+): FoundOrMade {
+  const nameLower = name.toLowerCase();
   const document = data.categories.doc();
   const category = { id: document.id, companyId: data.company.id, name, nameLower };
   return { id: document.id, isNew: true, save: () => transaction.set(document, category) };
@@ -39,8 +46,16 @@ export async function findOrMakeProject(
   const sameName = data.projects.where("nameLower", "==", nameLower);
   const [existing] = (await transaction.get(sameName.where("status", "==", "active").limit(1)))
     .docs;
-  if (existing) return found(existing.id);
+  return existing ? found(existing.id) : newProject(transaction, data, name, createdBy);
+}
 
+export function newProject(
+  transaction: Transaction,
+  data: CompanyData,
+  name: string,
+  createdBy: string,
+): FoundOrMade {
+  const nameLower = name.toLowerCase();
   const document = data.projects.doc();
   const project = {
     id: document.id,
