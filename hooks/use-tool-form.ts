@@ -39,6 +39,8 @@ export function useToolForm(defaultValues: ToolFormValues, existingId?: string):
   const toolId = existingId ?? draft.id;
 
   function ownerOf(code: ToolCode): Tool | undefined {
+    // The first look-up after start-up may have to build the index, and an empty form needs none.
+    if (code.code === "") return undefined;
     return lookUp(code.code).matches.find(
       (tool) => tool.id !== toolId && codesOf(tool).map(claimOf).includes(claimOf(code)),
     );
