@@ -1,10 +1,11 @@
-import type { DocumentReference, Transaction } from "firebase-admin/firestore";
+import type { DocumentData, DocumentReference, Transaction } from "firebase-admin/firestore";
 
 import { type Company, companySchema } from "@/domain/company";
 import { destinationOf } from "@/domain/custody";
 import { type Member, memberSchema } from "@/domain/member";
 import { trueTimeOf } from "@/domain/ordering";
 import {
+  type ArrivedRecord,
   arrivedRecordSchema,
   type OrderedRecord,
   RECORD_COLLECTIONS,
@@ -29,28 +30,36 @@ export interface RecordAddress {
 }
 
 interface Facts {
+  /** False if the record has its verdict by now, or has been deleted. */
+  isUnjudged: boolean;
   tool: Tool | undefined;
   author: Member | undefined;
   company: Company | undefined;
   hasDestination: boolean;
 }
 
+function recordDocument(data: CompanyData, { kind, id }: RecordAddress): DocumentReference {
+  return data.company.collection(RECORD_COLLECTIONS[kind]).doc(id);
+}
+
 /** In one request, because the office is waiting to see the tool move. */
 async function readFacts(
   transaction: Transaction,
   data: CompanyData,
-  record: OrderedRecord,
+  record: ArrivedRecord,
 ): Promise<Facts> {
   const documents: (DocumentReference | null)[] = [
+    recordDocument(data, record),
     data.tools.doc(record.toolId),
     data.members.doc(record.byMemberId),
     data.company,
     record.kind === "transfer" ? holderDocument(data, destinationOf(record)) : null,
   ];
-  const [tool, author, company, destination] = await transaction.getAll(
+  const [stored, tool, author, company, destination] = await transaction.getAll(
     ...documents.flatMap((document) => document?.withConverter(null) ?? []),
   );
   return {
+    isUnjudged: stored?.get("createdAt")?.toMillis() === record.createdAt && !stored?.get("state"),
     tool: toolSchema.optional().parse(tool?.data()),
     author: memberSchema.optional().parse(author?.data()),
     company: companySchema.optional().parse(company?.data()),
@@ -58,43 +67,40 @@ async function readFacts(
   };
 }
 
-async function judge(
-  transaction: Transaction,
-  data: CompanyData,
-  record: OrderedRecord,
-): Promise<{ verdict: Verdict; before: Tool | undefined }> {
-  const { tool, author, company, hasDestination } = await readFacts(transaction, data, record);
-
-  function decide(): Verdict {
-    if (!author || !company) return { state: "refused", reason: "You are not in this company." };
-    if (!tool) return { state: "refused", reason: UNKNOWN_TOOL };
-    if (!hasDestination) return { state: "refused", reason: UNKNOWN_HOLDER };
-    return judgeRecord(record, { tool, author, company });
-  }
-  return { verdict: decide(), before: tool };
+function judge(record: OrderedRecord, { tool, author, company, hasDestination }: Facts): Verdict {
+  if (!author || !company) return { state: "refused", reason: "You are not in this company." };
+  if (!tool) return { state: "refused", reason: UNKNOWN_TOOL };
+  if (!hasDestination) return { state: "refused", reason: UNKNOWN_HOLDER };
+  return judgeRecord(record, { tool, author, company });
 }
 
 /**
- * Gives a record its verdict, and brings the tool and the feed in line with it. Triggers come at
- * least once and in any order, so this goes by what is stored now, never by the event.
+ * Gives a record its verdict, and brings the tool and the feed in line with it. A trigger's copy of
+ * the record saves a read. Triggers come at least once and in any order, so the transaction still
+ * checks that this very record is stored and unjudged.
  */
-export function processRecord(backend: Backend, address: RecordAddress): Promise<void> {
+export async function processRecord(
+  backend: Backend,
+  address: RecordAddress,
+  created?: DocumentData,
+): Promise<void> {
   const { companyId, kind, id } = address;
   const data = companyData(backend.db, companyId);
-  const document = data.company.collection(RECORD_COLLECTIONS[kind]).doc(id);
+  const document = recordDocument(data, address);
+  const content = created ?? (await document.get()).data();
+  if (!content) {
+    await activityRow(data, kind, id).delete();
+    return;
+  }
+  const arrived = arrivedRecordSchema.parse(content);
+  const record = { ...arrived, orderedAt: trueTimeOf(arrived) };
 
-  return backend.db.runTransaction(async (transaction) => {
-    const stored = (await transaction.get(document)).data();
-    if (!stored) {
-      transaction.delete(activityRow(data, kind, id));
-      return;
-    }
-    if ("state" in stored) return;
+  await backend.db.runTransaction(async (transaction) => {
+    const facts = await readFacts(transaction, data, record);
+    if (!facts.isUnjudged) return;
 
-    const arrived = arrivedRecordSchema.parse(stored);
-    const record = { ...arrived, orderedAt: trueTimeOf(arrived) };
-    const { verdict, before } = await judge(transaction, data, record);
-
+    const before = facts.tool;
+    const verdict = judge(record, facts);
     const changesTool = verdict.state === "applied" && verdict.tool !== before;
     const tool = changesTool ? saveTool(transaction, data, verdict.tool) : before;
     const judged: ToolRecord = {

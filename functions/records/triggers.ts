@@ -6,18 +6,22 @@ import type { Backend } from "@/functions/backend";
 import { processRecord } from "./process-record";
 
 export function createRecordTriggers(getBackend: () => Backend): Record<string, unknown> {
-  function processOn(onEvent: typeof onDocumentCreated, kind: RecordKind): unknown {
+  function onCreated(kind: RecordKind): unknown {
     const document = `companies/{companyId}/${RECORD_COLLECTIONS[kind]}/{id}` as const;
-    return onEvent({ document, retry: true }, ({ params }) =>
-      processRecord(getBackend(), { companyId: params.companyId, kind, id: params.id }),
+    return onDocumentCreated({ document, retry: true }, ({ params: { companyId, id }, data }) =>
+      processRecord(getBackend(), { companyId, kind, id }, data?.data()),
     );
   }
 
   return {
-    transfer: processOn(onDocumentCreated, "transfer"),
-    service: processOn(onDocumentCreated, "service"),
-    stock: processOn(onDocumentCreated, "stock"),
-    note: processOn(onDocumentCreated, "note"),
-    deletedNote: processOn(onDocumentDeleted, "note"),
+    transfer: onCreated("transfer"),
+    service: onCreated("service"),
+    stock: onCreated("stock"),
+    note: onCreated("note"),
+    deletedNote: onDocumentDeleted(
+      { document: `companies/{companyId}/${RECORD_COLLECTIONS.note}/{id}`, retry: true },
+      ({ params: { companyId, id } }) =>
+        processRecord(getBackend(), { companyId, kind: "note", id }),
+    ),
   };
 }

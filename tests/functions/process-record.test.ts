@@ -1,5 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 
+import { arrivedRecordSchema } from "@/domain/records";
 import { processRecord } from "@/functions/records/process-record";
 import { QUIET_PROJECT, testBackend, times } from "@/tests/support/backend";
 import { aNote, aRepair, aStock, aStockChange, at, aTransfer } from "@/tests/support/builders";
@@ -21,7 +22,8 @@ beforeEach(async () => {
 
 const store = (built) => storeRecord(backend, company.field, built);
 const send = (built, author = company.field) => sendRecord(backend, author, built);
-const trigger = (record) => processRecord(backend, record);
+const trigger = (record) => processRecord(backend, record, arrivedRecordSchema.encode(record));
+const deletionTrigger = (record) => processRecord(backend, record);
 const drill = () => company.readTool("drill");
 
 describe("a transfer", () => {
@@ -198,7 +200,7 @@ describe("a note", () => {
     const note = await send(aNote());
     await recordDocument(backend, note).delete();
 
-    await trigger(note);
+    await deletionTrigger(note);
 
     expect(await company.list("activity")).toEqual([]);
   });
