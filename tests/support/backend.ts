@@ -4,6 +4,7 @@ import { getApps, initializeApp } from "firebase-admin/app";
 import { getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 
+import { retryingClosedTransactions } from "@/dev/emulator-transactions";
 import { PROJECT_ID } from "@/dev/stack/addresses";
 import { AppError } from "@/domain/app-error";
 import { dispatch } from "@/functions/api/dispatch";
@@ -47,7 +48,7 @@ export function testBackend({ projectId = PROJECT_ID, ...parts } = {}) {
   let fixedTime = null;
 
   const backend = {
-    db: getFirestore(app),
+    db: retryingClosedTransactions(getFirestore(app)),
     auth: getAuth(app),
     mailer: recordingMailer(),
     bucket: recordingBucket(),

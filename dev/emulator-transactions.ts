@@ -1,0 +1,23 @@
+import { Firestore, GrpcStatus, type Transaction } from "firebase-admin/firestore";
+
+/** The emulator locks a queried collection for every company at once, so clashes are commoner. */
+const MAX_ATTEMPTS = 10;
+
+function asAborted(error: unknown): never {
+  const isClosed = String(error).includes("Transaction is invalid or closed");
+  throw isClosed ? Object.assign(new Error(String(error)), { code: GrpcStatus.ABORTED }) : error;
+}
+
+/**
+ * The Admin SDK runs a transaction again when Firestore says that it has expired. The emulator says
+ * the same in words that the SDK does not know, which would fail a call that only lost a race.
+ */
+export function retryingClosedTransactions(db: Firestore): Firestore {
+  db.runTransaction = <Result>(
+    work: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> => {
+    const run = Firestore.prototype.runTransaction.bind(db);
+    return run((transaction) => work(transaction).catch(asAborted), { maxAttempts: MAX_ATTEMPTS });
+  };
+  return db;
+}
