@@ -4,6 +4,7 @@ import { MemberDeletion } from "@/components/account/member-deletion";
 import { UserDeletion } from "@/components/account/user-deletion";
 import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { Screen } from "@/components/ui/screen";
+import { SkeletonRows } from "@/components/ui/skeleton";
 import { useToast } from "@/components/ui/toast";
 import { LONG_CALL } from "@/domain/operations/company";
 import { useAction } from "@/hooks/use-action";
@@ -19,7 +20,8 @@ export function DeleteAccountScreen(): ReactElement {
   const session = useSession();
   const userId = useUser()?.id;
   const leave = useLeaveScreen();
-  const isInCompany = use(WorkspaceContext) !== null;
+  const hasCompany = Boolean(useUser()?.companyId);
+  const isLoaded = use(WorkspaceContext) !== null;
   const [isAsking, setAsking] = useState(false);
   const [companyName, setCompanyName] = useState<string | null>(null);
 
@@ -36,11 +38,9 @@ export function DeleteAccountScreen(): ReactElement {
 
   return (
     <Screen title="Delete account" onBack={leave}>
-      {isInCompany ? (
-        <MemberDeletion onDelete={ask} />
-      ) : (
-        <UserDeletion onDelete={() => ask(null)} />
-      )}
+      {isLoaded && <MemberDeletion onDelete={ask} />}
+      {!isLoaded && hasCompany && <SkeletonRows label="Loading your company" />}
+      {!hasCompany && <UserDeletion onDelete={() => ask(null)} />}
       <ConfirmSheet
         visible={isAsking}
         title={companyName ? "Delete your account and the company?" : "Delete your account?"}
