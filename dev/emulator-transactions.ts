@@ -1,4 +1,4 @@
-import { Firestore, GrpcStatus, type Transaction } from "firebase-admin/firestore";
+import { Firestore, GrpcStatus } from "firebase-admin/firestore";
 
 /** The emulator locks a queried collection for every company at once, so clashes are commoner. */
 const MAX_ATTEMPTS = 10;
@@ -13,11 +13,9 @@ function asAborted(error: unknown): never {
  * the same in words that the SDK does not know, which would fail a call that only lost a race.
  */
 export function retryingClosedTransactions(db: Firestore): Firestore {
-  db.runTransaction = <Result>(
-    work: (transaction: Transaction) => Promise<Result>,
-  ): Promise<Result> => {
+  db.runTransaction = (work, options = { maxAttempts: MAX_ATTEMPTS }) => {
     const run = Firestore.prototype.runTransaction.bind(db);
-    return run((transaction) => work(transaction).catch(asAborted), { maxAttempts: MAX_ATTEMPTS });
+    return run((transaction) => work(transaction).catch(asAborted), options);
   };
   return db;
 }
