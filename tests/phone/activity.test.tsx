@@ -21,7 +21,9 @@ function log(company, fields) {
 async function openFeedOf(rows) {
   const company = await makeCompany(backend);
   await Promise.all(rows.map((fields) => log(company, fields)));
-  await openAppAs(company.admin, { at: "activity" });
+  await openAppAs(company.admin);
+  await screen.findByText("No tools yet");
+  await tap("Activity", "tab");
   return company;
 }
 

@@ -94,11 +94,15 @@ test("a purchase cut off by lost signal is finished by Restore", async () => {
   const store = createFakeStore();
   const purchase = (seats: number) => store.purchase(seats).finally(network.goOffline);
   const billing = { ...store, purchase };
-  await openAppAs((await makeCompany(backend)).admin, { at: "plan", services: { billing } });
+  const company = await makeCompany(backend);
+  await openAppAs(company.admin, { at: "plan", services: { billing } });
   await tap("Subscribe to Pro");
   await payFor(4);
   await screen.findByText(/You won't pay twice/);
+  // The new name shows that the listeners are back. The emulator can miss a write made meanwhile.
+  await company.update({ name: "Back in range" });
   network.goOnline();
+  await screen.findByText("Back in range");
 
   await tap("Restore purchase");
 
