@@ -8,8 +8,17 @@ import type { Tool } from "./tool";
 
 export const RETIRED_REASON = "The office has retired this tool.";
 
-export type Verdict =
-  { state: "applied"; tool: Tool } | { state: "pending" } | { state: "refused"; reason: string };
+interface Refusal {
+  state: "refused";
+  refusalCode: "tool-retired" | "conflict";
+  reason: string;
+}
+
+export type Verdict = { state: "applied"; tool: Tool } | { state: "pending" } | Refusal;
+
+export function refusal(refusalCode: Refusal["refusalCode"], reason: string): Refusal {
+  return { state: "refused", refusalCode, reason };
+}
 
 function applyStockChange(tool: Tool, change: OfKind<OrderedRecord, "stock">): Tool {
   const stock = tool.stock && addToStock(tool.stock, change);
@@ -36,10 +45,10 @@ export function judgeRecord(
   { tool, author, company }: { tool: Tool; author: Member; company: Company },
 ): Verdict {
   if (record.kind !== "note" && tool.status === "retired") {
-    return { state: "refused", reason: RETIRED_REASON };
+    return refusal("tool-retired", RETIRED_REASON);
   }
   if (record.kind === "stock" && tool.stock === null) {
-    return { state: "refused", reason: "This item is no longer counted as a consumable." };
+    return refusal("conflict", "This item is no longer counted as a consumable.");
   }
   if (record.kind === "transfer" && needsApproval(author, company)) return { state: "pending" };
   return { state: "applied", tool: applyRecord(tool, record) };

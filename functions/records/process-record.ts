@@ -14,7 +14,7 @@ import {
   toolRecordSchema,
 } from "@/domain/records";
 import { type Tool, toolSchema } from "@/domain/tool";
-import { judgeRecord, RETIRED_REASON, type Verdict } from "@/domain/verdict";
+import { judgeRecord, refusal, type Verdict } from "@/domain/verdict";
 import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData } from "@/functions/collections";
 import { activityRow, logActivity } from "@/functions/shared/activity";
@@ -68,9 +68,9 @@ async function readFacts(
 }
 
 function judge(record: OrderedRecord, { tool, author, company, hasDestination }: Facts): Verdict {
-  if (!author || !company) return { state: "refused", reason: "You are not in this company." };
-  if (!tool) return { state: "refused", reason: UNKNOWN_TOOL };
-  if (!hasDestination) return { state: "refused", reason: UNKNOWN_HOLDER };
+  if (!author || !company) return refusal("conflict", "You are not in this company.");
+  if (!tool) return refusal("conflict", UNKNOWN_TOOL);
+  if (!hasDestination) return refusal("conflict", UNKNOWN_HOLDER);
   return judgeRecord(record, { tool, author, company });
 }
 
@@ -107,9 +107,7 @@ export async function processRecord(
       ...record,
       state: verdict.state,
       reason: verdict.state === "refused" ? verdict.reason : null,
-      ...(verdict.state === "refused" && {
-        refusalCode: verdict.reason === RETIRED_REASON ? "tool-retired" : "conflict",
-      }),
+      ...(verdict.state === "refused" && { refusalCode: verdict.refusalCode }),
       decidedBy: null,
       toolRevision: tool?.revision ?? 0,
     };
