@@ -1,9 +1,13 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
 import { crossedTransferIds } from "@/domain/custody";
 import { historyOf } from "@/domain/history";
+import { thumbnailKeyOf } from "@/domain/photo-keys";
 
 import { aSite, backend, phoneOf, track, waitUntil } from "./support";
 
 const HOUR = 3_600_000;
+const TIME_TO_START_SENDING_MS = 300;
 
 describe("A to B offline at 09:00, A to C online at 10:00, and the first syncs at 15:00", () => {
   let site, history;
@@ -65,6 +69,21 @@ describe.each([
     const { phone, drill, clinic, hoursBeforeArrival } = await aWrongClock();
     phone.link.hang();
     await phone.transfer(drill, clinic);
+    phone.clockError += 3 * HOUR;
+
+    await phone.goOnline();
+    await phone.drained();
+
+    expect(await hoursBeforeArrival()).toBeCloseTo(3, 1);
+  });
+
+  test("a transfer whose photo is already up takes its true time after a link hangs", async () => {
+    const { phone, drill, clinic, hoursBeforeArrival } = await aWrongClock();
+    const photoKey = await phone.takePhoto();
+    await phone.workspace.outbox.photos.upload(thumbnailKeyOf(photoKey));
+    phone.link.hang();
+    await phone.transfer(drill, clinic, [photoKey]);
+    await sleep(TIME_TO_START_SENDING_MS);
     phone.clockError += 3 * HOUR;
 
     await phone.goOnline();
