@@ -156,6 +156,9 @@ service cloud.firestore {
       match /tools/{id} {
         allow read: if isMember();
       }
+      match /requests/{id} {
+        allow read: if isMember();
+      }
       match /subscriptions/{id} {
         allow read: if isMember();
       }

@@ -12,6 +12,7 @@ import { type Category, categorySchema } from "@/domain/category";
 import { type Company, companySchema } from "@/domain/company";
 import { type Member, memberSchema } from "@/domain/member";
 import { type Project, projectSchema } from "@/domain/project";
+import { type Transfer, transferSchema } from "@/domain/records";
 import { type Tool, toolSchema } from "@/domain/tool";
 import { type User, userSchema } from "@/domain/user";
 
@@ -36,6 +37,8 @@ export interface CompanyData {
   projects: CollectionReference<Project>;
   categories: CollectionReference<Category>;
   tools: CollectionReference<Tool>;
+  /** A copy of each transfer that awaits approval, so that no phone has to listen to all transfers. */
+  requests: CollectionReference<Transfer>;
   activity: CollectionReference<Activity>;
 }
 
@@ -47,6 +50,7 @@ export function companyData(db: Firestore, companyId: string): CompanyData {
     projects: typed(company.collection("projects"), projectSchema),
     categories: typed(company.collection("categories"), categorySchema),
     tools: typed(company.collection("tools"), toolSchema),
+    requests: typed(company.collection("requests"), transferSchema),
     activity: typed(company.collection("activity"), activitySchema),
   };
 }

@@ -1,4 +1,4 @@
-import { collection, type CollectionReference, doc, query, where } from "firebase/firestore";
+import { collection, type CollectionReference, doc } from "firebase/firestore";
 
 import { categorySchema } from "@/domain/category";
 import { companySchema } from "@/domain/company";
@@ -26,7 +26,6 @@ export function watchCompany(
   onChange: (part: Partial<Mirror>) => void,
 ): Stop {
   const under = (name: string): CollectionReference => companyCollection(firebase, companyId, name);
-  const openRequests = query(under("transfers"), where("state", "==", "pending"));
 
   return stopAll([
     watchDocument(doc(firebase.firestore, "companies", companyId), companySchema, (company) => {
@@ -35,7 +34,7 @@ export function watchCompany(
     watchQuery(under("members"), memberSchema, (all) => onChange({ members: byId(all) })),
     watchQuery(under("projects"), projectSchema, (all) => onChange({ projects: byId(all) })),
     watchQuery(under("categories"), categorySchema, (all) => onChange({ categories: byId(all) })),
-    watchQuery(openRequests, transferSchema, (all) =>
+    watchQuery(under("requests"), transferSchema, (all) =>
       onChange({ requests: all.sort(oldestFirst) }),
     ),
   ]);

@@ -59,6 +59,7 @@ function answerRequest(
     const tool = after === before ? before : saveTool(transaction, data, after);
     const decided = { ...request, ...answer, decidedBy: admin.userId, toolRevision: tool.revision };
     transaction.set(document, transferSchema.encode(decided));
+    transaction.delete(data.requests.doc(transferId));
     logActivity(transaction, data, transferId, activityOf(decided, tool, backend.now()));
   });
 }

@@ -112,6 +112,9 @@ export async function processRecord(
       toolRevision: tool?.revision ?? 0,
     };
     transaction.set(document, toolRecordSchema.encode(judged));
+    if (judged.kind === "transfer" && judged.state === "pending") {
+      transaction.set(data.requests.doc(id), judged);
+    }
     if (tool && verdict.state !== "refused") {
       logActivity(transaction, data, id, activityOf(judged, tool, backend.now()));
     }

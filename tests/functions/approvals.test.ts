@@ -31,6 +31,19 @@ describe("a request", () => {
     expect(await holder()).toBeNull();
   });
 
+  test("is among the company's open requests", async () => {
+    expect(await company.list("requests")).toEqual([request]);
+  });
+
+  test.each([
+    ["confirmed", () => confirm()],
+    ["declined", () => decline()],
+  ])("leaves the open requests once it is %s", async (_answer, answer) => {
+    await answer();
+
+    expect(await company.list("requests")).toEqual([]);
+  });
+
   test("shows in the feed as a request", async () => {
     expect(await company.list("activity")).toMatchObject([{ kind: "request" }]);
   });

@@ -10,6 +10,7 @@ const COLLECTIONS = [
   ["companies/acme/projects", MEMBERS],
   ["companies/acme/categories", MEMBERS],
   ["companies/acme/tools", MEMBERS],
+  ["companies/acme/requests", MEMBERS],
   ["companies/acme/subscriptions", MEMBERS],
   ["companies/acme/transfers", MEMBERS],
   ["companies/acme/serviceEntries", MEMBERS],

@@ -11,6 +11,7 @@ const COLLECTIONS = [
   "companies/acme/projects",
   "companies/acme/categories",
   "companies/acme/tools",
+  "companies/acme/requests",
   "companies/acme/subscriptions",
   "companies/acme/activity",
   "companies/acme/invites",

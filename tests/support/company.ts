@@ -86,7 +86,7 @@ export async function makeCompany(backend, companyFields = {}) {
     update: (fields) => data.company.update(fields),
     read: async () => (await data.company.get()).data(),
     readTool: async (toolId) => (await data.tools.doc(toolId).get()).data(),
-    /** Every document of "members", "projects", "categories", "tools" or "activity". */
+    /** Every document of "members", "projects", "categories", "tools", "requests" or "activity". */
     list: async (name) => (await data[name].get()).docs.map((document) => document.data()),
     /** For `signInWithCustomToken`. */
     tokenFor: (member) => backend.auth.createCustomToken(member.id),
