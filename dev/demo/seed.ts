@@ -1,8 +1,8 @@
-import { RECORD_COLLECTIONS, toolRecordSchema } from "@/domain/records";
 import { holderOf } from "@/domain/tool";
 import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData } from "@/functions/collections";
 import { activityOf } from "@/functions/records/record-activity";
+import { saveVerdict } from "@/functions/records/records";
 import { doneBy, logActivity } from "@/functions/shared/activity";
 import { claimCodes } from "@/functions/shared/code-claims";
 import { saveTool } from "@/functions/shared/tools";
@@ -46,8 +46,7 @@ function saveStory(writer: Writer, data: CompanyData, { tool, records }: ToolSto
   saveTool(writer, data, tool);
   claimCodes(writer, data, tool);
   for (const record of records) {
-    const document = data.company.collection(RECORD_COLLECTIONS[record.kind]).doc(record.id);
-    writer.set(document, toolRecordSchema.encode(record));
+    saveVerdict(writer, data, record);
     logActivity(writer, data, record.id, activityOf(record, tool, record.createdAt));
   }
 }

@@ -2,7 +2,7 @@ import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
 import { applyTransfer } from "@/domain/custody";
-import { RECORD_COLLECTIONS, type Transfer, transferSchema } from "@/domain/records";
+import { type Transfer, transferSchema } from "@/domain/records";
 import type { Handler, MemberCaller } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData } from "@/functions/collections";
@@ -10,6 +10,7 @@ import { logActivity } from "@/functions/shared/activity";
 import { readTool, saveTool } from "@/functions/shared/tools";
 
 import { activityOf } from "./record-activity";
+import { recordOf, saveVerdict } from "./records";
 
 type Answer = { state: "applied"; reason: null } | { state: "declined"; reason: string };
 
@@ -40,7 +41,7 @@ function answerRequest(
   answer: Answer,
 ): Promise<void> {
   const data = companyData(backend.db, admin.companyId);
-  const document = data.company.collection(RECORD_COLLECTIONS.transfer).doc(transferId);
+  const document = recordOf(data, { kind: "transfer", id: transferId });
 
   return backend.db.runTransaction(async (transaction) => {
     const request = await readRequest(transaction, document);
@@ -58,8 +59,7 @@ function answerRequest(
     const after = answer.state === "applied" ? applyTransfer(before, request) : before;
     const tool = after === before ? before : saveTool(transaction, data, after);
     const decided = { ...request, ...answer, decidedBy: admin.userId, toolRevision: tool.revision };
-    transaction.set(document, transferSchema.encode(decided));
-    transaction.delete(data.requests.doc(transferId));
+    saveVerdict(transaction, data, decided);
     logActivity(transaction, data, transferId, activityOf(decided, tool, backend.now()));
   });
 }

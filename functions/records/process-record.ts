@@ -8,10 +8,8 @@ import {
   type ArrivedRecord,
   arrivedRecordSchema,
   type OrderedRecord,
-  RECORD_COLLECTIONS,
   type RecordKind,
   type ToolRecord,
-  toolRecordSchema,
 } from "@/domain/records";
 import { type Tool, toolSchema } from "@/domain/tool";
 import { judgeRecord, refusal, type Verdict } from "@/domain/verdict";
@@ -22,6 +20,7 @@ import { holderDocument, UNKNOWN_HOLDER } from "@/functions/shared/holders";
 import { saveTool, UNKNOWN_TOOL } from "@/functions/shared/tools";
 
 import { activityOf } from "./record-activity";
+import { recordOf, saveVerdict } from "./records";
 
 export interface RecordAddress {
   companyId: string;
@@ -38,10 +37,6 @@ interface Facts {
   hasDestination: boolean;
 }
 
-function recordDocument(data: CompanyData, { kind, id }: RecordAddress): DocumentReference {
-  return data.company.collection(RECORD_COLLECTIONS[kind]).doc(id);
-}
-
 /** In one request, because the office is waiting to see the tool move. */
 async function readFacts(
   transaction: Transaction,
@@ -49,7 +44,7 @@ async function readFacts(
   record: ArrivedRecord,
 ): Promise<Facts> {
   const documents: (DocumentReference | null)[] = [
-    recordDocument(data, record),
+    recordOf(data, record),
     data.tools.doc(record.toolId),
     data.members.doc(record.byMemberId),
     data.company,
@@ -86,8 +81,7 @@ export async function processRecord(
 ): Promise<void> {
   const { companyId, kind, id } = address;
   const data = companyData(backend.db, companyId);
-  const document = recordDocument(data, address);
-  const content = created ?? (await document.get()).data();
+  const content = created ?? (await recordOf(data, address).get()).data();
   if (!content) {
     await activityRow(data, kind, id).delete();
     return;
@@ -111,10 +105,7 @@ export async function processRecord(
       decidedBy: null,
       toolRevision: tool?.revision ?? 0,
     };
-    transaction.set(document, toolRecordSchema.encode(judged));
-    if (judged.kind === "transfer" && judged.state === "pending") {
-      transaction.set(data.requests.doc(id), judged);
-    }
+    saveVerdict(transaction, data, judged);
     if (tool && verdict.state !== "refused") {
       logActivity(transaction, data, id, activityOf(judged, tool, backend.now()));
     }
