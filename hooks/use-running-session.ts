@@ -26,12 +26,12 @@ export function useRunningSession(services: Services): Session {
 
   useEffect(() => {
     session.start();
-    let wasCutOff = false;
-    const network = addNetworkStateListener(({ isConnected }) => {
+    let wasConnected = true;
+    const network = addNetworkStateListener(({ isConnected = false }) => {
       // Android also reports each change in signal strength, which needs no new connection.
-      if (isConnected && wasCutOff) void session.workspace?.wakeOnNewNetwork();
+      if (isConnected !== wasConnected) void session.workspace?.wakeOnNetworkChange();
       else if (isConnected) void session.workspace?.wake();
-      wasCutOff = !isConnected;
+      wasConnected = isConnected;
     });
     const appState = AppState.addEventListener("change", (state) => {
       void (state === "active" ? session.workspace?.wake() : session.workspace?.saveMirror());

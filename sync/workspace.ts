@@ -71,8 +71,8 @@ export class Workspace {
     this.liveSync?.wake();
   }
 
-  /** After a short break the listeners still count as live, while Firestore waits up to 15 s to retry. */
-  async wakeOnNewNetwork(): Promise<void> {
+  /** A connection dies with its network but says nothing, so its listeners would still count as live. */
+  async wakeOnNetworkChange(): Promise<void> {
     if (this.liveSync) reconnectNow(this.services.firebase).catch(logUnexpected);
     await this.wake();
   }

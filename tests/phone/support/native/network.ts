@@ -22,6 +22,11 @@ export const network = {
     state.link.cut();
     report(OFFLINE);
   },
+  /** The radio knows that the signal has gone, but open connections just fall silent. */
+  fadeOut() {
+    state.link.hang();
+    report(OFFLINE);
+  },
   goOnline() {
     state.link.restore();
     report(ONLINE);

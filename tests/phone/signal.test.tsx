@@ -34,3 +34,13 @@ test.each([
 
   expect(await screen.findByText("Auger")).toBeOnTheScreen();
 });
+
+test("the app says that the signal has gone, even while its connections hang", async () => {
+  const company = await makeCompany(testBackend());
+  await openAppAs(company.field);
+  await screen.findByText("No tools yet");
+
+  network.fadeOut();
+
+  expect(await screen.findByText("No signal")).toBeOnTheScreen();
+});
