@@ -1,18 +1,16 @@
 import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 
+import { SignOutButton } from "@/components/account/sign-out-button";
 import { AuthLayout } from "@/components/ui/auth-layout";
 import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
 import { useCountdown } from "@/hooks/use-countdown";
-import { useSession } from "@/hooks/use-session";
 import { colors } from "@/theme";
 
 const PATIENT_SECONDS = 10;
 
 /** Shown only the first time on a device. After that the app opens from its own copy. */
 export function ConnectingScreen(): ReactElement {
-  const session = useSession();
   const isSlow = useCountdown(PATIENT_SECONDS).secondsLeft === 0;
 
   return (
@@ -25,7 +23,7 @@ export function ConnectingScreen(): ReactElement {
             title="Still trying"
             text="The first start on this device needs signal. It will carry on by itself when you are in range."
           />
-          <Button label="Sign out" variant="neutral" onPress={() => void session.signOut()} />
+          <SignOutButton label="Sign out" variant="neutral" />
         </>
       ) : (
         <ActivityIndicator

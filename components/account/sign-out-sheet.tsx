@@ -5,6 +5,7 @@ import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import type { SheetProps } from "@/components/ui/sheet";
 import { formatCount } from "@/domain/wording";
 import { useAction } from "@/hooks/use-action";
+import { useLeftoverCount } from "@/hooks/use-leftover-work";
 import { useSession } from "@/hooks/use-session";
 import { useUnsentCount } from "@/hooks/use-unsent-count";
 import { WorkspaceContext } from "@/hooks/use-workspace";
@@ -24,7 +25,7 @@ export function SignOutSheet(sheet: Pick<SheetProps, "visible" | "onClose">): Re
       error={signOut.problem?.message}
       onConfirm={() => void signOut.run()}
     >
-      {isInCompany && <UnsentWarning />}
+      {isInCompany ? <UnsentWarning /> : <LeftoverWarning />}
     </ConfirmSheet>
   );
 }
@@ -38,6 +39,19 @@ function UnsentWarning(): ReactElement | null {
       icon="cloud-upload"
       title={`${formatCount(count, "item")} not sent yet`}
       text="Unsent work stays on this device. The office won't see it until you sign in here again."
+    />
+  );
+}
+
+function LeftoverWarning(): ReactElement | null {
+  const count = useLeftoverCount();
+  if (count === 0) return null;
+  return (
+    <Banner
+      tone="amber"
+      icon="cloud-off"
+      title={formatCount(count, "unsent item stays here", "unsent items stay here")}
+      text="Nobody else who signs in on this device can see your work."
     />
   );
 }

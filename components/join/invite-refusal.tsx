@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 
+import { SignOutButton } from "@/components/account/sign-out-button";
 import { AuthLayout } from "@/components/ui/auth-layout";
 import { Button } from "@/components/ui/button";
 import type { Problem, ProblemCode } from "@/domain/app-error";
 import { useUser } from "@/hooks/use-session";
-
-import { SwitchAccountButton } from "./switch-account-button";
 
 const TITLES: Partial<Record<ProblemCode, string>> = {
   "not-found": "Invite not found",
@@ -33,7 +32,7 @@ export function InviteRefusal({ problem, onLeave }: InviteRefusalProps): ReactEl
 
   return (
     <AuthLayout title={TITLES[problem.code] ?? "Can't join"} subtitle={problem.message}>
-      {isWrongAddress && <SwitchAccountButton />}
+      {isWrongAddress && <SignOutButton label="Use another email" />}
       <Button
         label={user ? signedInExit : "Go to sign-in"}
         variant={isWrongAddress ? "neutral" : "primary"}

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { SignOutButton } from "@/components/account/sign-out-button";
 import { Button } from "@/components/ui/button";
-import { useSession } from "@/hooks/use-session";
 import { useUnreadReplies } from "@/hooks/use-support-threads";
 import { spacing } from "@/theme";
 
@@ -12,7 +12,6 @@ const LINK = { variant: "link", size: "medium" } as const;
 /** What Settings offers, for someone who has no company and so no Settings. */
 export function StartLinks(): ReactElement {
   const navigation = useNavigation();
-  const session = useSession();
   const unreadReplies = useUnreadReplies();
   return (
     <View style={styles.links}>
@@ -21,7 +20,7 @@ export function StartLinks(): ReactElement {
         label={unreadReplies > 0 ? `Support (${unreadReplies} new)` : "Support"}
         onPress={() => navigation.navigate("Support")}
       />
-      <Button {...LINK} label="Sign out" onPress={() => void session.signOut()} />
+      <SignOutButton {...LINK} label="Sign out" />
       <Button
         {...LINK}
         label="Delete account"

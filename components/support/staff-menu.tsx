@@ -1,15 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
+import { SignOutSheet } from "@/components/account/sign-out-sheet";
 import { IconButton } from "@/components/ui/icon-button";
 import { MenuSheet } from "@/components/ui/menu-sheet";
-import { useSession } from "@/hooks/use-session";
 
 /** For staff with no company, whose home is the desk and who so have no Settings. */
 export function StaffMenu(): ReactElement {
   const navigation = useNavigation();
-  const session = useSession();
   const [isOpen, setOpen] = useState(false);
+  const [isSigningOut, setSigningOut] = useState(false);
   return (
     <>
       <IconButton
@@ -23,7 +23,7 @@ export function StaffMenu(): ReactElement {
         title="Your account"
         onClose={() => setOpen(false)}
         actions={[
-          { label: "Sign out", icon: "logout", onPress: () => void session.signOut() },
+          { label: "Sign out", icon: "logout", onPress: () => setSigningOut(true) },
           {
             label: "Delete account",
             icon: "delete-forever",
@@ -32,6 +32,7 @@ export function StaffMenu(): ReactElement {
           },
         ]}
       />
+      <SignOutSheet visible={isSigningOut} onClose={() => setSigningOut(false)} />
     </>
   );
 }

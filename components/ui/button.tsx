@@ -20,7 +20,7 @@ const VARIANTS = {
 
 export type ButtonVariant = keyof typeof VARIANTS;
 
-interface ButtonProps extends Omit<TouchableProps, "children"> {
+export interface ButtonProps extends Omit<TouchableProps, "children"> {
   label: string;
   variant?: ButtonVariant;
   size?: "large" | "medium";

@@ -95,12 +95,24 @@ test("a new tool refused for the limit leads to Plan, and can be discarded with 
   expect(outboxFiles("photos")).toEqual([]);
 });
 
-test("a removed member's unsent work stays, with the reason, until they discard it", async () => {
+async function removedWithAnUnsentTransfer() {
   const { backend, company } = await anUnsentTransfer();
   await company.data.members.doc(company.field.id).update({ active: false });
   await makeUser(backend, { id: company.field.id, email: company.field.email });
   await network.goOnline();
   await screen.findByText("Create company");
+}
+
+test("a removed member who signs out is told of their unsent work first", async () => {
+  await removedWithAnUnsentTransfer();
+
+  await tap("Sign out");
+
+  expect(await screen.findByText("1 unsent item stays here")).toBeOnTheScreen();
+});
+
+test("a removed member's unsent work stays, with the reason, until they discard it", async () => {
+  await removedWithAnUnsentTransfer();
   await restartApp({ at: "unsent-work" });
 
   expect(await screen.findByText("You were removed from the company")).toBeOnTheScreen();

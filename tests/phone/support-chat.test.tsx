@@ -93,6 +93,7 @@ test("staff with no company can sign out from the desk", async () => {
 
   await tap("Account");
   await tap("Sign out");
+  await tap("Sign out now");
 
   expect(await screen.findByLabelText("Email")).toBeOnTheScreen();
 });

@@ -36,6 +36,14 @@ async function signInWithUploadsBlocked(page: Page) {
   return { company, tool };
 }
 
+async function getRemovedWithUnsentWork(page: Page) {
+  const { company } = await signInWithUploadsBlocked(page);
+  await addGenerator(page);
+  await handOver(page, LONG_NAME);
+  await makeUser(testBackend(), { id: company.field.id, email: company.field.email });
+  await page.getByText("Generator").waitFor({ state: "detached" });
+}
+
 async function withoutToast(page: Page) {
   await page.getByText("Transfer saved").waitFor({ state: "hidden" });
 }
@@ -91,13 +99,17 @@ export const scenes: Scene[] = [
   {
     name: "removed member",
     async steps(page) {
-      const { company } = await signInWithUploadsBlocked(page);
-      await addGenerator(page);
-      await handOver(page, LONG_NAME);
-      await makeUser(testBackend(), { id: company.field.id, email: company.field.email });
-      await page.getByText("Generator").waitFor({ state: "detached" });
+      await getRemovedWithUnsentWork(page);
       await page.goto("/unsent-work");
       await button(page, "Discard all").waitFor();
+    },
+  },
+  {
+    name: "removed member signs out",
+    async steps(page) {
+      await getRemovedWithUnsentWork(page);
+      await button(page, "Sign out").click();
+      await page.getByText("2 unsent items").waitFor();
     },
   },
   {
