@@ -5,6 +5,7 @@ import type { CodeField } from "@/domain/codes";
 import type { FeedFilter } from "@/domain/feed/filter";
 import type { BlockedWork } from "@/domain/company";
 import type { RecordKind } from "@/domain/records";
+import type { FilterAddress } from "@/domain/tool-search";
 
 /** Opens a form on a refused item of the queue, to correct it. */
 interface Correction {
@@ -12,8 +13,7 @@ interface Correction {
 }
 
 export type TabParams = {
-  Inventory:
-    { show?: "lowStock" | "needsHolder" | "inService"; view?: "grid" | "table" } | undefined;
+  Inventory: (FilterAddress & { view?: "grid" | "table" }) | undefined;
   Crew: undefined;
   Projects: undefined;
   Activity: FeedFilter | undefined;

@@ -41,7 +41,7 @@ function NavigatingSidebar(): ReactElement {
   const current = useCurrentPlace();
 
   function open(place: Place): void {
-    if (isTab(place)) navigation.navigate("Tabs", { screen: place }, { pop: true });
+    if (isTab(place)) navigation.navigate("Tabs", { screen: place, merge: true }, { pop: true });
     else navigation.navigate(place, undefined, { pop: true });
   }
 

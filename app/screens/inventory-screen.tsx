@@ -32,7 +32,7 @@ export function InventoryScreen({
   const hasTools = useCompanyView((view) => view.tools.length > 0);
   const isComplete = useCompanyView((view) => view.isComplete);
   const counts = useToolCounts();
-  const control = useInventoryFilter(params?.show, () => tab.setParams({ show: undefined }));
+  const control = useInventoryFilter(params, (change) => tab.setParams(change));
   const tools = useToolSearch(control.filter);
   const selection = useToolSelection();
 

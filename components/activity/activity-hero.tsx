@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 
 import { Hero } from "@/components/ui/hero";
 import { dayOf, startOf } from "@/domain/dates";
+import type { FilterAddress } from "@/domain/tool-search";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
 import { useToolCounts } from "@/hooks/use-tool-counts";
@@ -16,8 +17,8 @@ export function ActivityHero({ now, actions }: { now: number; actions?: ReactNod
   const midnight = startOf(dayOf(now));
   const movedToday = tools.filter(({ lastTransfer }) => (lastTransfer?.orderedAt ?? 0) >= midnight);
 
-  const openInventory = (show: "inService" | "lowStock"): void =>
-    navigation.navigate("Tabs", { screen: "Inventory", params: { show } });
+  const openInventory = (params: FilterAddress): void =>
+    navigation.navigate("Tabs", { screen: "Inventory", params });
 
   return (
     <Hero
@@ -27,8 +28,12 @@ export function ActivityHero({ now, actions }: { now: number; actions?: ReactNod
       counts={[
         ...(isTablet ? [{ label: all === 1 ? "Tool" : "Tools", value: all }] : []),
         { label: "Moved today", value: movedToday.length },
-        { label: "In service", value: inService, onPress: () => openInventory("inService") },
-        { label: "Low stock", value: lowStock, onPress: () => openInventory("lowStock") },
+        {
+          label: "In service",
+          value: inService,
+          onPress: () => openInventory({ status: "in_service" }),
+        },
+        { label: "Low stock", value: lowStock, onPress: () => openInventory({ lowStock: "yes" }) },
       ]}
     />
   );

@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { RequestCard } from "@/components/approvals/request-card";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
+import type { FilterAddress } from "@/domain/tool-search";
 import { formatCount } from "@/domain/wording";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
@@ -18,8 +19,8 @@ export function NeedsAttention(): ReactElement {
   const shownRequest = isWide ? requests[0] : undefined;
   const otherRequests = requests.length - (shownRequest ? 1 : 0);
 
-  const openInventory = (show: "needsHolder" | "lowStock"): void =>
-    navigation.navigate("Tabs", { screen: "Inventory", params: { show } });
+  const openInventory = (params: FilterAddress): void =>
+    navigation.navigate("Tabs", { screen: "Inventory", params });
 
   const matters = [
     {
@@ -34,14 +35,14 @@ export function NeedsAttention(): ReactElement {
       icon: "person-off",
       title: `${formatCount(needsHolder, "tool needs", "tools need")} a holder`,
       subtitle: "Their holder is gone",
-      onPress: () => openInventory("needsHolder"),
+      onPress: () => openInventory({ needsHolder: "yes" }),
     },
     {
       count: lowStock,
       icon: "inventory-2",
       title: `${formatCount(lowStock, "item is", "items are")} low on stock`,
       subtitle: "At or under the reorder level",
-      onPress: () => openInventory("lowStock"),
+      onPress: () => openInventory({ lowStock: "yes" }),
     },
   ] as const;
   // A phone's hero already counts low stock, and the feed should start on the first screen.

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
+import type { Route } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -14,9 +15,9 @@ import { isPlace, PLACE_ICONS } from "./places";
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const requestCount = useCompanyView((view) => view.requests.length);
 
-  function open({ key, name }: { key: string; name: string }): void {
+  function open({ key, name, params }: Route<string>): void {
     navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
-    navigation.navigate(name);
+    navigation.navigate(name, params);
   }
 
   return (

@@ -1,3 +1,4 @@
+export { addressOf, type FilterAddress, filterAt } from "./address";
 export { countTools, type ToolCounts } from "./counts";
 export { filterTools, isNarrowed, NO_FILTER, type ToolFilter } from "./filter";
 export { fold } from "./fold";

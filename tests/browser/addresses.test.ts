@@ -85,6 +85,47 @@ test("Inventory's table survives a reload", async ({ visit }) => {
   await expect(page.getByRole("table")).toBeVisible();
 });
 
+test.describe("with Inventory narrowed by a search and a chip", () => {
+  let page: Page;
+
+  async function expectNarrowed() {
+    await expect(page).toHaveURL("/inventory?search=drill&showRetired=yes");
+    await expect(page.getByRole("searchbox", { name: "Search tools" })).toHaveValue("drill");
+    await expect(page.getByRole("checkbox", { name: "Show retired" })).toBeChecked();
+  }
+
+  test.beforeEach(async ({ visit }) => {
+    page = await visit("/inventory");
+    await page.getByRole("checkbox", { name: "Show retired" }).click();
+    await page.getByRole("searchbox").fill("drill");
+    await expectNarrowed();
+  });
+
+  test("a reload keeps both", async () => {
+    await page.reload();
+
+    await expectNarrowed();
+  });
+
+  test("a visit to another place keeps both", async () => {
+    await place(page, "Crew").click();
+    await place(page, "Inventory").click();
+
+    await expectNarrowed();
+  });
+});
+
+test("a search is still there after opening a tool at once and going Back", async ({ visit }) => {
+  const page = await visit("/inventory");
+  await page.getByRole("searchbox").fill("drill");
+  await button(page, /^Hammer drill/).click();
+  await expectPage(page, "Hammer drill", "/tools/drill");
+
+  await page.goBack();
+
+  await expectPage(page, "Inventory", "/inventory?search=drill");
+});
+
 test("an admin's address opened while signed out continues after sign-in", async ({
   openAppAs,
   company,

@@ -1,7 +1,7 @@
 import { button, downloadFrom, expect, test } from "./support/office";
 
 test("Export downloads the tools as filtered", async ({ visit }) => {
-  const page = await visit("/inventory?show=lowStock");
+  const page = await visit("/inventory?lowStock=yes");
 
   const { name, text } = await downloadFrom(button(page, "Export"));
 

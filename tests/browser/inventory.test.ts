@@ -60,7 +60,7 @@ test("an address can open Inventory on low stock", async ({ openAppAs }) => {
     { name: "Wall screws", stock: aStock({ amount: 50 }) },
   ]);
 
-  const page = await openAppAs(company.field, { path: "/inventory?show=lowStock" });
+  const page = await openAppAs(company.field, { path: "/inventory?lowStock=yes" });
 
   await expect(page.getByText(/screws$/)).toHaveText(["Deck screws"]);
 });

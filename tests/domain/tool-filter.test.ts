@@ -1,5 +1,12 @@
 import { toolNumberOf } from "@/domain/tool-number";
-import { countTools, filterTools, isNarrowed, NO_FILTER } from "@/domain/tool-search";
+import {
+  addressOf,
+  countTools,
+  filterAt,
+  filterTools,
+  isNarrowed,
+  NO_FILTER,
+} from "@/domain/tool-search";
 import { aMember, aProject, aRetiredTool, aStock, aTool, at } from "@/tests/support/builders";
 
 const directory = {
@@ -58,4 +65,24 @@ test.each([
   [{}, null],
 ])("a tool with %j is told apart as %j", (codes, number) => {
   expect(toolNumberOf(aTool(codes))).toBe(number);
+});
+
+test.each([
+  {},
+  { text: "1/2 in drill" },
+  { categoryId: "drills" },
+  { holder: { type: "member", id: "ana" } },
+  { holder: { type: "project", id: "clinic" } },
+  { status: "in_service" },
+  { lowStock: true, needsHolder: true, showRetired: true },
+])("the filter %j comes back whole from its address", (part) => {
+  const filter = { ...NO_FILTER, ...part };
+
+  expect(filterAt(addressOf(filter))).toEqual(filter);
+});
+
+test("the parts of an address that make no sense are dropped", () => {
+  const address = { search: "saw", status: "borrowed", lowStock: "no", category: ["a", "b"] };
+
+  expect(filterAt(address)).toEqual({ ...NO_FILTER, text: "saw" });
 });

@@ -35,6 +35,17 @@ test("acceptance 9: a category and a search word show only the tools that match 
   expect(namesShown(company.tools)).toEqual(["Hammer drill"]);
 });
 
+test("a chip is still on after a visit to another tab", async () => {
+  await openAppAs((await aCompanyWithDrillsAndSaws()).field);
+  await tap("Category");
+  await tap("Drills");
+
+  await tap("Projects");
+  await tap("Inventory");
+
+  expect(await screen.findByLabelText("Category, Drills")).toBeOnTheScreen();
+});
+
 test("a keyboard-style scanner's Enter opens the tool with that code", async () => {
   await openAppAs((await aCompanyWithDrillsAndSaws()).field);
   const box = await screen.findByLabelText("Search tools");

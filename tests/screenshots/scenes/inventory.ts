@@ -50,7 +50,7 @@ export const scenes: Scene[] = [
   {
     name: "low stock",
     ...DANA,
-    path: "/inventory?show=lowStock",
+    path: "/inventory?lowStock=yes",
     widths: [320, 390],
     steps: (page) => page.getByText("2 tools").scrollIntoViewIfNeeded(),
   },

@@ -1,0 +1,57 @@
+import { z } from "zod";
+
+import type { Holder } from "@/domain/holder";
+import { toolStatusSchema } from "@/domain/tool";
+
+import type { ToolFilter } from "./filter";
+
+const word = z.string().optional().catch(undefined);
+const flag = z.literal("yes").optional().catch(undefined);
+
+/** Anyone can type an address, so a part that makes no sense is dropped. */
+const addressSchema = z.object({
+  search: word,
+  category: word,
+  crew: word,
+  project: word,
+  status: toolStatusSchema.optional().catch(undefined),
+  lowStock: flag,
+  needsHolder: flag,
+  showRetired: flag,
+});
+
+/** A filter as it stands in a link or in a page's address. */
+export type FilterAddress = z.infer<typeof addressSchema>;
+
+function holderAt({ crew, project }: FilterAddress): Holder | null {
+  if (crew) return { type: "member", id: crew };
+  return project ? { type: "project", id: project } : null;
+}
+
+export function filterAt(uncheckedAddress: FilterAddress): ToolFilter {
+  const address = addressSchema.parse(uncheckedAddress);
+  return {
+    text: address.search ?? "",
+    categoryId: address.category || null,
+    holder: holderAt(address),
+    status: address.status ?? null,
+    lowStock: address.lowStock === "yes",
+    needsHolder: address.needsHolder === "yes",
+    showRetired: address.showRetired === "yes",
+  };
+}
+
+/** A part that is off is undefined, which takes it out of the address. */
+export function addressOf(filter: ToolFilter): FilterAddress {
+  const { holder } = filter;
+  return {
+    search: filter.text || undefined,
+    category: filter.categoryId ?? undefined,
+    crew: holder?.type === "member" ? holder.id : undefined,
+    project: holder?.type === "project" ? holder.id : undefined,
+    status: filter.status ?? undefined,
+    lowStock: filter.lowStock ? "yes" : undefined,
+    needsHolder: filter.needsHolder ? "yes" : undefined,
+    showRetired: filter.showRetired ? "yes" : undefined,
+  };
+}
