@@ -33,7 +33,7 @@ export function GridToolbar({
   const [label, step] = nextStep(picked, tools);
   return (
     <View style={styles.toolbar}>
-      <Text variant="control" tone="soft" aria-live="polite" style={styles.summary}>
+      <Text variant="control" tone="soft" accessibilityLiveRegion="polite" style={styles.summary}>
         {picked ? `${formatNumber(picked.size)} selected` : summary}
       </Text>
       {!picked && children}

@@ -15,7 +15,7 @@ export function PhotoCount({
   if (count < 2) return null;
   return (
     <View style={styles.count}>
-      <Text variant="caption" weight="bold" tone="inverse" aria-live="polite">
+      <Text variant="caption" weight="bold" tone="inverse" accessibilityLiveRegion="polite">
         {`${index + 1} / ${count}`}
       </Text>
     </View>

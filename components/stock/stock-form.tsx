@@ -79,7 +79,7 @@ export function StockForm({ toolId, stock, type, onSaved }: StockFormProps): Rea
           onPress={() => step(1)}
         />
       </View>
-      <Text tone="muted" align="center" aria-live="polite">
+      <Text tone="muted" align="center" accessibilityLiveRegion="polite">
         {describeOutcome(stock, left)}
       </Text>
       <InlineError message={fieldState.error?.message ?? save.problem?.message} />
