@@ -7,13 +7,12 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { Screen } from "@/components/ui/screen";
+import { useShareCsv } from "@/components/ui/use-share-csv";
 import { inventoryCsv } from "@/domain/import/exports";
 import { MAX_IMPORT_ROWS } from "@/domain/limits";
 import { EMPTY_MIRROR } from "@/domain/mirror";
 import { formatCount } from "@/domain/wording";
 import type { Action } from "@/hooks/use-action";
-
-import { useShareCsv } from "./use-share-csv";
 
 export function PickFile({ pick }: { pick: Action<[]> }): ReactElement {
   const shareBlank = useShareCsv("blank tool list", () => inventoryCsv([], EMPTY_MIRROR));

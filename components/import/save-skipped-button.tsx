@@ -1,10 +1,9 @@
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
+import { useShareCsv } from "@/components/ui/use-share-csv";
 import { skippedRowsCsv } from "@/domain/import/exports";
 import type { RowError, Sheet } from "@/domain/import/sheet";
-
-import { useShareCsv } from "./use-share-csv";
 
 interface SaveSkippedButtonProps {
   sheet: Sheet;

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { useShareCsv } from "@/components/import/use-share-csv";
 import { Button } from "@/components/ui/button";
+import { useShareCsv } from "@/components/ui/use-share-csv";
 import { inventoryCsv } from "@/domain/import/exports";
 import type { Tool } from "@/domain/tool";
 import { useWorkspace } from "@/hooks/use-workspace";

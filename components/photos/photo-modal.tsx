@@ -1,10 +1,11 @@
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
-import { Keyboard, Modal, StyleSheet } from "react-native";
+import { Keyboard, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Overlay } from "@/components/ui/overlay";
 import { SHEET_EXIT_MS, useSheetPresence } from "@/components/ui/use-sheet-presence";
 import { colors } from "@/theme";
 
@@ -28,20 +29,13 @@ export function PhotoModal({
   const isPresent = useSheetPresence(isOpen, onClosed);
   if (!isPresent) return null;
   return (
-    <Modal
-      visible
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Overlay label={label} onClose={onClose}>
       <StatusBar style="light" />
       {/* On Android a modal is a window of its own, outside the app's gesture root. */}
       <GestureHandlerRootView onAccessibilityEscape={onClose}>
         <Fade isOpen={isOpen}>{children}</Fade>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from "react";
-import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, {
   Easing,
@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useLayout } from "@/hooks/use-layout";
 import { colors, radius, shadows, spacing, widths } from "@/theme";
 
+import { Overlay } from "./overlay";
 import { SHEET_EXIT_MS } from "./use-sheet-presence";
 
 const ENTER = { duration: 240, easing: Easing.out(Easing.cubic) };
@@ -56,14 +57,7 @@ export function SheetModal({ label, visible, onClose, children }: SheetModalProp
     });
 
   return (
-    <Modal
-      visible
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <Overlay label={label} onClose={onClose}>
       <GestureHandlerRootView style={[styles.fill, !visible && styles.leaving]}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropMotion]} />
         <KeyboardAvoidingView
@@ -105,7 +99,7 @@ export function SheetModal({ label, visible, onClose, children }: SheetModalProp
           </View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>
-    </Modal>
+    </Overlay>
   );
 }
 

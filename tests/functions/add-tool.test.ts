@@ -12,6 +12,7 @@ import {
 } from "@/tests/support/backend";
 import { at } from "@/tests/support/builders";
 import { makeCompany, photoBy } from "@/tests/support/company";
+import { aNewTool } from "@/tests/support/queue-builders";
 
 const backend = testBackend({ projectId: QUIET_PROJECT });
 backend.setTime(at("15:00"));
@@ -22,21 +23,7 @@ beforeEach(async () => {
 });
 
 async function add({ by = company.field, clock = {}, ...fields } = {}) {
-  const tool = {
-    id: uniqueId("tool"),
-    name: "Hammer drill",
-    description: "",
-    brand: null,
-    model: null,
-    serialNumber: null,
-    internalNumber: null,
-    tagCode: null,
-    stock: null,
-    category: { type: "none" },
-    holder: { type: "none", id: null },
-    photoKeys: [photoBy(by)],
-    ...fields,
-  };
+  const tool = aNewTool({ id: uniqueId("tool"), photoKeys: [photoBy(by)], ...fields });
   await backend.call(by, "addTool", {
     tool,
     capturedAt: at("15:00"),
