@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { isAdmin } from "@/domain/permissions";
-import { STATUS_LABELS, type Tool } from "@/domain/tool";
-import { isNarrowed, NO_FILTER, type ToolFilter } from "@/domain/tool-search";
+import type { Tool } from "@/domain/tool";
+import { isNarrowed, NO_FILTER } from "@/domain/tool-search";
 import { formatCount } from "@/domain/wording";
 import { useCompanyView } from "@/hooks/use-company-view";
 import type { FilterControl } from "@/hooks/use-inventory-filter";
@@ -17,17 +17,6 @@ interface InventoryToolbarProps extends FilterControl {
   selection: ToolSelection;
 }
 
-/** Names the filters whose chips lie past the edge of a phone. */
-function summaryOf(count: number, { status, lowStock, needsHolder }: ToolFilter): string {
-  const parts = [
-    formatCount(count, "tool"),
-    status && STATUS_LABELS[status],
-    lowStock && "Low stock",
-    needsHolder && "Needs a holder",
-  ];
-  return parts.filter(Boolean).join(" · ");
-}
-
 export function InventoryToolbar({
   tools,
   selection,
@@ -37,7 +26,7 @@ export function InventoryToolbar({
   // During the first load an export would silently leave tools out.
   const canExport = useCompanyView((view) => isAdmin(view.me) && view.isComplete);
   return (
-    <GridToolbar summary={summaryOf(tools.length, filter)} tools={tools} selection={selection}>
+    <GridToolbar summary={formatCount(tools.length, "tool")} tools={tools} selection={selection}>
       {isNarrowed(filter) && (
         <Button
           label="Clear"

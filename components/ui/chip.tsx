@@ -1,8 +1,9 @@
-import type { ReactElement } from "react";
+import { type ReactElement, use, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { colors, radius, spacing, touch } from "@/theme";
 
+import { RevealChipContext } from "./chip-row";
 import { Icon, type IconName } from "./icon";
 import { Text } from "./text";
 import { Touchable, type TouchableProps } from "./touchable";
@@ -26,12 +27,20 @@ export function Chip({
   const isToggle = selected !== undefined && !dropdown;
   const ink = selected ? colors.textInverse : colors.textSoft;
 
+  // A link can switch on a chip that lies past the edge of a phone.
+  const reveal = use(RevealChipContext);
+  const [end, setEnd] = useState(0);
+  useEffect(() => {
+    if (selected) reveal?.(end);
+  }, [selected, reveal, end]);
+
   return (
     <Touchable
       role={isToggle ? "checkbox" : "button"}
       aria-checked={isToggle ? selected : undefined}
       aria-label={label}
       style={styles.target}
+      onLayout={({ nativeEvent: { layout } }) => setEnd(layout.x + layout.width)}
       {...props}
     >
       <View style={[styles.chip, selected && styles.selected, props.disabled && styles.disabled]}>
