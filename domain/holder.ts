@@ -37,6 +37,14 @@ export function holderName(holder: Holder, directory: Directory, viewerId?: stri
   return directory.members.get(holder.id)?.name ?? "A crew member";
 }
 
+/** "With you", "With Ana Reyes", "At Main Yard" or "Unassigned". */
+export function whereabouts(holder: Holder, directory: Directory, viewerId: string): string {
+  const name = holderName(holder, directory);
+  if (holder.type === "none") return name;
+  if (holder.type === "project") return `At ${name}`;
+  return holder.id === viewerId ? "With you" : `With ${name}`;
+}
+
 /** True for a removed member or an archived project. */
 export function isGone(holder: Holder, directory: Directory): boolean {
   if (holder.type === "none") return false;

@@ -2,7 +2,7 @@ import { useStore } from "zustand";
 
 import type { Company } from "@/domain/company";
 import type { CompanyView } from "@/domain/company-view";
-import { type Directory, type Holder, holderName } from "@/domain/holder";
+import { type Directory, type Holder, holderName, whereabouts } from "@/domain/holder";
 import type { Member } from "@/domain/member";
 import type { Tool } from "@/domain/tool";
 import { loaded } from "@/stores/view-store";
@@ -37,4 +37,10 @@ export function useHolderName(): (holder: Holder) => string {
   const directory = useDirectory();
   const { userId } = useWorkspace().owner;
   return (holder) => holderName(holder, directory, userId);
+}
+
+export function useWhereabouts(): (holder: Holder) => string {
+  const directory = useDirectory();
+  const myId = useCompanyView((view) => view.me.id);
+  return (holder) => whereabouts(holder, directory, myId);
 }

@@ -14,7 +14,7 @@ import { destinationOf, hasMovedSince, originOf } from "@/domain/custody";
 import { formatMoment } from "@/domain/dates";
 import type { Transfer } from "@/domain/records";
 import { holderOf } from "@/domain/tool";
-import { useHolderName, useTool } from "@/hooks/use-company-view";
+import { useHolderName, useTool, useWhereabouts } from "@/hooks/use-company-view";
 import { useNow } from "@/hooks/use-now";
 import { useRequestAnswer } from "@/hooks/use-request-answer";
 import { spacing } from "@/theme";
@@ -38,6 +38,7 @@ function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): 
   const navigation = useNavigation();
   const tool = useTool(request.toolId);
   const nameOf = useHolderName();
+  const whereaboutsOf = useWhereabouts();
   const when = formatMoment(request.orderedAt, useNow());
   const answer = useRequestAnswer(request, useToast());
 
@@ -82,11 +83,11 @@ function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): 
             tone="amber"
             icon="swap-horiz"
             title="This tool has moved since"
-            text={`Who has it now: ${nameOf(holderOf(tool))}. This request won't change that.`}
+            text={`${whereaboutsOf(holderOf(tool))} now. This request won't change that.`}
           />
         )}
         <InlineError message={answer.confirm.problem?.message} />
-        <ButtonRow>
+        <ButtonRow shares={hasMoved ? "byLabel" : "equal"}>
           <Button
             label="Decline"
             variant="neutral"

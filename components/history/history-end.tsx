@@ -55,7 +55,7 @@ export function HistoryEnd({
       <Banner
         tone="grey"
         icon="cloud-off"
-        title="This history isn't on this phone"
+        title="This history isn't on this device"
         text="It will load when you have a signal. Anything you save now is kept."
       />
     );

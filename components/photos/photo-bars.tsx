@@ -29,7 +29,13 @@ export function PhotoHeader({
     <View style={styles.bar}>
       <IconButton icon="close" label={closeLabel} variant="onHero" onPress={onClose} />
       <View style={styles.titles}>
-        <Text {...line} role="heading" variant="heading" tone="inverse">
+        <Text
+          {...line}
+          numberOfLines={subtitle ? 1 : 2}
+          role="heading"
+          variant="heading"
+          tone="inverse"
+        >
           {title}
         </Text>
         {!!subtitle && (

@@ -44,7 +44,7 @@ function Reason({ toolId }: { toolId: string }): ReactElement {
     return (
       <EmptyState
         illustration="offline"
-        title="This tool isn't on this phone"
+        title="This tool isn't on this device"
         text="If it's one of your company's, it will show here once you have a signal."
       />
     );

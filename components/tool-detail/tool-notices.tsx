@@ -61,7 +61,7 @@ export function ToolNotices({ tool }: { tool: Tool }): ReactElement {
           tone="amber"
           icon="cloud-upload"
           title="Pending sync"
-          text="This tool is saved on this phone, and you can already hand it over."
+          text="This tool is saved on this device, and you can already hand it over."
         />
       )}
     </>

@@ -77,7 +77,7 @@ export function AddToolForm({ start, refused, onAddAnother }: AddToolFormProps):
         </>
       }
       buttons={
-        <ButtonRow>
+        <ButtonRow shares="byLabel">
           {!refused && (
             <Button
               label="Save and add another"

@@ -3,16 +3,22 @@ import { StyleSheet, View } from "react-native";
 
 import { spacing } from "@/theme";
 
-/** Buttons side by side, in equal shares. */
-export function ButtonRow({ children }: { children: ReactNode }): ReactElement {
+interface ButtonRowProps {
+  /** Sharing the width by label keeps a much longer one on a single line. */
+  shares?: "equal" | "byLabel";
+  children: ReactNode;
+}
+
+export function ButtonRow({ shares = "equal", children }: ButtonRowProps): ReactElement {
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.share}>{child}</View>)}
+      {Children.map(children, (child) => child && <View style={styles[shares]}>{child}</View>)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md },
-  share: { flex: 1 },
+  equal: { flex: 1 },
+  byLabel: { flexGrow: 1, flexShrink: 1, minWidth: "37%" },
 });

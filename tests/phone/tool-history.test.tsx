@@ -87,7 +87,7 @@ test("with no signal, a history opened before shows and one never opened says so
   expect(await screen.findByText("Ana Reyes → Harbor Clinic")).toBeOnTheScreen();
   await tap("Back");
   await tap("Mitre saw");
-  expect(await screen.findByText("This history isn't on this phone")).toBeOnTheScreen();
+  expect(await screen.findByText("This history isn't on this device")).toBeOnTheScreen();
 });
 
 test("a requester sees who declined the request, and why", async () => {
