@@ -38,7 +38,7 @@ export function PlanScreen({ route, navigation }: ScreenProps<"Plan">): ReactEle
     );
 
   return (
-    <Screen title="Plan" subtitle={company.name} footer={footer}>
+    <Screen title="Plan" subtitle={company.name} short footer={footer}>
       {blocked && <BlockedBanner work={blocked} />}
       <NeedsSignal text="This is the plan as last seen. Changing it needs a connection." />
       {subscription?.status === "lapsed" && (

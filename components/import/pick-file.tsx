@@ -20,6 +20,7 @@ export function PickFile({ pick }: { pick: Action<[]> }): ReactElement {
   return (
     <Screen
       title="Import tools"
+      short
       footer={
         <Button
           label="Pick a CSV file"

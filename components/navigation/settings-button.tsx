@@ -2,12 +2,15 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { IconButton } from "@/components/ui/icon-button";
+import { useLayout } from "@/hooks/use-layout";
 import { useUnreadReplies } from "@/hooks/use-support-threads";
 
 /** For a Hero. Support is in Settings, so this carries the count of unread replies. */
-export function SettingsButton(): ReactElement {
+export function SettingsButton(): ReactElement | null {
   const navigation = useNavigation();
   const unreadReplies = useUnreadReplies();
+  const hasSidebar = useLayout().isWide;
+  if (hasSidebar) return null;
   return (
     <IconButton
       icon="settings"

@@ -37,6 +37,7 @@ export function NoteForm({ tool, onSaved }: { tool: Tool; onSaved: () => void })
       title="Add note"
       subtitle={tool.name}
       leading="close"
+      short
       footer={
         <>
           <InlineError message={save.problem?.message} />

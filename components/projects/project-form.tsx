@@ -38,6 +38,7 @@ export function ProjectForm({ project }: { project: Project | null }): ReactElem
     <Screen
       title={project ? "Edit project" : "New project"}
       leading="close"
+      short
       footer={
         <>
           {!isNameTaken && <InlineError message={save.problem?.message} />}

@@ -51,44 +51,44 @@ export function ScanTray({ tray, onSortOut }: ScanTrayProps): ReactElement {
 
   return (
     <View style={[styles.tray, { paddingBottom: bottom + spacing.md }]}>
-      <View style={styles.header}>
-        <Text role="heading" variant="heading">
-          {ready.length > 0 ? `${count} scanned` : titleWithNoTools}
-        </Text>
-        {setAside.length > 0 && <Pill tone="amber" label={`${setAside.length} set aside`} />}
-      </View>
-      <FlatList
-        data={[...ready, ...setAside]}
-        keyExtractor={({ code, tool }) => tool?.id ?? code.text}
-        renderItem={renderRow}
-        style={styles.rows}
-        ListEmptyComponent={
-          <Text tone="muted" style={styles.empty}>
-            The camera stays on. Scan one after another, then hand them all over at once.
+      <View style={styles.column}>
+        <View style={styles.header}>
+          <Text role="heading" variant="heading">
+            {ready.length > 0 ? `${count} scanned` : titleWithNoTools}
           </Text>
-        }
-      />
-      {ready.length > 0 && (
-        <View style={styles.transfer}>
-          <TransferAllButton tools={ready.map(({ tool }) => tool)} />
+          {setAside.length > 0 && <Pill tone="amber" label={`${setAside.length} set aside`} />}
         </View>
-      )}
+        <FlatList
+          data={[...ready, ...setAside]}
+          keyExtractor={({ code, tool }) => tool?.id ?? code.text}
+          renderItem={renderRow}
+          style={styles.rows}
+          ListEmptyComponent={
+            <Text tone="muted" style={styles.empty}>
+              The camera stays on. Scan one after another, then hand them all over at once.
+            </Text>
+          }
+        />
+        {ready.length > 0 && (
+          <View style={styles.transfer}>
+            <TransferAllButton tools={ready.map(({ tool }) => tool)} />
+          </View>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   tray: {
-    width: "100%",
-    maxWidth: widths.form,
     maxHeight: "42%",
-    alignSelf: "center",
-    gap: spacing.xs,
+    alignItems: "center",
     paddingTop: spacing.lg,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
+  column: { width: "100%", maxWidth: widths.form, flexShrink: 1, gap: spacing.xs },
   header: {
     flexDirection: "row",
     flexWrap: "wrap",

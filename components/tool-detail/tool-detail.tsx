@@ -39,20 +39,23 @@ export function ToolDetail({ tool, askedTab, onTabChange }: ToolDetailProps): Re
   const { width, height, isTablet } = useLayout();
   const { top } = useSafeAreaInsets();
   const [sheet, setSheet] = useState<ToolSheet | null>(null);
-  const [isPastPhoto, setPastPhoto] = useState(false);
+  const [isScrolled, setScrolled] = useState(false);
 
   const tabs = tool.stock ? CONSUMABLE_TABS : TOOL_TABS;
   const tab = (tabs.find(({ value }) => value === askedTab) ?? tabs[0]).value;
   const photoHeight = Math.round(Math.min(width * 0.72, height * 0.36));
+  // From here on the header names the tool. On a phone that is where the photo ends.
+  const scrolledAt = isTablet ? touch.main : photoHeight - top - touch.main;
+  const name = isScrolled ? tool.name : null;
   const openMenu = (): void => setSheet("menu");
 
   return (
     <Screen
       body="list"
       width="detail"
-      title={isTablet ? "Tool" : undefined}
+      title={isTablet ? (name ?? "Tool") : undefined}
       action={<IconButton icon="more-horiz" label="More" variant="neutral" onPress={openMenu} />}
-      statusBar={isTablet || isPastPhoto ? "dark" : "light"}
+      statusBar={isTablet || isScrolled ? "dark" : "light"}
       footer={
         <ToolActions
           tool={tool}
@@ -61,11 +64,11 @@ export function ToolDetail({ tool, askedTab, onTabChange }: ToolDetailProps): Re
         />
       }
     >
-      {!isTablet && <FloatingHeader title={isPastPhoto ? tool.name : null} onMore={openMenu} />}
+      {!isTablet && <FloatingHeader title={name} onMore={openMenu} />}
       <HistoryList
         tool={tool}
         kind={tab}
-        onScroll={(offset) => setPastPhoto(offset > photoHeight - top - touch.main)}
+        onScroll={(offset) => setScrolled(offset > scrolledAt)}
         header={
           <>
             <ToolOverview

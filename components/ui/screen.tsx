@@ -20,6 +20,8 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
   body?: "scroll" | "list" | "fixed";
   width?: ContentWidth;
   footer?: ReactNode;
+  /** The body would leave most of a large window empty, so there the footer follows it. */
+  short?: boolean;
   /** A FloatingButton. The body's end scrolls clear of it. */
   floating?: ReactNode;
   statusBar?: "dark" | "light";
@@ -33,6 +35,7 @@ export function Screen({
   body = "scroll",
   width = "form",
   footer,
+  short = false,
   floating,
   statusBar = "dark",
   scrollRef,
@@ -45,6 +48,7 @@ export function Screen({
   const { gutter, isTablet } = useLayout();
 
   const hasBlueTop = hero && !isTablet;
+  const isFooterPinned = !(short && isTablet);
   const column = centredColumn(width, gutter);
   const endRoom = gutter + (footer ? 0 : bottom) + (floating ? touch.main + gutter : 0);
 
@@ -57,7 +61,7 @@ export function Screen({
       {hero && (
         <View style={{ height: top }}>{hasBlueTop && <BrandGradient style={styles.fill} />}</View>
       )}
-      <View style={styles.fill}>
+      <View style={isFooterPinned ? styles.fill : styles.hug}>
         <ScreenColumnContext value={{ ...column, padding: gutter, paddingBottom: endRoom }}>
           {body === "scroll" && <ScreenScroll ref={scrollRef}>{children}</ScreenScroll>}
           {body === "list" && children}
@@ -66,7 +70,7 @@ export function Screen({
         {floating}
       </View>
       {footer && (
-        <View style={[styles.footer, { paddingBottom: bottom }]}>
+        <View style={[isFooterPinned && styles.pinnedFooter, { paddingBottom: bottom }]}>
           <View style={[styles.footerContent, column, { paddingHorizontal: gutter }]}>
             {footer}
           </View>
@@ -79,6 +83,7 @@ export function Screen({
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
-  footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
+  hug: { flexShrink: 1 },
+  pinnedFooter: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
   footerContent: { gap: spacing.sm, paddingVertical: spacing.md },
 });
