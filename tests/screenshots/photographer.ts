@@ -8,8 +8,15 @@ import { watchActivity } from "./stillness";
 
 const OPENING_TIMEOUT_MS = 60_000;
 const STEP_TIMEOUT_MS = 15_000;
+const RESTORE_ATTEMPTS = 3;
 
 type Session = Awaited<ReturnType<BrowserContext["storageState"]>>;
+
+const countRecords = ({ origins }: Session) =>
+  origins
+    .flatMap(({ indexedDB }) => indexedDB ?? [])
+    .flatMap(({ stores }) => stores)
+    .flatMap(({ records }) => records).length;
 
 /** Captures each scene in a browser context of its own, and signs each person in only once. */
 export class Photographer {
@@ -22,8 +29,9 @@ export class Photographer {
 
   /** Returns what went wrong. The picture is taken either way, since it shows how far things got. */
   async capture(scene: Scene, viewport: Viewport, file: string) {
-    const storageState = scene.as ? await this.sessionOf(scene.as) : undefined;
-    const page = await this.openPage({ viewport, storageState });
+    const page = await (scene.as
+      ? this.openPageAs(scene.as, viewport)
+      : this.openPage({ viewport }));
     const untilStill = watchActivity(page);
     const problems: string[] = [];
     page.on("pageerror", (error) => problems.push(error.stack ?? error.message));
@@ -45,6 +53,19 @@ export class Photographer {
     await page.screenshot({ path: file });
     await page.context().close();
     return problems;
+  }
+
+  /** Playwright does not wait for IndexedDB to commit a session, so now and then it loses one. */
+  private async openPageAs(user: SceneUser, viewport: Viewport) {
+    const storageState = await this.sessionOf(user);
+    for (let attempt = 0; attempt < RESTORE_ATTEMPTS; attempt++) {
+      const page = await this.openPage({ viewport, storageState });
+      const restored = await page.context().storageState({ indexedDB: true });
+      if (countRecords(restored) === countRecords(storageState)) return page;
+      console.warn("  The browser lost its session, and is given it again.");
+      await page.context().close();
+    }
+    throw new Error("The session could not be restored.");
   }
 
   private sessionOf(user: SceneUser) {

@@ -14,7 +14,7 @@ export const see =
     page.getByText(text).filter({ visible: true }).first().waitFor();
 
 export const press =
-  (name: string | RegExp, role: "button" | "tab" = "button"): Step =>
+  (name: string | RegExp, role: "button" | "tab" | "radio" = "button"): Step =>
   (page) =>
     page.getByRole(role, { name, exact: true }).first().click();
 
@@ -24,3 +24,11 @@ export const type =
     page.getByRole("textbox", { name, exact: true }).fill(text);
 
 export const loseSignal: Step = (page) => page.context().setOffline(true);
+
+/** Sends the query for tools to a collection that isn't there, so the first load never ends. */
+export const holdBackTools: Step = (page) =>
+  page.route("**/google.firestore.v1.Firestore/**", (route) =>
+    route.continue({
+      postData: route.request().postData()?.replaceAll("%22tools%22", "%22none%22"),
+    }),
+  );

@@ -1,4 +1,5 @@
 import type { Scene } from "@/tests/screenshots/scene";
+import { holdBackTools } from "@/tests/screenshots/steps";
 import { testBackend } from "@/tests/support/backend";
 import { makeCompany } from "@/tests/support/company";
 
@@ -25,14 +26,6 @@ async function memberWithLongNames() {
   ]);
   return company.field.email;
 }
-
-/** Sends the query for tools to a collection that isn't there, so the first load never ends. */
-const holdBackTools = (page) =>
-  page.route("**/google.firestore.v1.Firestore/**", (route) =>
-    route.continue({
-      postData: route.request().postData()?.replaceAll("%22tools%22", "%22none%22"),
-    }),
-  );
 
 export const scenes: Scene[] = [
   { name: "grid", ...MARCO, steps: untilTiles },

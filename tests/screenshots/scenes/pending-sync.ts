@@ -53,7 +53,7 @@ export const scenes: Scene[] = [
     name: "banner",
     as,
     async steps(page) {
-      await button(page, "Circular saw").waitFor();
+      await page.locator("img").nth(3).waitFor();
       await page.context().setOffline(true);
       await handOver(page, "Circular saw");
       await withoutToast(page);

@@ -1,7 +1,9 @@
 import type { Page } from "@playwright/test";
 
+import { signIn } from "@/tests/browser/support/actions";
 import { installDrawnCamera, showToCamera } from "@/tests/screenshots/drawn-camera";
 import type { Scene } from "@/tests/screenshots/scene";
+import { holdBackTools, inOrder } from "@/tests/screenshots/steps";
 import { testBackend } from "@/tests/support/backend";
 import { frameWithBarcode, type Symbology } from "@/tests/support/barcode";
 import { makeCompany } from "@/tests/support/company";
@@ -85,6 +87,15 @@ export const scenes: Scene[] = [
       await page.context().setOffline(true);
       await press(page, "Attach");
       await page.getByRole("alert").waitFor();
+    },
+  },
+  {
+    name: "during the first load",
+    path: "/scan",
+    prepare: inOrder(installDrawnCamera, holdBackTools),
+    async steps(page) {
+      await signIn(page, await adminOfNamesakes());
+      await scan(page, "4217", "Still loading your tools");
     },
   },
   {

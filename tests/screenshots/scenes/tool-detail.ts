@@ -1,4 +1,5 @@
 import type { Scene } from "@/tests/screenshots/scene";
+import { inOrder, loseSignal, press, see } from "@/tests/screenshots/steps";
 import { testBackend } from "@/tests/support/backend";
 import { aNote, aStock, aTransfer } from "@/tests/support/builders";
 import { makeCompany } from "@/tests/support/company";
@@ -40,27 +41,19 @@ async function crewWhoMustAsk() {
   return company.field.email;
 }
 
-const tap =
-  (name, role = "button") =>
-  (page) =>
-    page.getByRole(role, { name, exact: true }).first().click();
 const fill = (name, text) => (page) => page.getByRole("textbox", { name }).fill(text);
-const see = (text) => (page) => page.getByText(text).filter({ visible: true }).first().waitFor();
 const scrollTo = (text) => (page) =>
   page
     .getByText(text)
     .filter({ visible: true })
     .last()
     .evaluate((node) => node.scrollIntoView({ block: "center" }));
-const goOffline = (page) => page.context().setOffline(true);
 
 const scene = (name, as, address, ...steps): Scene => ({
   name,
   as,
   path: `/tools/${address}`,
-  steps: async (page) => {
-    for (const step of steps) await step(page);
-  },
+  steps: inOrder(...steps),
 });
 
 export const scenes: Scene[] = [
@@ -70,27 +63,27 @@ export const scenes: Scene[] = [
   scene("history requested", ADMIN, "rotary-laser", scrollTo("For the ceiling grid.")),
   scene("history declined", CREW, "mitre-saw", scrollTo("Declined by")),
   scene("history confirmed", CREW, "framing-nailer", scrollTo("Confirmed by")),
-  scene("photo viewer", CREW, "hammer-drill", tap("Condition photo 1")),
-  scene("photo comparison", CREW, "hammer-drill", tap("Compare photos")),
-  scene("photo comparison zoomed", CREW, "hammer-drill", tap("Compare photos"), tap("Zoom in")),
+  scene("photo viewer", CREW, "hammer-drill", press("Condition photo 1")),
+  scene("photo comparison", CREW, "hammer-drill", press("Compare photos")),
+  scene("photo comparison zoomed", CREW, "hammer-drill", press("Compare photos"), press("Zoom in")),
   scene("in service", ADMIN, "rotary-laser-2?tab=service", see("Total spent")),
   scene("holder gone", ADMIN, "hammer-drill-3", see("no longer on the crew")),
   scene("retired", ADMIN, "old-grinder", see("Retired:")),
-  scene("menu", ADMIN, "hammer-drill", tap("More")),
-  scene("details", CREW, "hammer-drill", tap("More"), tap("Details"), see("Serial number")),
+  scene("menu", ADMIN, "hammer-drill", press("More")),
+  scene("details", CREW, "hammer-drill", press("More"), press("Details"), see("Serial number")),
   scene(
     "retire offline",
     ADMIN,
     "hammer-drill",
-    tap("More"),
-    tap("Retire"),
-    tap("Sold", "radio"),
-    goOffline,
-    tap("Retire tool"),
+    press("More"),
+    press("Retire"),
+    press("Sold", "radio"),
+    loseSignal,
+    press("Retire tool"),
     see(/signal|connection/),
   ),
   scene("stock", CREW, "deck-screws", see("−4")),
-  scene("stock used", CREW, "deck-screws", tap("Used"), tap("One more")),
+  scene("stock used", CREW, "deck-screws", press("Used"), press("One more")),
   scene("stock short", adminOfLongNames, "short", see("Nothing used yet")),
   scene("service form", CREW, "hammer-drill/service", see("What was done")),
   scene(
@@ -98,7 +91,7 @@ export const scenes: Scene[] = [
     CREW,
     "hammer-drill/service",
     fill("Cost", "1.250"),
-    tap("Save entry"),
+    press("Save entry"),
   ),
   scene("note form", CREW, "hammer-drill/note", fill("Note", "Case latch is broken.")),
   scene(
@@ -106,10 +99,10 @@ export const scenes: Scene[] = [
     CREW,
     "hammer-drill?tab=note",
     see("red tape"),
-    goOffline,
-    tap("Add note"),
+    loseSignal,
+    press("Add note"),
     fill("Note", "Case latch is broken."),
-    tap("Save note"),
+    press("Save note"),
     scrollTo("red tape"),
   ),
   scene("no photo or history", crewWhoMustAsk, "drill", see("No transfers yet")),
@@ -121,9 +114,9 @@ export const scenes: Scene[] = [
     steps: async (page) => {
       const tile = page.getByRole("button", { name: "Angle grinder" }).first();
       await tile.locator("img").evaluate((image) => image.decode());
-      await goOffline(page);
+      await loseSignal(page);
       await tile.click();
-      await scrollTo("This history isn't on this phone")(page);
+      await scrollTo("This history isn't on this device")(page);
     },
   },
   scene("bad address", CREW, "nothing-here", see("No such tool")),
