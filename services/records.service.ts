@@ -1,6 +1,5 @@
 import {
   doc,
-  type DocumentData,
   type DocumentReference,
   limit,
   orderBy,
@@ -30,25 +29,17 @@ function referenceTo(firebase: FirebaseClient, record: RecordAddress): DocumentR
   return doc(records, record.id);
 }
 
-interface Sending {
-  now: () => number;
-  /** Asked just before the write, which on a bad link can be minutes from now. */
-  isStillWanted: () => Promise<boolean>;
-  /** Whether something has only just got through, so that the link is known to work. */
-  isLinkProven: boolean;
-}
-
+/** `isStillWanted` is asked just before the write, which on a bad link can be minutes from now. */
 export function storeRecord(
   firebase: FirebaseClient,
   record: CapturedRecord,
-  { now, isStillWanted, isLinkProven }: Sending,
+  { now, isStillWanted }: { now: () => number; isStillWanted: () => Promise<boolean> },
 ): Promise<void> {
-  async function makeData(): Promise<DocumentData | null> {
+  return createIfAbsent(referenceTo(firebase, record), async () => {
     if (!(await isStillWanted())) return null;
     const arrival = { sentAt: new Date(now()), createdAt: serverTimestamp() };
     return { ...capturedRecordSchema.encode(record), ...arrival };
-  }
-  return createIfAbsent(referenceTo(firebase, record), makeData, { looksFirst: !isLinkProven });
+  });
 }
 
 export function deleteStoredRecord(firebase: FirebaseClient, record: RecordAddress): Promise<void> {

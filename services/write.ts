@@ -36,15 +36,12 @@ function transact<Result>(
 
 /**
  * Creates the document unless it is there, so that a repeat after a lost reply changes nothing.
- * `makeData` runs at the last moment before the write, and can call it off by giving null.
- *
- * Looking first costs a round trip. It keeps `makeData` from running on a link that hangs, where
- * a time in the data would be stale on arrival. The rules deny an overwrite either way.
+ * `makeData` runs at the last moment before the write, and can call it off by giving null. The read
+ * has just shown that the link works, so a time in the data is still fresh when it arrives.
  */
 export async function createIfAbsent(
   reference: DocumentReference,
   makeData: () => DocumentData | Promise<DocumentData | null>,
-  { looksFirst } = { looksFirst: true },
 ): Promise<void> {
   const { firestore } = reference;
   const exists = async (transaction: Transaction): Promise<boolean> =>
@@ -52,8 +49,7 @@ export async function createIfAbsent(
 
   try {
     await transact(firestore, async (transaction) => {
-      if (looksFirst && (await exists(transaction))) return;
-      const data = await makeData();
+      const data = (await exists(transaction)) ? null : await makeData();
       if (data) transaction.set(reference, data);
     });
   } catch (error) {

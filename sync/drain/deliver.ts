@@ -37,11 +37,7 @@ function asLeaving(item: QueueItem): QueueItem {
   return hasNeverLeft(item) ? { ...item, progress: { stage: "waiting", mayBeStored: true } } : item;
 }
 
-async function sendRecord(
-  workspace: Workspace,
-  item: RecordItem,
-  isLinkProven: boolean,
-): Promise<Progress> {
+async function sendRecord(workspace: Workspace, item: RecordItem): Promise<Progress> {
   const { services, mirror } = workspace;
   const { queue } = workspace.outbox;
 
@@ -54,7 +50,7 @@ async function sendRecord(
   }
 
   const record = recordToSend(item, queue.items, mirror.getState());
-  await storeRecord(services.firebase, record, { now: services.now, isStillWanted, isLinkProven });
+  await storeRecord(services.firebase, record, { now: services.now, isStillWanted });
   return workspace.isClosed ? item.progress : { stage: "sent" };
 }
 
@@ -63,15 +59,13 @@ async function sendRecord(
  * Thumbnails go first, so the office never sees a record without a picture.
  */
 export async function deliver(workspace: Workspace, item: QueueItem): Promise<Progress> {
-  const { photos } = workspace.outbox;
-  const thumbnails = thumbnailsOf(item).filter((key) => !photos.isUploaded(key));
   try {
-    await Promise.all(thumbnails.map((key) => photos.upload(key)));
+    await Promise.all(thumbnailsOf(item).map((key) => workspace.outbox.photos.upload(key)));
     // An upload can outlast a sign-out, and the work must not go out under the next user's name.
     if (workspace.isClosed) return item.progress;
     return await (item.type === "newTool"
       ? sendNewTool(workspace, item)
-      : sendRecord(workspace, item, thumbnails.length > 0));
+      : sendRecord(workspace, item));
   } catch (error) {
     const problem = problemOf(error);
     if (isFinal(problem, workspace)) return { stage: "refused", problem };

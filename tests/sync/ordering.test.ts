@@ -2,7 +2,6 @@ import { setTimeout as sleep } from "node:timers/promises";
 
 import { crossedTransferIds } from "@/domain/custody";
 import { historyOf } from "@/domain/history";
-import { thumbnailKeyOf } from "@/domain/photo-keys";
 
 import { aSite, backend, phoneOf, track, waitUntil } from "./support";
 
@@ -77,12 +76,14 @@ describe.each([
     expect(await hoursBeforeArrival()).toBeCloseTo(3, 1);
   });
 
-  test("a transfer whose photo is already up takes its true time after a link hangs", async () => {
+  test("a transfer takes its true time when the link hangs just after its thumbnail", async () => {
     const { phone, drill, clinic, hoursBeforeArrival } = await aWrongClock();
-    const photoKey = await phone.takePhoto();
-    await phone.workspace.outbox.photos.upload(thumbnailKeyOf(photoKey));
-    phone.link.hang();
-    await phone.transfer(drill, clinic, [photoKey]);
+    phone.link.hang("firestore");
+    await phone.transfer(drill, clinic);
+    await waitUntil(
+      "the thumbnail is up",
+      () => phone.workspace.outbox.store.getState().uploaded.size,
+    );
     await sleep(TIME_TO_START_SENDING_MS);
     phone.clockError += 3 * HOUR;
 
