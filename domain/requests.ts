@@ -1,6 +1,21 @@
-import { hasMovedSince } from "./custody";
+import { hasMovedSince, originOf } from "./custody";
+import { isSameHolder } from "./holder";
 import type { Transfer } from "./records";
-import type { Tool } from "./tool";
+import { holderOf, type Tool } from "./tool";
+
+/**
+ * What has become of a requested tool. A later transfer has "overtaken" the request, so confirming
+ * only adds to history. An earlier one has put the tool "elsewhere", and confirming takes it away.
+ */
+export type RequestStanding = "asAsked" | "elsewhere" | "overtaken" | "retired";
+
+export function standingOf(request: Transfer, tool: Tool): RequestStanding {
+  if (tool.status === "retired") return "retired";
+  if (hasMovedSince(tool, request)) return "overtaken";
+  // The tool's news of a confirmation can come a moment before the request's.
+  const isConfirmed = tool.lastTransfer?.id === request.id;
+  return isConfirmed || isSameHolder(holderOf(tool), originOf(request)) ? "asAsked" : "elsewhere";
+}
 
 /** Requests that need no second look: the tool is in use, has not moved, and has no rival request. */
 export function routineRequests(
@@ -12,7 +27,6 @@ export function routineRequests(
 
   return requests.filter((request) => {
     const tool = toolById(request.toolId);
-    if (!tool || tool.status === "retired") return false;
-    return !hasMovedSince(tool, request) && counts.get(tool.id) === 1;
+    return tool && standingOf(request, tool) === "asAsked" && counts.get(tool.id) === 1;
   });
 }

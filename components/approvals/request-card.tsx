@@ -2,7 +2,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { Card } from "@/components/ui/card";
@@ -10,17 +9,18 @@ import { InlineError } from "@/components/ui/inline-error";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
 import { Touchable } from "@/components/ui/touchable";
-import { destinationOf, hasMovedSince, originOf } from "@/domain/custody";
+import { destinationOf, originOf } from "@/domain/custody";
 import { formatMoment } from "@/domain/dates";
 import type { Transfer } from "@/domain/records";
-import { holderOf } from "@/domain/tool";
-import { useHolderName, useTool, useWhereabouts } from "@/hooks/use-company-view";
+import { standingOf } from "@/domain/requests";
+import { useHolderName, useTool } from "@/hooks/use-company-view";
 import { useNow } from "@/hooks/use-now";
 import { useRequestAnswer } from "@/hooks/use-request-answer";
 import { spacing } from "@/theme";
 
 import { DeclineSheet } from "./decline-sheet";
 import { RequestPhotos } from "./request-photos";
+import { StandingBanner } from "./standing-banner";
 
 interface RequestCardProps {
   request: Transfer;
@@ -38,15 +38,14 @@ function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): 
   const navigation = useNavigation();
   const tool = useTool(request.toolId);
   const nameOf = useHolderName();
-  const whereaboutsOf = useWhereabouts();
   const when = formatMoment(request.orderedAt, useNow());
   const answer = useRequestAnswer(request, useToast());
 
   const toolName = tool?.name ?? "A tool";
   const requester = nameOf({ type: "member", id: request.byMemberId });
   const isAnswered = answer.stage === "answered";
-  const isRetired = tool?.status === "retired";
-  const hasMoved = tool !== undefined && !isRetired && hasMovedSince(tool, request);
+  const standing = tool ? standingOf(request, tool) : "asAsked";
+  const isOvertaken = standing === "overtaken";
 
   return (
     <Card style={sideBySide && styles.row}>
@@ -70,24 +69,9 @@ function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): 
           <Text variant="label" tone="muted">{`${requester} · ${when}`}</Text>
         </Touchable>
         {!!request.comment && <Text tone="soft">{`“${request.comment}”`}</Text>}
-        {isRetired && (
-          <Banner
-            tone="grey"
-            icon="block"
-            title="This tool has been retired"
-            text="Restore it to confirm, or decline."
-          />
-        )}
-        {hasMoved && (
-          <Banner
-            tone="amber"
-            icon="swap-horiz"
-            title="This tool has moved since"
-            text={`${whereaboutsOf(holderOf(tool))} now. This request won't change that.`}
-          />
-        )}
+        {tool && <StandingBanner standing={standing} tool={tool} />}
         <InlineError message={answer.confirm.problem?.message} />
-        <ButtonRow shares={hasMoved ? "byLabel" : "equal"}>
+        <ButtonRow shares={isOvertaken ? "byLabel" : "equal"}>
           <Button
             label="Decline"
             variant="neutral"
@@ -96,10 +80,10 @@ function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): 
             onPress={answer.askForReason}
           />
           <Button
-            label={hasMoved ? "Add to history" : "Confirm"}
+            label={isOvertaken ? "Add to history" : "Confirm"}
             size="medium"
             loading={answer.confirm.isRunning}
-            disabled={isAnswered || isRetired}
+            disabled={isAnswered || standing === "retired"}
             onPress={() => void answer.confirm.run()}
           />
         </ButtonRow>

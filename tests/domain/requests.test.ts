@@ -13,6 +13,12 @@ test("a request for a tool that has moved since is not routine", () => {
   expect(routineRequests([request], () => applyTransfer(aTool(), later))).toEqual([]);
 });
 
+test("a request for a tool that an earlier transfer took elsewhere is not routine", () => {
+  const earlier = aTransfer({ capturedAt: at("07:30"), toId: "yard" });
+
+  expect(routineRequests([request], () => applyTransfer(aTool(), earlier))).toEqual([]);
+});
+
 test("a request for a retired tool is not routine", () => {
   expect(routineRequests([request], () => aRetiredTool())).toEqual([]);
 });

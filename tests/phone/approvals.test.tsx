@@ -41,6 +41,15 @@ test("a request for a tool that has moved since is only added to history", async
   expect((await company.readTool(drill.id)).holderId).toBe(company.admin.id);
 });
 
+test("the admin is told when an earlier transfer has taken a requested tool elsewhere", async () => {
+  const { backend, company, drill } = await anOpenRequest();
+  const toAdmin = { toolId: drill.id, toType: "member", toId: company.admin.id };
+
+  await sendRecord(backend, company.admin, aTransfer({ ...toAdmin, capturedAt: at("07:30") }));
+
+  expect(await screen.findByText("With you now. Confirming moves it again.")).toBeOnTheScreen();
+});
+
 test("the slower of two admins is told the other's answer", async () => {
   const { backend, company, request } = await anOpenRequest();
   const other = await company.addMember({ name: "Ben Okafor", role: "admin" });
