@@ -1,9 +1,9 @@
 import { randomUUID } from "expo-crypto";
 import { Image } from "expo-image";
-import { addNetworkStateListener } from "expo-network";
 import { useEffect, useState } from "react";
 import { AppState } from "react-native";
 
+import { onNetworkChange } from "@/device/network";
 import { Session } from "@/sync/session";
 
 import type { Services } from "./use-services";
@@ -26,13 +26,7 @@ export function useRunningSession(services: Services): Session {
 
   useEffect(() => {
     session.start();
-    let wasConnected = true;
-    const network = addNetworkStateListener(({ isConnected = false }) => {
-      // Android also reports each change in signal strength, which needs no new connection.
-      if (isConnected !== wasConnected) void session.workspace?.wakeOnNetworkChange();
-      else if (isConnected) void session.workspace?.wake();
-      wasConnected = isConnected;
-    });
+    const network = onNetworkChange(() => void session.workspace?.wakeOnNetworkChange());
     const appState = AppState.addEventListener("change", (state) => {
       void (state === "active" ? session.workspace?.wake() : session.workspace?.saveMirror());
     });

@@ -27,6 +27,9 @@ export const network = {
     state.link.hang();
     report(OFFLINE);
   },
+  joinWifi: () => report({ ...ONLINE, type: "WIFI" }),
+  /** As Android does when the signal's strength changes. */
+  reportAgain: () => report(state.reported),
   goOnline() {
     state.link.restore();
     report(ONLINE);
