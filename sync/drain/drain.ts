@@ -25,6 +25,8 @@ async function settle(workspace: Workspace, lostPhotos: ReadonlySet<string>): Re
     if (uri) await thumbnails.copyIn(key, uri).catch(logUnexpected);
   }
   await outbox.finish(settled);
+  // On a full disk the mirror fits only now that the photos have gone.
+  await workspace.saveMirror();
   await rest(workspace);
   return "idle";
 }

@@ -46,6 +46,7 @@ export class MirrorFiles {
   private readonly inTurn = createTurns();
   private parts: string[] = [];
   private savedTools: MirrorState["toolsById"] = new Map();
+  private hasUnsavedChanges = false;
   private timer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -75,16 +76,21 @@ export class MirrorFiles {
   }
 
   saveSoon(): void {
+    this.hasUnsavedChanges = true;
     this.timer ??= setTimeout(() => void this.flush(), SAVE_DELAY_MS);
   }
 
-  /** A save that fails loses nothing: the last index stands, and the server has the rest. */
+  /** If a save fails, the last index stands and the next flush tries again. */
   flush(): Promise<void> {
-    const isDue = this.timer !== undefined;
     clearTimeout(this.timer);
     this.timer = undefined;
     return this.inTurn(async () => {
-      if (isDue) await this.save(this.store.getState()).catch(logUnexpected);
+      if (!this.hasUnsavedChanges) return;
+      this.hasUnsavedChanges = false;
+      await this.save(this.store.getState()).catch((error: unknown) => {
+        this.hasUnsavedChanges = true;
+        logUnexpected(error);
+      });
     });
   }
 

@@ -187,4 +187,17 @@ describe("on a full disk", () => {
 
     expect(await readFromBucket(key)).not.toBeNull();
   });
+
+  test("a transfer that has settled still shows after a restart with no signal", async () => {
+    const { ana, drill, clinic } = await aSite();
+    const phone = await phoneOf(ana);
+    await phone.transfer(drill, clinic);
+    phone.disk.room = 0;
+    await waitUntil("the outbox is empty", () => phone.disk.find(/outbox/).length === 0);
+
+    phone.goOffline();
+    await phone.restart();
+
+    expect(phone.view.toolById(drill.id).holderId).toBe(clinic.id);
+  });
 });

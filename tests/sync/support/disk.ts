@@ -70,7 +70,10 @@ export class Disk {
       readText: async (file) => (exists(file) ? fs.readFileSync(this.pathOf(file), "utf8") : null),
       writeText: async (file, text) => this.write(file, text),
       list: async (folder) => (exists(folder) ? fs.readdirSync(this.pathOf(folder)) : []),
-      remove: async (file) => fs.rmSync(this.pathOf(file), { force: true }),
+      remove: async (file) => {
+        if (exists(file)) this.room += 1;
+        fs.rmSync(this.pathOf(file), { force: true });
+      },
       removeFolder: async (folder) =>
         fs.rmSync(this.pathOf(folder), { recursive: true, force: true }),
       copyIn: async (uri, file) => this.write(file, fs.readFileSync(uri)),
