@@ -1,29 +1,38 @@
 import type { Mirror } from "./mirror";
+import type { NewTool } from "./new-tool";
 import { inQueueOrder, photosOf, type QueueItem, type RecordItem, toolIdOf } from "./queue-item";
 import type { CapturedRecord } from "./records";
 import { holderOf } from "./tool";
 import { syncedId, unsyncedIdOf } from "./unsynced";
 
-export function withSyncedProjects(record: CapturedRecord, { projects }: Mirror): CapturedRecord {
+export function withHolderIds(
+  record: CapturedRecord,
+  change: (id: string) => string,
+): CapturedRecord {
   if (record.kind !== "transfer") return record;
-  return {
-    ...record,
-    fromId: record.fromId && syncedId(record.fromId, projects),
-    toId: record.toId && syncedId(record.toId, projects),
-  };
+  const { fromId, toId } = record;
+  return { ...record, fromId: fromId && change(fromId), toId: toId && change(toId) };
+}
+
+export function withSyncedProjects(record: CapturedRecord, { projects }: Mirror): CapturedRecord {
+  return withHolderIds(record, (id) => syncedId(id, projects));
 }
 
 /** The ids of the tool and of any holders that an item needs the server to be done with. */
-function needsOf(item: QueueItem, mirror: Mirror): (string | null)[] {
+export function needsOf(item: QueueItem, mirror: Mirror): (string | null)[] {
   if (item.type === "newTool") return [];
   const record = withSyncedProjects(item.record, mirror);
   return record.kind === "transfer" ? [record.toolId, record.fromId, record.toId] : [record.toolId];
 }
 
 /** The id that a new tool's new project goes by until the server has made it. */
+export function newProjectIdOf({ holder }: NewTool): string | null {
+  return holder.type === "newProject" ? unsyncedIdOf(holder.name) : null;
+}
+
 function newProjectsOf(item: QueueItem): string[] {
-  if (item.type !== "newTool" || item.tool.holder.type !== "newProject") return [];
-  return [unsyncedIdOf(item.tool.holder.name)];
+  const id = item.type === "newTool" && newProjectIdOf(item.tool);
+  return id ? [id] : [];
 }
 
 /** The ids that later items must wait for because of this one. */
@@ -38,12 +47,10 @@ function holdsOf(item: QueueItem, mirror: Mirror): string[] {
 
 /** By the server's reply to the new tool, which holds even if the project is renamed or archived. */
 function withRepliedProjects(record: CapturedRecord, items: readonly QueueItem[]): CapturedRecord {
-  if (record.kind !== "transfer") return record;
-  const realId = (id: string | null): string | null => {
-    const progress = items.find((item) => id && newProjectsOf(item).includes(id))?.progress;
+  return withHolderIds(record, (id) => {
+    const progress = items.find((item) => newProjectsOf(item).includes(id))?.progress;
     return (progress?.stage === "accepted" && progress.projectId) || id;
-  };
-  return { ...record, fromId: realId(record.fromId), toId: realId(record.toId) };
+  });
 }
 
 /** The waiting items that nothing holds up, oldest first. Each is for a different tool. */

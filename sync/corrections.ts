@@ -1,12 +1,13 @@
 import { AppError, parseInput } from "@/domain/app-error";
 import type { NewTool } from "@/domain/new-tool";
-import { type NewToolItem, photosOf, type QueueItem, WAITING } from "@/domain/queue-item";
-import { dependentsOf } from "@/domain/queue-rules";
+import { type NewToolItem, photosOf, type QueueItem, toolIdOf, WAITING } from "@/domain/queue-item";
+import { dependentsOf, newProjectIdOf } from "@/domain/queue-rules";
 import { captureRecord, type RecordEntry, recordEntrySchema } from "@/domain/record-entry";
 import type { Tool } from "@/domain/tool";
 import { loaded } from "@/stores/view-store";
 
 import { parseNewTool } from "./field-work";
+import { keepNewProject } from "./keep-new-project";
 import type { Workspace } from "./workspace";
 
 /** Puts a refused item back in line, in its old place in time. A second tap changes nothing. */
@@ -32,6 +33,11 @@ export async function correctNewTool(
   given: NewTool,
 ): Promise<void> {
   const tool = parseNewTool(workspace, given);
+  const { items } = workspace.outbox.queue;
+  const refused = items.find(({ id }) => id === itemId);
+  if (refused?.type === "newTool" && newProjectIdOf(refused.tool) !== newProjectIdOf(tool)) {
+    await keepNewProject(workspace, refused.tool, items);
+  }
   await requeue(workspace, itemId, (item) => {
     if (item.type !== "newTool") return item;
     return { ...item, toolName: tool.name, tool: { ...tool, id: item.tool.id } };
@@ -61,12 +67,23 @@ export async function correctRecord(
   });
 }
 
+/** Throws an item away. A new tool takes its queued work with it. */
+export async function discardItem(workspace: Workspace, item: QueueItem): Promise<void> {
+  const { outbox } = workspace;
+  if (item.type === "newTool") {
+    const otherWork = outbox.queue.items.filter((other) => toolIdOf(other) !== item.tool.id);
+    await keepNewProject(workspace, item.tool, otherWork);
+  }
+  await outbox.discard(item);
+}
+
 /** For a new tool that turns out to be one the company has: its queued work goes to that tool. */
 export async function moveWorkToExistingTool(
-  { outbox }: Workspace,
+  workspace: Workspace,
   refused: NewToolItem,
   existing: Tool,
 ): Promise<void> {
+  const { outbox } = workspace;
   const work = dependentsOf(refused, outbox.queue.items);
   const firstTransfer = work.find(({ record }) => record.kind === "transfer");
   const origin = { fromType: existing.holderType, fromId: existing.holderId };
@@ -80,5 +97,5 @@ export async function moveWorkToExistingTool(
       return { ...item, toolName: existing.name, record };
     },
   );
-  await outbox.discard(refused);
+  await discardItem(workspace, refused);
 }

@@ -12,7 +12,7 @@ import type { QueueItem } from "@/domain/queue-item";
 import { useAction } from "@/hooks/use-action";
 import { useTool } from "@/hooks/use-company-view";
 import { useWorkspace } from "@/hooks/use-workspace";
-import { retryItem } from "@/sync/corrections";
+import { discardItem, retryItem } from "@/sync/corrections";
 
 import { DiscardButton } from "./discard-button";
 import { ExistingToolOffer } from "./existing-tool-offer";
@@ -56,7 +56,7 @@ export function RefusedCard({ item, problem }: RefusedCardProps): ReactElement {
         <DiscardButton
           question={`Discard this ${kindLabelOf(item).toLowerCase()}?`}
           warning={warning}
-          onDiscard={() => workspace.outbox.discard(item)}
+          onDiscard={() => discardItem(workspace, item)}
         />
         <Button
           label="Try again"

@@ -1,6 +1,9 @@
+import { NOBODY } from "@/domain/holder";
+import { unsyncedIdOf } from "@/domain/unsynced";
 import {
   correctNewTool,
   correctRecord,
+  discardItem,
   moveWorkToExistingTool,
   retryItem,
 } from "@/sync/corrections";
@@ -58,7 +61,7 @@ describe("a transfer of a tool that was retired meanwhile", () => {
   test("leaves no file behind when discarded", async () => {
     const { phone, item } = await aRefusedTransfer();
 
-    await phone.workspace.outbox.discard(item);
+    await discardItem(phone.workspace, item);
 
     expect(phone.disk.find(/outbox/)).toEqual([]);
   });
@@ -131,9 +134,51 @@ describe("a new tool whose code is taken", () => {
   test("takes its transfer with it when discarded", async () => {
     const { phone, item } = await aDuplicate();
 
-    await phone.workspace.outbox.discard(item);
+    await discardItem(phone.workspace, item);
 
     expect(phone.queue).toEqual([]);
+  });
+});
+
+describe("a refused new tool that names a new project", () => {
+  async function aDuplicateAtPier9() {
+    const site = await aSite();
+    const phone = await phoneOf(site.ana);
+    const holder = { type: "newProject", name: "Pier 9" };
+    const twin = await phone.addTool({ serialNumber: site.drill.serialNumber, holder });
+    const findPier = async () =>
+      (await site.company.list("projects")).find(({ name }) => name === "Pier 9");
+    return { ...site, phone, twin, findPier, item: await phone.itemAt("refused") };
+  }
+
+  test.each([
+    ["is discarded", ({ phone, item }) => discardItem(phone.workspace, item)],
+    [
+      "gives way to the existing tool",
+      ({ phone, item, drill }) => moveWorkToExistingTool(phone.workspace, item, drill),
+    ],
+    [
+      "is given another holder",
+      ({ phone, item, twin }) =>
+        correctNewTool(phone.workspace, item.id, { ...twin, serialNumber: null, holder: NOBODY }),
+    ],
+  ])("lets a transfer to that project through when it %s", async (_what, resolve) => {
+    const site = await aDuplicateAtPier9();
+    const { phone, drill, holderOf, findPier } = site;
+    await phone.transfer(drill, { id: unsyncedIdOf("Pier 9") });
+
+    await resolve(site);
+    await phone.drained();
+
+    expect(await holderOf(drill)).toBe((await findPier()).id);
+  });
+
+  test("leaves no project behind when nothing else needs it", async () => {
+    const { phone, item, findPier } = await aDuplicateAtPier9();
+
+    await discardItem(phone.workspace, item);
+
+    expect(await findPier()).toBeUndefined();
   });
 });
 
