@@ -24,3 +24,8 @@ export function historyOf<Kind extends RecordKind>(
     .filter((entry) => entry.state !== "refused")
     .sort((a, b) => oldestFirst(b, a));
 }
+
+/** A kept history hears of other people's transfers only while its tool is open. */
+export function lacksTransfer(kept: readonly ToolRecord[], transferId: string): boolean {
+  return !kept.some(({ id, state }) => id === transferId && state === "applied");
+}

@@ -14,14 +14,26 @@ export interface TimelineEntry {
   crossed: { other: TransferEntry; otherWas: "earlier" | "later" } | null;
 }
 
+interface Circumstances {
+  queuedAreRequests: boolean;
+  /** The history is this device's own copy, which may have missed other people's transfers. */
+  mayHaveGaps: boolean;
+}
+
+/** Whether the transfer's author knew of something that came after this move. */
+function followsLaterEvent({ followsAt }: TransferEntry, move: TimelineEntry): boolean {
+  return followsAt !== null && followsAt > move.transfer.orderedAt;
+}
+
 /** Links a history, newest first. A request moves nothing until it is confirmed. */
 export function timelineOf(
   transfers: readonly TransferEntry[],
-  { queuedAreRequests }: { queuedAreRequests: boolean },
+  { queuedAreRequests, mayHaveGaps }: Circumstances,
 ): TimelineEntry[] {
   const handOvers: TimelineEntry[] = [];
   let lastMove: TimelineEntry | undefined;
   for (const transfer of [...transfers].reverse()) {
+    if (mayHaveGaps && lastMove && followsLaterEvent(transfer, lastMove)) lastMove = undefined;
     const handOver: TimelineEntry = {
       transfer,
       previous: lastMove?.transfer ?? null,

@@ -1,11 +1,12 @@
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 
-import { type EntryOf, historyOf } from "@/domain/history";
-import type { RecordKind } from "@/domain/records";
+import { type EntryOf, historyOf, lacksTransfer } from "@/domain/history";
+import type { RecordKind, ToolRecord } from "@/domain/records";
 import type { History } from "@/sync/mirror/histories";
 
 import { useCompanyView } from "./use-company-view";
+import { useConnection } from "./use-connection";
 import { useIsSyncedTool } from "./use-is-synced-tool";
 import { useWorkspace } from "./use-workspace";
 
@@ -18,6 +19,8 @@ export interface ToolHistory {
   entriesOf: <Kind extends RecordKind>(kind: Kind) => EntryOf<Kind>[];
   extentOf: (kind: RecordKind) => HistoryExtent;
   showOlder: () => void;
+  /** The tool has moved, or a request has been answered, since this device last heard its history. */
+  isBehind: boolean;
 }
 
 interface Paging {
@@ -28,11 +31,16 @@ interface Paging {
 
 /** A tool's kept history, followed live, with this phone's queue laid over it. */
 export function useToolHistory(toolId: string): ToolHistory {
-  const { histories } = useWorkspace();
+  const { histories, mirror } = useWorkspace();
   const history = useStore(histories.store, (byTool) => byTool[toolId]);
   const queued = useCompanyView((view) => view.queuedEntries);
   const requests = useCompanyView((view) => view.requests);
   const isSynced = useIsSyncedTool(toolId);
+  const lastTransferId = useStore(
+    mirror,
+    ({ toolsById }) => toolsById.get(toolId)?.lastTransfer?.id,
+  );
+  const isOffline = useConnection() === "offline";
   const [{ size, askedFrom }, setPaging] = useState<Paging>({ size: PAGE_SIZE });
 
   useEffect(() => histories.watch(toolId, size), [histories, toolId, size]);
@@ -45,9 +53,25 @@ export function useToolHistory(toolId: string): ToolHistory {
     return isAwaited ? "loadingOlder" : "whole";
   }
 
+  function isAnswered({ id, state }: ToolRecord): boolean {
+    return state === "pending" && !requests.some((request) => request.id === id);
+  }
+
+  function isBehind(): boolean {
+    const kept = history?.transfer;
+    if (!kept) return false;
+    return kept.some(isAnswered) || (!!lastTransferId && lacksTransfer(kept, lastTransferId));
+  }
+
+  function entriesOf<Kind extends RecordKind>(kind: Kind): EntryOf<Kind>[] {
+    // With a signal, a request's answer takes its place in a moment.
+    const kept = (history?.[kind] ?? []).filter((record) => !(isOffline && isAnswered(record)));
+    return historyOf({ toolId, kind }, [...requests, ...kept], queued);
+  }
+
   return {
-    entriesOf: (kind) =>
-      historyOf({ toolId, kind }, [...requests, ...(history?.[kind] ?? [])], queued),
+    entriesOf,
+    isBehind: isBehind(),
     extentOf,
     showOlder: () => setPaging({ size: size + PAGE_SIZE, askedFrom: history }),
   };

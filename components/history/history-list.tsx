@@ -6,6 +6,7 @@ import { PhotoViewer } from "@/components/photos/photo-viewer";
 import { ServiceCard } from "@/components/service/service-card";
 import { ServiceTotal } from "@/components/service/service-total";
 import { StockChangeCard } from "@/components/stock/stock-change-card";
+import { Banner } from "@/components/ui/banner";
 import { ScreenList } from "@/components/ui/screen-list";
 import { comparableHandOvers, timelineOf } from "@/domain/transfer-timeline";
 import type { EntryOf, HistoryEntry } from "@/domain/history";
@@ -14,6 +15,7 @@ import type { RecordKind } from "@/domain/records";
 import { latestWorkFirst } from "@/domain/service-log";
 import type { Tool } from "@/domain/tool";
 import { useCompany, useMe } from "@/hooks/use-company-view";
+import { useConnection } from "@/hooks/use-connection";
 import { useNow } from "@/hooks/use-now";
 import { useToolHistory } from "@/hooks/use-tool-history";
 
@@ -34,18 +36,23 @@ interface HistoryListProps {
 /** Cards are recycled as they scroll, so whatever they open is held here. */
 export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps): ReactElement {
   const now = useNow();
-  const { entriesOf, extentOf, showOlder } = useToolHistory(tool.id);
+  const { entriesOf, extentOf, showOlder, isBehind } = useToolHistory(tool.id);
+  const isOffline = useConnection() === "offline";
   const queuedAreRequests = needsApproval(useMe(), useCompany());
   const [album, setAlbum] = useState<Album | null>(null);
   const [comparedId, setComparedId] = useState<string | null>(null);
   const [noteToDelete, setNoteToDelete] = useState<EntryOf<"note"> | null>(null);
 
+  const lacksNewest = kind === "transfer" && isBehind;
   const serviceLog = latestWorkFirst(entriesOf("service"));
   const entries: HistoryEntry[] = kind === "service" ? serviceLog : entriesOf(kind);
-  const handOvers = timelineOf(entriesOf("transfer"), { queuedAreRequests });
+  const handOvers = timelineOf(entriesOf("transfer"), {
+    queuedAreRequests,
+    mayHaveGaps: isBehind || isOffline,
+  });
   const comparable = comparableHandOvers(handOvers, {
     hasOwnPhotos: tool.photoKeys.length > 0,
-    hasOlder: extentOf("transfer") !== "whole",
+    hasOlder: isBehind || extentOf("transfer") !== "whole",
   });
 
   function cardOf(entry: HistoryEntry, index: number): ReactElement | null {
@@ -80,6 +87,9 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
         ListHeaderComponent={
           <>
             {header}
+            {lacksNewest && isOffline && (
+              <Banner tone="grey" icon="cloud-off" title="The latest transfers need a signal" />
+            )}
             {kind === "service" && (
               <ServiceTotal entries={serviceLog} isWhole={extentOf(kind) === "whole"} />
             )}
@@ -89,7 +99,7 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
           <HistoryEnd
             kind={kind}
             extent={extentOf(kind)}
-            isEmpty={entries.length === 0}
+            isEmpty={entries.length === 0 && !lacksNewest}
             onShowOlder={showOlder}
           />
         }

@@ -36,6 +36,22 @@ test("two that crossed each name the other", () => {
   ]);
 });
 
+describe("in a history that may have gaps", () => {
+  const linkAfterFirst = (transfer) => timelineOf([transfer, first], { mayHaveGaps: true })[0];
+
+  test("a hand-over that followed a missing one is neither crossed nor compared with an older", () => {
+    const afterGap = move("10:00", "school", "mill", { followsAt: at("09:00") });
+
+    expect(linkAfterFirst(afterGap)).toMatchObject({ previous: null, crossed: null });
+  });
+
+  test("a hand-over still follows the one that its author knew of", () => {
+    const next = move("10:00", "clinic", "mill", { followsAt: first.orderedAt });
+
+    expect(linkAfterFirst(next).previous).toBe(first);
+  });
+});
+
 test("two queued requests from the same holder have not crossed", () => {
   const queued = [
     move("10:00", "yard", "mill", { state: "queued" }),

@@ -90,6 +90,22 @@ test("with no signal, a history opened before shows and one never opened says so
   expect(await screen.findByText("This history isn't on this device")).toBeOnTheScreen();
 });
 
+test("with no signal, a kept history says that the tool has moved since", async () => {
+  const company = await companyWithHistory();
+  await openAppAs(company.admin, { at: "tools/saw" });
+  await screen.findByText("No transfers yet");
+  await tap("Back");
+  const toAna = { toolId: "saw", toType: "member", toId: company.field.id };
+  await sendRecord(backend, company.field, aTransfer(toAna));
+  await screen.findByText("Ana Reyes");
+  network.goOffline();
+
+  await tap("Mitre saw");
+
+  expect(await screen.findByText("The latest transfers need a signal")).toBeOnTheScreen();
+  expect(screen.queryAllByText("No transfers yet").length).toBe(0);
+});
+
 test("a requester sees who declined the request, and why", async () => {
   const company = await makeCompany(backend, { fieldTransfersEnabled: false });
   await company.addTool({ id: "drill" });
