@@ -21,9 +21,18 @@ function scoreOf(meanings: readonly Meaning[]): number {
   return fields.size - Math.min(...meanings.map(({ doubt }) => doubt)) / 100;
 }
 
+/** A row that no tool could be: each cell is a known heading, one for names and one for more. */
+export function isPlainlyAHeader(row: SheetRow): boolean {
+  const cells = filledCells(row);
+  if (!cells.every((cell) => meaningOf(cell))) return false;
+  const fields = new Set(cells.map((cell) => meaningOf(cell)?.field));
+  return fields.size > 1 && (fields.has("name") || fields.has("description"));
+}
+
 /** Words such as "Equipment" and "Assigned" are headings in one list and values in the next. */
 function couldBeATool(candidate: SheetRow, rows: readonly SheetRow[]): boolean {
   const { cells } = candidate;
+  if (isPlainlyAHeader(candidate)) return false;
   if (cells.some((cell) => meaningOf(cell) && NEVER_A_VALUE.test(cell))) return false;
 
   const above = rows.find(({ row }) => row === candidate.row - 1);
@@ -48,4 +57,15 @@ export function findHeaderRow(rows: readonly SheetRow[]): HeaderRow | null {
     if (!best || score > best.score) best = { position, score };
   }
   return best;
+}
+
+/** The rows above the header that are too full for a title, as when a sort has moved the header. */
+export function toolsAbove(header: SheetRow, above: readonly SheetRow[]): SheetRow[] {
+  const full = above.filter((row) => {
+    const cells = filledCells(row);
+    const isLabelled = cells.some((cell) => cell.endsWith(":"));
+    return !isLabelled && cells.length > Math.max(1, filledCells(header).length / 2);
+  });
+  const isLoneTitle = full.length === 1 && full[0]?.row !== header.row - 1;
+  return isLoneTitle ? [] : full;
 }

@@ -8,7 +8,7 @@ const QUANTITY = "quantity, qty, quantity on hand, qty on hand, on hand, count, 
 /** What people and other trackers call each field, surest first. "#" and "No." read as "number". */
 const SPELLINGS: Record<ImportField, string> = {
   name: `name, tool name, item name, asset name, equipment name, product name, entry name, title,
-    nombre, tool, item, equipment, asset, product, tools, items, herramienta`,
+    nombre, tool, item, equipment, asset, product, tools, items, tool/equipment, herramienta`,
   category: `category, category name, tool category, item category, asset category, categories,
     tool type, equipment type, item type, asset type, asset group, type, group, class, categoria`,
   description: `description, item description, tool description, asset description,
@@ -25,7 +25,7 @@ const SPELLINGS: Record<ImportField, string> = {
     asset tag number, barcode/qr, qr/barcode, barcode/qr code, qr, tag`,
   crewMember: `crew member, assigned to, checked out to, issued to, assignee, employee, employee name,
     responsible employee, custodian, holder, held by, crew, responsible, assigned, user`,
-  project: `project, project name, job site, job name, job, site, current location, location,
+  project: `project, project name, job site, job name, job site name, site name, job, site, current location, location,
     proyecto, ubicacion`,
   stockAmount: `stock, stock amount, in stock, stock level, stock on hand, ${QUANTITY}`,
   stockUnit: "unit, stock unit, unit of measure, uom, units",

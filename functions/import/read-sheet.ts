@@ -1,17 +1,25 @@
 import { AppError } from "@/domain/app-error";
 import { requireImportableSize } from "@/domain/import/file-size";
-import { findHeaderRow, HEADER_SEARCH_DEPTH, type HeaderRow } from "@/domain/import/header-row";
+import {
+  findHeaderRow,
+  HEADER_SEARCH_DEPTH,
+  type HeaderRow,
+  isPlainlyAHeader,
+  toolsAbove,
+} from "@/domain/import/header-row";
+import { meaningOf } from "@/domain/import/headings";
 import type { Sheet, SheetRow } from "@/domain/import/sheet";
 import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from "@/domain/limits";
 import { formatNumber } from "@/domain/wording";
 
 import { decodeFile } from "./decode-file";
-import { MAX_OPEN_QUOTES, OPEN_QUOTE, splitRows } from "./split-rows";
+import { MAX_OPEN_QUOTES, OPEN_QUOTE, RUNS_ON, splitRows } from "./split-rows";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 
 const NO_HEADER =
-  "This file needs a header row that names its columns, such as Name and Serial number. Add one at the top.";
+  "This file needs a header row, with Name as the heading of the tools' names. Add one at the top, or rename that heading. The other columns can be matched up afterwards.";
+const ABOVE_HEADER = "This row is above the header row. If it is a tool, move it below.";
 const TOO_MANY_CELLS =
   "This row has more cells than there are headings. Put quotes around any cell that holds a comma.";
 
@@ -48,6 +56,24 @@ function requireAtMost(limit: number, count: number, things: string, advice: str
   throw new AppError("too-many", `This file has ${sizes}. ${advice}`);
 }
 
+/** A report repeats its header on each page. */
+function repeats(header: SheetRow, { cells }: SheetRow): boolean {
+  return cells.every((cell, at) => !cell || cell.toLowerCase() === header.cells[at]?.toLowerCase());
+}
+
+/** A second list has columns of its own, and reading it under these would put values in wrong fields. */
+function requireOneList(header: SheetRow, rows: readonly SheetRow[]): void {
+  const second = rows.find(
+    (row) => row.row !== header.row - 1 && !repeats(header, row) && isPlainlyAHeader(row),
+  );
+  if (!second) return;
+  const both = [header.row, second.row].sort((a, b) => a - b).join(" and ");
+  throw new AppError(
+    "invalid",
+    `Rows ${both} are both header rows, with different columns. Save each list as a file of its own.`,
+  );
+}
+
 /** Turns a file, however it was saved, into headings and rows. It refuses one that it cannot read. */
 export function readSheet(bytes: Buffer): Sheet {
   requireImportableSize(bytes.length);
@@ -68,13 +94,16 @@ export function readSheet(bytes: Buffer): Sheet {
     );
   }
 
-  // A report repeats its header on each page.
-  const rows = below.filter(({ cells }) =>
-    cells.some((cell, at) => cell && cell !== header.cells[at]),
-  );
+  // Our own export is well formed, so nothing in it is second-guessed.
+  const isOwnExport = header.cells.some((cell) => meaningOf(cell)?.field === "status");
+  const rows = [
+    ...toolsAbove(header, all.slice(0, position)).map((row) => ({ ...row, fault: ABOVE_HEADER })),
+    ...below.map((row) => (isOwnExport && row.fault === RUNS_ON ? { ...row, fault: null } : row)),
+  ].filter((row) => !repeats(header, row));
   if (rows.length === 0)
     throw new AppError("invalid", "This file has no tools under its header row.");
   requireAtMost(MAX_IMPORT_ROWS, rows.length, "rows", "Split it into smaller files.");
+  requireOneList(header, all);
 
   const fits = (row: SheetRow): boolean => widthOf(row) <= header.cells.length;
   const width = Math.max(...[header, ...rows.filter(fits)].map(widthOf));

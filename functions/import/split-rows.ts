@@ -6,7 +6,7 @@ import type { SheetRow } from "@/domain/import/sheet";
 export const OPEN_QUOTE =
   'A cell starts with a quote mark (") that is never closed at its end. Close it or remove it.';
 
-const RUNS_ON =
+export const RUNS_ON =
   'A quote mark (") that is never closed makes this row take in the rows below it. Close it or remove it.';
 
 /** Each one makes the parser read to the end of the file, so only so many are put up with. */

@@ -39,6 +39,7 @@ test.each([
   { name: "'70s table saw" },
   { name: '14" saw, wet; láser' },
   { description: "- guard\n- fence, long" },
+  { description: "In the case:\ncharger, side handle, battery x2" },
   { name: "Total", brand: "Unknown" },
   { tagCode: "Acme, Ltd\nID 17" },
   { brand: "DeWalt", model: "2804-20" },

@@ -31,6 +31,9 @@ test.each([
   ["empty headings", ",Name,,Serial,\n1,Drill,x,A1,\n2,Saw,y,A2,"],
   ["a repeated heading", "Name,Serial,Serial\nDrill,,A1\nSaw,,A2"],
   ["its header repeated on each page", "Name,Serial\nDrill,A1\nName,Serial\nSaw,A2"],
+  ["its header repeated in capitals", "Name,Serial\nDrill,A1\nNAME,SERIAL\nSaw,A2"],
+  ["a title with a comma", "Tool list, spring\n\nName,Serial\nDrill,A1\nSaw,A2"],
+  ["labels above the header", "Company:,Acme\nCounted:,Monday\nName,Serial\nDrill,A1\nSaw,A2"],
   ["headings in any case", " NAME ,sErIaL\nDrill,A1\nSaw,A2"],
   ["spaces before quoted cells", '"Name", "Serial"\n"Drill", "A1"\n"Saw", "A2"'],
   ["codes wrapped as formulas", 'Name,Serial\nDrill,="A1"\nSaw,="A2"'],
@@ -57,6 +60,26 @@ test("a row whose values are also headings is not taken for the header", () => {
   const file = "Name,Kind,Status\nSaw,Tool,Available\nDrill,Tool,Assigned";
 
   expect(importedValues("name", file)).toEqual(["Saw", "Drill"]);
+});
+
+test.each([
+  ["a value is the same as its heading", "Tool,Job Site\nDrill,Job Site"],
+  ["a title of two cells is right above it", "Acme,Spring\nTool,Location\nDrill,Yard"],
+])("a header of plain words is found when %s", (_, file) => {
+  expect(importedValues("name", file)).toEqual(["Drill"]);
+});
+
+test.each([
+  ["longer", "Tool,Serial\nDrill,A1\n\nItem,Qty,Unit\nScrews,5,boxes"],
+  ["shorter", "Tool,Serial,Location\nDrill,A1,Yard\n\nItem,Qty\nScrews,5"],
+])("a file with a second list, under a %s header, is refused with both rows", (_, file) => {
+  expect(() => previewOf(file)).toThrow("Rows 1 and 4 are both header rows");
+});
+
+test("tools that a sort has put above the header are listed as skipped", () => {
+  const { errors } = previewOf("Drill,A1\nLevel,A2\nName,Serial\nSaw,A3");
+
+  expect(errors.map(({ row }) => row)).toEqual([1, 2]);
 });
 
 test("inch marks are kept", () => {
