@@ -1,11 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
-import { useEffect, useState } from "react";
+import { use, useEffect, useState } from "react";
 
 import type { QueueItem } from "@/domain/queue-item";
 import { findLeftoverWork, type Outbox } from "@/sync/outbox/outbox";
 import { logUnexpected } from "@/sync/log";
 
-import { useSession, useUser } from "./use-session";
+import { useSession, useSessionState, useUser } from "./use-session";
+import { WorkspaceContext } from "./use-workspace";
 
 export interface Leftover {
   item: QueueItem;
@@ -22,10 +23,13 @@ function itemsIn(outboxes: Iterable<Outbox>): Leftover[] {
   return [...outboxes].flatMap((outbox) => outbox.queue.items.map((item) => ({ item, outbox })));
 }
 
-/** What the user had not yet sent when they were removed from their company. */
+/** The user's unsent work for any company but the open one, such as one that removed them. */
 export function useLeftoverWork(): LeftoverWork {
   const { services } = useSession();
-  const { id: userId, companyId } = useUser() ?? {};
+  const state = useSessionState();
+  const user = useUser();
+  const userId = state.status === "connecting" ? state.userId : user?.id;
+  const companyId = use(WorkspaceContext)?.owner.companyId;
   const isFocused = useIsFocused();
   const [leftovers, setLeftovers] = useState<readonly Leftover[] | null>(null);
 

@@ -18,7 +18,7 @@ export type SessionState =
   | { status: "starting" }
   | { status: "signedOut" }
   /** Signed in, and the server has not yet said who this is. */
-  | { status: "connecting" }
+  | { status: "connecting"; userId: string }
   | { status: "noCompany"; user: User }
   | { status: "inCompany"; user: User; workspace: Workspace }
   /** The device's storage could not be read. */
@@ -92,7 +92,7 @@ export class Session {
       const state = this.store.getState();
       if ("user" in state && state.user.id === userId) return this.connectIfSignedIn();
       await this.services.files.remove(LAST_USER_PATH);
-      await this.leave({ status: userId ? "connecting" : "signedOut" });
+      await this.leave(userId ? { status: "connecting", userId } : { status: "signedOut" });
     });
     if (!userId) return;
 
@@ -116,7 +116,7 @@ export class Session {
     if (companyId === null) return this.leave({ status: "noCompany", user });
 
     if (this.workspace && this.workspace.owner.companyId !== companyId) {
-      await this.leave({ status: "connecting" });
+      await this.leave({ status: "connecting", userId });
     }
     const workspace =
       this.workspace ?? (await Workspace.open(this.services, { userId, companyId }));

@@ -51,7 +51,7 @@ function LeftoverWarning(): ReactElement | null {
       tone="amber"
       icon="cloud-off"
       title={formatCount(count, "unsent item stays here", "unsent items stay here")}
-      text="Nobody else who signs in on this device can see your work."
+      text="Your work waits on this device until you sign in again. Nobody else can see it."
     />
   );
 }

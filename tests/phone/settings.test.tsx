@@ -1,8 +1,22 @@
+import { phoneDevice } from "@/device/phone/phone-device";
+import { mirrorFolder } from "@/sync/folders";
 import { testBackend } from "@/tests/support/backend";
 import { makeCompany } from "@/tests/support/company";
 import { giveSeats } from "@/tests/support/invites";
 
-import { act, disk, fillIn, fireEvent, network, openAppAs, screen, tap, waitFor } from "./support";
+import {
+  act,
+  closeApp,
+  disk,
+  fillIn,
+  fireEvent,
+  network,
+  openApp,
+  openAppAs,
+  screen,
+  tap,
+  waitFor,
+} from "./support";
 
 const backend = testBackend();
 
@@ -65,7 +79,7 @@ test("deleting a category says what becomes of its tools", async () => {
   expect(await screen.findByText("No categories")).toBeOnTheScreen();
 });
 
-test("signing out warns of unsent work", async () => {
+async function saveANoteOffline() {
   const tool = await company.addTool();
   await openAppAs(company.field, { at: `tools/${tool.id}` });
   await tap("Add note");
@@ -73,6 +87,23 @@ test("signing out warns of unsent work", async () => {
   await fillIn("Note", "Chuck sticks.");
   await tap("Save note");
   await tap("Back");
+}
+
+test("signing out warns of unsent work also while the company is still loading", async () => {
+  await saveANoteOffline();
+  await closeApp();
+  await phoneDevice.files.removeFolder(
+    mirrorFolder({ userId: company.field.id, companyId: company.id }),
+  );
+  await openApp();
+
+  await tap("Sign out");
+
+  expect(await screen.findByText("1 unsent item stays here")).toBeOnTheScreen();
+});
+
+test("signing out warns of unsent work", async () => {
+  await saveANoteOffline();
 
   await tap("Settings");
   await tap("Sign out");
