@@ -1,11 +1,12 @@
 import { isAdmin } from "@/domain/permissions";
 
-import { useMe } from "./use-company-view";
+import { useCompanyView, useMe } from "./use-company-view";
 import { useLayout } from "./use-layout";
 
-/** An admin at a desk opens on what is happening. Everyone else opens on the tools. */
+/** An admin at a desk opens on what is happening, once there are tools. Everyone else opens on those. */
 export function useFirstTab(): "Activity" | "Inventory" {
   const me = useMe();
   const { isWide } = useLayout();
-  return isWide && isAdmin(me) ? "Activity" : "Inventory";
+  const hasTools = useCompanyView((view) => view.company.activeToolCount > 0);
+  return isWide && isAdmin(me) && hasTools ? "Activity" : "Inventory";
 }

@@ -14,6 +14,14 @@ test("an admin who signs in with the e-mailed code gets the sidebar", async ({ o
   await expect(page.getByRole("navigation").getByText("Import")).toBeVisible();
 });
 
+test("the admin of a company with no tools opens on the empty Inventory", async ({ openAppAs }) => {
+  const company = await makeCompany(backend);
+
+  const page = await openAppAs(company.admin, { viewport: DESKTOP });
+
+  await expect(page.getByText("No tools yet")).toBeVisible();
+});
+
 test("a reload keeps the member signed in, on the same page", async ({ openAppAs }) => {
   const page = await openAppAs((await makeCompany(backend)).field);
   await page.getByRole("tab", { name: "Projects" }).click();
