@@ -8,7 +8,8 @@ import { aJobSite } from "./support/hand-over";
 async function anOpenRequest() {
   const site = await aJobSite({ fieldTransfersEnabled: false });
   const { backend, company, clinic, drill } = site;
-  const asked = aTransfer({ toolId: drill.id, toId: clinic.id, capturedAt: at("08:00") });
+  const fromAna = { toolId: drill.id, fromType: "member", fromId: company.field.id };
+  const asked = aTransfer({ ...fromAna, toId: clinic.id, capturedAt: at("08:00") });
   const request = await sendRecord(backend, company.field, asked);
   await openAppAs(company.admin, { at: "approvals" });
   await screen.findByText("Hammer drill");
