@@ -56,6 +56,8 @@ export function PhotoField<Values extends FieldValues, Parsed = Values>({
       hint={hint}
       error={error}
     >
+      {/* Above the tiles, which may be the last thing that the screen shows. */}
+      {taker.denial && <CameraDeniedBanner denial={taker.denial} />}
       <TileGrid>
         {keys.map((key, index) => (
           <PhotoTile
@@ -81,7 +83,6 @@ export function PhotoField<Values extends FieldValues, Parsed = Values>({
           <AddTile icon="photo-library" label="From library" onPress={() => taker.choose(room)} />
         )}
       </TileGrid>
-      {taker.denial && <CameraDeniedBanner denial={taker.denial} />}
       <PhotoViewer
         photoKeys={keys}
         openAt={viewed}
