@@ -30,7 +30,7 @@ test("the feed pages with no gap or repeat while new rows arrive", async ({ open
     at: Date.UTC(2026, 0, 15, 12, 0, Math.ceil(index / 7)),
   }));
   await logRows(company, notes.slice(0, 85));
-  const page = await openAppAs(company.admin, { viewport: DESKTOP });
+  const page = await openAppAs(company.admin, { viewport: DESKTOP, path: "/activity" });
 
   await Promise.all([scrollFeedTo(page, "“Note 30”"), logRows(company, notes.slice(85, 92))]);
   await Promise.all([scrollFeedTo(page, "“Note 0”"), logRows(company, notes.slice(92))]);
@@ -61,6 +61,7 @@ test("days begin at the viewer's own midnight", async ({ openAppAs }) => {
 
   const page = await openAppAs(company.admin, {
     viewport: DESKTOP,
+    path: "/activity",
     timezoneId: "Pacific/Kiritimati",
   });
 
