@@ -30,8 +30,11 @@ export function claimOf({ field, code }: ToolCode): string {
   return `${field}:${normalizeCode(code)}`;
 }
 
+export function hasCode(tool: ToolCodes, code: ToolCode): boolean {
+  return codesOf(tool).map(claimOf).includes(claimOf(code));
+}
+
 /** The codes of one tool that the other lacks. */
 export function codesOnlyOn(tool: ToolCodes, other: ToolCodes): ToolCode[] {
-  const otherClaims = codesOf(other).map(claimOf);
-  return codesOf(tool).filter((code) => !otherClaims.includes(claimOf(code)));
+  return codesOf(tool).filter((code) => !hasCode(other, code));
 }

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type Control, useForm, type UseFormReturn, useFormState } from "react-hook-form";
 
-import { claimOf, codesOf, type ToolCode } from "@/domain/codes";
+import { codesOf, hasCode, type ToolCode } from "@/domain/codes";
 import type { Tool } from "@/domain/tool";
 import {
   type ParsedToolForm,
@@ -29,7 +29,8 @@ export interface ToolForm {
 /** Leave the id out for a tool that has none yet. */
 export function useToolForm(defaultValues: ToolFormValues, existingId?: string): ToolForm {
   const lookUp = useCodeLookup();
-  const hadNoPhoto = defaultValues.original?.photoKeys.length === 0;
+  const { original } = defaultValues;
+  const hadNoPhoto = original?.photoKeys.length === 0;
   const form = useForm<ToolFormValues, unknown, ParsedToolForm>({
     resolver: zodResolver(hadNoPhoto ? photolessToolFormSchema : toolFormSchema),
     defaultValues,
@@ -39,11 +40,9 @@ export function useToolForm(defaultValues: ToolFormValues, existingId?: string):
   const toolId = existingId ?? draft.id;
 
   function ownerOf(code: ToolCode): Tool | undefined {
-    // The first look-up after start-up may have to build the index, and an empty form needs none.
-    if (code.code === "") return undefined;
-    return lookUp(code.code).matches.find(
-      (tool) => tool.id !== toolId && codesOf(tool).map(claimOf).includes(claimOf(code)),
-    );
+    // The first look-up after start-up may have to build the index, and an untouched form needs none.
+    if (code.code === "" || (original && hasCode(original, code))) return undefined;
+    return lookUp(code.code).matches.find((tool) => tool.id !== toolId && hasCode(tool, code));
   }
 
   function submit(save: (values: ParsedToolForm) => Promise<void>): void {
