@@ -1,5 +1,6 @@
-import { crossedTransferIds } from "./custody";
+import { crossedTransferIds, destinationOf, originOf } from "./custody";
 import type { EntryOf } from "./history";
+import { isSameHolder } from "./holder";
 import { isSyncedLate } from "./late-sync";
 
 /** It has a time of arrival once it is the server's copy. */
@@ -10,6 +11,8 @@ export interface TimelineEntry {
   transfer: TransferEntry;
   /** The last one before it that moved the tool. */
   previous: TransferEntry | null;
+  /** A transfer that this device has not heard of comes just before it. */
+  followsGap: boolean;
   /** The other transfer, when the two were logged without knowing of each other. */
   crossed: { other: TransferEntry; otherWas: "earlier" | "later" } | null;
 }
@@ -20,9 +23,10 @@ interface Circumstances {
   mayHaveGaps: boolean;
 }
 
-/** Whether the transfer's author knew of something that came after this move. */
-function followsLaterEvent({ followsAt }: TransferEntry, move: TimelineEntry): boolean {
-  return followsAt !== null && followsAt > move.transfer.orderedAt;
+/** It starts somewhere else than that move ended, and its author knew of something after that move. */
+function skipsAMove(transfer: TransferEntry, move: TransferEntry): boolean {
+  const knewOfMore = transfer.followsAt !== null && transfer.followsAt > move.orderedAt;
+  return knewOfMore && !isSameHolder(destinationOf(move), originOf(transfer));
 }
 
 /** Links a history, newest first. A request moves nothing until it is confirmed. */
@@ -33,10 +37,12 @@ export function timelineOf(
   const handOvers: TimelineEntry[] = [];
   let lastMove: TimelineEntry | undefined;
   for (const transfer of [...transfers].reverse()) {
-    if (mayHaveGaps && lastMove && followsLaterEvent(transfer, lastMove)) lastMove = undefined;
+    const followsGap = mayHaveGaps && !!lastMove && skipsAMove(transfer, lastMove.transfer);
+    if (followsGap) lastMove = undefined;
     const handOver: TimelineEntry = {
       transfer,
       previous: lastMove?.transfer ?? null,
+      followsGap,
       crossed: null,
     };
     handOvers.push(handOver);
@@ -57,7 +63,9 @@ export function comparableHandOvers(
   handOvers: readonly TimelineEntry[],
   { hasOwnPhotos, hasOlder }: { hasOwnPhotos: boolean; hasOlder: boolean },
 ): TimelineEntry[] {
-  return handOvers.filter(({ previous }) => previous !== null || (hasOwnPhotos && !hasOlder));
+  return handOvers.filter(
+    ({ previous, followsGap }) => previous !== null || (hasOwnPhotos && !hasOlder && !followsGap),
+  );
 }
 
 /** When the transfer reached the server, if that was well after it was made. */

@@ -43,7 +43,6 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
   const [comparedId, setComparedId] = useState<string | null>(null);
   const [noteToDelete, setNoteToDelete] = useState<EntryOf<"note"> | null>(null);
 
-  const lacksNewest = kind === "transfer" && isBehind;
   const serviceLog = latestWorkFirst(entriesOf("service"));
   const entries: HistoryEntry[] = kind === "service" ? serviceLog : entriesOf(kind);
   const handOvers = timelineOf(entriesOf("transfer"), {
@@ -54,6 +53,8 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
     hasOwnPhotos: tool.photoKeys.length > 0,
     hasOlder: isBehind || extentOf("transfer") !== "whole",
   });
+  const lacksSome =
+    kind === "transfer" && (isBehind || handOvers.some(({ followsGap }) => followsGap));
 
   function cardOf(entry: HistoryEntry, index: number): ReactElement | null {
     switch (entry.kind) {
@@ -87,8 +88,8 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
         ListHeaderComponent={
           <>
             {header}
-            {lacksNewest && isOffline && (
-              <Banner tone="grey" icon="cloud-off" title="The latest transfers need a signal" />
+            {lacksSome && isOffline && (
+              <Banner tone="grey" icon="cloud-off" title="Some transfers need a signal" />
             )}
             {kind === "service" && (
               <ServiceTotal entries={serviceLog} isWhole={extentOf(kind) === "whole"} />
@@ -99,7 +100,7 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
           <HistoryEnd
             kind={kind}
             extent={extentOf(kind)}
-            isEmpty={entries.length === 0 && !lacksNewest}
+            isEmpty={entries.length === 0 && !lacksSome}
             onShowOlder={showOlder}
           />
         }

@@ -39,16 +39,22 @@ test("two that crossed each name the other", () => {
 describe("in a history that may have gaps", () => {
   const linkAfterFirst = (transfer) => timelineOf([transfer, first], { mayHaveGaps: true })[0];
 
-  test("a hand-over that followed a missing one is neither crossed nor compared with an older", () => {
-    const afterGap = move("10:00", "school", "mill", { followsAt: at("09:00") });
+  const afterGap = move("10:00", "school", "mill", { followsAt: at("09:00") });
 
-    expect(linkAfterFirst(afterGap)).toMatchObject({ previous: null, crossed: null });
+  test("a hand-over that followed a missing one has not crossed", () => {
+    expect(linkAfterFirst(afterGap).crossed).toBeNull();
   });
 
-  test("a hand-over still follows the one that its author knew of", () => {
-    const next = move("10:00", "clinic", "mill", { followsAt: first.orderedAt });
+  test("a hand-over that followed a missing one is compared with nothing", () => {
+    const circumstances = { hasOwnPhotos: true, hasOlder: false };
 
-    expect(linkAfterFirst(next).previous).toBe(first);
+    expect(comparableHandOvers([linkAfterFirst(afterGap)], circumstances)).toEqual([]);
+  });
+
+  test("a hand-over after a repair still follows the hand-over before it", () => {
+    const afterRepair = move("10:00", "clinic", "mill", { followsAt: at("09:00") });
+
+    expect(linkAfterFirst(afterRepair).previous).toBe(first);
   });
 });
 

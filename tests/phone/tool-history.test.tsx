@@ -102,7 +102,7 @@ test("with no signal, a kept history says that the tool has moved since", async 
 
   await tap("Mitre saw");
 
-  expect(await screen.findByText("The latest transfers need a signal")).toBeOnTheScreen();
+  expect(await screen.findByText("Some transfers need a signal")).toBeOnTheScreen();
   expect(screen.queryAllByText("No transfers yet").length).toBe(0);
 });
 
