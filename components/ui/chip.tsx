@@ -1,5 +1,5 @@
-import { type ReactElement, use, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { type ReactElement, use, useEffect, useRef, useState } from "react";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 
 import { colors, radius, spacing, touch } from "@/theme";
 
@@ -29,10 +29,16 @@ export function Chip({
 
   // A link can switch on a chip that lies past the edge of a phone.
   const reveal = use(RevealChipContext);
-  const [end, setEnd] = useState(0);
+  const end = useRef(0);
+  const [width, setWidth] = useState(0);
   useEffect(() => {
-    if (selected) reveal?.(end);
-  }, [selected, reveal, end]);
+    if (selected && width > 0) reveal?.(end.current);
+  }, [selected, width, reveal]);
+
+  function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    end.current = layout.x + layout.width;
+    setWidth(Math.round(layout.width));
+  }
 
   return (
     <Touchable
@@ -40,7 +46,7 @@ export function Chip({
       aria-checked={isToggle ? selected : undefined}
       aria-label={label}
       style={styles.target}
-      onLayout={({ nativeEvent: { layout } }) => setEnd(layout.x + layout.width)}
+      onLayout={measure}
       {...props}
     >
       <View style={[styles.chip, selected && styles.selected, props.disabled && styles.disabled]}>
