@@ -3,10 +3,9 @@ import { destinationOf } from "./custody";
 import type { FormRoute } from "./form-draft";
 import type { Holder } from "./holder";
 import { type NewToolItem, photosOf, type QueueItem } from "./queue-item";
-import { dependentsOf } from "./queue-rules";
+import { dependentsOf, newProjectIdOf } from "./queue-rules";
 import { SERVICE_TYPE_LABELS } from "./record-entry";
 import type { RecordKind } from "./records";
-import { unsyncedIdOf } from "./unsynced";
 import { formatCount } from "./wording";
 
 const KIND_LABELS: Record<RecordKind, string> = {
@@ -49,9 +48,8 @@ export function blockerOf(item: QueueItem, refused: readonly QueueItem[]): NewTo
   return refused
     .filter((other) => other.type === "newTool")
     .find(
-      ({ tool: { id, holder } }) =>
-        id === record.toolId ||
-        (holder.type === "newProject" && holderIds.includes(unsyncedIdOf(holder.name))),
+      ({ tool }) =>
+        tool.id === record.toolId || holderIds.some((id) => id && id === newProjectIdOf(tool)),
     );
 }
 

@@ -67,7 +67,7 @@ export async function correctRecord(
   });
 }
 
-/** Throws an item away. A new tool takes its queued work with it. */
+/** Throws a refused item away, without stranding the work on other tools. */
 export async function discardItem(workspace: Workspace, item: QueueItem): Promise<void> {
   const { outbox } = workspace;
   if (item.type === "newTool") {
@@ -84,6 +84,7 @@ export async function moveWorkToExistingTool(
   existing: Tool,
 ): Promise<void> {
   const { outbox } = workspace;
+  await keepNewProject(workspace, refused.tool, outbox.queue.items);
   const work = dependentsOf(refused, outbox.queue.items);
   const firstTransfer = work.find(({ record }) => record.kind === "transfer");
   const origin = { fromType: existing.holderType, fromId: existing.holderId };
@@ -97,5 +98,5 @@ export async function moveWorkToExistingTool(
       return { ...item, toolName: existing.name, record };
     },
   );
-  await discardItem(workspace, refused);
+  await outbox.discard(refused);
 }
