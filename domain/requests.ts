@@ -1,11 +1,11 @@
-import { hasMovedSince, originOf } from "./custody";
+import { destinationOf, hasMovedSince, originOf } from "./custody";
 import { isSameHolder } from "./holder";
 import type { Transfer } from "./records";
 import { holderOf, type Tool } from "./tool";
 
 /**
- * What has become of a requested tool. A later transfer has "overtaken" the request, so confirming
- * only adds to history. An earlier one has put the tool "elsewhere", and confirming takes it away.
+ * What has become of a requested tool. Confirming an "overtaken" request only adds to history.
+ * If an earlier transfer has put the tool "elsewhere", confirming takes it away from there.
  */
 export type RequestStanding = "asAsked" | "elsewhere" | "overtaken" | "retired";
 
@@ -14,7 +14,8 @@ export function standingOf(request: Transfer, tool: Tool): RequestStanding {
   if (hasMovedSince(tool, request)) return "overtaken";
   // The tool's news of a confirmation can come a moment before the request's.
   const isConfirmed = tool.lastTransfer?.id === request.id;
-  return isConfirmed || isSameHolder(holderOf(tool), originOf(request)) ? "asAsked" : "elsewhere";
+  if (isConfirmed || isSameHolder(holderOf(tool), originOf(request))) return "asAsked";
+  return isSameHolder(holderOf(tool), destinationOf(request)) ? "overtaken" : "elsewhere";
 }
 
 /** Requests that need no second look: the tool is in use, has not moved, and has no rival request. */

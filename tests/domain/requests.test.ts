@@ -1,5 +1,5 @@
 import { applyTransfer } from "@/domain/custody";
-import { routineRequests } from "@/domain/requests";
+import { routineRequests, standingOf } from "@/domain/requests";
 import { aRetiredTool, at, aTool, aTransfer } from "@/tests/support/builders";
 
 const request = aTransfer({ capturedAt: at("08:00") });
@@ -25,4 +25,10 @@ test("a request for a retired tool is not routine", () => {
 
 test("two requests for one tool are not routine", () => {
   expect(routineRequests([request, later], () => aTool())).toEqual([]);
+});
+
+test("a request is overtaken when its tool has already gone where it asks", () => {
+  const sameButEarlier = aTransfer({ capturedAt: at("07:30") });
+
+  expect(standingOf(request, applyTransfer(aTool(), sameButEarlier))).toBe("overtaken");
 });
