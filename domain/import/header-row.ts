@@ -12,17 +12,18 @@ export interface HeaderRow {
   score: number;
 }
 
-function filledCells({ cells }: SheetRow): string[] {
+export function filledCells({ cells }: SheetRow): string[] {
   return cells.filter(Boolean);
 }
 
-function scoreOf(meanings: readonly Meaning[]): number {
+function scoreOf(row: SheetRow, meanings: readonly Meaning[]): number {
   const fields = new Set(meanings.map(({ field }) => field));
-  return fields.size - Math.min(...meanings.map(({ doubt }) => doubt)) / 100;
+  const doubt = isPlainlyAHeader(row) ? 0 : Math.min(...meanings.map((meaning) => meaning.doubt));
+  return fields.size - doubt / 100;
 }
 
 /** A row that no tool could be: each cell is a known heading, one for names and one for more. */
-export function isPlainlyAHeader(row: SheetRow): boolean {
+function isPlainlyAHeader(row: SheetRow): boolean {
   const cells = filledCells(row);
   if (!cells.every((cell) => meaningOf(cell))) return false;
   const fields = new Set(cells.map((cell) => meaningOf(cell)?.field));
@@ -53,19 +54,8 @@ export function findHeaderRow(rows: readonly SheetRow[]): HeaderRow | null {
   for (const [position, row] of top.entries()) {
     const meanings = [...new Set(row.cells.flatMap((cell) => meaningOf(cell) ?? []))];
     if (meanings.length === 0 || couldBeATool(row, top)) continue;
-    const score = scoreOf(meanings);
+    const score = scoreOf(row, meanings);
     if (!best || score > best.score) best = { position, score };
   }
   return best;
-}
-
-/** The rows above the header that are too full for a title, as when a sort has moved the header. */
-export function toolsAbove(header: SheetRow, above: readonly SheetRow[]): SheetRow[] {
-  const full = above.filter((row) => {
-    const cells = filledCells(row);
-    const isLabelled = cells.some((cell) => cell.endsWith(":"));
-    return !isLabelled && cells.length > Math.max(1, filledCells(header).length / 2);
-  });
-  const isLoneTitle = full.length === 1 && full[0]?.row !== header.row - 1;
-  return isLoneTitle ? [] : full;
 }

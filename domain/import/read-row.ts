@@ -4,7 +4,7 @@ import { typedAmountField } from "@/domain/typed-amount";
 
 import { type Columns, FIELD_LABELS, type ImportField, importFieldSchema } from "./columns";
 import { type ImportedTool, importedToolSchema } from "./imported-tool";
-import type { SheetRow } from "./sheet";
+import { RUNS_ON, type SheetRow } from "./sheet";
 import { readStatusCell } from "./status-cell";
 
 /** What people write where there is nothing to write. */
@@ -73,7 +73,8 @@ function stockIn(textOf: TextOf, { isMixedQuantity }: RowContext): ImportedTool[
 
 /** The tool that a row describes. It refuses with what is wrong with the row. */
 export function readRow(row: SheetRow, context: RowContext): ImportedTool {
-  if (row.fault) refuse(row.fault);
+  const isFalseAlarm = row.fault === RUNS_ON && isOwnExport(row, context.columns);
+  if (row.fault && !isFalseAlarm) refuse(row.fault);
   const textOf: TextOf = (field) => textIn(row, context.columns, field);
   const name = textOf("name");
   if (name === "") refuse("The name is missing.");

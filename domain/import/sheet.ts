@@ -1,5 +1,9 @@
 import { z } from "zod";
 
+/** The one fault that is only a guess: a cell of several lines can look just the same. */
+export const RUNS_ON =
+  'A quote mark (") that is never closed makes this row take in the rows below it. Close it or remove it.';
+
 export const sheetRowSchema = z.object({
   /** The row's number as a spreadsheet shows it. */
   row: z.number(),

@@ -1,25 +1,18 @@
 import { AppError } from "@/domain/app-error";
 import { requireImportableSize } from "@/domain/import/file-size";
-import {
-  findHeaderRow,
-  HEADER_SEARCH_DEPTH,
-  type HeaderRow,
-  isPlainlyAHeader,
-  toolsAbove,
-} from "@/domain/import/header-row";
-import { meaningOf } from "@/domain/import/headings";
+import { findHeaderRow, HEADER_SEARCH_DEPTH, type HeaderRow } from "@/domain/import/header-row";
+import { listRowsOf } from "@/domain/import/list-rows";
 import type { Sheet, SheetRow } from "@/domain/import/sheet";
 import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from "@/domain/limits";
 import { formatNumber } from "@/domain/wording";
 
 import { decodeFile } from "./decode-file";
-import { MAX_OPEN_QUOTES, OPEN_QUOTE, RUNS_ON, splitRows } from "./split-rows";
+import { MAX_OPEN_QUOTES, OPEN_QUOTE, splitRows } from "./split-rows";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 
 const NO_HEADER =
   "This file needs a header row, with Name as the heading of the tools' names. Add one at the top, or rename that heading. The other columns can be matched up afterwards.";
-const ABOVE_HEADER = "This row is above the header row. If it is a tool, move it below.";
 const TOO_MANY_CELLS =
   "This row has more cells than there are headings. Put quotes around any cell that holds a comma.";
 
@@ -61,19 +54,6 @@ function repeats(header: SheetRow, { cells }: SheetRow): boolean {
   return cells.every((cell, at) => !cell || cell.toLowerCase() === header.cells[at]?.toLowerCase());
 }
 
-/** A second list has columns of its own, and reading it under these would put values in wrong fields. */
-function requireOneList(header: SheetRow, rows: readonly SheetRow[]): void {
-  const second = rows.find(
-    (row) => row.row !== header.row - 1 && !repeats(header, row) && isPlainlyAHeader(row),
-  );
-  if (!second) return;
-  const both = [header.row, second.row].sort((a, b) => a - b).join(" and ");
-  throw new AppError(
-    "invalid",
-    `Rows ${both} are both header rows, with different columns. Save each list as a file of its own.`,
-  );
-}
-
 /** Turns a file, however it was saved, into headings and rows. It refuses one that it cannot read. */
 export function readSheet(bytes: Buffer): Sheet {
   requireImportableSize(bytes.length);
@@ -94,16 +74,11 @@ export function readSheet(bytes: Buffer): Sheet {
     );
   }
 
-  // Our own export is well formed, so nothing in it is second-guessed.
-  const isOwnExport = header.cells.some((cell) => meaningOf(cell)?.field === "status");
-  const rows = [
-    ...toolsAbove(header, all.slice(0, position)).map((row) => ({ ...row, fault: ABOVE_HEADER })),
-    ...below.map((row) => (isOwnExport && row.fault === RUNS_ON ? { ...row, fault: null } : row)),
-  ].filter((row) => !repeats(header, row));
+  const listed = below.filter((row) => !repeats(header, row));
+  requireAtMost(MAX_IMPORT_ROWS, listed.length, "rows", "Split it into smaller files.");
+  const rows = listRowsOf(header, all.slice(0, position), listed);
   if (rows.length === 0)
     throw new AppError("invalid", "This file has no tools under its header row.");
-  requireAtMost(MAX_IMPORT_ROWS, rows.length, "rows", "Split it into smaller files.");
-  requireOneList(header, all);
 
   const fits = (row: SheetRow): boolean => widthOf(row) <= header.cells.length;
   const width = Math.max(...[header, ...rows.filter(fits)].map(widthOf));

@@ -1,13 +1,10 @@
 import Papa from "papaparse";
 
 import { unguarded } from "@/domain/csv";
-import type { SheetRow } from "@/domain/import/sheet";
+import { RUNS_ON, type SheetRow } from "@/domain/import/sheet";
 
 export const OPEN_QUOTE =
   'A cell starts with a quote mark (") that is never closed at its end. Close it or remove it.';
-
-export const RUNS_ON =
-  'A quote mark (") that is never closed makes this row take in the rows below it. Close it or remove it.';
 
 /** Each one makes the parser read to the end of the file, so only so many are put up with. */
 export const MAX_OPEN_QUOTES = 25;

@@ -72,14 +72,27 @@ test.each([
 test.each([
   ["longer", "Tool,Serial\nDrill,A1\n\nItem,Qty,Unit\nScrews,5,boxes"],
   ["shorter", "Tool,Serial,Location\nDrill,A1,Yard\n\nItem,Qty\nScrews,5"],
+  ["partly unknown", "Tool,Serial,Location\nDrill,A1,Yard\n\nItem,Qty,Cost\nScrews,5,12.50"],
 ])("a file with a second list, under a %s header, is refused with both rows", (_, file) => {
   expect(() => previewOf(file)).toThrow("Rows 1 and 4 are both header rows");
 });
 
-test("tools that a sort has put above the header are listed as skipped", () => {
-  const { errors } = previewOf("Drill,A1\nLevel,A2\nName,Serial\nSaw,A3");
+test.each([
+  [
+    "no name, and values that are also headings",
+    "Name,Category,Location\nDrill\n,Equipment,Job Site",
+  ],
+  ["the same headings in other words", "Tools,Serial\nDrill,A1\nEquipment,Serial No."],
+])("a row with %s is only skipped", (_, file) => {
+  expect(previewOf(file)).toMatchObject({ tools: [{ name: "Drill" }], errors: [{ row: 3 }] });
+});
 
-  expect(errors.map(({ row }) => row)).toEqual([1, 2]);
+test.each([
+  ["full rows", "Drill,A1\nLevel,A2\nName,Serial\nSaw,A3", [1, 2]],
+  ["sparse rows", "Drill,,A1,,\nLevel\nName,Brand,Serial,Model,Notes\nSaw", [1, 2]],
+  ["names alone", "Auger\nDrill\nJack\nLevel\nName\nSaw", [1, 2, 3, 4]],
+])("%s that a sort has put above the header are listed as skipped", (_, file, rows) => {
+  expect(previewOf(file).errors.map(({ row }) => row)).toEqual(rows);
 });
 
 test("inch marks are kept", () => {
