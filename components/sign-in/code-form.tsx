@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { InlineError } from "@/components/ui/inline-error";
 import { useToast } from "@/components/ui/toast";
-import { isPassing, parseInput } from "@/domain/app-error";
+import { isPassing, parseInput, problemOf } from "@/domain/app-error";
 import { SIGN_IN_CODE_LENGTH } from "@/domain/limits";
 import { operations } from "@/domain/operations";
 import { useAction } from "@/hooks/use-action";
@@ -31,7 +31,11 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
 
   const verify = useAction(async (typed: string) => {
     parseInput(operations.verifySignInCode.input, { email, code: typed });
-    await verifyCode(email, typed);
+    await verifyCode(email, typed).catch((error: unknown) => {
+      // Each digit typed into the middle of a whole code would use up a try.
+      if (problemOf(error).code === "wrong-code") setCode("");
+      throw error;
+    });
   });
   const resend = useAction(async () => {
     verify.clearProblem();

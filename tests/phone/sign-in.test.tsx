@@ -60,6 +60,15 @@ test.each([
   expect(screen.getByText("Check your email")).toBeOnTheScreen();
 });
 
+test("a wrong code is cleared, ready for the right one", async () => {
+  const code = await askForCode(aNewAddress());
+
+  await fillIn("Six-digit code", code === "000000" ? "111111" : "000000");
+
+  await screen.findByText(/code is wrong/);
+  expect(screen.getByLabelText("Six-digit code")).toHaveDisplayValue("");
+});
+
 test("a sign-in that hangs after its code was used up can be tried again", async () => {
   const code = await askForCode(aNewAddress());
   network.link.hang("auth");
