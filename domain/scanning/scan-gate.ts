@@ -3,8 +3,11 @@ export const OUT_OF_VIEW_MS = 2000;
 
 const FRAMES_TO_BE_SURE = 2;
 
-/** Nothing in these shows a misread, so half a label can come out as another tool's number. */
-const UNCHECKED_SYMBOLOGIES = ["codabar", "code39", "itf14"];
+/**
+ * Nothing in these shows a misread, so half a label can come out as another tool's number. An
+ * iPhone reports the first two under Apple's own names for them.
+ */
+const UNCHECKED_SYMBOLOGY = /codabar|code39|itf14/i;
 
 interface Frame {
   code: string;
@@ -41,7 +44,7 @@ export function createScanGate(): ScanGate {
     sighting.frames++;
     if (sighting.hasPassed || !isWanted) return false;
 
-    const isChecked = !UNCHECKED_SYMBOLOGIES.includes(symbology);
+    const isChecked = !UNCHECKED_SYMBOLOGY.test(symbology);
     sighting.hasPassed = sighting.frames >= FRAMES_TO_BE_SURE || (isChecked && isKnown(code));
     return sighting.hasPassed;
   };

@@ -74,9 +74,12 @@ describe("the scan gate", () => {
     expect(passing(frame("QR-1", 0))).toEqual(["QR-1"]);
   });
 
-  test("holds back one frame of a known code in a barcode with no check", () => {
-    expect(passing({ ...frame("QR-1", 0), symbology: "code39" })).toEqual([]);
-  });
+  test.each(["code39", "org.iso.Code39", "Codabar"])(
+    "holds back one frame of a known code in %s, which has no check",
+    (symbology) => {
+      expect(passing({ ...frame("QR-1", 0), symbology })).toEqual([]);
+    },
+  );
 
   test("holds back one misread frame", () => {
     expect(passing(frame("0R-1", 0), frame("QR-1", 30))).toEqual(["QR-1"]);
