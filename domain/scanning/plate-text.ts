@@ -25,6 +25,7 @@ const DATE = new RegExp(
 );
 
 const WORD = /[a-z\d]+(?:[-/.][a-z\d]+)*/gi;
+const LETTER_GROUP = /^[A-Z]{1,2}$/;
 const SHORTEST_UNHEADED_SERIAL = 4;
 const MAX_SERIALS = 6;
 
@@ -45,8 +46,15 @@ function couldBeSerial(word: string): boolean {
 /** The number that a text starts with, which may be printed in groups: G73AD 1712 03456. */
 function leadingNumberOf(text: string): string {
   const words = wordsOf(text);
-  const end = words.findIndex((word) => !couldBeSerial(word));
-  return (end === -1 ? words : words.slice(0, end)).join(" ");
+  const end = words.findIndex((word) => !couldBeSerial(word) && !LETTER_GROUP.test(word));
+  const number = (end === -1 ? words : words.slice(0, end)).join(" ");
+  return digitsIn(number) > 0 ? number : "";
+}
+
+/** One word right after the heading is the serial, even if it looks like a rating or a year. */
+function serialAfterHeading(text: string): string {
+  const [word = "", ...more] = text.match(WORD) ?? [];
+  return more.length === 0 && digitsIn(word) > 0 ? word : leadingNumberOf(text);
 }
 
 function isOnly(pattern: RegExp, line = ""): boolean {
@@ -61,8 +69,8 @@ function isUnder(pattern: RegExp, lines: string[], at: number): boolean {
 
 function headedSerialsOf(line: string, at: number, lines: string[]): string[] {
   const [, ...afterHeadings] = line.split(SERIAL_HEADING);
-  const values = isUnder(SERIAL_HEADING, lines, at) ? [line, ...afterHeadings] : afterHeadings;
-  return values.map(leadingNumberOf).filter(Boolean);
+  const under = isUnder(SERIAL_HEADING, lines, at) ? leadingNumberOf(line) : "";
+  return [under, ...afterHeadings.map(serialAfterHeading)].filter(Boolean);
 }
 
 function otherNumbersOf(line: string, at: number, lines: string[]): string[] {

@@ -46,8 +46,15 @@ describe("likely serials", () => {
     expect(textsOf(plate)).toEqual([]);
   });
 
-  test("a serial printed in groups is read whole", () => {
-    expect(textsOf("SER. G73AD 1712 03456")[0]).toBe("G73AD 1712 03456");
+  test.each(["G73AD 1712 03456", "123456 Y", "AB 123456"])(
+    "%s, printed in groups, is read whole",
+    (serial) => {
+      expect(textsOf(`SER. ${serial}`)[0]).toBe(serial);
+    },
+  );
+
+  test.each(["12345W", "2017"])("%s is a serial when the plate says so", (serial) => {
+    expect(textsOf(`S/N ${serial}`)).toEqual([serial]);
   });
 
   test("a serial that ends in A is not taken for amperes", () => {
