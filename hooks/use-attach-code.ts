@@ -6,15 +6,14 @@ import { type Action, useAction } from "./use-action";
 import { useCall } from "./use-call";
 import { useWorkspace } from "./use-workspace";
 
+export type AttachCode = Action<[toolId: string, code: ToolCode]>;
+
 /** An edit, so it needs signal: only the server can tell that a code is free. */
-export function useAttachCode(
-  toolId: string,
-  onAttached: (tool: Tool) => void,
-): Action<[ToolCode]> {
+export function useAttachCode(onAttached: (tool: Tool) => void): AttachCode {
   const call = useCall();
   const { mirror } = useWorkspace();
 
-  return useAction(async ({ field, code }) => {
+  return useAction(async (toolId, { field, code }) => {
     const { tool } = await call("editTool", { toolId, changes: { [field]: code } });
     takeInTools(mirror, [tool]);
     onAttached(tool);

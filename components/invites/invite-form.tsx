@@ -63,7 +63,12 @@ export function InviteForm({ email, onSent }: InviteFormProps): ReactElement {
         loading={send.isRunning}
         onPress={() => void submit()}
       />
-      <DiscardGuard guard={guard} title="Discard this invite?" message="It hasn't been sent." />
+      <DiscardGuard
+        guard={guard}
+        isSaving={send.isRunning}
+        title="Discard this invite?"
+        message="It hasn't been sent."
+      />
     </Card>
   );
 }

@@ -23,11 +23,12 @@ interface InviteSheetProps {
 
 export function InviteSheet({
   visible,
-  invite,
+  invite: { code, email },
   status,
   onChanged,
   onClose,
 }: InviteSheetProps): ReactElement {
+  const call = useCall();
   const toast = useToast();
 
   function finish(message: string): void {
@@ -36,34 +37,31 @@ export function InviteSheet({
     toast(message);
   }
 
-  return (
-    <Sheet visible={visible} title={invite.email} onClose={onClose}>
-      <Text tone="soft">{status}</Text>
-      <InviteActions invite={invite} onDone={finish} />
-    </Sheet>
-  );
-}
-
-interface InviteActionsProps {
-  invite: Invite;
-  onDone: (message: string) => void;
-}
-
-function InviteActions({ invite: { code, email }, onDone }: InviteActionsProps): ReactElement {
-  const call = useCall();
   const resend = useAction(async () => {
     const { isMailed } = await call("sendInvite", { email }, INVITE_CALL);
     if (!isMailed)
       throw new AppError("unexpected", "The email didn't go out. Pass the link on yourself.");
-    onDone("Invite sent again");
+    finish("Invite sent again");
   });
   const revoke = useAction(async () => {
     await call("revokeInvite", { code });
-    onDone("Invite revoked");
+    finish("Invite revoked");
   });
 
+  function clearProblems(): void {
+    resend.clearProblem();
+    revoke.clearProblem();
+  }
+
   return (
-    <>
+    <Sheet
+      visible={visible}
+      title={email}
+      loading={resend.isRunning || revoke.isRunning}
+      onClose={onClose}
+      onClosed={clearProblems}
+    >
+      <Text tone="soft">{status}</Text>
       <LinkButtons code={code} email={email} />
       <InlineError message={(revoke.problem ?? resend.problem)?.message} />
       <Button
@@ -81,6 +79,6 @@ function InviteActions({ invite: { code, email }, onDone }: InviteActionsProps):
         disabled={resend.isRunning}
         onPress={() => void revoke.run()}
       />
-    </>
+    </Sheet>
   );
 }

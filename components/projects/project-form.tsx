@@ -69,7 +69,7 @@ export function ProjectForm({ project }: { project: Project | null }): ReactElem
         enterKeyHint="done"
         onSubmitEditing={() => void submit()}
       />
-      <DiscardGuard guard={guard} />
+      <DiscardGuard guard={guard} isSaving={save.isRunning} />
     </Screen>
   );
 }

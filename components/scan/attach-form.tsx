@@ -11,20 +11,19 @@ import { CODE_FIELDS, CODE_LABELS } from "@/domain/codes";
 import { freeFieldFor, type ScannedCode } from "@/domain/scanning/scanned-code";
 import type { Tool } from "@/domain/tool";
 import { shortenCode } from "@/domain/tool-number";
-import { useAttachCode } from "@/hooks/use-attach-code";
+import type { AttachCode } from "@/hooks/use-attach-code";
 
 import { CodeReadout } from "./code-readout";
 
 interface AttachFormProps {
   code: ScannedCode;
   tool: Tool;
-  onAttached: (tool: Tool) => void;
+  attach: AttachCode;
   onBack: () => void;
 }
 
-export function AttachForm({ code, tool, onAttached, onBack }: AttachFormProps): ReactElement {
+export function AttachForm({ code, tool, attach, onBack }: AttachFormProps): ReactElement {
   const [chosen, setChosen] = useState(freeFieldFor(code, tool));
-  const attach = useAttachCode(tool.id, onAttached);
 
   return (
     <>
@@ -49,7 +48,9 @@ export function AttachForm({ code, tool, onAttached, onBack }: AttachFormProps):
           label="Attach"
           disabled={chosen === null}
           loading={attach.isRunning}
-          onPress={() => chosen && attach.run({ field: chosen, code: tidyCode(code.text) })}
+          onPress={() =>
+            chosen && attach.run(tool.id, { field: chosen, code: tidyCode(code.text) })
+          }
         />
       </ButtonRow>
     </>

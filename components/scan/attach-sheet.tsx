@@ -9,6 +9,7 @@ import { isAdmin } from "@/domain/permissions";
 import { mayAttachTo, type ScannedCode } from "@/domain/scanning/scanned-code";
 import type { Tool } from "@/domain/tool";
 import { NO_FILTER } from "@/domain/tool-search";
+import { useAttachCode } from "@/hooks/use-attach-code";
 import { useMe, useTool } from "@/hooks/use-company-view";
 import { useToolSearch } from "@/hooks/use-tool-search";
 import { spacing } from "@/theme";
@@ -25,22 +26,24 @@ interface AttachSheetProps {
 export function AttachSheet({ code, onAttached, onClose }: AttachSheetProps): ReactElement {
   const [toolId, setToolId] = useState<string | null>(null);
   const tool = useTool(toolId);
+  const attach = useAttachCode((changed) => code && onAttached(code, changed));
+
+  function backToTools(): void {
+    setToolId(null);
+    attach.clearProblem();
+  }
 
   return (
     <Sheet
       visible={code !== null}
       title={tool ? `Attach to ${tool.name}` : "Attach to which tool?"}
       scroll={tool !== undefined}
+      loading={attach.isRunning}
       onClose={onClose}
-      onClosed={() => setToolId(null)}
+      onClosed={backToTools}
     >
       {code && tool ? (
-        <AttachForm
-          code={code}
-          tool={tool}
-          onAttached={(changed) => onAttached(code, changed)}
-          onBack={() => setToolId(null)}
-        />
+        <AttachForm code={code} tool={tool} attach={attach} onBack={backToTools} />
       ) : (
         <ChangeableTools onPick={setToolId} />
       )}

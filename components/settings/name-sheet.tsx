@@ -30,13 +30,8 @@ export function NameSheet({
     onClose();
   });
 
-  // Closing mid-way would hide a failure.
-  function closeWhenIdle(): void {
-    if (!save.isRunning) onClose();
-  }
-
   return (
-    <Sheet {...sheet} onClose={closeWhenIdle} onClosed={save.clearProblem}>
+    <Sheet {...sheet} loading={save.isRunning} onClose={onClose} onClosed={save.clearProblem}>
       <NameForm label={label} name={name} save={save} />
     </Sheet>
   );

@@ -59,7 +59,7 @@ export function AddToolForm({ start, refused, onAddAnother }: AddToolFormProps):
       title="Add tool"
       toolForm={toolForm}
       guard={guard}
-      problem={save.problem}
+      save={save}
       notices={
         <>
           {refused?.progress.stage === "refused" && (

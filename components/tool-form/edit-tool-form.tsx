@@ -34,7 +34,7 @@ export function EditToolForm({ tool }: { tool: Tool }): ReactElement {
       title="Edit tool"
       toolForm={toolForm}
       guard={guard}
-      problem={save.problem}
+      save={save}
       notices={<CannotSaveYet toolId={tool.id} />}
       buttons={
         <Button

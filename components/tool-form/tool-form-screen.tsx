@@ -5,7 +5,7 @@ import type { ScrollView } from "react-native";
 import { DiscardGuard, type Guard } from "@/components/ui/discard-guard";
 import { InlineError } from "@/components/ui/inline-error";
 import { Screen } from "@/components/ui/screen";
-import type { Problem } from "@/domain/app-error";
+import type { Action } from "@/hooks/use-action";
 import type { ToolForm } from "@/hooks/use-tool-form";
 
 import { ToolFields } from "./tool-fields";
@@ -15,8 +15,7 @@ interface ToolFormScreenProps {
   toolForm: ToolForm;
   guard: Guard;
   notices: ReactNode;
-  /** Why the last save failed. */
-  problem: Problem | null;
+  save: Pick<Action<[]>, "isRunning" | "problem">;
   buttons: ReactNode;
 }
 
@@ -25,7 +24,7 @@ export function ToolFormScreen({
   toolForm,
   guard,
   notices,
-  problem,
+  save,
   buttons,
 }: ToolFormScreenProps): ReactElement {
   const scroller = useRef<ScrollView>(null);
@@ -44,14 +43,18 @@ export function ToolFormScreen({
       scrollRef={scroller}
       footer={
         <>
-          <InlineError message={problem?.message} />
+          <InlineError message={save.problem?.message} />
           {buttons}
         </>
       }
     >
       {notices}
       <ToolFields {...toolForm} />
-      <DiscardGuard guard={guard} onDiscard={() => void toolForm.draft.drop()} />
+      <DiscardGuard
+        guard={guard}
+        isSaving={save.isRunning}
+        onDiscard={() => void toolForm.draft.drop()}
+      />
     </Screen>
   );
 }

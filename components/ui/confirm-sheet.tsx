@@ -11,7 +11,6 @@ interface ConfirmSheetProps extends Omit<SheetProps, "scroll" | "footer"> {
   cancelLabel?: string;
   destructive?: boolean;
   confirmDisabled?: boolean;
-  loading?: boolean;
   error?: string | null;
   onConfirm: () => void;
 }
@@ -29,15 +28,11 @@ export function ConfirmSheet({
   children,
   ...sheet
 }: ConfirmSheetProps): ReactElement {
-  // Closing mid-way would look like a cancel, and would hide a failure.
-  function closeWhenIdle(): void {
-    if (!loading) onClose();
-  }
-
   return (
     <Sheet
       {...sheet}
-      onClose={closeWhenIdle}
+      loading={loading}
+      onClose={onClose}
       footer={
         <>
           <InlineError message={error} />

@@ -25,6 +25,7 @@ export function useDiscardGuard(hasUnsavedWork: boolean): Guard {
 
   return {
     leave: (go) => {
+      setAskedExit(null);
       isSaved.current = true;
       if (go) go();
       else navigation.goBack();
@@ -49,6 +50,8 @@ interface DiscardGuardProps {
   guard: Guard;
   title?: string;
   message?: string;
+  /** A save that is with the server can't be taken back, so the question waits for its outcome. */
+  isSaving?: boolean;
   onDiscard?: () => void;
 }
 
@@ -56,11 +59,13 @@ export function DiscardGuard({
   guard,
   title = "Discard your changes?",
   message = "What you entered here hasn't been saved.",
+  isSaving = false,
   onDiscard,
 }: DiscardGuardProps): ReactElement {
   return (
     <ConfirmSheet
       {...guard.question}
+      visible={guard.question.visible && !isSaving}
       title={title}
       message={message}
       destructive

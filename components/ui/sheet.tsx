@@ -15,6 +15,8 @@ export interface SheetProps {
   onClose: () => void;
   /** The sheet is gone, so iOS can now present a camera, a file picker or a share sheet. */
   onClosed?: () => void;
+  /** It stays open meanwhile. Closing mid-way would look like a cancel, and would hide a failure. */
+  loading?: boolean;
   /** Turn it off for content that brings its own list and padding. */
   scroll?: boolean;
   footer?: ReactNode;
@@ -27,6 +29,7 @@ export function Sheet({
   title,
   onClose,
   onClosed,
+  loading = false,
   scroll = true,
   footer,
   children,
@@ -38,15 +41,19 @@ export function Sheet({
     if (visible) Keyboard.dismiss();
   }, [visible]);
 
+  function close(): void {
+    if (!loading) onClose();
+  }
+
   if (!present) return null;
   return (
-    <SheetModal label={title} visible={visible} onClose={onClose}>
+    <SheetModal label={title} visible={visible} onClose={close}>
       <GutterContext value={spacing.xl}>
         <View style={styles.header}>
           <Text role="heading" variant="heading" numberOfLines={4} style={styles.title}>
             {title}
           </Text>
-          <IconButton icon="close" label="Dismiss" onPress={onClose} />
+          <IconButton icon="close" label="Dismiss" onPress={close} />
         </View>
         {scroll ? (
           <ScrollView
