@@ -42,6 +42,7 @@ export function CategoryField({ control }: { control: ToolControl }): ReactEleme
       />
       {choice.type === "new" && (
         <TextField
+          ref={field.ref}
           label="Category name"
           value={choice.name}
           error={get(formState.errors, "category.name.message")}

@@ -58,6 +58,7 @@ export function HolderField({ control }: { control: ToolControl }): ReactElement
       />
       {holder.type === "newProject" && (
         <TextField
+          ref={field.ref}
           label="Project name"
           value={holder.name}
           error={get(formState.errors, "holder.name.message")}

@@ -30,11 +30,11 @@ export function ToolFormScreen({
   const scroller = useRef<ScrollView>(null);
   const { errors, submitCount } = useFormState({ control: toolForm.form.control });
 
-  // A text field that is wrong takes the focus, which brings it into view. These three can't.
-  const isTopWrong = Boolean(errors.photoKeys ?? errors.category ?? errors.holder);
+  // A text field that is wrong takes the focus, which brings it into view. Photos can't.
+  const lacksPhoto = Boolean(errors.photoKeys);
   useEffect(() => {
-    if (isTopWrong) scroller.current?.scrollTo({ y: 0 });
-  }, [isTopWrong, submitCount]);
+    if (lacksPhoto) scroller.current?.scrollTo({ y: 0 });
+  }, [lacksPhoto, submitCount]);
 
   return (
     <Screen
