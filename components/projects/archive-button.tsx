@@ -36,6 +36,7 @@ export function ArchiveButton({ project, tools }: ArchiveButtonProps): ReactElem
       <Sheet
         visible={isOpen}
         title={`Archive ${project.name}?`}
+        loading={archive.isRunning}
         onClose={close}
         onClosed={archive.clearProblem}
         footer={
