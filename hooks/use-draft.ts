@@ -15,6 +15,8 @@ export interface FormDraft {
   isAddingPhoto: boolean;
   /** Puts the form on disk, runs the picker, and keeps the photos that it gives. */
   addPhotos: (slot: PhotoSlot, pick: () => Promise<string[]>) => Promise<KeptPhotos>;
+  /** Puts the form on disk before anything else that may end the app. It never rejects. */
+  keep: () => Promise<void>;
   /** For after a save or a discard. It never rejects. */
   drop: () => Promise<void>;
 }
@@ -61,6 +63,7 @@ export function useDraft<Values extends FieldValues, Parsed>({
         keeper.awaitPhoto(null).catch(logUnexpected);
       });
     },
+    keep: () => keeper.awaitPhoto(null).catch(logUnexpected),
     drop: () => keeper.drop().catch(logUnexpected),
   };
 }

@@ -9,7 +9,7 @@ import {
 import { unfinishedDrafts } from "./form-drafts";
 import type { Workspace } from "./workspace";
 
-/** Keeps one open form on disk, from the moment that it first asks for a photo. */
+/** Keeps one open form on disk, from the moment that it first asks for the camera. */
 export class DraftKeeper {
   readonly id: string;
   private readonly untouched: FormValues;

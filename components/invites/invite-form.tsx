@@ -48,6 +48,7 @@ export function InviteForm({ email, onSent }: InviteFormProps): ReactElement {
         placeholder="name@company.com"
         hint={`They join as field crew. The link lasts ${INVITE_LIFETIME_DAYS} days.`}
         error={send.problem?.message}
+        readOnly={send.isRunning}
         inputMode="email"
         autoComplete="off"
         autoCapitalize="none"

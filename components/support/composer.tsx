@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { useController, useForm } from "react-hook-form";
-import { StyleSheet, TextInput, View } from "react-native";
+import { AppState, StyleSheet, TextInput, View } from "react-native";
 
 import { inputStyles } from "@/components/ui/field";
 import { IconButton } from "@/components/ui/icon-button";
@@ -46,7 +46,14 @@ export function Composer({ chat, draft, opening = "" }: ComposerProps): ReactEle
     const text = getValues("text");
     chat.keepDraft(text === opening ? "" : text);
   });
-  useEffect(() => () => keepDraft(), []);
+  useEffect(() => {
+    // A phone may end an app that is in the background.
+    const appState = AppState.addEventListener("change", () => keepDraft());
+    return () => {
+      appState.remove();
+      keepDraft();
+    };
+  }, []);
   useAskBeforeClosing(field.value !== "" && field.value !== opening);
 
   return (

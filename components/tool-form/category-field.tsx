@@ -21,7 +21,7 @@ function choiceOf(option: string): CategoryChoice {
 export function CategoryField({ control }: { control: ToolControl }): ReactElement {
   const categories = useCompanyView((view) => view.categories);
   const { field, formState } = useController({ control, name: "category" });
-  const choice = field.value;
+  const { value: choice, ref: focusTarget } = field;
   const existingId = choice.type === "existing" ? syncedId(choice.id, categories) : null;
 
   return (
@@ -42,7 +42,7 @@ export function CategoryField({ control }: { control: ToolControl }): ReactEleme
       />
       {choice.type === "new" && (
         <TextField
-          ref={field.ref}
+          ref={focusTarget}
           label="Category name"
           value={choice.name}
           error={get(formState.errors, "category.name.message")}

@@ -22,15 +22,21 @@ const PLACEHOLDERS: Record<CodeField, string> = {
   tagCode: "Any barcode or QR label",
 };
 
-interface CodeInputProps extends Pick<ToolForm, "form" | "ownerOf"> {
+interface CodeInputProps extends Pick<ToolForm, "form" | "draft" | "ownerOf"> {
   field: CodeField;
 }
 
-export function CodeInput({ field, form, ownerOf }: CodeInputProps): ReactElement {
+export function CodeInput({ field, form, draft, ownerOf }: CodeInputProps): ReactElement {
   const [isScanning, setScanning] = useState(false);
   const code = useWatch({ control: form.control, name: field }) ?? "";
   const owner = ownerOf({ field, code });
   const noun = CODE_LABELS[field].toLowerCase();
+
+  function scan(): void {
+    // iOS ends the app if the camera has to be allowed in Settings.
+    void draft.keep();
+    setScanning(true);
+  }
 
   return (
     <>
@@ -43,13 +49,7 @@ export function CodeInput({ field, form, ownerOf }: CodeInputProps): ReactElemen
         error={owner && `Another tool already has this ${noun}.`}
         autoCapitalize="characters"
         autoCorrect={false}
-        trailing={
-          <IconButton
-            icon="qr-code-scanner"
-            label={`Scan ${noun}`}
-            onPress={() => setScanning(true)}
-          />
-        }
+        trailing={<IconButton icon="qr-code-scanner" label={`Scan ${noun}`} onPress={scan} />}
       />
       {owner && <OwnerCard tool={owner} />}
       <CodeScannerModal

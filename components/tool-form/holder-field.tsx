@@ -43,7 +43,7 @@ export function HolderField({ control }: { control: ToolControl }): ReactElement
   const directory = useDirectory();
   const { field, formState } = useController({ control, name: "holder" });
   const [isOpen, setOpen] = useState(false);
-  const holder = field.value;
+  const { value: holder, ref: focusTarget } = field;
   const options = optionsFor(me, directory);
   const chosen = options.find(({ value }) => value === optionOf(holder, directory));
   const nameProject = (name: string): void => field.onChange({ type: "newProject", name });
@@ -58,7 +58,7 @@ export function HolderField({ control }: { control: ToolControl }): ReactElement
       />
       {holder.type === "newProject" && (
         <TextField
-          ref={field.ref}
+          ref={focusTarget}
           label="Project name"
           value={holder.name}
           error={get(formState.errors, "holder.name.message")}

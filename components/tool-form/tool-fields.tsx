@@ -47,7 +47,7 @@ export function ToolFields({ form, draft, ownerOf }: ToolForm): ReactElement {
 
       <OptionalHeading title="Codes" />
       {CODE_FIELDS.map((field) => (
-        <CodeInput key={field} field={field} form={form} ownerOf={ownerOf} />
+        <CodeInput key={field} field={field} form={form} draft={draft} ownerOf={ownerOf} />
       ))}
 
       <OptionalHeading title="Details" />

@@ -107,3 +107,13 @@ test.describe("a sheet", () => {
     await expect(button(page, "Change your name")).toBeFocused();
   });
 });
+
+test("Save takes the focus to a blank category name", async ({ visit }) => {
+  const page = await visit("/tools/drill/edit");
+  await button(page, /^Category/).click();
+  await page.getByRole("radio", { name: "New category" }).click();
+
+  await button(page, "Save changes").click();
+
+  await expect(page.getByRole("textbox", { name: "Category name" })).toBeFocused();
+});

@@ -3,7 +3,18 @@ import { storeMessage, textsIn } from "@/tests/support/chat";
 import { makeCompany, makeUser } from "@/tests/support/company";
 import { inboxOf } from "@/tests/support/stack";
 
-import { fillIn, network, openAppAs, restartApp, screen, tap, waitFor, within } from "./support";
+import {
+  disk,
+  fillIn,
+  network,
+  openAppAs,
+  restartApp,
+  screen,
+  setAppState,
+  tap,
+  waitFor,
+  within,
+} from "./support";
 
 const backend = testBackend();
 const makeStaff = () => makeUser(backend, { isSupportStaff: true });
@@ -57,6 +68,15 @@ test("a half-written message is still there on coming back", async () => {
   await tap("Support");
 
   expect(await screen.findByLabelText("Message")).toHaveDisplayValue("About the");
+});
+
+test("a half-written message is put on disk when the app goes to the background", async () => {
+  await openSupport();
+  await fillIn("Message", "About the");
+
+  setAppState("background");
+
+  await waitFor(() => expect(disk.documents().map(disk.read).join()).toContain("About the"));
 });
 
 test("a reply shows a badge on the way to Support, until it is read", async () => {

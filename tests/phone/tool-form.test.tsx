@@ -2,7 +2,17 @@ import { FREE_TOOL_LIMIT } from "@/domain/limits";
 import { testBackend, times } from "@/tests/support/backend";
 import { makeCompany } from "@/tests/support/company";
 
-import { disk, fillIn, network, openAppAs, scanner, screen, tap, waitFor } from "./support";
+import {
+  disk,
+  fillIn,
+  network,
+  openAppAs,
+  restartApp,
+  scanner,
+  screen,
+  tap,
+  waitFor,
+} from "./support";
 
 const backend = testBackend();
 
@@ -93,6 +103,16 @@ describe("adding", () => {
     await scanner.see("QR-0012", { frames: 3 });
 
     await waitFor(() => expect(screen.getByLabelText("Tag code")).toHaveDisplayValue("QR-0012"));
+  });
+
+  test("a form is back after the app was ended with its scanner open", async () => {
+    await openAddTool((await aCompanyWithASaw()).field);
+    await fillIn("Name", "Rotary laser");
+    await tap("Scan serial number");
+
+    await restartApp();
+
+    expect(await screen.findByDisplayValue("Rotary laser")).toBeOnTheScreen();
   });
 
   test("the scanner closes once a code has been typed into it", async () => {
@@ -201,6 +221,19 @@ describe("editing", () => {
 
     await screen.findByText("Changes saved");
     expect(await company.readTool(saw.id)).toMatchObject({ name: "Track saw", brand: "Makita" });
+  });
+
+  test("an edit that is being saved is not offered for discarding", async () => {
+    const { saw, admin } = await aCompanyWithASaw();
+    await openAppAs(admin, { at: `tools/${saw.id}/edit` });
+    await fillIn("Name", "Track saw");
+    network.link.hang("functions");
+    await tap("Save changes");
+    await screen.findByRole("button", { name: "Save changes", busy: true });
+
+    await tap("Close");
+
+    expect(screen.queryAllByText("Discard your changes?").length).toBe(0);
   });
 
   test("an edit of a tool that hasn't synced says so", async () => {
