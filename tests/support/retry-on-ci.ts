@@ -1,2 +1,2 @@
-// The emulator now and then drops a listener's update. The first failure is still printed.
+// The emulator can miss a write that lands as a listener starts. The first failure is still printed.
 if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });

@@ -1,12 +1,14 @@
 import { AppState, type AppStateStatus } from "react-native";
 
-import { phoneEvents } from "./phone-state";
+import { phoneEvents, phoneState } from "./phone-state";
 
+const state = phoneState(() => ({ status: "active" }));
 const changes = phoneEvents<AppStateStatus>();
 
-Object.assign(AppState, { currentState: "active", addEventListener: changes.addListener });
+Object.defineProperty(AppState, "currentState", { get: () => state.status });
+Object.assign(AppState, { addEventListener: changes.addListener });
 
 export function setAppState(status: AppStateStatus) {
-  AppState.currentState = status;
+  state.status = status;
   changes.emit(status);
 }
