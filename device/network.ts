@@ -6,7 +6,7 @@ function isSameNetwork(a: NetworkState, b: NetworkState): boolean {
 
 /**
  * Reports losing a network, finding one, and going from one to another. Android also reports each
- * change in signal strength, which is left out.
+ * change in signal strength, which is left out. The first report counts, as it may be a change.
  */
 export function onNetworkChange(onChange: () => void): { remove: () => void } {
   let last: NetworkState | undefined;

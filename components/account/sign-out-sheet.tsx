@@ -25,33 +25,27 @@ export function SignOutSheet(sheet: Pick<SheetProps, "visible" | "onClose">): Re
       error={signOut.problem?.message}
       onConfirm={() => void signOut.run()}
     >
-      {isInCompany ? <UnsentWarning /> : <LeftoverWarning />}
+      {isInCompany ? <QueueWarning /> : <LeftoverWarning />}
     </ConfirmSheet>
   );
 }
 
-function UnsentWarning(): ReactElement | null {
-  const count = useUnsentCount();
+function QueueWarning(): ReactElement {
+  return <UnsentWarning count={useUnsentCount()} />;
+}
+
+function LeftoverWarning(): ReactElement {
+  return <UnsentWarning count={useLeftoverCount()} />;
+}
+
+function UnsentWarning({ count }: { count: number }): ReactElement | null {
   if (count === 0) return null;
   return (
     <Banner
       tone="amber"
       icon="cloud-upload"
       title={`${formatCount(count, "item")} not sent yet`}
-      text="Unsent work stays on this device. The office won't see it until you sign in here again."
-    />
-  );
-}
-
-function LeftoverWarning(): ReactElement | null {
-  const count = useLeftoverCount();
-  if (count === 0) return null;
-  return (
-    <Banner
-      tone="amber"
-      icon="cloud-off"
-      title={formatCount(count, "unsent item stays here", "unsent items stay here")}
-      text="Your work waits on this device until you sign in again. Nobody else can see it."
+      text="Unsent work waits on this device until you sign in here again. The office can't see it."
     />
   );
 }

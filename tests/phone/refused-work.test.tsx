@@ -108,7 +108,7 @@ test("a removed member who signs out is told of their unsent work first", async 
 
   await tap("Sign out");
 
-  expect(await screen.findByText("1 unsent item stays here")).toBeOnTheScreen();
+  expect(await screen.findByText("1 item not sent yet")).toBeOnTheScreen();
 });
 
 test("a removed member's unsent work stays, with the reason, until they discard it", async () => {

@@ -99,7 +99,7 @@ test("signing out warns of unsent work also while the company is still loading",
 
   await tap("Sign out");
 
-  expect(await screen.findByText("1 unsent item stays here")).toBeOnTheScreen();
+  expect(await screen.findByText("1 item not sent yet")).toBeOnTheScreen();
 });
 
 test("signing out warns of unsent work", async () => {

@@ -109,7 +109,7 @@ export const scenes: Scene[] = [
     async steps(page) {
       await getRemovedWithUnsentWork(page);
       await button(page, "Sign out").click();
-      await page.getByText("2 unsent items").waitFor();
+      await page.getByText("2 items not sent yet").waitFor();
     },
   },
   {
