@@ -1,3 +1,4 @@
+import { signIn } from "@/tests/browser/support/actions";
 import type { Scene } from "@/tests/screenshots/scene";
 import { holdBackTools } from "@/tests/screenshots/steps";
 import { testBackend } from "@/tests/support/backend";
@@ -99,7 +100,7 @@ export const scenes: Scene[] = [
     widths: [320, 390],
     prepare: holdBackTools,
     async steps(page) {
-      await press(page, "Priya");
+      await signIn(page, await memberWithLongNames());
       await page.getByRole("progressbar", { name: "Tools loaded" }).waitFor();
     },
   },

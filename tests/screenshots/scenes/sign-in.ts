@@ -1,3 +1,4 @@
+import { enterEmailedCode } from "@/tests/browser/support/actions";
 import type { Scene } from "@/tests/screenshots/scene";
 import { makeUser } from "@/tests/support/company";
 import { testBackend, uniqueId } from "@/tests/support/backend";
@@ -45,7 +46,7 @@ export const scenes: Scene[] = [
     name: "connecting",
     prepare: (page) => page.route("**/google.firestore.v1.Firestore/**", () => {}),
     async steps(page) {
-      await press(page, "Priya");
+      await enterEmailedCode(page, await newcomer());
       await page.getByText("Opening Toolhand").waitFor();
     },
   },
@@ -54,7 +55,7 @@ export const scenes: Scene[] = [
     widths: [390],
     prepare: (page) => page.route("**/google.firestore.v1.Firestore/**", () => {}),
     async steps(page) {
-      await press(page, "Priya");
+      await enterEmailedCode(page, await newcomer());
       await page.getByText("Still trying").waitFor();
     },
   },
