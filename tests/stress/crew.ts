@@ -90,7 +90,11 @@ export class Crew {
   }
 
   private async restartKilledPhones() {
-    for (const phone of this.site.phones) if (phone.app.death) await phone.restart();
+    for (const phone of this.site.phones.filter(({ app }) => app.death)) {
+      // Or else the dead run's Firestore would wait for a lost reply, and never shut down.
+      phone.link.dropConnections();
+      await phone.restart();
+    }
     if (this.site.phones.some((phone) => phone.app.death)) await this.restartKilledPhones();
   }
 

@@ -105,6 +105,11 @@ export class Link {
     this.events.emit("changed");
   }
 
+  /** As when the app is killed. Any fault stays. */
+  dropConnections() {
+    this.closeConnections(() => true);
+  }
+
   close() {
     this.cut();
     for (const server of this.servers) server.close();
