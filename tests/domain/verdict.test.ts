@@ -1,4 +1,4 @@
-import { applyRecord, judgeRecord } from "@/domain/verdict";
+import { applyRecord, judgeRecord, RETIRED_REASON } from "@/domain/verdict";
 import {
   aCompany,
   aMember,
@@ -43,9 +43,10 @@ describe("a retired tool", () => {
   const tool = aRetiredTool({ stock: aStock() });
 
   test.each([aTransfer(), aServiceEntry(), aStockChange()])("refuses a $kind record", (record) => {
-    expect(judge(record, { tool })).toMatchObject({
+    expect(judge(record, { tool })).toEqual({
       state: "refused",
       refusalCode: "tool-retired",
+      reason: RETIRED_REASON,
     });
   });
 
