@@ -1,6 +1,5 @@
-import { crossedTransferIds, destinationOf, originOf } from "./custody";
+import { crossedTransferIds } from "./custody";
 import type { EntryOf } from "./history";
-import { isSameHolder } from "./holder";
 import { isSyncedLate } from "./late-sync";
 
 /** It has a time of arrival once it is the server's copy. */
@@ -23,10 +22,14 @@ interface Circumstances {
   mayHaveGaps: boolean;
 }
 
-/** It starts somewhere else than that move ended, and its author knew of something after that move. */
+function cross(a: TransferEntry, b: TransferEntry): boolean {
+  return crossedTransferIds([a, b]).size > 0;
+}
+
+/** It seems to cross that move, yet its author knew of something after that move. */
 function skipsAMove(transfer: TransferEntry, move: TransferEntry): boolean {
   const knewOfMore = transfer.followsAt !== null && transfer.followsAt > move.orderedAt;
-  return knewOfMore && !isSameHolder(destinationOf(move), originOf(transfer));
+  return knewOfMore && cross(move, transfer);
 }
 
 /** Links a history, newest first. A request moves nothing until it is confirmed. */
@@ -49,7 +52,7 @@ export function timelineOf(
     const isMove = transfer.state === "queued" ? !queuedAreRequests : transfer.state === "applied";
     if (!isMove) continue;
 
-    if (lastMove && crossedTransferIds([lastMove.transfer, transfer]).size > 0) {
+    if (lastMove && cross(lastMove.transfer, transfer)) {
       handOver.crossed = { other: lastMove.transfer, otherWas: "earlier" };
       lastMove.crossed = { other: transfer, otherWas: "later" };
     }

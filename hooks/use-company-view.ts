@@ -41,6 +41,6 @@ export function useHolderName(): (holder: Holder) => string {
 
 export function useWhereabouts(): (holder: Holder) => string {
   const directory = useDirectory();
-  const myId = useCompanyView((view) => view.me.id);
-  return (holder) => whereabouts(holder, directory, myId);
+  const { userId } = useWorkspace().owner;
+  return (holder) => whereabouts(holder, directory, userId);
 }

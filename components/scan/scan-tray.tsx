@@ -5,12 +5,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { TransferAllButton } from "@/components/holders/transfer-all-button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Pill } from "@/components/ui/pill";
+import { centredColumn } from "@/components/ui/screen-column";
 import { Text } from "@/components/ui/text";
 import { tidyCode } from "@/domain/code-lookup";
 import type { TrayRow } from "@/domain/scanning/tray";
 import { formatCount } from "@/domain/wording";
 import type { ScanTrayState } from "@/hooks/use-scan-tray";
-import { colors, radius, spacing, widths } from "@/theme";
+import { colors, radius, spacing } from "@/theme";
 
 import { FoundToolRow, LoneCodeRow } from "./code-row";
 
@@ -82,13 +83,12 @@ export function ScanTray({ tray, onSortOut }: ScanTrayProps): ReactElement {
 const styles = StyleSheet.create({
   tray: {
     maxHeight: "42%",
-    alignItems: "center",
     paddingTop: spacing.lg,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.card,
   },
-  column: { width: "100%", maxWidth: widths.form, flexShrink: 1, gap: spacing.xs },
+  column: { ...centredColumn("form", 0), flexShrink: 1, gap: spacing.xs },
   header: {
     flexDirection: "row",
     flexWrap: "wrap",
