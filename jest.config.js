@@ -1,3 +1,6 @@
+/** Libraries that ship only as ES modules, which Jest can't load as they are. */
+const ES_MODULES = "iconv-lite/dist|p-limit|p-timeout|yocto-queue";
+
 /** The starts of the names of libraries that ship code which Node can't run as it is. */
 const NEED_BABEL = [
   "@?react-native",
@@ -6,6 +9,7 @@ const NEED_BABEL = [
   "standard-navigation",
   "@shopify/flash-list",
   "@?firebase",
+  ES_MODULES,
 ];
 
 const RETRY_ON_CI = "<rootDir>/tests/support/retry-on-ci.ts";
@@ -15,9 +19,8 @@ function nodeProject(name) {
     displayName: name,
     roots: ["<rootDir>/tests"],
     testMatch: [`<rootDir>/tests/${name}/**/*.test.ts`],
-    transform: { "\\.ts$|/iconv-lite/.*\\.js$": "<rootDir>/tests/support/transform.js" },
-    // iconv-lite ships only as an ES module.
-    transformIgnorePatterns: ["/node_modules/(?!iconv-lite/dist)"],
+    transform: { [`\\.ts$|/(${ES_MODULES})/.*\\.js$`]: "<rootDir>/tests/support/transform.js" },
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   };
 }

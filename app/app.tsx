@@ -8,9 +8,7 @@ import { useStore } from "zustand";
 import { SignInExtrasContext } from "@/components/sign-in/sign-in-extras";
 import { ErrorBoundary } from "@/components/ui/error-boundary";
 import { ToastProvider } from "@/components/ui/toast";
-import { useAppFonts } from "@/hooks/use-app-fonts";
 import { useLayout } from "@/hooks/use-layout";
-import { useRunningSession } from "@/hooks/use-running-session";
 import { type Services, ServicesContext } from "@/hooks/use-services";
 import { SessionContext } from "@/hooks/use-session";
 import { navigationTheme } from "@/theme";
@@ -18,6 +16,8 @@ import { navigationTheme } from "@/theme";
 import { createLinking } from "./linking";
 import { formatDocumentTitle } from "./pages";
 import { RootNavigator } from "./root-navigator";
+import { useAppFonts } from "./use-app-fonts";
+import { useRunningSession } from "./use-running-session";
 
 void SplashScreen.preventAutoHideAsync();
 

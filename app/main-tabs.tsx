@@ -1,13 +1,12 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
+import { useReopenDraft } from "@/components/drafts/use-reopen-draft";
 import { TabBar } from "@/components/navigation/tab-bar";
 import { useToast } from "@/components/ui/toast";
-import { isAdmin } from "@/domain/permissions";
+import { isAdmin } from "@/domain/company/permissions";
 import { useMe } from "@/hooks/use-company-view";
-import { useFirstTab } from "@/hooks/use-first-tab";
 import { useLayout } from "@/hooks/use-layout";
-import { useReopenDraft } from "@/hooks/use-reopen-draft";
 
 import { PAGES } from "./pages";
 import type { TabParams } from "./routes";
@@ -15,6 +14,7 @@ import { ActivityScreen } from "./screens/activity-screen";
 import { CrewScreen } from "./screens/crew-screen";
 import { InventoryScreen } from "./screens/inventory-screen";
 import { ProjectsScreen } from "./screens/projects-screen";
+import { useFirstTab } from "./use-first-tab";
 
 const Tabs = createBottomTabNavigator<TabParams>();
 

@@ -1,7 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
 
-import { useLoadedWorkspace } from "@/hooks/use-loaded-workspace";
 import { useSessionState, useUser } from "@/hooks/use-session";
 import { WorkspaceContext } from "@/hooks/use-workspace";
 
@@ -36,6 +35,7 @@ import { SupportScreen } from "./screens/support-screen";
 import { ToolDetailScreen } from "./screens/tool-detail-screen";
 import { TransferScreen } from "./screens/transfer-screen";
 import { SidebarLayout } from "./sidebar-layout";
+import { useLoadedWorkspace } from "./use-loaded-workspace";
 
 const Stack = createNativeStackNavigator<StackParams>();
 

@@ -1,11 +1,11 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { CodeField } from "@/domain/codes";
-import type { FeedFilter } from "@/domain/feed/filter";
-import type { BlockedWork } from "@/domain/company";
-import type { RecordKind } from "@/domain/records";
+import type { FeedFilter } from "@/domain/activity/filter";
+import type { BlockedWork } from "@/domain/company/company";
+import type { RecordKind } from "@/domain/records/records";
 import type { FilterAddress } from "@/domain/tool-search";
+import type { CodeField } from "@/domain/tools/codes";
 
 /** Opens a form on a refused item of the queue, to correct it. */
 interface Correction {

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from "react";
 import { ActivityIndicator } from "react-native";
 
+import { useSignIn } from "@/components/sign-in/use-sign-in";
 import { Avatar } from "@/components/ui/avatar";
 import { InlineError } from "@/components/ui/inline-error";
+import { Section } from "@/components/ui/layout/section";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
-import { Section } from "@/components/ui/section";
 import { useAction } from "@/hooks/use-action";
-import { useSignIn } from "@/hooks/use-sign-in";
 import { colors } from "@/theme";
 
 import { DEMO_LOGINS } from "./demo/logins";

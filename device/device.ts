@@ -4,15 +4,20 @@ import type { ComponentType } from "react";
 import type { FileStore } from "@/services/file-store";
 import type { Uploader } from "@/services/media-store";
 
-export interface DateFieldProps {
+export interface DayProps {
   label: string;
   /** A calendar day: "2027-01-31". */
   value: string;
   /** A browser gives "" while the day is half typed. */
   onChange: (day: string) => void;
   latest?: string;
-  error?: string | null;
 }
+
+/** A field to type in, a dialog that the system shows, or a calendar for the app to show. */
+export type DatePicker =
+  | { type: "input"; Input: ComponentType<DayProps> }
+  | { type: "dialog"; open: (props: DayProps) => void }
+  | { type: "calendar"; Calendar: ComponentType<DayProps> };
 
 export interface PickedContact {
   name: string;
@@ -34,7 +39,7 @@ export interface Device {
   uploader: Uploader;
   thumbnailCapBytes: number;
   sessionPersistence: Persistence;
-  DateField: ComponentType<DateFieldProps>;
+  datePicker: DatePicker;
   /** Reads a file that the user picked. */
   readBase64: (uri: string) => Promise<string>;
   /** The share sheet on a phone, a download in a browser. */

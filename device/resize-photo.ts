@@ -1,7 +1,7 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
 
 import { AppError } from "@/domain/app-error";
-import { fitWithin } from "@/domain/photo-size";
+import { fitWithin } from "@/domain/photos/photo-size";
 
 const JPEG_QUALITY = 0.75;
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 /** Faults that may be gone on the next try. Every other code is the server's considered answer. */
-const PASSING_CODES = ["offline", "slow", "signed-out", "disk-full", "unexpected"] as const;
+const RETRYABLE_CODES = ["offline", "slow", "signed-out", "disk-full", "unexpected"] as const;
 
 const REFUSAL_CODES = [
   "invalid",
@@ -26,7 +26,7 @@ const REFUSAL_CODES = [
 ] as const;
 
 export const problemSchema = z.object({
-  code: z.enum([...PASSING_CODES, ...REFUSAL_CODES]),
+  code: z.enum([...RETRYABLE_CODES, ...REFUSAL_CODES]),
   /** Written for the user, and says what to do next. */
   message: z.string(),
   /** With "code-taken": the tool that has the code. */
@@ -52,8 +52,8 @@ export function problemOf(error: unknown): Problem {
   return { code: "unexpected", message: "Something went wrong. Try again." };
 }
 
-export function isPassing(problem: Problem): boolean {
-  return PASSING_CODES.some((code) => code === problem.code);
+export function isRetryable(problem: Problem): boolean {
+  return RETRYABLE_CODES.some((code) => code === problem.code);
 }
 
 /** Parses what a user or caller gave, and refuses it with the first thing that is wrong. */

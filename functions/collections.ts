@@ -7,14 +7,14 @@ import type {
 } from "firebase-admin/firestore";
 import type { z } from "zod";
 
-import { type Activity, activitySchema } from "@/domain/activity";
-import { type Category, categorySchema } from "@/domain/category";
-import { type Company, companySchema } from "@/domain/company";
-import { type Member, memberSchema } from "@/domain/member";
-import { type Project, projectSchema } from "@/domain/project";
-import { type Transfer, transferSchema } from "@/domain/records";
-import { type Tool, toolSchema } from "@/domain/tool";
-import { type User, userSchema } from "@/domain/user";
+import { type User, userSchema } from "@/domain/account/user";
+import { type Activity, activitySchema } from "@/domain/activity/activity";
+import { type Company, companySchema } from "@/domain/company/company";
+import { type Member, memberSchema } from "@/domain/company/member";
+import { type Project, projectSchema } from "@/domain/holders/project";
+import { type Transfer, transferSchema } from "@/domain/records/records";
+import { type Category, categorySchema } from "@/domain/tools/category";
+import { type Tool, toolSchema } from "@/domain/tools/tool";
 
 /** Reads are parsed and `set` is encoded. `update` is neither, so give it a Date for a time. */
 export function typed<Value>(

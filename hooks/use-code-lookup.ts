@@ -1,5 +1,5 @@
 import type { CodeLookup } from "@/domain/code-lookup";
-import type { Tool } from "@/domain/tool";
+import type { Tool } from "@/domain/tools/tool";
 
 import { useCompanyView } from "./use-company-view";
 import { useFinder } from "./use-finder";

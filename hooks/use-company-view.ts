@@ -1,10 +1,10 @@
 import { useStore } from "zustand";
 
-import type { Company } from "@/domain/company";
-import type { CompanyView } from "@/domain/company-view";
-import { type Directory, type Holder, holderName, whereabouts } from "@/domain/holder";
-import type { Member } from "@/domain/member";
-import type { Tool } from "@/domain/tool";
+import type { Company } from "@/domain/company/company";
+import type { Member } from "@/domain/company/member";
+import { type Directory, type Holder, holderName, whereabouts } from "@/domain/holders/holder";
+import type { CompanyView } from "@/domain/mirror/company-view";
+import type { Tool } from "@/domain/tools/tool";
 import { loaded } from "@/stores/view-store";
 
 import { useWorkspace } from "./use-workspace";

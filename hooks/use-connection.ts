@@ -1,6 +1,6 @@
 import { useStore } from "zustand";
 
-import type { Connection } from "@/stores/link-store";
+import type { Connection } from "@/stores/connection-store";
 
 import { useWorkspace } from "./use-workspace";
 

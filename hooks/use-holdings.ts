@@ -1,5 +1,5 @@
-import { holdingsOf } from "@/domain/holdings";
-import type { Tool } from "@/domain/tool";
+import { holdingsOf } from "@/domain/holders/holdings";
+import type { Tool } from "@/domain/tools/tool";
 
 import { useCompanyView } from "./use-company-view";
 

@@ -1,4 +1,4 @@
-import { holderName } from "@/domain/holder";
+import { holderName } from "@/domain/holders/holder";
 
 import { useDirectory, useMe } from "./use-company-view";
 

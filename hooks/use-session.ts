@@ -1,7 +1,7 @@
 import { createContext, use } from "react";
 import { useStore } from "zustand";
 
-import type { User } from "@/domain/user";
+import type { User } from "@/domain/account/user";
 import type { Session, SessionState } from "@/sync/session";
 
 export const SessionContext = createContext<Session | null>(null);

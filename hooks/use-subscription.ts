@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 
-import type { Subscription } from "@/domain/subscription";
+import type { Subscription } from "@/domain/plan/subscription";
 import { watchSubscription } from "@/services/subscription.service";
 
 import { useServices } from "./use-services";

@@ -1,5 +1,5 @@
-import type { Tool } from "@/domain/tool";
 import { filterTools, type ToolFilter } from "@/domain/tool-search";
+import type { Tool } from "@/domain/tools/tool";
 
 import { useCompanyView, useDirectory } from "./use-company-view";
 import { useFinder } from "./use-finder";

@@ -11,14 +11,14 @@ import {
   where,
 } from "firebase/firestore";
 
-import { type Activity, activitySchema } from "@/domain/activity";
+import { type Activity, activitySchema } from "@/domain/activity/activity";
+import { type FeedQuery, KIND_GROUPS } from "@/domain/activity/filter";
 import { AppError } from "@/domain/app-error";
-import { type FeedQuery, KIND_GROUPS } from "@/domain/feed/filter";
 import { MAX_ACTIVITY_EXPORT_ROWS } from "@/domain/limits";
 import { formatNumber } from "@/domain/wording";
 
 import { companyCollection } from "./company.service";
-import { noConnection, withDeadline } from "./connection-errors";
+import { fromServer } from "./connection-errors";
 import type { FirebaseClient } from "./firebase";
 import { type Stop, watchQuery } from "./listen";
 
@@ -46,13 +46,6 @@ function placeOf(row: Activity, { clock }: Feed): [Date, string] {
   return [new Date(row[clock]), row.id];
 }
 
-function fromServer<Result>(read: Promise<Result>): Promise<Result> {
-  return withDeadline(
-    read.catch(() => Promise.reject(noConnection())),
-    READ_DEADLINE_MS,
-  );
-}
-
 /** Follows the newest page, or every row down to `oldest` once older pages are shown below it. */
 export function watchFeed(
   feed: Feed,
@@ -69,12 +62,17 @@ export async function fetchFeedPage(
   size = FEED_PAGE_SIZE,
 ): Promise<Activity[]> {
   const start = after ? [startAfter(...placeOf(after, feed))] : [];
-  const page = await fromServer(getDocsFromServer(query(newestFirst(feed), ...start, limit(size))));
+  const page = await fromServer(
+    getDocsFromServer(query(newestFirst(feed), ...start, limit(size))),
+    READ_DEADLINE_MS,
+  );
   return page.docs.map((document) => activitySchema.parse(document.data()));
 }
 
 export async function fetchWholeFeed(feed: Feed): Promise<Activity[]> {
-  const { count } = (await fromServer(getCountFromServer(newestFirst(feed)))).data();
+  const { count } = (
+    await fromServer(getCountFromServer(newestFirst(feed)), READ_DEADLINE_MS)
+  ).data();
   if (count > MAX_ACTIVITY_EXPORT_ROWS) {
     const sizes = `${formatNumber(count)} rows, and an export takes at most ${formatNumber(MAX_ACTIVITY_EXPORT_ROWS)}`;
     throw new AppError("too-many", `That is ${sizes}. Pick fewer days.`);

@@ -1,4 +1,5 @@
 import { httpsCallable } from "firebase/functions";
+import pTimeout from "p-timeout";
 import { z } from "zod";
 
 import { AppError, problemSchema } from "@/domain/app-error";
@@ -10,7 +11,7 @@ import {
   type OutputOf,
 } from "@/domain/operations";
 
-import { noConnection, withDeadline } from "./connection-errors";
+import { noConnection, tooSlow } from "./connection-errors";
 import type { FirebaseClient } from "./firebase";
 
 const DEFAULT_DEADLINE_MS = 15_000;
@@ -44,5 +45,5 @@ export async function callOperation<Name extends OperationName>(
   const reply = api({ operation, companyId, input }).catch((error: unknown) =>
     Promise.reject(toAppError(error)),
   );
-  return (await withDeadline(reply, deadlineMs)).data;
+  return (await pTimeout(reply, { milliseconds: deadlineMs, message: tooSlow() })).data;
 }

@@ -1,17 +1,16 @@
 import { onAuthStateChanged, signInWithCustomToken, signOut } from "firebase/auth";
 import { doc } from "firebase/firestore";
 
-import { type User, userSchema } from "@/domain/user";
+import { type User, userSchema } from "@/domain/account/user";
 
-import { noConnection, withDeadline } from "./connection-errors";
+import { fromServer } from "./connection-errors";
 import type { FirebaseClient } from "./firebase";
 import { type Stop, watchDocument } from "./listen";
 
 const SIGN_IN_DEADLINE_MS = 15_000;
 
 export async function signInWithToken({ auth }: FirebaseClient, token: string): Promise<void> {
-  const attempt = signInWithCustomToken(auth, token).catch(() => Promise.reject(noConnection()));
-  await withDeadline(attempt, SIGN_IN_DEADLINE_MS);
+  await fromServer(signInWithCustomToken(auth, token), SIGN_IN_DEADLINE_MS);
 }
 
 export function signOutOfFirebase({ auth }: FirebaseClient): Promise<void> {

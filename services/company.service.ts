@@ -1,12 +1,12 @@
 import { collection, type CollectionReference, doc } from "firebase/firestore";
 
-import { categorySchema } from "@/domain/category";
-import { companySchema } from "@/domain/company";
-import { memberSchema } from "@/domain/member";
-import { byId, type Mirror } from "@/domain/mirror";
-import { oldestFirst } from "@/domain/ordering";
-import { projectSchema } from "@/domain/project";
-import { transferSchema } from "@/domain/records";
+import { companySchema } from "@/domain/company/company";
+import { memberSchema } from "@/domain/company/member";
+import { projectSchema } from "@/domain/holders/project";
+import { byId, type Mirror } from "@/domain/mirror/mirror";
+import { oldestFirst } from "@/domain/records/ordering";
+import { transferSchema } from "@/domain/records/records";
+import { categorySchema } from "@/domain/tools/category";
 
 import type { FirebaseClient } from "./firebase";
 import { type Stop, stopAll, watchDocument, watchQuery } from "./listen";

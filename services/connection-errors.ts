@@ -1,3 +1,5 @@
+import pTimeout from "p-timeout";
+
 import { AppError } from "@/domain/app-error";
 
 export function noConnection(): AppError {
@@ -8,10 +10,8 @@ export function tooSlow(): AppError {
   return new AppError("slow", "This is taking too long. Check your signal and try again.");
 }
 
-/** On a link that hangs, Firebase's own calls can wait forever. The work itself is not stopped. */
-export function withDeadline<Result>(work: Promise<Result>, deadlineMs: number): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(tooSlow()), deadlineMs);
-    work.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
+/** A request's answer, or an AppError. Firebase alone can wait forever on a connection that hangs. */
+export function fromServer<Result>(request: Promise<Result>, deadlineMs: number): Promise<Result> {
+  const answer = request.catch(() => Promise.reject(noConnection()));
+  return pTimeout(answer, { milliseconds: deadlineMs, message: tooSlow() });
 }

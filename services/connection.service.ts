@@ -8,7 +8,7 @@ import {
 } from "firebase/firestore";
 
 import { companyCollection } from "./company.service";
-import { noConnection, withDeadline } from "./connection-errors";
+import { fromServer } from "./connection-errors";
 import type { FirebaseClient } from "./firebase";
 import { listenToDocument, type Stop } from "./listen";
 
@@ -28,8 +28,7 @@ export function watchConnection(
 /** Resolves if the server answers. A count is the smallest request that bypasses the listeners. */
 export async function reachServer(firebase: FirebaseClient, companyId: string): Promise<void> {
   const oneMember = query(companyCollection(firebase, companyId, "members"), limit(1));
-  const reply = getCountFromServer(oneMember).catch(() => Promise.reject(noConnection()));
-  await withDeadline(reply, REACH_DEADLINE_MS);
+  await fromServer(getCountFromServer(oneMember), REACH_DEADLINE_MS);
 }
 
 /** Gives the listeners a new connection now. Firestore's own wait between tries grows to a minute. */

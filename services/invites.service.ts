@@ -1,6 +1,6 @@
 import { query, where } from "firebase/firestore";
 
-import { type Invite, inviteSchema } from "@/domain/invite";
+import { type Invite, inviteSchema } from "@/domain/company/invite";
 
 import { companyCollection } from "./company.service";
 import type { FirebaseClient } from "./firebase";

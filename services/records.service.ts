@@ -15,7 +15,7 @@ import {
   type RecordKind,
   type ToolRecord,
   toolRecordSchema,
-} from "@/domain/records";
+} from "@/domain/records/records";
 
 import { companyCollection } from "./company.service";
 import type { FirebaseClient } from "./firebase";

@@ -1,6 +1,6 @@
 import { doc } from "firebase/firestore";
 
-import { type Subscription, SUBSCRIPTION_ID, subscriptionSchema } from "@/domain/subscription";
+import { type Subscription, SUBSCRIPTION_ID, subscriptionSchema } from "@/domain/plan/subscription";
 
 import { companyCollection } from "./company.service";
 import type { FirebaseClient } from "./firebase";

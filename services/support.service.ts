@@ -13,7 +13,7 @@ import {
   supportMessageSchema,
   type SupportThread,
   supportThreadSchema,
-} from "@/domain/support";
+} from "@/domain/support/support";
 
 import type { FirebaseClient } from "./firebase";
 import { type Stop, watchDocument, watchQuery } from "./listen";

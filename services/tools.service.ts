@@ -9,10 +9,10 @@ import {
   where,
 } from "firebase/firestore";
 
-import { type Tool, toolSchema } from "@/domain/tool";
+import { type Tool, toolSchema } from "@/domain/tools/tool";
 
 import { companyCollection } from "./company.service";
-import { noConnection, withDeadline } from "./connection-errors";
+import { fromServer } from "./connection-errors";
 import type { FirebaseClient } from "./firebase";
 import { listenToQuery, type Stop } from "./listen";
 
@@ -42,8 +42,7 @@ export async function fetchToolPage(
     ...(after ? [startAfter(exactTimestamp(after.updatedAt), after.id)] : []),
     limit(size),
   );
-  const reply = getDocsFromServer(page).catch(() => Promise.reject(noConnection()));
-  const snapshot = await withDeadline(reply, PAGE_DEADLINE_MS);
+  const snapshot = await fromServer(getDocsFromServer(page), PAGE_DEADLINE_MS);
   return snapshot.docs.map((document) => toolSchema.parse(document.data()));
 }
 

@@ -5,11 +5,12 @@ import {
   runTransaction,
   type Transaction,
 } from "firebase/firestore";
+import pTimeout from "p-timeout";
 import { z } from "zod";
 
 import { AppError, problemOf } from "@/domain/app-error";
 
-import { noConnection, withDeadline } from "./connection-errors";
+import { noConnection, tooSlow } from "./connection-errors";
 
 const DEADLINE_MS = 20_000;
 
@@ -31,7 +32,7 @@ function transact<Result>(
   const attempt = runTransaction(firestore, work, { maxAttempts: 1 }).catch((error: unknown) =>
     Promise.reject(toAppError(error)),
   );
-  return withDeadline(attempt, DEADLINE_MS);
+  return pTimeout(attempt, { milliseconds: DEADLINE_MS, message: tooSlow() });
 }
 
 /**

@@ -1,6 +1,6 @@
 import { type CodeLookup, indexCodes, lookUpCode, updateIndex } from "@/domain/code-lookup";
-import type { Tool } from "@/domain/tool";
 import { type Catalog, createToolSearch, type ToolSearch } from "@/domain/tool-search";
+import type { Tool } from "@/domain/tools/tool";
 
 /** Few enough to fit between two frames. */
 const TOOLS_A_STEP = 200;

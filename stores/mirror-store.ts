@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { EMPTY_MIRROR, type Mirror, withTools } from "@/domain/mirror";
-import type { Tool } from "@/domain/tool";
+import { EMPTY_MIRROR, type Mirror, withTools } from "@/domain/mirror/mirror";
+import type { Tool } from "@/domain/tools/tool";
 import type { ToolCursor } from "@/services/tools.service";
 
 export interface MirrorState extends Mirror {

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { QueueItem } from "@/domain/queue-item";
+import type { QueueItem } from "@/domain/queue/queue-item";
 
 /** An item shows here only after it has been written to disk. */
 export interface QueueState {

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { type CompanyView, viewOf } from "@/domain/company-view";
-import type { Owner } from "@/domain/photo-keys";
+import { type CompanyView, viewOf } from "@/domain/mirror/company-view";
+import type { Owner } from "@/domain/photos/photo-keys";
 
 import type { MirrorStore } from "./mirror-store";
 import type { QueueStore } from "./queue-store";

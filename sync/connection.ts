@@ -1,6 +1,6 @@
 import { reachServer, reconnectNow, watchConnection } from "@/services/connection.service";
 import { stopAll } from "@/services/listen";
-import type { Connection } from "@/stores/link-store";
+import type { Connection } from "@/stores/connection-store";
 
 import { logUnexpected } from "./log";
 import { createWorker, type Worker } from "./worker";

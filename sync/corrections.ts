@@ -1,9 +1,15 @@
 import { AppError, parseInput } from "@/domain/app-error";
-import type { NewTool } from "@/domain/new-tool";
-import { type NewToolItem, photosOf, type QueueItem, toolIdOf, WAITING } from "@/domain/queue-item";
-import { dependentsOf, newProjectIdOf } from "@/domain/queue-rules";
-import { captureRecord, type RecordEntry, recordEntrySchema } from "@/domain/record-entry";
-import type { Tool } from "@/domain/tool";
+import {
+  type NewToolItem,
+  photosOf,
+  type QueueItem,
+  toolIdOf,
+  WAITING,
+} from "@/domain/queue/queue-item";
+import { dependentsOf, newProjectIdOf } from "@/domain/queue/queue-rules";
+import { captureRecord, type RecordEntry, recordEntrySchema } from "@/domain/records/record-entry";
+import type { NewTool } from "@/domain/tools/new-tool";
+import type { Tool } from "@/domain/tools/tool";
 import { loaded } from "@/stores/view-store";
 
 import { parseNewTool } from "./field-work";

@@ -4,7 +4,7 @@ import {
   type FormValues,
   isSameForm,
   type PhotoSlot,
-} from "@/domain/form-draft";
+} from "@/domain/queue/form-draft";
 
 import { unfinishedDrafts } from "./form-drafts";
 import type { Workspace } from "./workspace";

@@ -1,15 +1,15 @@
 import { AppError, parseInput } from "@/domain/app-error";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
-import { type NewTool, newToolSchema } from "@/domain/new-tool";
-import { hasNeverLeft, nextCaptureTime, type RecordItem, WAITING } from "@/domain/queue-item";
-import { withUnsyncedByName } from "@/domain/queued-tools";
+import { hasNeverLeft, nextCaptureTime, type RecordItem, WAITING } from "@/domain/queue/queue-item";
+import { withUnsyncedByName } from "@/domain/queue/queued-tools";
 import {
   captureRecord,
   lastEventAt,
   type RecordEntry,
   recordEntrySchema,
-} from "@/domain/record-entry";
-import type { CapturedRecord, OfKind } from "@/domain/records";
+} from "@/domain/records/record-entry";
+import type { CapturedRecord, OfKind } from "@/domain/records/records";
+import { type NewTool, newToolSchema } from "@/domain/tools/new-tool";
 import { deleteStoredRecord } from "@/services/records.service";
 import { loaded } from "@/stores/view-store";
 

@@ -1,4 +1,4 @@
-import type { Owner } from "@/domain/photo-keys";
+import type { Owner } from "@/domain/photos/photo-keys";
 import type { FileStore } from "@/services/file-store";
 
 const USERS = "users";

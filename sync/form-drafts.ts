@@ -1,4 +1,4 @@
-import { formDraftSchema, isSpent, type StoredDraft } from "@/domain/form-draft";
+import { formDraftSchema, isSpent, type StoredDraft } from "@/domain/queue/form-draft";
 import { loaded } from "@/stores/view-store";
 
 import type { Workspace } from "./workspace";

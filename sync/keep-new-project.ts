@@ -1,7 +1,7 @@
-import type { NewTool } from "@/domain/new-tool";
-import type { QueueItem } from "@/domain/queue-item";
-import { needsOf, withHolderIds } from "@/domain/queue-rules";
-import { unsyncedIdOf } from "@/domain/unsynced";
+import type { QueueItem } from "@/domain/queue/queue-item";
+import { needsOf, withHolderIds } from "@/domain/queue/queue-rules";
+import { unsyncedIdOf } from "@/domain/queue/unsynced";
+import type { NewTool } from "@/domain/tools/new-tool";
 import { callOperation } from "@/services/api.service";
 
 import type { Workspace } from "./workspace";

@@ -1,14 +1,14 @@
 import { watchCompany } from "@/services/company.service";
 import { reconnectNow } from "@/services/connection.service";
 import { stopAll } from "@/services/listen";
-import type { LinkState } from "@/stores/link-store";
+import type { LinkState } from "@/stores/connection-store";
 
 import { keepConnected } from "./connection";
 import { startDrain } from "./drain/drain";
+import { logUnexpected } from "./log";
 import { createIntake } from "./mirror/intake";
 import { keepThumbnails } from "./mirror/thumbnail-keeper";
 import { startToolFeed } from "./mirror/tool-feed";
-import { logUnexpected } from "./log";
 import type { Worker } from "./worker";
 import type { Workspace } from "./workspace";
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
-import { withLatest } from "@/domain/destinations";
-import { type Holder, holderSchema } from "@/domain/holder";
+import { withLatest } from "@/domain/holders/destinations";
+import { type Holder, holderSchema } from "@/domain/holders/holder";
 
 import { fileFormat } from "./file-format";
 import { outboxFolder } from "./folders";

@@ -1,14 +1,14 @@
+import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 
-import { type User, userSchema } from "@/domain/user";
+import { type User, userSchema } from "@/domain/account/user";
 import { signOutOfFirebase, watchSignIn, watchUser } from "@/services/auth.service";
 import type { Stop } from "@/services/listen";
 
 import { fileFormat } from "./file-format";
 import { removeMirrorsExcept, userFolder } from "./folders";
-import { createTurns } from "./in-turn";
-import type { SyncServices } from "./sync-services";
 import { logUnexpected } from "./log";
+import type { SyncServices } from "./sync-services";
 import { Workspace } from "./workspace";
 
 const LAST_USER_PATH = "last-user.json";
@@ -27,7 +27,7 @@ export type SessionState =
 /** Who is using the app, and the workspace that goes with that. */
 export class Session {
   readonly store = createStore<SessionState>(() => ({ status: "starting" }));
-  private readonly inTurn = createTurns();
+  private readonly inTurn = pLimit(1);
   private signedInUserId: string | null = null;
   private stopWatchingSignIn: Stop | undefined;
   private stopWatchingUser: Stop | undefined;

@@ -1,4 +1,4 @@
-import type { LinkStore } from "@/stores/link-store";
+import type { LinkStore } from "@/stores/connection-store";
 
 const FAILURES_WHEN_STUCK = 3;
 

@@ -1,14 +1,14 @@
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
-import { type ChatLine, type SupportMessage, supportMessageSchema } from "@/domain/support";
+import { type ChatLine, type SupportMessage, supportMessageSchema } from "@/domain/support/support";
 import type { Stop } from "@/services/listen";
 import { sendMessage, watchLatestMessages } from "@/services/support.service";
 
 import { fileFormat } from "./file-format";
 import { supportFolder } from "./folders";
-import type { SyncServices } from "./sync-services";
 import { logUnexpected } from "./log";
+import type { SyncServices } from "./sync-services";
 
 const messageFile = fileFormat(1, supportMessageSchema);
 const draftFile = fileFormat(1, z.string());

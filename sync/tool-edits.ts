@@ -1,8 +1,8 @@
 import { AppError } from "@/domain/app-error";
-import type { NewTool, ToolDetails } from "@/domain/new-tool";
-import { thumbnailKeyOf } from "@/domain/photo-keys";
-import { withUnsyncedByName } from "@/domain/queued-tools";
-import { changedDetails } from "@/domain/tool-form";
+import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
+import { withUnsyncedByName } from "@/domain/queue/queued-tools";
+import type { NewTool, ToolDetails } from "@/domain/tools/new-tool";
+import { changedDetails } from "@/domain/tools/tool-form";
 import { callOperation } from "@/services/api.service";
 import { takeInTools } from "@/stores/mirror-store";
 import { loaded } from "@/stores/view-store";

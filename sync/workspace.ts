@@ -1,18 +1,18 @@
-import type { Owner } from "@/domain/photo-keys";
+import type { Owner } from "@/domain/photos/photo-keys";
 import { reconnectNow } from "@/services/connection.service";
 import { type Stop, stopAll } from "@/services/listen";
-import { createLinkStore } from "@/stores/link-store";
+import { createLinkStore } from "@/stores/connection-store";
 import { createMirrorStore } from "@/stores/mirror-store";
 import { createViewStore, type ViewStore } from "@/stores/view-store";
 
 import { mirrorFolder } from "./folders";
 import { startLiveSync } from "./live-sync";
+import { logUnexpected } from "./log";
 import { Histories } from "./mirror/histories";
 import { MirrorFiles } from "./mirror/mirror-files";
 import { Thumbnails } from "./mirror/thumbnails";
 import { Outbox } from "./outbox/outbox";
 import type { SyncServices } from "./sync-services";
-import { logUnexpected } from "./log";
 import type { Worker } from "./worker";
 
 /** A link that hangs reports nothing, so this much silence counts as no signal. */

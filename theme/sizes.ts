@@ -11,4 +11,4 @@ export const widths = {
 
 export type ContentWidth = "form" | "detail" | "grid";
 
-export const touch = { target: 48, main: 56 } as const;
+export const touch = { target: 48, input: 52, main: 56 } as const;

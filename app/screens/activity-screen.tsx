@@ -7,12 +7,12 @@ import { FeedFilters } from "@/components/activity/feed-filters";
 import { FeedList } from "@/components/activity/feed-list";
 import { NeedsAttention } from "@/components/activity/needs-attention";
 import { OfficeDesk } from "@/components/activity/office-desk";
+import { useFeed } from "@/components/activity/use-feed";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { IconButton } from "@/components/ui/icon-button";
-import { Screen } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/layout/screen";
 import { useShareCsv } from "@/components/ui/use-share-csv";
-import { feedFilterSchema } from "@/domain/feed/filter";
-import { useFeed } from "@/hooks/use-feed";
+import { feedFilterSchema } from "@/domain/activity/filter";
 import { useLayout } from "@/hooks/use-layout";
 import { useNow } from "@/hooks/use-now";
 

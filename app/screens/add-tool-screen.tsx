@@ -2,15 +2,15 @@ import { type ReactElement, useState } from "react";
 
 import type { ScreenProps, StackParams } from "@/app/routes";
 import { AddToolForm } from "@/components/tool-form/add-tool-form";
-import { CODE_FIELDS } from "@/domain/codes";
-import type { NewTool } from "@/domain/new-tool";
+import { CODE_FIELDS } from "@/domain/tools/codes";
+import type { NewTool } from "@/domain/tools/new-tool";
 import {
   BLANK_TOOL_FORM,
   formForAnother,
   formForCorrection,
   formForScan,
   type ToolFormValues,
-} from "@/domain/tool-form";
+} from "@/domain/tools/tool-form";
 import { useWorkspace } from "@/hooks/use-workspace";
 
 function formFor(params: StackParams["AddTool"]): ToolFormValues {

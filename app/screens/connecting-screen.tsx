@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 
 import { SignOutButton } from "@/components/account/sign-out-button";
-import { AuthLayout } from "@/components/ui/auth-layout";
 import { Banner } from "@/components/ui/banner";
+import { AuthLayout } from "@/components/ui/layout/auth-layout";
 import { useCountdown } from "@/hooks/use-countdown";
 import { colors } from "@/theme";
 

@@ -2,8 +2,8 @@ import { type ReactElement, use, useState } from "react";
 
 import { MemberDeletion } from "@/components/account/member-deletion";
 import { UserDeletion } from "@/components/account/user-deletion";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import { Screen } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/layout/screen";
+import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { useToast } from "@/components/ui/toast";
 import { LONG_CALL } from "@/domain/operations/company";

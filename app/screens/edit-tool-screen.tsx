@@ -4,8 +4,8 @@ import type { ScreenProps } from "@/app/routes";
 import { MissingTool } from "@/components/tool-detail/missing-tool";
 import { EditToolForm } from "@/components/tool-form/edit-tool-form";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Screen } from "@/components/ui/screen";
-import { mayChange } from "@/domain/permissions";
+import { Screen } from "@/components/ui/layout/screen";
+import { mayChange } from "@/domain/company/permissions";
 import { useMe, useTool } from "@/hooks/use-company-view";
 
 export function EditToolScreen({ route }: ScreenProps<"EditTool">): ReactElement {

@@ -5,11 +5,11 @@ import { Checklist } from "@/components/onboarding/checklist";
 import { LessonCard } from "@/components/onboarding/lesson-card";
 import { LESSONS } from "@/components/onboarding/lessons";
 import { Button } from "@/components/ui/button";
-import { Screen } from "@/components/ui/screen";
-import { Section } from "@/components/ui/section";
+import { Screen } from "@/components/ui/layout/screen";
+import { Section } from "@/components/ui/layout/section";
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
-import type { Role } from "@/domain/member";
-import { isAdmin } from "@/domain/permissions";
+import type { Role } from "@/domain/company/member";
+import { isAdmin } from "@/domain/company/permissions";
 import { useMe } from "@/hooks/use-company-view";
 
 const AUDIENCES: { value: Role; label: string }[] = [

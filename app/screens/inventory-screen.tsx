@@ -12,16 +12,16 @@ import { NothingToShow } from "@/components/inventory/nothing-to-show";
 import { SelectionBar } from "@/components/inventory/selection-bar";
 import { ToolGrid } from "@/components/inventory/tool-grid";
 import { ToolTable } from "@/components/inventory/tool-table";
+import { useInventoryFilter } from "@/components/inventory/use-inventory-filter";
+import { useToolSelection } from "@/components/inventory/use-tool-selection";
 import { OnboardingCard } from "@/components/onboarding/onboarding-card";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { FloatingButton } from "@/components/ui/floating-button";
-import { Screen } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/layout/screen";
 import { useCompanyView } from "@/hooks/use-company-view";
-import { useInventoryFilter } from "@/hooks/use-inventory-filter";
 import { useLayout } from "@/hooks/use-layout";
 import { useToolCounts } from "@/hooks/use-tool-counts";
 import { useToolSearch } from "@/hooks/use-tool-search";
-import { useToolSelection } from "@/hooks/use-tool-selection";
 
 export function InventoryScreen({
   route: { params },

@@ -3,14 +3,14 @@ import { type ReactElement, useState } from "react";
 import type { ScreenProps } from "@/app/routes";
 import { InviteForm } from "@/components/invites/invite-form";
 import { SentInviteCard } from "@/components/invites/sent-invite-card";
+import { useInvites } from "@/components/invites/use-invites";
 import { WaitingInvites } from "@/components/invites/waiting-invites";
 import { NeedsSignal } from "@/components/sync/needs-signal";
 import { Banner } from "@/components/ui/banner";
-import { Screen } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/layout/screen";
 import type { OutputOf } from "@/domain/operations";
 import { formatCount } from "@/domain/wording";
 import { useDirectory } from "@/hooks/use-company-view";
-import { useInvites } from "@/hooks/use-invites";
 
 export function InviteScreen({ route, navigation }: ScreenProps<"Invite">): ReactElement {
   const invites = useInvites();

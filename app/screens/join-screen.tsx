@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import type { ScreenProps } from "@/app/routes";
 import { JoinSteps } from "@/components/join/join-steps";
-import { useKeptInvite } from "@/hooks/use-kept-invite";
+import { useKeptInvite } from "@/components/join/use-kept-invite";
 import { useSessionState, useUser } from "@/hooks/use-session";
 
 import { ConnectingScreen } from "./connecting-screen";

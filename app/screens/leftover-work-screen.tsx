@@ -2,13 +2,13 @@ import type { ReactElement } from "react";
 
 import { DiscardButton } from "@/components/sync/discard-button";
 import { LeftoverCard } from "@/components/sync/leftover-card";
+import { useLeftoverWork } from "@/components/sync/use-leftover-work";
 import { Banner } from "@/components/ui/banner";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Screen } from "@/components/ui/screen";
-import { ScreenList } from "@/components/ui/screen-list";
+import { Screen } from "@/components/ui/layout/screen";
+import { ScreenList } from "@/components/ui/layout/screen-list";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { formatCount } from "@/domain/wording";
-import { useLeftoverWork } from "@/hooks/use-leftover-work";
 
 export function LeftoverWorkScreen(): ReactElement {
   const { leftovers, discard } = useLeftoverWork();

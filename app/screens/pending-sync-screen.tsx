@@ -5,11 +5,11 @@ import { FaultBanner } from "@/components/sync/fault-banner";
 import { RefusedCard } from "@/components/sync/refused-card";
 import { WaitingCard } from "@/components/sync/waiting-card";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Screen } from "@/components/ui/screen";
-import { ScreenList } from "@/components/ui/screen-list";
-import { SectionLabel } from "@/components/ui/section-label";
-import { blockerOf, refusalOf } from "@/domain/pending-work";
-import type { QueueItem } from "@/domain/queue-item";
+import { Screen } from "@/components/ui/layout/screen";
+import { ScreenList } from "@/components/ui/layout/screen-list";
+import { SectionLabel } from "@/components/ui/layout/section-label";
+import { blockerOf, refusalOf } from "@/domain/queue/pending-work";
+import type { QueueItem } from "@/domain/queue/queue-item";
 import { useWorkspace } from "@/hooks/use-workspace";
 
 /** An item, or the label of the section that follows. */

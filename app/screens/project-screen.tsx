@@ -5,7 +5,7 @@ import { MissingHolder } from "@/components/holders/missing-holder";
 import { HolderTools } from "@/components/inventory/holder-tools";
 import { ProjectCard } from "@/components/projects/project-card";
 import { SyncBanner } from "@/components/sync/sync-banner";
-import { syncedId } from "@/domain/unsynced";
+import { syncedId } from "@/domain/queue/unsynced";
 import { useDirectory } from "@/hooks/use-company-view";
 import { usePageTitle } from "@/hooks/use-page-title";
 

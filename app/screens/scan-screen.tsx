@@ -7,15 +7,15 @@ import { AttachSheet } from "@/components/scan/attach-sheet";
 import { CodeResultSheet } from "@/components/scan/code-result-sheet";
 import { ScanTray } from "@/components/scan/scan-tray";
 import { Scanner } from "@/components/scan/scanner";
-import { DiscardGuard, useDiscardGuard } from "@/components/ui/discard-guard";
+import { useScanTray } from "@/components/scan/use-scan-tray";
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
+import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
 import { tidyCode } from "@/domain/code-lookup";
 import { likelyFieldOf, type ScannedCode } from "@/domain/scanning/scanned-code";
 import { describeScan, soleMatchOf, type TrayRow } from "@/domain/scanning/tray";
-import type { Tool } from "@/domain/tool";
+import type { Tool } from "@/domain/tools/tool";
 import { useCodeLookup } from "@/hooks/use-code-lookup";
-import { useScanTray } from "@/hooks/use-scan-tray";
 
 const MODES = [
   { value: "one", label: "One tool" },

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import type { ScreenProps } from "@/app/routes";
 import { ServiceForm } from "@/components/service/service-form";
 import { MissingTool } from "@/components/tool-detail/missing-tool";
-import { refusedServiceOf } from "@/domain/service-log";
+import { refusedServiceOf } from "@/domain/records/service-log";
 import { useTool } from "@/hooks/use-company-view";
 import { useWorkspace } from "@/hooks/use-workspace";
 

@@ -8,8 +8,8 @@ import { ProfileCard } from "@/components/settings/profile-card";
 import { SyncRow } from "@/components/settings/sync-row";
 import { LeftoverBanner } from "@/components/sync/leftover-banner";
 import { NeedsSignal } from "@/components/sync/needs-signal";
-import { Screen } from "@/components/ui/screen";
-import { Section } from "@/components/ui/section";
+import { Screen } from "@/components/ui/layout/screen";
+import { Section } from "@/components/ui/layout/section";
 import { Text } from "@/components/ui/text";
 
 export function SettingsScreen(): ReactElement {

@@ -1,8 +1,8 @@
 import { type ReactElement, use } from "react";
 
+import { useReopenInvite } from "@/components/join/use-kept-invite";
 import { SignInExtrasContext } from "@/components/sign-in/sign-in-extras";
 import { SignInSteps } from "@/components/sign-in/sign-in-steps";
-import { useReopenInvite } from "@/hooks/use-kept-invite";
 
 export function SignInScreen(): ReactElement {
   const extras = use(SignInExtrasContext);

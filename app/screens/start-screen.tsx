@@ -1,17 +1,17 @@
 import { type ReactElement, useState } from "react";
 
+import { useReopenInvite } from "@/components/join/use-kept-invite";
 import { CreateCompanyForm } from "@/components/start/create-company-form";
 import { InviteCheck } from "@/components/start/invite-check";
 import { InviteOffers } from "@/components/start/invite-offers";
-import { LeftoverBanner } from "@/components/sync/leftover-banner";
 import { StartLinks } from "@/components/start/start-links";
-import { AuthLayout } from "@/components/ui/auth-layout";
+import { LeftoverBanner } from "@/components/sync/leftover-banner";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
+import { AuthLayout } from "@/components/ui/layout/auth-layout";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { FREE_TOOL_LIMIT } from "@/domain/limits";
 import { useCall } from "@/hooks/use-call";
-import { useReopenInvite } from "@/hooks/use-kept-invite";
 import { useLookup } from "@/hooks/use-lookup";
 import { useUser } from "@/hooks/use-session";
 

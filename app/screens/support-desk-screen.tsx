@@ -5,13 +5,13 @@ import type { ScreenProps } from "@/app/routes";
 import { DeskThread } from "@/components/support/desk-thread";
 import { StaffMenu } from "@/components/support/staff-menu";
 import { ThreadList } from "@/components/support/thread-list";
-import { Screen } from "@/components/ui/screen";
+import { useDeskThreads } from "@/components/support/use-support-threads";
+import { Screen } from "@/components/ui/layout/screen";
 import { idField } from "@/domain/fields";
 import { useBackButton } from "@/hooks/use-back-button";
 import { useLayout } from "@/hooks/use-layout";
 import { useLeaveScreen } from "@/hooks/use-leave-screen";
 import { useUser } from "@/hooks/use-session";
-import { useDeskThreads } from "@/hooks/use-support-threads";
 import { colors } from "@/theme";
 
 export function SupportDeskScreen({ route, navigation }: ScreenProps<"SupportDesk">): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import type { ScreenProps } from "@/app/routes";
 import { Conversation } from "@/components/support/conversation";
-import { Screen } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/layout/screen";
 import { useLeaveScreen } from "@/hooks/use-leave-screen";
 import { useUser } from "@/hooks/use-session";
 

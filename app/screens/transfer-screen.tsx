@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import type { ScreenProps, StackParams } from "@/app/routes";
 import { NoTransfer } from "@/components/transfer/no-transfer";
 import { TransferForm } from "@/components/transfer/transfer-form";
-import { useTransferTools } from "@/hooks/use-transfer-tools";
+import { useTransferTools } from "@/components/transfer/use-transfer-tools";
 
 /** These show the result themselves. From anywhere else a single transfer goes on to its tool. */
 const WAIT_FOR_THE_RESULT: (keyof StackParams)[] = ["ToolDetail", "Scan", "PendingSync"];

@@ -4,10 +4,10 @@ import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import { Button } from "@/components/ui/button";
-import { FormTextField } from "@/components/ui/form-text-field";
+import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { Text } from "@/components/ui/text";
-import { namesCompany } from "@/domain/account-deletion";
-import type { Company } from "@/domain/company";
+import { namesCompany } from "@/domain/account/account-deletion";
+import type { Company } from "@/domain/company/company";
 
 interface CloseCompanyFormProps {
   company: Company;

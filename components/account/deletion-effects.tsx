@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { Banner } from "@/components/ui/banner";
+import { Section } from "@/components/ui/layout/section";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
-import { Section } from "@/components/ui/section";
-import { FORMER_MEMBER } from "@/domain/account-deletion";
+import { FORMER_MEMBER } from "@/domain/account/account-deletion";
 import { formatCount } from "@/domain/wording";
 
 interface DeletionEffectsProps {

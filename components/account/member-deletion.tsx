@@ -3,16 +3,16 @@ import type { ReactElement } from "react";
 
 import { LeftoverBanner } from "@/components/sync/leftover-banner";
 import { NeedsSignal } from "@/components/sync/needs-signal";
+import { useUnsentCount } from "@/components/sync/use-unsent-count";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
-import { departureOf } from "@/domain/account-deletion";
+import { departureOf } from "@/domain/account/account-deletion";
 import { formatCount } from "@/domain/wording";
 import { useCompany, useDirectory, useMe } from "@/hooks/use-company-view";
 import { useHoldings } from "@/hooks/use-holdings";
 import { useSubscription } from "@/hooks/use-subscription";
-import { useUnsentCount } from "@/hooks/use-unsent-count";
 
 import { CloseCompanyForm } from "./close-company-form";
 import { DeletionEffects, HistoryStaysRow } from "./deletion-effects";

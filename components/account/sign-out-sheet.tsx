@@ -1,13 +1,13 @@
 import { type ReactElement, use } from "react";
 
+import { useLeftoverCount } from "@/components/sync/use-leftover-work";
+import { useUnsentCount } from "@/components/sync/use-unsent-count";
 import { Banner } from "@/components/ui/banner";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import type { SheetProps } from "@/components/ui/sheet";
+import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
+import type { SheetProps } from "@/components/ui/sheets/sheet";
 import { formatCount } from "@/domain/wording";
 import { useAction } from "@/hooks/use-action";
-import { useLeftoverCount } from "@/hooks/use-leftover-work";
 import { useSession } from "@/hooks/use-session";
-import { useUnsentCount } from "@/hooks/use-unsent-count";
 import { WorkspaceContext } from "@/hooks/use-workspace";
 
 export function SignOutSheet(sheet: Pick<SheetProps, "visible" | "onClose">): ReactElement {

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { useLeftoverCount } from "@/components/sync/use-leftover-work";
 import { Button } from "@/components/ui/button";
-import { useLeftoverCount } from "@/hooks/use-leftover-work";
 
 import { DeletionEffects, HistoryStaysRow } from "./deletion-effects";
 

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 
-import { Hero } from "@/components/ui/hero";
+import { Hero } from "@/components/ui/layout/hero";
 import { dayOf, startOf } from "@/domain/dates";
 import type { FilterAddress } from "@/domain/tool-search";
 import { useCompanyView } from "@/hooks/use-company-view";

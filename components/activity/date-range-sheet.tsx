@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { Controller, useForm } from "react-hook-form";
 
 import { Button } from "@/components/ui/button";
-import { Sheet } from "@/components/ui/sheet";
-import { type DayRange, dayRangeSchema } from "@/domain/feed/filter";
-import { useServices } from "@/hooks/use-services";
+import { DateField } from "@/components/ui/fields/date-field";
+import { Sheet } from "@/components/ui/sheets/sheet";
+import { type DayRange, dayRangeSchema } from "@/domain/activity/filter";
 
 const ENDS = [
   { name: "from", label: "First day" },
@@ -26,7 +26,6 @@ export function DateRangeSheet({
   onPick,
   ...sheet
 }: DateRangeSheetProps): ReactElement {
-  const { DateField } = useServices().device;
   const form = useForm({ resolver: zodResolver(dayRangeSchema), values: range });
   const submit = form.handleSubmit((picked) => {
     sheet.onClose();

@@ -6,7 +6,8 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { InlineError } from "@/components/ui/inline-error";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { useConnection } from "@/hooks/use-connection";
-import type { FeedRows } from "@/hooks/use-feed";
+
+import type { FeedRows } from "./use-feed";
 
 interface FeedEndProps extends FeedRows {
   onClearFilter: (() => void) | null;

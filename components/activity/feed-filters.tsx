@@ -3,8 +3,8 @@ import { type ReactElement, useState } from "react";
 import { ChoiceChip } from "@/components/inventory/choice-chip";
 import { Chip } from "@/components/ui/chip";
 import { ChipRow } from "@/components/ui/chip-row";
+import { type FeedFilter, KIND_GROUPS, kindGroupSchema } from "@/domain/activity/filter";
 import { dayOf, formatDay, startOf } from "@/domain/dates";
-import { type FeedFilter, KIND_GROUPS, kindGroupSchema } from "@/domain/feed/filter";
 
 import { DateRangeSheet } from "./date-range-sheet";
 

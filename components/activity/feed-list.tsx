@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ScreenList } from "@/components/ui/screen-list";
-import { SectionLabel } from "@/components/ui/section-label";
+import { ScreenList } from "@/components/ui/layout/screen-list";
+import { SectionLabel } from "@/components/ui/layout/section-label";
+import { groupedByDay } from "@/domain/activity/days";
+import { topTransfersOf } from "@/domain/activity/overtaken";
 import { formatDay } from "@/domain/dates";
-import { groupedByDay } from "@/domain/feed/days";
-import { topTransfersOf } from "@/domain/feed/overtaken";
-import type { FeedRows } from "@/hooks/use-feed";
 import { colors, radius, spacing } from "@/theme";
 
 import { ActivityRow, type ActivityRowProps } from "./activity-row";
 import { FeedEnd } from "./feed-end";
+import type { FeedRows } from "./use-feed";
 
 interface FeedListProps {
   feedRows: FeedRows;

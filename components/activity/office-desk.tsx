@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet, View } from "react-native";
 
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { Button } from "@/components/ui/button";
+import { Screen } from "@/components/ui/layout/screen";
+import { ScreenColumnContext } from "@/components/ui/layout/screen-column";
 import { Pill } from "@/components/ui/pill";
-import { Screen } from "@/components/ui/screen";
-import { ScreenColumnContext } from "@/components/ui/screen-column";
 import type { Action } from "@/hooks/use-action";
 import { useConnection } from "@/hooks/use-connection";
 import { spacing } from "@/theme";

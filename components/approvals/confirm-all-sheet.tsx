@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
 
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { ProgressBar } from "@/components/ui/progress-bar";
+import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
 import { problemOf } from "@/domain/app-error";
-import type { Transfer } from "@/domain/records";
+import type { Transfer } from "@/domain/records/records";
 import { formatCount } from "@/domain/wording";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";

@@ -2,8 +2,8 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import { FormTextField } from "@/components/ui/form-text-field";
+import { FormTextField } from "@/components/ui/fields/form-text-field";
+import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { operations } from "@/domain/operations";
 import type { Action } from "@/hooks/use-action";
 

@@ -9,18 +9,18 @@ import { InlineError } from "@/components/ui/inline-error";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
 import { Touchable } from "@/components/ui/touchable";
-import { destinationOf, originOf } from "@/domain/custody";
 import { formatMoment } from "@/domain/dates";
-import type { Transfer } from "@/domain/records";
-import { standingOf } from "@/domain/requests";
+import { destinationOf, originOf } from "@/domain/records/custody";
+import type { Transfer } from "@/domain/records/records";
+import { standingOf } from "@/domain/records/requests";
 import { useHolderName, useTool } from "@/hooks/use-company-view";
 import { useNow } from "@/hooks/use-now";
-import { useRequestAnswer } from "@/hooks/use-request-answer";
 import { spacing } from "@/theme";
 
 import { DeclineSheet } from "./decline-sheet";
 import { RequestPhotos } from "./request-photos";
 import { StandingBanner } from "./standing-banner";
+import { useRequestAnswer } from "./use-request-answer";
 
 interface RequestCardProps {
   request: Transfer;

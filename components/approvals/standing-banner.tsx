@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
-import type { RequestStanding } from "@/domain/requests";
-import { holderOf, type Tool } from "@/domain/tool";
+import type { RequestStanding } from "@/domain/records/requests";
+import { holderOf, type Tool } from "@/domain/tools/tool";
 import { useWhereabouts } from "@/hooks/use-company-view";
 
 const EFFECTS = {

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
-import type { Category } from "@/domain/category";
-import { isUnsynced } from "@/domain/unsynced";
+import { isUnsynced } from "@/domain/queue/unsynced";
+import type { Category } from "@/domain/tools/category";
 import { formatCount } from "@/domain/wording";
 
 interface CategoryRowProps {

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
-import type { Category } from "@/domain/category";
 import { LONG_CALL } from "@/domain/operations/company";
+import type { Category } from "@/domain/tools/category";
 import { formatCount } from "@/domain/wording";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";

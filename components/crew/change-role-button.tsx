@@ -2,10 +2,10 @@ import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import { ListRow } from "@/components/ui/list-row";
+import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
-import { type Member, ROLE_LABELS } from "@/domain/member";
+import { type Member, ROLE_LABELS } from "@/domain/company/member";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 import { spacing } from "@/theme";

@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { useInvites } from "@/components/invites/use-invites";
 import { Banner } from "@/components/ui/banner";
-import type { Tool } from "@/domain/tool";
+import type { Tool } from "@/domain/tools/tool";
 import { formatCount } from "@/domain/wording";
 import { useDirectory } from "@/hooks/use-company-view";
-import { useInvites } from "@/hooks/use-invites";
 
 interface CrewNoticesProps {
   holdings: ReadonlyMap<string, readonly Tool[]>;

@@ -6,9 +6,9 @@ import { TransferAllButton } from "@/components/holders/transfer-all-button";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { Text } from "@/components/ui/text";
-import { isLastAdmin } from "@/domain/crew";
-import type { Member } from "@/domain/member";
-import { isAdmin } from "@/domain/permissions";
+import { isLastAdmin } from "@/domain/company/crew";
+import type { Member } from "@/domain/company/member";
+import { isAdmin } from "@/domain/company/permissions";
 import { useDirectory, useMe } from "@/hooks/use-company-view";
 import { useHoldings } from "@/hooks/use-holdings";
 

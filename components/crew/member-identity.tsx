@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Identity, IDENTITY_PICTURE_SIZE } from "@/components/holders/identity";
 import { Avatar } from "@/components/ui/avatar";
 import { Pill } from "@/components/ui/pill";
-import type { Member } from "@/domain/member";
+import type { Member } from "@/domain/company/member";
 
 import { standingOf } from "./standing";
 

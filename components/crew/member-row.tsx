@@ -5,9 +5,9 @@ import { ToolStack } from "@/components/holders/tool-stack";
 import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
-import { describeHolding } from "@/domain/holdings";
-import type { Member } from "@/domain/member";
-import type { Tool } from "@/domain/tool";
+import type { Member } from "@/domain/company/member";
+import { describeHolding } from "@/domain/holders/holdings";
+import type { Tool } from "@/domain/tools/tool";
 import { useMe } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
 

@@ -2,9 +2,9 @@ import { type ReactElement, useState } from "react";
 
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
-import type { Member } from "@/domain/member";
+import type { Member } from "@/domain/company/member";
 import { formatCount } from "@/domain/wording";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";

@@ -1,5 +1,5 @@
-import { type Member, ROLE_LABELS } from "@/domain/member";
-import { isAdmin } from "@/domain/permissions";
+import { type Member, ROLE_LABELS } from "@/domain/company/member";
+import { isAdmin } from "@/domain/company/permissions";
 import type { Tone } from "@/theme";
 
 export function standingOf(member: Member): { label: string; tone: Tone } {

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import type { Zoom } from "@/components/photos/use-zoom";
 import { ZoomPager } from "@/components/photos/zoom-pager";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
-import type { Zoom } from "@/hooks/use-zoom";
 import { colors, radius, spacing, TIGHT_FONT_SCALE } from "@/theme";
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: TIGHT_FONT_SCALE };

@@ -3,19 +3,19 @@ import { StyleSheet, View } from "react-native";
 
 import { PhotoHeader, PhotoToolbar } from "@/components/photos/photo-bars";
 import { PhotoModal } from "@/components/photos/photo-modal";
+import { useZoom } from "@/components/photos/use-zoom";
 import { ZoomButtons } from "@/components/photos/zoom-buttons";
 import { IconButton } from "@/components/ui/icon-button";
 import { formatDay } from "@/domain/dates";
-import type { TimelineEntry, TransferEntry } from "@/domain/transfer-timeline";
-import type { Tool } from "@/domain/tool";
+import type { TimelineEntry, TransferEntry } from "@/domain/records/transfer-timeline";
+import type { Tool } from "@/domain/tools/tool";
 import { useLayout } from "@/hooks/use-layout";
 import { useNow } from "@/hooks/use-now";
-import { useTransferWords } from "@/hooks/use-transfer-words";
-import { useZoom } from "@/hooks/use-zoom";
 import { spacing } from "@/theme";
 
 import { ComparisonPane, type Sighting } from "./comparison-pane";
 import { StepButton } from "./step-button";
+import { useTransferWords } from "./use-transfer-words";
 
 const TITLE = "Before and after";
 

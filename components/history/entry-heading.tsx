@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { SyncPill } from "@/components/tool/tool-status-pill";
 import { Text } from "@/components/ui/text";
-import type { HistoryEntry } from "@/domain/history";
+import type { HistoryEntry } from "@/domain/records/history";
 import { spacing } from "@/theme";
 
 interface EntryHeadingProps {

@@ -5,9 +5,10 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
-import type { RecordKind } from "@/domain/records";
+import type { RecordKind } from "@/domain/records/records";
 import { useConnection } from "@/hooks/use-connection";
-import type { HistoryExtent } from "@/hooks/use-tool-history";
+
+import type { HistoryExtent } from "./use-tool-history";
 
 const NOTHING_YET: Record<RecordKind, ComponentProps<typeof EmptyState>> = {
   transfer: {

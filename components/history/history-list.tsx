@@ -7,23 +7,23 @@ import { ServiceCard } from "@/components/service/service-card";
 import { ServiceTotal } from "@/components/service/service-total";
 import { StockChangeCard } from "@/components/stock/stock-change-card";
 import { Banner } from "@/components/ui/banner";
-import { ScreenList } from "@/components/ui/screen-list";
-import { comparableHandOvers, timelineOf } from "@/domain/transfer-timeline";
-import type { EntryOf, HistoryEntry } from "@/domain/history";
-import { needsApproval } from "@/domain/permissions";
-import type { RecordKind } from "@/domain/records";
-import { latestWorkFirst } from "@/domain/service-log";
-import type { Tool } from "@/domain/tool";
+import { ScreenList } from "@/components/ui/layout/screen-list";
+import { needsApproval } from "@/domain/company/permissions";
+import type { EntryOf, HistoryEntry } from "@/domain/records/history";
+import type { RecordKind } from "@/domain/records/records";
+import { latestWorkFirst } from "@/domain/records/service-log";
+import { comparableHandOvers, timelineOf } from "@/domain/records/transfer-timeline";
+import type { Tool } from "@/domain/tools/tool";
 import { useCompany, useMe } from "@/hooks/use-company-view";
 import { useConnection } from "@/hooks/use-connection";
 import { useNow } from "@/hooks/use-now";
-import { useToolHistory } from "@/hooks/use-tool-history";
 
 import { Comparison } from "./comparison";
 import type { Album } from "./entry-photo";
 import { HistoryEnd } from "./history-end";
 import { TimelineRow } from "./timeline-row";
 import { TransferCard } from "./transfer-card";
+import { useToolHistory } from "./use-tool-history";
 
 interface HistoryListProps {
   tool: Tool;

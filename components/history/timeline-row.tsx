@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
-import type { HistoryEntry } from "@/domain/history";
+import type { HistoryEntry } from "@/domain/records/history";
 import { colors, radius, spacing, type Tone, tones } from "@/theme";
 
 const DOT = 12;

@@ -5,15 +5,15 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { MapLink } from "@/components/ui/map-link";
 import { Text } from "@/components/ui/text";
-import type { TimelineEntry } from "@/domain/transfer-timeline";
-import { isAdmin } from "@/domain/permissions";
+import { isAdmin } from "@/domain/company/permissions";
+import type { TimelineEntry } from "@/domain/records/transfer-timeline";
 import { useMe } from "@/hooks/use-company-view";
-import { useTransferWords } from "@/hooks/use-transfer-words";
 import { colors, spacing } from "@/theme";
 
 import { EntryHeading } from "./entry-heading";
 import { type Album, EntryPhoto } from "./entry-photo";
 import { TransferRemarks } from "./transfer-remarks";
+import { useTransferWords } from "./use-transfer-words";
 
 interface TransferCardProps {
   handOver: TimelineEntry;

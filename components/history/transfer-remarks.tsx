@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { destinationOf } from "@/domain/custody";
 import { formatMoment } from "@/domain/dates";
-import { type TimelineEntry, lateArrivalOf } from "@/domain/transfer-timeline";
+import { destinationOf } from "@/domain/records/custody";
+import { type TimelineEntry, lateArrivalOf } from "@/domain/records/transfer-timeline";
 import { useHolderName } from "@/hooks/use-company-view";
 import { useMemberName } from "@/hooks/use-member-name";
 import { radius, spacing, type Tone, tones } from "@/theme";

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { SettingsButton } from "@/components/navigation/settings-button";
-import { Hero } from "@/components/ui/hero";
-import type { HeroCount } from "@/components/ui/hero-counts";
+import { Hero } from "@/components/ui/layout/hero";
+import type { HeroCount } from "@/components/ui/layout/hero-counts";
 import { useCompanyView } from "@/hooks/use-company-view";
 
 interface HoldersHeroProps {

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/ui/empty-state";
-import { Screen } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/layout/screen";
 
 export function MissingHolder({ title }: { title: string }): ReactElement {
   return (

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Photo } from "@/components/photos/photo";
-import { coverKeyOf, type Tool } from "@/domain/tool";
+import { coverKeyOf, type Tool } from "@/domain/tools/tool";
 import { colors, spacing } from "@/theme";
 
 interface ToolStackProps {

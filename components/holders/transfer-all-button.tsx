@@ -1,11 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { useTransferVerb } from "@/components/transfer/use-transfer-verb";
 import { Button } from "@/components/ui/button";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
-import type { Tool } from "@/domain/tool";
+import type { Tool } from "@/domain/tools/tool";
 import { formatCount } from "@/domain/wording";
-import { useTransferVerb } from "@/hooks/use-transfer-verb";
 
 interface TransferAllButtonProps {
   tools: readonly Tool[];

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 
 import { ListRow } from "@/components/ui/list-row";
-import { PickerSheet } from "@/components/ui/picker-sheet";
 import { Pill } from "@/components/ui/pill";
 import { RowGroup } from "@/components/ui/row-group";
+import { PickerSheet } from "@/components/ui/sheets/picker-sheet";
 import { type Columns, FIELD_LABELS, IMPORT_FIELDS, withColumn } from "@/domain/import/columns";
 import { columnName, firstValueIn, type Sheet } from "@/domain/import/sheet";
 

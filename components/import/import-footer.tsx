@@ -5,7 +5,8 @@ import { InlineError } from "@/components/ui/inline-error";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { formatCount, formatNumber } from "@/domain/wording";
-import type { Import } from "@/hooks/use-import";
+
+import type { Import } from "./use-import";
 
 interface ImportFooterProps extends Import {
   isRepeat: boolean;

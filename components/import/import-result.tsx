@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Screen } from "@/components/ui/screen";
-import { ScreenList } from "@/components/ui/screen-list";
+import { Screen } from "@/components/ui/layout/screen";
+import { ScreenList } from "@/components/ui/layout/screen-list";
 import type { RowError, Sheet } from "@/domain/import/sheet";
 import { formatCount } from "@/domain/wording";
 

@@ -3,17 +3,15 @@ import { type ReactElement, useState } from "react";
 import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
+import { Screen } from "@/components/ui/layout/screen";
+import { ScreenList } from "@/components/ui/layout/screen-list";
 import { ListRow } from "@/components/ui/list-row";
-import { Screen } from "@/components/ui/screen";
-import { ScreenList } from "@/components/ui/screen-list";
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
 import { formatMoment } from "@/domain/dates";
 import type { ImportedTool } from "@/domain/import/imported-tool";
 import { NO_NAME_COLUMN } from "@/domain/import/preview";
 import type { RowError } from "@/domain/import/sheet";
 import { formatCount, formatNumber } from "@/domain/wording";
-import { useImport } from "@/hooks/use-import";
-import type { ImportFile } from "@/hooks/use-import-file";
 import { useNow } from "@/hooks/use-now";
 
 import { ColumnList } from "./column-list";
@@ -22,6 +20,8 @@ import { ImportNotices } from "./import-notices";
 import { ImportResult } from "./import-result";
 import { ImportedToolCard, SkippedRowCard } from "./row-cards";
 import { SaveSkippedButton } from "./save-skipped-button";
+import { useImport } from "./use-import";
+import type { ImportFile } from "./use-import-file";
 
 type Tab = "tools" | "skipped" | "columns";
 

@@ -4,13 +4,13 @@ import { View } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/layout/screen";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
-import { Screen } from "@/components/ui/screen";
 import { useShareCsv } from "@/components/ui/use-share-csv";
 import { inventoryCsv } from "@/domain/import/exports";
 import { MAX_IMPORT_ROWS } from "@/domain/limits";
-import { EMPTY_MIRROR } from "@/domain/mirror";
+import { EMPTY_MIRROR } from "@/domain/mirror/mirror";
 import { formatCount } from "@/domain/wording";
 import type { Action } from "@/hooks/use-action";
 

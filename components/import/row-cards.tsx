@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
-import { codesOf } from "@/domain/codes";
 import type { ImportedTool } from "@/domain/import/imported-tool";
 import type { RowError } from "@/domain/import/sheet";
-import { describeStock } from "@/domain/stock";
-import { describeCode } from "@/domain/tool-number";
+import { describeStock } from "@/domain/stock/stock";
+import { codesOf } from "@/domain/tools/codes";
+import { describeCode } from "@/domain/tools/tool-number";
 import { useHolderName } from "@/hooks/use-company-view";
 
 export function ImportedToolCard({ tool }: { tool: ImportedTool }): ReactElement {

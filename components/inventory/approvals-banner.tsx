@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
-import { isAdmin } from "@/domain/permissions";
+import { isAdmin } from "@/domain/company/permissions";
 import { formatCount } from "@/domain/wording";
 import { useCompanyView } from "@/hooks/use-company-view";
 

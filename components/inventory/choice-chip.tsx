@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 
 import { Chip } from "@/components/ui/chip";
-import { type PickerOption, PickerSheet } from "@/components/ui/picker-sheet";
+import { type PickerOption, PickerSheet } from "@/components/ui/sheets/picker-sheet";
 
 /** No id is empty, so this can stand among them. */
 const ANY = "";

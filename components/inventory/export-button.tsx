@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { useShareCsv } from "@/components/ui/use-share-csv";
 import { inventoryCsv } from "@/domain/import/exports";
-import type { Tool } from "@/domain/tool";
+import type { Tool } from "@/domain/tools/tool";
 import { useWorkspace } from "@/hooks/use-workspace";
 import { loaded } from "@/stores/view-store";
 

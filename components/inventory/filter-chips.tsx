@@ -3,11 +3,11 @@ import type { ReactElement } from "react";
 import { categoryOptions, memberOptions, projectOptions } from "@/components/tool/picker-options";
 import { Chip } from "@/components/ui/chip";
 import { ChipRow } from "@/components/ui/chip-row";
-import { STATUS_LABELS, toolStatusSchema } from "@/domain/tool";
+import { STATUS_LABELS, toolStatusSchema } from "@/domain/tools/tool";
 import { useCompanyView, useDirectory } from "@/hooks/use-company-view";
-import type { FilterControl } from "@/hooks/use-inventory-filter";
 
 import { ChoiceChip } from "./choice-chip";
+import type { FilterControl } from "./use-inventory-filter";
 
 const STATUS_OPTIONS = toolStatusSchema.options.map((value) => ({
   value,

@@ -3,11 +3,12 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import type { Tool } from "@/domain/tool";
-import { hasAll, type Selection, type SelectionChange } from "@/domain/tool-selection";
+import type { Tool } from "@/domain/tools/tool";
+import { hasAll, type Selection, type SelectionChange } from "@/domain/tools/tool-selection";
 import { formatNumber } from "@/domain/wording";
-import type { ToolSelection } from "@/hooks/use-tool-selection";
 import { spacing } from "@/theme";
+
+import type { ToolSelection } from "./use-tool-selection";
 
 interface GridToolbarProps {
   /** Says what the grid shows. */

@@ -4,8 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { HOLDER_ICONS } from "@/components/tool/holder-icons";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { holderName } from "@/domain/holder";
-import { holderOf, type Tool } from "@/domain/tool";
+import { holderName } from "@/domain/holders/holder";
+import { holderOf, type Tool } from "@/domain/tools/tool";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { spacing } from "@/theme";
 

@@ -1,18 +1,18 @@
 import type { ReactElement, ReactNode } from "react";
 
 import { EmptyState } from "@/components/ui/empty-state";
-import { Screen } from "@/components/ui/screen";
-import type { ScreenHeaderProps } from "@/components/ui/screen-header";
-import type { Holder } from "@/domain/holder";
+import { Screen } from "@/components/ui/layout/screen";
+import type { ScreenHeaderProps } from "@/components/ui/layout/screen-header";
+import type { Holder } from "@/domain/holders/holder";
 import { filterTools, NO_FILTER } from "@/domain/tool-search";
 import { formatCount } from "@/domain/wording";
 import { useCompanyView, useDirectory } from "@/hooks/use-company-view";
-import { useToolSelection } from "@/hooks/use-tool-selection";
 
 import { GridSkeleton } from "./grid-skeleton";
 import { GridToolbar } from "./grid-toolbar";
 import { SelectionBar } from "./selection-bar";
 import { ToolGrid } from "./tool-grid";
+import { useToolSelection } from "./use-tool-selection";
 
 interface HolderToolsProps extends ScreenHeaderProps {
   holder: Holder;

@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
-import type { FilterControl } from "@/hooks/use-inventory-filter";
 import { useLayout } from "@/hooks/use-layout";
 import { spacing } from "@/theme";
 
 import { FilterChips } from "./filter-chips";
 import { ToolSearchBox } from "./tool-search-box";
+import type { FilterControl } from "./use-inventory-filter";
 
 const VIEWS = [
   { value: "grid", label: "Grid" },

@@ -2,11 +2,12 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { SettingsButton } from "@/components/navigation/settings-button";
-import { Hero } from "@/components/ui/hero";
 import { IconButton } from "@/components/ui/icon-button";
+import { Hero } from "@/components/ui/layout/hero";
 import { NO_FILTER, type ToolCounts, type ToolFilter } from "@/domain/tool-search";
 import { useCompanyView } from "@/hooks/use-company-view";
-import type { FilterControl } from "@/hooks/use-inventory-filter";
+
+import type { FilterControl } from "./use-inventory-filter";
 
 interface InventoryHeroProps extends FilterControl {
   counts: ToolCounts;

@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
-import { isAdmin } from "@/domain/permissions";
-import type { Tool } from "@/domain/tool";
+import { isAdmin } from "@/domain/company/permissions";
 import { isNarrowed, NO_FILTER } from "@/domain/tool-search";
+import type { Tool } from "@/domain/tools/tool";
 import { formatCount } from "@/domain/wording";
 import { useCompanyView } from "@/hooks/use-company-view";
-import type { FilterControl } from "@/hooks/use-inventory-filter";
-import type { ToolSelection } from "@/hooks/use-tool-selection";
 
 import { ExportButton } from "./export-button";
 import { GridToolbar } from "./grid-toolbar";
+import type { FilterControl } from "./use-inventory-filter";
+import type { ToolSelection } from "./use-tool-selection";
 
 interface InventoryToolbarProps extends FilterControl {
   tools: readonly Tool[];

@@ -3,13 +3,13 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { isAdmin } from "@/domain/permissions";
+import { isAdmin } from "@/domain/company/permissions";
 import { isNarrowed, NO_FILTER } from "@/domain/tool-search";
 import { useCompanyView } from "@/hooks/use-company-view";
-import type { FilterControl } from "@/hooks/use-inventory-filter";
 import { useLayout } from "@/hooks/use-layout";
 
 import { GridSkeleton } from "./grid-skeleton";
+import type { FilterControl } from "./use-inventory-filter";
 
 /** Says why the inventory's grid is empty, and what to do about it. */
 export function NothingToShow({ filter, onChange }: FilterControl): ReactElement {

@@ -2,16 +2,17 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useTransferVerb } from "@/components/transfer/use-transfer-verb";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { InlineError } from "@/components/ui/inline-error";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
-import { canBePicked } from "@/domain/tool-selection";
+import { canBePicked } from "@/domain/tools/tool-selection";
 import { formatCount } from "@/domain/wording";
 import { useCompanyView } from "@/hooks/use-company-view";
-import type { ToolSelection } from "@/hooks/use-tool-selection";
-import { useTransferVerb } from "@/hooks/use-transfer-verb";
 import { spacing } from "@/theme";
+
+import type { ToolSelection } from "./use-tool-selection";
 
 const TOO_MANY = `One transfer takes at most ${MAX_TOOLS_A_TRANSFER} tools. Pick fewer.`;
 

@@ -1,6 +1,6 @@
 import type { ViewStyle } from "react-native";
 
-import type { SortColumn } from "@/domain/tool-sort";
+import type { SortColumn } from "@/domain/tools/tool-sort";
 
 export interface TableColumn {
   name: SortColumn;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import type { SortColumn, ToolSort } from "@/domain/tool-sort";
+import type { SortColumn, ToolSort } from "@/domain/tools/tool-sort";
 import { colors, spacing, touch } from "@/theme";
 
 import { TABLE_COLUMNS } from "./table-columns";

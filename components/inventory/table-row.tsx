@@ -7,10 +7,10 @@ import { CheckMark } from "@/components/ui/check-mark";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { formatDay } from "@/domain/dates";
-import { describeStock } from "@/domain/stock";
-import { coverKeyOf } from "@/domain/tool";
-import { toolNumberOf } from "@/domain/tool-number";
-import type { SortColumn } from "@/domain/tool-sort";
+import { describeStock } from "@/domain/stock/stock";
+import { coverKeyOf } from "@/domain/tools/tool";
+import { toolNumberOf } from "@/domain/tools/tool-number";
+import type { SortColumn } from "@/domain/tools/tool-sort";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { colors, radius, spacing, touch } from "@/theme";
 

@@ -1,15 +1,15 @@
 import { type ReactElement, type ReactNode, use, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
-import { ScreenColumnContext } from "@/components/ui/screen-column";
-import { ScreenList } from "@/components/ui/screen-list";
-import type { Tool } from "@/domain/tool";
+import { ScreenColumnContext } from "@/components/ui/layout/screen-column";
+import { ScreenList } from "@/components/ui/layout/screen-list";
+import type { Tool } from "@/domain/tools/tool";
 import { useLayout } from "@/hooks/use-layout";
-import type { ToolSelection } from "@/hooks/use-tool-selection";
 import { spacing } from "@/theme";
 
 import { TILE_GAP, useGridColumns } from "./grid-layout";
 import { ToolTile } from "./tool-tile";
+import type { ToolSelection } from "./use-tool-selection";
 
 /** The list lays out every tool that it is given, so it gets more only as the user scrolls. */
 const FIRST_REACH = 120;

@@ -1,10 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { SearchBox } from "@/components/ui/search-box";
+import { SearchBox } from "@/components/ui/fields/search-box";
 import { soleMatchOf } from "@/domain/scanning/tray";
 import { useCodeLookup } from "@/hooks/use-code-lookup";
-import type { FilterControl } from "@/hooks/use-inventory-filter";
+
+import type { FilterControl } from "./use-inventory-filter";
 
 export function ToolSearchBox({ filter, onChange }: FilterControl): ReactElement {
   const navigation = useNavigation();

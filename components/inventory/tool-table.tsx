@@ -3,15 +3,15 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import type { Tool } from "@/domain/tool";
-import { nextSort, sortTools, type ToolSort } from "@/domain/tool-sort";
+import type { Tool } from "@/domain/tools/tool";
+import { nextSort, sortTools, type ToolSort } from "@/domain/tools/tool-sort";
 import { useCompanyView, useDirectory } from "@/hooks/use-company-view";
 import { useNow } from "@/hooks/use-now";
-import type { ToolSelection } from "@/hooks/use-tool-selection";
 import { spacing } from "@/theme";
 
 import { TableHead } from "./table-head";
 import { TableRow } from "./table-row";
+import type { ToolSelection } from "./use-tool-selection";
 
 const ROWS_AT_A_TIME = 50;
 

@@ -6,10 +6,10 @@ import { ToolStatusPill } from "@/components/tool/tool-status-pill";
 import { CheckMark } from "@/components/ui/check-mark";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { describeStock } from "@/domain/stock";
-import { coverKeyOf } from "@/domain/tool";
-import { toolNumberOf } from "@/domain/tool-number";
-import { canBePicked } from "@/domain/tool-selection";
+import { describeStock } from "@/domain/stock/stock";
+import { coverKeyOf } from "@/domain/tools/tool";
+import { toolNumberOf } from "@/domain/tools/tool-number";
+import { canBePicked } from "@/domain/tools/tool-selection";
 import { colors, radius, shadows, spacing, TIGHT_FONT_SCALE } from "@/theme";
 
 import { TILE_GAP, TILE_PHOTO_RATIO } from "./grid-layout";

@@ -2,9 +2,10 @@ import { useNavigation } from "@react-navigation/native";
 import { selectionAsync } from "expo-haptics";
 
 import type { TouchableProps } from "@/components/ui/touchable";
-import type { Tool } from "@/domain/tool";
-import { canBePicked } from "@/domain/tool-selection";
-import type { ToolSelection } from "@/hooks/use-tool-selection";
+import type { Tool } from "@/domain/tools/tool";
+import { canBePicked } from "@/domain/tools/tool-selection";
+
+import type { ToolSelection } from "./use-tool-selection";
 
 export interface PickableTool {
   tool: Tool;

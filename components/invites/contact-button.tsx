@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { InlineError } from "@/components/ui/inline-error";
-import { PickerSheet } from "@/components/ui/picker-sheet";
+import { PickerSheet } from "@/components/ui/sheets/picker-sheet";
 import { AppError } from "@/domain/app-error";
 import { useAction } from "@/hooks/use-action";
 import { useServices } from "@/hooks/use-services";

@@ -5,8 +5,8 @@ import { Keyboard } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
-import { DiscardGuard, useDiscardGuard } from "@/components/ui/discard-guard";
-import { FormTextField } from "@/components/ui/form-text-field";
+import { FormTextField } from "@/components/ui/fields/form-text-field";
+import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { INVITE_LIFETIME_DAYS } from "@/domain/limits";
 import { operations, type OutputOf } from "@/domain/operations";
 import { INVITE_CALL } from "@/domain/operations/company";

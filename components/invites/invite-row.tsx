@@ -2,8 +2,8 @@ import { type ReactElement, useState } from "react";
 
 import type { IconName } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
+import { type Invite, inviteStateOf } from "@/domain/company/invite";
 import { formatSince } from "@/domain/dates";
-import { type Invite, inviteStateOf } from "@/domain/invite";
 import type { Tone } from "@/theme";
 
 import { InviteSheet } from "./invite-sheet";

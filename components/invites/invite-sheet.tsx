@@ -2,11 +2,11 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { InlineError } from "@/components/ui/inline-error";
-import { Sheet } from "@/components/ui/sheet";
+import { Sheet } from "@/components/ui/sheets/sheet";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
 import { AppError } from "@/domain/app-error";
-import type { Invite } from "@/domain/invite";
+import type { Invite } from "@/domain/company/invite";
 import { INVITE_CALL } from "@/domain/operations/company";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";

@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { InlineError } from "@/components/ui/inline-error";
 import { AppError } from "@/domain/app-error";
-import { type Invite, inviteLink } from "@/domain/invite";
+import { type Invite, inviteLink } from "@/domain/company/invite";
 import { useAction } from "@/hooks/use-action";
 import { useCompany } from "@/hooks/use-company-view";
 import { useServices } from "@/hooks/use-services";

@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/ui/empty-state";
+import { Section } from "@/components/ui/layout/section";
 import { RowGroup } from "@/components/ui/row-group";
-import { Section } from "@/components/ui/section";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { useConnection } from "@/hooks/use-connection";
-import type { Invites } from "@/hooks/use-invites";
 import { useNow } from "@/hooks/use-now";
 
 import { InviteRow } from "./invite-row";
+import type { Invites } from "./use-invites";
 
 interface WaitingInvitesProps extends Invites {
   /** An invite was resent or revoked. */

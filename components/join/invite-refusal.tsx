@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { SignOutButton } from "@/components/account/sign-out-button";
-import { AuthLayout } from "@/components/ui/auth-layout";
 import { Button } from "@/components/ui/button";
+import { AuthLayout } from "@/components/ui/layout/auth-layout";
 import type { Problem, ProblemCode } from "@/domain/app-error";
 import { useUser } from "@/hooks/use-session";
 

@@ -5,7 +5,7 @@ import { useForm } from "react-hook-form";
 import { OWN_NAME_FIELD } from "@/components/start/own-name-field";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { FormTextField } from "@/components/ui/form-text-field";
+import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { InlineError } from "@/components/ui/inline-error";
 import { type InputOf, operations } from "@/domain/operations";
 import type { Action } from "@/hooks/use-action";

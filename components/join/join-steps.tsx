@@ -1,13 +1,13 @@
 import { type ReactElement, useEffect, useEffectEvent } from "react";
 
 import { SignInSteps } from "@/components/sign-in/sign-in-steps";
-import { AuthLayout } from "@/components/ui/auth-layout";
 import { Button } from "@/components/ui/button";
 import { InlineError } from "@/components/ui/inline-error";
+import { AuthLayout } from "@/components/ui/layout/auth-layout";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import type { User } from "@/domain/account/user";
 import type { InputOf } from "@/domain/operations";
-import type { User } from "@/domain/user";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 import { useLookup } from "@/hooks/use-lookup";

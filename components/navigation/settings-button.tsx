@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { useUnreadReplies } from "@/components/support/use-support-threads";
 import { IconButton } from "@/components/ui/icon-button";
 import { useLayout } from "@/hooks/use-layout";
-import { useUnreadReplies } from "@/hooks/use-support-threads";
 
 /** For a Hero. Support is in Settings, so this carries the count of unread replies. */
 export function SettingsButton(): ReactElement | null {

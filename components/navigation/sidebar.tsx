@@ -2,14 +2,14 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AppMark } from "@/components/ui/app-mark";
+import { useUnreadReplies } from "@/components/support/use-support-threads";
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
+import { AppMark } from "@/components/ui/illustrations/app-mark";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import type { Role } from "@/domain/member";
+import type { Role } from "@/domain/company/member";
 import { useCompanyView, useMe } from "@/hooks/use-company-view";
-import { useUnreadReplies } from "@/hooks/use-support-threads";
 import { colors, radius, spacing, touch, widths } from "@/theme";
 
 import { type Place, PLACE_ICONS } from "./places";

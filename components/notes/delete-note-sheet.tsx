@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
-import type { EntryOf } from "@/domain/history";
+import type { EntryOf } from "@/domain/records/history";
 import { useAction } from "@/hooks/use-action";
 import { useWorkspace } from "@/hooks/use-workspace";
 import { deleteNote } from "@/sync/field-work";

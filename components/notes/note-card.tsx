@@ -5,7 +5,7 @@ import { EntryHeading } from "@/components/history/entry-heading";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { formatMoment } from "@/domain/dates";
-import type { EntryOf } from "@/domain/history";
+import type { EntryOf } from "@/domain/records/history";
 import { useHolderName, useMe } from "@/hooks/use-company-view";
 import { spacing } from "@/theme";
 

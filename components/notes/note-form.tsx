@@ -3,13 +3,13 @@ import { type ReactElement, useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
 
 import { Button } from "@/components/ui/button";
-import { DiscardGuard, useDiscardGuard } from "@/components/ui/discard-guard";
-import { FormTextField } from "@/components/ui/form-text-field";
+import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { InlineError } from "@/components/ui/inline-error";
-import { Screen } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/layout/screen";
+import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
-import { noteEntrySchema } from "@/domain/record-entry";
-import type { Tool } from "@/domain/tool";
+import { noteEntrySchema } from "@/domain/records/record-entry";
+import type { Tool } from "@/domain/tools/tool";
 import { useAction } from "@/hooks/use-action";
 import { useWorkspace } from "@/hooks/use-workspace";
 import { saveRecords } from "@/sync/field-work";

@@ -6,11 +6,11 @@ import { Pill } from "@/components/ui/pill";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { RowGroup } from "@/components/ui/row-group";
 import { Text } from "@/components/ui/text";
-import { countDone } from "@/domain/onboarding";
-import { useChecklist, useStartStep } from "@/hooks/use-checklist";
+import { countDone } from "@/domain/company/onboarding";
 import { spacing } from "@/theme";
 
 import { STEPS } from "./steps";
+import { useChecklist, useStartStep } from "./use-checklist";
 
 export function Checklist(): ReactElement {
   const checklist = useChecklist();

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
-import { Illustration } from "@/components/ui/illustration";
+import { Illustration } from "@/components/ui/illustrations/illustration";
 import { Text } from "@/components/ui/text";
 import { useLayout } from "@/hooks/use-layout";
 import { spacing } from "@/theme";

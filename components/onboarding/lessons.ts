@@ -1,5 +1,5 @@
-import type { IllustrationName } from "@/components/ui/illustration";
-import type { Role } from "@/domain/member";
+import type { IllustrationName } from "@/components/ui/illustrations/illustration";
+import type { Role } from "@/domain/company/member";
 
 export interface Lesson {
   illustration: IllustrationName;

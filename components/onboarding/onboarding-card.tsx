@@ -8,15 +8,15 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
 import { Touchable } from "@/components/ui/touchable";
-import { countDone } from "@/domain/onboarding";
-import { isAdmin } from "@/domain/permissions";
-import { useChecklist } from "@/hooks/use-checklist";
+import { countDone } from "@/domain/company/onboarding";
+import { isAdmin } from "@/domain/company/permissions";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useDeviceFlag } from "@/hooks/use-device-flag";
 import { useLayout } from "@/hooks/use-layout";
 import { colors, radius, spacing, touch } from "@/theme";
 
 import { StepTile } from "./step-tile";
+import { useChecklist } from "./use-checklist";
 
 /** On a shorter phone the steps would push the inventory out of sight, so they wait in the Guide. */
 const LEAST_HEIGHT_FOR_STEPS = 760;

@@ -4,11 +4,11 @@ import { StyleSheet, View } from "react-native";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import type { ChecklistItem } from "@/domain/onboarding";
-import { useStartStep } from "@/hooks/use-checklist";
+import type { ChecklistItem } from "@/domain/company/onboarding";
 import { radius, spacing, TIGHT_FONT_SCALE } from "@/theme";
 
 import { STEPS } from "./steps";
+import { useStartStep } from "./use-checklist";
 
 export function StepTile({ step, isDone }: ChecklistItem): ReactElement {
   const start = useStartStep();

@@ -1,5 +1,5 @@
 import type { IconName } from "@/components/ui/icon";
-import type { SetupStep } from "@/domain/onboarding";
+import type { SetupStep } from "@/domain/company/onboarding";
 
 interface StepWords {
   icon: IconName;

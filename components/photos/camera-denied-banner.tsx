@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
-import type { CameraDenial } from "@/hooks/use-photo-taker";
 import { useServices } from "@/hooks/use-services";
+
+import type { CameraDenial } from "./use-photo-taker";
 
 const ADVICE: Record<CameraDenial, string> = {
   forNow: "Try again and allow it when asked, or allow it in Settings.",

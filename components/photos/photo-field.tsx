@@ -6,13 +6,13 @@ import {
   useController,
 } from "react-hook-form";
 
-import { Field } from "@/components/ui/field";
-import type { FormDraft } from "@/hooks/use-draft";
-import { usePhotoTaker } from "@/hooks/use-photo-taker";
+import type { FormDraft } from "@/components/drafts/use-draft";
+import { Field } from "@/components/ui/fields/field";
 
 import { CameraDeniedBanner } from "./camera-denied-banner";
 import { AddTile, PhotoTile, TileGrid } from "./photo-tiles";
 import { PhotoViewer } from "./photo-viewer";
+import { usePhotoTaker } from "./use-photo-taker";
 
 interface PhotoFieldProps<Values extends FieldValues, Parsed> {
   control: Control<Values, unknown, Parsed>;

@@ -5,8 +5,8 @@ import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Overlay } from "@/components/ui/overlay";
-import { SHEET_EXIT_MS, useSheetPresence } from "@/components/ui/use-sheet-presence";
+import { Overlay } from "@/components/ui/sheets/overlay";
+import { SHEET_EXIT_MS, useSheetPresence } from "@/components/ui/sheets/use-sheet-presence";
 import { colors } from "@/theme";
 
 interface PhotoModalProps {

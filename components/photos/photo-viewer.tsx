@@ -4,11 +4,11 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
 import type { IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { useZoom } from "@/hooks/use-zoom";
 import { spacing } from "@/theme";
 
 import { PhotoHeader, PhotoToolbar } from "./photo-bars";
 import { PhotoModal } from "./photo-modal";
+import { useZoom } from "./use-zoom";
 import { ZoomButtons } from "./zoom-buttons";
 import { ZoomPager } from "./zoom-pager";
 

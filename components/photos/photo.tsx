@@ -3,9 +3,10 @@ import type { ReactElement } from "react";
 import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
-import { thumbnailKeyOf } from "@/domain/photo-keys";
-import { usePhotoSource } from "@/hooks/use-photo-source";
+import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
 import { colors, radius } from "@/theme";
+
+import { usePhotoSource } from "./use-photo-source";
 
 interface PhotoProps {
   /** Null shows a placeholder. */

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 
 import { IconButton } from "@/components/ui/icon-button";
-import type { Zoom } from "@/hooks/use-zoom";
+
+import type { Zoom } from "./use-zoom";
 
 export function ZoomButtons({ zooms }: { zooms: readonly Zoom[] }): ReactElement {
   return (

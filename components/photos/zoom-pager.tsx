@@ -4,15 +4,15 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { Text } from "@/components/ui/text";
-import { coverageOf, keptInFrame } from "@/domain/zoom";
+import { coverageOf, keptInFrame } from "@/domain/photos/zoom";
 import { useConnection } from "@/hooks/use-connection";
-import { usePhotoGestures } from "@/hooks/use-photo-gestures";
-import type { Zoom } from "@/hooks/use-zoom";
 import { colors, spacing } from "@/theme";
 
 import { PageArrows } from "./page-arrows";
 import { Photo } from "./photo";
 import { PhotoCount } from "./photo-count";
+import { usePhotoGestures } from "./use-photo-gestures";
+import type { Zoom } from "./use-zoom";
 
 interface ZoomPagerProps {
   photoKeys: readonly string[];

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
 import { Avatar } from "@/components/ui/avatar";
+import { Section } from "@/components/ui/layout/section";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
-import { Section } from "@/components/ui/section";
-import type { Member } from "@/domain/member";
+import type { Member } from "@/domain/company/member";
 
 export function AdminList({ admins }: { admins: readonly Member[] }): ReactElement {
   return (

@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
-import { type BlockedWork, isUnblocked } from "@/domain/company";
+import { type BlockedWork, isUnblocked } from "@/domain/company/company";
+import { isAdmin } from "@/domain/company/permissions";
 import { FREE_TOOL_LIMIT } from "@/domain/limits";
-import { isAdmin } from "@/domain/permissions";
 import { useCompany, useMe } from "@/hooks/use-company-view";
 
 const WORDS: Record<BlockedWork, { title: string; otherWay: string; kept: string }> = {

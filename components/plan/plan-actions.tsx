@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { InlineError } from "@/components/ui/inline-error";
-import type { Subscription } from "@/domain/subscription";
+import type { Subscription } from "@/domain/plan/subscription";
 import { useCompany } from "@/hooks/use-company-view";
 import type { Lookup } from "@/hooks/use-lookup";
 import type { BillingStatus } from "@/services/billing-service";

@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { BrandGradient } from "@/components/ui/brand-gradient";
 import { Card } from "@/components/ui/card";
 import { Divider } from "@/components/ui/divider";
 import { Icon } from "@/components/ui/icon";
+import { BrandGradient } from "@/components/ui/layout/brand-gradient";
 import { Text } from "@/components/ui/text";
-import type { Company } from "@/domain/company";
+import type { Company } from "@/domain/company/company";
 import { formatDate } from "@/domain/dates";
-import type { Subscription } from "@/domain/subscription";
+import type { Subscription } from "@/domain/plan/subscription";
 import { colors, radius, spacing, touch } from "@/theme";
 
 import { UsageRow } from "./usage-row";

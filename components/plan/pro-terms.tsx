@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
+import { Section } from "@/components/ui/layout/section";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
-import { Section } from "@/components/ui/section";
 import { FREE_TOOL_LIMIT } from "@/domain/limits";
-import type { Subscription } from "@/domain/subscription";
+import type { Subscription } from "@/domain/plan/subscription";
 import { useMemberName } from "@/hooks/use-member-name";
 
 export function ProTerms({

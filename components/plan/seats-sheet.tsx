@@ -4,11 +4,11 @@ import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
 
 import { Banner } from "@/components/ui/banner";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import { FormTextField } from "@/components/ui/form-text-field";
+import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { IconButton } from "@/components/ui/icon-button";
+import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { MAX_SEATS } from "@/domain/limits";
-import { seatsFieldFor, type Subscription, typedSeats } from "@/domain/subscription";
+import { seatsFieldFor, type Subscription, typedSeats } from "@/domain/plan/subscription";
 import { formatCount } from "@/domain/wording";
 import type { Action } from "@/hooks/use-action";
 import { useCompanyView, useMe } from "@/hooks/use-company-view";

@@ -3,13 +3,13 @@ import { type ReactElement, useState } from "react";
 import { Button } from "@/components/ui/button";
 import { InlineError } from "@/components/ui/inline-error";
 import { useToast } from "@/components/ui/toast";
-import type { Subscription } from "@/domain/subscription";
+import type { Subscription } from "@/domain/plan/subscription";
 import { useAction } from "@/hooks/use-action";
-import { useBilling } from "@/hooks/use-billing";
 import { useCompany } from "@/hooks/use-company-view";
 import { useConnection } from "@/hooks/use-connection";
 
 import { SeatsSheet } from "./seats-sheet";
+import { useBilling } from "./use-billing";
 
 interface StoreActionsProps {
   running: Subscription | null;

@@ -8,9 +8,9 @@ import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { MapLink } from "@/components/ui/map-link";
 import { Pill } from "@/components/ui/pill";
-import { mayChange } from "@/domain/permissions";
-import type { Project } from "@/domain/project";
-import { isUnsynced } from "@/domain/unsynced";
+import { mayChange } from "@/domain/company/permissions";
+import type { Project } from "@/domain/holders/project";
+import { isUnsynced } from "@/domain/queue/unsynced";
 import { useMe } from "@/hooks/use-company-view";
 import { useHoldings } from "@/hooks/use-holdings";
 

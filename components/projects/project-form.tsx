@@ -4,13 +4,13 @@ import { useForm, useFormState } from "react-hook-form";
 
 import { NeedsSignal } from "@/components/sync/needs-signal";
 import { Button } from "@/components/ui/button";
-import { DiscardGuard, useDiscardGuard } from "@/components/ui/discard-guard";
-import { FormTextField } from "@/components/ui/form-text-field";
+import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { InlineError } from "@/components/ui/inline-error";
-import { Screen } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/layout/screen";
+import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
+import type { Project } from "@/domain/holders/project";
 import { type InputOf, operations } from "@/domain/operations";
-import type { Project } from "@/domain/project";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 import { useWorkspace } from "@/hooks/use-workspace";

@@ -7,10 +7,10 @@ import { Card } from "@/components/ui/card";
 import { Icon } from "@/components/ui/icon";
 import { Pill } from "@/components/ui/pill";
 import { RowContent } from "@/components/ui/row-content";
-import { describeHolding } from "@/domain/holdings";
-import type { Project } from "@/domain/project";
-import type { Tool } from "@/domain/tool";
-import { isUnsynced } from "@/domain/unsynced";
+import { describeHolding } from "@/domain/holders/holdings";
+import type { Project } from "@/domain/holders/project";
+import { isUnsynced } from "@/domain/queue/unsynced";
+import type { Tool } from "@/domain/tools/tool";
 import { useLayout } from "@/hooks/use-layout";
 import { colors, spacing } from "@/theme";
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { HOLDER_ICONS } from "@/components/tool/holder-icons";
 import { IconTile } from "@/components/ui/icon-tile";
-import type { Project } from "@/domain/project";
+import type { Project } from "@/domain/holders/project";
 
 export function ProjectTile({ project, size }: { project: Project; size?: number }): ReactElement {
   const tone = project.status === "active" ? "blue" : "grey";

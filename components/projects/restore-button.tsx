@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/ui/button";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
-import type { Project } from "@/domain/project";
+import type { Project } from "@/domain/holders/project";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 

@@ -3,17 +3,17 @@ import { type ReactElement, useState } from "react";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { InlineError } from "@/components/ui/inline-error";
+import { Section } from "@/components/ui/layout/section";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
-import { Section } from "@/components/ui/section";
 import { tidyCode } from "@/domain/code-lookup";
-import { CODE_FIELDS, CODE_LABELS } from "@/domain/codes";
 import { freeFieldFor, type ScannedCode } from "@/domain/scanning/scanned-code";
-import type { Tool } from "@/domain/tool";
-import { shortenCode } from "@/domain/tool-number";
-import type { AttachCode } from "@/hooks/use-attach-code";
+import { CODE_FIELDS, CODE_LABELS } from "@/domain/tools/codes";
+import type { Tool } from "@/domain/tools/tool";
+import { shortenCode } from "@/domain/tools/tool-number";
 
 import { CodeReadout } from "./code-readout";
+import type { AttachCode } from "./use-attach-code";
 
 interface AttachFormProps {
   code: ScannedCode;

@@ -2,19 +2,19 @@ import { type ReactElement, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { ToolRow } from "@/components/tool/tool-row";
-import { SearchBox } from "@/components/ui/search-box";
-import { Sheet } from "@/components/ui/sheet";
+import { SearchBox } from "@/components/ui/fields/search-box";
+import { Sheet } from "@/components/ui/sheets/sheet";
 import { Text } from "@/components/ui/text";
-import { isAdmin } from "@/domain/permissions";
+import { isAdmin } from "@/domain/company/permissions";
 import { mayAttachTo, type ScannedCode } from "@/domain/scanning/scanned-code";
-import type { Tool } from "@/domain/tool";
 import { NO_FILTER } from "@/domain/tool-search";
-import { useAttachCode } from "@/hooks/use-attach-code";
+import type { Tool } from "@/domain/tools/tool";
 import { useMe, useTool } from "@/hooks/use-company-view";
 import { useToolSearch } from "@/hooks/use-tool-search";
 import { spacing } from "@/theme";
 
 import { AttachForm } from "./attach-form";
+import { useAttachCode } from "./use-attach-code";
 
 interface AttachSheetProps {
   /** Null hides the sheet. */

@@ -4,8 +4,8 @@ import { ToolRow } from "@/components/tool/tool-row";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
 import { codeFoundBy, tidyCode } from "@/domain/code-lookup";
-import { holderOf, STATUS_LABELS, type Tool } from "@/domain/tool";
-import { describeCode } from "@/domain/tool-number";
+import { holderOf, STATUS_LABELS, type Tool } from "@/domain/tools/tool";
+import { describeCode } from "@/domain/tools/tool-number";
 import { useHolderName } from "@/hooks/use-company-view";
 
 interface CodeRowProps extends Partial<ComponentProps<typeof ListRow>> {

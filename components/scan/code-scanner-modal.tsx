@@ -2,10 +2,10 @@ import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { type ReactElement, useEffect } from "react";
 import { Keyboard, Modal } from "react-native";
 
-import { useSheetHostPresence } from "@/components/ui/use-sheet-presence";
+import { useSheetHostPresence } from "@/components/ui/sheets/use-sheet-presence";
 import { tidyCode } from "@/domain/code-lookup";
-import { CODE_LABELS, type CodeField } from "@/domain/codes";
 import type { ScannedCode } from "@/domain/scanning/scanned-code";
+import { CODE_LABELS, type CodeField } from "@/domain/tools/codes";
 
 import { Scanner } from "./scanner";
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { RowGroup } from "@/components/ui/row-group";
-import { Sheet } from "@/components/ui/sheet";
+import { Sheet } from "@/components/ui/sheets/sheet";
 import { Text } from "@/components/ui/text";
 import type { PlateSerial } from "@/domain/scanning/plate-text";
 import { soleMatchOf } from "@/domain/scanning/tray";

@@ -4,16 +4,16 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { TransferAllButton } from "@/components/holders/transfer-all-button";
 import { IconButton } from "@/components/ui/icon-button";
+import { centredColumn } from "@/components/ui/layout/screen-column";
 import { Pill } from "@/components/ui/pill";
-import { centredColumn } from "@/components/ui/screen-column";
 import { Text } from "@/components/ui/text";
 import { tidyCode } from "@/domain/code-lookup";
 import type { TrayRow } from "@/domain/scanning/tray";
 import { formatCount } from "@/domain/wording";
-import type { ScanTrayState } from "@/hooks/use-scan-tray";
 import { colors, radius, spacing } from "@/theme";
 
 import { FoundToolRow, LoneCodeRow } from "./code-row";
+import type { ScanTrayState } from "./use-scan-tray";
 
 interface ScanTrayProps {
   tray: ScanTrayState;

@@ -9,7 +9,6 @@ import { certainSerial } from "@/domain/scanning/plate";
 import { likelySerials, type PlateSerial } from "@/domain/scanning/plate-text";
 import type { ScannedCode } from "@/domain/scanning/scanned-code";
 import { useAction } from "@/hooks/use-action";
-import { useCameraAccess } from "@/hooks/use-camera-access";
 import { useCodeLookup } from "@/hooks/use-code-lookup";
 import { useServices } from "@/hooks/use-services";
 import { colors, radius } from "@/theme";
@@ -19,6 +18,7 @@ import { NoCameraCard } from "./no-camera-card";
 import { PlateSheet } from "./plate-sheet";
 import { ScannerBar } from "./scanner-bar";
 import { TypeCodeSheet } from "./type-code-sheet";
+import { useCameraAccess } from "./use-camera-access";
 import { Viewfinder } from "./viewfinder";
 
 const PLATE_FAILED = "That didn't work. Read the plate again, or type the code.";

@@ -4,8 +4,8 @@ import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import { Button } from "@/components/ui/button";
-import { FormTextField } from "@/components/ui/form-text-field";
-import { Sheet } from "@/components/ui/sheet";
+import { FormTextField } from "@/components/ui/fields/form-text-field";
+import { Sheet } from "@/components/ui/sheets/sheet";
 import { optionalCodeField } from "@/domain/fields";
 
 const schema = z.object({ code: optionalCodeField.pipe(z.string("Type the code first.")) });

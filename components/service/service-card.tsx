@@ -5,10 +5,10 @@ import { type Album, EntryPhoto } from "@/components/history/entry-photo";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { formatDay, startOf } from "@/domain/dates";
-import type { EntryOf } from "@/domain/history";
 import { formatCents } from "@/domain/money";
-import { SERVICE_TYPE_LABELS } from "@/domain/record-entry";
-import { photoKeysOf } from "@/domain/records";
+import type { EntryOf } from "@/domain/records/history";
+import { SERVICE_TYPE_LABELS } from "@/domain/records/record-entry";
+import { photoKeysOf } from "@/domain/records/records";
 import { useMemberName } from "@/hooks/use-member-name";
 
 interface ServiceCardProps {

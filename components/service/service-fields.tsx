@@ -2,14 +2,14 @@ import type { ReactElement } from "react";
 import { type Control, useController } from "react-hook-form";
 
 import { Card } from "@/components/ui/card";
-import { Dropdown } from "@/components/ui/dropdown";
-import { FormTextField } from "@/components/ui/form-text-field";
+import { DateField } from "@/components/ui/fields/date-field";
+import { Dropdown } from "@/components/ui/fields/dropdown";
+import { FormTextField } from "@/components/ui/fields/form-text-field";
+import { SwitchRow } from "@/components/ui/fields/switch-row";
 import type { IconName } from "@/components/ui/icon";
-import { SwitchRow } from "@/components/ui/switch-row";
-import { SERVICE_TYPE_LABELS } from "@/domain/record-entry";
-import { type ServiceType, serviceTypeSchema } from "@/domain/records";
-import type { ServiceFormValues, ServiceWork } from "@/domain/service-log";
-import { useServices } from "@/hooks/use-services";
+import { SERVICE_TYPE_LABELS } from "@/domain/records/record-entry";
+import { type ServiceType, serviceTypeSchema } from "@/domain/records/records";
+import type { ServiceFormValues, ServiceWork } from "@/domain/records/service-log";
 
 const TYPE_ICONS: Record<ServiceType, IconName> = {
   repair: "build",
@@ -30,7 +30,6 @@ interface ServiceFieldsProps {
 }
 
 export function ServiceFields({ control, today }: ServiceFieldsProps): ReactElement {
-  const { DateField } = useServices().device;
   const type = useController({ control, name: "type" }).field;
   const setsInService = useController({ control, name: "setsInService" }).field;
   const date = useController({ control, name: "date" });

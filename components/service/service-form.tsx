@@ -2,12 +2,13 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm, useFormState } from "react-hook-form";
 
+import { useDraft } from "@/components/drafts/use-draft";
 import { PhotoField } from "@/components/photos/photo-field";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { DiscardGuard, useDiscardGuard } from "@/components/ui/discard-guard";
 import { InlineError } from "@/components/ui/inline-error";
-import { Screen } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/layout/screen";
+import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
 import { dayOf } from "@/domain/dates";
 import {
@@ -15,11 +16,10 @@ import {
   type RefusedService,
   serviceFormSchema,
   type ServiceWork,
-} from "@/domain/service-log";
-import type { Tool } from "@/domain/tool";
-import { RETIRED_REASON } from "@/domain/verdict";
+} from "@/domain/records/service-log";
+import { RETIRED_REASON } from "@/domain/records/verdict";
+import type { Tool } from "@/domain/tools/tool";
 import { useAction } from "@/hooks/use-action";
-import { useDraft } from "@/hooks/use-draft";
 import { useNow } from "@/hooks/use-now";
 import { useWorkspace } from "@/hooks/use-workspace";
 import { correctRecord } from "@/sync/corrections";

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
-import type { EntryOf } from "@/domain/history";
 import { formatCents } from "@/domain/money";
-import { totalCostOf } from "@/domain/service-log";
+import type { EntryOf } from "@/domain/records/history";
+import { totalCostOf } from "@/domain/records/service-log";
 import { formatCount } from "@/domain/wording";
 
 interface ServiceTotalProps {

@@ -3,8 +3,8 @@ import { type ReactElement, useState } from "react";
 
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
-import type { Company } from "@/domain/company";
-import { isAdmin } from "@/domain/permissions";
+import type { Company } from "@/domain/company/company";
+import { isAdmin } from "@/domain/company/permissions";
 import { formatCount, formatNumber } from "@/domain/wording";
 import { useCall } from "@/hooks/use-call";
 import { useCompany, useCompanyView, useMe } from "@/hooks/use-company-view";

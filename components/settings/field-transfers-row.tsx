@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 
-import { SwitchRow } from "@/components/ui/switch-row";
+import { SwitchRow } from "@/components/ui/fields/switch-row";
 import { useToast } from "@/components/ui/toast";
 import { problemOf } from "@/domain/app-error";
 import { useCall } from "@/hooks/use-call";

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { Linking } from "react-native";
 
+import { useUnreadReplies } from "@/components/support/use-support-threads";
 import { Badge } from "@/components/ui/badge";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
@@ -9,7 +10,6 @@ import { RowGroup } from "@/components/ui/row-group";
 import { useToast } from "@/components/ui/toast";
 import { useServices } from "@/hooks/use-services";
 import { useUser } from "@/hooks/use-session";
-import { useUnreadReplies } from "@/hooks/use-support-threads";
 import { colors } from "@/theme";
 
 export function HelpRows(): ReactElement {

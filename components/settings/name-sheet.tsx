@@ -4,8 +4,8 @@ import { useForm } from "react-hook-form";
 import { z } from "zod";
 
 import { Button } from "@/components/ui/button";
-import { FormTextField } from "@/components/ui/form-text-field";
-import { Sheet, type SheetProps } from "@/components/ui/sheet";
+import { FormTextField } from "@/components/ui/fields/form-text-field";
+import { Sheet, type SheetProps } from "@/components/ui/sheets/sheet";
 import { nameField } from "@/domain/fields";
 import { type Action, useAction } from "@/hooks/use-action";
 

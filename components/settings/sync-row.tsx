@@ -1,10 +1,10 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { useUnsentCount } from "@/components/sync/use-unsent-count";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { formatCount } from "@/domain/wording";
-import { useUnsentCount } from "@/hooks/use-unsent-count";
 
 export function SyncRow(): ReactElement {
   const navigation = useNavigation();

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 
-import { inputStyles } from "@/components/ui/field";
+import { inputStyles } from "@/components/ui/fields/field";
 import { Text } from "@/components/ui/text";
+import { nextSignInCode } from "@/domain/account/sign-in-code";
 import { SIGN_IN_CODE_LENGTH } from "@/domain/limits";
-import { nextSignInCode } from "@/domain/sign-in-code";
 import { colors, spacing, TIGHT_FONT_SCALE, touch, typography } from "@/theme";
 
 const POSITIONS = Array.from({ length: SIGN_IN_CODE_LENGTH }, (_, position) => position);

@@ -4,16 +4,16 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { InlineError } from "@/components/ui/inline-error";
 import { useToast } from "@/components/ui/toast";
-import { isPassing, parseInput, problemOf } from "@/domain/app-error";
+import { isRetryable, parseInput, problemOf } from "@/domain/app-error";
 import { SIGN_IN_CODE_LENGTH } from "@/domain/limits";
 import { operations } from "@/domain/operations";
 import { useAction } from "@/hooks/use-action";
 import { useBackButton } from "@/hooks/use-back-button";
 import { useCountdown } from "@/hooks/use-countdown";
-import { useSignIn } from "@/hooks/use-sign-in";
 import { spacing } from "@/theme";
 
 import { CodeBoxes } from "./code-boxes";
+import { useSignIn } from "./use-sign-in";
 
 const SECONDS_BEFORE_RESEND = 30;
 
@@ -52,7 +52,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
     if (typed.length === SIGN_IN_CODE_LENGTH) void verify.run(typed);
   }
 
-  const canRetry = verify.problem !== null && isPassing(verify.problem);
+  const canRetry = verify.problem !== null && isRetryable(verify.problem);
   const clock = `0:${String(wait.secondsLeft).padStart(2, "0")}`;
   return (
     <>

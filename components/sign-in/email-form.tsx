@@ -3,12 +3,13 @@ import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 
 import { Button } from "@/components/ui/button";
-import { FormTextField } from "@/components/ui/form-text-field";
+import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { InlineError } from "@/components/ui/inline-error";
-import { isPassing } from "@/domain/app-error";
+import { isRetryable } from "@/domain/app-error";
 import { operations } from "@/domain/operations";
 import { useAction } from "@/hooks/use-action";
-import { useSignIn } from "@/hooks/use-sign-in";
+
+import { useSignIn } from "./use-sign-in";
 
 interface EmailFormProps {
   lastEmail: string;
@@ -44,7 +45,7 @@ export function EmailForm({ lastEmail, onSent }: EmailFormProps): ReactElement {
       />
       <InlineError message={send.problem?.message} />
       <Button
-        label={send.problem && isPassing(send.problem) ? "Try again" : "Email me a code"}
+        label={send.problem && isRetryable(send.problem) ? "Try again" : "Email me a code"}
         loading={send.isRunning}
         onPress={() => void submit()}
       />

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 
-import { AuthLayout } from "@/components/ui/auth-layout";
+import { AuthLayout } from "@/components/ui/layout/auth-layout";
 import { Text } from "@/components/ui/text";
 
 import { CodeForm } from "./code-form";

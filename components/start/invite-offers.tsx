@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { RowContent } from "@/components/ui/row-content";
-import type { InviteOffer } from "@/domain/invite";
+import type { InviteOffer } from "@/domain/company/invite";
 import { colors, radius, spacing } from "@/theme";
 
 export function InviteOffers({ offers }: { offers: readonly InviteOffer[] }): ReactElement[] {

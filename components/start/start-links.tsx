@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SignOutButton } from "@/components/account/sign-out-button";
+import { useUnreadReplies } from "@/components/support/use-support-threads";
 import { Button } from "@/components/ui/button";
-import { useUnreadReplies } from "@/hooks/use-support-threads";
 import { spacing } from "@/theme";
 
 const LINK = { variant: "link", size: "medium" } as const;

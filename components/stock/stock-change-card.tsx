@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { EntryHeading } from "@/components/history/entry-heading";
 import { Text } from "@/components/ui/text";
 import { formatMoment } from "@/domain/dates";
-import type { EntryOf } from "@/domain/history";
+import type { EntryOf } from "@/domain/records/history";
 import { formatNumber } from "@/domain/wording";
 import { useHolderName } from "@/hooks/use-company-view";
 import { colors, tones } from "@/theme";

@@ -4,14 +4,14 @@ import { useController, useForm } from "react-hook-form";
 import { StyleSheet, TextInput, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
-import { inputStyles } from "@/components/ui/field";
+import { inputStyles } from "@/components/ui/fields/field";
 import { IconButton } from "@/components/ui/icon-button";
 import { InlineError } from "@/components/ui/inline-error";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
-import type { StockChangeType } from "@/domain/records";
-import { describeStock, roundAmount, type Stock } from "@/domain/stock";
-import { stockChangeFor, stockFormSchema } from "@/domain/stock-form";
+import type { StockChangeType } from "@/domain/records/records";
+import { describeStock, roundAmount, type Stock } from "@/domain/stock/stock";
+import { stockChangeFor, stockFormSchema } from "@/domain/stock/stock-form";
 import { formatNumber } from "@/domain/wording";
 import { useAction } from "@/hooks/use-action";
 import { useWorkspace } from "@/hooks/use-workspace";

@@ -3,12 +3,12 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { AppState, StyleSheet, TextInput, View } from "react-native";
 
-import { inputStyles } from "@/components/ui/field";
+import { inputStyles } from "@/components/ui/fields/field";
 import { IconButton } from "@/components/ui/icon-button";
 import { InlineError } from "@/components/ui/inline-error";
-import { centredColumn } from "@/components/ui/screen-column";
-import { useBottomInset } from "@/components/ui/use-bottom-inset";
-import { messageFormSchema } from "@/domain/support";
+import { centredColumn } from "@/components/ui/layout/screen-column";
+import { useBottomInset } from "@/components/ui/layout/use-bottom-inset";
+import { messageFormSchema } from "@/domain/support/support";
 import { useAction } from "@/hooks/use-action";
 import { useAskBeforeClosing } from "@/hooks/use-ask-before-closing";
 import { useLayout } from "@/hooks/use-layout";

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 
-import { sideOf } from "@/domain/support";
-import { type ChatPlace, useSupportChat } from "@/hooks/use-support-chat";
+import { sideOf } from "@/domain/support/support";
 
 import { Composer } from "./composer";
 import { MessageList } from "./message-list";
 import { NoMessages } from "./no-messages";
+import { type ChatPlace, useSupportChat } from "./use-support-chat";
 
 interface ConversationProps extends ChatPlace {
   otherSideName: string;

@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Text } from "@/components/ui/text";
-import { askerName } from "@/domain/support";
+import { askerName } from "@/domain/support/support";
 import { useUser } from "@/hooks/use-session";
-import { useSupportThread } from "@/hooks/use-support-threads";
 import { colors, spacing } from "@/theme";
 
 import { Conversation } from "./conversation";
 import { NoMessages } from "./no-messages";
+import { useSupportThread } from "./use-support-threads";
 
 export function DeskThread({ threadId }: { threadId: string | undefined }): ReactElement {
   const viewer = useUser();

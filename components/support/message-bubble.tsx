@@ -6,7 +6,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import { formatTime } from "@/domain/dates";
-import type { ChatLine } from "@/domain/support";
+import type { ChatLine } from "@/domain/support/support";
 import { colors, radius, spacing, tones } from "@/theme";
 
 const LOOKS = {

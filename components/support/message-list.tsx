@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
-import { centredColumn } from "@/components/ui/screen-column";
+import { centredColumn } from "@/components/ui/layout/screen-column";
 import { Text } from "@/components/ui/text";
 import { dayOf, formatDay } from "@/domain/dates";
-import type { ChatLine } from "@/domain/support";
+import type { ChatLine } from "@/domain/support/support";
 import { useLayout } from "@/hooks/use-layout";
 import { useNow } from "@/hooks/use-now";
-import type { OpenChat } from "@/hooks/use-support-chat";
 import { spacing } from "@/theme";
 
 import { MessageBubble } from "./message-bubble";
+import type { OpenChat } from "./use-support-chat";
 
 interface MessageListProps extends Pick<OpenChat, "chat" | "lines" | "showEarlier"> {
   authorOf: (line: ChatLine) => string | null;

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { EmptyState } from "@/components/ui/empty-state";
-import { ScreenScroll } from "@/components/ui/screen-scroll";
+import { ScreenScroll } from "@/components/ui/layout/screen-scroll";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
 import { radius, spacing } from "@/theme";
 

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 
 import { SignOutSheet } from "@/components/account/sign-out-sheet";
 import { IconButton } from "@/components/ui/icon-button";
-import { MenuSheet } from "@/components/ui/menu-sheet";
+import { MenuSheet } from "@/components/ui/sheets/menu-sheet";
 
 /** For staff with no company, whose home is the desk and who so have no Settings. */
 export function StaffMenu(): ReactElement {

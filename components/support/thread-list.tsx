@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/ui/empty-state";
-import { ScreenList } from "@/components/ui/screen-list";
+import { ScreenList } from "@/components/ui/layout/screen-list";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { useNow } from "@/hooks/use-now";
-import type { DeskThreads } from "@/hooks/use-support-threads";
 
 import { NoAnswerYet } from "./no-answer-yet";
 import { ThreadRow } from "./thread-row";
+import type { DeskThreads } from "./use-support-threads";
 
 interface ThreadListProps extends DeskThreads {
   openId: string | undefined;

@@ -6,7 +6,7 @@ import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { dayOf, formatDay, formatTime } from "@/domain/dates";
-import { askerName, sideOf, type SupportThread } from "@/domain/support";
+import { askerName, sideOf, type SupportThread } from "@/domain/support/support";
 import { colors, spacing } from "@/theme";
 
 interface ThreadRowProps {

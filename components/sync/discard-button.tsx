@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/ui/button";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useAction } from "@/hooks/use-action";
 
 interface DiscardButtonProps {

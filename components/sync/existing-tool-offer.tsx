@@ -5,11 +5,11 @@ import { useStore } from "zustand";
 
 import { ToolRow } from "@/components/tool/tool-row";
 import { Button } from "@/components/ui/button";
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
-import type { NewToolItem } from "@/domain/queue-item";
-import { dependentsOf } from "@/domain/queue-rules";
-import type { Tool } from "@/domain/tool";
+import type { NewToolItem } from "@/domain/queue/queue-item";
+import { dependentsOf } from "@/domain/queue/queue-rules";
+import type { Tool } from "@/domain/tools/tool";
 import { formatCount } from "@/domain/wording";
 import { useAction } from "@/hooks/use-action";
 import { useWorkspace } from "@/hooks/use-workspace";

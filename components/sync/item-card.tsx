@@ -7,7 +7,7 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { formatMoment } from "@/domain/dates";
-import { photosOf, type QueueItem } from "@/domain/queue-item";
+import { photosOf, type QueueItem } from "@/domain/queue/queue-item";
 import { formatCount } from "@/domain/wording";
 import { useNow } from "@/hooks/use-now";
 import { spacing } from "@/theme";

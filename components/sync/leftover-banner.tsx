@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
 import { formatCount } from "@/domain/wording";
-import { useLeftoverCount } from "@/hooks/use-leftover-work";
+
+import { useLeftoverCount } from "./use-leftover-work";
 
 export function LeftoverBanner(): ReactElement | null {
   const navigation = useNavigation();

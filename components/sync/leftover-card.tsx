@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useStore } from "zustand";
 
+import { LeftoverPhotosContext } from "@/components/photos/use-photo-source";
 import { Text } from "@/components/ui/text";
-import { discardWarning, itemTitle, kindLabelOf, typedTextOf } from "@/domain/pending-work";
-import type { Leftover } from "@/hooks/use-leftover-work";
-import { LeftoverPhotosContext } from "@/hooks/use-photo-source";
+import { discardWarning, itemTitle, kindLabelOf, typedTextOf } from "@/domain/queue/pending-work";
 
 import { DiscardButton } from "./discard-button";
 import { ItemCard } from "./item-card";
+import type { Leftover } from "./use-leftover-work";
 
 interface LeftoverCardProps extends Leftover {
   onDiscard: () => Promise<void>;

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from "react";
 
-import { itemTitle } from "@/domain/pending-work";
-import { toolIdOf } from "@/domain/queue-item";
-import { coverKeyOf } from "@/domain/tool";
+import { itemTitle } from "@/domain/queue/pending-work";
+import { toolIdOf } from "@/domain/queue/queue-item";
+import { coverKeyOf } from "@/domain/tools/tool";
 import { useHolderName, useTool } from "@/hooks/use-company-view";
 
 import { ItemCard } from "./item-card";

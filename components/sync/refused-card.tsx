@@ -7,8 +7,13 @@ import { ButtonRow } from "@/components/ui/button-row";
 import { InlineError } from "@/components/ui/inline-error";
 import { Text } from "@/components/ui/text";
 import type { Problem } from "@/domain/app-error";
-import { correctionFormOf, discardWarning, kindLabelOf, typedTextOf } from "@/domain/pending-work";
-import type { QueueItem } from "@/domain/queue-item";
+import {
+  correctionFormOf,
+  discardWarning,
+  kindLabelOf,
+  typedTextOf,
+} from "@/domain/queue/pending-work";
+import type { QueueItem } from "@/domain/queue/queue-item";
 import { useAction } from "@/hooks/use-action";
 import { useTool } from "@/hooks/use-company-view";
 import { useWorkspace } from "@/hooks/use-workspace";

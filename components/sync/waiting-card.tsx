@@ -3,8 +3,8 @@ import { useStore } from "zustand";
 
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
-import { kindLabelOf } from "@/domain/pending-work";
-import { type NewToolItem, photosOf, type QueueItem } from "@/domain/queue-item";
+import { kindLabelOf } from "@/domain/queue/pending-work";
+import { type NewToolItem, photosOf, type QueueItem } from "@/domain/queue/queue-item";
 import { formatCount } from "@/domain/wording";
 import { useWorkspace } from "@/hooks/use-workspace";
 import { tones } from "@/theme";

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Sheet } from "@/components/ui/sheet";
+import { Sheet } from "@/components/ui/sheets/sheet";
 import { Text } from "@/components/ui/text";
-import { CODE_LABELS, codesOf } from "@/domain/codes";
 import { formatDay } from "@/domain/dates";
-import type { Tool } from "@/domain/tool";
+import { CODE_LABELS, codesOf } from "@/domain/tools/codes";
+import type { Tool } from "@/domain/tools/tool";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useMemberName } from "@/hooks/use-member-name";
 import { useNow } from "@/hooks/use-now";

@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/icon-button";
-import { ScreenHeader } from "@/components/ui/screen-header";
+import { ScreenHeader } from "@/components/ui/layout/screen-header";
 import { colors, spacing } from "@/theme";
 
 interface FloatingHeaderProps {

@@ -5,7 +5,7 @@ import { HOLDER_ICONS } from "@/components/tool/holder-icons";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { formatSince } from "@/domain/dates";
-import { holderOf, needsHolder, type Tool } from "@/domain/tool";
+import { holderOf, needsHolder, type Tool } from "@/domain/tools/tool";
 import { useDirectory, useHolderName } from "@/hooks/use-company-view";
 import { useNow } from "@/hooks/use-now";
 

@@ -4,8 +4,8 @@ import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/layout/screen";
 import { ProgressBar } from "@/components/ui/progress-bar";
-import { Screen } from "@/components/ui/screen";
 import { useCompany, useCompanyView } from "@/hooks/use-company-view";
 import { useConnection } from "@/hooks/use-connection";
 import { useWorkspace } from "@/hooks/use-workspace";

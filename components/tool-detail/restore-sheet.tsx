@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
+import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
-import type { Tool } from "@/domain/tool";
+import type { Tool } from "@/domain/tools/tool";
 import { useAction } from "@/hooks/use-action";
-import { useRetirement } from "@/hooks/use-retirement";
+
+import { useRetirement } from "./use-retirement";
 
 interface RestoreSheetProps {
   visible: boolean;

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
 import type { IconName } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
+import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
 import { AppError } from "@/domain/app-error";
 import {
@@ -11,10 +11,11 @@ import {
   type RetireReason,
   retireReasonSchema,
   type Tool,
-} from "@/domain/tool";
+} from "@/domain/tools/tool";
 import { useAction } from "@/hooks/use-action";
-import { useRetirement } from "@/hooks/use-retirement";
 import { spacing } from "@/theme";
+
+import { useRetirement } from "./use-retirement";
 
 const REASON_ICONS: Record<RetireReason, IconName> = {
   worn_out: "construction",

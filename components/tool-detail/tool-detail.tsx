@@ -3,10 +3,10 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { HistoryList } from "@/components/history/history-list";
 import { IconButton } from "@/components/ui/icon-button";
-import { Screen } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/layout/screen";
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
-import type { RecordKind } from "@/domain/records";
-import type { Tool } from "@/domain/tool";
+import type { RecordKind } from "@/domain/records/records";
+import type { Tool } from "@/domain/tools/tool";
 import { useLayout } from "@/hooks/use-layout";
 import { touch } from "@/theme";
 

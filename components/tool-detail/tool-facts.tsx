@@ -4,9 +4,9 @@ import { StyleSheet, View } from "react-native";
 import { StatusPill } from "@/components/tool/tool-status-pill";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { codesOf } from "@/domain/codes";
-import type { Tool } from "@/domain/tool";
-import { describeCode } from "@/domain/tool-number";
+import { codesOf } from "@/domain/tools/codes";
+import type { Tool } from "@/domain/tools/tool";
+import { describeCode } from "@/domain/tools/tool-number";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { spacing } from "@/theme";
 

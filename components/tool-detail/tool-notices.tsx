@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
 import { formatMoment, formatSince } from "@/domain/dates";
-import { needsHolder, RETIRE_REASON_LABELS, type Tool } from "@/domain/tool";
+import { needsHolder, RETIRE_REASON_LABELS, type Tool } from "@/domain/tools/tool";
 import { useCompanyView, useDirectory } from "@/hooks/use-company-view";
 import { useIsSyncedTool } from "@/hooks/use-is-synced-tool";
 import { useNow } from "@/hooks/use-now";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { StockCard } from "@/components/stock/stock-card";
-import type { Tool } from "@/domain/tool";
+import type { Tool } from "@/domain/tools/tool";
 import { useLayout } from "@/hooks/use-layout";
 import { radius, spacing } from "@/theme";
 

@@ -12,11 +12,11 @@ import { PageArrows } from "@/components/photos/page-arrows";
 import { Photo } from "@/components/photos/photo";
 import { PhotoCount } from "@/components/photos/photo-count";
 import { PhotoViewer } from "@/components/photos/photo-viewer";
-import { Illustration } from "@/components/ui/illustration";
+import { Illustration } from "@/components/ui/illustrations/illustration";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { coverKeyOf, type Tool } from "@/domain/tool";
+import { coverKeyOf, type Tool } from "@/domain/tools/tool";
 import { useLayout } from "@/hooks/use-layout";
 import { colors, spacing } from "@/theme";
 

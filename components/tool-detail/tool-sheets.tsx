@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { type MenuAction, MenuSheet } from "@/components/ui/menu-sheet";
-import { isAdmin, mayChange } from "@/domain/permissions";
-import type { Tool } from "@/domain/tool";
+import { type MenuAction, MenuSheet } from "@/components/ui/sheets/menu-sheet";
+import { isAdmin, mayChange } from "@/domain/company/permissions";
+import type { Tool } from "@/domain/tools/tool";
 import { useMe } from "@/hooks/use-company-view";
 import { useIsSyncedTool } from "@/hooks/use-is-synced-tool";
 

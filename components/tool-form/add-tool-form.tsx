@@ -5,21 +5,21 @@ import { StyleSheet } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
-import { useDiscardGuard } from "@/components/ui/discard-guard";
+import { useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
-import { hasRoomFor } from "@/domain/company";
-import type { NewTool } from "@/domain/new-tool";
-import type { NewToolItem } from "@/domain/queue-item";
-import type { ParsedToolForm, ToolFormValues } from "@/domain/tool-form";
+import { hasRoomFor } from "@/domain/company/company";
+import type { NewToolItem } from "@/domain/queue/queue-item";
+import type { NewTool } from "@/domain/tools/new-tool";
+import type { ParsedToolForm, ToolFormValues } from "@/domain/tools/tool-form";
 import { useAction } from "@/hooks/use-action";
 import { useCompany } from "@/hooks/use-company-view";
-import { useToolForm } from "@/hooks/use-tool-form";
 import { useWorkspace } from "@/hooks/use-workspace";
 import { correctNewTool } from "@/sync/corrections";
 import { saveNewTool } from "@/sync/field-work";
 import { spacing } from "@/theme";
 
 import { ToolFormScreen } from "./tool-form-screen";
+import { useToolForm } from "./use-tool-form";
 
 interface AddToolFormProps {
   start: ToolFormValues;

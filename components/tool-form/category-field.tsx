@@ -2,12 +2,13 @@ import type { ReactElement } from "react";
 import { get, useController } from "react-hook-form";
 
 import { categoryOptions } from "@/components/tool/picker-options";
-import { Dropdown } from "@/components/ui/dropdown";
-import { TextField } from "@/components/ui/text-field";
-import type { CategoryChoice } from "@/domain/new-tool";
-import { syncedId } from "@/domain/unsynced";
+import { Dropdown } from "@/components/ui/fields/dropdown";
+import { TextField } from "@/components/ui/fields/text-field";
+import { syncedId } from "@/domain/queue/unsynced";
+import type { CategoryChoice } from "@/domain/tools/new-tool";
 import { useCompanyView } from "@/hooks/use-company-view";
-import type { ToolControl } from "@/hooks/use-tool-form";
+
+import type { ToolControl } from "./use-tool-form";
 
 // Neither can be an id.
 const NONE = "(none)";

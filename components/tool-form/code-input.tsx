@@ -5,13 +5,14 @@ import { useWatch } from "react-hook-form";
 import { CodeScannerModal } from "@/components/scan/code-scanner-modal";
 import { ToolRow } from "@/components/tool/tool-row";
 import { Card } from "@/components/ui/card";
-import { FormTextField } from "@/components/ui/form-text-field";
+import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { IconButton } from "@/components/ui/icon-button";
 import { isRetailBarcode } from "@/domain/code-lookup";
-import { CODE_LABELS, type CodeField } from "@/domain/codes";
-import { holderOf, STATUS_LABELS, type Tool } from "@/domain/tool";
+import { CODE_LABELS, type CodeField } from "@/domain/tools/codes";
+import { holderOf, STATUS_LABELS, type Tool } from "@/domain/tools/tool";
 import { useHolderName } from "@/hooks/use-company-view";
-import type { ToolForm } from "@/hooks/use-tool-form";
+
+import type { ToolForm } from "./use-tool-form";
 
 export const RETAIL_HINT =
   "This is a shop's barcode, and every such tool carries the same one. A serial number tells them apart.";

@@ -3,17 +3,17 @@ import { type ReactElement, useState } from "react";
 import { NeedsSignal } from "@/components/sync/needs-signal";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { useDiscardGuard } from "@/components/ui/discard-guard";
+import { useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
-import type { Tool } from "@/domain/tool";
-import { formForEdit, type ParsedToolForm } from "@/domain/tool-form";
+import type { Tool } from "@/domain/tools/tool";
+import { formForEdit, type ParsedToolForm } from "@/domain/tools/tool-form";
 import { useAction } from "@/hooks/use-action";
 import { useIsSyncedTool } from "@/hooks/use-is-synced-tool";
-import { useToolForm } from "@/hooks/use-tool-form";
 import { useWorkspace } from "@/hooks/use-workspace";
 import { saveToolEdit } from "@/sync/tool-edits";
 
 import { ToolFormScreen } from "./tool-form-screen";
+import { useToolForm } from "./use-tool-form";
 
 export function EditToolForm({ tool }: { tool: Tool }): ReactElement {
   const workspace = useWorkspace();

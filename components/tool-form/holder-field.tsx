@@ -3,15 +3,16 @@ import { get, useController } from "react-hook-form";
 
 import { HOLDER_ICONS } from "@/components/tool/holder-icons";
 import { memberOptions, projectOptions } from "@/components/tool/picker-options";
-import { type PickerOption, PickerSheet } from "@/components/ui/picker-sheet";
-import { SelectField } from "@/components/ui/select-field";
-import { TextField } from "@/components/ui/text-field";
-import { type Directory, NOBODY } from "@/domain/holder";
-import type { Member } from "@/domain/member";
-import type { StartingHolder } from "@/domain/new-tool";
-import { syncedId } from "@/domain/unsynced";
+import { SelectField } from "@/components/ui/fields/select-field";
+import { TextField } from "@/components/ui/fields/text-field";
+import { type PickerOption, PickerSheet } from "@/components/ui/sheets/picker-sheet";
+import type { Member } from "@/domain/company/member";
+import { type Directory, NOBODY } from "@/domain/holders/holder";
+import { syncedId } from "@/domain/queue/unsynced";
+import type { StartingHolder } from "@/domain/tools/new-tool";
 import { useDirectory, useMe } from "@/hooks/use-company-view";
-import type { ToolControl } from "@/hooks/use-tool-form";
+
+import type { ToolControl } from "./use-tool-form";
 
 // Neither can be an id.
 const NONE = "(none)";

@@ -6,11 +6,11 @@ import { Card } from "@/components/ui/card";
 import { RowContent } from "@/components/ui/row-content";
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
 import { isRetailBarcode } from "@/domain/code-lookup";
-import { CODE_FIELDS, CODE_LABELS, type CodeField } from "@/domain/codes";
-import type { ToolForm } from "@/hooks/use-tool-form";
+import { CODE_FIELDS, CODE_LABELS, type CodeField } from "@/domain/tools/codes";
 import { spacing } from "@/theme";
 
 import { RETAIL_HINT } from "./code-input";
+import type { ToolForm } from "./use-tool-form";
 
 const OPTIONS = CODE_FIELDS.map((value) => ({ value, label: CODE_LABELS[value] }));
 

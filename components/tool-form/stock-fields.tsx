@@ -2,13 +2,13 @@ import type { ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
-import { FormTextField } from "@/components/ui/form-text-field";
+import { FormTextField } from "@/components/ui/fields/form-text-field";
+import { SwitchRow } from "@/components/ui/fields/switch-row";
 import { RowGroup } from "@/components/ui/row-group";
-import { SwitchRow } from "@/components/ui/switch-row";
-import type { ToolControl } from "@/hooks/use-tool-form";
 import { spacing } from "@/theme";
 
 import { FieldRow } from "./field-row";
+import type { ToolControl } from "./use-tool-form";
 
 export function StockFields({ control }: { control: ToolControl }): ReactElement {
   const { field } = useController({ control, name: "stock.isCounted" });

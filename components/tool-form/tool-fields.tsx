@@ -3,11 +3,10 @@ import { useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { PhotoField } from "@/components/photos/photo-field";
-import { FormTextField } from "@/components/ui/form-text-field";
+import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { Text } from "@/components/ui/text";
-import { CODE_FIELDS } from "@/domain/codes";
 import { MAX_TOOL_PHOTOS } from "@/domain/limits";
-import type { ToolForm } from "@/hooks/use-tool-form";
+import { CODE_FIELDS } from "@/domain/tools/codes";
 import { colors, spacing } from "@/theme";
 
 import { CategoryField } from "./category-field";
@@ -16,6 +15,7 @@ import { FieldRow } from "./field-row";
 import { HolderField } from "./holder-field";
 import { ScannedCodeCard } from "./scanned-code-card";
 import { StockFields } from "./stock-fields";
+import type { ToolForm } from "./use-tool-form";
 
 /** All that a tool needs comes first, so that adding one takes no scrolling. */
 export function ToolFields({ form, draft, ownerOf }: ToolForm): ReactElement {

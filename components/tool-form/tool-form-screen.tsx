@@ -2,13 +2,13 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
 import { useFormState } from "react-hook-form";
 import type { ScrollView } from "react-native";
 
-import { DiscardGuard, type Guard } from "@/components/ui/discard-guard";
 import { InlineError } from "@/components/ui/inline-error";
-import { Screen } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/layout/screen";
+import { DiscardGuard, type Guard } from "@/components/ui/sheets/discard-guard";
 import type { Action } from "@/hooks/use-action";
-import type { ToolForm } from "@/hooks/use-tool-form";
 
 import { ToolFields } from "./tool-fields";
+import type { ToolForm } from "./use-tool-form";
 
 interface ToolFormScreenProps {
   title: string;

@@ -1,5 +1,5 @@
 import type { IconName } from "@/components/ui/icon";
-import type { HolderType } from "@/domain/holder";
+import type { HolderType } from "@/domain/holders/holder";
 
 export const HOLDER_ICONS: Record<HolderType, IconName> = {
   member: "person",

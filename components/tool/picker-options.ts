@@ -1,7 +1,7 @@
-import type { PickerOption } from "@/components/ui/picker-sheet";
-import type { Category } from "@/domain/category";
-import type { Member } from "@/domain/member";
-import type { Project } from "@/domain/project";
+import type { PickerOption } from "@/components/ui/sheets/picker-sheet";
+import type { Member } from "@/domain/company/member";
+import type { Project } from "@/domain/holders/project";
+import type { Category } from "@/domain/tools/category";
 
 import { HOLDER_ICONS } from "./holder-icons";
 

@@ -2,8 +2,8 @@ import type { ComponentProps, ReactElement } from "react";
 
 import { Photo } from "@/components/photos/photo";
 import { ListRow } from "@/components/ui/list-row";
-import { coverKeyOf, type Tool } from "@/domain/tool";
-import { toolNumberOf } from "@/domain/tool-number";
+import { coverKeyOf, type Tool } from "@/domain/tools/tool";
+import { toolNumberOf } from "@/domain/tools/tool-number";
 
 interface ToolRowProps extends Partial<ComponentProps<typeof ListRow>> {
   tool: Tool;

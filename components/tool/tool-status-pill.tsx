@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import type { IconName } from "@/components/ui/icon";
 import { Pill } from "@/components/ui/pill";
-import type { SyncState } from "@/domain/company-view";
-import { isLowStock, needsRecount } from "@/domain/stock";
-import { needsHolder, STATUS_LABELS, type Tool, type ToolStatus } from "@/domain/tool";
+import type { SyncState } from "@/domain/mirror/company-view";
+import { isLowStock, needsRecount } from "@/domain/stock/stock";
+import { needsHolder, STATUS_LABELS, type Tool, type ToolStatus } from "@/domain/tools/tool";
 import { useCompanyView } from "@/hooks/use-company-view";
 import type { Tone } from "@/theme";
 

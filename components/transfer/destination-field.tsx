@@ -3,17 +3,23 @@ import { StyleSheet, View } from "react-native";
 
 import { HOLDER_ICONS } from "@/components/tool/holder-icons";
 import { Avatar } from "@/components/ui/avatar";
-import { Field } from "@/components/ui/field";
+import { Field } from "@/components/ui/fields/field";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
-import { type PickerOption, PickerSheet } from "@/components/ui/picker-sheet";
 import { RowGroup } from "@/components/ui/row-group";
-import { allDestinations, holderKey, quickDestinations, wouldMoveAny } from "@/domain/destinations";
-import { type Holder, holderName, isSameHolder, NOBODY } from "@/domain/holder";
-import type { Tool } from "@/domain/tool";
+import { type PickerOption, PickerSheet } from "@/components/ui/sheets/picker-sheet";
+import {
+  allDestinations,
+  holderKey,
+  quickDestinations,
+  wouldMoveAny,
+} from "@/domain/holders/destinations";
+import { type Holder, holderName, isSameHolder, NOBODY } from "@/domain/holders/holder";
+import type { Tool } from "@/domain/tools/tool";
 import { useDirectory, useMe } from "@/hooks/use-company-view";
-import { useRecentDestinations } from "@/hooks/use-recent-destinations";
 import { colors } from "@/theme";
+
+import { useRecentDestinations } from "./use-recent-destinations";
 
 interface DestinationFieldProps {
   tools: readonly Tool[];

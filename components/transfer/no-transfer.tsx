@@ -3,10 +3,11 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
-import { Screen } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/layout/screen";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
-import type { Obstacle } from "@/hooks/use-transfer-tools";
+
+import type { Obstacle } from "./use-transfer-tools";
 
 const EXPLANATIONS: Record<Exclude<Obstacle, "loading">, { title: string; text: string }> = {
   tooMany: {

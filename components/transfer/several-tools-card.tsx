@@ -2,19 +2,19 @@ import { type ReactElement, useState } from "react";
 import { useWatch } from "react-hook-form";
 import { FlatList, StyleSheet, View } from "react-native";
 
+import type { FormDraft } from "@/components/drafts/use-draft";
 import { Photo } from "@/components/photos/photo";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
-import { Sheet } from "@/components/ui/sheet";
+import { Sheet } from "@/components/ui/sheets/sheet";
 import { Text } from "@/components/ui/text";
-import { coverKeyOf, type Tool } from "@/domain/tool";
+import { coverKeyOf, type Tool } from "@/domain/tools/tool";
 import { formatCount } from "@/domain/wording";
-import type { FormDraft } from "@/hooks/use-draft";
-import type { HandOverForm } from "@/hooks/use-transfer-form";
 import { colors, spacing } from "@/theme";
 
 import { ToolPhotoRow } from "./tool-photo-row";
+import type { HandOverForm } from "./use-transfer-form";
 
 const COVERS_SHOWN = 3;
 

@@ -4,11 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import type { PlaceStamp } from "@/hooks/use-place";
 import { colors, spacing } from "@/theme";
 
+import type { LocationStamp } from "./use-location";
+
 interface StampNoteProps {
-  place: PlaceStamp;
+  place: LocationStamp;
   isCorrection: boolean;
 }
 

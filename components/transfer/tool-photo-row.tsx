@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import type { FormDraft } from "@/components/drafts/use-draft";
 import { CameraDeniedBanner } from "@/components/photos/camera-denied-banner";
 import { Photo } from "@/components/photos/photo";
 import { PhotoViewer } from "@/components/photos/photo-viewer";
+import { type PhotoList, usePhotoTaker } from "@/components/photos/use-photo-taker";
 import { ToolRow } from "@/components/tool/tool-row";
 import { IconButton } from "@/components/ui/icon-button";
 import { InlineError } from "@/components/ui/inline-error";
 import { Touchable } from "@/components/ui/touchable";
-import type { Tool } from "@/domain/tool";
-import type { FormDraft } from "@/hooks/use-draft";
-import { type PhotoList, usePhotoTaker } from "@/hooks/use-photo-taker";
+import type { Tool } from "@/domain/tools/tool";
 import { colors, spacing, touch } from "@/theme";
 
 interface ToolPhotoRowProps {

@@ -5,31 +5,31 @@ import { type ScrollView, View } from "react-native";
 import { PhotoField } from "@/components/photos/photo-field";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
-import { DiscardGuard, useDiscardGuard } from "@/components/ui/discard-guard";
-import { FormTextField } from "@/components/ui/form-text-field";
+import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { InlineError } from "@/components/ui/inline-error";
-import { Screen } from "@/components/ui/screen";
+import { Screen } from "@/components/ui/layout/screen";
+import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
+import { needsApproval } from "@/domain/company/permissions";
+import type { Holder } from "@/domain/holders/holder";
+import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import {
   type HandOverValues,
   MAX_GROUP_PHOTOS,
   repairWarningOf,
   whyLeftOut,
-} from "@/domain/hand-over";
-import type { Holder } from "@/domain/holder";
-import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
-import { needsApproval } from "@/domain/permissions";
-import type { Tool } from "@/domain/tool";
+} from "@/domain/records/hand-over";
+import type { Tool } from "@/domain/tools/tool";
 import { formatCount } from "@/domain/wording";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
-import { type RefusedTransfer, useTransferForm } from "@/hooks/use-transfer-form";
 import { spacing } from "@/theme";
 
 import { DestinationField } from "./destination-field";
 import { OneToolCard } from "./one-tool-card";
 import { SeveralToolsCard } from "./several-tools-card";
 import { StampNote } from "./stamp-note";
+import { type RefusedTransfer, useTransferForm } from "./use-transfer-form";
 
 /** On a screen shorter than this, the camera tile starts out of sight. */
 const SHORT_SCREEN = 760;

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useLayout } from "@/hooks/use-layout";
 import { spacing } from "@/theme";
 
-import { GutterContext } from "./gutter-context";
+import { GutterContext } from "./layout/gutter-context";
 
 /** Scrolls the row far enough to show a chip that ends here. */
 export const RevealChipContext = createContext<((chipEnd: number) => void) | null>(null);

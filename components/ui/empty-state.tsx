@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useLayout } from "@/hooks/use-layout";
 import { spacing } from "@/theme";
 
-import { Illustration, type IllustrationName } from "./illustration";
+import { Illustration, type IllustrationName } from "./illustrations/illustration";
 import { Text } from "./text";
 
 interface EmptyStateProps {

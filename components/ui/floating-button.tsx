@@ -6,7 +6,7 @@ import { radius, shadows, spacing } from "@/theme";
 
 import { Button } from "./button";
 import type { IconName } from "./icon";
-import { useBottomInset } from "./use-bottom-inset";
+import { useBottomInset } from "./layout/use-bottom-inset";
 
 interface FloatingButtonProps {
   label: string;

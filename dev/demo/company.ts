@@ -1,10 +1,10 @@
-import { type Category, STARTER_CATEGORIES } from "@/domain/category";
-import type { Company } from "@/domain/company";
-import type { Holder } from "@/domain/holder";
-import type { Member } from "@/domain/member";
-import type { Owner } from "@/domain/photo-keys";
-import type { Project } from "@/domain/project";
-import type { User } from "@/domain/user";
+import type { User } from "@/domain/account/user";
+import type { Company } from "@/domain/company/company";
+import type { Member } from "@/domain/company/member";
+import type { Holder } from "@/domain/holders/holder";
+import type { Project } from "@/domain/holders/project";
+import type { Owner } from "@/domain/photos/photo-keys";
+import { type Category, STARTER_CATEGORIES } from "@/domain/tools/category";
 
 import { workdaysAgo } from "./calendar";
 import { DEMO_LOGINS } from "./logins";

@@ -1,5 +1,5 @@
-import { type Holder, NOBODY } from "@/domain/holder";
-import type { ServiceType, StockChangeType } from "@/domain/records";
+import { type Holder, NOBODY } from "@/domain/holders/holder";
+import type { ServiceType, StockChangeType } from "@/domain/records/records";
 
 import type { Moment } from "./calendar";
 import { crew, type PersonId, site, type SiteId } from "./company";

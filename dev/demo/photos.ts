@@ -1,6 +1,6 @@
 import { PHOTO_LONGEST_SIDE, THUMBNAIL_LONGEST_SIDE } from "@/domain/limits";
 import { UPLOAD_HEADERS } from "@/domain/operations/photos";
-import { photoKeyFor, thumbnailKeyOf } from "@/domain/photo-keys";
+import { photoKeyFor, thumbnailKeyOf } from "@/domain/photos/photo-keys";
 import type { Bucket } from "@/functions/backend";
 
 import { ownerOf, type PersonId, SITES } from "./company";

@@ -1,13 +1,13 @@
 import { formatISO } from "date-fns/formatISO";
 
-import type { Company } from "@/domain/company";
-import type { Member } from "@/domain/member";
-import { buildTool } from "@/domain/new-tool";
-import { trueTimeOf } from "@/domain/ordering";
-import { captureRecord, lastEventAt, type RecordEntry } from "@/domain/record-entry";
-import type { ArrivedRecord, ToolRecord } from "@/domain/records";
-import type { Tool } from "@/domain/tool";
-import { judgeRecord } from "@/domain/verdict";
+import type { Company } from "@/domain/company/company";
+import type { Member } from "@/domain/company/member";
+import { trueTimeOf } from "@/domain/records/ordering";
+import { captureRecord, lastEventAt, type RecordEntry } from "@/domain/records/record-entry";
+import type { ArrivedRecord, ToolRecord } from "@/domain/records/records";
+import { judgeRecord } from "@/domain/records/verdict";
+import { buildTool } from "@/domain/tools/new-tool";
+import type { Tool } from "@/domain/tools/tool";
 
 import { demoMember, ownerOf, SITES } from "./company";
 import type { Deed, HandOver, Happening } from "./happening";

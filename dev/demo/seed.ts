@@ -1,4 +1,4 @@
-import { holderOf } from "@/domain/tool";
+import { holderOf } from "@/domain/tools/tool";
 import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData } from "@/functions/collections";
 import { activityOf } from "@/functions/records/record-activity";

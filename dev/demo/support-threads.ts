@@ -1,4 +1,4 @@
-import { OTHER_SIDE, type Side } from "@/domain/support";
+import { OTHER_SIDE, type Side } from "@/domain/support/support";
 import type { Backend } from "@/functions/backend";
 import { markSupportRead } from "@/functions/support/mark-read";
 import { processMessage } from "@/functions/support/process-message";

@@ -1,5 +1,5 @@
-import { type Holder, NOBODY } from "@/domain/holder";
-import type { ToolFacts } from "@/domain/new-tool";
+import { type Holder, NOBODY } from "@/domain/holders/holder";
+import type { ToolFacts } from "@/domain/tools/new-tool";
 
 import { minutesAgo, type Moment, workdaysAgo } from "./calendar";
 import { ADMIN_ID, crew, type PersonId, site } from "./company";

@@ -3,7 +3,7 @@ import { indexedDBLocalPersistence } from "firebase/auth";
 import type { Device } from "@/device/device";
 
 import { askBeforeClosing } from "./ask-before-closing";
-import { DateField } from "./date-field";
+import { DateInput } from "./date-input";
 import { downloadCsv } from "./download-csv";
 import { browserFiles } from "./files";
 import { readBase64 } from "./read-base64";
@@ -16,7 +16,7 @@ export const browserDevice: Device = {
   uploader: browserUploader,
   thumbnailCapBytes: 20_000_000,
   sessionPersistence: indexedDBLocalPersistence,
-  DateField,
+  datePicker: { type: "input", Input: DateInput },
   readBase64,
   shareCsv: downloadCsv,
   shareText: null,

@@ -4,7 +4,7 @@ import { Linking, Share } from "react-native";
 import type { Device } from "@/device/device";
 
 import { pickContact } from "./contacts";
-import { DateField } from "./date-field";
+import { datePicker } from "./date-picker";
 import { phoneFiles } from "./files";
 import { readPlate } from "./plate-reader";
 import { removeCached } from "./remove-cached";
@@ -19,7 +19,7 @@ export const phoneDevice: Device = {
   uploader: phoneUploader,
   thumbnailCapBytes: 150_000_000,
   sessionPersistence: securePersistence,
-  DateField,
+  datePicker,
   readBase64: (uri) => new File(uri).base64(),
   shareCsv,
   shareText: (message) => Share.share({ message }),

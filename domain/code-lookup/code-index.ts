@@ -1,4 +1,4 @@
-import { codesOf, type ToolCodes } from "@/domain/codes";
+import { codesOf, type ToolCodes } from "@/domain/tools/codes";
 
 import { storedShapesOf } from "./guesses";
 import { readLabel } from "./label";

@@ -1,4 +1,4 @@
-import { normalizeCode } from "@/domain/codes";
+import { normalizeCode } from "@/domain/tools/codes";
 
 import { parseDigitalLink } from "./digital-link";
 import {

@@ -1,4 +1,4 @@
-import { codesOf, type ToolCode } from "@/domain/codes";
+import { codesOf, type ToolCode } from "@/domain/tools/codes";
 
 import { type Coded, type CodeIndex, indexCodes } from "./code-index";
 import { guessesFor } from "./guesses";

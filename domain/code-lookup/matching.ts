@@ -1,4 +1,4 @@
-import { type CodeField, codesOf, type ToolCodes } from "@/domain/codes";
+import { type CodeField, codesOf, type ToolCodes } from "@/domain/tools/codes";
 
 import { type Label, readLabel } from "./label";
 

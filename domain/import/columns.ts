@@ -1,7 +1,7 @@
 import { z } from "zod";
 
-import { CODE_LABELS } from "@/domain/codes";
 import { MAX_IMPORT_COLUMNS } from "@/domain/limits";
+import { CODE_LABELS } from "@/domain/tools/codes";
 
 export const importFieldSchema = z.enum([
   "name",

@@ -1,6 +1,6 @@
 import { type CsvCell, toCsv } from "@/domain/csv";
-import { holderName } from "@/domain/holder";
-import { holderOf, type Tool } from "@/domain/tool";
+import { holderName } from "@/domain/holders/holder";
+import { holderOf, type Tool } from "@/domain/tools/tool";
 
 import { FIELD_LABELS, IMPORT_FIELDS, type ImportField } from "./columns";
 import type { KnownCompany } from "./preview";

@@ -1,6 +1,6 @@
 import { problemOf } from "@/domain/app-error";
-import type { Member } from "@/domain/member";
-import type { Mirror } from "@/domain/mirror";
+import type { Member } from "@/domain/company/member";
+import type { Mirror } from "@/domain/mirror/mirror";
 import { fold } from "@/domain/tool-search";
 
 import type { Columns } from "./columns";

@@ -1,5 +1,5 @@
 import { AppError } from "@/domain/app-error";
-import type { CodeField } from "@/domain/codes";
+import type { CodeField } from "@/domain/tools/codes";
 import { typedAmountField } from "@/domain/typed-amount";
 
 import { type Columns, FIELD_LABELS, type ImportField, importFieldSchema } from "./columns";

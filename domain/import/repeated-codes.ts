@@ -1,6 +1,6 @@
-import { claimOf, codesOf } from "@/domain/codes";
-import { alreadyOn, nameAsOwner } from "@/domain/taken-code";
-import type { Tool } from "@/domain/tool";
+import { claimOf, codesOf } from "@/domain/tools/codes";
+import { alreadyOn, nameAsOwner } from "@/domain/tools/taken-code";
+import type { Tool } from "@/domain/tools/tool";
 
 import type { ImportedTool } from "./imported-tool";
 import type { RowError } from "./sheet";

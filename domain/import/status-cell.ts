@@ -1,4 +1,9 @@
-import { RETIRE_REASON_LABELS, retireReasonSchema, STATUS_LABELS, type Tool } from "@/domain/tool";
+import {
+  RETIRE_REASON_LABELS,
+  retireReasonSchema,
+  STATUS_LABELS,
+  type Tool,
+} from "@/domain/tools/tool";
 
 import type { ImportedTool } from "./imported-tool";
 

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { inviteOfferSchema } from "@/domain/company/invite";
+import { roleSchema } from "@/domain/company/member";
 import {
   emailField,
   idField,
@@ -7,11 +9,9 @@ import {
   optionalAddressField,
   optionalNameField,
 } from "@/domain/fields";
-import { inviteOfferSchema } from "@/domain/invite";
+import { projectSchema } from "@/domain/holders/project";
 import { MAX_CODE_LENGTH } from "@/domain/limits";
-import { roleSchema } from "@/domain/member";
-import { projectSchema } from "@/domain/project";
-import { isUnsynced } from "@/domain/unsynced";
+import { isUnsynced } from "@/domain/queue/unsynced";
 
 import { nothing, type Operations } from "./operation";
 

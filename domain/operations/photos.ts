@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { MAX_PHOTO_BYTES, MAX_URLS_A_CALL } from "@/domain/limits";
-import { photoOrThumbnailKeyField } from "@/domain/photo-keys";
+import { photoOrThumbnailKeyField } from "@/domain/photos/photo-keys";
 
 import type { Operations } from "./operation";
 

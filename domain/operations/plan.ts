@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { MAX_RECEIPT_LENGTH } from "@/domain/limits";
-import { seatsField } from "@/domain/subscription";
+import { seatsField } from "@/domain/plan/subscription";
 
 import { nothing, type Operations } from "./operation";
 

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { idField } from "@/domain/fields";
-import { sideSchema } from "@/domain/support";
+import { sideSchema } from "@/domain/support/support";
 
 import { nothing, type Operations } from "./operation";
 

@@ -2,9 +2,9 @@ import { z } from "zod";
 
 import { idField, textField } from "@/domain/fields";
 import { MAX_RECORDS_A_CALL } from "@/domain/limits";
-import { newToolSchema, toolDetailsSchema } from "@/domain/new-tool";
-import { RECORD_KINDS, recordStateSchema } from "@/domain/records";
-import { retireReasonSchema, toolSchema } from "@/domain/tool";
+import { RECORD_KINDS, recordStateSchema } from "@/domain/records/records";
+import { newToolSchema, toolDetailsSchema } from "@/domain/tools/new-tool";
+import { retireReasonSchema, toolSchema } from "@/domain/tools/tool";
 
 import type { Operations } from "./operation";
 

@@ -1,6 +1,6 @@
 import { codeFoundBy, type CodeLookup } from "@/domain/code-lookup";
-import { normalizeCode } from "@/domain/codes";
-import type { Tool } from "@/domain/tool";
+import { normalizeCode } from "@/domain/tools/codes";
+import type { Tool } from "@/domain/tools/tool";
 
 import type { PlateSerial } from "./plate-text";
 

@@ -1,8 +1,8 @@
 import { isRetailBarcode, tidyCode } from "@/domain/code-lookup";
-import { CODE_FIELDS, type CodeField, type ToolCodes } from "@/domain/codes";
-import type { Member } from "@/domain/member";
-import { mayChange } from "@/domain/permissions";
-import type { Tool } from "@/domain/tool";
+import type { Member } from "@/domain/company/member";
+import { mayChange } from "@/domain/company/permissions";
+import { CODE_FIELDS, type CodeField, type ToolCodes } from "@/domain/tools/codes";
+import type { Tool } from "@/domain/tools/tool";
 
 const RETAIL_SYMBOLOGIES = ["ean8", "ean13", "itf14", "upc_a", "upc_e"];
 const PLAIN_NUMBER = /^\d{1,14}$/;

@@ -1,6 +1,6 @@
 import type { CodeLookup } from "@/domain/code-lookup";
-import { normalizeCode } from "@/domain/codes";
-import type { Tool } from "@/domain/tool";
+import { normalizeCode } from "@/domain/tools/codes";
+import type { Tool } from "@/domain/tools/tool";
 
 import type { ScannedCode } from "./scanned-code";
 

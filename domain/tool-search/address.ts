@@ -1,7 +1,7 @@
 import { z } from "zod";
 
-import type { Holder } from "@/domain/holder";
-import { toolStatusSchema } from "@/domain/tool";
+import type { Holder } from "@/domain/holders/holder";
+import { toolStatusSchema } from "@/domain/tools/tool";
 
 import type { ToolFilter } from "./filter";
 

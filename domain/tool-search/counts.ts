@@ -1,6 +1,6 @@
-import type { Directory } from "@/domain/holder";
-import { isLowStock } from "@/domain/stock";
-import { needsHolder, type Tool } from "@/domain/tool";
+import type { Directory } from "@/domain/holders/holder";
+import { isLowStock } from "@/domain/stock/stock";
+import { needsHolder, type Tool } from "@/domain/tools/tool";
 
 /** Each is the length of the list that its filter gives. Retired tools count in none. */
 export interface ToolCounts {

@@ -1,6 +1,6 @@
-import type { Directory, Holder } from "@/domain/holder";
-import { isLowStock } from "@/domain/stock";
-import { needsHolder, type Tool, type ToolStatus } from "@/domain/tool";
+import type { Directory, Holder } from "@/domain/holders/holder";
+import { isLowStock } from "@/domain/stock/stock";
+import { needsHolder, type Tool, type ToolStatus } from "@/domain/tools/tool";
 
 /** Each part that is set narrows the list, except `showRetired`, which widens it. */
 export interface ToolFilter {

@@ -1,7 +1,7 @@
-import type { Category } from "@/domain/category";
-import { CODE_FIELDS } from "@/domain/codes";
-import type { Directory } from "@/domain/holder";
-import type { Tool } from "@/domain/tool";
+import type { Directory } from "@/domain/holders/holder";
+import type { Category } from "@/domain/tools/category";
+import { CODE_FIELDS } from "@/domain/tools/codes";
+import type { Tool } from "@/domain/tools/tool";
 
 import { fold } from "./fold";
 import { createVocabulary, type Vocabulary } from "./vocabulary";

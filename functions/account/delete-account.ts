@@ -1,9 +1,9 @@
 import { FirebaseAuthError } from "firebase-admin/auth";
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
-import { asFormerMember } from "@/domain/account-deletion";
+import { asFormerMember } from "@/domain/account/account-deletion";
 import { AppError } from "@/domain/app-error";
-import { memberSchema } from "@/domain/member";
+import { memberSchema } from "@/domain/company/member";
 import type { Handler } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
 import { usersIn } from "@/functions/collections";

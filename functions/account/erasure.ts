@@ -1,7 +1,7 @@
 import type { CollectionReference, Firestore, Query } from "firebase-admin/firestore";
 import { onSchedule, type ScheduleFunction } from "firebase-functions/scheduler";
 
-import { companyPhotoPrefix } from "@/domain/photo-keys";
+import { companyPhotoPrefix } from "@/domain/photos/photo-keys";
 import type { Backend } from "@/functions/backend";
 import { companyData } from "@/functions/collections";
 

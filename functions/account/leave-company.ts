@@ -1,8 +1,8 @@
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
-import { departureOf, namesCompany } from "@/domain/account-deletion";
+import { departureOf, namesCompany } from "@/domain/account/account-deletion";
 import { AppError } from "@/domain/app-error";
-import type { Owner } from "@/domain/photo-keys";
+import type { Owner } from "@/domain/photos/photo-keys";
 import { companyData, usersIn } from "@/functions/collections";
 import { requireAnotherAdmin } from "@/functions/company/members";
 import { invitesOf } from "@/functions/invites/invites";

@@ -1,6 +1,6 @@
 import { AppError } from "@/domain/app-error";
+import { isAdmin } from "@/domain/company/permissions";
 import type { Access } from "@/domain/operations/operation";
-import { isAdmin } from "@/domain/permissions";
 import type { Backend } from "@/functions/backend";
 import { companyData } from "@/functions/collections";
 

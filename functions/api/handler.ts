@@ -1,6 +1,6 @@
-import type { Member } from "@/domain/member";
+import type { Member } from "@/domain/company/member";
 import type { AccessOf, OperationName, OutputOf, ParsedInputOf } from "@/domain/operations";
-import type { Owner } from "@/domain/photo-keys";
+import type { Owner } from "@/domain/photos/photo-keys";
 import type { Backend } from "@/functions/backend";
 
 export interface SignedInCaller {

@@ -1,9 +1,9 @@
 import type { Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
-import { isLastAdmin } from "@/domain/crew";
-import type { Member } from "@/domain/member";
-import { isAdmin } from "@/domain/permissions";
+import { isLastAdmin } from "@/domain/company/crew";
+import type { Member } from "@/domain/company/member";
+import { isAdmin } from "@/domain/company/permissions";
 import type { Handler } from "@/functions/api/handler";
 import { type CompanyData, companyData, usersIn } from "@/functions/collections";
 import { readActiveMembers } from "@/functions/shared/company";

@@ -1,9 +1,9 @@
 import type { Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
-import type { Member } from "@/domain/member";
-import { mayChange } from "@/domain/permissions";
-import type { Project } from "@/domain/project";
+import type { Member } from "@/domain/company/member";
+import { mayChange } from "@/domain/company/permissions";
+import type { Project } from "@/domain/holders/project";
 import type { Handler } from "@/functions/api/handler";
 import { type CompanyData, companyData } from "@/functions/collections";
 

@@ -1,7 +1,6 @@
 import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
-import { codesOf } from "@/domain/codes";
 import { type ImportRun, importRunSchema, nextAttempt, runIdOf } from "@/domain/import/import-run";
 import {
   buildImportedTool,
@@ -10,7 +9,8 @@ import {
 } from "@/domain/import/imported-tool";
 import { withoutRepeatedCodes } from "@/domain/import/repeated-codes";
 import { MAX_IMPORT_ROWS } from "@/domain/limits";
-import type { Tool } from "@/domain/tool";
+import { codesOf } from "@/domain/tools/codes";
+import type { Tool } from "@/domain/tools/tool";
 import { formatCount } from "@/domain/wording";
 import type { Handler } from "@/functions/api/handler";
 import { type CompanyData, companyData, typed } from "@/functions/collections";

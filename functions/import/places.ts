@@ -1,9 +1,9 @@
 import type { Transaction } from "firebase-admin/firestore";
 
-import { toHolder } from "@/domain/holder";
+import { toHolder } from "@/domain/holders/holder";
 import type { ImportedTool } from "@/domain/import/imported-tool";
 import { newNames } from "@/domain/import/preview";
-import type { Placement } from "@/domain/new-tool";
+import type { Placement } from "@/domain/tools/new-tool";
 import type { CompanyData } from "@/functions/collections";
 import { readActiveMembers } from "@/functions/shared/company";
 import { type FoundOrMade, newCategory, newProject } from "@/functions/shared/find-or-make";

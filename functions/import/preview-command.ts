@@ -5,7 +5,7 @@ import { AppError } from "@/domain/app-error";
 import { requireImportableSize } from "@/domain/import/file-size";
 import { guessColumns } from "@/domain/import/headings";
 import { type ImportPreview, NO_NAME_COLUMN, previewImport } from "@/domain/import/preview";
-import { EMPTY_MIRROR } from "@/domain/mirror";
+import { EMPTY_MIRROR } from "@/domain/mirror/mirror";
 
 import { readSheet } from "./read-sheet";
 

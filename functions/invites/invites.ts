@@ -1,8 +1,13 @@
 import type { CollectionReference, Firestore, Query, Transaction } from "firebase-admin/firestore";
 
+import type { User } from "@/domain/account/user";
 import { AppError, type ProblemCode } from "@/domain/app-error";
-import { type Invite, inviteSchema, type InviteState, inviteStateOf } from "@/domain/invite";
-import type { User } from "@/domain/user";
+import {
+  type Invite,
+  inviteSchema,
+  type InviteState,
+  inviteStateOf,
+} from "@/domain/company/invite";
 import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData, typed } from "@/functions/collections";
 import { readCompany } from "@/functions/shared/company";

@@ -1,6 +1,6 @@
 import { AppError } from "@/domain/app-error";
 import type { ParsedInputOf } from "@/domain/operations";
-import { hasFreeSeat } from "@/domain/subscription";
+import { hasFreeSeat } from "@/domain/plan/subscription";
 import type { Handler } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
 import { companyData, usersIn } from "@/functions/collections";

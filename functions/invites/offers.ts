@@ -6,7 +6,7 @@ import {
   inviteSchema,
   inviteStateOf,
   maskEmail,
-} from "@/domain/invite";
+} from "@/domain/company/invite";
 import type { Handler } from "@/functions/api/handler";
 import { companyData } from "@/functions/collections";
 import { readCompany } from "@/functions/shared/company";

@@ -3,7 +3,7 @@ import { randomBytes } from "node:crypto";
 import * as logger from "firebase-functions/logger";
 
 import { AppError } from "@/domain/app-error";
-import { inviteLink } from "@/domain/invite";
+import { inviteLink } from "@/domain/company/invite";
 import { INVITE_LIFETIME_MS } from "@/domain/limits";
 import type { Handler, MemberCaller } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";

@@ -1,7 +1,7 @@
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
+import type { User } from "@/domain/account/user";
 import { AppError } from "@/domain/app-error";
-import type { User } from "@/domain/user";
 import { formatCount } from "@/domain/wording";
 import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData, usersIn } from "@/functions/collections";

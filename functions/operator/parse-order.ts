@@ -4,7 +4,7 @@ import { z } from "zod";
 
 import { AppError, parseInput } from "@/domain/app-error";
 import { emailField } from "@/domain/fields";
-import { seatsField, typedSeats } from "@/domain/subscription";
+import { seatsField, typedSeats } from "@/domain/plan/subscription";
 
 export const USAGE = `Usage: npm run operator -- <order>
 

@@ -1,7 +1,7 @@
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 
 import { AppError } from "@/domain/app-error";
-import { companyPhotoPrefix, type Owner, ownPhotoPrefix } from "@/domain/photo-keys";
+import { companyPhotoPrefix, type Owner, ownPhotoPrefix } from "@/domain/photos/photo-keys";
 import type { Handler } from "@/functions/api/handler";
 
 const UPLOAD_LIFETIME_MS = 15 * millisecondsInMinute;

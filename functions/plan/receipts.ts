@@ -1,7 +1,7 @@
 import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 import { z } from "zod";
 
-import { SUBSCRIPTION_ID } from "@/domain/subscription";
+import { SUBSCRIPTION_ID } from "@/domain/plan/subscription";
 import { type CompanyData, typed } from "@/functions/collections";
 
 const RECEIPTS = "receipts";

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from "node:util";
 
-import { seatsCover } from "@/domain/subscription";
+import { seatsCover } from "@/domain/plan/subscription";
 import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData } from "@/functions/collections";
 import { readActiveMembers } from "@/functions/shared/company";

@@ -2,7 +2,7 @@ import type { Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
 import { FREE_TOOL_LIMIT } from "@/domain/limits";
-import { seatsFieldFor, type Subscription } from "@/domain/subscription";
+import { seatsFieldFor, type Subscription } from "@/domain/plan/subscription";
 import type { CompanyData } from "@/functions/collections";
 import { readActiveMembers } from "@/functions/shared/company";
 import { subscriptionOf } from "@/functions/shared/seats";

@@ -1,8 +1,8 @@
 import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
-import { applyTransfer } from "@/domain/custody";
-import { type Transfer, transferSchema } from "@/domain/records";
+import { applyTransfer } from "@/domain/records/custody";
+import { type Transfer, transferSchema } from "@/domain/records/records";
 import type { Handler, MemberCaller } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData } from "@/functions/collections";

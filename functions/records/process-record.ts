@@ -1,18 +1,18 @@
 import type { DocumentData, DocumentReference, Transaction } from "firebase-admin/firestore";
 
-import { type Company, companySchema } from "@/domain/company";
-import { destinationOf } from "@/domain/custody";
-import { type Member, memberSchema } from "@/domain/member";
-import { trueTimeOf } from "@/domain/ordering";
+import { type Company, companySchema } from "@/domain/company/company";
+import { type Member, memberSchema } from "@/domain/company/member";
+import { destinationOf } from "@/domain/records/custody";
+import { trueTimeOf } from "@/domain/records/ordering";
 import {
   type ArrivedRecord,
   arrivedRecordSchema,
   type OrderedRecord,
   type RecordKind,
   type ToolRecord,
-} from "@/domain/records";
-import { type Tool, toolSchema } from "@/domain/tool";
-import { judgeRecord, refusal, type Verdict } from "@/domain/verdict";
+} from "@/domain/records/records";
+import { judgeRecord, refusal, type Verdict } from "@/domain/records/verdict";
+import { type Tool, toolSchema } from "@/domain/tools/tool";
 import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData } from "@/functions/collections";
 import { activityRow, logActivity } from "@/functions/shared/activity";

@@ -1,6 +1,6 @@
-import { destinationOf, originOf } from "@/domain/custody";
-import { photoKeysOf, type ToolRecord, type Transfer } from "@/domain/records";
-import type { Tool } from "@/domain/tool";
+import { destinationOf, originOf } from "@/domain/records/custody";
+import { photoKeysOf, type ToolRecord, type Transfer } from "@/domain/records/records";
+import type { Tool } from "@/domain/tools/tool";
 import { doneBy, type NewActivity } from "@/functions/shared/activity";
 
 function kindOf(transfer: Transfer): "transfer" | "request" | "declined" {

@@ -1,6 +1,6 @@
 import type { DocumentReference } from "firebase-admin/firestore";
 
-import { RECORD_COLLECTIONS, type ToolRecord, toolRecordSchema } from "@/domain/records";
+import { RECORD_COLLECTIONS, type ToolRecord, toolRecordSchema } from "@/domain/records/records";
 import type { CompanyData } from "@/functions/collections";
 import type { Writer } from "@/functions/shared/writer";
 

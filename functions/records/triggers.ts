@@ -1,6 +1,6 @@
 import { onDocumentCreated, onDocumentDeleted } from "firebase-functions/firestore";
 
-import { RECORD_COLLECTIONS, type RecordKind } from "@/domain/records";
+import { RECORD_COLLECTIONS, type RecordKind } from "@/domain/records/records";
 import type { Backend } from "@/functions/backend";
 
 import { processRecord } from "./process-record";

@@ -1,6 +1,6 @@
 import type { DocumentReference } from "firebase-admin/firestore";
 
-import type { Activity, ActivityKind } from "@/domain/activity";
+import type { Activity, ActivityKind } from "@/domain/activity/activity";
 import type { CompanyData } from "@/functions/collections";
 
 import type { Writer } from "./writer";

@@ -2,9 +2,9 @@ import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { AppError } from "@/domain/app-error";
-import { claimOf, codesOf, type ToolCode } from "@/domain/codes";
-import { alreadyOn, nameAsOwner } from "@/domain/taken-code";
-import type { Tool } from "@/domain/tool";
+import { claimOf, codesOf, type ToolCode } from "@/domain/tools/codes";
+import { alreadyOn, nameAsOwner } from "@/domain/tools/taken-code";
+import type { Tool } from "@/domain/tools/tool";
 import { type CompanyData, typed } from "@/functions/collections";
 
 import { hashOf } from "./hash";

@@ -1,8 +1,8 @@
 import type { Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
-import type { Company } from "@/domain/company";
-import type { Member } from "@/domain/member";
+import type { Company } from "@/domain/company/company";
+import type { Member } from "@/domain/company/member";
 import type { CompanyData } from "@/functions/collections";
 
 export async function readCompany(transaction: Transaction, data: CompanyData): Promise<Company> {

@@ -1,6 +1,6 @@
 import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 
-import type { Holder } from "@/domain/holder";
+import type { Holder } from "@/domain/holders/holder";
 import type { CompanyData } from "@/functions/collections";
 
 export const UNKNOWN_HOLDER = "That crew member or project is not in this company. Pick another.";

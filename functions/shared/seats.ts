@@ -1,6 +1,6 @@
 import type { DocumentReference } from "firebase-admin/firestore";
 
-import { type Subscription, SUBSCRIPTION_ID, subscriptionSchema } from "@/domain/subscription";
+import { type Subscription, SUBSCRIPTION_ID, subscriptionSchema } from "@/domain/plan/subscription";
 import { type CompanyData, typed } from "@/functions/collections";
 
 export function subscriptionOf(data: CompanyData): DocumentReference<Subscription> {

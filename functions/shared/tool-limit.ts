@@ -1,7 +1,7 @@
 import { FieldValue } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
-import { type Company, hasRoomFor } from "@/domain/company";
+import { type Company, hasRoomFor } from "@/domain/company/company";
 import { FREE_TOOL_LIMIT } from "@/domain/limits";
 import { formatCount } from "@/domain/wording";
 import type { CompanyData } from "@/functions/collections";

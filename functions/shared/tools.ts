@@ -1,7 +1,7 @@
 import { FieldValue, type Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
-import { type Tool, toolSchema } from "@/domain/tool";
+import { type Tool, toolSchema } from "@/domain/tools/tool";
 import type { CompanyData } from "@/functions/collections";
 
 import type { Writer } from "./writer";

@@ -1,8 +1,8 @@
 import type { DocumentReference, Firestore, Transaction } from "firebase-admin/firestore";
 import { z } from "zod";
 
+import type { User } from "@/domain/account/user";
 import { AppError } from "@/domain/app-error";
-import type { User } from "@/domain/user";
 import { typed, usersIn } from "@/functions/collections";
 import { hashOf } from "@/functions/shared/hash";
 import type { Writer } from "@/functions/shared/writer";

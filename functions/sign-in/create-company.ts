@@ -1,9 +1,9 @@
 import type { Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
-import { STARTER_CATEGORIES } from "@/domain/category";
+import { isAdmin } from "@/domain/company/permissions";
 import { FREE_TOOL_LIMIT } from "@/domain/limits";
-import { isAdmin } from "@/domain/permissions";
+import { STARTER_CATEGORIES } from "@/domain/tools/category";
 import type { Handler } from "@/functions/api/handler";
 import { type CompanyData, companyData, usersIn } from "@/functions/collections";
 import { readCompany } from "@/functions/shared/company";

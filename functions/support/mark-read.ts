@@ -1,5 +1,5 @@
 import { AppError } from "@/domain/app-error";
-import { isOnSide } from "@/domain/support";
+import { isOnSide } from "@/domain/support/support";
 import type { Handler } from "@/functions/api/handler";
 import { readUser } from "@/functions/sign-in/accounts";
 

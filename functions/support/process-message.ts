@@ -1,5 +1,6 @@
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
+import type { User } from "@/domain/account/user";
 import {
   type Asker,
   EMPTY_INBOX,
@@ -8,8 +9,7 @@ import {
   sideOf,
   type SupportMessage,
   type SupportThread,
-} from "@/domain/support";
-import type { User } from "@/domain/user";
+} from "@/domain/support/support";
 import type { Backend, Mail } from "@/functions/backend";
 import { companyData, usersIn } from "@/functions/collections";
 

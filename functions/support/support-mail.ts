@@ -1,4 +1,4 @@
-import { askerName, type Side, type SupportThread } from "@/domain/support";
+import { askerName, type Side, type SupportThread } from "@/domain/support/support";
 import type { Mail, ServerSettings } from "@/functions/backend";
 
 type WriteMail = (settings: ServerSettings, thread: SupportThread, text: string) => Mail;

@@ -13,7 +13,7 @@ import {
   supportMessageSchema,
   type SupportThread,
   supportThreadSchema,
-} from "@/domain/support";
+} from "@/domain/support/support";
 import { typed } from "@/functions/collections";
 
 /** A badge shows "99+" at most, so there is no need to count further. */

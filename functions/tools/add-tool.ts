@@ -1,7 +1,7 @@
 import { AppError } from "@/domain/app-error";
-import { codesOf } from "@/domain/codes";
-import { buildTool } from "@/domain/new-tool";
-import { trueTimeOf } from "@/domain/ordering";
+import { trueTimeOf } from "@/domain/records/ordering";
+import { codesOf } from "@/domain/tools/codes";
+import { buildTool } from "@/domain/tools/new-tool";
 import type { Handler } from "@/functions/api/handler";
 import { companyData } from "@/functions/collections";
 import { requireOwnPhotos } from "@/functions/photos/sign-urls";

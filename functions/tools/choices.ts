@@ -1,8 +1,8 @@
 import type { Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
-import type { Holder } from "@/domain/holder";
-import type { CategoryChoice, StartingHolder } from "@/domain/new-tool";
+import type { Holder } from "@/domain/holders/holder";
+import type { CategoryChoice, StartingHolder } from "@/domain/tools/new-tool";
 import type { CompanyData } from "@/functions/collections";
 import {
   findOrMakeCategory,

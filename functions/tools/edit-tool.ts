@@ -1,10 +1,10 @@
 import type { Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
-import { codesOnlyOn } from "@/domain/codes";
-import { mayChange } from "@/domain/permissions";
-import type { Tool } from "@/domain/tool";
-import { applyEdit, describeEdit } from "@/domain/tool-edit";
+import { mayChange } from "@/domain/company/permissions";
+import { codesOnlyOn } from "@/domain/tools/codes";
+import type { Tool } from "@/domain/tools/tool";
+import { applyEdit, describeEdit } from "@/domain/tools/tool-edit";
 import type { Handler, MemberCaller } from "@/functions/api/handler";
 import { type CompanyData, companyData } from "@/functions/collections";
 import { requireOwnPhotos } from "@/functions/photos/sign-urls";

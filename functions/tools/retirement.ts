@@ -1,4 +1,4 @@
-import { withStatus } from "@/domain/tool";
+import { withStatus } from "@/domain/tools/tool";
 import type { Handler } from "@/functions/api/handler";
 import { companyData } from "@/functions/collections";
 import { doneBy, logActivity } from "@/functions/shared/activity";

@@ -1,5 +1,5 @@
-import { isPassing, type Problem, problemOf } from "@/domain/app-error";
-import { NOBODY } from "@/domain/holder";
+import { isRetryable, type Problem, problemOf } from "@/domain/app-error";
+import { NOBODY } from "@/domain/holders/holder";
 import {
   hasNeverLeft,
   type NewToolItem,
@@ -7,9 +7,9 @@ import {
   type QueueItem,
   type RecordItem,
   thumbnailsOf,
-} from "@/domain/queue-item";
-import { recordToSend } from "@/domain/queue-rules";
-import { holderOf } from "@/domain/tool";
+} from "@/domain/queue/queue-item";
+import { recordToSend } from "@/domain/queue/queue-rules";
+import { holderOf } from "@/domain/tools/tool";
 import { callOperation } from "@/services/api.service";
 import { storeRecord } from "@/services/records.service";
 import type { Workspace } from "@/sync/workspace";
@@ -17,7 +17,7 @@ import type { Workspace } from "@/sync/workspace";
 /** Whether trying again can't help. Removal is for the session to act on, by the server's word. */
 export function isFinal(problem: Problem, { isClosed }: Workspace): boolean {
   // After a sign-out, the answer may have been meant for the phone's next user.
-  return !isClosed && !isPassing(problem) && problem.code !== "not-a-member";
+  return !isClosed && !isRetryable(problem) && problem.code !== "not-a-member";
 }
 
 async function sendNewTool({ services, owner }: Workspace, item: NewToolItem): Promise<Progress> {

@@ -1,8 +1,8 @@
-import { thumbnailsOf } from "@/domain/queue-item";
-import { settledItems } from "@/domain/queue-rules";
+import { thumbnailsOf } from "@/domain/queue/queue-item";
+import { settledItems } from "@/domain/queue/queue-rules";
 import { stopAll } from "@/services/listen";
-import { rest } from "@/sync/pace";
 import { logUnexpected } from "@/sync/log";
+import { rest } from "@/sync/pace";
 import { createWorker, type Step, type Worker } from "@/sync/worker";
 import type { Workspace } from "@/sync/workspace";
 

@@ -1,5 +1,5 @@
 import { problemOf } from "@/domain/app-error";
-import { photosOf } from "@/domain/queue-item";
+import { photosOf } from "@/domain/queue/queue-item";
 import { Setbacks } from "@/sync/setbacks";
 import type { Step } from "@/sync/worker";
 import type { Workspace } from "@/sync/workspace";

@@ -1,5 +1,5 @@
-import { type Progress, type QueueItem, thumbnailsOf } from "@/domain/queue-item";
-import { readyToSend } from "@/domain/queue-rules";
+import { type Progress, type QueueItem, thumbnailsOf } from "@/domain/queue/queue-item";
+import { readyToSend } from "@/domain/queue/queue-rules";
 import { Setbacks } from "@/sync/setbacks";
 import type { Step } from "@/sync/worker";
 import type { Workspace } from "@/sync/workspace";

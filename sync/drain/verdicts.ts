@@ -1,6 +1,6 @@
-import { type QueueItem, type RecordItem, WAITING } from "@/domain/queue-item";
-import { awaitsVerdict } from "@/domain/queue-rules";
-import type { ToolRecord } from "@/domain/records";
+import { type QueueItem, type RecordItem, WAITING } from "@/domain/queue/queue-item";
+import { awaitsVerdict } from "@/domain/queue/queue-rules";
+import type { ToolRecord } from "@/domain/records/records";
 import type { Stop } from "@/services/listen";
 import { watchVerdict } from "@/services/records.service";
 import { rest } from "@/sync/pace";

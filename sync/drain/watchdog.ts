@@ -1,6 +1,6 @@
 import { MAX_RECORDS_A_CALL } from "@/domain/limits";
-import type { QueueItem } from "@/domain/queue-item";
-import { isInMirror } from "@/domain/queue-rules";
+import type { QueueItem } from "@/domain/queue/queue-item";
+import { isInMirror } from "@/domain/queue/queue-rules";
 import { callOperation } from "@/services/api.service";
 import { reconnectNow } from "@/services/connection.service";
 import { type Stop, stopAll } from "@/services/listen";

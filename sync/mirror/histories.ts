@@ -1,21 +1,21 @@
+import pLimit from "p-limit";
 import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
-import type { Owner } from "@/domain/photo-keys";
+import type { Owner } from "@/domain/photos/photo-keys";
 import {
   type CapturedRecord,
   RECORD_KINDS,
   type RecordKind,
   type ToolRecord,
   toolRecordSchema,
-} from "@/domain/records";
+} from "@/domain/records/records";
 import { type Stop, stopAll } from "@/services/listen";
 import { watchNewestRecords } from "@/services/records.service";
 import { fileFormat } from "@/sync/file-format";
 import { mirrorFolder } from "@/sync/folders";
-import { createTurns } from "@/sync/in-turn";
-import type { SyncServices } from "@/sync/sync-services";
 import { logUnexpected } from "@/sync/log";
+import type { SyncServices } from "@/sync/sync-services";
 
 const KEPT_HISTORIES = 100;
 
@@ -33,7 +33,7 @@ function without(records: ToolRecord[], { id }: CapturedRecord): ToolRecord[] {
 export class Histories {
   /** By tool id. */
   readonly store = createStore<Record<string, History | undefined>>(() => ({}));
-  private readonly inTurn = createTurns();
+  private readonly inTurn = pLimit(1);
   private readonly folder: string;
   private isClosed = false;
 

@@ -1,5 +1,5 @@
-import { withTools } from "@/domain/mirror";
-import type { Tool } from "@/domain/tool";
+import { withTools } from "@/domain/mirror/mirror";
+import type { Tool } from "@/domain/tools/tool";
 import type { Stop } from "@/services/listen";
 import type { MirrorState } from "@/stores/mirror-store";
 import { rest } from "@/sync/pace";

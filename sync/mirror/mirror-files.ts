@@ -1,17 +1,17 @@
+import pLimit from "p-limit";
 import { z } from "zod";
 
-import { categorySchema } from "@/domain/category";
-import { companySchema } from "@/domain/company";
-import { memberSchema } from "@/domain/member";
-import { byId, withTools } from "@/domain/mirror";
-import { projectSchema } from "@/domain/project";
-import { transferSchema } from "@/domain/records";
-import type { Tool } from "@/domain/tool";
+import { companySchema } from "@/domain/company/company";
+import { memberSchema } from "@/domain/company/member";
+import { projectSchema } from "@/domain/holders/project";
+import { byId, withTools } from "@/domain/mirror/mirror";
+import { transferSchema } from "@/domain/records/records";
+import { categorySchema } from "@/domain/tools/category";
+import type { Tool } from "@/domain/tools/tool";
 import type { MirrorState, MirrorStore } from "@/stores/mirror-store";
 import { fileFormat } from "@/sync/file-format";
-import { createTurns } from "@/sync/in-turn";
-import type { SyncServices } from "@/sync/sync-services";
 import { logUnexpected } from "@/sync/log";
+import type { SyncServices } from "@/sync/sync-services";
 import { pause } from "@/sync/worker";
 
 const SAVE_DELAY_MS = 500;
@@ -43,7 +43,7 @@ const partFile = fileFormat(
  * the tools that changed, so it costs the same in a large company as in a small one.
  */
 export class MirrorFiles {
-  private readonly inTurn = createTurns();
+  private readonly inTurn = pLimit(1);
   private parts: string[] = [];
   private savedTools: MirrorState["toolsById"] = new Map();
   private hasUnsavedChanges = false;

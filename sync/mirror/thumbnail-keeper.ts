@@ -1,7 +1,7 @@
-import { thumbnailKeyOf } from "@/domain/photo-keys";
-import { readyToSend } from "@/domain/queue-rules";
-import { photoKeysOf } from "@/domain/records";
-import { coverKeyOf, type Tool } from "@/domain/tool";
+import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
+import { readyToSend } from "@/domain/queue/queue-rules";
+import { photoKeysOf } from "@/domain/records/records";
+import { coverKeyOf, type Tool } from "@/domain/tools/tool";
 import { type Stop, stopAll } from "@/services/listen";
 import { Setbacks } from "@/sync/setbacks";
 import { createWorker, type Step } from "@/sync/worker";

@@ -1,8 +1,9 @@
-import { companyPhotoPrefix, type Owner } from "@/domain/photo-keys";
+import pLimit from "p-limit";
+
+import { companyPhotoPrefix, type Owner } from "@/domain/photos/photo-keys";
 import { noConnection } from "@/services/connection-errors";
 import { diskFull } from "@/sync/file-format";
 import { mirrorFolder } from "@/sync/folders";
-import { createTurns } from "@/sync/in-turn";
 import type { SyncServices } from "@/sync/sync-services";
 
 const DOWNLOAD_DEADLINE_MS = 30_000;
@@ -13,7 +14,7 @@ const GUESSED_BYTES = 60_000;
 /** Thumbnails kept on the phone, under a size cap. The system cannot purge them, unlike a cache. */
 export class Thumbnails {
   private readonly folder: string;
-  private readonly inTurn = createTurns();
+  private readonly inTurn = pLimit(1);
   /** Of the files that are here, by path. */
   private readonly sizes = new Map<string, number>();
   private readonly arriving = new Map<string, Promise<void>>();

@@ -1,6 +1,6 @@
 import { problemOf } from "@/domain/app-error";
-import { withTools } from "@/domain/mirror";
-import type { Tool } from "@/domain/tool";
+import { withTools } from "@/domain/mirror/mirror";
+import type { Tool } from "@/domain/tools/tool";
 import { reconnectNow } from "@/services/connection.service";
 import type { Stop } from "@/services/listen";
 import { fetchToolPage, type ToolCursor, watchToolsChangedAfter } from "@/services/tools.service";

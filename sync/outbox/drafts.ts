@@ -1,8 +1,8 @@
+import pLimit from "p-limit";
 import { z } from "zod";
 
 import type { FileStore } from "@/services/file-store";
 import { fileFormat } from "@/sync/file-format";
-import { createTurns } from "@/sync/in-turn";
 
 const draftSchema = z.object({
   /** The form's id. What the form saves has that id, or that id followed by "_" and more. */
@@ -18,7 +18,7 @@ const draftFile = fileFormat(1, draftSchema);
 
 /** Half-filled forms, kept so that they survive Android ending the app behind the camera. */
 export class Drafts {
-  private readonly inTurn = createTurns();
+  private readonly inTurn = pLimit(1);
 
   constructor(
     private readonly files: FileStore,

@@ -1,6 +1,6 @@
-import type { Owner } from "@/domain/photo-keys";
-import { photosOf, type QueueItem } from "@/domain/queue-item";
-import { dependentsOf } from "@/domain/queue-rules";
+import type { Owner } from "@/domain/photos/photo-keys";
+import { photosOf, type QueueItem } from "@/domain/queue/queue-item";
+import { dependentsOf } from "@/domain/queue/queue-rules";
 import { createQueueStore } from "@/stores/queue-store";
 import { outboxFolder, userFolder } from "@/sync/folders";
 import type { SyncServices } from "@/sync/sync-services";

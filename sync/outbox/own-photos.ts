@@ -1,5 +1,10 @@
 import { AppError } from "@/domain/app-error";
-import { type Owner, ownPhotoPrefix, photoKeyFor, thumbnailKeyOf } from "@/domain/photo-keys";
+import {
+  type Owner,
+  ownPhotoPrefix,
+  photoKeyFor,
+  thumbnailKeyOf,
+} from "@/domain/photos/photo-keys";
 import type { QueueStore } from "@/stores/queue-store";
 import { diskFull } from "@/sync/file-format";
 import { outboxFolder } from "@/sync/folders";

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { type QueueItem, queueItemSchema } from "@/domain/queue-item";
+import { type QueueItem, queueItemSchema } from "@/domain/queue/queue-item";
 import type { FileStore } from "@/services/file-store";
 import { fileFormat } from "@/sync/file-format";
 

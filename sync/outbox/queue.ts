@@ -1,6 +1,7 @@
-import { inQueueOrder, type QueueItem } from "@/domain/queue-item";
+import pLimit from "p-limit";
+
+import { inQueueOrder, type QueueItem } from "@/domain/queue/queue-item";
 import type { QueueStore } from "@/stores/queue-store";
-import { createTurns } from "@/sync/in-turn";
 import { logUnexpected } from "@/sync/log";
 
 import type { QueueFiles } from "./queue-files";
@@ -12,7 +13,7 @@ type Change = (item: QueueItem) => QueueItem;
  * browser tab may be working on the same queue.
  */
 export class Queue {
-  private readonly inTurn = createTurns();
+  private readonly inTurn = pLimit(1);
   private readonly finishedIds = new Set<string>();
   /** Items whose latest progress a full disk would not take. */
   private readonly unwritten = new Map<string, QueueItem>();

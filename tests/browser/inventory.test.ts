@@ -1,4 +1,4 @@
-import { thumbnailKeyOf } from "@/domain/photo-keys";
+import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
 import { testBackend, times } from "@/tests/support/backend";
 import { aStock } from "@/tests/support/builders";
 import { makeCompany, photoBy } from "@/tests/support/company";

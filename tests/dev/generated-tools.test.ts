@@ -1,4 +1,4 @@
-import { codesOf, normalizeCode } from "@/domain/codes";
+import { codesOf, normalizeCode } from "@/domain/tools/codes";
 import { generateCompany } from "@/tests/support/generated-tools";
 
 const toolsFrom = (seed, toolCount = 50) =>

@@ -1,6 +1,6 @@
-import { departureOf, namesCompany } from "@/domain/account-deletion";
-import { inCrewOrder, isLastAdmin } from "@/domain/crew";
-import { holdingsOf } from "@/domain/holdings";
+import { departureOf, namesCompany } from "@/domain/account/account-deletion";
+import { inCrewOrder, isLastAdmin } from "@/domain/company/crew";
+import { holdingsOf } from "@/domain/holders/holdings";
 import { aMember, aRetiredTool, aTool } from "@/tests/support/builders";
 
 const olga = aMember({ id: "olga", name: "Olga Marsh", role: "admin" });

@@ -1,5 +1,5 @@
-import { overtakenNoteOf, topTransfersOf } from "@/domain/feed/overtaken";
-import { byId } from "@/domain/mirror";
+import { overtakenNoteOf, topTransfersOf } from "@/domain/activity/overtaken";
+import { byId } from "@/domain/mirror/mirror";
 import { aMember, anActivity, aTool } from "@/tests/support/builders";
 
 const directory = { members: byId([aMember({ id: "cy", name: "Cy" })]), projects: byId([]) };

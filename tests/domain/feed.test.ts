@@ -1,9 +1,9 @@
-import { activityCsv } from "@/domain/feed/activity-csv";
-import { groupedByDay } from "@/domain/feed/days";
-import { dayRangeSchema, feedFilterSchema, feedQueryOf } from "@/domain/feed/filter";
-import { detailOf, sentenceOf } from "@/domain/feed/sentences";
-import { NOBODY } from "@/domain/holder";
-import { byId } from "@/domain/mirror";
+import { activityCsv } from "@/domain/activity/activity-csv";
+import { groupedByDay } from "@/domain/activity/days";
+import { dayRangeSchema, feedFilterSchema, feedQueryOf } from "@/domain/activity/filter";
+import { detailOf, sentenceOf } from "@/domain/activity/sentences";
+import { NOBODY } from "@/domain/holders/holder";
+import { byId } from "@/domain/mirror/mirror";
 import { aMember, anActivity, aProject, aTool } from "@/tests/support/builders";
 
 /** A time in January by the viewer's own clock, whatever the zone. */

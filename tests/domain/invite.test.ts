@@ -1,5 +1,5 @@
-import { inviteLink, inviteStateOf, maskEmail } from "@/domain/invite";
-import { hasFreeSeat, seatsMissingFor } from "@/domain/subscription";
+import { inviteLink, inviteStateOf, maskEmail } from "@/domain/company/invite";
+import { hasFreeSeat, seatsMissingFor } from "@/domain/plan/subscription";
 import { at } from "@/tests/support/builders";
 
 const anInvite = (fields = {}) => ({

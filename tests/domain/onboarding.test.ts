@@ -1,5 +1,5 @@
-import { byId } from "@/domain/mirror";
-import { checklistOf } from "@/domain/onboarding";
+import { checklistOf } from "@/domain/company/onboarding";
+import { byId } from "@/domain/mirror/mirror";
 import { aMember, aProject, aTool } from "@/tests/support/builders";
 
 const NEW_COMPANY = {

@@ -1,4 +1,4 @@
-import { mayChange, needsApproval } from "@/domain/permissions";
+import { mayChange, needsApproval } from "@/domain/company/permissions";
 import { aCompany, aMember } from "@/tests/support/builders";
 
 const ana = aMember({ id: "ana", role: "field" });

@@ -1,6 +1,6 @@
-import { isUnblocked } from "@/domain/company";
+import { isUnblocked } from "@/domain/company/company";
 import { MAX_SEATS } from "@/domain/limits";
-import { seatsFieldFor, typedSeats } from "@/domain/subscription";
+import { seatsFieldFor, typedSeats } from "@/domain/plan/subscription";
 import { aCompany } from "@/tests/support/builders";
 
 const seatsForSix = typedSeats.pipe(seatsFieldFor(6));

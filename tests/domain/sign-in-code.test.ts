@@ -1,4 +1,4 @@
-import { nextSignInCode } from "@/domain/sign-in-code";
+import { nextSignInCode } from "@/domain/account/sign-in-code";
 
 test.each([
   ["a typed digit is added", "40", "407", "407"],

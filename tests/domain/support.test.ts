@@ -1,4 +1,4 @@
-import { chatLinesOf } from "@/domain/support";
+import { chatLinesOf } from "@/domain/support/support";
 import { at } from "@/tests/support/builders";
 
 const aMessage = (id, time, fields = {}) => ({

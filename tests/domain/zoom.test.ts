@@ -1,4 +1,4 @@
-import { coverageOf, keptInFrame, MAX_SCALE, WHOLE_PHOTO, zoomedBy } from "@/domain/zoom";
+import { coverageOf, keptInFrame, MAX_SCALE, WHOLE_PHOTO, zoomedBy } from "@/domain/photos/zoom";
 
 const CORNER = { x: 0.25, y: -0.25 };
 

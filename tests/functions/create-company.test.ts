@@ -1,4 +1,4 @@
-import { STARTER_CATEGORIES } from "@/domain/category";
+import { STARTER_CATEGORIES } from "@/domain/tools/category";
 import { companyData, usersIn } from "@/functions/collections";
 import { outcomeOf, QUIET_PROJECT, testBackend, times, uniqueId } from "@/tests/support/backend";
 import { makeCompany, makeUser } from "@/tests/support/company";

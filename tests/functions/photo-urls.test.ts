@@ -1,5 +1,5 @@
 import { MAX_PHOTO_BYTES } from "@/domain/limits";
-import { thumbnailKeyOf } from "@/domain/photo-keys";
+import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
 import { outcomeOf, QUIET_PROJECT, testBackend } from "@/tests/support/backend";
 import { makeCompany, photoBy } from "@/tests/support/company";
 

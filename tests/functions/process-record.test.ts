@@ -1,6 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 
-import { arrivedRecordSchema } from "@/domain/records";
+import { arrivedRecordSchema } from "@/domain/records/records";
 import { processRecord } from "@/functions/records/process-record";
 import { QUIET_PROJECT, testBackend, times } from "@/tests/support/backend";
 import { aNote, aRepair, aStock, aStockChange, at, aTransfer } from "@/tests/support/builders";

@@ -1,4 +1,4 @@
-import { unsyncedIdOf } from "@/domain/unsynced";
+import { unsyncedIdOf } from "@/domain/queue/unsynced";
 import {
   countOutcomes,
   outcomeOf,

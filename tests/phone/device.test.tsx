@@ -1,10 +1,12 @@
 import { render } from "@testing-library/react-native";
 
+import { DateField } from "@/components/ui/fields/date-field";
 import { phoneDevice } from "@/device/phone/phone-device";
+import { ServicesContext } from "@/hooks/use-services";
 
 import { contacts, datePicker, disk, permissions, shareSheet, tap } from "./support";
 
-const { files, pickContact, shareCsv, DateField } = phoneDevice;
+const { files, pickContact, shareCsv } = phoneDevice;
 
 describe("files", () => {
   test("a file is still there after the documents folder has moved", async () => {
@@ -66,7 +68,11 @@ test("a shared CSV reaches the share sheet under its name", async () => {
 
 test("a date chosen late in the evening keeps its calendar day", async () => {
   const onChange = jest.fn();
-  render(<DateField label="Date" value="2026-03-10" onChange={onChange} />);
+  render(
+    <ServicesContext value={{ device: phoneDevice }}>
+      <DateField label="Date" value="2026-03-10" onChange={onChange} />
+    </ServicesContext>,
+  );
 
   await tap(/^Date/);
   await datePicker.choose(new Date(2026, 2, 4, 23, 30));

@@ -2,10 +2,10 @@ import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useState, type ReactNode } from "react";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 
-import { ConfirmSheet } from "@/components/ui/confirm-sheet";
-import { MenuSheet } from "@/components/ui/menu-sheet";
-import { PickerSheet } from "@/components/ui/picker-sheet";
-import { Sheet } from "@/components/ui/sheet";
+import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
+import { MenuSheet } from "@/components/ui/sheets/menu-sheet";
+import { PickerSheet } from "@/components/ui/sheets/picker-sheet";
+import { Sheet } from "@/components/ui/sheets/sheet";
 
 const FRAME_MS = 20;
 

@@ -1,4 +1,4 @@
-import { toolRecordSchema } from "@/domain/records";
+import { toolRecordSchema } from "@/domain/records/records";
 import { testBackend } from "@/tests/support/backend";
 import { aNote, aRetiredTool, aServiceEntry, aStock, at } from "@/tests/support/builders";
 import { makeCompany } from "@/tests/support/company";

@@ -8,7 +8,7 @@ import {
   MAX_TEXT_LENGTH,
   MAX_TRANSFER_PHOTOS,
 } from "@/domain/limits";
-import { serviceTypeSchema } from "@/domain/records";
+import { serviceTypeSchema } from "@/domain/records/records";
 import { aNote, aPhotoKey, aServiceEntry, aStockChange, aTransfer } from "@/tests/support/builders";
 
 import { asSent, setUpWorld, without } from "./world";

@@ -4,7 +4,7 @@ import { readFileSync } from "node:fs";
 import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
 import { doc, serverTimestamp, setLogLevel, writeBatch } from "firebase/firestore";
 
-import { capturedRecordSchema, RECORD_COLLECTIONS } from "@/domain/records";
+import { capturedRecordSchema, RECORD_COLLECTIONS } from "@/domain/records/records";
 
 /** User ids by the part they play. Ana owns whatever a test's document belongs to. */
 const PEOPLE = {

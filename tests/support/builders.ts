@@ -1,4 +1,4 @@
-import { withStatus } from "@/domain/tool";
+import { withStatus } from "@/domain/tools/tool";
 
 /** A time of day on one fixed date: at("09:30"). */
 export const at = (time) => Date.parse(`2027-01-04T${time}Z`);

@@ -1,4 +1,4 @@
-import { photoKeyFor } from "@/domain/photo-keys";
+import { photoKeyFor } from "@/domain/photos/photo-keys";
 import { companyData } from "@/functions/collections";
 import { claimCodes } from "@/functions/shared/code-claims";
 import { changeToolCount } from "@/functions/shared/tool-limit";

@@ -1,11 +1,11 @@
-import type { Category } from "@/domain/category";
-import type { Company } from "@/domain/company";
-import { type Directory, type Holder, NOBODY } from "@/domain/holder";
-import type { Member } from "@/domain/member";
-import { buildTool, type ToolFacts } from "@/domain/new-tool";
-import { photoKeyFor } from "@/domain/photo-keys";
-import type { Project } from "@/domain/project";
-import { type Tool, withStatus } from "@/domain/tool";
+import type { Company } from "@/domain/company/company";
+import type { Member } from "@/domain/company/member";
+import { type Directory, type Holder, NOBODY } from "@/domain/holders/holder";
+import type { Project } from "@/domain/holders/project";
+import { photoKeyFor } from "@/domain/photos/photo-keys";
+import type { Category } from "@/domain/tools/category";
+import { buildTool, type ToolFacts } from "@/domain/tools/new-tool";
+import { type Tool, withStatus } from "@/domain/tools/tool";
 
 import { aCategory, aCompany, aMember, aProject, at } from "./builders";
 import { type Random, seededRandom } from "./random";

@@ -1,6 +1,6 @@
 import { guessColumns } from "@/domain/import/headings";
 import { previewImport } from "@/domain/import/preview";
-import { EMPTY_MIRROR } from "@/domain/mirror";
+import { EMPTY_MIRROR } from "@/domain/mirror/mirror";
 import { readSheet } from "@/functions/import/read-sheet";
 
 /** What importing this text or these bytes would do, with the guessed columns. */

@@ -1,5 +1,5 @@
-import { byId, EMPTY_MIRROR, withTools } from "@/domain/mirror";
-import { capturedRecordSchema } from "@/domain/records";
+import { byId, EMPTY_MIRROR, withTools } from "@/domain/mirror/mirror";
+import { capturedRecordSchema } from "@/domain/records/records";
 
 import { aCompany, aMember, aPhotoKey, at, aTool } from "./builders";
 

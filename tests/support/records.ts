@@ -1,4 +1,8 @@
-import { arrivedRecordSchema, RECORD_COLLECTIONS, toolRecordSchema } from "@/domain/records";
+import {
+  arrivedRecordSchema,
+  RECORD_COLLECTIONS,
+  toolRecordSchema,
+} from "@/domain/records/records";
 import { processRecord } from "@/functions/records/process-record";
 
 import { uniqueId } from "./backend";

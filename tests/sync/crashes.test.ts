@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 
-import { thumbnailKeyOf } from "@/domain/photo-keys";
+import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
 import { photoUriOf } from "@/sync/photo-uri";
 
 import { aSite, phoneOf, readFromBucket, times, waitUntil } from "./support";

@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto";
 
-import { thumbnailKeyOf } from "@/domain/photo-keys";
+import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
 import { processRecord } from "@/functions/records/process-record";
 import { aNote } from "@/tests/support/builders";
 import { recordDocument, storeRecord } from "@/tests/support/records";

@@ -1,6 +1,6 @@
 import { Timestamp } from "firebase-admin/firestore";
 
-import { toolSchema } from "@/domain/tool";
+import { toolSchema } from "@/domain/tools/tool";
 import { fetchToolPage } from "@/services/tools.service";
 import { aTool } from "@/tests/support/builders";
 

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from "node:timers/promises";
 
-import { crossedTransferIds } from "@/domain/custody";
-import { historyOf } from "@/domain/history";
+import { crossedTransferIds } from "@/domain/records/custody";
+import { historyOf } from "@/domain/records/history";
 
 import { aSite, backend, phoneOf, track, waitUntil } from "./support";
 

@@ -1,5 +1,5 @@
-import { NOBODY } from "@/domain/holder";
-import { unsyncedIdOf } from "@/domain/unsynced";
+import { NOBODY } from "@/domain/holders/holder";
+import { unsyncedIdOf } from "@/domain/queue/unsynced";
 import {
   correctNewTool,
   correctRecord,

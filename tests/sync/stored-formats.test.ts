@@ -1,7 +1,7 @@
 import { cpSync, readFileSync } from "node:fs";
 import path from "node:path";
 
-import { thumbnailKeyOf } from "@/domain/photo-keys";
+import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
 import { unfinishedDrafts } from "@/sync/form-drafts";
 import { readRecentDestinations } from "@/sync/recent-destinations";
 

@@ -1,6 +1,6 @@
 import { randomBytes } from "node:crypto";
 
-import { thumbnailKeyOf } from "@/domain/photo-keys";
+import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
 import { Thumbnails } from "@/sync/mirror/thumbnails";
 import { aPhotoKey } from "@/tests/support/builders";
 import { photoBy } from "@/tests/support/company";

@@ -1,4 +1,4 @@
-import { byId } from "@/domain/mirror";
+import { byId } from "@/domain/mirror/mirror";
 import { aCategory, aMember, aProject, aTool } from "@/tests/support/builders";
 import { importedValues, previewOf } from "@/tests/support/import";
 

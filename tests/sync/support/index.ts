@@ -1,4 +1,4 @@
-import { RECORD_COLLECTIONS, type RecordKind, toolRecordSchema } from "@/domain/records";
+import { RECORD_COLLECTIONS, type RecordKind, toolRecordSchema } from "@/domain/records/records";
 import { testBackend } from "@/tests/support/backend";
 import { makeCompany } from "@/tests/support/company";
 

@@ -6,7 +6,7 @@ import { inMemoryPersistence } from "firebase/auth";
 import { setLogLevel } from "firebase/firestore";
 
 import { createEmulatorClient } from "@/dev/emulator-client";
-import type { Holder } from "@/domain/holder";
+import type { Holder } from "@/domain/holders/holder";
 import { signInWithToken } from "@/services/auth.service";
 import type { FirebaseClient } from "@/services/firebase";
 import { loaded } from "@/stores/view-store";

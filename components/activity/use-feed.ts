@@ -1,0 +1,80 @@
+import { useEffect, useMemo, useState } from "react";
+
+import type { Activity } from "@/domain/activity/activity";
+import { activityCsv } from "@/domain/activity/activity-csv";
+import { type FeedFilter, feedQueryOf } from "@/domain/activity/filter";
+import { AppError } from "@/domain/app-error";
+import { type Action, useAction } from "@/hooks/use-action";
+import { useWorkspace } from "@/hooks/use-workspace";
+import {
+  FEED_PAGE_SIZE,
+  type Feed,
+  fetchFeedPage,
+  fetchWholeFeed,
+  watchFeed,
+} from "@/services/activity.service";
+import { loaded } from "@/stores/view-store";
+
+export interface FeedRows {
+  feed: Feed;
+  /** Null until the server has answered. */
+  rows: readonly Activity[] | null;
+  hasOlder: boolean;
+  loadOlder: Action<[]>;
+  /** Every row of the feed, not only those that are shown. */
+  toCsv: () => Promise<string>;
+}
+
+interface OlderPages {
+  feed: Feed;
+  /** The last live row when paging began. Live rows reach down to it, so no gap can open. */
+  seam: Activity;
+  rows: Activity[];
+  hasOlder: boolean;
+}
+
+export function useFeed(filter: FeedFilter, now: number): FeedRows {
+  const {
+    services: { firebase },
+    owner: { companyId },
+    view,
+  } = useWorkspace();
+  const { clock, since, before, kind } = feedQueryOf(filter, now);
+  // The listener starts again whenever this changes identity.
+  const feed = useMemo(
+    () => ({ firebase, companyId, clock, since, before, kind }),
+    [firebase, companyId, clock, since, before, kind],
+  );
+
+  // Each of these names its feed, so that nothing of one filter shows under the next.
+  const [heard, setHeard] = useState<{ feed: Feed; rows: Activity[] } | null>(null);
+  const [paged, setPaged] = useState<OlderPages | null>(null);
+  const live = heard?.feed === feed ? heard.rows : null;
+  const older = paged?.feed === feed ? paged : null;
+  const seam = older?.seam ?? null;
+
+  useEffect(() => watchFeed(feed, seam, (rows) => setHeard({ feed, rows })), [feed, seam]);
+
+  const rows = live && [...live, ...(older?.rows ?? [])];
+  const hasOlder = older ? older.hasOlder : live?.length === FEED_PAGE_SIZE;
+  const loadOlder = useAction(async () => {
+    const last = rows?.at(-1);
+    if (!last || !hasOlder) return;
+    const page = await fetchFeedPage(feed, last);
+    setPaged({
+      feed,
+      seam: seam ?? last,
+      rows: [...(older?.rows ?? []), ...page],
+      hasOlder: page.length === FEED_PAGE_SIZE,
+    });
+  });
+
+  async function toCsv(): Promise<string> {
+    if (!view.getState()?.isComplete) {
+      throw new AppError("slow", "Your tools are still loading. Export once they are all here.");
+    }
+    return activityCsv(await fetchWholeFeed(feed), loaded(view.getState()));
+  }
+
+  return { feed, rows, hasOlder, loadOlder, toCsv };
+}

@@ -1,0 +1,98 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useState } from "react";
+import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
+
+import { type FormDraft, useDraft } from "@/components/drafts/use-draft";
+import { AppError } from "@/domain/app-error";
+import { stillOpen } from "@/domain/holders/destinations";
+import type { Holder } from "@/domain/holders/holder";
+import { destinationOf } from "@/domain/records/custody";
+import {
+  type HandOver,
+  handOverSchema,
+  type HandOverValues,
+  type Lineup,
+  lineUp,
+  transferOf,
+  whyLeftOut,
+} from "@/domain/records/hand-over";
+import type { CapturedRecord, OfKind } from "@/domain/records/records";
+import type { Tool } from "@/domain/tools/tool";
+import { type Action, useAction } from "@/hooks/use-action";
+import { useDirectory } from "@/hooks/use-company-view";
+import { useWorkspace } from "@/hooks/use-workspace";
+import { correctRecord } from "@/sync/corrections";
+import { saveRecords } from "@/sync/field-work";
+import { logUnexpected } from "@/sync/log";
+import { rememberDestination } from "@/sync/recent-destinations";
+
+import { type LocationStamp, useLocation } from "./use-location";
+
+export type HandOverForm = UseFormReturn<HandOverValues, unknown, HandOver>;
+
+export interface RefusedTransfer {
+  itemId: string;
+  record: OfKind<CapturedRecord, "transfer">;
+}
+
+interface TransferFormState {
+  form: HandOverForm;
+  draft: FormDraft;
+  place: LocationStamp;
+  tools: readonly Tool[];
+  to: Holder | null;
+  lineup: Lineup;
+  save: Action<[handOver: HandOver, onSaved: (count: number) => void]>;
+  /** Stays true after a save, while the screen slides away. */
+  isSaving: boolean;
+}
+
+export function useTransferForm(
+  liveTools: readonly Tool[],
+  refused: RefusedTransfer | null,
+): TransferFormState {
+  const workspace = useWorkspace();
+  const directory = useDirectory();
+  const place = useLocation();
+  const form: HandOverForm = useForm({
+    resolver: zodResolver(handOverSchema),
+    defaultValues: {
+      to: refused && destinationOf(refused.record),
+      photoKeys: refused?.record.photoKeys ?? [],
+      toolPhotos: {},
+      comment: refused?.record.comment ?? "",
+    },
+  });
+  const draft = useDraft(form);
+  const chosen = useWatch({ control: form.control, name: "to" });
+  const to = chosen && stillOpen(chosen, directory);
+  // A save moves the tools at once, and the closing form must not rearrange itself for that.
+  const [toolsAtSave, setToolsAtSave] = useState<readonly Tool[] | null>(null);
+
+  async function store(handOver: HandOver, going: readonly Tool[]): Promise<void> {
+    if (refused) {
+      const stamp = { formId: draft.id, place: refused.record };
+      const entry = transferOf(refused.record.toolId, handOver, stamp);
+      return correctRecord(workspace, refused.itemId, entry);
+    }
+    const stamp = { formId: draft.id, place: place.read() };
+    const entries = going.map(({ id }) => transferOf(id, handOver, stamp));
+    return saveRecords(workspace, entries);
+  }
+
+  const save = useAction(async (handOver: HandOver, onSaved: (count: number) => void) => {
+    if (!to) throw new AppError("invalid", "That destination is gone. Choose another.");
+    const lineup = lineUp(liveTools, to);
+    if (lineup.going.length === 0) throw new AppError("invalid", whyLeftOut(lineup));
+
+    setToolsAtSave(liveTools);
+    await store({ ...handOver, to }, lineup.going);
+    await draft.drop();
+    await rememberDestination(workspace, to).catch(logUnexpected);
+    onSaved(lineup.going.length);
+  });
+
+  const isSaving = toolsAtSave !== null && save.problem === null;
+  const tools = isSaving ? toolsAtSave : liveTools;
+  return { form, draft, place, tools, to, lineup: lineUp(tools, to), save, isSaving };
+}

@@ -1,0 +1,53 @@
+import { type ReactElement, useState } from "react";
+
+import { Button } from "@/components/ui/button";
+import { Sheet } from "@/components/ui/sheets/sheet";
+import type { DayProps } from "@/device/device";
+import { formatDay, startOf } from "@/domain/dates";
+import { useServices } from "@/hooks/use-services";
+
+import { Field } from "./field";
+import { SelectField } from "./select-field";
+
+interface DateFieldProps extends DayProps {
+  error?: string | null;
+}
+
+/** Picks a calendar day with the device's own picker. */
+export function DateField({ error, ...day }: DateFieldProps): ReactElement {
+  const { datePicker } = useServices().device;
+  const [openedAt] = useState(Date.now);
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  const close = (): void => setSheetOpen(false);
+
+  if (datePicker.type === "input") {
+    return (
+      <Field label={day.label} error={error}>
+        <datePicker.Input {...day} />
+      </Field>
+    );
+  }
+
+  return (
+    <>
+      <SelectField
+        label={day.label}
+        error={error}
+        icon="event"
+        value={formatDay(startOf(day.value), openedAt)}
+        onPress={() => (datePicker.type === "dialog" ? datePicker.open(day) : setSheetOpen(true))}
+      />
+      {/* The sheet stays open after a change, because turning the month wheel is a change too. */}
+      {datePicker.type === "calendar" && (
+        <Sheet
+          visible={isSheetOpen}
+          title={day.label}
+          onClose={close}
+          footer={<Button label="Done" onPress={close} />}
+        >
+          <datePicker.Calendar {...day} />
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { format } from "date-fns/format";
+
+import { type CsvCell, toCsv } from "@/domain/csv";
+import { holderName } from "@/domain/holders/holder";
+import type { CompanyView } from "@/domain/mirror/company-view";
+import { CODE_FIELDS, CODE_LABELS } from "@/domain/tools/codes";
+
+import type { Activity } from "./activity";
+import { detailOf, KIND_LABELS, sentenceOf } from "./sentences";
+
+type Names = Pick<CompanyView, "members" | "projects" | "toolById">;
+type Column = [heading: string, cellOf: (row: Activity, names: Names) => CsvCell | undefined];
+
+/** In the viewer's time zone, written so that a spreadsheet reads it as a time in any country. */
+function formatStamp(time: number): string {
+  return format(time, "yyyy-MM-dd HH:mm:ss");
+}
+
+const COLUMNS: Column[] = [
+  ["Happened", (row) => formatStamp(row.happenedAt)],
+  ["Synced", (row) => formatStamp(row.at)],
+  ["Kind", (row) => KIND_LABELS[row.kind]],
+  ["Tool", (row, { toolById }) => toolById(row.toolId ?? "")?.name],
+  ...CODE_FIELDS.map((field): Column => [
+    CODE_LABELS[field],
+    (row, { toolById }) => toolById(row.toolId ?? "")?.[field],
+  ]),
+  ["By", (row, names) => holderName({ type: "member", id: row.byMemberId }, names)],
+  ["From", (row, names) => ("from" in row ? holderName(row.from, names) : null)],
+  ["To", (row, names) => ("to" in row ? holderName(row.to, names) : null)],
+  ["What happened", sentenceOf],
+  ["Details", detailOf],
+  [
+    "Cost",
+    (row) => (row.kind === "service" && row.costCents !== null ? row.costCents / 100 : null),
+  ],
+  ["Stock change", (row) => (row.kind === "stock" ? row.change : null)],
+];
+
+export function activityCsv(rows: readonly Activity[], names: Names): string {
+  return toCsv([
+    COLUMNS.map(([heading]) => heading),
+    ...rows.map((row) => COLUMNS.map(([, cellOf]) => cellOf(row, names) ?? null)),
+  ]);
+}

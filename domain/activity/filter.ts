@@ -1,0 +1,69 @@
+import { addDays } from "date-fns/addDays";
+import { z } from "zod";
+
+import { dayOf, startOf } from "@/domain/dates";
+
+import type { ActivityKind } from "./activity";
+
+export const kindGroupSchema = z.enum([
+  "transfers",
+  "added",
+  "service",
+  "notes",
+  "stock",
+  "edits",
+  "retired",
+]);
+export type KindGroup = z.infer<typeof kindGroupSchema>;
+
+export const KIND_GROUPS: Record<KindGroup, { label: string; kinds: ActivityKind[] }> = {
+  transfers: { label: "Transfers", kinds: ["transfer", "request", "declined"] },
+  added: { label: "Added tools", kinds: ["tool_added", "import"] },
+  service: { label: "Service", kinds: ["service"] },
+  notes: { label: "Notes", kinds: ["note"] },
+  stock: { label: "Stock", kinds: ["stock"] },
+  edits: { label: "Edits", kinds: ["edited"] },
+  retired: { label: "Retired and restored", kinds: ["retired", "restored"] },
+};
+
+const dayField = z.iso.date("Pick a day.").refine((day) => day >= "2000", "Pick a later day.");
+
+export const dayRangeSchema = z
+  .object({ from: dayField, to: dayField })
+  .refine(({ from, to }) => from <= to, { path: ["to"], error: "This is before the first day." });
+export type DayRange = z.infer<typeof dayRangeSchema>;
+
+/** It lives in the page's address, so a part that makes no sense is dropped. */
+export const feedFilterSchema = z.object({
+  recent: z.enum(["today", "week"]).optional().catch(undefined),
+  from: dayField.optional().catch(undefined),
+  to: dayField.optional().catch(undefined),
+  kind: kindGroupSchema.optional().catch(undefined),
+});
+export type FeedFilter = z.infer<typeof feedFilterSchema>;
+
+export interface FeedQuery {
+  /** The time that rows are picked, ordered and grouped by. */
+  clock: "at" | "happenedAt";
+  since: number | null;
+  before: number | null;
+  kind: KindGroup | null;
+}
+
+function daysAfter(day: string, days: number): number {
+  return addDays(startOf(day), days).getTime();
+}
+
+/**
+ * A range that runs up to now goes by arrival, so work that synced late shows at the top. A range
+ * in the past goes by when things really happened. Days are the viewer's own.
+ */
+export function feedQueryOf({ recent, from, to, kind }: FeedFilter, now: number): FeedQuery {
+  const today = dayOf(now);
+  const upToNow = { clock: "at", before: null, kind: kind ?? null } as const;
+  if (recent) return { ...upToNow, since: daysAfter(today, recent === "today" ? 0 : -6) };
+
+  const since = from ? startOf(from) : null;
+  if (!to || to >= today) return { ...upToNow, since };
+  return { ...upToNow, clock: "happenedAt", since, before: daysAfter(to, 1) };
+}

@@ -1,0 +1,22 @@
+import { type Directory, holderName, isSameHolder } from "@/domain/holders/holder";
+import { holderOf, type Tool } from "@/domain/tools/tool";
+
+import type { Activity } from "./activity";
+
+/** Each tool's topmost transfer, which a reader takes for where the tool is now. */
+export function topTransfersOf(rows: readonly Activity[]): ReadonlySet<Activity> {
+  const topByTool = new Map<string | null, Activity>();
+  for (const row of rows) {
+    if (row.kind === "transfer" && !topByTool.has(row.toolId)) topByTool.set(row.toolId, row);
+  }
+  return new Set(topByTool.values());
+}
+
+/** The feed is in order of arrival, so a transfer made offline can stand above a later one. */
+export function overtakenNoteOf(row: Activity, tool: Tool, directory: Directory): string | null {
+  const holder = holderOf(tool);
+  const hasMovedOn = tool.lastTransfer !== null && tool.lastTransfer.orderedAt > row.happenedAt;
+  if (row.kind !== "transfer" || !hasMovedOn || isSameHolder(row.to, holder)) return null;
+  if (holder.type === "none") return "A later transfer returned it";
+  return `A later transfer moved it to ${holderName(holder, directory)}`;
+}

@@ -1,0 +1,96 @@
+import { type Directory, type Holder, holderName } from "@/domain/holders/holder";
+import { formatCents } from "@/domain/money";
+import type { ServiceType } from "@/domain/records/records";
+import { describeStock } from "@/domain/stock/stock";
+import { RETIRE_REASON_LABELS } from "@/domain/tools/tool";
+import { formatCount } from "@/domain/wording";
+
+import type { Activity, ActivityKind, FieldChange } from "./activity";
+
+export const KIND_LABELS: Record<ActivityKind, string> = {
+  tool_added: "Added",
+  transfer: "Transfer",
+  request: "Request",
+  declined: "Declined",
+  service: "Service",
+  stock: "Stock",
+  note: "Note",
+  edited: "Edit",
+  retired: "Retired",
+  restored: "Restored",
+  import: "Import",
+};
+
+const SERVICES: Record<ServiceType, string> = {
+  repair: "a repair",
+  calibration: "a calibration",
+  inspection: "an inspection",
+  other: "service",
+};
+
+type NameOf = (holder: Holder) => string;
+type Movement = Extract<Activity, { from: Holder }>;
+
+function verbFor(to: Holder, authorId: string): { does: string; did: string } {
+  if (to.type === "none") return { does: "return", did: "returned" };
+  return to.id === authorId ? { does: "take", did: "took" } : { does: "move", did: "moved" };
+}
+
+function movementSentence(
+  { kind, from, to, byMemberId, decidedBy }: Movement,
+  nameOf: NameOf,
+): string {
+  const author = nameOf({ type: "member", id: byMemberId });
+  const admin = decidedBy && nameOf({ type: "member", id: decidedBy });
+  const origin = from.type === "none" || from.id === byMemberId ? "" : ` from ${nameOf(from)}`;
+  const { does, did } = verbFor(to, byMemberId);
+  const route = does === "move" ? `${origin} to ${nameOf(to)}` : origin;
+
+  if (kind === "request") return `${author} asked to ${does} it${route}`;
+  if (kind === "declined") return `${admin} declined ${author}’s request to ${does} it${route}`;
+  return `${author} ${did} it${route}${admin ? `, confirmed by ${admin}` : ""}`;
+}
+
+function stockDeed({ type, change, unit }: Extract<Activity, { kind: "stock" }>): string {
+  const amount = describeStock({ amount: Math.abs(change), unit });
+  if (type !== "recounted") return `${type} ${amount}`;
+  if (change === 0) return "recounted it and found it right";
+  return `recounted it and found it ${amount} ${change < 0 ? "short" : "over"}`;
+}
+
+function deedOf(row: Exclude<Activity, Movement>, nameOf: NameOf): string {
+  switch (row.kind) {
+    case "tool_added":
+      return row.to.type === "none" ? "added it" : `added it, assigned to ${nameOf(row.to)}`;
+    case "service":
+      return `logged ${SERVICES[row.type]}${row.costCents ? ` for ${formatCents(row.costCents)}` : ""}`;
+    case "stock":
+      return stockDeed(row);
+    case "note":
+      return "added a note";
+    case "edited":
+      return "edited it";
+    case "retired":
+      return `retired it as ${RETIRE_REASON_LABELS[row.reason].toLowerCase()}`;
+    case "restored":
+      return "restored it";
+    case "import":
+      return `imported ${formatCount(row.toolCount, "tool")}`;
+  }
+}
+
+/** Who did what, to stand under the tool's name. */
+export function sentenceOf(row: Activity, directory: Directory): string {
+  const nameOf: NameOf = (holder) => holderName(holder, directory);
+  if ("from" in row) return movementSentence(row, nameOf);
+  return `${nameOf({ type: "member", id: row.byMemberId })} ${deedOf(row, nameOf)}`;
+}
+
+function describeChange({ label, before, after }: FieldChange): string {
+  return `${label}: ${before || "none"} → ${after || "none"}`;
+}
+
+/** The user's own words, or what an edit changed. */
+export function detailOf(row: Activity): string | null {
+  return row.kind === "edited" ? row.changes.map(describeChange).join("; ") : row.text;
+}

@@ -1,0 +1,22 @@
+import { z } from "zod";
+
+import { instant } from "@/domain/instant";
+
+export const roleSchema = z.enum(["admin", "field"]);
+export type Role = z.infer<typeof roleSchema>;
+
+export const ROLE_LABELS: Record<Role, string> = { admin: "Admin", field: "Field crew" };
+
+export const memberSchema = z.object({
+  /** Always the same as `authUserId`. */
+  id: z.string(),
+  companyId: z.string(),
+  authUserId: z.string(),
+  name: z.string(),
+  email: z.string(),
+  role: roleSchema,
+  /** False once removed. The document stays, so that history keeps the name. */
+  active: z.boolean(),
+  createdAt: instant,
+});
+export type Member = z.infer<typeof memberSchema>;

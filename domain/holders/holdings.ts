@@ -1,0 +1,28 @@
+import type { Tool } from "@/domain/tools/tool";
+import { formatCount } from "@/domain/wording";
+
+/** The tools of each member, or of each project, by its id. Retired tools count for nobody. */
+export function holdingsOf(
+  tools: readonly Tool[],
+  holderType: "member" | "project",
+): ReadonlyMap<string, readonly Tool[]> {
+  const holdings = new Map<string, Tool[]>();
+  for (const tool of tools) {
+    if (tool.holderType !== holderType || !tool.holderId || tool.status === "retired") continue;
+    const held = holdings.get(tool.holderId) ?? [];
+    held.push(tool);
+    holdings.set(tool.holderId, held);
+  }
+  return holdings;
+}
+
+export function countHeldBy(
+  holders: readonly { id: string }[],
+  holdings: ReadonlyMap<string, readonly Tool[]>,
+): number {
+  return holders.reduce((sum, { id }) => sum + (holdings.get(id)?.length ?? 0), 0);
+}
+
+export function describeHolding(tools: readonly Tool[]): string {
+  return tools.length === 0 ? "No tools" : formatCount(tools.length, "tool");
+}

@@ -1,0 +1,52 @@
+import { z } from "zod";
+
+import { instant } from "@/domain/instant";
+import { MAX_SEATS } from "@/domain/limits";
+import { formatCount } from "@/domain/wording";
+
+/** A company has one subscription at most, under this id. */
+export const SUBSCRIPTION_ID = "current";
+
+export const subscriptionSchema = z.object({
+  companyId: z.string(),
+  seats: z.number(),
+  status: z.enum(["active", "lapsed"]),
+  renewsAt: instant,
+  /** The member whose store account is charged. Null when the operator granted Pro. */
+  paidBy: z.string().nullable(),
+});
+export type Subscription = z.infer<typeof subscriptionSchema>;
+
+/** On Pro, seats are never fewer than active members. */
+export function seatsCover(seats: number, activeMembers: number): boolean {
+  return seats >= activeMembers;
+}
+
+/** The free plan, which a lapse returns to, has room for any number of crew. */
+export function hasFreeSeat(subscription: Subscription | null, activeMembers: number): boolean {
+  return subscription?.status !== "active" || seatsCover(subscription.seats, activeMembers + 1);
+}
+
+/** How many seats must be added before all of these people fit. */
+export function seatsMissingFor(people: number, subscription: Subscription | null): number {
+  return subscription?.status === "active" ? Math.max(0, people - subscription.seats) : 0;
+}
+
+export const seatsField = z
+  .int("Enter the seats as a whole number.")
+  .min(1, "Pro needs at least 1 seat.")
+  .max(MAX_SEATS, `Pro goes up to ${formatCount(MAX_SEATS, "seat")}.`);
+
+/** The seats that a company with this many active members may have. */
+export function seatsFieldFor(activeMembers: number): z.ZodType<number, number> {
+  return seatsField.refine(
+    (seats) => seatsCover(seats, activeMembers),
+    `Everyone on the crew needs a seat, so Pro needs at least ${formatCount(activeMembers, "seat")}.`,
+  );
+}
+
+export const typedSeats = z
+  .string()
+  .trim()
+  .regex(/^\d+$/, "Enter the seats as a whole number.")
+  .transform(Number);

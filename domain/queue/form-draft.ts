@@ -1,0 +1,100 @@
+import { z } from "zod";
+
+import { mayChange } from "@/domain/company/permissions";
+import type { CompanyView } from "@/domain/mirror/company-view";
+import { CODE_FIELDS } from "@/domain/tools/codes";
+
+import type { QueueItem } from "./queue-item";
+
+const correction = z.object({ correctItemId: z.string().optional() });
+
+/** The forms that take photos, each with the parameters that say which one it is. */
+export const formRouteSchema = z.discriminatedUnion("name", [
+  z.object({
+    name: z.literal("Transfer"),
+    params: correction.extend({ toolIds: z.array(z.string()) }),
+  }),
+  z.object({
+    name: z.literal("AddTool"),
+    params: correction
+      .extend({
+        code: z.string().optional(),
+        codeField: z.enum(CODE_FIELDS).optional().catch(undefined),
+      })
+      .default({}),
+  }),
+  z.object({ name: z.literal("EditTool"), params: z.object({ toolId: z.string() }) }),
+  z.object({ name: z.literal("ServiceEntry"), params: correction.extend({ toolId: z.string() }) }),
+]);
+export type FormRoute = z.infer<typeof formRouteSchema>;
+
+const photoSlotSchema = z.object({
+  /** The form field that holds the list of photo keys. */
+  field: z.string(),
+  /** The photo being retaken. */
+  replaces: z.string().nullable(),
+});
+export type PhotoSlot = z.infer<typeof photoSlotSchema>;
+
+export const formDraftSchema = z.object({
+  name: z.string(),
+  /** Every photo taken in the form. */
+  photoKeys: z.array(z.string()),
+  form: z.object({
+    route: formRouteSchema,
+    values: z.record(z.string(), z.unknown()),
+    /** Set while the camera is open: where its photo belongs. */
+    awaiting: photoSlotSchema.nullable(),
+  }),
+});
+export type StoredDraft = z.infer<typeof formDraftSchema>;
+export type FormValues = StoredDraft["form"]["values"];
+
+export function isSameForm(a: FormRoute, b: FormRoute): boolean {
+  return JSON.stringify(a) === JSON.stringify(b);
+}
+
+/**
+ * What a draft holds: the fields that were changed, and the one that awaits a photo. The rest are
+ * read afresh, so that a reopened edit does not undo what someone else has changed meanwhile.
+ */
+export function fieldsToKeep(
+  values: FormValues,
+  untouched: FormValues,
+  awaiting: PhotoSlot | null,
+): FormValues {
+  const kept = Object.entries(values).filter(
+    ([field, value]) =>
+      field === awaiting?.field || JSON.stringify(value) !== JSON.stringify(untouched[field]),
+  );
+  return Object.fromEntries(kept);
+}
+
+/** A retaken photo keeps its place in the list, and stays if the camera was cancelled. */
+export function withNewPhotos(
+  keys: readonly string[],
+  added: readonly string[],
+  replaces: string | null,
+): string[] {
+  if (replaces === null || added.length === 0) return [...keys, ...added];
+  return keys.flatMap((key) => (key === replaces ? added : key));
+}
+
+/** True when the form's work is done, or the form could no longer be opened. */
+export function isSpent(
+  { photoKeys, form: { route } }: StoredDraft,
+  items: readonly QueueItem[],
+  { toolById, me }: Pick<CompanyView, "toolById" | "me">,
+): boolean {
+  if (route.name === "EditTool") {
+    const tool = toolById(route.params.toolId);
+    if (!tool) return false;
+    return !mayChange(me, tool) || photoKeys.some((key) => tool.photoKeys.includes(key));
+  }
+  const isRetired = (toolId: string): boolean => toolById(toolId)?.status === "retired";
+  if (route.name === "Transfer" && route.params.toolIds.every(isRetired)) return true;
+
+  const { correctItemId } = route.params;
+  if (correctItemId === undefined) return false;
+  return !items.some(({ id, progress }) => id === correctItemId && progress.stage === "refused");
+}

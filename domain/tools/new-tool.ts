@@ -1,0 +1,96 @@
+import { z } from "zod";
+
+import {
+  idField,
+  nameField,
+  optionalCodeField,
+  optionalNameField,
+  textField,
+} from "@/domain/fields";
+import { type Holder, holderSchema } from "@/domain/holders/holder";
+import { MAX_TOOL_PHOTOS } from "@/domain/limits";
+import { type Owner, photoKeyField } from "@/domain/photos/photo-keys";
+import { stockDetailsSchema } from "@/domain/stock/stock";
+
+import { type Tool, withStatus } from "./tool";
+
+export const categoryChoiceSchema = z.discriminatedUnion("type", [
+  z.object({ type: z.literal("none") }),
+  z.object({ type: z.literal("existing"), id: idField }),
+  z.object({ type: z.literal("new"), name: nameField }),
+]);
+export type CategoryChoice = z.infer<typeof categoryChoiceSchema>;
+
+export const startingHolderSchema = z.union([
+  holderSchema,
+  z.object({ type: z.literal("newProject"), name: nameField }),
+]);
+export type StartingHolder = z.infer<typeof startingHolderSchema>;
+
+/** What is typed about a tool, whether in its form or in a spreadsheet's row. */
+export const toolFactsSchema = z.object({
+  name: nameField,
+  description: textField,
+  brand: optionalNameField,
+  model: optionalNameField,
+  serialNumber: optionalCodeField,
+  internalNumber: optionalCodeField,
+  tagCode: optionalCodeField,
+  stock: stockDetailsSchema.nullable(),
+});
+export type ToolFacts = z.infer<typeof toolFactsSchema>;
+
+const toolPhotosField = z
+  .array(photoKeyField)
+  .max(MAX_TOOL_PHOTOS, `A tool takes at most ${MAX_TOOL_PHOTOS} photos.`);
+
+/** What an edit may change. It allows no photos, because an imported tool starts with none. */
+export const toolDetailsSchema = toolFactsSchema.extend({
+  category: categoryChoiceSchema,
+  photoKeys: toolPhotosField,
+});
+export type ToolDetails = z.infer<typeof toolDetailsSchema>;
+
+export const newToolSchema = toolDetailsSchema.extend({
+  id: idField,
+  photoKeys: toolPhotosField.min(1, "Add at least one photo of the tool."),
+  holder: startingHolderSchema,
+});
+export type NewTool = z.infer<typeof newToolSchema>;
+
+/** Where a new tool goes, once any new category or project has an id. */
+export interface Placement {
+  id: string;
+  owner: Owner;
+  photoKeys: string[];
+  categoryId: string | null;
+  holder: Holder;
+  at: number;
+}
+
+export function buildTool(facts: ToolFacts, placement: Placement): Tool {
+  return withStatus({
+    id: placement.id,
+    companyId: placement.owner.companyId,
+    name: facts.name,
+    nameLower: facts.name.toLowerCase(),
+    categoryId: placement.categoryId,
+    description: facts.description,
+    brand: facts.brand,
+    model: facts.model,
+    serialNumber: facts.serialNumber,
+    internalNumber: facts.internalNumber,
+    tagCode: facts.tagCode,
+    photoKeys: placement.photoKeys,
+    holderType: placement.holder.type,
+    holderId: placement.holder.id,
+    lastTransfer: null,
+    inServiceSince: null,
+    retirement: null,
+    stock: facts.stock && { ...facts.stock, recentChangeIds: [] },
+    createdBy: placement.owner.userId,
+    createdAt: placement.at,
+    updatedAt: placement.at,
+    revision: 0,
+  });
+}

@@ -1,0 +1,124 @@
+import { z } from "zod";
+
+import { NOBODY } from "@/domain/holders/holder";
+import { stockAmountField, stockDetailsSchema } from "@/domain/stock/stock";
+import { typedAmountField } from "@/domain/typed-amount";
+
+import { CODE_FIELDS, type ToolCode } from "./codes";
+import { type NewTool, newToolSchema, type ToolDetails, toolDetailsSchema } from "./new-tool";
+import type { Tool } from "./tool";
+
+/** Typed amounts stay in the form while the switch is off, and are then ignored. */
+const stockFieldsSchema = z
+  .discriminatedUnion("isCounted", [
+    z.object({
+      isCounted: z.literal(false),
+      amount: z.string(),
+      unit: z.string(),
+      reorderLevel: z.string(),
+    }),
+    z.object({
+      isCounted: z.literal(true),
+      amount: typedAmountField.pipe(stockAmountField),
+      unit: z.string().trim().min(1, "Enter a unit.").pipe(stockDetailsSchema.shape.unit),
+      reorderLevel: typedAmountField.transform((level) => level ?? 0).pipe(stockAmountField),
+    }),
+  ])
+  .transform((fields) =>
+    fields.isCounted
+      ? { amount: fields.amount, unit: fields.unit, reorderLevel: fields.reorderLevel }
+      : null,
+  );
+
+export const toolFormSchema = newToolSchema.omit({ id: true }).extend({
+  stock: stockFieldsSchema,
+  /** Where the code is that the form was opened with. */
+  scannedField: z.enum(CODE_FIELDS).nullable(),
+  /** The tool as it was when an edit began. */
+  original: z.custom<ToolDetails | null>(),
+});
+export type ToolFormValues = z.input<typeof toolFormSchema>;
+export type ParsedToolForm = z.output<typeof toolFormSchema>;
+
+/** An imported tool has no photo, and its name can be put right without one. */
+export const photolessToolFormSchema = toolFormSchema.extend({
+  photoKeys: toolDetailsSchema.shape.photoKeys,
+});
+
+export const BLANK_TOOL_FORM: ToolFormValues = {
+  photoKeys: [],
+  name: "",
+  category: { type: "none" },
+  holder: NOBODY,
+  serialNumber: "",
+  internalNumber: "",
+  tagCode: "",
+  brand: "",
+  model: "",
+  description: "",
+  stock: { isCounted: false, amount: "", unit: "", reorderLevel: "" },
+  scannedField: null,
+  original: null,
+};
+
+function formOf({ stock, ...details }: ToolDetails): ToolFormValues {
+  return {
+    ...BLANK_TOOL_FORM,
+    ...details,
+    serialNumber: details.serialNumber ?? "",
+    internalNumber: details.internalNumber ?? "",
+    tagCode: details.tagCode ?? "",
+    brand: details.brand ?? "",
+    model: details.model ?? "",
+    stock: stock
+      ? {
+          isCounted: true,
+          amount: String(stock.amount),
+          unit: stock.unit,
+          reorderLevel: String(stock.reorderLevel),
+        }
+      : BLANK_TOOL_FORM.stock,
+  };
+}
+
+export function formForScan({ field, code }: ToolCode): ToolFormValues {
+  return { ...BLANK_TOOL_FORM, [field]: code, scannedField: field };
+}
+
+/** For the next of a row of like tools. Photos and codes belong to one tool alone. */
+export function formForAnother({ name, category, holder }: NewTool): ToolFormValues {
+  return { ...BLANK_TOOL_FORM, name, category, holder };
+}
+
+export function formForCorrection({ id, holder, ...details }: NewTool): ToolFormValues {
+  return { ...formOf(details), holder };
+}
+
+export function formForEdit(tool: Tool): ToolFormValues {
+  const original: ToolDetails = {
+    photoKeys: tool.photoKeys,
+    name: tool.name,
+    category: tool.categoryId ? { type: "existing", id: tool.categoryId } : { type: "none" },
+    serialNumber: tool.serialNumber,
+    internalNumber: tool.internalNumber,
+    tagCode: tool.tagCode,
+    brand: tool.brand,
+    model: tool.model,
+    description: tool.description,
+    // An edit leaves a counted amount alone, so the form neither shows nor checks it.
+    stock: tool.stock && {
+      amount: 0,
+      unit: tool.stock.unit,
+      reorderLevel: tool.stock.reorderLevel,
+    },
+  };
+  return { ...formOf(original), original };
+}
+
+/** Only what this user changed, so that what someone else changed meanwhile stays. */
+export function changedDetails(before: ToolDetails, after: ToolDetails): Partial<ToolDetails> {
+  const changed = toolDetailsSchema
+    .keyof()
+    .options.filter((field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]));
+  return Object.fromEntries(changed.map((field) => [field, after[field]]));
+}

@@ -1,0 +1,91 @@
+import { z } from "zod";
+
+import {
+  type Directory,
+  type Holder,
+  holderTypeSchema,
+  isGone,
+  toHolder,
+} from "@/domain/holders/holder";
+import { instant } from "@/domain/instant";
+import { stockSchema } from "@/domain/stock/stock";
+
+export const toolStatusSchema = z.enum(["available", "assigned", "in_service", "retired"]);
+export type ToolStatus = z.infer<typeof toolStatusSchema>;
+
+export const STATUS_LABELS: Record<ToolStatus, string> = {
+  available: "Available",
+  assigned: "Assigned",
+  in_service: "In service",
+  retired: "Retired",
+};
+
+export const retireReasonSchema = z.enum(["worn_out", "sold", "lost", "stolen"]);
+export type RetireReason = z.infer<typeof retireReasonSchema>;
+
+export const RETIRE_REASON_LABELS: Record<RetireReason, string> = {
+  worn_out: "Worn out",
+  sold: "Sold",
+  lost: "Lost",
+  stolen: "Stolen",
+};
+
+export const toolSchema = z.object({
+  id: z.string(),
+  companyId: z.string(),
+  name: z.string(),
+  nameLower: z.string(),
+  categoryId: z.string().nullable(),
+  description: z.string(),
+  brand: z.string().nullable(),
+  model: z.string().nullable(),
+  serialNumber: z.string().nullable(),
+  internalNumber: z.string().nullable(),
+  tagCode: z.string().nullable(),
+  photoKeys: z.array(z.string()),
+  holderType: holderTypeSchema,
+  holderId: z.string().nullable(),
+  status: toolStatusSchema,
+  lastTransfer: z
+    .object({
+      id: z.string(),
+      orderedAt: instant,
+      capturedAt: instant,
+      photoKey: z.string().nullable(),
+    })
+    .nullable(),
+  inServiceSince: instant.nullable(),
+  retirement: z.object({ reason: retireReasonSchema, at: instant }).nullable(),
+  /** Set for a consumable. */
+  stock: stockSchema.nullable(),
+  createdBy: z.string(),
+  createdAt: instant,
+  updatedAt: instant,
+  /** Goes up by one with each write, so of two copies of a tool the newer is plain to see. */
+  revision: z.number(),
+});
+export type Tool = z.infer<typeof toolSchema>;
+
+function statusOf(tool: Omit<Tool, "status">): ToolStatus {
+  if (tool.retirement) return "retired";
+  if (tool.inServiceSince !== null) return "in_service";
+  return tool.holderType === "none" ? "available" : "assigned";
+}
+
+/** Status always follows from the other fields. Every change to a tool ends here. */
+export function withStatus(tool: Omit<Tool, "status">): Tool {
+  return { ...tool, status: statusOf(tool) };
+}
+
+export function holderOf(tool: Tool): Holder {
+  return toHolder(tool.holderType, tool.holderId);
+}
+
+/** A tool's own first photo, or else its last condition photo. */
+export function coverKeyOf(tool: Tool): string | null {
+  return tool.photoKeys[0] ?? tool.lastTransfer?.photoKey ?? null;
+}
+
+export function needsHolder(tool: Tool, directory: Directory): boolean {
+  return tool.status !== "retired" && isGone(holderOf(tool), directory);
+}

@@ -1,9 +1,0 @@
-import { needsApproval } from "@/domain/permissions";
-
-import { useCompanyView } from "./use-company-view";
-
-/** The words before a count of tools, on a button that starts a transfer. */
-export function useTransferVerb(): string {
-  const isRequest = useCompanyView((view) => needsApproval(view.me, view.company));
-  return isRequest ? "Request transfer of" : "Transfer";
-}

@@ -1,0 +1,68 @@
+import {
+  allDestinations,
+  quickDestinations,
+  stillOpen,
+  withLatest,
+} from "@/domain/holders/destinations";
+import { NOBODY } from "@/domain/holders/holder";
+import { byId } from "@/domain/mirror/mirror";
+import { unsyncedIdOf } from "@/domain/queue/unsynced";
+import { aMember, aProject, aTool } from "@/tests/support/builders";
+
+const directory = {
+  members: byId([
+    aMember({ id: "ana", name: "Ana" }),
+    aMember({ id: "ben", name: "Ben" }),
+    aMember({ id: "ray", name: "Ray", active: false }),
+  ]),
+  projects: byId([
+    aProject({ id: "yard", name: "Yard" }),
+    aProject({ id: "clinic", name: "Clinic" }),
+    aProject({ id: "school", name: "School", status: "archived" }),
+  ]),
+};
+
+const project = (id) => ({ type: "project", id });
+const member = (id) => ({ type: "member", id });
+const heldBy = (id) => aTool({ holderType: "member", holderId: id });
+const forAna = (...tools) => ({ tools, directory, myId: "ana" });
+const idsOf = (holders) => holders.map(({ id }) => id);
+
+test("the present holder, removed members and archived projects are not offered", () => {
+  expect(idsOf(allDestinations(forAna(heldBy("ben"))))).toEqual(["clinic", "yard", "ana"]);
+});
+
+test("someone who holds only some of the tools is still offered", () => {
+  expect(idsOf(allDestinations(forAna(heldBy("ben"), aTool())))).toContain("ben");
+});
+
+test("the one-tap choices are me, then the latest used", () => {
+  const recent = [member("ben"), project("yard"), project("clinic")];
+
+  expect(idsOf(quickDestinations(forAna(aTool()), recent))).toEqual(["ana", "ben", "yard"]);
+});
+
+test("a phone with no recent destinations still has one-tap choices", () => {
+  expect(idsOf(quickDestinations(forAna(heldBy("ana")), []))).toEqual(["clinic", "yard", "ben"]);
+});
+
+test("a recent destination that has since closed is skipped", () => {
+  const recent = [project("school"), member("ray"), project("yard")];
+
+  expect(idsOf(quickDestinations(forAna(aTool()), recent))).toEqual(["ana", "yard", "clinic"]);
+});
+
+test("a project remembered before it synced is found under its real id", () => {
+  expect(stillOpen(project(unsyncedIdOf("Yard")), directory)).toEqual(project("yard"));
+});
+
+test("a destination used again moves to the front", () => {
+  expect(idsOf(withLatest([project("yard"), member("ben")], member("ben")))).toEqual([
+    "ben",
+    "yard",
+  ]);
+});
+
+test("a return is not remembered", () => {
+  expect(withLatest([], NOBODY)).toEqual([]);
+});

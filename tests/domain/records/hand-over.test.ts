@@ -1,0 +1,100 @@
+import {
+  handOverSchema,
+  lineUp,
+  MAX_GROUP_PHOTOS,
+  repairWarningOf,
+  transferOf,
+  whyLeftOut,
+} from "@/domain/records/hand-over";
+import { NO_COORDINATES, coordinatesOf } from "@/domain/records/location";
+import { recordEntrySchema } from "@/domain/records/record-entry";
+import { aPhotoKey, aRetiredTool, at, aTool } from "@/tests/support/builders";
+
+const CLINIC = { type: "project", id: "clinic" };
+const stamp = { formId: "form", place: NO_COORDINATES };
+const atClinic = (name) => aTool({ name, holderType: "project", holderId: "clinic" });
+const aHandOver = (fields = {}) => ({
+  to: CLINIC,
+  photoKeys: [aPhotoKey("group")],
+  toolPhotos: {},
+  comment: null,
+  ...fields,
+});
+
+test("a hand-over needs a destination", () => {
+  const { error } = handOverSchema.safeParse(aHandOver({ to: null }));
+
+  expect(error.issues.map(({ message }) => message)).toEqual(["Choose who or where it goes to."]);
+});
+
+test("tools that are retired or already at the destination do not go", () => {
+  const saw = aTool({ name: "Saw" });
+
+  expect(lineUp([atClinic("Ladder"), saw, aRetiredTool()], CLINIC).going).toEqual([saw]);
+});
+
+test("a tool back from repair can be returned though nobody held it", () => {
+  const repaired = aTool({ inServiceSince: at("07:00") });
+
+  expect(lineUp([repaired], { type: "none", id: null }).going).toEqual([repaired]);
+});
+
+test("one tool that is left out is named, and several are counted", () => {
+  const tools = [atClinic("Ladder"), atClinic("Level"), aRetiredTool({ name: "Grinder" })];
+
+  expect(whyLeftOut(lineUp(tools, CLINIC))).toBe("2 tools are already there. Grinder is retired.");
+});
+
+test("a close-up goes only with its own tool", () => {
+  const handOver = aHandOver({ toolPhotos: { saw: [aPhotoKey("close-up")] } });
+
+  expect(transferOf("drill", handOver, stamp).photoKeys).toEqual([aPhotoKey("group")]);
+});
+
+test("a close-up still fits beside the most group photos allowed", () => {
+  const photoKeys = Array.from({ length: MAX_GROUP_PHOTOS }, (_, n) => aPhotoKey(`group-${n}`));
+  const handOver = aHandOver({ photoKeys, toolPhotos: { saw: [aPhotoKey("close-up")] } });
+
+  const transfer = recordEntrySchema.parse(transferOf("saw", handOver, stamp));
+
+  expect(transfer.photoKeys).toEqual([aPhotoKey("close-up"), ...photoKeys]);
+});
+
+describe("the place", () => {
+  const aFix = ({ timestamp = at("09:00"), accuracy = 20 } = {}) => ({
+    timestamp,
+    coords: { latitude: 47.6, longitude: -122.3, accuracy },
+  });
+
+  test("comes from a fix a minute old", () => {
+    expect(coordinatesOf(aFix(), at("09:01"))).toEqual({ lat: 47.6, lng: -122.3 });
+  });
+
+  test("never comes from a fix old enough to be from another site", () => {
+    expect(coordinatesOf(aFix(), at("09:03"))).toEqual(NO_COORDINATES);
+  });
+
+  test("never comes from a fix that may be a kilometre off", () => {
+    expect(coordinatesOf(aFix({ accuracy: 1000 }), at("09:00"))).toEqual(NO_COORDINATES);
+  });
+});
+
+describe("the warning that a transfer ends a repair", () => {
+  const inRepair = (name) => aTool({ name, status: "in_service", inServiceSince: 1 });
+
+  test("names the one tool of a load that is out for repair", () => {
+    expect(repairWarningOf(lineUp([aTool(), inRepair("Grinder")], CLINIC))).toBe(
+      "Grinder is out for repair. A transfer puts it back to work.",
+    );
+  });
+
+  test("counts several", () => {
+    expect(repairWarningOf(lineUp([inRepair("Saw"), inRepair("Grinder")], CLINIC))).toBe(
+      "2 tools are out for repair. A transfer puts them back to work.",
+    );
+  });
+
+  test("is not given for tools that work", () => {
+    expect(repairWarningOf(lineUp([aTool()], CLINIC))).toBeNull();
+  });
+});

@@ -1,0 +1,68 @@
+import fc from "fast-check";
+
+import { lastEventAt } from "@/domain/records/record-entry";
+import { addToStock } from "@/domain/stock/stock";
+import { stockChangeFor, stockFormSchema } from "@/domain/stock/stock-form";
+import { aStock, aStockChange, at, aTool } from "@/tests/support/builders";
+
+const TEN = aStock({ amount: 10 });
+
+/** Each is made on a phone that still thinks there are ten. */
+const made = (type) => (amount, capturedAt) =>
+  aStockChange({ capturedAt, ...stockChangeFor(type, amount, TEN) });
+const used = made("used");
+const restocked = made("restocked");
+const counted = made("recounted");
+
+const amountAfter = (...arrivals) => arrivals.reduce(addToStock, TEN).amount;
+
+test("two people who each count 7 leave 7", () => {
+  expect(amountAfter(counted(7, at("09:00")), counted(7, at("09:05")))).toBe(7);
+});
+
+test("a use made before a recount is not taken off again when it syncs late", () => {
+  expect(amountAfter(counted(7, at("10:00")), used(3, at("09:00")))).toBe(7);
+});
+
+test("a recount that syncs late keeps what changed after it", () => {
+  expect(amountAfter(restocked(20, at("11:00")), counted(7, at("10:00")))).toBe(27);
+});
+
+test("a recount from before the last thirty changes leaves the amount alone", () => {
+  const deliveries = Array.from({ length: 40 }, (_, index) => restocked(1, at("11:00") + index));
+
+  expect(amountAfter(...deliveries, counted(7, at("10:00")))).toBe(50);
+});
+
+test("changes and recounts give the same amount in any order", () => {
+  const deed = fc.tuple(fc.constantFrom(used, restocked, counted), fc.integer({ min: 1, max: 20 }));
+  const orders = fc.array(deed, { maxLength: 12 }).chain((deeds) => {
+    const inTime = deeds.map(([make, amount], index) => make(amount, at("09:00") + index));
+    return fc.tuple(fc.constant(inTime), fc.shuffledSubarray(inTime, { minLength: inTime.length }));
+  });
+
+  fc.assert(
+    fc.property(orders, ([inTime, shuffled]) => {
+      expect(amountAfter(...shuffled)).toBe(amountAfter(...inTime));
+    }),
+    { seed: 1 },
+  );
+});
+
+test("work done after seeing a recount follows it, whatever the phone's clock says", () => {
+  const stock = addToStock(TEN, counted(7, at("10:00")));
+
+  expect(lastEventAt(aTool({ stock }))).toBe(at("10:00"));
+});
+
+test.each([
+  ["used", "0", "Enter more than 0."],
+  ["restocked", "", "Enter a number."],
+  ["recounted", "-1", "An amount can't be negative."],
+])("%s %j is refused", (type, amount, message) => {
+  expect(stockFormSchema(type).safeParse({ amount }).error.issues[0].message).toBe(message);
+});
+
+test("a recount may find none", () => {
+  expect(stockFormSchema("recounted").parse({ amount: "0" })).toEqual({ amount: 0 });
+});

@@ -1,0 +1,76 @@
+import { applyRecord, judgeRecord, RETIRED_REASON } from "@/domain/records/verdict";
+import {
+  aCompany,
+  aMember,
+  aNote,
+  aRetiredTool,
+  aServiceEntry,
+  aStock,
+  aStockChange,
+  aTool,
+  aTransfer,
+} from "@/tests/support/builders";
+
+const judge = (record, given = {}) =>
+  judgeRecord(record, { tool: aTool(), author: aMember(), company: aCompany(), ...given });
+
+test("a field employee's transfer is applied when field transfers are on", () => {
+  expect(judge(aTransfer({ toId: "yard" }))).toMatchObject({
+    state: "applied",
+    tool: { holderId: "yard" },
+  });
+});
+
+describe("with field transfers off", () => {
+  const company = aCompany({ fieldTransfersEnabled: false });
+
+  test("a field employee's transfer waits for approval", () => {
+    expect(judge(aTransfer(), { company })).toEqual({ state: "pending" });
+  });
+
+  test("an admin's transfer is applied", () => {
+    expect(judge(aTransfer(), { company, author: aMember({ role: "admin" }) }).state).toBe(
+      "applied",
+    );
+  });
+
+  test("a field employee can still log service", () => {
+    expect(judge(aServiceEntry(), { company }).state).toBe("applied");
+  });
+});
+
+describe("a retired tool", () => {
+  const tool = aRetiredTool({ stock: aStock() });
+
+  test.each([aTransfer(), aServiceEntry(), aStockChange()])("refuses a $kind record", (record) => {
+    expect(judge(record, { tool })).toEqual({
+      state: "refused",
+      refusalCode: "tool-retired",
+      reason: RETIRED_REASON,
+    });
+  });
+
+  test("refuses a request at once", () => {
+    const company = aCompany({ fieldTransfersEnabled: false });
+
+    expect(judge(aTransfer(), { tool, company }).state).toBe("refused");
+  });
+
+  test("still takes a note", () => {
+    expect(judge(aNote(), { tool }).state).toBe("applied");
+  });
+});
+
+test("a stock change is refused for a tool that is not a consumable", () => {
+  expect(judge(aStockChange()).state).toBe("refused");
+});
+
+test.each([
+  ["a note", aNote()],
+  ["an inspection", aServiceEntry()],
+  ["a stock change that is already counted", aStockChange({ id: "counted" })],
+])("%s gives back the very same tool, so nothing is written or redrawn", (_what, record) => {
+  const tool = aTool({ stock: aStock({ recentChangeIds: ["counted"] }) });
+
+  expect(applyRecord(tool, record)).toBe(tool);
+});
