@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 
-import { useReopenDraft } from "@/components/drafts/use-reopen-draft";
+import { useReopenDraft } from "@/components/drafts/use-draft";
 import { TabBar } from "@/components/navigation/tab-bar";
 import { useToast } from "@/components/ui/toast";
 import { isAdmin } from "@/domain/company/permissions";

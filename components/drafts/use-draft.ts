@@ -1,13 +1,65 @@
-import { useRoute } from "@react-navigation/native";
-import { useEffect, useState } from "react";
-import type { FieldValues, UseFormReturn } from "react-hook-form";
+import { StackActions, useNavigation, useRoute } from "@react-navigation/native";
+import { useEffect, useEffectEvent, useState } from "react";
+import { type FieldValues, get, set, type UseFormReturn } from "react-hook-form";
+import { z } from "zod";
 
-import { formRouteSchema, type PhotoSlot } from "@/domain/queue/form-draft";
+import type { Device } from "@/device/device";
+import { collectPendingPhotos } from "@/device/photo-picker";
+import { resizePhoto } from "@/device/resize-photo";
+import { type Problem, problemOf } from "@/domain/app-error";
+import { PHOTO_LONGEST_SIDE, THUMBNAIL_LONGEST_SIDE } from "@/domain/limits";
+import {
+  formRouteSchema,
+  type PhotoSlot,
+  type StoredDraft,
+  withNewPhotos,
+} from "@/domain/queue/form-draft";
+import { useServices } from "@/hooks/use-services";
 import { useWorkspace } from "@/hooks/use-workspace";
-import { DraftKeeper } from "@/sync/draft-keeper";
+import { loaded } from "@/stores/view-store";
+import { DraftKeeper, unfinishedDrafts } from "@/sync/drafts/draft-keeper";
 import { logUnexpected } from "@/sync/log";
+import type { OwnPhotos } from "@/sync/outbox/own-photos";
 
-import { type KeptPhotos, useKeepPhotos } from "./use-keep-photos";
+interface KeptPhotos {
+  keys: string[];
+  /** Why one of the photos was not kept. The others still are. */
+  problem: Problem | null;
+}
+
+type KeepPhotos = (pickedUris: readonly string[]) => Promise<KeptPhotos>;
+
+async function keepPhoto(photos: OwnPhotos, device: Device, pickedUri: string): Promise<string> {
+  const cached = [pickedUri];
+  try {
+    const fullUri = await resizePhoto(pickedUri, PHOTO_LONGEST_SIDE);
+    cached.push(fullUri);
+    const thumbnailUri = await resizePhoto(fullUri, THUMBNAIL_LONGEST_SIDE);
+    cached.push(thumbnailUri);
+    return await photos.keep({ fullUri, thumbnailUri });
+  } finally {
+    for (const uri of cached) await device.removeCached(uri).catch(logUnexpected);
+  }
+}
+
+/** Resizes what a picker gave and moves it out of the cache, one at a time to spare memory. */
+function useKeepPhotos(): KeepPhotos {
+  const { photos } = useWorkspace().outbox;
+  const { device } = useServices();
+
+  return async (pickedUris) => {
+    const kept: KeptPhotos = { keys: [], problem: null };
+    for (const uri of pickedUris) {
+      try {
+        kept.keys.push(await keepPhoto(photos, device, uri));
+      } catch (error) {
+        logUnexpected(error);
+        kept.problem = problemOf(error);
+      }
+    }
+    return kept;
+  };
+}
 
 export interface FormDraft {
   /** The id for what the form saves. It is made once, so a second tap on Save adds nothing. */
@@ -27,23 +79,25 @@ export function useDraft<Values extends FieldValues, Parsed>({
   reset,
   subscribe,
 }: UseFormReturn<Values, unknown, Parsed>): FormDraft {
-  const workspace = useWorkspace();
+  const { outbox, services, view } = useWorkspace();
   const route = useRoute();
   const keepPhotos = useKeepPhotos();
   const [isAddingPhoto, setAddingPhoto] = useState(false);
   const [keeper] = useState(
-    () => new DraftKeeper(workspace, formRouteSchema.parse(route), getValues),
+    () => new DraftKeeper(services.newId(), outbox, formRouteSchema.parse(route), getValues),
   );
 
   useEffect(() => {
     keeper
-      .resume((values) => reset({ ...getValues(), ...values }, { keepDefaultValues: true }))
+      .resume(loaded(view.getState()), (values) =>
+        reset({ ...getValues(), ...values }, { keepDefaultValues: true }),
+      )
       .catch(logUnexpected);
     return subscribe({
       formState: { values: true },
       callback: () => void keeper.write().catch(logUnexpected),
     });
-  }, [keeper, getValues, reset, subscribe]);
+  }, [keeper, view, getValues, reset, subscribe]);
 
   async function pickAndKeep(pick: () => Promise<string[]>): Promise<KeptPhotos> {
     const uris = await pick();
@@ -66,4 +120,45 @@ export function useDraft<Values extends FieldValues, Parsed>({
     keep: () => keeper.awaitPhoto(null).catch(logUnexpected),
     drop: () => keeper.drop().catch(logUnexpected),
   };
+}
+
+function fillSlot(draft: StoredDraft, { field, replaces }: PhotoSlot, keys: string[]): void {
+  const before = z.array(z.string()).parse(get(draft.form.values, field, []));
+  set(draft.form.values, field, withNewPhotos(before, keys, replaces));
+  draft.photoKeys.push(...keys);
+  draft.form.awaiting = null;
+}
+
+/** On start-up, goes back to a form that the app was ended in, with the photo that was being taken. */
+export function useReopenDraft(onReopened: (photoProblem: Problem | null) => void): void {
+  const { outbox, view } = useWorkspace();
+  const { device } = useServices();
+  const navigation = useNavigation();
+  const keepPhotos = useKeepPhotos();
+
+  async function collectPhoto(draft: StoredDraft): Promise<Problem | null> {
+    const { awaiting } = draft.form;
+    if (!awaiting) return null;
+    const { keys, problem } = await keepPhotos(await collectPendingPhotos());
+    if (keys.length === 0) return problem;
+    fillSlot(draft, awaiting, keys);
+    await outbox.drafts.save(draft);
+    return problem;
+  }
+
+  const reopen = useEffectEvent(async () => {
+    if (!device.hasOneWindow) return;
+    const drafts = await unfinishedDrafts(outbox, loaded(view.getState()));
+    const draft = drafts.find(({ form }) => form.awaiting) ?? drafts[0];
+    if (!draft) return;
+    const problem = await collectPhoto(draft).catch(problemOf);
+    // Someone who came by a link stays where it led. The form resumes when it is next opened.
+    if (!navigation.isFocused()) return;
+    navigation.dispatch(StackActions.push(draft.form.route.name, draft.form.route.params));
+    onReopened(problem);
+  });
+
+  useEffect(() => {
+    reopen().catch(logUnexpected);
+  }, []);
 }

@@ -2,10 +2,10 @@ import type { Owner } from "@/domain/photos/photo-keys";
 import { photosOf, type QueueItem } from "@/domain/queue/queue-item";
 import { dependentsOf } from "@/domain/queue/queue-rules";
 import { createQueueStore } from "@/stores/queue-store";
+import { Drafts } from "@/sync/drafts/drafts";
 import { outboxFolder, userFolder } from "@/sync/folders";
 import type { SyncServices } from "@/sync/sync-services";
 
-import { Drafts } from "./drafts";
 import { OwnPhotos } from "./own-photos";
 import { Queue } from "./queue";
 import { QueueFiles } from "./queue-files";

@@ -2,7 +2,7 @@ import { cpSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
-import { unfinishedDrafts } from "@/sync/form-drafts";
+import { unfinishedDrafts } from "@/sync/drafts/draft-keeper";
 import { readRecentDestinations } from "@/sync/recent-destinations";
 
 import { newPhone } from "./support";
@@ -43,7 +43,9 @@ describe.each(["version-1"])("a phone with the files of %s", (fixture) => {
   });
 
   test("has its draft", async () => {
-    expect(await unfinishedDrafts(phone.workspace)).toMatchObject([
+    const { outbox, view } = phone.workspace;
+
+    expect(await unfinishedDrafts(outbox, view.getState())).toMatchObject([
       stored("outbox/drafts/form.json"),
     ]);
   });

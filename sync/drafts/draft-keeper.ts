@@ -1,17 +1,42 @@
+import type { CompanyView } from "@/domain/mirror/company-view";
 import {
   fieldsToKeep,
+  formDraftSchema,
   type FormRoute,
   type FormValues,
   isSameForm,
+  isSpent,
   type PhotoSlot,
+  type StoredDraft,
 } from "@/domain/queue/form-draft";
+import type { QueueItem } from "@/domain/queue/queue-item";
 
-import { unfinishedDrafts } from "./form-drafts";
-import type { Workspace } from "./workspace";
+import type { Drafts } from "./drafts";
+
+/** The parts of the outbox that drafts need. */
+export interface DraftStorage {
+  drafts: Drafts;
+  queue: { items: readonly QueueItem[] };
+  dropDraft: (name: string) => Promise<void>;
+  releasePhotos: (keys: readonly string[]) => Promise<void>;
+}
+
+/** Returns the forms that were left half-filled, and deletes every other draft. */
+export async function unfinishedDrafts(
+  storage: DraftStorage,
+  company: CompanyView,
+): Promise<StoredDraft[]> {
+  const unfinished: StoredDraft[] = [];
+  for (const stored of await storage.drafts.all()) {
+    const draft = formDraftSchema.safeParse(stored).data;
+    if (draft && !isSpent(draft, storage.queue.items, company)) unfinished.push(draft);
+    else await storage.dropDraft(stored.name);
+  }
+  return unfinished;
+}
 
 /** Keeps one open form on disk, from the moment that it first asks for the camera. */
 export class DraftKeeper {
-  readonly id: string;
   private readonly untouched: FormValues;
   private readonly photoKeys: string[] = [];
   private earlierNames: string[] = [];
@@ -19,11 +44,11 @@ export class DraftKeeper {
   private stage: "unused" | "kept" | "dropped" = "unused";
 
   constructor(
-    private readonly workspace: Workspace,
+    readonly id: string,
+    private readonly storage: DraftStorage,
     private readonly route: FormRoute,
     private readonly getValues: () => FormValues,
   ) {
-    this.id = workspace.services.newId();
     // A copy, because the form changes its nested values in place.
     this.untouched = JSON.parse(JSON.stringify(getValues()));
   }
@@ -32,8 +57,8 @@ export class DraftKeeper {
    * Takes over what an earlier run left of this form. It goes on under this form's own id, so a
    * browser tab that still has the first one open can't have its save taken for a repeat.
    */
-  async resume(showValues: (values: FormValues) => void): Promise<void> {
-    const drafts = await unfinishedDrafts(this.workspace);
+  async resume(company: CompanyView, showValues: (values: FormValues) => void): Promise<void> {
+    const drafts = await unfinishedDrafts(this.storage, company);
     const earlier = drafts.filter(
       ({ name, form }) => name !== this.id && isSameForm(form.route, this.route),
     );
@@ -61,7 +86,7 @@ export class DraftKeeper {
   async write(): Promise<void> {
     if (this.stage !== "kept") return;
     const { id: name, photoKeys, route, awaiting } = this;
-    const { drafts } = this.workspace.outbox;
+    const { drafts } = this.storage;
     const values = fieldsToKeep(this.getValues(), this.untouched, awaiting);
     // An untouched form closes without a question, so it must leave nothing to reopen.
     if (!awaiting && Object.keys(values).length === 0) return drafts.remove(name);
@@ -71,10 +96,10 @@ export class DraftKeeper {
   async drop(): Promise<void> {
     this.stage = "dropped";
     await this.remove([...this.earlierNames, this.id]);
-    await this.workspace.outbox.releasePhotos(this.photoKeys);
+    await this.storage.releasePhotos(this.photoKeys);
   }
 
   private async remove(names: readonly string[]): Promise<void> {
-    for (const name of names) await this.workspace.outbox.drafts.remove(name);
+    for (const name of names) await this.storage.drafts.remove(name);
   }
 }
