@@ -10,7 +10,7 @@ import { putOnPro, returnToFree } from "@/functions/plan/subscriptions";
 import { readCompany } from "@/functions/shared/company";
 import { addressDocument, readUser } from "@/functions/sign-in/accounts";
 
-import type { Order } from "./parse-order";
+import type { UserOrder } from "./parse-order";
 
 /** Only an account that exists will do, so that a mistyped address grants nothing to a stranger. */
 async function readUserAt(transaction: Transaction, db: Firestore, email: string): Promise<User> {
@@ -62,7 +62,10 @@ async function revokePro(
 }
 
 /** Says what it did, or refuses by AppError and changes nothing. */
-export function carryOut({ db, now }: Pick<Backend, "db" | "now">, order: Order): Promise<string> {
+export function carryOut(
+  { db, now }: Pick<Backend, "db" | "now">,
+  order: UserOrder,
+): Promise<string> {
   return db.runTransaction(async (transaction) => {
     const user = await readUserAt(transaction, db, order.email);
     switch (order.name) {

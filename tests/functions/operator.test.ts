@@ -1,33 +1,15 @@
-import { execFile } from "node:child_process";
-import { promisify } from "node:util";
-
 import { usersIn } from "@/functions/collections";
 import { carryOut } from "@/functions/operator/carry-out";
 import { parseOrder } from "@/functions/operator/parse-order";
 import { QUIET_PROJECT } from "@/tests/support/backend";
 import { backendWithStore, readSubscription, redeem } from "@/tests/support/billing";
 import { makeCompany, makeUser } from "@/tests/support/company";
+import { runOperator } from "@/tests/support/operator";
 
 const backend = backendWithStore({ projectId: QUIET_PROJECT });
 
 const order = async (line) => carryOut(backend, parseOrder(line.split(" ").filter(Boolean)));
 const isStaff = async ({ id }) => (await usersIn(backend.db).doc(id).get()).data().isSupportStaff;
-
-/** Runs the real command, with the emulator's address and none of the server's settings. */
-function runCommand(line) {
-  return promisify(execFile)(
-    "node_modules/.bin/tsx",
-    ["functions/operator/command.ts", ...line.split(" ")],
-    {
-      env: {
-        PATH: process.env.PATH,
-        FIRESTORE_EMULATOR_HOST: process.env.FIRESTORE_EMULATOR_HOST,
-        METADATA_SERVER_DETECTION: "none",
-        GCLOUD_PROJECT: QUIET_PROJECT,
-      },
-    },
-  );
-}
 
 let company, email;
 beforeEach(async () => {
@@ -36,7 +18,7 @@ beforeEach(async () => {
 });
 
 test("the command puts a company on Pro with no mail or bucket settings", async () => {
-  const { stdout } = await runCommand(`grant-pro ${email} --seats 12 --until 2099-12-31`);
+  const { stdout } = await runOperator(`grant-pro ${email} --seats 12 --until 2099-12-31`);
 
   expect(stdout).toBe("Acme is on Pro with 12 seats until the end of 2099-12-31 (UTC).\n");
   expect(await company.read()).toMatchObject({ plan: "pro", toolLimit: null });
@@ -44,7 +26,7 @@ test("the command puts a company on Pro with no mail or bucket settings", async 
 });
 
 test("a refused order fails the command, and shows how it is used", async () => {
-  await expect(runCommand("help")).rejects.toMatchObject({
+  await expect(runOperator("help")).rejects.toMatchObject({
     code: 1,
     stderr: expect.stringContaining("Usage:"),
   });
@@ -62,6 +44,8 @@ test.each([
   ["grant-pro EMAIL --chairs 5", "Unknown option '--chairs'"],
   ["grant-pro EMAIL 5", '"5" was not expected'],
   ["grant-staff EMAIL --until 2099-12-31", "Only grant-pro takes"],
+  ["migrate EMAIL", "takes nothing after it"],
+  ["migrate --seats 5", "takes nothing after it"],
   ["grant-staff nobody@example.com", "Nobody has signed in as nobody@example.com"],
 ])('"%s" is refused with "%s"', async (line, reason) => {
   await expect(order(line.replace("EMAIL", email))).rejects.toThrow(reason);

@@ -1,0 +1,5 @@
+import { placeLateRecounts } from "./place-late-recounts";
+import type { MigrationStep } from "./step";
+
+/** They run in this order. */
+export const MIGRATION_STEPS: MigrationStep[] = [placeLateRecounts];
