@@ -17,6 +17,8 @@ export interface Mailer {
 export interface Bucket {
   signUpload(key: string, bytes: number, lifetimeMs: number): Promise<string>;
   signDownload(key: string, lifetimeMs: number): Promise<string>;
+  /** Rejects when the bucket can't say. */
+  has(key: string): Promise<boolean>;
   deleteAllUnder(prefix: string): Promise<void>;
 }
 

@@ -1,6 +1,8 @@
 import {
   DeleteObjectsCommand,
   GetObjectCommand,
+  HeadObjectCommand,
+  NotFound,
   paginateListObjectsV2,
   PutObjectCommand,
   S3Client,
@@ -10,6 +12,8 @@ import { getSignedUrl } from "@aws-sdk/s3-request-presigner";
 import { UPLOAD_HEADERS } from "@/domain/operations/photos";
 
 import type { Bucket } from "./backend";
+
+const LOOK_UP_DEADLINE_MS = 10_000;
 
 export interface BucketSettings {
   endpoint: string;
@@ -43,6 +47,17 @@ export function createS3Bucket(settings: BucketSettings): Bucket {
         expiresIn: lifetimeMs / 1000,
         signableHeaders: new Set(["content-type"]),
       });
+    },
+
+    async has(key) {
+      const abortSignal = AbortSignal.timeout(LOOK_UP_DEADLINE_MS);
+      try {
+        await client.send(new HeadObjectCommand({ Bucket: name, Key: key }), { abortSignal });
+        return true;
+      } catch (error) {
+        if (error instanceof NotFound) return false;
+        throw error;
+      }
     },
 
     signDownload(key, lifetimeMs) {

@@ -4,11 +4,13 @@ import { AppError } from "@/domain/app-error";
 import { MAX_PHOTO_BYTES, MAX_URLS_A_CALL } from "@/domain/limits";
 import type { OutputOf } from "@/domain/operations";
 import { UPLOAD_HEADERS } from "@/domain/operations/photos";
+import { ownerOfPhoto } from "@/domain/photos/photo-keys";
 
 import { callOperation } from "./api.service";
 import { noConnection } from "./connection-errors";
 import type { FirebaseClient } from "./firebase";
 import type { MediaStore, Uploader } from "./media-store";
+import { createPhotoWatcher } from "./photo-watcher";
 
 /** Long enough for a screenful of tiles to ask, so that they share one signing call. */
 const GATHER_MS = 40;
@@ -32,7 +34,7 @@ function signerOf<Request extends { key: string }>(
   sign: Sign<Request>,
 ): DataLoader<Request, SignedUrl> {
   async function signAll(requests: readonly Request[]): Promise<(SignedUrl | Error)[]> {
-    const companyId = requests[0]?.key.split("/")[1] ?? "";
+    const { companyId } = ownerOfPhoto(requests[0]?.key ?? "");
     const { urls, lifetimeMs } = await sign(companyId, [...requests]);
     const goodUntil = Date.now() + lifetimeMs / 2;
     return requests.map(({ key }) => {
@@ -85,5 +87,10 @@ export function createSignedUrlMediaStore(
     return signed.url;
   }
 
-  return { put, getUrl };
+  async function findStored(keys: string[]): Promise<string[]> {
+    const { companyId } = ownerOfPhoto(keys[0] ?? "");
+    return (await callOperation(firebase, companyId, "findStoredPhotos", { keys })).stored;
+  }
+
+  return { put, getUrl, watch: createPhotoWatcher(findStored) };
 }

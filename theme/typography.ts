@@ -24,6 +24,8 @@ export const typography = {
   control: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 18 },
   label: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
+  // Only for words inside a small photo's frame.
+  fine: { fontFamily: fonts.medium, fontSize: 10, lineHeight: 12 },
   overline: {
     fontFamily: fonts.bold,
     fontSize: 12,

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { ConfirmAllSheet } from "@/components/approvals/confirm-all-sheet";
 import { RequestCard } from "@/components/approvals/request-card";
+import { useStoredPhotos } from "@/components/photos/use-stored-photos";
 import { NeedsSignal } from "@/components/sync/needs-signal";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -19,7 +20,11 @@ export function ApprovalsScreen(): ReactElement {
   const requests = useCompanyView((view) => view.requests);
   const { fieldTransfersEnabled } = useCompany();
   const toolById = useCompanyView((view) => view.toolById);
-  const routine = routineRequests(requests, toolById);
+  const storedPhotos = useStoredPhotos(requests.flatMap(({ photoKeys }) => photoKeys.slice(0, 1)));
+  // A request's card shows its first photo, and nobody should confirm one that they could not see.
+  const routine = routineRequests(requests, toolById).filter(({ photoKeys }) =>
+    storedPhotos.has(photoKeys[0] ?? ""),
+  );
   const [batch, setBatch] = useState<readonly Transfer[]>([]);
   const [isAsking, setAsking] = useState(false);
 

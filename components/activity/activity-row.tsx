@@ -57,7 +57,11 @@ export function ActivityRow({ entry, now, isTopTransfer }: ActivityRowProps): Re
   return (
     <Touchable pressedScale={0.99} onPress={open} style={styles.row}>
       {row.toolId ? (
-        <Photo photoKey={row.photoKeys[0] ?? (tool ? coverKeyOf(tool) : null)} size={size} />
+        <Photo
+          photoKey={row.photoKeys[0] ?? (tool ? coverKeyOf(tool) : null)}
+          recordedAt={row.photoKeys.length > 0 ? row.happenedAt : undefined}
+          size={size}
+        />
       ) : (
         <IconTile icon="upload-file" tone="green" size={size} />
       )}

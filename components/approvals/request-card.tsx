@@ -55,7 +55,12 @@ function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): 
         </Text>
       )}
       <View style={sideBySide && styles.sidePhoto}>
-        <RequestPhotos photoKeys={request.photoKeys} title={toolName} caption={when} />
+        <RequestPhotos
+          photoKeys={request.photoKeys}
+          recordedAt={request.orderedAt}
+          title={toolName}
+          caption={when}
+        />
       </View>
       <View style={[styles.details, sideBySide && styles.fill]}>
         <Touchable

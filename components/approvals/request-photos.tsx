@@ -10,13 +10,14 @@ import { radius } from "@/theme";
 
 interface RequestPhotosProps {
   photoKeys: readonly string[];
+  recordedAt: number;
   title: string;
   caption: string;
 }
 
 export function RequestPhotos(photos: RequestPhotosProps): ReactElement {
   const [viewed, setViewed] = useState<number | null>(null);
-  const { photoKeys } = photos;
+  const { photoKeys, recordedAt } = photos;
   return (
     <>
       <Touchable
@@ -24,7 +25,12 @@ export function RequestPhotos(photos: RequestPhotosProps): ReactElement {
         pressedScale={0.99}
         onPress={() => setViewed(0)}
       >
-        <Photo photoKey={photoKeys[0] ?? null} quality="full" style={styles.photo} />
+        <Photo
+          photoKey={photoKeys[0] ?? null}
+          recordedAt={recordedAt}
+          quality="full"
+          style={styles.photo}
+        />
         <PhotoCount index={0} count={photoKeys.length} />
       </Touchable>
       <PhotoViewer {...photos} openAt={viewed} onClose={() => setViewed(null)} />

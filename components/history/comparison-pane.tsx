@@ -13,6 +13,7 @@ const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: TIGHT_FONT_SCALE };
 export interface Sighting {
   id: string;
   photoKeys: readonly string[];
+  recordedAt?: number;
   title: string;
   detail: string;
   comment: string | null;
@@ -45,6 +46,7 @@ export function ComparisonPane({ side, sighting, zoom }: ComparisonPaneProps): R
       <View style={styles.fill}>
         <ZoomPager
           photoKeys={photoKeys}
+          recordedAt={sighting.recordedAt}
           index={index}
           onIndexChange={setIndex}
           zoom={zoom}

@@ -56,7 +56,12 @@ function OpenComparison({ tool, handOvers, shown, onShow }: OpenComparisonProps)
 
   function sightingOf(transfer: TransferEntry): Sighting {
     const { route, when, who } = wordsOf(transfer);
-    return { ...transfer, title: route, detail: `${when} · ${who}` };
+    return {
+      ...transfer,
+      recordedAt: transfer.orderedAt,
+      title: route,
+      detail: `${when} · ${who}`,
+    };
   }
   const asListed: Sighting = {
     id: tool.id,

@@ -9,6 +9,7 @@ import { colors, radius, spacing } from "@/theme";
 /** What a card asks the photo viewer to show. */
 export interface Album {
   photoKeys: readonly string[];
+  recordedAt: number;
   title: string;
   caption: string;
 }
@@ -25,7 +26,7 @@ export function EntryPhoto({ album, label, onView }: EntryPhotoProps): ReactElem
   if (!first) return null;
   return (
     <Touchable aria-label={label} onPress={() => onView(album)}>
-      <Photo photoKey={first} size={64} />
+      <Photo photoKey={first} recordedAt={album.recordedAt} size={64} />
       {more.length > 0 && (
         <View style={styles.more}>
           <Text variant="caption" weight="bold" tone="inverse" maxFontSizeMultiplier={1}>

@@ -30,7 +30,7 @@ export function TransferCard({
   onCompare,
 }: TransferCardProps): ReactElement {
   const navigation = useNavigation();
-  const { photoKeys, comment, lat, lng, state } = handOver.transfer;
+  const { photoKeys, comment, lat, lng, state, orderedAt } = handOver.transfer;
   const { route, when, who } = useTransferWords(now)(handOver.transfer);
   const caption = [`${when} · ${who}`, comment].filter(Boolean).join("\n");
   const hasPlace = lat !== null && lng !== null;
@@ -40,7 +40,7 @@ export function TransferCard({
     <>
       <EntryHeading title={route} lines={[when, who]} state={state}>
         <EntryPhoto
-          album={{ photoKeys, title: route, caption }}
+          album={{ photoKeys, recordedAt: orderedAt, title: route, caption }}
           label="Condition photo 1"
           onView={onView}
         />

@@ -21,6 +21,8 @@ export interface PhotoAction {
 
 interface PhotoViewerProps {
   photoKeys: readonly string[];
+  /** The time of the record that the photos belong to, if they have one. */
+  recordedAt?: number;
   /** The photo to start on. Null while the viewer is closed. */
   openAt: number | null;
   title: string;
@@ -56,6 +58,7 @@ interface OpenViewerProps extends PhotoViewerProps {
 
 function OpenViewer({
   photoKeys,
+  recordedAt,
   openAt,
   title,
   caption,
@@ -70,7 +73,13 @@ function OpenViewer({
   return (
     <>
       <PhotoHeader title={title} closeLabel="Close photo" onClose={onClose} />
-      <ZoomPager photoKeys={photoKeys} index={index} onIndexChange={setIndex} zoom={zoom} />
+      <ZoomPager
+        photoKeys={photoKeys}
+        recordedAt={recordedAt}
+        index={index}
+        onIndexChange={setIndex}
+        zoom={zoom}
+      />
       {!!caption && (
         <Text
           variant="label"

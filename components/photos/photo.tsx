@@ -6,11 +6,14 @@ import { Icon } from "@/components/ui/icon";
 import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
 import { colors, radius } from "@/theme";
 
-import { usePhotoSource } from "./use-photo-source";
+import { AwaitedPhotoNote } from "./awaited-photo-note";
+import { type PhotoSource, usePhotoSource } from "./use-photo-source";
 
 interface PhotoProps {
   /** Null shows a placeholder. */
   photoKey: string | null;
+  /** The time of the record that the photo belongs to, if it has one. */
+  recordedAt?: number;
   /** A full photo shows its thumbnail until it has loaded. */
   quality?: "thumbnail" | "full";
   fit?: ImageContentFit;
@@ -25,6 +28,7 @@ interface PhotoProps {
 
 export function Photo({
   photoKey,
+  recordedAt,
   quality = "thumbnail",
   fit = "cover",
   size,
@@ -32,6 +36,10 @@ export function Photo({
   onShape,
   style,
 }: PhotoProps): ReactElement {
+  const thumbnailKey = photoKey && thumbnailKeyOf(photoKey);
+  const fullKey = quality === "full" ? photoKey : null;
+  const thumbnail = usePhotoSource(thumbnailKey);
+  const full = usePhotoSource(fullKey);
   const square = size !== undefined && { width: size, height: size, borderRadius: radius.input };
   const description = label
     ? ({ role: "img", accessible: true, "aria-label": label } as const)
@@ -43,18 +51,20 @@ export function Photo({
         size={size ? size * 0.45 : 44}
         color={photoKey ? colors.borderStrong : colors.control}
       />
-      {photoKey && <Layer imageKey={thumbnailKeyOf(photoKey)} fit={fit} onShape={onShape} />}
-      {photoKey && quality === "full" && <Layer imageKey={photoKey} fit={fit} onShape={onShape} />}
+      {photoKey && thumbnail.isAbsent && (
+        <AwaitedPhotoNote photoKey={photoKey} recordedAt={recordedAt} size={size} />
+      )}
+      {thumbnailKey && <Layer imageKey={thumbnailKey} {...thumbnail} fit={fit} onShape={onShape} />}
+      {fullKey && <Layer imageKey={fullKey} {...full} fit={fit} onShape={onShape} />}
     </View>
   );
 }
 
-interface LayerProps extends Pick<PhotoProps, "fit" | "onShape"> {
+interface LayerProps extends PhotoSource, Pick<PhotoProps, "fit" | "onShape"> {
   imageKey: string;
 }
 
-function Layer({ imageKey, fit, onShape }: LayerProps): ReactElement | null {
-  const { uri, tryAgainLater } = usePhotoSource(imageKey);
+function Layer({ imageKey, uri, tryAgainLater, fit, onShape }: LayerProps): ReactElement | null {
   if (!uri) return null;
   return (
     <Image

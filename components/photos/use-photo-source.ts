@@ -1,6 +1,7 @@
 import { createContext, use, useEffect, useState } from "react";
 
 import { WorkspaceContext } from "@/hooks/use-workspace";
+import type { Presence } from "@/services/media-store";
 import type { OwnPhotos } from "@/sync/outbox/own-photos";
 import { photoUriOf } from "@/sync/photo-uri";
 import { retryDelayMs } from "@/sync/worker";
@@ -10,7 +11,9 @@ export const LeftoverPhotosContext = createContext<OwnPhotos | null>(null);
 
 export interface PhotoSource {
   uri: string | null;
-  /** For an image that would not load, such as a full photo that is not uploaded yet. */
+  /** True only when the bucket is known to lack the image. */
+  isAbsent: boolean;
+  /** Call it when the image at `uri` would not load. */
   tryAgainLater: () => void;
 }
 
@@ -18,30 +21,57 @@ interface Lookup {
   key: string | null;
   uri: string | null;
   failures: number;
+  /** Whether the image was known to be in the bucket at the last failure. */
+  failedWhileStored: boolean;
 }
 
-/** Finds where a photo can be loaded from, and keeps trying while it is on screen. */
+const FIRST_LOOKUP = { uri: null, failures: 0, failedWhileStored: false };
+
+function usePresence(key: string | null): Presence {
+  const media = use(WorkspaceContext)?.services.media;
+  const [report, setReport] = useState<{ key: string; presence: Presence } | null>(null);
+  useEffect(() => {
+    if (key !== null) return media?.watch(key, (presence) => setReport({ key, presence }));
+  }, [media, key]);
+  return report?.key === key ? report.presence : "unknown";
+}
+
+/**
+ * Finds where an image can be loaded from, and keeps trying while it is on screen. The bucket is
+ * asked about it only after a load has failed, so an image that loads costs nothing more.
+ */
 export function usePhotoSource(key: string | null): PhotoSource {
   const workspace = use(WorkspaceContext);
   const leftovers = use(LeftoverPhotosContext);
-  const [lookup, setLookup] = useState<Lookup>({ key, uri: null, failures: 0 });
+  const [lookup, setLookup] = useState<Lookup>({ key, ...FIRST_LOOKUP });
   // A recycled list cell still holds the lookup of the photo that it showed before.
-  const { uri, failures } = lookup.key === key ? lookup : { uri: null, failures: 0 };
+  const { uri, failures, failedWhileStored } = lookup.key === key ? lookup : FIRST_LOOKUP;
+  const presence = usePresence(failures > 0 ? key : null);
+  const isAbsent = presence === "absent";
+  const isStored = presence === "stored";
 
   useEffect(() => {
-    if (key === null || uri !== null) return;
+    if (key === null || uri !== null || isAbsent) return;
     let isWanted = true;
     const look = async (): Promise<void> => {
       const search = workspace ? photoUriOf(workspace, key) : leftovers?.uriOf(key);
       const found = (await search?.catch(() => null)) ?? null;
-      if (isWanted) setLookup({ key, uri: found, failures: found ? failures : failures + 1 });
+      if (!isWanted) return;
+      if (found) setLookup({ key, uri: found, failures, failedWhileStored });
+      else setLookup({ key, uri: null, failures: failures + 1, failedWhileStored: isStored });
     };
-    const timer = setTimeout(() => void look(), failures === 0 ? 0 : retryDelayMs(failures));
+    const hasJustArrived = isStored && !failedWhileStored;
+    const delayMs = failures === 0 || hasJustArrived ? 0 : retryDelayMs(failures);
+    const timer = setTimeout(() => void look(), delayMs);
     return () => {
       isWanted = false;
       clearTimeout(timer);
     };
-  }, [workspace, leftovers, key, uri, failures]);
+  }, [workspace, leftovers, key, uri, failures, failedWhileStored, isAbsent, isStored]);
 
-  return { uri, tryAgainLater: () => setLookup({ key, uri: null, failures: failures + 1 }) };
+  function tryAgainLater(): void {
+    setLookup({ key, uri: null, failures: failures + 1, failedWhileStored: isStored });
+  }
+
+  return { uri, isAbsent, tryAgainLater };
 }

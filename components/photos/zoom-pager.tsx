@@ -16,6 +16,8 @@ import type { Zoom } from "./use-zoom";
 
 interface ZoomPagerProps {
   photoKeys: readonly string[];
+  /** The time of the record that the photos belong to, if they have one. */
+  recordedAt?: number;
   index: number;
   onIndexChange: (index: number) => void;
   zoom: Zoom;
@@ -26,6 +28,7 @@ interface ZoomPagerProps {
 /** Fills the room it is given with photos that page and zoom. */
 export function ZoomPager({
   photoKeys,
+  recordedAt,
   index,
   onIndexChange,
   zoom,
@@ -67,6 +70,7 @@ export function ZoomPager({
               <Photo
                 key={photoKey}
                 photoKey={photoKey}
+                recordedAt={recordedAt}
                 quality="full"
                 fit="contain"
                 label={page === index ? `${noun} ${page + 1} of ${count}` : undefined}

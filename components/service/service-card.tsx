@@ -22,7 +22,12 @@ export function ServiceCard({ entry, now, onView }: ServiceCardProps): ReactElem
   const type = SERVICE_TYPE_LABELS[entry.type];
   const title = entry.costCents === null ? type : `${type} · ${formatCents(entry.costCents)}`;
   const day = formatDay(startOf(entry.date), now);
-  const album = { photoKeys: photoKeysOf(entry), title, caption: `${day}\n${entry.text}` };
+  const album = {
+    photoKeys: photoKeysOf(entry),
+    recordedAt: entry.orderedAt,
+    title,
+    caption: `${day}\n${entry.text}`,
+  };
 
   return (
     <>

@@ -10,6 +10,8 @@ const upload = z.object({
   bytes: z.int().min(1).max(MAX_PHOTO_BYTES, "A photo can be at most 5 MB."),
 });
 
+const someKeys = z.object({ keys: z.array(photoOrThumbnailKeyField).min(1).max(MAX_URLS_A_CALL) });
+
 /** Signed URLs by key. Their life is a duration, because the phone's clock may be wrong. */
 const signedUrls = z.object({ urls: z.record(z.string(), z.string()), lifetimeMs: z.number() });
 
@@ -24,7 +26,12 @@ export const photoOperations = {
   },
   signDownloads: {
     access: "member",
-    input: z.object({ keys: z.array(photoOrThumbnailKeyField).min(1).max(MAX_URLS_A_CALL) }),
+    input: someKeys,
     output: signedUrls,
+  },
+  findStoredPhotos: {
+    access: "member",
+    input: someKeys,
+    output: z.object({ stored: z.array(z.string()) }),
   },
 } as const satisfies Operations;

@@ -31,3 +31,14 @@ export function photoKeyFor(owner: Owner, photoId: string): string {
 export function thumbnailKeyOf(photoKey: string): string {
   return photoKey.replace(/\.jpg$/, ".thumb.jpg");
 }
+
+export function ownerOfPhoto(key: string): Owner {
+  const [, companyId = "", userId = ""] = key.split("/");
+  return { companyId, userId };
+}
+
+/** A photo's name starts with the time that it was taken, by the clock of the phone that took it. */
+export function takenAtOf(key: string): number | null {
+  const time = /\/(\d+)-[^/]+$/.exec(key)?.[1];
+  return time ? Number(time) : null;
+}

@@ -12,6 +12,7 @@ import {
 import type { Backend } from "@/functions/backend";
 import { companyHandlers } from "@/functions/company/handlers";
 import { importHandlers } from "@/functions/import/handlers";
+import { findStoredPhotos } from "@/functions/photos/find-stored-photos";
 import { signDownloads, signUploads } from "@/functions/photos/sign-urls";
 import { planHandlers } from "@/functions/plan/handlers";
 import { confirmTransfer, declineTransfer } from "@/functions/records/approvals";
@@ -40,6 +41,7 @@ const handlers: HandlersFor<OperationName> = {
   declineTransfer,
   signUploads,
   signDownloads,
+  findStoredPhotos,
   markSupportRead,
   ...companyHandlers,
   ...importHandlers,

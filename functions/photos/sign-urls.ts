@@ -12,6 +12,11 @@ export function requireOwnPhotos(owner: Owner, keys: readonly string[]): void {
   throw new AppError("not-allowed", "You can only add photos that you took.");
 }
 
+export function requireCompanyPhotos(companyId: string, keys: readonly string[]): void {
+  if (keys.every((key) => key.startsWith(companyPhotoPrefix(companyId)))) return;
+  throw new AppError("not-allowed", "That photo belongs to another company.");
+}
+
 export const signUploads: Handler<"signUploads"> = async ({ bucket }, caller, { uploads }) => {
   const keys = uploads.map(({ key }) => key);
   requireOwnPhotos(caller, keys);
@@ -24,9 +29,7 @@ export const signUploads: Handler<"signUploads"> = async ({ bucket }, caller, { 
 };
 
 export const signDownloads: Handler<"signDownloads"> = async ({ bucket }, caller, { keys }) => {
-  if (!keys.every((key) => key.startsWith(companyPhotoPrefix(caller.companyId)))) {
-    throw new AppError("not-allowed", "That photo belongs to another company.");
-  }
+  requireCompanyPhotos(caller.companyId, keys);
 
   const urls: Record<string, string> = {};
   for (const key of keys) urls[key] = await bucket.signDownload(key, DOWNLOAD_LIFETIME_MS);

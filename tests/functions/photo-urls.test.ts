@@ -61,3 +61,20 @@ describe("downloading", () => {
     expect(await outcomeOf(download([photoBy(field), outside]))).toBe("not-allowed");
   });
 });
+
+describe("finding which photos are stored", () => {
+  test("names only those in the bucket", async () => {
+    const [sent, owed] = [photoBy(admin), photoBy(admin)];
+    backend.bucket.storedKeys.add(sent);
+
+    const reply = await backend.call(field, "findStoredPhotos", { keys: [owed, sent] });
+
+    expect(reply).toEqual({ stored: [sent] });
+  });
+
+  test("is refused for another company's photo", async () => {
+    const keys = [photoBy({ ...field, companyId: `${field.companyId}2` })];
+
+    expect(await outcomeOf(backend.call(field, "findStoredPhotos", { keys }))).toBe("not-allowed");
+  });
+});

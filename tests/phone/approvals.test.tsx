@@ -1,4 +1,5 @@
 import { at, aTransfer } from "@/tests/support/builders";
+import { uploadedPhotoBy } from "@/tests/support/uploaded-photo";
 import { readRecord, sendRecord } from "@/tests/support/records";
 
 import { fillIn, network, openAppAs, screen, tap } from "./support";
@@ -9,7 +10,8 @@ async function anOpenRequest() {
   const site = await aJobSite({ fieldTransfersEnabled: false });
   const { backend, company, clinic, drill } = site;
   const fromAna = { toolId: drill.id, fromType: "member", fromId: company.field.id };
-  const asked = aTransfer({ ...fromAna, toId: clinic.id, capturedAt: at("08:00") });
+  const photoKeys = [await uploadedPhotoBy(company.field)];
+  const asked = aTransfer({ ...fromAna, toId: clinic.id, photoKeys, capturedAt: at("08:00") });
   const request = await sendRecord(backend, company.field, asked);
   await openAppAs(company.admin, { at: "approvals" });
   await screen.findByText("Hammer drill");
@@ -67,7 +69,12 @@ test("the slower of two admins is told the other's answer", async () => {
 test("Confirm all moves every requested tool", async () => {
   const { backend, company, clinic } = await anOpenRequest();
   const saw = await company.addTool({ name: "Saw" });
-  await sendRecord(backend, company.field, aTransfer({ toolId: saw.id, toId: clinic.id }));
+  const photoKeys = [await uploadedPhotoBy(company.field)];
+  await sendRecord(
+    backend,
+    company.field,
+    aTransfer({ toolId: saw.id, toId: clinic.id, photoKeys }),
+  );
 
   await tap("Confirm all");
   await tap("Confirm them");

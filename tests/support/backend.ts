@@ -30,8 +30,11 @@ function recordingMailer() {
 
 function recordingBucket() {
   const deletedPrefixes = [];
+  const storedKeys = new Set<string>();
   return {
     deletedPrefixes,
+    storedKeys,
+    has: async (key: string) => storedKeys.has(key),
     signUpload: async (key, bytes) => `https://bucket.test/${key}?upload=${bytes}`,
     signDownload: async (key) => `https://bucket.test/${key}?download`,
     deleteAllUnder: async (prefix) => void deletedPrefixes.push(prefix),

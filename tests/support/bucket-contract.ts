@@ -38,6 +38,14 @@ export function testBucketContract() {
     expect((await read(aKey())).status).toBe(404);
   });
 
+  test("the bucket has a photo that was uploaded", async () => {
+    expect(await bucket.has(await aStoredPhoto())).toBe(true);
+  });
+
+  test("the bucket lacks a photo that was never uploaded", async () => {
+    expect(await bucket.has(aKey())).toBe(false);
+  });
+
   test("a second upload to a key gets 412 and changes nothing", async () => {
     const key = await aStoredPhoto();
 

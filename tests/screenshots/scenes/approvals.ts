@@ -3,6 +3,7 @@ import type { Scene } from "@/tests/screenshots/scene";
 import { testBackend } from "@/tests/support/backend";
 import { at, aTransfer } from "@/tests/support/builders";
 import { makeCompany, photoBy } from "@/tests/support/company";
+import { uploadedPhotoBy } from "@/tests/support/uploaded-photo";
 import { sendRecord } from "@/tests/support/records";
 
 const as = "dana@demo.test";
@@ -14,7 +15,7 @@ async function adminWithOvertakenRequests() {
   const { admin, field } = company;
   const site = await company.addProject({ name: LONG_NAME });
   const [moved, retired] = await company.addTools([{ name: LONG_NAME }, {}]);
-  const request = { toId: site.id, photoKeys: [photoBy(field), photoBy(field)] };
+  const request = { toId: site.id, photoKeys: [await uploadedPhotoBy(field), photoBy(field)] };
 
   await sendRecord(backend, field, aTransfer({ ...request, toolId: moved.id }));
   const later = { ...request, capturedAt: at("09:00") };

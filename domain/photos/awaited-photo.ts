@@ -1,0 +1,24 @@
+import { millisecondsInDay } from "date-fns/constants";
+
+import type { Directory } from "@/domain/holders/holder";
+
+import { ownerOfPhoto, takenAtOf } from "./photo-keys";
+
+export interface AwaitedPhoto {
+  photoKey: string;
+  /** The time of the photo's record. The time in its key is used without one, but may be wrong. */
+  recordedAt?: number;
+}
+
+/** What stands in for a photo that the bucket lacks. After a day it names whose phone to chase. */
+export function describeAwaitedPhoto(
+  { photoKey, recordedAt }: AwaitedPhoto,
+  { members }: Directory,
+  now: number,
+): string {
+  const since = recordedAt ?? takenAtOf(photoKey) ?? now;
+  if (now - since < millisecondsInDay) return "Photo on its way";
+
+  const owner = members.get(ownerOfPhoto(photoKey).userId);
+  return owner ? `Waiting for ${owner.name}’s phone` : "Photo not sent yet";
+}
