@@ -9,10 +9,22 @@ import {
 } from "./limits";
 import { formatCount } from "./wording";
 
-function textUpTo(limit: number): z.ZodString {
+/** Control characters other than tabs and line breaks, and the unseen marks that pasting brings along. */
+const INVISIBLE = /[^\P{Cc}\s]|[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/gu;
+
+function tidyText(text: string): string {
+  return text.replace(INVISIBLE, "").trim();
+}
+
+/** One line with single spaces, so that two names that look the same are the same. */
+export function tidyName(name: string): string {
+  return tidyText(name).replace(/\s+/g, " ").normalize("NFC");
+}
+
+function textUpTo(limit: number, tidy: (text: string) => string): z.ZodString {
   return z
     .string()
-    .trim()
+    .overwrite(tidy)
     .max(limit, `Keep it to ${formatCount(limit, "character")}.`);
 }
 
@@ -24,12 +36,12 @@ function optional(text: z.ZodString): z.ZodType<string | null, string | null> {
 /** Ids become parts of document paths and file names, so they hold no separators. */
 export const idField = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/, "That is not a valid id.");
 
-export const nameField = textUpTo(MAX_NAME_LENGTH).min(1, "Enter a name.");
-export const optionalNameField = optional(textUpTo(MAX_NAME_LENGTH));
-export const optionalAddressField = optional(textUpTo(MAX_ADDRESS_LENGTH));
-export const textField = textUpTo(MAX_TEXT_LENGTH);
+export const nameField = textUpTo(MAX_NAME_LENGTH, tidyName).min(1, "Enter a name.");
+export const optionalNameField = optional(textUpTo(MAX_NAME_LENGTH, tidyName));
+export const optionalAddressField = optional(textUpTo(MAX_ADDRESS_LENGTH, tidyName));
+export const textField = textUpTo(MAX_TEXT_LENGTH, tidyText);
 export const optionalTextField = optional(textField);
-export const optionalCodeField = optional(textUpTo(MAX_CODE_LENGTH));
+export const optionalCodeField = optional(textUpTo(MAX_CODE_LENGTH, (code) => code.trim()));
 
 export const emailField = z
   .string()

@@ -1,6 +1,7 @@
 import type { Company } from "@/domain/company/company";
 import { activeOf, isLastAdmin } from "@/domain/company/crew";
 import type { Member } from "@/domain/company/member";
+import { tidyName } from "@/domain/fields";
 
 export const FORMER_MEMBER = "Former member";
 
@@ -20,7 +21,7 @@ export function asFormerMember(member: Member): Member {
 
 /** An iPhone's keyboard curls quotes, and starts with a capital. */
 function asTyped(name: string): string {
-  return name.trim().toLowerCase().replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
+  return tidyName(name).toLowerCase().replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
 }
 
 export function namesCompany(typed: string, company: Pick<Company, "name">): boolean {

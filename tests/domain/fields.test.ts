@@ -19,6 +19,29 @@ test("a name of only spaces is no name", () => {
   expect(() => parseInput(nameField, "  ")).toThrow("Enter a name.");
 });
 
+test.each([
+  ["double spaces", "Main  Street"],
+  ["a line break", "Main\r\nStreet"],
+  ["a tab", "Main\tStreet"],
+  ["a no-break space", "Main\u00A0Street"],
+  ["a NUL", "Main \0 Street\0"],
+  ["a zero-width space", "\u200BMain Street"],
+])("a name with %s is the same as the plain name", (_what, typed) => {
+  expect(parseInput(nameField, typed)).toBe("Main Street");
+});
+
+test("a name's accents are stored one way, however they were typed", () => {
+  expect(parseInput(nameField, "Pen\u0303a")).toBe("Pe\u00F1a");
+});
+
+test("a name of only invisible characters is no name", () => {
+  expect(() => parseInput(nameField, "\0\u200B")).toThrow("Enter a name.");
+});
+
+test("a text keeps its lines and loses a NUL", () => {
+  expect(parseInput(textField, "Cracked\0\n\tcase")).toBe("Cracked\n\tcase");
+});
+
 test("a blank code is stored as null", () => {
   expect(parseInput(optionalCodeField, "  ")).toBeNull();
 });
