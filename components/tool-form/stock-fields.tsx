@@ -1,59 +1,93 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { SwitchRow } from "@/components/ui/fields/switch-row";
 import { RowGroup } from "@/components/ui/row-group";
+import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
+import { describeStock } from "@/domain/stock/stock";
+import { useTool } from "@/hooks/use-company-view";
 import { spacing } from "@/theme";
 
 import { FieldRow } from "./field-row";
 import type { ToolControl } from "./use-tool-form";
 
-export function StockFields({ control }: { control: ToolControl }): ReactElement {
+interface StockFieldsProps {
+  control: ToolControl;
+  toolId: string;
+}
+
+export function StockFields({ control, toolId }: StockFieldsProps): ReactElement {
   const { field } = useController({ control, name: "stock.isCounted" });
   const hasAmount = Boolean(useWatch({ control, name: "original" })?.stock);
+  const stock = useTool(toolId)?.stock;
+  const [isAsking, setAsking] = useState(false);
+
+  function toggle(isCounted: boolean): void {
+    if (!isCounted && hasAmount && stock) setAsking(true);
+    else field.onChange(isCounted);
+  }
+
+  function stopCounting(): void {
+    setAsking(false);
+    field.onChange(false);
+  }
 
   return (
-    <RowGroup>
-      <SwitchRow
-        title="Consumable"
-        subtitle="Gets used up, like screws."
-        icon="inventory-2"
-        value={field.value}
-        onValueChange={field.onChange}
-      />
-      {field.value && (
-        <View style={styles.fields}>
-          <FieldRow>
-            {!hasAmount && (
+    <>
+      <RowGroup>
+        <SwitchRow
+          title="Consumable"
+          subtitle="Gets used up, like screws."
+          icon="inventory-2"
+          value={field.value}
+          onValueChange={toggle}
+        />
+        {field.value && (
+          <View style={styles.fields}>
+            <FieldRow>
+              {!hasAmount && (
+                <FormTextField
+                  control={control}
+                  name="stock.amount"
+                  label="Amount"
+                  inputMode="decimal"
+                />
+              )}
               <FormTextField
                 control={control}
-                name="stock.amount"
-                label="Amount"
-                inputMode="decimal"
+                name="stock.unit"
+                label="Unit"
+                placeholder="e.g. boxes"
+                hint={hasAmount ? "Change the amount with Used or Restocked." : undefined}
+                autoCapitalize="none"
               />
-            )}
+            </FieldRow>
             <FormTextField
               control={control}
-              name="stock.unit"
-              label="Unit"
-              placeholder="e.g. boxes"
-              hint={hasAmount ? "Change the amount with Used or Restocked." : undefined}
-              autoCapitalize="none"
+              name="stock.reorderLevel"
+              label="Reorder level"
+              placeholder="0"
+              hint="At this amount or less, it shows as low stock."
+              inputMode="decimal"
             />
-          </FieldRow>
-          <FormTextField
-            control={control}
-            name="stock.reorderLevel"
-            label="Reorder level"
-            placeholder="0"
-            hint="At this amount or less, it shows as low stock."
-            inputMode="decimal"
-          />
-        </View>
+          </View>
+        )}
+      </RowGroup>
+      {stock && (
+        <ConfirmSheet
+          visible={isAsking}
+          title="Stop counting this item?"
+          message={`Saving will erase its stock of ${describeStock(stock)} and its reorder level.`}
+          destructive
+          confirmLabel="Stop counting"
+          cancelLabel="Keep counting"
+          onConfirm={stopCounting}
+          onClose={() => setAsking(false)}
+        />
       )}
-    </RowGroup>
+    </>
   );
 }
 

@@ -18,7 +18,7 @@ import { StockFields } from "./stock-fields";
 import type { ToolForm } from "./use-tool-form";
 
 /** All that a tool needs comes first, so that adding one takes no scrolling. */
-export function ToolFields({ form, draft, ownerOf }: ToolForm): ReactElement {
+export function ToolFields({ toolId, form, draft, ownerOf }: ToolForm): ReactElement {
   const { control } = form;
   const scannedField = useWatch({ control, name: "scannedField" });
   const isNew = useWatch({ control, name: "original" }) === null;
@@ -68,7 +68,7 @@ export function ToolFields({ form, draft, ownerOf }: ToolForm): ReactElement {
         />
       </FieldRow>
       <FormTextField control={control} name="description" label="Description" multiline />
-      <StockFields control={control} />
+      <StockFields control={control} toolId={toolId} />
     </>
   );
 }
