@@ -38,6 +38,7 @@ export function PhotoField<Values extends FieldValues, Parsed = Values>({
   hasCover = false,
 }: PhotoFieldProps<Values, Parsed>): ReactElement {
   const { field, fieldState } = useController({ control, name });
+  const { ref: focusTarget } = field;
   const keys: string[] = field.value;
   const taker = usePhotoTaker(draft, { name, value: keys, onChange: field.onChange });
   const [viewed, setViewed] = useState<number | null>(null);
@@ -55,6 +56,7 @@ export function PhotoField<Values extends FieldValues, Parsed = Values>({
       label={max > 1 ? `${label} · ${keys.length} of ${max}` : label}
       hint={hint}
       error={error}
+      ref={focusTarget}
     >
       {/* Above the tiles, which may be the last thing that the screen shows. */}
       {taker.denial && <CameraDeniedBanner denial={taker.denial} />}

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { type Control, useController } from "react-hook-form";
+import { type Control, Controller, useController } from "react-hook-form";
 
 import { Card } from "@/components/ui/card";
 import { DateField } from "@/components/ui/fields/date-field";
@@ -32,7 +32,6 @@ interface ServiceFieldsProps {
 export function ServiceFields({ control, today }: ServiceFieldsProps): ReactElement {
   const type = useController({ control, name: "type" }).field;
   const setsInService = useController({ control, name: "setsInService" }).field;
-  const date = useController({ control, name: "date" });
 
   return (
     <>
@@ -51,12 +50,19 @@ export function ServiceFields({ control, today }: ServiceFieldsProps): ReactElem
         placeholder="$0.00"
         inputMode="decimal"
       />
-      <DateField
-        label="Date"
-        value={date.field.value}
-        onChange={date.field.onChange}
-        latest={today}
-        error={date.fieldState.error?.message}
+      <Controller
+        control={control}
+        name="date"
+        render={({ field, fieldState }) => (
+          <DateField
+            ref={field.ref}
+            label="Date"
+            value={field.value}
+            onChange={field.onChange}
+            latest={today}
+            error={fieldState.error?.message}
+          />
+        )}
       />
       {type.value === "repair" && (
         <Card padding="none">

@@ -1,6 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useRef } from "react";
-import { useFormState } from "react-hook-form";
-import type { ScrollView } from "react-native";
+import type { ReactElement, ReactNode } from "react";
 
 import { InlineError } from "@/components/ui/inline-error";
 import { Screen } from "@/components/ui/layout/screen";
@@ -27,20 +25,10 @@ export function ToolFormScreen({
   save,
   buttons,
 }: ToolFormScreenProps): ReactElement {
-  const scroller = useRef<ScrollView>(null);
-  const { errors, submitCount } = useFormState({ control: toolForm.form.control });
-
-  // A text field that is wrong takes the focus, which brings it into view. Photos can't.
-  const lacksPhoto = Boolean(errors.photoKeys);
-  useEffect(() => {
-    if (lacksPhoto) scroller.current?.scrollTo({ y: 0 });
-  }, [lacksPhoto, submitCount]);
-
   return (
     <Screen
       title={title}
       leading="close"
-      scrollRef={scroller}
       footer={
         <>
           <InlineError message={save.problem?.message} />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { HOLDER_ICONS } from "@/components/tool/holder-icons";
 import { Avatar } from "@/components/ui/avatar";
-import { Field } from "@/components/ui/fields/field";
+import { Field, type FieldProps } from "@/components/ui/fields/field";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
@@ -21,10 +21,9 @@ import { colors } from "@/theme";
 
 import { useRecentDestinations } from "./use-recent-destinations";
 
-interface DestinationFieldProps {
+interface DestinationFieldProps extends Pick<FieldProps, "error" | "ref"> {
   tools: readonly Tool[];
   value: Holder | null;
-  error: string | undefined;
   onChange: (to: Holder) => void;
 }
 
@@ -32,6 +31,7 @@ export function DestinationField({
   tools,
   value,
   error,
+  ref,
   onChange,
 }: DestinationFieldProps): ReactElement {
   const directory = useDirectory();
@@ -64,7 +64,7 @@ export function DestinationField({
   }
 
   return (
-    <Field label="Hand over to" error={error}>
+    <Field label="Hand over to" error={error} ref={ref}>
       <RowGroup>
         {[...quick, ...searchedFor].map((to) => {
           const { value: key, label, subtitle, icon, avatar } = optionFor(to);

@@ -1,5 +1,5 @@
 import { type ReactElement, useRef } from "react";
-import { type FieldErrors, useFormState } from "react-hook-form";
+import { useController, useFormState } from "react-hook-form";
 import { type ScrollView, View } from "react-native";
 
 import { PhotoField } from "@/components/photos/photo-field";
@@ -13,17 +13,11 @@ import { useToast } from "@/components/ui/toast";
 import { needsApproval } from "@/domain/company/permissions";
 import type { Holder } from "@/domain/holders/holder";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
-import {
-  type HandOverValues,
-  MAX_GROUP_PHOTOS,
-  repairWarningOf,
-  whyLeftOut,
-} from "@/domain/records/hand-over";
+import { MAX_GROUP_PHOTOS, repairWarningOf, whyLeftOut } from "@/domain/records/hand-over";
 import type { Tool } from "@/domain/tools/tool";
 import { formatCount } from "@/domain/wording";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
-import { spacing } from "@/theme";
 
 import { DestinationField } from "./destination-field";
 import { OneToolCard } from "./one-tool-card";
@@ -56,7 +50,8 @@ export function TransferForm({ tools: picked, refused, onDone }: TransferFormPro
   const toast = useToast();
   const { height } = useLayout();
   const scroll = useRef<ScrollView>(null);
-  const fieldTops = useRef({ to: 0, photos: 0 });
+  const photosTop = useRef(0);
+  const { ref: destinationRef } = useController({ control: form.control, name: "to" }).field;
 
   const onlyTool = tools.length === 1 ? tools[0] : undefined;
   const leftOut = tools.length - lineup.going.length;
@@ -68,21 +63,13 @@ export function TransferForm({ tools: picked, refused, onDone }: TransferFormPro
     guard.leave(onDone);
   }
 
-  function scrollTo(field: "to" | "photos", roomAbove: number): void {
-    scroll.current?.scrollTo({ y: fieldTops.current[field] - roomAbove });
-  }
-
   function chooseDestination(next: Holder): void {
     form.setValue("to", next, { shouldDirty: true, shouldValidate: true });
-    if (height < SHORT_SCREEN) scrollTo("photos", height / 2);
-  }
-
-  function showWhatIsMissing({ to, photoKeys }: FieldErrors<HandOverValues>): void {
-    if (to || photoKeys) scrollTo(to ? "to" : "photos", spacing.lg);
+    if (height < SHORT_SCREEN) scroll.current?.scrollTo({ y: photosTop.current - height / 2 });
   }
 
   function submit(): void {
-    void form.handleSubmit((handOver) => save.run(handOver, finish), showWhatIsMissing)();
+    void form.handleSubmit((handOver) => save.run(handOver, finish))();
   }
 
   return (
@@ -115,14 +102,13 @@ export function TransferForm({ tools: picked, refused, onDone }: TransferFormPro
           text="The holder changes once an admin confirms your request."
         />
       )}
-      <View onLayout={({ nativeEvent }) => (fieldTops.current.to = nativeEvent.layout.y)}>
-        <DestinationField
-          tools={tools}
-          value={to}
-          error={errors.to?.message}
-          onChange={chooseDestination}
-        />
-      </View>
+      <DestinationField
+        ref={destinationRef}
+        tools={tools}
+        value={to}
+        error={errors.to?.message}
+        onChange={chooseDestination}
+      />
       {leftOut > 0 && (
         <Banner
           tone="blue"
@@ -131,7 +117,7 @@ export function TransferForm({ tools: picked, refused, onDone }: TransferFormPro
           text={whyLeftOut(lineup)}
         />
       )}
-      <View onLayout={({ nativeEvent }) => (fieldTops.current.photos = nativeEvent.layout.y)}>
+      <View onLayout={({ nativeEvent }) => (photosTop.current = nativeEvent.layout.y)}>
         <PhotoField
           control={form.control}
           name="photoKeys"

@@ -6,15 +6,13 @@ import type { DayProps } from "@/device/device";
 import { formatDay, startOf } from "@/domain/dates";
 import { useServices } from "@/hooks/use-services";
 
-import { Field } from "./field";
+import { Field, type FieldProps } from "./field";
 import { SelectField } from "./select-field";
 
-interface DateFieldProps extends DayProps {
-  error?: string | null;
-}
+type DateFieldProps = DayProps & Pick<FieldProps, "error" | "ref">;
 
 /** Picks a calendar day with the device's own picker. */
-export function DateField({ error, ...day }: DateFieldProps): ReactElement {
+export function DateField({ error, ref, ...day }: DateFieldProps): ReactElement {
   const { datePicker } = useServices().device;
   const [openedAt] = useState(Date.now);
   const [isSheetOpen, setSheetOpen] = useState(false);
@@ -22,7 +20,7 @@ export function DateField({ error, ...day }: DateFieldProps): ReactElement {
 
   if (datePicker.type === "input") {
     return (
-      <Field label={day.label} error={error}>
+      <Field label={day.label} error={error} ref={ref}>
         <datePicker.Input {...day} />
       </Field>
     );
@@ -33,6 +31,7 @@ export function DateField({ error, ...day }: DateFieldProps): ReactElement {
       <SelectField
         label={day.label}
         error={error}
+        ref={ref}
         icon="event"
         value={formatDay(startOf(day.value), openedAt)}
         onPress={() => (datePicker.type === "dialog" ? datePicker.open(day) : setSheetOpen(true))}

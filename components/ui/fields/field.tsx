@@ -1,14 +1,38 @@
-import type { ReactElement, ReactNode } from "react";
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from "react";
 import { StyleSheet, View } from "react-native";
 
 import { InlineError } from "@/components/ui/inline-error";
 import { Text } from "@/components/ui/text";
 import { colors, radius, spacing, touch } from "@/theme";
 
+import { scrollIntoView } from "./scroll-into-view";
+
+/** What react-hook-form calls on the first field that a Save finds wrong. */
+export interface FieldHandle {
+  focus: () => void;
+}
+
 export interface FieldProps {
   label: string;
   hint?: string;
   error?: string | null;
+  /** Pass the controller's `field.ref`, and a Save scrolls to this field's error. */
+  ref?: Ref<FieldHandle>;
+}
+
+interface FieldFrameProps extends FieldProps {
+  /** Gives the focus to the input inside, if it can take it. */
+  onFocusRequest?: () => void;
+  children: ReactNode;
 }
 
 /** The label above any input, and its hint or error below. */
@@ -16,10 +40,25 @@ export function Field({
   label,
   hint,
   error,
+  ref,
+  onFocusRequest,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+}: FieldFrameProps): ReactElement {
+  const frame = useRef<View>(null);
+  const [focusRequests, setFocusRequests] = useState(0);
+  useImperativeHandle(ref, () => ({ focus: () => setFocusRequests((count) => count + 1) }), []);
+
+  // In an effect, because the form asks for the focus before its errors have been drawn.
+  const takeFocus = useEffectEvent(() => {
+    onFocusRequest?.();
+    if (error && frame.current) scrollIntoView(frame.current);
+  });
+  useEffect(() => {
+    if (focusRequests > 0) takeFocus();
+  }, [focusRequests]);
+
   return (
-    <View style={styles.field}>
+    <View ref={frame} style={styles.field}>
       <Text variant="overline" tone="muted">
         {label}
       </Text>

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { colors, spacing, typography } from "@/theme";
@@ -8,23 +8,30 @@ import { Field, inputStyles, type FieldProps } from "./field";
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, "style"> {
   /** An IconButton at the end of the box. */
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 export function TextField({
   label,
   hint,
   error,
+  ref,
   trailing,
   onFocus,
   onBlur,
   ...input
 }: TextFieldProps): ReactElement {
+  const textInput = useRef<TextInput>(null);
   const [focused, setFocused] = useState(false);
   const invalid = Boolean(error);
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field
+      label={label}
+      hint={hint}
+      error={error}
+      ref={ref}
+      onFocusRequest={() => textInput.current?.focus()}
+    >
       <View
         style={[
           inputStyles.box,
@@ -35,6 +42,7 @@ export function TextField({
         ]}
       >
         <TextInput
+          ref={textInput}
           aria-label={label}
           aria-invalid={invalid}
           accessibilityHint={error ?? hint}
