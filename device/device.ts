@@ -36,6 +36,8 @@ export interface Device {
   files: FileStore;
   /** Frees a temporary copy, such as the camera's original once it has been resized. */
   removeCached: (uri: string) => Promise<void>;
+  /** Puts a transparent picture on white, since a JPEG shows it on black. Others keep their URI. */
+  fillTransparency: (uri: string) => Promise<string>;
   uploader: Uploader;
   thumbnailCapBytes: number;
   sessionPersistence: Persistence;

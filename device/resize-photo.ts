@@ -9,15 +9,19 @@ export function unreadableImage(): never {
   throw new AppError("invalid", "That picture could not be read. Take or choose another.");
 }
 
-function noRoom(): never {
+export function noRoom(): never {
   throw new AppError(
     "disk-full",
     "There is no room for this photo. Free some space and try again.",
   );
 }
 
-/** Writes a JPEG to the cache. It is drawn afresh, so it is upright and carries no EXIF. */
-export async function resizePhoto(uri: string, longestSide: number): Promise<string> {
+/** Writes a copy to the cache. It is drawn afresh, so it is upright and carries no EXIF. */
+export async function resizePhoto(
+  uri: string,
+  longestSide: number,
+  format: SaveFormat = SaveFormat.JPEG,
+): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   const images: ImageRef[] = [];
 
@@ -31,7 +35,7 @@ export async function resizePhoto(uri: string, longestSide: number): Promise<str
     // Measured once decoded, because a picker may report the size from before rotation.
     context.resize(fitWithin(await render(), longestSide));
     const resized = await render();
-    const options = { format: SaveFormat.JPEG, compress: JPEG_QUALITY };
+    const options = { format, compress: JPEG_QUALITY };
     return (await resized.saveAsync(options).catch(noRoom)).uri;
   } finally {
     for (const held of [...images, context]) held.release();

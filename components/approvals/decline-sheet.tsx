@@ -1,22 +1,30 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, type UseFormReturn, useFormState } from "react-hook-form";
 
+import { useDraftOf } from "@/components/drafts/use-draft";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { operations } from "@/domain/operations";
 import type { Action } from "@/hooks/use-action";
+import { useAskBeforeClosing } from "@/hooks/use-ask-before-closing";
 
 const reasonSchema = operations.declineTransfer.input.pick({ reason: true });
 
 interface DeclineSheetProps {
   visible: boolean;
+  transferId: string;
   requester: string;
   decline: Action<[reason: string]>;
   onClose: () => void;
 }
 
-export function DeclineSheet({ requester, decline, ...sheet }: DeclineSheetProps): ReactElement {
+export function DeclineSheet({
+  transferId,
+  requester,
+  decline,
+  ...sheet
+}: DeclineSheetProps): ReactElement {
   const form = useForm({ resolver: zodResolver(reasonSchema), defaultValues: { reason: "" } });
   const submit = form.handleSubmit(({ reason }) => decline.run(reason));
 
@@ -30,13 +38,28 @@ export function DeclineSheet({ requester, decline, ...sheet }: DeclineSheetProps
       error={decline.problem?.message}
       onConfirm={() => void submit()}
     >
-      <FormTextField
-        control={form.control}
-        name="reason"
-        label="Reason"
-        hint={`${requester} will see this in the tool's history.`}
-        multiline
-      />
+      <ReasonField form={form} transferId={transferId} requester={requester} />
     </ConfirmSheet>
+  );
+}
+
+interface ReasonFieldProps extends Pick<DeclineSheetProps, "transferId" | "requester"> {
+  form: UseFormReturn<{ reason: string }>;
+}
+
+/** Mounted only while the sheet is open, so a long list of requests reads no drafts. */
+function ReasonField({ form, transferId, requester }: ReasonFieldProps): ReactElement {
+  const { control } = form;
+  useDraftOf({ name: "DeclineSheet", params: { transferId } }, form);
+  useAskBeforeClosing(useFormState({ control }).isDirty);
+
+  return (
+    <FormTextField
+      control={control}
+      name="reason"
+      label="Reason"
+      hint={`${requester} will see this in the tool's history.`}
+      multiline
+    />
   );
 }

@@ -95,6 +95,7 @@ function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): 
       </View>
       <DeclineSheet
         visible={answer.stage === "givingReason"}
+        transferId={request.id}
         requester={requester}
         decline={answer.decline}
         onClose={answer.cancelDecline}

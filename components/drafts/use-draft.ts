@@ -9,7 +9,9 @@ import { resizePhoto } from "@/device/resize-photo";
 import { type Problem, problemOf } from "@/domain/app-error";
 import { PHOTO_LONGEST_SIDE, THUMBNAIL_LONGEST_SIDE } from "@/domain/limits";
 import {
+  type FormRoute,
   formRouteSchema,
+  isScreen,
   type PhotoSlot,
   type StoredDraft,
   withNewPhotos,
@@ -32,7 +34,9 @@ type KeepPhotos = (pickedUris: readonly string[]) => Promise<KeptPhotos>;
 async function keepPhoto(photos: OwnPhotos, device: Device, pickedUri: string): Promise<string> {
   const cached = [pickedUri];
   try {
-    const fullUri = await resizePhoto(pickedUri, PHOTO_LONGEST_SIDE);
+    const opaqueUri = await device.fillTransparency(pickedUri);
+    cached.push(opaqueUri);
+    const fullUri = await resizePhoto(opaqueUri, PHOTO_LONGEST_SIDE);
     cached.push(fullUri);
     const thumbnailUri = await resizePhoto(fullUri, THUMBNAIL_LONGEST_SIDE);
     cached.push(thumbnailUri);
@@ -73,24 +77,29 @@ export interface FormDraft {
   drop: () => Promise<void>;
 }
 
-/** Lets a form with photos outlive the app, which Android may end while the camera is open. */
-export function useDraft<Values extends FieldValues, Parsed>({
-  getValues,
-  reset,
-  subscribe,
-}: UseFormReturn<Values, unknown, Parsed>): FormDraft {
+/** Keeps a screen's form through a reload, or through the phone ending the app. */
+export function useDraft<Values extends FieldValues, Parsed>(
+  form: UseFormReturn<Values, unknown, Parsed>,
+): FormDraft {
+  return useDraftOf(formRouteSchema.parse(useRoute()), form);
+}
+
+/** As `useDraft`, for a form in a sheet, which has no route of its own. */
+export function useDraftOf<Values extends FieldValues, Parsed>(
+  route: FormRoute,
+  { formState, getValues, reset, subscribe }: UseFormReturn<Values, unknown, Parsed>,
+): FormDraft {
   const { outbox, services, view } = useWorkspace();
-  const route = useRoute();
   const keepPhotos = useKeepPhotos();
   const [isAddingPhoto, setAddingPhoto] = useState(false);
   const [keeper] = useState(
-    () => new DraftKeeper(services.newId(), outbox, formRouteSchema.parse(route), getValues),
+    () => new DraftKeeper(services.newId(), outbox, route, getValues, formState.defaultValues),
   );
 
   useEffect(() => {
     keeper
       .resume(loaded(view.getState()), (values) =>
-        reset({ ...getValues(), ...values }, { keepDefaultValues: true }),
+        reset({ ...getValues(), ...values }, { keepDefaultValues: true, keepFieldsRef: true }),
       )
       .catch(logUnexpected);
     return subscribe({
@@ -149,7 +158,8 @@ export function useReopenDraft(onReopened: (photoProblem: Problem | null) => voi
   const reopen = useEffectEvent(async () => {
     if (!device.hasOneWindow) return;
     const drafts = await unfinishedDrafts(outbox, loaded(view.getState()));
-    const draft = drafts.find(({ form }) => form.awaiting) ?? drafts[0];
+    const draft =
+      drafts.find(({ form }) => form.awaiting) ?? drafts.find(({ form }) => isScreen(form.route));
     if (!draft) return;
     const problem = await collectPhoto(draft).catch(problemOf);
     // Someone who came by a link stays where it led. The form resumes when it is next opened.

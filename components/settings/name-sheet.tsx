@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useForm } from "react-hook-form";
+import { useForm, useFormState } from "react-hook-form";
 import { z } from "zod";
 
 import { Button } from "@/components/ui/button";
@@ -8,6 +8,7 @@ import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { Sheet, type SheetProps } from "@/components/ui/sheets/sheet";
 import { nameField } from "@/domain/fields";
 import { type Action, useAction } from "@/hooks/use-action";
+import { useAskBeforeClosing } from "@/hooks/use-ask-before-closing";
 
 const nameFormSchema = z.object({ name: nameField });
 
@@ -44,6 +45,7 @@ interface NameFormProps extends Pick<NameSheetProps, "label" | "name"> {
 function NameForm({ label, name, save }: NameFormProps): ReactElement {
   const form = useForm({ resolver: zodResolver(nameFormSchema), defaultValues: { name } });
   const submit = form.handleSubmit((values) => save.run(values.name));
+  useAskBeforeClosing(useFormState({ control: form.control }).isDirty);
 
   return (
     <>

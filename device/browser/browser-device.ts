@@ -6,6 +6,7 @@ import { askBeforeClosing } from "./ask-before-closing";
 import { DateInput } from "./date-input";
 import { downloadCsv } from "./download-csv";
 import { browserFiles } from "./files";
+import { fillTransparency } from "./fill-transparency";
 import { readBase64 } from "./read-base64";
 import { browserUploader } from "./uploader";
 
@@ -13,6 +14,7 @@ export const browserDevice: Device = {
   hasOneWindow: false,
   files: browserFiles,
   removeCached: async (uri) => URL.revokeObjectURL(uri),
+  fillTransparency,
   uploader: browserUploader,
   thumbnailCapBytes: 20_000_000,
   sessionPersistence: indexedDBLocalPersistence,

@@ -6,6 +6,7 @@ import type { Device } from "@/device/device";
 import { pickContact } from "./contacts";
 import { datePicker } from "./date-picker";
 import { phoneFiles } from "./files";
+import { fillTransparency } from "./fill-transparency";
 import { readPlate } from "./plate-reader";
 import { removeCached } from "./remove-cached";
 import { securePersistence } from "./session-persistence";
@@ -16,6 +17,7 @@ export const phoneDevice: Device = {
   hasOneWindow: true,
   files: phoneFiles,
   removeCached,
+  fillTransparency,
   uploader: phoneUploader,
   thumbnailCapBytes: 150_000_000,
   sessionPersistence: securePersistence,

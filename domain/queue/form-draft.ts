@@ -8,7 +8,7 @@ import type { QueueItem } from "./queue-item";
 
 const correction = z.object({ correctItemId: z.string().optional() });
 
-/** The forms that take photos, each with the parameters that say which one it is. */
+/** The forms that are kept as drafts, each with the parameters that say which one it is. */
 export const formRouteSchema = z.discriminatedUnion("name", [
   z.object({
     name: z.literal("Transfer"),
@@ -25,6 +25,12 @@ export const formRouteSchema = z.discriminatedUnion("name", [
   }),
   z.object({ name: z.literal("EditTool"), params: z.object({ toolId: z.string() }) }),
   z.object({ name: z.literal("ServiceEntry"), params: correction.extend({ toolId: z.string() }) }),
+  z.object({ name: z.literal("Note"), params: z.object({ toolId: z.string() }) }),
+  z.object({
+    name: z.literal("ProjectForm"),
+    params: z.object({ projectId: z.string().optional() }).default({}),
+  }),
+  z.object({ name: z.literal("DeclineSheet"), params: z.object({ transferId: z.string() }) }),
 ]);
 export type FormRoute = z.infer<typeof formRouteSchema>;
 
@@ -54,20 +60,9 @@ export function isSameForm(a: FormRoute, b: FormRoute): boolean {
   return JSON.stringify(a) === JSON.stringify(b);
 }
 
-/**
- * What a draft holds: the fields that were changed, and the one that awaits a photo. The rest are
- * read afresh, so that a reopened edit does not undo what someone else has changed meanwhile.
- */
-export function fieldsToKeep(
-  values: FormValues,
-  untouched: FormValues,
-  awaiting: PhotoSlot | null,
-): FormValues {
-  const kept = Object.entries(values).filter(
-    ([field, value]) =>
-      field === awaiting?.field || JSON.stringify(value) !== JSON.stringify(untouched[field]),
-  );
-  return Object.fromEntries(kept);
+/** A screen's draft is reopened at start-up. A sheet's waits until the sheet is next opened. */
+export function isScreen({ name }: FormRoute): boolean {
+  return name !== "DeclineSheet";
 }
 
 /** A retaken photo keeps its place in the list, and stays if the camera was cancelled. */
@@ -84,8 +79,17 @@ export function withNewPhotos(
 export function isSpent(
   { photoKeys, form: { route } }: StoredDraft,
   items: readonly QueueItem[],
-  { toolById, me }: Pick<CompanyView, "toolById" | "me">,
+  { toolById, me, projects, requests, isComplete }: CompanyView,
 ): boolean {
+  if (route.name === "Note") return isComplete && !toolById(route.params.toolId);
+  if (route.name === "ProjectForm") {
+    if (route.params.projectId === undefined) return false;
+    const project = projects.get(route.params.projectId);
+    return project ? !mayChange(me, project) : isComplete;
+  }
+  if (route.name === "DeclineSheet") {
+    return !requests.some(({ id, state }) => id === route.params.transferId && state === "pending");
+  }
   if (route.name === "EditTool") {
     const tool = toolById(route.params.toolId);
     if (!tool) return false;

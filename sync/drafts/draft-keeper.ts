@@ -1,6 +1,5 @@
 import type { CompanyView } from "@/domain/mirror/company-view";
 import {
-  fieldsToKeep,
   formDraftSchema,
   type FormRoute,
   type FormValues,
@@ -35,27 +34,27 @@ export async function unfinishedDrafts(
   return unfinished;
 }
 
-/** Keeps one open form on disk, from the moment that it first asks for the camera. */
+/** Keeps one open form on disk, from its first change until it is saved or discarded. */
 export class DraftKeeper {
-  private readonly untouched: FormValues;
+  private readonly untouchedJson: string;
   private readonly photoKeys: string[] = [];
   private earlierNames: string[] = [];
   private awaiting: PhotoSlot | null = null;
-  private stage: "unused" | "kept" | "dropped" = "unused";
+  private isDropped = false;
 
   constructor(
     readonly id: string,
     private readonly storage: DraftStorage,
     private readonly route: FormRoute,
     private readonly getValues: () => FormValues,
+    untouched: unknown,
   ) {
-    // A copy, because the form changes its nested values in place.
-    this.untouched = JSON.parse(JSON.stringify(getValues()));
+    this.untouchedJson = JSON.stringify(untouched);
   }
 
   /**
-   * Takes over what an earlier run left of this form. It goes on under this form's own id, so a
-   * browser tab that still has the first one open can't have its save taken for a repeat.
+   * Loads an earlier draft of this form, and stores it again under this form's id. Another browser
+   * tab may still have that draft open, and with the same id its save would count as a duplicate.
    */
   async resume(company: CompanyView, showValues: (values: FormValues) => void): Promise<void> {
     const drafts = await unfinishedDrafts(this.storage, company);
@@ -75,7 +74,6 @@ export class DraftKeeper {
   /** Says where the next photo belongs, or with null that none is on its way. */
   awaitPhoto(slot: PhotoSlot | null): Promise<void> {
     this.awaiting = slot;
-    if (this.stage === "unused") this.stage = "kept";
     return this.write();
   }
 
@@ -84,17 +82,17 @@ export class DraftKeeper {
   }
 
   async write(): Promise<void> {
-    if (this.stage !== "kept") return;
+    if (this.isDropped) return;
     const { id: name, photoKeys, route, awaiting } = this;
     const { drafts } = this.storage;
-    const values = fieldsToKeep(this.getValues(), this.untouched, awaiting);
+    const values = this.getValues();
     // An untouched form closes without a question, so it must leave nothing to reopen.
-    if (!awaiting && Object.keys(values).length === 0) return drafts.remove(name);
+    if (!awaiting && JSON.stringify(values) === this.untouchedJson) return drafts.remove(name);
     await drafts.save({ name, photoKeys, form: { route, values, awaiting } });
   }
 
   async drop(): Promise<void> {
-    this.stage = "dropped";
+    this.isDropped = true;
     await this.remove([...this.earlierNames, this.id]);
     await this.storage.releasePhotos(this.photoKeys);
   }

@@ -1,11 +1,5 @@
 import { fitWithin } from "@/domain/photos/photo-size";
-import {
-  fieldsToKeep,
-  formRouteSchema,
-  isSameForm,
-  isSpent,
-  withNewPhotos,
-} from "@/domain/queue/form-draft";
+import { formRouteSchema, isSameForm, isSpent, withNewPhotos } from "@/domain/queue/form-draft";
 import { aMember, at, aTool } from "@/tests/support/builders";
 
 test.each([
@@ -32,17 +26,16 @@ describe("a draft", () => {
   const viewWith = (fields = {}) => ({ me: aMember(), toolById: () => aTool(fields) });
   const anItem = (stage) => ({ id: "item", progress: { stage } });
 
-  test("holds only the fields that were changed", () => {
-    const untouched = { name: "Drill", brand: "Bosch" };
+  test("of a decline is kept while its request waits", () => {
+    const decline = aDraft("DeclineSheet", { transferId: "asked" });
 
-    expect(fieldsToKeep({ ...untouched, name: "Saw" }, untouched, null)).toEqual({ name: "Saw" });
+    expect(isSpent(decline, [], { requests: [{ id: "asked", state: "pending" }] })).toBe(false);
   });
 
-  test("holds the photos that the camera's next one will join", () => {
-    const untouched = { name: "Drill", photoKeys: ["old"] };
-    const slot = { field: "photoKeys", replaces: null };
+  test("of a decline is spent once its request is answered", () => {
+    const decline = aDraft("DeclineSheet", { transferId: "asked" });
 
-    expect(fieldsToKeep(untouched, untouched, slot)).toEqual({ photoKeys: ["old"] });
+    expect(isSpent(decline, [], { requests: [] })).toBe(true);
   });
 
   test("of one tool's transfer is not taken for another's", () => {

@@ -15,11 +15,11 @@ const state = phoneState(() => ({
 }));
 
 async function resultWith(photo: Buffer): Promise<PickerResult> {
-  const { width, height } = (await sharp(photo).metadata()).autoOrient;
-  const uri = disk.addToCache(".jpg", photo);
+  const { autoOrient: size, format } = await sharp(photo).metadata();
+  const uri = disk.addToCache(`.${format}`, photo);
   return {
     canceled: false,
-    assets: [{ uri, width, height, type: "image", mimeType: "image/jpeg" }],
+    assets: [{ uri, ...size, type: "image", mimeType: `image/${format}` }],
   };
 }
 

@@ -13,11 +13,13 @@ class ImageRef {
 
   open() {
     if (this.isReleased) throw new Error("Cannot use an image that was released");
-    return sharp(this.pixels, { raw: { width: this.width, height: this.height, channels: 3 } });
+    return sharp(this.pixels, { raw: { width: this.width, height: this.height, channels: 4 } });
   }
 
-  async saveAsync({ compress = 1, format = "jpeg" as const } = {}) {
-    const image = this.open().toFormat(format, { quality: Math.round(compress * 100) });
+  async saveAsync({ compress = 1, format = "jpeg" } = {}) {
+    // As on Android, a JPEG shows what was transparent as black.
+    const quality = Math.round(compress * 100);
+    const image = format === "png" ? this.open().png() : this.open().flatten().jpeg({ quality });
     const uri = disk.addToCache(`.${format}`, await image.toBuffer());
     return { uri, width: this.width, height: this.height };
   }
@@ -41,7 +43,7 @@ class Context {
   }
 
   async renderAsync() {
-    const raw = this.image.clone().removeAlpha().raw();
+    const raw = this.image.clone().ensureAlpha().raw();
     const { data, info } = await raw.toBuffer({ resolveWithObject: true });
     return new ImageRef(data, info.width, info.height);
   }
