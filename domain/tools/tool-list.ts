@@ -7,12 +7,48 @@ export interface ToolChange {
   after: Tool;
 }
 
+/** Enough for a time in milliseconds, and for the longest code that a row shows whole. */
+const NUMBER_WIDTH = 16;
+
+/** Text that sorts as people count: Drill 2 before Drill 10. */
+export function withPaddedNumbers(text: string): string {
+  return text.replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, "0"));
+}
+
+/** Padding a name for each comparison would make a large company's start-up several times slower. */
+const paddedNames = new Map<string, string>();
+
+function paddedName(name: string): string {
+  let padded = paddedNames.get(name);
+  if (padded === undefined) {
+    padded = withPaddedNumbers(name);
+    paddedNames.set(name, padded);
+  }
+  return padded;
+}
+
+/** The shorter number comes first, which puts T-9 before T-10. */
+function byInternalNumber(a: Tool, b: Tool): number {
+  const first = a.internalNumber ?? "";
+  const second = b.internalNumber ?? "";
+  return first.length - second.length || compareText(first, second) || compareText(a.id, b.id);
+}
+
 function byName(a: Tool, b: Tool): number {
-  return (
-    compareText(a.nameLower, b.nameLower) ||
-    compareText(a.internalNumber ?? "", b.internalNumber ?? "") ||
-    compareText(a.id, b.id)
-  );
+  return compareText(paddedName(a.nameLower), paddedName(b.nameLower)) || byInternalNumber(a, b);
+}
+
+/** The order of `byName` in fewer comparisons, since many tools share a name. */
+function sortedByName(tools: Tool[]): Tool[] {
+  const namesakes = new Map<string, Tool[]>();
+  for (const tool of tools) {
+    const name = paddedName(tool.nameLower);
+    const group = namesakes.get(name);
+    if (group) group.push(tool);
+    else namesakes.set(name, [tool]);
+  }
+  const names = [...namesakes.keys()].sort();
+  return names.flatMap((name) => namesakes.get(name)?.sort(byInternalNumber) ?? []);
 }
 
 function placeOf(sorted: readonly Tool[], tool: Tool): number {
@@ -27,8 +63,8 @@ function placeOf(sorted: readonly Tool[], tool: Tool): number {
   return low;
 }
 
-function merged(sorted: readonly Tool[], added: Tool[]): Tool[] {
-  added.sort(byName);
+function merged(sorted: readonly Tool[], unsorted: Tool[]): Tool[] {
+  const added = sortedByName(unsorted);
   if (sorted.length === 0) return added;
 
   const result: Tool[] = [];
