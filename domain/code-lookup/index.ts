@@ -1,3 +1,10 @@
 export { type Coded, type CodeIndex, indexCodes, updateIndex } from "./code-index";
 export { isRetailBarcode, tidyCode } from "./label";
-export { codeFoundBy, type CodeLookup, lookUpCode, MAX_SUGGESTIONS } from "./look-up";
+export {
+  codeFoundBy,
+  type CodeLookup,
+  lookUpCode,
+  matchCode,
+  matchesIgnoringPunctuation,
+  MAX_SUGGESTIONS,
+} from "./look-up";

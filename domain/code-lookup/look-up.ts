@@ -1,7 +1,7 @@
 import { codesOf, type ToolCode } from "@/domain/tools/codes";
 
 import { type Coded, type CodeIndex, indexCodes } from "./code-index";
-import { guessesFor } from "./guesses";
+import { differOnlyInPunctuation, guessesFor } from "./guesses";
 import { type Label, readLabel } from "./label";
 import { bestMatches, keysOf } from "./matching";
 
@@ -29,6 +29,12 @@ function suggestionsFor<Item extends Coded>(index: CodeIndex<Item>, label: Label
   return [...tools];
 }
 
+/** The matches of `lookUpCode` alone, which cost far less than its suggestions. */
+export function matchCode<Item extends Coded>(index: CodeIndex<Item>, text: string): Item[] {
+  const label = readLabel(text);
+  return label.body === "" ? [] : matchesFor(index, label);
+}
+
 export function lookUpCode<Item extends Coded>(
   index: CodeIndex<Item>,
   text: string,
@@ -51,4 +57,15 @@ export function codeFoundBy(tool: Coded, text: string): ToolCode | null {
   }));
   const { matches, suggestions } = lookUpCode(indexCodes(oneCodeEach), text);
   return (matches[0] ?? suggestions[0])?.found ?? null;
+}
+
+/** The matches, or else the tools whose code is this text with other spaces or dashes. */
+export function matchesIgnoringPunctuation<Item extends Coded>(
+  { matches, suggestions }: CodeLookup<Item>,
+  text: string,
+): Item[] {
+  if (matches.length > 0) return matches;
+  return suggestions.filter((tool) =>
+    codesOf(tool).some(({ code }) => differOnlyInPunctuation(code, text)),
+  );
 }

@@ -25,7 +25,7 @@ function isOtherProduct({ product }: Label, stored: Label[]): boolean {
   return product !== null && products.length > 0 && !products.includes(product);
 }
 
-/** One side is a GS1 label, and the other is the serial number inside it. */
+/** One side is a label with several fields, and the other is the serial number inside it. */
 const isSameSerial: Rule = (scanned, stored) =>
   !isOtherProduct(scanned, stored) &&
   stored.some(

@@ -13,9 +13,21 @@ export interface ToolCode {
   code: string;
 }
 
-/** Two codes are the same when this gives the same text for both. */
+const BEYOND_ASCII = /[^ -~]/;
+const PADDING_ZEROS = /(?<!\d)0+(?=\d)/g;
+
+/**
+ * Two codes are the same when this gives the same text for both. Unicode can write Ñ as one
+ * character or as N and a tilde, and keyboards, scanners and spreadsheets differ in which they use.
+ */
 export function normalizeCode(code: string): string {
-  return code.trim().toLowerCase();
+  const lower = code.trim().toLowerCase();
+  return BEYOND_ASCII.test(lower) ? lower.normalize("NFC") : lower;
+}
+
+/** T-42 for T-0042. */
+export function withoutPadding(code: string): string {
+  return code.replace(PADDING_ZEROS, "");
 }
 
 export function codesOf(tool: ToolCodes): ToolCode[] {

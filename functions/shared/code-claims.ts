@@ -18,8 +18,9 @@ export interface TakenCode extends ToolCode {
   toolId: string;
 }
 
-function claimDocument(data: CompanyData, code: ToolCode): DocumentReference<Claim> {
-  return typed(data.company.collection("codes"), claimSchema).doc(hashOf(claimOf(code)));
+/** `claim` is a code as `claimOf` writes it. */
+export function claimDocument(data: CompanyData, claim: string): DocumentReference<Claim> {
+  return typed(data.company.collection("codes"), claimSchema).doc(hashOf(claim));
 }
 
 /** Those of the codes that some tool already has, in one round trip. */
@@ -29,11 +30,27 @@ export async function findTakenCodes(
   codes: readonly ToolCode[],
 ): Promise<TakenCode[]> {
   if (codes.length === 0) return [];
-  const claims = await transaction.getAll(...codes.map((code) => claimDocument(data, code)));
+  const claims = await transaction.getAll(
+    ...codes.map((code) => claimDocument(data, claimOf(code))),
+  );
   return codes.flatMap((code, position) => {
     const claim = claims[position]?.data();
     return claim ? [{ ...code, toolId: claim.toolId }] : [];
   });
+}
+
+/**
+ * Those of the codes that this tool holds the claim to. Two tools saved by the first release can
+ * share a code whose accents are composed differently, and only one of them holds its claim.
+ */
+export async function findClaimedBy(
+  transaction: Transaction,
+  data: CompanyData,
+  toolId: string,
+  codes: readonly ToolCode[],
+): Promise<ToolCode[]> {
+  const taken = await findTakenCodes(transaction, data, codes);
+  return taken.filter((code) => code.toolId === toolId);
 }
 
 export async function requireFreeCodes(
@@ -55,10 +72,10 @@ export function claimCodes(
   codes: readonly ToolCode[] = codesOf(tool),
 ): void {
   for (const code of codes) {
-    writer.set(claimDocument(data, code), { companyId: tool.companyId, toolId: tool.id });
+    writer.set(claimDocument(data, claimOf(code)), { companyId: tool.companyId, toolId: tool.id });
   }
 }
 
 export function releaseCodes(writer: Writer, data: CompanyData, codes: readonly ToolCode[]): void {
-  for (const code of codes) writer.delete(claimDocument(data, code));
+  for (const code of codes) writer.delete(claimDocument(data, claimOf(code)));
 }

@@ -9,7 +9,12 @@ import type { Handler, MemberCaller } from "@/functions/api/handler";
 import { type CompanyData, companyData } from "@/functions/collections";
 import { requireOwnPhotos } from "@/functions/photos/sign-urls";
 import { doneBy, logActivity } from "@/functions/shared/activity";
-import { claimCodes, releaseCodes, requireFreeCodes } from "@/functions/shared/code-claims";
+import {
+  claimCodes,
+  findClaimedBy,
+  releaseCodes,
+  requireFreeCodes,
+} from "@/functions/shared/code-claims";
 import { found } from "@/functions/shared/find-or-make";
 import { readTool, revisionIdOf, saveTool } from "@/functions/shared/tools";
 
@@ -50,6 +55,7 @@ export const editTool: Handler<"editTool"> = (backend, caller, { toolId, changes
     checkPhotos(caller, before, after);
     const newCodes = codesOnlyOn(after, before);
     await requireFreeCodes(transaction, data, newCodes);
+    const droppedCodes = await findClaimedBy(transaction, data, toolId, codesOnlyOn(before, after));
 
     const changed = describeEdit(before, after, {
       before: await readCategoryName(transaction, data, before.categoryId),
@@ -60,7 +66,7 @@ export const editTool: Handler<"editTool"> = (backend, caller, { toolId, changes
     const tool = saveTool(transaction, data, after);
     category.save();
     claimCodes(transaction, data, tool, newCodes);
-    releaseCodes(transaction, data, codesOnlyOn(before, after));
+    releaseCodes(transaction, data, droppedCodes);
     logActivity(transaction, data, revisionIdOf(tool), {
       ...doneBy(caller.userId, toolId, backend.now()),
       kind: "edited",

@@ -1,5 +1,6 @@
+import { composeCodeClaims } from "./compose-code-claims";
 import { placeLateRecounts } from "./place-late-recounts";
 import type { MigrationStep } from "./step";
 
 /** They run in this order. */
-export const MIGRATION_STEPS: MigrationStep[] = [placeLateRecounts];
+export const MIGRATION_STEPS: MigrationStep[] = [placeLateRecounts, composeCodeClaims];

@@ -7,6 +7,10 @@ test("case and outer spaces don't make another code", () => {
   expect(claimOf(tag(" AB-1\n"))).toBe(claimOf(tag("ab-1")));
 });
 
+test("accents that are composed differently don't make another code", () => {
+  expect(claimOf(tag("PEN\u0303A"))).toBe(claimOf(tag("PE\u00d1A")));
+});
+
 test.each(["AB1", "AB 1", "AB-01"])("%s is another code than AB-1", (code) => {
   expect(claimOf(tag(code))).not.toBe(claimOf(tag("AB-1")));
 });
