@@ -1,4 +1,4 @@
-import { codeFoundBy, type CodeLookup } from "@/domain/code-lookup";
+import { codeFoundBy, type CodeLookup, matchesIgnoringPunctuation } from "@/domain/code-lookup";
 import { normalizeCode } from "@/domain/tools/codes";
 import type { Tool } from "@/domain/tools/tool";
 
@@ -9,6 +9,13 @@ function isSerialOf(tool: Tool, text: string): boolean {
   return !isModel && codeFoundBy(tool, text)?.field === "serialNumber";
 }
 
+/** The codes that open the tools with this serial. Its groups may be stored with other spacing. */
+function knownSpellingsOf(text: string, found: CodeLookup<Tool>): string[] {
+  return matchesIgnoringPunctuation(found, text)
+    .filter((tool) => isSerialOf(tool, text))
+    .map((tool) => (found.matches.includes(tool) ? text : (tool.serialNumber ?? text)));
+}
+
 /**
  * The number on a plate that is safe to act on without asking: the plate calls it the serial
  * number, and so does a tool. Anything less could be a model number that someone once stored.
@@ -17,8 +24,9 @@ export function certainSerial(
   serials: readonly PlateSerial[],
   lookUp: (text: string) => CodeLookup<Tool>,
 ): string | null {
-  const [first, ...others] = serials.filter(
-    ({ text, isHeaded }) => isHeaded && lookUp(text).matches.some((tool) => isSerialOf(tool, text)),
-  );
-  return first && others.length === 0 ? first.text : null;
+  const known = serials
+    .filter(({ isHeaded }) => isHeaded)
+    .flatMap(({ text }) => knownSpellingsOf(text, lookUp(text)));
+  const [first, ...others] = new Set(known);
+  return first && others.length === 0 ? first : null;
 }

@@ -18,6 +18,15 @@ describe("likely serials", () => {
     "Serien-Nr. DW-4471",
     "No. de série DW-4471",
     "SERIAL NO.\nDW-4471",
+    "PIN DW-4471",
+    "P.I.N.: *DW-4471*",
+    "PIN >DW-4471<",
+    "VIN DW-4471",
+    "Chassis No. DW-4471",
+    "Product Identification Number DW-4471",
+    "Product Identification\nNumber (PIN)\nDW-4471",
+    "SERIAL NO. / NO DE SERIE\nDW-4471",
+    "S/N DW-4471 CE",
     "MODEL DCD996 S/N DW-4471 20V 2021",
   ])("%j names its serial", (plate) => {
     expect(likelySerials([plate])).toEqual([{ text: "DW-4471", isHeaded: true }]);
@@ -46,7 +55,7 @@ describe("likely serials", () => {
     expect(textsOf(plate)).toEqual([]);
   });
 
-  test.each(["G73AD 1712 03456", "123456 Y", "AB 123456"])(
+  test.each(["G73AD 1712 03456", "123456 Y", "AB 123456", "EKRT 1048821"])(
     "%s, printed in groups, is read whole",
     (serial) => {
       expect(textsOf(`SER. ${serial}`)[0]).toBe(serial);
@@ -57,6 +66,10 @@ describe("likely serials", () => {
     expect(textsOf(`S/N ${serial}`)).toEqual([serial]);
   });
 
+  test("a serial's letters and digits are joined when they are read as two blocks", () => {
+    expect(textsOf("SERIAL NO. EKRT", "1048821")[0]).toBe("EKRT 1048821");
+  });
+
   test("a serial that ends in A is not taken for amperes", () => {
     expect(textsOf("S/N 44712A")).toEqual(["44712A"]);
   });
@@ -64,6 +77,13 @@ describe("likely serials", () => {
   test("the named serial comes first, then numbers by length", () => {
     expect(textsOf("DCD996", "00918273", "S/N 4471")).toEqual(["4471", "00918273", "DCD996"]);
   });
+
+  test.each(["ENGINE SERIAL NO. 7HC918273645", "Engine S/N\n7HC918273645"])(
+    "the machine's own number comes before %j",
+    (engine) => {
+      expect(textsOf(engine, "PIN CAT0259DVFTL12345")[0]).toBe("CAT0259DVFTL12345");
+    },
+  );
 
   test("no value under a stack of headings is taken for the serial", () => {
     const serials = likelySerials(["MODEL\nSERIAL", "DCD996\n918273"]);
@@ -81,6 +101,21 @@ describe("a plate", () => {
 
     expect(serialToOpen(tools, "DCD996 20V", "S/N DW-4471")).toBe("DW-4471");
   });
+
+  test("opens a machine by its PIN, though the engine's serial stands first", () => {
+    const tools = [aTool({ serialNumber: "1T0333GMCJF123456" })];
+
+    expect(serialToOpen(tools, "Engine Serial No. 4471", "PIN 1T0333GMCJF123456")).toBe(
+      "1T0333GMCJF123456",
+    );
+  });
+
+  test.each(["EKRT 1048821", "EKRT1048821", "EKRT-1048821"])(
+    "with a serial in groups opens the tool that stores it as %s",
+    (serialNumber) => {
+      expect(serialToOpen([aTool({ serialNumber })], "SERIAL NO. EKRT 1048821")).toBe(serialNumber);
+    },
+  );
 
   test.each(["120", "2021", "DCD996"])(
     "does not open a tool whose code happens to be %s",
