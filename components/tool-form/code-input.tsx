@@ -16,6 +16,7 @@ import type { ToolForm } from "./use-tool-form";
 
 export const RETAIL_HINT =
   "This is a shop's barcode, and every such tool carries the same one. A serial number tells them apart.";
+const LOOKALIKE_HINT = "A scan of this code also finds the tool below.";
 
 const PLACEHOLDERS: Record<CodeField, string> = {
   serialNumber: "From the maker's plate",
@@ -23,14 +24,22 @@ const PLACEHOLDERS: Record<CodeField, string> = {
   tagCode: "Any barcode or QR label",
 };
 
-interface CodeInputProps extends Pick<ToolForm, "form" | "draft" | "ownerOf"> {
+interface CodeInputProps extends Pick<ToolForm, "form" | "draft" | "ownerOf" | "lookalikeOf"> {
   field: CodeField;
 }
 
-export function CodeInput({ field, form, draft, ownerOf }: CodeInputProps): ReactElement {
+export function CodeInput({
+  field,
+  form,
+  draft,
+  ownerOf,
+  lookalikeOf,
+}: CodeInputProps): ReactElement {
   const [isScanning, setScanning] = useState(false);
   const code = useWatch({ control: form.control, name: field }) ?? "";
   const owner = ownerOf({ field, code });
+  const otherTool = owner ?? lookalikeOf({ field, code });
+  const retailHint = isRetailBarcode(code) ? RETAIL_HINT : undefined;
   const noun = CODE_LABELS[field].toLowerCase();
 
   function scan(): void {
@@ -46,13 +55,13 @@ export function CodeInput({ field, form, draft, ownerOf }: CodeInputProps): Reac
         name={field}
         label={CODE_LABELS[field]}
         placeholder={PLACEHOLDERS[field]}
-        hint={isRetailBarcode(code) ? RETAIL_HINT : undefined}
+        hint={otherTool && !owner ? LOOKALIKE_HINT : retailHint}
         error={owner && `Another tool already has this ${noun}.`}
         autoCapitalize="characters"
         autoCorrect={false}
         trailing={<IconButton icon="qr-code-scanner" label={`Scan ${noun}`} onPress={scan} />}
       />
-      {owner && <OwnerCard tool={owner} />}
+      {otherTool && <OtherToolCard tool={otherTool} />}
       <CodeScannerModal
         visible={isScanning}
         field={field}
@@ -65,7 +74,7 @@ export function CodeInput({ field, form, draft, ownerOf }: CodeInputProps): Reac
   );
 }
 
-function OwnerCard({ tool }: { tool: Tool }): ReactElement {
+function OtherToolCard({ tool }: { tool: Tool }): ReactElement {
   const navigation = useNavigation();
   const holderName = useHolderName();
   return (

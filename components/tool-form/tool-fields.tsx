@@ -18,7 +18,7 @@ import { StockFields } from "./stock-fields";
 import type { ToolForm } from "./use-tool-form";
 
 /** All that a tool needs comes first, so that adding one takes no scrolling. */
-export function ToolFields({ toolId, form, draft, ownerOf }: ToolForm): ReactElement {
+export function ToolFields({ toolId, form, draft, ownerOf, lookalikeOf }: ToolForm): ReactElement {
   const { control } = form;
   const scannedField = useWatch({ control, name: "scannedField" });
   const isNew = useWatch({ control, name: "original" }) === null;
@@ -47,7 +47,14 @@ export function ToolFields({ toolId, form, draft, ownerOf }: ToolForm): ReactEle
 
       <OptionalHeading title="Codes" />
       {CODE_FIELDS.map((field) => (
-        <CodeInput key={field} field={field} form={form} draft={draft} ownerOf={ownerOf} />
+        <CodeInput
+          key={field}
+          field={field}
+          form={form}
+          draft={draft}
+          ownerOf={ownerOf}
+          lookalikeOf={lookalikeOf}
+        />
       ))}
 
       <OptionalHeading title="Details" />

@@ -5,6 +5,7 @@ import { Screen } from "@/components/ui/layout/screen";
 import { DiscardGuard, type Guard } from "@/components/ui/sheets/discard-guard";
 import type { Action } from "@/hooks/use-action";
 
+import { LookalikeSheet } from "./lookalike-sheet";
 import { ToolFields } from "./tool-fields";
 import type { ToolForm } from "./use-tool-form";
 
@@ -38,6 +39,7 @@ export function ToolFormScreen({
     >
       {notices}
       <ToolFields {...toolForm} />
+      <LookalikeSheet question={toolForm.lookalikeQuestion} />
       <DiscardGuard
         guard={guard}
         isSaving={save.isRunning}
