@@ -4,13 +4,27 @@ import type { Tool } from "@/domain/tools/tool";
 import { useCompanyView, useDirectory } from "./use-company-view";
 import { useFinder } from "./use-finder";
 
-/** The tools that pass the filter, found on this device. */
-export function useToolSearch(filter: ToolFilter): readonly Tool[] {
+export interface FoundTools {
+  /** The tools that pass the filter. */
+  tools: readonly Tool[];
+  correctedQuery: string | null;
+  /** Tools that may be meant but are not in the list: retired, hidden by a chip, or a near miss. */
+  offered: readonly Tool[];
+}
+
+/** Searches the tools on this device. */
+export function useToolSearch(filter: ToolFilter): FoundTools {
   const finder = useFinder();
-  const tools = useCompanyView((view) => view.tools);
+  const allTools = useCompanyView((view) => view.tools);
   const categories = useCompanyView((view) => view.categories);
   const directory = useDirectory();
 
-  const found = finder.search({ tools, categories, ...directory }, filter.text);
-  return filterTools(found, filter, directory);
+  const found = finder.search({ tools: allTools, categories, ...directory }, filter.text);
+  const tools = filterTools(found.tools, filter, directory);
+  const retired =
+    tools.length === 0 ? filterTools(found.tools, { ...filter, showRetired: true }, directory) : [];
+  const offered = [...new Set([...found.codeMatches, ...retired, ...found.suggestions])].filter(
+    (tool) => !tools.includes(tool),
+  );
+  return { tools, correctedQuery: found.correctedQuery, offered };
 }

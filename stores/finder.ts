@@ -1,13 +1,32 @@
-import { type CodeLookup, indexCodes, lookUpCode, updateIndex } from "@/domain/code-lookup";
-import { type Catalog, createToolSearch, type ToolSearch } from "@/domain/tool-search";
+import {
+  type CodeLookup,
+  indexCodes,
+  lookUpCode,
+  matchCode,
+  updateIndex,
+} from "@/domain/code-lookup";
+import { type Catalog, createToolSearch } from "@/domain/tool-search";
 import type { Tool } from "@/domain/tools/tool";
 
 /** Few enough to fit between two frames. */
 const TOOLS_A_STEP = 200;
 
+export interface SearchResult {
+  /** Retired tools are included. */
+  tools: readonly Tool[];
+  /** The tools that Scan would open. They come first in `tools`. */
+  codeMatches: readonly Tool[];
+  /** What was searched for instead, when the query as typed finds nothing. */
+  correctedQuery: string | null;
+  /** What Scan would suggest, when the query as typed finds nothing. */
+  suggestions: readonly Tool[];
+}
+
+const NOTHING: SearchResult = { tools: [], codeMatches: [], correctedQuery: null, suggestions: [] };
+
 /** One company's search text and code index, shared by every screen. */
 export interface Finder {
-  search: ToolSearch["find"];
+  search(catalog: Catalog, query: string): SearchResult;
   lookUp(tools: readonly Tool[], text: string): CodeLookup<Tool>;
   /** Spares the first keystroke and the first scan some work. False once there is no more to do. */
   prepareSome(catalog: Catalog): boolean;
@@ -19,7 +38,23 @@ export function createFinder(): Finder {
   let prepared = 0;
 
   return {
-    search: search.find,
+    search(catalog, query) {
+      if (query.trim() === "") return { ...NOTHING, tools: catalog.tools };
+
+      updateIndex(index, catalog.tools);
+      const codeMatches = matchCode(index, query);
+      const byWords = search.find(catalog, query);
+      if (codeMatches.length > 0) {
+        return { ...NOTHING, codeMatches, tools: [...new Set([...codeMatches, ...byWords])] };
+      }
+      if (byWords.length > 0) return { ...NOTHING, tools: byWords };
+
+      const correctedQuery = search.correct(catalog, query);
+      const mayBeCode = !search.isHolderName(catalog, correctedQuery ?? query);
+      const suggestions = mayBeCode ? lookUpCode(index, query).suggestions : [];
+      const tools = correctedQuery === null ? [] : search.find(catalog, correctedQuery);
+      return { ...NOTHING, suggestions, ...(tools.length > 0 && { tools, correctedQuery }) };
+    },
 
     lookUp(tools, text) {
       updateIndex(index, tools);

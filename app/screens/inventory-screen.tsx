@@ -15,6 +15,8 @@ import { ToolTable } from "@/components/inventory/tool-table";
 import { useInventoryFilter } from "@/components/inventory/use-inventory-filter";
 import { useToolSelection } from "@/components/inventory/use-tool-selection";
 import { OnboardingCard } from "@/components/onboarding/onboarding-card";
+import { CorrectedQuery } from "@/components/search/corrected-query";
+import { OfferedTools } from "@/components/search/offered-tools";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { FloatingButton } from "@/components/ui/floating-button";
 import { Screen } from "@/components/ui/layout/screen";
@@ -33,11 +35,18 @@ export function InventoryScreen({
   const isComplete = useCompanyView((view) => view.isComplete);
   const counts = useToolCounts();
   const control = useInventoryFilter(params, (change) => tab.setParams(change));
-  const tools = useToolSearch(control.filter);
+  const { tools, correctedQuery, offered } = useToolSearch(control.filter);
   const selection = useToolSelection();
 
   const view = isWide && params?.view === "table" ? "table" : "grid";
   const table = view === "table" ? <ToolTable tools={tools} selection={selection} /> : null;
+  const offer = offered.length > 0 && (
+    <OfferedTools
+      tools={offered}
+      query={control.filter.text}
+      onShowRetired={() => control.onChange({ showRetired: true })}
+    />
+  );
   // On the smallest phones, Scan would cover the buttons of an empty grid.
   const showsScan = !selection.picked && !(isCompact && tools.length === 0);
   const scan = (): void => navigation.navigate("Scan");
@@ -53,7 +62,7 @@ export function InventoryScreen({
       <ToolGrid
         tools={tools}
         selection={selection}
-        instead={tools.length === 0 ? <NothingToShow {...control} /> : table}
+        instead={tools.length === 0 ? offer || <NothingToShow {...control} /> : table}
         header={
           <>
             <InventoryHero counts={counts} {...control} />
@@ -68,6 +77,8 @@ export function InventoryScreen({
                 onChangeView={(next) => tab.setParams({ view: next })}
               />
             )}
+            <CorrectedQuery query={correctedQuery} />
+            {tools.length > 0 && offer}
             {tools.length > 0 && (
               <InventoryToolbar {...control} tools={tools} selection={selection} />
             )}

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
+import { CorrectedQuery } from "@/components/search/corrected-query";
 import { ToolRow } from "@/components/tool/tool-row";
 import { SearchBox } from "@/components/ui/fields/search-box";
 import { Sheet } from "@/components/ui/sheets/sheet";
@@ -54,12 +55,14 @@ export function AttachSheet({ code, onAttached, onClose }: AttachSheetProps): Re
 function ChangeableTools({ onPick }: { onPick: (toolId: string) => void }): ReactElement {
   const me = useMe();
   const [text, setText] = useState("");
-  const tools = useToolSearch({ ...NO_FILTER, text }).filter((tool) => mayAttachTo(me, tool));
+  const found = useToolSearch({ ...NO_FILTER, text });
+  const tools = found.tools.filter((tool) => mayAttachTo(me, tool));
 
   return (
     <View style={styles.picker}>
       <View style={styles.search}>
         <SearchBox label="Search tools" value={text} onChangeText={setText} />
+        <CorrectedQuery query={found.correctedQuery} />
         {!isAdmin(me) && (
           <Text variant="label" tone="muted">
             These are the tools that you added. For another, ask an admin.

@@ -1,12 +1,14 @@
 const BEYOND_ASCII = /[^ -~]/;
 const ACCENTS = /[\u0300-\u036f]/g;
 const APOSTROPHES = /['\u2019]/g;
+const FRACTIONS = /[¼-¾⅐-⅞]/g;
+const MARKS = /[™®©°′″]/g;
 
 /** A point or slash between digits stays, so that 1/2 and 1.2 are not found by 12. */
-const SEPARATORS = /[\s!-\-:-@[-`{-~\u2010-\u201f]+|[./](?!\d)|(?<!\d)[./]/g;
+const SEPARATORS = /(?:[\s\x00-\-:-@[-`{-~\u2010-\u201f]|[./](?!\d)|(?<!\d)[./])+/g;
 
-/** Letters that Unicode does not take apart into a plain letter and an accent. */
-const PLAIN_LETTERS: Record<string, string> = {
+/** Characters that Unicode does not take apart into plain ones. */
+const PLAIN_CHARACTERS: Record<string, string> = {
   ß: "ss",
   æ: "ae",
   œ: "oe",
@@ -14,18 +16,23 @@ const PLAIN_LETTERS: Record<string, string> = {
   ł: "l",
   đ: "d",
   ı: "i",
+  "×": "x",
+  "\u2044": "/",
 };
-const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join("")}]`, "g");
+const SPECIAL_CHARACTERS = new RegExp(`[${Object.keys(PLAIN_CHARACTERS).join("")}]`, "g");
 
-function withoutAccents(text: string): string {
-  if (!BEYOND_ASCII.test(text)) return text;
+function inPlainCharacters(text: string): string {
+  if (!BEYOND_ASCII.test(text)) return text.toLowerCase();
   return text
-    .normalize("NFD")
+    .replace(MARKS, " ")
+    .replace(FRACTIONS, " $&")
+    .normalize("NFKD")
+    .toLowerCase()
     .replace(ACCENTS, "")
-    .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter);
+    .replace(SPECIAL_CHARACTERS, (character) => PLAIN_CHARACTERS[character] ?? character);
 }
 
-/** Text as search compares it: lower case, no accents, and spaces for punctuation. */
+/** Text as search compares it: lower case, no accents, 4 1/2 for 4½, and spaces for punctuation. */
 export function fold(text: string): string {
-  return withoutAccents(text.toLowerCase()).replace(APOSTROPHES, "").replace(SEPARATORS, " ");
+  return inPlainCharacters(text).replace(APOSTROPHES, "").replace(SEPARATORS, " ");
 }

@@ -1,9 +1,20 @@
 import { fold } from "./fold";
 
-/** For a short list, such as the crew: every searched word is somewhere in the text. */
+const SHORT_WORD = /^[a-z\d]{1,2}$/;
+
+/**
+ * For a short list, such as the crew: every searched word is in the text, and a short one starts a
+ * word. No part of the text counts twice, so the B of "Building B" is not found in "Building A".
+ */
 export function mentions(text: string, search: string): boolean {
-  const folded = fold(text);
-  return fold(search)
+  const longestFirst = fold(search)
     .split(" ")
-    .every((word) => folded.includes(word));
+    .sort((a, b) => b.length - a.length);
+  let unused = ` ${fold(text)}`;
+  for (const word of longestFirst) {
+    const wanted = SHORT_WORD.test(word) ? ` ${word}` : word;
+    if (!unused.includes(wanted)) return false;
+    unused = unused.replace(wanted, "|");
+  }
+  return true;
 }

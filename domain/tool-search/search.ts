@@ -1,12 +1,12 @@
 import type { Directory } from "@/domain/holders/holder";
 import type { Category } from "@/domain/tools/category";
-import { CODE_FIELDS } from "@/domain/tools/codes";
 import type { Tool } from "@/domain/tools/tool";
 
-import { fold } from "./fold";
-import { createVocabulary, type Vocabulary } from "./vocabulary";
+import { type Names, namesHolder, type SearchIndex, toolsWith } from "./terms";
+import { foldWords, type ToolText, toolTextOf, whole } from "./tool-text";
+import { createVocabulary } from "./vocabulary";
 
-const NUMBERED_FIELDS = ["model", ...CODE_FIELDS] as const;
+const FIRST_DIGITS = /^\d\d?$/;
 
 /** A company's tools and the names that they refer to. */
 export interface Catalog extends Directory {
@@ -17,49 +17,54 @@ export interface Catalog extends Directory {
 export interface ToolSearch {
   /** The tools that have every word of the query. With no words, all of them. */
   find(catalog: Catalog, query: string): readonly Tool[];
+  /** The query with its typos mended. Null if it has none. */
+  correct(catalog: Catalog, query: string): string | null;
+  isHolderName(catalog: Catalog, query: string): boolean;
   /** Does ahead of time what the first keystroke would. It may be given part of the tools. */
   prepare(catalog: Catalog): void;
 }
 
-interface PreparedTool {
-  tool: Tool;
-  /** The names that `text` was made with. They can change while the tool does not. */
-  holder: string | undefined;
-  category: string | undefined;
-  text: string;
+/** "and" is left out, since a name may have it as & or +, which count as punctuation. */
+function wordsOf(query: string): string[] {
+  return query
+    .split(/\s+(?:and\s+)?/i)
+    .map(foldWords)
+    .filter(Boolean);
 }
 
-/** "dw 4471" and "dw4471", since people leave out a code's punctuation. */
-function apartAndJoined(folded: string): string[] {
-  return folded.includes(" ") ? [folded, folded.replaceAll(" ", "")] : [folded];
+function namesIn({ members, projects, categories }: Catalog): Names {
+  const namesOf = (things: ReadonlyMap<string, { name: string }>): string[] =>
+    Array.from(things.values(), ({ name }) => whole(foldWords(name)));
+  const people = namesOf(members);
+  return { people, holders: [...people, ...namesOf(projects)], categories: namesOf(categories) };
 }
 
-function textOf(tool: Tool, names: (string | undefined)[], vocabulary: Vocabulary): string {
-  const words = fold([tool.name, tool.brand, tool.model, ...names].join(" "));
-  vocabulary.learn(words);
-  const codes = NUMBERED_FIELDS.flatMap((field) => apartAndJoined(fold(tool[field] ?? "")));
-  return ["", words, ...codes].join(" ");
+function isPartOfName({ holders, categories }: Names, word: string): boolean {
+  return [...holders, ...categories].some((name) => name.includes(word));
 }
 
-/** For each word of the query, the spellings that count as finding it. */
-function termsOf(words: string[], vocabulary: Vocabulary): string[][] {
-  return words.map((word) => [...apartAndJoined(word), ...vocabulary.correctionsOf(word)]);
+/** Digits that are nobody's whole number are the start of a longer one that is being typed. */
+function startingWithDigits(query: string, { tools, names }: SearchIndex): ToolText[] {
+  if (!FIRST_DIGITS.test(query) || isPartOfName(names, whole(query))) return [];
+  const start = ` ${query}`;
+  return tools.filter(({ text }) => text.includes(start));
 }
 
-function havingAny(tools: PreparedTool[], spellings: string[]): PreparedTool[] {
-  const [first = ""] = spellings;
-  if (spellings.length === 1) return tools.filter(({ text }) => text.includes(first));
-  return tools.filter(({ text }) => spellings.some((spelling) => text.includes(spelling)));
-}
-
-/** "ana" finds Ana's tools before those at Montana Road. Each group keeps the catalog's order. */
-function wordStartsFirst(found: PreparedTool[], terms: string[][]): PreparedTool[] {
-  const atWordStarts = terms.map((spellings) => spellings.map((spelling) => ` ${spelling}`));
-  const best = atWordStarts.reduce(havingAny, found);
-  if (best.length === found.length) return found;
-
-  const isBest = new Set(best);
-  return best.concat(found.filter((tool) => !isBest.has(tool)));
+/** "saw" finds Table saw before Jigsaw, and before a blade whose description mentions a saw. */
+function bestFirst(found: ToolText[], words: string[]): ToolText[] {
+  let best = found;
+  let rest: ToolText[] = [];
+  for (const start of words.map((word) => ` ${word}`)) {
+    const better: ToolText[] = [];
+    const worse: ToolText[] = [];
+    best.forEach((tool) => {
+      const at = tool.text.indexOf(start);
+      (at !== -1 && at < tool.descriptionAt ? better : worse).push(tool);
+    });
+    best = better;
+    rest = worse.concat(rest);
+  }
+  return best.concat(rest);
 }
 
 function isSameCatalog(a: Catalog, b: Catalog): boolean {
@@ -77,10 +82,10 @@ function isSameCatalog(a: Catalog, b: Catalog): boolean {
  */
 export function createToolSearch(): ToolSearch {
   const vocabulary = createVocabulary();
-  const cache = new WeakMap<Tool, PreparedTool>();
-  let latest: { catalog: Catalog; tools: PreparedTool[] } | null = null;
+  const cache = new WeakMap<Tool, ToolText>();
+  let latest: { catalog: Catalog; index: SearchIndex } | null = null;
 
-  function prepare({ tools, members, projects, categories }: Catalog): PreparedTool[] {
+  function prepare({ tools, members, projects, categories }: Catalog): ToolText[] {
     return tools.map((tool) => {
       const holders = tool.holderType === "member" ? members : projects;
       const holder = holders.get(tool.holderId ?? "")?.name;
@@ -88,23 +93,41 @@ export function createToolSearch(): ToolSearch {
       const cached = cache.get(tool);
       if (cached && cached.holder === holder && cached.category === category) return cached;
 
-      const fresh = { tool, holder, category, text: textOf(tool, [holder, category], vocabulary) };
+      const fresh = toolTextOf({ tool, holder, category }, vocabulary.learn);
       cache.set(tool, fresh);
       return fresh;
     });
   }
 
-  function find(catalog: Catalog, query: string): readonly Tool[] {
-    const words = query.split(/\s+/).flatMap((word) => fold(word).trim() || []);
-    if (words.length === 0) return catalog.tools;
-
+  function indexOf(catalog: Catalog): SearchIndex {
     if (!latest || !isSameCatalog(latest.catalog, catalog)) {
-      latest = { catalog, tools: prepare(catalog) };
+      latest = { catalog, index: { tools: prepare(catalog), names: namesIn(catalog), vocabulary } };
     }
-    const terms = termsOf(words, vocabulary);
-    const found = terms.reduce(havingAny, latest.tools);
-    return wordStartsFirst(found, terms).map(({ tool }) => tool);
+    return latest.index;
   }
 
-  return { find, prepare };
+  function find(catalog: Catalog, query: string): readonly Tool[] {
+    const words = wordsOf(query);
+    if (words.length === 0) return catalog.tools;
+
+    const index = indexOf(catalog);
+    const found = toolsWith(words, index);
+    const shown = found.length > 0 ? found : startingWithDigits(words.join(" "), index);
+    return bestFirst(shown, words).map(({ tool }) => tool);
+  }
+
+  function correct(catalog: Catalog, query: string): string | null {
+    const { names } = indexOf(catalog);
+    const corrected = query.replace(/\S+/g, (typed) => {
+      const word = foldWords(typed);
+      return isPartOfName(names, word) ? typed : (vocabulary.correctionOf(word) ?? typed);
+    });
+    return corrected === query ? null : corrected.trim();
+  }
+
+  function isHolderName(catalog: Catalog, query: string): boolean {
+    return namesHolder(wordsOf(query), indexOf(catalog).names.holders);
+  }
+
+  return { find, correct, isHolderName, prepare };
 }

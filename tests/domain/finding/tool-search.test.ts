@@ -1,4 +1,5 @@
 import { createToolSearch } from "@/domain/tool-search";
+import { createFinder } from "@/stores/finder";
 import { aCategory, aMember, aProject, aTool } from "@/tests/support/builders";
 
 const byId = (...things) => new Map(things.map((thing) => [thing.id, thing]));
@@ -23,7 +24,7 @@ const drill = aTool({
 });
 const saw = aTool({ id: "saw", name: "Circular saw", holderType: "project", holderId: "clinic" });
 
-const find = (query, tools = [saw, drill]) => createToolSearch().find(aCatalog(tools), query);
+const find = (query, tools = [saw, drill]) => createFinder().search(aCatalog(tools), query).tools;
 const namesFound = (query, ...names) =>
   find(
     query,
