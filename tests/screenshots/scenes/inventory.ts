@@ -67,6 +67,18 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "search corrected",
+    ...MARCO,
+    widths: [320, 390],
+    steps: (page) => page.getByRole("searchbox").fill("hamer"),
+  },
+  {
+    name: "search near miss",
+    ...MARCO,
+    widths: [320, 390],
+    steps: (page) => page.getByRole("searchbox").fill("DW-4417"),
+  },
+  {
     name: "no results",
     ...MARCO,
     widths: [320, 390],

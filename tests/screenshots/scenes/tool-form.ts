@@ -54,6 +54,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: "lookalike code",
+    ...EDIT,
+    async steps(page) {
+      await field(page, "Internal number").fill("QR-0012");
+      await button(page, "Save changes").click();
+      await button(page, "Save anyway").waitFor();
+    },
+  },
+  {
     name: "consumable",
     ...ADD,
     async steps(page) {
