@@ -1,17 +1,23 @@
+const { availableParallelism } = require("node:os");
+
+const { androidTestFiles } = require("./tests/phone/support/android-tests");
+
 /** Libraries that ship only as ES modules, which Jest can't load as they are. */
 const ES_MODULES = "iconv-lite/dist|p-limit|p-timeout|yocto-queue";
 
 /** The starts of the names of libraries that ship code which Node can't run as it is. */
-const NEED_BABEL = [
+const NEED_COMPILING = [
   "@?react-native",
   "@?expo",
   "@react-navigation",
   "standard-navigation",
+  "@gorhom",
   "@shopify/flash-list",
   "@?firebase",
   ES_MODULES,
 ];
 
+const ESBUILD = "<rootDir>/tests/support/transform.js";
 const RETRY_ON_CI = "<rootDir>/tests/support/retry-on-ci.ts";
 
 function nodeProject(name) {
@@ -19,35 +25,41 @@ function nodeProject(name) {
     displayName: name,
     roots: ["<rootDir>/tests"],
     testMatch: [`<rootDir>/tests/${name}/**/*.test.ts`],
-    transform: { [`\\.ts$|/(${ES_MODULES})/.*\\.js$`]: "<rootDir>/tests/support/transform.js" },
+    transform: { [`\\.ts$|/(${ES_MODULES})/.*\\.js$`]: ESBUILD },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
     moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
   };
 }
 
-function phoneProject(platform) {
+function phoneProject(platform, { files, environment }) {
   const support = "<rootDir>/tests/phone/support";
+  const babel = `${support}/babel-transform.js`;
   const caller = { name: "metro", bundler: "jest", platform };
   return {
+    // Names the cache, which Jest would otherwise keep apart for each checkout.
+    id: `toolhand-${platform}`,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ["<rootDir>/tests"],
-    testMatch: ["<rootDir>/tests/phone/**/*.test.{ts,tsx}"],
-    testEnvironment: `${support}/environment.js`,
+    testMatch: files.map((file) => `<rootDir>/tests/phone/${file}`),
+    testEnvironment: `${support}/${environment}`,
     setupFiles: [`${support}/setup-libraries.ts`, `${support}/setup-native-modules.ts`],
     setupFilesAfterEnv: [`${support}/setup-tests.ts`, RETRY_ON_CI],
     transform: {
       // The app is tested as it ships, after React Compiler. Jest can't run `import()` itself.
       "^(?!.*/(node_modules|tests)/).*\\.tsx?$": [
-        "babel-jest",
+        babel,
         {
           caller: { ...caller, supportsReactCompiler: true },
           plugins: ["@babel/plugin-transform-dynamic-import"],
         },
       ],
-      "\\.mjs$": ["babel-jest", { caller }],
+      // Firebase is plain JavaScript, and so large that Babel takes ten seconds over it.
+      "/node_modules/@?firebase/.*\\.m?js$": ESBUILD,
+      "\\.mjs$": [babel, { caller }],
+      "\\.[jt]sx?$": [babel, { caller }],
     },
-    transformIgnorePatterns: [`/node_modules/(?!${NEED_BABEL.join("|")})`],
+    transformIgnorePatterns: [`/node_modules/(?!${NEED_COMPILING.join("|")})`],
   };
 }
 
@@ -55,10 +67,11 @@ module.exports = {
   projects: [
     ...["domain", "rules", "functions", "dev", "s3"].map(nodeProject),
     { ...nodeProject("sync"), setupFilesAfterEnv: [RETRY_ON_CI] },
-    ...["ios", "android"].map(phoneProject),
+    phoneProject("ios", { files: ["**/*.test.{ts,tsx}"], environment: "environment.js" }),
+    phoneProject("android", { files: androidTestFiles(), environment: "android-environment.js" }),
   ],
-  // The emulators need a share of the machine too.
-  maxWorkers: 2,
+  // One core is left to the emulators, which run at most six functions at once.
+  maxWorkers: Math.max(1, Math.min(availableParallelism() - 1, 6)),
   workerIdleMemoryLimit: "1.5GB",
   testTimeout: 120_000,
   // Firebase's clients keep timers and connections open after the last test.

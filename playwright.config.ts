@@ -1,3 +1,5 @@
+import { availableParallelism } from "node:os";
+
 import { defineConfig } from "@playwright/test";
 
 import { launchOptions } from "./tests/browser/support/chromium";
@@ -8,7 +10,8 @@ export default defineConfig({
   globalSetup: "./tests/browser/support/global-setup.ts",
   reporter: "list",
   fullyParallel: true,
-  workers: 2,
+  // A browser keeps about two cores busy.
+  workers: Math.min(Math.ceil(availableParallelism() / 2), 4),
   retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 40_000 },

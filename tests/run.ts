@@ -8,6 +8,13 @@ interface Suite {
   run(args: string[]): Promise<boolean>;
 }
 
+// The Firestore emulator lives for minutes, too briefly for Java's optimising compiler to pay off.
+process.env.JAVA_TOOL_OPTIONS ??= "-XX:TieredStopAtLevel=1 -XX:+UseSerialGC";
+// Rendering makes much short-lived garbage. With more room for it, Node collects less often.
+process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ""}`;
+
+const allPass = async (runs: Promise<boolean>[]) => (await Promise.all(runs)).every(Boolean);
+
 const jestProjects =
   (...projects: string[]) =>
   (args: string[]) =>
@@ -32,11 +39,7 @@ const SUITES: Record<string, Suite> = {
 
 const ALL_BUT_SYNC: Suite = {
   emulators: ALL_EMULATORS,
-  async run() {
-    const jestPassed = await runCommand("jest", ["--ignoreProjects", "s3", "sync"]);
-    const browserPassed = await playwright([]);
-    return jestPassed && browserPassed;
-  },
+  run: () => allPass([runCommand("jest", ["--ignoreProjects", "s3", "sync"]), playwright([])]),
 };
 
 /** Resolves once the suite is under way, having taken its stack's address from the environment. */
@@ -56,7 +59,7 @@ async function startSuite(suite: Suite, purpose: Purpose, args: string[] = []) {
 async function runEverything() {
   const sync = await startSuite(SUITES.sync, "syncTest");
   const rest = await startSuite(ALL_BUT_SYNC, "test");
-  return (await Promise.all([sync.passes, rest.passes])).every(Boolean);
+  return allPass([sync.passes, rest.passes]);
 }
 
 async function runSuite([name, ...args]: string[]) {

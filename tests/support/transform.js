@@ -1,11 +1,11 @@
 const { transformSync } = require("esbuild");
 
-/** Compiles TypeScript for the suites that run in plain Node, as the functions' own build does. */
+/** Compiles what needs none of Babel's plugins, as the functions' own build does. */
 module.exports = {
   process: (source, sourcefile) =>
     transformSync(source, {
       sourcefile,
-      loader: "ts",
+      loader: sourcefile.endsWith(".ts") ? "ts" : "js",
       format: "cjs",
       target: "node20",
       sourcemap: "both",

@@ -13,6 +13,8 @@ import { closeApp } from "./open-app";
 const PHONE_SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
 setUpTests();
+// React records a stack for each element that it makes, and Jest would make each 100 calls deep.
+Error.stackTraceLimit = 10;
 // Firestore logs every connection that a test cuts.
 setLogLevel("silent");
 configure({ asyncUtilTimeout: 30_000 });
