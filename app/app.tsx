@@ -61,7 +61,10 @@ function RunningApp({ services }: { services: Services }): ReactElement {
       <ToastProvider>
         <NavigationContainer
           theme={navigationTheme}
-          linking={createLinking(services.settings.webUrl, isWide)}
+          linking={createLinking(services.settings.webUrl, {
+            hasSidebar: isWide,
+            isInCompany: state.status === "inCompany",
+          })}
           documentTitle={{ formatter: formatDocumentTitle }}
         >
           <RootNavigator />

@@ -48,12 +48,21 @@ const ADDRESSES: LinkingOptions<StackParams>["config"] = {
   },
 };
 
-/** Opens a page on top of its place, which the sidebar then marks and Back leads to. */
-function getStateOverPlace(path: string): ReturnType<typeof getStateFromPath> {
+interface Viewer {
+  hasSidebar: boolean;
+  isInCompany: boolean;
+}
+
+/** The page at an address, on top of the screens that Back should lead to. */
+function screensAt(path: string, viewer: Viewer): ReturnType<typeof getStateFromPath> {
   const state = getStateFromPath(path, ADDRESSES);
   const page = state?.routes.at(-1);
-  const place = pageNamed(page?.name)?.under;
-  if (!page || !place) return state;
+  if (!page) return state;
+
+  const { under: place, needsNoCompany } = pageNamed(page.name) ?? {};
+  // An address is opened after sign-in only if all its screens exist then, which the tabs may not.
+  if (needsNoCompany && !viewer.isInCompany) return { routes: [page] };
+  if (!place || !viewer.hasSidebar) return state;
 
   const beneath = isTab(place)
     ? [{ name: "Tabs", state: { routes: [{ name: place }] } }]
@@ -61,11 +70,11 @@ function getStateOverPlace(path: string): ReturnType<typeof getStateFromPath> {
   return { index: beneath.length, routes: [...beneath, page] };
 }
 
-export function createLinking(webUrl: string, hasSidebar: boolean): LinkingOptions<StackParams> {
+export function createLinking(webUrl: string, viewer: Viewer): LinkingOptions<StackParams> {
   return {
     prefixes: [createURL("/"), webUrl],
     config: ADDRESSES,
-    getStateFromPath: hasSidebar ? getStateOverPlace : getStateFromPath,
+    getStateFromPath: (path) => screensAt(path, viewer),
     // Left to itself, the navigator drops the link if a slow start takes 150 ms to report it.
     getInitialURL: () => Linking.getInitialURL(),
   };

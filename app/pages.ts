@@ -8,13 +8,15 @@ interface Page {
   title: string;
   /** The place in the sidebar that it belongs to. */
   under?: Place;
+  /** It also opens for someone who is in no company, and so has no tabs. */
+  needsNoCompany?: boolean;
 }
 
 export const PAGES: Record<PageName, Page> = {
   SignIn: { title: "Sign in" },
   Connecting: { title: "Connecting" },
   Start: { title: "Get started" },
-  LeftoverWork: { title: "Unsent work" },
+  LeftoverWork: { title: "Unsent work", needsNoCompany: true },
   Join: { title: "Join a company" },
   Activity: { title: "Activity" },
   Approvals: { title: "Approvals", under: "Activity" },
@@ -38,9 +40,9 @@ export const PAGES: Record<PageName, Page> = {
   Categories: { title: "Categories", under: "Settings" },
   Plan: { title: "Plan", under: "Settings" },
   Guide: { title: "Guide", under: "Settings" },
-  Support: { title: "Support", under: "Settings" },
-  SupportDesk: { title: "Support desk", under: "Settings" },
-  DeleteAccount: { title: "Delete account", under: "Settings" },
+  Support: { title: "Support", under: "Settings", needsNoCompany: true },
+  SupportDesk: { title: "Support desk", under: "Settings", needsNoCompany: true },
+  DeleteAccount: { title: "Delete account", under: "Settings", needsNoCompany: true },
 };
 
 export function pageNamed(name: string | undefined): Page | undefined {

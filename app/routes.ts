@@ -6,6 +6,7 @@ import type { BlockedWork } from "@/domain/company/company";
 import type { RecordKind } from "@/domain/records/records";
 import type { FilterAddress } from "@/domain/tool-search";
 import type { CodeField } from "@/domain/tools/codes";
+import type { SortAddress } from "@/domain/tools/tool-sort";
 
 /** Opens a form on a refused item of the queue, to correct it. */
 interface Correction {
@@ -13,7 +14,7 @@ interface Correction {
 }
 
 export type TabParams = {
-  Inventory: (FilterAddress & { view?: "grid" | "table" }) | undefined;
+  Inventory: (FilterAddress & SortAddress & { view?: "grid" | "table" }) | undefined;
   Crew: undefined;
   Projects: undefined;
   Activity: FeedFilter | undefined;

@@ -1,8 +1,8 @@
-import { NavigationContainerRefContext, useNavigation } from "@react-navigation/native";
+import { NavigationContainerRefContext } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, use, useSyncExternalStore } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { isPlace, isTab, type Place } from "@/components/navigation/places";
+import { isPlace, type Place } from "@/components/navigation/places";
 import { Sidebar } from "@/components/navigation/sidebar";
 import { useLayout } from "@/hooks/use-layout";
 import { WorkspaceContext } from "@/hooks/use-workspace";
@@ -15,7 +15,7 @@ export function SidebarLayout({ children }: { children: ReactNode }): ReactEleme
   const isInCompany = use(WorkspaceContext) !== null;
   return (
     <View style={styles.window}>
-      {isWide && isInCompany && <NavigatingSidebar />}
+      {isWide && isInCompany && <CurrentSidebar />}
       <View role="main" style={styles.screen}>
         {children}
       </View>
@@ -36,16 +36,8 @@ function useCurrentPlace(): Place | undefined {
   );
 }
 
-function NavigatingSidebar(): ReactElement {
-  const navigation = useNavigation();
-  const current = useCurrentPlace();
-
-  function open(place: Place): void {
-    if (isTab(place)) navigation.navigate("Tabs", { screen: place, merge: true }, { pop: true });
-    else navigation.navigate(place, undefined, { pop: true });
-  }
-
-  return <Sidebar current={current} onOpen={open} />;
+function CurrentSidebar(): ReactElement {
+  return <Sidebar current={useCurrentPlace()} />;
 }
 
 const styles = StyleSheet.create({

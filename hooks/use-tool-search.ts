@@ -7,6 +7,8 @@ import { useFinder } from "./use-finder";
 export interface FoundTools {
   /** The tools that pass the filter. */
   tools: readonly Tool[];
+  /** The same tools, and the retired ones that Show retired would add. */
+  withRetired: readonly Tool[];
   correctedQuery: string | null;
   /** Tools that may be meant but are not in the list: retired, hidden by a chip, or a near miss. */
   offered: readonly Tool[];
@@ -21,10 +23,10 @@ export function useToolSearch(filter: ToolFilter): FoundTools {
 
   const found = finder.search({ tools: allTools, categories, ...directory }, filter.text);
   const tools = filterTools(found.tools, filter, directory);
-  const retired =
-    tools.length === 0 ? filterTools(found.tools, { ...filter, showRetired: true }, directory) : [];
+  const withRetired = filterTools(found.tools, { ...filter, showRetired: true }, directory);
+  const retired = tools.length === 0 ? withRetired : [];
   const offered = [...new Set([...found.codeMatches, ...retired, ...found.suggestions])].filter(
     (tool) => !tools.includes(tool),
   );
-  return { tools, correctedQuery: found.correctedQuery, offered };
+  return { tools, withRetired, correctedQuery: found.correctedQuery, offered };
 }

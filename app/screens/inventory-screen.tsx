@@ -20,6 +20,7 @@ import { OfferedTools } from "@/components/search/offered-tools";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { FloatingButton } from "@/components/ui/floating-button";
 import { Screen } from "@/components/ui/layout/screen";
+import { sortAddressOf, sortAt } from "@/domain/tools/tool-sort";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
 import { useToolCounts } from "@/hooks/use-tool-counts";
@@ -35,11 +36,20 @@ export function InventoryScreen({
   const isComplete = useCompanyView((view) => view.isComplete);
   const counts = useToolCounts();
   const control = useInventoryFilter(params, (change) => tab.setParams(change));
-  const { tools, correctedQuery, offered } = useToolSearch(control.filter);
+  const { tools, withRetired, correctedQuery, offered } = useToolSearch(control.filter);
   const selection = useToolSelection();
 
   const view = isWide && params?.view === "table" ? "table" : "grid";
-  const table = view === "table" ? <ToolTable tools={tools} selection={selection} /> : null;
+  const sort = view === "table" ? sortAt(params ?? {}) : null;
+  const table =
+    view === "table" ? (
+      <ToolTable
+        tools={tools}
+        sort={sort}
+        onSort={(next) => tab.setParams(sortAddressOf(next))}
+        selection={selection}
+      />
+    ) : null;
   const offer = offered.length > 0 && (
     <OfferedTools
       tools={offered}
@@ -80,7 +90,13 @@ export function InventoryScreen({
             <CorrectedQuery query={correctedQuery} />
             {tools.length > 0 && offer}
             {tools.length > 0 && (
-              <InventoryToolbar {...control} tools={tools} selection={selection} />
+              <InventoryToolbar
+                {...control}
+                tools={tools}
+                withRetired={withRetired}
+                sort={sort}
+                selection={selection}
+              />
             )}
           </>
         }

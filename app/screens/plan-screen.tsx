@@ -3,13 +3,13 @@ import type { ReactElement } from "react";
 import type { ScreenProps } from "@/app/routes";
 import { AdminList } from "@/components/plan/admin-list";
 import { BlockedBanner } from "@/components/plan/blocked-banner";
+import { FinishWorkButton } from "@/components/plan/finish-work-button";
 import { PlanActions } from "@/components/plan/plan-actions";
 import { PlanCard } from "@/components/plan/plan-card";
 import { ProOfferCard } from "@/components/plan/pro-offer-card";
 import { ProTerms } from "@/components/plan/pro-terms";
 import { NeedsSignal } from "@/components/sync/needs-signal";
 import { Banner } from "@/components/ui/banner";
-import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/layout/screen";
 import { blockedWorkSchema, isUnblocked } from "@/domain/company/company";
 import { activeOf } from "@/domain/company/crew";
@@ -29,17 +29,19 @@ export function PlanScreen({ route, navigation }: ScreenProps<"Plan">): ReactEle
   const store = useLookup(() => billing.getStatus());
 
   const blocked = blockedWorkSchema.safeParse(route.params?.blocked).data;
+  // A route has a path only when an address opened it, as after a reload.
+  const isWorkStillOpen = route.path === undefined;
   const running = subscription?.status === "active" ? subscription : null;
   const footer =
     blocked && isUnblocked(blocked, company) ? (
-      <Button label="Go back and finish" icon="arrow-back" onPress={() => navigation.goBack()} />
+      <FinishWorkButton work={blocked} isStillOpen={isWorkStillOpen} />
     ) : (
       isAdmin(me) && <PlanActions store={store} running={running} crewCount={crew.length} />
     );
 
   return (
     <Screen title="Plan" subtitle={company.name} short footer={footer}>
-      {blocked && <BlockedBanner work={blocked} />}
+      {blocked && <BlockedBanner work={blocked} isStillOpen={isWorkStillOpen} />}
       <NeedsSignal text="This is the plan as last seen. Changing it needs a connection." />
       {subscription?.status === "lapsed" && (
         <Banner

@@ -52,12 +52,12 @@ export function OfficeDesk({ now, filters, exportCsv, children }: OfficeDeskProp
           />
         </View>
         <View style={styles.columns}>
-          <View style={styles.fill}>
-            <ScreenColumnContext value={styles.feed}>{children}</ScreenColumnContext>
-          </View>
           <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
             <NeedsAttention />
           </ScrollView>
+          <View style={styles.fill}>
+            <ScreenColumnContext value={styles.feed}>{children}</ScreenColumnContext>
+          </View>
         </View>
       </View>
     </Screen>
@@ -68,7 +68,8 @@ const styles = StyleSheet.create({
   page: { flex: 1, gap: spacing.md, padding: spacing.xxl, paddingBottom: 0 },
   fill: { flex: 1 },
   toolbar: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  columns: { flex: 1, flexDirection: "row", gap: spacing.lg },
+  // The side comes first, so that the Tab key reaches Confirm without going through the feed.
+  columns: { flex: 1, flexDirection: "row-reverse", gap: spacing.lg },
   feed: { paddingBottom: spacing.xxl },
   side: { flexGrow: 0, width: SIDE_WIDTH },
   // The padding leaves room for the cards' shadows, which a scroll view would cut off.

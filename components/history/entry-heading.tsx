@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { SyncPill } from "@/components/tool/tool-status-pill";
+import { StatusPill } from "@/components/tool/tool-status-pill";
 import { Text } from "@/components/ui/text";
 import type { HistoryEntry } from "@/domain/records/history";
 import { spacing } from "@/theme";
@@ -26,7 +26,7 @@ export function EntryHeading({ title, lines, state, children }: EntryHeadingProp
         ))}
         {(state === "queued" || state === "pending") && (
           <View style={styles.pill}>
-            <SyncPill state={state === "queued" ? "pendingSync" : "awaitingApproval"} />
+            <StatusPill status={state === "queued" ? "pendingSync" : "awaitingApproval"} />
           </View>
         )}
       </View>

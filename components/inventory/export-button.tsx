@@ -1,22 +1,59 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/ui/button";
+import { MenuSheet } from "@/components/ui/sheets/menu-sheet";
 import { useShareCsv } from "@/components/ui/use-share-csv";
 import { inventoryCsv } from "@/domain/import/exports";
 import type { Tool } from "@/domain/tools/tool";
+import { sortTools, type ToolSort } from "@/domain/tools/tool-sort";
+import { formatCount } from "@/domain/wording";
+import type { FoundTools } from "@/hooks/use-tool-search";
 import { useWorkspace } from "@/hooks/use-workspace";
 import { loaded } from "@/stores/view-store";
 
-export function ExportButton({ tools }: { tools: readonly Tool[] }): ReactElement {
-  const { view } = useWorkspace();
-  const share = useShareCsv("inventory", () => inventoryCsv(tools, loaded(view.getState())));
+export interface ExportButtonProps extends Pick<FoundTools, "tools" | "withRetired"> {
+  sort: ToolSort | null;
+}
+
+export function ExportButton({ tools, withRetired, sort }: ExportButtonProps): ReactElement {
+  const workspace = useWorkspace();
+  const [isAsking, setAsking] = useState(false);
+  const retiredCount = withRetired.length - tools.length;
+
+  function csvOf(list: readonly Tool[]): string {
+    const view = loaded(workspace.view.getState());
+    return inventoryCsv(sort ? sortTools(list, sort, view) : list, view);
+  }
+  const shareShown = useShareCsv("inventory", () => csvOf(tools));
+  const shareAll = useShareCsv("inventory", () => csvOf(withRetired));
 
   return (
-    <Button
-      label="Export"
-      variant="link"
-      loading={share.isRunning}
-      onPress={() => void share.run()}
-    />
+    <>
+      <Button
+        label="Export"
+        variant="link"
+        loading={shareShown.isRunning || shareAll.isRunning}
+        onPress={() => (retiredCount > 0 ? setAsking(true) : void shareShown.run())}
+      />
+      <MenuSheet
+        visible={isAsking}
+        title="Export retired tools too?"
+        onClose={() => setAsking(false)}
+        actions={[
+          {
+            label: "Only the tools shown",
+            subtitle: formatCount(tools.length, "tool"),
+            icon: "file-download",
+            onPress: () => void shareShown.run(),
+          },
+          {
+            label: `Include ${formatCount(retiredCount, "retired tool")}`,
+            subtitle: formatCount(withRetired.length, "tool"),
+            icon: "archive",
+            onPress: () => void shareAll.run(),
+          },
+        ]}
+      />
+    </>
   );
 }

@@ -9,12 +9,12 @@ import { holderOf, type Tool } from "@/domain/tools/tool";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { spacing } from "@/theme";
 
-export function HolderLine({ tool }: { tool: Tool }): ReactElement {
+export function HolderLine({ tool, lines = 1 }: { tool: Tool; lines?: number }): ReactElement {
   const name = useCompanyView((view) => holderName(holderOf(tool), view, view.me.id));
   return (
     <View style={styles.line}>
       <Icon name={HOLDER_ICONS[tool.holderType]} size={15} />
-      <Text variant="label" tone="muted" numberOfLines={1} style={styles.name}>
+      <Text variant="label" tone="muted" numberOfLines={lines} style={styles.name}>
         {name}
       </Text>
     </View>

@@ -3,22 +3,22 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { isAdmin } from "@/domain/company/permissions";
 import { isNarrowed, NO_FILTER } from "@/domain/tool-search";
-import type { Tool } from "@/domain/tools/tool";
 import { formatCount } from "@/domain/wording";
 import { useCompanyView } from "@/hooks/use-company-view";
 
-import { ExportButton } from "./export-button";
+import { ExportButton, type ExportButtonProps } from "./export-button";
 import { GridToolbar } from "./grid-toolbar";
 import type { FilterControl } from "./use-inventory-filter";
 import type { ToolSelection } from "./use-tool-selection";
 
-interface InventoryToolbarProps extends FilterControl {
-  tools: readonly Tool[];
+interface InventoryToolbarProps extends FilterControl, ExportButtonProps {
   selection: ToolSelection;
 }
 
 export function InventoryToolbar({
   tools,
+  withRetired,
+  sort,
   selection,
   filter,
   onChange,
@@ -35,7 +35,7 @@ export function InventoryToolbar({
           onPress={() => onChange(NO_FILTER)}
         />
       )}
-      {canExport && <ExportButton tools={tools} />}
+      {canExport && <ExportButton tools={tools} withRetired={withRetired} sort={sort} />}
     </GridToolbar>
   );
 }

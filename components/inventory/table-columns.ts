@@ -1,6 +1,9 @@
 import type { ViewStyle } from "react-native";
 
 import type { SortColumn } from "@/domain/tools/tool-sort";
+import { useLayout } from "@/hooks/use-layout";
+
+const WINDOW_WIDTH_FOR_CATEGORY = 1200;
 
 export interface TableColumn {
   name: SortColumn;
@@ -8,11 +11,17 @@ export interface TableColumn {
   size: ViewStyle;
 }
 
-export const TABLE_COLUMNS: readonly TableColumn[] = [
-  { name: "name", title: "Tool", size: { flex: 2 } },
-  { name: "number", title: "Number", size: { flex: 1.1 } },
+const COLUMNS: readonly TableColumn[] = [
+  { name: "name", title: "Tool", size: { flex: 2.2 } },
+  { name: "number", title: "Number", size: { width: 104 } },
   { name: "category", title: "Category", size: { flex: 1 } },
-  { name: "holder", title: "Holder", size: { flex: 1.2 } },
+  { name: "holder", title: "Holder", size: { flex: 1.1 } },
   { name: "status", title: "Status", size: { width: 164 } },
-  { name: "moved", title: "Moved", size: { width: 116 } },
+  { name: "moved", title: "Moved", size: { width: 100 } },
 ];
+
+/** A narrow window leaves out Category, to keep room for the tools' names. */
+export function useTableColumns(): readonly TableColumn[] {
+  const hasRoom = useLayout().width >= WINDOW_WIDTH_FOR_CATEGORY;
+  return hasRoom ? COLUMNS : COLUMNS.filter(({ name }) => name !== "category");
+}

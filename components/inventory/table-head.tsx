@@ -5,21 +5,22 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { SortColumn, ToolSort } from "@/domain/tools/tool-sort";
-import { colors, spacing, touch } from "@/theme";
+import { colors, radius, spacing, touch } from "@/theme";
 
-import { TABLE_COLUMNS } from "./table-columns";
+import type { TableColumn } from "./table-columns";
 
 const ARROWS = { ascending: "arrow-upward", descending: "arrow-downward" } as const;
 
 interface TableHeadProps {
+  columns: readonly TableColumn[];
   sort: ToolSort | null;
   onSort: (column: SortColumn) => void;
 }
 
-export function TableHead({ sort, onSort }: TableHeadProps): ReactElement {
+export function TableHead({ columns, sort, onSort }: TableHeadProps): ReactElement {
   return (
     <View role="row" style={styles.row}>
-      {TABLE_COLUMNS.map(({ name, title, size }) => {
+      {columns.map(({ name, title, size }) => {
         const direction = sort?.column === name ? sort.direction : undefined;
         return (
           <View key={name} role="columnheader" aria-sort={direction} style={[styles.cell, size]}>
@@ -45,7 +46,16 @@ export function TableHead({ sort, onSort }: TableHeadProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", paddingHorizontal: spacing.sm },
+  // A browser keeps the headings in view, so rows scroll under them.
+  row: {
+    zIndex: 1,
+    flexDirection: "row",
+    paddingHorizontal: spacing.sm,
+    borderTopLeftRadius: radius.card,
+    borderTopRightRadius: radius.card,
+    backgroundColor: colors.card,
+    boxShadow: `0 1px 0 ${colors.divider}`,
+  },
   cell: { paddingHorizontal: spacing.sm },
   button: {
     minHeight: touch.target,

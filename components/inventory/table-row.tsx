@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useToolLink } from "@/components/navigation/use-tool-link";
 import { Photo } from "@/components/photos/photo";
 import { ToolStatusPill } from "@/components/tool/tool-status-pill";
 import { CheckMark } from "@/components/ui/check-mark";
@@ -12,28 +13,43 @@ import { coverKeyOf } from "@/domain/tools/tool";
 import { toolNumberOf } from "@/domain/tools/tool-number";
 import type { SortColumn } from "@/domain/tools/tool-sort";
 import { useCompanyView } from "@/hooks/use-company-view";
-import { colors, radius, spacing, touch } from "@/theme";
+import { colors, spacing, touch } from "@/theme";
 
 import { HolderLine } from "./holder-line";
-import { TABLE_COLUMNS } from "./table-columns";
+import type { TableColumn } from "./table-columns";
 import { type PickableTool, useToolPress } from "./use-tool-press";
 
-export function TableRow({ now, ...pickable }: PickableTool & { now: number }): ReactElement {
+interface TableRowProps extends PickableTool {
+  columns: readonly TableColumn[];
+  now: number;
+}
+
+export function TableRow({ columns, now, ...pickable }: TableRowProps): ReactElement {
   const { tool } = pickable;
+  const [isHovered, setHovered] = useState(false);
   const category = useCompanyView((view) => view.categories.get(tool.categoryId ?? "")?.name);
   const cells: Record<SortColumn, ReactNode> = {
-    name: <NameCell {...pickable} />,
+    name: (
+      <>
+        <ToolName {...pickable} />
+        <RowControl {...pickable} onHover={setHovered} />
+      </>
+    ),
     number: <Plain text={toolNumberOf(tool)} />,
     category: <Plain text={category} />,
-    holder: <HolderLine tool={tool} />,
+    holder: <HolderLine tool={tool} lines={3} />,
     status: <ToolStatusPill tool={tool} />,
     moved: <Plain text={tool.lastTransfer && formatDay(tool.lastTransfer.orderedAt, now)} />,
   };
 
   return (
-    <View role="row" style={styles.row}>
-      {TABLE_COLUMNS.map(({ name, size }) => (
-        <View key={name} role="cell" style={[styles.cell, size]}>
+    <View role="row" style={[styles.row, isHovered && styles.hovered]}>
+      {columns.map(({ name, size }) => (
+        <View
+          key={name}
+          role="cell"
+          style={[styles.cell, name === "name" && styles.nameCell, size]}
+        >
           {cells[name]}
         </View>
       ))}
@@ -41,28 +57,48 @@ export function TableRow({ now, ...pickable }: PickableTool & { now: number }): 
   );
 }
 
-function NameCell(props: PickableTool): ReactElement {
-  const { tool, isPicked } = props;
-  const press = useToolPress(props);
+interface RowControlProps extends PickableTool {
+  onHover: (isHovered: boolean) => void;
+}
+
+/** Covers the whole row. It is a link to the tool, or a checkbox while tools are being picked. */
+function RowControl({ onHover, ...pickable }: RowControlProps): ReactElement {
+  const { tool, isPicked } = pickable;
+  const { onPress, ...press } = useToolPress(pickable);
+  const link = useToolLink(tool.id);
+  return (
+    <Touchable
+      {...press}
+      {...(isPicked === undefined ? { link } : { onPress })}
+      aria-label={tool.name}
+      pressedScale={1}
+      onHoverIn={() => onHover(true)}
+      onHoverOut={() => onHover(false)}
+      style={[StyleSheet.absoluteFill, styles.control]}
+    />
+  );
+}
+
+function ToolName({ tool, isPicked }: PickableTool): ReactElement {
   const make = [tool.brand, tool.model].filter(Boolean).join(" ");
   const detail = tool.stock ? describeStock(tool.stock) : make;
   return (
-    <Touchable {...press} pressedScale={0.99} style={styles.name}>
+    <View style={styles.name}>
       {isPicked !== undefined && <CheckMark checked={isPicked} />}
       <Photo photoKey={coverKeyOf(tool)} size={touch.target} />
       <View style={styles.words}>
-        <Text variant="strong" tone="brand" numberOfLines={1}>
+        <Text variant="strong" tone="brand">
           {tool.name}
         </Text>
         {detail !== "" && <Plain text={detail} />}
       </View>
-    </Touchable>
+    </View>
   );
 }
 
 function Plain({ text }: { text: string | null | undefined }): ReactElement {
   return (
-    <Text variant="label" tone="muted" numberOfLines={2}>
+    <Text variant="label" tone="muted" numberOfLines={3}>
       {text ?? "–"}
     </Text>
   );
@@ -76,7 +112,11 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
+  hovered: { backgroundColor: colors.page },
   cell: { padding: spacing.sm },
-  name: { flexDirection: "row", alignItems: "center", gap: spacing.md, borderRadius: radius.input },
+  // Being static lets the control inside it fill the row, and not just this cell.
+  nameCell: { position: "static", zIndex: 1 },
+  control: { zIndex: 1, outlineOffset: -2 },
+  name: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   words: { flex: 1 },
 });

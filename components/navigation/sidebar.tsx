@@ -1,3 +1,4 @@
+import { CommonActions, useLinkProps } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -12,23 +13,22 @@ import type { Role } from "@/domain/company/member";
 import { useCompanyView, useMe } from "@/hooks/use-company-view";
 import { colors, radius, spacing, touch, widths } from "@/theme";
 
-import { type Place, PLACE_ICONS } from "./places";
+import { isTab, type Place, PLACE_ICONS } from "./places";
 
 const PLACES: Record<Role, Place[]> = {
   admin: ["Activity", "Inventory", "Crew", "Projects", "Import", "Settings"],
   field: ["Inventory", "Crew", "Projects", "Settings"],
 };
 
-interface SidebarProps {
-  current: Place | undefined;
-  onOpen: (place: Place) => void;
-}
-
-export function Sidebar({ current, onOpen }: SidebarProps): ReactElement {
+export function Sidebar({ current }: { current: Place | undefined }): ReactElement {
   const { top } = useSafeAreaInsets();
   const { role } = useMe();
   const requestCount = useCompanyView((view) => view.requests.length);
   const unreadReplies = useUnreadReplies();
+  const counts: Partial<Record<Place, number>> = {
+    Activity: requestCount,
+    Settings: unreadReplies,
+  };
 
   return (
     <View role="navigation" style={[styles.sidebar, { paddingTop: top + spacing.xl }]}>
@@ -36,28 +36,52 @@ export function Sidebar({ current, onOpen }: SidebarProps): ReactElement {
         <AppMark size={42} />
         <Text variant="title">Toolhand</Text>
       </View>
-      <View role="tablist" style={styles.places}>
-        {PLACES[role].map((place) => {
-          const color = place === current ? colors.brandText : colors.textSoft;
-          return (
-            <Touchable
-              key={place}
-              role="tab"
-              aria-selected={place === current}
-              onPress={() => onOpen(place)}
-              style={[styles.place, place === current && styles.current]}
-            >
-              <Icon name={PLACE_ICONS[place]} size={24} color={color} />
-              <Text weight="semibold" color={color} style={styles.label}>
-                {place}
-              </Text>
-              {place === "Activity" && <Badge count={requestCount} />}
-              {place === "Settings" && <Badge count={unreadReplies} />}
-            </Touchable>
-          );
-        })}
+      <View style={styles.places}>
+        {PLACES[role].map((place) => (
+          <PlaceLink
+            key={place}
+            place={place}
+            isCurrent={place === current}
+            count={counts[place]}
+          />
+        ))}
       </View>
     </View>
+  );
+}
+
+/** Opening a place closes the screens above it. A tab keeps the filters that it had. */
+function targetOf(place: Place): Parameters<typeof useLinkProps>[0] {
+  if (!isTab(place)) {
+    return { screen: place, action: CommonActions.navigate(place, undefined, { pop: true }) };
+  }
+  const action = CommonActions.navigate("Tabs", { screen: place, merge: true }, { pop: true });
+  return { screen: "Tabs", params: { screen: place }, action };
+}
+
+interface PlaceLinkProps {
+  place: Place;
+  isCurrent: boolean;
+  count: number | undefined;
+}
+
+function PlaceLink({ place, isCurrent, count = 0 }: PlaceLinkProps): ReactElement {
+  const link = useLinkProps(targetOf(place));
+  const color = isCurrent ? colors.brandText : colors.textSoft;
+  return (
+    <Touchable
+      link={link}
+      aria-current={isCurrent ? "page" : undefined}
+      // A tablet's screen reader has no aria-current, and a browser ignores this.
+      accessibilityState={{ selected: isCurrent }}
+      style={[styles.place, isCurrent && styles.current]}
+    >
+      <Icon name={PLACE_ICONS[place]} size={24} color={color} />
+      <Text weight="semibold" color={color} style={styles.label}>
+        {place}
+      </Text>
+      <Badge count={count} />
+    </Touchable>
   );
 }
 

@@ -24,10 +24,17 @@ const WORDS: Record<BlockedWork, { title: string; otherWay: string; kept: string
   },
 };
 
-export function BlockedBanner({ work }: { work: BlockedWork }): ReactElement {
+export interface BlockedWorkProps {
+  work: BlockedWork;
+  /** The screen that was blocked is beneath this one, with what was entered in it. */
+  isStillOpen: boolean;
+}
+
+export function BlockedBanner({ work, isStillOpen }: BlockedWorkProps): ReactElement {
   const company = useCompany();
   const me = useMe();
-  const { title, otherWay, kept } = WORDS[work];
+  const { title, otherWay } = WORDS[work];
+  const kept = isStillOpen ? WORDS[work].kept : undefined;
 
   if (isUnblocked(work, company)) {
     return <Banner tone="green" icon="check-circle" title="There's room now" text={kept} />;
@@ -38,7 +45,7 @@ export function BlockedBanner({ work }: { work: BlockedWork }): ReactElement {
       tone="amber"
       icon="inventory-2"
       title={title}
-      text={`The free plan holds ${FREE_TOOL_LIMIT} tools. ${remedy} or ${otherWay}. ${kept}`}
+      text={`The free plan holds ${FREE_TOOL_LIMIT} tools. ${remedy} or ${otherWay}. ${kept ?? ""}`.trim()}
     />
   );
 }

@@ -27,6 +27,7 @@ export function FloatingButton({
 const styles = StyleSheet.create({
   button: {
     position: "absolute",
+    zIndex: 1,
     paddingHorizontal: spacing.xxl,
     borderRadius: radius.pill,
     boxShadow: shadows.floating,

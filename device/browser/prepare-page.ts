@@ -1,4 +1,5 @@
 import "./hidden-screens.css";
+import "./table-headings.css";
 
 import { selfHostBarcodeDecoder } from "./barcode-decoder";
 import { completeKeyboardSupport } from "./keyboard";

@@ -1,30 +1,51 @@
-import { holderName } from "@/domain/holders/holder";
-import type { Mirror } from "@/domain/mirror/mirror";
+import { z } from "zod";
+
+import { type Directory, holderName } from "@/domain/holders/holder";
+import type { CompanyView } from "@/domain/mirror/company-view";
 import { compareText } from "@/domain/records/ordering";
 import { fold } from "@/domain/tool-search";
 
-import { holderOf, STATUS_LABELS, type Tool } from "./tool";
+import { SHOWN_STATUS_LABELS, shownStatusOf } from "./shown-status";
+import { holderOf, type Tool } from "./tool";
 import { toolNumberOf } from "./tool-number";
 
-type Names = Pick<Mirror, "members" | "projects" | "categories">;
+type Names = Directory & Pick<CompanyView, "me" | "categories" | "syncStates">;
+
+const sortColumnSchema = z.enum(["name", "number", "category", "holder", "status", "moved"]);
+export type SortColumn = z.infer<typeof sortColumnSchema>;
 
 /** Enough for a time in milliseconds, and for the longest code that a row shows whole. */
 const NUMBER_WIDTH = 16;
 
-const SORT_VALUES = {
+/** Each column sorts by what its cells show. */
+const SORT_VALUES: Record<SortColumn, (tool: Tool, names: Names) => string | null> = {
   name: (tool) => tool.name,
   number: (tool) => toolNumberOf(tool),
   category: (tool, { categories }) => categories.get(tool.categoryId ?? "")?.name ?? null,
-  holder: (tool, names) => (tool.holderId ? holderName(holderOf(tool), names) : null),
-  status: (tool) => STATUS_LABELS[tool.status],
+  holder: (tool, names) => (tool.holderId ? holderName(holderOf(tool), names, names.me.id) : null),
+  status: (tool, names) => SHOWN_STATUS_LABELS[shownStatusOf(tool, names)],
   moved: (tool) => tool.lastTransfer && tool.lastTransfer.orderedAt.toFixed(0),
-} satisfies Record<string, (tool: Tool, names: Names) => string | null>;
-
-export type SortColumn = keyof typeof SORT_VALUES;
+};
 
 export interface ToolSort {
   column: SortColumn;
   direction: "ascending" | "descending";
+}
+
+/** A sort as it stands in a page's address. */
+export interface SortAddress {
+  sort?: SortColumn;
+  order?: "descending";
+}
+
+/** Anyone can type an address, so an unknown column gives no sort. */
+export function sortAt({ sort, order }: SortAddress): ToolSort | null {
+  const column = sortColumnSchema.safeParse(sort).data;
+  return column ? { column, direction: order === "descending" ? order : "ascending" } : null;
+}
+
+export function sortAddressOf({ column, direction }: ToolSort): SortAddress {
+  return { sort: column, order: direction === "descending" ? direction : undefined };
 }
 
 /** Pressing the sorted column turns it round. Dates start with the newest. */

@@ -1,5 +1,8 @@
 import type { Page } from "@playwright/test";
 
+import { testBackend } from "@/tests/support/backend";
+import { makeCompany, makeUser } from "@/tests/support/company";
+
 import { button, DESKTOP, expect, heading, place, test } from "./support/office";
 
 async function expectPage(page: Page, title: string, address: string) {
@@ -139,6 +142,54 @@ test("an admin's address opened while signed out continues after sign-in", async
   await expect(page).toHaveTitle("Activity · Toolhand");
 });
 
+test("a link to a support thread opens it after sign-in, for staff in no company", async ({
+  openAppAs,
+  company,
+}) => {
+  const staff = await makeUser(testBackend(), { isSupportStaff: true });
+  const path = `/support-desk?userId=${company.field.id}`;
+
+  const page = await openAppAs(staff, { viewport: DESKTOP, path });
+
+  await expectPage(page, "Support desk", path);
+});
+
+test("a link to Support opens it after sign-in, for someone in a company", async ({
+  openAppAs,
+  company,
+}) => {
+  const page = await openAppAs(company.field, { viewport: DESKTOP, path: "/support" });
+
+  await expectPage(page, "Support", "/support");
+});
+
+for (const [work, title, address] of [
+  ["tool", "Add tool", "/add-tool"],
+  ["import", "Import tools", "/import"],
+  ["restore", "Inventory", "/inventory?status=retired"],
+] as const) {
+  test(`after a reload of Plan, Go back and finish leads to ${address}`, async ({ openAppAs }) => {
+    const { admin } = await makeCompany(testBackend(), { plan: "pro", toolLimit: null });
+    const page = await openAppAs(admin, { viewport: DESKTOP, path: `/plan?blocked=${work}` });
+
+    await button(page, "Go back and finish").click();
+
+    await expectPage(page, title, address);
+  });
+}
+
+test("a place in the sidebar opens in a new tab, and this one stays", async ({ visit }) => {
+  const page = await visit("/activity");
+  const opening = page.context().waitForEvent("page");
+
+  await place(page, "Crew").click({ modifiers: ["ControlOrMeta"] });
+
+  const newTab = await opening;
+  await expectPage(newTab, "Crew", "/crew");
+  await expectPage(page, "Activity", "/activity");
+  await newTab.close();
+});
+
 test("an unknown address opens the first page", async ({ visit }) => {
   await expectPage(await visit("/no/such/page"), "Activity", "/activity");
 });
@@ -153,7 +204,7 @@ test("a field employee who opens an admin's address gets a page of their own", a
   for (const address of ["/activity", "/approvals", "/import"]) {
     await page.goto(address);
     await expectPage(page, "Inventory", "/inventory");
-    await expect(place(page, "Inventory")).toHaveAttribute("aria-selected", "true");
+    await expect(place(page, "Inventory")).toHaveAttribute("aria-current", "page");
   }
 });
 
@@ -173,7 +224,7 @@ for (const [address, title, parent] of [
 test("a page opened by its address marks its place in the sidebar", async ({ visit }) => {
   const page = await visit("/projects/clinic");
 
-  await expect(place(page, "Projects")).toHaveAttribute("aria-selected", "true");
+  await expect(place(page, "Projects")).toHaveAttribute("aria-current", "page");
 });
 
 test("a place in the sidebar has no back arrow", async ({ visit }) => {

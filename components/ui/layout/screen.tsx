@@ -51,6 +51,12 @@ export function Screen({
   const isFooterPinned = !(short && isTablet);
   const column = centredColumn(width, gutter);
   const endRoom = gutter + (footer ? 0 : bottom) + (floating ? touch.main + gutter : 0);
+  const isList = body === "list";
+  const footerBar = footer && (
+    <View style={[isFooterPinned && styles.pinnedFooter, { paddingBottom: bottom }]}>
+      <View style={[styles.footerContent, column, { paddingHorizontal: gutter }]}>{footer}</View>
+    </View>
+  );
 
   return (
     // Android draws edge to edge and doesn't resize for the keyboard, so it pads as iOS does.
@@ -61,21 +67,18 @@ export function Screen({
       {hero && (
         <View style={{ height: top }}>{hasBlueTop && <BrandGradient style={styles.fill} />}</View>
       )}
-      <View style={isFooterPinned ? styles.fill : styles.hug}>
-        <ScreenColumnContext value={{ ...column, padding: gutter, paddingBottom: endRoom }}>
-          {body === "scroll" && <ScreenScroll ref={scrollRef}>{children}</ScreenScroll>}
-          {body === "list" && children}
-          {body === "fixed" && <View style={[styles.fill, column]}>{children}</View>}
-        </ScreenColumnContext>
-        {floating}
-      </View>
-      {footer && (
-        <View style={[isFooterPinned && styles.pinnedFooter, { paddingBottom: bottom }]}>
-          <View style={[styles.footerContent, column, { paddingHorizontal: gutter }]}>
-            {footer}
-          </View>
+      <View style={[isFooterPinned ? styles.fill : styles.hug, isList && styles.footerFirst]}>
+        {isList && footerBar}
+        <View style={isFooterPinned ? styles.fill : styles.hug}>
+          {floating}
+          <ScreenColumnContext value={{ ...column, padding: gutter, paddingBottom: endRoom }}>
+            {body === "scroll" && <ScreenScroll ref={scrollRef}>{children}</ScreenScroll>}
+            {body === "list" && children}
+            {body === "fixed" && <View style={[styles.fill, column]}>{children}</View>}
+          </ScreenColumnContext>
         </View>
-      )}
+        {!isList && footerBar}
+      </View>
     </KeyboardAvoidingView>
   );
 }
@@ -84,6 +87,8 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
   hug: { flexShrink: 1 },
+  // A list can be long, so the Tab key reaches its footer first. The footer still shows below it.
+  footerFirst: { flexDirection: "column-reverse" },
   pinnedFooter: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
   footerContent: { gap: spacing.sm, paddingVertical: spacing.md },
 });

@@ -62,7 +62,7 @@ export const heading = (page: Page, name: string) =>
   page.getByRole("heading", { name, exact: true });
 
 export const place = (page: Page, name: string) =>
-  page.getByRole("navigation").getByRole("tab", { name });
+  page.getByRole("navigation").getByRole("link", { name });
 
 /** Presses a control, and gives the name and text of the file that it downloads. */
 export async function downloadFrom(control: Locator) {

@@ -1,11 +1,13 @@
 import { byId } from "@/domain/mirror/mirror";
-import { nextSort, sortTools } from "@/domain/tools/tool-sort";
-import { aMember, aProject, aTool, at } from "@/tests/support/builders";
+import { nextSort, sortAddressOf, sortAt, sortTools } from "@/domain/tools/tool-sort";
+import { aMember, aProject, aStock, aTool, at } from "@/tests/support/builders";
 
 const names = {
   members: byId([aMember({ id: "a", name: "Zoe Park" })]),
   projects: byId([aProject({ id: "z", name: "Dock Road" })]),
   categories: new Map(),
+  syncStates: new Map(),
+  me: aMember({ id: "me" }),
 };
 
 /** Sorts tools that differ in one field, and gives that field of each. */
@@ -49,4 +51,23 @@ test("the first press on Moved puts the latest hand-over on top", () => {
 
 test("a second press on a column turns it round", () => {
   expect(nextSort(nextSort(null, "name"), "name").direction).toBe("descending");
+});
+
+test("status sorts by the label that is shown", () => {
+  const lowStock = aTool({ stock: aStock({ amount: 1 }) });
+  const inService = aTool({ inServiceSince: at("08:00") });
+
+  const tools = sortTools([lowStock, inService], nextSort(null, "status"), names);
+
+  expect(tools).toEqual([inService, lowStock]);
+});
+
+test("a sort is read back from its address", () => {
+  const sort = nextSort(null, "moved");
+
+  expect(sortAt(sortAddressOf(sort))).toEqual(sort);
+});
+
+test("an address with an unknown column gives no sort", () => {
+  expect(sortAt(Object.fromEntries(new URLSearchParams("sort=price")))).toBeNull();
 });
