@@ -83,7 +83,7 @@ service cloud.firestore {
       }
 
       function isOwnRecord(record, recordId, kind, fieldsOfKind) {
-        let commonFields = ['id', 'kind', 'companyId', 'toolId', 'byMemberId', 'capturedAt', 'followsAt', 'sentAt', 'createdAt'];
+        let commonFields = ['id', 'kind', 'companyId', 'toolId', 'byMemberId', 'capturedAt', 'followsAt', 'batchId', 'leadsBatch', 'clockErrorMs', 'createdAt'];
         return hasExactly(record, commonFields.concat(fieldsOfKind))
           && isId(recordId)
           && record.id == recordId
@@ -93,7 +93,9 @@ service cloud.firestore {
           && isUser(record.byMemberId)
           && record.capturedAt is timestamp
           && (record.followsAt == null || record.followsAt is timestamp)
-          && record.sentAt is timestamp
+          && (record.batchId == null || isId(record.batchId))
+          && record.leadsBatch is bool
+          && record.clockErrorMs is int
           && record.createdAt == request.time;
       }
 
@@ -118,10 +120,11 @@ service cloud.firestore {
       }
 
       function isOwnServiceEntry(entry, id) {
-        let fields = ['date', 'type', 'costCents', 'text', 'photoKey', 'setsInService'];
+        let fields = ['date', 'dayEndedAt', 'type', 'costCents', 'text', 'photoKey', 'setsInService'];
         let cost = entry.costCents;
         return isOwnRecord(entry, id, 'service', fields)
           && isCalendarDay(entry.date)
+          && (entry.dayEndedAt == null || entry.dayEndedAt > timestamp.date(1900, 1, 1))
           && entry.type in ['repair', 'calibration', 'inspection', 'other']
           && (cost == null || (cost is int && isBetween(cost, 0, 1000000000)))
           && isText(entry.text)

@@ -8,13 +8,16 @@ import type { Services } from "@/hooks/use-services";
 import { Session } from "@/sync/session";
 
 function createSession({ firebase, media, device }: Services): Session {
-  const { files, thumbnailCapBytes } = device;
+  const { files, lockFolder, uploader, thumbnailCapBytes } = device;
   return new Session({
     firebase,
     media,
     files,
+    lockFolder,
+    sizeOfUri: uploader.sizeOf,
     thumbnailCapBytes,
     now: () => Date.now(),
+    uptimeMs: () => performance.now(),
     newId: randomUUID,
   });
 }
@@ -25,9 +28,12 @@ export function useRunningSession(services: Services): Session {
 
   useEffect(() => {
     session.start();
-    const network = onNetworkChange(() => void session.workspace?.wakeOnNetworkChange());
+    const network = onNetworkChange(() => {
+      session.workspace?.connection.reconnect();
+      void session.workspace?.sendAll();
+    });
     const appState = AppState.addEventListener("change", (state) => {
-      void (state === "active" ? session.workspace?.wake() : session.workspace?.saveMirror());
+      void (state === "active" ? session.workspace?.sendAll() : session.workspace?.saveMirror());
     });
     // The session deletes its own files. Photos that were looked at are in the image cache too.
     const unsubscribe = session.store.subscribe(({ status }, before) => {

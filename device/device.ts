@@ -1,7 +1,7 @@
 import type { Persistence } from "firebase/auth";
 import type { ComponentType } from "react";
 
-import type { FileStore } from "@/services/file-store";
+import type { FileStore, LockFolder } from "@/services/file-store";
 import type { Uploader } from "@/services/media-store";
 
 export interface DayProps {
@@ -34,6 +34,7 @@ export interface Device {
   /** False in a browser, where a draft on disk may belong to a form that is open in another tab. */
   hasOneWindow: boolean;
   files: FileStore;
+  lockFolder: LockFolder;
   /** Frees a temporary copy, such as the camera's original once it has been resized. */
   removeCached: (uri: string) => Promise<void>;
   /** Puts a transparent picture on white, since a JPEG shows it on black. Others keep their URI. */

@@ -1,7 +1,14 @@
 import { z } from "zod";
 
 /** Faults that may be gone on the next try. Every other code is the server's considered answer. */
-const RETRYABLE_CODES = ["offline", "slow", "signed-out", "disk-full", "unexpected"] as const;
+const RETRYABLE_CODES = [
+  "offline",
+  "slow",
+  "signed-out",
+  "disk-full",
+  "bucket-down",
+  "unexpected",
+] as const;
 
 const REFUSAL_CODES = [
   "invalid",
@@ -23,6 +30,7 @@ const REFUSAL_CODES = [
   "wrong-address",
   "no-store",
   "cancelled",
+  "bad-photo",
 ] as const;
 
 export const problemSchema = z.object({

@@ -48,3 +48,17 @@ export const emailField = z
   .overwrite((address) => address.replace(/\s/g, "").toLowerCase())
   .max(MAX_EMAIL_LENGTH, "That email address is too long.")
   .pipe(z.email("Enter an email address, like name@company.com."));
+
+/** Only what this user changed in a form, so that what someone else changed meanwhile stays. */
+export function changedFields<Values extends object>(
+  { shape }: { shape: Record<keyof Values, unknown> },
+  before: NoInfer<Values>,
+  after: Values,
+): Partial<Values> {
+  const changes: Partial<Values> = {};
+  for (const field in shape) {
+    if (JSON.stringify(before[field]) !== JSON.stringify(after[field]))
+      changes[field] = after[field];
+  }
+  return changes;
+}

@@ -21,3 +21,6 @@ export const instant = z.codec(z.union([z.number(), timestamp, z.date()]), z.num
   decode: toMillis,
   encode: (millis) => new Date(millis),
 });
+
+/** When the server last wrote a mirrored document. Phones find what has changed by it. */
+export const updatedAtField = instant.default(0);

@@ -14,7 +14,7 @@ export const FREE_TOOL_LIMIT = 25;
 export const MAX_SEATS = 10_000;
 export const MAX_RECEIPT_LENGTH = 100_000;
 export const MAX_TOOLS_A_TRANSFER = 500;
-export const MAX_RECORDS_A_CALL = 50;
+export const MAX_RECORDS_A_CALL = 100;
 
 export const MAX_TOOL_PHOTOS = 5;
 export const MAX_TRANSFER_PHOTOS = 3;

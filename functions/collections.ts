@@ -1,10 +1,13 @@
-import type {
-  CollectionReference,
-  DocumentData,
-  DocumentReference,
-  Firestore,
-  QueryDocumentSnapshot,
+import {
+  type CollectionReference,
+  type DocumentData,
+  type DocumentReference,
+  FieldValue,
+  type Firestore,
+  type QueryDocumentSnapshot,
+  type QuerySnapshot,
 } from "firebase-admin/firestore";
+import * as logger from "firebase-functions/logger";
 import type { z } from "zod";
 
 import { type User, userSchema } from "@/domain/account/user";
@@ -12,9 +15,11 @@ import { type Activity, activitySchema } from "@/domain/activity/activity";
 import { type Company, companySchema } from "@/domain/company/company";
 import { type Member, memberSchema } from "@/domain/company/member";
 import { type Project, projectSchema } from "@/domain/holders/project";
-import { type Transfer, transferSchema } from "@/domain/records/records";
+import { requestSchema, type TransferRequest } from "@/domain/records/kinds/transfer";
 import { type Category, categorySchema } from "@/domain/tools/category";
 import { type Tool, toolSchema } from "@/domain/tools/tool";
+
+import type { Writer } from "./shared/writer";
 
 /** Reads are parsed and `set` is encoded. `update` is neither, so give it a Date for a time. */
 export function typed<Value>(
@@ -27,6 +32,50 @@ export function typed<Value>(
   });
 }
 
+/** For a collection that phones mirror. They find changes by `updatedAt`, so every `set` stamps it. */
+function mirrored<Value>(
+  collection: CollectionReference,
+  schema: z.ZodType<Value, DocumentData>,
+): CollectionReference<Value> {
+  return collection.withConverter({
+    toFirestore: (value: Value) => ({
+      ...schema.encode(value),
+      updatedAt: FieldValue.serverTimestamp(),
+    }),
+    fromFirestore: (snapshot: QueryDocumentSnapshot) => schema.parse(snapshot.data()),
+  });
+}
+
+/** Changes some fields of a mirrored document. No phone would hear of a plain `update`. */
+export function updateMirrored<Value>(
+  writer: Writer,
+  document: DocumentReference<Value>,
+  fields: Partial<Value>,
+): void {
+  writer.update(document.withConverter(null), {
+    ...fields,
+    updatedAt: FieldValue.serverTimestamp(),
+  });
+}
+
+/** A document that can't be parsed is logged and passed over, so that it affects only itself. */
+export function unlessUnreadable<Value>(
+  document: { path: string },
+  parse: () => Value,
+): Value | undefined {
+  try {
+    return parse();
+  } catch (error) {
+    logger.error(`${document.path} can't be read.`, error);
+    return undefined;
+  }
+}
+
+export function readableIn<Value>({ docs }: QuerySnapshot<Value>): Value[] {
+  const values = docs.map((each) => unlessUnreadable(each.ref, () => each.data()));
+  return values.filter((value) => value !== undefined);
+}
+
 export function usersIn(db: Firestore): CollectionReference<User> {
   return typed(db.collection("users"), userSchema);
 }
@@ -37,8 +86,8 @@ export interface CompanyData {
   projects: CollectionReference<Project>;
   categories: CollectionReference<Category>;
   tools: CollectionReference<Tool>;
-  /** A copy of each transfer that awaits approval, so that no phone has to listen to all transfers. */
-  requests: CollectionReference<Transfer>;
+  /** A copy of each transfer that needed approval, so that no phone has to listen to all transfers. */
+  requests: CollectionReference<TransferRequest>;
   activity: CollectionReference<Activity>;
 }
 
@@ -46,11 +95,11 @@ export function companyData(db: Firestore, companyId: string): CompanyData {
   const company = typed(db.collection("companies"), companySchema).doc(companyId);
   return {
     company,
-    members: typed(company.collection("members"), memberSchema),
-    projects: typed(company.collection("projects"), projectSchema),
-    categories: typed(company.collection("categories"), categorySchema),
+    members: mirrored(company.collection("members"), memberSchema),
+    projects: mirrored(company.collection("projects"), projectSchema),
+    categories: mirrored(company.collection("categories"), categorySchema),
     tools: typed(company.collection("tools"), toolSchema),
-    requests: typed(company.collection("requests"), transferSchema),
+    requests: mirrored(company.collection("requests"), requestSchema),
     activity: typed(company.collection("activity"), activitySchema),
   };
 }

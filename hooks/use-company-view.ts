@@ -4,6 +4,7 @@ import type { Company } from "@/domain/company/company";
 import type { Member } from "@/domain/company/member";
 import { type Directory, type Holder, holderName, whereabouts } from "@/domain/holders/holder";
 import type { CompanyView } from "@/domain/mirror/company-view";
+import { documentsIn, type MirroredName } from "@/domain/mirror/mirror";
 import type { Tool } from "@/domain/tools/tool";
 import { loaded } from "@/stores/view-store";
 
@@ -26,10 +27,22 @@ export function useTool(id: string | null): Tool | undefined {
   return useCompanyView((view) => (id === null ? undefined : view.toolById(id)));
 }
 
+/** False for a tool, project or category that was added on this phone and has not reached the server. */
+export function useIsSynced(collection: MirroredName, id: string): boolean {
+  return useCompanyView(({ mirror }) => documentsIn(mirror, collection).has(id));
+}
+
+/** Reads the whole view when asked, for work such as an export that must not draw again at each change. */
+export function useReadView(): () => CompanyView {
+  const { view } = useWorkspace();
+  return () => loaded(view.getState());
+}
+
 export function useDirectory(): Directory {
   const members = useCompanyView((view) => view.members);
   const projects = useCompanyView((view) => view.projects);
-  return { members, projects };
+  const sameAs = useCompanyView((view) => view.sameAs);
+  return { members, projects, sameAs };
 }
 
 /** Names holders as the viewer would: "You", "Ana Reyes", "Harbor Clinic". */

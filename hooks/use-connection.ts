@@ -1,12 +1,18 @@
 import { useStore } from "zustand";
 
-import type { Connection } from "@/stores/connection-store";
+import type { Problem } from "@/domain/app-error";
+import type { ConnectionStatus } from "@/stores/connection-store";
 
 import { useWorkspace } from "./use-workspace";
 
-/** A link that starts to hang still looks live to listeners, so a send that fails counts too. */
-export function useConnection(): Connection {
-  return useStore(useWorkspace().link, ({ connection, sendFault }) =>
-    sendFault?.code === "offline" || sendFault?.code === "slow" ? "offline" : connection,
+/** A connection that starts to hang still looks live to listeners, so a send that fails counts too. */
+export function useConnection(): ConnectionStatus {
+  return useStore(useWorkspace().connection.store, ({ status, sendFault }) =>
+    sendFault?.code === "offline" || sendFault?.code === "slow" ? "offline" : status,
   );
+}
+
+/** Why the last attempt to send a record or a photo failed. Null once an attempt has succeeded. */
+export function useSendingFault(): Problem | null {
+  return useStore(useWorkspace().connection.store, (state) => state.sendFault ?? state.uploadFault);
 }

@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
-import { type DeviceFlag, raiseFlag, readFlag } from "@/sync/device-flags";
 import { logUnexpected } from "@/sync/log";
+import type { DeviceFlag } from "@/sync/preferences/preferences";
 
 import { useWorkspace } from "./use-workspace";
 
@@ -9,15 +9,15 @@ import { useWorkspace } from "./use-workspace";
 export function useDeviceFlag(
   flag: DeviceFlag,
 ): [isRaised: boolean | undefined, raise: () => void] {
-  const workspace = useWorkspace();
+  const { preferences } = useWorkspace();
   const [isRaised, setRaised] = useState<boolean>();
   useEffect(() => {
-    readFlag(workspace, flag).then((stored) => setRaised((now) => now ?? stored), logUnexpected);
-  }, [workspace, flag]);
+    preferences.readFlag(flag).then((stored) => setRaised((now) => now ?? stored), logUnexpected);
+  }, [preferences, flag]);
 
   function raise(): void {
     setRaised(true);
-    raiseFlag(workspace, flag).catch(logUnexpected);
+    preferences.raiseFlag(flag).catch(logUnexpected);
   }
   return [isRaised, raise];
 }

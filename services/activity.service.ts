@@ -17,9 +17,8 @@ import { AppError } from "@/domain/app-error";
 import { MAX_ACTIVITY_EXPORT_ROWS } from "@/domain/limits";
 import { formatNumber } from "@/domain/wording";
 
-import { companyCollection } from "./company.service";
 import { fromServer } from "./connection-errors";
-import type { FirebaseClient } from "./firebase";
+import { companyCollection, type FirebaseClient } from "./firebase";
 import { type Stop, watchQuery } from "./listen";
 
 export const FEED_PAGE_SIZE = 40;

@@ -15,3 +15,12 @@ export interface FileStore {
   uriOf(path: string): Promise<string | null>;
   sizeOf(path: string): Promise<number>;
 }
+
+/** Runs tasks one at a time, in the order given. */
+export type InTurn = <Result>(task: () => Promise<Result>) => Promise<Result>;
+
+/**
+ * Gives a way to work on a folder with nobody else changing it. If someone else may have changed it
+ * since the last task, `reload` is called before the next.
+ */
+export type LockFolder = (folder: string, reload: () => Promise<void>) => InTurn;

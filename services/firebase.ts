@@ -1,6 +1,11 @@
 import { type FirebaseOptions, initializeApp } from "firebase/app";
 import { type Auth, initializeAuth, type Persistence } from "firebase/auth";
-import { type Firestore, getFirestore } from "firebase/firestore";
+import {
+  collection,
+  type CollectionReference,
+  type Firestore,
+  getFirestore,
+} from "firebase/firestore";
 import { type Functions, getFunctions } from "firebase/functions";
 
 export interface FirebaseClient {
@@ -20,4 +25,18 @@ export function createFirebaseClient(
     firestore: getFirestore(app),
     functions: getFunctions(app),
   };
+}
+
+/** Where one company's data is. */
+export interface CompanyServer {
+  firebase: FirebaseClient;
+  companyId: string;
+}
+
+export function companyCollection(
+  { firestore }: FirebaseClient,
+  companyId: string,
+  name: string,
+): CollectionReference {
+  return collection(firestore, "companies", companyId, name);
 }

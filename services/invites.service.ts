@@ -2,8 +2,7 @@ import { query, where } from "firebase/firestore";
 
 import { type Invite, inviteSchema } from "@/domain/company/invite";
 
-import { companyCollection } from "./company.service";
-import type { FirebaseClient } from "./firebase";
+import { companyCollection, type FirebaseClient } from "./firebase";
 import { type Stop, watchQuery } from "./listen";
 
 /** Invites that are neither used nor revoked, by address. Only an admin may read them. */

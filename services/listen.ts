@@ -15,6 +15,16 @@ const WITH_METADATA = { includeMetadataChanges: true };
 
 export type Stop = () => void;
 
+/** A document that can't be parsed is logged and passed over, so that it affects only itself. */
+export function parseDocument<Value>(
+  snapshot: DocumentSnapshot,
+  schema: z.ZodType<Value>,
+): Value | undefined {
+  const { data, error } = schema.safeParse(snapshot.data());
+  if (error) console.warn(`${snapshot.ref.path} can't be read.`, error.message);
+  return data;
+}
+
 /** Firestore ends a listener for good at its first error, such as a token that came late. */
 function keepListening(listen: (onError: () => void) => Stop): Stop {
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -44,7 +54,7 @@ export function listenToDocument(
 }
 
 /**
- * Reports only the server's word, and only when it is news. Offline, Firestore's cache would claim
+ * Reports only what the server says, and only when that changes. Offline, Firestore's cache would claim
  * that there is nothing. A document that has not changed stays the same object.
  */
 export function watchQuery<Value>(
@@ -53,18 +63,18 @@ export function watchQuery<Value>(
   onChange: (values: Value[]) => void,
 ): Stop {
   return keepListening((onError) => {
-    const values: Value[] = [];
-    let hasNews = true;
+    const values: (Value | undefined)[] = [];
+    let hasChanged = true;
 
     function takeIn(snapshot: QuerySnapshot): void {
       for (const { type, doc, oldIndex, newIndex } of snapshot.docChanges()) {
         if (type !== "added") values.splice(oldIndex, 1);
-        if (type !== "removed") values.splice(newIndex, 0, schema.parse(doc.data()));
-        hasNews = true;
+        if (type !== "removed") values.splice(newIndex, 0, parseDocument(doc, schema));
+        hasChanged = true;
       }
-      if (snapshot.metadata.fromCache || !hasNews) return;
-      hasNews = false;
-      onChange([...values]);
+      if (snapshot.metadata.fromCache || !hasChanged) return;
+      hasChanged = false;
+      onChange(values.filter((value) => value !== undefined));
     }
     return onSnapshot(query, WITH_METADATA, takeIn, onError);
   });
@@ -80,7 +90,8 @@ export function watchDocument<Value>(
   return listenToDocument(reference, (snapshot) => {
     if (snapshot.metadata.fromCache || (reported && snapshotEqual(reported, snapshot))) return;
     reported = snapshot;
-    onChange(snapshot.exists() ? schema.parse(snapshot.data()) : null);
+    const value = snapshot.exists() ? parseDocument(snapshot, schema) : null;
+    if (value !== undefined) onChange(value);
   });
 }
 

@@ -10,53 +10,39 @@ import {
 
 import {
   type CapturedRecord,
-  capturedRecordSchema,
-  RECORD_COLLECTIONS,
   type RecordKind,
+  rulesOf,
+  type SentRecord,
+  sentRecordSchema,
   type ToolRecord,
   toolRecordSchema,
 } from "@/domain/records/records";
 
-import { companyCollection } from "./company.service";
-import type { FirebaseClient } from "./firebase";
-import { listenToDocument, type Stop, watchQuery } from "./listen";
-import { createIfAbsent, deleteNow } from "./write";
+import { companyCollection, type FirebaseClient } from "./firebase";
+import { type Stop, watchQuery } from "./listen";
+import { createAll, deleteNow } from "./write";
 
 type RecordAddress = Pick<CapturedRecord, "companyId" | "kind" | "id">;
 
 function referenceTo(firebase: FirebaseClient, record: RecordAddress): DocumentReference {
-  const records = companyCollection(firebase, record.companyId, RECORD_COLLECTIONS[record.kind]);
+  const records = companyCollection(firebase, record.companyId, rulesOf(record.kind).collection);
   return doc(records, record.id);
 }
 
-/** `isStillWanted` is asked just before the write, which on a bad link can be minutes from now. */
-export function storeRecord(
+/** In one transaction. It rejects with "not-allowed" if any of them is invalid, or is stored already. */
+export function storeRecords(
   firebase: FirebaseClient,
-  record: CapturedRecord,
-  { now, isStillWanted }: { now: () => number; isStillWanted: () => Promise<boolean> },
+  records: readonly SentRecord[],
 ): Promise<void> {
-  return createIfAbsent(referenceTo(firebase, record), async () => {
-    if (!(await isStillWanted())) return null;
-    const arrival = { sentAt: new Date(now()), createdAt: serverTimestamp() };
-    return { ...capturedRecordSchema.encode(record), ...arrival };
-  });
+  const documents = records.map((record) => ({
+    reference: referenceTo(firebase, record),
+    data: { ...sentRecordSchema.encode(record), createdAt: serverTimestamp() },
+  }));
+  return createAll(firebase.firestore, documents);
 }
 
 export function deleteStoredRecord(firebase: FirebaseClient, record: RecordAddress): Promise<void> {
   return deleteNow(referenceTo(firebase, record));
-}
-
-/** Reports the record once it has a verdict, or null if the server no longer has it. */
-export function watchVerdict(
-  firebase: FirebaseClient,
-  record: RecordAddress,
-  onVerdict: (record: ToolRecord | null) => void,
-): Stop {
-  return listenToDocument(referenceTo(firebase, record), (snapshot) => {
-    if (snapshot.metadata.fromCache) return;
-    if (!snapshot.exists()) onVerdict(null);
-    else if (snapshot.get("state")) onVerdict(toolRecordSchema.parse(snapshot.data()));
-  });
 }
 
 export interface HistoryRequest {
@@ -72,7 +58,7 @@ export function watchNewestRecords(
   onChange: (records: ToolRecord[]) => void,
 ): Stop {
   const newest = query(
-    companyCollection(firebase, companyId, RECORD_COLLECTIONS[kind]),
+    companyCollection(firebase, companyId, rulesOf(kind).collection),
     where("toolId", "==", toolId),
     orderBy("orderedAt", "desc"),
     limit(size),

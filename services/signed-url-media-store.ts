@@ -1,13 +1,13 @@
 import DataLoader from "dataloader";
 
 import { AppError } from "@/domain/app-error";
-import { MAX_PHOTO_BYTES, MAX_URLS_A_CALL } from "@/domain/limits";
+import { MAX_URLS_A_CALL } from "@/domain/limits";
 import type { OutputOf } from "@/domain/operations";
 import { UPLOAD_HEADERS } from "@/domain/operations/photos";
 import { ownerOfPhoto } from "@/domain/photos/photo-keys";
 
 import { callOperation } from "./api.service";
-import { noConnection } from "./connection-errors";
+import { tooSlow } from "./connection-errors";
 import type { FirebaseClient } from "./firebase";
 import type { MediaStore, Uploader } from "./media-store";
 import { createPhotoWatcher } from "./photo-watcher";
@@ -50,6 +50,12 @@ function signerOf<Request extends { key: string }>(
   });
 }
 
+/** The server signed the upload a moment ago, so the phone has a signal. */
+function bucketDown(cause: unknown): AppError {
+  console.warn("A photo could not be put in the bucket.", cause);
+  return new AppError("bucket-down", "The photo store can't be reached just now.");
+}
+
 /** Keeps photos in any S3-compatible bucket, through URLs that the server signs. */
 export function createSignedUrlMediaStore(
   firebase: FirebaseClient,
@@ -65,18 +71,16 @@ export function createSignedUrlMediaStore(
 
   async function put(localUri: string, key: string): Promise<void> {
     const bytes = await uploader.sizeOf(localUri);
-    // Checked here, since the server would refuse every photo that is signed along with this one.
-    if (bytes === 0 || bytes > MAX_PHOTO_BYTES) {
-      throw new AppError("invalid", "Its photo is damaged or over 5 MB. Take a new one.");
-    }
     const { url } = await uploadSigner.load({ key, bytes });
     const signal = AbortSignal.timeout(UPLOAD_GRACE_MS + Math.ceil(bytes / SLOWEST_BYTES_A_MS));
     const status = await uploader
       .put(localUri, url, { headers: UPLOAD_HEADERS, signal })
-      .catch(() => Promise.reject(noConnection()));
+      .catch((error: unknown) => {
+        throw signal.aborted ? tooSlow() : bucketDown(error);
+      });
 
     const isStored = (status >= 200 && status < 300) || status === ALREADY_STORED;
-    if (!isStored) throw new AppError("unexpected", `The photo store answered ${status}.`);
+    if (!isStored) throw bucketDown(`It answered ${status}.`);
   }
 
   async function getUrl(key: string): Promise<string> {

@@ -2,8 +2,7 @@ import { doc } from "firebase/firestore";
 
 import { type Subscription, SUBSCRIPTION_ID, subscriptionSchema } from "@/domain/plan/subscription";
 
-import { companyCollection } from "./company.service";
-import type { FirebaseClient } from "./firebase";
+import { companyCollection, type FirebaseClient } from "./firebase";
 import { type Stop, watchDocument } from "./listen";
 
 export function watchSubscription(

@@ -60,10 +60,10 @@ export function sendMessage(
   threadId: string,
   { id, authorId, text }: SupportMessage,
 ): Promise<void> {
-  return createIfAbsent(doc(messagesOf(firebase, threadId), id), () => ({
+  return createIfAbsent(doc(messagesOf(firebase, threadId), id), {
     id,
     authorId,
     text,
     createdAt: serverTimestamp(),
-  }));
+  });
 }

@@ -14,11 +14,17 @@ import { noConnection, tooSlow } from "./connection-errors";
 
 const DEADLINE_MS = 20_000;
 
-const deniedSchema = z.object({ code: z.enum(["permission-denied", "unauthenticated"]) });
+const errorSchema = z.object({ code: z.string() });
 
 function toAppError(error: unknown): AppError {
-  if (!deniedSchema.safeParse(error).success) return noConnection();
-  return new AppError("signed-out", "The server did not accept your sign-in. Sign in again.");
+  switch (errorSchema.safeParse(error).data?.code) {
+    case "permission-denied":
+      return new AppError("not-allowed", "The server would not take this. Check it and try again.");
+    case "unauthenticated":
+      return new AppError("signed-out", "The server did not accept your sign-in. Sign in again.");
+    default:
+      return noConnection();
+  }
 }
 
 /**
@@ -36,29 +42,29 @@ function transact<Result>(
 }
 
 /**
- * Creates the document unless it is there, so that a repeat after a lost reply changes nothing.
- * `makeData` runs at the last moment before the write, and can call it off by giving null. The read
- * has just shown that the link works, so a time in the data is still fresh when it arrives.
+ * Creates all of the documents or none. The rules allow no overwriting, so if one of them is there
+ * already this rejects with "not-allowed", just as it does for content that the rules reject.
  */
+export function createAll(
+  firestore: Firestore,
+  documents: readonly { reference: DocumentReference; data: DocumentData }[],
+): Promise<void> {
+  return transact(firestore, async (transaction) => {
+    for (const { reference, data } of documents) transaction.set(reference, data);
+  });
+}
+
+/** Creates the document unless it is there, so that a repeat after a lost reply changes nothing. */
 export async function createIfAbsent(
   reference: DocumentReference,
-  makeData: () => DocumentData | Promise<DocumentData | null>,
+  data: DocumentData,
 ): Promise<void> {
-  const { firestore } = reference;
-  const exists = async (transaction: Transaction): Promise<boolean> =>
-    (await transaction.get(reference)).exists();
-
   try {
-    await transact(firestore, async (transaction) => {
-      const data = (await exists(transaction)) ? null : await makeData();
-      if (data) transaction.set(reference, data);
-    });
+    await createAll(reference.firestore, [{ reference, data }]);
   } catch (error) {
-    if (problemOf(error).code !== "signed-out") throw error;
-    // A denial has three causes. This read fails too if the caller has no access, and finds the
-    // document if an earlier attempt landed first. What is left is content that the rules reject.
-    if (await transact(firestore, exists)) return;
-    throw new AppError("invalid", "The server would not take this. Check it and try again.");
+    if (problemOf(error).code !== "not-allowed") throw error;
+    const stored = await transact(reference.firestore, (transaction) => transaction.get(reference));
+    if (!stored.exists()) throw error;
   }
 }
 

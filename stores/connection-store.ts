@@ -2,21 +2,22 @@ import { createStore, type StoreApi } from "zustand/vanilla";
 
 import type { Problem } from "@/domain/app-error";
 
-export type Connection = "connecting" | "online" | "offline";
+export type ConnectionStatus = "connecting" | "online" | "offline";
 
-export interface LinkState {
-  connection: Connection;
+export interface ConnectionState {
+  /** Whether listeners are hearing from the server. */
+  status: ConnectionStatus;
   /** Why the last attempt to send a record failed. It will be tried again. */
   sendFault: Problem | null;
-  /** The same, for full photos. */
+  /** The same, for photos. */
   uploadFault: Problem | null;
 }
 
-export type LinkStore = StoreApi<LinkState>;
+export type ConnectionStore = StoreApi<ConnectionState>;
 
-export function createLinkStore(): LinkStore {
-  return createStore<LinkState>(() => ({
-    connection: "connecting",
+export function createConnectionStore(): ConnectionStore {
+  return createStore<ConnectionState>(() => ({
+    status: "connecting",
     sendFault: null,
     uploadFault: null,
   }));

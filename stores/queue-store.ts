@@ -1,11 +1,12 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import type { QueueItem } from "@/domain/queue/queue-item";
+import type { QueueItem, UnreadableItem } from "@/domain/queue/queue-item";
 
 /** An item shows here only after it has been written to disk. */
 export interface QueueState {
   /** Oldest first. */
   items: readonly QueueItem[];
+  unreadable: readonly UnreadableItem[];
   /** The keys of this phone's photos and thumbnails that have reached the bucket. */
   uploaded: ReadonlySet<string>;
 }
@@ -13,5 +14,5 @@ export interface QueueState {
 export type QueueStore = StoreApi<QueueState>;
 
 export function createQueueStore(): QueueStore {
-  return createStore<QueueState>(() => ({ items: [], uploaded: new Set() }));
+  return createStore<QueueState>(() => ({ items: [], unreadable: [], uploaded: new Set() }));
 }

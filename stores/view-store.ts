@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
+import { shallow } from "zustand/vanilla/shallow";
 
-import { type CompanyView, viewOf } from "@/domain/mirror/company-view";
+import { type CompanyView, viewOf, withItems } from "@/domain/mirror/company-view";
 import type { Owner } from "@/domain/photos/photo-keys";
 
 import type { MirrorStore } from "./mirror-store";
@@ -8,15 +9,34 @@ import type { QueueStore } from "./queue-store";
 
 export type ViewStore = StoreApi<CompanyView | null>;
 
-/** Follows the mirror and the queue, so the overlay is worked out once for all screens. */
-export function createViewStore(mirror: MirrorStore, queue: QueueStore, owner: Owner): ViewStore {
-  const next = (previous: CompanyView | null): CompanyView | null =>
-    viewOf(mirror.getState(), queue.getState().items, owner, previous);
-  const view = createStore(() => next(null));
+/** A part with the same contents stays the same object, so that no screen is drawn again for it. */
+function reuseUnchanged(next: CompanyView, shown: CompanyView): CompanyView {
+  function part<Name extends keyof CompanyView>(name: Name): CompanyView[Name] {
+    return shallow(next[name], shown[name]) ? shown[name] : next[name];
+  }
+  return {
+    ...next,
+    projects: part("projects"),
+    categories: part("categories"),
+    sameAs: part("sameAs"),
+    requests: part("requests"),
+  };
+}
 
-  mirror.subscribe(() => view.setState(next, true));
-  queue.subscribe((state, before) => {
-    if (state.items !== before.items) view.setState(next, true);
+/** Follows the mirror and the queue, so that the one is laid over the other once for all screens. */
+export function createViewStore(mirror: MirrorStore, queue: QueueStore, owner: Owner): ViewStore {
+  function afresh(shown: CompanyView | null): CompanyView | null {
+    const next = viewOf(mirror.getState(), queue.getState().items, owner, shown);
+    return next && shown ? reuseUnchanged(next, shown) : (next ?? shown);
+  }
+  const view = createStore(() => afresh(null));
+
+  mirror.subscribe(() => view.setState(afresh, true));
+  queue.subscribe(({ items }, { items: before }) => {
+    if (items === before) return;
+    const shown = view.getState();
+    const onlyGrew = shown && before.every((item, index) => item === items[index]);
+    view.setState(onlyGrew ? withItems(shown, items.slice(before.length)) : afresh(shown), true);
   });
   return view;
 }

@@ -1,80 +1,117 @@
 import { AppError, parseInput } from "@/domain/app-error";
-import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
-import { hasNeverLeft, nextCaptureTime, type RecordItem, WAITING } from "@/domain/queue/queue-item";
-import { withUnsyncedByName } from "@/domain/queue/queued-tools";
 import {
-  captureRecord,
-  lastEventAt,
-  type RecordEntry,
-  recordEntrySchema,
-} from "@/domain/records/record-entry";
-import type { CapturedRecord, OfKind } from "@/domain/records/records";
-import { type NewTool, newToolSchema } from "@/domain/tools/new-tool";
-import { deleteStoredRecord } from "@/services/records.service";
-import { loaded } from "@/stores/view-store";
+  findActiveProject,
+  type NewProject,
+  newProjectSchema,
+  projectNameTaken,
+} from "@/domain/holders/project";
+import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
+import type { CompanyView } from "@/domain/mirror/company-view";
+import { findNamed } from "@/domain/named";
+import {
+  categoryItem,
+  correctedRecordItem,
+  newToolItems,
+  projectItem,
+  recordItems,
+  startingHolderItem,
+} from "@/domain/queue/new-items";
+import { momentOf, type NewToolItem, photosOf, type QueueItem } from "@/domain/queue/queue-item";
+import { dependentsOf } from "@/domain/queue/queue-rules";
+import { type RecordEntry, recordEntrySchema } from "@/domain/records/records";
+import { categoryNameTaken, type NewCategory, newCategorySchema } from "@/domain/tools/category";
+import type { Tool } from "@/domain/tools/tool";
+import { type ToolEntry, toolEntrySchema } from "@/domain/tools/tool-form";
+import { loaded, type ViewStore } from "@/stores/view-store";
 
-import type { Workspace } from "./workspace";
+import { Outbox } from "./outbox/outbox";
+import { Clock } from "./sending/clock";
 
-function itemFor(workspace: Workspace, entry: RecordEntry, capturedAt: number): RecordItem {
-  const tool = loaded(workspace.view.getState()).toolById(entry.toolId);
-  if (!tool) throw new AppError("not-found", "This tool is no longer in the inventory.");
+/** Saves what a member does. Each save resolves once the work is on disk and on screen. */
+export class FieldWork {
+  constructor(
+    private readonly outbox: Outbox,
+    private readonly viewStore: ViewStore,
+    private readonly clock: Clock,
+  ) {}
 
-  // Taken from the mirror, not the view: only the server's times can be trusted.
-  const mirrored = workspace.mirror.getState().toolsById.get(tool.id);
-  const followsAt = mirrored ? lastEventAt(mirrored) : null;
-  const record = captureRecord(entry, { owner: workspace.owner, tool, capturedAt, followsAt });
-  return {
-    type: "record",
-    id: entry.id,
-    capturedAt,
-    toolName: tool.name,
-    progress: WAITING,
-    record,
-  };
-}
-
-/** Resolves once the work is on disk and on screen. Saving the same ids again adds nothing. */
-export async function saveRecords(
-  workspace: Workspace,
-  given: readonly RecordEntry[],
-): Promise<void> {
-  if (given.length > MAX_TOOLS_A_TRANSFER) {
-    throw new AppError("too-many", `One transfer takes at most ${MAX_TOOLS_A_TRANSFER} tools.`);
+  private get view(): CompanyView {
+    return loaded(this.viewStore.getState());
   }
-  const entries = given.map((entry) => parseInput(recordEntrySchema, entry));
-  const { queue } = workspace.outbox;
-  await queue.add(() => {
-    const capturedAt = nextCaptureTime(queue.items, workspace.services.now());
-    return entries.map((entry) => itemFor(workspace, entry, capturedAt));
-  });
-}
 
-export function parseNewTool(workspace: Workspace, given: NewTool): NewTool {
-  return withUnsyncedByName(parseInput(newToolSchema, given), loaded(workspace.view.getState()));
-}
+  /** Saving the same ids again adds nothing. */
+  async saveRecords(given: readonly RecordEntry[]): Promise<void> {
+    if (given.length > MAX_TOOLS_A_TRANSFER) {
+      throw new AppError("too-many", `One transfer takes at most ${MAX_TOOLS_A_TRANSFER} tools.`);
+    }
+    const entries = given.map((entry) => parseInput(recordEntrySchema, entry));
+    await this.outbox.queue.add(() => recordItems(entries, this.view, this.clock.momentOfSave()));
+  }
 
-export async function saveNewTool(workspace: Workspace, given: NewTool): Promise<void> {
-  const tool = parseNewTool(workspace, given);
-  const { queue } = workspace.outbox;
-  await queue.add(() => {
-    const capturedAt = nextCaptureTime(queue.items, workspace.services.now());
-    return [
-      { type: "newTool", id: tool.id, capturedAt, toolName: tool.name, progress: WAITING, tool },
-    ];
-  });
-}
+  async saveNewTool(given: ToolEntry): Promise<void> {
+    const entry = parseInput(toolEntrySchema, given);
+    await this.outbox.queue.add(() => {
+      const { toolItem, additions } = newToolItems(
+        entry,
+        this.view,
+        this.clock.momentOfSave(),
+        entry.id,
+      );
+      return [...additions, toolItem];
+    });
+  }
 
-/** A note that has not left the phone is deleted with no signal. Any other needs the server. */
-export async function deleteNote(
-  { outbox, histories, services }: Workspace,
-  note: OfKind<CapturedRecord, "note">,
-): Promise<void> {
-  const queued = outbox.queue.items.find(
-    (item) => item.type === "record" && item.record.id === note.id,
-  );
-  if (queued && (await outbox.queue.removeIf(queued.id, hasNeverLeft))) return;
+  async saveNewProject(given: NewProject): Promise<void> {
+    const project = parseInput(newProjectSchema, given);
+    const namesake = findActiveProject(this.view.projects.values(), project.name);
+    if (namesake && namesake.id !== project.id) throw projectNameTaken(namesake);
+    await this.outbox.queue.add(() => [projectItem(project, this.view, this.clock.momentOfSave())]);
+  }
 
-  await deleteStoredRecord(services.firebase, note);
-  if (queued) await outbox.discard(queued);
-  await histories.forget(note);
+  async saveNewCategory(given: NewCategory): Promise<void> {
+    const category = parseInput(newCategorySchema, given);
+    const namesake = findNamed(this.view.categories.values(), category.name);
+    if (namesake && namesake.id !== category.id) throw categoryNameTaken(namesake);
+    await this.outbox.queue.add(() => [
+      categoryItem(category, this.view, this.clock.momentOfSave()),
+    ]);
+  }
+
+  async correctRecord(itemId: string, given: RecordEntry): Promise<void> {
+    const entry = parseInput(recordEntrySchema, given);
+    await this.correct(itemId, (item) =>
+      item.type === "record" ? correctedRecordItem(item, entry, this.view) : item,
+    );
+  }
+
+  /** `formId` is that of the form which made the correction. */
+  async correctNewTool(refused: NewToolItem, given: ToolEntry, formId: string): Promise<void> {
+    const entry = parseInput(toolEntrySchema, { ...given, id: refused.id });
+    const { toolItem, additions } = newToolItems(entry, this.view, momentOf(refused), formId);
+    await this.outbox.queue.add(() => additions);
+    await this.correct(refused.id, () => toolItem);
+  }
+
+  /** For a new tool that turns out to be one that the company has. Its work keeps what was logged. */
+  async moveWorkToExistingTool(refused: NewToolItem, existing: Tool): Promise<void> {
+    const { queue } = this.outbox;
+    const start = startingHolderItem(refused, existing, this.view);
+    if (start) await queue.add(() => [start]);
+    await queue.update(
+      dependentsOf(refused, queue.items).map(({ id }) => id),
+      (item) =>
+        item.type === "record"
+          ? { ...item, toolName: existing.name, record: { ...item.record, toolId: existing.id } }
+          : item,
+    );
+    await this.outbox.discard(refused);
+  }
+
+  private async correct(itemId: string, change: (item: QueueItem) => QueueItem): Promise<void> {
+    const photosBefore = this.outbox.queue.items
+      .filter(({ id }) => id === itemId)
+      .flatMap(photosOf);
+    await this.outbox.retry([itemId], change);
+    await this.outbox.releasePhotos(photosBefore);
+  }
 }

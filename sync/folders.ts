@@ -17,6 +17,10 @@ export function outboxFolder({ userId, companyId }: Owner): string {
   return `${userFolder(userId)}/${companyId}/outbox`;
 }
 
+export function clockPath({ userId, companyId }: Owner): string {
+  return `${userFolder(userId)}/${companyId}/clock.json`;
+}
+
 /** Copies of what the server holds. Deleting it loses nothing. */
 export function mirrorFolder({ userId, companyId }: Owner): string {
   return `${userFolder(userId)}/${companyId}/mirror`;

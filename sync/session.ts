@@ -2,6 +2,7 @@ import pLimit from "p-limit";
 import { createStore } from "zustand/vanilla";
 
 import { type User, userSchema } from "@/domain/account/user";
+import { isUnsent } from "@/domain/queue/queue-item";
 import { signOutOfFirebase, watchSignIn, watchUser } from "@/services/auth.service";
 import type { Stop } from "@/services/listen";
 
@@ -31,6 +32,8 @@ export class Session {
   private signedInUserId: string | null = null;
   private stopWatchingSignIn: Stop | undefined;
   private stopWatchingUser: Stop | undefined;
+  /** Resolves once Firebase has said who is signed in, if anyone. */
+  private whenSignInIsKnown = Promise.resolve();
 
   constructor(readonly services: SyncServices) {}
 
@@ -45,7 +48,22 @@ export class Session {
       const lastUser = await lastUserFile.read(this.services.files, LAST_USER_PATH);
       if (lastUser) await this.enter(lastUser);
     });
-    this.stopWatchingSignIn = watchSignIn(this.services.firebase, (id) => this.follow(id));
+    this.whenSignInIsKnown = new Promise((resolve) => {
+      this.stopWatchingSignIn = watchSignIn(this.services.firebase, (userId) => {
+        this.follow(userId);
+        resolve();
+      });
+    });
+  }
+
+  /** Sends all that can be sent now, and resolves with how many items are still unsent. */
+  async sendAll(): Promise<number> {
+    await this.whenSignInIsKnown;
+    const workspace = await this.inTurn(() => this.workspace);
+    if (!workspace) return 0;
+    await workspace.sendAll();
+    const { items, uploaded } = workspace.outbox.store.getState();
+    return items.filter((item) => isUnsent(item, uploaded)).length;
   }
 
   stop(): Promise<void> {

@@ -1,4 +1,4 @@
-import type { FileStore } from "@/services/file-store";
+import type { FileStore, LockFolder } from "@/services/file-store";
 import type { FirebaseClient } from "@/services/firebase";
 import type { MediaStore } from "@/services/media-store";
 
@@ -7,8 +7,13 @@ export interface SyncServices {
   firebase: FirebaseClient;
   media: MediaStore;
   files: FileStore;
+  lockFolder: LockFolder;
+  /** In bytes, of a file outside `files`, such as a photo that was just taken. */
+  sizeOfUri: (uri: string) => Promise<number>;
   /** How much room kept thumbnails may take. */
   thumbnailCapBytes: number;
   now: () => number;
+  /** Counts up while the app runs, whatever is done to the clock. */
+  uptimeMs: () => number;
   newId: () => string;
 }

@@ -7,6 +7,8 @@ const LONGEST_RETRY_MS = 30_000;
 
 export interface Worker {
   wake: () => void;
+  /** Like `wake`, and resolves when there is nothing more to do or a step has failed. */
+  run: () => Promise<void>;
   stop: () => void;
 }
 
@@ -23,6 +25,7 @@ export function pause(ms: number): Promise<void> {
 
 /** Takes steps, one at a time, until there is nothing to do. After a fault it waits, and never gives up. */
 export function createWorker(step: Step, onFault?: (problem: Problem | null) => void): Worker {
+  let lastRun = Promise.resolve();
   let isRunning = false;
   let isWanted = false;
   let isStopped = false;
@@ -43,8 +46,7 @@ export function createWorker(step: Step, onFault?: (problem: Problem | null) => 
     }
   }
 
-  async function run(): Promise<void> {
-    isRunning = true;
+  async function takeSteps(): Promise<void> {
     while (isWanted && !isStopped) {
       isWanted = false;
       clearTimeout(retry);
@@ -53,9 +55,17 @@ export function createWorker(step: Step, onFault?: (problem: Problem | null) => 
     isRunning = false;
   }
 
-  function wake(): void {
+  function run(): Promise<void> {
     isWanted = true;
-    if (!isRunning) void run();
+    if (!isRunning) {
+      isRunning = true;
+      lastRun = takeSteps();
+    }
+    return lastRun;
+  }
+
+  function wake(): void {
+    void run();
   }
 
   function stop(): void {
@@ -63,5 +73,5 @@ export function createWorker(step: Step, onFault?: (problem: Problem | null) => 
     clearTimeout(retry);
   }
 
-  return { wake, stop };
+  return { wake, run, stop };
 }

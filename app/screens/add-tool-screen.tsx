@@ -3,15 +3,15 @@ import { type ReactElement, useState } from "react";
 import type { ScreenProps, StackParams } from "@/app/routes";
 import { AddToolForm } from "@/components/tool-form/add-tool-form";
 import { CODE_FIELDS } from "@/domain/tools/codes";
-import type { NewTool } from "@/domain/tools/new-tool";
 import {
   BLANK_TOOL_FORM,
   formForAnother,
   formForCorrection,
   formForScan,
+  type ToolEntry,
   type ToolFormValues,
 } from "@/domain/tools/tool-form";
-import { useWorkspace } from "@/hooks/use-workspace";
+import { useRefusedItem } from "@/hooks/use-outbox";
 
 function formFor(params: StackParams["AddTool"]): ToolFormValues {
   if (!params?.code) return BLANK_TOOL_FORM;
@@ -21,18 +21,12 @@ function formFor(params: StackParams["AddTool"]): ToolFormValues {
 }
 
 export function AddToolScreen({ route, navigation }: ScreenProps<"AddTool">): ReactElement {
-  const { queue } = useWorkspace().outbox;
-  const [refused] = useState(() =>
-    queue.items
-      .filter((item) => item.type === "newTool")
-      .find(
-        ({ id, progress }) => id === route.params?.correctItemId && progress.stage === "refused",
-      ),
-  );
-  const [previous, setPrevious] = useState<NewTool | null>(null);
+  const item = useRefusedItem(route.params?.correctItemId);
+  const refused = item?.type === "newTool" ? item : undefined;
+  const [previous, setPrevious] = useState<ToolEntry | null>(null);
   const first = refused ? formForCorrection(refused.tool) : formFor(route.params);
 
-  function addAnother(saved: NewTool): void {
+  function addAnother(saved: ToolEntry): void {
     navigation.setParams({ code: undefined, codeField: undefined });
     setPrevious(saved);
   }

@@ -9,7 +9,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import { ScreenList } from "@/components/ui/layout/screen-list";
 import { SectionLabel } from "@/components/ui/layout/section-label";
-import type { Transfer } from "@/domain/records/records";
+import type { Transfer } from "@/domain/records/kinds/transfer";
 import { routineRequests } from "@/domain/records/requests";
 import { formatCount } from "@/domain/wording";
 import { useCompany, useCompanyView } from "@/hooks/use-company-view";

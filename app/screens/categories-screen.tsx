@@ -1,3 +1,4 @@
+import { randomUUID } from "expo-crypto";
 import { type ReactElement, useState } from "react";
 
 import { CategoryRow } from "@/components/categories/category-row";
@@ -12,13 +13,13 @@ import { Text } from "@/components/ui/text";
 import { type Category, countByCategory } from "@/domain/tools/category";
 import { useCall } from "@/hooks/use-call";
 import { useCompanyView } from "@/hooks/use-company-view";
-import { useWorkspace } from "@/hooks/use-workspace";
+import { useFieldWork } from "@/hooks/use-outbox";
 
 type CategorySheet = "name" | "delete";
 
 export function CategoriesScreen(): ReactElement {
   const call = useCall();
-  const { services } = useWorkspace();
+  const fieldWork = useFieldWork();
   const categories = useCompanyView((view) => view.categories);
   const tools = useCompanyView((view) => view.tools);
   const [sheet, setSheet] = useState<CategorySheet | null>(null);
@@ -38,7 +39,7 @@ export function CategoriesScreen(): ReactElement {
         <Button
           label="Add category"
           icon="add"
-          onPress={() => open("name", { id: services.newId(), name: "" })}
+          onPress={() => open("name", { id: randomUUID(), name: "" })}
         />
       }
     >
@@ -55,7 +56,7 @@ export function CategoriesScreen(): ReactElement {
         )}
         ListHeaderComponent={
           <>
-            <NeedsSignal text="Changing categories needs a connection." />
+            <NeedsSignal text="Renaming or deleting a category needs a connection." />
             {categories.size > 0 && (
               <Text variant="label" tone="muted">
                 Tap a category to rename it.
@@ -76,7 +77,11 @@ export function CategoriesScreen(): ReactElement {
         title={chosen.name ? "Rename category" : "New category"}
         label="Category name"
         name={chosen.name}
-        onSave={(name) => call("saveCategory", { categoryId: chosen.id, name })}
+        onSave={(name) =>
+          chosen.name
+            ? call("renameCategory", { categoryId: chosen.id, name })
+            : fieldWork.saveNewCategory({ id: chosen.id, name })
+        }
         onClose={() => setSheet(null)}
       />
       <DeleteCategorySheet

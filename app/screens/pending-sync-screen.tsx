@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useStore } from "zustand";
 
 import { FaultBanner } from "@/components/sync/fault-banner";
 import { RefusedCard } from "@/components/sync/refused-card";
@@ -10,7 +9,7 @@ import { ScreenList } from "@/components/ui/layout/screen-list";
 import { SectionLabel } from "@/components/ui/layout/section-label";
 import { blockerOf, refusalOf } from "@/domain/queue/pending-work";
 import type { QueueItem } from "@/domain/queue/queue-item";
-import { useWorkspace } from "@/hooks/use-workspace";
+import { useQueue } from "@/hooks/use-outbox";
 
 /** An item, or the label of the section that follows. */
 type Row = QueueItem | string;
@@ -20,7 +19,7 @@ function section(label: string, items: readonly QueueItem[]): Row[] {
 }
 
 export function PendingSyncScreen(): ReactElement {
-  const items = useStore(useWorkspace().outbox.store, (queue) => queue.items);
+  const items = useQueue((queue) => queue.items);
   const refused = items.filter(refusalOf);
   const waiting = items.filter((item) => !refusalOf(item));
 

@@ -5,13 +5,13 @@ import { MissingHolder } from "@/components/holders/missing-holder";
 import { HolderTools } from "@/components/inventory/holder-tools";
 import { ProjectCard } from "@/components/projects/project-card";
 import { SyncBanner } from "@/components/sync/sync-banner";
-import { syncedId } from "@/domain/queue/unsynced";
+import { survivingId } from "@/domain/named";
 import { useDirectory } from "@/hooks/use-company-view";
 import { usePageTitle } from "@/hooks/use-page-title";
 
 export function ProjectScreen({ route }: ScreenProps<"Project">): ReactElement {
-  const { projects } = useDirectory();
-  const project = projects.get(syncedId(route.params.projectId, projects));
+  const directory = useDirectory();
+  const project = directory.projects.get(survivingId(route.params.projectId, directory));
   usePageTitle(project?.name);
   if (!project) return <MissingHolder title="Project" />;
 

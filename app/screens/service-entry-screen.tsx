@@ -1,21 +1,18 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
 import type { ScreenProps } from "@/app/routes";
 import { ServiceForm } from "@/components/service/service-form";
 import { MissingTool } from "@/components/tool-detail/missing-tool";
 import { refusedServiceOf } from "@/domain/records/service-log";
 import { useTool } from "@/hooks/use-company-view";
-import { useWorkspace } from "@/hooks/use-workspace";
+import { useRefusedItem } from "@/hooks/use-outbox";
 
 export function ServiceEntryScreen({
   route,
   navigation,
 }: ScreenProps<"ServiceEntry">): ReactElement {
   const { toolId, correctItemId } = route.params;
-  const { queue } = useWorkspace().outbox;
-  const [refused] = useState(() =>
-    refusedServiceOf(queue.items.find(({ id }) => id === correctItemId)),
-  );
+  const refused = refusedServiceOf(useRefusedItem(correctItemId));
   const tool = useTool(toolId);
   if (!tool) return <MissingTool toolId={toolId} />;
 

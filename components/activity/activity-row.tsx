@@ -25,6 +25,8 @@ const KIND_TONES: Record<ActivityKind, Tone> = {
   transfer: "blue",
   request: "amber",
   declined: "red",
+  withdrawn: "grey",
+  refused: "red",
   service: "purple",
   stock: "grey",
   note: "grey",

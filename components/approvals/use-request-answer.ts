@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { problemOf } from "@/domain/app-error";
-import type { Transfer } from "@/domain/records/records";
+import type { RecordState } from "@/domain/records/kinds/record-kind";
+import type { Transfer } from "@/domain/records/kinds/transfer";
 import { type Action, useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 import { useWorkspace } from "@/hooks/use-workspace";
@@ -43,13 +44,19 @@ export function useRequestAnswer({ id: transferId }: Transfer, report: Report): 
   );
 
   const isTyping = stage === "givingReason" && !decline.isRunning;
-  const reportOvertaken = useEffectEvent(() =>
-    report("Another admin has just answered this request.", "info"),
+  const reportClosed = useEffectEvent((state: RecordState | undefined) =>
+    report(
+      state === "withdrawn"
+        ? "This request has been withdrawn."
+        : "Another admin has just answered this request.",
+      "info",
+    ),
   );
   useEffect(() => {
     if (!isTyping) return;
     return mirror.subscribe(({ requests }) => {
-      if (!requests.some(({ id }) => id === transferId)) reportOvertaken();
+      const state = requests.get(transferId)?.state;
+      if (state !== "pending") reportClosed(state);
     });
   }, [isTyping, mirror, transferId]);
 

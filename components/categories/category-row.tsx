@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
-import { isUnsynced } from "@/domain/queue/unsynced";
 import type { Category } from "@/domain/tools/category";
 import { formatCount } from "@/domain/wording";
+import { useIsSynced } from "@/hooks/use-company-view";
 
 interface CategoryRowProps {
   category: Category;
@@ -21,9 +21,10 @@ export function CategoryRow({
   onDelete,
 }: CategoryRowProps): ReactElement {
   const count = formatCount(toolCount, "tool");
+  const isSynced = useIsSynced("categories", id);
   return (
     <Card padding="none">
-      {isUnsynced(id) ? (
+      {!isSynced ? (
         <ListRow icon="sell" tone="amber" title={name} subtitle={`${count} · Pending sync`} />
       ) : (
         <ListRow

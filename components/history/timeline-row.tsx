@@ -12,6 +12,7 @@ const STATE_TONES: Record<HistoryEntry["state"], Tone> = {
   queued: "amber",
   pending: "amber",
   declined: "red",
+  withdrawn: "grey",
   refused: "red",
 };
 

@@ -2,10 +2,9 @@ import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 
 import { type EntryOf, historyOf, lacksTransfer } from "@/domain/records/history";
-import type { RecordKind, ToolRecord } from "@/domain/records/records";
-import { useCompanyView } from "@/hooks/use-company-view";
+import { type RecordKind, type ToolRecord, withSurvivors } from "@/domain/records/records";
+import { useCompanyView, useDirectory, useIsSynced } from "@/hooks/use-company-view";
 import { useConnection } from "@/hooks/use-connection";
-import { useIsSyncedTool } from "@/hooks/use-is-synced-tool";
 import { useWorkspace } from "@/hooks/use-workspace";
 import type { History } from "@/sync/mirror/histories";
 
@@ -34,7 +33,8 @@ export function useToolHistory(toolId: string): ToolHistory {
   const history = useStore(histories.store, (byTool) => byTool[toolId]);
   const queued = useCompanyView((view) => view.queuedEntries);
   const requests = useCompanyView((view) => view.requests);
-  const isSynced = useIsSyncedTool(toolId);
+  const directory = useDirectory();
+  const isSynced = useIsSynced("tools", toolId);
   const lastTransferId = useStore(
     mirror,
     ({ toolsById }) => toolsById.get(toolId)?.lastTransfer?.id,
@@ -65,7 +65,11 @@ export function useToolHistory(toolId: string): ToolHistory {
   function entriesOf<Kind extends RecordKind>(kind: Kind): EntryOf<Kind>[] {
     // With a signal, a request's answer takes its place in a moment.
     const kept = (history?.[kind] ?? []).filter((record) => !(isOffline && isAnswered(record)));
-    return historyOf({ toolId, kind }, [...requests, ...kept], queued);
+    return historyOf(
+      { toolId, kind },
+      [...requests, ...kept.map((record) => withSurvivors(record, directory))],
+      queued,
+    );
   }
 
   return {

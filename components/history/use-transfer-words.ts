@@ -1,5 +1,5 @@
 import { formatMoment } from "@/domain/dates";
-import { destinationOf, originOf } from "@/domain/records/custody";
+import { destinationOf, originOf } from "@/domain/records/kinds/transfer";
 import type { TransferEntry } from "@/domain/records/transfer-timeline";
 import { useHolderName } from "@/hooks/use-company-view";
 import { useMemberName } from "@/hooks/use-member-name";

@@ -10,12 +10,13 @@ import { RowGroup } from "@/components/ui/row-group";
 import { useShareCsv } from "@/components/ui/use-share-csv";
 import { inventoryCsv } from "@/domain/import/exports";
 import { MAX_IMPORT_ROWS } from "@/domain/limits";
-import { EMPTY_MIRROR } from "@/domain/mirror/mirror";
 import { formatCount } from "@/domain/wording";
 import type { Action } from "@/hooks/use-action";
+import { useReadView } from "@/hooks/use-company-view";
 
 export function PickFile({ pick }: { pick: Action<[]> }): ReactElement {
-  const shareBlank = useShareCsv("blank tool list", () => inventoryCsv([], EMPTY_MIRROR));
+  const readView = useReadView();
+  const shareBlank = useShareCsv("blank tool list", () => inventoryCsv([], readView()));
 
   return (
     <Screen

@@ -7,21 +7,20 @@ import { inventoryCsv } from "@/domain/import/exports";
 import type { Tool } from "@/domain/tools/tool";
 import { sortTools, type ToolSort } from "@/domain/tools/tool-sort";
 import { formatCount } from "@/domain/wording";
+import { useReadView } from "@/hooks/use-company-view";
 import type { FoundTools } from "@/hooks/use-tool-search";
-import { useWorkspace } from "@/hooks/use-workspace";
-import { loaded } from "@/stores/view-store";
 
 export interface ExportButtonProps extends Pick<FoundTools, "tools" | "withRetired"> {
   sort: ToolSort | null;
 }
 
 export function ExportButton({ tools, withRetired, sort }: ExportButtonProps): ReactElement {
-  const workspace = useWorkspace();
+  const readView = useReadView();
   const [isAsking, setAsking] = useState(false);
   const retiredCount = withRetired.length - tools.length;
 
   function csvOf(list: readonly Tool[]): string {
-    const view = loaded(workspace.view.getState());
+    const view = readView();
     return inventoryCsv(sort ? sortTools(list, sort, view) : list, view);
   }
   const shareShown = useShareCsv("inventory", () => csvOf(tools));

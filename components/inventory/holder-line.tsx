@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { HOLDER_ICONS } from "@/components/tool/holder-icons";
+import { HOLDER_ICONS } from "@/components/holders/holder-looks";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { holderName } from "@/domain/holders/holder";

@@ -1,8 +1,9 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { syncedId } from "@/domain/queue/unsynced";
+import { survivorOf } from "@/domain/holders/holder";
+import { survivingId } from "@/domain/named";
 import { addressOf, type FilterAddress, filterAt, type ToolFilter } from "@/domain/tool-search";
-import { useCompanyView } from "@/hooks/use-company-view";
+import { useDirectory } from "@/hooks/use-company-view";
 
 /** A change of address redraws the navigators, so typed text goes there only once typing pauses. */
 const TYPING_PAUSE_MS = 600;
@@ -17,8 +18,7 @@ export function useInventoryFilter(
   address: FilterAddress | undefined,
   changeAddress: (change: FilterAddress) => void,
 ): FilterControl {
-  const categories = useCompanyView((view) => view.categories);
-  const projects = useCompanyView((view) => view.projects);
+  const directory = useDirectory();
   const asked = filterAt(address ?? {});
 
   const [text, setText] = useState(asked.text);
@@ -35,13 +35,13 @@ export function useInventoryFilter(
     return () => clearTimeout(timer);
   }, [text, asked.text]);
 
-  // A category or project that was made offline gets another id when it syncs.
+  // A category or project that was made offline can turn out to be the same as another.
   const { categoryId, holder } = asked;
   const filter = {
     ...asked,
     text,
-    categoryId: categoryId && syncedId(categoryId, categories),
-    holder: holder?.type === "project" ? { ...holder, id: syncedId(holder.id, projects) } : holder,
+    categoryId: categoryId && survivingId(categoryId, directory),
+    holder: holder && survivorOf(holder, directory),
   };
 
   function onChange(change: Partial<ToolFilter>): void {

@@ -3,8 +3,8 @@ import { useEffect } from "react";
 
 import { useLeaveScreen } from "@/hooks/use-leave-screen";
 import { useSession, useUser } from "@/hooks/use-session";
-import { forgetInvite, keepInvite, readKeptInvite } from "@/sync/kept-invite";
 import { logUnexpected } from "@/sync/log";
+import { forgetInvite, keepInvite, readKeptInvite } from "@/sync/preferences/kept-invite";
 
 /** Keeps the open invite across a restart, until the user joins or leaves it. */
 export function useKeptInvite(code: string): { leave: () => void } {

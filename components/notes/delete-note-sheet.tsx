@@ -5,8 +5,7 @@ import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
 import type { EntryOf } from "@/domain/records/history";
 import { useAction } from "@/hooks/use-action";
-import { useWorkspace } from "@/hooks/use-workspace";
-import { deleteNote } from "@/sync/field-work";
+import { useOnlineEdits } from "@/hooks/use-online-edits";
 
 interface DeleteNoteSheetProps {
   note: EntryOf<"note"> | null;
@@ -14,11 +13,11 @@ interface DeleteNoteSheetProps {
 }
 
 export function DeleteNoteSheet({ note, onClose }: DeleteNoteSheetProps): ReactElement {
-  const workspace = useWorkspace();
+  const { deleteNote } = useOnlineEdits();
   const toast = useToast();
   const remove = useAction(async () => {
     if (!note) return;
-    await deleteNote(workspace, note);
+    await deleteNote(note);
     onClose();
     toast("Note deleted");
   });

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { randomUUID } from "expo-crypto";
 import { type ReactElement, useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
 
@@ -8,25 +9,24 @@ import { InlineError } from "@/components/ui/inline-error";
 import { Screen } from "@/components/ui/layout/screen";
 import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
-import { noteEntrySchema } from "@/domain/records/record-entry";
+import { noteEntrySchema } from "@/domain/records/kinds/note";
 import type { Tool } from "@/domain/tools/tool";
 import { useAction } from "@/hooks/use-action";
-import { useWorkspace } from "@/hooks/use-workspace";
-import { saveRecords } from "@/sync/field-work";
+import { useFieldWork } from "@/hooks/use-outbox";
 
 const noteFormSchema = noteEntrySchema.pick({ text: true });
 
 export function NoteForm({ tool, onSaved }: { tool: Tool; onSaved: () => void }): ReactElement {
-  const workspace = useWorkspace();
+  const fieldWork = useFieldWork();
   const toast = useToast();
-  const [id] = useState(() => workspace.services.newId());
+  const [id] = useState(randomUUID);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(noteFormSchema),
     defaultValues: { text: "" },
   });
   const guard = useDiscardGuard(useFormState({ control }).isDirty);
   const save = useAction(async (text: string) => {
-    await saveRecords(workspace, [{ kind: "note", id, toolId: tool.id, text }]);
+    await fieldWork.saveRecords([{ kind: "note", id, toolId: tool.id, text }]);
     toast("Note saved");
     guard.leave(onSaved);
   });

@@ -3,7 +3,6 @@ import { createContext, use, useEffect, useState } from "react";
 import { WorkspaceContext } from "@/hooks/use-workspace";
 import type { Presence } from "@/services/media-store";
 import type { OwnPhotos } from "@/sync/outbox/own-photos";
-import { photoUriOf } from "@/sync/photo-uri";
 import { retryDelayMs } from "@/sync/worker";
 
 /** A removed member has no workspace, only the photos of their own unsent work. */
@@ -54,7 +53,7 @@ export function usePhotoSource(key: string | null): PhotoSource {
     if (key === null || uri !== null || isAbsent) return;
     let isWanted = true;
     const look = async (): Promise<void> => {
-      const search = workspace ? photoUriOf(workspace, key) : leftovers?.uriOf(key);
+      const search = workspace ? workspace.photoUriOf(key) : leftovers?.uriOf(key);
       const found = (await search?.catch(() => null)) ?? null;
       if (!isWanted) return;
       if (found) setLookup({ key, uri: found, failures, failedWhileStored });

@@ -10,8 +10,7 @@ import { MapLink } from "@/components/ui/map-link";
 import { Pill } from "@/components/ui/pill";
 import { mayChange } from "@/domain/company/permissions";
 import type { Project } from "@/domain/holders/project";
-import { isUnsynced } from "@/domain/queue/unsynced";
-import { useMe } from "@/hooks/use-company-view";
+import { useIsSynced, useMe } from "@/hooks/use-company-view";
 import { useHoldings } from "@/hooks/use-holdings";
 
 import { ArchiveButton } from "./archive-button";
@@ -19,7 +18,8 @@ import { ProjectTile } from "./project-tile";
 import { RestoreButton } from "./restore-button";
 
 export function ProjectCard({ project }: { project: Project }): ReactElement {
-  const isChangeable = mayChange(useMe(), project) && !isUnsynced(project.id);
+  const isSynced = useIsSynced("projects", project.id);
+  const isChangeable = mayChange(useMe(), project) && isSynced;
   return (
     <IdentityCard
       identity={
@@ -62,7 +62,8 @@ function ProjectActions({ project }: { project: Project }): ReactElement {
 }
 
 function StatusPill({ project }: { project: Project }): ReactElement {
-  if (isUnsynced(project.id)) return <Pill label="Pending sync" tone="amber" icon="cloud-upload" />;
+  const isSynced = useIsSynced("projects", project.id);
+  if (!isSynced) return <Pill label="Pending sync" tone="amber" icon="cloud-upload" />;
   if (project.status === "archived") return <Pill label="Archived" tone="grey" />;
   return <Pill label="Active" tone="green" />;
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { randomUUID } from "expo-crypto";
 import { type ReactElement, useState } from "react";
 import { useForm, useFormState } from "react-hook-form";
 
@@ -9,25 +10,31 @@ import { InlineError } from "@/components/ui/inline-error";
 import { Screen } from "@/components/ui/layout/screen";
 import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
-import type { Project } from "@/domain/holders/project";
-import { type InputOf, operations } from "@/domain/operations";
+import { changedFields } from "@/domain/fields";
+import { type Project, type ProjectDetails, projectDetailsSchema } from "@/domain/holders/project";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
-import { useWorkspace } from "@/hooks/use-workspace";
+import { useFieldWork } from "@/hooks/use-outbox";
 
 /** Edits a project, or with none adds one. */
 export function ProjectForm({ project }: { project: Project | null }): ReactElement {
   const call = useCall();
   const toast = useToast();
-  const { services } = useWorkspace();
-  const [projectId] = useState(() => project?.id ?? services.newId());
+  const fieldWork = useFieldWork();
+  const [newId] = useState(randomUUID);
+  const [original] = useState(project);
   const form = useForm({
-    resolver: zodResolver(operations.saveProject.input),
-    defaultValues: { projectId, name: project?.name ?? "", address: project?.address ?? "" },
+    resolver: zodResolver(projectDetailsSchema),
+    defaultValues: { name: project?.name ?? "", address: project?.address ?? "" },
   });
   const guard = useDiscardGuard(useFormState({ control: form.control }).isDirty);
-  const save = useAction(async (values: InputOf<"saveProject">) => {
-    await call("saveProject", values);
+  const save = useAction(async (values: ProjectDetails) => {
+    if (original) {
+      const changes = changedFields(projectDetailsSchema, original, values);
+      await call("editProject", { projectId: original.id, changes });
+    } else {
+      await fieldWork.saveNewProject({ ...values, id: newId });
+    }
     toast(project ? "Project saved" : "Project added");
     guard.leave();
   });
@@ -46,7 +53,7 @@ export function ProjectForm({ project }: { project: Project | null }): ReactElem
         </>
       }
     >
-      <NeedsSignal text="Saving a project needs a connection." />
+      {project && <NeedsSignal text="Changing a project needs a connection." />}
       <FormTextField
         control={form.control}
         name="name"

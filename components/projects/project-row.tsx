@@ -9,8 +9,8 @@ import { Pill } from "@/components/ui/pill";
 import { RowContent } from "@/components/ui/row-content";
 import { describeHolding } from "@/domain/holders/holdings";
 import type { Project } from "@/domain/holders/project";
-import { isUnsynced } from "@/domain/queue/unsynced";
 import type { Tool } from "@/domain/tools/tool";
+import { useIsSynced } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
 import { colors, spacing } from "@/theme";
 
@@ -25,7 +25,7 @@ export function ProjectRow({ project, tools }: ProjectRowProps): ReactElement {
   const navigation = useNavigation();
   const { isCompact, isTablet } = useLayout();
   const holding = describeHolding(tools);
-  const remark = isUnsynced(project.id) ? "Pending sync" : project.address;
+  const remark = useIsSynced("projects", project.id) ? project.address : "Pending sync";
 
   const glimpse = (
     <View style={styles.row}>

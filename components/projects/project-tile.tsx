@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { HOLDER_ICONS } from "@/components/tool/holder-icons";
+import { HOLDER_ICONS } from "@/components/holders/holder-looks";
 import { IconTile } from "@/components/ui/icon-tile";
 import type { Project } from "@/domain/holders/project";
 

@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/text";
 import { formatDay, startOf } from "@/domain/dates";
 import { formatCents } from "@/domain/money";
 import type { EntryOf } from "@/domain/records/history";
-import { SERVICE_TYPE_LABELS } from "@/domain/records/record-entry";
+import { SERVICE_TYPE_LABELS } from "@/domain/records/kinds/service-entry";
 import { photoKeysOf } from "@/domain/records/records";
 import { useMemberName } from "@/hooks/use-member-name";
 

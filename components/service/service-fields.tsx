@@ -7,8 +7,11 @@ import { Dropdown } from "@/components/ui/fields/dropdown";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { SwitchRow } from "@/components/ui/fields/switch-row";
 import type { IconName } from "@/components/ui/icon";
-import { SERVICE_TYPE_LABELS } from "@/domain/records/record-entry";
-import { type ServiceType, serviceTypeSchema } from "@/domain/records/records";
+import {
+  SERVICE_TYPE_LABELS,
+  type ServiceType,
+  serviceTypeSchema,
+} from "@/domain/records/kinds/service-entry";
 import type { ServiceFormValues, ServiceWork } from "@/domain/records/service-log";
 
 const TYPE_ICONS: Record<ServiceType, IconName> = {

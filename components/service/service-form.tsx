@@ -11,19 +11,17 @@ import { Screen } from "@/components/ui/layout/screen";
 import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
 import { dayOf } from "@/domain/dates";
+import { refusalMessageOf } from "@/domain/records/records";
 import {
   blankServiceForm,
   type RefusedService,
   serviceFormSchema,
   type ServiceWork,
 } from "@/domain/records/service-log";
-import { RETIRED_REASON } from "@/domain/records/verdict";
 import type { Tool } from "@/domain/tools/tool";
 import { useAction } from "@/hooks/use-action";
 import { useNow } from "@/hooks/use-now";
-import { useWorkspace } from "@/hooks/use-workspace";
-import { correctRecord } from "@/sync/corrections";
-import { saveRecords } from "@/sync/field-work";
+import { useFieldWork } from "@/hooks/use-outbox";
 
 import { ServiceFields } from "./service-fields";
 
@@ -35,7 +33,7 @@ interface ServiceFormProps {
 }
 
 export function ServiceForm({ tool, refused, onSaved }: ServiceFormProps): ReactElement {
-  const workspace = useWorkspace();
+  const fieldWork = useFieldWork();
   const toast = useToast();
   const today = dayOf(useNow());
   const form = useForm({
@@ -49,8 +47,8 @@ export function ServiceForm({ tool, refused, onSaved }: ServiceFormProps): React
 
   const save = useAction(async (work: ServiceWork) => {
     const entry = { ...work, kind: "service", id: draft.id, toolId: tool.id } as const;
-    if (refused) await correctRecord(workspace, refused.itemId, entry);
-    else await saveRecords(workspace, [entry]);
+    if (refused) await fieldWork.correctRecord(refused.itemId, entry);
+    else await fieldWork.saveRecords([entry]);
     await draft.drop();
     toast("Service logged");
     guard.leave(onSaved);
@@ -78,7 +76,7 @@ export function ServiceForm({ tool, refused, onSaved }: ServiceFormProps): React
         <Banner
           tone="red"
           icon="archive"
-          title={RETIRED_REASON}
+          title={refusalMessageOf("tool-retired")}
           text="An admin has to restore it before service can be logged."
         />
       )}

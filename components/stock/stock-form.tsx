@@ -1,4 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
+import { randomUUID } from "expo-crypto";
 import { type ReactElement, useState } from "react";
 import { useController, useForm } from "react-hook-form";
 import { StyleSheet, TextInput, View } from "react-native";
@@ -9,13 +10,12 @@ import { IconButton } from "@/components/ui/icon-button";
 import { InlineError } from "@/components/ui/inline-error";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
-import type { StockChangeType } from "@/domain/records/records";
+import type { StockChangeType } from "@/domain/records/kinds/stock-change";
 import { describeStock, roundAmount, type Stock } from "@/domain/stock/stock";
 import { stockChangeFor, stockFormSchema } from "@/domain/stock/stock-form";
 import { formatNumber } from "@/domain/wording";
 import { useAction } from "@/hooks/use-action";
-import { useWorkspace } from "@/hooks/use-workspace";
-import { saveRecords } from "@/sync/field-work";
+import { useFieldWork } from "@/hooks/use-outbox";
 import { colors, spacing, touch, typography } from "@/theme";
 
 interface StockFormProps {
@@ -26,9 +26,9 @@ interface StockFormProps {
 }
 
 export function StockForm({ toolId, stock, type, onSaved }: StockFormProps): ReactElement {
-  const workspace = useWorkspace();
+  const fieldWork = useFieldWork();
   const toast = useToast();
-  const [id] = useState(() => workspace.services.newId());
+  const [id] = useState(randomUUID);
   const schema = stockFormSchema(type);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
@@ -37,7 +37,7 @@ export function StockForm({ toolId, stock, type, onSaved }: StockFormProps): Rea
   const { field, fieldState } = useController({ control, name: "amount" });
 
   const save = useAction(async (amount: number) => {
-    await saveRecords(workspace, [
+    await fieldWork.saveRecords([
       { kind: "stock", id, toolId, ...stockChangeFor(type, amount, stock) },
     ]);
     onSaved();

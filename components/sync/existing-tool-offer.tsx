@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { useStore } from "zustand";
 
 import { ToolRow } from "@/components/tool/tool-row";
 import { Button } from "@/components/ui/button";
@@ -12,8 +11,7 @@ import { dependentsOf } from "@/domain/queue/queue-rules";
 import type { Tool } from "@/domain/tools/tool";
 import { formatCount } from "@/domain/wording";
 import { useAction } from "@/hooks/use-action";
-import { useWorkspace } from "@/hooks/use-workspace";
-import { moveWorkToExistingTool } from "@/sync/corrections";
+import { useFieldWork, useQueue } from "@/hooks/use-outbox";
 import { colors, radius } from "@/theme";
 
 interface ExistingToolOfferProps {
@@ -23,13 +21,13 @@ interface ExistingToolOfferProps {
 }
 
 export function ExistingToolOffer({ item, existing }: ExistingToolOfferProps): ReactElement {
-  const workspace = useWorkspace();
+  const fieldWork = useFieldWork();
   const navigation = useNavigation();
   const toast = useToast();
   const [isAsking, setAsking] = useState(false);
-  const waiting = useStore(workspace.outbox.store, ({ items }) => dependentsOf(item, items).length);
+  const waiting = useQueue(({ items }) => dependentsOf(item, items).length);
   const move = useAction(async () => {
-    await moveWorkToExistingTool(workspace, item, existing);
+    await fieldWork.moveWorkToExistingTool(item, existing);
     toast(`Now using ${existing.name}`);
   });
 

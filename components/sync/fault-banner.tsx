@@ -1,29 +1,30 @@
 import type { ReactElement } from "react";
-import { useStore } from "zustand";
 
 import { Banner } from "@/components/ui/banner";
 import { useToast } from "@/components/ui/toast";
 import type { ProblemCode } from "@/domain/app-error";
-import { useConnection } from "@/hooks/use-connection";
-import { useWorkspace } from "@/hooks/use-workspace";
+import { useConnection, useSendingFault } from "@/hooks/use-connection";
+import { useQueueActions } from "@/hooks/use-outbox";
 
 /** Their own messages tell the user to try again, which the queue does by itself. */
 const EXPLANATIONS: Partial<Record<ProblemCode, string>> = {
   offline: "The connection keeps dropping. Nothing is lost.",
   slow: "The connection is very slow. Nothing is lost.",
+  "bucket-down":
+    "The photo store can't be reached. The office has your work, and its photos will follow.",
   unexpected: "The server is having trouble. Nothing is lost.",
 };
 
 /** Why nothing is going out just now. */
 export function FaultBanner({ hasWaitingWork }: { hasWaitingWork: boolean }): ReactElement | null {
-  const workspace = useWorkspace();
+  const { sendNow } = useQueueActions();
   const toast = useToast();
   const isOffline = useConnection() === "offline";
-  const fault = useStore(workspace.link, (link) => link.sendFault ?? link.uploadFault);
+  const fault = useSendingFault();
 
   function tryNow(): void {
     toast("Trying to send", "info");
-    void workspace.wake();
+    sendNow();
   }
 
   const action = hasWaitingWork && { actionLabel: "Try now", onPress: tryNow };

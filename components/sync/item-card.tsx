@@ -7,6 +7,7 @@ import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { formatMoment } from "@/domain/dates";
+import { subjectNameOf } from "@/domain/queue/pending-work";
 import { photosOf, type QueueItem } from "@/domain/queue/queue-item";
 import { formatCount } from "@/domain/wording";
 import { useNow } from "@/hooks/use-now";
@@ -40,7 +41,7 @@ export function ItemCard({
       <View style={styles.summary}>
         {firstPhoto ? (
           <Touchable
-            aria-label={`View ${photoCount} of ${item.toolName}`}
+            aria-label={`View ${photoCount} of ${subjectNameOf(item)}`}
             onPress={() => setViewedItemId(item.id)}
           >
             <Photo photoKey={firstPhoto} size={56} />
@@ -59,7 +60,7 @@ export function ItemCard({
       <PhotoViewer
         photoKeys={photoKeys}
         openAt={viewedItemId === item.id ? 0 : null}
-        title={item.toolName}
+        title={subjectNameOf(item)}
         caption={when}
         onClose={() => setViewedItemId(null)}
       />

@@ -1,6 +1,5 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
@@ -16,8 +15,7 @@ import {
 import type { QueueItem } from "@/domain/queue/queue-item";
 import { useAction } from "@/hooks/use-action";
 import { useTool } from "@/hooks/use-company-view";
-import { useWorkspace } from "@/hooks/use-workspace";
-import { discardItem, retryItem } from "@/sync/corrections";
+import { useQueue, useQueueActions } from "@/hooks/use-outbox";
 
 import { DiscardButton } from "./discard-button";
 import { ExistingToolOffer } from "./existing-tool-offer";
@@ -29,11 +27,11 @@ interface RefusedCardProps {
 }
 
 export function RefusedCard({ item, problem }: RefusedCardProps): ReactElement {
-  const workspace = useWorkspace();
+  const actions = useQueueActions();
   const navigation = useNavigation();
   const existing = useTool(problem.toolId ?? null);
-  const warning = useStore(workspace.outbox.store, ({ items }) => discardWarning(item, items));
-  const retry = useAction(() => retryItem(workspace, item.id));
+  const warning = useQueue(({ items }) => discardWarning(item, items));
+  const retry = useAction(() => actions.retry(item));
   const form = correctionFormOf(item, problem);
   const typed = typedTextOf(item);
 
@@ -61,7 +59,7 @@ export function RefusedCard({ item, problem }: RefusedCardProps): ReactElement {
         <DiscardButton
           question={`Discard this ${kindLabelOf(item).toLowerCase()}?`}
           warning={warning}
-          onDiscard={() => discardItem(workspace, item)}
+          onDiscard={() => actions.discard(item)}
         />
         <Button
           label="Try again"

@@ -1,19 +1,18 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useStore } from "zustand";
 
 import { Banner } from "@/components/ui/banner";
 import { formatCount } from "@/domain/wording";
 import { useConnection } from "@/hooks/use-connection";
 import { useHasLasted } from "@/hooks/use-has-lasted";
-import { useWorkspace } from "@/hooks/use-workspace";
+import { useQueue } from "@/hooks/use-outbox";
 
 /** With signal a save is through well within this, and the screen should not jump for it. */
 const QUICK_SEND_MS = 8000;
 
 export function SyncBanner(): ReactElement | null {
   const navigation = useNavigation();
-  const items = useStore(useWorkspace().outbox.store, (queue) => queue.items);
+  const items = useQueue((queue) => queue.items);
   const isOffline = useConnection() === "offline";
   const refused = items.filter(({ progress }) => progress.stage === "refused").length;
   const isSlow = useHasLasted(items.length > 0, QUICK_SEND_MS);

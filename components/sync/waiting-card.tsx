@@ -1,25 +1,23 @@
 import type { ReactElement } from "react";
-import { useStore } from "zustand";
 
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
-import { kindLabelOf } from "@/domain/queue/pending-work";
-import { type NewToolItem, photosOf, type QueueItem } from "@/domain/queue/queue-item";
+import { kindLabelOf, subjectNameOf } from "@/domain/queue/pending-work";
+import { photosOf, type QueueItem } from "@/domain/queue/queue-item";
 import { formatCount } from "@/domain/wording";
-import { useWorkspace } from "@/hooks/use-workspace";
+import { useQueue } from "@/hooks/use-outbox";
 import { tones } from "@/theme";
 
 import { QueuedCard } from "./queued-card";
 
 interface WaitingCardProps {
   item: QueueItem;
-  blocker: NewToolItem | undefined;
+  blocker: QueueItem | undefined;
 }
 
 export function WaitingCard({ item, blocker }: WaitingCardProps): ReactElement {
   const photoKeys = photosOf(item);
-  const uploadedCount = useStore(
-    useWorkspace().outbox.store,
+  const uploadedCount = useQueue(
     ({ uploaded }) => photoKeys.filter((key) => uploaded.has(key)).length,
   );
 
@@ -28,7 +26,7 @@ export function WaitingCard({ item, blocker }: WaitingCardProps): ReactElement {
       <QueuedCard item={item}>
         {blocker && (
           <Text variant="label" weight="medium" color={tones.amber.text}>
-            {`On hold until “${blocker.toolName}” above is sorted out.`}
+            {`On hold until “${subjectNameOf(blocker)}” above is sorted out.`}
           </Text>
         )}
       </QueuedCard>

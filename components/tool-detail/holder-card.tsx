@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { HOLDER_ICONS } from "@/components/tool/holder-icons";
+import { HOLDER_ICONS, OPEN_HOLDER_PAGE } from "@/components/holders/holder-looks";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { formatSince } from "@/domain/dates";
@@ -26,10 +26,7 @@ export function HolderCard({ tool }: { tool: Tool }): ReactElement | null {
     );
   }
 
-  const open = (): void => {
-    if (holder.type === "member") navigation.navigate("Member", { memberId: holder.id });
-    else navigation.navigate("Project", { projectId: holder.id });
-  };
+  const open = (): void => navigation.dispatch(OPEN_HOLDER_PAGE[holder.type](holder.id));
   const subtitle = isRetired ? "Had it last" : since;
 
   return (

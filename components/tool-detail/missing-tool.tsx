@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { useStore } from "zustand";
 
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
@@ -8,7 +7,7 @@ import { Screen } from "@/components/ui/layout/screen";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { useCompany, useCompanyView } from "@/hooks/use-company-view";
 import { useConnection } from "@/hooks/use-connection";
-import { useWorkspace } from "@/hooks/use-workspace";
+import { useQueue } from "@/hooks/use-outbox";
 
 /** Takes the place of a screen about a tool that this phone doesn't have, and says why. */
 export function MissingTool({ toolId }: { toolId: string }): ReactElement {
@@ -25,8 +24,8 @@ function Reason({ toolId }: { toolId: string }): ReactElement {
   const { activeToolCount } = useCompany();
   const isComplete = useCompanyView((view) => view.isComplete);
   const loadedCount = useCompanyView((view) => view.tools.length);
-  const queued = useStore(useWorkspace().outbox.store, ({ items }) =>
-    items.find((item) => item.type === "newTool" && item.tool.id === toolId),
+  const queued = useQueue(({ items }) =>
+    items.filter((item) => item.type === "newTool").find(({ id }) => id === toolId),
   );
 
   if (queued?.progress.stage === "refused") {

@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
 import { formatMoment, formatSince } from "@/domain/dates";
-import { needsHolder, RETIRE_REASON_LABELS, type Tool } from "@/domain/tools/tool";
-import { useCompanyView, useDirectory } from "@/hooks/use-company-view";
-import { useIsSyncedTool } from "@/hooks/use-is-synced-tool";
+import { isPerson } from "@/domain/holders/holder";
+import { holderOf, needsHolder, RETIRE_REASON_LABELS, type Tool } from "@/domain/tools/tool";
+import { useCompanyView, useDirectory, useIsSynced } from "@/hooks/use-company-view";
 import { useNow } from "@/hooks/use-now";
 
 /** What is out of the ordinary about a tool. Most tools have nothing here. */
@@ -13,13 +13,12 @@ export function ToolNotices({ tool }: { tool: Tool }): ReactElement {
   const navigation = useNavigation();
   const now = useNow();
   const isStranded = needsHolder(tool, useDirectory());
-  const isSynced = useIsSyncedTool(tool.id);
+  const isSynced = useIsSynced("tools", tool.id);
   const hasRefusedWork = useCompanyView((view) => view.syncStates.get(tool.id) === "refused");
   const { retirement, inServiceSince } = tool;
-  const whyStranded =
-    tool.holderType === "member"
-      ? "The person who has it is no longer on the crew."
-      : "Its project has been archived.";
+  const whyStranded = isPerson(holderOf(tool))
+    ? "The person who has it is no longer on the crew."
+    : "Its project has been archived.";
 
   return (
     <>

@@ -4,8 +4,7 @@ import type { ReactElement } from "react";
 import { type MenuAction, MenuSheet } from "@/components/ui/sheets/menu-sheet";
 import { isAdmin, mayChange } from "@/domain/company/permissions";
 import type { Tool } from "@/domain/tools/tool";
-import { useMe } from "@/hooks/use-company-view";
-import { useIsSyncedTool } from "@/hooks/use-is-synced-tool";
+import { useIsSynced, useMe } from "@/hooks/use-company-view";
 
 import { DetailsSheet } from "./details-sheet";
 import { RestoreSheet } from "./restore-sheet";
@@ -23,7 +22,7 @@ interface ToolSheetsProps {
 export function ToolSheets({ tool, open, onOpen }: ToolSheetsProps): ReactElement {
   const navigation = useNavigation();
   const me = useMe();
-  const isSynced = useIsSyncedTool(tool.id);
+  const isSynced = useIsSynced("tools", tool.id);
   const close = (): void => onOpen(null);
 
   const details: MenuAction = {

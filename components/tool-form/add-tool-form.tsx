@@ -9,13 +9,10 @@ import { useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
 import { hasRoomFor } from "@/domain/company/company";
 import type { NewToolItem } from "@/domain/queue/queue-item";
-import type { NewTool } from "@/domain/tools/new-tool";
-import type { ParsedToolForm, ToolFormValues } from "@/domain/tools/tool-form";
+import type { ParsedToolForm, ToolEntry, ToolFormValues } from "@/domain/tools/tool-form";
 import { useAction } from "@/hooks/use-action";
 import { useCompany } from "@/hooks/use-company-view";
-import { useWorkspace } from "@/hooks/use-workspace";
-import { correctNewTool } from "@/sync/corrections";
-import { saveNewTool } from "@/sync/field-work";
+import { useFieldWork } from "@/hooks/use-outbox";
 import { spacing } from "@/theme";
 
 import { ToolFormScreen } from "./tool-form-screen";
@@ -25,12 +22,12 @@ interface AddToolFormProps {
   start: ToolFormValues;
   /** The refused tool that is being corrected. */
   refused: NewToolItem | undefined;
-  onAddAnother: (saved: NewTool) => void;
+  onAddAnother: (saved: ToolEntry) => void;
 }
 
 export function AddToolForm({ start, refused, onAddAnother }: AddToolFormProps): ReactElement {
   const navigation = useNavigation();
-  const workspace = useWorkspace();
+  const fieldWork = useFieldWork();
   const company = useCompany();
   const toast = useToast();
   const toolForm = useToolForm(start, refused?.tool.id);
@@ -45,10 +42,12 @@ export function AddToolForm({ start, refused, onAddAnother }: AddToolFormProps):
     else guard.leave(() => navigation.dispatch(StackActions.replace("ToolDetail", { toolId })));
   }
 
-  const save = useAction(async (values: ParsedToolForm, then: (saved: NewTool) => void) => {
+  const save = useAction(async (values: ParsedToolForm, then: (saved: ToolEntry) => void) => {
     if (!hasRoom) return openPlan();
     const tool = { ...values, id: toolId };
-    await (refused ? correctNewTool(workspace, refused.id, tool) : saveNewTool(workspace, tool));
+    await (refused
+      ? fieldWork.correctNewTool(refused, tool, draft.id)
+      : fieldWork.saveNewTool(tool));
     await draft.drop();
     toast("Tool saved");
     then(tool);

@@ -4,9 +4,9 @@ import { get, useController } from "react-hook-form";
 import { categoryOptions } from "@/components/tool/picker-options";
 import { Dropdown } from "@/components/ui/fields/dropdown";
 import { TextField } from "@/components/ui/fields/text-field";
-import { syncedId } from "@/domain/queue/unsynced";
-import type { CategoryChoice } from "@/domain/tools/new-tool";
-import { useCompanyView } from "@/hooks/use-company-view";
+import { survivingId } from "@/domain/named";
+import type { CategoryChoice } from "@/domain/tools/tool-form";
+import { useCompanyView, useDirectory } from "@/hooks/use-company-view";
 
 import type { ToolControl } from "./use-tool-form";
 
@@ -21,9 +21,10 @@ function choiceOf(option: string): CategoryChoice {
 
 export function CategoryField({ control }: { control: ToolControl }): ReactElement {
   const categories = useCompanyView((view) => view.categories);
+  const directory = useDirectory();
   const { field, formState } = useController({ control, name: "category" });
   const { value: choice, ref: focusTarget } = field;
-  const existingId = choice.type === "existing" ? syncedId(choice.id, categories) : null;
+  const existingId = choice.type === "existing" ? survivingId(choice.id, directory) : null;
 
   return (
     <>

@@ -8,22 +8,21 @@ import { useToast } from "@/components/ui/toast";
 import type { Tool } from "@/domain/tools/tool";
 import { formForEdit, type ParsedToolForm } from "@/domain/tools/tool-form";
 import { useAction } from "@/hooks/use-action";
-import { useIsSyncedTool } from "@/hooks/use-is-synced-tool";
-import { useWorkspace } from "@/hooks/use-workspace";
-import { saveToolEdit } from "@/sync/tool-edits";
+import { useIsSynced } from "@/hooks/use-company-view";
+import { useOnlineEdits } from "@/hooks/use-online-edits";
 
 import { ToolFormScreen } from "./tool-form-screen";
 import { useToolForm } from "./use-tool-form";
 
 export function EditToolForm({ tool }: { tool: Tool }): ReactElement {
-  const workspace = useWorkspace();
+  const { saveToolEdit } = useOnlineEdits();
   const toast = useToast();
   const [start] = useState(() => formForEdit(tool));
   const toolForm = useToolForm(start, tool.id);
   const guard = useDiscardGuard(toolForm.isDirty);
 
   const save = useAction(async ({ original, ...edited }: ParsedToolForm) => {
-    if (original) await saveToolEdit(workspace, original, { ...edited, id: tool.id });
+    if (original) await saveToolEdit(original, { ...edited, id: tool.id });
     await toolForm.draft.drop();
     toast("Changes saved");
     guard.leave();
@@ -50,7 +49,7 @@ export function EditToolForm({ tool }: { tool: Tool }): ReactElement {
 
 /** Warns before any typing is done. */
 function CannotSaveYet({ toolId }: { toolId: string }): ReactElement | null {
-  if (!useIsSyncedTool(toolId)) {
+  if (!useIsSynced("tools", toolId)) {
     return (
       <Banner
         tone="amber"

@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from "react";
 import { get, useController } from "react-hook-form";
 
-import { HOLDER_ICONS } from "@/components/tool/holder-icons";
+import { HOLDER_ICONS } from "@/components/holders/holder-looks";
 import { memberOptions, projectOptions } from "@/components/tool/picker-options";
 import { SelectField } from "@/components/ui/fields/select-field";
 import { TextField } from "@/components/ui/fields/text-field";
 import { type PickerOption, PickerSheet } from "@/components/ui/sheets/picker-sheet";
 import type { Member } from "@/domain/company/member";
-import { type Directory, NOBODY } from "@/domain/holders/holder";
-import { syncedId } from "@/domain/queue/unsynced";
-import type { StartingHolder } from "@/domain/tools/new-tool";
+import { type Directory, findHolder, NOBODY } from "@/domain/holders/holder";
+import { survivingId } from "@/domain/named";
+import type { StartingHolder } from "@/domain/tools/tool-form";
 import { useDirectory, useMe } from "@/hooks/use-company-view";
 
 import type { ToolControl } from "./use-tool-form";
@@ -28,15 +28,14 @@ function optionsFor(me: Member, { members, projects }: Directory): PickerOption[
   ];
 }
 
-function optionOf(holder: StartingHolder, { projects }: Directory): string {
+function optionOf(holder: StartingHolder, directory: Directory): string {
   if (holder.type === "newProject") return NEW;
-  return holder.type === "none" ? NONE : syncedId(holder.id, projects);
+  return holder.type === "none" ? NONE : survivingId(holder.id, directory);
 }
 
-function holderFor(option: string, { members }: Directory): StartingHolder {
-  if (option === NONE) return NOBODY;
+function holderFor(option: string, directory: Directory): StartingHolder {
   if (option === NEW) return { type: "newProject", name: "" };
-  return { type: members.has(option) ? "member" : "project", id: option };
+  return findHolder(option, directory) ?? NOBODY;
 }
 
 export function HolderField({ control }: { control: ToolControl }): ReactElement {

@@ -1,9 +1,8 @@
+import { HOLDER_ICONS } from "@/components/holders/holder-looks";
 import type { PickerOption } from "@/components/ui/sheets/picker-sheet";
 import type { Member } from "@/domain/company/member";
 import type { Project } from "@/domain/holders/project";
 import type { Category } from "@/domain/tools/category";
-
-import { HOLDER_ICONS } from "./holder-icons";
 
 /** By name, with the removed and the archived, which alone have a subtitle, at the end. */
 function inOrder(options: PickerOption[]): PickerOption[] {

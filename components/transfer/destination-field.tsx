@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { HOLDER_ICONS } from "@/components/tool/holder-icons";
+import { HOLDER_ICONS } from "@/components/holders/holder-looks";
 import { Avatar } from "@/components/ui/avatar";
 import { Field, type FieldProps } from "@/components/ui/fields/field";
 import { Icon } from "@/components/ui/icon";
@@ -14,7 +14,14 @@ import {
   quickDestinations,
   wouldMoveAny,
 } from "@/domain/holders/destinations";
-import { type Holder, holderName, isSameHolder, NOBODY } from "@/domain/holders/holder";
+import {
+  type Holder,
+  HOLDER_RULES,
+  holderName,
+  isPerson,
+  isSameHolder,
+  NOBODY,
+} from "@/domain/holders/holder";
 import type { Tool } from "@/domain/tools/tool";
 import { useDirectory, useMe } from "@/hooks/use-company-view";
 import { colors } from "@/theme";
@@ -47,14 +54,14 @@ export function DestinationField({
 
   function optionFor(to: Holder): PickerOption {
     const isMe = to.type === "member" && to.id === me.id;
-    const kind = to.type === "project" ? "Project" : "Crew";
+    const kind = to.type === "none" ? undefined : HOLDER_RULES[to.type].label;
     const isLastUsed = recent[0] !== undefined && isSameHolder(to, recent[0]);
     return {
       value: holderKey(to),
       label: isMe ? "Me" : holderName(to, directory),
       subtitle: (isMe ? me.name : kind) + (isLastUsed ? " · last used" : ""),
       icon: HOLDER_ICONS[to.type],
-      avatar: to.type === "member" && !isMe,
+      avatar: isPerson(to) && !isMe,
     };
   }
 

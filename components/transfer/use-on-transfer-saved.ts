@@ -15,7 +15,7 @@ export function useOnTransferSaved(onSaved: (toolIds: string[]) => void): void {
         const toolIds = items
           .filter(({ id }) => !earlier.has(id))
           .filter((item) => item.type === "record" && item.record.kind === "transfer")
-          .map(toolIdOf);
+          .flatMap((item) => toolIdOf(item) ?? []);
         if (toolIds.length > 0) report(toolIds);
       }),
     [queue],

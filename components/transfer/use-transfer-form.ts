@@ -6,7 +6,6 @@ import { type FormDraft, useDraft } from "@/components/drafts/use-draft";
 import { AppError } from "@/domain/app-error";
 import { stillOpen } from "@/domain/holders/destinations";
 import type { Holder } from "@/domain/holders/holder";
-import { destinationOf } from "@/domain/records/custody";
 import {
   type HandOver,
   handOverSchema,
@@ -16,15 +15,13 @@ import {
   transferOf,
   whyLeftOut,
 } from "@/domain/records/hand-over";
+import { destinationOf } from "@/domain/records/kinds/transfer";
 import type { CapturedRecord, OfKind } from "@/domain/records/records";
 import type { Tool } from "@/domain/tools/tool";
 import { type Action, useAction } from "@/hooks/use-action";
 import { useDirectory } from "@/hooks/use-company-view";
 import { useWorkspace } from "@/hooks/use-workspace";
-import { correctRecord } from "@/sync/corrections";
-import { saveRecords } from "@/sync/field-work";
 import { logUnexpected } from "@/sync/log";
-import { rememberDestination } from "@/sync/recent-destinations";
 
 import { type LocationStamp, useLocation } from "./use-location";
 
@@ -51,7 +48,7 @@ export function useTransferForm(
   liveTools: readonly Tool[],
   refused: RefusedTransfer | null,
 ): TransferFormState {
-  const workspace = useWorkspace();
+  const { fieldWork, preferences } = useWorkspace();
   const directory = useDirectory();
   const place = useLocation();
   const form: HandOverForm = useForm({
@@ -73,11 +70,11 @@ export function useTransferForm(
     if (refused) {
       const stamp = { formId: draft.id, place: refused.record };
       const entry = transferOf(refused.record.toolId, handOver, stamp);
-      return correctRecord(workspace, refused.itemId, entry);
+      return fieldWork.correctRecord(refused.itemId, entry);
     }
     const stamp = { formId: draft.id, place: place.read() };
     const entries = going.map(({ id }) => transferOf(id, handOver, stamp));
-    return saveRecords(workspace, entries);
+    return fieldWork.saveRecords(entries);
   }
 
   const save = useAction(async (handOver: HandOver, onSaved: (count: number) => void) => {
@@ -88,7 +85,7 @@ export function useTransferForm(
     setToolsAtSave(liveTools);
     await store({ ...handOver, to }, lineup.going);
     await draft.drop();
-    await rememberDestination(workspace, to).catch(logUnexpected);
+    await preferences.rememberDestination(to).catch(logUnexpected);
     onSaved(lineup.going.length);
   });
 

@@ -5,7 +5,7 @@ import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
 import type { QueueItem } from "@/domain/queue/queue-item";
 import type { Tool } from "@/domain/tools/tool";
 import { useCompanyView } from "@/hooks/use-company-view";
-import { useWorkspace } from "@/hooks/use-workspace";
+import { useRefusedItem } from "@/hooks/use-outbox";
 
 import type { RefusedTransfer } from "./use-transfer-form";
 
@@ -19,7 +19,7 @@ interface TransferTools {
 }
 
 function asRefusedTransfer(item: QueueItem | undefined): RefusedTransfer | null {
-  if (item?.type !== "record" || item.progress.stage !== "refused") return null;
+  if (item?.type !== "record") return null;
   return item.record.kind === "transfer" ? { itemId: item.id, record: item.record } : null;
 }
 
@@ -27,13 +27,10 @@ export function useTransferTools(
   toolIds: readonly string[],
   correctItemId?: string,
 ): TransferTools {
-  const { queue } = useWorkspace().outbox;
   const ids = [...new Set(toolIds)];
   const tools = useCompanyView(useShallow((view) => ids.flatMap((id) => view.toolById(id) ?? [])));
   const isComplete = useCompanyView((view) => view.isComplete);
-  const [refused] = useState(() =>
-    asRefusedTransfer(queue.items.find(({ id }) => id === correctItemId)),
-  );
+  const refused = asRefusedTransfer(useRefusedItem(correctItemId));
   const [hasOpened, setOpened] = useState(false);
 
   function findObstacle(): Obstacle | null {

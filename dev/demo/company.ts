@@ -101,6 +101,8 @@ export const PROJECTS: Project[] = Object.entries(SITES).map(([id, { name, addre
   companyId: DEMO_COMPANY_ID,
   name,
   nameLower: name.toLowerCase(),
+  sameAs: null,
+  updatedAt: 0,
   address,
   status,
   createdBy: ADMIN_ID,
@@ -113,6 +115,9 @@ export const CATEGORIES: Category[] = CATEGORY_NAMES.map((name) => ({
   companyId: DEMO_COMPANY_ID,
   name,
   nameLower: name.toLowerCase(),
+  sameAs: null,
+  isDeleted: false,
+  updatedAt: 0,
 }));
 
 export const USERS: User[] = PEOPLE.map(({ id, email, role }) => ({
@@ -132,6 +137,7 @@ export function demoMembers(now: number): Member[] {
     role: role === "Admin" ? "admin" : "field",
     active: role !== "Removed",
     createdAt: FOUNDED(now),
+    updatedAt: now,
   }));
 }
 

@@ -1,5 +1,6 @@
 import { type Holder, NOBODY } from "@/domain/holders/holder";
-import type { ServiceType, StockChangeType } from "@/domain/records/records";
+import type { ServiceType } from "@/domain/records/kinds/service-entry";
+import type { StockChangeType } from "@/domain/records/kinds/stock-change";
 
 import type { Moment } from "./calendar";
 import { crew, type PersonId, site, type SiteId } from "./company";

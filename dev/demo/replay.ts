@@ -3,11 +3,16 @@ import { formatISO } from "date-fns/formatISO";
 import type { Company } from "@/domain/company/company";
 import type { Member } from "@/domain/company/member";
 import { trueTimeOf } from "@/domain/records/ordering";
-import { captureRecord, lastEventAt, type RecordEntry } from "@/domain/records/record-entry";
-import type { ArrivedRecord, ToolRecord } from "@/domain/records/records";
-import { judgeRecord } from "@/domain/records/verdict";
+import {
+  applyRecord,
+  type ArrivedRecord,
+  captureRecord,
+  judgeRecord,
+  type RecordEntry,
+  type ToolRecord,
+} from "@/domain/records/records";
 import { buildTool } from "@/domain/tools/new-tool";
-import type { Tool } from "@/domain/tools/tool";
+import { lastEventAt, type Tool } from "@/domain/tools/tool";
 
 import { demoMember, ownerOf, SITES } from "./company";
 import type { Deed, HandOver, Happening } from "./happening";
@@ -55,13 +60,14 @@ function sendFromPhone(
   now: number,
 ): ArrivedRecord {
   const { from, synced = when } = handOverIn(deed);
-  const captured = captureRecord(entry, {
-    owner: ownerOf(by),
-    tool: from ? { ...tool, holderType: from.type, holderId: from.id } : tool,
-    capturedAt: when(now),
-    followsAt: from ? null : lastEventAt(tool),
-  });
-  return { ...captured, sentAt: synced(now), createdAt: synced(now) };
+  const { companyId, userId: byMemberId } = ownerOf(by);
+  const followsAt = from ? null : lastEventAt(tool);
+  const captured = captureRecord(
+    entry,
+    { companyId, byMemberId, capturedAt: when(now), followsAt, batchId: null },
+    from ? { ...tool, holderType: from.type, holderId: from.id } : tool,
+  );
+  return { ...captured, clockErrorMs: 0, leadsBatch: true, createdAt: synced(now) };
 }
 
 function withRecord(
@@ -72,7 +78,8 @@ function withRecord(
 ): ToolStory {
   const record = { ...arrived, orderedAt: trueTimeOf(arrived) };
   const verdict = judgeRecord(record, { tool: story.tool, author, company });
-  if (verdict.state === "refused") throw new Error(`${record.id} was refused: ${verdict.reason}`);
+  if (verdict.state === "refused")
+    throw new Error(`${record.id} was refused: ${verdict.refusalCode}`);
 
   // Each tool is stored once, so its first revision holds the effect of all its records.
   const judged = {
@@ -82,7 +89,7 @@ function withRecord(
     decidedBy: null,
     toolRevision: 1,
   };
-  const tool = verdict.state === "applied" ? verdict.tool : story.tool;
+  const tool = verdict.state === "applied" ? applyRecord(story.tool, record) : story.tool;
   return { ...story, tool, records: [...story.records, judged] };
 }
 

@@ -1,8 +1,7 @@
 import { holderOf } from "@/domain/tools/tool";
 import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData } from "@/functions/collections";
-import { activityOf } from "@/functions/records/record-activity";
-import { saveVerdict } from "@/functions/records/records";
+import { saveVerdicts } from "@/functions/records/records";
 import { doneBy, logActivity } from "@/functions/shared/activity";
 import { claimCodes } from "@/functions/shared/code-claims";
 import { saveTool } from "@/functions/shared/tools";
@@ -45,10 +44,7 @@ function logArrivals(writer: Writer, data: CompanyData, stories: ToolStory[]): v
 function saveStory(writer: Writer, data: CompanyData, { tool, records }: ToolStory): void {
   saveTool(writer, data, tool);
   claimCodes(writer, data, tool);
-  for (const record of records) {
-    saveVerdict(writer, data, record);
-    logActivity(writer, data, record.id, activityOf(record, tool, record.createdAt));
-  }
+  for (const record of records) saveVerdicts(writer, data, [{ record, tool }], record.createdAt);
 }
 
 export async function seedDemoCompany(backend: Backend): Promise<void> {

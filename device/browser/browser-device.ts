@@ -5,14 +5,20 @@ import type { Device } from "@/device/device";
 import { askBeforeClosing } from "./ask-before-closing";
 import { DateInput } from "./date-input";
 import { downloadCsv } from "./download-csv";
-import { browserFiles } from "./files";
+import { browserFiles, swapLockHolder } from "./files";
 import { fillTransparency } from "./fill-transparency";
 import { readBase64 } from "./read-base64";
+import { lockAcrossTabs } from "./tab-lock";
 import { browserUploader } from "./uploader";
 
 export const browserDevice: Device = {
   hasOneWindow: false,
   files: browserFiles,
+  lockFolder: lockAcrossTabs({
+    locks: navigator.locks,
+    swapHolder: swapLockHolder,
+    newId: () => crypto.randomUUID(),
+  }),
   removeCached: async (uri) => URL.revokeObjectURL(uri),
   fillTransparency,
   uploader: browserUploader,

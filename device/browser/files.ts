@@ -50,3 +50,14 @@ export const browserFiles: FileStore = {
   },
   sizeOf: async (path) => (await get<Blob>(path, store))?.size ?? 0,
 };
+
+export async function swapLockHolder(
+  folder: string,
+  holderId: string,
+): Promise<string | undefined> {
+  const path = `${folder}/lock-holder`;
+  const lastHolderId = await get<string>(path, store);
+  // With storage full, leaving no name makes every tab reload at each turn.
+  if (lastHolderId !== holderId) await set(path, holderId, store).catch(() => del(path, store));
+  return lastHolderId;
+}

@@ -1,3 +1,4 @@
+import pLimit from "p-limit";
 import { File } from "expo-file-system";
 import { Linking, Share } from "react-native";
 
@@ -16,6 +17,7 @@ import { phoneUploader } from "./uploader";
 export const phoneDevice: Device = {
   hasOneWindow: true,
   files: phoneFiles,
+  lockFolder: () => pLimit(1),
   removeCached,
   fillTransparency,
   uploader: phoneUploader,

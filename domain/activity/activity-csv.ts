@@ -1,14 +1,14 @@
 import { format } from "date-fns/format";
 
 import { type CsvCell, toCsv } from "@/domain/csv";
-import { holderName } from "@/domain/holders/holder";
+import { type Directory, holderName } from "@/domain/holders/holder";
 import type { CompanyView } from "@/domain/mirror/company-view";
 import { CODE_FIELDS, CODE_LABELS } from "@/domain/tools/codes";
 
 import type { Activity } from "./activity";
 import { detailOf, KIND_LABELS, sentenceOf } from "./sentences";
 
-type Names = Pick<CompanyView, "members" | "projects" | "toolById">;
+type Names = Directory & Pick<CompanyView, "toolById">;
 type Column = [heading: string, cellOf: (row: Activity, names: Names) => CsvCell | undefined];
 
 /** In the viewer's time zone, written so that a spreadsheet reads it as a time in any country. */

@@ -2,7 +2,7 @@ import { z } from "zod";
 
 import { holderSchema } from "@/domain/holders/holder";
 import { instant } from "@/domain/instant";
-import { serviceTypeSchema, stockChangeTypeSchema } from "@/domain/records/records";
+import { recordActivitySchema } from "@/domain/records/records";
 import { retireReasonSchema } from "@/domain/tools/tool";
 
 const row = z.object({
@@ -27,29 +27,15 @@ export const fieldChangeSchema = z.object({
 });
 export type FieldChange = z.infer<typeof fieldChangeSchema>;
 
-export const activitySchema = z.discriminatedUnion("kind", [
-  row.extend({ kind: z.literal("tool_added"), to: holderSchema }),
-  row.extend({
-    kind: z.enum(["transfer", "request", "declined"]),
-    from: holderSchema,
-    to: holderSchema,
-    decidedBy: z.string().nullable(),
-  }),
-  row.extend({
-    kind: z.literal("service"),
-    type: serviceTypeSchema,
-    costCents: z.number().nullable(),
-  }),
-  row.extend({
-    kind: z.literal("stock"),
-    type: stockChangeTypeSchema,
-    change: z.number(),
-    unit: z.string(),
-  }),
-  row.extend({ kind: z.enum(["note", "restored"]) }),
-  row.extend({ kind: z.literal("edited"), changes: z.array(fieldChangeSchema) }),
-  row.extend({ kind: z.literal("retired"), reason: retireReasonSchema }),
-  row.extend({ kind: z.literal("import"), toolCount: z.number() }),
-]);
+export const activitySchema = row.and(
+  z.discriminatedUnion("kind", [
+    ...recordActivitySchema.options,
+    z.object({ kind: z.literal("tool_added"), to: holderSchema }),
+    z.object({ kind: z.literal("edited"), changes: z.array(fieldChangeSchema) }),
+    z.object({ kind: z.literal("retired"), reason: retireReasonSchema }),
+    z.object({ kind: z.literal("restored") }),
+    z.object({ kind: z.literal("import"), toolCount: z.number() }),
+  ]),
+);
 export type Activity = z.infer<typeof activitySchema>;
 export type ActivityKind = Activity["kind"];

@@ -17,7 +17,10 @@ export const kindGroupSchema = z.enum([
 export type KindGroup = z.infer<typeof kindGroupSchema>;
 
 export const KIND_GROUPS: Record<KindGroup, { label: string; kinds: ActivityKind[] }> = {
-  transfers: { label: "Transfers", kinds: ["transfer", "request", "declined"] },
+  transfers: {
+    label: "Transfers",
+    kinds: ["transfer", "request", "declined", "withdrawn", "refused"],
+  },
   added: { label: "Added tools", kinds: ["tool_added", "import"] },
   service: { label: "Service", kinds: ["service"] },
   notes: { label: "Notes", kinds: ["note"] },

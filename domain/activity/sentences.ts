@@ -1,6 +1,6 @@
 import { type Directory, type Holder, holderName } from "@/domain/holders/holder";
 import { formatCents } from "@/domain/money";
-import type { ServiceType } from "@/domain/records/records";
+import type { ServiceType } from "@/domain/records/kinds/service-entry";
 import { describeStock } from "@/domain/stock/stock";
 import { RETIRE_REASON_LABELS } from "@/domain/tools/tool";
 import { formatCount } from "@/domain/wording";
@@ -12,6 +12,8 @@ export const KIND_LABELS: Record<ActivityKind, string> = {
   transfer: "Transfer",
   request: "Request",
   declined: "Declined",
+  withdrawn: "Withdrawn",
+  refused: "Refused",
   service: "Service",
   stock: "Stock",
   note: "Note",
@@ -47,6 +49,8 @@ function movementSentence(
   const route = does === "move" ? `${origin} to ${nameOf(to)}` : origin;
 
   if (kind === "request") return `${author} asked to ${does} it${route}`;
+  if (kind === "withdrawn") return `${author}’s request to ${does} it${route} was withdrawn`;
+  if (kind === "refused") return `${author} tried to ${does} it${route}, but it is retired`;
   if (kind === "declined") return `${admin} declined ${author}’s request to ${does} it${route}`;
   return `${author} ${did} it${route}${admin ? `, confirmed by ${admin}` : ""}`;
 }

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { instant } from "@/domain/instant";
+import { instant, updatedAtField } from "@/domain/instant";
 
 export const roleSchema = z.enum(["admin", "field"]);
 export type Role = z.infer<typeof roleSchema>;
@@ -18,5 +18,6 @@ export const memberSchema = z.object({
   /** False once removed. The document stays, so that history keeps the name. */
   active: z.boolean(),
   createdAt: instant,
+  updatedAt: updatedAtField,
 });
 export type Member = z.infer<typeof memberSchema>;

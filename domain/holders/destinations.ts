@@ -1,7 +1,15 @@
-import { syncedId } from "@/domain/queue/unsynced";
 import { holderOf, type Tool } from "@/domain/tools/tool";
 
-import { type Directory, type Holder, isSameHolder } from "./holder";
+import {
+  type Directory,
+  findHolder,
+  type Holder,
+  HOLDER_KINDS,
+  holdersOfKind,
+  isGone,
+  isPerson,
+  isSameHolder,
+} from "./holder";
 
 const RECENT_DESTINATIONS = 8;
 const QUICK_DESTINATIONS = 3;
@@ -25,11 +33,10 @@ function byName(a: { name: string }, b: { name: string }): number {
 }
 
 /** A remembered destination under its present id, or null if it can no longer take tools. */
-export function stillOpen(holder: Holder, { members, projects }: Directory): Holder | null {
+export function stillOpen(holder: Holder, directory: Directory): Holder | null {
   if (holder.type === "none") return holder;
-  if (holder.type === "member") return members.get(holder.id)?.active ? holder : null;
-  const id = syncedId(holder.id, projects);
-  return projects.get(id)?.status === "active" ? { type: "project", id } : null;
+  const found = findHolder(holder.id, directory);
+  return found && !isGone(found, directory) ? found : null;
 }
 
 /** A tool back from repair can be returned even if nobody held it, since that makes it available. */
@@ -41,14 +48,16 @@ export function wouldMoveAny(tools: readonly Tool[], to: Holder): boolean {
   return tools.some((tool) => tool.status !== "retired" && !isAlreadyAt(tool, to));
 }
 
-/** Active projects, then active crew, each by name. Whoever has all the tools already is left out. */
+/** Places, then people, each by name. Whoever has all the tools already is left out. */
 export function allDestinations({ tools, directory }: DestinationContext): Holder[] {
-  const projects = [...directory.projects.values()].sort(byName);
-  const members = [...directory.members.values()].sort(byName);
-  return [
-    ...projects.map(({ id }): Holder => ({ type: "project", id })),
-    ...members.map(({ id }): Holder => ({ type: "member", id })),
-  ].filter((to) => stillOpen(to, directory) && wouldMoveAny(tools, to));
+  const holders = HOLDER_KINDS.flatMap((type) =>
+    [...holdersOfKind(type, directory).values()]
+      .sort(byName)
+      .map(({ id }): Holder => ({ type, id })),
+  );
+  return holders
+    .sort((a, b) => Number(isPerson(a)) - Number(isPerson(b)))
+    .filter((to) => stillOpen(to, directory) && wouldMoveAny(tools, to));
 }
 
 /** The one-tap choices: me, then the latest used, topped up so that a new phone has some too. */

@@ -2,14 +2,18 @@ import { z } from "zod";
 
 import type { Member } from "@/domain/company/member";
 import { idField } from "@/domain/fields";
+import { survivingId } from "@/domain/named";
 
 import type { Project } from "./project";
 
-export const holderTypeSchema = z.enum(["member", "project", "none"]);
+const holderKindSchema = z.enum(["member", "project"]);
+export type HolderKind = z.infer<typeof holderKindSchema>;
+
+export const holderTypeSchema = z.enum([...holderKindSchema.options, "none"]);
 export type HolderType = z.infer<typeof holderTypeSchema>;
 
 export const holderSchema = z.discriminatedUnion("type", [
-  z.object({ type: z.enum(["member", "project"]), id: idField }),
+  z.object({ type: holderKindSchema, id: idField }),
   z.object({ type: z.literal("none"), id: z.null() }),
 ]);
 export type Holder = z.infer<typeof holderSchema>;
@@ -20,7 +24,41 @@ export const NOBODY: Holder = { type: "none", id: null };
 export interface Directory {
   members: ReadonlyMap<string, Member>;
   projects: ReadonlyMap<string, Project>;
+  /** For each holder or category that turned out to be another: that other's id. */
+  sameAs: ReadonlyMap<string, string>;
 }
+
+interface HolderRules {
+  /** Its name both in Firestore and in the directory. */
+  collection: Exclude<keyof Directory, "sameAs">;
+  /** A tool is with a person, and at a place. */
+  isPerson: boolean;
+  label: string;
+  /** Stands in for the name of one that this device has not heard of. */
+  unknownName: string;
+  /** True for one that is kept only for history, and takes no more tools. */
+  isGone(id: string, directory: Directory): boolean;
+}
+
+/** Every kind of holder. How each looks and where its page is are in components/holders/holder-looks.ts. */
+export const HOLDER_RULES: Record<HolderKind, HolderRules> = {
+  member: {
+    collection: "members",
+    isPerson: true,
+    label: "Crew",
+    unknownName: "A crew member",
+    isGone: (id, { members }) => members.get(id)?.active === false,
+  },
+  project: {
+    collection: "projects",
+    isPerson: false,
+    label: "Project",
+    unknownName: "A project",
+    isGone: (id, { projects }) => projects.get(id)?.status === "archived",
+  },
+};
+
+export const HOLDER_KINDS = holderKindSchema.options;
 
 export function toHolder(type: HolderType, id: string | null): Holder {
   return type === "none" || id === null ? NOBODY : { type, id };
@@ -30,25 +68,47 @@ export function isSameHolder(a: Holder, b: Holder): boolean {
   return a.type === b.type && a.id === b.id;
 }
 
+export function isPerson({ type }: Holder): boolean {
+  return type !== "none" && HOLDER_RULES[type].isPerson;
+}
+
+export function holdersOfKind(
+  kind: HolderKind,
+  directory: Omit<Directory, "sameAs">,
+): ReadonlyMap<string, { id: string; name: string }> {
+  return directory[HOLDER_RULES[kind].collection];
+}
+
+/** The holder that has this id, or that this id turned out to be the same as. */
+export function findHolder(id: string, directory: Directory): Holder | undefined {
+  const survivor = survivingId(id, directory);
+  const type = HOLDER_KINDS.find((kind) => holdersOfKind(kind, directory).has(survivor));
+  return type && { type, id: survivor };
+}
+
+/** The holder itself, unless it turned out to be the same as another. */
+export function survivorOf(holder: Holder, directory: Directory): Holder {
+  if (holder.type === "none" || holdersOfKind(holder.type, directory).has(holder.id)) return holder;
+  return findHolder(holder.id, directory) ?? holder;
+}
+
 /** The holder's name, or "You" when that is the viewer. */
-export function holderName(holder: Holder, directory: Directory, viewerId?: string): string {
-  if (holder.type === "none") return "Unassigned";
-  if (holder.type === "project") return directory.projects.get(holder.id)?.name ?? "A project";
-  if (holder.id === viewerId) return "You";
-  return directory.members.get(holder.id)?.name ?? "A crew member";
+export function holderName(given: Holder, directory: Directory, viewerId?: string): string {
+  const { type, id } = survivorOf(given, directory);
+  if (type === "none") return "Unassigned";
+  if (id === viewerId) return "You";
+  return holdersOfKind(type, directory).get(id)?.name ?? HOLDER_RULES[type].unknownName;
 }
 
 /** "With you", "With Ana Reyes", "At Main Yard" or "Unassigned". */
 export function whereabouts(holder: Holder, directory: Directory, viewerId: string): string {
   const name = holderName(holder, directory);
   if (holder.type === "none") return name;
-  if (holder.type === "project") return `At ${name}`;
-  return holder.id === viewerId ? "With you" : `With ${name}`;
+  if (holder.id === viewerId) return "With you";
+  return isPerson(holder) ? `With ${name}` : `At ${name}`;
 }
 
 /** True for a removed member or an archived project. */
-export function isGone(holder: Holder, directory: Directory): boolean {
-  if (holder.type === "none") return false;
-  if (holder.type === "project") return directory.projects.get(holder.id)?.status === "archived";
-  return directory.members.get(holder.id)?.active === false;
+export function isGone({ type, id }: Holder, directory: Directory): boolean {
+  return type !== "none" && HOLDER_RULES[type].isGone(id, directory);
 }

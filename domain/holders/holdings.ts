@@ -1,10 +1,12 @@
 import type { Tool } from "@/domain/tools/tool";
 import { formatCount } from "@/domain/wording";
 
+import type { HolderKind } from "./holder";
+
 /** The tools of each member, or of each project, by its id. Retired tools count for nobody. */
 export function holdingsOf(
   tools: readonly Tool[],
-  holderType: "member" | "project",
+  holderType: HolderKind,
 ): ReadonlyMap<string, readonly Tool[]> {
   const holdings = new Map<string, Tool[]>();
   for (const tool of tools) {

@@ -1,5 +1,11 @@
 import { z } from "zod";
 
+import { AppError } from "@/domain/app-error";
+import { idField, nameField, optionalAddressField } from "@/domain/fields";
+import { updatedAtField } from "@/domain/instant";
+import { findNamed, sameAsField } from "@/domain/named";
+import type { Owner } from "@/domain/photos/photo-keys";
+
 export const projectSchema = z.object({
   id: z.string(),
   companyId: z.string(),
@@ -8,5 +14,40 @@ export const projectSchema = z.object({
   address: z.string().nullable(),
   status: z.enum(["active", "archived"]),
   createdBy: z.string(),
+  sameAs: sameAsField,
+  updatedAt: updatedAtField,
 });
 export type Project = z.infer<typeof projectSchema>;
+
+export const projectDetailsSchema = z.object({ name: nameField, address: optionalAddressField });
+export type ProjectDetails = z.infer<typeof projectDetailsSchema>;
+
+export const newProjectSchema = projectDetailsSchema.extend({ id: idField });
+export type NewProject = z.infer<typeof newProjectSchema>;
+
+export function buildProject({ id, name, address }: NewProject, owner: Owner): Project {
+  return {
+    id,
+    companyId: owner.companyId,
+    name,
+    nameLower: name.toLowerCase(),
+    address,
+    status: "active",
+    createdBy: owner.userId,
+    sameAs: null,
+    updatedAt: 0,
+  };
+}
+
+/** An archived project is passed over: whoever names a project means one that is running. */
+export function findActiveProject(projects: Iterable<Project>, name: string): Project | undefined {
+  const active = [...projects].filter(({ status }) => status === "active");
+  return findNamed(active, name);
+}
+
+export function projectNameTaken({ name }: Project): AppError {
+  return new AppError(
+    "conflict",
+    `An active project is already called ${name}. Give this one another name.`,
+  );
+}

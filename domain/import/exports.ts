@@ -1,20 +1,20 @@
 import { type CsvCell, toCsv } from "@/domain/csv";
-import { holderName } from "@/domain/holders/holder";
+import { type Directory, holderName, isPerson } from "@/domain/holders/holder";
+import type { CompanyView } from "@/domain/mirror/company-view";
 import { holderOf, type Tool } from "@/domain/tools/tool";
 
 import { FIELD_LABELS, IMPORT_FIELDS, type ImportField } from "./columns";
-import type { KnownCompany } from "./preview";
 import type { RowError, Sheet } from "./sheet";
 import { statusCellOf } from "./status-cell";
 
-type Names = Omit<KnownCompany, "tools">;
+type Names = Directory & Pick<CompanyView, "categories">;
 
 function cellsOf(tool: Tool, names: Names): Record<ImportField, CsvCell> {
   const holder = holderName(holderOf(tool), names);
   return {
     ...tool,
     category: names.categories.get(tool.categoryId ?? "")?.name ?? null,
-    crewMember: tool.holderType === "member" ? holder : null,
+    crewMember: isPerson(holderOf(tool)) ? holder : null,
     project: tool.holderType === "project" ? holder : null,
     stockAmount: tool.stock?.amount ?? null,
     stockUnit: tool.stock?.unit ?? null,

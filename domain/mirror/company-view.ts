@@ -1,94 +1,210 @@
 import type { Company } from "@/domain/company/company";
 import type { Member } from "@/domain/company/member";
+import { type Directory, survivorOf } from "@/domain/holders/holder";
+import { findActiveProject } from "@/domain/holders/project";
+import { findNamed, isListed, survivingId } from "@/domain/named";
 import type { Owner } from "@/domain/photos/photo-keys";
-import { type QueueItem, type RecordItem, toolIdOf } from "@/domain/queue/queue-item";
-import { isInMirror, withSyncedProjects } from "@/domain/queue/queue-rules";
-import { previewNewTools } from "@/domain/queue/queued-tools";
+import {
+  type NewToolItem,
+  type QueueItem,
+  type RecordItem,
+  toolIdOf,
+} from "@/domain/queue/queue-item";
+import { isInMirror } from "@/domain/queue/queue-rules";
 import type { HistoryEntry } from "@/domain/records/history";
-import { afterKnownEvents } from "@/domain/records/ordering";
-import { lastEventAt } from "@/domain/records/record-entry";
-import { applyRecord, judgeRecord } from "@/domain/records/verdict";
-import type { Tool } from "@/domain/tools/tool";
-import { withChanges } from "@/domain/tools/tool-list";
+import type { Transfer } from "@/domain/records/kinds/transfer";
+import { afterKnownEvents, oldestFirst } from "@/domain/records/ordering";
+import { applyRecord, judgeRecord, withSurvivors } from "@/domain/records/records";
+import type { Category } from "@/domain/tools/category";
+import { buildTool } from "@/domain/tools/new-tool";
+import { countActive, lastEventAt, type Tool } from "@/domain/tools/tool";
+import { type ToolChange, withChanges } from "@/domain/tools/tool-list";
 
 import { byId, type Mirror } from "./mirror";
 
 export type SyncState = "pendingSync" | "awaitingApproval" | "refused";
 
-const LEAST_PRESSING_FIRST: SyncState[] = ["awaitingApproval", "pendingSync", "refused"];
+const LEAST_PRESSING_FIRST: (SyncState | undefined)[] = [
+  undefined,
+  "awaitingApproval",
+  "pendingSync",
+  "refused",
+];
+
+/** A tool that has queued work. */
+interface QueuedTool {
+  /** As it will be once that work has arrived. */
+  tool: Tool;
+  lastWorkAt: number | null;
+}
 
 /** What screens show: the mirror with the queue laid over it. */
-export interface CompanyView extends Omit<Mirror, "company" | "toolsById"> {
+export interface CompanyView extends Directory {
   /** Its count of tools includes the queued ones. */
   company: Company;
   me: Member;
+  categories: ReadonlyMap<string, Category>;
+  /** Transfers that await approval, oldest first. */
+  requests: readonly Transfer[];
+  /** Sorted by name, retired tools included. */
+  tools: readonly Tool[];
   toolById: (id: string) => Tool | undefined;
-  /** By tool id, for the few tools that have one. */
+  /** False until the first load has brought everything. */
+  isComplete: boolean;
+  /** By the id of a tool, project or category, for the few that have one. */
   syncStates: ReadonlyMap<string, SyncState>;
   queuedEntries: readonly HistoryEntry[];
+  queuedTools: ReadonlyMap<string, QueuedTool>;
+  /** What the server has said, without the queue. */
+  mirror: Mirror;
 }
 
-function syncStateOf({ progress }: QueueItem): SyncState | null {
+function syncStateOf({ progress }: QueueItem): SyncState | undefined {
   if (progress.stage === "refused") return "refused";
   if (progress.stage !== "accepted") return "pendingSync";
-  return progress.state === "pending" ? "awaitingApproval" : null;
+  return progress.state === "pending" ? "awaitingApproval" : undefined;
 }
 
-function syncStatesOf(mirror: Mirror, items: readonly QueueItem[]): Map<string, SyncState> {
-  const states = new Map<string, SyncState>();
-  for (const request of mirror.requests) states.set(request.toolId, "awaitingApproval");
-  for (const state of LEAST_PRESSING_FIRST) {
-    for (const item of items) if (syncStateOf(item) === state) states.set(toolIdOf(item), state);
+function syncStatesWith(view: CompanyView, items: readonly QueueItem[]): Map<string, SyncState> {
+  const states = new Map(view.syncStates);
+  for (const item of items) {
+    const id = toolIdOf(item) ?? item.id;
+    const state = isInMirror(item, view.mirror) ? undefined : syncStateOf(item);
+    const isMorePressing =
+      LEAST_PRESSING_FIRST.indexOf(state) > LEAST_PRESSING_FIRST.indexOf(states.get(id));
+    if (state && isMorePressing) states.set(id, state);
   }
   return states;
 }
 
-/** The server's word on the record where there is one, and else this phone's best guess. */
-function entryOf(
-  { record, progress }: RecordItem,
-  mirror: Mirror,
-  ownLast: number | null,
-): HistoryEntry {
-  const entry = { ...withSyncedProjects(record, mirror), reason: null, decidedBy: null };
+/** Like the server, this takes a queued project or category for one that already has its name. */
+function withProjectOrCategory(view: CompanyView, item: QueueItem): CompanyView {
+  const { mirror, projects, categories, sameAs } = view;
+  if (item.type === "newProject" && !mirror.projects.has(item.id)) {
+    const namesake = findActiveProject(projects.values(), item.project.name);
+    if (namesake) return { ...view, sameAs: new Map(sameAs).set(item.id, namesake.id) };
+    return { ...view, projects: new Map(projects).set(item.id, item.project) };
+  }
+  if (item.type === "newCategory" && !mirror.categories.has(item.id)) {
+    const namesake = findNamed(categories.values(), item.category.name);
+    if (namesake) return { ...view, sameAs: new Map(sameAs).set(item.id, namesake.id) };
+    return { ...view, categories: new Map(categories).set(item.id, item.category) };
+  }
+  return view;
+}
+
+function bestTimeOf({ capturedAt, clock }: QueueItem): number {
+  return capturedAt + (clock.errorMs ?? 0);
+}
+
+/** A queued tool as the server will make it. */
+function previewOf(item: NewToolItem, view: CompanyView): Tool {
+  const { id, photoKeys, categoryId, holder } = item.tool;
+  return buildTool(item.tool, {
+    id,
+    owner: { companyId: view.me.companyId, userId: view.me.id },
+    photoKeys,
+    categoryId: categoryId && survivingId(categoryId, view),
+    holder: survivorOf(holder, view),
+    at: bestTimeOf(item),
+  });
+}
+
+/** The server's verdict on the record where there is one, and else this phone's best guess. */
+function entryOf(item: RecordItem, view: CompanyView, lastWorkAt: number | null): HistoryEntry {
+  const { record, progress } = item;
+  const request = view.mirror.requests.get(record.id);
+  if (request) return withSurvivors(request, view);
+
+  const entry = { ...withSurvivors(record, view), reason: null, decidedBy: null };
   if (progress.stage === "accepted") {
     return { ...entry, state: progress.state, orderedAt: progress.orderedAt };
   }
-  const guess = afterKnownEvents(afterKnownEvents(record.capturedAt, record.followsAt), ownLast);
+  const guess = afterKnownEvents(afterKnownEvents(bestTimeOf(item), record.followsAt), lastWorkAt);
   return { ...entry, state: "queued", orderedAt: guess };
 }
 
-function toolAfter(entry: HistoryEntry, tool: Tool, author: Member, company: Company): Tool {
+function toolAfter(entry: HistoryEntry, tool: Tool, { me, company }: CompanyView): Tool {
   if (entry.state === "applied") return applyRecord(tool, entry);
   if (entry.state !== "queued") return tool;
+  if (judgeRecord(entry, { tool, author: me, company }).state !== "applied") return tool;
 
-  // Only the server can tell whether this phone's clock is right. Until it has, the record counts
-  // as the latest, so that the holder never goes to someone else and then comes back.
+  // Until the server has placed the record in time it counts as the latest, so that the holder
+  // never goes to someone else and then comes back.
   const orderedAt = afterKnownEvents(entry.orderedAt, lastEventAt(tool));
-  const verdict = judgeRecord({ ...entry, orderedAt }, { tool, author, company });
-  return verdict.state === "applied" ? verdict.tool : tool;
+  return applyRecord(tool, { ...entry, orderedAt });
 }
 
-/** The company's own count can take in a new tool before the mirror does, so the mirror is counted. */
-function withToolsCounted(company: Company, mirror: Mirror, newTools: readonly Tool[]): Company {
-  const known = mirror.isComplete
-    ? mirror.tools.filter((tool) => tool.status !== "retired").length
-    : company.activeToolCount;
-  return { ...company, activeToolCount: known + newTools.length };
-}
+/** The tools that these items are about, each with the items' effect, and the items' history entries. */
+function workThrough(
+  view: CompanyView,
+  items: readonly QueueItem[],
+): { worked: Map<string, QueuedTool>; entries: HistoryEntry[] } {
+  const worked = new Map<string, QueuedTool>();
+  const entries: HistoryEntry[] = [];
+  for (const item of items) {
+    if (item.type === "newTool" && !view.toolById(item.id)) {
+      worked.set(item.id, { tool: previewOf(item, view), lastWorkAt: null });
+    }
+    if (item.type !== "record") continue;
 
-/** A tool that looks the same stays the same object, so that its tile is not drawn again. */
-function reuseUnchanged(overlaid: Map<string, Tool>, previous: CompanyView): void {
-  for (const [id, tool] of overlaid) {
-    const shown = previous.toolById(id);
-    if (shown && JSON.stringify(shown) === JSON.stringify(tool)) overlaid.set(id, shown);
+    const { toolId } = item.record;
+    const earlier = worked.get(toolId) ?? view.queuedTools.get(toolId);
+    const before = earlier?.tool ?? view.toolById(toolId);
+    if (!before) continue;
+    const entry = entryOf(item, view, earlier?.lastWorkAt ?? null);
+    const tool = isInMirror(item, view.mirror) ? before : toolAfter(entry, before, view);
+    worked.set(toolId, { tool, lastWorkAt: entry.orderedAt });
+    entries.push(entry);
   }
+  return { worked, entries };
 }
 
-function lookUpIn(
-  overlaid: Mirror["toolsById"],
-  mirrored: Mirror["toolsById"],
-): CompanyView["toolById"] {
-  return (id) => overlaid.get(id) ?? mirrored.get(id);
+/** The company's own count can take in a new tool before the mirror does, so the tools are counted. */
+function withToolsCounted(view: CompanyView, tools: readonly Tool[]): Company {
+  const estimate = view.company.activeToolCount + tools.length - view.tools.length;
+  return { ...view.company, activeToolCount: view.isComplete ? countActive(tools) : estimate };
+}
+
+function lookUpIn(queued: CompanyView["queuedTools"], mirror: Mirror): CompanyView["toolById"] {
+  return (id) => queued.get(id)?.tool ?? mirror.toolsById.get(id);
+}
+
+/**
+ * Lays more items over a view, so a Save costs the same however long the queue is. A tool that looks
+ * the same as in `shown` stays the same object, so that its tile is not drawn again.
+ */
+export function withItems(
+  start: CompanyView,
+  items: readonly QueueItem[],
+  shown: CompanyView = start,
+): CompanyView {
+  if (items.length === 0) return start;
+  const standing = items.filter(({ progress }) => progress.stage !== "refused");
+  const view = standing.reduce(withProjectOrCategory, start);
+  const { worked, entries } = workThrough(view, standing);
+
+  const queuedTools = new Map(view.queuedTools);
+  const changes: ToolChange[] = [];
+  for (const [id, { tool, lastWorkAt }] of worked) {
+    const [before, onScreen] = [view.toolById(id), shown.toolById(id)];
+    const looksSame = onScreen === tool || JSON.stringify(onScreen) === JSON.stringify(tool);
+    const after = onScreen && looksSame ? onScreen : tool;
+    queuedTools.set(id, { tool: after, lastWorkAt });
+    if (after !== before) changes.push({ before, after });
+  }
+
+  const tools = withChanges(view.tools, changes);
+  const addsTools = standing.some(({ type }) => type === "newTool");
+  return {
+    ...view,
+    company: addsTools ? withToolsCounted(view, tools) : view.company,
+    tools,
+    toolById: lookUpIn(queuedTools, view.mirror),
+    syncStates: syncStatesWith(view, items),
+    queuedEntries: view.queuedEntries.concat(entries),
+    queuedTools,
+  };
 }
 
 /** Null until the mirror knows the company and the viewer. */
@@ -96,45 +212,35 @@ export function viewOf(
   mirror: Mirror,
   items: readonly QueueItem[],
   owner: Owner,
-  previous: CompanyView | null = null,
+  shown: CompanyView | null = null,
 ): CompanyView | null {
-  const { company, toolsById, members, requests, isComplete } = mirror;
+  const { company, members, tools, isComplete } = mirror;
   const me = members.get(owner.userId);
   if (!company || !me) return null;
 
-  const standing = items.filter(({ progress }) => progress.stage !== "refused");
-  const added = standing.filter((item) => item.type === "newTool");
-  const unmirrored = added.filter((item) => !isInMirror(item, mirror));
-  const { tools: previews, projects, categories } = previewNewTools(unmirrored, mirror, owner);
-  const newTools = previews.filter(({ id }) => !toolsById.has(id));
+  const [projects, categories] = [[...mirror.projects.values()], [...mirror.categories.values()]];
+  const sameAs = new Map<string, string>();
+  for (const each of [...projects, ...categories])
+    if (each.sameAs) sameAs.set(each.id, each.sameAs);
+  const directory = { members, projects: byId(projects.filter(isListed)), sameAs };
+  const requests = [...mirror.requests.values()]
+    .filter(({ state }) => state === "pending")
+    .map((request) => withSurvivors(request, directory))
+    .sort(oldestFirst);
 
-  const overlaid = byId(newTools);
-  const ownLastTimes = new Map<string, number>();
-  const queuedEntries: HistoryEntry[] = [];
-  const toolById = lookUpIn(overlaid, toolsById);
-  for (const item of standing.filter((item) => item.type === "record")) {
-    const tool = toolById(item.record.toolId);
-    if (!tool) continue;
-    const entry = entryOf(item, mirror, ownLastTimes.get(tool.id) ?? null);
-    queuedEntries.push(entry);
-    ownLastTimes.set(tool.id, entry.orderedAt);
-    const after = isInMirror(item, mirror) ? tool : toolAfter(entry, tool, me, company);
-    if (after !== tool) overlaid.set(tool.id, after);
-  }
-  if (previous) reuseUnchanged(overlaid, previous);
-
-  const changes = [...overlaid].map(([id, after]) => ({ before: toolsById.get(id), after }));
-  return {
-    company: added.length > 0 ? withToolsCounted(company, mirror, newTools) : company,
+  const unqueued: CompanyView = {
+    ...directory,
+    company,
     me,
-    members,
-    projects,
-    categories,
+    categories: byId(categories.filter(isListed)),
     requests,
+    tools,
+    toolById: lookUpIn(new Map(), mirror),
     isComplete,
-    tools: withChanges(mirror.tools, changes),
-    toolById,
-    syncStates: syncStatesOf(mirror, items),
-    queuedEntries,
+    syncStates: new Map(requests.map(({ toolId }) => [toolId, "awaitingApproval"])),
+    queuedEntries: [],
+    queuedTools: new Map(),
+    mirror,
   };
+  return withItems(unqueued, items, shown ?? unqueued);
 }

@@ -1,20 +1,47 @@
+import type { z } from "zod";
+
 import type { Company } from "@/domain/company/company";
-import type { Directory } from "@/domain/holders/holder";
-import type { Transfer } from "@/domain/records/records";
-import type { Category } from "@/domain/tools/category";
-import type { Tool } from "@/domain/tools/tool";
+import { type Member, memberSchema } from "@/domain/company/member";
+import { type Project, projectSchema } from "@/domain/holders/project";
+import { requestSchema, type TransferRequest } from "@/domain/records/kinds/transfer";
+import { type Category, categorySchema } from "@/domain/tools/category";
+import { type Tool, toolSchema } from "@/domain/tools/tool";
 import { withChanges } from "@/domain/tools/tool-list";
 
+/** The collections that every phone keeps a copy of. Members load first: the app opens with them. */
+export const MIRRORED_NAMES = ["members", "projects", "categories", "requests", "tools"] as const;
+export type MirroredName = (typeof MIRRORED_NAMES)[number];
+
+export interface MirroredDocuments {
+  tools: Tool;
+  members: Member;
+  projects: Project;
+  categories: Category;
+  requests: TransferRequest;
+}
+
+export const MIRRORED_SCHEMAS: {
+  [Name in MirroredName]: z.ZodType<MirroredDocuments[Name], object>;
+} = {
+  tools: toolSchema,
+  members: memberSchema,
+  projects: projectSchema,
+  categories: categorySchema,
+  requests: requestSchema,
+};
+
 /** A phone's copy of what the server holds for its company. */
-export interface Mirror extends Directory {
+export interface Mirror {
   company: Company | null;
+  members: ReadonlyMap<string, Member>;
+  projects: ReadonlyMap<string, Project>;
   categories: ReadonlyMap<string, Category>;
-  /** Transfers that await approval, oldest first. */
-  requests: readonly Transfer[];
+  /** Open ones, and those that were answered lately. */
+  requests: ReadonlyMap<string, TransferRequest>;
   /** Sorted by name, retired tools included. */
   tools: readonly Tool[];
   toolsById: ReadonlyMap<string, Tool>;
-  /** False until the first load has brought every tool. */
+  /** False until the first load has brought everything. */
   isComplete: boolean;
 }
 
@@ -23,7 +50,7 @@ export const EMPTY_MIRROR: Mirror = {
   members: new Map(),
   projects: new Map(),
   categories: new Map(),
-  requests: [],
+  requests: new Map(),
   tools: [],
   toolsById: new Map(),
   isComplete: false,
@@ -33,20 +60,90 @@ export function byId<Thing extends { id: string }>(things: readonly Thing[]): Ma
   return new Map(things.map((thing) => [thing.id, thing]));
 }
 
-/** Takes in the tools that are newer than the mirror's, in whatever order they come. */
+export function documentsIn<Name extends MirroredName>(
+  mirror: Mirror,
+  name: Name,
+): ReadonlyMap<string, MirroredDocuments[Name]> {
+  const collections: { [Each in MirroredName]: ReadonlyMap<string, MirroredDocuments[Each]> } = {
+    ...mirror,
+    tools: mirror.toolsById,
+  };
+  return collections[name];
+}
+
+/**
+ * An operation's reply brings a tool's new revision with its old `updatedAt`. The listener's copy
+ * from before that write must not undo it. Any other copy from the server replaces the mirror's.
+ */
+function isAheadOf(known: Tool | undefined, incoming: Tool): boolean {
+  return known?.updatedAt === incoming.updatedAt && known.revision >= incoming.revision;
+}
+
 export function withTools(mirror: Mirror, incoming: readonly Tool[]): Mirror {
-  const newer = new Map<string, Tool>();
+  const changed = new Map<string, Tool>();
   for (const tool of incoming) {
-    const known = newer.get(tool.id) ?? mirror.toolsById.get(tool.id);
-    if (!known || known.revision < tool.revision) newer.set(tool.id, tool);
+    const known = changed.get(tool.id) ?? mirror.toolsById.get(tool.id);
+    if (!isAheadOf(known, tool)) changed.set(tool.id, tool);
   }
-  if (newer.size === 0) return mirror;
+  if (changed.size === 0) return mirror;
 
   const toolsById = new Map(mirror.toolsById);
-  const changes = Array.from(newer.values(), (after) => ({
+  const changes = Array.from(changed.values(), (after) => ({
     before: toolsById.get(after.id),
     after,
   }));
   for (const { after } of changes) toolsById.set(after.id, after);
   return { ...mirror, toolsById, tools: withChanges(mirror.tools, changes) };
+}
+
+function withoutTools(mirror: Mirror, ids: readonly string[]): Mirror {
+  if (ids.length === 0) return mirror;
+  const gone = new Set(ids);
+  const tools = mirror.tools.filter(({ id }) => !gone.has(id));
+  return { ...mirror, tools, toolsById: byId(tools) };
+}
+
+export interface CollectionChange<Document> {
+  documents: readonly Document[];
+  /** Documents that the server no longer has, or that can't be read. */
+  goneIds: readonly string[];
+}
+
+function changedMap<Document extends { id: string }>(
+  known: ReadonlyMap<string, Document>,
+  { documents, goneIds }: CollectionChange<Document>,
+): ReadonlyMap<string, Document> {
+  const changed = documents.filter(
+    (document) => JSON.stringify(document) !== JSON.stringify(known.get(document.id)),
+  );
+  if (changed.length === 0 && goneIds.length === 0) return known;
+
+  const result = new Map(known);
+  for (const id of goneIds) result.delete(id);
+  for (const document of changed) result.set(document.id, document);
+  return result;
+}
+
+const APPLY_CHANGE: {
+  [Name in MirroredName]: (
+    mirror: Mirror,
+    change: CollectionChange<MirroredDocuments[Name]>,
+  ) => Mirror;
+} = {
+  tools: (mirror, { documents, goneIds }) => withTools(withoutTools(mirror, goneIds), documents),
+  members: (mirror, change) => ({ ...mirror, members: changedMap(mirror.members, change) }),
+  projects: (mirror, change) => ({ ...mirror, projects: changedMap(mirror.projects, change) }),
+  categories: (mirror, change) => ({
+    ...mirror,
+    categories: changedMap(mirror.categories, change),
+  }),
+  requests: (mirror, change) => ({ ...mirror, requests: changedMap(mirror.requests, change) }),
+};
+
+export function withChange<Name extends MirroredName>(
+  mirror: Mirror,
+  name: Name,
+  change: CollectionChange<MirroredDocuments[Name]>,
+): Mirror {
+  return APPLY_CHANGE[name](mirror, change);
 }

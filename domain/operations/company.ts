@@ -2,21 +2,12 @@ import { z } from "zod";
 
 import { inviteOfferSchema } from "@/domain/company/invite";
 import { roleSchema } from "@/domain/company/member";
-import {
-  emailField,
-  idField,
-  nameField,
-  optionalAddressField,
-  optionalNameField,
-} from "@/domain/fields";
-import { projectSchema } from "@/domain/holders/project";
+import { emailField, idField, nameField, optionalNameField } from "@/domain/fields";
+import { newProjectSchema, projectDetailsSchema, projectSchema } from "@/domain/holders/project";
 import { MAX_CODE_LENGTH } from "@/domain/limits";
-import { isUnsynced } from "@/domain/queue/unsynced";
+import { newCategorySchema } from "@/domain/tools/category";
 
 import { nothing, type Operations } from "./operation";
-
-/** The form makes the id of something new, so saving twice saves it once. */
-const savedIdField = idField.refine((id) => !isUnsynced(id), "Wait until this has synced.");
 
 /** Any text, so that a mangled link is "not found" like any other unknown one. */
 const inviteCode = z.object({ code: z.string().max(MAX_CODE_LENGTH, "That link is too long.") });
@@ -56,9 +47,12 @@ export const companyOperations = {
   },
   removeMember: { access: "admin", input: z.object({ memberId: idField }), output: nothing },
 
-  saveProject: {
+  /** If an active project has the name already, the new one is stored as the same as that one. */
+  addProject: { access: "member", input: newProjectSchema, output: nothing },
+  /** Takes only the fields that changed, so two people editing different fields both win. */
+  editProject: {
     access: "member",
-    input: z.object({ projectId: savedIdField, name: nameField, address: optionalAddressField }),
+    input: z.object({ projectId: idField, changes: projectDetailsSchema.partial() }),
     output: nothing,
   },
   setProjectStatus: {
@@ -67,9 +61,11 @@ export const companyOperations = {
     output: nothing,
   },
 
-  saveCategory: {
+  /** Any member may, because the tool form offers it. A taken name is handled as for a project. */
+  addCategory: { access: "member", input: newCategorySchema, output: nothing },
+  renameCategory: {
     access: "admin",
-    input: z.object({ categoryId: savedIdField, name: nameField }),
+    input: z.object({ categoryId: idField, name: nameField }),
     output: nothing,
   },
   deleteCategory: { access: "admin", input: z.object({ categoryId: idField }), output: nothing },

@@ -10,6 +10,8 @@ const codeField = z
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), "Enter the six digits from the email.");
 
 export const signInOperations = {
+  /** For measuring a phone's clock. It reads nothing, so that the round trip is short. */
+  readClock: { access: "signedIn", input: nothing, output: z.object({ serverTime: z.number() }) },
   requestSignInCode: {
     access: "anyone",
     input: z.object({ email: emailField }),

@@ -2,7 +2,8 @@ import { z } from "zod";
 
 import { idField, textField } from "@/domain/fields";
 import { MAX_RECORDS_A_CALL } from "@/domain/limits";
-import { RECORD_KINDS, recordStateSchema } from "@/domain/records/records";
+import { recordStateSchema, verdictSchema } from "@/domain/records/kinds/record-kind";
+import { RECORD_KINDS } from "@/domain/records/records";
 import { newToolSchema, toolDetailsSchema } from "@/domain/tools/new-tool";
 import { retireReasonSchema, toolSchema } from "@/domain/tools/tool";
 
@@ -14,7 +15,7 @@ const phoneTime = z.int().min(0).max(Date.UTC(3000, 0));
 export const toolOperations = {
   addTool: {
     access: "member",
-    input: z.object({ tool: newToolSchema, capturedAt: phoneTime, sentAt: phoneTime }),
+    input: z.object({ tool: newToolSchema, capturedAt: phoneTime, clockErrorMs: z.int() }),
     output: toolReply,
   },
   /** Takes only the fields that changed, so two people editing different fields both win. */
@@ -33,15 +34,16 @@ export const toolOperations = {
     input: z.object({ toolId: idField }),
     output: toolReply,
   },
-  /** For a phone whose stored records have waited too long for their trigger. */
+  /** The verdict on each of these records that is stored. Any that has none yet is judged now. */
   judgeRecords: {
     access: "member",
     input: z.object({
       records: z
         .array(z.object({ kind: z.enum(RECORD_KINDS), id: idField }))
+        .min(1)
         .max(MAX_RECORDS_A_CALL),
     }),
-    output: z.object({}),
+    output: z.object({ verdicts: z.array(verdictSchema.extend({ id: z.string() })) }),
   },
   confirmTransfer: {
     access: "admin",
@@ -51,6 +53,11 @@ export const toolOperations = {
   declineTransfer: {
     access: "admin",
     input: z.object({ transferId: idField, reason: textField.min(1, "Say why.") }),
+    output: z.object({ state: recordStateSchema }),
+  },
+  withdrawRequest: {
+    access: "member",
+    input: z.object({ transferId: idField }),
     output: z.object({ state: recordStateSchema }),
   },
 } as const satisfies Operations;

@@ -1,57 +1,55 @@
 import type { Problem } from "@/domain/app-error";
 import type { Holder } from "@/domain/holders/holder";
-import { destinationOf } from "@/domain/records/custody";
-import { SERVICE_TYPE_LABELS } from "@/domain/records/record-entry";
-import type { RecordKind } from "@/domain/records/records";
+import { SERVICE_TYPE_LABELS } from "@/domain/records/kinds/service-entry";
+import { rulesOf } from "@/domain/records/records";
 import { formatCount } from "@/domain/wording";
 
 import type { FormRoute } from "./form-draft";
-import { type NewToolItem, photosOf, type QueueItem } from "./queue-item";
-import { dependentsOf, newProjectIdOf } from "./queue-rules";
+import { type AdditionItem, photosOf, type QueueItem } from "./queue-item";
+import { dependentsOf, idsNamedBy } from "./queue-rules";
 
-const KIND_LABELS: Record<RecordKind, string> = {
-  transfer: "Transfer",
-  service: "Service entry",
-  note: "Note",
-  stock: "Stock change",
+const ADDITION_LABELS: Record<AdditionItem["type"], string> = {
+  newTool: "New tool",
+  newProject: "New project",
+  newCategory: "New category",
 };
 
 export function kindLabelOf(item: QueueItem): string {
-  return item.type === "newTool" ? "New tool" : KIND_LABELS[item.record.kind];
+  return item.type === "record" ? rulesOf(item.record.kind).label : ADDITION_LABELS[item.type];
+}
+
+/** The name of the tool, project or category that an item is about. */
+export function subjectNameOf(item: QueueItem): string {
+  if (item.type === "newProject") return item.project.name;
+  return item.type === "newCategory" ? item.category.name : item.toolName;
 }
 
 export function refusalOf({ progress }: QueueItem): Problem | null {
   return progress.stage === "refused" ? progress.problem : null;
 }
 
-/** "Hammer drill → Harbor Clinic", "Circular saw · Inspection". A removed member has no names. */
+/** "Hammer drill → Harbor Clinic", "Circular saw · Inspection". With no mirror there is no `nameOf`. */
 export function itemTitle(item: QueueItem, nameOf?: (holder: Holder) => string): string {
-  const record = item.type === "record" ? item.record : null;
-  if (record?.kind === "transfer" && nameOf) {
-    return `${item.toolName} → ${nameOf(destinationOf(record))}`;
-  }
-  const isNamedService = record?.kind === "service" && record.type !== "other";
-  const what = isNamedService ? SERVICE_TYPE_LABELS[record.type] : kindLabelOf(item);
-  return `${item.toolName} · ${what}`;
+  if (item.type !== "record") return `${subjectNameOf(item)} · ${kindLabelOf(item)}`;
+
+  const { record, toolName } = item;
+  const destination = rulesOf(record.kind).destinationOf(record);
+  const destinationName = destination && nameOf ? nameOf(destination) : item.destinationName;
+  if (destinationName) return `${toolName} → ${destinationName}`;
+  const isNamedService = record.kind === "service" && record.type !== "other";
+  return `${toolName} · ${isNamedService ? SERVICE_TYPE_LABELS[record.type] : kindLabelOf(item)}`;
 }
 
 export function typedTextOf(item: QueueItem): string | null {
-  if (item.type === "newTool") return item.tool.description;
-  if (item.record.kind === "stock") return null;
-  return item.record.kind === "transfer" ? item.record.comment : item.record.text;
+  if (item.type === "record") return rulesOf(item.record.kind).textOf(item.record);
+  return item.type === "newTool" ? item.tool.description : null;
 }
 
-/** The refused new tool that an item waits for: its own tool, or the one that names its project. */
-export function blockerOf(item: QueueItem, refused: readonly QueueItem[]): NewToolItem | undefined {
-  if (item.type === "newTool" || item.progress.stage !== "waiting") return undefined;
-  const { record } = item;
-  const holderIds = record.kind === "transfer" ? [record.fromId, record.toId] : [];
-  return refused
-    .filter((other) => other.type === "newTool")
-    .find(
-      ({ tool }) =>
-        tool.id === record.toolId || holderIds.some((id) => id && id === newProjectIdOf(tool)),
-    );
+/** The refused new tool, project or category that an item is waiting for. */
+export function blockerOf(item: QueueItem, refused: readonly QueueItem[]): QueueItem | undefined {
+  if (item.progress.stage !== "waiting") return undefined;
+  const named = idsNamedBy(item);
+  return refused.find(({ type, id }) => type !== "record" && named.includes(id));
 }
 
 export function discardWarning(item: QueueItem, items: readonly QueueItem[]): string {
@@ -70,6 +68,7 @@ export function correctionFormOf(item: QueueItem, { code }: Problem): FormRoute 
   if (code === "tool-retired" || code === "tool-limit") return null;
   const correctItemId = item.id;
   if (item.type === "newTool") return { name: "AddTool", params: { correctItemId } };
+  if (item.type !== "record") return null;
 
   const { kind, toolId } = item.record;
   if (kind === "transfer")

@@ -1,47 +1,76 @@
 import { z } from "zod";
 
 import { problemSchema } from "@/domain/app-error";
+import { projectSchema } from "@/domain/holders/project";
 import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
+import { recordStateSchema } from "@/domain/records/kinds/record-kind";
 import { compareText } from "@/domain/records/ordering";
 import { capturedRecordSchema, photoKeysOf } from "@/domain/records/records";
+import { categorySchema } from "@/domain/tools/category";
 import { newToolSchema } from "@/domain/tools/new-tool";
 
-const progressSchema = z.discriminatedUnion("stage", [
+import { readingSchema } from "./clock-error";
+
+export const progressSchema = z.discriminatedUnion("stage", [
   z.object({
     stage: z.literal("waiting"),
-    /** Set on a note just before it is written: with no reply, the server may still have it. */
+    /** Set on a note just before it is sent. If no reply comes, the server may still have it. */
     mayBeStored: z.literal(true).optional(),
   }),
-  /** Stored on the server, which has given no verdict yet. */
+  /** The server has stored it, and this phone has not heard the verdict. */
   z.object({ stage: z.literal("sent") }),
   z.object({
     stage: z.literal("accepted"),
-    state: z.enum(["applied", "pending", "declined"]),
+    state: recordStateSchema.exclude(["refused"]),
     orderedAt: z.number(),
+    /** The revision of the tool that shows the item's effect. It is 0 for an item about no tool. */
     toolRevision: z.number(),
-    /** For a new tool: the id of the project that it started at. */
-    projectId: z.string().optional(),
   }),
-  z.object({ stage: z.literal("refused"), problem: problemSchema }),
+  z.object({
+    stage: z.literal("refused"),
+    problem: problemSchema,
+    /** For a record that the server judged: the revision of the tool that it was judged against. */
+    toolRevision: z.number().optional(),
+  }),
 ]);
 export type Progress = z.infer<typeof progressSchema>;
 
-const item = z.object({
-  /** Names the item's file, and stays when a refused record is tried again under a new id. */
-  id: z.string(),
+/** When a Save was made. Every item of one Save has the same. */
+const momentSchema = z.object({
+  /** Counts the Saves in a queue, which is in this order whatever the clock does. */
+  sequence: z.number(),
+  /** What the clock said. */
   capturedAt: z.number(),
-  /** Kept here because the queue outlives the mirror. */
-  toolName: z.string(),
+  clock: readingSchema.omit({ time: true }).extend({
+    /** What to add to `capturedAt`. Null until the clock is next measured. */
+    errorMs: z.number().nullable(),
+  }),
+});
+export type SaveMoment = z.infer<typeof momentSchema>;
+
+const item = momentSchema.extend({
+  /** Names the item's file. It stays the same when a refused record is sent again under a new id. */
+  id: z.string(),
   progress: progressSchema,
 });
 
+// Names are kept on an item because the queue outlives the mirror.
 export const queueItemSchema = z.discriminatedUnion("type", [
-  item.extend({ type: z.literal("record"), record: capturedRecordSchema }),
-  item.extend({ type: z.literal("newTool"), tool: newToolSchema }),
+  item.extend({
+    type: z.literal("record"),
+    record: capturedRecordSchema,
+    toolName: z.string(),
+    destinationName: z.string().nullable(),
+  }),
+  item.extend({ type: z.literal("newTool"), tool: newToolSchema, toolName: z.string() }),
+  item.extend({ type: z.literal("newProject"), project: projectSchema }),
+  item.extend({ type: z.literal("newCategory"), category: categorySchema }),
 ]);
 export type QueueItem = z.infer<typeof queueItemSchema>;
 export type RecordItem = Extract<QueueItem, { type: "record" }>;
 export type NewToolItem = Extract<QueueItem, { type: "newTool" }>;
+/** Adds a tool, project or category, whose id is the item's own. */
+export type AdditionItem = Exclude<QueueItem, RecordItem>;
 
 export const WAITING: Progress = { stage: "waiting" };
 
@@ -50,24 +79,61 @@ export function hasNeverLeft({ progress }: QueueItem): boolean {
   return progress.stage === "waiting" && !progress.mayBeStored;
 }
 
-export function toolIdOf(item: QueueItem): string {
-  return item.type === "newTool" ? item.tool.id : item.record.toolId;
+export function hasReachedServer({ progress }: QueueItem): boolean {
+  return progress.stage === "sent" || progress.stage === "accepted";
+}
+
+/** Whether the office may still lack the item, or one of its photos. */
+export function isUnsent(item: QueueItem, uploaded: ReadonlySet<string>): boolean {
+  return item.progress.stage !== "accepted" || photosOf(item).some((key) => !uploaded.has(key));
+}
+
+export function momentOf({ sequence, capturedAt, clock }: QueueItem): SaveMoment {
+  return { sequence, capturedAt, clock };
+}
+
+export function toolIdOf(item: QueueItem): string | null {
+  if (item.type === "record") return item.record.toolId;
+  return item.type === "newTool" ? item.tool.id : null;
 }
 
 export function photosOf(item: QueueItem): string[] {
-  return item.type === "newTool" ? item.tool.photoKeys : photoKeysOf(item.record);
+  switch (item.type) {
+    case "record":
+      return photoKeysOf(item.record);
+    case "newTool":
+      return item.tool.photoKeys;
+    case "newProject":
+    case "newCategory":
+      return [];
+  }
 }
 
 export function thumbnailsOf(item: QueueItem): string[] {
   return photosOf(item).map(thumbnailKeyOf);
 }
 
+/** Within one Save, an item comes after those that it may name. */
+const ORDER_IN_A_SAVE: Record<QueueItem["type"], number> = {
+  newCategory: 0,
+  newProject: 1,
+  newTool: 2,
+  record: 3,
+};
+
 export function inQueueOrder(a: QueueItem, b: QueueItem): number {
-  return a.capturedAt - b.capturedAt || compareText(a.id, b.id);
+  return (
+    a.sequence - b.sequence ||
+    ORDER_IN_A_SAVE[a.type] - ORDER_IN_A_SAVE[b.type] ||
+    compareText(a.id, b.id)
+  );
 }
 
-/** Time never runs backwards within one queue, even when the phone's clock is set back. */
-export function nextCaptureTime(items: readonly QueueItem[], now: number): number {
-  const last = items.findLast((item) => item.progress.stage !== "refused");
-  return last ? Math.max(now, last.capturedAt + 1) : now;
+/** A queue file that is damaged, with what can still be told of the work in it. */
+export interface UnreadableItem {
+  id: string;
+  path: string;
+  toolId: string | null;
+  isTransfer: boolean;
+  photoKeys: string[];
 }

@@ -1,125 +1,143 @@
+import { hasRoomFor } from "@/domain/company/company";
 import type { Mirror } from "@/domain/mirror/mirror";
-import type { CapturedRecord } from "@/domain/records/records";
-import type { NewTool } from "@/domain/tools/new-tool";
-import { holderOf } from "@/domain/tools/tool";
+import { judgeRecord, rulesOf, type SentRecord } from "@/domain/records/records";
+import { codesOf, hasCode } from "@/domain/tools/codes";
+import { countActive } from "@/domain/tools/tool";
 
-import { inQueueOrder, photosOf, type QueueItem, type RecordItem, toolIdOf } from "./queue-item";
-import { syncedId, unsyncedIdOf } from "./unsynced";
+import {
+  inQueueOrder,
+  photosOf,
+  type QueueItem,
+  type RecordItem,
+  thumbnailsOf,
+  toolIdOf,
+} from "./queue-item";
 
-export function withHolderIds(
-  record: CapturedRecord,
-  change: (id: string) => string,
-): CapturedRecord {
-  if (record.kind !== "transfer") return record;
-  const { fromId, toId } = record;
-  return { ...record, fromId: fromId && change(fromId), toId: toId && change(toId) };
-}
-
-export function withSyncedProjects(record: CapturedRecord, { projects }: Mirror): CapturedRecord {
-  return withHolderIds(record, (id) => syncedId(id, projects));
-}
-
-/** The ids of the tool and of any holders that an item needs the server to be done with. */
-export function needsOf(item: QueueItem, mirror: Mirror): (string | null)[] {
-  if (item.type === "newTool") return [];
-  const record = withSyncedProjects(item.record, mirror);
-  return record.kind === "transfer" ? [record.toolId, record.fromId, record.toId] : [record.toolId];
-}
-
-/** The id that a new tool's new project goes by until the server has made it. */
-export function newProjectIdOf({ holder }: NewTool): string | null {
-  return holder.type === "newProject" ? unsyncedIdOf(holder.name) : null;
-}
-
-function newProjectsOf(item: QueueItem): string[] {
-  const id = item.type === "newTool" && newProjectIdOf(item.tool);
-  return id ? [id] : [];
-}
-
-/** The ids that later items must wait for because of this one. */
-function holdsOf(item: QueueItem, mirror: Mirror): string[] {
-  const { stage } = item.progress;
-  if (item.type === "record") {
-    return stage === "waiting" || stage === "sent" ? [item.record.toolId] : [];
+/** The ids of the tool, holder and category that an item names. Earlier work on any of them goes first. */
+export function idsNamedBy(item: QueueItem): string[] {
+  switch (item.type) {
+    case "record": {
+      const destinationId = rulesOf(item.record.kind).destinationOf(item.record)?.id;
+      return destinationId ? [item.record.toolId, destinationId] : [item.record.toolId];
+    }
+    case "newTool":
+      return [item.tool.categoryId, item.tool.holder.id].filter((id) => id !== null);
+    case "newProject":
+    case "newCategory":
+      return [];
   }
-  if (stage !== "accepted") return [item.tool.id, ...newProjectsOf(item)];
-  return isInMirror(item, mirror) ? [] : newProjectsOf(item);
 }
 
-/** By the server's reply to the new tool, which holds even if the project is renamed or archived. */
-function withRepliedProjects(record: CapturedRecord, items: readonly QueueItem[]): CapturedRecord {
-  return withHolderIds(record, (id) => {
-    const progress = items.find((item) => newProjectsOf(item).includes(id))?.progress;
-    return (progress?.stage === "accepted" && progress.projectId) || id;
-  });
+/**
+ * The id that later items must wait for because of this one, if any. A record holds up its tool
+ * until it has a verdict. Something new holds up whatever names it until the server has accepted it.
+ */
+function idHeldUpBy(item: QueueItem): string | null {
+  const { stage } = item.progress;
+  if (item.type !== "record") return stage === "accepted" ? null : item.id;
+  return stage === "waiting" || stage === "sent" ? item.record.toolId : null;
 }
 
-/** The waiting items that nothing holds up, oldest first. Each is for a different tool. */
-export function readyToSend(items: readonly QueueItem[], mirror: Mirror): QueueItem[] {
-  const held = new Set<string | null>();
+/** The waiting items that nothing holds up, oldest first. No two are about the same tool. */
+export function readyToSend(items: readonly QueueItem[]): QueueItem[] {
+  // A corrected item keeps its old place, so it can name something that was added after it.
+  const heldUp = new Set(items.filter((item) => item.type !== "record").map(idHeldUpBy));
   const ready: QueueItem[] = [];
   for (const item of items) {
-    const isHeld = needsOf(item, mirror).some((id) => held.has(id));
-    if (item.progress.stage === "waiting" && !isHeld) ready.push(item);
-    for (const id of holdsOf(item, mirror)) held.add(id);
+    const isWaiting = item.progress.stage === "waiting";
+    if (isWaiting && !idsNamedBy(item).some((id) => heldUp.has(id))) ready.push(item);
+    heldUp.add(idHeldUpBy(item));
   }
   return ready;
 }
 
-/** The record as it goes out: after this phone's own earlier work on the tool, with real ids. */
-export function recordToSend(
-  item: RecordItem,
+/** Records as they go out together. Each comes after this phone's own earlier work on its tool. */
+export function recordsToSend(
+  sending: readonly RecordItem[],
   items: readonly QueueItem[],
-  mirror: Mirror,
-): CapturedRecord {
-  let { followsAt } = item.record;
-  for (const other of items) {
-    const isEarlierWork = toolIdOf(other) === toolIdOf(item) && inQueueOrder(other, item) < 0;
-    if (isEarlierWork && other.type === "record" && other.progress.stage === "accepted") {
-      followsAt = Math.max(followsAt ?? 0, other.progress.orderedAt);
+): SentRecord[] {
+  const byToolId = new Map<string | null, RecordItem>(
+    sending.map((item) => [toolIdOf(item), item]),
+  );
+  const followsAt = new Map(sending.map((item) => [item, item.record.followsAt]));
+  for (const earlier of items) {
+    const item = byToolId.get(toolIdOf(earlier));
+    if (item && earlier.progress.stage === "accepted" && inQueueOrder(earlier, item) < 0) {
+      followsAt.set(item, Math.max(followsAt.get(item) ?? 0, earlier.progress.orderedAt));
     }
   }
-  return withSyncedProjects(withRepliedProjects({ ...item.record, followsAt }, items), mirror);
+
+  const leaders = new Map(sending.map(({ record }) => [record.batchId, record]));
+  return sending.map((item) => ({
+    ...item.record,
+    followsAt: followsAt.get(item) ?? null,
+    clockErrorMs: item.clock.errorMs ?? 0,
+    leadsBatch: item.record.batchId === null || leaders.get(item.record.batchId) === item.record,
+  }));
 }
 
-/** The server has yet to judge it, or an admin has yet to answer it. */
-export function awaitsVerdict({ progress }: QueueItem): boolean {
-  return (
-    progress.stage === "sent" || (progress.stage === "accepted" && progress.state === "pending")
-  );
-}
-
-/** Whether the mirror by itself shows all that the item brought about. */
+/** Whether the server has accepted the item, and the mirror by itself shows all of its effect. */
 export function isInMirror(item: QueueItem, mirror: Mirror): boolean {
   const { progress } = item;
-  const tool = mirror.toolsById.get(toolIdOf(item));
-  if (progress.stage !== "accepted" || !tool || tool.revision < progress.toolRevision) return false;
+  if (progress.stage !== "accepted") return false;
+  const showsEffectOn = (toolId: string): boolean =>
+    (mirror.toolsById.get(toolId)?.revision ?? -1) >= progress.toolRevision;
 
-  if (item.type === "newTool") {
-    const holder = holderOf(tool);
-    return holder.type !== "project" || mirror.projects.has(holder.id);
+  switch (item.type) {
+    case "record": {
+      const isRequestMissing = progress.state === "pending" && !mirror.requests.has(item.record.id);
+      return showsEffectOn(item.record.toolId) && !isRequestMissing;
+    }
+    case "newTool":
+      return showsEffectOn(item.id);
+    case "newProject":
+      return mirror.projects.has(item.id);
+    case "newCategory":
+      return mirror.categories.has(item.id);
   }
-  return progress.state !== "pending" || mirror.requests.some(({ id }) => id === item.record.id);
 }
 
-/** Items that the mirror now shows by itself, whose photos are up and that nothing waits behind. */
+/**
+ * The items that can leave the queue: the mirror shows them and their photos are up. One stays while
+ * later work on its tool is waiting, because `recordsToSend` needs its time.
+ */
 export function settledItems(
   items: readonly QueueItem[],
   uploaded: ReadonlySet<string>,
   mirror: Mirror,
 ): QueueItem[] {
   const waiting = items.filter(({ progress }) => progress.stage === "waiting");
-  const needed = new Set(waiting.flatMap((item) => needsOf(item, mirror)));
+  const busyToolIds = new Set<string | null>(waiting.flatMap((item) => toolIdOf(item) ?? []));
 
   return items.filter(
     (item) =>
-      photosOf(item).every((key) => uploaded.has(key)) &&
-      ![toolIdOf(item), ...newProjectsOf(item)].some((id) => needed.has(id)) &&
-      isInMirror(item, mirror),
+      isInMirror(item, mirror) &&
+      !busyToolIds.has(toolIdOf(item)) &&
+      [...thumbnailsOf(item), ...photosOf(item)].every((key) => uploaded.has(key)),
   );
 }
 
-/** The queued work on a tool that has not reached the server. It stands or falls with the tool. */
+/** Whether the mirror shows that the reason for a refusal has gone, as when a tool is restored. */
+export function isRefusalOutdated(item: QueueItem, mirror: Mirror): boolean {
+  const { progress } = item;
+  const { company, members, toolsById } = mirror;
+  if (progress.stage !== "refused" || !company || !mirror.isComplete) return false;
+
+  if (item.type === "record") {
+    const tool = toolsById.get(item.record.toolId);
+    const author = members.get(item.record.byMemberId);
+    if (!tool || !author || tool.revision <= (progress.toolRevision ?? Infinity)) return false;
+    return judgeRecord(item.record, { tool, author, company }).state !== "refused";
+  }
+  if (item.type !== "newTool") return false;
+  if (progress.problem.code === "tool-limit") {
+    return hasRoomFor(1, { ...company, activeToolCount: countActive(mirror.tools) });
+  }
+  const codeOwner = toolsById.get(progress.problem.toolId ?? "");
+  return !!codeOwner && !codesOf(item.tool).some((code) => hasCode(codeOwner, code));
+}
+
+/** The queued work on a tool that has not reached the server. Discarding the tool discards it too. */
 export function dependentsOf(item: QueueItem, items: readonly QueueItem[]): RecordItem[] {
   if (item.type !== "newTool") return [];
   return items

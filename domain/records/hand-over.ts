@@ -7,8 +7,9 @@ import { photoKeyField } from "@/domain/photos/photo-keys";
 import type { Tool } from "@/domain/tools/tool";
 import { formatCount } from "@/domain/wording";
 
+import { transferEntrySchema } from "./kinds/transfer";
 import type { Coordinates } from "./location";
-import { type RecordEntry, transferEntrySchema } from "./record-entry";
+import type { RecordEntry } from "./records";
 
 /** One place is kept free, for a photo of the single tool. */
 export const MAX_GROUP_PHOTOS = MAX_TRANSFER_PHOTOS - 1;

@@ -1,5 +1,6 @@
+import type { RecordState } from "./kinds/record-kind";
 import { oldestFirst } from "./ordering";
-import type { OfKind, OrderedRecord, RecordKind, RecordState, ToolRecord } from "./records";
+import type { OfKind, OrderedRecord, RecordKind, ToolRecord } from "./records";
 
 /** A record as history shows it. "queued" is one that the server has given no verdict yet. */
 export type HistoryEntry = OrderedRecord & {

@@ -1,9 +1,6 @@
-/** A slow link can hold a record this long, so a smaller gap says nothing about the clock. */
-const CLOCK_TOLERANCE_MS = 2 * 60_000;
-
 interface Times {
   capturedAt: number;
-  sentAt: number;
+  clockErrorMs: number;
   createdAt: number;
   followsAt: number | null;
 }
@@ -19,13 +16,11 @@ export function afterKnownEvents(time: number, followsAt: number | null): number
   return followsAt === null ? time : Math.max(time, followsAt + 1);
 }
 
-/** When something really happened, even if the phone's clock was wrong. */
-export function trueTimeOf({ capturedAt, sentAt, createdAt, followsAt }: Times): number {
-  const clockError = createdAt - sentAt;
-  const corrected =
-    Math.abs(clockError) > CLOCK_TOLERANCE_MS ? capturedAt + clockError : capturedAt;
-  // A clock that jumped between capture and sending can give a time too early to store.
-  return Math.min(afterKnownEvents(Math.max(corrected, 0), followsAt), createdAt);
+/** When something really happened: the phone's corrected time, but never later than its arrival. */
+export function trueTimeOf({ capturedAt, clockErrorMs, createdAt, followsAt }: Times): number {
+  // Firestore can't store a time that is thousands of years early.
+  const corrected = Math.max(capturedAt + clockErrorMs, 0);
+  return Math.floor(Math.min(afterKnownEvents(corrected, followsAt), createdAt));
 }
 
 /** Orders text the same way on every phone and on the server, unlike `localeCompare`. */

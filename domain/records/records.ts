@@ -1,139 +1,154 @@
 import { z } from "zod";
 
-import { holderTypeSchema } from "@/domain/holders/holder";
-import { instant } from "@/domain/instant";
+import { type Directory, type Holder, survivorOf } from "@/domain/holders/holder";
+import type { Tool } from "@/domain/tools/tool";
 
-/*
- * A record is something a member did to a tool. It grows in three stages: the phone captures it,
- * it arrives at the server, and the server gives it a verdict.
- */
+import { capturedNoteSchema, noteActivitySchema, noteEntrySchema, noteRules } from "./kinds/note";
+import {
+  type Decision,
+  type JudgingFacts,
+  type Ordered,
+  type RecordRules,
+  type RefusalCode,
+  type Stamp,
+  verdictSchema,
+} from "./kinds/record-kind";
+import {
+  capturedServiceSchema,
+  serviceActivitySchema,
+  serviceEntrySchema,
+  serviceRules,
+} from "./kinds/service-entry";
+import {
+  capturedStockChangeSchema,
+  stockActivitySchema,
+  stockEntrySchema,
+  stockRules,
+} from "./kinds/stock-change";
+import {
+  capturedTransferSchema,
+  transferActivitySchema,
+  transferEntrySchema,
+  transferRules,
+} from "./kinds/transfer";
 
-const captured = z.object({
-  id: z.string(),
-  companyId: z.string(),
-  toolId: z.string(),
-  byMemberId: z.string(),
-  /** By the phone's clock, which may be wrong. */
-  capturedAt: instant,
-  /** The last event on this tool that its author knew of. The record comes after that. */
-  followsAt: instant.nullable(),
-});
+/** What a form gives. */
+export const recordEntrySchema = z.discriminatedUnion("kind", [
+  transferEntrySchema,
+  serviceEntrySchema,
+  noteEntrySchema,
+  stockEntrySchema,
+]);
+export type RecordEntry = z.infer<typeof recordEntrySchema>;
 
-const arrival = {
-  /** By the phone's clock. Against `createdAt` it shows how wrong that clock is. */
-  sentAt: instant,
-  /** When it arrived, by the server's clock. */
-  createdAt: instant,
-};
-
-export const recordStateSchema = z.enum(["applied", "pending", "refused", "declined"]);
-export type RecordState = z.infer<typeof recordStateSchema>;
-
-const verdict = {
-  ...arrival,
-  state: recordStateSchema,
-  /** Why it was refused or declined. */
-  reason: z.string().nullable(),
-  /** With a refusal, for the app to act on. The wording of `reason` may change. */
-  refusalCode: z.string().optional(),
-  /** The admin who confirmed or declined it. */
-  decidedBy: z.string().nullable(),
-  /** When it really happened. */
-  orderedAt: instant,
-  /** The revision of the tool that holds this record's effect. */
-  toolRevision: z.number(),
-};
-
-export const serviceTypeSchema = z.enum(["repair", "calibration", "inspection", "other"]);
-export type ServiceType = z.infer<typeof serviceTypeSchema>;
-
-export const stockChangeTypeSchema = z.enum(["used", "restocked", "recounted"]);
-export type StockChangeType = z.infer<typeof stockChangeTypeSchema>;
-
-const transfer = captured.extend({
-  kind: z.literal("transfer"),
-  fromType: holderTypeSchema,
-  fromId: z.string().nullable(),
-  toType: holderTypeSchema,
-  toId: z.string().nullable(),
-  photoKeys: z.array(z.string()),
-  comment: z.string().nullable(),
-  lat: z.number().nullable(),
-  lng: z.number().nullable(),
-});
-
-const serviceEntry = captured.extend({
-  kind: z.literal("service"),
-  /** A calendar day, as 2027-01-31, so that it is the same day in every time zone. */
-  date: z.string(),
-  type: serviceTypeSchema,
-  costCents: z.number().nullable(),
-  text: z.string(),
-  photoKey: z.string().nullable(),
-  setsInService: z.boolean(),
-});
-
-const note = captured.extend({ kind: z.literal("note"), text: z.string() });
-
-const stockChange = captured.extend({
-  kind: z.literal("stock"),
-  type: stockChangeTypeSchema,
-  /** What to add to the amount: negative when used. For a recount, the gap that its author saw. */
-  change: z.number(),
-  /** What a recount found. No other type has it. */
-  counted: z.number().optional(),
-});
-
+/** What a phone keeps in its queue. */
 export const capturedRecordSchema = z.discriminatedUnion("kind", [
-  transfer,
-  serviceEntry,
-  note,
-  stockChange,
+  capturedTransferSchema,
+  capturedServiceSchema,
+  capturedNoteSchema,
+  capturedStockChangeSchema,
 ]);
 export type CapturedRecord = z.infer<typeof capturedRecordSchema>;
 
-export const arrivedRecordSchema = z.discriminatedUnion("kind", [
-  transfer.extend(arrival),
-  serviceEntry.extend(arrival),
-  note.extend(arrival),
-  stockChange.extend(arrival),
+/** What a record's row in the feed has beyond the fields of every row. */
+export const recordActivitySchema = z.discriminatedUnion("kind", [
+  transferActivitySchema,
+  serviceActivitySchema,
+  noteActivitySchema,
+  stockActivitySchema,
 ]);
-export type ArrivedRecord = z.infer<typeof arrivedRecordSchema>;
 
-export const transferSchema = transfer.extend(verdict);
-
-export const toolRecordSchema = z.discriminatedUnion("kind", [
-  transferSchema,
-  serviceEntry.extend(verdict),
-  note.extend(verdict),
-  stockChange.extend(verdict),
-]);
-export type ToolRecord = z.infer<typeof toolRecordSchema>;
-
-/** A record with a place in time: the server's, or a phone's best guess while it is queued. */
-export type OrderedRecord = CapturedRecord & { orderedAt: number };
-
-export type RecordKind = ToolRecord["kind"];
+export type RecordKind = CapturedRecord["kind"];
 export type OfKind<Records, Kind extends RecordKind> = Extract<Records, { kind: Kind }>;
 
-export type Transfer = OfKind<ToolRecord, "transfer">;
-export type StockChange = OfKind<ToolRecord, "stock">;
+type RulesFor<Kind extends RecordEntry["kind"]> = RecordRules<
+  OfKind<RecordEntry, Kind>,
+  OfKind<CapturedRecord, Kind>,
+  z.infer<typeof recordActivitySchema>
+>;
 
-export const RECORD_KINDS = [
-  "transfer",
-  "service",
-  "note",
-  "stock",
-] as const satisfies RecordKind[];
+/** Every kind of record. The compiler holds this table and the three lists above to each other. */
+const RECORD_RULES: { [Kind in RecordKind]: RulesFor<Kind> } = {
+  transfer: transferRules,
+  service: serviceRules,
+  note: noteRules,
+  stock: stockRules,
+};
 
-export const RECORD_COLLECTIONS = {
-  transfer: "transfers",
-  service: "serviceEntries",
-  note: "notes",
-  stock: "stockChanges",
-} as const satisfies Record<RecordKind, string>;
+export const RECORD_KINDS = capturedRecordSchema.options.map(({ shape }) => shape.kind.value);
+
+export function rulesOf(kind: RecordKind): RulesFor<RecordKind> {
+  return RECORD_RULES[kind];
+}
+
+/** What a phone adds as it sends a record. */
+const sendingSchema = z.object({
+  /** What to add to `capturedAt` to get the true time, as the phone measured it. */
+  clockErrorMs: z.number().default(0),
+  /** Of a batch's records that are stored together, only one has this. Its trigger judges them all. */
+  leadsBatch: z.boolean().default(true),
+});
+export const sentRecordSchema = capturedRecordSchema.and(sendingSchema);
+export type SentRecord = z.infer<typeof sentRecordSchema>;
+
+/** A stored record, with or without a verdict. */
+export const arrivedRecordSchema = sentRecordSchema.and(verdictSchema.pick({ createdAt: true }));
+export type ArrivedRecord = z.infer<typeof arrivedRecordSchema>;
+
+/** A record with its verdict. */
+export const toolRecordSchema = capturedRecordSchema.and(verdictSchema);
+export type ToolRecord = z.infer<typeof toolRecordSchema>;
+
+export type OrderedRecord = Ordered<CapturedRecord>;
+
+export function captureRecord(entry: RecordEntry, stamp: Stamp, tool: Tool): CapturedRecord {
+  return rulesOf(entry.kind).capture(entry, stamp, tool);
+}
 
 export function photoKeysOf(record: CapturedRecord): string[] {
-  if (record.kind === "transfer") return record.photoKeys;
-  return record.kind === "service" && record.photoKey ? [record.photoKey] : [];
+  return rulesOf(record.kind).photoKeysOf(record);
+}
+
+export function withHolders<Given extends CapturedRecord>(
+  record: Given,
+  change: (holder: Holder) => Holder,
+): Given {
+  return { ...record, ...rulesOf(record.kind).withHolders(record, change) };
+}
+
+/** The record, with any holder that turned out to be the same as another replaced by that other. */
+export function withSurvivors<Given extends CapturedRecord>(
+  record: Given,
+  directory: Directory,
+): Given {
+  if (directory.sameAs.size === 0) return record;
+  return withHolders(record, (holder) => survivorOf(holder, directory));
+}
+
+/** The server decides by this, and a phone uses it to show its queue. */
+export function judgeRecord(record: CapturedRecord, facts: JudgingFacts): Decision {
+  return rulesOf(record.kind).judge(record, facts);
+}
+
+export function applyRecord(
+  tool: Tool,
+  record: OrderedRecord,
+  later: readonly OrderedRecord[] = [],
+): Tool {
+  return rulesOf(record.kind).apply(tool, record, later);
+}
+
+const REFUSAL_MESSAGES = new Map<string | undefined, string>(
+  Object.entries({
+    "tool-retired": "The office has retired this tool.",
+    "not-counted": "This item is no longer counted as a consumable.",
+    "unknown-tool": "That tool is not in this company's inventory.",
+    "unreadable-tool": "This tool's details are damaged on the server. Ask support to mend them.",
+    "unknown-holder": "That crew member or project is not in this company. Pick another.",
+    "not-a-member": "You are not in this company.",
+  } satisfies Record<RefusalCode, string>),
+);
+
+export function refusalMessageOf(refusalCode: string | undefined): string {
+  return REFUSAL_MESSAGES.get(refusalCode) ?? "The server refused this.";
 }

@@ -1,8 +1,7 @@
 import { isSameHolder } from "@/domain/holders/holder";
 import { holderOf, type Tool } from "@/domain/tools/tool";
 
-import { destinationOf, hasMovedSince, originOf } from "./custody";
-import type { Transfer } from "./records";
+import { destinationOf, hasMovedSince, originOf, type Transfer } from "./kinds/transfer";
 
 /**
  * What has become of a requested tool. Confirming an "overtaken" request only adds to history.

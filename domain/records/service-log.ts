@@ -5,9 +5,8 @@ import type { QueueItem } from "@/domain/queue/queue-item";
 import { typedAmountField } from "@/domain/typed-amount";
 
 import type { EntryOf } from "./history";
+import { serviceEntrySchema, type ServiceType } from "./kinds/service-entry";
 import { compareText } from "./ordering";
-import { serviceEntrySchema } from "./record-entry";
-import type { ServiceType } from "./records";
 
 export interface ServiceFormValues {
   date: string;

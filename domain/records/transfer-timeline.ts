@@ -1,5 +1,5 @@
-import { crossedTransferIds } from "./custody";
 import type { EntryOf } from "./history";
+import { crossedTransferIds } from "./kinds/transfer";
 import { isSyncedLate } from "./late-sync";
 
 /** It has a time of arrival once it is the server's copy. */

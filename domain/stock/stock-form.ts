@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { MAX_STOCK_AMOUNT } from "@/domain/limits";
-import type { StockChange, StockChangeType } from "@/domain/records/records";
+import type { StockChange, StockChangeType } from "@/domain/records/kinds/stock-change";
 import { typedAmountField } from "@/domain/typed-amount";
 
 import { roundAmount, type Stock, stockAmountField } from "./stock";

@@ -8,15 +8,15 @@ const REMEMBERED_CHANGES = 30;
 const COMMON_PLURAL_UNIT =
   /^(bag|bit|blade|bottle|box|bucket|bundle|can|case|disc|gallon|pack|pair|pc|piece|roll|set|sheet|tube|unit)e?s\b/i;
 
-/** What it takes to put a recount in its place in time, since work arrives in any order. */
+/** Work arrives in any order, so a change is placed in time against these. */
 const tallySchema = z.object({
+  /** When the latest recount was made. */
   countedAt: z.number(),
-  /** The latest changes made since that count, oldest first. */
-  changes: z.array(z.object({ orderedAt: z.number(), change: z.number() })),
+  /** When the latest change of any type was made. */
+  changedAt: z.number().optional(),
 });
-type Tally = z.infer<typeof tallySchema>;
 
-const NEVER_COUNTED: Tally = { countedAt: 0, changes: [] };
+const NEVER_COUNTED: z.infer<typeof tallySchema> = { countedAt: 0 };
 
 export const stockSchema = z.object({
   /** Below zero when the crew used more than was recorded. */
@@ -25,6 +25,8 @@ export const stockSchema = z.object({
   reorderLevel: z.number(),
   /** Lets a phone see that the amount already counts a change that is still in its queue. */
   recentChangeIds: z.array(z.string()),
+  /** The same, however many changes others have made since: each member's last, by their id. */
+  lastChangeIds: z.record(z.string(), z.string()).optional(),
   /** Absent until the first change. */
   tally: tallySchema.optional(),
 });
@@ -49,41 +51,43 @@ export function roundAmount(amount: number): number {
 
 interface StockEvent {
   id: string;
+  byMemberId: string;
   orderedAt: number;
   change: number;
   counted?: number;
 }
 
-/** The amount is the latest count plus what changed after it, in whatever order they arrive. */
-export function addToStock(stock: Stock, { id, orderedAt, change, counted }: StockEvent): Stock {
-  if (stock.recentChangeIds.includes(id)) return stock;
+/**
+ * The amount is the latest recount plus every change after it, in whatever order they arrive. So a
+ * recount needs `later`: the changes that were made after it and have already been applied.
+ */
+export function addToStock(
+  stock: Stock,
+  event: StockEvent,
+  later: readonly StockEvent[] = [],
+): Stock {
+  const { id, byMemberId, orderedAt, change, counted } = event;
+  if (stock.recentChangeIds.includes(id) || stock.lastChangeIds?.[byMemberId] === id) return stock;
+
+  const { countedAt, changedAt = 0 } = stock.tally ?? NEVER_COUNTED;
   const noted = {
     ...stock,
     recentChangeIds: [...stock.recentChangeIds, id].slice(-REMEMBERED_CHANGES),
+    lastChangeIds: { ...stock.lastChangeIds, [byMemberId]: id },
+    tally: { countedAt, changedAt: Math.max(changedAt, orderedAt) },
   };
-
-  const tally = stock.tally ?? NEVER_COUNTED;
-  const isInLastCount = orderedAt < tally.countedAt;
+  const isInLastCount = orderedAt < countedAt;
   if (isInLastCount) return noted;
-  if (counted !== undefined) return afterCount(noted, tally, counted, orderedAt);
+  if (counted === undefined) return { ...noted, amount: roundAmount(stock.amount + change) };
 
-  const changes = [...tally.changes, { orderedAt, change }]
-    .sort((a, b) => a.orderedAt - b.orderedAt)
-    .slice(-REMEMBERED_CHANGES);
-  return { ...noted, amount: roundAmount(stock.amount + change), tally: { ...tally, changes } };
+  const amount = roundAmount(later.reduce((sum, each) => sum + each.change, counted));
+  return { ...noted, amount, tally: { ...noted.tally, countedAt: orderedAt } };
 }
 
-function afterCount(stock: Stock, tally: Tally, counted: number, countedAt: number): Stock {
-  const changes = tally.changes.filter(({ orderedAt }) => orderedAt >= countedAt);
-  const isTooOldToPlace = changes.length === REMEMBERED_CHANGES;
-  if (isTooOldToPlace) return stock;
-
-  const amount = roundAmount(changes.reduce((sum, { change }) => sum + change, counted));
-  return { ...stock, amount, tally: { countedAt, changes } };
-}
-
-export function lastStockEventAt(stock: Stock | null): number | null {
-  return stock?.tally?.changes.at(-1)?.orderedAt ?? stock?.tally?.countedAt ?? null;
+/** It is 0 if there has been no change. */
+export function lastStockEventAt(stock: Stock | null): number {
+  const { countedAt, changedAt = 0 } = stock?.tally ?? NEVER_COUNTED;
+  return Math.max(countedAt, changedAt);
 }
 
 type Quantity = Pick<Stock, "amount" | "unit">;

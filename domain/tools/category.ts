@@ -1,5 +1,10 @@
 import { z } from "zod";
 
+import { AppError } from "@/domain/app-error";
+import { idField, nameField } from "@/domain/fields";
+import { updatedAtField } from "@/domain/instant";
+import { sameAsField } from "@/domain/named";
+
 import type { Tool } from "./tool";
 
 export const categorySchema = z.object({
@@ -7,8 +12,24 @@ export const categorySchema = z.object({
   companyId: z.string(),
   name: z.string(),
   nameLower: z.string(),
+  sameAs: sameAsField,
+  /** A deleted category stays stored, because that is how phones hear that it has gone. */
+  isDeleted: z.boolean().default(false),
+  updatedAt: updatedAtField,
 });
 export type Category = z.infer<typeof categorySchema>;
+
+export const newCategorySchema = z.object({ id: idField, name: nameField });
+export type NewCategory = z.infer<typeof newCategorySchema>;
+
+export function buildCategory({ id, name }: NewCategory, companyId: string): Category {
+  const nameLower = name.toLowerCase();
+  return { id, companyId, name, nameLower, sameAs: null, isDeleted: false, updatedAt: 0 };
+}
+
+export function categoryNameTaken({ name }: Category): AppError {
+  return new AppError("conflict", `There is already a category called ${name}.`);
+}
 
 export const STARTER_CATEGORIES = [
   "Drills",

@@ -14,19 +14,6 @@ import { stockDetailsSchema } from "@/domain/stock/stock";
 
 import { type Tool, withStatus } from "./tool";
 
-export const categoryChoiceSchema = z.discriminatedUnion("type", [
-  z.object({ type: z.literal("none") }),
-  z.object({ type: z.literal("existing"), id: idField }),
-  z.object({ type: z.literal("new"), name: nameField }),
-]);
-export type CategoryChoice = z.infer<typeof categoryChoiceSchema>;
-
-export const startingHolderSchema = z.union([
-  holderSchema,
-  z.object({ type: z.literal("newProject"), name: nameField }),
-]);
-export type StartingHolder = z.infer<typeof startingHolderSchema>;
-
 /** What is typed about a tool, whether in its form or in a spreadsheet's row. */
 export const toolFactsSchema = z.object({
   name: nameField,
@@ -46,7 +33,7 @@ const toolPhotosField = z
 
 /** What an edit may change. It allows no photos, because an imported tool starts with none. */
 export const toolDetailsSchema = toolFactsSchema.extend({
-  category: categoryChoiceSchema,
+  categoryId: idField.nullable(),
   photoKeys: toolPhotosField,
 });
 export type ToolDetails = z.infer<typeof toolDetailsSchema>;
@@ -54,11 +41,11 @@ export type ToolDetails = z.infer<typeof toolDetailsSchema>;
 export const newToolSchema = toolDetailsSchema.extend({
   id: idField,
   photoKeys: toolPhotosField.min(1, "Add at least one photo of the tool."),
-  holder: startingHolderSchema,
+  holder: holderSchema,
 });
 export type NewTool = z.infer<typeof newToolSchema>;
 
-/** Where a new tool goes, once any new category or project has an id. */
+/** What a new tool has beside its typed facts. */
 export interface Placement {
   id: string;
   owner: Owner;

@@ -1,12 +1,32 @@
 import { z } from "zod";
 
-import { NOBODY } from "@/domain/holders/holder";
+import { changedFields, idField, nameField } from "@/domain/fields";
+import { holderSchema, NOBODY } from "@/domain/holders/holder";
 import { stockAmountField, stockDetailsSchema } from "@/domain/stock/stock";
 import { typedAmountField } from "@/domain/typed-amount";
 
 import { CODE_FIELDS, type ToolCode } from "./codes";
 import { type NewTool, newToolSchema, type ToolDetails, toolDetailsSchema } from "./new-tool";
 import type { Tool } from "./tool";
+
+const categoryChoiceSchema = z.discriminatedUnion("type", [
+  z.object({ type: z.literal("none") }),
+  z.object({ type: z.literal("existing"), id: idField }),
+  z.object({ type: z.literal("new"), name: nameField }),
+]);
+export type CategoryChoice = z.infer<typeof categoryChoiceSchema>;
+
+const startingHolderSchema = z.union([
+  holderSchema,
+  z.object({ type: z.literal("newProject"), name: nameField }),
+]);
+export type StartingHolder = z.infer<typeof startingHolderSchema>;
+
+/** What the form gives: a tool whose category and project may be new ones, known only by name. */
+export const toolEntrySchema = newToolSchema
+  .omit({ categoryId: true })
+  .extend({ category: categoryChoiceSchema, holder: startingHolderSchema });
+export type ToolEntry = z.infer<typeof toolEntrySchema>;
 
 /** Typed amounts stay in the form while the switch is off, and are then ignored. */
 const stockFieldsSchema = z
@@ -30,7 +50,7 @@ const stockFieldsSchema = z
       : null,
   );
 
-export const toolFormSchema = newToolSchema.omit({ id: true }).extend({
+export const toolFormSchema = toolEntrySchema.omit({ id: true }).extend({
   stock: stockFieldsSchema,
   /** Where the code is that the form was opened with. */
   scannedField: z.enum(CODE_FIELDS).nullable(),
@@ -61,10 +81,11 @@ export const BLANK_TOOL_FORM: ToolFormValues = {
   original: null,
 };
 
-function formOf({ stock, ...details }: ToolDetails): ToolFormValues {
+function formOf({ stock, categoryId, ...details }: ToolDetails): ToolFormValues {
   return {
     ...BLANK_TOOL_FORM,
     ...details,
+    category: categoryId ? { type: "existing", id: categoryId } : { type: "none" },
     serialNumber: details.serialNumber ?? "",
     internalNumber: details.internalNumber ?? "",
     tagCode: details.tagCode ?? "",
@@ -86,7 +107,7 @@ export function formForScan({ field, code }: ToolCode): ToolFormValues {
 }
 
 /** For the next of a row of like tools. Photos and codes belong to one tool alone. */
-export function formForAnother({ name, category, holder }: NewTool): ToolFormValues {
+export function formForAnother({ name, category, holder }: ToolEntry): ToolFormValues {
   return { ...BLANK_TOOL_FORM, name, category, holder };
 }
 
@@ -98,7 +119,7 @@ export function formForEdit(tool: Tool): ToolFormValues {
   const original: ToolDetails = {
     photoKeys: tool.photoKeys,
     name: tool.name,
-    category: tool.categoryId ? { type: "existing", id: tool.categoryId } : { type: "none" },
+    categoryId: tool.categoryId,
     serialNumber: tool.serialNumber,
     internalNumber: tool.internalNumber,
     tagCode: tool.tagCode,
@@ -115,10 +136,6 @@ export function formForEdit(tool: Tool): ToolFormValues {
   return { ...formOf(original), original };
 }
 
-/** Only what this user changed, so that what someone else changed meanwhile stays. */
 export function changedDetails(before: ToolDetails, after: ToolDetails): Partial<ToolDetails> {
-  const changed = toolDetailsSchema
-    .keyof()
-    .options.filter((field) => JSON.stringify(before[field]) !== JSON.stringify(after[field]));
-  return Object.fromEntries(changed.map((field) => [field, after[field]]));
+  return changedFields(toolDetailsSchema, before, after);
 }

@@ -8,7 +8,7 @@ import {
   toHolder,
 } from "@/domain/holders/holder";
 import { instant } from "@/domain/instant";
-import { stockSchema } from "@/domain/stock/stock";
+import { lastStockEventAt, stockSchema } from "@/domain/stock/stock";
 
 export const toolStatusSchema = z.enum(["available", "assigned", "in_service", "retired"]);
 export type ToolStatus = z.infer<typeof toolStatusSchema>;
@@ -88,4 +88,18 @@ export function coverKeyOf(tool: Tool): string | null {
 
 export function needsHolder(tool: Tool, directory: Directory): boolean {
   return tool.status !== "retired" && isGone(holderOf(tool), directory);
+}
+
+export function countActive(tools: readonly Tool[]): number {
+  return tools.filter((tool) => tool.status !== "retired").length;
+}
+
+/** The time of the latest event that the tool shows. */
+export function lastEventAt({ createdAt, inServiceSince, lastTransfer, stock }: Tool): number {
+  return Math.max(
+    createdAt,
+    inServiceSince ?? 0,
+    lastTransfer?.orderedAt ?? 0,
+    lastStockEventAt(stock),
+  );
 }

@@ -6,7 +6,7 @@ import { AppError } from "@/domain/app-error";
 import { memberSchema } from "@/domain/company/member";
 import type { Handler } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
-import { usersIn } from "@/functions/collections";
+import { companyData, usersIn } from "@/functions/collections";
 import { invitesSentTo } from "@/functions/invites/invites";
 import { addressDocument } from "@/functions/sign-in/accounts";
 import { signInStateOf } from "@/functions/sign-in/sign-in-state";
@@ -38,7 +38,10 @@ async function forgetUser(transaction: Transaction, db: Firestore, userId: strin
 
   for (const membership of memberships.docs) {
     const member = memberSchema.parse(membership.data());
-    transaction.set(membership.ref, memberSchema.encode(asFormerMember(member)));
+    transaction.set(
+      companyData(db, member.companyId).members.doc(member.id),
+      asFormerMember(member),
+    );
   }
   for (const invite of invites.docs) transaction.delete(invite.ref);
   transaction.delete(threadOf(db, userId));

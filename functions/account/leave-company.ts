@@ -3,7 +3,7 @@ import type { Firestore, Transaction } from "firebase-admin/firestore";
 import { departureOf, namesCompany } from "@/domain/account/account-deletion";
 import { AppError } from "@/domain/app-error";
 import type { Owner } from "@/domain/photos/photo-keys";
-import { companyData, usersIn } from "@/functions/collections";
+import { companyData, updateMirrored, usersIn } from "@/functions/collections";
 import { requireAnotherAdmin } from "@/functions/company/members";
 import { invitesOf } from "@/functions/invites/invites";
 import { readActiveMembers, readCompany } from "@/functions/shared/company";
@@ -31,6 +31,6 @@ export async function leaveCompany(
   } else {
     requireAnotherAdmin(userId, crew);
   }
-  transaction.update(data.members.doc(userId), { active: false });
+  updateMirrored(transaction, data.members.doc(userId), { active: false });
   transaction.update(usersIn(db).doc(userId), { companyId: null });
 }

@@ -15,7 +15,7 @@ import { importHandlers } from "@/functions/import/handlers";
 import { findStoredPhotos } from "@/functions/photos/find-stored-photos";
 import { signDownloads, signUploads } from "@/functions/photos/sign-urls";
 import { planHandlers } from "@/functions/plan/handlers";
-import { confirmTransfer, declineTransfer } from "@/functions/records/approvals";
+import { confirmTransfer, declineTransfer, withdrawRequest } from "@/functions/records/approvals";
 import { judgeRecords } from "@/functions/records/judge-records";
 import { createCompany } from "@/functions/sign-in/create-company";
 import { requestSignInCode } from "@/functions/sign-in/request-code";
@@ -29,6 +29,7 @@ import { admit, type Identity } from "./access";
 import type { HandlersFor } from "./handler";
 
 const handlers: HandlersFor<OperationName> = {
+  readClock: async ({ now }) => ({ serverTime: now() }),
   requestSignInCode,
   verifySignInCode,
   createCompany,
@@ -39,6 +40,7 @@ const handlers: HandlersFor<OperationName> = {
   judgeRecords,
   confirmTransfer,
   declineTransfer,
+  withdrawRequest,
   signUploads,
   signDownloads,
   findStoredPhotos,

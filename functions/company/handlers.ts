@@ -6,9 +6,9 @@ import { checkInvite, listOwnInvites, previewInvite } from "@/functions/invites/
 import { revokeInvite } from "@/functions/invites/revoke-invite";
 import { sendInvite } from "@/functions/invites/send-invite";
 
-import { deleteCategory, saveCategory } from "./categories";
+import { addCategory, deleteCategory, renameCategory } from "./categories";
 import { removeMember, setRole } from "./members";
-import { saveProject, setProjectStatus } from "./projects";
+import { addProject, editProject, setProjectStatus } from "./projects";
 import { renameCompany, renameSelf, setFieldTransfers } from "./settings";
 
 export const companyHandlers: HandlersFor<keyof typeof companyOperations> = {
@@ -20,9 +20,11 @@ export const companyHandlers: HandlersFor<keyof typeof companyOperations> = {
   joinCompany,
   setRole,
   removeMember,
-  saveProject,
+  addProject,
+  editProject,
   setProjectStatus,
-  saveCategory,
+  addCategory,
+  renameCategory,
   deleteCategory,
   renameSelf,
   renameCompany,

@@ -5,7 +5,7 @@ import { isLastAdmin } from "@/domain/company/crew";
 import type { Member } from "@/domain/company/member";
 import { isAdmin } from "@/domain/company/permissions";
 import type { Handler } from "@/functions/api/handler";
-import { type CompanyData, companyData, usersIn } from "@/functions/collections";
+import { companyData, type CompanyData, updateMirrored, usersIn } from "@/functions/collections";
 import { readActiveMembers } from "@/functions/shared/company";
 
 /** Another admin may have demoted or removed the caller since the call was let in. */
@@ -33,7 +33,7 @@ export const setRole: Handler<"setRole"> = ({ db }, caller, { memberId, role }) 
     }
     if (role !== "admin") requireAnotherAdmin(memberId, crew);
 
-    transaction.update(data.members.doc(memberId), { role });
+    updateMirrored(transaction, data.members.doc(memberId), { role });
     return {};
   });
 };
@@ -46,7 +46,7 @@ export const removeMember: Handler<"removeMember"> = ({ db }, caller, { memberId
     if (!crew.some(({ id }) => id === memberId)) return {};
     requireAnotherAdmin(memberId, crew);
 
-    transaction.update(data.members.doc(memberId), { active: false });
+    updateMirrored(transaction, data.members.doc(memberId), { active: false });
     transaction.update(usersIn(db).doc(memberId), { companyId: null, wasRemoved: true });
     return {};
   });

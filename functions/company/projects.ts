@@ -1,65 +1,79 @@
 import type { Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
-import type { Member } from "@/domain/company/member";
 import { mayChange } from "@/domain/company/permissions";
-import type { Project } from "@/domain/holders/project";
-import type { Handler } from "@/functions/api/handler";
-import { type CompanyData, companyData } from "@/functions/collections";
+import {
+  buildProject,
+  findActiveProject,
+  type Project,
+  projectNameTaken,
+} from "@/domain/holders/project";
+import { isListed } from "@/domain/named";
+import type { Handler, MemberCaller } from "@/functions/api/handler";
+import type { Backend } from "@/functions/backend";
+import { companyData, type CompanyData, readableIn } from "@/functions/collections";
 
-async function requireOwnName(
+/** Another active project that has this one's name. */
+async function findNamesake(
   transaction: Transaction,
   data: CompanyData,
-  project: Project,
-): Promise<void> {
-  const sameName = data.projects.where("nameLower", "==", project.nameLower);
-  const { docs } = await transaction.get(sameName.where("status", "==", "active"));
-  const other = docs.find(({ id }) => id !== project.id)?.data();
-  if (!other) return;
-  throw new AppError(
-    "conflict",
-    `An active project is already called ${other.name}. Give this one another name.`,
+  { id, name, nameLower }: Project,
+): Promise<Project | undefined> {
+  const sameName = readableIn(
+    await transaction.get(data.projects.where("nameLower", "==", nameLower)),
+  );
+  return findActiveProject(
+    sameName.filter((other) => other.id !== id),
+    name,
   );
 }
 
-async function storeProject(
-  transaction: Transaction,
-  data: CompanyData,
-  member: Member,
-  project: Project,
-): Promise<void> {
-  if (!mayChange(member, project)) {
-    throw new AppError("not-allowed", "Only an admin or whoever added a project can change it.");
-  }
-  if (project.status === "active") await requireOwnName(transaction, data, project);
-  transaction.set(data.projects.doc(project.id), project);
-}
+export const addProject: Handler<"addProject"> = ({ db }, caller, given) => {
+  const data = companyData(db, caller.companyId);
+  const project = buildProject(given, caller);
+  return db.runTransaction(async (transaction) => {
+    // A phone whose reply was lost sends the same project again.
+    if ((await transaction.get(data.projects.doc(project.id))).exists) return {};
 
-export const saveProject: Handler<"saveProject"> = ({ db }, caller, input) => {
-  const { projectId, name, address } = input;
+    const namesake = await findNamesake(transaction, data, project);
+    transaction.set(data.projects.doc(project.id), { ...project, sameAs: namesake?.id ?? null });
+    if (namesake && !namesake.address && project.address && mayChange(caller.member, namesake)) {
+      transaction.set(data.projects.doc(namesake.id), { ...namesake, address: project.address });
+    }
+    return {};
+  });
+};
+
+function changeProject(
+  { db }: Backend,
+  caller: MemberCaller,
+  projectId: string,
+  changes: Partial<Project>,
+): Promise<Record<string, never>> {
   const data = companyData(db, caller.companyId);
   return db.runTransaction(async (transaction) => {
     const before = (await transaction.get(data.projects.doc(projectId))).data();
-    await storeProject(transaction, data, caller.member, {
-      id: projectId,
-      companyId: caller.companyId,
-      name,
-      nameLower: name.toLowerCase(),
-      address,
-      status: before?.status ?? "active",
-      createdBy: before?.createdBy ?? caller.userId,
-    });
+    if (!before || !isListed(before))
+      throw new AppError("not-found", "That project is not in this company.");
+    if (!mayChange(caller.member, before)) {
+      throw new AppError("not-allowed", "Only an admin or whoever added a project can change it.");
+    }
+
+    const changed = { ...before, ...changes };
+    const project = { ...changed, nameLower: changed.name.toLowerCase() };
+    const namesake =
+      project.status === "active" && (await findNamesake(transaction, data, project));
+    if (namesake) throw projectNameTaken(namesake);
+    transaction.set(data.projects.doc(projectId), project);
     return {};
   });
-};
+}
 
-export const setProjectStatus: Handler<"setProjectStatus"> = ({ db }, caller, input) => {
-  const data = companyData(db, caller.companyId);
-  return db.runTransaction(async (transaction) => {
-    const project = (await transaction.get(data.projects.doc(input.projectId))).data();
-    if (!project) throw new AppError("not-found", "That project is not in this company.");
+export const editProject: Handler<"editProject"> = (backend, caller, { projectId, changes }) =>
+  changeProject(backend, caller, projectId, changes);
 
-    await storeProject(transaction, data, caller.member, { ...project, status: input.status });
-    return {};
-  });
-};
+export const setProjectStatus: Handler<"setProjectStatus"> = (
+  backend,
+  caller,
+  { projectId, status },
+) => changeProject(backend, caller, projectId, { status });

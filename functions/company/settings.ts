@@ -1,8 +1,10 @@
 import type { Handler } from "@/functions/api/handler";
-import { companyData } from "@/functions/collections";
+import { companyData, updateMirrored } from "@/functions/collections";
 
 export const renameSelf: Handler<"renameSelf"> = async ({ db }, caller, { name }) => {
-  await companyData(db, caller.companyId).members.doc(caller.userId).update({ name });
+  const batch = db.batch();
+  updateMirrored(batch, companyData(db, caller.companyId).members.doc(caller.userId), { name });
+  await batch.commit();
   return {};
 };
 

@@ -1,12 +1,14 @@
 import type { Transaction } from "firebase-admin/firestore";
 
 import { toHolder } from "@/domain/holders/holder";
+import { buildProject } from "@/domain/holders/project";
 import type { ImportedTool } from "@/domain/import/imported-tool";
 import { newNames } from "@/domain/import/preview";
+import { isListed } from "@/domain/named";
+import { buildCategory } from "@/domain/tools/category";
 import type { Placement } from "@/domain/tools/new-tool";
-import type { CompanyData } from "@/functions/collections";
+import { type CompanyData, readableIn } from "@/functions/collections";
 import { readActiveMembers } from "@/functions/shared/company";
-import { type FoundOrMade, newCategory, newProject } from "@/functions/shared/find-or-make";
 
 interface Named {
   id: string;
@@ -31,8 +33,8 @@ export async function readKnownPlaces(
     rows.some(({ memberId }) => memberId) ? readActiveMembers(transaction, data) : [],
   ]);
   return {
-    categories: categories.docs.map((document) => document.data()),
-    projects: projects.docs.map((document) => document.data()),
+    categories: readableIn(categories).filter(isListed),
+    projects: readableIn(projects).filter(isListed),
     memberIds: members.map(({ id }) => id),
   };
 }
@@ -40,16 +42,12 @@ export async function readKnownPlaces(
 function idsByLowerName(
   names: (string | null)[],
   known: readonly Named[],
-  make: (name: string) => FoundOrMade,
+  make: (name: string) => string,
 ): Map<string | undefined, string> {
   const ids = new Map<string | undefined, string>(
     known.map(({ nameLower, id }) => [nameLower, id]),
   );
-  for (const name of newNames(names, known)) {
-    const made = make(name);
-    made.save();
-    ids.set(name.toLowerCase(), made.id);
-  }
+  for (const name of newNames(names, known)) ids.set(name.toLowerCase(), make(name));
   return ids;
 }
 
@@ -59,15 +57,29 @@ export function makePlaces(
   data: CompanyData,
   { tools, known, createdBy }: { tools: ImportedTool[]; known: KnownPlaces; createdBy: string },
 ): (tool: ImportedTool) => Pick<Placement, "categoryId" | "holder"> {
+  const owner = { companyId: data.company.id, userId: createdBy };
+
+  function makeCategory(name: string): string {
+    const document = data.categories.doc();
+    transaction.set(document, buildCategory({ id: document.id, name }, owner.companyId));
+    return document.id;
+  }
+
+  function makeProject(name: string): string {
+    const document = data.projects.doc();
+    transaction.set(document, buildProject({ id: document.id, name, address: null }, owner));
+    return document.id;
+  }
+
   const categories = idsByLowerName(
     tools.map(({ category }) => category),
     known.categories,
-    (name) => newCategory(transaction, data, name),
+    makeCategory,
   );
   const projects = idsByLowerName(
     tools.map(({ project }) => project),
     known.projects,
-    (name) => newProject(transaction, data, name, createdBy),
+    makeProject,
   );
 
   return ({ category, project, memberId }) => ({

@@ -41,6 +41,7 @@ function redeem(
       role: invite.role,
       active: true,
       createdAt: backend.now(),
+      updatedAt: backend.now(),
     });
     transaction.update(invitesOf(data).doc(code), { usedBy: userId });
     transaction.update(usersIn(db).doc(userId), { companyId });

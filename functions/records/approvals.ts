@@ -1,18 +1,19 @@
 import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 
-import { AppError } from "@/domain/app-error";
-import { applyTransfer } from "@/domain/records/custody";
-import { type Transfer, transferSchema } from "@/domain/records/records";
-import type { Handler, MemberCaller } from "@/functions/api/handler";
+import { AppError, problemOf } from "@/domain/app-error";
+import type { Owner } from "@/domain/photos/photo-keys";
+import { applyTransfer, type Transfer, transferSchema } from "@/domain/records/kinds/transfer";
+import type { Handler } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
-import { type CompanyData, companyData } from "@/functions/collections";
-import { logActivity } from "@/functions/shared/activity";
+import { companyData, type CompanyData } from "@/functions/collections";
 import { readTool, saveTool } from "@/functions/shared/tools";
 
-import { activityOf } from "./record-activity";
-import { recordOf, saveVerdict } from "./records";
+import { recordOf, saveVerdicts } from "./records";
 
-type Answer = { state: "applied"; reason: null } | { state: "declined"; reason: string };
+interface Answer {
+  state: "applied" | "declined" | "withdrawn";
+  reason: string | null;
+}
 
 /** A transfer that has no verdict yet is not a request yet. */
 async function readRequest(
@@ -30,47 +31,73 @@ async function describeOutcome(
   { decidedBy, state }: Transfer,
 ): Promise<string> {
   if (decidedBy === null) return "That transfer is not waiting for approval.";
+  if (state === "withdrawn") return "This request has been withdrawn.";
   const name = (await transaction.get(data.members.doc(decidedBy))).data()?.name ?? "An admin";
-  return `${name} has already ${state === "applied" ? "confirmed" : "declined"} this request.`;
+  if (state === "applied") return `${name} has already confirmed this request.`;
+  return `${name} has already declined this request.`;
 }
 
 function answerRequest(
-  backend: Backend,
-  admin: MemberCaller,
+  backend: Pick<Backend, "db" | "now">,
+  { companyId, userId }: Owner,
   transferId: string,
   answer: Answer,
-): Promise<void> {
-  const data = companyData(backend.db, admin.companyId);
+): Promise<Pick<Answer, "state">> {
+  const data = companyData(backend.db, companyId);
   const document = recordOf(data, { kind: "transfer", id: transferId });
+  const { state } = answer;
 
   return backend.db.runTransaction(async (transaction) => {
     const request = await readRequest(transaction, document);
-    const isRepeat = request.decidedBy === admin.userId && request.state === answer.state;
-    if (isRepeat) return;
+    if (state === "withdrawn" && request.byMemberId !== userId) {
+      throw new AppError("not-allowed", "Only the person who made a request can withdraw it.");
+    }
+    const isRepeat = request.decidedBy === userId && request.state === state;
+    if (isRepeat) return { state };
     if (request.state !== "pending") {
       throw new AppError("conflict", await describeOutcome(transaction, data, request));
     }
 
     const before = await readTool(transaction, data, request.toolId);
-    if (answer.state === "applied" && before.status === "retired") {
+    if (state === "applied" && before.status === "retired") {
       throw new AppError("tool-retired", "This tool is retired. Restore it first, or decline.");
     }
 
-    const after = answer.state === "applied" ? applyTransfer(before, request) : before;
+    const after = state === "applied" ? applyTransfer(before, request) : before;
     const tool = after === before ? before : saveTool(transaction, data, after);
-    const decided = { ...request, ...answer, decidedBy: admin.userId, toolRevision: tool.revision };
-    saveVerdict(transaction, data, decided);
-    logActivity(transaction, data, transferId, activityOf(decided, tool, backend.now()));
+    const record = { ...request, ...answer, decidedBy: userId, toolRevision: tool.revision };
+    saveVerdicts(transaction, data, [{ record, tool }], backend.now());
+    return { state };
   });
 }
 
-export const confirmTransfer: Handler<"confirmTransfer"> = async (backend, admin, input) => {
-  await answerRequest(backend, admin, input.transferId, { state: "applied", reason: null });
-  return { state: "applied" };
-};
+export const confirmTransfer: Handler<"confirmTransfer"> = (backend, admin, { transferId }) =>
+  answerRequest(backend, admin, transferId, { state: "applied", reason: null });
 
-export const declineTransfer: Handler<"declineTransfer"> = async (backend, admin, input) => {
-  const { transferId, reason } = input;
-  await answerRequest(backend, admin, transferId, { state: "declined", reason });
-  return { state: "declined" };
-};
+export const declineTransfer: Handler<"declineTransfer"> = (
+  backend,
+  admin,
+  { transferId, reason },
+) => answerRequest(backend, admin, transferId, { state: "declined", reason });
+
+export const withdrawRequest: Handler<"withdrawRequest"> = (backend, member, { transferId }) =>
+  answerRequest(backend, member, transferId, { state: "withdrawn", reason: null });
+
+/** For a member who has been removed or has left. It can be run again if it stops half-way. */
+export async function withdrawRequestsOf(
+  backend: Pick<Backend, "db" | "now">,
+  member: Owner,
+): Promise<void> {
+  const open = await companyData(backend.db, member.companyId)
+    .requests.where("byMemberId", "==", member.userId)
+    .where("state", "==", "pending")
+    .get();
+  for (const { id } of open.docs) {
+    await answerRequest(backend, member, id, { state: "withdrawn", reason: null }).catch(
+      (error: unknown) => {
+        const wasJustAnswered = problemOf(error).code === "conflict";
+        if (!wasJustAnswered) throw error;
+      },
+    );
+  }
+}

@@ -1,9 +1,200 @@
+import type { DocumentData, DocumentReference } from "firebase-admin/firestore";
+
+import { companySchema } from "@/domain/company/company";
+import { memberSchema } from "@/domain/company/member";
+import { NOBODY, toHolder } from "@/domain/holders/holder";
+import { MAX_RECORDS_A_CALL } from "@/domain/limits";
+import { sameAsField } from "@/domain/named";
+import { type Decision, refusal, verdictSchema } from "@/domain/records/kinds/record-kind";
+import { trueTimeOf } from "@/domain/records/ordering";
+import {
+  applyRecord,
+  type ArrivedRecord,
+  arrivedRecordSchema,
+  type CapturedRecord,
+  judgeRecord,
+  type OrderedRecord,
+  type RecordKind,
+  rulesOf,
+  type ToolRecord,
+  toolRecordSchema,
+  withHolders,
+} from "@/domain/records/records";
+import { type Tool, toolSchema } from "@/domain/tools/tool";
 import type { Handler } from "@/functions/api/handler";
+import type { Backend } from "@/functions/backend";
+import {
+  companyData,
+  type CompanyData,
+  readableIn,
+  typed,
+  unlessUnreadable,
+} from "@/functions/collections";
+import { activityRow } from "@/functions/shared/activity";
+import { holderDocument } from "@/functions/shared/holders";
+import { type Reader, runOptimistically } from "@/functions/shared/optimistic";
+import { saveTool } from "@/functions/shared/tools";
+import type { Writer } from "@/functions/shared/writer";
 
-import { processRecord } from "./process-record";
+import { type Judged, recordOf, recordsOf, saveVerdicts } from "./records";
 
-/** Does what each record's trigger should have done. A record that has its verdict keeps it. */
+/*
+ * A stored record is judged by its trigger, or by its phone's call for the verdict, whichever comes
+ * first. The other then finds the verdict and changes nothing.
+ */
+
+export interface RecordAddress {
+  companyId: string;
+  kind: RecordKind;
+  id: string;
+}
+
+function destinationDocument(data: CompanyData, record: CapturedRecord): DocumentReference | null {
+  return holderDocument(data, rulesOf(record.kind).destinationOf(record) ?? NOBODY);
+}
+
+/** The record, sent on to the survivor if its destination has turned out to be the same as another. */
+function withSurvivingDestination(
+  data: CompanyData,
+  read: Reader,
+  record: ArrivedRecord,
+): ArrivedRecord {
+  const destination = destinationDocument(data, record);
+  const survivorId = destination && sameAsField.parse(read(destination)?.sameAs);
+  if (!survivorId) return record;
+  return withHolders(record, (holder) =>
+    holder.id === destination.id ? toHolder(holder.type, survivorId) : holder,
+  );
+}
+
+function decide(
+  data: CompanyData,
+  read: Reader,
+  record: ArrivedRecord,
+  tool: Tool | undefined,
+): Decision {
+  const author = memberSchema.optional().parse(read(data.members.doc(record.byMemberId)));
+  const company = companySchema.optional().parse(read(data.company));
+  const destination = destinationDocument(data, record);
+
+  if (!author || !company) return refusal("not-a-member");
+  if (!tool)
+    return refusal(read(data.tools.doc(record.toolId)) ? "unreadable-tool" : "unknown-tool");
+  if (destination && !read(destination)) return refusal("unknown-holder");
+  return judgeRecord(record, { tool, author, company });
+}
+
+async function readLaterRecords(data: CompanyData, record: OrderedRecord): Promise<ToolRecord[]> {
+  if (!rulesOf(record.kind).needsLaterRecords(record)) return [];
+  const later = await typed(recordsOf(data, record.kind), toolRecordSchema)
+    .where("toolId", "==", record.toolId)
+    .where("orderedAt", ">=", new Date(record.orderedAt))
+    .orderBy("orderedAt", "desc")
+    .get();
+  return readableIn(later).filter(({ state }) => state === "applied");
+}
+
+/** Gives one record its verdict, and writes its tool if that changes. */
+async function judgeOne(
+  data: CompanyData,
+  read: Reader,
+  writer: Writer,
+  arrived: ArrivedRecord,
+): Promise<Judged> {
+  const toolDocument = data.tools.doc(arrived.toolId);
+  let tool = unlessUnreadable(toolDocument, () => toolSchema.optional().parse(read(toolDocument)));
+  const decision = decide(data, read, arrived, tool);
+  const record = {
+    ...withSurvivingDestination(data, read, arrived),
+    orderedAt: trueTimeOf(arrived),
+  };
+
+  if (tool && decision.state === "applied") {
+    const after = applyRecord(tool, record, await readLaterRecords(data, record));
+    if (after !== tool) tool = saveTool(writer, data, after);
+  }
+  const verdict = { ...decision, reason: null, decidedBy: null, toolRevision: tool?.revision ?? 0 };
+  return { record: { ...record, ...verdict }, tool };
+}
+
+/** Judges records on different tools with one read and one commit. Gives each that is still stored. */
+function judgeTogether(
+  backend: Backend,
+  data: CompanyData,
+  records: readonly ArrivedRecord[],
+): Promise<ToolRecord[]> {
+  const needed = records.flatMap((record) => [
+    recordOf(data, record),
+    data.tools.doc(record.toolId),
+    data.members.doc(record.byMemberId),
+    destinationDocument(data, record) ?? [],
+  ]);
+
+  return runOptimistically(backend.db, [data.company, ...needed.flat()], async (read, writer) => {
+    const judgedEarlier: ToolRecord[] = [];
+    const judgedNow: Judged[] = [];
+    for (const record of records) {
+      // Triggers come late, and more than once. The record may have been judged, deleted or replaced.
+      const stored = read(recordOf(data, record));
+      if (stored?.state) judgedEarlier.push(toolRecordSchema.parse(stored));
+      else if (stored?.createdAt.toMillis() === record.createdAt) {
+        judgedNow.push(await judgeOne(data, read, writer, record));
+      }
+    }
+    saveVerdicts(writer, data, judgedNow, backend.now());
+    return [...judgedEarlier, ...judgedNow.map(({ record }) => record)];
+  });
+}
+
+/** The verdicts on stored records, after judging those that have none. */
+async function verdictsOn(
+  backend: Backend,
+  data: CompanyData,
+  stored: readonly DocumentData[],
+): Promise<ToolRecord[]> {
+  const verdicts = stored.filter(({ state }) => state).map((each) => toolRecordSchema.parse(each));
+  let left = stored.filter(({ state }) => !state).map((each) => arrivedRecordSchema.parse(each));
+  while (left.length > 0) {
+    const onePerTool = new Set(new Map(left.map((record) => [record.toolId, record])).values());
+    verdicts.push(...(await judgeTogether(backend, data, [...onePerTool])));
+    left = left.filter((record) => !onePerTool.has(record));
+  }
+  return verdicts;
+}
+
 export const judgeRecords: Handler<"judgeRecords"> = async (backend, { companyId }, input) => {
-  for (const record of input.records) await processRecord(backend, { companyId, ...record });
-  return {};
+  const data = companyData(backend.db, companyId);
+  const found = await backend.db.getAll(...input.records.map((record) => recordOf(data, record)));
+  const records = await verdictsOn(
+    backend,
+    data,
+    found.flatMap((each) => each.data() ?? []),
+  );
+  return { verdicts: records.map((record) => ({ id: record.id, ...verdictSchema.parse(record) })) };
 };
+
+/** What a trigger does when a record is created or deleted. Its own copy, `created`, saves a read. */
+export async function processRecord(
+  backend: Backend,
+  address: RecordAddress,
+  created?: DocumentData,
+): Promise<void> {
+  const data = companyData(backend.db, address.companyId);
+  const stored = created ?? (await recordOf(data, address).get()).data();
+  if (!stored) {
+    await activityRow(data, address.kind, address.id).delete();
+  } else if (!stored.batchId) {
+    await verdictsOn(backend, data, [stored]);
+  } else if (stored.leadsBatch) {
+    const storedTogether = await recordsOf(data, address.kind)
+      .where("batchId", "==", stored.batchId)
+      .where("createdAt", "==", stored.createdAt)
+      .limit(MAX_RECORDS_A_CALL)
+      .get();
+    await verdictsOn(
+      backend,
+      data,
+      storedTogether.docs.map((each) => each.data()),
+    );
+  }
+}

@@ -1,25 +1,22 @@
 import { onDocumentCreated, onDocumentDeleted } from "firebase-functions/firestore";
 
-import { RECORD_COLLECTIONS, type RecordKind } from "@/domain/records/records";
+import { RECORD_KINDS, type RecordKind, rulesOf } from "@/domain/records/records";
 import type { Backend } from "@/functions/backend";
 
-import { processRecord } from "./process-record";
+import { processRecord } from "./judge-records";
 
 export function createRecordTriggers(getBackend: () => Backend): Record<string, unknown> {
   function onCreated(kind: RecordKind): unknown {
-    const document = `companies/{companyId}/${RECORD_COLLECTIONS[kind]}/{id}` as const;
+    const document = `companies/{companyId}/${rulesOf(kind).collection}/{id}` as const;
     return onDocumentCreated({ document, retry: true }, ({ params: { companyId, id }, data }) =>
       processRecord(getBackend(), { companyId, kind, id }, data?.data()),
     );
   }
 
   return {
-    transfer: onCreated("transfer"),
-    service: onCreated("service"),
-    stock: onCreated("stock"),
-    note: onCreated("note"),
+    ...Object.fromEntries(RECORD_KINDS.map((kind) => [kind, onCreated(kind)])),
     deletedNote: onDocumentDeleted(
-      { document: `companies/{companyId}/${RECORD_COLLECTIONS.note}/{id}`, retry: true },
+      { document: `companies/{companyId}/${rulesOf("note").collection}/{id}`, retry: true },
       ({ params: { companyId, id } }) =>
         processRecord(getBackend(), { companyId, kind: "note", id }),
     ),

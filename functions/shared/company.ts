@@ -3,7 +3,7 @@ import type { Transaction } from "firebase-admin/firestore";
 import { AppError } from "@/domain/app-error";
 import type { Company } from "@/domain/company/company";
 import type { Member } from "@/domain/company/member";
-import type { CompanyData } from "@/functions/collections";
+import { type CompanyData, readableIn } from "@/functions/collections";
 
 export async function readCompany(transaction: Transaction, data: CompanyData): Promise<Company> {
   const company = (await transaction.get(data.company)).data();
@@ -16,6 +16,5 @@ export async function readActiveMembers(
   transaction: Transaction,
   data: CompanyData,
 ): Promise<Member[]> {
-  const { docs } = await transaction.get(data.members.where("active", "==", true));
-  return docs.map((member) => member.data());
+  return readableIn(await transaction.get(data.members.where("active", "==", true)));
 }

@@ -1,12 +1,11 @@
 import { FieldValue, type Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
+import { refusalMessageOf } from "@/domain/records/records";
 import { type Tool, toolSchema } from "@/domain/tools/tool";
 import type { CompanyData } from "@/functions/collections";
 
 import type { Writer } from "./writer";
-
-export const UNKNOWN_TOOL = "That tool is not in this company's inventory.";
 
 export async function readTool(
   transaction: Transaction,
@@ -14,7 +13,7 @@ export async function readTool(
   toolId: string,
 ): Promise<Tool> {
   const tool = (await transaction.get(data.tools.doc(toolId))).data();
-  if (!tool) throw new AppError("not-found", UNKNOWN_TOOL);
+  if (!tool) throw new AppError("not-found", refusalMessageOf("unknown-tool"));
   return tool;
 }
 

@@ -1,8 +1,12 @@
-import type { DocumentData, DocumentReference } from "firebase-admin/firestore";
+import type { DocumentData, DocumentReference, SetOptions } from "firebase-admin/firestore";
 
 /** A transaction or a batch. */
 export interface Writer {
-  set<Value>(document: DocumentReference<Value>, value: Value): unknown;
+  set<Value extends DocumentData>(
+    document: DocumentReference<Value>,
+    value: Value,
+    options?: SetOptions,
+  ): unknown;
   update(document: DocumentReference, fields: DocumentData): unknown;
   delete(document: DocumentReference): unknown;
 }

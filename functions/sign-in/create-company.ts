@@ -3,7 +3,7 @@ import type { Transaction } from "firebase-admin/firestore";
 import { AppError } from "@/domain/app-error";
 import { isAdmin } from "@/domain/company/permissions";
 import { FREE_TOOL_LIMIT } from "@/domain/limits";
-import { STARTER_CATEGORIES } from "@/domain/tools/category";
+import { buildCategory, STARTER_CATEGORIES } from "@/domain/tools/category";
 import type { Handler } from "@/functions/api/handler";
 import { type CompanyData, companyData, usersIn } from "@/functions/collections";
 import { readCompany } from "@/functions/shared/company";
@@ -53,15 +53,11 @@ export const createCompany: Handler<"createCompany"> = (backend, { userId }, inp
       role: "admin",
       active: true,
       createdAt,
+      updatedAt: createdAt,
     });
     for (const name of STARTER_CATEGORIES) {
       const category = data.categories.doc();
-      transaction.set(category, {
-        id: category.id,
-        companyId,
-        name,
-        nameLower: name.toLowerCase(),
-      });
+      transaction.set(category, buildCategory({ id: category.id, name }, companyId));
     }
     transaction.update(usersIn(db).doc(userId), { companyId });
     return { companyId };

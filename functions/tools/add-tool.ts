@@ -4,23 +4,23 @@ import { codesOf } from "@/domain/tools/codes";
 import { buildTool } from "@/domain/tools/new-tool";
 import type { Handler } from "@/functions/api/handler";
 import { companyData } from "@/functions/collections";
+import { readSurvivingCategory } from "@/functions/company/categories";
 import { requireOwnPhotos } from "@/functions/photos/sign-urls";
 import { doneBy, logActivity } from "@/functions/shared/activity";
 import { claimCodes, requireFreeCodes } from "@/functions/shared/code-claims";
 import { readCompany } from "@/functions/shared/company";
+import { readSurvivingHolder } from "@/functions/shared/holders";
 import { changeToolCount, requireRoomFor } from "@/functions/shared/tool-limit";
 import { saveTool } from "@/functions/shared/tools";
 
-import { resolveCategory, resolveHolder } from "./choices";
-
 export const addTool: Handler<"addTool"> = async (backend, caller, input) => {
-  const { tool: given, capturedAt, sentAt } = input;
+  const { tool: given, capturedAt, clockErrorMs } = input;
   const { id, photoKeys } = given;
   requireOwnPhotos(caller, photoKeys);
 
   const data = companyData(backend.db, caller.companyId);
   const now = backend.now();
-  const happenedAt = trueTimeOf({ capturedAt, sentAt, createdAt: now, followsAt: null });
+  const happenedAt = trueTimeOf({ capturedAt, clockErrorMs, createdAt: now, followsAt: null });
 
   return backend.db.runTransaction(async (transaction) => {
     // A phone whose reply was lost sends the same tool again.
@@ -30,15 +30,12 @@ export const addTool: Handler<"addTool"> = async (backend, caller, input) => {
 
     // Codes come before the limit: a tool that is already listed needs no room.
     await requireFreeCodes(transaction, data, codesOf(given));
-    const category = await resolveCategory(transaction, data, given.category);
-    const start = await resolveHolder(transaction, data, given.holder, caller.userId);
+    const category = await readSurvivingCategory(transaction, data, given.categoryId);
+    const holder = await readSurvivingHolder(transaction, data, given.holder);
     requireRoomFor(1, await readCompany(transaction, data));
 
-    const { holder } = start;
-    const placement = { id, owner: caller, photoKeys, categoryId: category.id, holder };
+    const placement = { id, owner: caller, photoKeys, categoryId: category?.id ?? null, holder };
     const tool = saveTool(transaction, data, buildTool(given, { ...placement, at: happenedAt }));
-    category.save();
-    start.save();
     claimCodes(transaction, data, tool);
     changeToolCount(transaction, data, 1);
     logActivity(transaction, data, id, {

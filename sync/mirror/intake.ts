@@ -1,39 +1,45 @@
-import { withTools } from "@/domain/mirror/mirror";
-import type { Tool } from "@/domain/tools/tool";
 import type { Stop } from "@/services/listen";
-import type { MirrorState } from "@/stores/mirror-store";
-import { rest } from "@/sync/pace";
+import type { MirrorState, MirrorStore } from "@/stores/mirror-store";
 import { createWorker, pause } from "@/sync/worker";
-import type { Workspace } from "@/sync/workspace";
+
+type MirrorChange = (state: MirrorState) => MirrorState;
 
 export interface Intake {
-  add: (parts: Partial<MirrorState>, changedTools?: readonly Tool[]) => void;
+  /** Makes the change soon, together with others that come at about the same time. */
+  add: (change: MirrorChange) => void;
+  /** The mirror, with every change so far made. */
+  current: () => MirrorState;
   stop: Stop;
 }
 
-/** Gathers what the listeners hear, and makes one change to the mirror of all that comes together. */
-export function createIntake(workspace: Workspace): Intake {
-  let gathered: { parts: Partial<MirrorState>; tools: Tool[] } | null = null;
+/** Gathers what the listeners hear, so that screens are drawn once for all that comes together. */
+export function createIntake(
+  mirror: MirrorStore,
+  pauseToGatherChanges: () => Promise<void>,
+): Intake {
+  const changes: MirrorChange[] = [];
+
+  function current(): MirrorState {
+    const due = changes.splice(0);
+    mirror.setState((start) => due.reduce((state, change) => change(state), start));
+    return mirror.getState();
+  }
 
   const worker = createWorker(async () => {
     // Firestore reports one commit to each of its listeners in turn.
     await pause(0);
-    if (!gathered) return "idle";
-    const { parts, tools } = gathered;
-    gathered = null;
-    workspace.mirror.setState((state) => ({ ...withTools(state, tools), ...parts }));
-    await rest(workspace);
+    if (changes.length === 0) return "idle";
+    current();
+    await pauseToGatherChanges();
     return "idle";
   });
 
   return {
-    add(parts, changedTools = []) {
-      gathered = {
-        parts: { ...gathered?.parts, ...parts },
-        tools: (gathered?.tools ?? []).concat(changedTools),
-      };
+    add(change) {
+      changes.push(change);
       worker.wake();
     },
+    current,
     stop: worker.stop,
   };
 }

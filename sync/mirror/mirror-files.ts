@@ -4,11 +4,16 @@ import { z } from "zod";
 import { companySchema } from "@/domain/company/company";
 import { memberSchema } from "@/domain/company/member";
 import { projectSchema } from "@/domain/holders/project";
-import { byId, withTools } from "@/domain/mirror/mirror";
-import { transferSchema } from "@/domain/records/records";
+import { byId, MIRRORED_NAMES, withTools } from "@/domain/mirror/mirror";
+import { requestSchema } from "@/domain/records/kinds/transfer";
 import { categorySchema } from "@/domain/tools/category";
 import type { Tool } from "@/domain/tools/tool";
-import type { MirrorState, MirrorStore } from "@/stores/mirror-store";
+import {
+  bookmarkSchema,
+  type MirrorState,
+  type MirrorStore,
+  NOTHING_LOADED,
+} from "@/stores/mirror-store";
 import { fileFormat } from "@/sync/file-format";
 import { logUnexpected } from "@/sync/log";
 import type { SyncServices } from "@/sync/sync-services";
@@ -18,6 +23,10 @@ const SAVE_DELAY_MS = 500;
 const TOOLS_A_PART = 1000;
 const SPARE_PARTS = 50;
 
+/** Long enough for someone back from leave to learn what became of their request. */
+const ANSWERED_REQUEST_AGE_MS = 14 * 24 * 60 * 60_000;
+
+// An index with no bookmarks is from the first release. It serves until everything has been loaded again.
 const indexFile = fileFormat(
   1,
   z.object({
@@ -25,9 +34,9 @@ const indexFile = fileFormat(
     members: z.array(memberSchema),
     projects: z.array(projectSchema),
     categories: z.array(categorySchema),
-    requests: z.array(transferSchema),
+    requests: z.array(requestSchema),
     isComplete: z.boolean(),
-    cursor: z.object({ updatedAt: z.number(), id: z.string() }).nullable(),
+    bookmarks: z.record(z.enum(MIRRORED_NAMES), bookmarkSchema).catch(NOTHING_LOADED),
     parts: z.array(z.string()),
   }),
 );
@@ -60,16 +69,20 @@ export class MirrorFiles {
     const { files } = this.services;
     const index = await indexFile.read(files, `${this.folder}/index.json`);
     if (!index) return;
-    const { parts, members, projects, categories, ...rest } = index;
+    const { parts, members, projects, categories, requests, ...rest } = index;
     const tools = await Promise.all(parts.map((name) => partFile.read(files, this.pathOf(name))));
     if (!tools.every((part) => part !== null)) return;
 
+    const cutOff = (rest.bookmarks.requests.newest?.updatedAt ?? 0) - ANSWERED_REQUEST_AGE_MS;
     this.store.setState((empty) => ({
       ...withTools(empty, tools.flat()),
       ...rest,
       members: byId(members),
       projects: byId(projects),
       categories: byId(categories),
+      requests: byId(
+        requests.filter(({ state, updatedAt }) => state === "pending" || updatedAt > cutOff),
+      ),
     }));
     this.parts = parts;
     this.savedTools = this.store.getState().toolsById;
@@ -100,8 +113,11 @@ export class MirrorFiles {
     const onDisk = await files.list(`${this.folder}/tools`);
     if (this.parts.some((name) => !onDisk.includes(name))) return;
 
+    const hasLostTools = [...this.savedTools.keys()].some((id) => !toolsById.has(id));
     const startsAfresh =
-      this.parts.length === 0 || this.parts.length > tools.length / TOOLS_A_PART + SPARE_PARTS;
+      hasLostTools ||
+      this.parts.length === 0 ||
+      this.parts.length > tools.length / TOOLS_A_PART + SPARE_PARTS;
     const changed = tools.filter((tool) => startsAfresh || this.savedTools.get(tool.id) !== tool);
     const parts = [...(startsAfresh ? [] : this.parts), ...(await this.writeParts(changed))];
 
@@ -110,7 +126,7 @@ export class MirrorFiles {
       members: [...rest.members.values()],
       projects: [...rest.projects.values()],
       categories: [...rest.categories.values()],
-      requests: [...rest.requests],
+      requests: [...rest.requests.values()],
       parts,
     });
     this.parts = parts;

@@ -3,25 +3,40 @@ import { readyToSend } from "@/domain/queue/queue-rules";
 import { photoKeysOf } from "@/domain/records/records";
 import { coverKeyOf, type Tool } from "@/domain/tools/tool";
 import { type Stop, stopAll } from "@/services/listen";
-import { Setbacks } from "@/sync/setbacks";
+import type { MediaStore } from "@/services/media-store";
+import type { ConnectionStore } from "@/stores/connection-store";
+import type { MirrorStore } from "@/stores/mirror-store";
+import type { QueueStore } from "@/stores/queue-store";
+import { FailureCounts } from "@/sync/failure-counts";
 import { createWorker, type Step } from "@/sync/worker";
-import type { Workspace } from "@/sync/workspace";
 
-/** Leaves the link to the photos on screen first, and lets a burst of changes pass. */
+import { Histories } from "./histories";
+import { Thumbnails } from "./thumbnails";
+
+/** Leaves the connection to the photos on screen first, and lets a burst of changes pass. */
 const START_DELAY_MS = 5000;
 const SIGNED_AT_ONCE = 100;
 const DOWNLOADED_AT_ONCE = 4;
 const TRANSFERS_A_HISTORY = 5;
 
+/** What decides which thumbnails are wanted, and when they may be fetched. */
+interface Watched {
+  mirror: MirrorStore;
+  queue: QueueStore;
+  histories: Histories["store"];
+  connection: ConnectionStore;
+  userId: string;
+}
+
 /** The viewer's own tools first, then recent hand-overs that they looked at, then the busiest tools. */
-function wantedThumbnails({ mirror, histories, owner }: Workspace): string[] {
+function wantedThumbnails({ mirror, histories, userId }: Watched): string[] {
   const active = mirror.getState().tools.filter((tool) => tool.status !== "retired");
   const coversOf = (tools: Tool[]): string[] => tools.flatMap((tool) => coverKeyOf(tool) ?? []);
-  const handOvers = Object.values(histories.store.getState()).flatMap(
+  const handOvers = Object.values(histories.getState()).flatMap(
     (history) => history?.transfer?.slice(0, TRANSFERS_A_HISTORY) ?? [],
   );
   const keys = new Set([
-    ...coversOf(active.filter((tool) => tool.holderId === owner.userId)),
+    ...coversOf(active.filter((tool) => tool.holderId === userId)),
     ...handOvers.flatMap(photoKeysOf),
     ...coversOf(active.sort((a, b) => b.updatedAt - a.updatedAt)),
   ]);
@@ -29,26 +44,27 @@ function wantedThumbnails({ mirror, histories, owner }: Workspace): string[] {
 }
 
 /** Fetches thumbnails ahead of need, so that the grid has its pictures with no signal. */
-export function keepThumbnails(workspace: Workspace): Stop {
-  const { mirror, link, outbox, histories, thumbnails, services } = workspace;
+export function keepThumbnails(thumbnails: Thumbnails, media: MediaStore, watched: Watched): Stop {
+  const { mirror, queue, histories, connection } = watched;
   /** One that was fetched and then lost its room is not fetched again until the next start. */
   const fetched = new Set<string>();
-  const setbacks = new Setbacks(link);
+  const failures = new FailureCounts(connection);
   const worker = createWorker(step);
+  let isStopped = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function isLinkFree(): boolean {
-    const { connection, sendFault } = link.getState();
-    const isSending = !sendFault && readyToSend(outbox.queue.items, mirror.getState()).length > 0;
-    return !workspace.isClosed && connection === "online" && !isSending;
+  function isConnectionFree(): boolean {
+    const { status, sendFault } = connection.getState();
+    const isSending = !sendFault && readyToSend(queue.getState().items).length > 0;
+    return !isStopped && status === "online" && !isSending;
   }
 
   async function download(key: string): Promise<void> {
     try {
-      await thumbnails.download(key, await services.media.getUrl(key));
+      await thumbnails.download(key, await media.getUrl(key));
       fetched.add(key);
     } catch (error) {
-      setbacks.note(key);
+      failures.add(key);
       throw error;
     }
   }
@@ -61,15 +77,15 @@ export function keepThumbnails(workspace: Workspace): Stop {
   }
 
   async function step(): ReturnType<Step> {
-    if (!isLinkFree() || !mirror.getState().isComplete) return "idle";
-    const wanted = wantedThumbnails(workspace).filter((key) => !setbacks.isStuck(key));
+    if (!isConnectionFree() || !mirror.getState().isComplete) return "idle";
+    const wanted = wantedThumbnails(watched).filter((key) => !failures.isStuck(key));
     const missing = (await thumbnails.plan(wanted)).filter((key) => !fetched.has(key));
-    const keys = setbacks.leastFailedFirst(missing, (key) => key).slice(0, SIGNED_AT_ONCE);
+    const keys = failures.leastFailed(missing, (key) => key).slice(0, SIGNED_AT_ONCE);
     if (keys.length === 0) return "idle";
 
     // Asked for together, the URLs are signed in one call.
-    await Promise.all(keys.map((key) => services.media.getUrl(key)));
-    while (keys.length > 0 && isLinkFree()) {
+    await Promise.all(keys.map((key) => media.getUrl(key)));
+    while (keys.length > 0 && isConnectionFree()) {
       await downloadTogether(keys.splice(0, DOWNLOADED_AT_ONCE));
     }
     return "more";
@@ -86,12 +102,15 @@ export function keepThumbnails(workspace: Workspace): Stop {
     mirror.subscribe((now, before) => {
       if (now.tools !== before.tools || now.isComplete !== before.isComplete) wakeSoon();
     }),
-    outbox.store.subscribe(wakeSoon),
-    histories.store.subscribe(wakeSoon),
-    link.subscribe(({ connection }) => {
-      if (connection === "online") wakeSoon();
+    queue.subscribe(wakeSoon),
+    histories.subscribe(wakeSoon),
+    connection.subscribe(({ status }) => {
+      if (status === "online") wakeSoon();
     }),
-    () => clearTimeout(timer),
+    () => {
+      isStopped = true;
+      clearTimeout(timer);
+    },
     worker.stop,
   ]);
 }

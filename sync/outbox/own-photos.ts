@@ -1,4 +1,5 @@
-import { AppError } from "@/domain/app-error";
+import { AppError, type Problem } from "@/domain/app-error";
+import { MAX_PHOTO_BYTES } from "@/domain/limits";
 import {
   type Owner,
   ownPhotoPrefix,
@@ -12,6 +13,21 @@ import type { SyncServices } from "@/sync/sync-services";
 
 /** An empty file with this ending stands beside each photo that has reached the bucket. */
 const UPLOADED = ".uploaded";
+
+const MISSING: Problem = {
+  code: "bad-photo",
+  message: "Its photo is no longer on this device. Take a new one.",
+};
+const DAMAGED: Problem = {
+  code: "bad-photo",
+  message: "Its photo is damaged or over 5 MB. Take a new one.",
+};
+
+/** A photo's id ends with its size and its thumbnail's, so a file that was cut short can be told. */
+function expectedSizeOf(key: string): number | null {
+  const [, full, thumbnail, isThumbnail] = /_(\d+)_(\d+)(\.thumb)?\.jpg$/.exec(key) ?? [];
+  return full ? Number(isThumbnail ? thumbnail : full) : null;
+}
 
 export interface ResizedPhoto {
   fullUri: string;
@@ -43,8 +59,9 @@ export class OwnPhotos {
 
   /** Takes a photo out of the cache, which the system may purge, and gives it its key. */
   async keep({ fullUri, thumbnailUri }: ResizedPhoto): Promise<string> {
-    const { files, now, newId } = this.services;
-    const key = photoKeyFor(this.owner, `${now()}-${newId()}`);
+    const { files, now, newId, sizeOfUri } = this.services;
+    const sizes = await Promise.all([sizeOfUri(fullUri), sizeOfUri(thumbnailUri)]);
+    const key = photoKeyFor(this.owner, `${now()}-${newId()}_${sizes.join("_")}`);
     await files.copyIn(fullUri, this.pathOf(key)).catch(diskFull);
     await files.copyIn(thumbnailUri, this.pathOf(thumbnailKeyOf(key))).catch(diskFull);
     return key;
@@ -66,12 +83,24 @@ export class OwnPhotos {
     return this.store.getState().uploaded.has(key);
   }
 
+  /** By key, for the photos that are not fit to send. A missing full photo's thumbnail stands in for it. */
+  async findProblems(photoKeys: readonly string[]): Promise<Map<string, Problem>> {
+    const problems = new Map<string, Problem>();
+    for (const key of new Set(photoKeys)) {
+      const [thumbnail, full] = await Promise.all([
+        this.check(thumbnailKeyOf(key)),
+        this.check(key),
+      ]);
+      const problem = thumbnail ?? (full === MISSING ? null : full);
+      if (problem) problems.set(key, problem);
+    }
+    return problems;
+  }
+
   async upload(key: string): Promise<void> {
     if (this.isUploaded(key)) return;
-    const uri = await this.uriOf(key);
-    if (!uri) {
-      throw new AppError("not-found", "Its photo is no longer on this device. Take a new one.");
-    }
+    const [uri, problem] = await Promise.all([this.uriOf(key), this.check(key)]);
+    if (!uri || problem) throw new AppError("bad-photo", (problem ?? MISSING).message);
 
     await this.services.media.put(uri, key);
     // Without the mark the photo is only put again after a restart, so a full disk stops nothing.
@@ -91,6 +120,14 @@ export class OwnPhotos {
     this.store.setState(({ uploaded }) => ({
       uploaded: new Set([...uploaded].filter((key) => !keys.has(key))),
     }));
+  }
+
+  private async check(key: string): Promise<Problem | null> {
+    if (this.isUploaded(key)) return null;
+    if (!(await this.uriOf(key))) return MISSING;
+    const bytes = await this.services.files.sizeOf(this.pathOf(key));
+    const isWhole = bytes > 0 && bytes === (expectedSizeOf(key) ?? bytes);
+    return isWhole && bytes <= MAX_PHOTO_BYTES ? null : DAMAGED;
   }
 
   private pathOf(key: string): string {

@@ -21,6 +21,10 @@ const confirm = (admin = company.admin, { id } = request) =>
   backend.call(admin, "confirmTransfer", { transferId: id });
 const decline = (admin = company.admin) =>
   backend.call(admin, "declineTransfer", { transferId: request.id, reason: "Needed here." });
+const withdraw = (by = company.field) =>
+  backend.call(by, "withdrawRequest", { transferId: request.id });
+const openRequests = async () =>
+  (await company.list("requests")).filter(({ state }) => state === "pending");
 const retire = () => backend.call(company.admin, "retireTool", { toolId: "drill", reason: "sold" });
 const holder = async () => (await company.readTool("drill")).holderId;
 const rowsOf = async (kind) => (await company.list("activity")).filter((row) => row.kind === kind);
@@ -32,16 +36,27 @@ describe("a request", () => {
   });
 
   test("is among the company's open requests", async () => {
-    expect(await company.list("requests")).toEqual([request]);
+    expect(await openRequests()).toMatchObject([request]);
   });
 
   test.each([
     ["confirmed", () => confirm()],
     ["declined", () => decline()],
+    ["withdrawn", () => withdraw()],
   ])("leaves the open requests once it is %s", async (_answer, answer) => {
     await answer();
 
-    expect(await company.list("requests")).toEqual([]);
+    expect(await openRequests()).toEqual([]);
+  });
+
+  test("can't be withdrawn by anyone but its author", async () => {
+    expect(await outcomeOf(withdraw(company.admin))).toBe("not-allowed");
+  });
+
+  test("can't be confirmed once it is withdrawn", async () => {
+    await withdraw();
+
+    expect(await outcomeOf(confirm())).toBe("conflict");
   });
 
   test("shows in the feed as a request", async () => {

@@ -75,10 +75,11 @@ describe("an edit", () => {
     expect(stock).toMatchObject({ amount: 3, unit: "bags", reorderLevel: 5 });
   });
 
-  test("can make a category", async () => {
-    const tool = await edit(await company.addTool(), { category: { type: "new", name: "Saws" } });
+  test("to a category that is the same as another takes that other", async () => {
+    const saws = await company.addCategory({ name: "Saws" });
+    const twin = await company.addCategory({ name: "Saws", sameAs: saws.id });
 
-    expect(await company.list("categories")).toMatchObject([{ id: tool.categoryId, name: "Saws" }]);
+    expect((await edit(await company.addTool(), { categoryId: twin.id })).categoryId).toBe(saws.id);
   });
 
   test("keeps the category when it names none", async () => {
@@ -91,8 +92,9 @@ describe("an edit", () => {
   test("says in the feed what changed", async () => {
     const drills = await company.addCategory({ name: "Drills" });
     const tool = await company.addTool({ name: "Drill", categoryId: drills.id });
+    const saws = await company.addCategory({ name: "Saws" });
 
-    await edit(tool, { name: "Saw", category: { type: "new", name: "Saws" } });
+    await edit(tool, { name: "Saw", categoryId: saws.id });
 
     const changes = [
       { label: "Name", before: "Drill", after: "Saw" },

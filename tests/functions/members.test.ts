@@ -128,7 +128,7 @@ test.each([
   "revokeInvite",
   "setRole",
   "removeMember",
-  "saveCategory",
+  "renameCategory",
   "deleteCategory",
   "renameCompany",
   "setFieldTransfers",

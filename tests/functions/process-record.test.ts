@@ -1,7 +1,8 @@
 import { millisecondsInDay } from "date-fns/constants";
+import { FieldValue } from "firebase-admin/firestore";
 
-import { arrivedRecordSchema } from "@/domain/records/records";
-import { processRecord } from "@/functions/records/process-record";
+import { arrivedRecordSchema, refusalMessageOf } from "@/domain/records/records";
+import { processRecord } from "@/functions/records/judge-records";
 import { QUIET_PROJECT, testBackend, times } from "@/tests/support/backend";
 import { aNote, aRepair, aStock, aStockChange, at, aTransfer } from "@/tests/support/builders";
 import { makeCompany } from "@/tests/support/company";
@@ -22,7 +23,8 @@ beforeEach(async () => {
 
 const store = (built) => storeRecord(backend, company.field, built);
 const send = (built, author = company.field) => sendRecord(backend, author, built);
-const trigger = (record) => processRecord(backend, record, arrivedRecordSchema.encode(record));
+const trigger = (record) =>
+  processRecord(backend, record, arrivedRecordSchema.encode(arrivedRecordSchema.parse(record)));
 const deletionTrigger = (record) => processRecord(backend, record);
 const drill = () => company.readTool("drill");
 
@@ -38,7 +40,7 @@ describe("a transfer", () => {
   });
 
   test("that synced late is new in the feed, with the time it really happened", async () => {
-    const sentLate = { capturedAt: at("09:00"), sentAt: at("15:00"), createdAt: at("15:00") };
+    const sentLate = { capturedAt: at("09:00"), createdAt: at("15:00") };
 
     const { photoKeys } = await send(aTransfer({ ...sentLate, comment: "No case." }));
 
@@ -75,11 +77,19 @@ describe("a transfer", () => {
 
   test("with the most distant times that can be stored still gets a verdict", async () => {
     const capturedAt = Date.parse("0001-01-01T00:00Z");
-    const sentAt = Date.parse("9999-12-31T23:59Z");
+    const clockErrorMs = Number.MIN_SAFE_INTEGER;
 
-    const transfer = await send(aTransfer({ capturedAt, sentAt, createdAt: at("15:00") }));
+    const transfer = await send(aTransfer({ capturedAt, clockErrorMs, createdAt: at("15:00") }));
 
     expect(transfer.state).toBe("applied");
+  });
+
+  test("to a project that is the same as another goes to that other", async () => {
+    await company.addProject({ id: "my-yard", sameAs: "yard" });
+
+    await send(aTransfer({ toId: "my-yard" }));
+
+    expect((await drill()).holderId).toBe("yard");
   });
 
   test("to a member since removed did happen", async () => {
@@ -137,19 +147,26 @@ describe("a refusal", () => {
     ["a transfer to an unknown member", aTransfer({ toType: "member" }), "crew member"],
     ["a stock change of a plain tool", aStockChange(), "consumable"],
   ])("of %s gives its reason", async (_what, built, words) => {
-    expect(await send(built)).toMatchObject({
-      state: "refused",
-      reason: expect.stringContaining(words),
-    });
+    const { state, refusalCode } = await send(built);
+
+    expect(state).toBe("refused");
+    expect(refusalMessageOf(refusalCode)).toContain(words);
   });
 
   test("leaves the tool and the feed alone", async () => {
+    await send(aTransfer({ toId: "unknown" }));
+
+    expect(await drill()).toMatchObject({ holderId: null, revision: 1 });
+    expect(await company.list("activity")).toEqual([]);
+  });
+
+  test("of a retired tool's hand-over leaves the tool alone, and tells the office", async () => {
     await company.addTool({ id: "drill", retirement: { reason: "sold", at: at("07:00") } });
 
     await send(aTransfer());
 
     expect(await drill()).toMatchObject({ holderId: null, revision: 1 });
-    expect(await company.list("activity")).toEqual([]);
+    expect(await company.list("activity")).toMatchObject([{ kind: "refused", toolId: "drill" }]);
   });
 });
 
@@ -178,6 +195,18 @@ describe("a stock change", () => {
     await Promise.all(uses.map(trigger));
 
     expect((await company.readTool("screws")).stock.amount).toBe(3);
+  });
+
+  test("that is a late recount is placed before the 31 uses that followed it", async () => {
+    for (const minute of times(31, Number)) {
+      await send(aStockChange({ toolId: "screws", capturedAt: at("11:00") + minute * 60_000 }));
+    }
+
+    await send(
+      aStockChange({ toolId: "screws", type: "recounted", counted: 100, capturedAt: at("10:00") }),
+    );
+
+    expect((await company.readTool("screws")).stock.amount).toBe(69);
   });
 
   test("shows with its unit in the feed", async () => {
@@ -213,5 +242,54 @@ describe("a note", () => {
 
     expect((await recordDocument(backend, note).get()).exists).toBe(false);
     expect(await company.list("activity")).toEqual([]);
+  });
+});
+
+describe("a load", () => {
+  const storeLoad = (toolIds, fields = {}) =>
+    Promise.all(
+      toolIds.map((toolId, index) =>
+        store(aTransfer({ toolId, batchId: "load", leadsBatch: index === 0, ...fields })),
+      ),
+    );
+  const statesOf = (records) =>
+    Promise.all(records.map(async (each) => (await readRecord(backend, each)).state));
+  const toolsOfEachRow = async () =>
+    (await company.list("activity")).map(({ load }) => load.map(({ toolId }) => toolId).sort());
+
+  test("is judged whole by its leader's trigger", async () => {
+    const load = await storeLoad(["drill", "screws"]);
+
+    await trigger(load[0]);
+
+    expect(await statesOf(load)).toEqual(["applied", "applied"]);
+  });
+
+  test("is one row of the feed, even when it arrives in two parts", async () => {
+    await trigger((await storeLoad(["drill"]))[0]);
+
+    await trigger((await storeLoad(["screws"], { createdAt: at("09:00") }))[0]);
+
+    expect(await toolsOfEachRow()).toEqual([["drill", "screws"]]);
+  });
+
+  test("goes through but for the tool that can't be read", async () => {
+    await company.data.tools.doc("drill").update({ name: FieldValue.delete() });
+    const load = await storeLoad(["drill", "screws"]);
+
+    await trigger(load[0]);
+
+    expect(await statesOf(load)).toEqual(["refused", "applied"]);
+  });
+
+  test("moves each tool once when its trigger and its phone's call come together", async () => {
+    const load = await storeLoad(["drill", "screws"]);
+
+    await Promise.all([
+      trigger(load[0]),
+      backend.call(company.field, "judgeRecords", { records: load }),
+    ]);
+
+    expect((await company.list("tools")).map(({ revision }) => revision)).toEqual([2, 2]);
   });
 });

@@ -116,7 +116,7 @@ test("a removed member's unsent work stays, with the reason, until they discard 
   await restartApp({ at: "unsent-work" });
 
   expect(await screen.findByText("You were removed from the company")).toBeOnTheScreen();
-  expect(screen.getByText("Hammer drill · Transfer")).toBeOnTheScreen();
+  expect(screen.getByText("Hammer drill → Harbor Clinic")).toBeOnTheScreen();
   await tap("Discard");
   await tap("Discard for good");
 

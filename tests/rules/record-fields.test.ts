@@ -8,7 +8,7 @@ import {
   MAX_TEXT_LENGTH,
   MAX_TRANSFER_PHOTOS,
 } from "@/domain/limits";
-import { serviceTypeSchema } from "@/domain/records/records";
+import { serviceTypeSchema } from "@/domain/records/kinds/service-entry";
 import { aNote, aPhotoKey, aServiceEntry, aStockChange, aTransfer } from "@/tests/support/builders";
 
 import { asSent, setUpWorld, without } from "./world";
@@ -30,7 +30,11 @@ describe.each([aTransfer(), aServiceEntry(), aStockChange(), aNote()])(
   (built) => {
     test.each([
       ["a known earlier event", { followsAt: new Date() }],
-      ["times from a clock that is years out", { capturedAt: new Date(0), sentAt: new Date(0) }],
+      [
+        "times from a clock that is years out",
+        { capturedAt: new Date(0), clockErrorMs: Date.now() },
+      ],
+      ["a batch id", { batchId: "load", leadsBatch: false }],
     ])("is accepted with %s", (_what, fields) => assertSucceeds(send(built, fields)));
 
     test.each([
@@ -46,7 +50,9 @@ describe.each([aTransfer(), aServiceEntry(), aStockChange(), aNote()])(
       ["a number for a tool id", { toolId: 7 }],
       ["a number for its capture time", { capturedAt: 1 }],
       ["text for the event that it follows", { followsAt: "today" }],
-      ["no sending time", { sentAt: null }],
+      ["no clock error", { clockErrorMs: null }],
+      ["a path for a batch id", { batchId: "a/b" }],
+      ["text for whether it leads its batch", { leadsBatch: "yes" }],
       ["an arrival time from the phone", { createdAt: new Date() }],
     ])("is denied with %s", (_what, fields) => assertFails(send(built, fields)));
 

@@ -4,7 +4,7 @@ import { readFileSync } from "node:fs";
 import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
 import { doc, serverTimestamp, setLogLevel, writeBatch } from "firebase/firestore";
 
-import { capturedRecordSchema, RECORD_COLLECTIONS } from "@/domain/records/records";
+import { capturedRecordSchema, rulesOf } from "@/domain/records/records";
 
 /** User ids by the part they play. Ana owns whatever a test's document belongs to. */
 const PEOPLE = {
@@ -81,7 +81,7 @@ export function asSent(built) {
   const id = randomUUID();
   const captured = capturedRecordSchema.encode({ ...built, id });
   return {
-    path: `companies/acme/${RECORD_COLLECTIONS[built.kind]}/${id}`,
-    data: { ...captured, sentAt: new Date(), createdAt: serverTimestamp() },
+    path: `companies/acme/${rulesOf(built.kind).collection}/${id}`,
+    data: { ...captured, clockErrorMs: 0, leadsBatch: true, createdAt: serverTimestamp() },
   };
 }

@@ -25,6 +25,7 @@ export const aMember = ({ id = "ana", ...fields } = {}) => ({
   role: "field",
   active: true,
   createdAt: at("06:00"),
+  updatedAt: at("06:00"),
   ...fields,
 });
 
@@ -36,6 +37,8 @@ export const aProject = ({ name = "Harbor Clinic", ...fields } = {}) => ({
   address: null,
   status: "active",
   createdBy: "ana",
+  sameAs: null,
+  updatedAt: at("06:00"),
   ...fields,
 });
 
@@ -44,6 +47,9 @@ export const aCategory = ({ name = "Drills", ...fields } = {}) => ({
   companyId: "acme",
   name,
   nameLower: name.toLowerCase(),
+  sameAs: null,
+  isDeleted: false,
+  updatedAt: at("06:00"),
   ...fields,
 });
 
@@ -94,7 +100,9 @@ const aRecord = ({ capturedAt = at("08:00"), ...fields }) => ({
   byMemberId: "ana",
   capturedAt,
   followsAt: null,
-  sentAt: capturedAt,
+  batchId: null,
+  leadsBatch: true,
+  clockErrorMs: 0,
   createdAt: capturedAt,
   orderedAt: capturedAt,
   state: "applied",
@@ -122,6 +130,7 @@ export const aServiceEntry = (fields = {}) =>
   aRecord({
     kind: "service",
     date: "2027-01-04",
+    dayEndedAt: null,
     type: "inspection",
     costCents: null,
     text: "Guard and cord checked.",

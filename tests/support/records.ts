@@ -1,14 +1,10 @@
-import {
-  arrivedRecordSchema,
-  RECORD_COLLECTIONS,
-  toolRecordSchema,
-} from "@/domain/records/records";
-import { processRecord } from "@/functions/records/process-record";
+import { arrivedRecordSchema, rulesOf, toolRecordSchema } from "@/domain/records/records";
+import { processRecord } from "@/functions/records/judge-records";
 
 import { uniqueId } from "./backend";
 
 export const recordDocument = ({ db }, { companyId, kind, id }) =>
-  db.doc(`companies/${companyId}/${RECORD_COLLECTIONS[kind]}/${id}`);
+  db.doc(`companies/${companyId}/${rulesOf(kind).collection}/${id}`);
 
 /** Stores a record as its author's phone would, with no verdict yet. */
 export async function storeRecord(backend, author, built) {

@@ -1,7 +1,6 @@
 import { readFileSync } from "node:fs";
 
 import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
-import { photoUriOf } from "@/sync/photo-uri";
 
 import { aSite, phoneOf, readFromBucket, times, waitUntil } from "./support";
 
@@ -78,7 +77,10 @@ test("killed half-way through saving five tools, all five are queued at the next
 test("killed as a transfer leaves the queue, the phone still shows its holder with no signal", async () => {
   const { ana, drill, clinic } = await aSite();
   const phone = await phoneOf(ana);
-  phone.killAt(({ name, moment }) => name === "remove" && moment === "after");
+  phone.killAt(
+    ({ name, target, moment }) =>
+      name === "remove" && target.includes("/queue/") && moment === "after",
+  );
   await phone.transfer(drill, clinic);
   await phone.killed();
   phone.goOffline();
@@ -141,7 +143,7 @@ test.each([
   happen(phone.disk);
 
   await phone.restart();
-  const shown = readFileSync(await photoUriOf(phone.workspace, key));
+  const shown = readFileSync(await phone.workspace.photoUriOf(key));
   await phone.goOnline();
   await phone.drained();
 

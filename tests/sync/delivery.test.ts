@@ -1,7 +1,8 @@
 import { randomBytes } from "node:crypto";
 
 import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
-import { processRecord } from "@/functions/records/process-record";
+import { correctionFormOf } from "@/domain/queue/pending-work";
+import { processRecord } from "@/functions/records/judge-records";
 import { aNote } from "@/tests/support/builders";
 import { recordDocument, storeRecord } from "@/tests/support/records";
 
@@ -13,7 +14,7 @@ async function anaOnSite() {
 }
 
 const sendFaultOf = (phone) =>
-  waitUntil("a send fails", () => phone.workspace.link.getState().sendFault);
+  waitUntil("a send fails", () => phone.workspace.connection.store.getState().sendFault);
 
 const uploadsOf = (phone) =>
   phone.app.calls
@@ -133,6 +134,21 @@ describe("photos", () => {
     expect(phone.disk.find(/outbox/)).toEqual([]);
   });
 
+  test.each([
+    ["photo", /photos\/[^.]+\.jpg$/],
+    ["thumbnail", /thumb\.jpg$/],
+  ])("are not sent if the %s was cut short, and can be taken again", async (_which, file) => {
+    const { phone, drill, clinic } = await anaOnSite();
+    const key = await phone.takePhoto();
+    phone.disk.rewrite(file, (content) => content.slice(0, 100));
+
+    await phone.transfer(drill, clinic, [key]);
+    const item = await phone.itemAt("refused");
+
+    expect(correctionFormOf(item, item.progress.problem).name).toBe("Transfer");
+    expect(uploadsOf(phone)).toEqual([]);
+  });
+
   test("whose full file has gone leave their thumbnail to stand in", async () => {
     const { phone, drill, clinic } = await anaOnSite();
     const key = await phone.takePhoto();
@@ -156,15 +172,24 @@ describe.each([
     const site = await anaOnSite();
     breakUploads(site.phone);
     const { photoKeys } = await site.phone.transfer(site.drill, site.clinic);
-    await sendFaultOf(site.phone);
+    await waitUntil(
+      "an upload fails",
+      () => site.phone.workspace.connection.store.getState().uploadFault,
+    );
     return { ...site, key: photoKeys[0] };
   }
 
-  test("the photo is not reported as uploaded, and its record waits", async () => {
+  test("the photo is not reported as uploaded, and its record is stored all the same", async () => {
     const { phone, countStored } = await afterAFailedUpload();
 
     expect(phone.workspace.outbox.store.getState().uploaded.size).toBe(0);
-    expect(await countStored("transfer")).toBe(0);
+    expect(await countStored("transfer")).toBe(1);
+  });
+
+  test("the fault is the bucket's, not the signal's", async () => {
+    const { phone } = await afterAFailedUpload();
+
+    expect(phone.workspace.connection.store.getState().uploadFault.code).toBe("bucket-down");
   });
 
   test("the upload is tried again unprompted", async () => {
@@ -212,7 +237,7 @@ test("the queue drains when signal returns, even if the radio never says so", as
 
 test("a transfer whose trigger never runs is applied when the phone asks after it", async () => {
   const { phone, ana, drill, clinic, holderOf } = await anaOnSite();
-  phone.link.hang("bucket");
+  phone.goOffline();
   const { id } = await phone.transfer(drill, clinic);
   const stored = recordDocument(backend, { companyId: ana.companyId, kind: "transfer", id });
   // The trigger leaves a record that has a state alone, and an update does not fire it again.
@@ -221,10 +246,42 @@ test("a transfer whose trigger never runs is applied when the phone asks after i
   await waitUntil("triggers have run", async () =>
     (await recordDocument(backend, later).get()).get("state"),
   );
-  await stored.set({ ...phone.queue[0].record, sentAt: new Date(), createdAt: new Date() });
+  await stored.set({ ...phone.queue[0].record, createdAt: new Date() });
 
   await phone.goOnline();
   await phone.drained();
 
   expect(await holderOf(drill)).toBe(clinic.id);
+});
+
+test("a record that the rules reject holds up none of those that were sent with it", async () => {
+  const { company, ana, clinic, countStored } = await aSite();
+  const tools = await company.addTools(times(5, () => ({})));
+  const phone = await phoneOf(ana);
+  phone.goOffline();
+  const [spoilt] = await phone.save(await phone.fillInTransfer(tools, clinic));
+  await phone.workspace.outbox.queue.update([spoilt.id], (item) => ({
+    ...item,
+    record: { ...item.record, lat: 999 },
+  }));
+
+  await phone.goOnline();
+  await phone.itemAt("refused");
+  await waitUntil("the others have settled", () => phone.queue.length === 1);
+
+  expect(await countStored("transfer")).toBe(4);
+});
+
+test("one call sends a closed app's work, photos included", async () => {
+  const { phone, drill, clinic, holderOf } = await anaOnSite();
+  phone.goOffline();
+  const { photoKeys } = await phone.transfer(drill, clinic);
+  await phone.app.kill();
+  phone.link.restore();
+  phone.start();
+
+  const unsentCount = await phone.session.sendAll();
+
+  expect([unsentCount, await holderOf(drill)]).toEqual([0, clinic.id]);
+  expect(await readFromBucket(photoKeys[0])).not.toBeNull();
 });

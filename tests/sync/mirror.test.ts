@@ -1,7 +1,8 @@
-import { Timestamp } from "firebase-admin/firestore";
+import { FieldValue, Timestamp } from "firebase-admin/firestore";
 
+import { compareText } from "@/domain/records/ordering";
 import { toolSchema } from "@/domain/tools/tool";
-import { fetchToolPage } from "@/services/tools.service";
+import { watchChanges } from "@/services/mirror.service";
 import { aTool } from "@/tests/support/builders";
 
 import { aSite, backend, newPhone, phoneOf, times, waitUntil } from "./support";
@@ -17,7 +18,7 @@ async function addToolsAtOnce(company, count: number, microsecond = 123_457) {
   await batch.commit();
 }
 
-const isOffline = (phone) => phone.workspace.link.getState().connection === "offline";
+const isOffline = (phone) => phone.workspace.connection.store.getState().status === "offline";
 
 test.each([
   ["with no signal", (link) => link.cut()],
@@ -78,7 +79,8 @@ test("a wake with nothing new changes nothing on screen", async () => {
   await phone.restart();
   const { view } = phone;
 
-  await phone.workspace.wake();
+  void phone.workspace.sendAll();
+  await phone.workspace.outbox.queue.refresh();
 
   expect(phone.view).toBe(view);
 });
@@ -105,18 +107,26 @@ describe.each([
 });
 
 describe("the first load", () => {
-  test("pages past tools that share one instant, at any microsecond", async () => {
+  test("is followed by listening from the newest tool alone, at any microsecond", async () => {
     const { company, ana } = await aSite();
     await Promise.all(times(8, (index) => addToolsAtOnce(company, 2, 123_451 + index)));
     const phone = await phoneOf(ana);
-    const { firebase } = phone.session.services;
+    const tools = { ...phone.workspace.server, name: "tools" };
+    const firstHeardFrom = (tool) =>
+      new Promise((resolve) => {
+        const all = [];
+        const stop = watchChanges(tools, tool, ({ versions, isCurrent }) => {
+          all.push(...versions);
+          if (!isCurrent) return;
+          stop();
+          resolve(all.sort((a, b) => a.updatedAt - b.updatedAt || compareText(a.id, b.id))[0].id);
+        });
+      });
 
-    const paged = [];
-    for (let page = 0; page < 18; page++) {
-      paged.push(...(await fetchToolPage(firebase, company.id, { after: paged.at(-1), size: 1 })));
-    }
+    const heard = [];
+    for (const tool of phone.view.tools) heard.push(await firstHeardFrom(tool));
 
-    expect(paged.map(({ id }) => id).sort()).toEqual(phone.view.tools.map(({ id }) => id).sort());
+    expect(heard).toEqual(phone.view.tools.map(({ id }) => id));
   });
 
   async function stoppedAfterOnePage(spoil) {
@@ -158,5 +168,47 @@ describe("the first load", () => {
 
     expect(phone.view.tools).toHaveLength(601);
     expect(phone.link.bytesReceived.firestore).toBeLessThan(firstPageBytes * 1.5);
+  });
+});
+
+describe("a tool document that lacks a field", () => {
+  const spoil = (company, tool) =>
+    company.data.tools
+      .doc(tool.id)
+      .update({ name: FieldValue.delete(), updatedAt: FieldValue.serverTimestamp() });
+
+  test("does not keep a new phone from loading the others", async () => {
+    const { company, ana, drill } = await aSite();
+    await spoil(company, await company.addTool());
+
+    expect((await phoneOf(ana)).view.tools).toMatchObject([{ id: drill.id }]);
+  });
+
+  test("does not hide another tool's change that is heard along with it", async () => {
+    const { company, ana, drill, retire } = await aSite();
+    const saw = await company.addTool();
+    const phone = await phoneOf(ana);
+    await phone.app.kill();
+    await spoil(company, saw);
+    await retire(drill);
+
+    await phone.restart();
+    await waitUntil("the tool changes", () => phone.view.toolById(drill.id).revision === 2);
+
+    expect(phone.view.tools).toMatchObject([{ id: drill.id, status: "retired" }]);
+  });
+});
+
+test("a write that commits late, with a time before the newest that the phone has seen, is found", async () => {
+  const { company, ana, drill } = await aSite();
+  const phone = await phoneOf(ana);
+  const updatedAt = phone.view.toolById(drill.id).updatedAt - 10_000;
+  await phone.app.kill();
+  await company.data.tools.doc("late").set(aTool({ id: "late", companyId: company.id, updatedAt }));
+
+  await phone.restart();
+
+  expect(await waitUntil("it shows", () => phone.view.toolById("late"))).toMatchObject({
+    id: "late",
   });
 });

@@ -1,12 +1,12 @@
 import { findLeftoverWork } from "@/sync/outbox/outbox";
 
-import { aSite, backend, phoneOf, waitUntil } from "./support";
+import { aSite, backend, phoneOf } from "./support";
 
-/** Ana's phone, with a transfer that a dead bucket keeps from leaving. */
+/** Ana's phone, with a transfer that a dead connection to the functions keeps from leaving. */
 async function withUnsentWork() {
   const site = await aSite();
   const phone = await phoneOf(site.ana);
-  phone.link.cut("bucket");
+  phone.link.cut("functions");
   await phone.transfer(site.drill, site.clinic);
   return { ...site, phone };
 }
@@ -45,12 +45,14 @@ describe("the phone's next user", () => {
     expect(phone.view.tools.map(({ id }) => id)).toEqual([other.drill.id]);
   });
 
-  test("sends none of the work, even if its upload ends after they sign in", async () => {
+  test("sends none of the work, even if an answer that it waited for comes after they sign in", async () => {
     const { ana, olga, drill, clinic, company } = await aSite();
     const phone = await phoneOf(ana);
-    phone.link.hang("bucket");
+    phone.link.hang("functions");
+    // A changed clock must be measured before the tool can go.
+    phone.clockError = 60_000;
     await phone.addTool();
-    await waitUntil("the upload starts", () => phone.app.calls.some(({ name }) => name === "put"));
+    void phone.session.sendAll();
     await phone.signOut();
     await phone.signIn(olga);
     await phone.loaded();

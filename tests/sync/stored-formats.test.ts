@@ -3,15 +3,17 @@ import path from "node:path";
 
 import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
 import { unfinishedDrafts } from "@/sync/drafts/draft-keeper";
-import { readRecentDestinations } from "@/sync/recent-destinations";
 
 import { newPhone } from "./support";
+
+// The server used it to place a record in time, and no screen ever showed it.
+const withoutSentAt = (key, value) => (key === "sentAt" ? undefined : value);
 
 // A phone can be updated with unsent work on it. So a fixture is never edited: a new one is added.
 describe.each(["version-1"])("a phone with the files of %s", (fixture) => {
   const folder = path.join(__dirname, "fixtures", fixture);
   const stored = (file, root = folder) =>
-    JSON.parse(readFileSync(path.join(root, "users/ana/acme", file), "utf8")).value;
+    JSON.parse(readFileSync(path.join(root, "users/ana/acme", file), "utf8"), withoutSentAt).value;
   let phone;
 
   beforeEach(async () => {
@@ -27,11 +29,19 @@ describe.each(["version-1"])("a phone with the files of %s", (fixture) => {
   });
 
   test("has every queued item, and those of a save that was cut short", () => {
-    const items = ["1-new-tool", "2-transfer", "3-repair", "4-note"].map((id) =>
+    const [{ tool }, ...records] = ["1-new-tool", "2-transfer", "3-repair", "4-note"].map((id) =>
       stored(`outbox/queue/${id}.json`),
     );
+    const { category, holder, ...details } = tool;
+    const [categoryItem, projectItem] = phone.queue;
 
-    expect(phone.queue).toMatchObject([...items, ...stored("outbox/saving/5-stock.json")]);
+    expect(phone.queue).toMatchObject([
+      { category: { name: category.name } },
+      { project: { name: holder.name } },
+      { tool: { ...details, categoryId: categoryItem.id, holder: { id: projectItem.id } } },
+      ...records,
+      ...stored("outbox/saving/5-stock.json"),
+    ]);
   });
 
   test("has its photos, and knows which are uploaded", async () => {
@@ -51,20 +61,22 @@ describe.each(["version-1"])("a phone with the files of %s", (fixture) => {
   });
 
   test("has its recent destinations", async () => {
-    expect(await readRecentDestinations(phone.workspace)).toEqual(
+    expect(await phone.workspace.preferences.readRecentDestinations()).toEqual(
       stored("outbox/recent-destinations.json"),
     );
   });
 
   test("has its mirror", () => {
-    const { members, projects, categories, ...mirror } = phone.workspace.mirror.getState();
-    const { parts, ...index } = stored("mirror/index.json");
+    const { members, projects, categories, requests, ...mirror } =
+      phone.workspace.mirror.getState();
+    const { parts, cursor, ...index } = stored("mirror/index.json");
 
     expect({
       ...mirror,
       members: [...members.values()],
       projects: [...projects.values()],
       categories: [...categories.values()],
+      requests: [...requests.values()],
     }).toMatchObject({ ...index, tools: stored(`mirror/tools/${parts[0]}`) });
   });
 

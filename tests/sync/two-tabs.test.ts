@@ -1,16 +1,39 @@
+import { randomUUID } from "node:crypto";
+
+import pLimit from "p-limit";
+
+import { lockAcrossTabs } from "@/device/browser/tab-lock";
+
 import { aSite, phoneOf, readFromBucket, waitUntil } from "./support";
+
+/** Stands in for a browser's Web Locks, and its note of who had the lock last. */
+function aBrowsersLock() {
+  const inTurn = pLimit(1);
+  const holders = [];
+  return lockAcrossTabs({
+    locks: { request: (_name, task) => inTurn(task) },
+    swapHolder: async (_folder, holderId) => holders.splice(0, 1, holderId)[0],
+    newId: randomUUID,
+  });
+}
 
 async function twoTabs() {
   const site = await aSite();
-  const first = await phoneOf(site.ana);
-  const second = await phoneOf(site.ana, { disk: first.disk });
-  first.link.cut("bucket");
-  second.link.cut("bucket");
+  const lockFolder = aBrowsersLock();
+  const first = await phoneOf(site.ana, { lockFolder });
+  const second = await phoneOf(site.ana, { lockFolder, disk: first.disk });
   return { ...site, first, second };
 }
 
+async function twoOfflineTabs() {
+  const tabs = await twoTabs();
+  tabs.first.goOffline();
+  tabs.second.goOffline();
+  return tabs;
+}
+
 test("both tabs drain one queue, and each transfer arrives once, in order", async () => {
-  const { first, second, drill, clinic, yard, olga, stored } = await twoTabs();
+  const { first, second, drill, clinic, yard, olga, stored } = await twoOfflineTabs();
   for (const to of [clinic, yard, olga]) await first.transfer(drill, to);
 
   await Promise.all([first, second].map((tab) => tab.goOnline().then(() => tab.drained())));
@@ -20,9 +43,9 @@ test("both tabs drain one queue, and each transfer arrives once, in order", asyn
 });
 
 test("a tab sends what a closed tab left queued", async () => {
-  const { first, second, drill, clinic } = await twoTabs();
+  const { first, second, drill, clinic } = await twoOfflineTabs();
   const { photoKeys } = await first.transfer(drill, clinic);
-  await first.app.kill();
+  await first.session.stop();
 
   await second.goOnline();
   await second.drained();
@@ -31,9 +54,9 @@ test("a tab sends what a closed tab left queued", async () => {
 });
 
 test("a tab does not send what the other has discarded", async () => {
-  const { first, second, drill, clinic, countStored } = await twoTabs();
+  const { first, second, drill, clinic, countStored } = await twoOfflineTabs();
   await first.transfer(drill, clinic);
-  await second.workspace.wake();
+  await second.workspace.outbox.queue.refresh();
 
   await second.workspace.outbox.discard(second.queue[0]);
   first.link.restore();
@@ -43,7 +66,7 @@ test("a tab does not send what the other has discarded", async () => {
 });
 
 test("a tab keeps a photo that only the other tab's item names", async () => {
-  const { first, second, drill, clinic } = await twoTabs();
+  const { first, second, drill, clinic } = await twoOfflineTabs();
   const { photoKeys } = await first.transfer(drill, clinic);
 
   await second.workspace.outbox.releasePhotos(photoKeys);

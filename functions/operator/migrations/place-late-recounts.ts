@@ -1,9 +1,12 @@
 import type { Transaction } from "firebase-admin/firestore";
 
-import { RECORD_COLLECTIONS, type StockChange, toolRecordSchema } from "@/domain/records/records";
+import type { Ordered } from "@/domain/records/kinds/record-kind";
+import type { StockChange } from "@/domain/records/kinds/stock-change";
+import { toolRecordSchema } from "@/domain/records/records";
 import { addToStock, type Stock } from "@/domain/stock/stock";
 import { toolSchema } from "@/domain/tools/tool";
 import type { CompanyData } from "@/functions/collections";
+import { recordsOf } from "@/functions/records/records";
 import { saveTool } from "@/functions/shared/tools";
 
 import type { MigrationStep } from "./step";
@@ -36,13 +39,10 @@ async function readStockLog(
   transaction: Transaction,
   data: CompanyData,
   toolId: string,
-): Promise<StockChange[]> {
+): Promise<Ordered<StockChange>[]> {
   const startRevision = await readStartRevision(transaction, data, toolId);
   const applied = await transaction.get(
-    data.company
-      .collection(RECORD_COLLECTIONS.stock)
-      .where("toolId", "==", toolId)
-      .where("state", "==", "applied"),
+    recordsOf(data, "stock").where("toolId", "==", toolId).where("state", "==", "applied"),
   );
   return applied.docs
     .map((document) => toolRecordSchema.parse(document.data()))
@@ -52,13 +52,16 @@ async function readStockLog(
 }
 
 /** The latest recount plus every change since. With no recount, the stock is left as it is. */
-function recompute(stock: Stock, log: StockChange[]): Stock {
+function recompute(stock: Stock, log: Ordered<StockChange>[]): Stock {
   const recount = log.findLast(({ counted }) => counted !== undefined);
   if (!recount) return stock;
 
   const changes = log.filter(({ counted }) => counted === undefined);
-  const empty: Stock = { ...stock, recentChangeIds: [], tally: undefined };
-  const { amount, tally } = [recount, ...changes].reduce(addToStock, empty);
+  const empty: Stock = { ...stock, recentChangeIds: [], lastChangeIds: {}, tally: undefined };
+  const { amount, tally } = [recount, ...changes].reduce(
+    (sum, change) => addToStock(sum, change),
+    empty,
+  );
   return { ...stock, amount, tally };
 }
 

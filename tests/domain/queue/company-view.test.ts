@@ -1,10 +1,9 @@
-import { viewOf } from "@/domain/mirror/company-view";
-import { EMPTY_MIRROR } from "@/domain/mirror/mirror";
-import { withUnsyncedByName } from "@/domain/queue/queued-tools";
-import { unsyncedIdOf } from "@/domain/queue/unsynced";
-import { applyTransfer } from "@/domain/records/custody";
+import { viewOf, withItems } from "@/domain/mirror/company-view";
+import { byId, EMPTY_MIRROR } from "@/domain/mirror/mirror";
 import { historyOf } from "@/domain/records/history";
+import { applyTransfer } from "@/domain/records/kinds/transfer";
 import {
+  aCategory,
   aCompany,
   aNote,
   aProject,
@@ -18,10 +17,10 @@ import {
   accepted,
   aMirror,
   ANA,
-  aNewTool,
   refused,
   sent,
   waiting,
+  waitingProject,
   waitingTool,
 } from "@/tests/support/queue-builders";
 
@@ -94,8 +93,6 @@ test("a stock change that the mirror already counts is not counted again", () =>
 });
 
 describe("a queued tool", () => {
-  const atThePier = waitingTool({ holder: { type: "newProject", name: "Pier 9" } });
-
   test("takes its place by name", () => {
     const { tools } = viewWith([waitingTool({ name: "Auger" })]);
 
@@ -111,20 +108,55 @@ describe("a queued tool", () => {
 
     expect(viewWith([waitingTool()], { company }).company.activeToolCount).toBe(2);
   });
+});
 
-  test("brings its new project, which the next tool asks for by name", () => {
-    const view = viewWith([atThePier]);
-    const next = aNewTool({ holder: { type: "project", id: view.toolById("saw").holderId } });
+describe("a project made offline", () => {
+  const myPier = waitingProject({ id: "my-pier", name: "Pier 9" });
+  const toMyPier = waiting(aTransfer({ toId: "my-pier" }));
+  const pier = aProject({ id: "pier", name: "Pier 9" });
 
-    expect(withUnsyncedByName(next, view).holder).toEqual({ type: "newProject", name: "Pier 9" });
+  test("is listed at once", () => {
+    expect(viewWith([myPier]).projects.get("my-pier").name).toBe("Pier 9");
+  });
+
+  test("is not listed beside one of the same name that has arrived since", () => {
+    expect([...viewWith([myPier], { projects: [pier] }).projects.keys()]).toEqual(["pier"]);
+  });
+
+  test("passes its transfers to one of the same name that has arrived since", () => {
+    expect(drillIn([myPier, toMyPier], { projects: [pier] }).holderId).toBe("pier");
+  });
+
+  test("passes its transfers to the one that the server found it the same as", () => {
+    const projects = [
+      aProject({ id: "pier", name: "Renamed" }),
+      aProject({ id: "my-pier", sameAs: "pier" }),
+    ];
+
+    expect(drillIn([toMyPier], { projects }).holderId).toBe("pier");
   });
 });
 
-test("a transfer to a project made offline follows it to its real id", () => {
-  const toThePier = waiting(aTransfer({ toId: unsyncedIdOf("Pier 9") }));
-  const projects = [aProject({ id: "pier", name: "Pier 9" })];
+test("a deleted category is not listed", () => {
+  expect(viewWith([], { categories: byId([aCategory({ isDeleted: true })]) }).categories.size).toBe(
+    0,
+  );
+});
 
-  expect(drillIn([toThePier], { projects }).holderId).toBe("pier");
+test("items laid on one at a time give the same view as all at once", () => {
+  const mirror = aMirror({ tools: [aTool(), aTool({ id: "screws", stock: aStock() })] });
+  const items = [
+    waitingProject({ id: "pier", name: "Pier 9" }),
+    waitingTool({ holder: { type: "project", id: "pier" } }),
+    waiting(aStockChange({ toolId: "screws", capturedAt: at("08:00") })),
+    toClinic,
+    waiting(aTransfer({ toolId: "saw", capturedAt: at("10:00") })),
+    waiting(aStockChange({ toolId: "screws", capturedAt: at("11:00") })),
+  ];
+
+  const stepwise = items.reduce((view, item) => withItems(view, [item]), viewOf(mirror, [], ANA));
+
+  expect(stepwise).toEqual({ ...viewOf(mirror, items, ANA), toolById: expect.any(Function) });
 });
 
 describe("history", () => {

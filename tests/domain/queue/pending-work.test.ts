@@ -1,3 +1,4 @@
+import { NOBODY } from "@/domain/holders/holder";
 import {
   blockerOf,
   correctionFormOf,
@@ -5,8 +6,8 @@ import {
   itemTitle,
 } from "@/domain/queue/pending-work";
 import { WAITING } from "@/domain/queue/queue-item";
-import { unsyncedIdOf } from "@/domain/queue/unsynced";
 import { aNote, aServiceEntry, aTransfer } from "@/tests/support/builders";
+import { refused, waitingProject } from "@/tests/support/queue-builders";
 
 const queued = (record) => ({
   type: "record",
@@ -21,7 +22,7 @@ const refusedGenerator = {
   id: "generator",
   toolName: "Generator",
   progress: { stage: "refused" },
-  tool: { id: "generator", photoKeys: ["a", "b"], holder: { type: "newProject", name: "Pier" } },
+  tool: { id: "generator", photoKeys: ["a", "b"], holder: NOBODY },
 };
 
 test("a transfer is titled by where it goes", () => {
@@ -38,10 +39,14 @@ test("work on a refused new tool waits for it", () => {
   expect(blockerOf(note, [refusedGenerator])).toBe(refusedGenerator);
 });
 
-test("a transfer waits for the refused tool that would make its project", () => {
-  const transfer = queued(aTransfer({ toId: unsyncedIdOf("Pier") }));
+test("a transfer waits for the refused project that it goes to", () => {
+  const pier = refused(waitingProject({ id: "pier" }));
 
-  expect(blockerOf(transfer, [refusedGenerator])).toBe(refusedGenerator);
+  expect(blockerOf(queued(aTransfer({ toId: "pier" })), [pier])).toBe(pier);
+});
+
+test("a transfer is titled by where it goes even when there is no mirror to ask", () => {
+  expect(itemTitle({ ...queued(aTransfer()), destinationName: "Pier 9" })).toBe("Drill → Pier 9");
 });
 
 test("unrelated work does not wait for a refused tool", () => {

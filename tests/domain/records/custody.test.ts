@@ -1,8 +1,9 @@
 import fc from "fast-check";
 
-import { crossedTransferIds } from "@/domain/records/custody";
+import { applyServiceEntry } from "@/domain/records/kinds/service-entry";
+import { applyTransfer, crossedTransferIds } from "@/domain/records/kinds/transfer";
 import { oldestFirst } from "@/domain/records/ordering";
-import { applyRecord } from "@/domain/records/verdict";
+import { applyRecord } from "@/domain/records/records";
 import { coverKeyOf, needsHolder } from "@/domain/tools/tool";
 import {
   aMember,
@@ -155,4 +156,41 @@ test("any order of arrival gives the same holder, status and history", () => {
     }),
     { seed: 1, numRuns: 1000 },
   );
+});
+
+describe("a starting holder", () => {
+  const addedAtTheYard = aTool({ holderType: "project", holderId: "yard", createdAt: at("10:00") });
+
+  test("outranks a transfer that was made before the tool was added", () => {
+    expect(applyTransfer(addedAtTheYard, aTransfer({ capturedAt: at("09:00") })).holderId).toBe(
+      "yard",
+    );
+  });
+
+  test("that is nobody outranks nothing", () => {
+    const tool = aTool({ createdAt: at("10:00") });
+
+    expect(applyTransfer(tool, aTransfer({ capturedAt: at("09:00") })).holderId).toBe("clinic");
+  });
+});
+
+describe("a back-dated repair", () => {
+  const DAY = 24 * 3_600_000;
+  const moved = applyTransfer(aTool(), aTransfer({ capturedAt: at("10:00") }));
+  const loggedLater = (dayEndedAt) =>
+    aRepair({ capturedAt: at("10:00") + 5 * DAY, followsAt: at("10:00"), dayEndedAt });
+
+  test("from before the last transfer leaves the tool assigned", () => {
+    expect(applyServiceEntry(moved, loggedLater(at("00:00"))).status).toBe("assigned");
+  });
+
+  test("from the day of a transfer that its author knew of comes after that transfer", () => {
+    expect(applyServiceEntry(moved, loggedLater(at("00:00") + DAY)).status).toBe("in_service");
+  });
+
+  test("counts from its own day", () => {
+    expect(applyServiceEntry(moved, loggedLater(at("00:00") + 3 * DAY)).inServiceSince).toBe(
+      at("00:00") + 2 * DAY,
+    );
+  });
 });

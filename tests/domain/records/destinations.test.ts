@@ -6,7 +6,6 @@ import {
 } from "@/domain/holders/destinations";
 import { NOBODY } from "@/domain/holders/holder";
 import { byId } from "@/domain/mirror/mirror";
-import { unsyncedIdOf } from "@/domain/queue/unsynced";
 import { aMember, aProject, aTool } from "@/tests/support/builders";
 
 const directory = {
@@ -20,6 +19,7 @@ const directory = {
     aProject({ id: "clinic", name: "Clinic" }),
     aProject({ id: "school", name: "School", status: "archived" }),
   ]),
+  sameAs: new Map([["my-yard", "yard"]]),
 };
 
 const project = (id) => ({ type: "project", id });
@@ -53,7 +53,7 @@ test("a recent destination that has since closed is skipped", () => {
 });
 
 test("a project remembered before it synced is found under its real id", () => {
-  expect(stillOpen(project(unsyncedIdOf("Yard")), directory)).toEqual(project("yard"));
+  expect(stillOpen(project("my-yard"), directory)).toEqual(project("yard"));
 });
 
 test("a destination used again moves to the front", () => {

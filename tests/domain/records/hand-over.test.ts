@@ -7,7 +7,7 @@ import {
   whyLeftOut,
 } from "@/domain/records/hand-over";
 import { NO_COORDINATES, coordinatesOf } from "@/domain/records/location";
-import { recordEntrySchema } from "@/domain/records/record-entry";
+import { recordEntrySchema } from "@/domain/records/records";
 import { aPhotoKey, aRetiredTool, at, aTool } from "@/tests/support/builders";
 
 const CLINIC = { type: "project", id: "clinic" };

@@ -7,7 +7,7 @@ import { at } from "@/tests/support/builders";
 const timeOf = ({ made, sent = made, arrived = sent, clockOff = 0, followsAt = null }) =>
   trueTimeOf({
     capturedAt: at(made) + clockOff,
-    sentAt: at(sent) + clockOff,
+    clockErrorMs: -clockOff,
     createdAt: at(arrived),
     followsAt,
   });
@@ -40,7 +40,7 @@ test("knowing of an earlier transfer does not move one", () => {
 });
 
 test("a clock a minute ahead cannot put a transfer after its arrival", () => {
-  expect(timeOf({ made: "09:00", clockOff: 60_000 })).toBe(at("09:00"));
+  expect(timeOf({ made: "09:01", arrived: "09:00" })).toBe(at("09:00"));
 });
 
 test("claiming to follow a future event cannot put a transfer after its arrival", () => {

@@ -1,8 +1,8 @@
 import fc from "fast-check";
 
-import { lastEventAt } from "@/domain/records/record-entry";
 import { addToStock } from "@/domain/stock/stock";
 import { stockChangeFor, stockFormSchema } from "@/domain/stock/stock-form";
+import { lastEventAt } from "@/domain/tools/tool";
 import { aStock, aStockChange, at, aTool } from "@/tests/support/builders";
 
 const TEN = aStock({ amount: 10 });
@@ -14,7 +14,15 @@ const used = made("used");
 const restocked = made("restocked");
 const counted = made("recounted");
 
-const amountAfter = (...arrivals) => arrivals.reduce(addToStock, TEN).amount;
+/** As the server does it: each comes with those that have arrived and were made after it. */
+function amountAfter(...arrivals) {
+  const laterThan = (event, index) =>
+    arrivals.slice(0, index).filter(({ orderedAt }) => orderedAt >= event.orderedAt);
+  return arrivals.reduce(
+    (stock, event, index) => addToStock(stock, event, laterThan(event, index)),
+    TEN,
+  ).amount;
+}
 
 test("two people who each count 7 leave 7", () => {
   expect(amountAfter(counted(7, at("09:00")), counted(7, at("09:05")))).toBe(7);
@@ -28,10 +36,10 @@ test("a recount that syncs late keeps what changed after it", () => {
   expect(amountAfter(restocked(20, at("11:00")), counted(7, at("10:00")))).toBe(27);
 });
 
-test("a recount from before the last thirty changes leaves the amount alone", () => {
+test("a recount takes its place however many changes came after it", () => {
   const deliveries = Array.from({ length: 40 }, (_, index) => restocked(1, at("11:00") + index));
 
-  expect(amountAfter(...deliveries, counted(7, at("10:00")))).toBe(50);
+  expect(amountAfter(...deliveries, counted(7, at("10:00")))).toBe(47);
 });
 
 test("changes and recounts give the same amount in any order", () => {

@@ -1,4 +1,4 @@
-import { applyTransfer } from "@/domain/records/custody";
+import { applyTransfer } from "@/domain/records/kinds/transfer";
 import { routineRequests, standingOf } from "@/domain/records/requests";
 import { aRetiredTool, at, aTool, aTransfer } from "@/tests/support/builders";
 

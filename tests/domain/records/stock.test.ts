@@ -1,10 +1,10 @@
 import { addToStock, describeStock, isLowStock, needsRecount } from "@/domain/stock/stock";
-import { aStock } from "@/tests/support/builders";
+import { aStock, aStockChange } from "@/tests/support/builders";
 
 const stockAfter = (amount, ...changes) =>
   changes
     .map((change, index) => ({ id: `change-${index}`, change }))
-    .reduce(addToStock, aStock({ amount }));
+    .reduce((stock, event) => addToStock(stock, event), aStock({ amount }));
 
 test("using 3 and 4 of 10 leaves 3", () => {
   expect(stockAfter(10, -3, -4).amount).toBe(3);
@@ -13,7 +13,10 @@ test("using 3 and 4 of 10 leaves 3", () => {
 test("a change is counted once", () => {
   const change = { id: "used", change: -3 };
 
-  expect([change, change].reduce(addToStock, aStock({ amount: 10 })).amount).toBe(7);
+  expect(
+    [change, change].reduce((stock, event) => addToStock(stock, event), aStock({ amount: 10 }))
+      .amount,
+  ).toBe(7);
 });
 
 test("fractions add up as they would on paper", () => {
@@ -56,4 +59,15 @@ test.each([
   [1, "gross", "1 gross"],
 ])("%d of the unit %s reads as %s", (amount, unit, words) => {
   expect(describeStock({ amount, unit })).toBe(words);
+});
+
+test("a member's last change is known to be counted, however many others have made since", () => {
+  const own = aStockChange({ id: "own", change: -3 });
+  const others = Array.from({ length: 40 }, (_, id) =>
+    aStockChange({ id, byMemberId: "ben", change: 0 }),
+  );
+
+  expect(
+    [own, ...others, own].reduce((stock, event) => addToStock(stock, event), aStock()).amount,
+  ).toBe(7);
 });

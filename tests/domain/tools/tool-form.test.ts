@@ -24,7 +24,7 @@ const wrongFieldsOf = (form) =>
 function changesFrom(toolFields, typed = {}) {
   const form = formForEdit(aTool({ photoKeys: [aPhotoKey()], ...toolFields }));
   const { original, ...edited } = toolFormSchema.parse({ ...form, ...typed });
-  return changedDetails(original, edited);
+  return changedDetails(original, { ...edited, categoryId: edited.category.id ?? null });
 }
 
 describe("a new tool", () => {

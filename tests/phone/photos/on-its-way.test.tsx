@@ -26,7 +26,7 @@ async function aRequestAheadOfItsPhoto({ madeAt = Date.now() } = {}) {
 
   async function request(toolId: string) {
     const photoKey = photoBy(company.field);
-    const times = { capturedAt: madeAt, sentAt: madeAt, createdAt: madeAt };
+    const times = { capturedAt: madeAt, createdAt: madeAt };
     const transfer = aTransfer({ toolId, toId: clinic.id, photoKeys: [photoKey], ...times });
     await sendRecord(backend, company.field, transfer);
     return photoKey;

@@ -1,4 +1,4 @@
-import { transferSchema } from "@/domain/records/records";
+import { transferSchema } from "@/domain/records/kinds/transfer";
 import { testBackend } from "@/tests/support/backend";
 import { makeCompany } from "@/tests/support/company";
 

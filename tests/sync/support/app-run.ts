@@ -50,6 +50,9 @@ export class AppRun {
       media: createSignedUrlMediaStore(this.firebase, this.mortal(this.uploader())),
       thumbnailCapBytes: phone.thumbnailCapBytes,
       now: () => Date.now() + phone.clockError,
+      uptimeMs: () => performance.now(),
+      lockFolder: phone.lockFolder,
+      sizeOfUri: this.uploader().sizeOf,
       newId: randomUUID,
     });
     this.session.start();

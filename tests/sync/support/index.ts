@@ -1,4 +1,4 @@
-import { RECORD_COLLECTIONS, type RecordKind, toolRecordSchema } from "@/domain/records/records";
+import { type RecordKind, rulesOf, toolRecordSchema } from "@/domain/records/records";
 import { testBackend } from "@/tests/support/backend";
 import { makeCompany } from "@/tests/support/company";
 
@@ -23,7 +23,7 @@ export async function aSite(companyFields = {}) {
     company.addProject({ name: "Main Yard" }),
   ]);
   const recordsOf = (kind: RecordKind) =>
-    company.data.company.collection(RECORD_COLLECTIONS[kind]).get();
+    company.data.company.collection(rulesOf(kind).collection).get();
 
   return {
     company,

@@ -4,16 +4,17 @@ import { setImmediate } from "node:timers/promises";
 import { deleteApp } from "firebase/app";
 import { inMemoryPersistence } from "firebase/auth";
 import { setLogLevel } from "firebase/firestore";
+import pLimit from "p-limit";
 
 import { createEmulatorClient } from "@/dev/emulator-client";
 import type { Holder } from "@/domain/holders/holder";
 import { signInWithToken } from "@/services/auth.service";
+import type { LockFolder } from "@/services/file-store";
 import type { FirebaseClient } from "@/services/firebase";
 import { loaded } from "@/stores/view-store";
-import { saveNewTool, saveRecords } from "@/sync/field-work";
 import { testBackend } from "@/tests/support/backend";
 import { type Link, openLink } from "@/tests/support/link";
-import { aNewTool } from "@/tests/support/queue-builders";
+import { aToolEntry } from "@/tests/support/queue-builders";
 import { waitUntil } from "@/tests/support/stack";
 
 import { AppRun, type KillPoint } from "./app-run";
@@ -39,6 +40,7 @@ export class Phone {
   readonly account: FirebaseClient;
   app!: AppRun;
   clockError = 0;
+  lockFolder: LockFolder = () => pLimit(1);
   /** Can change an upload's URL, delay it, or fail it. */
   beforeUpload = (url: string): string | Promise<string> => url;
 
@@ -100,7 +102,8 @@ export class Phone {
   /** Restores the link and tells the app, as the radio would. */
   async goOnline() {
     this.link.restore();
-    await this.session.workspace?.wake();
+    await this.session.workspace?.outbox.queue.refresh();
+    void this.session.workspace?.sendAll();
   }
 
   takePhoto({ full = randomBytes(4000), thumbnail = randomBytes(500) } = {}) {
@@ -124,7 +127,7 @@ export class Phone {
   }
 
   async save(entries) {
-    await saveRecords(this.workspace, entries);
+    await this.workspace.fieldWork.saveRecords(entries);
     return entries;
   }
 
@@ -145,9 +148,15 @@ export class Phone {
   }
 
   async addTool(fields = {}) {
-    const tool = aNewTool({ id: randomUUID(), photoKeys: [await this.takePhoto()], ...fields });
-    await saveNewTool(this.workspace, tool);
+    const tool = aToolEntry({ id: randomUUID(), photoKeys: [await this.takePhoto()], ...fields });
+    await this.workspace.fieldWork.saveNewTool(tool);
     return tool;
+  }
+
+  async addProject(name: string) {
+    const project = { id: randomUUID(), name, address: null };
+    await this.workspace.fieldWork.saveNewProject(project);
+    return project;
   }
 
   async openHistory(tool: Thing) {
@@ -192,14 +201,19 @@ export class Phone {
 }
 
 interface PhoneOptions {
-  /** Given another phone's disk, this one is a second browser tab. */
+  /** Phones that are given the same disk and lock are two tabs of one browser. */
   disk?: Disk;
+  lockFolder?: LockFolder;
   thumbnailCapBytes?: number;
 }
 
 /** A phone that is signed in, with the app not yet started. */
-export async function newPhone(member: Thing, { disk, thumbnailCapBytes }: PhoneOptions = {}) {
+export async function newPhone(
+  member: Thing,
+  { disk, lockFolder, thumbnailCapBytes }: PhoneOptions = {},
+) {
   const phone = new Phone(await openLink(), disk, thumbnailCapBytes);
+  if (lockFolder) phone.lockFolder = lockFolder;
   await phone.signIn(member);
   return phone;
 }

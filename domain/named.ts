@@ -1,0 +1,33 @@
+import { z } from "zod";
+
+// What projects and categories share: a company has one of each name.
+
+/**
+ * Set on a project or category that turned out to be another, as when two phones each add "Pier 9"
+ * with no signal. It stays stored, so that work which names it still finds the one that survives.
+ */
+export const sameAsField = z.string().nullable().default(null);
+
+interface Named {
+  nameLower: string;
+  sameAs: string | null;
+  isDeleted?: boolean;
+}
+
+export function isListed({ sameAs, isDeleted }: Named): boolean {
+  return !sameAs && !isDeleted;
+}
+
+export function findNamed<Thing extends Named>(
+  things: Iterable<Thing>,
+  name: string,
+): Thing | undefined {
+  const nameLower = name.toLowerCase();
+  return [...things].find((thing) => thing.nameLower === nameLower && isListed(thing));
+}
+
+/** The id that stands for this one now, which is mostly the id itself. */
+export function survivingId(id: string, known: { sameAs: ReadonlyMap<string, string> }): string {
+  const other = known.sameAs.get(id);
+  return other ? survivingId(other, known) : id;
+}

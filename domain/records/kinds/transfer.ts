@@ -1,0 +1,166 @@
+import { z } from "zod";
+
+import { needsApproval } from "@/domain/company/permissions";
+import { optionalTextField } from "@/domain/fields";
+import {
+  type Holder,
+  holderSchema,
+  holderTypeSchema,
+  isSameHolder,
+  toHolder,
+} from "@/domain/holders/holder";
+import { updatedAtField } from "@/domain/instant";
+import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
+import { photoKeyField } from "@/domain/photos/photo-keys";
+import { oldestFirst, type PlaceInTime } from "@/domain/records/ordering";
+import { holderOf, type Tool, withStatus } from "@/domain/tools/tool";
+
+import {
+  APPLIED,
+  entryBase,
+  type Ordered,
+  recordBase,
+  type RecordRules,
+  type RecordState,
+  refusal,
+  verdictSchema,
+} from "./record-kind";
+
+export const transferEntrySchema = entryBase.extend({
+  kind: z.literal("transfer"),
+  to: holderSchema,
+  photoKeys: z
+    .array(photoKeyField)
+    .min(1, "Take at least one photo of the tool's condition.")
+    .max(MAX_TRANSFER_PHOTOS, `A transfer takes at most ${MAX_TRANSFER_PHOTOS} photos.`),
+  comment: optionalTextField,
+  lat: z.number().min(-90).max(90).nullable(),
+  lng: z.number().min(-180).max(180).nullable(),
+});
+
+export const capturedTransferSchema = recordBase.extend({
+  kind: z.literal("transfer"),
+  fromType: holderTypeSchema,
+  fromId: z.string().nullable(),
+  toType: holderTypeSchema,
+  toId: z.string().nullable(),
+  photoKeys: z.array(z.string()),
+  comment: z.string().nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+});
+export type CapturedTransfer = z.infer<typeof capturedTransferSchema>;
+
+export const transferSchema = capturedTransferSchema.extend(verdictSchema.shape);
+export type Transfer = z.infer<typeof transferSchema>;
+
+/** The server's copy of a transfer that needed approval. Phones mirror these, but no other transfers. */
+export const requestSchema = transferSchema.extend({ updatedAt: updatedAtField });
+export type TransferRequest = z.infer<typeof requestSchema>;
+
+export const transferActivitySchema = z.object({
+  kind: z.enum(["transfer", "request", "declined", "withdrawn", "refused"]),
+  from: holderSchema,
+  to: holderSchema,
+  decidedBy: z.string().nullable(),
+  /** The tools of a Save that had several. The row's own `toolId` is then null. */
+  load: z
+    .array(z.object({ toolId: z.string(), from: holderSchema, photoKeys: z.array(z.string()) }))
+    .default([]),
+});
+type TransferActivity = z.infer<typeof transferActivitySchema>;
+
+const ACTIVITY_KINDS: Record<RecordState, TransferActivity["kind"]> = {
+  applied: "transfer",
+  pending: "request",
+  declined: "declined",
+  withdrawn: "withdrawn",
+  refused: "refused",
+};
+
+export function originOf(transfer: CapturedTransfer): Holder {
+  return toHolder(transfer.fromType, transfer.fromId);
+}
+
+export function destinationOf(transfer: CapturedTransfer): Holder {
+  return toHolder(transfer.toType, transfer.toId);
+}
+
+function routeFields(
+  from: Holder,
+  to: Holder,
+): Pick<CapturedTransfer, "fromType" | "fromId" | "toType" | "toId"> {
+  return { fromType: from.type, fromId: from.id, toType: to.type, toId: to.id };
+}
+
+/** Whether the tool got its present holder after this event, by a transfer or when it was added. */
+export function hasMovedSince(tool: Tool, event: PlaceInTime): boolean {
+  if (tool.lastTransfer) return oldestFirst(event, tool.lastTransfer) < 0;
+  return tool.holderType !== "none" && event.orderedAt < tool.createdAt;
+}
+
+/** The holder is the destination of the latest transfer, in whatever order transfers arrive. */
+export function applyTransfer(tool: Tool, transfer: Ordered<CapturedTransfer>): Tool {
+  if (hasMovedSince(tool, transfer)) return tool;
+
+  const { id, orderedAt, capturedAt, photoKeys } = transfer;
+  const endsRepair = tool.inServiceSince !== null && orderedAt > tool.inServiceSince;
+  return withStatus({
+    ...tool,
+    holderType: transfer.toType,
+    holderId: transfer.toId,
+    lastTransfer: { id, orderedAt, capturedAt, photoKey: photoKeys[0] ?? null },
+    inServiceSince: endsRepair ? null : tool.inServiceSince,
+  });
+}
+
+/** Two transfers crossed when the later does not start where the earlier ended. */
+export function crossedTransferIds(applied: readonly Ordered<CapturedTransfer>[]): Set<string> {
+  const inOrder = [...applied].sort(oldestFirst);
+  const crossed = new Set<string>();
+  inOrder.forEach((transfer, position) => {
+    const before = inOrder[position - 1];
+    if (before && !isSameHolder(destinationOf(before), originOf(transfer))) {
+      crossed.add(before.id).add(transfer.id);
+    }
+  });
+  return crossed;
+}
+
+export const transferRules: RecordRules<
+  z.infer<typeof transferEntrySchema>,
+  CapturedTransfer,
+  TransferActivity
+> = {
+  collection: "transfers",
+  label: "Transfer",
+  capture: ({ to, ...entry }, stamp, tool) => ({
+    ...entry,
+    ...routeFields(holderOf(tool), to),
+    ...stamp,
+  }),
+  photoKeysOf: (transfer) => transfer.photoKeys,
+  textOf: (transfer) => transfer.comment,
+  destinationOf,
+  withHolders: (transfer, change) => ({
+    ...transfer,
+    ...routeFields(change(originOf(transfer)), change(destinationOf(transfer))),
+  }),
+  judge(_transfer, { tool, author, company }) {
+    if (tool.status === "retired") return refusal("tool-retired");
+    return needsApproval(author, company) ? { state: "pending" } : APPLIED;
+  },
+  needsLaterRecords: () => false,
+  apply: applyTransfer,
+  activityOf(transfer) {
+    // Of all refusals, only this one tells the office something: a retired tool is still in use.
+    if (transfer.state === "refused" && transfer.refusalCode !== "tool-retired") return null;
+    return {
+      kind: ACTIVITY_KINDS[transfer.state],
+      from: originOf(transfer),
+      to: destinationOf(transfer),
+      decidedBy: transfer.decidedBy,
+      load: [],
+    };
+  },
+};

@@ -1,0 +1,104 @@
+import type { Owner } from "@/domain/photos/photo-keys";
+import {
+  type ClockMeasurement,
+  type ClockReading,
+  durationOf,
+  errorsBetween,
+  errorShownBy,
+  measurementSchema,
+  ranSteadily,
+  type RoundTrip,
+} from "@/domain/queue/clock-error";
+import type { QueueItem, SaveMoment } from "@/domain/queue/queue-item";
+import { callOperation } from "@/services/api.service";
+import { fileFormat } from "@/sync/file-format";
+import { clockPath } from "@/sync/folders";
+import { logUnexpected } from "@/sync/log";
+import type { Queue } from "@/sync/outbox/queue";
+import type { SyncServices } from "@/sync/sync-services";
+
+/** A longer round trip, as on a cold server, says too little about the clock to change its error. */
+const SLOW_TRIP_MS = 1500;
+
+const measurementFile = fileFormat(1, measurementSchema);
+
+function readingOf({ capturedAt, clock: { runId, uptimeMs } }: QueueItem): ClockReading {
+  return { time: capturedAt, runId, uptimeMs };
+}
+
+/** Knows how wrong this device's clock is, and was. The arithmetic is in domain/queue/clock-error.ts. */
+export class Clock {
+  private readonly runId: string;
+  private readonly path: string;
+  private measurement: ClockMeasurement | null = null;
+  private isClosed = false;
+
+  constructor(
+    private readonly services: SyncServices,
+    owner: Owner,
+    private readonly queue: Queue,
+  ) {
+    this.runId = services.newId();
+    this.path = clockPath(owner);
+  }
+
+  async load(): Promise<void> {
+    this.measurement = await measurementFile.read(this.services.files, this.path);
+  }
+
+  /** The moment of a Save that is made now. */
+  momentOfSave(): SaveMoment {
+    const { time, runId, uptimeMs } = this.read();
+    const sequence = (this.queue.items.at(-1)?.sequence ?? 0) + 1;
+    return { sequence, capturedAt: time, clock: { runId, uptimeMs, errorMs: this.knownError() } };
+  }
+
+  /** Null unless the clock has been watched ever since it was last measured. */
+  serverTime(): number | null {
+    const errorMs = this.knownError();
+    return errorMs === null ? null : this.services.now() + errorMs;
+  }
+
+  /** Measures the clock against the server's, and gives its error to each item that lacks one. */
+  async measure(): Promise<void> {
+    const before = this.measurement;
+    const knownErrorMs = before?.errorMs ?? 0;
+    let trip = await this.askServer();
+    const isVague = durationOf(trip) > SLOW_TRIP_MS;
+    if (isVague && this.knownError() !== errorShownBy(trip, knownErrorMs))
+      trip = await this.askServer();
+
+    if (this.isClosed) return;
+    const after = { ...trip.answered, errorMs: errorShownBy(trip, knownErrorMs) };
+    this.measurement = after;
+    await this.queue.refresh();
+    const untimed = this.queue.items.filter(({ clock }) => clock.errorMs === null);
+    const errors = errorsBetween(before, untimed.map(readingOf), after);
+    const errorById = new Map(untimed.map(({ id }, index) => [id, errors[index]]));
+    await this.queue.advance([...errorById.keys()], (item) => ({
+      ...item,
+      clock: { ...item.clock, errorMs: errorById.get(item.id) ?? null },
+    }));
+    await measurementFile.write(this.services.files, this.path, after).catch(logUnexpected);
+  }
+
+  /** A measurement that is under way then writes nothing. */
+  close(): void {
+    this.isClosed = true;
+  }
+
+  private knownError(): number | null {
+    const { measurement } = this;
+    return measurement && ranSteadily(measurement, this.read()) ? measurement.errorMs : null;
+  }
+
+  private read(): ClockReading {
+    return { time: this.services.now(), runId: this.runId, uptimeMs: this.services.uptimeMs() };
+  }
+
+  private async askServer(): Promise<RoundTrip> {
+    const asked = this.read();
+    const { serverTime } = await callOperation(this.services.firebase, null, "readClock", {});
+    return { asked, serverTime, answered: this.read() };
+  }
+}
