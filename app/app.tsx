@@ -16,6 +16,7 @@ import { navigationTheme } from "@/theme";
 import { createLinking } from "./linking";
 import { formatDocumentTitle } from "./pages";
 import { RootNavigator } from "./root-navigator";
+import { UpdateScreen } from "./screens/update-screen";
 import { useAppFonts } from "./use-app-fonts";
 import { useRunningSession } from "./use-running-session";
 
@@ -51,11 +52,13 @@ function Splash(): null {
 function RunningApp({ services }: { services: Services }): ReactElement {
   const session = useRunningSession(services);
   const state = useStore(session.store);
+  const isTooOld = useStore(services.firebase.isAppTooOld);
   const hasFonts = useAppFonts();
   const { isWide } = useLayout();
 
   if (state.status === "failed") throw state.error;
   if (state.status === "starting" || !hasFonts) return <Splash />;
+  if (isTooOld) return <UpdateScreen />;
   return (
     <SessionContext value={session}>
       <ToastProvider>

@@ -53,6 +53,8 @@ export interface Device {
   pickContact: (() => Promise<PickedContact | null>) | null;
   /** Opens the app's page in the system's settings, where a permission can be given. */
   openSettings: (() => Promise<void>) | null;
+  /** Loads the newest version of the app. A phone gets that from its app store. */
+  reload: (() => void) | null;
   /** Has a browser ask before a reload or a closed tab, until the result is called. */
   askBeforeClosing: (() => () => void) | null;
   /** The lines of text in a photo. */

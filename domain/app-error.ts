@@ -4,6 +4,8 @@ import { z } from "zod";
 const RETRYABLE_CODES = [
   "offline",
   "slow",
+  "server-down",
+  "update-app",
   "signed-out",
   "disk-full",
   "bucket-down",
@@ -11,6 +13,7 @@ const RETRYABLE_CODES = [
 ] as const;
 
 const REFUSAL_CODES = [
+  "refused",
   "invalid",
   "not-found",
   "not-allowed",
@@ -34,7 +37,8 @@ const REFUSAL_CODES = [
 ] as const;
 
 export const problemSchema = z.object({
-  code: z.enum([...RETRYABLE_CODES, ...REFUSAL_CODES]),
+  /** A newer server may refuse with a code that this app does not know. Its message still holds. */
+  code: z.string().pipe(z.enum([...RETRYABLE_CODES, ...REFUSAL_CODES]).catch("refused")),
   /** Written for the user, and says what to do next. */
   message: z.string(),
   /** With "code-taken": the tool that has the code. */

@@ -1,8 +1,6 @@
 import { httpsCallable } from "firebase/functions";
 import pTimeout from "p-timeout";
-import { z } from "zod";
 
-import { AppError, problemSchema } from "@/domain/app-error";
 import {
   API_FUNCTION,
   type Call,
@@ -10,24 +8,16 @@ import {
   type OperationName,
   type OutputOf,
 } from "@/domain/operations";
+import { APP_VERSION } from "@/domain/operations/app-version";
 
-import { noConnection, tooSlow } from "./connection-errors";
+import { explainFailedCall } from "./call-errors";
+import { tooSlow } from "./connection-errors";
 import type { FirebaseClient } from "./firebase";
 
 const DEFAULT_DEADLINE_MS = 15_000;
 
-const answeredErrorSchema = z.object({ details: problemSchema });
-
 export interface CallOptions {
   deadlineMs?: number;
-}
-
-/** Our server puts a problem in each error that it sends, so one without never reached it. */
-function toAppError(error: unknown): AppError {
-  const answered = answeredErrorSchema.safeParse(error);
-  if (!answered.success) return noConnection();
-  const { code, message, ...about } = answered.data.details;
-  return new AppError(code, message, about);
 }
 
 /** Asks the server to do one thing. It rejects only with an AppError. */
@@ -42,8 +32,13 @@ export async function callOperation<Name extends OperationName>(
   const api = httpsCallable<Call, OutputOf<Name>>(firebase.functions, API_FUNCTION, {
     timeout: 2 * deadlineMs,
   });
-  const reply = api({ operation, companyId, input }).catch((error: unknown) =>
-    Promise.reject(toAppError(error)),
-  );
-  return (await pTimeout(reply, { milliseconds: deadlineMs, message: tooSlow() })).data;
+  const call: Call = { appVersion: APP_VERSION, operation, companyId, input };
+  const reply = api(call).catch(async (cause: Error) => {
+    const error = await explainFailedCall(cause, firebase.firestore);
+    if (error.problem.code === "update-app") firebase.isAppTooOld.setState(true);
+    throw error;
+  });
+  const { data } = await pTimeout(reply, { milliseconds: deadlineMs, message: tooSlow() });
+  firebase.isAppTooOld.setState(false);
+  return data;
 }

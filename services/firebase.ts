@@ -7,11 +7,14 @@ import {
   getFirestore,
 } from "firebase/firestore";
 import { type Functions, getFunctions } from "firebase/functions";
+import { createStore, type StoreApi } from "zustand/vanilla";
 
 export interface FirebaseClient {
   auth: Auth;
   firestore: Firestore;
   functions: Functions;
+  /** True from when the server refuses a call as coming from too old an app, until it serves one. */
+  isAppTooOld: StoreApi<boolean>;
 }
 
 export function createFirebaseClient(
@@ -21,6 +24,7 @@ export function createFirebaseClient(
 ): FirebaseClient {
   const app = initializeApp(options, appName);
   return {
+    isAppTooOld: createStore<boolean>(() => false),
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
     functions: getFunctions(app),

@@ -12,6 +12,7 @@ const EXPLANATIONS: Partial<Record<ProblemCode, string>> = {
   slow: "The connection is very slow. Nothing is lost.",
   "bucket-down":
     "The photo store can't be reached. The office has your work, and its photos will follow.",
+  "server-down": "The server is not answering. Nothing is lost.",
   unexpected: "The server is having trouble. Nothing is lost.",
 };
 

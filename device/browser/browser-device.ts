@@ -30,6 +30,7 @@ export const browserDevice: Device = {
   shareText: null,
   pickContact: null,
   openSettings: null,
+  reload: () => location.reload(),
   askBeforeClosing,
   readPlate: null,
 };

@@ -29,6 +29,7 @@ export const phoneDevice: Device = {
   shareText: (message) => Share.share({ message }),
   pickContact,
   openSettings: () => Linking.openSettings(),
+  reload: null,
   askBeforeClosing: null,
   readPlate,
 };

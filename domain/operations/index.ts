@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { idField } from "@/domain/fields";
 
+import { versionedCallSchema } from "./app-version";
 import { companyOperations } from "./company";
 import { importOperations } from "./import";
 import { photoOperations } from "./photos";
@@ -30,10 +31,10 @@ export type OutputOf<Name extends OperationName> = z.output<All[Name]["output"]>
 /** One callable serves every operation, so a rarely used one never meets a cold start. */
 export const API_FUNCTION = "api";
 
-export const callSchema = z.object({
+export const callSchema = versionedCallSchema.extend({
   operation: z.custom<OperationName>(
     (name) => typeof name === "string" && Object.keys(operations).includes(name),
-    "This version of Toolhand is not known to the server. Update the app.",
+    "The server can't do this yet. Try again later.",
   ),
   companyId: idField.nullable(),
   input: z.unknown(),

@@ -9,6 +9,7 @@ import {
   type OutputOf,
   type ParsedInputOf,
 } from "@/domain/operations";
+import { requireServedApp } from "@/domain/operations/app-version";
 import type { Backend } from "@/functions/backend";
 import { companyHandlers } from "@/functions/company/handlers";
 import { importHandlers } from "@/functions/import/handlers";
@@ -72,6 +73,7 @@ export async function dispatch(
   userId: string | null,
   call: unknown,
 ): Promise<unknown> {
+  requireServedApp(call);
   const { operation, companyId, input } = parseInput(callSchema, call);
   return run(backend, { userId, companyId }, operation, input);
 }

@@ -3,6 +3,7 @@ import { connectAuthEmulator, getAuth, signInWithCustomToken } from "firebase/au
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from "firebase/functions";
 
 import { API_FUNCTION } from "@/domain/operations";
+import { APP_VERSION } from "@/domain/operations/app-version";
 import { UPLOAD_HEADERS } from "@/domain/operations/photos";
 import { testBackend, uniqueId } from "@/tests/support/backend";
 import { aNote, aServiceEntry, aStock, aStockChange, aTransfer } from "@/tests/support/builders";
@@ -21,7 +22,8 @@ function aClient(companyId = null) {
   const api = httpsCallable(functions, API_FUNCTION);
   return {
     signIn: (token) => signInWithCustomToken(auth, token),
-    call: async (operation, input) => (await api({ operation, companyId, input })).data,
+    call: async (operation, input) =>
+      (await api({ appVersion: APP_VERSION, operation, companyId, input })).data,
   };
 }
 

@@ -1,5 +1,6 @@
 import { createFakeStore } from "@/dev/billing/fake-store";
 import { FREE_TOOL_LIMIT } from "@/domain/limits";
+import { APP_VERSION } from "@/domain/operations/app-version";
 import { api as productionApi } from "@/functions/index";
 import {
   countOutcomes,
@@ -61,7 +62,7 @@ test("the production functions refuse the fake store's receipt", async () => {
 
   const call = productionApi.run({
     auth: { uid: admin.id },
-    data: { operation: "redeemReceipt", companyId: id, input },
+    data: { appVersion: APP_VERSION, operation: "redeemReceipt", companyId: id, input },
   });
 
   await expect(call).rejects.toThrow("The store doesn't know this purchase.");

@@ -7,6 +7,7 @@ import { getFirestore } from "firebase-admin/firestore";
 import { retryingClosedTransactions } from "@/dev/emulator-transactions";
 import { PROJECT_ID } from "@/dev/stack/addresses";
 import { AppError } from "@/domain/app-error";
+import { APP_VERSION } from "@/domain/operations/app-version";
 import { dispatch } from "@/functions/api/dispatch";
 import { noStoreChecker } from "@/functions/plan/receipt-checker";
 
@@ -65,8 +66,13 @@ export function testBackend({ projectId = PROJECT_ID, ...parts } = {}) {
     setTime: (time) => void (fixedTime = time),
     advanceTime: (ms) => backend.setTime(backend.now() + ms),
     /** `as` is a member or a user, or null when signed out. The call names `as.companyId`. */
-    call: (as, operation, input = {}) =>
-      dispatch(backend, as?.id ?? null, { operation, companyId: as?.companyId ?? null, input }),
+    call: (as, operation, input = {}, app = { appVersion: APP_VERSION }) =>
+      dispatch(backend, as?.id ?? null, {
+        ...app,
+        operation,
+        companyId: as?.companyId ?? null,
+        input,
+      }),
     ...parts,
   };
   return backend;

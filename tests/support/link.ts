@@ -14,7 +14,7 @@ type Fault =
   | { kind: "cut" }
   | { kind: "hang" }
   | { kind: "drop-replies"; after: string }
-  | { kind: "answer"; status: number };
+  | { kind: "answer"; status: number; body: string };
 
 interface Connection {
   service: Service;
@@ -81,9 +81,15 @@ export class Link {
   }
 
   /** Requests get this HTTP status without reaching the service. Resolves at the first. */
-  async answerWith(status: number, only: Service) {
-    this.setFault({ kind: "answer", status }, only);
+  async answerWith(status: number, only: Service, body = "") {
+    this.setFault({ kind: "answer", status, body }, only);
     await once(this.events, "answered");
+  }
+
+  /** Every operation is refused with this problem, as a later release of the server might. */
+  refuseCalls(problem: { code: string; message: string }) {
+    const error = { status: "FAILED_PRECONDITION", message: problem.message, details: problem };
+    return this.answerWith(400, "functions", JSON.stringify({ error }));
   }
 
   /** A list that fills with all that the service sends to the device from now on. */
@@ -151,7 +157,8 @@ export class Link {
     for await (const chunk of this.heldWhileHanging(connection, device)) {
       const fault = this.faults.get(connection.service);
       if (fault?.kind === "answer" && device.writable) {
-        device.end(`HTTP/1.1 ${fault.status} \r\ncontent-length: 0\r\nconnection: close\r\n\r\n`);
+        const headers = `content-length: ${Buffer.byteLength(fault.body)}\r\nconnection: close`;
+        device.end(`HTTP/1.1 ${fault.status} \r\n${headers}\r\n\r\n${fault.body}`);
         this.events.emit("answered");
       }
       if (device.writableEnded) continue;

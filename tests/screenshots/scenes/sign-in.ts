@@ -2,7 +2,7 @@ import { enterEmailedCode } from "@/tests/browser/support/actions";
 import type { Scene } from "@/tests/screenshots/scene";
 import { makeUser } from "@/tests/support/company";
 import { testBackend, uniqueId } from "@/tests/support/backend";
-import { signInCodeSentTo } from "@/tests/support/stack";
+import { signInCodeSentTo, stack } from "@/tests/support/stack";
 
 const press = (page, name) => page.getByRole("button", { name }).click();
 const newcomer = async () => (await makeUser(testBackend())).email;
@@ -23,6 +23,25 @@ export const scenes: Scene[] = [
       await page.context().setOffline(true);
       await askForCode(page);
       await page.getByRole("button", { name: "Try again" }).waitFor();
+    },
+  },
+  {
+    name: "server down",
+    prepare: (page) => page.route(`${stack.url("functions")}/**`, (route) => route.abort()),
+    async steps(page) {
+      await askForCode(page);
+      await page.getByText("server is not answering").waitFor();
+    },
+  },
+  {
+    name: "update",
+    prepare: (page) =>
+      page.route(`${stack.url("functions")}/**`, (route) =>
+        route.continue({ postData: { data: { appVersion: 1 } } }),
+      ),
+    async steps(page) {
+      await askForCode(page);
+      await page.getByRole("button", { name: "Reload" }).waitFor();
     },
   },
   {
