@@ -55,7 +55,7 @@ export async function saveToolEdit(
     await Promise.all([outbox.photos.upload(thumbnailKeyOf(key)), outbox.photos.upload(key)]);
   }
 
-  const input = { toolId: edited.id, changes };
+  const input = { toolId: edited.id, changes, seen: original };
   const { tool } = await callOperation(server.firebase, server.companyId, "editTool", input);
   takeInTools(mirror, [tool]);
 }

@@ -1,8 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { randomUUID } from "expo-crypto";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useForm, useFormState } from "react-hook-form";
 
+import { useDraft } from "@/components/drafts/use-draft";
 import { Button } from "@/components/ui/button";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { InlineError } from "@/components/ui/inline-error";
@@ -19,14 +19,16 @@ const noteFormSchema = noteEntrySchema.pick({ text: true });
 export function NoteForm({ tool, onSaved }: { tool: Tool; onSaved: () => void }): ReactElement {
   const fieldWork = useFieldWork();
   const toast = useToast();
-  const [id] = useState(randomUUID);
-  const { control, handleSubmit } = useForm({
+  const form = useForm({
     resolver: zodResolver(noteFormSchema),
     defaultValues: { text: "" },
   });
+  const { control, handleSubmit } = form;
+  const draft = useDraft(form);
   const guard = useDiscardGuard(useFormState({ control }).isDirty);
   const save = useAction(async (text: string) => {
-    await fieldWork.saveRecords([{ kind: "note", id, toolId: tool.id, text }]);
+    await fieldWork.saveRecords([{ kind: "note", id: draft.id, toolId: tool.id, text }]);
+    await draft.drop();
     toast("Note saved");
     guard.leave(onSaved);
   });
@@ -54,7 +56,7 @@ export function NoteForm({ tool, onSaved }: { tool: Tool; onSaved: () => void })
         multiline
         autoFocus
       />
-      <DiscardGuard guard={guard} title="Discard this note?" />
+      <DiscardGuard guard={guard} title="Discard this note?" onDiscard={draft.drop} />
     </Screen>
   );
 }

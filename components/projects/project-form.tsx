@@ -1,8 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { randomUUID } from "expo-crypto";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useForm, useFormState } from "react-hook-form";
+import { z } from "zod";
 
+import { useDraft } from "@/components/drafts/use-draft";
 import { NeedsSignal } from "@/components/sync/needs-signal";
 import { Button } from "@/components/ui/button";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
@@ -11,30 +12,39 @@ import { Screen } from "@/components/ui/layout/screen";
 import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
 import { changedFields } from "@/domain/fields";
-import { type Project, type ProjectDetails, projectDetailsSchema } from "@/domain/holders/project";
+import { type Project, projectDetailsSchema } from "@/domain/holders/project";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 import { useFieldWork } from "@/hooks/use-outbox";
+
+const projectFormSchema = projectDetailsSchema.extend({
+  /** The project as it was when an edit began. It is in the form so that a draft keeps it. */
+  original: z.custom<Project | null>(),
+});
 
 /** Edits a project, or with none adds one. */
 export function ProjectForm({ project }: { project: Project | null }): ReactElement {
   const call = useCall();
   const toast = useToast();
   const fieldWork = useFieldWork();
-  const [newId] = useState(randomUUID);
-  const [original] = useState(project);
   const form = useForm({
-    resolver: zodResolver(projectDetailsSchema),
-    defaultValues: { name: project?.name ?? "", address: project?.address ?? "" },
+    resolver: zodResolver(projectFormSchema),
+    defaultValues: {
+      name: project?.name ?? "",
+      address: project?.address ?? "",
+      original: project,
+    },
   });
+  const draft = useDraft(form);
   const guard = useDiscardGuard(useFormState({ control: form.control }).isDirty);
-  const save = useAction(async (values: ProjectDetails) => {
+  const save = useAction(async ({ original, ...values }: z.infer<typeof projectFormSchema>) => {
     if (original) {
       const changes = changedFields(projectDetailsSchema, original, values);
       await call("editProject", { projectId: original.id, changes });
     } else {
-      await fieldWork.saveNewProject({ ...values, id: newId });
+      await fieldWork.saveNewProject({ ...values, id: draft.id });
     }
+    await draft.drop();
     toast(project ? "Project saved" : "Project added");
     guard.leave();
   });
@@ -76,7 +86,7 @@ export function ProjectForm({ project }: { project: Project | null }): ReactElem
         enterKeyHint="done"
         onSubmitEditing={() => void submit()}
       />
-      <DiscardGuard guard={guard} isSaving={save.isRunning} />
+      <DiscardGuard guard={guard} isSaving={save.isRunning} onDiscard={draft.drop} />
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import { describeStock, roundAmount, type Stock } from "@/domain/stock/stock";
 import { stockChangeFor, stockFormSchema } from "@/domain/stock/stock-form";
 import { formatNumber } from "@/domain/wording";
 import { useAction } from "@/hooks/use-action";
+import { useAskBeforeClosing } from "@/hooks/use-ask-before-closing";
 import { useFieldWork } from "@/hooks/use-outbox";
 import { colors, spacing, touch, typography } from "@/theme";
 
@@ -35,6 +36,7 @@ export function StockForm({ toolId, stock, type, onSaved }: StockFormProps): Rea
     defaultValues: { amount: String(type === "recounted" ? Math.max(stock.amount, 0) : 1) },
   });
   const { field, fieldState } = useController({ control, name: "amount" });
+  useAskBeforeClosing(fieldState.isDirty);
 
   const save = useAction(async (amount: number) => {
     await fieldWork.saveRecords([

@@ -4,6 +4,7 @@ import { idField, textField } from "@/domain/fields";
 import { MAX_RECORDS_A_CALL } from "@/domain/limits";
 import { recordStateSchema, verdictSchema } from "@/domain/records/kinds/record-kind";
 import { RECORD_KINDS } from "@/domain/records/records";
+import { stockSchema } from "@/domain/stock/stock";
 import { newToolSchema, toolDetailsSchema } from "@/domain/tools/new-tool";
 import { retireReasonSchema, toolSchema } from "@/domain/tools/tool";
 
@@ -21,7 +22,17 @@ export const toolOperations = {
   /** Takes only the fields that changed, so two people editing different fields both win. */
   editTool: {
     access: "member",
-    input: z.object({ toolId: idField, changes: toolDetailsSchema.partial() }),
+    input: z.object({
+      toolId: idField,
+      changes: toolDetailsSchema.partial(),
+      /** What the editor started from. Without it, photos and stock are replaced whole. */
+      seen: z
+        .object({
+          photoKeys: toolDetailsSchema.shape.photoKeys,
+          stock: stockSchema.pick({ amount: true, unit: true, reorderLevel: true }).nullable(),
+        })
+        .optional(),
+    }),
     output: toolReply,
   },
   retireTool: {

@@ -106,9 +106,19 @@ export function formForScan({ field, code }: ToolCode): ToolFormValues {
   return { ...BLANK_TOOL_FORM, [field]: code, scannedField: field };
 }
 
-/** For the next of a row of like tools. Photos and codes belong to one tool alone. */
-export function formForAnother({ name, category, holder }: ToolEntry): ToolFormValues {
-  return { ...BLANK_TOOL_FORM, name, category, holder };
+/** For the next of several like tools. Photos, codes and the amount belong to one tool alone. */
+export function formForAnother(saved: ToolEntry): ToolFormValues {
+  const { name, brand, model, stock } = formOf({ ...saved, categoryId: null });
+  const { category, holder } = saved;
+  return {
+    ...BLANK_TOOL_FORM,
+    name,
+    category,
+    holder,
+    brand,
+    model,
+    stock: { ...stock, amount: "" },
+  };
 }
 
 export function formForCorrection({ id, holder, ...details }: NewTool): ToolFormValues {

@@ -1,6 +1,7 @@
 import { AppError } from "@/domain/app-error";
 import { mayChange } from "@/domain/company/permissions";
 import { codesOnlyOn } from "@/domain/tools/codes";
+import { mergeEdit } from "@/domain/tools/merge-edit";
 import type { Tool } from "@/domain/tools/tool";
 import { applyEdit, describeEdit } from "@/domain/tools/tool-edit";
 import type { Handler, MemberCaller } from "@/functions/api/handler";
@@ -24,7 +25,7 @@ function checkPhotos(caller: MemberCaller, before: Tool, after: Tool): void {
   requireOwnPhotos(caller, added);
 }
 
-export const editTool: Handler<"editTool"> = (backend, caller, { toolId, changes }) => {
+export const editTool: Handler<"editTool"> = (backend, caller, { toolId, changes, seen }) => {
   const data = companyData(backend.db, caller.companyId);
 
   return backend.db.runTransaction(async (transaction) => {
@@ -35,7 +36,8 @@ export const editTool: Handler<"editTool"> = (backend, caller, { toolId, changes
 
     const { categoryId = before.categoryId } = changes;
     const category = await readSurvivingCategory(transaction, data, categoryId);
-    const after = applyEdit(before, { ...changes, categoryId: category?.id ?? null });
+    const edit = mergeEdit(before, seen ?? before, changes);
+    const after = applyEdit(before, { ...edit, categoryId: category?.id ?? null });
     checkPhotos(caller, before, after);
     const newCodes = codesOnlyOn(after, before);
     await requireFreeCodes(transaction, data, newCodes);

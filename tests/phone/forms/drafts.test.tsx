@@ -1,7 +1,7 @@
-import { aTransfer } from "@/tests/support/builders";
-import { sendRecord } from "@/tests/support/records";
 import { fillIn, openAppAs, restartApp, screen, tap, waitFor } from "@/tests/phone/support";
 import { aJobSite, outboxFiles } from "@/tests/phone/support/hand-over";
+import { aTransfer } from "@/tests/support/builders";
+import { sendRecord } from "@/tests/support/records";
 
 const draftIsKept = () => waitFor(() => expect(outboxFiles("drafts")).toHaveLength(1));
 
@@ -53,4 +53,15 @@ test("an edit that came back after a restart leaves alone what changed meanwhile
 
   await screen.findByText("Changes saved");
   expect(await company.readTool(drill.id)).toMatchObject({ name: "Rotary hammer", brand: "Hilti" });
+});
+
+test("a note comes back after a restart", async () => {
+  const { company, drill } = await aJobSite();
+  await openAppAs(company.field, { at: `tools/${drill.id}/note` });
+  await fillIn("Note", "Chuck sticks");
+  await draftIsKept();
+
+  await restartApp();
+
+  expect(await screen.findByDisplayValue("Chuck sticks")).toBeOnTheScreen();
 });
