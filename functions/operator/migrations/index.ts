@@ -1,6 +1,11 @@
 import { composeCodeClaims } from "./compose-code-claims";
 import { placeLateRecounts } from "./place-late-recounts";
 import type { MigrationStep } from "./step";
+import { tidyNames } from "./tidy-names";
 
 /** They run in this order. */
-export const MIGRATION_STEPS: MigrationStep[] = [placeLateRecounts, composeCodeClaims];
+export const MIGRATION_STEPS: MigrationStep[] = [
+  placeLateRecounts,
+  composeCodeClaims,
+  ...tidyNames,
+];
