@@ -71,11 +71,14 @@ service cloud.firestore {
         return isMember() && caller().role == 'admin';
       }
 
-      function isOwnPhoto(key) {
-        let parts = key.split('/');
+      function isCompanyPhoto(key) {
         return key.matches('companies/[^/]+/[^/]+/[A-Za-z0-9_-]{1,128}[.]jpg')
-          && parts[1] == companyId
-          && isUser(parts[2]);
+          && key.split('/')[1] == companyId
+          && isId(key.split('/')[2]);
+      }
+
+      function isOwnPhoto(key) {
+        return isCompanyPhoto(key) && isUser(key.split('/')[2]);
       }
 
       function isHolder(type, id) {
@@ -119,17 +122,29 @@ service cloud.firestore {
           && timestamp.date(int(day[0:4]), int(day[5:7]), int(day[8:10])).day() == int(day[8:10]);
       }
 
+      // Whose entry it is, is checked by the server when it judges the correction.
+      function isCorrection(corrects) {
+        let photo = corrects.keptPhotoKey;
+        return hasExactly(corrects, ['id', 'date', 'effectiveAt', 'keptPhotoKey'])
+          && isId(corrects.id)
+          && isCalendarDay(corrects.date)
+          && corrects.effectiveAt > timestamp.date(1900, 1, 1)
+          && (photo == null || isCompanyPhoto(photo));
+      }
+
       function isOwnServiceEntry(entry, id) {
-        let fields = ['date', 'dayEndedAt', 'type', 'costCents', 'text', 'photoKey', 'setsInService'];
+        let fields = ['date', 'dayEndedAt', 'type', 'costCents', 'text', 'photoKey', 'setsInService', 'corrects'];
         let cost = entry.costCents;
         return isOwnRecord(entry, id, 'service', fields)
           && isCalendarDay(entry.date)
+          && entry.date >= '1970'
           && (entry.dayEndedAt == null || entry.dayEndedAt > timestamp.date(1900, 1, 1))
           && entry.type in ['repair', 'calibration', 'inspection', 'other']
           && (cost == null || (cost is int && isBetween(cost, 0, 1000000000)))
           && isText(entry.text)
           && (entry.photoKey == null || isOwnPhoto(entry.photoKey))
-          && entry.setsInService is bool;
+          && entry.setsInService is bool
+          && (entry.corrects == null || isCorrection(entry.corrects));
       }
 
       function isOwnStockChange(stockChange, id) {

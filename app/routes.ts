@@ -32,7 +32,8 @@ export type StackParams = {
   AddTool: (Correction & { code?: string; codeField?: CodeField }) | undefined;
   EditTool: { toolId: string };
   Transfer: Correction & { toolIds: string[] };
-  ServiceEntry: Correction & { toolId: string };
+  /** With `entryId`, it corrects that entry of the service log. */
+  ServiceEntry: Correction & { toolId: string; entryId?: string };
   Note: { toolId: string };
   PendingSync: undefined;
   Approvals: undefined;

@@ -7,6 +7,7 @@ export const MAX_ADDRESS_LENGTH = 200;
 export const MAX_CODE_LENGTH = 1000;
 export const MAX_TEXT_LENGTH = 4000;
 export const MAX_EMAIL_LENGTH = 254;
+export const EARLIEST_SERVICE_YEAR = 1970;
 export const MAX_COST_CENTS = 1_000_000_000;
 export const MAX_STOCK_AMOUNT = 1_000_000;
 

@@ -49,6 +49,7 @@ export function ActivityRow({ entry, now, isTopTransfer }: ActivityRowProps): Re
   const size = useLayout().isTablet ? 76 : 56;
   const detail = detailOf(row);
   const overtakenNote = isTopTransfer && tool ? overtakenNoteOf(row, tool, directory) : null;
+  const isCorrection = row.kind === "service" && row.correctedId !== null;
   const isOwnWords = row.kind !== "edited" && row.kind !== "import";
 
   function open(): void {
@@ -75,7 +76,7 @@ export function ActivityRow({ entry, now, isTopTransfer }: ActivityRowProps): Re
           <Pill label={KIND_LABELS[row.kind]} tone={KIND_TONES[row.kind]} />
         </View>
         <Text tone="soft">{sentenceOf(row, directory)}</Text>
-        {isSyncedLate(row.happenedAt, row.at) && (
+        {!isCorrection && isSyncedLate(row.happenedAt, row.at) && (
           <Text variant="label" weight="semibold" color={tones.amber.text}>
             {`Synced late · Happened ${formatMomentInSentence(row.happenedAt, now)}`}
           </Text>

@@ -55,7 +55,9 @@ export function useFeed(filter: FeedFilter, now: number): FeedRows {
 
   useEffect(() => watchFeed(feed, seam, (rows) => setHeard({ feed, rows })), [feed, seam]);
 
-  const rows = live && [...live, ...(older?.rows ?? [])];
+  // A corrected service entry's row moves to the top, and may still be on an older page.
+  const olderRows = (older?.rows ?? []).filter((row) => !live?.some(({ id }) => id === row.id));
+  const rows = live && [...live, ...olderRows];
   const hasOlder = older ? older.hasOlder : live?.length === FEED_PAGE_SIZE;
   const loadOlder = useAction(async () => {
     const last = rows?.at(-1);

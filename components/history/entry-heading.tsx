@@ -10,15 +10,29 @@ interface EntryHeadingProps {
   title: string;
   lines: readonly string[];
   state: HistoryEntry["state"];
+  /** For an entry that no longer counts. */
+  isStruckOut?: boolean;
   /** A photo, a figure or a button at the card's right edge. */
   children?: ReactNode;
 }
 
-export function EntryHeading({ title, lines, state, children }: EntryHeadingProps): ReactElement {
+export function EntryHeading({
+  title,
+  lines,
+  state,
+  isStruckOut = false,
+  children,
+}: EntryHeadingProps): ReactElement {
   return (
     <View style={styles.heading}>
       <View style={styles.words}>
-        <Text variant="strong">{title}</Text>
+        <Text
+          variant="strong"
+          tone={isStruckOut ? "muted" : "default"}
+          style={isStruckOut && styles.struckOut}
+        >
+          {title}
+        </Text>
         {lines.map((line, position) => (
           <Text key={position} variant="label" tone="muted">
             {line}
@@ -38,5 +52,6 @@ export function EntryHeading({ title, lines, state, children }: EntryHeadingProp
 const styles = StyleSheet.create({
   heading: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
   words: { flex: 1 },
+  struckOut: { textDecorationLine: "line-through" },
   pill: { marginTop: 6 },
 });

@@ -11,7 +11,7 @@ import { ScreenList } from "@/components/ui/layout/screen-list";
 import { needsApproval } from "@/domain/company/permissions";
 import type { EntryOf, HistoryEntry } from "@/domain/records/history";
 import type { RecordKind } from "@/domain/records/records";
-import { latestWorkFirst } from "@/domain/records/service-log";
+import { serviceLogOf } from "@/domain/records/service-log";
 import { comparableHandOvers, timelineOf } from "@/domain/records/transfer-timeline";
 import type { Tool } from "@/domain/tools/tool";
 import { useCompany, useMe } from "@/hooks/use-company-view";
@@ -43,8 +43,9 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
   const [comparedId, setComparedId] = useState<string | null>(null);
   const [noteToDelete, setNoteToDelete] = useState<EntryOf<"note"> | null>(null);
 
-  const serviceLog = latestWorkFirst(entriesOf("service"));
-  const entries: HistoryEntry[] = kind === "service" ? serviceLog : entriesOf(kind);
+  const serviceLog = serviceLogOf(entriesOf("service"));
+  const entries: HistoryEntry[] =
+    kind === "service" ? serviceLog.map(({ entry }) => entry) : entriesOf(kind);
   const handOvers = timelineOf(entriesOf("transfer"), {
     queuedAreRequests,
     mayHaveGaps: isBehind || isOffline,
@@ -58,8 +59,10 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
 
   function cardOf(entry: HistoryEntry, index: number): ReactElement | null {
     switch (entry.kind) {
-      case "service":
-        return <ServiceCard entry={entry} now={now} onView={setAlbum} />;
+      case "service": {
+        const line = serviceLog[index];
+        return line ? <ServiceCard line={line} tool={tool} now={now} onView={setAlbum} /> : null;
+      }
       case "note":
         return <NoteCard note={entry} now={now} onDelete={() => setNoteToDelete(entry)} />;
       case "stock":
@@ -92,7 +95,7 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
               <Banner tone="grey" icon="cloud-off" title="Some transfers need a signal" />
             )}
             {kind === "service" && (
-              <ServiceTotal entries={serviceLog} isWhole={extentOf(kind) === "whole"} />
+              <ServiceTotal log={serviceLog} isWhole={extentOf(kind) === "whole"} />
             )}
           </>
         }

@@ -79,3 +79,28 @@ export function useToolHistory(toolId: string): ToolHistory {
     showOlder: () => setPaging({ size: size + PAGE_SIZE, askedFrom: history }),
   };
 }
+
+interface FoundEntry {
+  entry: EntryOf<"service"> | undefined;
+  isLoading: boolean;
+}
+
+/** One service entry, as it was when first found. Its history is followed only until then. */
+export function useServiceEntry(toolId: string, entryId: string | undefined): FoundEntry {
+  const { histories } = useWorkspace();
+  const stored = useStore(histories.store, (byTool) => byTool[toolId]?.service);
+  const queued = useCompanyView((view) => view.queuedEntries);
+  const isOffline = useConnection() === "offline";
+  const [entry, setEntry] = useState<EntryOf<"service">>();
+
+  const log = historyOf({ toolId, kind: "service" }, stored ?? [], queued);
+  const found = log.find(({ id }) => id === entryId);
+  if (found && !entry) setEntry(found);
+
+  const isWanted = entryId !== undefined && !entry;
+  useEffect(
+    () => (isWanted ? histories.watch(toolId, PAGE_SIZE) : undefined),
+    [histories, toolId, isWanted],
+  );
+  return { entry, isLoading: !stored && !isOffline };
+}

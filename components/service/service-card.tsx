@@ -1,29 +1,37 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import { EntryHeading } from "@/components/history/entry-heading";
 import { type Album, EntryPhoto } from "@/components/history/entry-photo";
+import { Button } from "@/components/ui/button";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { formatDay, startOf } from "@/domain/dates";
-import { formatCents } from "@/domain/money";
-import type { EntryOf } from "@/domain/records/history";
-import { SERVICE_TYPE_LABELS } from "@/domain/records/kinds/service-entry";
-import { photoKeysOf } from "@/domain/records/records";
+import { serviceTitleOf, shownPhotosOf } from "@/domain/records/kinds/service-entry";
+import { mayCorrect, type ServiceLine } from "@/domain/records/service-log";
+import type { Tool } from "@/domain/tools/tool";
+import { useMe } from "@/hooks/use-company-view";
 import { useMemberName } from "@/hooks/use-member-name";
+import { spacing } from "@/theme";
 
 interface ServiceCardProps {
-  entry: EntryOf<"service">;
+  line: ServiceLine;
+  tool: Tool;
   now: number;
   onView: (album: Album) => void;
 }
 
-export function ServiceCard({ entry, now, onView }: ServiceCardProps): ReactElement {
+export function ServiceCard({ line, tool, now, onView }: ServiceCardProps): ReactElement {
+  const { entry, isReplaced } = line;
+  const navigation = useNavigation();
   const memberName = useMemberName();
-  const type = SERVICE_TYPE_LABELS[entry.type];
-  const title = entry.costCents === null ? type : `${type} · ${formatCents(entry.costCents)}`;
+  const offersCorrection = mayCorrect(useMe(), line) && tool.status !== "retired";
+  const author = memberName(entry.byMemberId);
+  const title = serviceTitleOf(entry);
   const day = formatDay(startOf(entry.date), now);
   const album = {
-    photoKeys: photoKeysOf(entry),
+    photoKeys: shownPhotosOf(entry),
     recordedAt: entry.orderedAt,
     title,
     caption: `${day}\n${entry.text}`,
@@ -31,17 +39,37 @@ export function ServiceCard({ entry, now, onView }: ServiceCardProps): ReactElem
 
   return (
     <>
+      {isReplaced && <Pill label="Replaced by a correction" tone="grey" icon="history" />}
       <EntryHeading
         title={title}
-        lines={[day, `Logged by ${memberName(entry.byMemberId)}`]}
+        lines={[day, entry.corrects ? `Corrected by ${author}` : `Logged by ${author}`]}
         state={entry.state}
+        isStruckOut={isReplaced}
       >
         <EntryPhoto album={album} label="Service photo" onView={onView} />
       </EntryHeading>
-      <Text tone="soft" selectable>
+      <Text tone={isReplaced ? "muted" : "soft"} selectable>
         {entry.text}
       </Text>
-      {entry.setsInService && <Pill label="Sent for repair" tone="purple" icon="build" />}
+      {entry.setsInService && (
+        <Pill label="Sent for repair" tone={isReplaced ? "grey" : "purple"} icon="build" />
+      )}
+      {offersCorrection && (
+        <Button
+          label="Correct entry"
+          icon="edit"
+          variant="link"
+          size="medium"
+          style={styles.link}
+          onPress={() =>
+            navigation.navigate("ServiceEntry", { toolId: tool.id, entryId: entry.id })
+          }
+        />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  link: { alignSelf: "flex-start", marginBottom: -spacing.sm },
+});

@@ -11,12 +11,16 @@ import { Screen } from "@/components/ui/layout/screen";
 import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
 import { dayOf } from "@/domain/dates";
+import type { EntryOf } from "@/domain/records/history";
 import { refusalMessageOf } from "@/domain/records/records";
 import {
   blankServiceForm,
+  correctionLinkTo,
   type RefusedService,
+  serviceFormOf,
   serviceFormSchema,
   type ServiceWork,
+  withCorrectionLink,
 } from "@/domain/records/service-log";
 import type { Tool } from "@/domain/tools/tool";
 import { useAction } from "@/hooks/use-action";
@@ -27,44 +31,57 @@ import { ServiceFields } from "./service-fields";
 
 interface ServiceFormProps {
   tool: Tool;
-  /** The entry to correct. Without one, the form makes a new entry. */
+  /** An entry of the service log to correct. */
+  logged?: EntryOf<"service">;
+  /** An entry that the server refused, to send again. With neither, the form makes a new entry. */
   refused: RefusedService | null;
   onSaved: () => void;
 }
 
-export function ServiceForm({ tool, refused, onSaved }: ServiceFormProps): ReactElement {
+export function ServiceForm({ tool, logged, refused, onSaved }: ServiceFormProps): ReactElement {
   const fieldWork = useFieldWork();
   const toast = useToast();
   const today = dayOf(useNow());
+  const start = logged ?? refused?.record;
+  const link = logged
+    ? correctionLinkTo(logged)
+    : { corrects: refused?.record.corrects ?? undefined };
   const form = useForm({
     resolver: zodResolver(serviceFormSchema(today)),
-    defaultValues: refused?.values ?? blankServiceForm(today),
+    defaultValues: start ? serviceFormOf(start) : blankServiceForm(today),
   });
   const { control } = form;
   const draft = useDraft(form);
-  const guard = useDiscardGuard(useFormState({ control }).isDirty);
+  const { isDirty } = useFormState({ control });
+  const guard = useDiscardGuard(isDirty);
   const isRetired = tool.status === "retired";
 
   const save = useAction(async (work: ServiceWork) => {
-    const entry = { ...work, kind: "service", id: draft.id, toolId: tool.id } as const;
+    if (logged && !isDirty) return guard.leave(onSaved);
+    const entry = {
+      ...withCorrectionLink(work, link),
+      kind: "service",
+      id: draft.id,
+      toolId: tool.id,
+    } as const;
     if (refused) await fieldWork.correctRecord(refused.itemId, entry);
     else await fieldWork.saveRecords([entry]);
     await draft.drop();
-    toast("Service logged");
+    toast(link.corrects ? "Entry corrected" : "Service logged");
     guard.leave(onSaved);
   });
   const submit = form.handleSubmit((work) => save.run(work));
 
   return (
     <Screen
-      title={refused ? "Correct service entry" : "Log service"}
+      title={start ? "Correct service entry" : "Log service"}
       subtitle={tool.name}
       leading="close"
       footer={
         <>
           <InlineError message={save.problem?.message} />
           <Button
-            label="Save entry"
+            label={link.corrects ? "Save correction" : "Save entry"}
             loading={save.isRunning}
             disabled={isRetired || draft.isAddingPhoto}
             onPress={() => void submit()}
@@ -82,6 +99,13 @@ export function ServiceForm({ tool, refused, onSaved }: ServiceFormProps): React
       )}
       {refused && !isRetired && (
         <Banner tone="amber" icon="history" title="Why it was turned down" text={refused.reason} />
+      )}
+      {logged && !isRetired && (
+        <Banner
+          tone="blue"
+          icon="history"
+          text="The log keeps the old entry. Totals use the correction."
+        />
       )}
       <ServiceFields control={control} today={today} />
       <PhotoField

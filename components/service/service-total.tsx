@@ -4,28 +4,27 @@ import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { formatCents } from "@/domain/money";
-import type { EntryOf } from "@/domain/records/history";
-import { totalCostOf } from "@/domain/records/service-log";
+import { type ServiceLine, totalsOf } from "@/domain/records/service-log";
 import { formatCount } from "@/domain/wording";
 
 interface ServiceTotalProps {
-  entries: readonly EntryOf<"service">[];
+  log: readonly ServiceLine[];
   /** False while the server may hold entries that this phone hasn't loaded. */
   isWhole: boolean;
 }
 
-export function ServiceTotal({ entries, isWhole }: ServiceTotalProps): ReactElement | null {
-  const total = totalCostOf(entries);
-  if (total === 0) return null;
+export function ServiceTotal({ log, isWhole }: ServiceTotalProps): ReactElement | null {
+  const totals = totalsOf(log);
+  if (totals.costCents === 0) return null;
 
-  const count = formatCount(entries.length, "entry", "entries");
+  const count = formatCount(totals.count, "entry", "entries");
   return (
     <Card padding="none">
       <ListRow
         icon="payments"
         title={isWhole ? "Total spent" : "Spent lately"}
         subtitle={isWhole ? count : `${count} loaded so far`}
-        trailing={<Text variant="heading">{formatCents(total)}</Text>}
+        trailing={<Text variant="heading">{formatCents(totals.costCents)}</Text>}
       />
     </Card>
   );

@@ -24,6 +24,7 @@ export type HandOver = { kind: "transfer"; to: Holder; place: SiteId } & HandOve
 export type Deed =
   | HandOver
   | { kind: "service"; type: ServiceType; text: string; costCents: number | null }
+  | { kind: "costCorrection"; costCents: number }
   | { kind: "note"; text: string }
   | { kind: "stock"; type: StockChangeType; change: number; counted?: number };
 
@@ -43,6 +44,11 @@ export function returned(details?: HandOverDetails): Deed {
 
 export function serviced(type: ServiceType, text: string, costCents: number | null = null): Deed {
   return { kind: "service", type, text, costCents };
+}
+
+/** Corrects the tool's latest service entry. */
+export function correctedCost(costCents: number): Deed {
+  return { kind: "costCorrection", costCents };
 }
 
 export function noted(text: string): Deed {

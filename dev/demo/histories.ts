@@ -1,6 +1,15 @@
 import { minutesAgo, workdaysAgo } from "./calendar";
 import { site } from "./company";
-import { counted, handedTo, type Happening, noted, returned, sentTo, serviced } from "./happening";
+import {
+  correctedCost,
+  counted,
+  handedTo,
+  type Happening,
+  noted,
+  returned,
+  sentTo,
+  serviced,
+} from "./happening";
 
 /** What happened to each tool, in the order that the server heard of it. */
 export const HISTORIES: Record<string, Happening[]> = {
@@ -29,7 +38,8 @@ export const HISTORIES: Record<string, Happening[]> = {
   generator: [
     [workdaysAgo(15, 6, 35), "jose", sentTo("northgate-garage", { comment: "Tank is full." })],
     [workdaysAgo(6, 16, 10), "jose", sentTo("main-yard")],
-    [workdaysAgo(5, 9, 30), "dana", serviced("other", "Oil and filter at 300 hours.", 4200)],
+    [workdaysAgo(5, 9, 30), "dana", serviced("other", "Oil and filter at 300 hours.", 42000)],
+    [workdaysAgo(4, 8, 15), "dana", correctedCost(4200)],
     [minutesAgo(125), "tom", sentTo("mill-street", { photoCount: 3 })],
   ],
   "rotary-laser": [

@@ -2,6 +2,7 @@ import { formatISO } from "date-fns/formatISO";
 
 import type { Company } from "@/domain/company/company";
 import type { Member } from "@/domain/company/member";
+import { serviceEntrySchema } from "@/domain/records/kinds/service-entry";
 import { trueTimeOf } from "@/domain/records/ordering";
 import {
   applyRecord,
@@ -11,6 +12,7 @@ import {
   type RecordEntry,
   type ToolRecord,
 } from "@/domain/records/records";
+import { correctionLinkTo } from "@/domain/records/service-log";
 import { buildTool } from "@/domain/tools/new-tool";
 import { lastEventAt, type Tool } from "@/domain/tools/tool";
 
@@ -40,6 +42,7 @@ function entryOf(
   ids: { id: string; toolId: string },
   at: number,
   photos: DemoPhoto[],
+  earlier: ToolRecord[],
 ): RecordEntry {
   if (deed.kind === "transfer") {
     const { to, place, comment = null } = deed;
@@ -49,6 +52,12 @@ function entryOf(
   if (deed.kind === "service") {
     const date = formatISO(at, { representation: "date" });
     return { ...ids, ...deed, date, photoKey: null, setsInService: deed.type === "repair" };
+  }
+  if (deed.kind === "costCorrection") {
+    const wrong = earlier.findLast((record) => record.kind === "service");
+    if (!wrong) throw new Error(`${ids.id} has no service entry to correct.`);
+    const { costCents } = deed;
+    return serviceEntrySchema.parse({ ...wrong, ...correctionLinkTo(wrong), ...ids, costCents });
   }
   return { ...ids, ...deed };
 }
@@ -114,7 +123,7 @@ export function replayHistory(given: DemoTool, company: Company, now: number): T
     const number = story.records.filter(({ kind }) => kind === deed.kind).length + 1;
     const id = `${given.id}-${deed.kind}-${number}`;
     const photos = deed.kind === "transfer" ? photosOfHandOver(id, given, by, deed) : [];
-    const entry = entryOf(deed, { id, toolId: given.id }, when(now), photos);
+    const entry = entryOf(deed, { id, toolId: given.id }, when(now), photos, story.records);
     story = withRecord(
       { ...story, photos: [...story.photos, ...photos] },
       sendFromPhone(entry, story.tool, happening, now),

@@ -1,6 +1,6 @@
 import { type Directory, type Holder, holderName } from "@/domain/holders/holder";
 import { formatCents } from "@/domain/money";
-import type { ServiceType } from "@/domain/records/kinds/service-entry";
+import { serviceTitleOf, type ServiceType } from "@/domain/records/kinds/service-entry";
 import { describeStock } from "@/domain/stock/stock";
 import { RETIRE_REASON_LABELS } from "@/domain/tools/tool";
 import { formatCount } from "@/domain/wording";
@@ -87,7 +87,11 @@ function deedOf(row: Exclude<Activity, Movement>, nameOf: NameOf): string {
 export function sentenceOf(row: Activity, directory: Directory): string {
   const nameOf: NameOf = (holder) => holderName(holder, directory);
   if ("from" in row) return movementSentence(row, nameOf);
-  return `${nameOf({ type: "member", id: row.byMemberId })} ${deedOf(row, nameOf)}`;
+  const author = nameOf({ type: "member", id: row.byMemberId });
+  if (row.kind === "service" && row.correctedId) {
+    return `${author} corrected a service entry to “${serviceTitleOf(row)}”`;
+  }
+  return `${author} ${deedOf(row, nameOf)}`;
 }
 
 function describeChange({ label, before, after }: FieldChange): string {

@@ -24,7 +24,10 @@ export const formRouteSchema = z.discriminatedUnion("name", [
       .default({}),
   }),
   z.object({ name: z.literal("EditTool"), params: z.object({ toolId: z.string() }) }),
-  z.object({ name: z.literal("ServiceEntry"), params: correction.extend({ toolId: z.string() }) }),
+  z.object({
+    name: z.literal("ServiceEntry"),
+    params: correction.extend({ toolId: z.string(), entryId: z.string().optional() }),
+  }),
   z.object({ name: z.literal("Note"), params: z.object({ toolId: z.string() }) }),
   z.object({
     name: z.literal("ProjectForm"),

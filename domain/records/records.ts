@@ -126,16 +126,20 @@ export function withSurvivors<Given extends CapturedRecord>(
 }
 
 /** The server decides by this, and a phone uses it to show its queue. */
-export function judgeRecord(record: CapturedRecord, facts: JudgingFacts): Decision {
-  return rulesOf(record.kind).judge(record, facts);
+export function judgeRecord(
+  record: CapturedRecord,
+  facts: JudgingFacts,
+  log: readonly OrderedRecord[] | null = null,
+): Decision {
+  return rulesOf(record.kind).judge(record, facts, log);
 }
 
 export function applyRecord(
   tool: Tool,
   record: OrderedRecord,
-  later: readonly OrderedRecord[] = [],
+  log: readonly OrderedRecord[] = [],
 ): Tool {
-  return rulesOf(record.kind).apply(tool, record, later);
+  return rulesOf(record.kind).apply(tool, record, log);
 }
 
 const REFUSAL_MESSAGES = new Map<string | undefined, string>(
@@ -145,6 +149,8 @@ const REFUSAL_MESSAGES = new Map<string | undefined, string>(
     "unknown-tool": "That tool is not in this company's inventory.",
     "unreadable-tool": "This tool's details are damaged on the server. Ask support to mend them.",
     "unknown-holder": "That crew member or project is not in this company. Pick another.",
+    "unknown-entry": "The entry that this corrects is not in the service log.",
+    "not-own-entry": "Only an admin or whoever logged an entry can correct it.",
     "not-a-member": "You are not in this company.",
   } satisfies Record<RefusalCode, string>),
 );

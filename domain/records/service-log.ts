@@ -1,12 +1,22 @@
 import { z } from "zod";
 
+import type { Member } from "@/domain/company/member";
+import { isAdmin, mayChange } from "@/domain/company/permissions";
 import { photoKeyField } from "@/domain/photos/photo-keys";
 import type { QueueItem } from "@/domain/queue/queue-item";
 import { typedAmountField } from "@/domain/typed-amount";
 
 import type { EntryOf } from "./history";
-import { serviceEntrySchema, type ServiceType } from "./kinds/service-entry";
+import {
+  type CapturedService,
+  effectiveTimeOf,
+  type ServiceEntry,
+  serviceEntrySchema,
+  type ServiceType,
+  shownPhotosOf,
+} from "./kinds/service-entry";
 import { compareText } from "./ordering";
+import { originalIdOf, versionsByEntry } from "./service-versions";
 
 export interface ServiceFormValues {
   date: string;
@@ -17,7 +27,7 @@ export interface ServiceFormValues {
   setsInService: boolean;
 }
 
-export type ServiceWork = Omit<z.infer<typeof serviceEntrySchema>, "id" | "toolId" | "kind">;
+export type ServiceWork = Omit<ServiceEntry, "id" | "toolId" | "kind">;
 
 export function serviceFormSchema(today: string): z.ZodType<ServiceWork, ServiceFormValues> {
   const { date, type, costCents, text, setsInService } = serviceEntrySchema.shape;
@@ -46,31 +56,86 @@ export function blankServiceForm(today: string): ServiceFormValues {
   return { date: today, type: "repair", cost: "", text: "", photoKeys: [], setsInService: false };
 }
 
-export interface RefusedService {
-  itemId: string;
-  reason: string;
-  values: ServiceFormValues;
+export function serviceFormOf(entry: CapturedService): ServiceFormValues {
+  const { date, type, costCents, text, setsInService } = entry;
+  const cost = costCents === null ? "" : (costCents / 100).toFixed(2);
+  return { date, type, cost, text, photoKeys: shownPhotosOf(entry), setsInService };
 }
 
-/** A queued service entry that the server turned down, as its form would show it. */
-export function refusedServiceOf(item: QueueItem | undefined): RefusedService | null {
-  if (item?.type !== "record" || item.record.kind !== "service") return null;
-  if (item.progress.stage !== "refused") return null;
+/** What ties a correction to its entry. It is empty for a new entry. */
+export type CorrectionLink = Pick<ServiceEntry, "corrects" | "followsAt">;
 
-  const { date, type, costCents, text, photoKey, setsInService } = item.record;
-  const cost = costCents === null ? "" : (costCents / 100).toFixed(2);
+export function correctionLinkTo(entry: EntryOf<"service">): CorrectionLink {
   return {
-    itemId: item.id,
-    reason: item.progress.problem.message,
-    values: { date, type, cost, text, photoKeys: photoKey ? [photoKey] : [], setsInService },
+    corrects: {
+      id: originalIdOf(entry),
+      date: entry.date,
+      effectiveAt: effectiveTimeOf(entry),
+      keptPhotoKey: shownPhotosOf(entry)[0] ?? null,
+    },
+    followsAt: entry.state === "queued" ? undefined : entry.orderedAt,
   };
 }
 
-/** Work is often logged days after it was done, so the log goes by the day of the work. */
-export function latestWorkFirst(entries: readonly EntryOf<"service">[]): EntryOf<"service">[] {
-  return [...entries].sort((a, b) => compareText(b.date, a.date) || b.orderedAt - a.orderedAt);
+/** A photo that the form was opened with is kept by reference, and not uploaded again. */
+export function withCorrectionLink(
+  work: ServiceWork,
+  { corrects, followsAt }: CorrectionLink,
+): ServiceWork {
+  if (!corrects) return work;
+  if (work.photoKey === corrects.keptPhotoKey)
+    return { ...work, photoKey: null, corrects, followsAt };
+  return { ...work, corrects: { ...corrects, keptPhotoKey: null }, followsAt };
 }
 
-export function totalCostOf(entries: readonly EntryOf<"service">[]): number {
-  return entries.reduce((total, { costCents }) => total + (costCents ?? 0), 0);
+export interface RefusedService {
+  itemId: string;
+  reason: string;
+  record: CapturedService;
+}
+
+/** A queued service entry that the server turned down. */
+export function refusedServiceOf(item: QueueItem | undefined): RefusedService | null {
+  if (item?.type !== "record" || item.record.kind !== "service") return null;
+  if (item.progress.stage !== "refused") return null;
+  return { itemId: item.id, reason: item.progress.problem.message, record: item.record };
+}
+
+export interface ServiceLine {
+  entry: EntryOf<"service">;
+  /** A later correction counts in its place. */
+  isReplaced: boolean;
+  /** Who logged the original entry. Null while that is on a page of history that isn't loaded. */
+  loggedBy: string | null;
+}
+
+/**
+ * Work is often logged days after it was done, so the log goes by the day of the work. An entry's
+ * replaced versions come right after the one that counts.
+ */
+export function serviceLogOf(entries: readonly EntryOf<"service">[]): ServiceLine[] {
+  const works = [...versionsByEntry(entries).values()].flatMap((versions) => {
+    const [first, latest] = [versions[0], versions.at(-1)];
+    return first && latest ? { first, latest, versions } : [];
+  });
+  return works
+    .sort(
+      (a, b) => compareText(b.latest.date, a.latest.date) || b.first.orderedAt - a.first.orderedAt,
+    )
+    .flatMap(({ first, latest, versions }) => {
+      const loggedBy = first.corrects ? null : first.byMemberId;
+      return versions.map((entry) => ({ entry, loggedBy, isReplaced: entry !== latest })).reverse();
+    });
+}
+
+export function mayCorrect(member: Member, { isReplaced, loggedBy }: ServiceLine): boolean {
+  if (isReplaced) return false;
+  return loggedBy === null ? isAdmin(member) : mayChange(member, { createdBy: loggedBy });
+}
+
+export function totalsOf(log: readonly ServiceLine[]): { count: number; costCents: number } {
+  const costs = log
+    .filter(({ isReplaced }) => !isReplaced)
+    .map(({ entry }) => entry.costCents ?? 0);
+  return { count: costs.length, costCents: costs.reduce((total, cost) => total + cost, 0) };
 }

@@ -72,6 +72,7 @@ function decide(
   read: Reader,
   record: ArrivedRecord,
   tool: Tool | undefined,
+  log: readonly ToolRecord[],
 ): Decision {
   const author = memberSchema.optional().parse(read(data.members.doc(record.byMemberId)));
   const company = companySchema.optional().parse(read(data.company));
@@ -81,17 +82,18 @@ function decide(
   if (!tool)
     return refusal(read(data.tools.doc(record.toolId)) ? "unreadable-tool" : "unknown-tool");
   if (destination && !read(destination)) return refusal("unknown-holder");
-  return judgeRecord(record, { tool, author, company });
+  return judgeRecord(record, { tool, author, company }, log);
 }
 
-async function readLaterRecords(data: CompanyData, record: OrderedRecord): Promise<ToolRecord[]> {
-  if (!rulesOf(record.kind).needsLaterRecords(record)) return [];
-  const later = await typed(recordsOf(data, record.kind), toolRecordSchema)
+async function readLog(data: CompanyData, record: OrderedRecord): Promise<ToolRecord[]> {
+  const since = rulesOf(record.kind).needsLogSince(record);
+  if (since === null) return [];
+  const found = await typed(recordsOf(data, record.kind), toolRecordSchema)
     .where("toolId", "==", record.toolId)
-    .where("orderedAt", ">=", new Date(record.orderedAt))
+    .where("orderedAt", ">=", new Date(since))
     .orderBy("orderedAt", "desc")
     .get();
-  return readableIn(later).filter(({ state }) => state === "applied");
+  return readableIn(found).filter(({ state }) => state === "applied");
 }
 
 /** Gives one record its verdict, and writes its tool if that changes. */
@@ -103,18 +105,19 @@ async function judgeOne(
 ): Promise<Judged> {
   const toolDocument = data.tools.doc(arrived.toolId);
   let tool = unlessUnreadable(toolDocument, () => toolSchema.optional().parse(read(toolDocument)));
-  const decision = decide(data, read, arrived, tool);
   const record = {
     ...withSurvivingDestination(data, read, arrived),
     orderedAt: trueTimeOf(arrived),
   };
+  const log = await readLog(data, record);
+  const decision = decide(data, read, arrived, tool, log);
 
   if (tool && decision.state === "applied") {
-    const after = applyRecord(tool, record, await readLaterRecords(data, record));
+    const after = applyRecord(tool, record, log);
     if (after !== tool) tool = saveTool(writer, data, after);
   }
   const verdict = { ...decision, reason: null, decidedBy: null, toolRevision: tool?.revision ?? 0 };
-  return { record: { ...record, ...verdict }, tool };
+  return { record: { ...record, ...verdict }, tool, log };
 }
 
 /** Judges records on different tools with one read and one commit. Gives each that is still stored. */

@@ -32,13 +32,15 @@ export function recordOf(
 export interface Judged {
   record: ToolRecord;
   tool: Tool | undefined;
+  /** The earlier records that it was judged against, if its kind needed any. */
+  log?: readonly ToolRecord[];
 }
 
 type LoadRow = Extract<NewActivity, { load: unknown }>;
 
-function rowFor({ record, tool }: Judged, at: number): NewActivity | null {
+function rowFor({ record, tool, log = [] }: Judged, at: number): NewActivity | null {
   const rules = rulesOf(record.kind);
-  const details = tool && rules.activityOf(record, tool);
+  const details = tool && rules.activityOf(record, tool, log);
   if (!details) return null;
 
   const wasCalledOff = record.state === "declined" || record.state === "withdrawn";
@@ -71,7 +73,9 @@ function logRecords(writer: Writer, data: CompanyData, all: readonly Judged[], a
       const shared = loads.get(loadId) ?? { ...row, toolId: null, photoKeys: photoKeys.slice(-1) };
       loads.set(loadId, { ...shared, load: [...shared.load, { toolId, from, photoKeys }] });
     } else if (row) {
-      logActivity(writer, data, id, row);
+      // A correction takes over its entry's row, so that the cost is in the feed once.
+      const correctedId = row.kind === "service" ? row.correctedId : null;
+      logActivity(writer, data, correctedId ?? id, row);
     }
   }
   for (const [loadId, row] of loads) addToLoadRow(writer, data, loadId, row);

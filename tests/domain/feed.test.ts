@@ -74,6 +74,10 @@ test.each([
     { ...move, kind: "declined", to: ANA, decidedBy: "olga" },
   ],
   ["Ana added it, assigned to Yard", { kind: "tool_added", to: YARD }],
+  [
+    "Ana corrected a service entry to “Repair · $40.00”",
+    { kind: "service", type: "repair", costCents: 4000, correctedId: "first" },
+  ],
   ["Ana logged a repair for $40.00", { kind: "service", type: "repair", costCents: 4000 }],
   ["Ana used 3 boxes", { kind: "stock", type: "used", change: -3, unit: "boxes" }],
   [

@@ -3,6 +3,7 @@ import { Bytes, doc, setDoc } from "firebase/firestore";
 
 import { textField } from "@/domain/fields";
 import {
+  EARLIEST_SERVICE_YEAR,
   MAX_COST_CENTS,
   MAX_STOCK_AMOUNT,
   MAX_TEXT_LENGTH,
@@ -108,6 +109,7 @@ describe("a transfer", () => {
 describe("a service entry", () => {
   test.each([
     ...serviceTypeSchema.options.map((type) => [`the type ${type}`, { type }]),
+    ["the earliest year", { date: `${EARLIEST_SERVICE_YEAR}-01-01` }],
     ["a leap day", { date: "2028-02-29" }],
     ["a month and day with leading zeros", { date: "2027-08-09" }],
     ["a cost of nothing", { costCents: 0 }],
@@ -116,6 +118,8 @@ describe("a service entry", () => {
   ])("is accepted with %s", (_what, fields) => assertSucceeds(send(aServiceEntry(), fields)));
 
   test.each([
+    ["the year 0026", { date: "0026-01-04" }],
+    ["too early a year", { date: `${EARLIEST_SERVICE_YEAR - 1}-12-31` }],
     ["a time after its day", { date: "2027-01-04T09:00" }],
     ["a day that the month lacks", { date: "2027-02-29" }],
     ["a thirteenth month", { date: "2027-13-01" }],
@@ -127,6 +131,25 @@ describe("a service entry", () => {
     ["another member's photo", { photoKey: bens }],
     ["text for its in-service switch", { setsInService: "yes" }],
   ])("is denied with %s", (_what, fields) => assertFails(send(aServiceEntry(), fields)));
+});
+
+describe("a correction of a service entry", () => {
+  const good = { id: "first", date: "2027-01-04", effectiveAt: new Date(), keptPhotoKey: null };
+  const sendCorrection = (fields) => send(aServiceEntry(), { corrects: { ...good, ...fields } });
+
+  test.each([
+    ["no photo", {}],
+    ["another member's photo kept", { keptPhotoKey: bens }],
+    ["an original from the year 0026", { date: "0026-01-04" }],
+  ])("is accepted with %s", (_what, fields) => assertSucceeds(sendCorrection(fields)));
+
+  test.each([
+    ["a path for its original's id", { id: "a/b" }],
+    ["a number for its original's day", { date: 4 }],
+    ["text for its time", { effectiveAt: "noon" }],
+    ["another company's photo kept", { keptPhotoKey: "companies/rival/ben/photo.jpg" }],
+    ["an extra field", { byMemberId: "ana" }],
+  ])("is denied with %s", (_what, fields) => assertFails(sendCorrection(fields)));
 });
 
 describe("a stock change", () => {

@@ -1,3 +1,4 @@
+import { correctionLinkTo } from "@/domain/records/service-log";
 import { withStatus } from "@/domain/tools/tool";
 
 /** A time of day on one fixed date: at("09:30"). */
@@ -136,11 +137,24 @@ export const aServiceEntry = (fields = {}) =>
     text: "Guard and cord checked.",
     photoKey: null,
     setsInService: false,
+    corrects: null,
     ...fields,
   });
 
 export const aRepair = (fields = {}) =>
   aServiceEntry({ type: "repair", setsInService: true, ...fields });
+
+/** A new version of a service entry, made an hour after it unless told otherwise. */
+export const aCorrectionOf = (entry, fields = {}) =>
+  aServiceEntry({
+    toolId: entry.toolId,
+    date: entry.date,
+    type: entry.type,
+    setsInService: entry.setsInService,
+    capturedAt: entry.orderedAt + 60 * 60_000,
+    ...correctionLinkTo(entry),
+    ...fields,
+  });
 
 export const aNote = (fields = {}) => aRecord({ kind: "note", text: "Chuck sticks.", ...fields });
 

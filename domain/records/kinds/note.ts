@@ -27,7 +27,7 @@ export const noteRules: RecordRules<
   destinationOf: () => null,
   withHolders: (note) => note,
   judge: () => APPLIED,
-  needsLaterRecords: () => false,
+  needsLogSince: () => null,
   apply: (tool) => tool,
   activityOf: ({ kind, state }) => (state === "applied" ? { kind } : null),
 };

@@ -55,6 +55,8 @@ export type RefusalCode =
   | "unknown-tool"
   | "unreadable-tool"
   | "unknown-holder"
+  | "unknown-entry"
+  | "not-own-entry"
   | "not-a-member";
 
 export type Decision =
@@ -88,14 +90,19 @@ export interface RecordRules<Entry, Captured, ActivityDetails> {
   destinationOf(record: Captured): Holder | null;
   /** The record with each holder that it names put through `change`. */
   withHolders(record: Captured, change: (holder: Holder) => Holder): Captured;
-  judge(record: Captured, facts: JudgingFacts): Decision;
-  /** Whether `apply` needs the tool's applied records of this kind that come later in time. */
-  needsLaterRecords(record: Captured): boolean;
+  /**
+   * The log is the tool's other applied records of this kind, newest first. This gives the time from
+   * which the server must read it for the functions below, or null if they need none of it.
+   */
+  needsLogSince(record: Ordered<Captured>): number | null;
+  /** `log` is null on a phone, which may not have it. */
+  judge(record: Captured, facts: JudgingFacts, log: readonly Ordered<Captured>[] | null): Decision;
   /** The tool after the record, or the same object if nothing changes. */
-  apply(tool: Tool, record: Ordered<Captured>, later: readonly Ordered<Captured>[]): Tool;
+  apply(tool: Tool, record: Ordered<Captured>, log: readonly Ordered<Captured>[]): Tool;
   /** What the feed's row says of it, or null for no row. */
   activityOf(
     record: Captured & Verdict,
     tool: Tool,
-  ): (ActivityDetails & { happenedAt?: number }) | null;
+    log: readonly Ordered<Captured>[],
+  ): (ActivityDetails & { happenedAt?: number; photoKeys?: string[] }) | null;
 }

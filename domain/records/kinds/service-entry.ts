@@ -2,18 +2,23 @@ import { addDays } from "date-fns/addDays";
 import { millisecondsInDay } from "date-fns/constants";
 import { z } from "zod";
 
+import { mayChange } from "@/domain/company/permissions";
 import { dayOf, startOf } from "@/domain/dates";
-import { textField } from "@/domain/fields";
+import { idField, textField } from "@/domain/fields";
 import { instant } from "@/domain/instant";
-import { MAX_COST_CENTS } from "@/domain/limits";
+import { EARLIEST_SERVICE_YEAR, MAX_COST_CENTS } from "@/domain/limits";
+import { formatCents } from "@/domain/money";
 import { photoKeyField } from "@/domain/photos/photo-keys";
 import { afterKnownEvents } from "@/domain/records/ordering";
+import { originalIdOf, versionsByEntry } from "@/domain/records/service-versions";
 import { type Tool, withStatus } from "@/domain/tools/tool";
 import { formatNumber } from "@/domain/wording";
 
 import {
   APPLIED,
+  type Decision,
   entryBase,
+  type JudgingFacts,
   type Ordered,
   recordBase,
   type RecordRules,
@@ -30,9 +35,33 @@ export const SERVICE_TYPE_LABELS: Record<ServiceType, string> = {
   other: "Other",
 };
 
+export function serviceTitleOf({
+  type,
+  costCents,
+}: Pick<CapturedService, "type" | "costCents">): string {
+  const label = SERVICE_TYPE_LABELS[type];
+  return costCents === null ? label : `${label} · ${formatCents(costCents)}`;
+}
+
+/** What a correction holds about the version that its author was looking at. */
+const correctedSchema = z.object({
+  /** The id of the original entry, also in a correction of a correction. */
+  id: idField,
+  date: z.string(),
+  /** When the work took effect. A correction that leaves the date alone keeps this time. */
+  effectiveAt: instant,
+  /** The entry's photo, if it stays. It is already uploaded, and may be another member's. */
+  keptPhotoKey: z.string().nullable(),
+});
+
 export const serviceEntrySchema = entryBase.extend({
   kind: z.literal("service"),
-  date: z.iso.date("Pick the day of the work."),
+  date: z.iso
+    .date({ error: "Pick the day of the work.", abort: true })
+    .refine(
+      (day) => day >= `${EARLIEST_SERVICE_YEAR}`,
+      `Check the year. It can't be before ${EARLIEST_SERVICE_YEAR}.`,
+    ),
   type: serviceTypeSchema,
   costCents: z
     .int()
@@ -42,7 +71,11 @@ export const serviceEntrySchema = entryBase.extend({
   text: textField.min(1, "Say what was done."),
   photoKey: photoKeyField.nullable(),
   setsInService: z.boolean(),
+  corrects: correctedSchema.optional(),
+  /** The server's time for the version being corrected, which the correction must come after. */
+  followsAt: z.number().optional(),
 });
+export type ServiceEntry = z.infer<typeof serviceEntrySchema>;
 
 export const capturedServiceSchema = recordBase.extend({
   kind: z.literal("service"),
@@ -55,14 +88,19 @@ export const capturedServiceSchema = recordBase.extend({
   text: z.string(),
   photoKey: z.string().nullable(),
   setsInService: z.boolean(),
+  corrects: correctedSchema.nullable().default(null),
 });
-type CapturedService = z.infer<typeof capturedServiceSchema>;
+export type CapturedService = z.infer<typeof capturedServiceSchema>;
+type OrderedService = Ordered<CapturedService>;
+type ServiceLog = readonly OrderedService[];
 
 export const serviceActivitySchema = z.object({
   kind: z.literal("service"),
   type: serviceTypeSchema,
   costCents: z.number().nullable(),
   date: z.string().nullable().default(null),
+  /** Set once the row shows a correction: the id of the original entry. */
+  correctedId: z.string().nullable().default(null),
 });
 
 /** When the day ended, or null if it had not ended by then. */
@@ -70,45 +108,108 @@ export function endOfPastDay(day: string, now: number): number | null {
   return day < dayOf(now) ? addDays(startOf(day), 1).getTime() : null;
 }
 
+/** The photo that a version shows, whether it is its own or was kept from an earlier one. */
+export function shownPhotosOf({ photoKey, corrects }: CapturedService): string[] {
+  const key = photoKey ?? corrects?.keptPhotoKey;
+  return key ? [key] : [];
+}
+
 /** A back-dated entry takes effect on its own day, after that day's events that its author knew of. */
-function effectiveTimeOf({ dayEndedAt, followsAt, orderedAt }: Ordered<CapturedService>): number {
+export function effectiveTimeOf(entry: OrderedService, versions: ServiceLog = []): number {
+  // Versions with the same date share the time of the first, so mending a cost moves nothing.
+  const { corrects, date, dayEndedAt, followsAt, orderedAt } =
+    versions.find((version) => version.date === entry.date) ?? entry;
+  if (corrects?.date === date) return Math.min(corrects.effectiveAt, orderedAt);
   if (dayEndedAt === null) return orderedAt;
   const afterKnown = afterKnownEvents(dayEndedAt - millisecondsInDay, followsAt);
   return Math.min(afterKnown, dayEndedAt - 1, orderedAt);
 }
 
 /** A repair puts a tool in service, unless the tool has been handed on since. */
-export function applyServiceEntry(tool: Tool, entry: Ordered<CapturedService>): Tool {
+export function applyServiceEntry(
+  tool: Tool,
+  entry: OrderedService,
+  versions: ServiceLog = [],
+): Tool {
   if (entry.type !== "repair" || !entry.setsInService) return tool;
-  const effectiveAt = effectiveTimeOf(entry);
+  const effectiveAt = effectiveTimeOf(entry, versions);
   if (tool.lastTransfer && tool.lastTransfer.orderedAt > effectiveAt) return tool;
 
   const inServiceSince = Math.max(effectiveAt, tool.inServiceSince ?? effectiveAt);
   return withStatus({ ...tool, inServiceSince });
 }
 
+function versionsOf(entry: OrderedService, log: ServiceLog): OrderedService[] {
+  return versionsByEntry([...log, entry]).get(originalIdOf(entry)) ?? [];
+}
+
+/**
+ * Undoes what the entry did to the tool, then applies the latest version of every entry. The result
+ * is always a new object: writing the tool is what makes two simultaneous corrections take turns.
+ */
+function applyCorrection(tool: Tool, correction: OrderedService, log: ServiceLog): Tool {
+  const own = versionsOf(correction, log);
+  const startTimes = own.flatMap((version) => [
+    effectiveTimeOf(version),
+    version.corrects?.effectiveAt,
+  ]);
+  const isItsRepair = startTimes.some((time) => time === tool.inServiceSince);
+
+  let after = withStatus({ ...tool, inServiceSince: isItsRepair ? null : tool.inServiceSince });
+  for (const versions of versionsByEntry([...log, correction]).values()) {
+    const latest = versions.at(-1);
+    if (latest) after = applyServiceEntry(after, latest, versions);
+  }
+  return after;
+}
+
+function judgeServiceEntry(
+  { corrects }: CapturedService,
+  { tool, author }: JudgingFacts,
+  log: ServiceLog | null,
+): Decision {
+  if (tool.status === "retired") return refusal("tool-retired");
+  if (!corrects || !log) return APPLIED;
+
+  const original = log.find((entry) => entry.id === corrects.id && !entry.corrects);
+  if (!original) return refusal("unknown-entry");
+  return mayChange(author, { createdBy: original.byMemberId }) ? APPLIED : refusal("not-own-entry");
+}
+
 export const serviceRules: RecordRules<
-  z.infer<typeof serviceEntrySchema>,
+  ServiceEntry,
   CapturedService,
   z.infer<typeof serviceActivitySchema>
 > = {
   collection: "serviceEntries",
   label: "Service entry",
-  capture: (entry, stamp) => ({
+  capture: ({ corrects = null, followsAt, ...entry }, stamp) => ({
     ...entry,
     ...stamp,
+    corrects,
+    followsAt: followsAt ? Math.max(followsAt, stamp.followsAt ?? 0) : stamp.followsAt,
     dayEndedAt: endOfPastDay(entry.date, stamp.capturedAt),
   }),
   photoKeysOf: ({ photoKey }) => (photoKey ? [photoKey] : []),
   textOf: (entry) => entry.text,
   destinationOf: () => null,
   withHolders: (entry) => entry,
-  judge: (_entry, { tool }) => (tool.status === "retired" ? refusal("tool-retired") : APPLIED),
-  needsLaterRecords: () => false,
-  apply: applyServiceEntry,
-  activityOf(entry) {
-    if (entry.state !== "applied") return null;
+  needsLogSince: ({ corrects }) => (corrects ? 0 : null),
+  judge: judgeServiceEntry,
+  apply: (tool, entry, log) =>
+    entry.corrects ? applyCorrection(tool, entry, log) : applyServiceEntry(tool, entry),
+  activityOf(entry, _tool, log) {
+    const versions = versionsOf(entry, log);
+    if (entry.state !== "applied" || versions.at(-1) !== entry) return null;
     const { kind, type, costCents, date } = entry;
-    return { kind, type, costCents, date, happenedAt: effectiveTimeOf(entry) };
+    return {
+      kind,
+      type,
+      costCents,
+      date,
+      correctedId: entry.corrects?.id ?? null,
+      happenedAt: effectiveTimeOf(entry, versions),
+      photoKeys: shownPhotosOf(entry),
+    };
   },
 };

@@ -54,7 +54,7 @@ export const stockRules: RecordRules<
     if (tool.status === "retired") return refusal("tool-retired");
     return tool.stock ? APPLIED : refusal("not-counted");
   },
-  needsLaterRecords: (change) => change.type === "recounted",
+  needsLogSince: (change) => (change.type === "recounted" ? change.orderedAt : null),
   apply(tool, change, later) {
     const stock = tool.stock && addToStock(tool.stock, change, later);
     return stock === tool.stock ? tool : { ...tool, stock };

@@ -150,7 +150,7 @@ export const transferRules: RecordRules<
     if (tool.status === "retired") return refusal("tool-retired");
     return needsApproval(author, company) ? { state: "pending" } : APPLIED;
   },
-  needsLaterRecords: () => false,
+  needsLogSince: () => null,
   apply: applyTransfer,
   activityOf(transfer) {
     // Of all refusals, only this one tells the office something: a retired tool is still in use.

@@ -43,16 +43,22 @@ describe("a new tool", () => {
     expect(wrongFieldsOf(aForm({ [field]: choice }))).toEqual([`${field}.name`]);
   });
 
-  test("that follows another keeps only its name, category and holder", () => {
+  test("that follows another keeps what like tools share, but no photo, code or amount", () => {
     const kept = {
       name: "Sump pump",
+      brand: "Wayne",
+      model: "CDU800",
       category: { type: "new", name: "Pumps" },
       holder: { type: "member", id: "ana" },
     };
 
     const next = formForAnother(aNewTool({ ...kept, serialNumber: "P-1", ...counted() }));
 
-    expect(next).toEqual({ ...BLANK_TOOL_FORM, ...kept });
+    expect(next).toEqual({
+      ...BLANK_TOOL_FORM,
+      ...kept,
+      ...counted({ amount: "" }),
+    });
   });
 
   test("that was refused comes out of its correction form as it went in", () => {

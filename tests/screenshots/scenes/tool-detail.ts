@@ -85,6 +85,21 @@ export const scenes: Scene[] = [
   scene("stock", CREW, "deck-screws", see("−4")),
   scene("stock used", CREW, "deck-screws", press("Used"), press("One more")),
   scene("stock short", adminOfLongNames, "short", see("Nothing used yet")),
+  scene("service corrected", ADMIN, "generator?tab=service", scrollTo("Logged by")),
+  scene(
+    "service correction form",
+    ADMIN,
+    "generator?tab=service",
+    press("Correct entry"),
+    see("The log keeps"),
+  ),
+  scene(
+    "stop counting",
+    ADMIN,
+    "deck-screws/edit",
+    (page) => page.getByRole("switch").click(),
+    see("Stop counting this item?"),
+  ),
   scene("service form", CREW, "hammer-drill/service", see("What was done")),
   scene(
     "service form errors",
