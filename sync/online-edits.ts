@@ -9,8 +9,8 @@ import type { CompanyServer } from "@/services/firebase";
 import { deleteStoredRecord } from "@/services/records.service";
 import { type MirrorStore, takeInTools } from "@/stores/mirror-store";
 
-import { Histories } from "./mirror/histories";
-import { Outbox } from "./outbox/outbox";
+import { type Histories } from "./mirror/histories";
+import { type Outbox } from "./outbox/outbox";
 
 // Changes that go straight to the server and not through the queue, so they need a signal.
 

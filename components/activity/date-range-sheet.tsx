@@ -45,6 +45,7 @@ export function DateRangeSheet({
           name={name}
           render={({ field, fieldState }) => (
             <DateField
+              ref={field.ref}
               label={label}
               value={field.value}
               latest={today}
