@@ -7,7 +7,7 @@ import type { Label } from "./label";
 import { codesInLink, isLink } from "./link";
 import { EDGE, type Line, type ShapeList } from "./shape-list";
 
-/* A code's shape is what a tired eye takes in: no punctuation, and look-alike characters as one. */
+/* A code's shape is the code without punctuation, and with look-alikes such as O and 0 made one. */
 
 const LOOK_ALIKES: Record<string, string> = {
   o: "0",

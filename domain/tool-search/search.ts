@@ -2,11 +2,9 @@ import type { Directory } from "@/domain/holders/holder";
 import type { Category } from "@/domain/tools/category";
 import type { Tool } from "@/domain/tools/tool";
 
-import { type Names, namesHolder, type SearchIndex, toolsWith } from "./terms";
+import { type Names, namesHolder, type SearchIndex, SHORT_NUMBER, toolsWith } from "./terms";
 import { foldWords, type ToolText, toolTextOf, whole } from "./tool-text";
 import { createVocabulary } from "./vocabulary";
-
-const FIRST_DIGITS = /^\d\d?$/;
 
 /** A company's tools and the names that they refer to. */
 export interface Catalog extends Directory {
@@ -45,7 +43,7 @@ function isPartOfName({ holders, categories }: Names, word: string): boolean {
 
 /** Digits that are nobody's whole number are the start of a longer one that is being typed. */
 function startingWithDigits(query: string, { tools, names }: SearchIndex): ToolText[] {
-  if (!FIRST_DIGITS.test(query) || isPartOfName(names, whole(query))) return [];
+  if (!SHORT_NUMBER.test(query) || isPartOfName(names, whole(query))) return [];
   const start = ` ${query}`;
   return tools.filter(({ text }) => text.includes(start));
 }

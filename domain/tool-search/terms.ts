@@ -3,7 +3,7 @@ import type { Vocabulary } from "./vocabulary";
 
 /* What each word of a query asks of a tool. All words and names here are folded. */
 
-const SHORT_NUMBER = /^\d\d?$/;
+export const SHORT_NUMBER = /^\d\d?$/;
 /** One or two characters are inside nearly every tool's text, and 1/2 is not the end of 11/2. */
 const ONLY_STARTS_WORDS = /^([a-z\d]{1,2}|\d+[./]\d+)$/;
 /** What tells namesakes apart: the 3 of Drill 3, the B of Building B, the 4A of Lot 4A. */
@@ -91,12 +91,12 @@ function wordTest(word: string, index: SearchIndex): Test {
   const hasWord = includesAny(spellings);
   if (!isWordOf(index.names.holders, word)) return hasWord;
 
-  // Where there is a Dan, "dan" does not mean Dana.
+  // Where there is a Dan, "dan" does not mean Dana, or "danger" in a description.
   const wanted = whole(word);
   return (tool) =>
     hasWord(tool) &&
     (tool.text.includes(wanted) ||
-      spellings.some((spelling) => tool.text.includes(spelling, tool.nameAt)));
+      spellings.some((spelling) => (nameIn(tool) + detailsIn(tool)).includes(spelling)));
 }
 
 /** Where a tool is called Drill 3, "drill 3" does not mean a drill with a 3 anywhere else. */

@@ -7,15 +7,13 @@ import { fold } from "@/domain/tool-search";
 
 import { SHOWN_STATUS_LABELS, shownStatusOf } from "./shown-status";
 import { holderOf, type Tool } from "./tool";
+import { withPaddedNumbers } from "./tool-list";
 import { toolNumberOf } from "./tool-number";
 
 type Names = Directory & Pick<CompanyView, "me" | "categories" | "syncStates">;
 
 const sortColumnSchema = z.enum(["name", "number", "category", "holder", "status", "moved"]);
 export type SortColumn = z.infer<typeof sortColumnSchema>;
-
-/** Enough for a time in milliseconds, and for the longest code that a row shows whole. */
-const NUMBER_WIDTH = 16;
 
 /** Each column sorts by what its cells show. */
 const SORT_VALUES: Record<SortColumn, (tool: Tool, names: Names) => string | null> = {
@@ -55,11 +53,6 @@ export function nextSort(sort: ToolSort | null, column: SortColumn): ToolSort {
   return { column, direction: isDescending ? "descending" : "ascending" };
 }
 
-/** Pads numbers, so that "No. 9" comes before "No. 10". */
-function sortKeyOf(value: string): string {
-  return fold(value).replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, "0"));
-}
-
 /** Tools with nothing in the column come last either way. Equal ones keep their order. */
 export function sortTools(tools: readonly Tool[], sort: ToolSort, names: Names): Tool[] {
   const sign = sort.direction === "ascending" ? 1 : -1;
@@ -68,7 +61,7 @@ export function sortTools(tools: readonly Tool[], sort: ToolSort, names: Names):
   for (const tool of tools) {
     const value = SORT_VALUES[sort.column](tool, names);
     if (value === null) blank.push(tool);
-    else filled.push({ tool, key: sortKeyOf(value) });
+    else filled.push({ tool, key: withPaddedNumbers(fold(value)) });
   }
   filled.sort((a, b) => sign * compareText(a.key, b.key));
   return filled.map(({ tool }) => tool).concat(blank);

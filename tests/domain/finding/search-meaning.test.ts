@@ -119,6 +119,12 @@ describe("a member who holds nothing", () => {
     expect(namesFound("tim", ["Multimeter"], { people: ["Tim Roe"] })).toEqual([]);
   });
 
+  test("is not found at the start of a description's word", () => {
+    const tools = [{ description: "Marked with red paint" }];
+
+    expect(namesFound("mark", tools, { people: ["Mark Roe"] })).toEqual([]);
+  });
+
   test("does not hide the tools whose name starts the same", () => {
     expect(namesFound("jack", ["Jackhammer"], { people: ["Jack Roe"] })).toEqual(["Jackhammer"]);
   });
