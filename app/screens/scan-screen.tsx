@@ -7,6 +7,7 @@ import { AttachSheet } from "@/components/scan/attach-sheet";
 import { CodeResultSheet } from "@/components/scan/code-result-sheet";
 import { ScanTray } from "@/components/scan/scan-tray";
 import { Scanner } from "@/components/scan/scanner";
+import { useLastOpened } from "@/components/scan/use-last-opened";
 import { useScanTray } from "@/components/scan/use-scan-tray";
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
 import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
@@ -22,6 +23,8 @@ const MODES = [
   { value: "several", label: "Several" },
 ] as const;
 
+const REPEAT_HINT = "To scan the same tool again, point away and back";
+
 const { Success, Warning } = NotificationFeedbackType;
 
 export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
@@ -29,9 +32,11 @@ export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
   const toast = useToast();
   const lookUp = useCodeLookup();
   const tray = useScanTray();
+  const lastOpened = useLastOpened(isFocused);
   const guard = useDiscardGuard(!tray.isEmpty);
   const [mode, setMode] = useState<"one" | "several">("one");
-  const [news, setNews] = useState<string | null>(null);
+  const [trayMessage, setTrayMessage] = useState<string | null>(null);
+  const [hasSkippedRepeat, setSkippedRepeat] = useState(false);
   const [sheet, setSheet] = useState<{ kind: "result" | "attach"; code: ScannedCode } | null>(null);
   const isGathering = mode === "several";
 
@@ -40,8 +45,9 @@ export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
   }, [isFocused, navigation, tray.isFinished]);
 
   function show({ code, tool }: TrayRow): void {
-    if (tool) navigation.push("ToolDetail", { toolId: tool.id });
-    else setSheet({ kind: "result", code });
+    if (!tool) return setSheet({ kind: "result", code });
+    lastOpened.remember({ code, tool });
+    navigation.push("ToolDetail", { toolId: tool.id });
   }
 
   function take(code: ScannedCode, tool: Tool | null): void {
@@ -51,14 +57,27 @@ export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
     setSheet(null);
     if (!isGathering) return show({ code, tool });
 
-    setNews(describeScan({ code, tool }, tray));
+    setTrayMessage(describeScan({ code, tool }, tray));
     tray.put({ code, tool });
     // Whoever stopped to type a code or read a plate wants the answer now.
     if (!tool && code.source !== "barcode") show({ code, tool });
   }
 
+  function read(code: ScannedCode): void {
+    const tool = soleMatchOf(lookUp(code.text));
+    const isRepeat = !isGathering && lastOpened.isStillInView({ code, tool });
+    setSkippedRepeat(isRepeat);
+    if (!isRepeat) take(code, tool);
+  }
+
+  function hint(): string {
+    if (isGathering && trayMessage && !tray.isEmpty) return trayMessage;
+    return hasSkippedRepeat ? REPEAT_HINT : "Any barcode or QR code";
+  }
+
   function addAsNewTool(code: ScannedCode): void {
     setSheet(null);
+    lastOpened.remember({ code, tool: null });
     navigation.navigate("AddTool", { code: tidyCode(code.text), codeField: likelyFieldOf(code) });
   }
 
@@ -68,10 +87,10 @@ export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
         isInFront={isFocused && !tray.isFinished}
         isPaused={sheet !== null || guard.question.visible}
         header={<SegmentedTabs onDark options={MODES} value={mode} onChange={setMode} />}
-        hint={isGathering && news && !tray.isEmpty ? news : "Any barcode or QR code"}
+        hint={hint()}
         typedCodeAction="Find tool"
         footer={isGathering && <ScanTray tray={tray} onSortOut={show} />}
-        onCode={(code) => take(code, soleMatchOf(lookUp(code.text)))}
+        onCode={read}
         onClose={() => navigation.goBack()}
       />
       <CodeResultSheet

@@ -1,3 +1,6 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { STILL_IN_VIEW_MS } from "@/components/scan/use-last-opened";
 import { at } from "@/tests/support/builders";
 
 import {
@@ -87,14 +90,37 @@ test("the camera is off while a tool covers it", async () => {
   expect(screen.queryAllByTestId("camera-preview", { includeHiddenElements: true }).length).toBe(0);
 });
 
-test("the same label scans again after going back", async () => {
-  await openScanWith([SAW]);
-  await scanner.see("QR-0012");
-  await tap("Back");
+describe("after Back from a scanned tool", () => {
+  beforeEach(async () => {
+    await openScanWith([{ ...SAW, serialNumber: "MK-77120" }, DRILL]);
+    await scanner.see("QR-0012");
+    await tap("Back");
+  });
 
-  await scanner.see("QR-0012");
+  test.each(["QR-0012", "MK-77120"])(
+    "its label %s, still in view, does not open it",
+    async (code) => {
+      await scanner.see(code);
 
-  expect(await heading("Circular saw")).toBeOnTheScreen();
+      await screen.findByText(/point away and back/);
+      expect(openToolScreens()).toBe(0);
+    },
+  );
+
+  test("its label scans again once it has been out of view", async () => {
+    await screen.findByTestId("camera-preview");
+    await act(() => sleep(STILL_IN_VIEW_MS + 100));
+
+    await scanner.see("QR-0012");
+
+    expect(await heading("Circular saw")).toBeOnTheScreen();
+  });
+
+  test("another tool scans at once", async () => {
+    await scanner.see("DW-4471");
+
+    expect(await heading("Hammer drill")).toBeOnTheScreen();
+  });
 });
 
 test("one misread frame does not get in the way of the true label", async () => {
