@@ -1,22 +1,27 @@
-import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { useLinkProps } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useToolLink } from "@/components/navigation/use-tool-link";
 import { Photo } from "@/components/photos/photo";
+import { Icon } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import type { ActivityKind } from "@/domain/activity/activity";
-import type { FeedEntry } from "@/domain/activity/days";
-import { overtakenNoteOf } from "@/domain/activity/overtaken";
+import type { Activity, ActivityKind } from "@/domain/activity/activity";
+import { earlierDateOf, type FeedEntry, timingNoteOf } from "@/domain/activity/days";
+import { isLoad, splitByTool } from "@/domain/activity/loads";
+import { overtakenLoadNoteOf, overtakenNoteOf } from "@/domain/activity/overtaken";
 import { detailOf, KIND_LABELS, sentenceOf } from "@/domain/activity/sentences";
-import { formatMomentInSentence, formatTime } from "@/domain/dates";
-import { isSyncedLate } from "@/domain/records/late-sync";
+import { formatTime } from "@/domain/dates";
+import { holderName } from "@/domain/holders/holder";
 import { coverKeyOf } from "@/domain/tools/tool";
-import { useDirectory, useTool } from "@/hooks/use-company-view";
+import { toolNumberOf } from "@/domain/tools/tool-number";
+import { formatCount } from "@/domain/wording";
+import { useCompanyView, useDirectory, useTool } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
-import { spacing, type Tone, tones } from "@/theme";
+import { colors, spacing, type Tone, tones, touch } from "@/theme";
 
 const KIND_TONES: Record<ActivityKind, Tone> = {
   tool_added: "green",
@@ -25,8 +30,8 @@ const KIND_TONES: Record<ActivityKind, Tone> = {
   transfer: "blue",
   request: "amber",
   declined: "red",
-  withdrawn: "grey",
   refused: "red",
+  withdrawn: "grey",
   service: "purple",
   stock: "grey",
   note: "grey",
@@ -37,72 +42,186 @@ const KIND_TONES: Record<ActivityKind, Tone> = {
 export interface ActivityRowProps {
   entry: FeedEntry;
   now: number;
-  /** No transfer of the same tool is listed above it. */
-  isTopTransfer: boolean;
+  /** The transfers that have no other transfer of the same tool listed above them. */
+  topTransferIds: ReadonlySet<string>;
+  /** Whether a load's tools are listed under it. */
+  isOpen: boolean;
+  onToggle: () => void;
 }
 
-export function ActivityRow({ entry, now, isTopTransfer }: ActivityRowProps): ReactElement {
-  const { row, listedAt } = entry;
-  const navigation = useNavigation();
-  const tool = useTool(row.toolId);
-  const directory = useDirectory();
-  const size = useLayout().isTablet ? 76 : 56;
-  const detail = detailOf(row);
-  const overtakenNote = isTopTransfer && tool ? overtakenNoteOf(row, tool, directory) : null;
-  const isCorrection = row.kind === "service" && row.correctedId !== null;
-  const isOwnWords = row.kind !== "edited" && row.kind !== "import";
+export function ActivityRow(props: ActivityRowProps): ReactElement {
+  const { row, isPartOfLoad } = props.entry;
+  if (isLoad(row)) return <LoadRow {...props} />;
+  if (row.toolId === null) return <ImportRow {...props} />;
+  if (isPartOfLoad) return <LoadPartRow {...props} toolId={row.toolId} />;
+  return <OneToolRow {...props} toolId={row.toolId} />;
+}
 
-  function open(): void {
-    if (row.toolId) navigation.navigate("ToolDetail", { toolId: row.toolId });
-    else navigation.navigate("Tabs", { screen: "Inventory" });
-  }
+type ToolRowProps = ActivityRowProps & { toolId: string };
 
+function useOvertakenNote({ entry: { row }, topTransferIds }: ActivityRowProps): string | null {
+  return useCompanyView((view) => {
+    const notes = splitByTool(row).flatMap((part) => {
+      const tool = topTransferIds.has(part.id) && view.toolById(part.toolId ?? "");
+      return (tool && overtakenNoteOf(part, tool, view)) || [];
+    });
+    return isLoad(row) ? overtakenLoadNoteOf(notes.length) : (notes[0] ?? null);
+  });
+}
+
+function usePictureSize(): number {
+  return useLayout().isTablet ? 76 : 56;
+}
+
+function OneToolRow(props: ToolRowProps): ReactElement {
+  const tool = useTool(props.toolId);
+  const link = useToolLink(props.toolId);
+  const size = usePictureSize();
+  const number = tool && toolNumberOf(tool);
   return (
-    <Touchable pressedScale={0.99} onPress={open} style={styles.row}>
-      {row.toolId ? (
-        <Photo
-          photoKey={row.photoKeys[0] ?? (tool ? coverKeyOf(tool) : null)}
-          recordedAt={row.photoKeys.length > 0 ? row.happenedAt : undefined}
-          size={size}
-        />
-      ) : (
-        <IconTile icon="upload-file" tone="green" size={size} />
-      )}
+    <Touchable link={link} pressedScale={0.99} style={styles.row}>
+      <RowPhoto row={props.entry.row} size={size} />
+      <RowWords {...props} title={tool?.name ?? "A tool"} number={number} />
+    </Touchable>
+  );
+}
+
+function ImportRow(props: ActivityRowProps): ReactElement {
+  const link = useLinkProps({ screen: "Tabs", params: { screen: "Inventory" } });
+  const size = usePictureSize();
+  return (
+    <Touchable link={link} pressedScale={0.99} style={styles.row}>
+      <IconTile icon="upload-file" tone="green" size={size} />
+      <RowWords {...props} title="Tool list" />
+    </Touchable>
+  );
+}
+
+function LoadRow(props: ActivityRowProps): ReactElement {
+  const { entry, isOpen, onToggle } = props;
+  const size = usePictureSize();
+  return (
+    <Touchable aria-expanded={isOpen} pressedScale={0.99} onPress={onToggle} style={styles.row}>
+      <RowPhoto row={entry.row} size={size} />
+      <RowWords {...props} title={formatCount(splitByTool(entry.row).length, "tool")}>
+        <View style={styles.toggle}>
+          <Text variant="control" tone="brand">
+            {isOpen ? "Hide the tools" : "Show the tools"}
+          </Text>
+          <Icon name={isOpen ? "expand-less" : "expand-more"} size={20} color={colors.brand} />
+        </View>
+      </RowWords>
+    </Touchable>
+  );
+}
+
+/** One tool under an opened load. The load's row says the rest. */
+function LoadPartRow(props: ToolRowProps): ReactElement {
+  const { row } = props.entry;
+  const tool = useTool(props.toolId);
+  const link = useToolLink(props.toolId);
+  const directory = useDirectory();
+  const overtakenNote = useOvertakenNote(props);
+  const paddingLeft = usePictureSize() + 2 * spacing.md;
+  const origin = "from" in row && row.from.type !== "none" ? row.from : null;
+  return (
+    <Touchable link={link} pressedScale={0.99} style={[styles.row, styles.part, { paddingLeft }]}>
+      <RowPhoto row={row} size={touch.target} />
       <View style={styles.words}>
-        <View style={styles.line}>
-          <Text variant="strong" numberOfLines={2} style={styles.fill}>
-            {row.toolId ? (tool?.name ?? "A tool") : "Tool list"}
-          </Text>
-          <Pill label={KIND_LABELS[row.kind]} tone={KIND_TONES[row.kind]} />
-        </View>
-        <Text tone="soft">{sentenceOf(row, directory)}</Text>
-        {!isCorrection && isSyncedLate(row.happenedAt, row.at) && (
-          <Text variant="label" weight="semibold" color={tones.amber.text}>
-            {`Synced late · Happened ${formatMomentInSentence(row.happenedAt, now)}`}
-          </Text>
-        )}
-        {overtakenNote && (
-          <Text variant="label" weight="semibold" color={tones.amber.text}>
-            {overtakenNote}
-          </Text>
-        )}
-        <View style={[styles.line, styles.lastLine]}>
-          <Text variant="label" tone="muted" numberOfLines={3} style={styles.fill}>
-            {detail && isOwnWords ? `“${detail}”` : detail}
-          </Text>
-          <Text variant="label" tone="muted">
-            {formatTime(listedAt)}
-          </Text>
-        </View>
+        <RowTitle title={tool?.name ?? "A tool"} number={tool && toolNumberOf(tool)} />
+        <Text variant="label" tone="soft">
+          {origin ? `From ${holderName(origin, directory)}` : "Was unassigned"}
+        </Text>
+        {overtakenNote && <Note text={overtakenNote} isWarning />}
       </View>
     </Touchable>
   );
 }
 
+/** The row's own photo, or else its tool's. */
+function RowPhoto({ row, size }: { row: Activity; size: number }): ReactElement {
+  const tool = useTool(row.toolId);
+  const [photoKey] = row.photoKeys;
+  if (photoKey) return <Photo photoKey={photoKey} recordedAt={row.happenedAt} size={size} />;
+  return <Photo photoKey={tool ? coverKeyOf(tool) : null} size={size} />;
+}
+
+interface RowTitleProps {
+  title: string;
+  number?: string | null;
+}
+
+function RowTitle({ title, number }: RowTitleProps): ReactElement {
+  return (
+    <View style={styles.title}>
+      <Text variant="strong" numberOfLines={2}>
+        {title}
+      </Text>
+      {!!number && (
+        <Text variant="label" tone="muted">
+          {number}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+type RowWordsProps = ActivityRowProps & RowTitleProps & { children?: ReactNode };
+
+function RowWords({ title, number, children, ...props }: RowWordsProps): ReactElement {
+  const { row, listedAt } = props.entry;
+  const directory = useDirectory();
+  const overtakenNote = useOvertakenNote(props);
+  const timingNote = timingNoteOf(row, props.now);
+  const detail = detailOf(row);
+  const isOwnWords = row.kind !== "edited" && row.kind !== "import";
+  const hasTimeOfDay = listedAt === row.at || earlierDateOf(row) === null;
+
+  return (
+    <View style={styles.words}>
+      <View style={styles.line}>
+        <View style={styles.fill}>
+          <RowTitle title={title} number={number} />
+        </View>
+        <Pill label={KIND_LABELS[row.kind]} tone={KIND_TONES[row.kind]} />
+      </View>
+      <Text tone="soft">{sentenceOf(row, directory)}</Text>
+      {timingNote && <Note {...timingNote} />}
+      {overtakenNote && <Note text={overtakenNote} isWarning />}
+      <View style={[styles.line, styles.lastLine]}>
+        <View style={styles.fill}>
+          {!!detail && (
+            <Text variant="label" tone="muted" numberOfLines={3}>
+              {isOwnWords ? `“${detail}”` : detail}
+            </Text>
+          )}
+          {children}
+        </View>
+        {hasTimeOfDay && (
+          <Text variant="label" tone="muted">
+            {formatTime(listedAt)}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+function Note({ text, isWarning }: { text: string; isWarning: boolean }): ReactElement {
+  return (
+    <Text variant="label" weight="semibold" color={isWarning ? tones.amber.text : colors.textMuted}>
+      {text}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: spacing.md, padding: spacing.md, outlineOffset: -2 },
+  part: { paddingVertical: spacing.sm },
   words: { flex: 1, gap: spacing.xxs, justifyContent: "center" },
+  title: { flexDirection: "row", flexWrap: "wrap", alignItems: "baseline", columnGap: spacing.sm },
   line: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
   lastLine: { alignItems: "flex-end" },
+  toggle: { flexDirection: "row", alignItems: "center", marginTop: spacing.xxs },
   fill: { flex: 1 },
 });

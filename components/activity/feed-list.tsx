@@ -1,10 +1,10 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ScreenList } from "@/components/ui/layout/screen-list";
 import { SectionLabel } from "@/components/ui/layout/section-label";
 import { groupedByDay } from "@/domain/activity/days";
-import { topTransfersOf } from "@/domain/activity/overtaken";
+import { topTransferIdsOf } from "@/domain/activity/overtaken";
 import { formatDay } from "@/domain/dates";
 import { colors, radius, spacing } from "@/theme";
 
@@ -22,13 +22,26 @@ interface FeedListProps {
 
 export function FeedList({ feedRows, now, header, onClearFilter }: FeedListProps): ReactElement {
   const { feed, rows, loadOlder } = feedRows;
-  const topTransfers = topTransfersOf(rows ?? []);
+  const [openLoadIds, setOpenLoadIds] = useState<readonly string[]>([]);
+  const topTransferIds = topTransferIdsOf(rows ?? []);
+
+  function toggleLoad(id: string): void {
+    setOpenLoadIds((ids) => (ids.includes(id) ? ids.filter((open) => open !== id) : [...ids, id]));
+  }
+
   return (
     <ScreenList
-      data={groupedByDay(rows ?? [], feed.clock)}
+      data={groupedByDay(rows ?? [], feed.clock, openLoadIds)}
       keyExtractor={({ row }) => row.id}
+      getItemType={({ isPartOfLoad }) => (isPartOfLoad ? "part" : "row")}
       renderItem={({ item }) => (
-        <DaySlice entry={item} now={now} isTopTransfer={topTransfers.has(item.row)} />
+        <DaySlice
+          entry={item}
+          now={now}
+          topTransferIds={topTransferIds}
+          isOpen={openLoadIds.includes(item.row.id)}
+          onToggle={() => toggleLoad(item.row.id)}
+        />
       )}
       ItemSeparatorComponent={null}
       ListHeaderComponent={header}
@@ -39,12 +52,13 @@ export function FeedList({ feedRows, now, header, onClearFilter }: FeedListProps
 }
 
 /** The rows of one day join into one card. */
-function DaySlice({ entry, now, isTopTransfer }: ActivityRowProps): ReactElement {
+function DaySlice(props: ActivityRowProps): ReactElement {
+  const { entry, now } = props;
   return (
     <View style={styles.slice}>
       {entry.startsDay && <SectionLabel>{formatDay(entry.listedAt, now)}</SectionLabel>}
       <View style={[styles.card, entry.startsDay && styles.first, entry.endsDay && styles.last]}>
-        <ActivityRow entry={entry} now={now} isTopTransfer={isTopTransfer} />
+        <ActivityRow {...props} />
       </View>
     </View>
   );

@@ -55,7 +55,7 @@ export function useFeed(filter: FeedFilter, now: number): FeedRows {
 
   useEffect(() => watchFeed(feed, seam, (rows) => setHeard({ feed, rows })), [feed, seam]);
 
-  // A corrected service entry's row moves to the top, and may still be on an older page.
+  // A corrected service entry or a growing load moves to the top, and may still be on an older page.
   const olderRows = (older?.rows ?? []).filter((row) => !live?.some(({ id }) => id === row.id));
   const rows = live && [...live, ...olderRows];
   const hasOlder = older ? older.hasOlder : live?.length === FEED_PAGE_SIZE;

@@ -17,6 +17,10 @@ interface HandOverDetails {
   from?: Holder;
   /** Made while field transfers were switched off. */
   isRequest?: boolean;
+  /** Shared by the tools of one load. */
+  batchId?: string;
+  /** The office had retired the tool, so the hand-over was refused. */
+  wasRetired?: boolean;
 }
 
 export type HandOver = { kind: "transfer"; to: Holder; place: SiteId } & HandOverDetails;

@@ -11,6 +11,12 @@ import {
   serviced,
 } from "./happening";
 
+const FRAMING_LOAD: Happening = [
+  minutesAgo(25),
+  "tom",
+  sentTo("cedar-ridge", { batchId: "framing-load", comment: "For the second floor." }),
+];
+
 /** What happened to each tool, in the order that the server heard of it. */
 export const HISTORIES: Record<string, Happening[]> = {
   "hammer-drill": [
@@ -98,7 +104,16 @@ export const HISTORIES: Record<string, Happening[]> = {
   "angle-grinder": [[workdaysAgo(5, 12, 10), "keisha", handedTo("marco", "harbor-clinic")]],
   "old-grinder": [
     [workdaysAgo(7, 10, 20), "tom", serviced("inspection", "Bearings are gone. Not worth fixing.")],
+    [
+      workdaysAgo(7, 13, 15),
+      "jose",
+      sentTo("northgate-garage", { wasRetired: true, synced: workdaysAgo(7, 16, 30) }),
+    ],
   ],
+  "circular-saw-2": [FRAMING_LOAD],
+  "framing-nailer-2": [FRAMING_LOAD],
+  "ladder-2": [FRAMING_LOAD],
+  "generator-2": [[workdaysAgo(1, 7, 50), "jose", sentTo("northgate-garage", { isRequest: true })]],
   "work-light": [
     [workdaysAgo(7, 6, 30), "priya", sentTo("northgate-garage")],
     [minutesAgo(240), "jose", handedTo("priya", "harbor-clinic")],

@@ -1,14 +1,15 @@
 import type { Backend } from "@/functions/backend";
-import { confirmTransfer, declineTransfer } from "@/functions/records/approvals";
+import { confirmTransfer, declineTransfer, withdrawRequest } from "@/functions/records/approvals";
 import { editTool } from "@/functions/tools/edit-tool";
 import { retireTool } from "@/functions/tools/retirement";
 
 import { type Moment, workdaysAgo } from "./calendar";
 import { ADMIN_ID, demoMember, ownerOf } from "./company";
 
-/** What the admin decided, done by the real handlers with their clock set back. */
+/** What was decided about tools and requests, done by the real handlers with their clock set back. */
 export async function doOfficeWork(backend: Backend, now: number): Promise<void> {
   const admin = { ...ownerOf(ADMIN_ID), member: demoMember(ADMIN_ID, now) };
+  const jose = { ...ownerOf("jose"), member: demoMember("jose", now) };
   const at = (moment: Moment): Backend => ({ ...backend, now: () => moment(now) });
 
   await retireTool(at(workdaysAgo(7, 11, 5)), admin, { toolId: "old-grinder", reason: "worn_out" });
@@ -16,6 +17,7 @@ export async function doOfficeWork(backend: Backend, now: number): Promise<void>
     toolId: "compressor",
     changes: { tagCode: "QR-0016" },
   });
+  await withdrawRequest(at(workdaysAgo(1, 8, 5)), jose, { transferId: "generator-2-transfer-1" });
   await confirmTransfer(at(workdaysAgo(1, 8, 32)), admin, {
     transferId: "framing-nailer-transfer-2",
   });

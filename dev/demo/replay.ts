@@ -68,12 +68,12 @@ function sendFromPhone(
   [when, by, deed]: Happening,
   now: number,
 ): ArrivedRecord {
-  const { from, synced = when } = handOverIn(deed);
+  const { from, synced = when, batchId = null } = handOverIn(deed);
   const { companyId, userId: byMemberId } = ownerOf(by);
   const followsAt = from ? null : lastEventAt(tool);
   const captured = captureRecord(
     entry,
-    { companyId, byMemberId, capturedAt: when(now), followsAt, batchId: null },
+    { companyId, byMemberId, capturedAt: when(now), followsAt, batchId },
     from ? { ...tool, holderType: from.type, holderId: from.id } : tool,
   );
   return { ...captured, clockErrorMs: 0, leadsBatch: true, createdAt: synced(now) };
@@ -102,6 +102,20 @@ function withRecord(
   return { ...story, tool, records: [...story.records, judged] };
 }
 
+/** The office's retirements are replayed after the histories, so this verdict is given by hand. */
+function withRefusal(story: ToolStory, arrived: ArrivedRecord): ToolStory {
+  const refused: ToolRecord = {
+    ...arrived,
+    orderedAt: trueTimeOf(arrived),
+    state: "refused",
+    refusalCode: "tool-retired",
+    reason: null,
+    decidedBy: null,
+    toolRevision: 1,
+  };
+  return { ...story, records: [...story.records, refused] };
+}
+
 /**
  * Runs a tool's history through the product's own rules, in memory. Sending each record to the
  * emulator's triggers instead would be slow, and would date every row of the feed today.
@@ -124,12 +138,13 @@ export function replayHistory(given: DemoTool, company: Company, now: number): T
     const id = `${given.id}-${deed.kind}-${number}`;
     const photos = deed.kind === "transfer" ? photosOfHandOver(id, given, by, deed) : [];
     const entry = entryOf(deed, { id, toolId: given.id }, when(now), photos, story.records);
-    story = withRecord(
-      { ...story, photos: [...story.photos, ...photos] },
-      sendFromPhone(entry, story.tool, happening, now),
-      demoMember(by, now),
-      { ...company, fieldTransfersEnabled: !handOverIn(deed).isRequest },
-    );
+    const arrived = sendFromPhone(entry, story.tool, happening, now);
+    const { isRequest, wasRetired } = handOverIn(deed);
+    const companyThen = { ...company, fieldTransfersEnabled: !isRequest };
+    story = { ...story, photos: [...story.photos, ...photos] };
+    story = wasRetired
+      ? withRefusal(story, arrived)
+      : withRecord(story, arrived, demoMember(by, now), companyThen);
   }
   return story;
 }

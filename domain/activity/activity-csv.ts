@@ -6,6 +6,8 @@ import type { CompanyView } from "@/domain/mirror/company-view";
 import { CODE_FIELDS, CODE_LABELS } from "@/domain/tools/codes";
 
 import type { Activity } from "./activity";
+import { earlierDateOf, isAnswer } from "./days";
+import { splitByTool } from "./loads";
 import { detailOf, KIND_LABELS, sentenceOf } from "./sentences";
 
 type Names = Directory & Pick<CompanyView, "toolById">;
@@ -17,8 +19,8 @@ function formatStamp(time: number): string {
 }
 
 const COLUMNS: Column[] = [
-  ["Happened", (row) => formatStamp(row.happenedAt)],
-  ["Synced", (row) => formatStamp(row.at)],
+  ["Happened", (row) => earlierDateOf(row) ?? formatStamp(row.happenedAt)],
+  ["Synced", (row) => (isAnswer(row) ? null : formatStamp(row.at))],
   ["Kind", (row) => KIND_LABELS[row.kind]],
   ["Tool", (row, { toolById }) => toolById(row.toolId ?? "")?.name],
   ...CODE_FIELDS.map((field): Column => [
@@ -35,11 +37,15 @@ const COLUMNS: Column[] = [
     (row) => (row.kind === "service" && row.costCents !== null ? row.costCents / 100 : null),
   ],
   ["Stock change", (row) => (row.kind === "stock" ? row.change : null)],
+  ["Answered", (row) => (isAnswer(row) ? formatStamp(row.at) : null)],
 ];
 
+/** A load gets a line for each of its tools. */
 export function activityCsv(rows: readonly Activity[], names: Names): string {
   return toCsv([
     COLUMNS.map(([heading]) => heading),
-    ...rows.map((row) => COLUMNS.map(([, cellOf]) => cellOf(row, names) ?? null)),
+    ...rows
+      .flatMap(splitByTool)
+      .map((row) => COLUMNS.map(([, cellOf]) => cellOf(row, names) ?? null)),
   ]);
 }

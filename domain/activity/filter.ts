@@ -58,15 +58,12 @@ function daysAfter(day: string, days: number): number {
 }
 
 /**
- * A range that runs up to now goes by arrival, so work that synced late shows at the top. A range
- * in the past goes by when things really happened. Days are the viewer's own.
+ * With no dates the feed goes by arrival, so work that synced late shows at the top. Any dates go
+ * by when things happened, so each row belongs to one day. Days are the viewer's own.
  */
 export function feedQueryOf({ recent, from, to, kind }: FeedFilter, now: number): FeedQuery {
-  const today = dayOf(now);
-  const upToNow = { clock: "at", before: null, kind: kind ?? null } as const;
-  if (recent) return { ...upToNow, since: daysAfter(today, recent === "today" ? 0 : -6) };
-
-  const since = from ? startOf(from) : null;
-  if (!to || to >= today) return { ...upToNow, since };
-  return { ...upToNow, clock: "happenedAt", since, before: daysAfter(to, 1) };
+  const byDay = { clock: "happenedAt", before: null, kind: kind ?? null } as const;
+  if (recent) return { ...byDay, since: daysAfter(dayOf(now), recent === "today" ? 0 : -6) };
+  if (!from && !to) return { ...byDay, clock: "at", since: null };
+  return { ...byDay, since: from ? startOf(from) : null, before: to ? daysAfter(to, 1) : null };
 }

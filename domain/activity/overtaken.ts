@@ -2,12 +2,13 @@ import { type Directory, holderName, isSameHolder } from "@/domain/holders/holde
 import { holderOf, type Tool } from "@/domain/tools/tool";
 
 import type { Activity } from "./activity";
+import { splitByTool } from "./loads";
 
 /** Each tool's topmost transfer, which a reader takes for where the tool is now. */
-export function topTransfersOf(rows: readonly Activity[]): ReadonlySet<Activity> {
-  const topByTool = new Map<string | null, Activity>();
-  for (const row of rows) {
-    if (row.kind === "transfer" && !topByTool.has(row.toolId)) topByTool.set(row.toolId, row);
+export function topTransferIdsOf(rows: readonly Activity[]): ReadonlySet<string> {
+  const topByTool = new Map<string | null, string>();
+  for (const row of rows.flatMap(splitByTool)) {
+    if (row.kind === "transfer" && !topByTool.has(row.toolId)) topByTool.set(row.toolId, row.id);
   }
   return new Set(topByTool.values());
 }
@@ -19,4 +20,11 @@ export function overtakenNoteOf(row: Activity, tool: Tool, directory: Directory)
   if (row.kind !== "transfer" || !hasMovedOn || isSameHolder(row.to, holder)) return null;
   if (holder.type === "none") return "A later transfer returned it";
   return `A later transfer moved it to ${holderName(holder, directory)}`;
+}
+
+export function overtakenLoadNoteOf(overtakenCount: number): string | null {
+  if (overtakenCount === 0) return null;
+  return overtakenCount === 1
+    ? "1 of them has moved since"
+    : `${overtakenCount} of them have moved since`;
 }

@@ -6,6 +6,8 @@ import { RETIRE_REASON_LABELS } from "@/domain/tools/tool";
 import { formatCount } from "@/domain/wording";
 
 import type { Activity, ActivityKind, FieldChange } from "./activity";
+import { handOverSentenceOf } from "./hand-over-sentences";
+import type { HandOverRow } from "./loads";
 
 export const KIND_LABELS: Record<ActivityKind, string> = {
   tool_added: "Added",
@@ -31,29 +33,6 @@ const SERVICES: Record<ServiceType, string> = {
 };
 
 type NameOf = (holder: Holder) => string;
-type Movement = Extract<Activity, { from: Holder }>;
-
-function verbFor(to: Holder, authorId: string): { does: string; did: string } {
-  if (to.type === "none") return { does: "return", did: "returned" };
-  return to.id === authorId ? { does: "take", did: "took" } : { does: "move", did: "moved" };
-}
-
-function movementSentence(
-  { kind, from, to, byMemberId, decidedBy }: Movement,
-  nameOf: NameOf,
-): string {
-  const author = nameOf({ type: "member", id: byMemberId });
-  const admin = decidedBy && nameOf({ type: "member", id: decidedBy });
-  const origin = from.type === "none" || from.id === byMemberId ? "" : ` from ${nameOf(from)}`;
-  const { does, did } = verbFor(to, byMemberId);
-  const route = does === "move" ? `${origin} to ${nameOf(to)}` : origin;
-
-  if (kind === "request") return `${author} asked to ${does} it${route}`;
-  if (kind === "withdrawn") return `${author}’s request to ${does} it${route} was withdrawn`;
-  if (kind === "refused") return `${author} tried to ${does} it${route}, but it is retired`;
-  if (kind === "declined") return `${admin} declined ${author}’s request to ${does} it${route}`;
-  return `${author} ${did} it${route}${admin ? `, confirmed by ${admin}` : ""}`;
-}
 
 function stockDeed({ type, change, unit }: Extract<Activity, { kind: "stock" }>): string {
   const amount = describeStock({ amount: Math.abs(change), unit });
@@ -62,7 +41,7 @@ function stockDeed({ type, change, unit }: Extract<Activity, { kind: "stock" }>)
   return `recounted it and found it ${amount} ${change < 0 ? "short" : "over"}`;
 }
 
-function deedOf(row: Exclude<Activity, Movement>, nameOf: NameOf): string {
+function deedOf(row: Exclude<Activity, HandOverRow>, nameOf: NameOf): string {
   switch (row.kind) {
     case "tool_added":
       return row.to.type === "none" ? "added it" : `added it, assigned to ${nameOf(row.to)}`;
@@ -86,7 +65,7 @@ function deedOf(row: Exclude<Activity, Movement>, nameOf: NameOf): string {
 /** Who did what, to stand under the tool's name. */
 export function sentenceOf(row: Activity, directory: Directory): string {
   const nameOf: NameOf = (holder) => holderName(holder, directory);
-  if ("from" in row) return movementSentence(row, nameOf);
+  if ("load" in row) return handOverSentenceOf(row, directory);
   const author = nameOf({ type: "member", id: row.byMemberId });
   if (row.kind === "service" && row.correctedId) {
     return `${author} corrected a service entry to “${serviceTitleOf(row)}”`;

@@ -45,7 +45,7 @@ test("Tab never enters a page that was left", async ({ visit }) => {
 
 test("Tab goes down a long list in the order shown", async ({ visit }) => {
   const page = await visit("/activity?kind=edits");
-  await page.getByRole("button", { name: EDITS[0] }).focus();
+  await page.getByRole("link", { name: EDITS[0] }).focus();
 
   for (const edit of EDITS.slice(1, 30)) {
     await page.getByText(edit).waitFor();

@@ -5,6 +5,7 @@ import { DEMO_COMPANY_ID } from "@/dev/demo/company";
 import { HISTORIES } from "@/dev/demo/histories";
 import { DEMO_LOGINS } from "@/dev/demo/logins";
 import { seedDemoCompany } from "@/dev/demo/seed";
+import { isLoad, splitByTool } from "@/domain/activity/loads";
 import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
 import { crossedTransferIds, transferSchema } from "@/domain/records/kinds/transfer";
 import { isLowStock } from "@/domain/stock/stock";
@@ -88,6 +89,12 @@ test.each([
   ["retired", "old-grinder"],
 ])("one tool is %s", (status, id) => {
   expect(idsOf(tools.filter((tool) => tool.status === status))).toEqual([id]);
+});
+
+test("the feed has one load, of three tools", async () => {
+  const loads = (await readAll(data.activity)).filter(isLoad);
+
+  expect(loads.map((row) => splitByTool(row).length)).toEqual([3]);
 });
 
 test("two consumables are low", () => {

@@ -1,4 +1,4 @@
-import { overtakenNoteOf, topTransfersOf } from "@/domain/activity/overtaken";
+import { overtakenNoteOf, topTransferIdsOf } from "@/domain/activity/overtaken";
 import { byId } from "@/domain/mirror/mirror";
 import { aMember, anActivity, aTool } from "@/tests/support/builders";
 
@@ -16,7 +16,7 @@ test("each tool's topmost transfer is picked, past rows of other kinds", () => {
     toBen({ id: "lower", toolId: "drill" }),
     toBen({ id: "other", toolId: "saw" }),
   ];
-  expect([...topTransfersOf(rows)].map(({ id }) => id)).toEqual(["upper", "other"]);
+  expect([...topTransferIdsOf(rows)]).toEqual(["upper", "other"]);
 });
 
 describe("a transfer in the feed", () => {

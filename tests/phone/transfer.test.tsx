@@ -95,7 +95,7 @@ test("acceptance 10: an offline transfer shows as pending, then syncs and reache
   await openAppAs(company.admin);
   await tap("Activity", "tab");
   expect(
-    await screen.findByRole("button", { name: /Ana Reyes moved it to Harbor Clinic/ }),
+    await screen.findByRole("link", { name: /Ana Reyes moved it to Harbor Clinic/ }),
   ).toHaveTextContent(/Hammer drill/);
 });
 

@@ -114,15 +114,25 @@ export function shownPhotosOf({ photoKey, corrects }: CapturedService): string[]
   return key ? [key] : [];
 }
 
+/** Versions with the same date share the time of the first, so mending a cost moves nothing. */
+function firstWithSameDate(entry: OrderedService, versions: ServiceLog): OrderedService {
+  return versions.find((version) => version.date === entry.date) ?? entry;
+}
+
 /** A back-dated entry takes effect on its own day, after that day's events that its author knew of. */
 export function effectiveTimeOf(entry: OrderedService, versions: ServiceLog = []): number {
-  // Versions with the same date share the time of the first, so mending a cost moves nothing.
-  const { corrects, date, dayEndedAt, followsAt, orderedAt } =
-    versions.find((version) => version.date === entry.date) ?? entry;
+  const { corrects, date, dayEndedAt, followsAt, orderedAt } = firstWithSameDate(entry, versions);
   if (corrects?.date === date) return Math.min(corrects.effectiveAt, orderedAt);
   if (dayEndedAt === null) return orderedAt;
   const afterKnown = afterKnownEvents(dayEndedAt - millisecondsInDay, followsAt);
   return Math.min(afterKnown, dayEndedAt - 1, orderedAt);
+}
+
+/** The feed lists a back-dated entry at noon, which is the same day in the office's time zone too. */
+function listedTimeOf(entry: OrderedService, versions: ServiceLog): number {
+  const { dayEndedAt, orderedAt } = firstWithSameDate(entry, versions);
+  if (dayEndedAt === null) return effectiveTimeOf(entry, versions);
+  return Math.min(dayEndedAt - millisecondsInDay / 2, orderedAt);
 }
 
 /** A repair puts a tool in service, unless the tool has been handed on since. */
@@ -208,7 +218,7 @@ export const serviceRules: RecordRules<
       costCents,
       date,
       correctedId: entry.corrects?.id ?? null,
-      happenedAt: effectiveTimeOf(entry, versions),
+      happenedAt: listedTimeOf(entry, versions),
       photoKeys: shownPhotosOf(entry),
     };
   },

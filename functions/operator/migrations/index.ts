@@ -1,4 +1,5 @@
 import { composeCodeClaims } from "./compose-code-claims";
+import { dateServiceRows } from "./date-service-rows";
 import { placeLateRecounts } from "./place-late-recounts";
 import type { MigrationStep } from "./step";
 import { tidyNames } from "./tidy-names";
@@ -8,4 +9,5 @@ export const MIGRATION_STEPS: MigrationStep[] = [
   placeLateRecounts,
   composeCodeClaims,
   ...tidyNames,
+  dateServiceRows,
 ];

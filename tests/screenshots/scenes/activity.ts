@@ -1,13 +1,32 @@
+import { millisecondsInDay } from "date-fns/constants";
+
 import type { Scene } from "@/tests/screenshots/scene";
 import { testBackend } from "@/tests/support/backend";
-import { makeCompany } from "@/tests/support/company";
+import { aTransfer } from "@/tests/support/builders";
+import { makeCompany, photoBy } from "@/tests/support/company";
+import { sendRecord } from "@/tests/support/records";
 
 const newAdmin = async () => (await makeCompany(testBackend())).admin.email;
 const feed = { as: "dana@demo.test", path: "/activity" };
 const waitFor = (text) => (page) => page.getByText(text).first().waitFor();
 
+async function adminAwaitingPhotos() {
+  const backend = testBackend();
+  const company = await makeCompany(backend, { fieldTransfersEnabled: false });
+  const { id: toId } = await company.addProject();
+  for (const createdAt of [Date.now() - 2 * millisecondsInDay, Date.now()]) {
+    const { id: toolId } = await company.addTool({ photoKeys: [photoBy(company.field)] });
+    const photoKeys = [photoBy(company.field)];
+    const request = aTransfer({ toolId, toId, photoKeys, capturedAt: createdAt, createdAt });
+    await sendRecord(backend, company.field, request);
+  }
+  return company.admin.email;
+}
+
 export const scenes: Scene[] = [
   { ...feed, name: "feed", steps: waitFor(/ it from /) },
+  { ...feed, name: "open load", steps: (page) => page.getByText("Show the tools").click() },
+  { ...feed, name: "awaited photos", as: adminAwaitingPhotos, steps: waitFor("Photo on its way") },
   { ...feed, name: "service only", path: "/activity?kind=service", steps: waitFor(/ logged /) },
   {
     ...feed,

@@ -79,6 +79,16 @@ export const scenes: Scene[] = [
     steps: (page) => page.getByRole("searchbox").fill("DW-4417"),
   },
   {
+    name: "table in a narrow window",
+    ...DANA,
+    widths: [1280],
+    async steps(page) {
+      await page.setViewportSize({ width: 1000, height: 800 });
+      await page.getByRole("tab", { name: "Table" }).click();
+      await page.getByRole("row").nth(24).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: "no results",
     ...MARCO,
     widths: [320, 390],
