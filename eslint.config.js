@@ -2,22 +2,27 @@ const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig } = require("eslint/config");
 const globals = require("globals");
 
+const noImportCycle = require("./dev/lint/no-import-cycle");
+
 const REACT = ["react", "react-native", "react-native-.*", "expo", "expo-.*"];
 const FIREBASE = ["firebase", "firebase-admin", "firebase-functions"];
 const NOT_SHIPPED = ["@/dev", "@/tests"];
 const NOT_THE_APP = [...NOT_SHIPPED, "@/functions", "@/device/phone", "@/device/browser"];
 const SCREEN_SIDE = ["@/app", "@/components", "@/hooks"];
+const BEHIND_HOOKS = ["@/sync", "@/stores", "@/hooks/use-workspace"];
 
 /** Imports run one way. Each row is a layer and what it may not import. */
 const LAYERS = [
   ["index*.ts", [...NOT_SHIPPED, "@/functions"]],
   ["app/**", [...NOT_THE_APP, ...FIREBASE]],
   ["{components,theme}/**", [...NOT_THE_APP, ...FIREBASE, "@/app"]],
+  ["app/screens/**", [...NOT_THE_APP, ...FIREBASE, ...BEHIND_HOOKS]],
+  ["components/**/*.tsx", [...NOT_THE_APP, ...FIREBASE, ...BEHIND_HOOKS, "@/app"]],
   ["hooks/**", [...NOT_THE_APP, ...FIREBASE, "@/app", "@/components"]],
   ["sync/**", [...NOT_THE_APP, ...FIREBASE, ...SCREEN_SIDE, ...REACT]],
   ["stores/**", [...NOT_THE_APP, ...FIREBASE, ...SCREEN_SIDE, ...REACT, "@/sync"]],
   ["services/**", [...NOT_THE_APP, ...SCREEN_SIDE, ...REACT, "@/sync", "@/stores"]],
-  ["device/**", [...NOT_SHIPPED, "@/functions", "@/app", "@/hooks", "@/sync", "@/stores"]],
+  ["device/**", [...NOT_SHIPPED, ...SCREEN_SIDE, "@/functions", "@/sync", "@/stores"]],
   ["functions/**", [...REACT, "firebase", "@/(?!domain|functions|package.json).*"]],
   ["domain/**", [...REACT, ...FIREBASE, "@/(?!domain).*"]],
   ["dev/**/*.{ts,tsx}", ["@/tests"]],
@@ -47,11 +52,27 @@ module.exports = defineConfig([
   {
     files: ["**/*.{ts,tsx}"],
     ignores: ["tests/**"],
+    plugins: { toolhand: { rules: { "no-import-cycle": noImportCycle } } },
     rules: {
+      "toolhand/no-import-cycle": "error",
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
       "@typescript-eslint/consistent-type-imports": ["error", { fixStyle: "inline-type-imports" }],
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/no-non-null-assertion": "error",
+    },
+  },
+  {
+    files: ["functions/**"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "CallExpression[callee.property.name='update'] MemberExpression[property.name='doc'][object.property.name=/^(members|projects|categories|requests|tools)$/]",
+          message:
+            "No phone would hear of this change. Use updateMirrored, or saveTool for a tool.",
+        },
+      ],
     },
   },
   { files: ["**/*.js"], languageOptions: { globals: globals.node } },

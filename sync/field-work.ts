@@ -24,8 +24,8 @@ import type { Tool } from "@/domain/tools/tool";
 import { type ToolEntry, toolEntrySchema } from "@/domain/tools/tool-form";
 import { loaded, type ViewStore } from "@/stores/view-store";
 
-import { Outbox } from "./outbox/outbox";
-import { Clock } from "./sending/clock";
+import { type Outbox } from "./outbox/outbox";
+import { type Clock } from "./sending/clock";
 
 /** Saves what a member does. Each save resolves once the work is on disk and on screen. */
 export class FieldWork {

@@ -10,8 +10,8 @@ import type { QueueStore } from "@/stores/queue-store";
 import { FailureCounts } from "@/sync/failure-counts";
 import { createWorker, type Step } from "@/sync/worker";
 
-import { Histories } from "./histories";
-import { Thumbnails } from "./thumbnails";
+import { type Histories } from "./histories";
+import { type Thumbnails } from "./thumbnails";
 
 /** Leaves the connection to the photos on screen first, and lets a burst of changes pass. */
 const START_DELAY_MS = 5000;

@@ -14,11 +14,11 @@ import { readyToSend, recordsToSend } from "@/domain/queue/queue-rules";
 import type { ToolRecord } from "@/domain/records/records";
 import { reachServer } from "@/services/connection.service";
 import type { CompanyServer } from "@/services/firebase";
-import { FailureCounts } from "@/sync/failure-counts";
-import { Outbox } from "@/sync/outbox/outbox";
+import { type FailureCounts } from "@/sync/failure-counts";
+import { type Outbox } from "@/sync/outbox/outbox";
 import type { Step } from "@/sync/worker";
 
-import { Clock } from "./clock";
+import { type Clock } from "./clock";
 import { fetchVerdicts, sendAddition, tryToStore } from "./deliver";
 
 const REJECTED: Progress = {

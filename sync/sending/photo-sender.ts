@@ -1,7 +1,7 @@
 import { problemOf } from "@/domain/app-error";
 import { hasReachedServer, photosOf, thumbnailsOf } from "@/domain/queue/queue-item";
-import { FailureCounts } from "@/sync/failure-counts";
-import { Outbox } from "@/sync/outbox/outbox";
+import { type FailureCounts } from "@/sync/failure-counts";
+import { type Outbox } from "@/sync/outbox/outbox";
 import type { Step } from "@/sync/worker";
 
 /** Uploads that start together are signed in one call. */

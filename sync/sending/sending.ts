@@ -4,10 +4,10 @@ import { type Stop, stopAll } from "@/services/listen";
 import type { MirrorStore } from "@/stores/mirror-store";
 import type { Connection } from "@/sync/connection";
 import { FailureCounts } from "@/sync/failure-counts";
-import { Outbox } from "@/sync/outbox/outbox";
+import { type Outbox } from "@/sync/outbox/outbox";
 import { createWorker, pause, type Step } from "@/sync/worker";
 
-import { ItemSender } from "./item-sender";
+import { type ItemSender } from "./item-sender";
 import { PhotoSender } from "./photo-sender";
 
 interface SendingParts {

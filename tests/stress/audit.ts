@@ -3,49 +3,173 @@ import type { DocumentReference } from "firebase-admin/firestore";
 import { readFromBucket } from "@/tests/sync/support/bucket";
 import type { Phone } from "@/tests/sync/support/phone";
 
-import type { HandOver } from "./crew";
+import { type Action, type Log, ROUND_TRIP_MS } from "./log";
 
-// Nothing here comes from the app's own rules: raw documents are held against the crew's diary.
+// Compares what the server stored with the log of what was done. It uses none of the app's own rules.
 
-async function countMissingPhotos(handOvers: HandOver[]) {
+const COLLECTIONS = {
+  transfer: "transfers",
+  repair: "serviceEntries",
+  note: "notes",
+  stock: "stockChanges",
+  newTool: "tools",
+  newProject: "projects",
+};
+
+const count = (things, test) => [...things].filter(test).length;
+
+async function countMissingPhotos(actions: Action[]) {
   let missing = 0;
-  for (const { key, full, thumbnail } of handOvers.flatMap(({ photos }) => photos)) {
+  for (const { key, full, thumbnail } of new Set(actions.flatMap(({ photos }) => photos))) {
     if (!(await readFromBucket(key))?.equals(full)) missing += 1;
     if (!(await readFromBucket(key.replace(".jpg", ".thumb.jpg")))?.equals(thumbnail)) missing += 1;
   }
   return missing;
 }
 
-export async function audit(company: DocumentReference, diary: HandOver[], phones: Phone[]) {
-  const [transfers, activity, tools] = await Promise.all(
-    ["transfers", "activity", "tools"].map(async (name) =>
-      (await company.collection(name).get()).docs.map((document) => document.data()),
-    ),
+async function readServer(company: DocumentReference) {
+  const server = {};
+  for (const name of [...Object.values(COLLECTIONS), "members", "activity"]) {
+    const { docs } = await company.collection(name).get();
+    server[name] = new Map(docs.map((document) => [document.id, document.data()]));
+  }
+  return server;
+}
+
+/** An action beside what the server made of it. A tool or project has no state or time of arrival. */
+function withOutcome(action: Action, server) {
+  const stored = server[COLLECTIONS[action.kind]].get(action.id);
+  const arrival =
+    action.kind === "newTool"
+      ? server.activity.get(`tool_added-${action.id}`)?.at
+      : stored?.createdAt;
+  return {
+    ...action,
+    stored,
+    state: stored && (stored.state ?? "applied"),
+    placedAt: (stored?.orderedAt ?? stored?.createdAt)?.toMillis(),
+    arrivedAt: arrival?.toMillis(),
+  };
+}
+
+function hasRightState({ kind, id, memberId, state }, log: Log) {
+  if (log.answers.has(id)) return state === log.answers.get(id);
+  const wasRemoved = log.events.some(
+    (event) => event.kind === "removal" && event.memberId === memberId,
   );
-  const transfersOf = ({ label }: HandOver) => transfers.filter(({ comment }) => comment === label);
-  const rowsOf = ({ label }: HandOver) => activity.filter(({ text }) => text === label);
+  return (
+    state === "applied" ||
+    (kind === "transfer" && (state === "pending" || (state === "withdrawn" && wasRemoved)))
+  );
+}
 
-  const happened = diary.filter((one) => one.wasReportedSaved || transfersOf(one).length > 0);
-  const isApplied = (one: HandOver) =>
-    transfersOf(one).some(
-      ({ state, toolId, toId, photoKeys }) =>
-        state === "applied" &&
-        toolId === one.toolId &&
-        toId === one.toId &&
-        String(photoKeys) === String(one.photos.map(({ key }) => key)),
+/** How often the feed shows the action as done. */
+function timesInFeed({ kind, id, toolId, label }, server) {
+  if (kind === "newProject") return 1;
+  if (!label)
+    return count(
+      server.activity.keys(),
+      (rowId) => rowId.endsWith(id) && /^(stock|tool_added)-/.test(rowId),
+    );
+  const rows = [...server.activity.values()].filter(
+    (row) => row.text === label && ["transfer", "service", "note"].includes(row.kind),
+  );
+  return count(
+    rows.flatMap((row) => (row.toolId ? [row] : row.load)),
+    (line) => line.toolId === toolId,
+  );
+}
+
+/** Since its phone last reached the server, the clock was changed and the app was also restarted. */
+function isUnknowable(action, outcomes, log: Log) {
+  const arrivedBefore = outcomes.filter(
+    ({ memberId, arrivedAt }) => memberId === action.memberId && arrivedAt < action.at,
+  );
+  const lastContact = Math.max(0, ...arrivedBefore.map(({ at }) => at));
+  const kinds = log.events
+    .filter(
+      ({ memberId, at }) =>
+        memberId === action.memberId && at >= lastContact && at <= action.arrivedAt,
+    )
+    .map(({ kind }) => kind);
+  return kinds.includes("clockChange") && kinds.includes("restart");
+}
+
+function replay(start, actions) {
+  const tool = { holderName: undefined, isInRepair: false, amount: start?.stock?.amount };
+  for (const { kind, holderName, change, counted } of actions.filter(
+    ({ state }) => state === "applied",
+  )) {
+    if (holderName) Object.assign(tool, { holderName, isInRepair: false });
+    if (kind === "repair") tool.isInRepair = true;
+    if (kind === "stock") tool.amount = counted ?? tool.amount + change;
+  }
+  return tool;
+}
+
+export async function audit(company: DocumentReference, startingTools, log: Log, phones: Phone[]) {
+  const server = await readServer(company);
+  const outcomes = log.actions.map((action) => withOutcome(action, server));
+  const happened = outcomes.filter(({ wasReportedSaved, stored }) => wasReportedSaved || stored);
+  const misplaced = happened.filter(({ at, placedAt }) => Math.abs(placedAt - at) > ROUND_TRIP_MS);
+  const unknowable = new Set(misplaced.filter((action) => isUnknowable(action, outcomes, log)));
+  const bestKnownTime = (action) => (unknowable.has(action) ? action.placedAt : action.at);
+
+  const nameOf = (id) => (server.members.get(id) ?? server.projects.get(id))?.name;
+  const tools = [...server.tools.values()].map((tool) => {
+    const history = happened
+      .filter(({ toolId, stored }) => toolId === tool.id && stored)
+      .sort((a, b) => bestKnownTime(a) - bestKnownTime(b));
+    const expected = replay(
+      startingTools.find(({ id }) => id === tool.id),
+      history,
+    );
+    return {
+      history,
+      expected,
+      copies: [tool, ...phones.map(({ view }) => view.toolById(tool.id))],
+    };
+  });
+  const countWrong = (isRight) =>
+    count(
+      tools,
+      ({ expected, copies }) => !copies.every((copy) => copy && isRight(copy, expected)),
     );
 
-  // The diary is in the order of events, so whoever was last handed a tool has it.
-  const holders = new Map(happened.map(({ toolId, toId }) => [toolId, toId]));
-  const isMisplaced = (tool) =>
-    [tool, ...phones.map(({ view }) => view.toolById(tool.id))].some(
-      (copy) => copy?.holderId !== (holders.get(tool.id) ?? null),
-    );
+  const loggedIds = new Set([...log.actions, ...startingTools].map(({ id }) => id));
+  const storedIds = ["transfers", "serviceEntries", "notes", "stockChanges", "tools"].flatMap(
+    (name) => [...server[name].keys()],
+  );
+  const projectNames = [...server.projects.values()]
+    .filter(({ sameAs }) => !sameAs)
+    .map(({ name }) => name);
+  const isLost = (action) =>
+    !hasRightState(action, log) ||
+    String(action.stored.photoKeys ?? []) !== String(action.photos.map(({ key }) => key)) ||
+    (action.state === "applied" && timesInFeed(action, server) === 0);
 
   return {
-    lost: happened.filter((one) => !isApplied(one) || rowsOf(one).length === 0).length,
-    doubled: happened.filter((one) => transfersOf(one).length > 1 || rowsOf(one).length > 1).length,
-    "wrong holders": tools.filter(isMisplaced).length,
-    "missing photos": await countMissingPhotos(happened),
+    faults: {
+      lost: count(happened, isLost),
+      doubled:
+        count(storedIds, (id) => !loggedIds.has(id)) +
+        count(happened, (action) => timesInFeed(action, server) > 1) +
+        (projectNames.length - new Set(projectNames).size),
+      stuck: phones.flatMap(({ queue }) => queue).length,
+      "wrong holders": countWrong(
+        ({ holderId }, { holderName }) =>
+          nameOf(holderId) === holderName && !server.projects.get(holderId)?.sameAs,
+      ),
+      "wrong repairs": countWrong(
+        ({ status }, { isInRepair }) => (status === "in_service") === isInRepair,
+      ),
+      "wrong amounts": countWrong(({ stock }, { amount }) => stock?.amount === amount),
+      "wrong times": misplaced.length - unknowable.size,
+      "histories out of order": count(tools, ({ history }) =>
+        history.some(({ placedAt }, index) => placedAt < history[index - 1]?.placedAt),
+      ),
+      "missing photos": await countMissingPhotos(happened),
+    },
+    unknowableCount: unknowable.size,
   };
 }

@@ -1,124 +1,170 @@
-import { randomBytes } from "node:crypto";
-import { setTimeout as sleep } from "node:timers/promises";
+import { randomBytes, randomUUID } from "node:crypto";
 
+import { dayOf } from "@/domain/dates";
 import type { Random } from "@/tests/support/random";
 import type { Phone } from "@/tests/sync/support/phone";
 
-const CHANCE_OF_A_MISHAP = 0.15;
-const MISHAPS = ["disconnects", "hangs", "lost replies", "restarts"] as const;
-type Mishap = (typeof MISHAPS)[number];
+import { type Action, type Log, ROUND_TRIP_MS } from "./log";
 
-/** The crew waits for the server, so that mishaps strike while work is on its way. */
-const BACKLOG = 15;
-const LONGEST_WAIT_MS = 1000;
+/** How often each is done, against the others. */
+const JOBS = {
+  handOver: 10,
+  load: 2,
+  changeStock: 4,
+  sendForRepair: 2,
+  addNote: 1,
+  addTool: 1,
+  addProject: 1,
+};
+const JOB_LOTTERY = Object.entries(JOBS).flatMap(([job, tickets]) => Array(tickets).fill(job));
 
-/** What a person did, written down outside the app. */
-export interface HandOver {
-  /** Unique, and sent as the comment, so that a double shows whatever its id. */
-  label: string;
-  toolId: string;
-  toId: string;
-  photos: { key: string; full: Buffer; thumbnail: Buffer }[];
-  /** False if the app was killed first. It may then arrive or not. */
-  wasReportedSaved: boolean;
-}
+/** Few enough that two phones often add the same one. */
+const NEW_PROJECT_NAMES = 25;
 
-interface Site {
-  phones: Phone[];
-  tools: { id: string }[];
-  holders: { id: string }[];
-}
-
-/** Hands tools over, one after another, on phones that keep losing signal and power. */
+/** Does a day's field work, one Save after another, and logs it. */
 export class Crew {
-  readonly diary: HandOver[] = [];
-  readonly mishaps = Object.fromEntries(MISHAPS.map((name) => [name, 0]));
-  /** The hand-over at which each phone's link comes back. */
-  private readonly outages = new Map<Phone, number>();
+  saveCount = 0;
+  private readonly lastTouchedAt = new Map<string, number>();
 
   constructor(
-    private readonly site: Site,
+    private readonly log: Log,
     private readonly random: Random,
   ) {}
 
-  async handOverATool() {
-    const { random, site } = this;
-    if (random.chance(CHANCE_OF_A_MISHAP))
-      this.suffer(random.pick(MISHAPS), random.pick(site.phones));
-    for (const [phone, end] of this.outages) if (end <= this.diary.length) this.endOutage(phone);
-    await this.waitForTheServer();
-
-    const [phone, to] = [random.pick(site.phones), random.pick(site.holders)];
-    const handOver: HandOver = {
-      label: `Hand-over ${this.diary.length + 1}`,
-      toolId: random.pick(site.tools).id,
-      toId: to.id,
-      photos: [],
-      wasReportedSaved: false,
-    };
-    this.diary.push(handOver);
-    await Promise.race([save(phone, handOver, to, random.between(1, 3)), phone.killed()]);
+  async doAJob(phone: Phone) {
+    const { workspace } = phone.session;
+    if (!workspace?.view.getState()?.isComplete) return;
+    const job = this[this.random.pick(JOB_LOTTERY)](phone).catch((error) => {
+      const wasRemovedMeanwhile = phone.session.workspace !== workspace;
+      if (!wasRemovedMeanwhile) throw error;
+    });
+    await Promise.race([job, phone.killed()]);
   }
 
-  async endAllMishaps() {
-    for (const phone of this.site.phones) {
-      phone.killAt(() => false);
-      this.endOutage(phone);
-    }
-    await this.restartKilledPhones();
-  }
-
-  private suffer(mishap: Mishap, phone: Phone) {
-    const { random } = this;
-    this.mishaps[mishap] += 1;
-    if (mishap === "restarts") {
-      let stepsLeft = random.between(0, 30);
-      return phone.killAt(() => stepsLeft-- === 0);
-    }
-    if (mishap === "disconnects") phone.link.cut();
-    if (mishap === "hangs") phone.link.hang();
-    if (mishap === "lost replies") {
-      const toWrites = { only: "firestore", after: "capturedAt" } as const;
-      void phone.link.dropReplies(random.chance(0.7) ? toWrites : { only: "bucket" });
-    }
-    this.outages.set(phone, this.diary.length + random.between(5, 40));
-  }
-
-  private endOutage(phone: Phone) {
-    this.outages.delete(phone);
-    void phone.goOnline();
-  }
-
-  private async restartKilledPhones() {
-    for (const phone of this.site.phones.filter(({ app }) => app.death)) {
-      // Or else the dead run's Firestore would wait for a lost reply, and never shut down.
-      phone.link.dropConnections();
-      await phone.restart();
-    }
-    if (this.site.phones.some((phone) => phone.app.death)) await this.restartKilledPhones();
-  }
-
-  private async waitForTheServer() {
-    const giveUpAt = performance.now() + LONGEST_WAIT_MS;
-    const connected = this.site.phones.filter((phone) => !this.outages.has(phone));
-    do {
-      // Also keeps any two hand-overs some milliseconds apart, so that their order is beyond doubt.
-      await sleep(10);
-      await this.restartKilledPhones();
-    } while (
-      connected.flatMap(({ queue }) => queue).length > BACKLOG &&
-      performance.now() < giveUpAt
+  async handOver(phone: Phone, toolCount = 1) {
+    const tools = this.pickTools(phone, toolCount, (tool) => !tool.stock);
+    const to = this.random.pick([...phone.view.members.values(), ...phone.view.projects.values()]);
+    const photos = await takePhotos(phone, tools.length > 0 ? this.random.between(1, 3) : 0);
+    const label = randomUUID();
+    const form = await phone.fillInTransfer(
+      tools,
+      to,
+      photos.map(({ key }) => key),
     );
+    await this.save(
+      phone,
+      form.map(({ id, toolId }) => ({
+        kind: "transfer",
+        id,
+        toolId,
+        label,
+        holderName: to.name,
+        photos,
+      })),
+      () => phone.save(form.map((entry) => ({ ...entry, comment: label }))),
+    );
+  }
+
+  load(phone: Phone) {
+    return this.handOver(phone, this.random.between(2, 8));
+  }
+
+  changeStock(phone: Phone) {
+    const amount = this.random.between(1, 20);
+    const fields = this.random.pick([
+      { type: "used", change: -amount },
+      { type: "restocked", change: amount },
+      { type: "recounted", change: 0, counted: amount },
+    ]);
+    return this.saveOne(
+      phone,
+      (tool) => tool.stock,
+      { kind: "stock", ...fields },
+      { kind: "stock", ...fields },
+    );
+  }
+
+  sendForRepair(phone: Phone) {
+    const [label, date] = [randomUUID(), dayOf(Date.now() + phone.clockError)];
+    const repair = {
+      type: "repair",
+      date,
+      text: label,
+      setsInService: true,
+      costCents: null,
+      photoKey: null,
+    };
+    return this.saveOne(
+      phone,
+      (tool) => !tool.stock,
+      { kind: "repair", label },
+      { kind: "service", ...repair },
+    );
+  }
+
+  addNote(phone: Phone) {
+    const label = randomUUID();
+    return this.saveOne(phone, () => true, { kind: "note", label }, { kind: "note", text: label });
+  }
+
+  async addTool(phone: Phone) {
+    const [id, name, photos] = [randomUUID(), this.aProjectName(), await takePhotos(phone, 1)];
+    await this.save(phone, [{ kind: "newTool", id, toolId: id, holderName: name, photos }], () =>
+      phone.addTool({ id, photoKeys: [photos[0].key], holder: { type: "newProject", name } }),
+    );
+  }
+
+  async addProject(phone: Phone) {
+    const project = { id: randomUUID(), name: this.aProjectName(), address: null };
+    if ([...phone.view.projects.values()].some(({ name }) => name === project.name)) return;
+    await this.save(phone, [{ kind: "newProject", id: project.id, holderName: project.name }], () =>
+      phone.workspace.fieldWork.saveNewProject(project),
+    );
+  }
+
+  private aProjectName() {
+    return `Lot ${this.random.between(1, NEW_PROJECT_NAMES)}`;
+  }
+
+  /** Work on one tool is kept far enough apart that clocks which were measured can tell its order. */
+  private pickTools(phone: Phone, count: number, suits: (tool) => unknown) {
+    const isAtRest = ({ id }) => Date.now() - (this.lastTouchedAt.get(id) ?? 0) > 2 * ROUND_TRIP_MS;
+    const free = phone.view.tools.filter(suits).filter(isAtRest);
+    return free.length === 0
+      ? []
+      : [...new Set(Array.from({ length: count }, () => this.random.pick(free)))];
+  }
+
+  private async saveOne(
+    phone: Phone,
+    suits: (tool) => unknown,
+    action: Partial<Action>,
+    entry: object,
+  ) {
+    for (const { id: toolId } of this.pickTools(phone, 1, suits)) {
+      const ids = { id: randomUUID(), toolId };
+      await this.save(phone, [{ ...action, ...ids }], () => phone.save([{ ...entry, ...ids }]));
+    }
+  }
+
+  private async save(phone: Phone, planned: Partial<Action>[], tapSave: () => Promise<unknown>) {
+    if (planned.length === 0) return;
+    const stamp = { memberId: phone.view.me.id, at: Date.now(), wasReportedSaved: false };
+    const actions = planned.map((action) => ({ photos: [], ...action, ...stamp }));
+    this.log.actions.push(...actions);
+    for (const { toolId } of actions) this.lastTouchedAt.set(toolId, stamp.at);
+
+    await tapSave();
+    for (const action of actions) action.wasReportedSaved = true;
+    this.saveCount += 1;
   }
 }
 
-async function save(phone: Phone, handOver: HandOver, to: { id: string }, photoCount: number) {
-  while (handOver.photos.length < photoCount) {
+async function takePhotos(phone: Phone, count: number) {
+  const photos = [];
+  while (photos.length < count) {
     const photo = { full: randomBytes(4000), thumbnail: randomBytes(500) };
-    handOver.photos.push({ ...photo, key: await phone.takePhoto(photo) });
+    photos.push({ ...photo, key: await phone.takePhoto(photo) });
   }
-  const keys = handOver.photos.map(({ key }) => key);
-  const [entry] = await phone.fillInTransfer([{ id: handOver.toolId }], to, keys);
-  await phone.save([{ ...entry, comment: handOver.label }]);
-  handOver.wasReportedSaved = true;
+  return photos;
 }

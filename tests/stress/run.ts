@@ -1,19 +1,32 @@
 import { randomInt } from "node:crypto";
+import { setTimeout as sleep } from "node:timers/promises";
 
 import { startStack } from "@/dev/stack/stack";
 import { waitUntil } from "@/dev/stack/wait";
 import { testBackend, times } from "@/tests/support/backend";
+import { aStock } from "@/tests/support/builders";
 import { makeCompany } from "@/tests/support/company";
 import { seededRandom } from "@/tests/support/random";
 import { type Phone, phoneOf, throwAwayPhones } from "@/tests/sync/support/phone";
 
 import { audit } from "./audit";
 import { Crew } from "./crew";
+import { Log } from "./log";
+import { Mishaps } from "./mishaps";
+import { Office } from "./office";
 
 const PHONES = 10;
 const TOOLS = 50;
-const TRANSFERS = 1000;
+const CONSUMABLES = 8;
 const PROJECTS = 10;
+const SAVES = Number(process.env.SAVES ?? 1000);
+
+const CHANCE_OF_A_MISHAP = 0.25;
+const CHANCE_OF_OFFICE_WORK = 0.1;
+
+/** The crew waits for the server, so that mishaps strike while work is on its way. */
+const BACKLOG = 25;
+const LONGEST_WAIT_MS = 500;
 
 const DRAIN_LIMIT_MS = 3 * 60_000;
 const CATCH_UP_LIMIT_MS = 60_000;
@@ -26,6 +39,7 @@ const describe = (counts: object) =>
 
 /** A phone that never gets there is not an error here: the audit counts what that cost. */
 async function letPhonesFinish(company, phones: Phone[]) {
+  await Promise.all(phones.map((phone) => phone.loaded(CATCH_UP_LIMIT_MS)));
   await Promise.allSettled(phones.map((phone) => phone.drained(DRAIN_LIMIT_MS)));
   const tools = await company.list("tools");
   const isCurrent = ({ view }: Phone) =>
@@ -35,28 +49,53 @@ async function letPhonesFinish(company, phones: Phone[]) {
   ]);
 }
 
+async function waitForTheServer(phones: Phone[], mishaps: Mishaps) {
+  const giveUpAt = performance.now() + LONGEST_WAIT_MS;
+  const backlog = () =>
+    phones
+      .filter((phone) => !mishaps.outages.has(phone))
+      .flatMap(({ session }) => session.workspace?.outbox.queue.items ?? []).length;
+  do {
+    await sleep(50);
+    await mishaps.restartKilledPhones();
+  } while (backlog() > BACKLOG && performance.now() < giveUpAt);
+}
+
 async function stress(seed: number) {
-  const company = await makeCompany(testBackend(), { plan: "pro", toolLimit: null });
-  const members = await Promise.all(times(PHONES, () => company.addMember()));
-  const projects = await Promise.all(times(PROJECTS, () => company.addProject()));
-  const tools = await company.addTools(times(TOOLS, () => ({})));
+  const backend = testBackend();
+  const company = await makeCompany(backend, { plan: "pro", toolLimit: null });
+  const members = await Promise.all(times(PHONES, (n) => company.addMember({ name: `Hand ${n}` })));
+  await Promise.all(times(PROJECTS, (n) => company.addProject({ name: `Site ${n}` })));
+  const tools = await company.addTools([
+    ...times(TOOLS, () => ({})),
+    ...times(CONSUMABLES, () => ({ stock: aStock() })),
+  ]);
   const phones = await Promise.all(members.map((member) => phoneOf(member)));
 
-  const crew = new Crew({ phones, tools, holders: [...members, ...projects] }, seededRandom(seed));
-  for (let saved = 0; saved < TRANSFERS;) {
-    await crew.handOverATool();
-    if (!crew.diary.at(-1).wasReportedSaved) continue;
-    saved += 1;
-    if (saved % 100 === 0) console.log(`${saved} transfers saved (${describe(crew.mishaps)})`);
+  const [log, random, memberIds] = [new Log(), seededRandom(seed), members.map(({ id }) => id)];
+  const crew = new Crew(log, random);
+  const mishaps = new Mishaps(new Map(memberIds.map((id, n) => [id, phones[n]])), log, random);
+  const office = new Office({ backend, company, memberIds }, log, random);
+  for (let reported = 0; crew.saveCount < SAVES;) {
+    if (random.chance(CHANCE_OF_A_MISHAP)) mishaps.strike();
+    if (random.chance(CHANCE_OF_OFFICE_WORK)) await office.doSomething();
+    mishaps.countDownOutages();
+    await waitForTheServer(phones, mishaps);
+    await crew.doAJob(random.pick(phones));
+    if (crew.saveCount < Math.min(reported + 100, SAVES)) continue;
+    reported = crew.saveCount;
+    console.log(`${reported} Saves (${describe({ ...mishaps.counts, ...office.counts })})`);
   }
-  await crew.endAllMishaps();
+  await office.takeBackRemoved();
+  await mishaps.endAll();
   await letPhonesFinish(company, phones);
 
-  const faults = {
-    ...(await audit(company.data.company, crew.diary, phones)),
-    "still queued": phones.flatMap(({ queue }) => queue).length,
-  };
-  console.log(`\n${describe(faults)}`);
+  const { faults, unknowableCount } = await audit(company.data.company, tools, log, phones);
+  console.log(`\n${log.actions.length} actions: ${describe(faults)}`);
+  console.log(
+    `Counted apart: ${unknowableCount} placed at a wrong time that no phone could know, because ` +
+      "its clock was changed and its app was restarted, both with no signal in between.",
+  );
   return Object.values(faults).every((count) => count === 0);
 }
 
@@ -67,9 +106,12 @@ function timeLimit() {
 
 async function run() {
   const seed = Number(process.env.SEED ?? randomInt(1_000_000));
-  if (!Number.isInteger(seed)) throw new Error("Usage: [SEED=whole number] npm run stress");
-  console.log(`Seed ${seed}. Set SEED=${seed} for the same hand-overs and mishaps again.`);
+  if (![seed, SAVES].every(Number.isInteger))
+    throw new Error("Usage: [SEED=whole number] [SAVES=whole number] npm run stress");
+  console.log(`Seed ${seed}. Set SEED=${seed} to start the same way again.`);
 
+  // Each phone logs every failed upload, and here they fail on purpose.
+  console.warn = () => {};
   const stack = await startStack("measure");
   try {
     return await Promise.race([stress(seed), timeLimit()]);

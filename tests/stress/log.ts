@@ -1,0 +1,46 @@
+// What people did and what befell their phones, written down outside the app with the true time.
+
+export interface TakenPhoto {
+  key: string;
+  full: Buffer;
+  thumbnail: Buffer;
+}
+
+/** One thing done to one tool, or one project added. */
+export interface Action {
+  kind: "transfer" | "repair" | "note" | "stock" | "newTool" | "newProject";
+  /** Of the document that it should become. */
+  id: string;
+  memberId: string;
+  toolId?: string;
+  /** Sent as the record's text, so that its row in the feed can be found. */
+  label?: string;
+  /** Holders go by name, because two phones may each add a project of one name. */
+  holderName?: string;
+  change?: number;
+  counted?: number;
+  photos: TakenPhoto[];
+  at: number;
+  /** False if the app was killed first. It may then arrive or not. */
+  wasReportedSaved: boolean;
+}
+
+export interface PhoneEvent {
+  kind: "clockChange" | "restart" | "removal";
+  memberId: string;
+  at: number;
+}
+
+export class Log {
+  readonly actions: Action[] = [];
+  readonly events: PhoneEvent[] = [];
+  /** What the office decided, by the request's id. */
+  readonly answers = new Map<string, "applied" | "declined">();
+
+  note(kind: PhoneEvent["kind"], memberId: string) {
+    this.events.push({ kind, memberId, at: Date.now() });
+  }
+}
+
+/** A wrong clock can be measured only to within a round trip, which on a busy machine takes this long. */
+export const ROUND_TRIP_MS = 2000;
