@@ -1,6 +1,10 @@
-import { NavigationContainer } from "@react-navigation/native";
+import {
+  type InitialState,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from "@react-navigation/native";
 import * as SplashScreen from "expo-splash-screen";
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
@@ -8,8 +12,10 @@ import { useStore } from "zustand";
 import { SignInExtrasContext } from "@/components/sign-in/sign-in-extras";
 import { ErrorBoundary } from "@/components/ui/error-boundary";
 import { ToastProvider } from "@/components/ui/toast";
+import { tagOf } from "@/domain/language/locale";
+import { ChooseLanguageContext } from "@/hooks/use-choose-language";
 import { useLayout } from "@/hooks/use-layout";
-import { type Services, ServicesContext } from "@/hooks/use-services";
+import { type Services, ServicesContext, useServices } from "@/hooks/use-services";
 import { SessionContext } from "@/hooks/use-session";
 import { navigationTheme } from "@/theme";
 
@@ -18,6 +24,7 @@ import { formatDocumentTitle } from "./pages";
 import { RootNavigator } from "./root-navigator";
 import { UpdateScreen } from "./screens/update-screen";
 import { useAppFonts } from "./use-app-fonts";
+import { useLocale } from "./use-locale";
 import { useRunningSession } from "./use-running-session";
 
 void SplashScreen.preventAutoHideAsync();
@@ -54,25 +61,45 @@ function RunningApp({ services }: { services: Services }): ReactElement {
   const state = useStore(session.store);
   const isTooOld = useStore(services.firebase.isAppTooOld);
   const hasFonts = useAppFonts();
-  const { isWide } = useLayout();
+  const { locale, chooseLanguage } = useLocale(services.device.files);
 
   if (state.status === "failed") throw state.error;
-  if (state.status === "starting" || !hasFonts) return <Splash />;
+  if (state.status === "starting" || !hasFonts || !locale) return <Splash />;
   if (isTooOld) return <UpdateScreen />;
   return (
     <SessionContext value={session}>
-      <ToastProvider>
-        <NavigationContainer
-          theme={navigationTheme}
-          linking={createLinking(services.settings.webUrl, {
-            hasSidebar: isWide,
-            isInCompany: state.status === "inCompany",
-          })}
-          documentTitle={{ formatter: formatDocumentTitle }}
-        >
-          <RootNavigator />
-        </NavigationContainer>
-      </ToastProvider>
+      <ChooseLanguageContext value={chooseLanguage}>
+        <ToastProvider>
+          <Screens localeTag={tagOf(locale)} isInCompany={state.status === "inCompany"} />
+        </ToastProvider>
+      </ChooseLanguageContext>
     </SessionContext>
+  );
+}
+
+interface ScreensProps {
+  localeTag: string;
+  isInCompany: boolean;
+}
+
+/** A component keeps the words that it was drawn with. So a new language starts all afresh, on the same page. */
+function Screens({ localeTag, isInCompany }: ScreensProps): ReactElement {
+  const { webUrl } = useServices().settings;
+  const { isWide } = useLayout();
+  const navigation = useNavigationContainerRef();
+  const [start, setStart] = useState<{ localeTag: string; state?: InitialState }>({ localeTag });
+  if (start.localeTag !== localeTag) setStart({ localeTag, state: navigation.getRootState() });
+
+  return (
+    <NavigationContainer
+      key={start.localeTag}
+      ref={navigation}
+      initialState={start.state}
+      theme={navigationTheme}
+      linking={createLinking(webUrl, { hasSidebar: isWide, isInCompany })}
+      documentTitle={{ formatter: formatDocumentTitle }}
+    >
+      <RootNavigator />
+    </NavigationContainer>
   );
 }

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { formatCount } from "./language/numbers";
 import {
   MAX_ADDRESS_LENGTH,
   MAX_CODE_LENGTH,
@@ -7,7 +8,6 @@ import {
   MAX_NAME_LENGTH,
   MAX_TEXT_LENGTH,
 } from "./limits";
-import { formatCount } from "./wording";
 
 /** Control characters other than tabs and line breaks, and the unseen marks that pasting brings along. */
 const INVISIBLE = /[^\P{Cc}\s]|[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/gu;

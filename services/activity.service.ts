@@ -14,8 +14,8 @@ import {
 import { type Activity, activitySchema } from "@/domain/activity/activity";
 import { type FeedQuery, KIND_GROUPS } from "@/domain/activity/filter";
 import { AppError } from "@/domain/app-error";
+import { formatNumber } from "@/domain/language/numbers";
 import { MAX_ACTIVITY_EXPORT_ROWS } from "@/domain/limits";
-import { formatNumber } from "@/domain/wording";
 
 import { fromServer } from "./connection-errors";
 import { companyCollection, type FirebaseClient } from "./firebase";

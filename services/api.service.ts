@@ -1,6 +1,7 @@
 import { httpsCallable } from "firebase/functions";
 import pTimeout from "p-timeout";
 
+import { currentLocale } from "@/domain/language/locale";
 import {
   API_FUNCTION,
   type Call,
@@ -32,7 +33,13 @@ export async function callOperation<Name extends OperationName>(
   const api = httpsCallable<Call, OutputOf<Name>>(firebase.functions, API_FUNCTION, {
     timeout: 2 * deadlineMs,
   });
-  const call: Call = { appVersion: APP_VERSION, operation, companyId, input };
+  const call: Call = {
+    appVersion: APP_VERSION,
+    operation,
+    companyId,
+    locale: currentLocale(),
+    input,
+  };
   const reply = api(call).catch(async (cause: Error) => {
     const error = await explainFailedCall(cause, firebase.firestore);
     if (error.problem.code === "update-app") firebase.isAppTooOld.setState(true);

@@ -8,8 +8,8 @@ import { WaitingInvites } from "@/components/invites/waiting-invites";
 import { NeedsSignal } from "@/components/sync/needs-signal";
 import { Banner } from "@/components/ui/banner";
 import { Screen } from "@/components/ui/layout/screen";
+import { formatCount } from "@/domain/language/numbers";
 import type { OutputOf } from "@/domain/operations";
-import { formatCount } from "@/domain/wording";
 import { useDirectory } from "@/hooks/use-company-view";
 
 export function InviteScreen({ route, navigation }: ScreenProps<"Invite">): ReactElement {

@@ -8,7 +8,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import { ScreenList } from "@/components/ui/layout/screen-list";
 import { SkeletonRows } from "@/components/ui/skeleton";
-import { formatCount } from "@/domain/wording";
+import { formatCount } from "@/domain/language/numbers";
 
 export function LeftoverWorkScreen(): ReactElement {
   const { leftovers, discard } = useLeftoverWork();

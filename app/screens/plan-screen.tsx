@@ -14,7 +14,7 @@ import { Screen } from "@/components/ui/layout/screen";
 import { blockedWorkSchema, isUnblocked } from "@/domain/company/company";
 import { activeOf } from "@/domain/company/crew";
 import { isAdmin } from "@/domain/company/permissions";
-import { formatDate } from "@/domain/dates";
+import { formatDate } from "@/domain/language/dates";
 import { useCompany, useCompanyView, useMe } from "@/hooks/use-company-view";
 import { useLookup } from "@/hooks/use-lookup";
 import { useServices } from "@/hooks/use-services";

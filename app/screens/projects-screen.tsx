@@ -15,8 +15,8 @@ import { SegmentedTabs } from "@/components/ui/segmented-tabs";
 import { isAdmin } from "@/domain/company/permissions";
 import { countHeldBy } from "@/domain/holders/holdings";
 import type { Project } from "@/domain/holders/project";
+import { formatCount } from "@/domain/language/numbers";
 import { mentions } from "@/domain/tool-search/mentions";
-import { formatCount } from "@/domain/wording";
 import { useDirectory, useMe } from "@/hooks/use-company-view";
 import { useHoldings } from "@/hooks/use-holdings";
 

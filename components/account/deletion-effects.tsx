@@ -5,7 +5,7 @@ import { Section } from "@/components/ui/layout/section";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { FORMER_MEMBER } from "@/domain/account/account-deletion";
-import { formatCount } from "@/domain/wording";
+import { formatCount } from "@/domain/language/numbers";
 
 interface DeletionEffectsProps {
   unsentCount: number;

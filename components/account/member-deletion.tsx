@@ -9,7 +9,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { departureOf } from "@/domain/account/account-deletion";
-import { formatCount } from "@/domain/wording";
+import { formatCount } from "@/domain/language/numbers";
 import { useCompany, useDirectory, useMe } from "@/hooks/use-company-view";
 import { useHoldings } from "@/hooks/use-holdings";
 import { useSubscription } from "@/hooks/use-subscription";

@@ -5,7 +5,7 @@ import { useUnsentCount } from "@/components/sync/use-unsent-count";
 import { Banner } from "@/components/ui/banner";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import type { SheetProps } from "@/components/ui/sheets/sheet";
-import { formatCount } from "@/domain/wording";
+import { formatCount } from "@/domain/language/numbers";
 import { useAction } from "@/hooks/use-action";
 import { useSession } from "@/hooks/use-session";
 import { WorkspaceContext } from "@/hooks/use-workspace";

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 
 import { Hero } from "@/components/ui/layout/hero";
-import { dayOf, startOf } from "@/domain/dates";
+import { dayOf, startOf } from "@/domain/language/dates";
 import type { FilterAddress } from "@/domain/tool-search";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";

@@ -14,11 +14,11 @@ import { earlierDateOf, type FeedEntry, timingNoteOf } from "@/domain/activity/d
 import { isLoad, splitByTool } from "@/domain/activity/loads";
 import { overtakenLoadNoteOf, overtakenNoteOf } from "@/domain/activity/overtaken";
 import { detailOf, KIND_LABELS, sentenceOf } from "@/domain/activity/sentences";
-import { formatTime } from "@/domain/dates";
 import { holderName } from "@/domain/holders/holder";
+import { formatTime } from "@/domain/language/dates";
+import { formatCount } from "@/domain/language/numbers";
 import { coverKeyOf } from "@/domain/tools/tool";
 import { toolNumberOf } from "@/domain/tools/tool-number";
-import { formatCount } from "@/domain/wording";
 import { useCompanyView, useDirectory, useTool } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
 import { colors, spacing, type Tone, tones, touch } from "@/theme";

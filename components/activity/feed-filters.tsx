@@ -4,7 +4,7 @@ import { ChoiceChip } from "@/components/inventory/choice-chip";
 import { Chip } from "@/components/ui/chip";
 import { ChipRow } from "@/components/ui/chip-row";
 import { type FeedFilter, KIND_GROUPS, kindGroupSchema } from "@/domain/activity/filter";
-import { dayOf, formatDay, startOf } from "@/domain/dates";
+import { dayOf, formatDay, startOf } from "@/domain/language/dates";
 
 import { DateRangeSheet } from "./date-range-sheet";
 

@@ -5,7 +5,7 @@ import { ScreenList } from "@/components/ui/layout/screen-list";
 import { SectionLabel } from "@/components/ui/layout/section-label";
 import { groupedByDay } from "@/domain/activity/days";
 import { topTransferIdsOf } from "@/domain/activity/overtaken";
-import { formatDay } from "@/domain/dates";
+import { formatDay } from "@/domain/language/dates";
 import { colors, radius, spacing } from "@/theme";
 
 import { ActivityRow, type ActivityRowProps } from "./activity-row";

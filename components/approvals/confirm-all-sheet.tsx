@@ -4,8 +4,8 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
 import { problemOf } from "@/domain/app-error";
+import { formatCount } from "@/domain/language/numbers";
 import type { Transfer } from "@/domain/records/kinds/transfer";
-import { formatCount } from "@/domain/wording";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 

@@ -9,7 +9,7 @@ import { InlineError } from "@/components/ui/inline-error";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
 import { Touchable } from "@/components/ui/touchable";
-import { formatMoment } from "@/domain/dates";
+import { formatMoment } from "@/domain/language/dates";
 import { destinationOf, originOf, type Transfer } from "@/domain/records/kinds/transfer";
 import { standingOf } from "@/domain/records/requests";
 import { useHolderName, useTool } from "@/hooks/use-company-view";

@@ -5,7 +5,7 @@ import { Photo } from "@/components/photos/photo";
 import { PhotoCount } from "@/components/photos/photo-count";
 import { PhotoViewer } from "@/components/photos/photo-viewer";
 import { Touchable } from "@/components/ui/touchable";
-import { formatCount } from "@/domain/wording";
+import { formatCount } from "@/domain/language/numbers";
 import { radius } from "@/theme";
 
 interface RequestPhotosProps {

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
+import { formatCount } from "@/domain/language/numbers";
 import type { Category } from "@/domain/tools/category";
-import { formatCount } from "@/domain/wording";
 import { useIsSynced } from "@/hooks/use-company-view";
 
 interface CategoryRowProps {

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
+import { formatCount } from "@/domain/language/numbers";
 import { LONG_CALL } from "@/domain/operations/company";
 import type { Category } from "@/domain/tools/category";
-import { formatCount } from "@/domain/wording";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 

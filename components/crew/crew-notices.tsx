@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 
 import { useInvites } from "@/components/invites/use-invites";
 import { Banner } from "@/components/ui/banner";
+import { formatCount } from "@/domain/language/numbers";
 import type { Tool } from "@/domain/tools/tool";
-import { formatCount } from "@/domain/wording";
 import { useDirectory } from "@/hooks/use-company-view";
 
 interface CrewNoticesProps {

@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
 import type { Member } from "@/domain/company/member";
-import { formatCount } from "@/domain/wording";
+import { formatCount } from "@/domain/language/numbers";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 import { useMe } from "@/hooks/use-company-view";

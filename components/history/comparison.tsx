@@ -6,7 +6,7 @@ import { PhotoModal } from "@/components/photos/photo-modal";
 import { useZoom } from "@/components/photos/use-zoom";
 import { ZoomButtons } from "@/components/photos/zoom-buttons";
 import { IconButton } from "@/components/ui/icon-button";
-import { formatDay } from "@/domain/dates";
+import { formatDay } from "@/domain/language/dates";
 import type { TimelineEntry, TransferEntry } from "@/domain/records/transfer-timeline";
 import type { Tool } from "@/domain/tools/tool";
 import { useLayout } from "@/hooks/use-layout";

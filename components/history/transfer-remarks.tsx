@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { formatMoment } from "@/domain/dates";
+import { formatMoment } from "@/domain/language/dates";
 import { destinationOf } from "@/domain/records/kinds/transfer";
 import { type TimelineEntry, lateArrivalOf } from "@/domain/records/transfer-timeline";
 import { useHolderName } from "@/hooks/use-company-view";

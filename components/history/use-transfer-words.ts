@@ -1,4 +1,4 @@
-import { formatMoment } from "@/domain/dates";
+import { formatMoment } from "@/domain/language/dates";
 import { destinationOf, originOf } from "@/domain/records/kinds/transfer";
 import type { TransferEntry } from "@/domain/records/transfer-timeline";
 import { useHolderName } from "@/hooks/use-company-view";

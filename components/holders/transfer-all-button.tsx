@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 
 import { useTransferVerb } from "@/components/transfer/use-transfer-verb";
 import { Button } from "@/components/ui/button";
+import { formatCount } from "@/domain/language/numbers";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
 import type { Tool } from "@/domain/tools/tool";
-import { formatCount } from "@/domain/wording";
 
 interface TransferAllButtonProps {
   tools: readonly Tool[];

@@ -4,7 +4,7 @@ import { Button } from "@/components/ui/button";
 import { InlineError } from "@/components/ui/inline-error";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
-import { formatCount, formatNumber } from "@/domain/wording";
+import { formatCount, formatNumber } from "@/domain/language/numbers";
 
 import type { Import } from "./use-import";
 

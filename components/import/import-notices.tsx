@@ -4,7 +4,7 @@ import type { IconName } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import type { ImportPreview } from "@/domain/import/preview";
-import { formatCount, formatNumber } from "@/domain/wording";
+import { formatCount, formatNumber } from "@/domain/language/numbers";
 import type { Tone } from "@/theme";
 
 const NAMES_SHOWN = 20;

@@ -6,7 +6,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import { ScreenList } from "@/components/ui/layout/screen-list";
 import type { RowError, Sheet } from "@/domain/import/sheet";
-import { formatCount } from "@/domain/wording";
+import { formatCount } from "@/domain/language/numbers";
 
 import { SkippedRowCard } from "./row-cards";
 import { SaveSkippedButton } from "./save-skipped-button";

@@ -7,11 +7,11 @@ import { Screen } from "@/components/ui/layout/screen";
 import { ScreenList } from "@/components/ui/layout/screen-list";
 import { ListRow } from "@/components/ui/list-row";
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
-import { formatMoment } from "@/domain/dates";
 import type { ImportedTool } from "@/domain/import/imported-tool";
 import { NO_NAME_COLUMN } from "@/domain/import/preview";
 import type { RowError } from "@/domain/import/sheet";
-import { formatCount, formatNumber } from "@/domain/wording";
+import { formatMoment } from "@/domain/language/dates";
+import { formatCount, formatNumber } from "@/domain/language/numbers";
 import { useNow } from "@/hooks/use-now";
 
 import { ColumnList } from "./column-list";

@@ -9,8 +9,8 @@ import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { useShareCsv } from "@/components/ui/use-share-csv";
 import { inventoryCsv } from "@/domain/import/exports";
+import { formatCount } from "@/domain/language/numbers";
 import { MAX_IMPORT_ROWS } from "@/domain/limits";
-import { formatCount } from "@/domain/wording";
 import type { Action } from "@/hooks/use-action";
 import { useReadView } from "@/hooks/use-company-view";
 

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
 import { isAdmin } from "@/domain/company/permissions";
-import { formatCount } from "@/domain/wording";
+import { formatCount } from "@/domain/language/numbers";
 import { useCompanyView } from "@/hooks/use-company-view";
 
 export function ApprovalsBanner(): ReactElement | null {

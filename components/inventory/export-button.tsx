@@ -4,9 +4,9 @@ import { Button } from "@/components/ui/button";
 import { MenuSheet } from "@/components/ui/sheets/menu-sheet";
 import { useShareCsv } from "@/components/ui/use-share-csv";
 import { inventoryCsv } from "@/domain/import/exports";
+import { formatCount } from "@/domain/language/numbers";
 import type { Tool } from "@/domain/tools/tool";
 import { sortTools, type ToolSort } from "@/domain/tools/tool-sort";
-import { formatCount } from "@/domain/wording";
 import { useReadView } from "@/hooks/use-company-view";
 import type { FoundTools } from "@/hooks/use-tool-search";
 

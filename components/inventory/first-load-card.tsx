@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Card } from "@/components/ui/card";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
-import { formatCount, formatNumber } from "@/domain/wording";
+import { formatCount, formatNumber } from "@/domain/language/numbers";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useConnection } from "@/hooks/use-connection";
 

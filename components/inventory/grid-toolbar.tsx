@@ -3,9 +3,9 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { formatNumber } from "@/domain/language/numbers";
 import type { Tool } from "@/domain/tools/tool";
 import { hasAll, type Selection, type SelectionChange } from "@/domain/tools/tool-selection";
-import { formatNumber } from "@/domain/wording";
 import { spacing } from "@/theme";
 
 import type { ToolSelection } from "./use-tool-selection";

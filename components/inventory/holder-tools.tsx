@@ -4,8 +4,8 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import type { ScreenHeaderProps } from "@/components/ui/layout/screen-header";
 import type { Holder } from "@/domain/holders/holder";
+import { formatCount } from "@/domain/language/numbers";
 import { filterTools, NO_FILTER } from "@/domain/tool-search";
-import { formatCount } from "@/domain/wording";
 import { useCompanyView, useDirectory } from "@/hooks/use-company-view";
 
 import { GridSkeleton } from "./grid-skeleton";

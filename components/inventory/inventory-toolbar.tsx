@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { isAdmin } from "@/domain/company/permissions";
+import { formatCount } from "@/domain/language/numbers";
 import { isNarrowed, NO_FILTER } from "@/domain/tool-search";
-import { formatCount } from "@/domain/wording";
 import { useCompanyView } from "@/hooks/use-company-view";
 
 import { ExportButton, type ExportButtonProps } from "./export-button";

@@ -6,9 +6,9 @@ import { useTransferVerb } from "@/components/transfer/use-transfer-verb";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { InlineError } from "@/components/ui/inline-error";
+import { formatCount } from "@/domain/language/numbers";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
 import { canBePicked } from "@/domain/tools/tool-selection";
-import { formatCount } from "@/domain/wording";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { spacing } from "@/theme";
 

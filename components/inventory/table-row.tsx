@@ -7,7 +7,7 @@ import { ToolStatusPill } from "@/components/tool/tool-status-pill";
 import { CheckMark } from "@/components/ui/check-mark";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { formatDay } from "@/domain/dates";
+import { formatDay } from "@/domain/language/dates";
 import { describeStock } from "@/domain/stock/stock";
 import { coverKeyOf } from "@/domain/tools/tool";
 import { toolNumberOf } from "@/domain/tools/tool-number";

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import type { IconName } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { type Invite, inviteStateOf } from "@/domain/company/invite";
-import { formatSince } from "@/domain/dates";
+import { formatSince } from "@/domain/language/dates";
 import type { Tone } from "@/theme";
 
 import { InviteSheet } from "./invite-sheet";

@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { EntryHeading } from "@/components/history/entry-heading";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
-import { formatMoment } from "@/domain/dates";
+import { formatMoment } from "@/domain/language/dates";
 import type { EntryOf } from "@/domain/records/history";
 import { useHolderName, useMe } from "@/hooks/use-company-view";
 import { spacing } from "@/theme";

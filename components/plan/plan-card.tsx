@@ -7,7 +7,7 @@ import { Icon } from "@/components/ui/icon";
 import { BrandGradient } from "@/components/ui/layout/brand-gradient";
 import { Text } from "@/components/ui/text";
 import type { Company } from "@/domain/company/company";
-import { formatDate } from "@/domain/dates";
+import { formatDate } from "@/domain/language/dates";
 import type { Subscription } from "@/domain/plan/subscription";
 import { colors, radius, spacing, touch } from "@/theme";
 

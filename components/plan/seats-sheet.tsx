@@ -7,9 +7,9 @@ import { Banner } from "@/components/ui/banner";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { IconButton } from "@/components/ui/icon-button";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
+import { formatCount } from "@/domain/language/numbers";
 import { MAX_SEATS } from "@/domain/limits";
 import { seatsFieldFor, type Subscription, typedSeats } from "@/domain/plan/subscription";
-import { formatCount } from "@/domain/wording";
 import type { Action } from "@/hooks/use-action";
 import { useCompanyView, useMe } from "@/hooks/use-company-view";
 

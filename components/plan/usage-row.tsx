@@ -5,7 +5,7 @@ import type { IconName } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
-import { formatNumber } from "@/domain/wording";
+import { formatNumber } from "@/domain/language/numbers";
 import { spacing } from "@/theme";
 
 interface UsageRowProps {

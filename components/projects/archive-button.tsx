@@ -8,8 +8,8 @@ import { Sheet } from "@/components/ui/sheets/sheet";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
 import type { Project } from "@/domain/holders/project";
+import { formatCount } from "@/domain/language/numbers";
 import type { Tool } from "@/domain/tools/tool";
-import { formatCount } from "@/domain/wording";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 

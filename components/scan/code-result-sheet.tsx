@@ -7,10 +7,10 @@ import { Section } from "@/components/ui/layout/section";
 import { RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheets/sheet";
 import { tidyCode } from "@/domain/code-lookup";
+import { formatCount } from "@/domain/language/numbers";
 import { MAX_CODE_LENGTH } from "@/domain/limits";
 import { mayAttachTo, type ScannedCode } from "@/domain/scanning/scanned-code";
 import type { Tool } from "@/domain/tools/tool";
-import { formatCount } from "@/domain/wording";
 import { useCodeLookup } from "@/hooks/use-code-lookup";
 import { useCompanyView } from "@/hooks/use-company-view";
 

@@ -8,8 +8,8 @@ import { centredColumn } from "@/components/ui/layout/screen-column";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { tidyCode } from "@/domain/code-lookup";
+import { formatCount } from "@/domain/language/numbers";
 import type { TrayRow } from "@/domain/scanning/tray";
-import { formatCount } from "@/domain/wording";
 import { colors, radius, spacing } from "@/theme";
 
 import { FoundToolRow, LoneCodeRow } from "./code-row";

@@ -7,7 +7,7 @@ import { type Album, EntryPhoto } from "@/components/history/entry-photo";
 import { Button } from "@/components/ui/button";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
-import { formatDay, startOf } from "@/domain/dates";
+import { formatDay, startOf } from "@/domain/language/dates";
 import { serviceTitleOf, shownPhotosOf } from "@/domain/records/kinds/service-entry";
 import { mayCorrect, type ServiceLine } from "@/domain/records/service-log";
 import type { Tool } from "@/domain/tools/tool";

@@ -10,7 +10,7 @@ import { InlineError } from "@/components/ui/inline-error";
 import { Screen } from "@/components/ui/layout/screen";
 import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
-import { dayOf } from "@/domain/dates";
+import { dayOf } from "@/domain/language/dates";
 import type { EntryOf } from "@/domain/records/history";
 import { refusalMessageOf } from "@/domain/records/records";
 import {

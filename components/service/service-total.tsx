@@ -3,9 +3,8 @@ import type { ReactElement } from "react";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
-import { formatCents } from "@/domain/money";
+import { formatCents, formatCount } from "@/domain/language/numbers";
 import { type ServiceLine, totalsOf } from "@/domain/records/service-log";
-import { formatCount } from "@/domain/wording";
 
 interface ServiceTotalProps {
   log: readonly ServiceLine[];

@@ -5,7 +5,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import type { Company } from "@/domain/company/company";
 import { isAdmin } from "@/domain/company/permissions";
-import { formatCount, formatNumber } from "@/domain/wording";
+import { formatCount, formatNumber } from "@/domain/language/numbers";
 import { useCall } from "@/hooks/use-call";
 import { useCompany, useCompanyView, useMe } from "@/hooks/use-company-view";
 

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { useUnsentCount } from "@/components/sync/use-unsent-count";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
-import { formatCount } from "@/domain/wording";
+import { formatCount } from "@/domain/language/numbers";
 
 export function SyncRow(): ReactElement {
   const navigation = useNavigation();

@@ -7,10 +7,10 @@ import { Card } from "@/components/ui/card";
 import { Pill } from "@/components/ui/pill";
 import { Sheet } from "@/components/ui/sheets/sheet";
 import { Text } from "@/components/ui/text";
+import { formatNumber } from "@/domain/language/numbers";
 import type { StockChangeType } from "@/domain/records/kinds/stock-change";
 import { isLowStock, needsRecount, type Stock, unitOf } from "@/domain/stock/stock";
 import type { Tool } from "@/domain/tools/tool";
-import { formatNumber } from "@/domain/wording";
 import { useLayout } from "@/hooks/use-layout";
 import { spacing } from "@/theme";
 

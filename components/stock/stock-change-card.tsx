@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import { EntryHeading } from "@/components/history/entry-heading";
 import { Text } from "@/components/ui/text";
-import { formatMoment } from "@/domain/dates";
+import { formatMoment } from "@/domain/language/dates";
+import { formatNumber } from "@/domain/language/numbers";
 import type { EntryOf } from "@/domain/records/history";
-import { formatNumber } from "@/domain/wording";
 import { useHolderName } from "@/hooks/use-company-view";
 import { colors, tones } from "@/theme";
 

@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
-import { formatTime } from "@/domain/dates";
+import { formatTime } from "@/domain/language/dates";
 import type { ChatLine } from "@/domain/support/support";
 import { colors, radius, spacing, tones } from "@/theme";
 

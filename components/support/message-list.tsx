@@ -3,7 +3,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 
 import { centredColumn } from "@/components/ui/layout/screen-column";
 import { Text } from "@/components/ui/text";
-import { dayOf, formatDay } from "@/domain/dates";
+import { dayOf, formatDay } from "@/domain/language/dates";
 import type { ChatLine } from "@/domain/support/support";
 import { useLayout } from "@/hooks/use-layout";
 import { useNow } from "@/hooks/use-now";

@@ -5,7 +5,7 @@ import { Avatar } from "@/components/ui/avatar";
 import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
-import { dayOf, formatDay, formatTime } from "@/domain/dates";
+import { dayOf, formatDay, formatTime } from "@/domain/language/dates";
 import { askerName, sideOf, type SupportThread } from "@/domain/support/support";
 import { colors, spacing } from "@/theme";
 

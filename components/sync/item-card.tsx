@@ -6,10 +6,10 @@ import { PhotoViewer } from "@/components/photos/photo-viewer";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
-import { formatMoment } from "@/domain/dates";
+import { formatMoment } from "@/domain/language/dates";
+import { formatCount } from "@/domain/language/numbers";
 import { subjectNameOf } from "@/domain/queue/pending-work";
 import { photosOf, type QueueItem } from "@/domain/queue/queue-item";
-import { formatCount } from "@/domain/wording";
 import { useNow } from "@/hooks/use-now";
 import { spacing } from "@/theme";
 

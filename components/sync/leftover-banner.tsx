@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
-import { formatCount } from "@/domain/wording";
+import { formatCount } from "@/domain/language/numbers";
 
 import { useLeftoverCount } from "./use-leftover-work";
 

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
+import { formatCount } from "@/domain/language/numbers";
 import { kindLabelOf, subjectNameOf } from "@/domain/queue/pending-work";
 import { photosOf, type QueueItem } from "@/domain/queue/queue-item";
-import { formatCount } from "@/domain/wording";
 import { useQueue } from "@/hooks/use-outbox";
 import { tones } from "@/theme";
 

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Sheet } from "@/components/ui/sheets/sheet";
 import { Text } from "@/components/ui/text";
-import { formatDay } from "@/domain/dates";
+import { formatDay } from "@/domain/language/dates";
 import { CODE_LABELS, codesOf } from "@/domain/tools/codes";
 import type { Tool } from "@/domain/tools/tool";
 import { useCompanyView } from "@/hooks/use-company-view";

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { HOLDER_ICONS, OPEN_HOLDER_PAGE } from "@/components/holders/holder-looks";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
-import { formatSince } from "@/domain/dates";
+import { formatSince } from "@/domain/language/dates";
 import { holderOf, needsHolder, type Tool } from "@/domain/tools/tool";
 import { useDirectory, useHolderName } from "@/hooks/use-company-view";
 import { useNow } from "@/hooks/use-now";

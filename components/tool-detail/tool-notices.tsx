@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
-import { formatMoment, formatSince } from "@/domain/dates";
 import { isPerson } from "@/domain/holders/holder";
+import { formatMoment, formatSince } from "@/domain/language/dates";
 import { holderOf, needsHolder, RETIRE_REASON_LABELS, type Tool } from "@/domain/tools/tool";
 import { useCompanyView, useDirectory, useIsSynced } from "@/hooks/use-company-view";
 import { useNow } from "@/hooks/use-now";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { ToolRow } from "@/components/tool/tool-row";
 import { Card } from "@/components/ui/card";
-import { formatSince } from "@/domain/dates";
+import { formatSince } from "@/domain/language/dates";
 import { holderOf, type Tool } from "@/domain/tools/tool";
 import { useWhereabouts } from "@/hooks/use-company-view";
 import { useNow } from "@/hooks/use-now";

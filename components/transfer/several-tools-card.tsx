@@ -9,8 +9,8 @@ import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheets/sheet";
 import { Text } from "@/components/ui/text";
+import { formatCount } from "@/domain/language/numbers";
 import { coverKeyOf, type Tool } from "@/domain/tools/tool";
-import { formatCount } from "@/domain/wording";
 import { colors, spacing } from "@/theme";
 
 import { ToolPhotoRow } from "./tool-photo-row";

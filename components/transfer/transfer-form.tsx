@@ -12,10 +12,10 @@ import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-gu
 import { useToast } from "@/components/ui/toast";
 import { needsApproval } from "@/domain/company/permissions";
 import type { Holder } from "@/domain/holders/holder";
+import { formatCount } from "@/domain/language/numbers";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import { MAX_GROUP_PHOTOS, repairWarningOf, whyLeftOut } from "@/domain/records/hand-over";
 import type { Tool } from "@/domain/tools/tool";
-import { formatCount } from "@/domain/wording";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
 

@@ -1,6 +1,6 @@
 import { useToast } from "@/components/ui/toast";
 import { problemOf } from "@/domain/app-error";
-import { dayOf } from "@/domain/dates";
+import { dayOf } from "@/domain/language/dates";
 import { type Action, useAction } from "@/hooks/use-action";
 import { useServices } from "@/hooks/use-services";
 

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Platform, StyleSheet } from "react-native";
 
 import type { DatePicker, DayProps } from "@/device/device";
-import { dayOf, startOf } from "@/domain/dates";
+import { dayOf, startOf } from "@/domain/language/dates";
 import { colors } from "@/theme";
 
 interface PickerOptions {

@@ -1,3 +1,6 @@
+// Hermes has no Intl.PluralRules.
+import "intl-pluralrules";
+
 import pLimit from "p-limit";
 import { File } from "expo-file-system";
 import { Linking, Share } from "react-native";

@@ -1,6 +1,6 @@
 import { isSameDay } from "date-fns/isSameDay";
 
-import { dayOf, formatDate, formatMomentInSentence, startOf } from "@/domain/dates";
+import { dayOf, formatDate, formatMomentInSentence, startOf } from "@/domain/language/dates";
 import { isSyncedLate } from "@/domain/records/late-sync";
 
 import type { Activity } from "./activity";

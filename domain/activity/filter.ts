@@ -1,7 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { z } from "zod";
 
-import { dayOf, startOf } from "@/domain/dates";
+import { dayOf, startOf } from "@/domain/language/dates";
 
 import type { ActivityKind } from "./activity";
 

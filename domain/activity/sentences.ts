@@ -1,9 +1,8 @@
 import { type Directory, type Holder, holderName } from "@/domain/holders/holder";
-import { formatCents } from "@/domain/money";
+import { formatCents, formatCount } from "@/domain/language/numbers";
 import { serviceTitleOf, type ServiceType } from "@/domain/records/kinds/service-entry";
 import { describeStock } from "@/domain/stock/stock";
 import { RETIRE_REASON_LABELS } from "@/domain/tools/tool";
-import { formatCount } from "@/domain/wording";
 
 import type { Activity, ActivityKind, FieldChange } from "./activity";
 import { handOverSentenceOf } from "./hand-over-sentences";

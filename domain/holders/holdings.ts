@@ -1,5 +1,5 @@
+import { formatCount } from "@/domain/language/numbers";
 import type { Tool } from "@/domain/tools/tool";
-import { formatCount } from "@/domain/wording";
 
 import type { HolderKind } from "./holder";
 

@@ -1,11 +1,11 @@
 import { z } from "zod";
 
 import { idField, optionalNameField } from "@/domain/fields";
+import { formatNumber } from "@/domain/language/numbers";
 import { MAX_STOCK_AMOUNT } from "@/domain/limits";
 import { stockDetailsSchema } from "@/domain/stock/stock";
 import { buildTool, type Placement, toolFactsSchema } from "@/domain/tools/new-tool";
 import { retireReasonSchema, type Tool, withStatus } from "@/domain/tools/tool";
-import { formatNumber } from "@/domain/wording";
 
 /** Below zero is allowed here, since an export can hold an amount that needs a recount. */
 const amountField = z

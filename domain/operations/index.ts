@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { idField } from "@/domain/fields";
+import { DEFAULT_LOCALE, localeSchema } from "@/domain/language/locale";
 
 import { versionedCallSchema } from "./app-version";
 import { companyOperations } from "./company";
@@ -37,6 +38,7 @@ export const callSchema = versionedCallSchema.extend({
     "The server can't do this yet. Try again later.",
   ),
   companyId: idField.nullable(),
+  locale: localeSchema.catch(DEFAULT_LOCALE),
   input: z.unknown(),
 });
 export type Call = z.infer<typeof callSchema>;

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
 import { instant } from "@/domain/instant";
+import { formatCount } from "@/domain/language/numbers";
 import { MAX_SEATS } from "@/domain/limits";
-import { formatCount } from "@/domain/wording";
 
 /** A company has one subscription at most, under this id. */
 export const SUBSCRIPTION_ID = "current";

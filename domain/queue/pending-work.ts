@@ -1,8 +1,8 @@
 import type { Problem } from "@/domain/app-error";
 import type { Holder } from "@/domain/holders/holder";
+import { formatCount } from "@/domain/language/numbers";
 import { SERVICE_TYPE_LABELS } from "@/domain/records/kinds/service-entry";
 import { rulesOf } from "@/domain/records/records";
-import { formatCount } from "@/domain/wording";
 
 import type { FormRoute } from "./form-draft";
 import { type AdditionItem, photosOf, type QueueItem } from "./queue-item";

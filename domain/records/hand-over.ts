@@ -2,10 +2,10 @@ import { z } from "zod";
 
 import { isAlreadyAt } from "@/domain/holders/destinations";
 import { type Holder, holderSchema } from "@/domain/holders/holder";
+import { formatCount } from "@/domain/language/numbers";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import { photoKeyField } from "@/domain/photos/photo-keys";
 import type { Tool } from "@/domain/tools/tool";
-import { formatCount } from "@/domain/wording";
 
 import { transferEntrySchema } from "./kinds/transfer";
 import type { Coordinates } from "./location";

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
 import { nameField } from "@/domain/fields";
+import { formatNumber } from "@/domain/language/numbers";
 import { MAX_STOCK_AMOUNT } from "@/domain/limits";
-import { formatNumber } from "@/domain/wording";
 
 const REMEMBERED_CHANGES = 30;
 const COMMON_PLURAL_UNIT =

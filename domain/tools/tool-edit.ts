@@ -1,6 +1,6 @@
 import type { FieldChange } from "@/domain/activity/activity";
+import { formatCount, formatNumber } from "@/domain/language/numbers";
 import type { Stock, StockDetails } from "@/domain/stock/stock";
-import { formatCount, formatNumber } from "@/domain/wording";
 
 import { CODE_LABELS } from "./codes";
 import type { ToolFacts } from "./new-tool";

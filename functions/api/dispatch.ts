@@ -1,6 +1,7 @@
 import type { z } from "zod";
 
 import { parseInput } from "@/domain/app-error";
+import { DEFAULT_LOCALE } from "@/domain/language/locale";
 import {
   type AccessOf,
   callSchema,
@@ -18,6 +19,7 @@ import { signDownloads, signUploads } from "@/functions/photos/sign-urls";
 import { planHandlers } from "@/functions/plan/handlers";
 import { confirmTransfer, declineTransfer, withdrawRequest } from "@/functions/records/approvals";
 import { judgeRecords } from "@/functions/records/judge-records";
+import { forReader } from "@/functions/shared/reader-locale";
 import { createCompany } from "@/functions/sign-in/create-company";
 import { requestSignInCode } from "@/functions/sign-in/request-code";
 import { verifySignInCode } from "@/functions/sign-in/verify-code";
@@ -73,7 +75,13 @@ export async function dispatch(
   userId: string | null,
   call: unknown,
 ): Promise<unknown> {
-  requireServedApp(call);
-  const { operation, companyId, input } = parseInput(callSchema, call);
-  return run(backend, { userId, companyId }, operation, input);
+  const { locale } = callSchema
+    .pick({ locale: true })
+    .catch({ locale: DEFAULT_LOCALE })
+    .parse(call);
+  return forReader(locale, () => {
+    requireServedApp(call);
+    const { operation, companyId, input } = parseInput(callSchema, call);
+    return run(backend, { userId, companyId }, operation, input);
+  });
 }

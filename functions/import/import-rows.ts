@@ -8,10 +8,10 @@ import {
   placesNeededFor,
 } from "@/domain/import/imported-tool";
 import { withoutRepeatedCodes } from "@/domain/import/repeated-codes";
+import { formatCount } from "@/domain/language/numbers";
 import { MAX_IMPORT_ROWS } from "@/domain/limits";
 import { codesOf } from "@/domain/tools/codes";
 import type { Tool } from "@/domain/tools/tool";
-import { formatCount } from "@/domain/wording";
 import type { Handler } from "@/functions/api/handler";
 import { type CompanyData, companyData, typed } from "@/functions/collections";
 import { doneBy, logActivity } from "@/functions/shared/activity";

@@ -3,8 +3,8 @@ import { requireImportableSize } from "@/domain/import/file-size";
 import { findHeaderRow, HEADER_SEARCH_DEPTH, type HeaderRow } from "@/domain/import/header-row";
 import { listRowsOf } from "@/domain/import/list-rows";
 import type { Sheet, SheetRow } from "@/domain/import/sheet";
+import { formatNumber } from "@/domain/language/numbers";
 import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from "@/domain/limits";
-import { formatNumber } from "@/domain/wording";
 
 import { decodeFile } from "./decode-file";
 import { MAX_OPEN_QUOTES, OPEN_QUOTE, splitRows } from "./split-rows";

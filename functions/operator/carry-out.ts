@@ -2,7 +2,7 @@ import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import type { User } from "@/domain/account/user";
 import { AppError } from "@/domain/app-error";
-import { formatCount } from "@/domain/wording";
+import { formatCount } from "@/domain/language/numbers";
 import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData, usersIn } from "@/functions/collections";
 import { receiptOf } from "@/functions/plan/receipts";

@@ -2,8 +2,8 @@ import { FieldValue } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
 import { type Company, hasRoomFor } from "@/domain/company/company";
+import { formatCount } from "@/domain/language/numbers";
 import { FREE_TOOL_LIMIT } from "@/domain/limits";
-import { formatCount } from "@/domain/wording";
 import type { CompanyData } from "@/functions/collections";
 
 import type { Writer } from "./writer";

@@ -1,4 +1,10 @@
-import { dayOf, formatDay, formatMomentInSentence, formatSince, startOf } from "@/domain/dates";
+import {
+  dayOf,
+  formatDay,
+  formatMomentInSentence,
+  formatSince,
+  startOf,
+} from "@/domain/language/dates";
 
 const local = (time: string) => new Date(time).getTime();
 const now = local("2027-01-07T00:05");

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { formatCents } from "@/domain/money";
+import { formatCents } from "@/domain/language/numbers";
 import { typedAmountField } from "@/domain/typed-amount";
 
 const refusalOf = (typed) => typedAmountField.safeParse(typed).error?.issues[0].message;

@@ -1,5 +1,5 @@
 import { phoneUploader } from "@/device/phone/uploader";
-import { formatTime } from "@/domain/dates";
+import { formatTime } from "@/domain/language/dates";
 
 import {
   act,

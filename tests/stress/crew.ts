@@ -1,6 +1,6 @@
 import { randomBytes, randomUUID } from "node:crypto";
 
-import { dayOf } from "@/domain/dates";
+import { dayOf } from "@/domain/language/dates";
 import type { Random } from "@/tests/support/random";
 import type { Phone } from "@/tests/sync/support/phone";
 

@@ -1,4 +1,4 @@
-import { dayOf } from "@/domain/dates";
+import { dayOf } from "@/domain/language/dates";
 import { historyOf } from "@/domain/records/history";
 import { crossedTransferIds } from "@/domain/records/kinds/transfer";
 

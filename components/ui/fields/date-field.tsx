@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheets/sheet";
 import type { DayProps } from "@/device/device";
-import { formatDay, startOf } from "@/domain/dates";
+import { formatDay, startOf } from "@/domain/language/dates";
 import { useServices } from "@/hooks/use-services";
 
 import { Field, type FieldProps } from "./field";

@@ -3,16 +3,15 @@ import { millisecondsInDay } from "date-fns/constants";
 import { z } from "zod";
 
 import { mayChange } from "@/domain/company/permissions";
-import { dayOf, startOf } from "@/domain/dates";
 import { idField, textField } from "@/domain/fields";
 import { instant } from "@/domain/instant";
+import { dayOf, startOf } from "@/domain/language/dates";
+import { formatCents, formatNumber } from "@/domain/language/numbers";
 import { EARLIEST_SERVICE_YEAR, MAX_COST_CENTS } from "@/domain/limits";
-import { formatCents } from "@/domain/money";
 import { photoKeyField } from "@/domain/photos/photo-keys";
 import { afterKnownEvents } from "@/domain/records/ordering";
 import { originalIdOf, versionsByEntry } from "@/domain/records/service-versions";
 import { type Tool, withStatus } from "@/domain/tools/tool";
-import { formatNumber } from "@/domain/wording";
 
 import {
   APPLIED,

@@ -1,8 +1,8 @@
 import { z } from "zod";
 
+import { formatNumber } from "@/domain/language/numbers";
 import { MAX_STOCK_AMOUNT } from "@/domain/limits";
 import { addToStock, stockAmountField } from "@/domain/stock/stock";
-import { formatNumber } from "@/domain/wording";
 
 import { APPLIED, entryBase, recordBase, type RecordRules, refusal } from "./record-kind";
 

@@ -10,6 +10,7 @@ export { disk } from "./native/disk";
 export { documentPicker } from "./native/document-picker";
 export { haptics } from "./native/haptics";
 export { links } from "./native/links";
+export { setPhoneLocale } from "./native/localization";
 export { gps } from "./native/location";
 export { network } from "./native/network";
 export { permissions } from "./native/permissions";

@@ -11,6 +11,7 @@ const NATIVE_MODULES: Record<string, string> = {
   ExpoHaptics: "./native/haptics",
   ExpoImageManipulator: "./native/image-manipulator",
   ExpoLinking: "./native/links",
+  ExpoLocalization: "./native/localization",
   ExpoLocation: "./native/location",
   ExpoNetwork: "./native/network",
   ExpoSecureStore: "./native/secure-store",
