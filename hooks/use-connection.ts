@@ -5,10 +5,10 @@ import type { ConnectionStatus } from "@/stores/connection-store";
 
 import { useWorkspace } from "./use-workspace";
 
-/** A connection that starts to hang still looks live to listeners, so a send that fails counts too. */
+/** Listeners are slow to notice that signal has gone, so a send that finds none counts too. */
 export function useConnection(): ConnectionStatus {
   return useStore(useWorkspace().connection.store, ({ status, sendFault }) =>
-    sendFault?.code === "offline" || sendFault?.code === "slow" ? "offline" : status,
+    sendFault?.code === "offline" ? "offline" : status,
   );
 }
 

@@ -19,9 +19,9 @@ import { MAX_ACTIVITY_EXPORT_ROWS } from "@/domain/limits";
 
 import { fromServer } from "./connection-errors";
 import { companyCollection, type FirebaseClient } from "./firebase";
-import { type Stop, watchQuery } from "./listen";
+import { parseDocument, type Stop, watchQuery } from "./listen";
 
-export const FEED_PAGE_SIZE = 40;
+const FEED_PAGE_SIZE = 40;
 const EXPORT_PAGE_SIZE = 500;
 const READ_DEADLINE_MS = 30_000;
 
@@ -45,27 +45,35 @@ function placeOf(row: Activity, { clock }: Feed): [Date, string] {
   return [new Date(row[clock]), row.id];
 }
 
+export interface FeedPage {
+  rows: Activity[];
+  hasOlder: boolean;
+}
+
 /** Follows the newest page, or every row down to `oldest` once older pages are shown below it. */
 export function watchFeed(
   feed: Feed,
   oldest: Activity | null,
-  onChange: (rows: Activity[]) => void,
+  onChange: (page: FeedPage) => void,
 ): Stop {
   const end = oldest ? endAt(...placeOf(oldest, feed)) : limit(FEED_PAGE_SIZE);
-  return watchQuery(query(newestFirst(feed), end), activitySchema, onChange);
+  return watchQuery(query(newestFirst(feed), end), activitySchema, (rows, storedCount) =>
+    onChange({ rows, hasOlder: storedCount >= FEED_PAGE_SIZE }),
+  );
 }
 
 export async function fetchFeedPage(
   feed: Feed,
   after: Activity | undefined,
   size = FEED_PAGE_SIZE,
-): Promise<Activity[]> {
+): Promise<FeedPage> {
   const start = after ? [startAfter(...placeOf(after, feed))] : [];
   const page = await fromServer(
     getDocsFromServer(query(newestFirst(feed), ...start, limit(size))),
     READ_DEADLINE_MS,
   );
-  return page.docs.map((document) => activitySchema.parse(document.data()));
+  const rows = page.docs.flatMap((document) => parseDocument(document, activitySchema) ?? []);
+  return { rows, hasOlder: page.size === size && rows.length > 0 };
 }
 
 export async function fetchWholeFeed(feed: Feed): Promise<Activity[]> {
@@ -78,10 +86,10 @@ export async function fetchWholeFeed(feed: Feed): Promise<Activity[]> {
   }
 
   const rows: Activity[] = [];
-  let page: Activity[];
+  let page: FeedPage;
   do {
     page = await fetchFeedPage(feed, rows.at(-1), EXPORT_PAGE_SIZE);
-    rows.push(...page);
-  } while (page.length === EXPORT_PAGE_SIZE);
+    rows.push(...page.rows);
+  } while (page.hasOlder);
   return rows;
 }

@@ -55,12 +55,13 @@ export function listenToDocument(
 
 /**
  * Reports only what the server says, and only when that changes. Offline, Firestore's cache would claim
- * that there is nothing. A document that has not changed stays the same object.
+ * that there is nothing. A document that has not changed stays the same object. `storedCount`
+ * includes the documents that can't be read, so that a full page is still known to be one.
  */
 export function watchQuery<Value>(
   query: Query,
   schema: z.ZodType<Value>,
-  onChange: (values: Value[]) => void,
+  onChange: (values: Value[], storedCount: number) => void,
 ): Stop {
   return keepListening((onError) => {
     const values: (Value | undefined)[] = [];
@@ -74,7 +75,10 @@ export function watchQuery<Value>(
       }
       if (snapshot.metadata.fromCache || !hasChanged) return;
       hasChanged = false;
-      onChange(values.filter((value) => value !== undefined));
+      onChange(
+        values.filter((value) => value !== undefined),
+        values.length,
+      );
     }
     return onSnapshot(query, WITH_METADATA, takeIn, onError);
   });

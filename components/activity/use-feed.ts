@@ -7,8 +7,8 @@ import { AppError } from "@/domain/app-error";
 import { type Action, useAction } from "@/hooks/use-action";
 import { useWorkspace } from "@/hooks/use-workspace";
 import {
-  FEED_PAGE_SIZE,
   type Feed,
+  type FeedPage,
   fetchFeedPage,
   fetchWholeFeed,
   watchFeed,
@@ -47,18 +47,18 @@ export function useFeed(filter: FeedFilter, now: number): FeedRows {
   );
 
   // Each of these names its feed, so that nothing of one filter shows under the next.
-  const [heard, setHeard] = useState<{ feed: Feed; rows: Activity[] } | null>(null);
+  const [heard, setHeard] = useState<(FeedPage & { feed: Feed }) | null>(null);
   const [paged, setPaged] = useState<OlderPages | null>(null);
   const live = heard?.feed === feed ? heard.rows : null;
   const older = paged?.feed === feed ? paged : null;
   const seam = older?.seam ?? null;
 
-  useEffect(() => watchFeed(feed, seam, (rows) => setHeard({ feed, rows })), [feed, seam]);
+  useEffect(() => watchFeed(feed, seam, (page) => setHeard({ ...page, feed })), [feed, seam]);
 
   // A corrected service entry or a growing load moves to the top, and may still be on an older page.
   const olderRows = (older?.rows ?? []).filter((row) => !live?.some(({ id }) => id === row.id));
   const rows = live && [...live, ...olderRows];
-  const hasOlder = older ? older.hasOlder : live?.length === FEED_PAGE_SIZE;
+  const hasOlder = older ? older.hasOlder : live !== null && !!heard?.hasOlder;
   const loadOlder = useAction(async () => {
     const last = rows?.at(-1);
     if (!last || !hasOlder) return;
@@ -66,8 +66,8 @@ export function useFeed(filter: FeedFilter, now: number): FeedRows {
     setPaged({
       feed,
       seam: seam ?? last,
-      rows: [...(older?.rows ?? []), ...page],
-      hasOlder: page.length === FEED_PAGE_SIZE,
+      rows: [...(older?.rows ?? []), ...page.rows],
+      hasOlder: page.hasOlder,
     });
   });
 

@@ -9,7 +9,7 @@ import { useQueueActions } from "@/hooks/use-outbox";
 /** Their own messages tell the user to try again, which the queue does by itself. */
 const EXPLANATIONS: Partial<Record<ProblemCode, string>> = {
   offline: "The connection keeps dropping. Nothing is lost.",
-  slow: "The connection is very slow. Nothing is lost.",
+  slow: "The connection or the server is very slow. Nothing is lost.",
   "bucket-down":
     "The photo store can't be reached. The office has your work, and its photos will follow.",
   "server-down": "The server is not answering. Nothing is lost.",
