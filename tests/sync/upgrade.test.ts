@@ -166,8 +166,12 @@ describe("once an updated phone of the first release has sent its work", () => {
     expect(view.categories.get(view.toolById("auger").categoryId).name).toBe("Boring");
   });
 
-  test("it has caught up with what the office changed meanwhile", () => {
-    expect(phone.view.toolById("laser").name).toBe("Rotary laser");
+  test("it catches up with what the office changed meanwhile", async () => {
+    const nameShown = () => phone.view.toolById("laser").name;
+
+    await waitUntil("the laser is renamed", () => nameShown() !== "Laser level");
+
+    expect(nameShown()).toBe("Rotary laser");
   });
 
   test("each record is applied once", async () => {
