@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { t } from "./language/words";
+
 /** Faults that may be gone on the next try. Every other code is the server's considered answer. */
 const RETRYABLE_CODES = [
   "offline",
@@ -61,7 +63,7 @@ export class AppError extends Error {
 
 export function problemOf(error: unknown): Problem {
   if (error instanceof AppError) return error.problem;
-  return { code: "unexpected", message: "Something went wrong. Try again." };
+  return { code: "unexpected", message: t("Something went wrong. Try again.") };
 }
 
 export function isRetryable(problem: Problem): boolean {
@@ -72,5 +74,5 @@ export function isRetryable(problem: Problem): boolean {
 export function parseInput<Output>(schema: z.ZodType<Output>, value: unknown): Output {
   const result = schema.safeParse(value);
   if (result.success) return result.data;
-  throw new AppError("invalid", result.error.issues[0]?.message ?? "That is not valid.");
+  throw new AppError("invalid", result.error.issues[0]?.message ?? t("That is not valid."));
 }

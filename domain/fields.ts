@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { formatCount } from "./language/numbers";
+import { t } from "./language/words";
 import {
   MAX_ADDRESS_LENGTH,
   MAX_CODE_LENGTH,
@@ -25,7 +25,13 @@ function textUpTo(limit: number, tidy: (text: string) => string): z.ZodString {
   return z
     .string()
     .overwrite(tidy)
-    .max(limit, `Keep it to ${formatCount(limit, "character")}.`);
+    .max(limit, {
+      error: () =>
+        t("Keep it to {{count}} characters.", {
+          count: limit,
+          defaultValue_one: "Keep it to {{count}} character.",
+        }),
+    });
 }
 
 /** A field that may be left blank. Blank is stored as null. */
@@ -34,9 +40,13 @@ function optional(text: z.ZodString): z.ZodType<string | null, string | null> {
 }
 
 /** Ids become parts of document paths and file names, so they hold no separators. */
-export const idField = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/, "That is not a valid id.");
+export const idField = z
+  .string()
+  .regex(/^[A-Za-z0-9][\w-]{0,127}$/, { error: () => t("That is not a valid id.") });
 
-export const nameField = textUpTo(MAX_NAME_LENGTH, tidyName).min(1, "Enter a name.");
+export const nameField = textUpTo(MAX_NAME_LENGTH, tidyName).min(1, {
+  error: () => t("Enter a name."),
+});
 export const optionalNameField = optional(textUpTo(MAX_NAME_LENGTH, tidyName));
 export const optionalAddressField = optional(textUpTo(MAX_ADDRESS_LENGTH, tidyName));
 export const textField = textUpTo(MAX_TEXT_LENGTH, tidyText);
@@ -46,8 +56,8 @@ export const optionalCodeField = optional(textUpTo(MAX_CODE_LENGTH, (code) => co
 export const emailField = z
   .string()
   .overwrite((address) => address.replace(/\s/g, "").toLowerCase())
-  .max(MAX_EMAIL_LENGTH, "That email address is too long.")
-  .pipe(z.email("Enter an email address, like name@company.com."));
+  .max(MAX_EMAIL_LENGTH, { error: () => t("That email address is too long.") })
+  .pipe(z.email({ error: () => t("Enter an email address, like name@company.com.") }));
 
 /** Only what this user changed in a form, so that what someone else changed meanwhile stays. */
 export function changedFields<Values extends object>(

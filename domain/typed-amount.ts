@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { t } from "./language/words";
+
 const CURRENCY = /^(?:[A-Z]{0,2}[$€£]|USD)\s*|\s*(?:[$€£]|USD)$/gi;
 const LEADING_MINUS = /^(\D*)[-−]/;
 
@@ -30,7 +32,7 @@ function readingsOf(typed: string): number[] {
 export const typedAmountField = z
   .string()
   .trim()
-  .max(30, "That number is too long.")
+  .max(30, { error: () => t("That number is too long.") })
   .transform((typed, context): number | null => {
     const refuse = (message: string): never => {
       context.addIssue({ code: "custom", message });
@@ -39,8 +41,14 @@ export const typedAmountField = z
     if (typed === "") return null;
 
     const [amount, other] = readingsOf(typed);
-    if (amount === undefined) return refuse("Enter a number, like 40 or 12.50.");
+    if (amount === undefined) return refuse(t("Enter a number, like 40 or 12.50."));
     const rounded = Number(amount.toFixed(2));
-    if (other !== undefined) return refuse(`That reads two ways. Type ${other} or ${rounded}.`);
-    return rounded === amount ? rounded : refuse("Use at most two decimal places.");
+    if (other !== undefined)
+      return refuse(
+        t("That reads two ways. Type {{other}} or {{rounded}}.", {
+          other: String(other),
+          rounded: String(rounded),
+        }),
+      );
+    return rounded === amount ? rounded : refuse(t("Use at most two decimal places."));
   });

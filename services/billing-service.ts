@@ -1,4 +1,5 @@
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 
 export type BillingStatus = { isConnected: false } | { isConnected: true; pricePerSeat: string };
 
@@ -13,7 +14,7 @@ export interface BillingService {
 
 function refuse(): Promise<never> {
   return Promise.reject(
-    new AppError("no-store", "Pro can't be bought here. Ask support about it."),
+    new AppError("no-store", t("Pro can't be bought here. Ask support about it.")),
   );
 }
 

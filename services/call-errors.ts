@@ -3,6 +3,7 @@ import pTimeout from "p-timeout";
 import { z } from "zod";
 
 import { AppError, problemSchema } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 
 import { noConnection } from "./connection-errors";
 
@@ -40,7 +41,7 @@ export async function explainFailedCall(error: Error, firestore: Firestore): Pro
 
   console.warn("A call to the server failed.", error);
   if (status === TOKEN_REJECTED) {
-    return new AppError("signed-out", "The server did not accept your sign-in. Sign in again.");
+    return new AppError("signed-out", t("The server did not accept your sign-in. Sign in again."));
   }
-  return new AppError("server-down", "Toolhand's server is not answering. Try again shortly.");
+  return new AppError("server-down", t("Toolhand's server is not answering. Try again shortly."));
 }

@@ -1,13 +1,14 @@
 import pTimeout from "p-timeout";
 
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 
 export function noConnection(): AppError {
-  return new AppError("offline", "This needs a connection. Try again when you have signal.");
+  return new AppError("offline", t("This needs a connection. Try again when you have signal."));
 }
 
 export function tooSlow(): AppError {
-  return new AppError("slow", "This is taking too long. Check your signal and try again.");
+  return new AppError("slow", t("This is taking too long. Check your signal and try again."));
 }
 
 /** A request's answer, or an AppError. Firebase alone can wait forever on a connection that hangs. */

@@ -9,6 +9,7 @@ import pTimeout from "p-timeout";
 import { z } from "zod";
 
 import { AppError, problemOf } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 
 import { noConnection, tooSlow } from "./connection-errors";
 
@@ -19,9 +20,15 @@ const errorSchema = z.object({ code: z.string() });
 function toAppError(error: unknown): AppError {
   switch (errorSchema.safeParse(error).data?.code) {
     case "permission-denied":
-      return new AppError("not-allowed", "The server would not take this. Check it and try again.");
+      return new AppError(
+        "not-allowed",
+        t("The server would not take this. Check it and try again."),
+      );
     case "unauthenticated":
-      return new AppError("signed-out", "The server did not accept your sign-in. Sign in again.");
+      return new AppError(
+        "signed-out",
+        t("The server did not accept your sign-in. Sign in again."),
+      );
     default:
       return noConnection();
   }

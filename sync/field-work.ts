@@ -5,6 +5,7 @@ import {
   newProjectSchema,
   projectNameTaken,
 } from "@/domain/holders/project";
+import { t } from "@/domain/language/words";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
 import type { CompanyView } from "@/domain/mirror/company-view";
 import { findNamed } from "@/domain/named";
@@ -42,7 +43,10 @@ export class FieldWork {
   /** Saving the same ids again adds nothing. */
   async saveRecords(given: readonly RecordEntry[]): Promise<void> {
     if (given.length > MAX_TOOLS_A_TRANSFER) {
-      throw new AppError("too-many", `One transfer takes at most ${MAX_TOOLS_A_TRANSFER} tools.`);
+      throw new AppError(
+        "too-many",
+        t("One transfer takes at most {{limit}} tools.", { limit: MAX_TOOLS_A_TRANSFER }),
+      );
     }
     const entries = given.map((entry) => parseInput(recordEntrySchema, entry));
     await this.outbox.queue.add(() => recordItems(entries, this.view, this.clock.momentOfSave()));

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import type { FileStore } from "@/services/file-store";
 
 export interface FileFormat<Value> {
@@ -12,7 +13,9 @@ export interface FileFormat<Value> {
 export function diskFull(): never {
   throw new AppError(
     "disk-full",
-    "This could not be saved, most likely because storage is full. Free some space and try again.",
+    t(
+      "This could not be saved, most likely because storage is full. Free some space and try again.",
+    ),
   );
 }
 

@@ -1,4 +1,5 @@
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
 import { hasNeverLeft } from "@/domain/queue/queue-item";
 import type { CapturedNote } from "@/domain/records/kinds/note";
@@ -46,7 +47,7 @@ export async function saveToolEdit(
   const changes = changedDetails(original, { ...edited, categoryId });
   if (Object.keys(changes).length === 0) return;
   if (!mirror.getState().toolsById.has(edited.id)) {
-    throw new AppError("not-found", "This tool hasn't synced yet. Save again once it has.");
+    throw new AppError("not-found", t("This tool hasn't synced yet. Save again once it has."));
   }
 
   // Photos go first, because nothing would send them later.

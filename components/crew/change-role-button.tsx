@@ -60,7 +60,7 @@ export function ChangeRoleButton({ member }: { member: Member }): ReactElement {
             <ListRow
               key={role}
               {...row}
-              title={ROLE_LABELS[role]}
+              title={ROLE_LABELS[role]()}
               checked={role === chosen}
               onPress={() => setChosen(role)}
             />

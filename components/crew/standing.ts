@@ -4,5 +4,5 @@ import type { Tone } from "@/theme";
 
 export function standingOf(member: Member): { label: string; tone: Tone } {
   if (!member.active) return { label: "Removed", tone: "grey" };
-  return { label: ROLE_LABELS[member.role], tone: isAdmin(member) ? "purple" : "blue" };
+  return { label: ROLE_LABELS[member.role](), tone: isAdmin(member) ? "purple" : "blue" };
 }

@@ -9,11 +9,6 @@ import { useCompanyView, useDirectory } from "@/hooks/use-company-view";
 import { ChoiceChip } from "./choice-chip";
 import type { FilterControl } from "./use-inventory-filter";
 
-const STATUS_OPTIONS = toolStatusSchema.options.map((value) => ({
-  value,
-  label: STATUS_LABELS[value],
-}));
-
 export function FilterChips({ filter, onChange }: FilterControl): ReactElement {
   const categories = useCompanyView((view) => view.categories);
   const { members, projects } = useDirectory();
@@ -51,7 +46,10 @@ export function FilterChips({ filter, onChange }: FilterControl): ReactElement {
       <ChoiceChip
         label="Status"
         any={{ label: "Any status" }}
-        options={STATUS_OPTIONS}
+        options={toolStatusSchema.options.map((value) => ({
+          value,
+          label: STATUS_LABELS[value](),
+        }))}
         value={filter.status}
         onChange={(status) => onChange({ status })}
       />

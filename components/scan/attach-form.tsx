@@ -33,7 +33,7 @@ export function AttachForm({ code, tool, attach, onBack }: AttachFormProps): Rea
           {CODE_FIELDS.map((field) => (
             <ListRow
               key={field}
-              title={CODE_LABELS[field]}
+              title={CODE_LABELS[field]()}
               subtitle={tool[field] ? `Replaces ${shortenCode(tool[field])}` : "Not set"}
               checked={field === chosen}
               onPress={() => setChosen(field)}

@@ -16,7 +16,7 @@ interface CodeRowProps extends Partial<ComponentProps<typeof ListRow>> {
 export function FoundToolRow({ tool, text, ...row }: CodeRowProps & { tool: Tool }): ReactElement {
   const nameOf = useHolderName();
   const found = codeFoundBy(tool, text);
-  const place = tool.status === "retired" ? STATUS_LABELS.retired : nameOf(holderOf(tool));
+  const place = tool.status === "retired" ? STATUS_LABELS.retired() : nameOf(holderOf(tool));
   return (
     <ToolRow tool={tool} subtitle={found ? `${describeCode(found)} · ${place}` : place} {...row} />
   );

@@ -24,7 +24,7 @@ export function CodeScannerModal({
   onClose,
 }: CodeScannerModalProps): ReactElement {
   const isPresent = useSheetHostPresence(visible);
-  const task = `Scan the ${CODE_LABELS[field].toLowerCase()}`;
+  const task = `Scan the ${CODE_LABELS[field]().toLowerCase()}`;
 
   useEffect(() => {
     if (visible) Keyboard.dismiss();

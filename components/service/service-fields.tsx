@@ -21,12 +21,6 @@ const TYPE_ICONS: Record<ServiceType, IconName> = {
   other: "handyman",
 };
 
-const TYPE_OPTIONS = serviceTypeSchema.options.map((value) => ({
-  value,
-  label: SERVICE_TYPE_LABELS[value],
-  icon: TYPE_ICONS[value],
-}));
-
 interface ServiceFieldsProps {
   control: Control<ServiceFormValues, unknown, ServiceWork>;
   today: string;
@@ -38,7 +32,16 @@ export function ServiceFields({ control, today }: ServiceFieldsProps): ReactElem
 
   return (
     <>
-      <Dropdown label="Type" options={TYPE_OPTIONS} value={type.value} onChange={type.onChange} />
+      <Dropdown
+        label="Type"
+        options={serviceTypeSchema.options.map((value) => ({
+          value,
+          label: SERVICE_TYPE_LABELS[value](),
+          icon: TYPE_ICONS[value],
+        }))}
+        value={type.value}
+        onChange={type.onChange}
+      />
       <FormTextField
         control={control}
         name="text"

@@ -25,7 +25,7 @@ export function DetailsSheet({ tool, ...sheet }: DetailsSheetProps): ReactElemen
     { label: "Category", value: category?.name },
     { label: "Brand", value: tool.brand },
     { label: "Model", value: tool.model },
-    ...codesOf(tool).map(({ field, code }) => ({ label: CODE_LABELS[field], value: code })),
+    ...codesOf(tool).map(({ field, code }) => ({ label: CODE_LABELS[field](), value: code })),
     { label: "Description", value: tool.description },
     { label: "Added", value: `${formatDay(tool.createdAt, now)} by ${memberName(tool.createdBy)}` },
   ];

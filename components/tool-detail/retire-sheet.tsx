@@ -63,7 +63,7 @@ export function RetireSheet({ visible, tool, onClose }: RetireSheetProps): React
         {retireReasonSchema.options.map((option) => (
           <ListRow
             key={option}
-            title={RETIRE_REASON_LABELS[option]}
+            title={RETIRE_REASON_LABELS[option]()}
             icon={REASON_ICONS[option]}
             tone="grey"
             checked={option === reason}

@@ -35,7 +35,7 @@ export function ToolNotices({ tool }: { tool: Tool }): ReactElement {
         <Banner
           tone="grey"
           icon="archive"
-          title={`Retired: ${RETIRE_REASON_LABELS[retirement.reason].toLowerCase()}`}
+          title={`Retired: ${RETIRE_REASON_LABELS[retirement.reason]().toLowerCase()}`}
           text={formatMoment(retirement.at, now)}
         />
       )}

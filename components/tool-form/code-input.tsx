@@ -40,7 +40,7 @@ export function CodeInput({
   const owner = ownerOf({ field, code });
   const otherTool = owner ?? lookalikeOf({ field, code });
   const retailHint = isRetailBarcode(code) ? RETAIL_HINT : undefined;
-  const noun = CODE_LABELS[field].toLowerCase();
+  const noun = CODE_LABELS[field]().toLowerCase();
 
   function scan(): void {
     // iOS ends the app if the camera has to be allowed in Settings.
@@ -53,7 +53,7 @@ export function CodeInput({
       <FormTextField
         control={form.control}
         name={field}
-        label={CODE_LABELS[field]}
+        label={CODE_LABELS[field]()}
         placeholder={PLACEHOLDERS[field]}
         hint={otherTool && !owner ? LOOKALIKE_HINT : retailHint}
         error={owner && `Another tool already has this ${noun}.`}
@@ -81,7 +81,7 @@ function OtherToolCard({ tool }: { tool: Tool }): ReactElement {
     <Card padding="none">
       <ToolRow
         tool={tool}
-        subtitle={tool.status === "retired" ? STATUS_LABELS.retired : holderName(holderOf(tool))}
+        subtitle={tool.status === "retired" ? STATUS_LABELS.retired() : holderName(holderOf(tool))}
         onPress={() => navigation.navigate("ToolDetail", { toolId: tool.id })}
       />
     </Card>

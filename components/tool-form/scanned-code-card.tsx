@@ -12,8 +12,6 @@ import { spacing } from "@/theme";
 import { RETAIL_HINT } from "./code-input";
 import type { ToolForm } from "./use-tool-form";
 
-const OPTIONS = CODE_FIELDS.map((value) => ({ value, label: CODE_LABELS[value] }));
-
 interface ScannedCodeCardProps extends Pick<ToolForm, "form"> {
   field: CodeField;
 }
@@ -38,7 +36,11 @@ export function ScannedCodeCard({ field, form }: ScannedCodeCardProps): ReactEle
           subtitle={isRetailBarcode(code) ? RETAIL_HINT : "Save the scanned code as"}
         />
       </View>
-      <SegmentedTabs options={OPTIONS} value={field} onChange={moveTo} />
+      <SegmentedTabs
+        options={CODE_FIELDS.map((value) => ({ value, label: CODE_LABELS[value]() }))}
+        value={field}
+        onChange={moveTo}
+      />
     </Card>
   );
 }

@@ -21,7 +21,7 @@ const LOOKS: Record<ShownStatus, { tone: Tone; icon?: IconName }> = {
 };
 
 export function StatusPill({ status }: { status: ShownStatus }): ReactElement {
-  return <Pill label={SHOWN_STATUS_LABELS[status]} {...LOOKS[status]} />;
+  return <Pill label={SHOWN_STATUS_LABELS[status]()} {...LOOKS[status]} />;
 }
 
 export function ToolStatusPill({ tool }: { tool: Tool }): ReactElement {

@@ -54,7 +54,7 @@ export function DestinationField({
 
   function optionFor(to: Holder): PickerOption {
     const isMe = to.type === "member" && to.id === me.id;
-    const kind = to.type === "none" ? undefined : HOLDER_RULES[to.type].label;
+    const kind = to.type === "none" ? undefined : HOLDER_RULES[to.type].label();
     const isLastUsed = recent[0] !== undefined && isSameHolder(to, recent[0]);
     return {
       value: holderKey(to),

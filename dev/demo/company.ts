@@ -4,7 +4,7 @@ import type { Member } from "@/domain/company/member";
 import type { Holder } from "@/domain/holders/holder";
 import type { Project } from "@/domain/holders/project";
 import type { Owner } from "@/domain/photos/photo-keys";
-import { type Category, STARTER_CATEGORIES } from "@/domain/tools/category";
+import { type Category, starterCategories } from "@/domain/tools/category";
 
 import { workdaysAgo } from "./calendar";
 import { DEMO_LOGINS } from "./logins";
@@ -108,7 +108,7 @@ export const PROJECTS: Project[] = Object.entries(SITES).map(([id, { name, addre
   createdBy: ADMIN_ID,
 }));
 
-const CATEGORY_NAMES = [...STARTER_CATEGORIES, "Concrete", "Site gear", "Consumables"];
+const CATEGORY_NAMES = [...starterCategories(), "Concrete", "Site gear", "Consumables"];
 
 export const CATEGORIES: Category[] = CATEGORY_NAMES.map((name) => ({
   id: name.toLowerCase().replaceAll(" ", "-"),

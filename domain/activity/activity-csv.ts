@@ -24,7 +24,7 @@ const COLUMNS: Column[] = [
   ["Kind", (row) => KIND_LABELS[row.kind]],
   ["Tool", (row, { toolById }) => toolById(row.toolId ?? "")?.name],
   ...CODE_FIELDS.map((field): Column => [
-    CODE_LABELS[field],
+    CODE_LABELS[field](),
     (row, { toolById }) => toolById(row.toolId ?? "")?.[field],
   ]),
   ["By", (row, names) => holderName({ type: "member", id: row.byMemberId }, names)],

@@ -53,7 +53,7 @@ function deedOf(row: Exclude<Activity, HandOverRow>, nameOf: NameOf): string {
     case "edited":
       return "edited it";
     case "retired":
-      return `retired it as ${RETIRE_REASON_LABELS[row.reason].toLowerCase()}`;
+      return `retired it as ${RETIRE_REASON_LABELS[row.reason]().toLowerCase()}`;
     case "restored":
       return "restored it";
     case "import":

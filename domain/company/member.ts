@@ -1,11 +1,15 @@
 import { z } from "zod";
 
 import { instant, updatedAtField } from "@/domain/instant";
+import { t } from "@/domain/language/words";
 
 export const roleSchema = z.enum(["admin", "field"]);
 export type Role = z.infer<typeof roleSchema>;
 
-export const ROLE_LABELS: Record<Role, string> = { admin: "Admin", field: "Field crew" };
+export const ROLE_LABELS: Record<Role, () => string> = {
+  admin: () => t("Admin"),
+  field: () => t("Field crew"),
+};
 
 export const memberSchema = z.object({
   /** Always the same as `authUserId`. */

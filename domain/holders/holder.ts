@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { Member } from "@/domain/company/member";
 import { idField } from "@/domain/fields";
+import { t } from "@/domain/language/words";
 import { survivingId } from "@/domain/named";
 
 import type { Project } from "./project";
@@ -33,9 +34,9 @@ interface HolderRules {
   collection: Exclude<keyof Directory, "sameAs">;
   /** A tool is with a person, and at a place. */
   isPerson: boolean;
-  label: string;
+  label(): string;
   /** Stands in for the name of one that this device has not heard of. */
-  unknownName: string;
+  unknownName(): string;
   /** True for one that is kept only for history, and takes no more tools. */
   isGone(id: string, directory: Directory): boolean;
 }
@@ -45,15 +46,15 @@ export const HOLDER_RULES: Record<HolderKind, HolderRules> = {
   member: {
     collection: "members",
     isPerson: true,
-    label: "Crew",
-    unknownName: "A crew member",
+    label: () => t("Crew"),
+    unknownName: () => t("A crew member"),
     isGone: (id, { members }) => members.get(id)?.active === false,
   },
   project: {
     collection: "projects",
     isPerson: false,
-    label: "Project",
-    unknownName: "A project",
+    label: () => t("Project"),
+    unknownName: () => t("A project"),
     isGone: (id, { projects }) => projects.get(id)?.status === "archived",
   },
 };
@@ -95,17 +96,17 @@ export function survivorOf(holder: Holder, directory: Directory): Holder {
 /** The holder's name, or "You" when that is the viewer. */
 export function holderName(given: Holder, directory: Directory, viewerId?: string): string {
   const { type, id } = survivorOf(given, directory);
-  if (type === "none") return "Unassigned";
-  if (id === viewerId) return "You";
-  return holdersOfKind(type, directory).get(id)?.name ?? HOLDER_RULES[type].unknownName;
+  if (type === "none") return t("Unassigned");
+  if (id === viewerId) return t("You");
+  return holdersOfKind(type, directory).get(id)?.name ?? HOLDER_RULES[type].unknownName();
 }
 
 /** "With you", "With Ana Reyes", "At Main Yard" or "Unassigned". */
 export function whereabouts(holder: Holder, directory: Directory, viewerId: string): string {
   const name = holderName(holder, directory);
   if (holder.type === "none") return name;
-  if (holder.id === viewerId) return "With you";
-  return isPerson(holder) ? `With ${name}` : `At ${name}`;
+  if (holder.id === viewerId) return t("With you");
+  return isPerson(holder) ? t("With {{name}}", { name }) : t("At {{name}}", { name });
 }
 
 /** True for a removed member or an archived project. */

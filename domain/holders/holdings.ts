@@ -1,5 +1,5 @@
-import { formatCount } from "@/domain/language/numbers";
-import type { Tool } from "@/domain/tools/tool";
+import { t } from "@/domain/language/words";
+import { type Tool, toolCountText } from "@/domain/tools/tool";
 
 import type { HolderKind } from "./holder";
 
@@ -26,5 +26,5 @@ export function countHeldBy(
 }
 
 export function describeHolding(tools: readonly Tool[]): string {
-  return tools.length === 0 ? "No tools" : formatCount(tools.length, "tool");
+  return tools.length === 0 ? t("No tools") : toolCountText(tools.length);
 }

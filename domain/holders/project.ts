@@ -3,6 +3,7 @@ import { z } from "zod";
 import { AppError } from "@/domain/app-error";
 import { idField, nameField, optionalAddressField } from "@/domain/fields";
 import { updatedAtField } from "@/domain/instant";
+import { t } from "@/domain/language/words";
 import { findNamed, sameAsField } from "@/domain/named";
 import type { Owner } from "@/domain/photos/photo-keys";
 
@@ -48,6 +49,6 @@ export function findActiveProject(projects: Iterable<Project>, name: string): Pr
 export function projectNameTaken({ name }: Project): AppError {
   return new AppError(
     "conflict",
-    `An active project is already called ${name}. Give this one another name.`,
+    t("An active project is already called {{name}}. Give this one another name.", { name }),
   );
 }

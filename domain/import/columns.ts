@@ -1,7 +1,6 @@
 import { z } from "zod";
 
 import { MAX_IMPORT_COLUMNS } from "@/domain/limits";
-import { CODE_LABELS } from "@/domain/tools/codes";
 
 export const importFieldSchema = z.enum([
   "name",
@@ -29,7 +28,9 @@ export const FIELD_LABELS: Record<ImportField, string> = {
   description: "Description",
   brand: "Brand",
   model: "Model",
-  ...CODE_LABELS,
+  serialNumber: "Serial number",
+  internalNumber: "Internal number",
+  tagCode: "Tag code",
   crewMember: "Crew member",
   project: "Project",
   stockAmount: "Stock",

@@ -1,6 +1,7 @@
 import { millisecondsInDay } from "date-fns/constants";
 
 import type { Directory } from "@/domain/holders/holder";
+import { t } from "@/domain/language/words";
 
 import { ownerOfPhoto, takenAtOf } from "./photo-keys";
 
@@ -17,8 +18,8 @@ export function describeAwaitedPhoto(
   now: number,
 ): string {
   const since = recordedAt ?? takenAtOf(photoKey) ?? now;
-  if (now - since < millisecondsInDay) return "Photo on its way";
+  if (now - since < millisecondsInDay) return t("Photo on its way");
 
   const owner = members.get(ownerOfPhoto(photoKey).userId);
-  return owner ? `Waiting for ${owner.name}’s phone` : "Photo not sent yet";
+  return owner ? t("Waiting for {{name}}’s phone", { name: owner.name }) : t("Photo not sent yet");
 }

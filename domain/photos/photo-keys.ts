@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { t } from "@/domain/language/words";
+
 const FULL_KEY = /^companies\/[\w-]{1,128}\/[\w-]{1,128}\/[\w-]{1,128}\.jpg$/;
 const THUMBNAIL_ENDING = /\.thumb\.jpg$/;
 
@@ -10,11 +12,13 @@ export interface Owner {
 }
 
 /** Documents hold only full keys; a thumbnail's key follows from its photo's. */
-export const photoKeyField = z.string().regex(FULL_KEY, "That is not a photo.");
+export const photoKeyField = z.string().regex(FULL_KEY, { error: () => t("That is not a photo.") });
 
 export const photoOrThumbnailKeyField = z
   .string()
-  .refine((key) => FULL_KEY.test(key.replace(THUMBNAIL_ENDING, ".jpg")), "That is not a photo.");
+  .refine((key) => FULL_KEY.test(key.replace(THUMBNAIL_ENDING, ".jpg")), {
+    error: () => t("That is not a photo."),
+  });
 
 export function companyPhotoPrefix(companyId: string): string {
   return `companies/${companyId}/`;

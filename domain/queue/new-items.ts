@@ -1,6 +1,7 @@
 import { AppError } from "@/domain/app-error";
 import { type Holder, holderName } from "@/domain/holders/holder";
 import { buildProject, findActiveProject, type NewProject } from "@/domain/holders/project";
+import { t } from "@/domain/language/words";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import type { CompanyView } from "@/domain/mirror/company-view";
 import { findNamed } from "@/domain/named";
@@ -29,7 +30,7 @@ import {
 
 function requireTool(view: CompanyView, toolId: string): Tool {
   const tool = view.toolById(toolId);
-  if (!tool) throw new AppError("not-found", "This tool is no longer in the inventory.");
+  if (!tool) throw new AppError("not-found", t("This tool is no longer in the inventory."));
   return tool;
 }
 

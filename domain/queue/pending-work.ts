@@ -15,7 +15,7 @@ const ADDITION_LABELS: Record<AdditionItem["type"], string> = {
 };
 
 export function kindLabelOf(item: QueueItem): string {
-  return item.type === "record" ? rulesOf(item.record.kind).label : ADDITION_LABELS[item.type];
+  return item.type === "record" ? rulesOf(item.record.kind).label() : ADDITION_LABELS[item.type];
 }
 
 /** The name of the tool, project or category that an item is about. */
@@ -37,7 +37,7 @@ export function itemTitle(item: QueueItem, nameOf?: (holder: Holder) => string):
   const destinationName = destination && nameOf ? nameOf(destination) : item.destinationName;
   if (destinationName) return `${toolName} → ${destinationName}`;
   const isNamedService = record.kind === "service" && record.type !== "other";
-  return `${toolName} · ${isNamedService ? SERVICE_TYPE_LABELS[record.type] : kindLabelOf(item)}`;
+  return `${toolName} · ${isNamedService ? SERVICE_TYPE_LABELS[record.type]() : kindLabelOf(item)}`;
 }
 
 export function typedTextOf(item: QueueItem): string | null {

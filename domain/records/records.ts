@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { type Directory, type Holder, survivorOf } from "@/domain/holders/holder";
+import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 
 import { capturedNoteSchema, noteActivitySchema, noteEntrySchema, noteRules } from "./kinds/note";
@@ -142,19 +143,20 @@ export function applyRecord(
   return rulesOf(record.kind).apply(tool, record, log);
 }
 
-const REFUSAL_MESSAGES = new Map<string | undefined, string>(
+const REFUSAL_MESSAGES = new Map<string | undefined, () => string>(
   Object.entries({
-    "tool-retired": "The office has retired this tool.",
-    "not-counted": "This item is no longer counted as a consumable.",
-    "unknown-tool": "That tool is not in this company's inventory.",
-    "unreadable-tool": "This tool's details are damaged on the server. Ask support to mend them.",
-    "unknown-holder": "That crew member or project is not in this company. Pick another.",
-    "unknown-entry": "The entry that this corrects is not in the service log.",
-    "not-own-entry": "Only an admin or whoever logged an entry can correct it.",
-    "not-a-member": "You are not in this company.",
-  } satisfies Record<RefusalCode, string>),
+    "tool-retired": () => t("The office has retired this tool."),
+    "not-counted": () => t("This item is no longer counted as a consumable."),
+    "unknown-tool": () => t("That tool is not in this company's inventory."),
+    "unreadable-tool": () =>
+      t("This tool's details are damaged on the server. Ask support to mend them."),
+    "unknown-holder": () => t("That crew member or project is not in this company. Pick another."),
+    "unknown-entry": () => t("The entry that this corrects is not in the service log."),
+    "not-own-entry": () => t("Only an admin or whoever logged an entry can correct it."),
+    "not-a-member": () => t("You are not in this company."),
+  } satisfies Record<RefusalCode, () => string>),
 );
 
 export function refusalMessageOf(refusalCode: string | undefined): string {
-  return REFUSAL_MESSAGES.get(refusalCode) ?? "The server refused this.";
+  return REFUSAL_MESSAGES.get(refusalCode)?.() ?? t("The server refused this.");
 }

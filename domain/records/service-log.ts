@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { Member } from "@/domain/company/member";
 import { isAdmin, mayChange } from "@/domain/company/permissions";
+import { t } from "@/domain/language/words";
 import { photoKeyField } from "@/domain/photos/photo-keys";
 import type { QueueItem } from "@/domain/queue/queue-item";
 import { typedAmountField } from "@/domain/typed-amount";
@@ -33,7 +34,7 @@ export function serviceFormSchema(today: string): z.ZodType<ServiceWork, Service
   const { date, type, costCents, text, setsInService } = serviceEntrySchema.shape;
   return z
     .object({
-      date: date.refine((day) => day <= today, "Pick today or an earlier day."),
+      date: date.refine((day) => day <= today, { error: () => t("Pick today or an earlier day.") }),
       type,
       cost: typedAmountField.transform(toCents).pipe(costCents),
       text,

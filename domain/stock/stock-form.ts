@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { t } from "@/domain/language/words";
 import { MAX_STOCK_AMOUNT } from "@/domain/limits";
 import type { StockChange, StockChangeType } from "@/domain/records/kinds/stock-change";
 import { typedAmountField } from "@/domain/typed-amount";
@@ -10,7 +11,9 @@ export function stockFormSchema(
   type: StockChangeType,
 ): z.ZodType<{ amount: number }, { amount: string }> {
   const amount =
-    type === "recounted" ? stockAmountField : stockAmountField.positive("Enter more than 0.");
+    type === "recounted"
+      ? stockAmountField
+      : stockAmountField.positive({ error: () => t("Enter more than 0.") });
   return z.object({ amount: typedAmountField.pipe(amount) });
 }
 

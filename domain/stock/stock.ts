@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { nameField } from "@/domain/fields";
 import { formatNumber } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { MAX_STOCK_AMOUNT } from "@/domain/limits";
 
 const REMEMBERED_CHANGES = 30;
@@ -33,9 +34,11 @@ export const stockSchema = z.object({
 export type Stock = z.infer<typeof stockSchema>;
 
 export const stockAmountField = z
-  .number("Enter a number.")
-  .min(0, "An amount can't be negative.")
-  .max(MAX_STOCK_AMOUNT, `An amount can be at most ${formatNumber(MAX_STOCK_AMOUNT)}.`);
+  .number({ error: () => t("Enter a number.") })
+  .min(0, { error: () => t("An amount can't be negative.") })
+  .max(MAX_STOCK_AMOUNT, {
+    error: () => t("An amount can be at most {{limit}}.", { limit: MAX_STOCK_AMOUNT }),
+  });
 
 export const stockDetailsSchema = z.object({
   amount: stockAmountField,

@@ -3,6 +3,7 @@ import { z } from "zod";
 import type { User } from "@/domain/account/user";
 import { textField } from "@/domain/fields";
 import { instant } from "@/domain/instant";
+import { t } from "@/domain/language/words";
 
 /** A thread has two sides: the user whose id it bears, and all of the support staff. */
 export const sideSchema = z.enum(["user", "staff"]);
@@ -10,7 +11,9 @@ export type Side = z.infer<typeof sideSchema>;
 
 export const OTHER_SIDE: Record<Side, Side> = { user: "staff", staff: "user" };
 
-export const messageFormSchema = z.object({ text: textField.min(1, "Write a message.") });
+export const messageFormSchema = z.object({
+  text: textField.min(1, { error: () => t("Write a message.") }),
+});
 
 export const supportMessageSchema = z.object({
   id: z.string(),

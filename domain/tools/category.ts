@@ -3,6 +3,7 @@ import { z } from "zod";
 import { AppError } from "@/domain/app-error";
 import { idField, nameField } from "@/domain/fields";
 import { updatedAtField } from "@/domain/instant";
+import { t } from "@/domain/language/words";
 import { sameAsField } from "@/domain/named";
 
 import type { Tool } from "./tool";
@@ -28,17 +29,20 @@ export function buildCategory({ id, name }: NewCategory, companyId: string): Cat
 }
 
 export function categoryNameTaken({ name }: Category): AppError {
-  return new AppError("conflict", `There is already a category called ${name}.`);
+  return new AppError("conflict", t("There is already a category called {{name}}.", { name }));
 }
 
-export const STARTER_CATEGORIES = [
-  "Drills",
-  "Saws",
-  "Hand tools",
-  "Measuring",
-  "Ladders",
-  "Power and air",
-];
+/** In the language of whoever starts the company. From then on they are its own words. */
+export function starterCategories(): string[] {
+  return [
+    t("Drills"),
+    t("Saws"),
+    t("Hand tools"),
+    t("Measuring"),
+    t("Ladders"),
+    t("Power and air"),
+  ];
+}
 
 /** Tools that are not retired, by their category's id. */
 export function countByCategory(tools: readonly Tool[]): ReadonlyMap<string, number> {

@@ -1,11 +1,13 @@
+import { t } from "@/domain/language/words";
+
 export const CODE_FIELDS = ["serialNumber", "internalNumber", "tagCode"] as const;
 export type CodeField = (typeof CODE_FIELDS)[number];
 export type ToolCodes = Record<CodeField, string | null>;
 
-export const CODE_LABELS: Record<CodeField, string> = {
-  serialNumber: "Serial number",
-  internalNumber: "Internal number",
-  tagCode: "Tag code",
+export const CODE_LABELS: Record<CodeField, () => string> = {
+  serialNumber: () => t("Serial number"),
+  internalNumber: () => t("Internal number"),
+  tagCode: () => t("Tag code"),
 };
 
 export interface ToolCode {

@@ -1,5 +1,6 @@
 import { AppError } from "@/domain/app-error";
 import { changedFields } from "@/domain/fields";
+import { t } from "@/domain/language/words";
 import { MAX_TOOL_PHOTOS } from "@/domain/limits";
 import { describeStock, type StockDetails, stockDetailsSchema } from "@/domain/stock/stock";
 
@@ -22,7 +23,10 @@ function mergePhotos({ seen, edited, stored }: Copies<string[]>): string[] {
   if (merged.length <= MAX_TOOL_PHOTOS) return merged;
   throw new AppError(
     "conflict",
-    `Someone else has just added photos, and a tool takes at most ${MAX_TOOL_PHOTOS}. Remove one and save again.`,
+    t(
+      "Someone else has just added photos, and a tool takes at most {{limit}}. Remove one and save again.",
+      { limit: MAX_TOOL_PHOTOS },
+    ),
   );
 }
 
@@ -32,7 +36,9 @@ function mergeStock({ seen, edited, stored }: Copies<StockDetails | null>): Stoc
   if (seen) {
     throw new AppError(
       "conflict",
-      "Someone else has stopped counting this item. Switch Consumable off to save your other changes.",
+      t(
+        "Someone else has stopped counting this item. Switch Consumable off to save your other changes.",
+      ),
     );
   }
   if (stored && (stored.unit !== edited.unit || stored.amount !== edited.amount)) {

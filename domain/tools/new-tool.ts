@@ -8,6 +8,7 @@ import {
   textField,
 } from "@/domain/fields";
 import { type Holder, holderSchema } from "@/domain/holders/holder";
+import { t } from "@/domain/language/words";
 import { MAX_TOOL_PHOTOS } from "@/domain/limits";
 import { type Owner, photoKeyField } from "@/domain/photos/photo-keys";
 import { stockDetailsSchema } from "@/domain/stock/stock";
@@ -27,9 +28,9 @@ export const toolFactsSchema = z.object({
 });
 export type ToolFacts = z.infer<typeof toolFactsSchema>;
 
-const toolPhotosField = z
-  .array(photoKeyField)
-  .max(MAX_TOOL_PHOTOS, `A tool takes at most ${MAX_TOOL_PHOTOS} photos.`);
+const toolPhotosField = z.array(photoKeyField).max(MAX_TOOL_PHOTOS, {
+  error: () => t("A tool takes at most {{limit}} photos.", { limit: MAX_TOOL_PHOTOS }),
+});
 
 /** What an edit may change. It allows no photos, because an imported tool starts with none. */
 export const toolDetailsSchema = toolFactsSchema.extend({
@@ -40,7 +41,7 @@ export type ToolDetails = z.infer<typeof toolDetailsSchema>;
 
 export const newToolSchema = toolDetailsSchema.extend({
   id: idField,
-  photoKeys: toolPhotosField.min(1, "Add at least one photo of the tool."),
+  photoKeys: toolPhotosField.min(1, { error: () => t("Add at least one photo of the tool.") }),
   holder: holderSchema,
 });
 export type NewTool = z.infer<typeof newToolSchema>;

@@ -1,4 +1,5 @@
 import type { Directory } from "@/domain/holders/holder";
+import { t } from "@/domain/language/words";
 import type { CompanyView, SyncState } from "@/domain/mirror/company-view";
 import { isLowStock, needsRecount } from "@/domain/stock/stock";
 
@@ -6,14 +7,14 @@ import { needsHolder, STATUS_LABELS, type Tool, type ToolStatus } from "./tool";
 
 export type ShownStatus = ToolStatus | SyncState | "needsHolder" | "needsRecount" | "lowStock";
 
-export const SHOWN_STATUS_LABELS: Record<ShownStatus, string> = {
+export const SHOWN_STATUS_LABELS: Record<ShownStatus, () => string> = {
   ...STATUS_LABELS,
-  pendingSync: "Pending sync",
-  awaitingApproval: "Awaiting approval",
-  refused: "Needs you",
-  needsHolder: "Needs a holder",
-  needsRecount: "Needs a recount",
-  lowStock: "Low stock",
+  pendingSync: () => t("Pending sync"),
+  awaitingApproval: () => t("Awaiting approval"),
+  refused: () => t("Needs you"),
+  needsHolder: () => t("Needs a holder"),
+  needsRecount: () => t("Needs a recount"),
+  lowStock: () => t("Low stock"),
 };
 
 /** The one thing most worth knowing about a tool right now. */

@@ -11,5 +11,5 @@ export function nameAsOwner({ name, status }: Tool): string {
 export function alreadyOn({ field, code }: ToolCode, owner: string | undefined): string {
   const quoted =
     code.length > LONGEST_QUOTED_CODE ? `${code.slice(0, LONGEST_QUOTED_CODE)}…` : code;
-  return `${CODE_LABELS[field]} ${quoted} is already on ${owner}.`;
+  return `${CODE_LABELS[field]()} ${quoted} is already on ${owner}.`;
 }

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { changedFields, idField, nameField } from "@/domain/fields";
 import { holderSchema, NOBODY } from "@/domain/holders/holder";
+import { t } from "@/domain/language/words";
 import { stockAmountField, stockDetailsSchema } from "@/domain/stock/stock";
 import { typedAmountField } from "@/domain/typed-amount";
 
@@ -40,7 +41,11 @@ const stockFieldsSchema = z
     z.object({
       isCounted: z.literal(true),
       amount: typedAmountField.pipe(stockAmountField),
-      unit: z.string().trim().min(1, "Enter a unit.").pipe(stockDetailsSchema.shape.unit),
+      unit: z
+        .string()
+        .trim()
+        .min(1, { error: () => t("Enter a unit.") })
+        .pipe(stockDetailsSchema.shape.unit),
       reorderLevel: typedAmountField.transform((level) => level ?? 0).pipe(stockAmountField),
     }),
   ])

@@ -1,11 +1,13 @@
+import { t } from "@/domain/language/words";
+
 import type { CodeField, ToolCode, ToolCodes } from "./codes";
 
 const LONGEST_SHOWN_CODE = 16;
 
-const SHORT_LABELS: Record<CodeField, string> = {
-  internalNumber: "No.",
-  tagCode: "Tag",
-  serialNumber: "Serial",
+const SHORT_LABELS: Record<CodeField, () => string> = {
+  internalNumber: () => t("No."),
+  tagCode: () => t("Tag"),
+  serialNumber: () => t("Serial"),
 };
 
 /** The company's own number comes first, because that is the one painted on the tool. */
@@ -18,7 +20,7 @@ export function shortenCode(code: string): string {
 
 /** "Serial DW-4471". */
 export function describeCode({ field, code }: ToolCode): string {
-  return `${SHORT_LABELS[field]} ${shortenCode(code)}`;
+  return `${SHORT_LABELS[field]()} ${shortenCode(code)}`;
 }
 
 /** What tells a tool from others of its name. Null when it has no code at all. */

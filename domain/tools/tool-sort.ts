@@ -21,7 +21,7 @@ const SORT_VALUES: Record<SortColumn, (tool: Tool, names: Names) => string | nul
   number: (tool) => toolNumberOf(tool),
   category: (tool, { categories }) => categories.get(tool.categoryId ?? "")?.name ?? null,
   holder: (tool, names) => (tool.holderId ? holderName(holderOf(tool), names, names.me.id) : null),
-  status: (tool, names) => SHOWN_STATUS_LABELS[shownStatusOf(tool, names)],
+  status: (tool, names) => SHOWN_STATUS_LABELS[shownStatusOf(tool, names)](),
   moved: (tool) => tool.lastTransfer && tool.lastTransfer.orderedAt.toFixed(0),
 };
 

@@ -8,26 +8,27 @@ import {
   toHolder,
 } from "@/domain/holders/holder";
 import { instant } from "@/domain/instant";
+import { t } from "@/domain/language/words";
 import { lastStockEventAt, stockSchema } from "@/domain/stock/stock";
 
 export const toolStatusSchema = z.enum(["available", "assigned", "in_service", "retired"]);
 export type ToolStatus = z.infer<typeof toolStatusSchema>;
 
-export const STATUS_LABELS: Record<ToolStatus, string> = {
-  available: "Available",
-  assigned: "Assigned",
-  in_service: "In service",
-  retired: "Retired",
+export const STATUS_LABELS: Record<ToolStatus, () => string> = {
+  available: () => t("Available"),
+  assigned: () => t("Assigned"),
+  in_service: () => t("In repair"),
+  retired: () => t("Retired"),
 };
 
 export const retireReasonSchema = z.enum(["worn_out", "sold", "lost", "stolen"]);
 export type RetireReason = z.infer<typeof retireReasonSchema>;
 
-export const RETIRE_REASON_LABELS: Record<RetireReason, string> = {
-  worn_out: "Worn out",
-  sold: "Sold",
-  lost: "Lost",
-  stolen: "Stolen",
+export const RETIRE_REASON_LABELS: Record<RetireReason, () => string> = {
+  worn_out: () => t("Worn out"),
+  sold: () => t("Sold"),
+  lost: () => t("Lost"),
+  stolen: () => t("Stolen"),
 };
 
 export const toolSchema = z.object({
@@ -102,4 +103,9 @@ export function lastEventAt({ createdAt, inServiceSince, lastTransfer, stock }: 
     lastTransfer?.orderedAt ?? 0,
     lastStockEventAt(stock),
   );
+}
+
+/** "1 tool", "2,000 tools". */
+export function toolCountText(count: number): string {
+  return t("{{count}} tools", { count, defaultValue_one: "{{count}} tool" });
 }

@@ -1,6 +1,7 @@
 import type { Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import { findNamed } from "@/domain/named";
 import { buildCategory, type Category, categoryNameTaken } from "@/domain/tools/category";
 import type { Handler } from "@/functions/api/handler";
@@ -55,7 +56,7 @@ export const renameCategory: Handler<"renameCategory"> = ({ db }, { companyId },
   const data = companyData(db, companyId);
   return db.runTransaction(async (transaction) => {
     const before = await readSurvivingCategory(transaction, data, input.categoryId);
-    if (!before) throw new AppError("not-found", "This category has been deleted.");
+    if (!before) throw new AppError("not-found", t("This category has been deleted."));
 
     const renamed = buildCategory({ id: before.id, name: input.name }, companyId);
     const namesake = await findNamesake(transaction, data, renamed);

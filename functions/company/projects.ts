@@ -8,6 +8,7 @@ import {
   type Project,
   projectNameTaken,
 } from "@/domain/holders/project";
+import { t } from "@/domain/language/words";
 import { isListed } from "@/domain/named";
 import type { Handler, MemberCaller } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
@@ -54,9 +55,12 @@ function changeProject(
   return db.runTransaction(async (transaction) => {
     const before = (await transaction.get(data.projects.doc(projectId))).data();
     if (!before || !isListed(before))
-      throw new AppError("not-found", "That project is not in this company.");
+      throw new AppError("not-found", t("That project is not in this company."));
     if (!mayChange(caller.member, before)) {
-      throw new AppError("not-allowed", "Only an admin or whoever added a project can change it.");
+      throw new AppError(
+        "not-allowed",
+        t("Only an admin or whoever added a project can change it."),
+      );
     }
 
     const changed = { ...before, ...changes };

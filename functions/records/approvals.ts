@@ -1,6 +1,7 @@
 import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 
 import { AppError, problemOf } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import type { Owner } from "@/domain/photos/photo-keys";
 import { applyTransfer, type Transfer, transferSchema } from "@/domain/records/kinds/transfer";
 import type { Handler } from "@/functions/api/handler";
@@ -21,7 +22,7 @@ async function readRequest(
   document: DocumentReference,
 ): Promise<Transfer> {
   const request = transferSchema.safeParse((await transaction.get(document)).data());
-  if (!request.success) throw new AppError("not-found", "That request was not found.");
+  if (!request.success) throw new AppError("not-found", t("That request was not found."));
   return request.data;
 }
 
@@ -30,11 +31,11 @@ async function describeOutcome(
   data: CompanyData,
   { decidedBy, state }: Transfer,
 ): Promise<string> {
-  if (decidedBy === null) return "That transfer is not waiting for approval.";
-  if (state === "withdrawn") return "This request has been withdrawn.";
-  const name = (await transaction.get(data.members.doc(decidedBy))).data()?.name ?? "An admin";
-  if (state === "applied") return `${name} has already confirmed this request.`;
-  return `${name} has already declined this request.`;
+  if (decidedBy === null) return t("That transfer is not waiting for approval.");
+  if (state === "withdrawn") return t("This request has been withdrawn.");
+  const name = (await transaction.get(data.members.doc(decidedBy))).data()?.name ?? t("An admin");
+  if (state === "applied") return t("{{name}} has already confirmed this request.", { name });
+  return t("{{name}} has already declined this request.", { name });
 }
 
 function answerRequest(
@@ -50,7 +51,7 @@ function answerRequest(
   return backend.db.runTransaction(async (transaction) => {
     const request = await readRequest(transaction, document);
     if (state === "withdrawn" && request.byMemberId !== userId) {
-      throw new AppError("not-allowed", "Only the person who made a request can withdraw it.");
+      throw new AppError("not-allowed", t("Only the person who made a request can withdraw it."));
     }
     const isRepeat = request.decidedBy === userId && request.state === state;
     if (isRepeat) return { state };
@@ -60,7 +61,7 @@ function answerRequest(
 
     const before = await readTool(transaction, data, request.toolId);
     if (state === "applied" && before.status === "retired") {
-      throw new AppError("tool-retired", "This tool is retired. Restore it first, or decline.");
+      throw new AppError("tool-retired", t("This tool is retired. Restore it first, or decline."));
     }
 
     const after = state === "applied" ? applyTransfer(before, request) : before;

@@ -3,7 +3,7 @@ import type { Transaction } from "firebase-admin/firestore";
 import { AppError } from "@/domain/app-error";
 import { isAdmin } from "@/domain/company/permissions";
 import { FREE_TOOL_LIMIT } from "@/domain/limits";
-import { buildCategory, STARTER_CATEGORIES } from "@/domain/tools/category";
+import { buildCategory, starterCategories } from "@/domain/tools/category";
 import type { Handler } from "@/functions/api/handler";
 import { type CompanyData, companyData, usersIn } from "@/functions/collections";
 import { readCompany } from "@/functions/shared/company";
@@ -55,7 +55,7 @@ export const createCompany: Handler<"createCompany"> = (backend, { userId }, inp
       createdAt,
       updatedAt: createdAt,
     });
-    for (const name of STARTER_CATEGORIES) {
+    for (const name of starterCategories()) {
       const category = data.categories.doc();
       transaction.set(category, buildCategory({ id: category.id, name }, companyId));
     }

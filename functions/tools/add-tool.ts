@@ -1,4 +1,5 @@
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import { trueTimeOf } from "@/domain/records/ordering";
 import { codesOf } from "@/domain/tools/codes";
 import { buildTool } from "@/domain/tools/new-tool";
@@ -26,7 +27,7 @@ export const addTool: Handler<"addTool"> = async (backend, caller, input) => {
     // A phone whose reply was lost sends the same tool again.
     const stored = (await transaction.get(data.tools.doc(id))).data();
     if (stored?.createdBy === caller.userId) return { tool: stored };
-    if (stored) throw new AppError("conflict", "Another tool has that id. Add this one again.");
+    if (stored) throw new AppError("conflict", t("Another tool has that id. Add this one again."));
 
     // Codes come before the limit: a tool that is already listed needs no room.
     await requireFreeCodes(transaction, data, codesOf(given));

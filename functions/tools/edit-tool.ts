@@ -1,5 +1,6 @@
 import { AppError } from "@/domain/app-error";
 import { mayChange } from "@/domain/company/permissions";
+import { t } from "@/domain/language/words";
 import { codesOnlyOn } from "@/domain/tools/codes";
 import { mergeEdit } from "@/domain/tools/merge-edit";
 import type { Tool } from "@/domain/tools/tool";
@@ -19,7 +20,7 @@ import { readTool, revisionIdOf, saveTool } from "@/functions/shared/tools";
 
 function checkPhotos(caller: MemberCaller, before: Tool, after: Tool): void {
   if (before.photoKeys.length > 0 && after.photoKeys.length === 0) {
-    throw new AppError("invalid", "Keep at least one photo of the tool.");
+    throw new AppError("invalid", t("Keep at least one photo of the tool."));
   }
   const added = after.photoKeys.filter((key) => !before.photoKeys.includes(key));
   requireOwnPhotos(caller, added);
@@ -31,7 +32,7 @@ export const editTool: Handler<"editTool"> = (backend, caller, { toolId, changes
   return backend.db.runTransaction(async (transaction) => {
     const before = await readTool(transaction, data, toolId);
     if (!mayChange(caller.member, before)) {
-      throw new AppError("not-allowed", "Only an admin or whoever added this tool can edit it.");
+      throw new AppError("not-allowed", t("Only an admin or whoever added this tool can edit it."));
     }
 
     const { categoryId = before.categoryId } = changes;

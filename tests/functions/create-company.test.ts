@@ -1,4 +1,4 @@
-import { STARTER_CATEGORIES } from "@/domain/tools/category";
+import { starterCategories } from "@/domain/tools/category";
 import { companyData, usersIn } from "@/functions/collections";
 import { outcomeOf, QUIET_PROJECT, testBackend, times, uniqueId } from "@/tests/support/backend";
 import { makeCompany, makeUser } from "@/tests/support/company";
@@ -48,7 +48,7 @@ test("it starts with the usual categories", async () => {
   const { categories } = await create(await makeUser(backend));
 
   const names = (await categories.get()).docs.map((category) => category.get("name"));
-  expect(new Set(names)).toEqual(new Set(STARTER_CATEGORIES));
+  expect(new Set(names)).toEqual(new Set(starterCategories()));
 });
 
 test("three taps at once make one company, and each gets it", async () => {

@@ -1,12 +1,13 @@
 import { z } from "zod";
 
 import { textField } from "@/domain/fields";
+import { t } from "@/domain/language/words";
 
 import { APPLIED, entryBase, recordBase, type RecordRules } from "./record-kind";
 
 export const noteEntrySchema = entryBase.extend({
   kind: z.literal("note"),
-  text: textField.min(1, "Write the note first."),
+  text: textField.min(1, { error: () => t("Write the note first.") }),
 });
 
 export const capturedNoteSchema = recordBase.extend({ kind: z.literal("note"), text: z.string() });
@@ -20,7 +21,7 @@ export const noteRules: RecordRules<
   z.infer<typeof noteActivitySchema>
 > = {
   collection: "notes",
-  label: "Note",
+  label: () => t("Note"),
   capture: (entry, stamp) => ({ ...entry, ...stamp }),
   photoKeysOf: () => [],
   textOf: (note) => note.text,

@@ -80,7 +80,7 @@ export type Ordered<Captured> = Captured & { orderedAt: number };
 /** Everything that differs between kinds of record. Nothing is optional, so nothing can be forgotten. */
 export interface RecordRules<Entry, Captured, ActivityDetails> {
   collection: string;
-  label: string;
+  label(): string;
   /** `tool` is as the author sees it. */
   capture(entry: Entry, stamp: Stamp, tool: Tool): Captured;
   photoKeysOf(record: Captured): string[];

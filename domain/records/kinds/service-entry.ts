@@ -6,7 +6,8 @@ import { mayChange } from "@/domain/company/permissions";
 import { idField, textField } from "@/domain/fields";
 import { instant } from "@/domain/instant";
 import { dayOf, startOf } from "@/domain/language/dates";
-import { formatCents, formatNumber } from "@/domain/language/numbers";
+import { formatCents } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { EARLIEST_SERVICE_YEAR, MAX_COST_CENTS } from "@/domain/limits";
 import { photoKeyField } from "@/domain/photos/photo-keys";
 import { afterKnownEvents } from "@/domain/records/ordering";
@@ -27,18 +28,18 @@ import {
 export const serviceTypeSchema = z.enum(["repair", "calibration", "inspection", "other"]);
 export type ServiceType = z.infer<typeof serviceTypeSchema>;
 
-export const SERVICE_TYPE_LABELS: Record<ServiceType, string> = {
-  repair: "Repair",
-  calibration: "Calibration",
-  inspection: "Inspection",
-  other: "Other",
+export const SERVICE_TYPE_LABELS: Record<ServiceType, () => string> = {
+  repair: () => t("Repair"),
+  calibration: () => t("Calibration"),
+  inspection: () => t("Inspection"),
+  other: () => t("Other"),
 };
 
 export function serviceTitleOf({
   type,
   costCents,
 }: Pick<CapturedService, "type" | "costCents">): string {
-  const label = SERVICE_TYPE_LABELS[type];
+  const label = SERVICE_TYPE_LABELS[type]();
   return costCents === null ? label : `${label} · ${formatCents(costCents)}`;
 }
 
@@ -57,17 +58,19 @@ export const serviceEntrySchema = entryBase.extend({
   kind: z.literal("service"),
   date: z.iso
     .date({ error: "Pick the day of the work.", abort: true })
-    .refine(
-      (day) => day >= `${EARLIEST_SERVICE_YEAR}`,
-      `Check the year. It can't be before ${EARLIEST_SERVICE_YEAR}.`,
-    ),
+    .refine((day) => day >= `${EARLIEST_SERVICE_YEAR}`, {
+      error: () =>
+        t("Check the year. It can't be before {{year}}.", { year: String(EARLIEST_SERVICE_YEAR) }),
+    }),
   type: serviceTypeSchema,
   costCents: z
     .int()
-    .min(0, "A cost can't be negative.")
-    .max(MAX_COST_CENTS, `A cost can be at most ${formatNumber(MAX_COST_CENTS / 100)}.`)
+    .min(0, { error: () => t("A cost can't be negative.") })
+    .max(MAX_COST_CENTS, {
+      error: () => t("A cost can be at most {{limit}}.", { limit: MAX_COST_CENTS / 100 }),
+    })
     .nullable(),
-  text: textField.min(1, "Say what was done."),
+  text: textField.min(1, { error: () => t("Say what was done.") }),
   photoKey: photoKeyField.nullable(),
   setsInService: z.boolean(),
   corrects: correctedSchema.optional(),
@@ -191,7 +194,7 @@ export const serviceRules: RecordRules<
   z.infer<typeof serviceActivitySchema>
 > = {
   collection: "serviceEntries",
-  label: "Service entry",
+  label: () => t("Service entry"),
   capture: ({ corrects = null, followsAt, ...entry }, stamp) => ({
     ...entry,
     ...stamp,

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { formatNumber } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { MAX_STOCK_AMOUNT } from "@/domain/limits";
 import { addToStock, stockAmountField } from "@/domain/stock/stock";
 
@@ -12,12 +12,9 @@ export type StockChangeType = z.infer<typeof stockChangeTypeSchema>;
 export const stockEntrySchema = entryBase.extend({
   kind: z.literal("stock"),
   type: stockChangeTypeSchema,
-  change: z
-    .number()
-    .refine(
-      (change) => Math.abs(change) <= MAX_STOCK_AMOUNT,
-      `An amount can change by at most ${formatNumber(MAX_STOCK_AMOUNT)}.`,
-    ),
+  change: z.number().refine((change) => Math.abs(change) <= MAX_STOCK_AMOUNT, {
+    error: () => t("An amount can change by at most {{limit}}.", { limit: MAX_STOCK_AMOUNT }),
+  }),
   counted: stockAmountField.optional(),
 });
 
@@ -44,7 +41,7 @@ export const stockRules: RecordRules<
   z.infer<typeof stockActivitySchema>
 > = {
   collection: "stockChanges",
-  label: "Stock change",
+  label: () => t("Stock change"),
   capture: (entry, stamp) => ({ ...entry, ...stamp }),
   photoKeysOf: () => [],
   textOf: () => null,

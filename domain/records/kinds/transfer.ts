@@ -10,6 +10,7 @@ import {
   toHolder,
 } from "@/domain/holders/holder";
 import { updatedAtField } from "@/domain/instant";
+import { t } from "@/domain/language/words";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import { photoKeyField } from "@/domain/photos/photo-keys";
 import { oldestFirst, type PlaceInTime } from "@/domain/records/ordering";
@@ -31,8 +32,10 @@ export const transferEntrySchema = entryBase.extend({
   to: holderSchema,
   photoKeys: z
     .array(photoKeyField)
-    .min(1, "Take at least one photo of the tool's condition.")
-    .max(MAX_TRANSFER_PHOTOS, `A transfer takes at most ${MAX_TRANSFER_PHOTOS} photos.`),
+    .min(1, { error: () => t("Take at least one photo of the tool's condition.") })
+    .max(MAX_TRANSFER_PHOTOS, {
+      error: () => t("A transfer takes at most {{limit}} photos.", { limit: MAX_TRANSFER_PHOTOS }),
+    }),
   comment: optionalTextField,
   lat: z.number().min(-90).max(90).nullable(),
   lng: z.number().min(-180).max(180).nullable(),
@@ -133,7 +136,7 @@ export const transferRules: RecordRules<
   TransferActivity
 > = {
   collection: "transfers",
-  label: "Transfer",
+  label: () => t("Transfer", { context: "noun" }),
   capture: ({ to, ...entry }, stamp, tool) => ({
     ...entry,
     ...routeFields(holderOf(tool), to),
