@@ -11,8 +11,8 @@ import { type PickerOption, PickerSheet } from "@/components/ui/sheets/picker-sh
 import {
   allDestinations,
   holderKey,
+  holderOnRecord,
   quickDestinations,
-  wouldMoveAny,
 } from "@/domain/holders/destinations";
 import {
   type Holder,
@@ -46,9 +46,9 @@ export function DestinationField({
   const recent = useRecentDestinations();
   const [isSearching, setSearching] = useState(false);
 
-  const context = { tools, directory, myId: me.id };
-  const everywhere = new Map(allDestinations(context).map((to) => [holderKey(to), to]));
-  const quick = quickDestinations(context, recent);
+  const everywhere = new Map(allDestinations(directory).map((to) => [holderKey(to), to]));
+  const quick = quickDestinations({ tools, directory, myId: me.id }, recent);
+  const onRecord = holderOnRecord(tools);
   const isChosen = (to: Holder): boolean => value !== null && isSameHolder(to, value);
   const searchedFor = value && value.type !== "none" && !quick.some(isChosen) ? [value] : [];
 
@@ -56,10 +56,12 @@ export function DestinationField({
     const isMe = to.type === "member" && to.id === me.id;
     const kind = to.type === "none" ? undefined : HOLDER_RULES[to.type].label();
     const isLastUsed = recent[0] !== undefined && isSameHolder(to, recent[0]);
+    const isOnRecord = onRecord !== null && isSameHolder(to, onRecord);
+    const description = (isMe ? me.name : kind) + (isLastUsed ? " · last used" : "");
     return {
       value: holderKey(to),
       label: isMe ? "Me" : holderName(to, directory),
-      subtitle: (isMe ? me.name : kind) + (isLastUsed ? " · last used" : ""),
+      subtitle: isOnRecord ? "Holder on record" : description,
       icon: HOLDER_ICONS[to.type],
       avatar: isPerson(to) && !isMe,
     };
@@ -87,16 +89,14 @@ export function DestinationField({
             />
           );
         })}
-        {wouldMoveAny(tools, NOBODY) && (
-          <ListRow
-            title="Return"
-            subtitle="Available to anyone"
-            icon={HOLDER_ICONS.none}
-            tone="green"
-            checked={isChosen(NOBODY)}
-            onPress={() => onChange(NOBODY)}
-          />
-        )}
+        <ListRow
+          title="Return"
+          subtitle="Available to anyone"
+          icon={HOLDER_ICONS.none}
+          tone="green"
+          checked={isChosen(NOBODY)}
+          onPress={() => onChange(NOBODY)}
+        />
         <ListRow
           title="All crew and projects"
           titleTone="brand"

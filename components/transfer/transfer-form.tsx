@@ -14,7 +14,12 @@ import { needsApproval } from "@/domain/company/permissions";
 import type { Holder } from "@/domain/holders/holder";
 import { formatCount } from "@/domain/language/numbers";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
-import { MAX_GROUP_PHOTOS, repairWarningOf, whyLeftOut } from "@/domain/records/hand-over";
+import {
+  alreadyThereNoteOf,
+  MAX_GROUP_PHOTOS,
+  repairWarningOf,
+  whyLeftOut,
+} from "@/domain/records/hand-over";
 import type { Tool } from "@/domain/tools/tool";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
@@ -54,7 +59,8 @@ export function TransferForm({ tools: picked, refused, onDone }: TransferFormPro
   const { ref: destinationRef } = useController({ control: form.control, name: "to" }).field;
 
   const onlyTool = tools.length === 1 ? tools[0] : undefined;
-  const leftOut = tools.length - lineup.going.length;
+  const leftOut = lineup.retired.length;
+  const alreadyThereNote = to && alreadyThereNoteOf(lineup, to);
   const repairWarning = repairWarningOf(lineup);
   const what = lineup.going.length > 1 ? formatCount(lineup.going.length, "transfer") : "transfer";
 
@@ -109,6 +115,7 @@ export function TransferForm({ tools: picked, refused, onDone }: TransferFormPro
         error={errors.to?.message}
         onChange={chooseDestination}
       />
+      {alreadyThereNote && <Banner tone="blue" icon="info-outline" text={alreadyThereNote} />}
       {leftOut > 0 && (
         <Banner
           tone="blue"

@@ -79,7 +79,7 @@ export function useTransferForm(
 
   const save = useAction(async (handOver: HandOver, onSaved: (count: number) => void) => {
     if (!to) throw new AppError("invalid", "That destination is gone. Choose another.");
-    const lineup = lineUp(liveTools, to);
+    const lineup = lineUp(liveTools);
     if (lineup.going.length === 0) throw new AppError("invalid", whyLeftOut(lineup));
 
     setToolsAtSave(liveTools);
@@ -91,5 +91,5 @@ export function useTransferForm(
 
   const isSaving = toolsAtSave !== null && save.problem === null;
   const tools = isSaving ? toolsAtSave : liveTools;
-  return { form, draft, place, tools, to, lineup: lineUp(tools, to), save, isSaving };
+  return { form, draft, place, tools, to, lineup: lineUp(tools), save, isSaving };
 }

@@ -39,17 +39,15 @@ export function stillOpen(holder: Holder, directory: Directory): Holder | null {
   return found && !isGone(found, directory) ? found : null;
 }
 
-/** A tool back from repair can be returned even if nobody held it, since that makes it available. */
-export function isAlreadyAt(tool: Tool, to: Holder): boolean {
-  return to.type === "none" ? tool.status === "available" : isSameHolder(holderOf(tool), to);
+/** Where this device has all of the tools on record. Null if they are in different places. */
+export function holderOnRecord(tools: readonly Tool[]): Holder | null {
+  const inUse = tools.filter(({ status }) => status !== "retired");
+  const [holder, another] = distinct(inUse.map(holderOf));
+  return holder && !another ? holder : null;
 }
 
-export function wouldMoveAny(tools: readonly Tool[], to: Holder): boolean {
-  return tools.some((tool) => tool.status !== "retired" && !isAlreadyAt(tool, to));
-}
-
-/** Places, then people, each by name. Whoever has all the tools already is left out. */
-export function allDestinations({ tools, directory }: DestinationContext): Holder[] {
+/** Places, then people, each by name. It includes the holder on record, which may be out of date. */
+export function allDestinations(directory: Directory): Holder[] {
   const holders = HOLDER_KINDS.flatMap((type) =>
     [...holdersOfKind(type, directory).values()]
       .sort(byName)
@@ -57,19 +55,26 @@ export function allDestinations({ tools, directory }: DestinationContext): Holde
   );
   return holders
     .sort((a, b) => Number(isPerson(a)) - Number(isPerson(b)))
-    .filter((to) => stillOpen(to, directory) && wouldMoveAny(tools, to));
+    .filter((to) => stillOpen(to, directory));
 }
 
-/** The one-tap choices: me, then the latest used, topped up so that a new phone has some too. */
+/**
+ * The one-tap choices: me, then the latest used, topped up so that a new phone has some too.
+ * The holder on record is among them only for tools that are back from repair, and then comes first.
+ */
 export function quickDestinations(
-  context: DestinationContext,
+  { tools, directory, myId }: DestinationContext,
   recent: readonly Holder[],
 ): Holder[] {
-  const me: Holder = { type: "member", id: context.myId };
-  const familiar = [me, ...recent]
-    .flatMap((to) => stillOpen(to, context.directory) ?? [])
-    .filter((to) => wouldMoveAny(context.tools, to));
-  return distinct([...familiar, ...allDestinations(context)]).slice(0, QUICK_DESTINATIONS);
+  const me: Holder = { type: "member", id: myId };
+  const onRecord = holderOnRecord(tools);
+  const isOnRecord = (to: Holder): boolean => onRecord !== null && isSameHolder(to, onRecord);
+  const familiar = [me, ...recent].flatMap((to) => stillOpen(to, directory) ?? []);
+  const choices = distinct([...familiar, ...allDestinations(directory)]);
+
+  const areInRepair = tools.every(({ status }) => status === "in_service");
+  const first = areInRepair ? choices.filter(isOnRecord) : [];
+  return [...first, ...choices.filter((to) => !isOnRecord(to))].slice(0, QUICK_DESTINATIONS);
 }
 
 /** A return has a row of its own, so it takes no place among the recent. */

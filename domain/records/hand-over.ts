@@ -1,11 +1,10 @@
 import { z } from "zod";
 
-import { isAlreadyAt } from "@/domain/holders/destinations";
-import { type Holder, holderSchema } from "@/domain/holders/holder";
+import { type Holder, holderSchema, isSameHolder } from "@/domain/holders/holder";
 import { formatCount } from "@/domain/language/numbers";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import { photoKeyField } from "@/domain/photos/photo-keys";
-import type { Tool } from "@/domain/tools/tool";
+import { holderOf, type Tool } from "@/domain/tools/tool";
 
 import { transferEntrySchema } from "./kinds/transfer";
 import type { Coordinates } from "./location";
@@ -28,36 +27,41 @@ export type HandOver = z.output<typeof handOverSchema>;
 
 export interface Lineup {
   going: Tool[];
-  alreadyThere: Tool[];
   retired: Tool[];
 }
 
-export function lineUp(tools: readonly Tool[], to: Holder | null): Lineup {
-  const lineup: Lineup = { going: [], alreadyThere: [], retired: [] };
-  for (const tool of tools) {
-    if (tool.status === "retired") lineup.retired.push(tool);
-    else if (to && isAlreadyAt(tool, to)) lineup.alreadyThere.push(tool);
-    else lineup.going.push(tool);
-  }
-  return lineup;
+/** Only a retired tool stays behind. One that seems to be there already may have moved meanwhile. */
+export function lineUp(tools: readonly Tool[]): Lineup {
+  return {
+    going: tools.filter(({ status }) => status !== "retired"),
+    retired: tools.filter(({ status }) => status === "retired"),
+  };
 }
 
-function sayOf([first, ...others]: readonly Tool[], state: string): string[] {
-  if (!first) return [];
-  if (others.length === 0) return [`${first.name} is ${state}.`];
-  return [`${formatCount(others.length + 1, "tool")} are ${state}.`];
+export function whyLeftOut({ retired }: Lineup): string {
+  const [first, second] = retired;
+  if (first && !second) return `${first.name} is retired.`;
+  return `${formatCount(retired.length, "tool")} are retired.`;
 }
 
-export function whyLeftOut({ alreadyThere, retired }: Lineup): string {
-  return [...sayOf(alreadyThere, "already there"), ...sayOf(retired, "retired")].join(" ");
+/** Tools that are out for repair have a warning of their own. */
+export function alreadyThereNoteOf({ going }: Lineup, to: Holder): string | null {
+  const there = going.filter(
+    (tool) => tool.status !== "in_service" && isSameHolder(holderOf(tool), to),
+  );
+  const [first, second] = there;
+  if (!first) return null;
+  if (!second) return `${first.name} is on record there already. It still gets this transfer.`;
+  return `${formatCount(there.length, "tool")} are on record there already. They still get this transfer.`;
 }
 
 /** A transfer ends a repair, which is easy to miss in a load of many tools. */
 export function repairWarningOf({ going }: Lineup): string | null {
   const inRepair = going.filter((tool) => tool.status === "in_service");
-  const [fact] = sayOf(inRepair, "out for repair");
-  if (!fact) return null;
-  return `${fact} A transfer puts ${inRepair.length === 1 ? "it" : "them"} back to work.`;
+  const [first, second] = inRepair;
+  if (!first) return null;
+  if (!second) return `${first.name} is out for repair. A transfer puts it back to work.`;
+  return `${formatCount(inRepair.length, "tool")} are out for repair. A transfer puts them back to work.`;
 }
 
 /** The id follows from the form's, so saving the form again makes the same transfer. */
