@@ -1,10 +1,14 @@
 import {
   doc,
+  documentId,
   type DocumentReference,
+  endAt,
   limit,
   orderBy,
   query,
   serverTimestamp,
+  startAfter,
+  Timestamp,
   where,
 } from "firebase/firestore";
 
@@ -45,23 +49,35 @@ export function deleteStoredRecord(firebase: FirebaseClient, record: RecordAddre
   return deleteNow(referenceTo(firebase, record));
 }
 
-export interface HistoryRequest {
-  companyId: string;
-  toolId: string;
-  kind: RecordKind;
-  size: number;
+export const HISTORY_PAGE_SIZE = 50;
+
+export type HistoryAddress = Pick<ToolRecord, "companyId" | "toolId" | "kind">;
+
+export interface PageBounds {
+  /** The last record of the page before. Null for the newest page. */
+  after: ToolRecord | null;
+  /** The page's own last record. With null, it ends after `HISTORY_PAGE_SIZE` records. */
+  through: ToolRecord | null;
 }
 
-export function watchNewestRecords(
+function cursorAt({ orderedAt, id }: ToolRecord): [Timestamp, string] {
+  return [Timestamp.fromMillis(orderedAt), id];
+}
+
+/** Newest first. */
+export function watchHistoryPage(
   firebase: FirebaseClient,
-  { companyId, toolId, kind, size }: HistoryRequest,
+  { companyId, toolId, kind }: HistoryAddress,
+  { after, through }: PageBounds,
   onChange: (records: ToolRecord[]) => void,
 ): Stop {
-  const newest = query(
+  const page = query(
     companyCollection(firebase, companyId, rulesOf(kind).collection),
     where("toolId", "==", toolId),
     orderBy("orderedAt", "desc"),
-    limit(size),
+    orderBy(documentId(), "desc"),
+    ...(after ? [startAfter(...cursorAt(after))] : []),
+    through ? endAt(...cursorAt(through)) : limit(HISTORY_PAGE_SIZE),
   );
-  return watchQuery(newest, toolRecordSchema, onChange);
+  return watchQuery(page, toolRecordSchema, onChange);
 }

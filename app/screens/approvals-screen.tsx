@@ -12,7 +12,7 @@ import { SectionLabel } from "@/components/ui/layout/section-label";
 import { formatCount } from "@/domain/language/numbers";
 import type { Transfer } from "@/domain/records/kinds/transfer";
 import { routineRequests } from "@/domain/records/requests";
-import { useCompany, useCompanyView } from "@/hooks/use-company-view";
+import { useCompany, useCompanyView, useDirectory } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
 
 export function ApprovalsScreen(): ReactElement {
@@ -21,10 +21,11 @@ export function ApprovalsScreen(): ReactElement {
   const { fieldTransfersEnabled } = useCompany();
   const toolById = useCompanyView((view) => view.toolById);
   const storedPhotos = useStoredPhotos(requests.flatMap(({ photoKeys }) => photoKeys.slice(0, 1)));
-  // A request's card shows its first photo, and nobody should confirm one that they could not see.
-  const routine = routineRequests(requests, toolById).filter(({ photoKeys }) =>
-    storedPhotos.has(photoKeys[0] ?? ""),
-  );
+  const routine = routineRequests(requests, {
+    toolById,
+    directory: useDirectory(),
+    hasPhoto: ({ photoKeys }) => storedPhotos.has(photoKeys[0] ?? ""),
+  });
   const [batch, setBatch] = useState<readonly Transfer[]>([]);
   const [isAsking, setAsking] = useState(false);
 

@@ -42,7 +42,7 @@ export function ConfirmAllSheet({ requests, ...sheet }: ConfirmAllSheetProps): R
     <ConfirmSheet
       {...sheet}
       title={`Confirm ${formatCount(requests.length, "request")}?`}
-      message="Each tool goes to its new holder. Any that has moved, was retired, was asked for twice or has no photo yet stays on the list."
+      message="Each tool goes to its new holder. A request stays on the list if it has a warning or no photo yet, or if two people asked for its tool."
       confirmLabel="Confirm them"
       loading={confirmAll.isRunning}
       error={confirmAll.problem?.message}

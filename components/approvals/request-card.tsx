@@ -6,20 +6,29 @@ import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { Card } from "@/components/ui/card";
 import { InlineError } from "@/components/ui/inline-error";
+import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
 import { Touchable } from "@/components/ui/touchable";
 import { formatMoment } from "@/domain/language/dates";
 import { destinationOf, originOf, type Transfer } from "@/domain/records/kinds/transfer";
-import { standingOf } from "@/domain/records/requests";
-import { useHolderName, useTool } from "@/hooks/use-company-view";
+import { stepOf, warningsOf } from "@/domain/records/requests";
+import { describeRoute } from "@/domain/records/transfer-timeline";
+import { toolNumberOf } from "@/domain/tools/tool-number";
+import {
+  useCompanyView,
+  useDirectory,
+  useHolderName,
+  useMe,
+  useTool,
+} from "@/hooks/use-company-view";
 import { useNow } from "@/hooks/use-now";
 import { spacing } from "@/theme";
 
 import { DeclineSheet } from "./decline-sheet";
 import { RequestPhotos } from "./request-photos";
-import { StandingBanner } from "./standing-banner";
 import { useRequestAnswer } from "./use-request-answer";
+import { WarningBanner } from "./warning-banner";
 
 interface RequestCardProps {
   request: Transfer;
@@ -36,6 +45,9 @@ export function RequestCard(props: RequestCardProps): ReactElement {
 function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): ReactElement {
   const navigation = useNavigation();
   const tool = useTool(request.toolId);
+  const openRequests = useCompanyView((view) => view.requests);
+  const directory = useDirectory();
+  const me = useMe();
   const nameOf = useHolderName();
   const when = formatMoment(request.orderedAt, useNow());
   const answer = useRequestAnswer(request, useToast());
@@ -43,8 +55,11 @@ function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): 
   const toolName = tool?.name ?? "A tool";
   const requester = nameOf({ type: "member", id: request.byMemberId });
   const isAnswered = answer.stage === "answered";
-  const standing = tool ? standingOf(request, tool) : "asAsked";
-  const isOvertaken = standing === "overtaken";
+  const toolNumber = tool && toolNumberOf(tool);
+  const warnings = tool ? warningsOf(request, tool, directory) : [];
+  const isOvertaken = warnings.includes("overtaken");
+  const step = tool && stepOf(request, tool, openRequests);
+  const route = { from: step?.from ?? originOf(request), to: destinationOf(request) };
 
   return (
     <Card style={sideBySide && styles.row}>
@@ -69,11 +84,20 @@ function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): 
           onPress={() => navigation.navigate("ToolDetail", { toolId: request.toolId })}
         >
           <Text variant="strong">{toolName}</Text>
-          <Text>{`${nameOf(originOf(request))} → ${nameOf(destinationOf(request))}`}</Text>
+          {!!toolNumber && (
+            <Text variant="label" tone="muted">
+              {toolNumber}
+            </Text>
+          )}
+          <Text>{describeRoute(route, directory, me.id)}</Text>
           <Text variant="label" tone="muted">{`${requester} · ${when}`}</Text>
         </Touchable>
+        {step && step.count > 1 && (
+          <Pill label={`Step ${step.position} of ${step.count}`} tone="blue" dot={false} />
+        )}
         {!!request.comment && <Text tone="soft">{`“${request.comment}”`}</Text>}
-        {tool && <StandingBanner standing={standing} tool={tool} />}
+        {tool &&
+          warnings.map((warning) => <WarningBanner key={warning} warning={warning} tool={tool} />)}
         <InlineError message={answer.confirm.problem?.message} />
         <ButtonRow shares={isOvertaken ? "byLabel" : "equal"}>
           <Button
@@ -87,7 +111,7 @@ function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): 
             label={isOvertaken ? "Add to history" : "Confirm"}
             size="medium"
             loading={answer.confirm.isRunning}
-            disabled={isAnswered || standing === "retired"}
+            disabled={isAnswered || warnings.includes("retired")}
             onPress={() => void answer.confirm.run()}
           />
         </ButtonRow>

@@ -7,8 +7,9 @@ import { useZoom } from "@/components/photos/use-zoom";
 import { ZoomButtons } from "@/components/photos/zoom-buttons";
 import { IconButton } from "@/components/ui/icon-button";
 import { formatDay } from "@/domain/language/dates";
-import type { TimelineEntry, TransferEntry } from "@/domain/records/transfer-timeline";
+import type { TimelineEntry } from "@/domain/records/transfer-timeline";
 import type { Tool } from "@/domain/tools/tool";
+import { photosBefore } from "@/domain/tools/tool-photos";
 import { useLayout } from "@/hooks/use-layout";
 import { useNow } from "@/hooks/use-now";
 import { spacing } from "@/theme";
@@ -54,8 +55,9 @@ function OpenComparison({ tool, handOvers, shown, onShow }: OpenComparisonProps)
   const earlier = handOvers[position + 1];
   const later = handOvers[position - 1];
 
-  function sightingOf(transfer: TransferEntry): Sighting {
-    const { route, when, who } = wordsOf(transfer);
+  function sightingOf(handOver: TimelineEntry): Sighting {
+    const { transfer } = handOver;
+    const { route, when, who } = wordsOf(handOver);
     return {
       ...transfer,
       recordedAt: transfer.orderedAt,
@@ -65,13 +67,13 @@ function OpenComparison({ tool, handOvers, shown, onShow }: OpenComparisonProps)
   }
   const asListed: Sighting = {
     id: tool.id,
-    photoKeys: tool.photoKeys,
+    photoKeys: photosBefore(tool, shown.transfer.orderedAt),
     title: "The tool's own photos",
     detail: `Added to the inventory: ${formatDay(tool.createdAt, now)}`,
     comment: null,
   };
   const before = shown.previous ? sightingOf(shown.previous) : asListed;
-  const after = sightingOf(shown.transfer);
+  const after = sightingOf(shown);
 
   function stepTo({ transfer }: TimelineEntry): void {
     zooms.forEach((zoom) => zoom.reset());

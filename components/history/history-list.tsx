@@ -6,7 +6,6 @@ import { PhotoViewer } from "@/components/photos/photo-viewer";
 import { ServiceCard } from "@/components/service/service-card";
 import { ServiceTotal } from "@/components/service/service-total";
 import { StockChangeCard } from "@/components/stock/stock-change-card";
-import { Banner } from "@/components/ui/banner";
 import { ScreenList } from "@/components/ui/layout/screen-list";
 import { needsApproval } from "@/domain/company/permissions";
 import type { EntryOf, HistoryEntry } from "@/domain/records/history";
@@ -16,14 +15,19 @@ import { comparableHandOvers, timelineOf } from "@/domain/records/transfer-timel
 import type { Tool } from "@/domain/tools/tool";
 import { useCompany, useMe } from "@/hooks/use-company-view";
 import { useConnection } from "@/hooks/use-connection";
+import { useHasLasted } from "@/hooks/use-has-lasted";
 import { useNow } from "@/hooks/use-now";
 
 import { Comparison } from "./comparison";
 import type { Album } from "./entry-photo";
 import { HistoryEnd } from "./history-end";
+import { OutdatedBanner } from "./outdated-banner";
 import { TimelineRow } from "./timeline-row";
 import { TransferCard } from "./transfer-card";
 import { useToolHistory } from "./use-tool-history";
+
+/** With signal the server answers well within this, and the screen should not jump for it. */
+const QUICK_ANSWER_MS = 3000;
 
 interface HistoryListProps {
   tool: Tool;
@@ -36,8 +40,12 @@ interface HistoryListProps {
 /** Cards are recycled as they scroll, so whatever they open is held here. */
 export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps): ReactElement {
   const now = useNow();
-  const { entriesOf, extentOf, showOlder, isBehind } = useToolHistory(tool.id);
+  const { entriesOf, extentOf, showOlder, mayBeOutdated, loadedAtOf, isBehind } = useToolHistory(
+    tool.id,
+  );
   const isOffline = useConnection() === "offline";
+  const isAnswerLate = useHasLasted(mayBeOutdated(kind), QUICK_ANSWER_MS);
+  const saysOutdated = mayBeOutdated(kind) && (isOffline || isAnswerLate);
   const queuedAreRequests = needsApproval(useMe(), useCompany());
   const [album, setAlbum] = useState<Album | null>(null);
   const [comparedId, setComparedId] = useState<string | null>(null);
@@ -51,7 +59,7 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
     mayHaveGaps: isBehind || isOffline,
   });
   const comparable = comparableHandOvers(handOvers, {
-    hasOwnPhotos: tool.photoKeys.length > 0,
+    tool,
     hasOlder: isBehind || extentOf("transfer") !== "whole",
   });
   const lacksSome =
@@ -91,8 +99,8 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
         ListHeaderComponent={
           <>
             {header}
-            {lacksSome && isOffline && (
-              <Banner tone="grey" icon="cloud-off" title="Some transfers need a signal" />
+            {saysOutdated && (
+              <OutdatedBanner loadedAt={loadedAtOf(kind)} lacksTransfers={lacksSome && isOffline} />
             )}
             {kind === "service" && (
               <ServiceTotal log={serviceLog} isWhole={extentOf(kind) === "whole"} />
@@ -103,8 +111,8 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
           <HistoryEnd
             kind={kind}
             extent={extentOf(kind)}
-            isEmpty={entries.length === 0 && !lacksSome}
-            onShowOlder={showOlder}
+            isEmpty={entries.length === 0 && !lacksSome && !mayBeOutdated(kind)}
+            onShowOlder={() => showOlder(kind)}
           />
         }
         onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}

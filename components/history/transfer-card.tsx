@@ -31,7 +31,7 @@ export function TransferCard({
 }: TransferCardProps): ReactElement {
   const navigation = useNavigation();
   const { photoKeys, comment, lat, lng, state, orderedAt } = handOver.transfer;
-  const { route, when, who } = useTransferWords(now)(handOver.transfer);
+  const { route, when, who } = useTransferWords(now)(handOver);
   const caption = [`${when} · ${who}`, comment].filter(Boolean).join("\n");
   const hasPlace = lat !== null && lng !== null;
   const mayAnswer = isAdmin(useMe()) && state === "pending";

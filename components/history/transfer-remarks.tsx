@@ -31,6 +31,7 @@ export function TransferRemarks({
       {transfer.state === "declined" && (
         <Remark tone="red" icon="block" title={`Declined by ${decider}`} text={transfer.reason} />
       )}
+      {transfer.state === "withdrawn" && <Remark tone="grey" icon="undo" title="Withdrawn" />}
       {crossed && <Crossing {...crossed} />}
       {arrivedAt !== null && (
         <Remark

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useEffect } from "react";
 import { useStore } from "zustand";
 
 import { type EntryOf, historyOf, lacksTransfer } from "@/domain/records/history";
@@ -6,25 +6,20 @@ import { type RecordKind, type ToolRecord, withSurvivors } from "@/domain/record
 import { useCompanyView, useDirectory, useIsSynced } from "@/hooks/use-company-view";
 import { useConnection } from "@/hooks/use-connection";
 import { useWorkspace } from "@/hooks/use-workspace";
-import type { History } from "@/sync/mirror/histories";
-
-const PAGE_SIZE = 50;
+import type { LoadedRecords } from "@/sync/mirror/history-pages";
 
 /** How much of a history this phone has. It is "unknown" until the server has answered once. */
-export type HistoryExtent = "unknown" | "whole" | "hasOlder" | "loadingOlder";
+export type HistoryExtent = "unknown" | LoadedRecords["extent"];
 
 export interface ToolHistory {
   entriesOf: <Kind extends RecordKind>(kind: Kind) => EntryOf<Kind>[];
   extentOf: (kind: RecordKind) => HistoryExtent;
-  showOlder: () => void;
+  showOlder: (kind: RecordKind) => void;
+  /** Whether the entries are this device's own copy, which the server is not keeping current. */
+  mayBeOutdated: (kind: RecordKind) => boolean;
+  loadedAtOf: (kind: RecordKind) => number | null;
   /** The tool has moved, or a request has been answered, since this device last heard its history. */
   isBehind: boolean;
-}
-
-interface Paging {
-  size: number;
-  /** What was on screen when more was asked for. The server's answer replaces each kind in it. */
-  askedFrom?: History;
 }
 
 /** A tool's kept history, followed live, with this phone's queue laid over it. */
@@ -40,16 +35,16 @@ export function useToolHistory(toolId: string): ToolHistory {
     ({ toolsById }) => toolsById.get(toolId)?.lastTransfer?.id,
   );
   const isOffline = useConnection() === "offline";
-  const [{ size, askedFrom }, setPaging] = useState<Paging>({ size: PAGE_SIZE });
 
-  useEffect(() => histories.watch(toolId, size), [histories, toolId, size]);
+  useEffect(() => histories.watch(toolId), [histories, toolId]);
 
   function extentOf(kind: RecordKind): HistoryExtent {
-    const stored = history?.[kind];
-    if (!stored) return isSynced ? "unknown" : "whole";
-    if (stored.length >= size) return "hasOlder";
-    const isAwaited = stored === askedFrom?.[kind] && stored.length >= size - PAGE_SIZE;
-    return isAwaited ? "loadingOlder" : "whole";
+    return history?.[kind]?.extent ?? (isSynced ? "unknown" : "whole");
+  }
+
+  function mayBeOutdated(kind: RecordKind): boolean {
+    const kept = history?.[kind];
+    return isSynced && kept !== undefined && (isOffline || !kept.isFollowed);
   }
 
   function isAnswered({ id, state }: ToolRecord): boolean {
@@ -57,14 +52,16 @@ export function useToolHistory(toolId: string): ToolHistory {
   }
 
   function isBehind(): boolean {
-    const kept = history?.transfer;
+    const kept = history?.transfer?.records;
     if (!kept) return false;
     return kept.some(isAnswered) || (!!lastTransferId && lacksTransfer(kept, lastTransferId));
   }
 
   function entriesOf<Kind extends RecordKind>(kind: Kind): EntryOf<Kind>[] {
     // With a signal, a request's answer takes its place in a moment.
-    const kept = (history?.[kind] ?? []).filter((record) => !(isOffline && isAnswered(record)));
+    const kept = (history?.[kind]?.records ?? []).filter(
+      (record) => !(isOffline && isAnswered(record)),
+    );
     return historyOf(
       { toolId, kind },
       [...requests, ...kept.map((record) => withSurvivors(record, directory))],
@@ -76,7 +73,9 @@ export function useToolHistory(toolId: string): ToolHistory {
     entriesOf,
     isBehind: isBehind(),
     extentOf,
-    showOlder: () => setPaging({ size: size + PAGE_SIZE, askedFrom: history }),
+    showOlder: (kind) => histories.showOlder(toolId, kind),
+    mayBeOutdated,
+    loadedAtOf: (kind) => history?.[kind]?.loadedAt ?? null,
   };
 }
 

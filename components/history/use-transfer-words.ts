@@ -1,7 +1,11 @@
 import { formatMoment } from "@/domain/language/dates";
-import { destinationOf, originOf } from "@/domain/records/kinds/transfer";
-import type { TransferEntry } from "@/domain/records/transfer-timeline";
-import { useHolderName } from "@/hooks/use-company-view";
+import { destinationOf } from "@/domain/records/kinds/transfer";
+import {
+  describeRoute,
+  type TimelineEntry,
+  wasRequested,
+} from "@/domain/records/transfer-timeline";
+import { useDirectory, useMe } from "@/hooks/use-company-view";
 import { useMemberName } from "@/hooks/use-member-name";
 
 interface TransferWords {
@@ -11,16 +15,16 @@ interface TransferWords {
   who: string;
 }
 
-export function useTransferWords(now: number): (transfer: TransferEntry) => TransferWords {
-  const nameOf = useHolderName();
+export function useTransferWords(now: number): (handOver: TimelineEntry) => TransferWords {
+  const directory = useDirectory();
+  const me = useMe();
   const memberName = useMemberName();
-  return (transfer) => {
-    const wasRequest = transfer.state === "pending" || transfer.decidedBy !== null;
-    const to = transfer.toType === "none" ? "Returned" : nameOf(destinationOf(transfer));
+  return ({ transfer, from }) => {
+    const author = memberName(transfer.byMemberId);
     return {
-      route: `${nameOf(originOf(transfer))} → ${to}`,
+      route: describeRoute({ from, to: destinationOf(transfer) }, directory, me.id),
       when: formatMoment(transfer.orderedAt, now),
-      who: `${wasRequest ? "Requested" : "Logged"} by ${memberName(transfer.byMemberId)}`,
+      who: wasRequested(transfer) ? `Requested by ${author}` : `Logged by ${author}`,
     };
   };
 }

@@ -7,6 +7,7 @@ import { useLayout } from "@/hooks/use-layout";
 import { radius, spacing } from "@/theme";
 
 import { HolderCard } from "./holder-card";
+import { OwnRequests } from "./own-requests";
 import { ToolFacts } from "./tool-facts";
 import { ToolNotices } from "./tool-notices";
 import { ToolPhotos } from "./tool-photos";
@@ -32,6 +33,7 @@ export function ToolOverview({
       <View style={[styles.stack, isTablet && styles.factsColumn]}>
         <ToolFacts tool={tool} onShowDetails={onShowDetails} />
         <ToolNotices tool={tool} />
+        <OwnRequests toolId={tool.id} />
         {tool.stock && <StockCard tool={tool} stock={tool.stock} />}
         <HolderCard tool={tool} />
       </View>

@@ -1,33 +1,114 @@
-import { isSameHolder } from "@/domain/holders/holder";
+import {
+  type Directory,
+  type Holder,
+  isGone,
+  isPerson,
+  isSameHolder,
+} from "@/domain/holders/holder";
+import { ownerOfPhoto } from "@/domain/photos/photo-keys";
 import { holderOf, type Tool } from "@/domain/tools/tool";
 
-import { destinationOf, hasMovedSince, originOf, type Transfer } from "./kinds/transfer";
+import {
+  applyTransfer,
+  destinationOf,
+  hasMovedSince,
+  originOf,
+  type Transfer,
+} from "./kinds/transfer";
 
 /**
  * What has become of a requested tool. Confirming an "overtaken" request only adds to history.
  * If an earlier transfer has put the tool "elsewhere", confirming takes it away from there.
  */
-export type RequestStanding = "asAsked" | "elsewhere" | "overtaken" | "retired";
+type RequestStanding = "asAsked" | "elsewhere" | "overtaken" | "retired";
+
+/** Why an admin should look twice before confirming a request. */
+export type RequestWarning =
+  | Exclude<RequestStanding, "asAsked">
+  | "endsRepair"
+  | "staysInRepair"
+  | "personGone"
+  | "projectGone"
+  | "requesterGone";
+
+/** A tool does not store who last moved it, but that transfer's photo is under its author's id. */
+function followsOwnTransfer(request: Transfer, tool: Tool): boolean {
+  const last = tool.lastTransfer;
+  if (!last?.photoKey || last.id === request.id || hasMovedSince(tool, request)) return false;
+  return ownerOfPhoto(last.photoKey).userId === request.byMemberId;
+}
 
 export function standingOf(request: Transfer, tool: Tool): RequestStanding {
   if (tool.status === "retired") return "retired";
   if (hasMovedSince(tool, request)) return "overtaken";
-  // The tool's news of a confirmation can come a moment before the request's.
+  // The mirror can show a confirmation on the tool a moment before it shows it on the request.
   const isConfirmed = tool.lastTransfer?.id === request.id;
-  if (isConfirmed || isSameHolder(holderOf(tool), originOf(request))) return "asAsked";
+  if (isConfirmed || followsOwnTransfer(request, tool)) return "asAsked";
+  if (isSameHolder(holderOf(tool), originOf(request))) return "asAsked";
   return isSameHolder(holderOf(tool), destinationOf(request)) ? "overtaken" : "elsewhere";
 }
 
-/** Requests that need no second look: the tool is in use, has not moved, and has no rival request. */
-export function routineRequests(
-  requests: readonly Transfer[],
-  toolById: (id: string) => Tool | undefined,
-): Transfer[] {
-  const counts = new Map<string, number>();
-  for (const { toolId } of requests) counts.set(toolId, (counts.get(toolId) ?? 0) + 1);
+export function warningsOf(request: Transfer, tool: Tool, directory: Directory): RequestWarning[] {
+  const standing = standingOf(request, tool);
+  const to = destinationOf(request);
+  const warnings: RequestWarning[] = standing === "asAsked" ? [] : [standing];
+  if (tool.status === "in_service") {
+    const staysInRepair = applyTransfer(tool, request).status === "in_service";
+    warnings.push(staysInRepair ? "staysInRepair" : "endsRepair");
+  }
+  if (isGone(to, directory)) warnings.push(isPerson(to) ? "personGone" : "projectGone");
+  const requester: Holder = { type: "member", id: request.byMemberId };
+  if (isGone(requester, directory) && !isSameHolder(requester, to)) warnings.push("requesterGone");
+  return warnings;
+}
 
-  return requests.filter((request) => {
+export interface RequestStep {
+  from: Holder;
+  /** Counts from 1. */
+  position: number;
+  count: number;
+}
+
+/**
+ * One person's open requests for one tool are steps, and each starts where the one before ends.
+ * A request does not move the tool, so on record they all start at the same holder.
+ */
+export function stepOf(request: Transfer, tool: Tool, open: readonly Transfer[]): RequestStep {
+  const steps = open
+    .filter(({ toolId, byMemberId }) => toolId === tool.id && byMemberId === request.byMemberId)
+    .filter((step) => !hasMovedSince(tool, step));
+  const index = steps.findIndex(({ id }) => id === request.id);
+  if (index === -1) return { from: originOf(request), position: 1, count: 1 };
+
+  const start = followsOwnTransfer(request, tool) ? holderOf(tool) : originOf(request);
+  const before = steps[index - 1];
+  return { from: before ? destinationOf(before) : start, position: index + 1, count: steps.length };
+}
+
+interface ApprovalFacts {
+  toolById: (id: string) => Tool | undefined;
+  directory: Directory;
+  /** Nobody should confirm a request whose photo they could not see. */
+  hasPhoto: (request: Transfer) => boolean;
+}
+
+/** The requests that need no second look, oldest first. A step waits if the one before it does. */
+export function routineRequests(
+  open: readonly Transfer[],
+  { toolById, directory, hasPhoto }: ApprovalFacts,
+): Transfer[] {
+  const lastRequesters = new Map(open.map(({ toolId, byMemberId }) => [toolId, byMemberId]));
+  const contested = open.filter(
+    ({ toolId, byMemberId }) => lastRequesters.get(toolId) !== byMemberId,
+  );
+  const heldToolIds = new Set(contested.map(({ toolId }) => toolId));
+
+  const routine: Transfer[] = [];
+  for (const request of open) {
     const tool = toolById(request.toolId);
-    return tool && standingOf(request, tool) === "asAsked" && counts.get(tool.id) === 1;
-  });
+    const isSound = tool && hasPhoto(request) && warningsOf(request, tool, directory).length === 0;
+    if (isSound && !heldToolIds.has(request.toolId)) routine.push(request);
+    else heldToolIds.add(request.toolId);
+  }
+  return routine;
 }

@@ -1,5 +1,9 @@
+import { type Directory, type Holder, holderName, isSameHolder } from "@/domain/holders/holder";
+import type { Tool } from "@/domain/tools/tool";
+import { photosBefore } from "@/domain/tools/tool-photos";
+
 import type { EntryOf } from "./history";
-import { crossedTransferIds } from "./kinds/transfer";
+import { crossedTransferIds, destinationOf, originOf } from "./kinds/transfer";
 import { isSyncedLate } from "./late-sync";
 
 /** It has a time of arrival once it is the server's copy. */
@@ -8,8 +12,10 @@ export type TransferEntry = EntryOf<"transfer"> & { createdAt?: number };
 /** A transfer with what its neighbours in history say about it. */
 export interface TimelineEntry {
   transfer: TransferEntry;
+  /** Where it starts. After a request by the same person, that is where that request ends. */
+  from: Holder;
   /** The last one before it that moved the tool. */
-  previous: TransferEntry | null;
+  previous: TimelineEntry | null;
   /** A transfer that this device has not heard of comes just before it. */
   followsGap: boolean;
   /** The other transfer, when the two were logged without knowing of each other. */
@@ -22,8 +28,14 @@ interface Circumstances {
   mayHaveGaps: boolean;
 }
 
-function cross(a: TransferEntry, b: TransferEntry): boolean {
-  return crossedTransferIds([a, b]).size > 0;
+export function wasRequested({ state, decidedBy }: TransferEntry): boolean {
+  return state === "pending" || decidedBy !== null;
+}
+
+/** Whoever made a request knew of it, even though it had not yet moved the tool on their phone. */
+function cross(earlier: TransferEntry, later: TransferEntry): boolean {
+  if (wasRequested(earlier) && earlier.byMemberId === later.byMemberId) return false;
+  return crossedTransferIds([earlier, later]).size > 0;
 }
 
 /** It seems to cross that move, yet its author knew of something after that move. */
@@ -39,17 +51,29 @@ export function timelineOf(
 ): TimelineEntry[] {
   const handOvers: TimelineEntry[] = [];
   let lastMove: TimelineEntry | undefined;
+  /** By member id: the destination of their latest request, until another transfer moves the tool. */
+  const requested = new Map<string, Holder>();
   for (const transfer of [...transfers].reverse()) {
     const followsGap = mayHaveGaps && !!lastMove && skipsAMove(transfer, lastMove.transfer);
-    if (followsGap) lastMove = undefined;
+    if (followsGap) {
+      lastMove = undefined;
+      requested.clear();
+    }
     const handOver: TimelineEntry = {
       transfer,
-      previous: lastMove?.transfer ?? null,
+      from: requested.get(transfer.byMemberId) ?? originOf(transfer),
+      previous: lastMove ?? null,
       followsGap,
       crossed: null,
     };
     handOvers.push(handOver);
-    const isMove = transfer.state === "queued" ? !queuedAreRequests : transfer.state === "applied";
+    if (transfer.state === "declined" || transfer.state === "withdrawn") continue;
+
+    const isQueued = transfer.state === "queued";
+    const isRequest = isQueued ? queuedAreRequests : wasRequested(transfer);
+    const isMove = isQueued ? !queuedAreRequests : transfer.state === "applied";
+    if (isMove) requested.clear();
+    if (isRequest) requested.set(transfer.byMemberId, destinationOf(transfer));
     if (!isMove) continue;
 
     if (lastMove && cross(lastMove.transfer, transfer)) {
@@ -61,14 +85,27 @@ export function timelineOf(
   return handOvers.reverse();
 }
 
-/** The very first hand-over is compared with the tool's own photos, if it has any. */
+/** The very first hand-over is compared with those of the tool's own photos that are older. */
 export function comparableHandOvers(
   handOvers: readonly TimelineEntry[],
-  { hasOwnPhotos, hasOlder }: { hasOwnPhotos: boolean; hasOlder: boolean },
+  { tool, hasOlder }: { tool: Tool; hasOlder: boolean },
 ): TimelineEntry[] {
-  return handOvers.filter(
-    ({ previous, followsGap }) => previous !== null || (hasOwnPhotos && !hasOlder && !followsGap),
-  );
+  return handOvers.filter(({ transfer, previous, followsGap }) => {
+    if (previous) return true;
+    return !hasOlder && !followsGap && photosBefore(tool, transfer.orderedAt).length > 0;
+  });
+}
+
+/** "Mill Street → You". A transfer to the holder on record does not know where the tool came from. */
+export function describeRoute(
+  { from, to }: { from: Holder; to: Holder },
+  directory: Directory,
+  viewerId: string,
+): string {
+  const destination = to.type === "none" ? "Returned" : holderName(to, directory, viewerId);
+  if (!isSameHolder(from, to)) return `${holderName(from, directory, viewerId)} → ${destination}`;
+  if (to.type === "none") return destination;
+  return to.id === viewerId ? "To you" : `To ${destination}`;
 }
 
 /** When the transfer reached the server, if that was well after it was made. */

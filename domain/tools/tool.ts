@@ -44,6 +44,8 @@ export const toolSchema = z.object({
   internalNumber: z.string().nullable(),
   tagCode: z.string().nullable(),
   photoKeys: z.array(z.string()),
+  /** When edits added photos. Absent until one does. */
+  addedPhotos: z.array(z.object({ key: z.string(), at: instant })).optional(),
   holderType: holderTypeSchema,
   holderId: z.string().nullable(),
   status: toolStatusSchema,

@@ -5,6 +5,7 @@ import { codesOnlyOn } from "@/domain/tools/codes";
 import { mergeEdit } from "@/domain/tools/merge-edit";
 import type { Tool } from "@/domain/tools/tool";
 import { applyEdit, describeEdit } from "@/domain/tools/tool-edit";
+import { withPhotoTimes } from "@/domain/tools/tool-photos";
 import type { Handler, MemberCaller } from "@/functions/api/handler";
 import { companyData } from "@/functions/collections";
 import { readSurvivingCategory } from "@/functions/company/categories";
@@ -50,7 +51,7 @@ export const editTool: Handler<"editTool"> = (backend, caller, { toolId, changes
     });
     if (changed.length === 0) return { tool: before };
 
-    const tool = saveTool(transaction, data, after);
+    const tool = saveTool(transaction, data, withPhotoTimes(before, after, backend.now()));
     claimCodes(transaction, data, tool, newCodes);
     releaseCodes(transaction, data, droppedCodes);
     logActivity(transaction, data, revisionIdOf(tool), {

@@ -33,7 +33,7 @@ function wantedThumbnails({ mirror, histories, userId }: Watched): string[] {
   const active = mirror.getState().tools.filter((tool) => tool.status !== "retired");
   const coversOf = (tools: Tool[]): string[] => tools.flatMap((tool) => coverKeyOf(tool) ?? []);
   const handOvers = Object.values(histories.getState()).flatMap(
-    (history) => history?.transfer?.slice(0, TRANSFERS_A_HISTORY) ?? [],
+    (history) => history?.transfer?.records.slice(0, TRANSFERS_A_HISTORY) ?? [],
   );
   const keys = new Set([
     ...coversOf(active.filter((tool) => tool.holderId === userId)),

@@ -1,17 +1,25 @@
-import { comparableHandOvers, timelineOf, lateArrivalOf } from "@/domain/records/transfer-timeline";
-import { at, aTransfer } from "@/tests/support/builders";
+import { type Holder, NOBODY } from "@/domain/holders/holder";
+import {
+  comparableHandOvers,
+  describeRoute,
+  timelineOf,
+  lateArrivalOf,
+} from "@/domain/records/transfer-timeline";
+import { aPhotoKey, aProject, at, aTool, aTransfer } from "@/tests/support/builders";
+import { aDirectory } from "@/tests/support/queue-builders";
 
 const move = (time, fromId, toId, fields = {}) =>
   aTransfer({ capturedAt: at(time), fromType: "project", fromId, toId, ...fields });
 const link = (newestFirst, queuedAreRequests = false) =>
   timelineOf(newestFirst, { queuedAreRequests });
 
+const photographed = aTool({ photoKeys: [aPhotoKey()] });
 const first = move("08:00", "yard", "clinic");
 
 test("a hand-over follows the one before it", () => {
   const [latest] = link([move("09:00", "clinic", "mill"), first]);
 
-  expect(latest).toMatchObject({ previous: first, crossed: null });
+  expect(latest).toMatchObject({ previous: { transfer: first }, crossed: null });
 });
 
 test.each(["pending", "declined"])(
@@ -23,7 +31,7 @@ test.each(["pending", "declined"])(
       first,
     ]);
 
-    expect(latest).toMatchObject({ previous: first, crossed: null });
+    expect(latest).toMatchObject({ previous: { transfer: first }, crossed: null });
   },
 );
 
@@ -46,7 +54,7 @@ describe("in a history that may have gaps", () => {
   });
 
   test("a hand-over that followed a missing one is compared with nothing", () => {
-    const circumstances = { hasOwnPhotos: true, hasOlder: false };
+    const circumstances = { tool: photographed, hasOlder: false };
 
     expect(comparableHandOvers([linkAfterFirst(afterGap)], circumstances)).toEqual([]);
   });
@@ -54,7 +62,7 @@ describe("in a history that may have gaps", () => {
   test("a hand-over after a repair still follows the hand-over before it", () => {
     const afterRepair = move("10:00", "clinic", "mill", { followsAt: at("09:00") });
 
-    expect(linkAfterFirst(afterRepair).previous).toBe(first);
+    expect(linkAfterFirst(afterRepair).previous?.transfer).toBe(first);
   });
 });
 
@@ -68,11 +76,11 @@ test("two queued requests from the same holder have not crossed", () => {
 });
 
 test.each([
-  ["is compared with the tool's own photos", { hasOwnPhotos: true, hasOlder: false }, 1],
-  ["is not compared when the tool has no photos", { hasOwnPhotos: false, hasOlder: false }, 0],
+  ["is compared with the tool's own photos", { tool: photographed, hasOlder: false }, 1],
+  ["is not compared when the tool has no photos", { tool: aTool(), hasOlder: false }, 0],
   [
     "is not compared while the one before it isn't loaded",
-    { hasOwnPhotos: true, hasOlder: true },
+    { tool: photographed, hasOlder: true },
     0,
   ],
 ])("the oldest hand-over shown %s", (_what, circumstances, count) => {
@@ -85,4 +93,37 @@ test("a transfer that arrived hours after it was made synced late", () => {
 
 test("a phone's wrong clock does not make a transfer late", () => {
   expect(lateArrivalOf({ ...first, capturedAt: at("01:00") })).toBeNull();
+});
+
+describe("one person's second request", () => {
+  const confirmed = { state: "applied", decidedBy: "olga" };
+  const second = move("10:00", "yard", "mill", confirmed);
+  const after = (fields: object) => link([second, move("09:00", "yard", "clinic", fields)])[0];
+
+  test("starts where their first ends, and has not crossed it", () => {
+    expect(after(confirmed)).toMatchObject({ from: { id: "clinic" }, crossed: null });
+  });
+
+  test.each(["declined", "withdrawn"])(
+    "starts where the tool was if their first was %s",
+    (state) => {
+      expect(after({ state, decidedBy: "olga" })).toMatchObject({ from: { id: "yard" } });
+    },
+  );
+
+  test("still crosses a request that someone else made", () => {
+    expect(after({ ...confirmed, byMemberId: "ben" })).toMatchObject({
+      crossed: { otherWas: "earlier" },
+    });
+  });
+});
+
+test.each<[string, Holder]>([
+  ["To Harbor Clinic", { type: "project", id: "clinic" }],
+  ["To you", { type: "member", id: "ana" }],
+  ["Returned", NOBODY],
+])("a transfer to the holder on record reads “%s”", (words, holder) => {
+  const directory = aDirectory({ projects: [aProject()] });
+
+  expect(describeRoute({ from: holder, to: holder }, directory, "ana")).toBe(words);
 });

@@ -161,10 +161,11 @@ export class Phone {
 
   async openHistory(tool: Thing) {
     const { histories } = this.workspace;
-    const stop = histories.watch(tool.id, 10);
+    const stop = histories.watch(tool.id);
     await waitUntil("its transfers show", () => histories.store.getState()[tool.id]?.transfer);
     stop();
-    return histories.store.getState()[tool.id];
+    const kinds = Object.entries(histories.store.getState()[tool.id] ?? {});
+    return Object.fromEntries(kinds.map(([kind, { records }]) => [kind, records]));
   }
 
   async reaches(status: string) {

@@ -1,0 +1,75 @@
+import type { ToolRecord } from "@/domain/records/records";
+import type { FirebaseClient } from "@/services/firebase";
+import type { Stop } from "@/services/listen";
+import {
+  HISTORY_PAGE_SIZE,
+  type HistoryAddress,
+  type PageBounds,
+  watchHistoryPage,
+} from "@/services/records.service";
+
+interface Page extends PageBounds {
+  /** Null until the server has answered. */
+  records: ToolRecord[] | null;
+  stop?: Stop;
+}
+
+export interface LoadedRecords {
+  /** Newest first. */
+  records: ToolRecord[];
+  extent: "whole" | "hasOlder" | "loadingOlder";
+}
+
+/**
+ * Follows one kind of a tool's records. Each page has a listener of its own, so an older page costs
+ * only its own reads, and a note that is deleted or a request that is answered shows on any page.
+ */
+export class HistoryPages {
+  private readonly pages: Page[] = [];
+
+  constructor(
+    private readonly firebase: FirebaseClient,
+    private readonly address: HistoryAddress,
+    private readonly onChange: (loaded: LoadedRecords) => void,
+  ) {
+    this.addPage(null);
+  }
+
+  showOlder(): void {
+    const oldest = this.pages.at(-1);
+    const lastRecord = oldest?.records?.[HISTORY_PAGE_SIZE - 1];
+    if (!oldest || !lastRecord) return;
+    oldest.through = lastRecord;
+    this.addPage(lastRecord);
+    this.report();
+  }
+
+  stop(): void {
+    for (const page of this.pages) page.stop?.();
+  }
+
+  private addPage(after: ToolRecord | null): void {
+    const page: Page = { after, through: null, records: null };
+    this.pages.push(page);
+    this.listenTo(page);
+  }
+
+  private listenTo(page: Page): void {
+    const { after, through } = page;
+    page.stop?.();
+    page.stop = watchHistoryPage(this.firebase, this.address, { after, through }, (records) => {
+      // A page of a fixed size stops meeting the next one when it gains or loses a record.
+      // So at its first change it is read again, down to the record where the next one starts.
+      if (page.through !== through) return this.listenTo(page);
+      page.records = records;
+      this.report();
+    });
+  }
+
+  private report(): void {
+    const records = this.pages.flatMap((page) => page.records ?? []);
+    const oldest = this.pages.at(-1)?.records;
+    if (!oldest) return this.onChange({ records, extent: "loadingOlder" });
+    this.onChange({ records, extent: oldest.length < HISTORY_PAGE_SIZE ? "whole" : "hasOlder" });
+  }
+}
