@@ -8,7 +8,7 @@ import type { FilterAddress } from "@/domain/tool-search";
 import type { CodeField } from "@/domain/tools/codes";
 import type { SortAddress } from "@/domain/tools/tool-sort";
 
-/** Opens a form on a refused item of the queue, to correct it. */
+/** Opens a form on a refused or unreadable item of the queue, to put it right. */
 interface Correction {
   correctItemId?: string;
 }

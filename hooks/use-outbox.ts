@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { useStore } from "zustand";
 
-import type { QueueItem } from "@/domain/queue/queue-item";
+import type { QueueItem, UnreadableItem } from "@/domain/queue/queue-item";
 import type { QueueState } from "@/stores/queue-store";
 import { FieldWork } from "@/sync/field-work";
 
@@ -26,9 +26,17 @@ export function useRefusedItem(itemId: string | undefined): QueueItem | undefine
   return item;
 }
 
+/** The unreadable item that a form was opened to redo, as it stood then. */
+export function useUnreadableItem(itemId: string | undefined): UnreadableItem | undefined {
+  const { store } = useWorkspace().outbox;
+  const [item] = useState(() => store.getState().unreadable.find(({ id }) => id === itemId));
+  return item;
+}
+
 interface QueueActions {
   retry: (item: QueueItem) => Promise<void>;
   discard: (item: QueueItem) => Promise<void>;
+  discardUnreadable: (item: UnreadableItem) => Promise<void>;
   sendNow: () => void;
 }
 
@@ -37,6 +45,7 @@ export function useQueueActions(): QueueActions {
   return {
     retry: (item) => workspace.outbox.retry([item.id]),
     discard: (item) => workspace.outbox.discard(item),
+    discardUnreadable: (item) => workspace.outbox.discardUnreadable(item),
     sendNow: () => void workspace.sendAll(),
   };
 }

@@ -16,3 +16,7 @@ export type QueueStore = StoreApi<QueueState>;
 export function createQueueStore(): QueueStore {
   return createStore<QueueState>(() => ({ items: [], unreadable: [], uploaded: new Set() }));
 }
+
+export function countQueued({ items, unreadable }: QueueState): number {
+  return items.length + unreadable.length;
+}

@@ -3,6 +3,10 @@ import type { FileStore } from "@/services/file-store";
 
 const USERS = "users";
 
+export function listUserIds(files: FileStore): Promise<string[]> {
+  return files.list(USERS);
+}
+
 export function userFolder(userId: string): string {
   return `${USERS}/${userId}`;
 }
@@ -10,6 +14,10 @@ export function userFolder(userId: string): string {
 /** Unsent messages and drafts. It sits beside the user's companies, since support needs none. */
 export function supportFolder(userId: string): string {
   return `${userFolder(userId)}/support/threads`;
+}
+
+export function unsentMessagesFolder(userId: string, threadId: string): string {
+  return `${supportFolder(userId)}/${threadId}/unsent`;
 }
 
 /** Unsent work: the queue, drafts and their photos. It cannot be rebuilt. */
@@ -28,7 +36,7 @@ export function mirrorFolder({ userId, companyId }: Owner): string {
 
 /** Goes by what is on disk, so that it also finishes a removal that a crash cut short. */
 export async function removeMirrorsExcept(files: FileStore, kept: Owner | null): Promise<void> {
-  for (const userId of await files.list(USERS)) {
+  for (const userId of await listUserIds(files)) {
     for (const companyId of await files.list(userFolder(userId))) {
       const isKept = userId === kept?.userId && companyId === kept.companyId;
       if (!isKept) await files.removeFolder(mirrorFolder({ userId, companyId }));

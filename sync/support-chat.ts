@@ -6,7 +6,7 @@ import type { Stop } from "@/services/listen";
 import { sendMessage, watchLatestMessages } from "@/services/support.service";
 
 import { fileFormat } from "./file-format";
-import { supportFolder } from "./folders";
+import { supportFolder, unsentMessagesFolder } from "./folders";
 import { logUnexpected } from "./log";
 import type { SyncServices } from "./sync-services";
 
@@ -33,7 +33,7 @@ export class SupportChat {
     private readonly authorId: string,
     private readonly threadId: string,
   ) {
-    this.unsentFolder = `${supportFolder(authorId)}/${threadId}/unsent`;
+    this.unsentFolder = unsentMessagesFolder(authorId, threadId);
     this.draftPath = `${supportFolder(authorId)}/${threadId}/draft.json`;
   }
 

@@ -11,7 +11,7 @@ import {
   type ToolEntry,
   type ToolFormValues,
 } from "@/domain/tools/tool-form";
-import { useRefusedItem } from "@/hooks/use-outbox";
+import { useRefusedItem, useUnreadableItem } from "@/hooks/use-outbox";
 
 function formFor(params: StackParams["AddTool"]): ToolFormValues {
   if (!params?.code) return BLANK_TOOL_FORM;
@@ -24,10 +24,13 @@ export function AddToolScreen({ route, navigation }: ScreenProps<"AddTool">): Re
   const item = useRefusedItem(route.params?.correctItemId);
   const refused = item?.type === "newTool" ? item : undefined;
   const [previous, setPrevious] = useState<ToolEntry | null>(null);
-  const first = refused ? formForCorrection(refused.tool) : formFor(route.params);
+  const unreadable = useUnreadableItem(route.params?.correctItemId);
+  const first = refused
+    ? formForCorrection(refused.tool)
+    : { ...formFor(route.params), photoKeys: unreadable?.photoKeys ?? [] };
 
   function addAnother(saved: ToolEntry): void {
-    navigation.setParams({ code: undefined, codeField: undefined });
+    navigation.setParams({ code: undefined, codeField: undefined, correctItemId: undefined });
     setPrevious(saved);
   }
 
@@ -37,6 +40,7 @@ export function AddToolScreen({ route, navigation }: ScreenProps<"AddTool">): Re
       key={previous?.id}
       start={previous ? formForAnother(previous) : first}
       refused={refused}
+      unreadable={previous ? undefined : unreadable}
       onAddAnother={addAnother}
     />
   );

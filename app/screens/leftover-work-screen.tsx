@@ -20,7 +20,7 @@ export function LeftoverWorkScreen(): ReactElement {
           <EmptyState
             illustration="allDone"
             title="Nothing left"
-            text="No unsent work is kept on this device."
+            text="You have no unsent work from a company that you were in."
           />
         ) : (
           <SkeletonRows label="Loading unsent work" />

@@ -10,7 +10,7 @@ const WAIT_FOR_THE_RESULT: (keyof StackParams)[] = ["ToolDetail", "Scan", "Pendi
 
 export function TransferScreen({ route, navigation }: ScreenProps<"Transfer">): ReactElement {
   const { toolIds, correctItemId } = route.params;
-  const { tools, refused, obstacle } = useTransferTools(toolIds, correctItemId);
+  const { tools, refused, unreadable, obstacle } = useTransferTools(toolIds, correctItemId);
 
   function leave(): void {
     const [toolId, ...others] = toolIds;
@@ -21,5 +21,5 @@ export function TransferScreen({ route, navigation }: ScreenProps<"Transfer">): 
   }
 
   if (obstacle) return <NoTransfer obstacle={obstacle} />;
-  return <TransferForm tools={tools} refused={refused} onDone={leave} />;
+  return <TransferForm tools={tools} refused={refused} unreadable={unreadable} onDone={leave} />;
 }

@@ -45,7 +45,7 @@ function UnsentWarning({ count }: { count: number }): ReactElement | null {
       tone="amber"
       icon="cloud-upload"
       title={`${formatCount(count, "item")} not sent yet`}
-      text="Unsent work waits on this device until you sign in here again. The office can't see it."
+      text="Unsent work and photos wait on this device until you sign in here again."
     />
   );
 }

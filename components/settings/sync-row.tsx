@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { useOtherUnsent } from "@/components/sync/use-other-unsent";
 import { useUnsentCount } from "@/components/sync/use-unsent-count";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
@@ -9,14 +10,22 @@ import { formatCount } from "@/domain/language/numbers";
 export function SyncRow(): ReactElement {
   const navigation = useNavigation();
   const count = useUnsentCount();
-  const isAllSent = count === 0;
+  const otherUnsent = useOtherUnsent();
+  const isWaiting = count > 0 || (otherUnsent !== null && otherUnsent.length > 0);
+
+  function summary(): string | undefined {
+    if (count > 0) return formatCount(count, "item");
+    if (otherUnsent === null) return undefined;
+    return isWaiting ? "Something waits" : "All sent";
+  }
+
   return (
     <RowGroup>
       <ListRow
-        icon={isAllSent ? "cloud-done" : "cloud-upload"}
-        tone={isAllSent ? "green" : "amber"}
+        icon={isWaiting ? "cloud-upload" : "cloud-done"}
+        tone={isWaiting ? "amber" : "green"}
         title="Pending sync"
-        value={isAllSent ? "All sent" : formatCount(count, "item")}
+        value={summary()}
         onPress={() => navigation.navigate("PendingSync")}
       />
     </RowGroup>

@@ -6,11 +6,13 @@ import { ToolRow } from "@/components/tool/tool-row";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
+import { holderName } from "@/domain/holders/holder";
 import { formatCount } from "@/domain/language/numbers";
 import type { NewToolItem } from "@/domain/queue/queue-item";
 import { dependentsOf } from "@/domain/queue/queue-rules";
 import type { Tool } from "@/domain/tools/tool";
 import { useAction } from "@/hooks/use-action";
+import { useDirectory } from "@/hooks/use-company-view";
 import { useFieldWork, useQueue } from "@/hooks/use-outbox";
 import { colors, radius } from "@/theme";
 
@@ -23,6 +25,7 @@ interface ExistingToolOfferProps {
 export function ExistingToolOffer({ item, existing }: ExistingToolOfferProps): ReactElement {
   const fieldWork = useFieldWork();
   const navigation = useNavigation();
+  const directory = useDirectory();
   const toast = useToast();
   const [isAsking, setAsking] = useState(false);
   const waiting = useQueue(({ items }) => dependentsOf(item, items).length);
@@ -31,10 +34,13 @@ export function ExistingToolOffer({ item, existing }: ExistingToolOfferProps): R
     toast(`Now using ${existing.name}`);
   });
 
-  const whatMoves =
-    waiting > 0
-      ? ` The ${formatCount(waiting, "item")} behind it will go to ${existing.name}.`
-      : "";
+  const { holder } = item.tool;
+  const outcome = [
+    holder.type === "none"
+      ? "The one that you added will be dropped, with its details and photos."
+      : `The one that you added will be dropped. ${existing.name} gets a transfer to ${holderName(holder, directory)} instead, with your photos, dated when you saved it.`,
+    waiting > 0 && `The ${formatCount(waiting, "item")} behind it will go to ${existing.name}.`,
+  ];
   return (
     <>
       <View style={styles.existing}>
@@ -47,7 +53,7 @@ export function ExistingToolOffer({ item, existing }: ExistingToolOfferProps): R
       <ConfirmSheet
         visible={isAsking}
         title="Is it the same tool?"
-        message={`The one that you added will be dropped, with its details and photos.${whatMoves}`}
+        message={outcome.filter(Boolean).join(" ")}
         confirmLabel="Yes, same tool"
         loading={move.isRunning}
         error={move.problem?.message}

@@ -11,7 +11,7 @@ const EXPLANATIONS: Partial<Record<ProblemCode, string>> = {
   offline: "The connection keeps dropping. Nothing is lost.",
   slow: "The connection or the server is very slow. Nothing is lost.",
   "bucket-down":
-    "The photo store can't be reached. The office has your work, and its photos will follow.",
+    "The photo store can't be reached. Your work goes out without its photos, which will follow.",
   "server-down": "The server is not answering. Nothing is lost.",
   unexpected: "The server is having trouble. Nothing is lost.",
 };

@@ -4,9 +4,11 @@ import { useStore } from "zustand";
 import { LeftoverPhotosContext } from "@/components/photos/use-photo-source";
 import { Text } from "@/components/ui/text";
 import { discardWarning, itemTitle, kindLabelOf, typedTextOf } from "@/domain/queue/pending-work";
+import { isUnreadable, photosOf } from "@/domain/queue/queue-item";
 
 import { DiscardButton } from "./discard-button";
 import { ItemCard } from "./item-card";
+import { UnreadableCard } from "./unreadable-card";
 import type { Leftover } from "./use-leftover-work";
 
 interface LeftoverCardProps extends Leftover {
@@ -14,22 +16,32 @@ interface LeftoverCardProps extends Leftover {
 }
 
 export function LeftoverCard({ item, outbox, onDiscard }: LeftoverCardProps): ReactElement {
-  const warning = useStore(outbox.store, ({ items }) => discardWarning(item, items));
-  const typed = typedTextOf(item);
+  const items = useStore(outbox.store, (queue) => queue.items);
 
+  if (isUnreadable(item)) {
+    return (
+      <LeftoverPhotosContext value={outbox.photos}>
+        <UnreadableCard key={item.id} item={item} onDiscard={onDiscard} />
+      </LeftoverPhotosContext>
+    );
+  }
+
+  const typed = typedTextOf(item);
   return (
     <LeftoverPhotosContext value={outbox.photos}>
       <ItemCard item={item} title={itemTitle(item)}>
         {!!typed && <Text tone="soft" selectable>{`“${typed}”`}</Text>}
         {item.progress.stage === "accepted" && (
           <Text variant="label" tone="muted">
-            The office has this one, but may lack its full-size photos.
+            {photosOf(item).length > 0
+              ? "The office has this one, but may lack its photos."
+              : "The office has this one."}
           </Text>
         )}
         <DiscardButton
           key={item.id}
           question={`Discard this ${kindLabelOf(item).toLowerCase()}?`}
-          warning={warning}
+          warning={discardWarning(item, items)}
           onDiscard={onDiscard}
         />
       </ItemCard>

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
 import { formatCount } from "@/domain/language/numbers";
-import { useConnection } from "@/hooks/use-connection";
+import { useConnection, useSendingFault } from "@/hooks/use-connection";
 import { useHasLasted } from "@/hooks/use-has-lasted";
 import { useQueue } from "@/hooks/use-outbox";
 
@@ -14,17 +14,19 @@ export function SyncBanner(): ReactElement | null {
   const navigation = useNavigation();
   const items = useQueue((queue) => queue.items);
   const isOffline = useConnection() === "offline";
+  const fault = useSendingFault();
+  const unreadable = useQueue((queue) => queue.unreadable.length);
   const refused = items.filter(({ progress }) => progress.stage === "refused").length;
   const isSlow = useHasLasted(items.length > 0, QUICK_SEND_MS);
   const open = (): void => navigation.navigate("PendingSync");
 
-  if (refused > 0) {
+  if (refused + unreadable > 0) {
     return (
       <Banner
         tone="red"
         icon="error-outline"
-        title={formatCount(refused, "item needs you", "items need you")}
-        text="Not sent. See why and what to do."
+        title={formatCount(refused + unreadable, "item needs you", "items need you")}
+        text="See why and what to do."
         onPress={open}
       />
     );
@@ -37,6 +39,10 @@ export function SyncBanner(): ReactElement | null {
     return <Banner tone="amber" icon="cloud-off" title="No signal" text={text} onPress={open} />;
   }
   if (!isSlow) return null;
+  if (fault) {
+    const heldUp = formatCount(items.length, "item is held up", "items are held up");
+    return <Banner tone="amber" icon="sync-problem" title={heldUp} onPress={open} />;
+  }
   const title = `Sending ${formatCount(items.length, "item")}`;
   return <Banner tone="blue" icon="cloud-upload" title={title} onPress={open} />;
 }

@@ -1,14 +1,14 @@
 import { useIsFocused } from "@react-navigation/native";
 import { use, useEffect, useState } from "react";
 
-import type { QueueItem } from "@/domain/queue/queue-item";
+import { isUnreadable, type QueueItem, type UnreadableItem } from "@/domain/queue/queue-item";
 import { useSession, useSessionState, useUser } from "@/hooks/use-session";
 import { WorkspaceContext } from "@/hooks/use-workspace";
 import { logUnexpected } from "@/sync/log";
 import { findLeftoverWork, type Outbox } from "@/sync/outbox/outbox";
 
 export interface Leftover {
-  item: QueueItem;
+  item: QueueItem | UnreadableItem;
   outbox: Outbox;
 }
 
@@ -19,7 +19,10 @@ interface LeftoverWork {
 }
 
 function itemsIn(outboxes: Iterable<Outbox>): Leftover[] {
-  return [...outboxes].flatMap((outbox) => outbox.queue.items.map((item) => ({ item, outbox })));
+  return [...outboxes].flatMap((outbox) => {
+    const { items, unreadable } = outbox.store.getState();
+    return [...unreadable, ...items].map((item) => ({ item, outbox }));
+  });
 }
 
 /** The user's unsent work for any company but the open one, such as one that removed them. */
@@ -38,7 +41,9 @@ export function useLeftoverWork(): LeftoverWork {
   }, [services, userId, companyId, isFocused]);
 
   async function discard(unwanted: readonly Leftover[]): Promise<void> {
-    for (const { item, outbox } of unwanted) await outbox.discard(item);
+    for (const { item, outbox } of unwanted) {
+      await (isUnreadable(item) ? outbox.discardUnreadable(item) : outbox.discard(item));
+    }
     setLeftovers(itemsIn(new Set(leftovers?.map(({ outbox }) => outbox))));
   }
 

@@ -1,8 +1,7 @@
-import { useStore } from "zustand";
-
-import { useWorkspace } from "@/hooks/use-workspace";
+import { useQueue } from "@/hooks/use-outbox";
+import { countQueued } from "@/stores/queue-store";
 
 /** Queue items that the office does not yet have in full, photos included. */
 export function useUnsentCount(): number {
-  return useStore(useWorkspace().outbox.store, ({ items }) => items.length);
+  return useQueue(countQueued);
 }

@@ -8,11 +8,11 @@ import { ButtonRow } from "@/components/ui/button-row";
 import { useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
 import { hasRoomFor } from "@/domain/company/company";
-import type { NewToolItem } from "@/domain/queue/queue-item";
+import type { NewToolItem, UnreadableItem } from "@/domain/queue/queue-item";
 import type { ParsedToolForm, ToolEntry, ToolFormValues } from "@/domain/tools/tool-form";
 import { useAction } from "@/hooks/use-action";
 import { useCompany } from "@/hooks/use-company-view";
-import { useFieldWork } from "@/hooks/use-outbox";
+import { useFieldWork, useQueueActions } from "@/hooks/use-outbox";
 import { spacing } from "@/theme";
 
 import { ToolFormScreen } from "./tool-form-screen";
@@ -22,12 +22,20 @@ interface AddToolFormProps {
   start: ToolFormValues;
   /** The refused tool that is being corrected. */
   refused: NewToolItem | undefined;
+  /** The damaged item that this tool replaces. */
+  unreadable: UnreadableItem | undefined;
   onAddAnother: (saved: ToolEntry) => void;
 }
 
-export function AddToolForm({ start, refused, onAddAnother }: AddToolFormProps): ReactElement {
+export function AddToolForm({
+  start,
+  refused,
+  unreadable,
+  onAddAnother,
+}: AddToolFormProps): ReactElement {
   const navigation = useNavigation();
   const fieldWork = useFieldWork();
+  const { discardUnreadable } = useQueueActions();
   const company = useCompany();
   const toast = useToast();
   const toolForm = useToolForm(start, refused?.tool.id);
@@ -48,6 +56,7 @@ export function AddToolForm({ start, refused, onAddAnother }: AddToolFormProps):
     await (refused
       ? fieldWork.correctNewTool(refused, tool, draft.id)
       : fieldWork.saveNewTool(tool));
+    if (unreadable) await discardUnreadable(unreadable);
     await draft.drop();
     toast("Tool saved");
     then(tool);

@@ -14,6 +14,7 @@ import { needsApproval } from "@/domain/company/permissions";
 import type { Holder } from "@/domain/holders/holder";
 import { formatCount } from "@/domain/language/numbers";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
+import type { UnreadableItem } from "@/domain/queue/queue-item";
 import {
   alreadyThereNoteOf,
   MAX_GROUP_PHOTOS,
@@ -36,6 +37,8 @@ const SHORT_SCREEN = 760;
 interface TransferFormProps {
   tools: readonly Tool[];
   refused: RefusedTransfer | null;
+  /** The damaged transfer that this one replaces. */
+  unreadable: UnreadableItem | undefined;
   onDone: () => void;
 }
 
@@ -44,10 +47,16 @@ function savedMessage(count: number, isRequest: boolean): string {
   return count > 1 ? `${formatCount(count, "transfer")} saved` : "Transfer saved";
 }
 
-export function TransferForm({ tools: picked, refused, onDone }: TransferFormProps): ReactElement {
+export function TransferForm({
+  tools: picked,
+  refused,
+  unreadable,
+  onDone,
+}: TransferFormProps): ReactElement {
   const { form, draft, place, tools, to, lineup, save, isSaving } = useTransferForm(
     picked,
     refused,
+    unreadable,
   );
   const { isDirty, errors } = useFormState({ control: form.control });
   const isRequest = useCompanyView(({ me, company }) => needsApproval(me, company));

@@ -6,6 +6,7 @@ import { type FormDraft, useDraft } from "@/components/drafts/use-draft";
 import { AppError } from "@/domain/app-error";
 import { stillOpen } from "@/domain/holders/destinations";
 import type { Holder } from "@/domain/holders/holder";
+import type { UnreadableItem } from "@/domain/queue/queue-item";
 import {
   type HandOver,
   handOverSchema,
@@ -47,15 +48,16 @@ interface TransferFormState {
 export function useTransferForm(
   liveTools: readonly Tool[],
   refused: RefusedTransfer | null,
+  unreadable: UnreadableItem | undefined,
 ): TransferFormState {
-  const { fieldWork, preferences } = useWorkspace();
+  const { fieldWork, outbox, preferences } = useWorkspace();
   const directory = useDirectory();
   const place = useLocation();
   const form: HandOverForm = useForm({
     resolver: zodResolver(handOverSchema),
     defaultValues: {
       to: refused && destinationOf(refused.record),
-      photoKeys: refused?.record.photoKeys ?? [],
+      photoKeys: refused?.record.photoKeys ?? unreadable?.photoKeys ?? [],
       toolPhotos: {},
       comment: refused?.record.comment ?? "",
     },
@@ -84,6 +86,7 @@ export function useTransferForm(
 
     setToolsAtSave(liveTools);
     await store({ ...handOver, to }, lineup.going);
+    if (unreadable) await outbox.discardUnreadable(unreadable);
     await draft.drop();
     await preferences.rememberDestination(to).catch(logUnexpected);
     onSaved(lineup.going.length);

@@ -2,10 +2,10 @@ import { useState } from "react";
 import { useShallow } from "zustand/react/shallow";
 
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
-import type { QueueItem } from "@/domain/queue/queue-item";
+import type { QueueItem, UnreadableItem } from "@/domain/queue/queue-item";
 import type { Tool } from "@/domain/tools/tool";
 import { useCompanyView } from "@/hooks/use-company-view";
-import { useRefusedItem } from "@/hooks/use-outbox";
+import { useRefusedItem, useUnreadableItem } from "@/hooks/use-outbox";
 
 import type { RefusedTransfer } from "./use-transfer-form";
 
@@ -14,6 +14,7 @@ export type Obstacle = "tooMany" | "nothingToCorrect" | "loading" | "notFound" |
 interface TransferTools {
   tools: readonly Tool[];
   refused: RefusedTransfer | null;
+  unreadable: UnreadableItem | undefined;
   /** Why the form can't open. */
   obstacle: Obstacle | null;
 }
@@ -31,11 +32,12 @@ export function useTransferTools(
   const tools = useCompanyView(useShallow((view) => ids.flatMap((id) => view.toolById(id) ?? [])));
   const isComplete = useCompanyView((view) => view.isComplete);
   const refused = asRefusedTransfer(useRefusedItem(correctItemId));
+  const unreadable = useUnreadableItem(correctItemId);
   const [hasOpened, setOpened] = useState(false);
 
   function findObstacle(): Obstacle | null {
     if (ids.length > MAX_TOOLS_A_TRANSFER) return "tooMany";
-    if (correctItemId !== undefined && !refused) return "nothingToCorrect";
+    if (correctItemId !== undefined && !refused && !unreadable) return "nothingToCorrect";
     if (tools.length < ids.length) return isComplete ? "notFound" : "loading";
     return tools.every(({ status }) => status === "retired") ? "retired" : null;
   }
@@ -43,5 +45,5 @@ export function useTransferTools(
   // An open form stays, with its photos, whatever the office does meanwhile.
   const obstacle = hasOpened ? null : findObstacle();
   if (!obstacle && !hasOpened) setOpened(true);
-  return { tools, refused, obstacle };
+  return { tools, refused, unreadable, obstacle };
 }

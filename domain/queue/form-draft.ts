@@ -4,7 +4,7 @@ import { mayChange } from "@/domain/company/permissions";
 import type { CompanyView } from "@/domain/mirror/company-view";
 import { CODE_FIELDS } from "@/domain/tools/codes";
 
-import type { QueueItem } from "./queue-item";
+import type { QueueItem, UnreadableItem } from "./queue-item";
 
 const correction = z.object({ correctItemId: z.string().optional() });
 
@@ -83,6 +83,7 @@ export function isSpent(
   { photoKeys, form: { route } }: StoredDraft,
   items: readonly QueueItem[],
   { toolById, me, projects, requests, isComplete }: CompanyView,
+  unreadable: readonly UnreadableItem[] = [],
 ): boolean {
   if (route.name === "Note") return isComplete && !toolById(route.params.toolId);
   if (route.name === "ProjectForm") {
@@ -102,6 +103,7 @@ export function isSpent(
   if (route.name === "Transfer" && route.params.toolIds.every(isRetired)) return true;
 
   const { correctItemId } = route.params;
-  if (correctItemId === undefined) return false;
+  if (correctItemId === undefined || unreadable.some(({ id }) => id === correctItemId))
+    return false;
   return !items.some(({ id, progress }) => id === correctItemId && progress.stage === "refused");
 }

@@ -137,3 +137,7 @@ export interface UnreadableItem {
   isTransfer: boolean;
   photoKeys: string[];
 }
+
+export function isUnreadable(item: QueueItem | UnreadableItem): item is UnreadableItem {
+  return "path" in item;
+}

@@ -8,14 +8,14 @@ import {
   type PhotoSlot,
   type StoredDraft,
 } from "@/domain/queue/form-draft";
-import type { QueueItem } from "@/domain/queue/queue-item";
+import type { QueueStore } from "@/stores/queue-store";
 
 import type { Drafts } from "./drafts";
 
 /** The parts of the outbox that drafts need. */
 export interface DraftStorage {
   drafts: Drafts;
-  queue: { items: readonly QueueItem[] };
+  store: QueueStore;
   dropDraft: (name: string) => Promise<void>;
   releasePhotos: (keys: readonly string[]) => Promise<void>;
 }
@@ -28,7 +28,8 @@ export async function unfinishedDrafts(
   const unfinished: StoredDraft[] = [];
   for (const stored of await storage.drafts.all()) {
     const draft = formDraftSchema.safeParse(stored).data;
-    if (draft && !isSpent(draft, storage.queue.items, company)) unfinished.push(draft);
+    const { items, unreadable } = storage.store.getState();
+    if (draft && !isSpent(draft, items, company, unreadable)) unfinished.push(draft);
     else await storage.dropDraft(stored.name);
   }
   return unfinished;

@@ -110,6 +110,7 @@ export class Histories {
   }
 
   close(): Promise<void> {
+    for (const toolId of this.following.keys()) this.stopFollowing(toolId);
     return this.queueUp(async () => {
       this.isClosed = true;
     });

@@ -1,7 +1,7 @@
 import type { Owner } from "@/domain/photos/photo-keys";
 import { photosOf, type QueueItem, type UnreadableItem, WAITING } from "@/domain/queue/queue-item";
 import { dependentsOf } from "@/domain/queue/queue-rules";
-import { createQueueStore } from "@/stores/queue-store";
+import { countQueued, createQueueStore } from "@/stores/queue-store";
 import { Drafts } from "@/sync/drafts/drafts";
 import { outboxFolder, userFolder } from "@/sync/folders";
 import type { SyncServices } from "@/sync/sync-services";
@@ -144,5 +144,5 @@ export async function findLeftoverWork(
     .filter((companyId) => companyId !== presentCompanyId)
     .map((companyId) => new Outbox(services, { userId, companyId }));
   await Promise.all(outboxes.map((outbox) => outbox.load()));
-  return outboxes.filter((outbox) => outbox.queue.items.length > 0);
+  return outboxes.filter((outbox) => countQueued(outbox.store.getState()) > 0);
 }

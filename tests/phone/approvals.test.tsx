@@ -2,7 +2,7 @@ import { at, aTransfer } from "@/tests/support/builders";
 import { uploadedPhotoBy } from "@/tests/support/uploaded-photo";
 import { readRecord, sendRecord } from "@/tests/support/records";
 
-import { fillIn, network, openAppAs, screen, tap } from "./support";
+import { fillIn, fireEvent, network, openAppAs, screen, tap } from "./support";
 import { aJobSite } from "./support/hand-over";
 
 /** The admin has Approvals open on Ana's request to move the drill to the clinic. */
@@ -84,4 +84,36 @@ test("Confirm all moves every requested tool", async () => {
     { holderId: clinic.id },
     { holderId: clinic.id },
   ]);
+});
+
+test("one person's two requests for a tool are steps that are confirmed in order", async () => {
+  const { backend, company, drill, request } = await anOpenRequest();
+  const onToOlga = { toType: "member", toId: company.admin.id, capturedAt: at("09:00") } as const;
+  const { toolId, fromType, fromId, photoKeys } = request;
+  await sendRecord(
+    backend,
+    company.field,
+    aTransfer({ toolId, fromType, fromId, photoKeys, ...onToOlga }),
+  );
+  await screen.findByText("Step 2 of 2");
+
+  fireEvent.press(screen.getAllByRole("button", { name: "Confirm" })[0]!);
+  await screen.findByText(/^1 request/);
+  expect(await screen.findByText("Harbor Clinic → You")).toBeOnTheScreen();
+  expect(screen.queryAllByText("This tool has moved since").length).toBe(0);
+  await tap("Confirm");
+
+  await screen.findByText("Nothing to approve");
+  expect((await company.readTool(drill.id)).holderId).toBe(company.admin.id);
+});
+
+test("a requester withdraws an open request from its tool's page", async () => {
+  const { backend, company, drill, request } = await anOpenRequest();
+  await openAppAs(company.field, { at: `tools/${drill.id}` });
+
+  await tap(/^You asked to move it to Harbor Clinic/);
+  await tap("Withdraw request");
+
+  expect(await screen.findByText("Withdrawn")).toBeOnTheScreen();
+  expect((await readRecord(backend, request)).state).toBe("withdrawn");
 });

@@ -125,3 +125,17 @@ test("a requester sees who declined the request, and why", async () => {
   expect(await screen.findByText("Declined by Olga Marsh")).toBeOnTheScreen();
   expect(screen.getByText("It is booked all week.")).toBeOnTheScreen();
 });
+
+test("with no signal, an empty kept history says since when it may be out of date", async () => {
+  const company = await companyWithHistory();
+  await openAppAs(company.admin, { at: "tools/saw" });
+  await tap("Notes");
+  await screen.findByText("No notes yet");
+  await network.goOffline();
+
+  await restartApp({ at: "tools/saw" });
+  await tap("Notes");
+
+  expect(await screen.findByText(/^Last updated: Today/)).toBeOnTheScreen();
+  expect(screen.queryAllByText("No notes yet").length).toBe(0);
+});

@@ -33,7 +33,40 @@ async function adminWithOvertakenRequests() {
   return admin.email;
 }
 
+/** Ana has asked to move a tool that is in repair to the clinic, and then on to the admin. */
+async function companyWithTwoSteps() {
+  const backend = testBackend();
+  const company = await makeCompany(backend, { fieldTransfersEnabled: false });
+  const { admin, field } = company;
+  const clinic = await company.addProject({ name: "Harbor Clinic" });
+  await company.addTool({ id: "drill", internalNumber: "114", inServiceSince: at("07:00") });
+  const photoKeys = [await uploadedPhotoBy(field)];
+
+  await sendRecord(backend, field, aTransfer({ photoKeys, toId: clinic.id }));
+  await sendRecord(
+    backend,
+    field,
+    aTransfer({ photoKeys, toType: "member", toId: admin.id, capturedAt: at("09:00") }),
+  );
+  return company;
+}
+
 export const scenes: Scene[] = [
+  {
+    name: "steps",
+    as: async () => (await companyWithTwoSteps()).admin.email,
+    path,
+    steps: (page) => page.getByText("Step 1 of 2").waitFor(),
+  },
+  {
+    name: "own requests",
+    as: async () => (await companyWithTwoSteps()).field.email,
+    path: "/tools/drill",
+    async steps(page) {
+      await page.getByText("Nobody has it").waitFor();
+      await page.getByText("You asked to move it to Olga").scrollIntoViewIfNeeded();
+    },
+  },
   { name: "request", as, path, steps: (page) => button(page, "Confirm").waitFor() },
   {
     name: "decline",
