@@ -69,7 +69,7 @@ export function watchHistoryPage(
   firebase: FirebaseClient,
   { companyId, toolId, kind }: HistoryAddress,
   { after, through }: PageBounds,
-  onChange: (records: ToolRecord[]) => void,
+  onChange: (records: ToolRecord[], storedCount: number) => void,
 ): Stop {
   const page = query(
     companyCollection(firebase, companyId, rulesOf(kind).collection),

@@ -10,7 +10,6 @@ import { Screen } from "@/components/ui/layout/screen";
 import { ScreenList } from "@/components/ui/layout/screen-list";
 import { SectionLabel } from "@/components/ui/layout/section-label";
 import { formatCount } from "@/domain/language/numbers";
-import { formatCount } from "@/domain/language/numbers";
 import type { Transfer } from "@/domain/records/kinds/transfer";
 import { routineRequests } from "@/domain/records/requests";
 import { useCompany, useCompanyView, useDirectory } from "@/hooks/use-company-view";

@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 
 import { type EntryOf, historyOf, lacksTransfer } from "@/domain/records/history";
@@ -87,7 +87,7 @@ interface FoundEntry {
 /** One service entry, as it was when first found. Its history is followed only until then. */
 export function useServiceEntry(toolId: string, entryId: string | undefined): FoundEntry {
   const { histories } = useWorkspace();
-  const stored = useStore(histories.store, (byTool) => byTool[toolId]?.service);
+  const stored = useStore(histories.store, (byTool) => byTool[toolId]?.service?.records);
   const queued = useCompanyView((view) => view.queuedEntries);
   const isOffline = useConnection() === "offline";
   const [entry, setEntry] = useState<EntryOf<"service">>();
@@ -97,9 +97,6 @@ export function useServiceEntry(toolId: string, entryId: string | undefined): Fo
   if (found && !entry) setEntry(found);
 
   const isWanted = entryId !== undefined && !entry;
-  useEffect(
-    () => (isWanted ? histories.watch(toolId, PAGE_SIZE) : undefined),
-    [histories, toolId, isWanted],
-  );
+  useEffect(() => (isWanted ? histories.watch(toolId) : undefined), [histories, toolId, isWanted]);
   return { entry, isLoading: !stored && !isOffline };
 }

@@ -1,9 +1,12 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { HOLDER_ICONS } from "@/components/holders/holder-looks";
 import { Photo } from "@/components/photos/photo";
 import { PhotoViewer } from "@/components/photos/photo-viewer";
 import { Card } from "@/components/ui/card";
+import type { IconName } from "@/components/ui/icon";
+import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { formatMoment } from "@/domain/language/dates";
@@ -12,6 +15,12 @@ import { subjectNameOf } from "@/domain/queue/pending-work";
 import { photosOf, type QueueItem } from "@/domain/queue/queue-item";
 import { useNow } from "@/hooks/use-now";
 import { spacing } from "@/theme";
+
+/** For the items that are not about a tool. */
+const ICONS: Partial<Record<QueueItem["type"], IconName>> = {
+  newProject: HOLDER_ICONS.project,
+  newCategory: "sell",
+};
 
 interface ItemCardProps {
   item: QueueItem;
@@ -35,6 +44,12 @@ export function ItemCard({
   const photoKeys = photosOf(item);
   const [firstPhoto] = photoKeys;
   const photoCount = formatCount(photoKeys.length, "photo");
+  const icon = ICONS[item.type];
+  const standIn = icon ? (
+    <IconTile icon={icon} size={56} />
+  ) : (
+    <Photo photoKey={coverKey} size={56} />
+  );
 
   return (
     <Card padding="tight">
@@ -47,7 +62,7 @@ export function ItemCard({
             <Photo photoKey={firstPhoto} size={56} />
           </Touchable>
         ) : (
-          <Photo photoKey={coverKey} size={56} />
+          standIn
         )}
         <View style={styles.words}>
           <Text variant="strong">{title}</Text>

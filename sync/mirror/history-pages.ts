@@ -11,6 +11,7 @@ import {
 interface Page extends PageBounds {
   /** Null until the server has answered. */
   records: ToolRecord[] | null;
+  isFull: boolean;
   stop?: Stop;
 }
 
@@ -37,8 +38,8 @@ export class HistoryPages {
 
   showOlder(): void {
     const oldest = this.pages.at(-1);
-    const lastRecord = oldest?.records?.[HISTORY_PAGE_SIZE - 1];
-    if (!oldest || !lastRecord) return;
+    const lastRecord = oldest?.records?.at(-1);
+    if (!oldest?.isFull || !lastRecord) return;
     oldest.through = lastRecord;
     this.addPage(lastRecord);
     this.report();
@@ -49,27 +50,28 @@ export class HistoryPages {
   }
 
   private addPage(after: ToolRecord | null): void {
-    const page: Page = { after, through: null, records: null };
+    const page: Page = { after, through: null, records: null, isFull: false };
     this.pages.push(page);
     this.listenTo(page);
   }
 
   private listenTo(page: Page): void {
-    const { after, through } = page;
+    const bounds = { after: page.after, through: page.through };
     page.stop?.();
-    page.stop = watchHistoryPage(this.firebase, this.address, { after, through }, (records) => {
+    page.stop = watchHistoryPage(this.firebase, this.address, bounds, (records, storedCount) => {
       // A page of a fixed size stops meeting the next one when it gains or loses a record.
       // So at its first change it is read again, down to the record where the next one starts.
-      if (page.through !== through) return this.listenTo(page);
+      if (page.through !== bounds.through) return this.listenTo(page);
       page.records = records;
+      page.isFull = storedCount >= HISTORY_PAGE_SIZE;
       this.report();
     });
   }
 
   private report(): void {
     const records = this.pages.flatMap((page) => page.records ?? []);
-    const oldest = this.pages.at(-1)?.records;
-    if (!oldest) return this.onChange({ records, extent: "loadingOlder" });
-    this.onChange({ records, extent: oldest.length < HISTORY_PAGE_SIZE ? "whole" : "hasOlder" });
+    const oldest = this.pages.at(-1);
+    if (!oldest?.records) return this.onChange({ records, extent: "loadingOlder" });
+    this.onChange({ records, extent: oldest.isFull ? "hasOlder" : "whole" });
   }
 }
