@@ -23,6 +23,8 @@ void Promise.all([
   // The App Store refuses an icon with an alpha channel.
   draw(1024, SQUARE).removeAlpha().toFile("assets/icon.png"),
   draw(1024, "", ADAPTIVE_SCALE).toFile("assets/adaptive-icon.png"),
+  // Android uses only the outline of a notification's icon.
+  draw(96, "", 1.2).toFile("assets/notification-icon.png"),
   draw(512, TILE).toFile("assets/splash-icon.png"),
   draw(96, TILE, 1.12).toFile("assets/favicon.png"),
 ]);
