@@ -1,5 +1,5 @@
 import { getStateFromPath, type LinkingOptions } from "@react-navigation/native";
-import { createURL } from "expo-linking";
+import { createURL, getLinkingURL } from "expo-linking";
 import { Linking } from "react-native";
 
 import { isTab } from "@/components/navigation/places";
@@ -76,6 +76,7 @@ export function createLinking(webUrl: string, viewer: Viewer): LinkingOptions<St
     config: ADDRESSES,
     getStateFromPath: (path) => screensAt(path, viewer),
     // Left to itself, the navigator drops the link if a slow start takes 150 ms to report it.
-    getInitialURL: () => Linking.getInitialURL(),
+    // After iOS has started the app for a background task, only Expo knows the link.
+    getInitialURL: async () => (await Linking.getInitialURL()) ?? getLinkingURL(),
   };
 }

@@ -69,6 +69,8 @@ export interface FormDraft {
   /** The id for what the form saves. It is made once, so a second tap on Save adds nothing. */
   id: string;
   isAddingPhoto: boolean;
+  /** Where a photo was to go, if the app was ended behind the camera and the photo was lost. */
+  interruptedSlot: PhotoSlot | null;
   /** Puts the form on disk, runs the picker, and keeps the photos that it gives. */
   addPhotos: (slot: PhotoSlot, pick: () => Promise<string[]>) => Promise<KeptPhotos>;
   /** Puts the form on disk before anything else that may end the app. It never rejects. */
@@ -92,15 +94,17 @@ export function useDraftOf<Values extends FieldValues, Parsed>(
   const { outbox, services, view } = useWorkspace();
   const keepPhotos = useKeepPhotos();
   const [isAddingPhoto, setAddingPhoto] = useState(false);
+  const [interruptedSlot, setInterruptedSlot] = useState<PhotoSlot | null>(null);
   const [keeper] = useState(
     () => new DraftKeeper(services.newId(), outbox, route, getValues, formState.defaultValues),
   );
 
   useEffect(() => {
     keeper
-      .resume(loaded(view.getState()), (values) =>
-        reset({ ...getValues(), ...values }, { keepDefaultValues: true, keepFieldsRef: true }),
-      )
+      .resume(loaded(view.getState()), (values, awaiting) => {
+        reset({ ...getValues(), ...values }, { keepDefaultValues: true, keepFieldsRef: true });
+        setInterruptedSlot(awaiting);
+      })
       .catch(logUnexpected);
     return subscribe({
       formState: { values: true },
@@ -119,6 +123,7 @@ export function useDraftOf<Values extends FieldValues, Parsed>(
   return {
     id: keeper.id,
     isAddingPhoto,
+    interruptedSlot,
     async addPhotos(slot, pick) {
       await keeper.awaitPhoto(slot);
       return pickAndKeep(pick).finally(() => {

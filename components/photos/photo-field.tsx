@@ -10,6 +10,7 @@ import type { FormDraft } from "@/components/drafts/use-draft";
 import { Field } from "@/components/ui/fields/field";
 
 import { CameraDeniedBanner } from "./camera-denied-banner";
+import { InAppCameraOffer } from "./in-app-camera-offer";
 import { AddTile, PhotoTile, TileGrid } from "./photo-tiles";
 import { PhotoViewer } from "./photo-viewer";
 import { usePhotoTaker } from "./use-photo-taker";
@@ -60,6 +61,7 @@ export function PhotoField<Values extends FieldValues, Parsed = Values>({
     >
       {/* Above the tiles, which may be the last thing that the screen shows. */}
       {taker.denial && <CameraDeniedBanner denial={taker.denial} />}
+      <InAppCameraOffer taker={taker} title={label} />
       <TileGrid>
         {keys.map((key, index) => (
           <PhotoTile

@@ -1,8 +1,9 @@
-import { type BarcodeScanningResult, type BarcodeSettings, CameraView } from "expo-camera";
-import { type ReactElement, type Ref, useLayoutEffect, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
+import type { BarcodeScanningResult, BarcodeSettings } from "expo-camera";
+import { type ReactElement, useLayoutEffect, useRef, useState } from "react";
 
-import { codeOfEvent } from "@/domain/scanning/camera-event";
+import { CameraPreview } from "@/components/camera/camera-preview";
+import type { Camera } from "@/components/camera/use-camera";
+import { type Box, codeOfEvent, isOutside } from "@/domain/scanning/camera-event";
 import { createScanGate } from "@/domain/scanning/scan-gate";
 import type { ScannedCode } from "@/domain/scanning/scanned-code";
 
@@ -25,29 +26,29 @@ const EVERY_TYPE: BarcodeSettings = {
 };
 
 interface CodeCameraProps {
-  ref: Ref<CameraView>;
-  isTorchOn: boolean;
+  camera: Camera;
   zoom: number;
+  /** Codes outside this part of the picture are ignored. Null takes them from anywhere. */
+  scanArea: Box | null;
   /** False keeps the picture live and passes no code on. */
   isWanted: boolean;
   isKnown: (code: string) => boolean;
   onCode: (code: ScannedCode) => void;
-  onFail: () => void;
 }
 
 /** The live picture. It reports each label once, however many frames show it. */
 export function CodeCamera({
-  ref,
-  isTorchOn,
+  camera,
   zoom,
+  scanArea,
   isWanted,
   isKnown,
   onCode,
-  onFail,
 }: CodeCameraProps): ReactElement {
   const [passes] = useState(createScanGate);
 
   function read(event: BarcodeScanningResult): void {
+    if (scanArea && isOutside(event, scanArea)) return;
     const code = codeOfEvent(event);
     const symbology = event.type;
     if (code && passes({ code, symbology, at: Date.now(), isWanted, isKnown })) {
@@ -62,14 +63,11 @@ export function CodeCamera({
   });
 
   return (
-    <CameraView
-      ref={ref}
-      style={StyleSheet.absoluteFill}
-      enableTorch={isTorchOn}
+    <CameraPreview
+      camera={camera}
       zoom={zoom}
       barcodeScannerSettings={EVERY_TYPE}
       onBarcodeScanned={(event) => latestRead.current(event)}
-      onMountError={onFail}
     />
   );
 }

@@ -1,38 +1,24 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { TorchButton } from "@/components/camera/torch-button";
+import type { Camera } from "@/components/camera/use-camera";
 import { IconButton } from "@/components/ui/icon-button";
 import { spacing, touch } from "@/theme";
 
 interface ScannerBarProps {
-  /** Null when there is no camera, and so no torch. */
-  isTorchOn: boolean | null;
-  onTorch: (isOn: boolean) => void;
+  camera: Camera;
   onClose: () => void;
   children: ReactNode;
 }
 
-export function ScannerBar({
-  isTorchOn,
-  onTorch,
-  onClose,
-  children,
-}: ScannerBarProps): ReactElement {
+export function ScannerBar({ camera, onClose, children }: ScannerBarProps): ReactElement {
   return (
     <View style={styles.bar}>
       <IconButton icon="close" label="Close" variant="onPhoto" onPress={onClose} />
       <View style={styles.middle}>{children}</View>
       <View style={styles.torch}>
-        {isTorchOn !== null && (
-          <IconButton
-            icon="flashlight-on"
-            label="Torch"
-            role="switch"
-            aria-checked={isTorchOn}
-            variant={isTorchOn ? "accent" : "onPhoto"}
-            onPress={() => onTorch(!isTorchOn)}
-          />
-        )}
+        <TorchButton camera={camera} variant="onPhoto" />
       </View>
     </View>
   );

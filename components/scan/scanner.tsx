@@ -1,10 +1,12 @@
-import type { CameraView } from "expo-camera";
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, type ReactNode, useRef, useState } from "react";
+import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { NoCameraCard } from "@/components/camera/no-camera-card";
+import { useCamera } from "@/components/camera/use-camera";
 import { Button } from "@/components/ui/button";
+import type { Box } from "@/domain/scanning/camera-event";
 import { certainSerial } from "@/domain/scanning/plate";
 import { likelySerials, type PlateSerial } from "@/domain/scanning/plate-text";
 import type { ScannedCode } from "@/domain/scanning/scanned-code";
@@ -14,14 +16,18 @@ import { useServices } from "@/hooks/use-services";
 import { colors, radius } from "@/theme";
 
 import { CodeCamera } from "./code-camera";
-import { NoCameraCard } from "./no-camera-card";
 import { PlateSheet } from "./plate-sheet";
 import { ScannerBar } from "./scanner-bar";
 import { TypeCodeSheet } from "./type-code-sheet";
-import { useCameraAccess } from "./use-camera-access";
 import { Viewfinder } from "./viewfinder";
 
 const PLATE_FAILED = "That didn't work. Read the plate again, or type the code.";
+
+const NO_CAMERA_ADVICE = {
+  notAllowed:
+    "Toolhand needs the camera to read a tool's barcode or serial plate. Allow it in your settings, or type the code.",
+  failed: "Close any other app that is using it and try again, or type the code.",
+};
 
 interface ScannerProps {
   /** A phone runs one camera preview at a time, so a covered scanner gives its own up. */
@@ -47,21 +53,18 @@ export function Scanner({
   onClose,
 }: ScannerProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  const { readPlate } = useServices().device;
+  const { readPlate, locatesBarcodes } = useServices().device;
   const lookUp = useCodeLookup();
-  const access = useCameraAccess();
-  const camera = useRef<CameraView>(null);
-  const [hasFailed, setFailed] = useState(false);
-  const [isTorchOn, setTorchOn] = useState(false);
+  const camera = useCamera();
+  const [frame, setFrame] = useState<Box | null>(null);
   const [zoom, setZoom] = useState(0);
   const [isTyping, setTyping] = useState(false);
   const [serials, setSerials] = useState<PlateSerial[] | null>(null);
 
   const plate = useAction(async (read: (uri: string) => Promise<string[]>) => {
-    const photo = await camera.current?.takePictureAsync({ shutterSound: false });
-    const found = likelySerials(photo ? await read(photo.uri) : []);
+    const found = likelySerials(await read(await camera.takePhoto()));
     // The user may have left while the plate was being read.
-    if (!camera.current) return;
+    if (!camera.isStillReady()) return;
 
     const certain = certainSerial(found, lookUp);
     if (certain) onCode({ text: certain, source: "plate" });
@@ -80,7 +83,7 @@ export function Scanner({
     setTyping(true);
   }
 
-  const state = hasFailed ? "failed" : access.state;
+  const { state } = camera;
   return (
     <View style={styles.scanner}>
       {isInFront && <StatusBar style="light" />}
@@ -93,30 +96,31 @@ export function Scanner({
       >
         {isInFront && state === "granted" && (
           <CodeCamera
-            ref={camera}
-            isTorchOn={isTorchOn}
+            camera={camera}
             zoom={zoom}
+            scanArea={locatesBarcodes ? frame : null}
             isWanted={!isPaused && !isTyping && !plate.isRunning && serials === null}
             isKnown={(text) => lookUp(text).matches.length > 0}
             onCode={give}
-            onFail={() => setFailed(true)}
           />
         )}
-        <ScannerBar
-          isTorchOn={state === "granted" ? isTorchOn : null}
-          onTorch={setTorchOn}
-          onClose={onClose}
-        >
+        <ScannerBar camera={camera} onClose={onClose}>
           {header}
         </ScannerBar>
         {state === "granted" || state === "asking" ? (
-          <Viewfinder hint={plate.problem ? PLATE_FAILED : hint} zoom={zoom} onZoom={setZoom}>
+          <Viewfinder
+            hint={plate.problem ? PLATE_FAILED : hint}
+            zoom={zoom}
+            onZoom={setZoom}
+            onFrame={setFrame}
+          >
             {readPlate && state === "granted" && (
               <Button
                 label="Read a plate"
                 icon="document-scanner"
                 variant="onDark"
                 loading={plate.isRunning}
+                disabled={!camera.isReady}
                 onPress={() => plate.run(readPlate)}
               />
             )}
@@ -129,11 +133,9 @@ export function Scanner({
             />
           </Viewfinder>
         ) : (
-          <NoCameraCard
-            reason={state}
-            onRetry={hasFailed ? () => setFailed(false) : access.ask}
-            onType={startTyping}
-          />
+          <NoCameraCard reason={state} advice={NO_CAMERA_ADVICE} onRetry={camera.retry}>
+            <Button label="Type a code" icon="keyboard" onPress={startTyping} />
+          </NoCameraCard>
         )}
       </View>
       {footer}

@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useRef } from "react";
 import { Platform, StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
+import type { Box } from "@/domain/scanning/camera-event";
 import { colors, radius, spacing, TIGHT_FONT_SCALE, touch } from "@/theme";
 
 /** Shares of the lens's range, which iOS spreads by ratio and Android evenly. */
@@ -13,17 +14,41 @@ interface ViewfinderProps {
   hint: string;
   zoom: number;
   onZoom: (zoom: number) => void;
+  /** Reports where the frame is drawn, within the parent view. */
+  onFrame: (frame: Box) => void;
   /** Buttons for the other ways to give a code. */
   children: ReactNode;
 }
 
-export function Viewfinder({ hint, zoom, onZoom, children }: ViewfinderProps): ReactElement {
+export function Viewfinder({
+  hint,
+  zoom,
+  onZoom,
+  onFrame,
+  children,
+}: ViewfinderProps): ReactElement {
   useAnnouncement(hint);
   const closer = ZOOM_STEPS.find((step) => step > zoom);
+  const layouts = useRef<{ viewfinder?: Box; frame?: Box }>({});
+
+  function noteLayout(part: "viewfinder" | "frame", layout: Box): void {
+    layouts.current[part] = layout;
+    const { viewfinder, frame } = layouts.current;
+    if (!viewfinder || !frame) return;
+    onFrame({ ...frame, x: viewfinder.x + frame.x, y: viewfinder.y + frame.y });
+  }
 
   return (
-    <View style={styles.viewfinder}>
-      <View style={styles.frame}>
+    <View
+      testID="viewfinder"
+      style={styles.viewfinder}
+      onLayout={({ nativeEvent }) => noteLayout("viewfinder", nativeEvent.layout)}
+    >
+      <View
+        testID="viewfinder-frame"
+        style={styles.frame}
+        onLayout={({ nativeEvent }) => noteLayout("frame", nativeEvent.layout)}
+      >
         <IconButton
           icon={closer ? "zoom-in" : "zoom-out"}
           label={closer ? "Zoom in" : "Zoom out"}

@@ -8,18 +8,24 @@ import { colors, spacing } from "@/theme";
 
 import type { LocationStamp } from "./use-location";
 
+const NOTES: Record<LocationStamp["state"], string> = {
+  notAllowed: "The time is stamped when you save.",
+  approximate: "The time is stamped when you save. The place needs Precise Location turned on.",
+  searching: "The time is stamped when you save. No place has been found yet.",
+  found: "Time and place are stamped when you save.",
+};
+
 interface StampNoteProps {
   place: LocationStamp;
   isCorrection: boolean;
 }
 
 export function StampNote({ place, isCorrection }: StampNoteProps): ReactElement {
-  const stamped = place.isAllowed ? "Time and place are" : "The time is";
   return (
     <View style={styles.note}>
       <Icon name="schedule" size={18} color={colors.textMuted} />
       <Text variant="label" tone="muted" style={styles.words}>
-        {isCorrection ? "It keeps the time of the hand-over." : `${stamped} stamped when you save.`}
+        {isCorrection ? "It keeps the time of the hand-over." : NOTES[place.state]}
       </Text>
       {place.ask && !isCorrection && (
         <Button label="Add place" icon="place" variant="link" onPress={place.ask} />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { FormDraft } from "@/components/drafts/use-draft";
 import { CameraDeniedBanner } from "@/components/photos/camera-denied-banner";
+import { InAppCameraOffer } from "@/components/photos/in-app-camera-offer";
 import { Photo } from "@/components/photos/photo";
 import { PhotoViewer } from "@/components/photos/photo-viewer";
 import { type PhotoList, usePhotoTaker } from "@/components/photos/use-photo-taker";
@@ -45,6 +46,7 @@ export function ToolPhotoRow({ tool, draft, photos }: ToolPhotoRowProps): ReactE
       <View style={styles.trouble}>
         <InlineError message={taker.error} />
         {taker.denial && <CameraDeniedBanner denial={taker.denial} />}
+        <InAppCameraOffer taker={taker} title={tool.name} />
       </View>
       <PhotoViewer
         photoKeys={photos.value}

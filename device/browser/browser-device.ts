@@ -32,5 +32,6 @@ export const browserDevice: Device = {
   openSettings: null,
   reload: () => location.reload(),
   askBeforeClosing,
+  locatesBarcodes: false,
   readPlate: null,
 };

@@ -34,5 +34,6 @@ export const phoneDevice: Device = {
   openSettings: () => Linking.openSettings(),
   reload: null,
   askBeforeClosing: null,
+  locatesBarcodes: true,
   readPlate,
 };

@@ -1,5 +1,8 @@
+import { File, Paths } from "expo-file-system";
 import * as SecureStore from "expo-secure-store";
 import { getReactNativePersistence, type Persistence } from "firebase/auth";
+
+import { hasMarker, setMarker } from "./markers";
 
 // An upload can finish while the phone is locked, and the token may need renewing then.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -9,8 +12,24 @@ function escaped(key: string): string {
   return key.replace(/[^A-Za-z0-9.-]/g, (character) => `_${character.charCodeAt(0)}_`);
 }
 
+/**
+ * iOS keeps the keychain when an app is deleted, and removes its files. So a keychain entry counts
+ * only with a file to show that this install wrote it: its marker, or the file in which version
+ * 1.0.0, which set no markers, kept the signed-in user.
+ */
+function isFromThisInstall(name: string): boolean {
+  return hasMarker(`keychain-${name}`) || new File(Paths.document, "last-user.json").exists;
+}
+
 export const securePersistence: Persistence = getReactNativePersistence({
-  getItem: (key) => SecureStore.getItemAsync(escaped(key), OPTIONS),
-  setItem: (key, value) => SecureStore.setItemAsync(escaped(key), value, OPTIONS),
+  async getItem(key) {
+    const name = escaped(key);
+    return isFromThisInstall(name) ? SecureStore.getItemAsync(name, OPTIONS) : null;
+  },
+  setItem(key, value) {
+    const name = escaped(key);
+    setMarker(`keychain-${name}`);
+    return SecureStore.setItemAsync(name, value, OPTIONS);
+  },
   removeItem: (key) => SecureStore.deleteItemAsync(escaped(key), OPTIONS),
 });

@@ -14,9 +14,22 @@ export interface Coordinates {
 
 export const NO_COORDINATES: Coordinates = { lat: null, lng: null };
 
+function isUsable({ timestamp, coords: { accuracy } }: Fix, now: number): boolean {
+  const isVague = accuracy !== null && accuracy > MAX_FIX_ERROR_METRES;
+  return !isVague && Math.abs(now - timestamp) <= MAX_FIX_AGE_MS;
+}
+
+/** The time after which a fix is too old to store. */
+export function expiryOf({ timestamp }: Fix): number {
+  return timestamp + MAX_FIX_AGE_MS;
+}
+
+export function latestUsableFix(held: Fix | null, found: Fix, now: number): Fix | null {
+  const isNewer = !held || found.timestamp > held.timestamp;
+  return isNewer && isUsable(found, now) ? found : held;
+}
+
 export function coordinatesOf(fix: Fix | null, now: number): Coordinates {
-  if (!fix || Math.abs(now - fix.timestamp) > MAX_FIX_AGE_MS) return NO_COORDINATES;
-  const { latitude, longitude, accuracy } = fix.coords;
-  if (accuracy !== null && accuracy > MAX_FIX_ERROR_METRES) return NO_COORDINATES;
-  return { lat: latitude, lng: longitude };
+  if (!fix || !isUsable(fix, now)) return NO_COORDINATES;
+  return { lat: fix.coords.latitude, lng: fix.coords.longitude };
 }

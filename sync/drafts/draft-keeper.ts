@@ -57,7 +57,10 @@ export class DraftKeeper {
    * Loads an earlier draft of this form, and stores it again under this form's id. Another browser
    * tab may still have that draft open, and with the same id its save would count as a duplicate.
    */
-  async resume(company: CompanyView, showValues: (values: FormValues) => void): Promise<void> {
+  async resume(
+    company: CompanyView,
+    showValues: (values: FormValues, awaiting: PhotoSlot | null) => void,
+  ): Promise<void> {
     const drafts = await unfinishedDrafts(this.storage, company);
     const earlier = drafts.filter(
       ({ name, form }) => name !== this.id && isSameForm(form.route, this.route),
@@ -67,7 +70,7 @@ export class DraftKeeper {
 
     this.earlierNames = earlier.map(({ name }) => name);
     this.holdPhotos(draft.photoKeys);
-    showValues(draft.form.values);
+    showValues(draft.form.values, draft.form.awaiting);
     await this.awaitPhoto(null);
     await this.remove(this.earlierNames);
   }

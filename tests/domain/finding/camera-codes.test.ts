@@ -1,5 +1,5 @@
 import { isRetailBarcode, tidyCode } from "@/domain/code-lookup";
-import { codeOfEvent } from "@/domain/scanning/camera-event";
+import { codeOfEvent, isOutside } from "@/domain/scanning/camera-event";
 import { createScanGate, OUT_OF_VIEW_MS } from "@/domain/scanning/scan-gate";
 import { namesOnlyProduct } from "@/domain/scanning/scanned-code";
 
@@ -24,6 +24,34 @@ describe("a camera event", () => {
       expect(codeOfEvent(event)).toBeNull();
     },
   );
+});
+
+describe("a barcode", () => {
+  const FRAME = { x: 50, y: 300, width: 290, height: 200 };
+  const at = (x: number, y: number, width = 40, height = 40) => ({
+    bounds: { origin: { x, y }, size: { width, height } },
+  });
+
+  test.each([
+    ["above", at(150, 250)],
+    ["below", at(150, 490)],
+    ["left of", at(-60, 400)],
+    ["right of", at(330, 400)],
+  ])("whose middle is %s the frame is outside it", (_side, event) => {
+    expect(isOutside(event, FRAME)).toBe(true);
+  });
+
+  test("that is wider than the frame and centred on it is inside", () => {
+    expect(isOutside(at(0, 400, 390), FRAME)).toBe(false);
+  });
+
+  test("that is reported as a line with no height still has a position", () => {
+    expect(isOutside(at(100, 100, 200, 0), FRAME)).toBe(true);
+  });
+
+  test.each([{}, at(0, 0, 0, 0)])("with no position, %j, is not ruled out", (event) => {
+    expect(isOutside(event, FRAME)).toBe(false);
+  });
 });
 
 test.each([

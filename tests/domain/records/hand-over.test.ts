@@ -7,7 +7,7 @@ import {
   transferOf,
   whyLeftOut,
 } from "@/domain/records/hand-over";
-import { NO_COORDINATES, coordinatesOf } from "@/domain/records/location";
+import { NO_COORDINATES, coordinatesOf, latestUsableFix } from "@/domain/records/location";
 import { recordEntrySchema } from "@/domain/records/records";
 import { aPhotoKey, aRetiredTool, at, aTool } from "@/tests/support/builders";
 
@@ -71,6 +71,12 @@ describe("the place", () => {
 
   test("never comes from a fix old enough to be from another site", () => {
     expect(coordinatesOf(aFix(), at("09:03"))).toEqual(NO_COORDINATES);
+  });
+
+  test("is not lost to a later fix that is too vague", () => {
+    const vague = { ...aFix({ accuracy: 1000 }), timestamp: at("09:01") };
+
+    expect(latestUsableFix(aFix(), vague, at("09:01"))).toEqual(aFix());
   });
 
   test("never comes from a fix that may be a kilometre off", () => {

@@ -1,9 +1,11 @@
 import type { Page } from "@playwright/test";
 
 import { chooseFile } from "@/tests/browser/support/actions";
+import { installDrawnCamera, showToCamera } from "@/tests/screenshots/drawn-camera";
 import { button, LONG_NAME, photograph } from "@/tests/screenshots/hand-over";
 import type { Scene } from "@/tests/screenshots/scene";
 import { testBackend } from "@/tests/support/backend";
+import { frameWithBarcode } from "@/tests/support/barcode";
 import { makeCompany } from "@/tests/support/company";
 
 const as = "marco@demo.test";
@@ -19,6 +21,14 @@ async function requesterWithLongNames() {
 }
 
 const toMe = (page: Page) => page.getByRole("radio", { name: /^Me/ }).click();
+
+async function backOutOfCamera(page: Page) {
+  const opening = page.waitForEvent("filechooser");
+  await button(page, "Take photo").click();
+  await (await opening).element().dispatchEvent("cancel");
+  await page.getByText("No photo came back").waitFor();
+  await page.getByText("stamped when you save").scrollIntoViewIfNeeded();
+}
 
 export const scenes: Scene[] = [
   { name: "new", as, path: ONE, steps: (page) => button(page, "Take photo").waitFor() },
@@ -46,6 +56,25 @@ export const scenes: Scene[] = [
       await chooseFile(button(page, "Take photo"), file);
       await page.getByText("could not be read").waitFor();
       await page.getByText("stamped when you save").scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: "no photo came back",
+    as,
+    path: ONE,
+    prepare: installDrawnCamera,
+    steps: backOutOfCamera,
+  },
+  {
+    name: "in-app camera",
+    as,
+    path: ONE,
+    prepare: installDrawnCamera,
+    async steps(page) {
+      await backOutOfCamera(page);
+      await showToCamera(page, await frameWithBarcode("qrcode", "QR-0012"));
+      await page.getByText("Use Toolhand's camera").click();
+      await page.getByRole("button", { name: "Shutter", disabled: false }).waitFor();
     },
   },
   { name: "several", as, path: SEVERAL, steps: toMe },

@@ -8,9 +8,12 @@ import { never, phoneState } from "./phone-state";
 
 type PickerResult = { canceled: boolean; assets: object[] | null };
 
+const CANCELLED: PickerResult = { canceled: true, assets: null };
+
 const state = phoneState(() => ({
   planned: [] as (() => Promise<PickerResult>)[],
   pending: null as PickerResult | null,
+  isStuck: false,
   opened: [] as ("camera" | "library")[],
 }));
 
@@ -24,6 +27,7 @@ async function resultWith(photo: Buffer): Promise<PickerResult> {
 }
 
 async function open(source: "camera" | "library") {
+  if (state.isStuck) return CANCELLED;
   state.opened.push(source);
   return state.planned.shift()?.() ?? resultWith(await aPhoto());
 }
@@ -37,9 +41,20 @@ export const camera = {
     state.planned.push(() => resultWith(photo));
   },
   willCancel() {
-    state.planned.push(async () => ({ canceled: true, assets: null }));
+    state.planned.push(async () => CANCELLED);
   },
-  /** The next photo waits for a restart, as when Android kills the app behind the camera. */
+  willFail() {
+    state.planned.push(() => Promise.reject(new Error("Failed to resolve activity")));
+  },
+  /** Once Android has destroyed the activity behind the picker, each launch is cancelled at once. */
+  stopOpening() {
+    state.isStuck = true;
+  },
+  /** Android kills the process behind the camera, and has no pending result after the restart. */
+  willLoseItsPhoto() {
+    state.planned.push(never);
+  },
+  /** The next photo waits for a restart, as when Android destroys the activity behind the camera. */
   async willOutliveTheApp() {
     const result = await resultWith(await aPhoto());
     state.planned.push(() => {

@@ -43,6 +43,11 @@ export const disk = {
   purgeCache() {
     for (const uri of disk.cache()) new memory.FileSystemFile(uri).delete();
   },
+  /** Deleting the app does this to all of them. */
+  removeDocuments(matching = /./) {
+    const uris = disk.documents().filter((uri) => matching.test(uri));
+    for (const uri of uris) new memory.FileSystemFile(uri).delete();
+  },
   /** As iOS does with each update of the app. */
   moveDocuments() {
     const name = `document-${randomUUID()}`;

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { Button } from "@/components/ui/button";
@@ -7,33 +7,36 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { useServices } from "@/hooks/use-services";
 import { spacing, widths } from "@/theme";
 
-const NOT_ALLOWED = {
-  title: "The camera is off",
-  text: "Toolhand needs the camera to read a tool's barcode or serial plate. Allow it in your settings, or type the code.",
-};
-
-const FAILED = {
-  title: "The camera won't start",
-  text: "Close any other app that is using it and try again, or type the code.",
-};
-
-export type NoCameraReason = "denied" | "blocked" | "failed";
+import type { NoCameraReason } from "./use-camera";
 
 interface NoCameraCardProps {
   reason: NoCameraReason;
+  /** What to do next, in each case. */
+  advice: { notAllowed: string; failed: string };
   onRetry: () => void;
-  onType: () => void;
+  /** A button for going on without the camera. */
+  children?: ReactNode;
 }
 
-export function NoCameraCard({ reason, onRetry, onType }: NoCameraCardProps): ReactElement {
+export function NoCameraCard({
+  reason,
+  advice,
+  onRetry,
+  children,
+}: NoCameraCardProps): ReactElement {
   const { openSettings } = useServices().device;
   const hasFailed = reason === "failed";
 
   return (
     <ScrollView style={styles.fill} contentContainerStyle={styles.stage}>
       <Card style={styles.card}>
-        <EmptyState compact illustration="cameraDenied" {...(hasFailed ? FAILED : NOT_ALLOWED)}>
-          <Button label="Type a code" icon="keyboard" onPress={onType} />
+        <EmptyState
+          compact
+          illustration="cameraDenied"
+          title={hasFailed ? "The camera won't start" : "The camera is off"}
+          text={hasFailed ? advice.failed : advice.notAllowed}
+        >
+          {children}
           {!hasFailed && openSettings && (
             <Button label="Open Settings" variant="tinted" size="medium" onPress={openSettings} />
           )}

@@ -1,0 +1,41 @@
+import { act, gps, links, screen, setAppState, tap } from "@/tests/phone/support";
+import { aJobSite } from "@/tests/phone/support/hand-over";
+
+const PIER = { latitude: 47.6, longitude: -122.3 };
+
+async function openFormWithApproximateLocation() {
+  gps.isAt(PIER);
+  gps.setPrecise(false);
+  await (await aJobSite()).openTransferForm();
+}
+
+test("with approximate location the form says that it stores no place", async () => {
+  await openFormWithApproximateLocation();
+
+  expect(await screen.findByText(/The place needs Precise Location/)).toBeOnTheScreen();
+});
+
+test("with approximate location Add place opens the settings", async () => {
+  await openFormWithApproximateLocation();
+  await screen.findByText(/Precise Location/);
+
+  await tap("Add place");
+
+  expect(links.opened).toEqual(["app-settings:"]);
+});
+
+test("the form finds the place once precise location is turned on in the settings", async () => {
+  await openFormWithApproximateLocation();
+  await screen.findByText(/Precise Location/);
+
+  gps.setPrecise(true);
+  await act(async () => setAppState("active"));
+
+  expect(await screen.findByText(/Time and place are stamped/)).toBeOnTheScreen();
+});
+
+test("indoors the form says that it has found no place", async () => {
+  await (await aJobSite()).openTransferForm();
+
+  expect(await screen.findByText(/No place has been found yet/)).toBeOnTheScreen();
+});
