@@ -23,9 +23,9 @@ import { createLinking } from "./linking";
 import { formatDocumentTitle } from "./pages";
 import { RootNavigator } from "./root-navigator";
 import { UpdateScreen } from "./screens/update-screen";
+import { useRunningSession } from "./shared-session";
 import { useAppFonts } from "./use-app-fonts";
 import { useLocale } from "./use-locale";
-import { useRunningSession } from "./use-running-session";
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -15,6 +15,7 @@ import { CrewScreen } from "./screens/crew-screen";
 import { InventoryScreen } from "./screens/inventory-screen";
 import { ProjectsScreen } from "./screens/projects-screen";
 import { useFirstTab } from "./use-first-tab";
+import { useReminderPermission } from "./use-reminder-permission";
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -23,6 +24,7 @@ export function MainTabs(): ReactElement {
   const { isWide } = useLayout();
   const firstTab = useFirstTab();
   const toast = useToast();
+  useReminderPermission();
   useReopenDraft((photoProblem) =>
     photoProblem ? toast(photoProblem.message, "error") : toast("Back where you left off", "info"),
   );

@@ -29,6 +29,18 @@ export interface SharedFile {
   text: string;
 }
 
+/** What the system does about unsent work, even while the app is closed. Each call can be repeated. */
+export interface Background {
+  scheduleSending: () => Promise<void>;
+  cancelSending: () => Promise<void>;
+  /** Replaces the last reminder. It does nothing unless notifications are allowed. */
+  scheduleReminder: (time: number) => Promise<void>;
+  /** Also takes away a reminder that is showing. */
+  cancelReminder: () => Promise<void>;
+  /** Shows the system's prompt for notifications, once in the life of an install. */
+  askToRemind: () => Promise<void>;
+}
+
 /** The few things that a phone and a browser do differently. Null means this device can't. */
 export interface Device {
   /** False in a browser, where a draft on disk may belong to a form that is open in another tab. */
@@ -42,6 +54,7 @@ export interface Device {
   uploader: Uploader;
   thumbnailCapBytes: number;
   sessionPersistence: Persistence;
+  background: Background | null;
   datePicker: DatePicker;
   /** Reads a file that the user picked. */
   readBase64: (uri: string) => Promise<string>;

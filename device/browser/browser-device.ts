@@ -24,6 +24,7 @@ export const browserDevice: Device = {
   uploader: browserUploader,
   thumbnailCapBytes: 20_000_000,
   sessionPersistence: indexedDBLocalPersistence,
+  background: null,
   datePicker: { type: "input", Input: DateInput },
   readBase64,
   shareCsv: downloadCsv,

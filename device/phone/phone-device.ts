@@ -7,6 +7,7 @@ import { Linking, Share } from "react-native";
 
 import type { Device } from "@/device/device";
 
+import { phoneBackground } from "./background";
 import { pickContact } from "./contacts";
 import { datePicker } from "./date-picker";
 import { phoneFiles } from "./files";
@@ -26,6 +27,7 @@ export const phoneDevice: Device = {
   uploader: phoneUploader,
   thumbnailCapBytes: 150_000_000,
   sessionPersistence: securePersistence,
+  background: phoneBackground,
   datePicker,
   readBase64: (uri) => new File(uri).base64(),
   shareCsv,

@@ -29,7 +29,7 @@ describe("a form offers the in-app camera", () => {
     expect(await screen.findByText(OFFER)).toBeOnTheScreen();
   });
 
-  test("when the app was killed behind the system's camera and the photo was lost", async () => {
+  test("when the app was killed behind the camera and the photo was lost", async () => {
     await (await aJobSite()).openTransferForm();
     camera.willLoseItsPhoto();
     await tap("Take photo");
@@ -52,7 +52,7 @@ describe("a form offers the in-app camera", () => {
   });
 });
 
-test("a tool can be handed over when the system's camera has stopped opening", async () => {
+test("a tool can be handed over when Android's camera has stopped opening", async () => {
   const { judgedTransfers } = await openInAppCamera();
 
   await tap("Shutter");

@@ -9,7 +9,7 @@ async function openFormWithApproximateLocation() {
   await (await aJobSite()).openTransferForm();
 }
 
-test("with approximate location the form says that it stores no place", async () => {
+test("if the permission is for an approximate location, the form says that it stores no place", async () => {
   await openFormWithApproximateLocation();
 
   expect(await screen.findByText(/The place needs Precise Location/)).toBeOnTheScreen();

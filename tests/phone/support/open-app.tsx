@@ -2,8 +2,10 @@ import { render, screen, waitFor } from "@testing-library/react-native";
 import { deleteApp } from "firebase/app";
 
 import { App } from "@/app/app";
+import { sendInBackground } from "@/app/shared-session";
 import { createDevServices } from "@/dev/services";
 import type { Device } from "@/device/device";
+import { defineSendingTask } from "@/device/phone/background";
 import { phoneDevice } from "@/device/phone/phone-device";
 import type { Services } from "@/hooks/use-services";
 import { signInWithToken } from "@/services/auth.service";
@@ -36,6 +38,15 @@ export async function openAppAs(user: { id: string }, launch: Launch = {}) {
   await waitFor(() => expect(screen.queryAllByText("Opening Toolhand").length).toBe(0));
 }
 
+/** Loads the app as the system does for a background task. */
+export async function launchWithNoWindow() {
+  await closeApp();
+  const services = servicesFor({});
+  defineSendingTask(() => sendInBackground(services));
+  stopRunningApp = () => deleteApp(services.firebase.auth.app);
+  return { openWindow: () => start(services, {}) };
+}
+
 export async function closeApp() {
   const stop = stopRunningApp;
   stopRunningApp = null;
@@ -51,6 +62,7 @@ function servicesFor({ device, services }: Launch): Services {
 
 async function start(services: Services, { at }: Launch) {
   if (at) links.initial = `toolhand://${at.replace(/^\//, "")}`;
+  defineSendingTask(() => sendInBackground(services));
   const { unmount } = render(<App services={services} />);
   stopRunningApp = async () => {
     unmount();

@@ -3,6 +3,7 @@
  * libraries' own JavaScript runs. Each is loaded when its library asks for it.
  */
 const NATIVE_MODULES: Record<string, string> = {
+  ExpoBackgroundTask: "./native/background-task",
   ExpoCamera: "./native/scanner",
   ExpoClipboard: "./native/clipboard",
   ExpoContactsNext: "./native/contacts",
@@ -14,12 +15,20 @@ const NATIVE_MODULES: Record<string, string> = {
   ExpoLocalization: "./native/localization",
   ExpoLocation: "./native/location",
   ExpoNetwork: "./native/network",
+  ExpoNotificationChannelGroupManager: "./native/notifications",
+  ExpoNotificationChannelManager: "./native/notifications",
+  ExpoNotificationPermissionsModule: "./native/notifications",
+  ExpoNotificationPresenter: "./native/notifications",
+  ExpoNotificationScheduler: "./native/notifications",
+  ExpoPushTokenManager: "./native/notifications",
   ExpoSecureStore: "./native/secure-store",
   ExpoSharing: "./native/share-sheet",
+  ExpoTaskManager: "./native/background-task",
   ExpoTextExtractor: "./native/plate-reader",
   ExponentConstants: "./native/constants",
   ExponentImagePicker: "./native/camera",
   FileSystem: "./native/file-system",
+  NotificationsServerRegistrationModule: "./native/notifications",
 };
 
 const core = jest.requireMock("expo-modules-core");
@@ -31,7 +40,11 @@ function standIn(name: string) {
 }
 
 Object.assign(core, {
-  requireNativeModule: (name: string) => standIn(name).nativeModule ?? requireNativeModule(name),
+  requireNativeModule(name: string) {
+    // jest-expo supplies this module, and libraries would then take the app for Expo Go.
+    if (name === "ExpoGo") throw new Error("Cannot find native module 'ExpoGo'");
+    return standIn(name).nativeModule ?? requireNativeModule(name);
+  },
   requireOptionalNativeModule: (name: string) =>
     standIn(name).nativeModule ?? requireOptionalNativeModule(name),
   requireNativeViewManager: (name: string, view?: string) =>

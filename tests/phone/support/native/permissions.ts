@@ -34,4 +34,5 @@ export const permissions = {
   photoLibrary: permission(),
   location: permission(),
   contacts: permission(),
+  notifications: permission(),
 };
