@@ -19,3 +19,7 @@ export function setMarker(marker: Marker): void {
     console.warn(error);
   }
 }
+
+export function clearMarker(marker: Marker): void {
+  if (hasMarker(marker)) fileOf(marker).delete();
+}

@@ -2,7 +2,7 @@ import { File, Paths } from "expo-file-system";
 import * as SecureStore from "expo-secure-store";
 import { getReactNativePersistence, type Persistence } from "firebase/auth";
 
-import { hasMarker, setMarker } from "./markers";
+import { clearMarker, hasMarker, setMarker } from "./markers";
 
 // An upload can finish while the phone is locked, and the token may need renewing then.
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
@@ -31,5 +31,9 @@ export const securePersistence: Persistence = getReactNativePersistence({
     setMarker(`keychain-${name}`);
     return SecureStore.setItemAsync(name, value, OPTIONS);
   },
-  removeItem: (key) => SecureStore.deleteItemAsync(escaped(key), OPTIONS),
+  removeItem(key) {
+    const name = escaped(key);
+    clearMarker(`keychain-${name}`);
+    return SecureStore.deleteItemAsync(name, OPTIONS);
+  },
 });

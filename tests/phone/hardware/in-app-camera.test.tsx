@@ -96,7 +96,7 @@ test("the torch lights the in-app camera", async () => {
   expect(screen.getByTestId("camera-preview")).toHaveProp("enableTorch", true);
 });
 
-test("a photo that can't be saved leaves the camera open and says why", async () => {
+test("a photo that can't be taken leaves the camera open and says so", async () => {
   await openInAppCamera();
   disk.fillUp();
 
