@@ -14,7 +14,7 @@ import {
 import { type Activity, activitySchema } from "@/domain/activity/activity";
 import { type FeedQuery, KIND_GROUPS } from "@/domain/activity/filter";
 import { AppError } from "@/domain/app-error";
-import { formatNumber } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { MAX_ACTIVITY_EXPORT_ROWS } from "@/domain/limits";
 
 import { fromServer } from "./connection-errors";
@@ -81,8 +81,13 @@ export async function fetchWholeFeed(feed: Feed): Promise<Activity[]> {
     await fromServer(getCountFromServer(newestFirst(feed)), READ_DEADLINE_MS)
   ).data();
   if (count > MAX_ACTIVITY_EXPORT_ROWS) {
-    const sizes = `${formatNumber(count)} rows, and an export takes at most ${formatNumber(MAX_ACTIVITY_EXPORT_ROWS)}`;
-    throw new AppError("too-many", `That is ${sizes}. Pick fewer days.`);
+    throw new AppError(
+      "too-many",
+      t("That is {{rows}} rows, and an export takes at most {{limit}}. Pick fewer days.", {
+        rows: count,
+        limit: MAX_ACTIVITY_EXPORT_ROWS,
+      }),
+    );
   }
 
   const rows: Activity[] = [];

@@ -13,6 +13,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/layout/screen";
 import { useShareCsv } from "@/components/ui/use-share-csv";
 import { feedFilterSchema } from "@/domain/activity/filter";
+import { t } from "@/domain/language/words";
 import { useLayout } from "@/hooks/use-layout";
 import { useNow } from "@/hooks/use-now";
 
@@ -45,7 +46,7 @@ export function ActivityScreen({
   const exportButton = (
     <IconButton
       icon="file-download"
-      label="Export CSV"
+      label={t("Export CSV")}
       variant="onHero"
       loading={exportCsv.isRunning}
       onPress={() => void exportCsv.run()}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from "react";
 
 import { Hero } from "@/components/ui/layout/hero";
 import { dayOf, startOf } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 import type { FilterAddress } from "@/domain/tool-search";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
@@ -23,17 +24,21 @@ export function ActivityHero({ now, actions }: { now: number; actions?: ReactNod
   return (
     <Hero
       eyebrow={companyName}
-      title="Activity"
+      title={t("Activity")}
       actions={actions}
       counts={[
-        ...(isTablet ? [{ label: all === 1 ? "Tool" : "Tools", value: all }] : []),
-        { label: "Moved today", value: movedToday.length },
+        ...(isTablet ? [{ label: all === 1 ? t("Tool") : t("Tools"), value: all }] : []),
+        { label: t("Moved today"), value: movedToday.length },
         {
-          label: "In service",
+          label: t("In repair"),
           value: inService,
           onPress: () => openInventory({ status: "in_service" }),
         },
-        { label: "Low stock", value: lowStock, onPress: () => openInventory({ lowStock: "yes" }) },
+        {
+          label: t("Low stock"),
+          value: lowStock,
+          onPress: () => openInventory({ lowStock: "yes" }),
+        },
       ]}
     />
   );

@@ -16,7 +16,7 @@ import { overtakenLoadNoteOf, overtakenNoteOf } from "@/domain/activity/overtake
 import { detailOf, KIND_LABELS, sentenceOf } from "@/domain/activity/sentences";
 import { holderName } from "@/domain/holders/holder";
 import { formatTime } from "@/domain/language/dates";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { coverKeyOf } from "@/domain/tools/tool";
 import { toolNumberOf } from "@/domain/tools/tool-number";
 import { useCompanyView, useDirectory, useTool } from "@/hooks/use-company-view";
@@ -81,7 +81,7 @@ function OneToolRow(props: ToolRowProps): ReactElement {
   return (
     <Touchable link={link} pressedScale={0.99} style={styles.row}>
       <RowPhoto row={props.entry.row} size={size} />
-      <RowWords {...props} title={tool?.name ?? "A tool"} number={number} />
+      <RowWords {...props} title={tool?.name ?? t("A tool")} number={number} />
     </Touchable>
   );
 }
@@ -92,21 +92,25 @@ function ImportRow(props: ActivityRowProps): ReactElement {
   return (
     <Touchable link={link} pressedScale={0.99} style={styles.row}>
       <IconTile icon="upload-file" tone="green" size={size} />
-      <RowWords {...props} title="Tool list" />
+      <RowWords {...props} title={t("Tool list")} />
     </Touchable>
   );
 }
 
 function LoadRow(props: ActivityRowProps): ReactElement {
   const { entry, isOpen, onToggle } = props;
+  const count = splitByTool(entry.row).length;
   const size = usePictureSize();
   return (
     <Touchable aria-expanded={isOpen} pressedScale={0.99} onPress={onToggle} style={styles.row}>
       <RowPhoto row={entry.row} size={size} />
-      <RowWords {...props} title={formatCount(splitByTool(entry.row).length, "tool")}>
+      <RowWords
+        {...props}
+        title={t("{{count}} tools", { count, defaultValue_one: "{{count}} tool" })}
+      >
         <View style={styles.toggle}>
           <Text variant="control" tone="brand">
-            {isOpen ? "Hide the tools" : "Show the tools"}
+            {isOpen ? t("Hide the tools") : t("Show the tools")}
           </Text>
           <Icon name={isOpen ? "expand-less" : "expand-more"} size={20} color={colors.brand} />
         </View>
@@ -128,9 +132,11 @@ function LoadPartRow(props: ToolRowProps): ReactElement {
     <Touchable link={link} pressedScale={0.99} style={[styles.row, styles.part, { paddingLeft }]}>
       <RowPhoto row={row} size={touch.target} />
       <View style={styles.words}>
-        <RowTitle title={tool?.name ?? "A tool"} number={tool && toolNumberOf(tool)} />
+        <RowTitle title={tool?.name ?? t("A tool")} number={tool && toolNumberOf(tool)} />
         <Text variant="label" tone="soft">
-          {origin ? `From ${holderName(origin, directory)}` : "Was unassigned"}
+          {origin
+            ? t("From {{name}}", { name: holderName(origin, directory) })
+            : t("Was unassigned")}
         </Text>
         {overtakenNote && <Note text={overtakenNote} isWarning />}
       </View>
@@ -183,7 +189,7 @@ function RowWords({ title, number, children, ...props }: RowWordsProps): ReactEl
         <View style={styles.fill}>
           <RowTitle title={title} number={number} />
         </View>
-        <Pill label={KIND_LABELS[row.kind]} tone={KIND_TONES[row.kind]} />
+        <Pill label={KIND_LABELS[row.kind]()} tone={KIND_TONES[row.kind]} />
       </View>
       <Text tone="soft">{sentenceOf(row, directory)}</Text>
       {timingNote && <Note {...timingNote} />}

@@ -6,10 +6,11 @@ import { Button } from "@/components/ui/button";
 import { DateField } from "@/components/ui/fields/date-field";
 import { Sheet } from "@/components/ui/sheets/sheet";
 import { type DayRange, dayRangeSchema } from "@/domain/activity/filter";
+import { t } from "@/domain/language/words";
 
 const ENDS = [
-  { name: "from", label: "First day" },
-  { name: "to", label: "Last day" },
+  { name: "from", label: () => t("First day") },
+  { name: "to", label: () => t("Last day") },
 ] as const;
 
 interface DateRangeSheetProps {
@@ -35,8 +36,8 @@ export function DateRangeSheet({
   return (
     <Sheet
       {...sheet}
-      title="Pick dates"
-      footer={<Button label="Show these days" onPress={() => void submit()} />}
+      title={t("Pick dates")}
+      footer={<Button label={t("Show these days")} onPress={() => void submit()} />}
     >
       {ENDS.map(({ name, label }) => (
         <Controller
@@ -46,7 +47,7 @@ export function DateRangeSheet({
           render={({ field, fieldState }) => (
             <DateField
               ref={field.ref}
-              label={label}
+              label={label()}
               value={field.value}
               latest={today}
               error={fieldState.error?.message}

@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { InlineError } from "@/components/ui/inline-error";
 import { SkeletonRows } from "@/components/ui/skeleton";
+import { t } from "@/domain/language/words";
 import { useConnection } from "@/hooks/use-connection";
 
 import type { FeedRows } from "./use-feed";
@@ -27,20 +28,20 @@ export function FeedEnd({
     return (
       <EmptyState
         illustration="offline"
-        title="No signal"
-        text="The feed comes back by itself when you are in range."
+        title={t("No signal")}
+        text={t("The feed comes back by itself when you are in range.")}
       />
     );
   }
-  if (rows === null) return <SkeletonRows count={5} label="Loading activity" />;
+  if (rows === null) return <SkeletonRows count={5} label={t("Loading activity")} />;
   if (rows.length === 0 && onClearFilter) {
     return (
       <EmptyState
         illustration="noResults"
-        title="Nothing to show"
-        text="Try other days, or another kind."
+        title={t("Nothing to show")}
+        text={t("Try other days, or another kind.")}
       >
-        <Button label="Show everything" variant="tinted" onPress={onClearFilter} />
+        <Button label={t("Show everything")} variant="tinted" onPress={onClearFilter} />
       </EmptyState>
     );
   }
@@ -48,16 +49,16 @@ export function FeedEnd({
     return (
       <EmptyState
         illustration="activity"
-        title="No activity yet"
-        text="Every hand-over, repair and new tool shows up here as it happens."
+        title={t("No activity yet")}
+        text={t("Every hand-over, repair and new tool shows up here as it happens.")}
       >
         <Button
-          label="Import your tool list"
+          label={t("Import your tool list")}
           icon="upload-file"
           onPress={() => navigation.navigate("Import")}
         />
         <Button
-          label="See the first steps"
+          label={t("See the first steps")}
           variant="tinted"
           onPress={() => navigation.navigate("Guide")}
         />
@@ -69,7 +70,7 @@ export function FeedEnd({
     <>
       <InlineError message={loadOlder.problem?.message} />
       <Button
-        label="Show older"
+        label={t("Show older")}
         variant="link"
         size="medium"
         loading={loadOlder.isRunning}

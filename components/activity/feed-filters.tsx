@@ -5,15 +5,14 @@ import { Chip } from "@/components/ui/chip";
 import { ChipRow } from "@/components/ui/chip-row";
 import { type FeedFilter, KIND_GROUPS, kindGroupSchema } from "@/domain/activity/filter";
 import { dayOf, formatDay, startOf } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 
 import { DateRangeSheet } from "./date-range-sheet";
 
 const RECENT = [
-  { value: "today", label: "Today" },
-  { value: "week", label: "Last 7 days" },
+  { value: "today", label: () => t("Today") },
+  { value: "week", label: () => t("Last 7 days") },
 ] as const;
-
-const KINDS = kindGroupSchema.options.map((value) => ({ value, label: KIND_GROUPS[value].label }));
 
 interface FeedFiltersProps {
   filter: FeedFilter;
@@ -25,6 +24,10 @@ export function FeedFilters({ filter, now, onChange }: FeedFiltersProps): ReactE
   const [isPicking, setPicking] = useState(false);
   const { kind, from, to } = filter;
   const today = dayOf(now);
+  const kinds = kindGroupSchema.options.map((value) => ({
+    value,
+    label: KIND_GROUPS[value].label(),
+  }));
   const pickedDays = [...new Set([from, to])].flatMap((day) =>
     day ? formatDay(startOf(day), now) : [],
   );
@@ -35,21 +38,21 @@ export function FeedFilters({ filter, now, onChange }: FeedFiltersProps): ReactE
         {RECENT.map(({ value, label }) => (
           <Chip
             key={value}
-            label={label}
+            label={label()}
             selected={filter.recent === value}
             onPress={() => onChange(filter.recent === value ? { kind } : { kind, recent: value })}
           />
         ))}
         <Chip
           dropdown
-          label={pickedDays.join(" – ") || "Dates"}
+          label={pickedDays.join(" – ") || t("Dates")}
           selected={pickedDays.length > 0}
           onPress={() => setPicking(true)}
         />
         <ChoiceChip
-          label="Kind"
-          any={{ label: "Every kind" }}
-          options={KINDS}
+          label={t("Kind")}
+          any={{ label: t("Every kind") }}
+          options={kinds}
           value={kind ?? null}
           onChange={(picked) => onChange({ ...filter, kind: picked ?? undefined })}
         />

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { RequestCard } from "@/components/approvals/request-card";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import type { FilterAddress } from "@/domain/tool-search";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
@@ -26,22 +26,36 @@ export function NeedsAttention(): ReactElement {
     {
       count: otherRequests,
       icon: "hourglass-top",
-      title: `${formatCount(otherRequests, shownRequest ? "more request" : "request")} to answer`,
-      subtitle: "Transfers awaiting approval",
+      title: shownRequest
+        ? t("{{count}} more requests to answer", {
+            count: otherRequests,
+            defaultValue_one: "{{count}} more request to answer",
+          })
+        : t("{{count}} requests to answer", {
+            count: otherRequests,
+            defaultValue_one: "{{count}} request to answer",
+          }),
+      subtitle: t("Transfers awaiting approval"),
       onPress: () => navigation.navigate("Approvals"),
     },
     {
       count: needsHolder,
       icon: "person-off",
-      title: `${formatCount(needsHolder, "tool needs", "tools need")} a holder`,
-      subtitle: "Their holder is gone",
+      title: t("{{count}} tools need a holder", {
+        count: needsHolder,
+        defaultValue_one: "{{count}} tool needs a holder",
+      }),
+      subtitle: t("Their holder is gone"),
       onPress: () => openInventory({ needsHolder: "yes" }),
     },
     {
       count: lowStock,
       icon: "inventory-2",
-      title: `${formatCount(lowStock, "item is", "items are")} low on stock`,
-      subtitle: "At or under the reorder level",
+      title: t("{{count}} items are low on stock", {
+        count: lowStock,
+        defaultValue_one: "{{count}} item is low on stock",
+      }),
+      subtitle: t("At or under the reorder level"),
       onPress: () => openInventory({ lowStock: "yes" }),
     },
   ] as const;
@@ -50,7 +64,7 @@ export function NeedsAttention(): ReactElement {
 
   return (
     <>
-      {shownRequest && <RequestCard request={shownRequest} heading="Awaiting approval" />}
+      {shownRequest && <RequestCard request={shownRequest} heading={t("Awaiting approval")} />}
       {open.length > 0 && (
         <RowGroup>
           {open.map(({ icon, title, subtitle, onPress }) => (
@@ -70,8 +84,8 @@ export function NeedsAttention(): ReactElement {
           <ListRow
             icon="check-circle"
             tone="green"
-            title="Nothing needs you"
-            subtitle="Requests and low stock show up here."
+            title={t("Nothing needs you")}
+            subtitle={t("Requests and low stock show up here.")}
           />
         </RowGroup>
       )}

@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/layout/screen";
 import { ScreenColumnContext } from "@/components/ui/layout/screen-column";
 import { Pill } from "@/components/ui/pill";
+import { t } from "@/domain/language/words";
 import type { Action } from "@/hooks/use-action";
 import { useConnection } from "@/hooks/use-connection";
 import { spacing } from "@/theme";
@@ -16,9 +17,9 @@ import { NeedsAttention } from "./needs-attention";
 const SIDE_WIDTH = 330;
 
 const CONNECTION_PILLS = {
-  online: { label: "Live", tone: "green" },
-  connecting: { label: "Connecting", tone: "grey" },
-  offline: { label: "Offline", tone: "amber" },
+  online: { label: () => t("Live"), tone: "green" },
+  connecting: { label: () => t("Connecting"), tone: "grey" },
+  offline: { label: () => t("Offline"), tone: "amber" },
 } as const;
 
 interface OfficeDeskProps {
@@ -31,7 +32,7 @@ interface OfficeDeskProps {
 
 /** Activity in a wide window: the feed, with what needs attention beside it. */
 export function OfficeDesk({ now, filters, exportCsv, children }: OfficeDeskProps): ReactElement {
-  const connection = useConnection();
+  const connectionPill = CONNECTION_PILLS[useConnection()];
   return (
     <Screen hero body="fixed" width="grid">
       <View style={styles.page}>
@@ -40,10 +41,10 @@ export function OfficeDesk({ now, filters, exportCsv, children }: OfficeDeskProp
         <View style={styles.toolbar}>
           <View style={styles.fill}>{filters}</View>
           <View>
-            <Pill {...CONNECTION_PILLS[connection]} />
+            <Pill label={connectionPill.label()} tone={connectionPill.tone} />
           </View>
           <Button
-            label="Export CSV"
+            label={t("Export CSV")}
             icon="file-download"
             variant="tinted"
             size="medium"

@@ -4,6 +4,7 @@ import type { Activity } from "@/domain/activity/activity";
 import { activityCsv } from "@/domain/activity/activity-csv";
 import { type FeedFilter, feedQueryOf } from "@/domain/activity/filter";
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import { type Action, useAction } from "@/hooks/use-action";
 import { useWorkspace } from "@/hooks/use-workspace";
 import {
@@ -73,7 +74,7 @@ export function useFeed(filter: FeedFilter, now: number): FeedRows {
 
   async function toCsv(): Promise<string> {
     if (!view.getState()?.isComplete) {
-      throw new AppError("slow", "Your tools are still loading. Export once they are all here.");
+      throw new AppError("slow", t("Your tools are still loading. Export once they are all here."));
     }
     return activityCsv(await fetchWholeFeed(feed), loaded(view.getState()));
   }

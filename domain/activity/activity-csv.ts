@@ -2,6 +2,7 @@ import { format } from "date-fns/format";
 
 import { type CsvCell, toCsv } from "@/domain/csv";
 import { type Directory, holderName } from "@/domain/holders/holder";
+import { t } from "@/domain/language/words";
 import type { CompanyView } from "@/domain/mirror/company-view";
 import { CODE_FIELDS, CODE_LABELS } from "@/domain/tools/codes";
 
@@ -11,7 +12,7 @@ import { splitByTool } from "./loads";
 import { detailOf, KIND_LABELS, sentenceOf } from "./sentences";
 
 type Names = Directory & Pick<CompanyView, "toolById">;
-type Column = [heading: string, cellOf: (row: Activity, names: Names) => CsvCell | undefined];
+type Column = [heading: () => string, cellOf: (row: Activity, names: Names) => CsvCell | undefined];
 
 /** In the viewer's time zone, written so that a spreadsheet reads it as a time in any country. */
 function formatStamp(time: number): string {
@@ -19,31 +20,40 @@ function formatStamp(time: number): string {
 }
 
 const COLUMNS: Column[] = [
-  ["Happened", (row) => earlierDateOf(row) ?? formatStamp(row.happenedAt)],
-  ["Synced", (row) => (isAnswer(row) ? null : formatStamp(row.at))],
-  ["Kind", (row) => KIND_LABELS[row.kind]],
-  ["Tool", (row, { toolById }) => toolById(row.toolId ?? "")?.name],
+  [() => t("Happened"), (row) => earlierDateOf(row) ?? formatStamp(row.happenedAt)],
+  [() => t("Synced", { context: "column" }), (row) => (isAnswer(row) ? null : formatStamp(row.at))],
+  [() => t("Kind"), (row) => KIND_LABELS[row.kind]()],
+  [() => t("Tool"), (row, { toolById }) => toolById(row.toolId ?? "")?.name],
   ...CODE_FIELDS.map((field): Column => [
-    CODE_LABELS[field](),
+    CODE_LABELS[field],
     (row, { toolById }) => toolById(row.toolId ?? "")?.[field],
   ]),
-  ["By", (row, names) => holderName({ type: "member", id: row.byMemberId }, names)],
-  ["From", (row, names) => ("from" in row ? holderName(row.from, names) : null)],
-  ["To", (row, names) => ("to" in row ? holderName(row.to, names) : null)],
-  ["What happened", sentenceOf],
-  ["Details", detailOf],
   [
-    "Cost",
+    () => t("By", { context: "column" }),
+    (row, names) => holderName({ type: "member", id: row.byMemberId }, names),
+  ],
+  [
+    () => t("From", { context: "column" }),
+    (row, names) => ("from" in row ? holderName(row.from, names) : null),
+  ],
+  [
+    () => t("To", { context: "column" }),
+    (row, names) => ("to" in row ? holderName(row.to, names) : null),
+  ],
+  [() => t("What happened"), sentenceOf],
+  [() => t("Details"), detailOf],
+  [
+    () => t("Cost"),
     (row) => (row.kind === "service" && row.costCents !== null ? row.costCents / 100 : null),
   ],
-  ["Stock change", (row) => (row.kind === "stock" ? row.change : null)],
-  ["Answered", (row) => (isAnswer(row) ? formatStamp(row.at) : null)],
+  [() => t("Stock change"), (row) => (row.kind === "stock" ? row.change : null)],
+  [() => t("Answered"), (row) => (isAnswer(row) ? formatStamp(row.at) : null)],
 ];
 
 /** A load gets a line for each of its tools. */
 export function activityCsv(rows: readonly Activity[], names: Names): string {
   return toCsv([
-    COLUMNS.map(([heading]) => heading),
+    COLUMNS.map(([heading]) => heading()),
     ...rows
       .flatMap(splitByTool)
       .map((row) => COLUMNS.map(([, cellOf]) => cellOf(row, names) ?? null)),

@@ -1,6 +1,7 @@
 import { isSameDay } from "date-fns/isSameDay";
 
 import { dayOf, formatDate, formatMomentInSentence, startOf } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 import { isSyncedLate } from "@/domain/records/late-sync";
 
 import type { Activity } from "./activity";
@@ -66,11 +67,12 @@ export interface TimingNote {
 /** Says when the work was really done, if that was well before its row was written. */
 export function timingNoteOf(row: Activity, now: number): TimingNote | null {
   const date = earlierDateOf(row);
-  if (date) return { text: `Dated ${formatDate(startOf(date))}`, isWarning: false };
+  if (date)
+    return { text: t("Dated {{date}}", { date: formatDate(startOf(date)) }), isWarning: false };
   const isCorrection = row.kind === "service" && row.correctedId !== null;
   if (isCorrection || !isSyncedLate(row.happenedAt, row.at)) return null;
 
   const moment = formatMomentInSentence(row.happenedAt, now);
-  if (isAnswer(row)) return { text: `Requested ${moment}`, isWarning: false };
-  return { text: `Synced late · Happened ${moment}`, isWarning: true };
+  if (isAnswer(row)) return { text: t("Requested {{moment}}", { moment }), isWarning: false };
+  return { text: t("Synced late · Happened {{moment}}", { moment }), isWarning: true };
 }

@@ -2,6 +2,7 @@ import { addDays } from "date-fns/addDays";
 import { z } from "zod";
 
 import { dayOf, startOf } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 
 import type { ActivityKind } from "./activity";
 
@@ -16,24 +17,29 @@ export const kindGroupSchema = z.enum([
 ]);
 export type KindGroup = z.infer<typeof kindGroupSchema>;
 
-export const KIND_GROUPS: Record<KindGroup, { label: string; kinds: ActivityKind[] }> = {
+export const KIND_GROUPS: Record<KindGroup, { label: () => string; kinds: ActivityKind[] }> = {
   transfers: {
-    label: "Transfers",
+    label: () => t("Transfers"),
     kinds: ["transfer", "request", "declined", "withdrawn", "refused"],
   },
-  added: { label: "Added tools", kinds: ["tool_added", "import"] },
-  service: { label: "Service", kinds: ["service"] },
-  notes: { label: "Notes", kinds: ["note"] },
-  stock: { label: "Stock", kinds: ["stock"] },
-  edits: { label: "Edits", kinds: ["edited"] },
-  retired: { label: "Retired and restored", kinds: ["retired", "restored"] },
+  added: { label: () => t("Added tools"), kinds: ["tool_added", "import"] },
+  service: { label: () => t("Service"), kinds: ["service"] },
+  notes: { label: () => t("Notes"), kinds: ["note"] },
+  stock: { label: () => t("Stock"), kinds: ["stock"] },
+  edits: { label: () => t("Edits"), kinds: ["edited"] },
+  retired: { label: () => t("Retired and restored"), kinds: ["retired", "restored"] },
 };
 
-const dayField = z.iso.date("Pick a day.").refine((day) => day >= "2000", "Pick a later day.");
+const dayField = z.iso
+  .date({ error: () => t("Pick a day.") })
+  .refine((day) => day >= "2000", { error: () => t("Pick a later day.") });
 
 export const dayRangeSchema = z
   .object({ from: dayField, to: dayField })
-  .refine(({ from, to }) => from <= to, { path: ["to"], error: "This is before the first day." });
+  .refine(({ from, to }) => from <= to, {
+    path: ["to"],
+    error: () => t("This is before the first day."),
+  });
 export type DayRange = z.infer<typeof dayRangeSchema>;
 
 /** It lives in the page's address, so a part that makes no sense is dropped. */

@@ -1,4 +1,5 @@
 import { type Directory, holderName } from "@/domain/holders/holder";
+import { t } from "@/domain/language/words";
 
 import { type HandOverRow, isLoad } from "./loads";
 
@@ -17,95 +18,117 @@ type Sentences = Record<Move, { one: string; oneFrom?: string; load: string }>;
 
 const SENTENCES: Record<HandOverRow["kind"] | "confirmed", (names: Names) => Sentences> = {
   transfer: ({ by, from, to }) => ({
-    take: { one: `${by} took it`, oneFrom: `${by} took it from ${from}`, load: `${by} took them` },
+    take: {
+      one: t("{{by}} took it", { by }),
+      oneFrom: t("{{by}} took it from {{from}}", { by, from }),
+      load: t("{{by}} took them", { by }),
+    },
     return: {
-      one: `${by} returned it`,
-      oneFrom: `${by} returned it from ${from}`,
-      load: `${by} returned them`,
+      one: t("{{by}} returned it", { by }),
+      oneFrom: t("{{by}} returned it from {{from}}", { by, from }),
+      load: t("{{by}} returned them", { by }),
     },
     move: {
-      one: `${by} moved it to ${to}`,
-      oneFrom: `${by} moved it from ${from} to ${to}`,
-      load: `${by} moved them to ${to}`,
+      one: t("{{by}} moved it to {{to}}", { by, to }),
+      oneFrom: t("{{by}} moved it from {{from}} to {{to}}", { by, from, to }),
+      load: t("{{by}} moved them to {{to}}", { by, to }),
     },
   }),
   confirmed: ({ by, admin, from, to }) => ({
     take: {
-      one: `${by} took it, confirmed by ${admin}`,
-      oneFrom: `${by} took it from ${from}, confirmed by ${admin}`,
-      load: `${by} took them, confirmed by ${admin}`,
+      one: t("{{by}} took it, confirmed by {{admin}}", { by, admin }),
+      oneFrom: t("{{by}} took it from {{from}}, confirmed by {{admin}}", { by, from, admin }),
+      load: t("{{by}} took them, confirmed by {{admin}}", { by, admin }),
     },
     return: {
-      one: `${by} returned it, confirmed by ${admin}`,
-      oneFrom: `${by} returned it from ${from}, confirmed by ${admin}`,
-      load: `${by} returned them, confirmed by ${admin}`,
+      one: t("{{by}} returned it, confirmed by {{admin}}", { by, admin }),
+      oneFrom: t("{{by}} returned it from {{from}}, confirmed by {{admin}}", { by, from, admin }),
+      load: t("{{by}} returned them, confirmed by {{admin}}", { by, admin }),
     },
     move: {
-      one: `${by} moved it to ${to}, confirmed by ${admin}`,
-      oneFrom: `${by} moved it from ${from} to ${to}, confirmed by ${admin}`,
-      load: `${by} moved them to ${to}, confirmed by ${admin}`,
+      one: t("{{by}} moved it to {{to}}, confirmed by {{admin}}", { by, to, admin }),
+      oneFrom: t("{{by}} moved it from {{from}} to {{to}}, confirmed by {{admin}}", {
+        by,
+        from,
+        to,
+        admin,
+      }),
+      load: t("{{by}} moved them to {{to}}, confirmed by {{admin}}", { by, to, admin }),
     },
   }),
   request: ({ by, from, to }) => ({
     take: {
-      one: `${by} asked to take it`,
-      oneFrom: `${by} asked to take it from ${from}`,
-      load: `${by} asked to take them`,
+      one: t("{{by}} asked to take it", { by }),
+      oneFrom: t("{{by}} asked to take it from {{from}}", { by, from }),
+      load: t("{{by}} asked to take them", { by }),
     },
     return: {
-      one: `${by} asked to return it`,
-      oneFrom: `${by} asked to return it from ${from}`,
-      load: `${by} asked to return them`,
+      one: t("{{by}} asked to return it", { by }),
+      oneFrom: t("{{by}} asked to return it from {{from}}", { by, from }),
+      load: t("{{by}} asked to return them", { by }),
     },
     move: {
-      one: `${by} asked to move it to ${to}`,
-      oneFrom: `${by} asked to move it from ${from} to ${to}`,
-      load: `${by} asked to move them to ${to}`,
+      one: t("{{by}} asked to move it to {{to}}", { by, to }),
+      oneFrom: t("{{by}} asked to move it from {{from}} to {{to}}", { by, from, to }),
+      load: t("{{by}} asked to move them to {{to}}", { by, to }),
     },
   }),
   declined: ({ by, admin, from, to }) => ({
     take: {
-      one: `${admin} declined ${by}’s request to take it`,
-      oneFrom: `${admin} declined ${by}’s request to take it from ${from}`,
-      load: `${admin} declined ${by}’s request to take them`,
+      one: t("{{admin}} declined {{by}}’s request to take it", { admin, by }),
+      oneFrom: t("{{admin}} declined {{by}}’s request to take it from {{from}}", {
+        admin,
+        by,
+        from,
+      }),
+      load: t("{{admin}} declined {{by}}’s request to take them", { admin, by }),
     },
     return: {
-      one: `${admin} declined ${by}’s request to return it`,
-      oneFrom: `${admin} declined ${by}’s request to return it from ${from}`,
-      load: `${admin} declined ${by}’s request to return them`,
+      one: t("{{admin}} declined {{by}}’s request to return it", { admin, by }),
+      oneFrom: t("{{admin}} declined {{by}}’s request to return it from {{from}}", {
+        admin,
+        by,
+        from,
+      }),
+      load: t("{{admin}} declined {{by}}’s request to return them", { admin, by }),
     },
     move: {
-      one: `${admin} declined ${by}’s request to move it to ${to}`,
-      oneFrom: `${admin} declined ${by}’s request to move it from ${from} to ${to}`,
-      load: `${admin} declined ${by}’s request to move them to ${to}`,
+      one: t("{{admin}} declined {{by}}’s request to move it to {{to}}", { admin, by, to }),
+      oneFrom: t("{{admin}} declined {{by}}’s request to move it from {{from}} to {{to}}", {
+        admin,
+        by,
+        from,
+        to,
+      }),
+      load: t("{{admin}} declined {{by}}’s request to move them to {{to}}", { admin, by, to }),
     },
   }),
   withdrawn: ({ by, to }) => ({
     take: {
-      one: `${by}’s request to take it was withdrawn`,
-      load: `${by}’s request to take them was withdrawn`,
+      one: t("{{by}}’s request to take it was withdrawn", { by }),
+      load: t("{{by}}’s request to take them was withdrawn", { by }),
     },
     return: {
-      one: `${by}’s request to return it was withdrawn`,
-      load: `${by}’s request to return them was withdrawn`,
+      one: t("{{by}}’s request to return it was withdrawn", { by }),
+      load: t("{{by}}’s request to return them was withdrawn", { by }),
     },
     move: {
-      one: `${by}’s request to move it to ${to} was withdrawn`,
-      load: `${by}’s request to move them to ${to} was withdrawn`,
+      one: t("{{by}}’s request to move it to {{to}} was withdrawn", { by, to }),
+      load: t("{{by}}’s request to move them to {{to}} was withdrawn", { by, to }),
     },
   }),
   refused: ({ by, to }) => ({
     take: {
-      one: `${by} tried to take it, but it was retired`,
-      load: `${by} tried to take them, but they were retired`,
+      one: t("{{by}} tried to take it, but it was retired", { by }),
+      load: t("{{by}} tried to take them, but they were retired", { by }),
     },
     return: {
-      one: `${by} tried to return it, but it was retired`,
-      load: `${by} tried to return them, but they were retired`,
+      one: t("{{by}} tried to return it, but it was retired", { by }),
+      load: t("{{by}} tried to return them, but they were retired", { by }),
     },
     move: {
-      one: `${by} tried to move it to ${to}, but it was retired`,
-      load: `${by} tried to move them to ${to}, but they were retired`,
+      one: t("{{by}} tried to move it to {{to}}, but it was retired", { by, to }),
+      load: t("{{by}} tried to move them to {{to}}, but they were retired", { by, to }),
     },
   }),
 };

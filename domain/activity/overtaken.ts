@@ -1,4 +1,5 @@
 import { type Directory, holderName, isSameHolder } from "@/domain/holders/holder";
+import { t } from "@/domain/language/words";
 import { holderOf, type Tool } from "@/domain/tools/tool";
 
 import type { Activity } from "./activity";
@@ -18,13 +19,14 @@ export function overtakenNoteOf(row: Activity, tool: Tool, directory: Directory)
   const holder = holderOf(tool);
   const hasMovedOn = tool.lastTransfer !== null && tool.lastTransfer.orderedAt > row.happenedAt;
   if (row.kind !== "transfer" || !hasMovedOn || isSameHolder(row.to, holder)) return null;
-  if (holder.type === "none") return "A later transfer returned it";
-  return `A later transfer moved it to ${holderName(holder, directory)}`;
+  if (holder.type === "none") return t("A later transfer returned it");
+  return t("A later transfer moved it to {{to}}", { to: holderName(holder, directory) });
 }
 
 export function overtakenLoadNoteOf(overtakenCount: number): string | null {
   if (overtakenCount === 0) return null;
-  return overtakenCount === 1
-    ? "1 of them has moved since"
-    : `${overtakenCount} of them have moved since`;
+  return t("{{count}} of them have moved since", {
+    count: overtakenCount,
+    defaultValue_one: "{{count}} of them has moved since",
+  });
 }

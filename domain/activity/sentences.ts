@@ -1,75 +1,112 @@
-import { type Directory, type Holder, holderName } from "@/domain/holders/holder";
-import { formatCents, formatCount } from "@/domain/language/numbers";
-import { serviceTitleOf, type ServiceType } from "@/domain/records/kinds/service-entry";
+import { type Directory, holderName } from "@/domain/holders/holder";
+import { formatCents } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
+import { serviceTitleOf } from "@/domain/records/kinds/service-entry";
 import { describeStock } from "@/domain/stock/stock";
-import { RETIRE_REASON_LABELS } from "@/domain/tools/tool";
 
 import type { Activity, ActivityKind, FieldChange } from "./activity";
 import { handOverSentenceOf } from "./hand-over-sentences";
-import type { HandOverRow } from "./loads";
 
-export const KIND_LABELS: Record<ActivityKind, string> = {
-  tool_added: "Added",
-  transfer: "Transfer",
-  request: "Request",
-  declined: "Declined",
-  withdrawn: "Withdrawn",
-  refused: "Refused",
-  service: "Service",
-  stock: "Stock",
-  note: "Note",
-  edited: "Edit",
-  retired: "Retired",
-  restored: "Restored",
-  import: "Import",
+export const KIND_LABELS: Record<ActivityKind, () => string> = {
+  tool_added: () => t("Added"),
+  transfer: () => t("Transfer", { context: "noun" }),
+  request: () => t("Request", { context: "noun" }),
+  declined: () => t("Declined"),
+  withdrawn: () => t("Withdrawn"),
+  refused: () => t("Refused"),
+  service: () => t("Service"),
+  stock: () => t("Stock"),
+  note: () => t("Note"),
+  edited: () => t("Edit", { context: "noun" }),
+  retired: () => t("Retired"),
+  restored: () => t("Restored"),
+  import: () => t("Import", { context: "noun" }),
 };
 
-const SERVICES: Record<ServiceType, string> = {
-  repair: "a repair",
-  calibration: "a calibration",
-  inspection: "an inspection",
-  other: "service",
-};
+type RowOf<Kind extends ActivityKind> = Extract<Activity, { kind: Kind }>;
 
-type NameOf = (holder: Holder) => string;
-
-function stockDeed({ type, change, unit }: Extract<Activity, { kind: "stock" }>): string {
-  const amount = describeStock({ amount: Math.abs(change), unit });
-  if (type !== "recounted") return `${type} ${amount}`;
-  if (change === 0) return "recounted it and found it right";
-  return `recounted it and found it ${amount} ${change < 0 ? "short" : "over"}`;
+function serviceSentenceOf(row: RowOf<"service">, by: string): string {
+  if (row.correctedId) {
+    return t("{{by}} corrected a service entry to “{{entry}}”", { by, entry: serviceTitleOf(row) });
+  }
+  const cost = row.costCents ? formatCents(row.costCents) : null;
+  switch (row.type) {
+    case "repair":
+      return cost
+        ? t("{{by}} logged a repair for {{cost}}", { by, cost })
+        : t("{{by}} logged a repair", { by });
+    case "calibration":
+      return cost
+        ? t("{{by}} logged a calibration for {{cost}}", { by, cost })
+        : t("{{by}} logged a calibration", { by });
+    case "inspection":
+      return cost
+        ? t("{{by}} logged an inspection for {{cost}}", { by, cost })
+        : t("{{by}} logged an inspection", { by });
+    case "other":
+      return cost
+        ? t("{{by}} logged service for {{cost}}", { by, cost })
+        : t("{{by}} logged service", { by });
+  }
 }
 
-function deedOf(row: Exclude<Activity, HandOverRow>, nameOf: NameOf): string {
-  switch (row.kind) {
-    case "tool_added":
-      return row.to.type === "none" ? "added it" : `added it, assigned to ${nameOf(row.to)}`;
-    case "service":
-      return `logged ${SERVICES[row.type]}${row.costCents ? ` for ${formatCents(row.costCents)}` : ""}`;
-    case "stock":
-      return stockDeed(row);
-    case "note":
-      return "added a note";
-    case "edited":
-      return "edited it";
-    case "retired":
-      return `retired it as ${RETIRE_REASON_LABELS[row.reason]().toLowerCase()}`;
-    case "restored":
-      return "restored it";
-    case "import":
-      return `imported ${formatCount(row.toolCount, "tool")}`;
+function stockSentenceOf({ type, change, unit }: RowOf<"stock">, by: string): string {
+  const amount = describeStock({ amount: Math.abs(change), unit });
+  switch (type) {
+    case "used":
+      return t("{{by}} used {{amount}}", { by, amount });
+    case "restocked":
+      return t("{{by}} restocked {{amount}}", { by, amount });
+    case "recounted":
+      if (change === 0) return t("{{by}} recounted it and found it right", { by });
+      return change < 0
+        ? t("{{by}} recounted it and found it {{amount}} short", { by, amount })
+        : t("{{by}} recounted it and found it {{amount}} over", { by, amount });
+  }
+}
+
+function retirementSentenceOf({ reason }: RowOf<"retired">, by: string): string {
+  switch (reason) {
+    case "worn_out":
+      return t("{{by}} retired it as worn out", { by });
+    case "sold":
+      return t("{{by}} retired it as sold", { by });
+    case "lost":
+      return t("{{by}} retired it as lost", { by });
+    case "stolen":
+      return t("{{by}} retired it as stolen", { by });
   }
 }
 
 /** Who did what, to stand under the tool's name. */
 export function sentenceOf(row: Activity, directory: Directory): string {
-  const nameOf: NameOf = (holder) => holderName(holder, directory);
   if ("load" in row) return handOverSentenceOf(row, directory);
-  const author = nameOf({ type: "member", id: row.byMemberId });
-  if (row.kind === "service" && row.correctedId) {
-    return `${author} corrected a service entry to “${serviceTitleOf(row)}”`;
+
+  const by = holderName({ type: "member", id: row.byMemberId }, directory);
+  switch (row.kind) {
+    case "tool_added":
+      return row.to.type === "none"
+        ? t("{{by}} added it", { by })
+        : t("{{by}} added it, assigned to {{to}}", { by, to: holderName(row.to, directory) });
+    case "service":
+      return serviceSentenceOf(row, by);
+    case "stock":
+      return stockSentenceOf(row, by);
+    case "note":
+      return t("{{by}} added a note", { by });
+    case "edited":
+      return t("{{by}} edited it", { by });
+    case "retired":
+      return retirementSentenceOf(row, by);
+    case "restored":
+      return t("{{by}} restored it", { by });
+    case "import":
+      return t("{{by}} imported {{count}} tools", {
+        by,
+        count: row.toolCount,
+        defaultValue_one: "{{by}} imported {{count}} tool",
+      });
   }
-  return `${author} ${deedOf(row, nameOf)}`;
 }
 
 function describeChange({ label, before, after }: FieldChange): string {
