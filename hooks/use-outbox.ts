@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 
 import type { QueueItem, UnreadableItem } from "@/domain/queue/queue-item";
 import type { QueueState } from "@/stores/queue-store";
-import { FieldWork } from "@/sync/field-work";
+import { type FieldWork } from "@/sync/field-work";
 
 import { useWorkspace } from "./use-workspace";
 

@@ -14,7 +14,6 @@ import {
 
 import {
   type CapturedRecord,
-  type RecordKind,
   rulesOf,
   type SentRecord,
   sentRecordSchema,

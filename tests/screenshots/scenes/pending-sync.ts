@@ -27,20 +27,51 @@ async function addGenerator(page: Page) {
   await button(page, "Back").click();
 }
 
-/** A company of its own for each picture, since these scenes change it. Nothing can be sent yet. */
-async function signInWithUploadsBlocked(page: Page) {
+/** A company of its own for each picture, since these scenes change it. */
+async function signInToNewCompany(page: Page) {
   const company = await makeCompany(testBackend());
   const tool = await company.addTool({ name: LONG_NAME });
   await signIn(page, company.field.email);
-  await page.route(`${stack.url("bucket")}/**`, (route) => route.abort());
+  await page.getByText(LONG_NAME).waitFor();
   return { company, tool };
 }
 
+async function signInWithUploadsBlocked(page: Page) {
+  await page.route(`${stack.url("bucket")}/**`, (route) => route.abort());
+  return signInToNewCompany(page);
+}
+
+async function signInAndLoseSignal(page: Page) {
+  const site = await signInToNewCompany(page);
+  await page.context().setOffline(true);
+  return site;
+}
+
+function emptyQueueFiles(page: Page): Promise<unknown> {
+  return page.evaluate(
+    () =>
+      new Promise((resolve) => {
+        const opening = indexedDB.open("toolhand");
+        opening.addEventListener("success", () => {
+          const files = opening.result.transaction("files", "readwrite").objectStore("files");
+          const paths = files.getAllKeys();
+          paths.addEventListener("success", () => {
+            for (const path of paths.result)
+              if (String(path).includes("/queue/")) files.put("", path);
+          });
+          files.transaction.addEventListener("complete", () => resolve(null));
+        });
+      }),
+  );
+}
+
 async function getRemovedWithUnsentWork(page: Page) {
-  const { company } = await signInWithUploadsBlocked(page);
+  const { company } = await signInAndLoseSignal(page);
   await addGenerator(page);
   await handOver(page, LONG_NAME);
+  await company.data.members.doc(company.field.id).update({ active: false });
   await makeUser(testBackend(), { id: company.field.id, email: company.field.email });
+  await page.context().setOffline(false);
   await page.getByText("Generator").waitFor({ state: "detached" });
 }
 
@@ -72,11 +103,11 @@ export const scenes: Scene[] = [
   {
     name: "retired",
     async steps(page) {
-      const { company, tool } = await signInWithUploadsBlocked(page);
+      const { company, tool } = await signInAndLoseSignal(page);
       await company.addTool({ name: "Hammer drill" });
       await handOver(page, LONG_NAME);
       await testBackend().call(company.admin, "retireTool", { toolId: tool.id, reason: "sold" });
-      await page.unrouteAll();
+      await page.context().setOffline(false);
       await button(page, "1 item needs you").waitFor();
       await page.context().setOffline(true);
       await handOver(page, "Hammer drill");
@@ -87,13 +118,25 @@ export const scenes: Scene[] = [
   {
     name: "code taken",
     async steps(page) {
-      const { company } = await signInWithUploadsBlocked(page);
+      const { company } = await signInAndLoseSignal(page);
       await addGenerator(page);
       await handOver(page, "Generator");
       await company.addTool({ name: "Honda 5 kW", serialNumber: "GEN-7" });
-      await page.unrouteAll();
+      await page.context().setOffline(false);
       await button(page, "1 item needs you").click();
       await withoutToast(page);
+    },
+  },
+  {
+    name: "unreadable",
+    async steps(page) {
+      await signInWithUploadsBlocked(page);
+      await handOver(page, LONG_NAME);
+      await page.goto("/pending-sync");
+      await page.getByText("The photo store can't be reached").waitFor();
+      await emptyQueueFiles(page);
+      await page.reload();
+      await button(page, "Redo transfer").waitFor();
     },
   },
   {
