@@ -34,7 +34,7 @@ export function UnreadableCard({
         <Text variant="strong">{title}</Text>
         {!!toolName && <Text>{toolName}</Text>}
         <Text variant="label" tone="muted">
-          It was damaged on this device, and the office may not have it.
+          Its file is damaged, so the office may not have it.
         </Text>
       </View>
       {item.photoKeys.length > 0 && (
