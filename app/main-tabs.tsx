@@ -5,6 +5,7 @@ import { useReopenDraft } from "@/components/drafts/use-draft";
 import { TabBar } from "@/components/navigation/tab-bar";
 import { useToast } from "@/components/ui/toast";
 import { isAdmin } from "@/domain/company/permissions";
+import { t } from "@/domain/language/words";
 import { useMe } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
 
@@ -26,14 +27,16 @@ export function MainTabs(): ReactElement {
   const toast = useToast();
   useReminderPermission();
   useReopenDraft((photoProblem) =>
-    photoProblem ? toast(photoProblem.message, "error") : toast("Back where you left off", "info"),
+    photoProblem
+      ? toast(photoProblem.message, "error")
+      : toast(t("Back where you left off"), "info"),
   );
 
   return (
     <Tabs.Navigator
       initialRouteName={firstTab}
       backBehavior={isWide ? "fullHistory" : "firstRoute"}
-      screenOptions={({ route }) => ({ headerShown: false, title: PAGES[route.name].title })}
+      screenOptions={({ route }) => ({ headerShown: false, title: PAGES[route.name].title() })}
       tabBar={(props) => (isWide ? null : <TabBar {...props} />)}
     >
       <Tabs.Screen name="Inventory" component={InventoryScreen} />

@@ -1,11 +1,12 @@
 import type { Place } from "@/components/navigation/places";
+import { t } from "@/domain/language/words";
 
 import type { StackParams, TabParams } from "./routes";
 
 type PageName = Exclude<keyof StackParams, "Tabs"> | keyof TabParams;
 
 interface Page {
-  title: string;
+  title: () => string;
   /** The place in the sidebar that it belongs to. */
   under?: Place;
   /** It also opens for someone who is in no company, and so has no tabs. */
@@ -13,36 +14,36 @@ interface Page {
 }
 
 export const PAGES: Record<PageName, Page> = {
-  SignIn: { title: "Sign in" },
-  Connecting: { title: "Connecting" },
-  Start: { title: "Get started" },
-  LeftoverWork: { title: "Unsent work", needsNoCompany: true },
-  Join: { title: "Join a company" },
-  Activity: { title: "Activity" },
-  Approvals: { title: "Approvals", under: "Activity" },
-  Inventory: { title: "Inventory" },
-  Scan: { title: "Scan", under: "Inventory" },
-  AddTool: { title: "Add tool", under: "Inventory" },
-  ToolDetail: { title: "Tool", under: "Inventory" },
-  EditTool: { title: "Edit tool", under: "Inventory" },
-  ServiceEntry: { title: "Log service", under: "Inventory" },
-  Note: { title: "Add note", under: "Inventory" },
-  Transfer: { title: "Transfer", under: "Inventory" },
-  Crew: { title: "Crew" },
-  Member: { title: "Crew member", under: "Crew" },
-  Invite: { title: "Invite crew", under: "Crew" },
-  Projects: { title: "Projects" },
-  Project: { title: "Project", under: "Projects" },
-  ProjectForm: { title: "Project details", under: "Projects" },
-  Import: { title: "Import tools" },
-  Settings: { title: "Settings" },
-  PendingSync: { title: "Pending sync", under: "Settings" },
-  Categories: { title: "Categories", under: "Settings" },
-  Plan: { title: "Plan", under: "Settings" },
-  Guide: { title: "Guide", under: "Settings" },
-  Support: { title: "Support", under: "Settings", needsNoCompany: true },
-  SupportDesk: { title: "Support desk", under: "Settings", needsNoCompany: true },
-  DeleteAccount: { title: "Delete account", under: "Settings", needsNoCompany: true },
+  SignIn: { title: () => t("Sign in") },
+  Connecting: { title: () => t("Connecting") },
+  Start: { title: () => t("Get started") },
+  LeftoverWork: { title: () => t("Unsent work"), needsNoCompany: true },
+  Join: { title: () => t("Join a company") },
+  Activity: { title: () => t("Activity") },
+  Approvals: { title: () => t("Approvals"), under: "Activity" },
+  Inventory: { title: () => t("Inventory") },
+  Scan: { title: () => t("Scan"), under: "Inventory" },
+  AddTool: { title: () => t("Add tool"), under: "Inventory" },
+  ToolDetail: { title: () => t("Tool"), under: "Inventory" },
+  EditTool: { title: () => t("Edit tool"), under: "Inventory" },
+  ServiceEntry: { title: () => t("Log service"), under: "Inventory" },
+  Note: { title: () => t("Add note"), under: "Inventory" },
+  Transfer: { title: () => t("Transfer", { context: "noun" }), under: "Inventory" },
+  Crew: { title: () => t("Crew") },
+  Member: { title: () => t("Crew member"), under: "Crew" },
+  Invite: { title: () => t("Invite crew"), under: "Crew" },
+  Projects: { title: () => t("Projects") },
+  Project: { title: () => t("Project"), under: "Projects" },
+  ProjectForm: { title: () => t("Project details"), under: "Projects" },
+  Import: { title: () => t("Import tools") },
+  Settings: { title: () => t("Settings") },
+  PendingSync: { title: () => t("Pending sync"), under: "Settings" },
+  Categories: { title: () => t("Categories"), under: "Settings" },
+  Plan: { title: () => t("Plan"), under: "Settings" },
+  Guide: { title: () => t("Guide"), under: "Settings" },
+  Support: { title: () => t("Support"), under: "Settings", needsNoCompany: true },
+  SupportDesk: { title: () => t("Support desk"), under: "Settings", needsNoCompany: true },
+  DeleteAccount: { title: () => t("Delete account"), under: "Settings", needsNoCompany: true },
 };
 
 export function pageNamed(name: string | undefined): Page | undefined {
@@ -51,5 +52,5 @@ export function pageNamed(name: string | undefined): Page | undefined {
 
 /** What a browser's tab says. A screen can name itself more closely with usePageTitle. */
 export function formatDocumentTitle(options?: { title?: string }): string {
-  return options?.title ? `${options.title} · Toolhand` : "Toolhand";
+  return options?.title ? t("{{title}} · Toolhand", { title: options.title }) : "Toolhand";
 }

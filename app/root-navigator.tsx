@@ -49,7 +49,10 @@ export function RootNavigator(): ReactElement {
   return (
     <WorkspaceContext value={workspace}>
       <Stack.Navigator
-        screenOptions={({ route }) => ({ headerShown: false, title: pageNamed(route.name)?.title })}
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          title: pageNamed(route.name)?.title(),
+        })}
         // An address opened before sign-in is opened again after it.
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         UNSTABLE_router={forwardRouter}

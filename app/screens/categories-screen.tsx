@@ -10,6 +10,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import { ScreenList } from "@/components/ui/layout/screen-list";
 import { Text } from "@/components/ui/text";
+import { t } from "@/domain/language/words";
 import { type Category, countByCategory } from "@/domain/tools/category";
 import { useCall } from "@/hooks/use-call";
 import { useCompanyView } from "@/hooks/use-company-view";
@@ -33,11 +34,11 @@ export function CategoriesScreen(): ReactElement {
 
   return (
     <Screen
-      title="Categories"
+      title={t("Categories")}
       body="list"
       footer={
         <Button
-          label="Add category"
+          label={t("Add category")}
           icon="add"
           onPress={() => open("name", { id: randomUUID(), name: "" })}
         />
@@ -56,10 +57,10 @@ export function CategoriesScreen(): ReactElement {
         )}
         ListHeaderComponent={
           <>
-            <NeedsSignal text="Renaming or deleting a category needs a connection." />
+            <NeedsSignal text={t("Renaming or deleting a category needs a connection.")} />
             {categories.size > 0 && (
               <Text variant="label" tone="muted">
-                Tap a category to rename it.
+                {t("Tap a category to rename it.")}
               </Text>
             )}
           </>
@@ -67,15 +68,15 @@ export function CategoriesScreen(): ReactElement {
         ListEmptyComponent={
           <EmptyState
             illustration="tools"
-            title="No categories"
-            text="Add a few, such as Drills or Ladders, so the crew can narrow the inventory."
+            title={t("No categories")}
+            text={t("Add a few, such as Drills or Ladders, so the crew can narrow the inventory.")}
           />
         }
       />
       <NameSheet
         visible={sheet === "name"}
-        title={chosen.name ? "Rename category" : "New category"}
-        label="Category name"
+        title={chosen.name ? t("Rename category") : t("New category")}
+        label={t("Category name")}
         name={chosen.name}
         onSave={(name) =>
           chosen.name

@@ -8,33 +8,35 @@ import { Button } from "@/components/ui/button";
 import { Screen } from "@/components/ui/layout/screen";
 import { Section } from "@/components/ui/layout/section";
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
-import type { Role } from "@/domain/company/member";
 import { isAdmin } from "@/domain/company/permissions";
+import { t } from "@/domain/language/words";
 import { useMe } from "@/hooks/use-company-view";
-
-const AUDIENCES: { value: Role; label: string }[] = [
-  { value: "admin", label: "In the office" },
-  { value: "field", label: "On site" },
-];
 
 /** Setting up is an admin's job, so for field crew the checklist comes after the lessons. */
 export function GuideScreen({ navigation }: ScreenProps<"Guide">): ReactElement {
   const me = useMe();
   const [audience, setAudience] = useState(me.role);
   return (
-    <Screen title="Guide">
+    <Screen title={t("Guide")}>
       {isAdmin(me) && <Checklist />}
-      <Section label="How Toolhand works">
+      <Section label={t("How Toolhand works")}>
         {isAdmin(me) && (
-          <SegmentedTabs options={AUDIENCES} value={audience} onChange={setAudience} />
+          <SegmentedTabs
+            options={[
+              { value: "admin", label: t("In the office") },
+              { value: "field", label: t("On site") },
+            ]}
+            value={audience}
+            onChange={setAudience}
+          />
         )}
         {LESSONS[audience].map((lesson) => (
-          <LessonCard key={lesson.title} {...lesson} />
+          <LessonCard key={lesson.illustration} {...lesson} />
         ))}
       </Section>
       {!isAdmin(me) && <Checklist />}
       <Button
-        label="Ask support"
+        label={t("Ask support")}
         icon="support-agent"
         variant="tinted"
         onPress={() => navigation.navigate("Support")}

@@ -20,6 +20,7 @@ import { OfferedTools } from "@/components/search/offered-tools";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { FloatingButton } from "@/components/ui/floating-button";
 import { Screen } from "@/components/ui/layout/screen";
+import { t } from "@/domain/language/words";
 import { sortAddressOf, sortAt } from "@/domain/tools/tool-sort";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
@@ -67,7 +68,9 @@ export function InventoryScreen({
       body="list"
       width="grid"
       footer={selection.picked && <SelectionBar {...selection} />}
-      floating={showsScan && <FloatingButton label="Scan" icon="qr-code-scanner" onPress={scan} />}
+      floating={
+        showsScan && <FloatingButton label={t("Scan")} icon="qr-code-scanner" onPress={scan} />
+      }
     >
       <ToolGrid
         tools={tools}

@@ -5,17 +5,18 @@ import { MemberCard } from "@/components/crew/member-card";
 import { MissingHolder } from "@/components/holders/missing-holder";
 import { HolderTools } from "@/components/inventory/holder-tools";
 import { SyncBanner } from "@/components/sync/sync-banner";
+import { t } from "@/domain/language/words";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { usePageTitle } from "@/hooks/use-page-title";
 
 export function MemberScreen({ route }: ScreenProps<"Member">): ReactElement {
   const member = useCompanyView((view) => view.members.get(route.params.memberId));
   usePageTitle(member?.name);
-  if (!member) return <MissingHolder title="Crew member" />;
+  if (!member) return <MissingHolder kind="member" />;
 
   return (
     <HolderTools
-      title="Crew member"
+      title={t("Crew member")}
       holder={{ type: "member", id: member.id }}
       header={
         <>
@@ -25,8 +26,8 @@ export function MemberScreen({ route }: ScreenProps<"Member">): ReactElement {
       }
       emptyText={
         member.active
-          ? "Tools show up here as they are handed over."
-          : "Nothing is left to collect."
+          ? t("Tools show up here as they are handed over.")
+          : t("Nothing is left to collect.")
       }
     />
   );

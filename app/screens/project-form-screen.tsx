@@ -14,6 +14,6 @@ export function ProjectFormScreen({ route }: ScreenProps<"ProjectForm">): ReactE
   return project ? (
     <ProjectForm key={project.id} project={project} />
   ) : (
-    <MissingHolder title="Project" />
+    <MissingHolder kind="project" />
   );
 }

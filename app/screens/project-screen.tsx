@@ -5,6 +5,7 @@ import { MissingHolder } from "@/components/holders/missing-holder";
 import { HolderTools } from "@/components/inventory/holder-tools";
 import { ProjectCard } from "@/components/projects/project-card";
 import { SyncBanner } from "@/components/sync/sync-banner";
+import { t } from "@/domain/language/words";
 import { survivingId } from "@/domain/named";
 import { useDirectory } from "@/hooks/use-company-view";
 import { usePageTitle } from "@/hooks/use-page-title";
@@ -13,11 +14,11 @@ export function ProjectScreen({ route }: ScreenProps<"Project">): ReactElement {
   const directory = useDirectory();
   const project = directory.projects.get(survivingId(route.params.projectId, directory));
   usePageTitle(project?.name);
-  if (!project) return <MissingHolder title="Project" />;
+  if (!project) return <MissingHolder kind="project" />;
 
   return (
     <HolderTools
-      title="Project"
+      title={t("Project")}
       holder={{ type: "project", id: project.id }}
       header={
         <>
@@ -27,8 +28,8 @@ export function ProjectScreen({ route }: ScreenProps<"Project">): ReactElement {
       }
       emptyText={
         project.status === "active"
-          ? "Tools show up here as they are sent to this project."
-          : "Nothing was left behind."
+          ? t("Tools show up here as they are sent to this project.")
+          : t("Nothing was left behind.")
       }
     />
   );

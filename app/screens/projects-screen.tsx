@@ -15,15 +15,10 @@ import { SegmentedTabs } from "@/components/ui/segmented-tabs";
 import { isAdmin } from "@/domain/company/permissions";
 import { countHeldBy } from "@/domain/holders/holdings";
 import type { Project } from "@/domain/holders/project";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { mentions } from "@/domain/tool-search/mentions";
 import { useDirectory, useMe } from "@/hooks/use-company-view";
 import { useHoldings } from "@/hooks/use-holdings";
-
-const TABS = [
-  { value: "active", label: "Active" },
-  { value: "archived", label: "Archived" },
-] as const;
 
 export function ProjectsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -52,7 +47,12 @@ export function ProjectsScreen(): ReactElement {
       body="list"
       width="grid"
       floating={
-        <FloatingButton label="New project" icon="add" variant="primary" onPress={addProject} />
+        <FloatingButton
+          label={t("New project")}
+          icon="add"
+          variant="primary"
+          onPress={addProject}
+        />
       }
     >
       <ScreenList
@@ -62,11 +62,14 @@ export function ProjectsScreen(): ReactElement {
         ListHeaderComponent={
           <>
             <HoldersHero
-              title="Projects"
+              title={t("Projects")}
               counts={[
-                { label: "Active", value: active.length },
-                { label: "Archived", value: archived.length },
-                { label: toolCount === 1 ? "Tool on site" : "Tools on site", value: toolCount },
+                { label: t("Active", { context: "projects" }), value: active.length },
+                { label: t("Archived", { context: "projects" }), value: archived.length },
+                {
+                  label: toolCount === 1 ? t("Tool on site") : t("Tools on site"),
+                  value: toolCount,
+                },
               ]}
             />
             <SyncBanner />
@@ -74,20 +77,32 @@ export function ProjectsScreen(): ReactElement {
               <Banner
                 tone="amber"
                 icon="inventory-2"
-                title={`${formatCount(strandedCount, "tool needs", "tools need")} a holder`}
-                text="Left at an archived project."
+                title={t("{{count}} tools need a holder", {
+                  count: strandedCount,
+                  defaultValue_one: "{{count}} tool needs a holder",
+                })}
+                text={t("Left at an archived project.")}
                 onPress={() => setTab("archived")}
               />
             )}
             {projects.size > 1 && (
               <SearchBox
-                label="Search projects"
-                placeholder="Name or address"
+                label={t("Search projects")}
+                placeholder={t("Name or address")}
                 value={search}
                 onChangeText={setSearch}
               />
             )}
-            {archived.length > 0 && <SegmentedTabs options={TABS} value={tab} onChange={setTab} />}
+            {archived.length > 0 && (
+              <SegmentedTabs
+                options={[
+                  { value: "active", label: t("Active", { context: "projects" }) },
+                  { value: "archived", label: t("Archived", { context: "projects" }) },
+                ]}
+                value={tab}
+                onChange={setTab}
+              />
+            )}
           </>
         }
         ListEmptyComponent={

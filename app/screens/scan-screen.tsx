@@ -13,17 +13,11 @@ import { SegmentedTabs } from "@/components/ui/segmented-tabs";
 import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
 import { tidyCode } from "@/domain/code-lookup";
+import { t } from "@/domain/language/words";
 import { likelyFieldOf, type ScannedCode } from "@/domain/scanning/scanned-code";
 import { describeScan, soleMatchOf, type TrayRow } from "@/domain/scanning/tray";
 import type { Tool } from "@/domain/tools/tool";
 import { useCodeLookup } from "@/hooks/use-code-lookup";
-
-const MODES = [
-  { value: "one", label: "One tool" },
-  { value: "several", label: "Several" },
-] as const;
-
-const REPEAT_HINT = "To scan the same tool again, point away and back";
 
 const { Success, Warning } = NotificationFeedbackType;
 
@@ -72,7 +66,9 @@ export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
 
   function hint(): string {
     if (isGathering && trayMessage && !tray.isEmpty) return trayMessage;
-    return hasSkippedRepeat ? REPEAT_HINT : "Any barcode or QR code";
+    return hasSkippedRepeat
+      ? t("To scan the same tool again, point away and back")
+      : t("Any barcode or QR code");
   }
 
   function addAsNewTool(code: ScannedCode): void {
@@ -86,9 +82,19 @@ export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
       <Scanner
         isInFront={isFocused && !tray.isFinished}
         isPaused={sheet !== null || guard.question.visible}
-        header={<SegmentedTabs onDark options={MODES} value={mode} onChange={setMode} />}
+        header={
+          <SegmentedTabs
+            onDark
+            options={[
+              { value: "one", label: t("One tool") },
+              { value: "several", label: t("Several") },
+            ]}
+            value={mode}
+            onChange={setMode}
+          />
+        }
         hint={hint()}
-        typedCodeAction="Find tool"
+        typedCodeAction={t("Find tool")}
         footer={isGathering && <ScanTray tray={tray} onSortOut={show} />}
         onCode={read}
         onClose={() => navigation.goBack()}
@@ -103,15 +109,15 @@ export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
       <AttachSheet
         code={sheet?.kind === "attach" ? sheet.code : null}
         onAttached={(code, tool) => {
-          toast("Code attached");
+          toast(t("Code attached"));
           take(code, tool);
         }}
         onClose={() => setSheet(null)}
       />
       <DiscardGuard
         guard={guard}
-        title="Discard these scans?"
-        message="What is in the tray hasn't been transferred."
+        title={t("Discard these scans?")}
+        message={t("What is in the tray hasn't been transferred.")}
       />
     </>
   );

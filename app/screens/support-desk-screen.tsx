@@ -8,6 +8,7 @@ import { ThreadList } from "@/components/support/thread-list";
 import { useDeskThreads } from "@/components/support/use-support-threads";
 import { Screen } from "@/components/ui/layout/screen";
 import { idField } from "@/domain/fields";
+import { t } from "@/domain/language/words";
 import { useBackButton } from "@/hooks/use-back-button";
 import { useLayout } from "@/hooks/use-layout";
 import { useLeaveScreen } from "@/hooks/use-leave-screen";
@@ -27,7 +28,7 @@ export function SupportDeskScreen({ route, navigation }: ScreenProps<"SupportDes
 
   return (
     <Screen
-      title="Support desk"
+      title={t("Support desk")}
       body="list"
       leading={isHome && !backToList ? "none" : "back"}
       onBack={backToList ?? leave}

@@ -3,12 +3,13 @@ import type { ReactElement } from "react";
 import type { ScreenProps } from "@/app/routes";
 import { Conversation } from "@/components/support/conversation";
 import { Screen } from "@/components/ui/layout/screen";
+import { t } from "@/domain/language/words";
 import { useLeaveScreen } from "@/hooks/use-leave-screen";
 import { useUser } from "@/hooks/use-session";
 
 const OPENINGS = new Map([
-  ["pro", "We'd like to move to Pro. How do we get it?"],
-  ["seats", "We'd like to change our number of seats."],
+  ["pro", () => t("We'd like to move to Pro. How do we get it?")],
+  ["seats", () => t("We'd like to change our number of seats.")],
 ]);
 
 export function SupportScreen({ route }: ScreenProps<"Support">): ReactElement {
@@ -16,15 +17,15 @@ export function SupportScreen({ route }: ScreenProps<"Support">): ReactElement {
   const leave = useLeaveScreen();
   const topic = route.params?.topic;
   return (
-    <Screen title="Support" body="list" onBack={leave}>
+    <Screen title={t("Support")} body="list" onBack={leave}>
       {user && (
         <Conversation
           key={user.id}
           viewerId={user.id}
           threadId={user.id}
           side="user"
-          otherSideName="Toolhand support"
-          opening={topic && OPENINGS.get(topic)}
+          otherSideName={t("Toolhand support")}
+          opening={topic && OPENINGS.get(topic)?.()}
         />
       )}
     </Screen>

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { LONG_CALL } from "@/domain/operations/company";
 import type { Category } from "@/domain/tools/category";
 import { useAction } from "@/hooks/use-action";
@@ -26,19 +26,22 @@ export function DeleteCategorySheet({
   const remove = useAction(async () => {
     await call("deleteCategory", { categoryId: category.id }, LONG_CALL);
     onClose();
-    toast("Category deleted");
+    toast(t("Category deleted"));
   });
 
   return (
     <ConfirmSheet
       visible={visible}
-      title={`Delete ${category.name}?`}
+      title={t("Delete {{name}}?", { name: category.name })}
       message={
         toolCount === 0
-          ? "No tools are in it."
-          : `Its ${formatCount(toolCount, "tool")} will stay in the inventory, with no category.`
+          ? t("No tools are in it.")
+          : t("Its {{count}} tools will stay in the inventory, with no category.", {
+              count: toolCount,
+              defaultValue_one: "Its {{count}} tool will stay in the inventory, with no category.",
+            })
       }
-      confirmLabel="Delete category"
+      confirmLabel={t("Delete category")}
       destructive
       loading={remove.isRunning}
       error={remove.problem?.message}

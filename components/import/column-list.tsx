@@ -6,14 +6,10 @@ import { RowGroup } from "@/components/ui/row-group";
 import { PickerSheet } from "@/components/ui/sheets/picker-sheet";
 import { type Columns, FIELD_LABELS, IMPORT_FIELDS, withColumn } from "@/domain/import/columns";
 import { columnName, firstValueIn, type Sheet } from "@/domain/import/sheet";
+import { t } from "@/domain/language/words";
 
 const LEAVE_OUT = "leaveOut";
 const LONGEST_SAMPLE = 40;
-
-const OPTIONS = [
-  { value: LEAVE_OUT, label: "Leave this column out" },
-  ...IMPORT_FIELDS.map((field) => ({ value: field, label: FIELD_LABELS[field] })),
-];
 
 interface ColumnListProps {
   sheet: Sheet;
@@ -35,12 +31,15 @@ export function ColumnList({ sheet, columns, isLocked, onChange }: ColumnListPro
       <RowGroup>
         {columns.map((field, column) => {
           const name = columnName(sheet, column);
-          const use = field ? FIELD_LABELS[field] : "Left out";
+          const use = field ? FIELD_LABELS[field]() : t("Left out");
           return (
             <ListRow
               key={column}
               title={name}
-              subtitle={firstValueIn(sheet, column)?.slice(0, LONGEST_SAMPLE) ?? "Empty"}
+              subtitle={
+                firstValueIn(sheet, column)?.slice(0, LONGEST_SAMPLE) ??
+                t("Empty", { context: "column" })
+              }
               aria-label={`${name}, ${use}`}
               trailing={<Pill label={use} tone={field ? "blue" : "grey"} dot={false} />}
               disabled={isLocked}
@@ -51,8 +50,11 @@ export function ColumnList({ sheet, columns, isLocked, onChange }: ColumnListPro
       </RowGroup>
       <PickerSheet
         visible={picker.isOpen}
-        title={`What is in “${columnName(sheet, picker.column)}”?`}
-        options={OPTIONS}
+        title={t("What is in “{{column}}”?", { column: columnName(sheet, picker.column) })}
+        options={[
+          { value: LEAVE_OUT, label: t("Leave this column out") },
+          ...IMPORT_FIELDS.map((field) => ({ value: field, label: FIELD_LABELS[field]() })),
+        ]}
         value={columns[picker.column] ?? LEAVE_OUT}
         onSelect={choose}
         onClose={() => setPicker({ ...picker, isOpen: false })}

@@ -4,7 +4,7 @@ import { Button } from "@/components/ui/button";
 import { InlineError } from "@/components/ui/inline-error";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
-import { formatCount, formatNumber } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 
 import type { Import } from "./use-import";
 
@@ -21,8 +21,17 @@ export function ImportFooter({
 }: ImportFooterProps): ReactElement {
   const total = preview.tools.length;
   const done = total - toolsLeft;
-  const progress = `${formatNumber(done)} of ${formatCount(total, "tool")} imported`;
-  const firstLabel = `Import ${formatCount(total, "tool")}${isRepeat ? " again" : ""}`;
+  const progress = t("{{done}} of {{count}} tools imported", {
+    done,
+    count: total,
+    defaultValue_one: "{{done}} of {{count}} tool imported",
+  });
+  const firstLabel = isRepeat
+    ? t("Import {{count}} tools again", {
+        count: total,
+        defaultValue_one: "Import {{count}} tool again",
+      })
+    : t("Import {{count}} tools", { count: total, defaultValue_one: "Import {{count}} tool" });
 
   return (
     <>
@@ -36,7 +45,7 @@ export function ImportFooter({
       )}
       <InlineError message={start.problem?.message} />
       <Button
-        label={run ? "Finish the import" : firstLabel}
+        label={run ? t("Finish the import") : firstLabel}
         disabled={total === 0}
         loading={start.isRunning}
         onPress={() => void start.run()}

@@ -4,7 +4,7 @@ import type { IconName } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import type { ImportPreview } from "@/domain/import/preview";
-import { formatCount, formatNumber } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import type { Tone } from "@/theme";
 
 const NAMES_SHOWN = 20;
@@ -14,13 +14,14 @@ interface Notice {
   title: string;
   icon: IconName;
   tone: Tone;
-  consequence?: string;
+  /** Said in place of the bare list of names. */
+  subtitle?: string;
 }
 
 function listOf(names: readonly string[]): string {
   const more = names.length - NAMES_SHOWN;
   const shown = names.slice(0, NAMES_SHOWN).join(", ");
-  return more > 0 ? `${shown} and ${formatNumber(more)} more` : shown;
+  return more > 0 ? t("{{shown}} and {{more}} more", { shown, more }) : shown;
 }
 
 function noticesOf({
@@ -32,26 +33,40 @@ function noticesOf({
   return [
     {
       names: newCategories,
-      title: formatCount(newCategories.length, "new category", "new categories"),
+      title: t("{{count}} new categories", {
+        count: newCategories.length,
+        defaultValue_one: "{{count}} new category",
+      }),
       icon: "category",
       tone: "green",
     },
     {
       names: newProjects,
-      title: formatCount(newProjects.length, "new project"),
+      title: t("{{count}} new projects", {
+        count: newProjects.length,
+        defaultValue_one: "{{count}} new project",
+      }),
       icon: "apartment",
       tone: "green",
     },
     {
       names: unknownCrew,
-      title: `${formatCount(unknownCrew.length, "name")} not found in your crew`,
+      title: t("{{count}} names not found in your crew", {
+        count: unknownCrew.length,
+        defaultValue_one: "{{count}} name not found in your crew",
+      }),
       icon: "person-off",
       tone: "amber",
-      consequence: ". Their tools stay unassigned, unless the row names a project.",
+      subtitle: t("{{names}}. Their tools stay unassigned, unless the row names a project.", {
+        names: listOf(unknownCrew),
+      }),
     },
     {
       names: columnsLeftOut,
-      title: `${formatCount(columnsLeftOut.length, "column")} left out`,
+      title: t("{{count}} columns left out", {
+        count: columnsLeftOut.length,
+        defaultValue_one: "{{count}} column left out",
+      }),
       icon: "view-week",
       tone: "grey",
     },
@@ -64,8 +79,8 @@ export function ImportNotices({ preview }: { preview: ImportPreview }): ReactEle
   if (notices.length === 0) return null;
   return (
     <RowGroup>
-      {notices.map(({ names, consequence = "", ...row }) => (
-        <ListRow key={row.icon} {...row} subtitle={listOf(names) + consequence} />
+      {notices.map(({ names, subtitle, ...row }) => (
+        <ListRow key={row.icon} {...row} subtitle={subtitle ?? listOf(names)} />
       ))}
     </RowGroup>
   );

@@ -6,7 +6,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import { ScreenList } from "@/components/ui/layout/screen-list";
 import type { RowError, Sheet } from "@/domain/import/sheet";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 
 import { SkippedRowCard } from "./row-cards";
 import { SaveSkippedButton } from "./save-skipped-button";
@@ -27,21 +27,28 @@ export function ImportResult({
   const navigation = useNavigation();
   const text =
     errors.length > 0
-      ? `${formatCount(errors.length, "row was", "rows were")} skipped. Save the skipped rows, correct them and import that file.`
-      : "Each tool gets a photo at its first hand-over, or when you edit it.";
+      ? t(
+          "{{count}} rows were skipped. Save the skipped rows, correct them and import that file.",
+          {
+            count: errors.length,
+            defaultValue_one:
+              "{{count}} row was skipped. Save the skipped rows, correct them and import that file.",
+          },
+        )
+      : t("Each tool gets a photo at its first hand-over, or when you edit it.");
 
   return (
     <Screen
-      title="Import tools"
+      title={t("Import tools")}
       body="list"
       footer={
         <>
           <Button
-            label="See the inventory"
+            label={t("See the inventory")}
             onPress={() => navigation.navigate("Tabs", { screen: "Inventory" }, { pop: true })}
           />
           <Button
-            label="Import another file"
+            label={t("Import another file")}
             variant="link"
             size="medium"
             onPress={onPickAnother}
@@ -58,7 +65,10 @@ export function ImportResult({
             <EmptyState
               illustration="allDone"
               compact={errors.length > 0}
-              title={`${formatCount(toolCount, "tool")} imported`}
+              title={t("{{count}} tools imported", {
+                count: toolCount,
+                defaultValue_one: "{{count}} tool imported",
+              })}
               text={text}
             />
             <SaveSkippedButton sheet={sheet} errors={errors} />

@@ -8,10 +8,10 @@ import { ScreenList } from "@/components/ui/layout/screen-list";
 import { ListRow } from "@/components/ui/list-row";
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
 import type { ImportedTool } from "@/domain/import/imported-tool";
-import { NO_NAME_COLUMN } from "@/domain/import/preview";
+import { rowErrorOf } from "@/domain/import/repeated-codes";
 import type { RowError } from "@/domain/import/sheet";
 import { formatMoment } from "@/domain/language/dates";
-import { formatCount, formatNumber } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { useNow } from "@/hooks/use-now";
 
 import { ColumnList } from "./column-list";
@@ -39,7 +39,9 @@ export function ImportReview({ file, onPickAnother }: ImportReviewProps): ReactE
   const [tab, setTab] = useState<Tab>(hasNames ? "tools" : "columns");
 
   if (run?.isFinished) {
-    const errors = [...preview.errors, ...run.skipped].sort((a, b) => a.row - b.row);
+    const errors = [...preview.errors, ...run.skipped.map(rowErrorOf)].sort(
+      (a, b) => a.row - b.row,
+    );
     const onceEach = errors.filter(({ row }, position) => row !== errors[position - 1]?.row);
     return (
       <ImportResult
@@ -62,11 +64,14 @@ export function ImportReview({ file, onPickAnother }: ImportReviewProps): ReactE
         <ListRow
           icon="description"
           title={file.name}
-          subtitle={formatCount(sheet.rows.length, "row")}
+          subtitle={t("{{count}} rows", {
+            count: sheet.rows.length,
+            defaultValue_one: "{{count}} row",
+          })}
           action={
             <IconButton
               icon="close"
-              label="Pick another file"
+              label={t("Pick another file")}
               disabled={start.isRunning}
               onPress={onPickAnother}
             />
@@ -77,26 +82,44 @@ export function ImportReview({ file, onPickAnother }: ImportReviewProps): ReactE
         <Banner
           tone="amber"
           icon="history"
-          title="This file was imported before"
-          text={`${formatMoment(earlier.at, now)}. Importing it again doubles every tool that has no code.`}
+          title={t("This file was imported before")}
+          text={t("{{moment}}. Importing it again doubles every tool that has no code.", {
+            moment: formatMoment(earlier.at, now),
+          })}
         />
       )}
       {!hasNames && (
-        <Banner tone="red" icon="error-outline" text={`${NO_NAME_COLUMN} Tap the one that does.`} />
+        <Banner
+          tone="red"
+          icon="error-outline"
+          text={t("No column holds the tools' names. Tap the one that does.")}
+        />
       )}
       <SegmentedTabs
         value={tab}
         onChange={setTab}
         options={[
-          { value: "tools", label: formatCount(preview.tools.length, "tool") },
-          { value: "skipped", label: `${formatNumber(preview.errors.length)} skipped` },
-          { value: "columns", label: "Columns" },
+          {
+            value: "tools",
+            label: t("{{count}} tools", {
+              count: preview.tools.length,
+              defaultValue_one: "{{count}} tool",
+            }),
+          },
+          {
+            value: "skipped",
+            label: t("{{count}} skipped", {
+              count: preview.errors.length,
+              defaultValue_one: "{{count}} skipped",
+            }),
+          },
+          { value: "columns", label: t("Columns") },
         ]}
       />
       {tab === "tools" && <ImportNotices preview={preview} />}
       {tab === "skipped" && <SaveSkippedButton sheet={sheet} errors={preview.errors} />}
       {tab === "skipped" && preview.errors.length === 0 && (
-        <Banner tone="green" icon="check-circle" text="Every row can be imported." />
+        <Banner tone="green" icon="check-circle" text={t("Every row can be imported.")} />
       )}
       {tab === "columns" && (
         <ColumnList
@@ -111,7 +134,7 @@ export function ImportReview({ file, onPickAnother }: ImportReviewProps): ReactE
 
   return (
     <Screen
-      title="Import tools"
+      title={t("Import tools")}
       body="list"
       footer={<ImportFooter {...job} isRepeat={earlier?.isFinished ?? false} />}
     >

@@ -9,22 +9,22 @@ import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { useShareCsv } from "@/components/ui/use-share-csv";
 import { inventoryCsv } from "@/domain/import/exports";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { MAX_IMPORT_ROWS } from "@/domain/limits";
 import type { Action } from "@/hooks/use-action";
 import { useReadView } from "@/hooks/use-company-view";
 
 export function PickFile({ pick }: { pick: Action<[]> }): ReactElement {
   const readView = useReadView();
-  const shareBlank = useShareCsv("blank tool list", () => inventoryCsv([], readView()));
+  const shareBlank = useShareCsv(t("blank tool list"), () => inventoryCsv([], readView()));
 
   return (
     <Screen
-      title="Import tools"
+      title={t("Import tools")}
       short
       footer={
         <Button
-          label="Pick a CSV file"
+          label={t("Pick a CSV file")}
           icon="upload-file"
           loading={pick.isRunning}
           onPress={() => void pick.run()}
@@ -35,7 +35,7 @@ export function PickFile({ pick }: { pick: Action<[]> }): ReactElement {
         <Banner
           tone="red"
           icon="error-outline"
-          title="That file wasn't read"
+          title={t("That file wasn't read")}
           text={pick.problem.message}
         />
       )}
@@ -43,24 +43,27 @@ export function PickFile({ pick }: { pick: Action<[]> }): ReactElement {
       <View>
         <EmptyState
           illustration="import"
-          title="Bring in your tool list"
-          text="You see every row before anything is added."
+          title={t("Bring in your tool list")}
+          text={t("You see every row before anything is added.")}
         />
       </View>
       <RowGroup>
         <ListRow
           icon="table-chart"
-          title="Save your spreadsheet as CSV"
-          subtitle="From Excel, Google Sheets or another tracker"
+          title={t("Save your spreadsheet as CSV")}
+          subtitle={t("From Excel, Google Sheets or another tracker")}
         />
         <ListRow
           icon="view-week"
-          title="Keep your own headings"
-          subtitle={`Only a name is needed. Up to ${formatCount(MAX_IMPORT_ROWS, "row")} a file.`}
+          title={t("Keep your own headings")}
+          subtitle={t("Only a name is needed. Up to {{count}} rows a file.", {
+            count: MAX_IMPORT_ROWS,
+            defaultValue_one: "Only a name is needed. Up to {{count}} row a file.",
+          })}
         />
         <ListRow
           icon="file-download"
-          title="Get a blank list to fill in"
+          title={t("Get a blank list to fill in")}
           titleTone="brand"
           onPress={() => void shareBlank.run()}
         />

@@ -4,6 +4,7 @@ import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import type { ImportedTool } from "@/domain/import/imported-tool";
 import type { RowError } from "@/domain/import/sheet";
+import { t } from "@/domain/language/words";
 import { describeStock } from "@/domain/stock/stock";
 import { codesOf } from "@/domain/tools/codes";
 import { describeCode } from "@/domain/tools/tool-number";
@@ -23,7 +24,7 @@ export function ImportedToolCard({ tool }: { tool: ImportedTool }): ReactElement
       <ListRow
         title={tool.name}
         subtitle={facts.filter(Boolean).join(" · ")}
-        value={`Row ${tool.row}`}
+        value={t("Row {{row}}", { row: tool.row })}
       />
     </Card>
   );
@@ -35,7 +36,7 @@ export function SkippedRowCard({ error }: { error: RowError }): ReactElement {
       <ListRow
         icon="error-outline"
         tone="red"
-        title={`Row ${error.row}`}
+        title={t("Row {{row}}", { row: error.row })}
         subtitle={error.message}
       />
     </Card>

@@ -4,6 +4,7 @@ import { Button } from "@/components/ui/button";
 import { useShareCsv } from "@/components/ui/use-share-csv";
 import { skippedRowsCsv } from "@/domain/import/exports";
 import type { RowError, Sheet } from "@/domain/import/sheet";
+import { t } from "@/domain/language/words";
 
 interface SaveSkippedButtonProps {
   sheet: Sheet;
@@ -11,11 +12,11 @@ interface SaveSkippedButtonProps {
 }
 
 export function SaveSkippedButton({ sheet, errors }: SaveSkippedButtonProps): ReactElement | null {
-  const share = useShareCsv("skipped rows", () => skippedRowsCsv(sheet, errors));
+  const share = useShareCsv(t("skipped rows"), () => skippedRowsCsv(sheet, errors));
   if (errors.length === 0) return null;
   return (
     <Button
-      label="Save skipped rows"
+      label={t("Save skipped rows")}
       icon="file-download"
       variant="tinted"
       size="medium"

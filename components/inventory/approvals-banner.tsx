@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
 import { isAdmin } from "@/domain/company/permissions";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { useCompanyView } from "@/hooks/use-company-view";
 
 export function ApprovalsBanner(): ReactElement | null {
@@ -15,7 +15,10 @@ export function ApprovalsBanner(): ReactElement | null {
     <Banner
       tone="amber"
       icon="hourglass-top"
-      title={`${formatCount(count, "request")} awaiting approval`}
+      title={t("{{count}} requests awaiting approval", {
+        count,
+        defaultValue_one: "{{count}} request awaiting approval",
+      })}
       onPress={() => navigation.navigate("Approvals")}
     />
   );

@@ -4,7 +4,7 @@ import { Button } from "@/components/ui/button";
 import { MenuSheet } from "@/components/ui/sheets/menu-sheet";
 import { useShareCsv } from "@/components/ui/use-share-csv";
 import { inventoryCsv } from "@/domain/import/exports";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 import { sortTools, type ToolSort } from "@/domain/tools/tool-sort";
 import { useReadView } from "@/hooks/use-company-view";
@@ -23,31 +23,40 @@ export function ExportButton({ tools, withRetired, sort }: ExportButtonProps): R
     const view = readView();
     return inventoryCsv(sort ? sortTools(list, sort, view) : list, view);
   }
-  const shareShown = useShareCsv("inventory", () => csvOf(tools));
-  const shareAll = useShareCsv("inventory", () => csvOf(withRetired));
+  const shareShown = useShareCsv(t("inventory"), () => csvOf(tools));
+  const shareAll = useShareCsv(t("inventory"), () => csvOf(withRetired));
 
   return (
     <>
       <Button
-        label="Export"
+        label={t("Export")}
         variant="link"
         loading={shareShown.isRunning || shareAll.isRunning}
         onPress={() => (retiredCount > 0 ? setAsking(true) : void shareShown.run())}
       />
       <MenuSheet
         visible={isAsking}
-        title="Export retired tools too?"
+        title={t("Export retired tools too?")}
         onClose={() => setAsking(false)}
         actions={[
           {
-            label: "Only the tools shown",
-            subtitle: formatCount(tools.length, "tool"),
+            label: t("Only the tools shown"),
+            subtitle: t("{{count}} tools", {
+              count: tools.length,
+              defaultValue_one: "{{count}} tool",
+            }),
             icon: "file-download",
             onPress: () => void shareShown.run(),
           },
           {
-            label: `Include ${formatCount(retiredCount, "retired tool")}`,
-            subtitle: formatCount(withRetired.length, "tool"),
+            label: t("Include {{count}} retired tools", {
+              count: retiredCount,
+              defaultValue_one: "Include {{count}} retired tool",
+            }),
+            subtitle: t("{{count}} tools", {
+              count: withRetired.length,
+              defaultValue_one: "{{count}} tool",
+            }),
             icon: "archive",
             onPress: () => void shareAll.run(),
           },

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { categoryOptions, memberOptions, projectOptions } from "@/components/tool/picker-options";
 import { Chip } from "@/components/ui/chip";
 import { ChipRow } from "@/components/ui/chip-row";
+import { t } from "@/domain/language/words";
 import { STATUS_LABELS, toolStatusSchema } from "@/domain/tools/tool";
 import { useCompanyView, useDirectory } from "@/hooks/use-company-view";
 
@@ -23,29 +24,29 @@ export function FilterChips({ filter, onChange }: FilterControl): ReactElement {
   return (
     <ChipRow>
       <ChoiceChip
-        label="Category"
-        any={{ label: "All categories" }}
+        label={t("Category")}
+        any={{ label: t("All categories") }}
         options={categoryOptions(categories.values())}
         value={filter.categoryId}
         onChange={(categoryId) => onChange({ categoryId })}
       />
       <ChoiceChip
-        label="Crew"
-        any={{ label: "Anyone", icon: "groups", tone: "grey" }}
+        label={t("Crew")}
+        any={{ label: t("Anyone"), icon: "groups", tone: "grey" }}
         options={memberOptions(members.values())}
         value={holder?.type === "member" ? holder.id : null}
         onChange={(id) => chooseHolder("member", id)}
       />
       <ChoiceChip
-        label="Project"
-        any={{ label: "Anywhere", icon: "map", tone: "grey" }}
+        label={t("Project")}
+        any={{ label: t("Anywhere"), icon: "map", tone: "grey" }}
         options={projectOptions(projects.values())}
         value={holder?.type === "project" ? holder.id : null}
         onChange={(id) => chooseHolder("project", id)}
       />
       <ChoiceChip
-        label="Status"
-        any={{ label: "Any status" }}
+        label={t("Status")}
+        any={{ label: t("Any status") }}
         options={toolStatusSchema.options.map((value) => ({
           value,
           label: STATUS_LABELS[value](),
@@ -54,17 +55,17 @@ export function FilterChips({ filter, onChange }: FilterControl): ReactElement {
         onChange={(status) => onChange({ status })}
       />
       <Chip
-        label="Low stock"
+        label={t("Low stock")}
         selected={lowStock}
         onPress={() => onChange({ lowStock: !lowStock })}
       />
       <Chip
-        label="Needs a holder"
+        label={t("Needs a holder")}
         selected={needsHolder}
         onPress={() => onChange({ needsHolder: !needsHolder })}
       />
       <Chip
-        label="Show retired"
+        label={t("Show retired")}
         selected={showRetired}
         onPress={() => onChange({ showRetired: !showRetired })}
       />

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { Card } from "@/components/ui/card";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
-import { formatCount, formatNumber } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useConnection } from "@/hooks/use-connection";
 
@@ -16,11 +16,17 @@ export function FirstLoadCard({ loadedCount }: { loadedCount: number }): ReactEl
     <Card padding="tight">
       <Text variant="label" tone="muted">
         <Text variant="control">
-          {`${formatNumber(loadedCount)} of ${formatCount(total, "tool")} loaded. `}
-        </Text>
-        {isOffline ? "The rest will follow with signal." : "After this they open with no signal."}
+          {t("{{loadedCount}} of {{count}} tools loaded.", {
+            loadedCount,
+            count: total,
+            defaultValue_one: "{{loadedCount}} of {{count}} tool loaded.",
+          })}
+        </Text>{" "}
+        {isOffline
+          ? t("The rest will follow with signal.")
+          : t("After this they open with no signal.")}
       </Text>
-      <ProgressBar value={loadedCount} max={total} label="Tools loaded" />
+      <ProgressBar value={loadedCount} max={total} label={t("Tools loaded")} />
     </Card>
   );
 }

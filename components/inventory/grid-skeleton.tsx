@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
+import { t } from "@/domain/language/words";
 import { spacing } from "@/theme";
 
 import { TILE_GAP, TILE_PHOTO_RATIO, useGridColumns } from "./grid-layout";
@@ -12,7 +13,7 @@ const ROWS = 3;
 export function GridSkeleton(): ReactElement {
   const columns = useGridColumns();
   return (
-    <SkeletonGroup label="Loading tools" style={styles.grid}>
+    <SkeletonGroup label={t("Loading tools")} style={styles.grid}>
       {Array.from({ length: ROWS }, (_, row) => (
         <View key={row} style={styles.row}>
           {Array.from({ length: columns }, (_, column) => (

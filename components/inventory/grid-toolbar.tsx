@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
-import { formatNumber } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 import { hasAll, type Selection, type SelectionChange } from "@/domain/tools/tool-selection";
 import { spacing } from "@/theme";
@@ -20,9 +20,9 @@ interface GridToolbarProps {
 }
 
 function nextStep(picked: Selection, tools: readonly Tool[]): [string, SelectionChange] {
-  if (!picked) return ["Select", { type: "start" }];
-  if (hasAll(picked, tools)) return ["Select none", { type: "start" }];
-  return ["Select all shown", { type: "addAll", tools }];
+  if (!picked) return [t("Select"), { type: "start" }];
+  if (hasAll(picked, tools)) return [t("Select none"), { type: "start" }];
+  return [t("Select all shown"), { type: "addAll", tools }];
 }
 
 export function GridToolbar({
@@ -35,7 +35,9 @@ export function GridToolbar({
   return (
     <View style={styles.toolbar}>
       <Text variant="control" tone="soft" accessibilityLiveRegion="polite" style={styles.summary}>
-        {picked ? `${formatNumber(picked.size)} selected` : summary}
+        {picked
+          ? t("{{count}} selected", { count: picked.size, defaultValue_one: "{{count}} selected" })
+          : summary}
       </Text>
       {!picked && children}
       <Button label={label} variant="link" onPress={() => change(step)} />

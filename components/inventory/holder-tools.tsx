@@ -4,7 +4,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import type { ScreenHeaderProps } from "@/components/ui/layout/screen-header";
 import type { Holder } from "@/domain/holders/holder";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { filterTools, NO_FILTER } from "@/domain/tool-search";
 import { useCompanyView, useDirectory } from "@/hooks/use-company-view";
 
@@ -36,9 +36,9 @@ export function HolderTools({
   const selection = useToolSelection();
 
   const tools = filterTools(allTools, { ...NO_FILTER, holder }, directory);
-  const summary = formatCount(tools.length, "tool");
+  const summary = t("{{count}} tools", { count: tools.length, defaultValue_one: "{{count}} tool" });
   const nothing = isComplete ? (
-    <EmptyState illustration="tools" title="No tools here" text={emptyText} compact />
+    <EmptyState illustration="tools" title={t("No tools here")} text={emptyText} compact />
   ) : (
     <GridSkeleton />
   );

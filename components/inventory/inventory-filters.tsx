@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
+import { t } from "@/domain/language/words";
 import { useLayout } from "@/hooks/use-layout";
 import { spacing } from "@/theme";
 
@@ -9,12 +10,7 @@ import { FilterChips } from "./filter-chips";
 import { ToolSearchBox } from "./tool-search-box";
 import type { FilterControl } from "./use-inventory-filter";
 
-const VIEWS = [
-  { value: "grid", label: "Grid" },
-  { value: "table", label: "Table" },
-] as const;
-
-type InventoryView = (typeof VIEWS)[number]["value"];
+type InventoryView = "grid" | "table";
 
 interface InventoryFiltersProps extends FilterControl {
   view: InventoryView;
@@ -35,7 +31,10 @@ export function InventoryFilters({
         </View>
         {isWide && (
           <SegmentedTabs
-            options={VIEWS}
+            options={[
+              { value: "grid", label: t("Grid") },
+              { value: "table", label: t("Table") },
+            ]}
             value={view}
             onChange={onChangeView}
             style={styles.views}

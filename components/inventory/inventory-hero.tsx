@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { SettingsButton } from "@/components/navigation/settings-button";
 import { IconButton } from "@/components/ui/icon-button";
 import { Hero } from "@/components/ui/layout/hero";
+import { t } from "@/domain/language/words";
 import { NO_FILTER, type ToolCounts, type ToolFilter } from "@/domain/tool-search";
 import { useCompanyView } from "@/hooks/use-company-view";
 
@@ -30,12 +31,12 @@ export function InventoryHero({ counts, filter, onChange }: InventoryHeroProps):
   return (
     <Hero
       eyebrow={companyName}
-      title="Inventory"
+      title={t("Inventory")}
       actions={
         <>
           <IconButton
             icon="add"
-            label="Add tool"
+            label={t("Add tool")}
             variant="onHero"
             onPress={() => navigation.navigate("AddTool")}
           />
@@ -44,12 +45,12 @@ export function InventoryHero({ counts, filter, onChange }: InventoryHeroProps):
       }
       counts={[
         {
-          label: counts.all === 1 ? "Tool" : "Tools",
+          label: counts.all === 1 ? t("Tool") : t("Tools"),
           value: figure(counts.all),
           onPress: () => showOnly({}),
         },
         {
-          label: "With me",
+          label: t("With me"),
           value: figure(counts.withMe),
           selected: isMine,
           onPress: () =>
@@ -58,7 +59,7 @@ export function InventoryHero({ counts, filter, onChange }: InventoryHeroProps):
               : showOnly({ holder: { type: "member", id: myId } }),
         },
         {
-          label: "In service",
+          label: t("In repair"),
           value: figure(counts.inService),
           selected: isInService,
           onPress: () =>

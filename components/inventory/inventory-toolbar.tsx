@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { isAdmin } from "@/domain/company/permissions";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { isNarrowed, NO_FILTER } from "@/domain/tool-search";
 import { useCompanyView } from "@/hooks/use-company-view";
 
@@ -26,11 +26,15 @@ export function InventoryToolbar({
   // During the first load an export would silently leave tools out.
   const canExport = useCompanyView((view) => isAdmin(view.me) && view.isComplete);
   return (
-    <GridToolbar summary={formatCount(tools.length, "tool")} tools={tools} selection={selection}>
+    <GridToolbar
+      summary={t("{{count}} tools", { count: tools.length, defaultValue_one: "{{count}} tool" })}
+      tools={tools}
+      selection={selection}
+    >
       {isNarrowed(filter) && (
         <Button
-          label="Clear"
-          aria-label="Clear filters"
+          label={t("Clear")}
+          aria-label={t("Clear filters")}
           variant="link"
           onPress={() => onChange(NO_FILTER)}
         />

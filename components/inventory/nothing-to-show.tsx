@@ -4,6 +4,7 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { isAdmin } from "@/domain/company/permissions";
+import { t } from "@/domain/language/words";
 import { isNarrowed, NO_FILTER } from "@/domain/tool-search";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
@@ -24,11 +25,11 @@ export function NothingToShow({ filter, onChange }: FilterControl): ReactElement
       <EmptyState
         compact
         illustration="noResults"
-        title="No tools match"
-        text={isCompact ? undefined : "Try fewer words, or a part of the code."}
+        title={t("No tools match")}
+        text={isCompact ? undefined : t("Try fewer words, or a part of the code.")}
       >
         <Button
-          label="Clear filters"
+          label={t("Clear filters")}
           variant="tinted"
           size="medium"
           onPress={() => onChange(NO_FILTER)}
@@ -40,13 +41,13 @@ export function NothingToShow({ filter, onChange }: FilterControl): ReactElement
     <EmptyState
       compact
       illustration="tools"
-      title="No tools yet"
-      text="A photo and a name are all it takes. Any brand, with or without a tag."
+      title={t("No tools yet")}
+      text={t("A photo and a name are all it takes. Any brand, with or without a tag.")}
     >
-      <Button label="Add tool" icon="add" onPress={() => navigation.navigate("AddTool")} />
+      <Button label={t("Add tool")} icon="add" onPress={() => navigation.navigate("AddTool")} />
       {canImport && (
         <Button
-          label="Import"
+          label={t("Import")}
           icon="upload-file"
           variant="tinted"
           onPress={() => navigation.navigate("Import")}

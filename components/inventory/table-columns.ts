@@ -1,5 +1,6 @@
 import type { ViewStyle } from "react-native";
 
+import { t } from "@/domain/language/words";
 import type { SortColumn } from "@/domain/tools/tool-sort";
 import { useLayout } from "@/hooks/use-layout";
 
@@ -7,17 +8,17 @@ const WINDOW_WIDTH_FOR_CATEGORY = 1200;
 
 export interface TableColumn {
   name: SortColumn;
-  title: string;
+  title: () => string;
   size: ViewStyle;
 }
 
 const COLUMNS: readonly TableColumn[] = [
-  { name: "name", title: "Tool", size: { flex: 2.2 } },
-  { name: "number", title: "Number", size: { width: 104 } },
-  { name: "category", title: "Category", size: { flex: 1 } },
-  { name: "holder", title: "Holder", size: { flex: 1.1 } },
-  { name: "status", title: "Status", size: { width: 164 } },
-  { name: "moved", title: "Moved", size: { width: 100 } },
+  { name: "name", title: () => t("Tool"), size: { flex: 2.2 } },
+  { name: "number", title: () => t("Number"), size: { width: 104 } },
+  { name: "category", title: () => t("Category"), size: { flex: 1 } },
+  { name: "holder", title: () => t("Holder"), size: { flex: 1.1 } },
+  { name: "status", title: () => t("Status"), size: { width: 164 } },
+  { name: "moved", title: () => t("Moved"), size: { width: 100 } },
 ];
 
 /** A narrow window leaves out Category, to keep room for the tools' names. */

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { t } from "@/domain/language/words";
 import type { SortColumn, ToolSort } from "@/domain/tools/tool-sort";
 import { colors, radius, spacing, touch } from "@/theme";
 
@@ -25,12 +26,12 @@ export function TableHead({ columns, sort, onSort }: TableHeadProps): ReactEleme
         return (
           <View key={name} role="columnheader" aria-sort={direction} style={[styles.cell, size]}>
             <Touchable
-              aria-label={`Sort by ${title}`}
+              aria-label={t("Sort by {{title}}", { title: title() })}
               onPress={() => onSort(name)}
               style={styles.button}
             >
               <Text variant="overline" tone={direction ? "brand" : "muted"} numberOfLines={1}>
-                {title}
+                {title()}
               </Text>
               <Icon
                 name={direction ? ARROWS[direction] : "unfold-more"}

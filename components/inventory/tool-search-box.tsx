@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { SearchBox } from "@/components/ui/fields/search-box";
+import { t } from "@/domain/language/words";
 import { soleMatchOf } from "@/domain/scanning/tray";
 import { useCodeLookup } from "@/hooks/use-code-lookup";
 
@@ -21,8 +22,8 @@ export function ToolSearchBox({ filter, onChange }: FilterControl): ReactElement
 
   return (
     <SearchBox
-      label="Search tools"
-      placeholder="Name, code, crew or project"
+      label={t("Search tools")}
+      placeholder={t("Name, code, crew or project")}
       value={filter.text}
       onChangeText={(text) => onChange({ text })}
       // A scanner types faster than the screen redraws, so the text comes from the event.

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 import { nextSort, sortTools, type ToolSort } from "@/domain/tools/tool-sort";
 import { useCompanyView } from "@/hooks/use-company-view";
@@ -35,7 +36,7 @@ export function ToolTable({ tools, sort, onSort, selection }: ToolTableProps): R
 
   return (
     <Card padding="none" style={styles.card}>
-      <View role="table" aria-label="Tools">
+      <View role="table" aria-label={t("Tools")}>
         <TableHead
           columns={columns}
           sort={sort}
@@ -54,7 +55,7 @@ export function ToolTable({ tools, sort, onSort, selection }: ToolTableProps): R
       </View>
       {moreCount > 0 && (
         <Button
-          label={`Show ${moreCount} more`}
+          label={t("Show {{moreCount}} more", { moreCount })}
           variant="tinted"
           size="medium"
           onPress={() => setRowCount(rowCount + ROWS_AT_A_TIME)}

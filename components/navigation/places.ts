@@ -1,4 +1,5 @@
 import type { IconName } from "@/components/ui/icon";
+import { t } from "@/domain/language/words";
 
 /** The icon of each place that the tabs or the sidebar lead to. Its label is its name. */
 export const PLACE_ICONS = {
@@ -20,3 +21,12 @@ export function isPlace(name: string | undefined): name is Place {
 export function isTab(place: Place): place is Exclude<Place, "Import" | "Settings"> {
   return place !== "Import" && place !== "Settings";
 }
+
+export const PLACE_LABELS: Record<Place, () => string> = {
+  Inventory: () => t("Inventory"),
+  Crew: () => t("Crew"),
+  Projects: () => t("Projects"),
+  Activity: () => t("Activity"),
+  Import: () => t("Import"),
+  Settings: () => t("Settings"),
+};

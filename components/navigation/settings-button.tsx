@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { useUnreadReplies } from "@/components/support/use-support-threads";
 import { IconButton } from "@/components/ui/icon-button";
+import { t } from "@/domain/language/words";
 import { useLayout } from "@/hooks/use-layout";
 
 /** For a Hero. Support is in Settings, so this carries the count of unread replies. */
@@ -14,7 +15,7 @@ export function SettingsButton(): ReactElement | null {
   return (
     <IconButton
       icon="settings"
-      label="Settings"
+      label={t("Settings")}
       variant="onHero"
       badge={unreadReplies}
       onPress={() => navigation.navigate("Settings")}

@@ -13,11 +13,13 @@ import type { Role } from "@/domain/company/member";
 import { useCompanyView, useMe } from "@/hooks/use-company-view";
 import { colors, radius, spacing, touch, widths } from "@/theme";
 
-import { isTab, type Place, PLACE_ICONS } from "./places";
+import { isPlace, isTab, type Place, PLACE_ICONS, PLACE_LABELS } from "./places";
+
+const ALL_PLACES = Object.keys(PLACE_ICONS).filter(isPlace);
 
 const PLACES: Record<Role, Place[]> = {
-  admin: ["Activity", "Inventory", "Crew", "Projects", "Import", "Settings"],
-  field: ["Inventory", "Crew", "Projects", "Settings"],
+  admin: ALL_PLACES,
+  field: ALL_PLACES.filter((place) => place !== "Activity" && place !== "Import"),
 };
 
 export function Sidebar({ current }: { current: Place | undefined }): ReactElement {
@@ -78,7 +80,7 @@ function PlaceLink({ place, isCurrent, count = 0 }: PlaceLinkProps): ReactElemen
     >
       <Icon name={PLACE_ICONS[place]} size={24} color={color} />
       <Text weight="semibold" color={color} style={styles.label}>
-        {place}
+        {PLACE_LABELS[place]()}
       </Text>
       <Badge count={count} />
     </Touchable>

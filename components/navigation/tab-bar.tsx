@@ -7,10 +7,11 @@ import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { t } from "@/domain/language/words";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { colors, radius, spacing, TIGHT_FONT_SCALE, touch } from "@/theme";
 
-import { isPlace, PLACE_ICONS } from "./places";
+import { isPlace, PLACE_ICONS, PLACE_LABELS } from "./places";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const requestCount = useCompanyView((view) => view.requests.length);
@@ -25,13 +26,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       {state.routes.map((route, position) => {
         const isCurrent = position === state.index;
         const color = isCurrent ? colors.brand : colors.textMuted;
+        const label = isPlace(route.name) ? PLACE_LABELS[route.name]() : route.name;
         const waiting = route.name === "Activity" ? requestCount : 0;
         return (
           <Touchable
             key={route.key}
             role="tab"
             aria-selected={isCurrent}
-            aria-label={waiting > 0 ? `${route.name}, ${waiting} awaiting approval` : route.name}
+            aria-label={
+              waiting > 0
+                ? t("{{name}}, {{waiting}} awaiting approval", { name: label, waiting })
+                : label
+            }
             onPress={() => open(route)}
             style={styles.tab}
           >
@@ -49,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               numberOfLines={1}
               maxFontSizeMultiplier={TIGHT_FONT_SCALE}
             >
-              {route.name}
+              {label}
             </Text>
           </Touchable>
         );

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
+import { t } from "@/domain/language/words";
 import type { EntryOf } from "@/domain/records/history";
 import { useAction } from "@/hooks/use-action";
 import { useOnlineEdits } from "@/hooks/use-online-edits";
@@ -19,15 +20,15 @@ export function DeleteNoteSheet({ note, onClose }: DeleteNoteSheetProps): ReactE
     if (!note) return;
     await deleteNote(note);
     onClose();
-    toast("Note deleted");
+    toast(t("Note deleted"));
   });
 
   return (
     <ConfirmSheet
       visible={note !== null}
-      title="Delete this note for everyone?"
+      title={t("Delete this note for everyone?")}
       destructive
-      confirmLabel="Delete"
+      confirmLabel={t("Delete")}
       loading={remove.isRunning}
       error={remove.problem?.message}
       onConfirm={() => void remove.run()}

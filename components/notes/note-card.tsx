@@ -5,6 +5,7 @@ import { EntryHeading } from "@/components/history/entry-heading";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { formatMoment } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 import type { EntryOf } from "@/domain/records/history";
 import { useHolderName, useMe } from "@/hooks/use-company-view";
 import { spacing } from "@/theme";
@@ -28,7 +29,7 @@ export function NoteCard({ note, now, onDelete }: NoteCardProps): ReactElement {
         {isMine && (
           <IconButton
             icon="delete-outline"
-            label="Delete note"
+            label={t("Delete note")}
             onPress={onDelete}
             style={styles.delete}
           />

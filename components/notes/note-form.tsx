@@ -9,6 +9,7 @@ import { InlineError } from "@/components/ui/inline-error";
 import { Screen } from "@/components/ui/layout/screen";
 import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
+import { t } from "@/domain/language/words";
 import { noteEntrySchema } from "@/domain/records/kinds/note";
 import type { Tool } from "@/domain/tools/tool";
 import { useAction } from "@/hooks/use-action";
@@ -29,34 +30,34 @@ export function NoteForm({ tool, onSaved }: { tool: Tool; onSaved: () => void })
   const save = useAction(async (text: string) => {
     await fieldWork.saveRecords([{ kind: "note", id: draft.id, toolId: tool.id, text }]);
     await draft.drop();
-    toast("Note saved");
+    toast(t("Note saved"));
     guard.leave(onSaved);
   });
   const submit = handleSubmit(({ text }) => save.run(text));
 
   return (
     <Screen
-      title="Add note"
+      title={t("Add note")}
       subtitle={tool.name}
       leading="close"
       short
       footer={
         <>
           <InlineError message={save.problem?.message} />
-          <Button label="Save note" loading={save.isRunning} onPress={() => void submit()} />
+          <Button label={t("Save note")} loading={save.isRunning} onPress={() => void submit()} />
         </>
       }
     >
       <FormTextField
         control={control}
         name="text"
-        label="Note"
-        placeholder="What should the next person know?"
-        hint="Everyone on the crew can read it."
+        label={t("Note")}
+        placeholder={t("What should the next person know?")}
+        hint={t("Everyone on the crew can read it.")}
         multiline
         autoFocus
       />
-      <DiscardGuard guard={guard} title="Discard this note?" onDiscard={draft.drop} />
+      <DiscardGuard guard={guard} title={t("Discard this note?")} onDiscard={draft.drop} />
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import { RowGroup } from "@/components/ui/row-group";
 import { Text } from "@/components/ui/text";
 import { countDone } from "@/domain/company/onboarding";
+import { t } from "@/domain/language/words";
 import { spacing } from "@/theme";
 
 import { STEPS } from "./steps";
@@ -23,13 +24,18 @@ export function Checklist(): ReactElement {
       <View style={styles.progress}>
         <View style={styles.words}>
           <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
-            {isAllDone ? "You're all set up" : "First steps"}
+            {isAllDone ? t("You're all set up") : t("First steps")}
           </Text>
           <Text variant="label" weight="semibold" tone="muted">
-            {doneCount} of {checklist.length}
+            {t("{{done}} of {{total}}", { done: doneCount, total: checklist.length })}
           </Text>
         </View>
-        <ProgressBar value={doneCount} max={checklist.length} tone="green" label="Steps done" />
+        <ProgressBar
+          value={doneCount}
+          max={checklist.length}
+          tone="green"
+          label={t("Steps done")}
+        />
       </View>
       {checklist.map(({ step, isDone }) => {
         const { icon, title, hint } = STEPS[step];
@@ -38,15 +44,15 @@ export function Checklist(): ReactElement {
             key={step}
             icon={icon}
             tone="green"
-            title={title}
-            trailing={<Pill label="Done" tone="green" icon="check" />}
+            title={title()}
+            trailing={<Pill label={t("Done")} tone="green" icon="check" />}
           />
         ) : (
           <ListRow
             key={step}
             icon={icon}
-            title={title}
-            subtitle={hint}
+            title={title()}
+            subtitle={hint()}
             onPress={() => start(step)}
           />
         );

@@ -16,10 +16,10 @@ export function LessonCard({ illustration, title, text }: Lesson): ReactElement 
       <Illustration name={illustration} width={isCompact ? 84 : 108} />
       <View style={styles.words}>
         <Text role="heading" aria-level={3} variant="strong">
-          {title}
+          {title()}
         </Text>
         <Text variant="label" tone="soft">
-          {text}
+          {text()}
         </Text>
       </View>
     </Card>

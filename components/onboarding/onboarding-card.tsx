@@ -10,6 +10,7 @@ import { useToast } from "@/components/ui/toast";
 import { Touchable } from "@/components/ui/touchable";
 import { countDone } from "@/domain/company/onboarding";
 import { isAdmin } from "@/domain/company/permissions";
+import { t } from "@/domain/language/words";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useDeviceFlag } from "@/hooks/use-device-flag";
 import { useLayout } from "@/hooks/use-layout";
@@ -34,7 +35,7 @@ export function OnboardingCard(): ReactElement | null {
 
   function dismiss(): void {
     hide();
-    toast("The checklist stays in Settings, under Guide", "info");
+    toast(t("The checklist stays in Settings, under Guide"), "info");
   }
 
   return (
@@ -45,15 +46,15 @@ export function OnboardingCard(): ReactElement | null {
           pressedScale={0.985}
           style={styles.title}
         >
-          <Text variant="strong">Get set up</Text>
+          <Text variant="strong">{t("Get set up")}</Text>
           <View style={styles.top}>
             <Text variant="label" weight="semibold" tone="brand">
-              {doneCount} of {checklist.length} done
+              {t("{{done}} of {{total}} done", { done: doneCount, total: checklist.length })}
             </Text>
             <Icon name="chevron-right" size={20} color={colors.brand} />
           </View>
         </Touchable>
-        <IconButton icon="close" label="Hide checklist" onPress={dismiss} />
+        <IconButton icon="close" label={t("Hide checklist")} onPress={dismiss} />
       </View>
       {(isWide || height >= LEAST_HEIGHT_FOR_STEPS) && (
         <View style={styles.steps}>

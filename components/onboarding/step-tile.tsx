@@ -5,6 +5,7 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { ChecklistItem } from "@/domain/company/onboarding";
+import { t } from "@/domain/language/words";
 import { radius, spacing, TIGHT_FONT_SCALE } from "@/theme";
 
 import { STEPS } from "./steps";
@@ -21,13 +22,18 @@ export function StepTile({ step, isDone }: ChecklistItem): ReactElement {
       align="center"
       maxFontSizeMultiplier={TIGHT_FONT_SCALE}
     >
-      {shortTitle}
+      {shortTitle()}
     </Text>
   );
 
   if (isDone) {
     return (
-      <View accessible role="img" aria-label={`${shortTitle}, done`} style={styles.tile}>
+      <View
+        accessible
+        role="img"
+        aria-label={t("{{step}}, done", { step: shortTitle() })}
+        style={styles.tile}
+      >
         <IconTile icon="check" tone="green" />
         {label}
       </View>

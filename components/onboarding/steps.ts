@@ -1,36 +1,37 @@
 import type { IconName } from "@/components/ui/icon";
 import type { SetupStep } from "@/domain/company/onboarding";
+import { t } from "@/domain/language/words";
 
 interface StepWords {
   icon: IconName;
-  title: string;
-  shortTitle: string;
-  hint: string;
+  title: () => string;
+  shortTitle: () => string;
+  hint: () => string;
 }
 
 export const STEPS: Record<SetupStep, StepWords> = {
   tools: {
     icon: "handyman",
-    title: "Add or import tools",
-    shortTitle: "List tools",
-    hint: "A photo and a name are enough",
+    title: () => t("Add or import tools"),
+    shortTitle: () => t("List tools"),
+    hint: () => t("A photo and a name are enough"),
   },
   project: {
     icon: "apartment",
-    title: "Add a project",
-    shortTitle: "Add project",
-    hint: "A job site, a yard or a van",
+    title: () => t("Add a project"),
+    shortTitle: () => t("Add project"),
+    hint: () => t("A job site, a yard or a van"),
   },
   crew: {
     icon: "group-add",
-    title: "Invite your crew",
-    shortTitle: "Invite crew",
-    hint: "They join from an email",
+    title: () => t("Invite your crew"),
+    shortTitle: () => t("Invite crew"),
+    hint: () => t("They join from an email"),
   },
   transfer: {
     icon: "swap-horiz",
-    title: "Make a transfer",
-    shortTitle: "Hand over",
-    hint: "Hand a tool over with a photo",
+    title: () => t("Make a transfer"),
+    shortTitle: () => t("Hand over"),
+    hint: () => t("Hand a tool over with a photo"),
   },
 };

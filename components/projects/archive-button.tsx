@@ -8,7 +8,7 @@ import { Sheet } from "@/components/ui/sheets/sheet";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
 import type { Project } from "@/domain/holders/project";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
@@ -26,16 +26,16 @@ export function ArchiveButton({ project, tools }: ArchiveButtonProps): ReactElem
   const archive = useAction(async () => {
     await call("setProjectStatus", { projectId: project.id, status: "archived" });
     close();
-    toast("Project archived");
+    toast(t("Project archived"));
   });
   const hasTools = tools.length > 0;
 
   return (
     <>
-      <Button label="Archive" variant="neutral" size="medium" onPress={() => setOpen(true)} />
+      <Button label={t("Archive")} variant="neutral" size="medium" onPress={() => setOpen(true)} />
       <Sheet
         visible={isOpen}
-        title={`Archive ${project.name}?`}
+        title={t("Archive {{name}}?", { name: project.name })}
         loading={archive.isRunning}
         onClose={close}
         onClosed={archive.clearProblem}
@@ -44,7 +44,7 @@ export function ArchiveButton({ project, tools }: ArchiveButtonProps): ReactElem
             <InlineError message={archive.problem?.message} />
             {hasTools && <TransferAllButton tools={tools} onPress={close} />}
             <Button
-              label={hasTools ? "Archive anyway" : "Archive project"}
+              label={hasTools ? t("Archive anyway") : t("Archive project")}
               variant={hasTools ? "neutral" : "primary"}
               loading={archive.isRunning}
               onPress={() => void archive.run()}
@@ -53,14 +53,19 @@ export function ArchiveButton({ project, tools }: ArchiveButtonProps): ReactElem
         }
       >
         <Text tone="soft">
-          It will no longer be offered in a transfer. Its history stays, and you can restore it.
+          {t(
+            "It will no longer be offered in a transfer. Its history stays, and you can restore it.",
+          )}
         </Text>
         {hasTools && (
           <Banner
             tone="amber"
             icon="handyman"
-            title={`It still holds ${formatCount(tools.length, "tool")}`}
-            text="Whatever stays is flagged as needing a holder."
+            title={t("It still holds {{count}} tools", {
+              count: tools.length,
+              defaultValue_one: "It still holds {{count}} tool",
+            })}
+            text={t("Whatever stays is flagged as needing a holder.")}
           />
         )}
       </Sheet>

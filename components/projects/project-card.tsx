@@ -10,6 +10,7 @@ import { MapLink } from "@/components/ui/map-link";
 import { Pill } from "@/components/ui/pill";
 import { mayChange } from "@/domain/company/permissions";
 import type { Project } from "@/domain/holders/project";
+import { t } from "@/domain/language/words";
 import { useIsSynced, useMe } from "@/hooks/use-company-view";
 import { useHoldings } from "@/hooks/use-holdings";
 
@@ -46,7 +47,7 @@ function ProjectActions({ project }: { project: Project }): ReactElement {
       {isArchived && tools.length > 0 && <TransferAllButton tools={tools} />}
       <ButtonRow>
         <Button
-          label="Edit"
+          label={t("Edit")}
           variant="tinted"
           size="medium"
           onPress={() => navigation.navigate("ProjectForm", { projectId: project.id })}
@@ -63,7 +64,8 @@ function ProjectActions({ project }: { project: Project }): ReactElement {
 
 function StatusPill({ project }: { project: Project }): ReactElement {
   const isSynced = useIsSynced("projects", project.id);
-  if (!isSynced) return <Pill label="Pending sync" tone="amber" icon="cloud-upload" />;
-  if (project.status === "archived") return <Pill label="Archived" tone="grey" />;
-  return <Pill label="Active" tone="green" />;
+  if (!isSynced) return <Pill label={t("Pending sync")} tone="amber" icon="cloud-upload" />;
+  if (project.status === "archived")
+    return <Pill label={t("Archived", { context: "project" })} tone="grey" />;
+  return <Pill label={t("Active", { context: "project" })} tone="green" />;
 }

@@ -13,6 +13,7 @@ import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-gu
 import { useToast } from "@/components/ui/toast";
 import { changedFields } from "@/domain/fields";
 import { type Project, projectDetailsSchema } from "@/domain/holders/project";
+import { t } from "@/domain/language/words";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 import { useFieldWork } from "@/hooks/use-outbox";
@@ -45,7 +46,7 @@ export function ProjectForm({ project }: { project: Project | null }): ReactElem
       await fieldWork.saveNewProject({ ...values, id: draft.id });
     }
     await draft.drop();
-    toast(project ? "Project saved" : "Project added");
+    toast(project ? t("Project saved") : t("Project added"));
     guard.leave();
   });
   const submit = form.handleSubmit((values) => save.run(values));
@@ -53,22 +54,26 @@ export function ProjectForm({ project }: { project: Project | null }): ReactElem
 
   return (
     <Screen
-      title={project ? "Edit project" : "New project"}
+      title={project ? t("Edit project") : t("New project")}
       leading="close"
       short
       footer={
         <>
           {!isNameTaken && <InlineError message={save.problem?.message} />}
-          <Button label="Save project" loading={save.isRunning} onPress={() => void submit()} />
+          <Button
+            label={t("Save project")}
+            loading={save.isRunning}
+            onPress={() => void submit()}
+          />
         </>
       }
     >
-      {project && <NeedsSignal text="Changing a project needs a connection." />}
+      {project && <NeedsSignal text={t("Changing a project needs a connection.")} />}
       <FormTextField
         control={form.control}
         name="name"
-        label="Name"
-        placeholder="A job site, a yard or a truck"
+        label={t("Name")}
+        placeholder={t("A job site, a yard or a truck")}
         error={isNameTaken ? save.problem?.message : undefined}
         autoFocus={!project}
         autoCapitalize="words"
@@ -80,8 +85,8 @@ export function ProjectForm({ project }: { project: Project | null }): ReactElem
       <FormTextField
         control={form.control}
         name="address"
-        label="Address (optional)"
-        hint="The crew can open it in their maps app."
+        label={t("Address (optional)")}
+        hint={t("The crew can open it in their maps app.")}
         autoCapitalize="words"
         enterKeyHint="done"
         onSubmitEditing={() => void submit()}

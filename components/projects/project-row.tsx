@@ -9,6 +9,7 @@ import { Pill } from "@/components/ui/pill";
 import { RowContent } from "@/components/ui/row-content";
 import { describeHolding } from "@/domain/holders/holdings";
 import type { Project } from "@/domain/holders/project";
+import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 import { useIsSynced } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
@@ -25,7 +26,7 @@ export function ProjectRow({ project, tools }: ProjectRowProps): ReactElement {
   const navigation = useNavigation();
   const { isCompact, isTablet } = useLayout();
   const holding = describeHolding(tools);
-  const remark = useIsSynced("projects", project.id) ? project.address : "Pending sync";
+  const remark = useIsSynced("projects", project.id) ? project.address : t("Pending sync");
 
   const glimpse = (
     <View style={styles.row}>

@@ -7,6 +7,7 @@ import { Section } from "@/components/ui/layout/section";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { tidyCode } from "@/domain/code-lookup";
+import { t } from "@/domain/language/words";
 import { freeFieldFor, type ScannedCode } from "@/domain/scanning/scanned-code";
 import { CODE_FIELDS, CODE_LABELS } from "@/domain/tools/codes";
 import type { Tool } from "@/domain/tools/tool";
@@ -28,13 +29,17 @@ export function AttachForm({ code, tool, attach, onBack }: AttachFormProps): Rea
   return (
     <>
       <CodeReadout code={code} />
-      <Section label="Save it as">
+      <Section label={t("Save it as")}>
         <RowGroup>
           {CODE_FIELDS.map((field) => (
             <ListRow
               key={field}
               title={CODE_LABELS[field]()}
-              subtitle={tool[field] ? `Replaces ${shortenCode(tool[field])}` : "Not set"}
+              subtitle={
+                tool[field]
+                  ? t("Replaces {{code}}", { code: shortenCode(tool[field]) })
+                  : t("Not set")
+              }
               checked={field === chosen}
               onPress={() => setChosen(field)}
             />
@@ -43,9 +48,9 @@ export function AttachForm({ code, tool, attach, onBack }: AttachFormProps): Rea
       </Section>
       <InlineError message={attach.problem?.message} />
       <ButtonRow>
-        <Button label="Back" variant="neutral" disabled={attach.isRunning} onPress={onBack} />
+        <Button label={t("Back")} variant="neutral" disabled={attach.isRunning} onPress={onBack} />
         <Button
-          label="Attach"
+          label={t("Attach")}
           disabled={chosen === null}
           loading={attach.isRunning}
           onPress={() =>

@@ -7,6 +7,7 @@ import { SearchBox } from "@/components/ui/fields/search-box";
 import { Sheet } from "@/components/ui/sheets/sheet";
 import { Text } from "@/components/ui/text";
 import { isAdmin } from "@/domain/company/permissions";
+import { t } from "@/domain/language/words";
 import { mayAttachTo, type ScannedCode } from "@/domain/scanning/scanned-code";
 import { NO_FILTER } from "@/domain/tool-search";
 import type { Tool } from "@/domain/tools/tool";
@@ -37,7 +38,7 @@ export function AttachSheet({ code, onAttached, onClose }: AttachSheetProps): Re
   return (
     <Sheet
       visible={code !== null}
-      title={tool ? `Attach to ${tool.name}` : "Attach to which tool?"}
+      title={tool ? t("Attach to {{name}}", { name: tool.name }) : t("Attach to which tool?")}
       scroll={tool !== undefined}
       loading={attach.isRunning}
       onClose={onClose}
@@ -61,11 +62,11 @@ function ChangeableTools({ onPick }: { onPick: (toolId: string) => void }): Reac
   return (
     <View style={styles.picker}>
       <View style={styles.search}>
-        <SearchBox label="Search tools" value={text} onChangeText={setText} />
+        <SearchBox label={t("Search tools")} value={text} onChangeText={setText} />
         <CorrectedQuery query={found.correctedQuery} />
         {!isAdmin(me) && (
           <Text variant="label" tone="muted">
-            These are the tools that you added. For another, ask an admin.
+            {t("These are the tools that you added. For another, ask an admin.")}
           </Text>
         )}
       </View>
@@ -76,7 +77,7 @@ function ChangeableTools({ onPick }: { onPick: (toolId: string) => void }): Reac
         renderItem={({ item }) => <ToolRow tool={item} onPress={() => onPick(item.id)} />}
         ListEmptyComponent={
           <Text tone="muted" align="center" style={styles.empty}>
-            No tools match. Try fewer words.
+            {t("No tools match. Try fewer words.")}
           </Text>
         }
       />

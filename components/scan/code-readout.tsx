@@ -5,6 +5,7 @@ import { Banner } from "@/components/ui/banner";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { tidyCode } from "@/domain/code-lookup";
+import { t } from "@/domain/language/words";
 import { namesOnlyProduct, type ScannedCode } from "@/domain/scanning/scanned-code";
 import { colors, radius, spacing } from "@/theme";
 
@@ -28,8 +29,10 @@ export function CodeReadout({ code }: { code: ScannedCode }): ReactElement {
         <Banner
           tone="amber"
           icon="storefront"
-          title="This is a product barcode"
-          text="Every tool of this model carries the same one. Use the serial number to tell them apart."
+          title={t("This is a product barcode")}
+          text={t(
+            "Every tool of this model carries the same one. Use the serial number to tell them apart.",
+          )}
         />
       )}
     </>

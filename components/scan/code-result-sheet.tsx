@@ -7,7 +7,7 @@ import { Section } from "@/components/ui/layout/section";
 import { RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheets/sheet";
 import { tidyCode } from "@/domain/code-lookup";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { MAX_CODE_LENGTH } from "@/domain/limits";
 import { mayAttachTo, type ScannedCode } from "@/domain/scanning/scanned-code";
 import type { Tool } from "@/domain/tools/tool";
@@ -31,8 +31,12 @@ interface CodeResultSheetProps extends Omit<NewCodeActionsProps, "code"> {
 }
 
 function titleOf(matchCount: number, isComplete: boolean): string {
-  if (matchCount > 0) return `${formatCount(matchCount, "tool has", "tools have")} this code`;
-  return isComplete ? "No tool has this code" : "Still loading your tools";
+  if (matchCount > 0)
+    return t("{{count}} tools have this code", {
+      count: matchCount,
+      defaultValue_one: "{{count}} tool has this code",
+    });
+  return isComplete ? t("No tool has this code") : t("Still loading your tools");
 }
 
 /** For a code that does not lead to exactly one tool. It follows the tools as they load. */
@@ -61,11 +65,13 @@ export function CodeResultSheet({
         <Banner
           tone="blue"
           icon="cloud-download"
-          text="Not every tool is on this device yet. If one has this code, it shows here as soon as it loads."
+          text={t(
+            "Not every tool is on this device yet. If one has this code, it shows here as soon as it loads.",
+          )}
         />
       )}
       {tools.length > 0 && (
-        <Section label={isMiss ? "Is it one of these?" : "Pick the tool"}>
+        <Section label={isMiss ? t("Is it one of these?") : t("Pick the tool")}>
           <RowGroup>
             {tools.map((tool) => (
               <FoundToolRow
@@ -85,16 +91,21 @@ export function CodeResultSheet({
 function NewCodeActions({ code, onAdd, onAttach }: NewCodeActionsProps): ReactElement {
   const mayAttach = useCompanyView(({ me, tools }) => tools.some((tool) => mayAttachTo(me, tool)));
   if (tidyCode(code.text).length > MAX_CODE_LENGTH) {
-    const limit = formatCount(MAX_CODE_LENGTH, "character");
-    return <InlineError message={`A tool's code holds at most ${limit}. Scan another label.`} />;
+    return (
+      <InlineError
+        message={t("A tool's code holds at most {{limit}} characters. Scan another label.", {
+          limit: MAX_CODE_LENGTH,
+        })}
+      />
+    );
   }
 
   return (
     <>
-      <Button label="Add as new tool" icon="add" onPress={() => onAdd(code)} />
+      <Button label={t("Add as new tool")} icon="add" onPress={() => onAdd(code)} />
       {mayAttach && (
         <Button
-          label="Attach to an existing tool"
+          label={t("Attach to an existing tool")}
           icon="link"
           variant="tinted"
           size="medium"

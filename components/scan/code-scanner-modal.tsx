@@ -4,10 +4,17 @@ import { Keyboard, Modal } from "react-native";
 
 import { useSheetHostPresence } from "@/components/ui/sheets/use-sheet-presence";
 import { tidyCode } from "@/domain/code-lookup";
+import { t } from "@/domain/language/words";
 import type { ScannedCode } from "@/domain/scanning/scanned-code";
-import { CODE_LABELS, type CodeField } from "@/domain/tools/codes";
+import type { CodeField } from "@/domain/tools/codes";
 
 import { Scanner } from "./scanner";
+
+const TASKS: Record<CodeField, () => string> = {
+  serialNumber: () => t("Scan the serial number"),
+  internalNumber: () => t("Scan the internal number"),
+  tagCode: () => t("Scan the tag code"),
+};
 
 interface CodeScannerModalProps {
   visible: boolean;
@@ -24,7 +31,7 @@ export function CodeScannerModal({
   onClose,
 }: CodeScannerModalProps): ReactElement {
   const isPresent = useSheetHostPresence(visible);
-  const task = `Scan the ${CODE_LABELS[field]().toLowerCase()}`;
+  const task = TASKS[field]();
 
   useEffect(() => {
     if (visible) Keyboard.dismiss();
@@ -48,7 +55,7 @@ export function CodeScannerModal({
       <Scanner
         isInFront={visible}
         hint={task}
-        typedCodeAction="Use this code"
+        typedCodeAction={t("Use this code")}
         onCode={take}
         onClose={onClose}
       />

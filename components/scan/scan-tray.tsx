@@ -8,7 +8,7 @@ import { centredColumn } from "@/components/ui/layout/screen-column";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { tidyCode } from "@/domain/code-lookup";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import type { TrayRow } from "@/domain/scanning/tray";
 import { colors, radius, spacing } from "@/theme";
 
@@ -24,27 +24,33 @@ interface ScanTrayProps {
 export function ScanTray({ tray, onSortOut }: ScanTrayProps): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const { ready, setAside } = tray;
-  const count = formatCount(ready.length, "tool");
-  const titleWithNoTools = tray.isEmpty ? "Scan the first tool" : "Left to sort out";
+  const count = ready.length;
+  const titleWithNoTools = tray.isEmpty ? t("Scan the first tool") : t("Left to sort out");
 
   function renderRow({ item }: { item: TrayRow }): ReactElement {
     const { code, tool } = item;
     const name = tool?.name ?? tidyCode(code.text);
     const action = (
-      <IconButton icon="close" label={`Remove ${name}`} onPress={() => tray.remove(item)} />
+      <IconButton
+        icon="close"
+        label={t("Remove {{name}}", { name })}
+        onPress={() => tray.remove(item)}
+      />
     );
     const row = { text: code.text, action };
     const onPress = (): void => onSortOut(item);
 
     if (!tool)
-      return <LoneCodeRow {...row} tone="amber" subtitle="Tap to sort it out" onPress={onPress} />;
+      return (
+        <LoneCodeRow {...row} tone="amber" subtitle={t("Tap to sort it out")} onPress={onPress} />
+      );
     if (tool.status !== "retired") return <FoundToolRow {...row} tool={tool} />;
     return (
       <FoundToolRow
         {...row}
         tool={tool}
         titleTone="muted"
-        subtitle="Retired, so it can't be transferred"
+        subtitle={t("Retired, so it can't be transferred")}
         onPress={onPress}
       />
     );
@@ -55,9 +61,19 @@ export function ScanTray({ tray, onSortOut }: ScanTrayProps): ReactElement {
       <View style={styles.column}>
         <View style={styles.header}>
           <Text role="heading" variant="heading">
-            {ready.length > 0 ? `${count} scanned` : titleWithNoTools}
+            {ready.length > 0
+              ? t("{{count}} tools scanned", { count, defaultValue_one: "{{count}} tool scanned" })
+              : titleWithNoTools}
           </Text>
-          {setAside.length > 0 && <Pill tone="amber" label={`${setAside.length} set aside`} />}
+          {setAside.length > 0 && (
+            <Pill
+              tone="amber"
+              label={t("{{count}} set aside", {
+                count: setAside.length,
+                defaultValue_one: "{{count}} set aside",
+              })}
+            />
+          )}
         </View>
         <FlatList
           data={[...ready, ...setAside]}
@@ -66,7 +82,7 @@ export function ScanTray({ tray, onSortOut }: ScanTrayProps): ReactElement {
           style={styles.rows}
           ListEmptyComponent={
             <Text tone="muted" style={styles.empty}>
-              The camera stays on. Scan one after another, then hand them all over at once.
+              {t("The camera stays on. Scan one after another, then hand them all over at once.")}
             </Text>
           }
         />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { TorchButton } from "@/components/camera/torch-button";
 import type { Camera } from "@/components/camera/use-camera";
 import { IconButton } from "@/components/ui/icon-button";
+import { t } from "@/domain/language/words";
 import { spacing, touch } from "@/theme";
 
 interface ScannerBarProps {
@@ -15,7 +16,7 @@ interface ScannerBarProps {
 export function ScannerBar({ camera, onClose, children }: ScannerBarProps): ReactElement {
   return (
     <View style={styles.bar}>
-      <IconButton icon="close" label="Close" variant="onPhoto" onPress={onClose} />
+      <IconButton icon="close" label={t("Close")} variant="onPhoto" onPress={onClose} />
       <View style={styles.middle}>{children}</View>
       <View style={styles.torch}>
         <TorchButton camera={camera} variant="onPhoto" />

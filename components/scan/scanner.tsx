@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { NoCameraCard } from "@/components/camera/no-camera-card";
 import { useCamera } from "@/components/camera/use-camera";
 import { Button } from "@/components/ui/button";
+import { t } from "@/domain/language/words";
 import type { Box } from "@/domain/scanning/camera-event";
 import { certainSerial } from "@/domain/scanning/plate";
 import { likelySerials, type PlateSerial } from "@/domain/scanning/plate-text";
@@ -20,14 +21,6 @@ import { PlateSheet } from "./plate-sheet";
 import { ScannerBar } from "./scanner-bar";
 import { TypeCodeSheet } from "./type-code-sheet";
 import { Viewfinder } from "./viewfinder";
-
-const PLATE_FAILED = "That didn't work. Read the plate again, or type the code.";
-
-const NO_CAMERA_ADVICE = {
-  notAllowed:
-    "Toolhand needs the camera to read a tool's barcode or serial plate. Allow it in your settings, or type the code.",
-  failed: "Close any other app that is using it and try again, or type the code.",
-};
 
 interface ScannerProps {
   /** A phone runs one camera preview at a time, so a covered scanner gives its own up. */
@@ -109,14 +102,16 @@ export function Scanner({
         </ScannerBar>
         {state === "granted" || state === "asking" ? (
           <Viewfinder
-            hint={plate.problem ? PLATE_FAILED : hint}
+            hint={
+              plate.problem ? t("That didn't work. Read the plate again, or type the code.") : hint
+            }
             zoom={zoom}
             onZoom={setZoom}
             onFrame={setFrame}
           >
             {readPlate && state === "granted" && (
               <Button
-                label="Read a plate"
+                label={t("Read a plate")}
                 icon="document-scanner"
                 variant="onDark"
                 loading={plate.isRunning}
@@ -125,7 +120,7 @@ export function Scanner({
               />
             )}
             <Button
-              label="Type a code"
+              label={t("Type a code")}
               icon="keyboard"
               variant="onDark"
               disabled={plate.isRunning}
@@ -133,8 +128,17 @@ export function Scanner({
             />
           </Viewfinder>
         ) : (
-          <NoCameraCard reason={state} advice={NO_CAMERA_ADVICE} onRetry={camera.retry}>
-            <Button label="Type a code" icon="keyboard" onPress={startTyping} />
+          <NoCameraCard
+            reason={state}
+            advice={{
+              notAllowed: t(
+                "Toolhand needs the camera to read a tool's barcode or serial plate. Allow it in your settings, or type the code.",
+              ),
+              failed: t("Close any other app that is using it and try again, or type the code."),
+            }}
+            onRetry={camera.retry}
+          >
+            <Button label={t("Type a code")} icon="keyboard" onPress={startTyping} />
           </NoCameraCard>
         )}
       </View>

@@ -7,8 +7,11 @@ import { Button } from "@/components/ui/button";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { Sheet } from "@/components/ui/sheets/sheet";
 import { optionalCodeField } from "@/domain/fields";
+import { t } from "@/domain/language/words";
 
-const schema = z.object({ code: optionalCodeField.pipe(z.string("Type the code first.")) });
+const schema = z.object({
+  code: optionalCodeField.pipe(z.string({ error: () => t("Type the code first.") })),
+});
 
 interface CodeFormProps {
   submitLabel: string;
@@ -22,7 +25,7 @@ interface TypeCodeSheetProps extends CodeFormProps {
 
 export function TypeCodeSheet({ visible, onClose, ...form }: TypeCodeSheetProps): ReactElement {
   return (
-    <Sheet visible={visible} title="Type a code" onClose={onClose}>
+    <Sheet visible={visible} title={t("Type a code")} onClose={onClose}>
       <CodeForm {...form} />
     </Sheet>
   );
@@ -37,8 +40,8 @@ function CodeForm({ submitLabel, onSubmit }: CodeFormProps): ReactElement {
       <FormTextField
         control={form.control}
         name="code"
-        label="Code"
-        hint="A serial number, an internal number or a tag."
+        label={t("Code")}
+        hint={t("A serial number, an internal number or a tag.")}
         autoFocus
         autoCapitalize="characters"
         autoCorrect={false}

@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
+import { t } from "@/domain/language/words";
 import type { Box } from "@/domain/scanning/camera-event";
 import { colors, radius, spacing, TIGHT_FONT_SCALE, touch } from "@/theme";
 
@@ -51,7 +52,7 @@ export function Viewfinder({
       >
         <IconButton
           icon={closer ? "zoom-in" : "zoom-out"}
-          label={closer ? "Zoom in" : "Zoom out"}
+          label={closer ? t("Zoom in") : t("Zoom out")}
           variant={zoom > 0 ? "accent" : "onPhoto"}
           onPress={() => onZoom(closer ?? 0)}
         />

@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/button";
 import { Section } from "@/components/ui/layout/section";
 import { RowGroup } from "@/components/ui/row-group";
 import { MAX_SUGGESTIONS } from "@/domain/code-lookup";
+import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 
 interface OfferedToolsProps {
@@ -18,7 +19,7 @@ interface OfferedToolsProps {
 export function OfferedTools({ tools, query, onShowRetired }: OfferedToolsProps): ReactElement {
   const navigation = useNavigation();
   return (
-    <Section label={tools.length === 1 ? "Is it this one?" : "Is it one of these?"}>
+    <Section label={tools.length === 1 ? t("Is it this one?") : t("Is it one of these?")}>
       <RowGroup>
         {tools.slice(0, MAX_SUGGESTIONS).map((tool) => (
           <FoundToolRow
@@ -31,7 +32,7 @@ export function OfferedTools({ tools, query, onShowRetired }: OfferedToolsProps)
       </RowGroup>
       {tools.slice(MAX_SUGGESTIONS).some(({ status }) => status === "retired") && (
         <Button
-          label="Show all retired matches"
+          label={t("Show all retired matches")}
           variant="tinted"
           size="medium"
           onPress={onShowRetired}

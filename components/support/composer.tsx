@@ -8,6 +8,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { InlineError } from "@/components/ui/inline-error";
 import { centredColumn } from "@/components/ui/layout/screen-column";
 import { useBottomInset } from "@/components/ui/layout/use-bottom-inset";
+import { t } from "@/domain/language/words";
 import { messageFormSchema } from "@/domain/support/support";
 import { useAction } from "@/hooks/use-action";
 import { useAskBeforeClosing } from "@/hooks/use-ask-before-closing";
@@ -66,8 +67,8 @@ export function Composer({ chat, draft, opening = "" }: ComposerProps): ReactEle
           <View style={[inputStyles.box, styles.box, isFocused && inputStyles.focused]}>
             <TextInput
               multiline
-              aria-label="Message"
-              placeholder="Write a message"
+              aria-label={t("Message")}
+              placeholder={t("Write a message")}
               placeholderTextColor={colors.textMuted}
               cursorColor={colors.brand}
               value={field.value}
@@ -79,7 +80,7 @@ export function Composer({ chat, draft, opening = "" }: ComposerProps): ReactEle
           </View>
           <IconButton
             icon="send"
-            label="Send"
+            label={t("Send")}
             variant="primary"
             disabled={field.value.trim() === ""}
             onPress={() => void send.run()}

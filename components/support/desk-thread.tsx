@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { Avatar } from "@/components/ui/avatar";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Text } from "@/components/ui/text";
+import { t } from "@/domain/language/words";
 import { askerName } from "@/domain/support/support";
 import { useUser } from "@/hooks/use-session";
 import { colors, spacing } from "@/theme";
@@ -20,8 +21,8 @@ export function DeskThread({ threadId }: { threadId: string | undefined }): Reac
     return (
       <EmptyState
         illustration="support"
-        title="Pick a conversation"
-        text="The latest is at the top of the list."
+        title={t("Pick a conversation")}
+        text={t("The latest is at the top of the list.")}
       />
     );
   }
@@ -29,8 +30,8 @@ export function DeskThread({ threadId }: { threadId: string | undefined }): Reac
     return (
       <EmptyState
         illustration="noResults"
-        title="This conversation is gone"
-        text="Its account may have been deleted."
+        title={t("This conversation is gone")}
+        text={t("Its account may have been deleted.")}
       />
     );
   }
@@ -46,7 +47,7 @@ export function DeskThread({ threadId }: { threadId: string | undefined }): Reac
             {askerName(asker)}
           </Text>
           <Text selectable variant="label" tone="muted" numberOfLines={2}>
-            {asker.companyName ? `${asker.email} · ${asker.companyName}` : "No company"}
+            {asker.companyName ? `${asker.email} · ${asker.companyName}` : t("No company")}
           </Text>
         </View>
       </View>

@@ -6,6 +6,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
 import { useAnnouncement } from "@/components/ui/use-announcement";
 import { formatTime } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 import type { ChatLine } from "@/domain/support/support";
 import { colors, radius, spacing, tones } from "@/theme";
 
@@ -24,7 +25,7 @@ interface MessageBubbleProps {
 }
 
 function captionOf({ delivery, createdAt }: ChatLine, author: string | null): string {
-  if (delivery === "sending") return "Sending…";
+  if (delivery === "sending") return t("Sending…");
   return author ? `${formatTime(createdAt)} · ${author}` : formatTime(createdAt);
 }
 
@@ -37,7 +38,7 @@ export function MessageBubble({
   const whose = author === null ? "ours" : "theirs";
   const hasFailed = line.delivery === "failed";
   const { fill, border, text } = LOOKS[hasFailed ? "failed" : whose];
-  useAnnouncement(hasFailed ? "Your message was not sent." : null);
+  useAnnouncement(hasFailed ? t("Your message was not sent.") : null);
 
   return (
     <View style={[styles.message, styles[whose]]}>
@@ -49,12 +50,12 @@ export function MessageBubble({
       {hasFailed ? (
         <View style={styles.remedies}>
           <Text role="alert" variant="caption" weight="bold" tone="danger">
-            Not sent
+            {t("Not sent")}
           </Text>
-          <Button label="Try again" variant="tinted" size="medium" onPress={onRetry} />
+          <Button label={t("Try again")} variant="tinted" size="medium" onPress={onRetry} />
           <IconButton
             icon="delete-outline"
-            label="Delete message"
+            label={t("Delete message")}
             variant="neutral"
             onPress={onDelete}
           />

@@ -4,6 +4,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { centredColumn } from "@/components/ui/layout/screen-column";
 import { Text } from "@/components/ui/text";
 import { dayOf, formatDay } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 import type { ChatLine } from "@/domain/support/support";
 import { useLayout } from "@/hooks/use-layout";
 import { useNow } from "@/hooks/use-now";
@@ -33,7 +34,7 @@ export function MessageList({
     <FlatList
       inverted
       role="log"
-      aria-label="Conversation"
+      aria-label={t("Conversation")}
       tabIndex={0}
       data={lines}
       keyboardShouldPersistTaps="handled"

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/ui/empty-state";
+import { t } from "@/domain/language/words";
 import { useHasLasted } from "@/hooks/use-has-lasted";
 
 const PATIENCE_MS = 4000;
@@ -14,6 +15,6 @@ interface NoAnswerYetProps {
 export function NoAnswerYet({ skeleton, offlineText }: NoAnswerYetProps): ReactElement {
   if (!useHasLasted(true, PATIENCE_MS)) return skeleton;
   return (
-    <EmptyState compact illustration="offline" title="Waiting for signal" text={offlineText} />
+    <EmptyState compact illustration="offline" title={t("Waiting for signal")} text={offlineText} />
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ScreenScroll } from "@/components/ui/layout/screen-scroll";
 import { Skeleton, SkeletonGroup } from "@/components/ui/skeleton";
+import { t } from "@/domain/language/words";
 import { radius, spacing } from "@/theme";
 
 import { NoAnswerYet } from "./no-answer-yet";
@@ -14,14 +15,16 @@ export function NoMessages({ hasLoaded }: { hasLoaded: boolean }): ReactElement 
       {hasLoaded ? (
         <EmptyState
           illustration="support"
-          title="How can we help?"
-          text="A person at Toolhand reads every message. You get the reply here, and by email."
+          title={t("How can we help?")}
+          text={t(
+            "A person at Toolhand reads every message. You get the reply here, and by email.",
+          )}
         />
       ) : (
         <NoAnswerYet
-          offlineText="Your earlier messages will show here once you're back in range."
+          offlineText={t("Your earlier messages will show here once you're back in range.")}
           skeleton={
-            <SkeletonGroup label="Loading the conversation" style={styles.bubbles}>
+            <SkeletonGroup label={t("Loading the conversation")} style={styles.bubbles}>
               <Skeleton width="65%" height={64} style={[styles.bubble, styles.ours]} />
               <Skeleton width="75%" height={84} style={styles.bubble} />
             </SkeletonGroup>

@@ -4,6 +4,7 @@ import { type ReactElement, useState } from "react";
 import { SignOutSheet } from "@/components/account/sign-out-sheet";
 import { IconButton } from "@/components/ui/icon-button";
 import { MenuSheet } from "@/components/ui/sheets/menu-sheet";
+import { t } from "@/domain/language/words";
 
 /** For staff with no company, whose home is the desk and who so have no Settings. */
 export function StaffMenu(): ReactElement {
@@ -14,18 +15,18 @@ export function StaffMenu(): ReactElement {
     <>
       <IconButton
         icon="account-circle"
-        label="Account"
+        label={t("Account")}
         variant="neutral"
         onPress={() => setOpen(true)}
       />
       <MenuSheet
         visible={isOpen}
-        title="Your account"
+        title={t("Your account")}
         onClose={() => setOpen(false)}
         actions={[
-          { label: "Sign out", icon: "logout", onPress: () => setSigningOut(true) },
+          { label: t("Sign out"), icon: "logout", onPress: () => setSigningOut(true) },
           {
-            label: "Delete account",
+            label: t("Delete account"),
             icon: "delete-forever",
             destructive: true,
             onPress: () => navigation.navigate("DeleteAccount"),

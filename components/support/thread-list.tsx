@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ScreenList } from "@/components/ui/layout/screen-list";
 import { SkeletonRows } from "@/components/ui/skeleton";
+import { t } from "@/domain/language/words";
 import { useNow } from "@/hooks/use-now";
 
 import { NoAnswerYet } from "./no-answer-yet";
@@ -34,13 +35,13 @@ export function ThreadList({ threads, showMore, openId, onOpen }: ThreadListProp
           <EmptyState
             compact
             illustration="allDone"
-            title="No questions yet"
-            text="When someone writes to support, it shows up here."
+            title={t("No questions yet")}
+            text={t("When someone writes to support, it shows up here.")}
           />
         ) : (
           <NoAnswerYet
-            skeleton={<SkeletonRows label="Loading questions" />}
-            offlineText="Questions show once you're connected again."
+            skeleton={<SkeletonRows label={t("Loading questions")} />}
+            offlineText={t("Questions show once you're connected again.")}
           />
         )
       }

@@ -6,6 +6,7 @@ import { Badge } from "@/components/ui/badge";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { dayOf, formatDay, formatTime } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 import { askerName, sideOf, type SupportThread } from "@/domain/support/support";
 import { colors, spacing } from "@/theme";
 
@@ -35,7 +36,7 @@ export function ThreadRow({ thread, isOpen, now, onPress }: ThreadRowProps): Rea
           </Text>
         </View>
         <Text variant="caption" color={colors.brandText} numberOfLines={1}>
-          {asker.companyName ?? "No company"}
+          {asker.companyName ?? t("No company")}
         </Text>
         <View style={[styles.line, styles.preview]}>
           <Text
@@ -45,7 +46,7 @@ export function ThreadRow({ thread, isOpen, now, onPress }: ThreadRowProps): Rea
             numberOfLines={2}
             style={styles.grow}
           >
-            {isAnswered ? `Support: ${lastMessage.text}` : lastMessage.text}
+            {isAnswered ? t("Support: {{text}}", { text: lastMessage.text }) : lastMessage.text}
           </Text>
           <Badge count={staff.unreadCount} />
         </View>

@@ -2,6 +2,7 @@ import { HOLDER_ICONS } from "@/components/holders/holder-looks";
 import type { PickerOption } from "@/components/ui/sheets/picker-sheet";
 import type { Member } from "@/domain/company/member";
 import type { Project } from "@/domain/holders/project";
+import { t } from "@/domain/language/words";
 import type { Category } from "@/domain/tools/category";
 
 /** By name, with the removed and the archived, which alone have a subtitle, at the end. */
@@ -20,7 +21,7 @@ export function memberOptions(members: Iterable<Member>): PickerOption[] {
     Array.from(members, ({ id, name, active }) => ({
       value: id,
       label: name,
-      subtitle: active ? undefined : "Removed",
+      subtitle: active ? undefined : t("Removed"),
       avatar: true,
     })),
   );
@@ -31,7 +32,7 @@ export function projectOptions(projects: Iterable<Project>): PickerOption[] {
     Array.from(projects, ({ id, name, status }) => ({
       value: id,
       label: name,
-      subtitle: status === "active" ? undefined : "Archived",
+      subtitle: status === "active" ? undefined : t("Archived", { context: "project" }),
       icon: HOLDER_ICONS.project,
     })),
   );

@@ -2,6 +2,7 @@ import { StatusBar } from "expo-status-bar";
 import { Component, type ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
+import { t } from "@/domain/language/words";
 import { colors, spacing } from "@/theme";
 
 import { Button } from "./button";
@@ -25,11 +26,13 @@ export class ErrorBoundary extends Component<{ children: ReactNode }, ErrorBound
         <StatusBar style="dark" />
         <EmptyState
           illustration="error"
-          title="Toolhand hit a snag"
-          text="Everything you saved is safe. Try again, and if it keeps happening, close the app and reopen it."
+          title={t("Toolhand hit a snag")}
+          text={t(
+            "Everything you saved is safe. Try again, and if it keeps happening, close the app and reopen it.",
+          )}
         >
           <Button
-            label="Try again"
+            label={t("Try again")}
             icon="refresh"
             onPress={() => this.setState({ failed: false })}
           />

@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { Linking, Platform } from "react-native";
 
+import { t } from "@/domain/language/words";
+
 import { Button } from "./button";
 import { useToast } from "./toast";
 
@@ -17,11 +19,11 @@ interface MapLinkProps {
 }
 
 /** Opens a place in the device's own maps app. */
-export function MapLink({ place, label = "Map" }: MapLinkProps): ReactElement {
+export function MapLink({ place, label = t("Map") }: MapLinkProps): ReactElement {
   const toast = useToast();
   function open(): void {
     Linking.openURL(MAP_SEARCH + encodeURIComponent(place)).catch(() => {
-      toast("No maps app could open this place.", "error");
+      toast(t("No maps app could open this place."), "error");
     });
   }
   return (

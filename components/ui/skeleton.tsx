@@ -13,6 +13,7 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
+import { t } from "@/domain/language/words";
 import { colors, radius, spacing } from "@/theme";
 
 import { RowGroup } from "./row-group";
@@ -35,7 +36,7 @@ interface SkeletonGroupProps {
 
 /** Pulses the skeletons in it together, and reads as one "Loading". */
 export function SkeletonGroup({
-  label = "Loading",
+  label = t("Loading"),
   style,
   children,
 }: SkeletonGroupProps): ReactElement {

@@ -10,7 +10,7 @@ export function useShareCsv(subject: string, makeText: () => string | Promise<st
   const toast = useToast();
 
   return useAction(async () => {
-    const name = `toolhand ${subject} ${dayOf(Date.now())}.csv`.replaceAll(" ", "-");
+    const name = `toolhand-${subject}-${dayOf(Date.now())}.csv`.replaceAll(" ", "-");
     try {
       await device.shareCsv({ name, text: await makeText() });
     } catch (error) {

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { t } from "@/domain/language/words";
 import { MAX_IMPORT_COLUMNS } from "@/domain/limits";
 
 export const importFieldSchema = z.enum([
@@ -22,22 +23,22 @@ export type ImportField = z.infer<typeof importFieldSchema>;
 export const IMPORT_FIELDS = importFieldSchema.options;
 
 /** These are also the headings of an export. */
-export const FIELD_LABELS: Record<ImportField, string> = {
-  name: "Name",
-  category: "Category",
-  description: "Description",
-  brand: "Brand",
-  model: "Model",
-  serialNumber: "Serial number",
-  internalNumber: "Internal number",
-  tagCode: "Tag code",
-  crewMember: "Crew member",
-  project: "Project",
-  stockAmount: "Stock",
-  stockUnit: "Unit",
-  reorderLevel: "Reorder level",
-  // Not plain "Status": in other trackers "In service" means working, and here it means in repair.
-  status: "Toolhand status",
+export const FIELD_LABELS: Record<ImportField, () => string> = {
+  name: () => t("Name"),
+  category: () => t("Category"),
+  description: () => t("Description"),
+  brand: () => t("Brand"),
+  model: () => t("Model"),
+  serialNumber: () => t("Serial number"),
+  internalNumber: () => t("Internal number"),
+  tagCode: () => t("Tag code"),
+  crewMember: () => t("Crew member"),
+  project: () => t("Project"),
+  stockAmount: () => t("Stock"),
+  stockUnit: () => t("Unit"),
+  reorderLevel: () => t("Reorder level"),
+  // Not plain "Status": in other trackers "In service" means working, and in our first exports, in repair.
+  status: () => t("Toolhand status"),
 };
 
 /** The field that each column of a sheet fills, or null for one that is left out. */

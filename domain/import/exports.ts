@@ -1,5 +1,6 @@
 import { type CsvCell, toCsv } from "@/domain/csv";
 import { type Directory, holderName, isPerson } from "@/domain/holders/holder";
+import { t } from "@/domain/language/words";
 import type { CompanyView } from "@/domain/mirror/company-view";
 import { holderOf, type Tool } from "@/domain/tools/tool";
 
@@ -25,15 +26,16 @@ function cellsOf(tool: Tool, names: Names): Record<ImportField, CsvCell> {
 
 /** Has the columns that import reads, so an export can be imported as it is. */
 export function inventoryCsv(tools: readonly Tool[], names: Names): string {
-  const rows = [FIELD_LABELS, ...tools.map((tool) => cellsOf(tool, names))];
-  return toCsv(rows.map((cells) => IMPORT_FIELDS.map((field) => cells[field])));
+  const headings = IMPORT_FIELDS.map((field) => FIELD_LABELS[field]());
+  const rows = tools.map((tool) => cellsOf(tool, names));
+  return toCsv([headings, ...rows.map((cells) => IMPORT_FIELDS.map((field) => cells[field]))]);
 }
 
 /** The skipped rows under their own headings, ready to be mended and imported. */
 export function skippedRowsCsv(sheet: Sheet, errors: readonly RowError[]): string {
   const cellsByRow = new Map(sheet.rows.map(({ row, cells }) => [row, cells]));
   return toCsv([
-    ["Row", "Problem", ...sheet.headings],
+    [t("Row"), t("Problem"), ...sheet.headings],
     ...errors.map(({ row, message }) => [row, message, ...(cellsByRow.get(row) ?? [])]),
   ]);
 }

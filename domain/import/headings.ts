@@ -1,37 +1,14 @@
+import { inEveryLanguage } from "@/domain/language/locale";
 import { fold } from "@/domain/tool-search";
 
-import { type Columns, IMPORT_FIELDS, type ImportField, withColumn } from "./columns";
+import { type Columns, FIELD_LABELS, IMPORT_FIELDS, type ImportField, withColumn } from "./columns";
+import spellings from "./heading-spellings.json";
 import { firstValueIn, type Sheet } from "./sheet";
 
-const QUANTITY = "quantity, qty, quantity on hand, qty on hand, on hand, count, amount, cantidad";
-
 /** What people and other trackers call each field, surest first. "#" and "No." read as "number". */
-const SPELLINGS: Record<ImportField, string> = {
-  name: `name, tool name, item name, asset name, equipment name, product name, entry name, title,
-    nombre, tool, item, equipment, asset, product, tools, items, tool/equipment, herramienta`,
-  category: `category, category name, tool category, item category, asset category, categories,
-    tool type, equipment type, item type, asset type, asset group, type, group, class, categoria`,
-  description: `description, item description, tool description, asset description,
-    equipment description, product description, desc, descripcion, details, notes, note, comments,
-    comment, remarks`,
-  brand: "brand, brand name, make, manufacturer, manufacturer name, mfr, mfg, maker, marca",
-  model: "model, model number, model name, modelo",
-  serialNumber:
-    "serial number, serial, s/n, ser number, serial numbers, numero de serie, serie, vin",
-  internalNumber: `internal number, internal id, asset number, tool number, equipment number,
-    inventory number, item number, unit number, id number, asset id, tool id, equipment id, item id,
-    internal, id`,
-  tagCode: `tag code, barcode, qr code, asset tag, tag number, tag id, barcode number, scan code,
-    asset tag number, barcode/qr, qr/barcode, barcode/qr code, qr, tag`,
-  crewMember: `crew member, assigned to, checked out to, issued to, assignee, employee, employee name,
-    responsible employee, custodian, holder, held by, crew, responsible, assigned, user`,
-  project: `project, project name, job site, job name, job site name, site name, job, site,
-    current location, location, proyecto, ubicacion`,
-  stockAmount: `stock, stock amount, in stock, stock level, stock on hand, ${QUANTITY}`,
-  stockUnit: "unit, stock unit, unit of measure, uom, units",
-  reorderLevel: `reorder level, reorder point, reorder at, reorder, min level, minimum level,
-    min stock, minimum stock, min qty, min quantity, minimum quantity, minimum, min`,
-  status: "toolhand status",
+const SPELLINGS: Record<ImportField, string[]> = {
+  ...spellings,
+  stockAmount: [...spellings.stockAmount, ...spellings.plainQuantity],
 };
 
 function keyOf(heading: string): string {
@@ -40,29 +17,35 @@ function keyOf(heading: string): string {
     .replace(/[\s_]/g, "");
 }
 
-function keysIn(spellings: string): string[] {
-  return spellings.split(",").map(keyOf);
-}
-
 export interface Meaning {
   field: ImportField;
   /** 0 for the surest spelling. */
   doubt: number;
 }
 
-const MEANINGS = new Map<string, Meaning>(
-  IMPORT_FIELDS.flatMap((field) =>
-    keysIn(SPELLINGS[field]).map((key, doubt) => [key, { field, doubt }] as const),
-  ),
-);
+/** The headings of an export in every language, and then the spellings, by their keys. */
+function buildMeanings(): Map<string, Meaning> {
+  const exported = IMPORT_FIELDS.flatMap((field) =>
+    inEveryLanguage(FIELD_LABELS[field]).map(
+      (heading) => [keyOf(heading), { field, doubt: 0 }] as const,
+    ),
+  );
+  const spelled = IMPORT_FIELDS.flatMap((field) =>
+    SPELLINGS[field].map((heading, doubt) => [keyOf(heading), { field, doubt }] as const),
+  );
+  return new Map<string, Meaning>([...exported, ...spelled]);
+}
+
+let meanings: Map<string, Meaning> | undefined;
 
 export function meaningOf(heading: string): Meaning | undefined {
-  return MEANINGS.get(keyOf(heading));
+  meanings ??= buildMeanings();
+  return meanings.get(keyOf(heading));
 }
 
 /** A list of tools often counts them, and that does not make them consumables. */
 export function isPlainQuantity(heading: string | undefined): boolean {
-  return heading !== undefined && keysIn(QUANTITY).includes(keyOf(heading));
+  return heading !== undefined && spellings.plainQuantity.map(keyOf).includes(keyOf(heading));
 }
 
 /** Of the columns that could fill a field, the surest of those that hold anything. */

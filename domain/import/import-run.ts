@@ -3,6 +3,7 @@ import { z } from "zod";
 import { instant } from "@/domain/instant";
 
 import { columnsSchema } from "./columns";
+import { repeatedCodeSchema } from "./repeated-codes";
 import { rowErrorSchema } from "./sheet";
 
 export const ROWS_A_CALL = 200;
@@ -19,7 +20,7 @@ export const importRunSchema = z.object({
   isFinished: z.boolean(),
   toolCount: z.number(),
   /** Rows that passed the preview and that the server then set aside. */
-  skipped: z.array(rowErrorSchema),
+  skipped: z.array(z.union([repeatedCodeSchema, rowErrorSchema])),
   at: instant,
 });
 export type ImportRun = z.infer<typeof importRunSchema>;

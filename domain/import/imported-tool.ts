@@ -1,19 +1,16 @@
 import { z } from "zod";
 
 import { idField, optionalNameField } from "@/domain/fields";
-import { formatNumber } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { MAX_STOCK_AMOUNT } from "@/domain/limits";
 import { stockDetailsSchema } from "@/domain/stock/stock";
 import { buildTool, type Placement, toolFactsSchema } from "@/domain/tools/new-tool";
 import { retireReasonSchema, type Tool, withStatus } from "@/domain/tools/tool";
 
 /** Below zero is allowed here, since an export can hold an amount that needs a recount. */
-const amountField = z
-  .number()
-  .refine(
-    (amount) => Math.abs(amount) <= MAX_STOCK_AMOUNT,
-    `An amount can be at most ${formatNumber(MAX_STOCK_AMOUNT)}.`,
-  );
+const amountField = z.number().refine((amount) => Math.abs(amount) <= MAX_STOCK_AMOUNT, {
+  error: () => t("An amount can be at most {{limit}}.", { limit: MAX_STOCK_AMOUNT }),
+});
 
 /** A valid row. The preview checks rows by this, and the server checks them by it again. */
 export const importedToolSchema = toolFactsSchema.extend({

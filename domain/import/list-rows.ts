@@ -1,13 +1,11 @@
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 
 import { filledCells } from "./header-row";
 import { meaningOf } from "./headings";
 import type { SheetRow } from "./sheet";
 
 const MOST_TITLE_ROWS = 3;
-
-const ABOVE_HEADER = "This row is above the header row. If it is a tool, move it below.";
-const HEADINGS_AGAIN = "This looks like a row of headings, not a tool.";
 
 function fieldsOf({ cells }: SheetRow): (string | undefined)[] {
   return cells.map((cell) => meaningOf(cell)?.field);
@@ -34,10 +32,13 @@ function isHeadings(row: SheetRow, nameColumn: number): boolean {
 function requireSameColumns(header: SheetRow, headings: SheetRow): void {
   const fields = fieldsOf(header);
   if (fieldsOf(headings).every((field, at) => !field || field === fields[at])) return;
-  const both = [header.row, headings.row].sort((a, b) => a - b).join(" and ");
+
   throw new AppError(
     "invalid",
-    `Rows ${both} are both header rows, with different columns. Save each list as a file of its own.`,
+    t(
+      "Rows {{first}} and {{second}} are both header rows, with different columns. Save each list as a file of its own.",
+      { first: Math.min(header.row, headings.row), second: Math.max(header.row, headings.row) },
+    ),
   );
 }
 
@@ -66,7 +67,9 @@ export function listRowsOf(
   for (const row of headings) requireSameColumns(header, row);
 
   return [
-    ...toolsAbove(header, above).map((row) => ({ ...row, fault: ABOVE_HEADER })),
-    ...below.map((row) => (headings.includes(row) ? { ...row, fault: HEADINGS_AGAIN } : row)),
+    ...toolsAbove(header, above).map((row) => ({ ...row, fault: "aboveHeader" as const })),
+    ...below.map((row) =>
+      headings.includes(row) ? { ...row, fault: "headingsAgain" as const } : row,
+    ),
   ];
 }

@@ -7,10 +7,8 @@ import type { Columns } from "./columns";
 import { isPlainQuantity } from "./headings";
 import type { ImportedTool } from "./imported-tool";
 import { readRow, type RowContext } from "./read-row";
-import { withoutRepeatedCodes } from "./repeated-codes";
+import { rowErrorOf, withoutRepeatedCodes } from "./repeated-codes";
 import { columnName, firstValueIn, type RowError, type Sheet } from "./sheet";
-
-export const NO_NAME_COLUMN = "No column holds the tools' names.";
 
 /** What importing a sheet would do. */
 export interface ImportPreview {
@@ -84,11 +82,11 @@ export function previewImport(
     }
   }
 
-  const { tools, errors } = withoutRepeatedCodes(valid, company.tools);
+  const { tools, repeats } = withoutRepeatedCodes(valid, company.tools);
   const activeProjects = [...company.projects.values()].filter(({ status }) => status === "active");
   return {
     tools,
-    errors: [...invalid, ...errors].sort((a, b) => a.row - b.row),
+    errors: [...invalid, ...repeats.map(rowErrorOf)].sort((a, b) => a.row - b.row),
     newCategories: newNames(
       tools.map(({ category }) => category),
       [...company.categories.values()],

@@ -1,10 +1,11 @@
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import type { CodeField } from "@/domain/tools/codes";
 import { typedAmountField } from "@/domain/typed-amount";
 
 import { type Columns, FIELD_LABELS, type ImportField, importFieldSchema } from "./columns";
 import { type ImportedTool, importedToolSchema } from "./imported-tool";
-import { RUNS_ON, type SheetRow } from "./sheet";
+import { FAULT_MESSAGES, type SheetRow } from "./sheet";
 import { readStatusCell } from "./status-cell";
 
 /** What people write where there is nothing to write. */
@@ -14,7 +15,24 @@ const SPREADSHEET_ERROR = /^#(REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#{3,})$/;
 const RULED_LINE = /^[-=_*`]*$/;
 const TOTALS_LINE = /^(grand |sub ?)?totals?:?$/i;
 const COUNTING_UNIT = /^(ea\.?|each|units?|pcs?\.?|pieces?|items?)?$/i;
-const DEFAULT_UNIT = "pcs";
+
+const ROUNDED_MESSAGES: Record<CodeField, (code: string) => string> = {
+  serialNumber: (code) =>
+    t(
+      "The spreadsheet rounded this serial number to {{code}}. Format the column as text and type it again.",
+      { code },
+    ),
+  internalNumber: (code) =>
+    t(
+      "The spreadsheet rounded this internal number to {{code}}. Format the column as text and type it again.",
+      { code },
+    ),
+  tagCode: (code) =>
+    t(
+      "The spreadsheet rounded this tag code to {{code}}. Format the column as text and type it again.",
+      { code },
+    ),
+};
 
 export interface RowContext {
   columns: Columns;
@@ -39,9 +57,11 @@ function textIn(row: SheetRow, columns: Columns, field: ImportField): string {
   if (field === "description" || isOwnExport(row, columns)) return text;
 
   if (SPREADSHEET_ERROR.test(text))
-    refuse(`${FIELD_LABELS[field]} holds the spreadsheet error ${text}.`);
+    refuse(
+      t("{{field}} holds the spreadsheet error {{text}}.", { field: FIELD_LABELS[field](), text }),
+    );
   if (field === "name" && TOTALS_LINE.test(text))
-    refuse("This looks like a line of totals, not a tool.");
+    refuse(t("This looks like a line of totals, not a tool."));
   if ((field === "name" ? RULED_LINE : NOTHING).test(text)) return "";
   return text
     .split("\n")
@@ -52,14 +72,12 @@ function textIn(row: SheetRow, columns: Columns, field: ImportField): string {
 function codeIn(textOf: TextOf, field: CodeField): string {
   const code = textOf(field);
   if (!ROUNDED_NUMBER.test(code)) return code;
-  return refuse(
-    `The spreadsheet rounded this ${FIELD_LABELS[field].toLowerCase()} to ${code}. Format the column as text and type it again.`,
-  );
+  return refuse(ROUNDED_MESSAGES[field](code));
 }
 
 function amountIn(textOf: TextOf, field: "stockAmount" | "reorderLevel"): number | null {
   const { data, error } = typedAmountField.safeParse(textOf(field));
-  return error ? refuse(`${FIELD_LABELS[field]}: ${error.issues[0]?.message}`) : data;
+  return error ? refuse(`${FIELD_LABELS[field]()}: ${error.issues[0]?.message}`) : data;
 }
 
 function stockIn(textOf: TextOf, { isMixedQuantity }: RowContext): ImportedTool["stock"] {
@@ -68,16 +86,16 @@ function stockIn(textOf: TextOf, { isMixedQuantity }: RowContext): ImportedTool[
   if (isMixedQuantity && reorderLevel === 0 && COUNTING_UNIT.test(unit)) return null;
 
   const amount = amountIn(textOf, "stockAmount");
-  return amount === null ? null : { amount, unit: unit || DEFAULT_UNIT, reorderLevel };
+  return amount === null ? null : { amount, unit: unit || t("pcs"), reorderLevel };
 }
 
 /** The tool that a row describes. It refuses with what is wrong with the row. */
 export function readRow(row: SheetRow, context: RowContext): ImportedTool {
-  const isFalseAlarm = row.fault === RUNS_ON && isOwnExport(row, context.columns);
-  if (row.fault && !isFalseAlarm) refuse(row.fault);
+  const isFalseAlarm = row.fault === "runsOn" && isOwnExport(row, context.columns);
+  if (row.fault && !isFalseAlarm) refuse(FAULT_MESSAGES[row.fault]());
   const textOf: TextOf = (field) => textIn(row, context.columns, field);
   const name = textOf("name");
-  if (name === "") refuse("The name is missing.");
+  if (name === "") refuse(t("The name is missing."));
 
   const memberId = textOf("crewMember") ? context.memberIdFor(textOf("crewMember")) : null;
   const { data, error } = importedToolSchema.safeParse({
@@ -99,5 +117,5 @@ export function readRow(row: SheetRow, context: RowContext): ImportedTool {
 
   const [issue] = error.issues;
   const field = importFieldSchema.catch("stockAmount").parse(issue?.path.at(-1));
-  return refuse(`${FIELD_LABELS[field]}: ${issue?.message}`);
+  return refuse(`${FIELD_LABELS[field]()}: ${issue?.message}`);
 }

@@ -1,15 +1,39 @@
 import { z } from "zod";
 
-/** The one fault that is only a guess: a cell of several lines can look just the same. */
-export const RUNS_ON =
-  'A quote mark (") that is never closed makes this row take in the rows below it. Close it or remove it.';
+import { t } from "@/domain/language/words";
+
+const rowFaultSchema = z.enum([
+  "runsOn",
+  "openQuote",
+  "tooManyCells",
+  "aboveHeader",
+  "headingsAgain",
+]);
+
+export const FAULT_MESSAGES: Record<z.infer<typeof rowFaultSchema>, () => string> = {
+  // The one fault that is only a guess: a cell of several lines can look just the same.
+  runsOn: () =>
+    t(
+      'A quote mark (") that is never closed makes this row take in the rows below it. Close it or remove it.',
+    ),
+  openQuote: () =>
+    t(
+      'A cell starts with a quote mark (") that is never closed at its end. Close it or remove it.',
+    ),
+  tooManyCells: () =>
+    t(
+      "This row has more cells than there are headings. Put quotes around any cell that holds a comma.",
+    ),
+  aboveHeader: () => t("This row is above the header row. If it is a tool, move it below."),
+  headingsAgain: () => t("This looks like a row of headings, not a tool."),
+};
 
 export const sheetRowSchema = z.object({
   /** The row's number as a spreadsheet shows it. */
   row: z.number(),
   cells: z.array(z.string()),
   /** Set when the row could not be split into its cells with any certainty. */
-  fault: z.string().nullable(),
+  fault: rowFaultSchema.nullable(),
 });
 export type SheetRow = z.infer<typeof sheetRowSchema>;
 
@@ -24,7 +48,7 @@ export const rowErrorSchema = z.object({ row: z.number(), message: z.string() })
 export type RowError = z.infer<typeof rowErrorSchema>;
 
 export function columnName(sheet: Sheet, column: number): string {
-  return sheet.headings[column] || `Column ${column + 1}`;
+  return sheet.headings[column] || t("Column {{number}}", { number: column + 1 });
 }
 
 export function firstValueIn(sheet: Sheet, column: number): string | undefined {

@@ -42,6 +42,19 @@ export function currentLocale(): Locale {
   return readLocale();
 }
 
+/** The same words in each of the languages, for reading what someone else's Toolhand wrote. */
+export function inEveryLanguage(words: () => string): string[] {
+  const readersOwn = readLocale;
+  try {
+    return LANGUAGE_CODES.map((language) => {
+      readLocale = () => ({ ...DEFAULT_LOCALE, language });
+      return words();
+    });
+  } finally {
+    readLocale = readersOwn;
+  }
+}
+
 /** As `Intl` takes it: "es-MX". */
 export function tagOf({ language, region }: Locale): string {
   return `${language}-${region}`;

@@ -1,7 +1,9 @@
 const NUMBER_WORD = String.raw`(?:\s*(?:number|num|nbr|no|nr|n[°º]|code)(?![a-z])\.?)?`;
 const SERIAL_WORDS = String.raw`seriennummer|serien-?|serial|s[eé]rie|ser\.?|s\s?[/.]\s?no?\.?|sn|n/s|matricola|fabr(?:ik)?\.?[- ]?nr`;
 /** What heavy equipment and trailers call their serial number. */
-const MACHINE_WORDS = String.raw`(?:product|vehicle|machine) (?:identification|ident|i\.?d)|[pv]\.?i\.?n|ni[pv]|identification(?: du produit)?|(?:ident|machine|chassis|frame)[-. ]+(?:number|no|nr)`;
+const MACHINE_WORDS =
+  /(?:product|vehicle|machine) (?:identification|ident|i\.?d)|[pv]\.?i\.?n|ni[pv]|identification(?: du produit)?|(?:ident|machine|chassis|frame)[-. ]+(?:number|no|nr)/
+    .source;
 const OTHER_WORDS = String.raw`mod[eè]l[eo]?|mod|m/n|type?|cat(?:alog)?|part|p/n|item|art|sku|lot|batch|date|mfg|mfd|year|pat(?:ent)?`;
 
 /** A heading stands apart from its value: SN4471 and SN-4471 are serials that start with SN. */

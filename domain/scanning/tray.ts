@@ -1,4 +1,5 @@
 import type { CodeLookup } from "@/domain/code-lookup";
+import { t } from "@/domain/language/words";
 import { normalizeCode } from "@/domain/tools/codes";
 import type { Tool } from "@/domain/tools/tool";
 
@@ -68,8 +69,10 @@ export function trayOf(scans: readonly Scan[], known: Known): Tray {
 
 /** What becomes of a scan that is put in this tray, in words. */
 export function describeScan({ tool }: TrayRow, { ready }: Tray): string {
-  if (!tool) return "Code set aside for later";
-  if (tool.status === "retired") return `Retired, set aside: ${tool.name}`;
+  if (!tool) return t("Code set aside for later");
+  if (tool.status === "retired") return t("Retired, set aside: {{name}}", { name: tool.name });
   const isRepeat = ready.some((row) => row.tool.id === tool.id);
-  return `${isRepeat ? "Already scanned" : "Added"}: ${tool.name}`;
+  return isRepeat
+    ? t("Already scanned: {{name}}", { name: tool.name })
+    : t("Added: {{name}}", { name: tool.name });
 }

@@ -4,7 +4,7 @@ import type { CodeField, ToolCode, ToolCodes } from "./codes";
 
 const LONGEST_SHOWN_CODE = 16;
 
-const SHORT_LABELS: Record<CodeField, () => string> = {
+export const SHORT_LABELS: Record<CodeField, () => string> = {
   internalNumber: () => t("No."),
   tagCode: () => t("Tag"),
   serialNumber: () => t("Serial"),
@@ -24,11 +24,15 @@ export function describeCode({ field, code }: ToolCode): string {
 }
 
 /** What tells a tool from others of its name. Null when it has no code at all. */
-export function toolNumberOf(tool: ToolCodes): string | null {
+export function shownCodeOf(tool: ToolCodes): ToolCode | null {
   const codes = MOST_TELLING_FIRST.flatMap((field) => {
     const code = tool[field];
     return code ? [{ field, code }] : [];
   });
-  const best = codes.find(({ code }) => code.length <= LONGEST_SHOWN_CODE) ?? codes[0];
-  return best ? describeCode(best) : null;
+  return codes.find(({ code }) => code.length <= LONGEST_SHOWN_CODE) ?? codes[0] ?? null;
+}
+
+export function toolNumberOf(tool: ToolCodes): string | null {
+  const code = shownCodeOf(tool);
+  return code && describeCode(code);
 }

@@ -8,22 +8,33 @@ import { fold } from "@/domain/tool-search";
 import { SHOWN_STATUS_LABELS, shownStatusOf } from "./shown-status";
 import { holderOf, type Tool } from "./tool";
 import { withPaddedNumbers } from "./tool-list";
-import { toolNumberOf } from "./tool-number";
+import { SHORT_LABELS, shortenCode, shownCodeOf } from "./tool-number";
 
 type Names = Directory & Pick<CompanyView, "me" | "categories" | "syncStates">;
 
 const sortColumnSchema = z.enum(["name", "number", "category", "holder", "status", "moved"]);
 export type SortColumn = z.infer<typeof sortColumnSchema>;
 
-/** Each column sorts by what its cells show. */
-const SORT_VALUES: Record<SortColumn, (tool: Tool, names: Names) => string | null> = {
-  name: (tool) => tool.name,
-  number: (tool) => toolNumberOf(tool),
-  category: (tool, { categories }) => categories.get(tool.categoryId ?? "")?.name ?? null,
-  holder: (tool, names) => (tool.holderId ? holderName(holderOf(tool), names, names.me.id) : null),
-  status: (tool, names) => SHOWN_STATUS_LABELS[shownStatusOf(tool, names)](),
-  moved: (tool) => tool.lastTransfer && tool.lastTransfer.orderedAt.toFixed(0),
-};
+function translated(labels: Record<string, () => string>): Map<string, string> {
+  return new Map(Object.entries(labels).map(([key, label]) => [key, label()]));
+}
+
+/** Each column sorts by what its cells show. Labels are translated once, not once a tool. */
+function sortValuesOf(names: Names): Record<SortColumn, (tool: Tool) => string | null> {
+  const codeLabels = translated(SHORT_LABELS);
+  const statusLabels = translated(SHOWN_STATUS_LABELS);
+  return {
+    name: (tool) => tool.name,
+    number(tool) {
+      const shown = shownCodeOf(tool);
+      return shown && `${codeLabels.get(shown.field)} ${shortenCode(shown.code)}`;
+    },
+    category: (tool) => names.categories.get(tool.categoryId ?? "")?.name ?? null,
+    holder: (tool) => (tool.holderId ? holderName(holderOf(tool), names, names.me.id) : null),
+    status: (tool) => statusLabels.get(shownStatusOf(tool, names)) ?? null,
+    moved: (tool) => tool.lastTransfer && tool.lastTransfer.orderedAt.toFixed(0),
+  };
+}
 
 export interface ToolSort {
   column: SortColumn;
@@ -56,10 +67,11 @@ export function nextSort(sort: ToolSort | null, column: SortColumn): ToolSort {
 /** Tools with nothing in the column come last either way. Equal ones keep their order. */
 export function sortTools(tools: readonly Tool[], sort: ToolSort, names: Names): Tool[] {
   const sign = sort.direction === "ascending" ? 1 : -1;
+  const valueOf = sortValuesOf(names)[sort.column];
   const filled: { tool: Tool; key: string }[] = [];
   const blank: Tool[] = [];
   for (const tool of tools) {
-    const value = SORT_VALUES[sort.column](tool, names);
+    const value = valueOf(tool);
     if (value === null) blank.push(tool);
     else filled.push({ tool, key: withPaddedNumbers(fold(value)) });
   }

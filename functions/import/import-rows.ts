@@ -8,7 +8,7 @@ import {
   placesNeededFor,
 } from "@/domain/import/imported-tool";
 import { withoutRepeatedCodes } from "@/domain/import/repeated-codes";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { MAX_IMPORT_ROWS } from "@/domain/limits";
 import { codesOf } from "@/domain/tools/codes";
 import type { Tool } from "@/domain/tools/tool";
@@ -53,7 +53,10 @@ export const importRows: Handler<"importRows"> = (backend, caller, input) => {
     if (before.toolCount + before.skipped.length + rows.length > MAX_IMPORT_ROWS) {
       throw new AppError(
         "too-many",
-        `An import takes at most ${formatCount(MAX_IMPORT_ROWS, "row")}.`,
+        t("An import takes at most {{count}} rows.", {
+          count: MAX_IMPORT_ROWS,
+          defaultValue_one: "An import takes at most {{count}} row.",
+        }),
       );
     }
     const [rivals, known, company] = await Promise.all([
@@ -61,7 +64,7 @@ export const importRows: Handler<"importRows"> = (backend, caller, input) => {
       readKnownPlaces(transaction, data, rows),
       readCompany(transaction, data),
     ]);
-    const { tools, errors } = withoutRepeatedCodes(rows, rivals);
+    const { tools, repeats } = withoutRepeatedCodes(rows, rivals);
     const placesNeeded = placesNeededFor(tools);
     requireRoomFor(placesNeeded + input.placesNeededLater, company);
 
@@ -73,7 +76,7 @@ export const importRows: Handler<"importRows"> = (backend, caller, input) => {
       lastRow: rows.at(-1)?.row ?? before.lastRow,
       isFinished: isLast,
       toolCount: before.toolCount + tools.length,
-      skipped: [...before.skipped, ...errors],
+      skipped: [...before.skipped, ...repeats],
       at,
     };
     transaction.set(importRunOf(data, fileHash), run);

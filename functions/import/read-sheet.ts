@@ -2,19 +2,14 @@ import { AppError } from "@/domain/app-error";
 import { requireImportableSize } from "@/domain/import/file-size";
 import { findHeaderRow, HEADER_SEARCH_DEPTH, type HeaderRow } from "@/domain/import/header-row";
 import { listRowsOf } from "@/domain/import/list-rows";
-import type { Sheet, SheetRow } from "@/domain/import/sheet";
-import { formatNumber } from "@/domain/language/numbers";
+import { FAULT_MESSAGES, type Sheet, type SheetRow } from "@/domain/import/sheet";
+import { t } from "@/domain/language/words";
 import { MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from "@/domain/limits";
 
 import { decodeFile } from "./decode-file";
-import { MAX_OPEN_QUOTES, OPEN_QUOTE, splitRows } from "./split-rows";
+import { MAX_OPEN_QUOTES, splitRows } from "./split-rows";
 
 const DELIMITERS = [",", ";", "\t", "|"];
-
-const NO_HEADER =
-  "This file needs a header row, with Name as the heading of the tools' names. Add one at the top, or rename that heading. The other columns can be matched up afterwards.";
-const TOO_MANY_CELLS =
-  "This row has more cells than there are headings. Put quotes around any cell that holds a comma.";
 
 interface Layout extends HeaderRow {
   delimiter: string;
@@ -39,14 +34,16 @@ function layoutOf(text: string): Layout {
     return [{ ...header, delimiter, misfits }];
   });
   const [best] = layouts.sort((a, b) => b.score - a.score || a.misfits - b.misfits);
-  if (!best) throw new AppError("invalid", text.trim() ? NO_HEADER : "This file is empty.");
+  if (!best)
+    throw new AppError(
+      "invalid",
+      text.trim()
+        ? t(
+            "This file needs a header row, with Name as the heading of the tools' names. Add one at the top, or rename that heading. The other columns can be matched up afterwards.",
+          )
+        : t("This file is empty."),
+    );
   return best;
-}
-
-function requireAtMost(limit: number, count: number, things: string, advice: string): void {
-  if (count <= limit) return;
-  const sizes = `${formatNumber(count)} ${things}, and an import takes at most ${formatNumber(limit)}`;
-  throw new AppError("too-many", `This file has ${sizes}. ${advice}`);
 }
 
 /** A report repeats its header on each page. */
@@ -65,31 +62,50 @@ export function readSheet(bytes: Buffer): Sheet {
   const { delimiter, position } = layoutOf(text);
   const all = splitRows(text, delimiter);
 
-  const broken = all.filter(({ fault }) => fault === OPEN_QUOTE);
+  const broken = all.filter(({ fault }) => fault === "openQuote");
   const [header, ...below] = all.slice(position);
   if (!header || header.fault || broken.length >= MAX_OPEN_QUOTES) {
     throw new AppError(
       "invalid",
-      `Row ${(header?.fault ? header : broken[0])?.row}: ${OPEN_QUOTE}`,
+      t("Row {{row}}: {{problem}}", {
+        row: (header?.fault ? header : broken[0])?.row,
+        problem: FAULT_MESSAGES.openQuote(),
+      }),
     );
   }
 
   const listed = below.filter((row) => !repeats(header, row));
-  requireAtMost(MAX_IMPORT_ROWS, listed.length, "rows", "Split it into smaller files.");
+  if (listed.length > MAX_IMPORT_ROWS) {
+    throw new AppError(
+      "too-many",
+      t(
+        "This file has {{rows}} rows, and an import takes at most {{limit}}. Split it into smaller files.",
+        { rows: listed.length, limit: MAX_IMPORT_ROWS },
+      ),
+    );
+  }
   const rows = listRowsOf(header, all.slice(0, position), listed);
   if (rows.length === 0)
-    throw new AppError("invalid", "This file has no tools under its header row.");
+    throw new AppError("invalid", t("This file has no tools under its header row."));
 
   const fits = (row: SheetRow): boolean => widthOf(row) <= header.cells.length;
   const width = Math.max(...[header, ...rows.filter(fits)].map(widthOf));
-  requireAtMost(MAX_IMPORT_COLUMNS, width, "columns", "Delete those that you don't need.");
+  if (width > MAX_IMPORT_COLUMNS) {
+    throw new AppError(
+      "too-many",
+      t(
+        "This file has {{columns}} columns, and an import takes at most {{limit}}. Delete those that you don't need.",
+        { columns: width, limit: MAX_IMPORT_COLUMNS },
+      ),
+    );
+  }
 
   return {
     headings: header.cells.slice(0, width),
     rows: rows.map((row) => ({
       row: row.row,
       cells: row.cells.slice(0, widthOf(row)),
-      fault: row.fault ?? (fits(row) ? null : TOO_MANY_CELLS),
+      fault: row.fault ?? (fits(row) ? null : "tooManyCells"),
     })),
   };
 }

@@ -1,10 +1,7 @@
 import Papa from "papaparse";
 
 import { unguarded } from "@/domain/csv";
-import { RUNS_ON, type SheetRow } from "@/domain/import/sheet";
-
-export const OPEN_QUOTE =
-  'A cell starts with a quote mark (") that is never closed at its end. Close it or remove it.';
+import { type SheetRow } from "@/domain/import/sheet";
 
 /** Each one makes the parser read to the end of the file, so only so many are put up with. */
 export const MAX_OPEN_QUOTES = 25;
@@ -50,12 +47,12 @@ export function splitRows(text: string, delimiter: string, limit = Infinity): Sh
         rowNumber += 1;
         if (errors.length > 0) {
           const [line = ""] = part.slice(rowStart).split("\n", 1);
-          rows.push({ row: rowNumber, cells: line.split(delimiter).map(tidy), fault: OPEN_QUOTE });
+          rows.push({ row: rowNumber, cells: line.split(delimiter).map(tidy), fault: "openQuote" });
           rest = part.slice(rowStart + line.length + 1);
           return parser.abort();
         }
         const cells = data.map(tidy);
-        const fault = swallowsRows(cells, delimiter) ? RUNS_ON : null;
+        const fault = swallowsRows(cells, delimiter) ? "runsOn" : null;
         if (cells.some(Boolean)) rows.push({ row: rowNumber, cells, fault });
         if (rows.length >= limit) parser.abort();
         rowStart = meta.cursor;

@@ -3,7 +3,7 @@ import { z } from "zod";
 
 import { AppError } from "@/domain/app-error";
 import { claimOf, codesOf, type ToolCode } from "@/domain/tools/codes";
-import { alreadyOn, nameAsOwner } from "@/domain/tools/taken-code";
+import { alreadyOn, asCodeOwner } from "@/domain/tools/taken-code";
 import type { Tool } from "@/domain/tools/tool";
 import { type CompanyData, typed } from "@/functions/collections";
 
@@ -62,7 +62,7 @@ export async function requireFreeCodes(
   if (!taken) return;
 
   const other = await readTool(transaction, data, taken.toolId);
-  throw new AppError("code-taken", alreadyOn(taken, nameAsOwner(other)), { toolId: other.id });
+  throw new AppError("code-taken", alreadyOn(taken, asCodeOwner(other)), { toolId: other.id });
 }
 
 export function claimCodes(

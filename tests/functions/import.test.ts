@@ -113,7 +113,9 @@ test("a code taken since the preview skips that row", async () => {
 
   const { skipped } = await importFile(company, aToolList(2));
 
-  expect(skipped).toEqual([{ row: 3, message: "Serial number S-2 is already on Old saw." }]);
+  expect(skipped).toEqual([
+    { row: 3, field: "serialNumber", code: "S-2", owner: { name: "Old saw", isRetired: false } },
+  ]);
 });
 
 test("a member removed since the preview leaves the tool unassigned", async () => {

@@ -4,6 +4,7 @@ import { Button } from "@/components/ui/button";
 import { Sheet } from "@/components/ui/sheets/sheet";
 import type { DayProps } from "@/device/device";
 import { formatDay, startOf } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 import { useServices } from "@/hooks/use-services";
 
 import { Field, type FieldProps } from "./field";
@@ -42,7 +43,7 @@ export function DateField({ error, ref, ...day }: DateFieldProps): ReactElement 
           visible={isSheetOpen}
           title={day.label}
           onClose={close}
-          footer={<Button label="Done" onPress={close} />}
+          footer={<Button label={t("Done")} onPress={close} />}
         >
           <datePicker.Calendar {...day} />
         </Sheet>

@@ -7,6 +7,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { PickerSheet } from "@/components/ui/sheets/picker-sheet";
 import { Text } from "@/components/ui/text";
 import { useVoiceOver } from "@/components/ui/use-voice-over";
+import { t } from "@/domain/language/words";
 import { colors, radius, spacing, typography } from "@/theme";
 
 import { Field, inputStyles, type FieldProps } from "./field";
@@ -58,7 +59,7 @@ function ListDropdown<Value extends string>({
   options,
   value,
   onChange,
-  placeholder = "Choose",
+  placeholder = t("Choose"),
   ...field
 }: DropdownProps<Value>): ReactElement {
   const list = useRef<IDropdownRef>({ open: () => {}, close: () => {} });

@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
 import { IconButton } from "@/components/ui/icon-button";
+import { t } from "@/domain/language/words";
 import { colors, shadows, spacing, typography } from "@/theme";
 
 import { inputStyles } from "./field";
@@ -15,7 +16,7 @@ interface SearchBoxProps extends Omit<TextInputProps, "style" | "onFocus" | "onB
   ref?: Ref<TextInput>;
 }
 
-export function SearchBox({ label = "Search", ...input }: SearchBoxProps): ReactElement {
+export function SearchBox({ label = t("Search"), ...input }: SearchBoxProps): ReactElement {
   const [focused, setFocused] = useState(false);
   return (
     <View style={[inputStyles.box, styles.box, focused && inputStyles.focused]}>
@@ -35,7 +36,7 @@ export function SearchBox({ label = "Search", ...input }: SearchBoxProps): React
         {...input}
       />
       {input.value !== "" && (
-        <IconButton icon="close" label="Clear search" onPress={() => input.onChangeText("")} />
+        <IconButton icon="close" label={t("Clear search")} onPress={() => input.onChangeText("")} />
       )}
     </View>
   );

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { t } from "@/domain/language/words";
 import { spacing } from "@/theme";
 
 import { Field, inputStyles, type FieldProps } from "./field";
@@ -18,7 +19,7 @@ interface SelectFieldProps extends FieldProps {
 /** Looks like an input, and opens a picker. */
 export function SelectField({
   value,
-  placeholder = "Choose",
+  placeholder = t("Choose"),
   icon,
   onPress,
   ...field

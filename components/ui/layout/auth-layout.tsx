@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Card } from "@/components/ui/card";
 import { AppMark } from "@/components/ui/illustrations/app-mark";
 import { Text } from "@/components/ui/text";
+import { t } from "@/domain/language/words";
 import { useLayout } from "@/hooks/use-layout";
 import { colors, radius, spacing, TIGHT_FONT_SCALE, widths } from "@/theme";
 
@@ -58,7 +59,7 @@ export function AuthLayout({ title, subtitle, footer, children }: AuthLayoutProp
             </Text>
             {!isShort && (
               <Text weight="medium" tone="inverse" align="center">
-                Know who has every tool.
+                {t("Know who has every tool.")}
               </Text>
             )}
           </View>

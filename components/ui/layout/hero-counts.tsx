@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { formatNumber } from "@/domain/language/numbers";
 import { useLayout } from "@/hooks/use-layout";
 import { colors, radius, spacing, TIGHT_FONT_SCALE, touch } from "@/theme";
 
@@ -41,7 +42,7 @@ function Count({
   selected,
   small,
 }: HeroCount & { small: boolean }): ReactElement {
-  const figure = typeof value === "number" ? value.toLocaleString() : value;
+  const figure = typeof value === "number" ? formatNumber(value) : value;
   const ink = selected ? colors.brandText : colors.textInverse;
   const content = (
     <>

@@ -6,12 +6,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { isPlace } from "@/components/navigation/places";
 import { IconButton } from "@/components/ui/icon-button";
 import { Text } from "@/components/ui/text";
+import { t } from "@/domain/language/words";
 import { useLayout } from "@/hooks/use-layout";
 import { colors, spacing, TIGHT_FONT_SCALE, touch } from "@/theme";
 
 const LEADING = {
-  back: { icon: "arrow-back", label: "Back" },
-  close: { icon: "close", label: "Close" },
+  back: { icon: "arrow-back", label: () => t("Back") },
+  close: { icon: "close", label: () => t("Close") },
 } as const;
 
 export interface ScreenHeaderProps {
@@ -39,7 +40,8 @@ export function ScreenHeader({
       <View style={styles.side}>
         {leading !== "none" && !isInSidebar && (
           <IconButton
-            {...LEADING[leading]}
+            icon={LEADING[leading].icon}
+            label={LEADING[leading].label()}
             variant="neutral"
             onPress={onBack ?? (() => navigation.goBack())}
           />
