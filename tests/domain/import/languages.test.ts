@@ -28,7 +28,7 @@ test("an export is in the reader's language", () => {
 describe.each(PAIRS)("an export made in %s and imported in %s", (writer, reader) => {
   function exported(tools) {
     readIn(writer);
-    const file = inventoryCsv(tools, EMPTY_MIRROR);
+    const file = inventoryCsv(tools, { ...EMPTY_MIRROR, sameAs: new Map() });
     readIn(reader);
     return file;
   }
