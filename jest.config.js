@@ -19,6 +19,7 @@ const NEED_COMPILING = [
 
 const ESBUILD = "<rootDir>/tests/support/transform.js";
 const RETRY_ON_CI = "<rootDir>/tests/support/retry-on-ci.ts";
+const DEMAND_INDEXES = "<rootDir>/tests/support/indexes/demand-indexes.ts";
 
 function nodeProject(name) {
   return {
@@ -44,7 +45,7 @@ function phoneProject(platform, { files, environment }) {
     testMatch: files.map((file) => `<rootDir>/tests/phone/${file}`),
     testEnvironment: `${support}/${environment}`,
     setupFiles: [`${support}/setup-libraries.ts`, `${support}/setup-native-modules.ts`],
-    setupFilesAfterEnv: [`${support}/setup-tests.ts`, RETRY_ON_CI],
+    setupFilesAfterEnv: [DEMAND_INDEXES, `${support}/setup-tests.ts`, RETRY_ON_CI],
     transform: {
       // The app is tested as it ships, after React Compiler. Jest can't run `import()` itself.
       "^(?!.*/(node_modules|tests)/).*\\.tsx?$": [
@@ -65,8 +66,9 @@ function phoneProject(platform, { files, environment }) {
 
 module.exports = {
   projects: [
-    ...["domain", "rules", "functions", "dev", "s3"].map(nodeProject),
-    { ...nodeProject("sync"), setupFilesAfterEnv: [RETRY_ON_CI] },
+    ...["domain", "rules", "dev", "s3"].map(nodeProject),
+    { ...nodeProject("functions"), setupFilesAfterEnv: [DEMAND_INDEXES] },
+    { ...nodeProject("sync"), setupFilesAfterEnv: [DEMAND_INDEXES, RETRY_ON_CI] },
     phoneProject("ios", { files: ["**/*.test.{ts,tsx}"], environment: "environment.js" }),
     phoneProject("android", { files: androidTestFiles(), environment: "android-environment.js" }),
   ],

@@ -11,6 +11,8 @@ const RETRYABLE_CODES = [
   "signed-out",
   "disk-full",
   "bucket-down",
+  "mail-failed",
+  "upload-limit",
   "unexpected",
 ] as const;
 

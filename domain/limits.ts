@@ -1,6 +1,7 @@
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
 const MEGABYTE = 1024 * 1024;
+const GIGABYTE = 1024 * MEGABYTE;
 
 export const MAX_NAME_LENGTH = 80;
 export const MAX_ADDRESS_LENGTH = 200;
@@ -23,6 +24,7 @@ export const MAX_PHOTO_BYTES = 5 * MEGABYTE;
 export const PHOTO_LONGEST_SIDE = 1600;
 export const THUMBNAIL_LONGEST_SIDE = 480;
 export const MAX_URLS_A_CALL = 200;
+export const MAX_UPLOAD_BYTES_A_DAY = { free: GIGABYTE, pro: 50 * GIGABYTE };
 
 export const MAX_IMPORT_ROWS = 2000;
 export const MAX_IMPORT_COLUMNS = 200;
@@ -32,8 +34,14 @@ export const MAX_ACTIVITY_EXPORT_ROWS = 50_000;
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;
 export const MAX_SIGN_IN_TRIES = 5;
+/** These two count the codes that one network asks for one mailbox. */
 export const MAX_SIGN_IN_CODES_AN_HOUR = 5;
 export const MAX_SIGN_IN_CODES_A_DAY = 15;
+export const MAX_CODES_A_MAILBOX_A_DAY = 50;
+export const MAX_CODES_A_NETWORK_A_DAY = 2000;
+export const MAX_UNUSED_CODES_A_NETWORK_AN_HOUR = 40;
+export const MAX_UNUSED_CODES_A_NETWORK_A_DAY = 120;
+export const MAIL_DEADLINE_MS = 20_000;
 
 export const INVITE_LIFETIME_DAYS = 14;
 export const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * DAY_MS;

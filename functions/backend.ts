@@ -1,6 +1,7 @@
 import type { Auth } from "firebase-admin/auth";
 import type { Firestore } from "firebase-admin/firestore";
 
+import type { MailOutcome } from "@/domain/account/mail-outcome";
 import type { ReceiptChecker } from "@/functions/plan/receipt-checker";
 
 export interface Mail {
@@ -11,7 +12,8 @@ export interface Mail {
 }
 
 export interface Mailer {
-  send(mail: Mail): Promise<void>;
+  /** Never rejects. If the mail is not sent, it logs why. */
+  send(mail: Mail): Promise<MailOutcome>;
 }
 
 export interface Bucket {

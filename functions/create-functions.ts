@@ -1,8 +1,12 @@
 import { type CallableFunction, onCall } from "firebase-functions/https";
+import { type GlobalOptions, setGlobalOptions } from "firebase-functions/options";
+
+import { FUNCTIONS_REGION } from "@/domain/operations/region";
 
 import { createAccountTriggers } from "./account/erasure";
 import { dispatch } from "./api/dispatch";
 import { toHttpsError } from "./api/https-error";
+import { networkOf } from "./api/network";
 import type { Backend } from "./backend";
 import { createPlanTriggers } from "./plan/triggers";
 import { createRecordTriggers } from "./records/triggers";
@@ -21,10 +25,13 @@ export interface Functions {
 }
 
 /** The backend is asked for only when a function runs, because a deploy loads this with no settings. */
-export function createFunctions(getBackend: () => Backend): Functions {
+export function createFunctions(getBackend: () => Backend, options: GlobalOptions = {}): Functions {
+  setGlobalOptions({ ...options, region: FUNCTIONS_REGION });
+
   const api = onCall<unknown>(API_OPTIONS, async (request) => {
     try {
-      return await dispatch(getBackend(), request.auth?.uid ?? null, request.data);
+      const sender = { userId: request.auth?.uid ?? null, network: networkOf(request.rawRequest) };
+      return await dispatch(getBackend(), sender, request.data);
     } catch (error) {
       throw toHttpsError(error);
     }

@@ -1,5 +1,4 @@
 import { onInit } from "firebase-functions/core";
-import { setGlobalOptions } from "firebase-functions/options";
 import { defineSecret } from "firebase-functions/params";
 
 import type { Backend } from "./backend";
@@ -8,11 +7,11 @@ import { createFunctions } from "./create-functions";
 import { noStoreChecker } from "./plan/receipt-checker";
 import { SECRET_NAMES } from "./settings";
 
-setGlobalOptions({ secrets: SECRET_NAMES.map((name) => defineSecret(name)) });
+const secrets = SECRET_NAMES.map((name) => defineSecret(name));
 
 let backend: Backend;
 onInit(() => {
   backend = createBackend(noStoreChecker);
 });
 
-export const { api, records, plan, support, account } = createFunctions(() => backend);
+export const { api, records, plan, support, account } = createFunctions(() => backend, { secrets });

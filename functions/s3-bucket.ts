@@ -1,5 +1,5 @@
 import {
-  DeleteObjectsCommand,
+  DeleteObjectCommand,
   GetObjectCommand,
   HeadObjectCommand,
   NotFound,
@@ -8,12 +8,14 @@ import {
   S3Client,
 } from "@aws-sdk/client-s3";
 import { getSignedUrl } from "@aws-sdk/s3-request-presigner";
+import pLimit from "p-limit";
 
 import { UPLOAD_HEADERS } from "@/domain/operations/photos";
 
 import type { Bucket } from "./backend";
 
 const LOOK_UP_DEADLINE_MS = 10_000;
+const DELETES_AT_ONCE = 50;
 
 export interface BucketSettings {
   endpoint: string;
@@ -65,16 +67,13 @@ export function createS3Bucket(settings: BucketSettings): Bucket {
       return getSignedUrl(client, download, { expiresIn: lifetimeMs / 1000 });
     },
 
+    // One request an object, because buckets disagree on which checksum a bulk delete must carry.
     async deleteAllUnder(prefix) {
       const pages = paginateListObjectsV2({ client }, { Bucket: name, Prefix: prefix });
       for await (const { Contents = [] } of pages) {
-        if (Contents.length === 0) continue;
-        const Objects = Contents.map(({ Key }) => ({ Key }));
-        const { Errors = [] } = await client.send(
-          new DeleteObjectsCommand({ Bucket: name, Delete: { Objects } }),
+        await pLimit(DELETES_AT_ONCE).map(Contents, ({ Key }) =>
+          client.send(new DeleteObjectCommand({ Bucket: name, Key })),
         );
-        // S3 answers 200 even when it kept some of the objects.
-        if (Errors.length > 0) throw new Error(`The bucket kept ${Errors.length} of ${prefix}.`);
       }
     },
   };

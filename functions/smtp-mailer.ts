@@ -1,9 +1,12 @@
+import * as logger from "firebase-functions/logger";
 import { createTransport } from "nodemailer";
+import pTimeout from "p-timeout";
+import { z } from "zod";
+
+import type { MailOutcome } from "@/domain/account/mail-outcome";
+import { MAIL_DEADLINE_MS } from "@/domain/limits";
 
 import type { Mailer } from "./backend";
-
-/** Someone is waiting on most mail, and nodemailer's own time-outs run to ten minutes. */
-const TIMEOUT_MS = 20_000;
 
 export interface SmtpSettings {
   /** Such as smtps://user:password@smtp.example.com:465. */
@@ -11,16 +14,59 @@ export interface SmtpSettings {
   from: string;
 }
 
-export function createSmtpMailer({ url, from }: SmtpSettings): Mailer {
-  const transport = createTransport({
-    url,
-    connectionTimeout: TIMEOUT_MS,
-    greetingTimeout: TIMEOUT_MS,
-    socketTimeout: TIMEOUT_MS,
-  });
+/** Only these parts of an error are logged, because the rest can hold the URL and its password. */
+const smtpErrorSchema = z
+  .object({
+    message: z.string(),
+    code: z.string(),
+    command: z.string(),
+    responseCode: z.number(),
+    syscall: z.string(),
+  })
+  .partial()
+  .catch({});
+
+function outcomeOf(error: z.infer<typeof smtpErrorSchema>): MailOutcome {
+  const { code, command, responseCode, syscall } = error;
+  if (responseCode === undefined) {
+    const neverConnected = syscall === "connect" || code === "EDNS" || code === "ERR_INVALID_URL";
+    return neverConnected ? "failed" : "unconfirmed";
+  }
+  // A refused login or sender is a fault in the settings, and the mail can go once they are fixed.
+  const isAboutThisMail = command === "RCPT TO" || command === "DATA";
+  return responseCode >= 500 && isAboutThisMail ? "refused" : "failed";
+}
+
+/** Lets a password be pasted in as the provider gave it. One that is already escaped is unchanged. */
+function withLoginEscaped(url: string): string {
+  return url.replace(/(?<=:\/\/).*(?=@)/, (login) =>
+    login.replace(/[^\w:%]|%(?![\da-f]{2})/giu, encodeURIComponent),
+  );
+}
+
+export function createSmtpMailer(
+  { url, from }: SmtpSettings,
+  deadlineMs: number = MAIL_DEADLINE_MS,
+): Mailer {
   return {
     async send({ to, subject, text }) {
-      await transport.sendMail({ from, to, subject, text });
+      try {
+        // Made for each mail, so that a bad URL stops mail and nothing else.
+        const transport = createTransport({
+          url: withLoginEscaped(url),
+          connectionTimeout: deadlineMs,
+          greetingTimeout: deadlineMs,
+          socketTimeout: deadlineMs,
+        });
+        const sending = transport.sendMail({ from, to, subject, text });
+        await pTimeout(sending, { milliseconds: deadlineMs });
+        return "sent";
+      } catch (error) {
+        const cause = smtpErrorSchema.parse(error);
+        const outcome = outcomeOf(cause);
+        logger.error("The mail server did not take a mail.", { outcome, cause });
+        return outcome;
+      }
     },
   };
 }

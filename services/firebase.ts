@@ -9,6 +9,8 @@ import {
 import { type Functions, getFunctions } from "firebase/functions";
 import { createStore, type StoreApi } from "zustand/vanilla";
 
+import { FUNCTIONS_REGION } from "@/domain/operations/region";
+
 export interface FirebaseClient {
   auth: Auth;
   firestore: Firestore;
@@ -27,7 +29,7 @@ export function createFirebaseClient(
     isAppTooOld: createStore<boolean>(() => false),
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
-    functions: getFunctions(app),
+    functions: getFunctions(app, FUNCTIONS_REGION),
   };
 }
 

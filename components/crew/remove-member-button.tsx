@@ -1,14 +1,16 @@
 import { type ReactElement, useState } from "react";
 
-import { Banner } from "@/components/ui/banner";
+import { useInvites } from "@/components/invites/use-invites";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
 import type { Member } from "@/domain/company/member";
-import { formatCount } from "@/domain/language/numbers";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 import { useMe } from "@/hooks/use-company-view";
+import { useSubscription } from "@/hooks/use-subscription";
+
+import { RemovalWarnings } from "./removal-warnings";
 
 interface RemoveMemberButtonProps {
   member: Member;
@@ -19,6 +21,8 @@ export function RemoveMemberButton({ member, toolCount }: RemoveMemberButtonProp
   const call = useCall();
   const toast = useToast();
   const isMe = useMe().id === member.id;
+  const subscription = useSubscription();
+  const theirInvites = useInvites().open.filter(({ invitedBy }) => invitedBy === member.id);
   const [isOpen, setOpen] = useState(false);
   const remove = useAction(async () => {
     await call("removeMember", { memberId: member.id });
@@ -57,14 +61,13 @@ export function RemoveMemberButton({ member, toolCount }: RemoveMemberButtonProp
         onClose={() => setOpen(false)}
         onClosed={remove.clearProblem}
       >
-        {toolCount > 0 && (
-          <Banner
-            tone="amber"
-            icon="handyman"
-            title={`${formatCount(toolCount, "tool")} will need a holder`}
-            text="An admin can move them all in one transfer."
-          />
-        )}
+        <RemovalWarnings
+          member={member}
+          isMe={isMe}
+          isPayer={subscription?.status === "active" && subscription.paidBy === member.id}
+          toolCount={toolCount}
+          inviteCount={theirInvites.length}
+        />
       </ConfirmSheet>
     </>
   );

@@ -9,7 +9,7 @@ import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { INVITE_LIFETIME_DAYS } from "@/domain/limits";
 import { operations, type OutputOf } from "@/domain/operations";
-import { INVITE_CALL } from "@/domain/operations/company";
+import { MAIL_CALL } from "@/domain/operations/operation";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 
@@ -28,7 +28,7 @@ export function InviteForm({ email, onSent }: InviteFormProps): ReactElement {
   });
   const guard = useDiscardGuard(useFormState({ control: form.control }).isDirty);
   const send = useAction(async (address: string) => {
-    onSent(await call("sendInvite", { email: address }, INVITE_CALL));
+    onSent(await call("sendInvite", { email: address }, MAIL_CALL));
     form.reset({ email: "" });
     Keyboard.dismiss();
   });

@@ -7,6 +7,7 @@ import { formatSince } from "@/domain/language/dates";
 import type { Tone } from "@/theme";
 
 import { InviteSheet } from "./invite-sheet";
+import { MAIL_PROBLEMS } from "./mail-problems";
 
 interface InviteRowProps {
   invite: Invite;
@@ -33,10 +34,14 @@ function describe({ invite, now, areSeatsFull }: InviteRowProps): {
       subtitle: "A seat is free. Ask them to try again.",
     };
   }
+  if (invite.mail !== null && invite.mail !== "sent") {
+    return { icon: "unsubscribe", tone: "amber", subtitle: MAIL_PROBLEMS[invite.mail].title };
+  }
+  const since = formatSince(invite.sentAt, now);
   return {
     icon: "mail-outline",
     tone: "blue",
-    subtitle: `Sent ${formatSince(invite.sentAt, now)}`,
+    subtitle: invite.mail === "sent" ? `Sent ${since}` : `Invited ${since}`,
   };
 }
 

@@ -7,11 +7,12 @@ import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
 import { AppError } from "@/domain/app-error";
 import type { Invite } from "@/domain/company/invite";
-import { INVITE_CALL } from "@/domain/operations/company";
+import { MAIL_CALL } from "@/domain/operations/operation";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 
 import { LinkButtons } from "./link-buttons";
+import { MAIL_PROBLEMS } from "./mail-problems";
 
 interface InviteSheetProps {
   visible: boolean;
@@ -38,9 +39,8 @@ export function InviteSheet({
   }
 
   const resend = useAction(async () => {
-    const { isMailed } = await call("sendInvite", { email }, INVITE_CALL);
-    if (!isMailed)
-      throw new AppError("unexpected", "The email didn't go out. Pass the link on yourself.");
+    const { mail } = await call("sendInvite", { email }, MAIL_CALL);
+    if (mail !== "sent") throw new AppError("mail-failed", MAIL_PROBLEMS[mail].advice);
     finish("Invite sent again");
   });
   const revoke = useAction(async () => {

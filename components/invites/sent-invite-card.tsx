@@ -5,11 +5,12 @@ import { Card } from "@/components/ui/card";
 import type { OutputOf } from "@/domain/operations";
 
 import { LinkButtons } from "./link-buttons";
+import { MAIL_PROBLEMS } from "./mail-problems";
 
-export function SentInviteCard({ code, email, isMailed }: OutputOf<"sendInvite">): ReactElement {
+export function SentInviteCard({ code, email, mail }: OutputOf<"sendInvite">): ReactElement {
   return (
     <Card>
-      {isMailed ? (
+      {mail === "sent" ? (
         <Banner
           tone="green"
           icon="mark-email-read"
@@ -20,8 +21,8 @@ export function SentInviteCard({ code, email, isMailed }: OutputOf<"sendInvite">
         <Banner
           tone="amber"
           icon="unsubscribe"
-          title="The email didn't go out"
-          text={`The invite is good. Pass its link on to ${email} yourself.`}
+          title={MAIL_PROBLEMS[mail].title}
+          text={MAIL_PROBLEMS[mail].advice}
         />
       )}
       <LinkButtons code={code} email={email} />

@@ -13,6 +13,8 @@ import { watchWaitingInvites } from "@/services/invites.service";
 export interface Invites {
   /** Null until the server has answered. */
   waiting: readonly Invite[] | null;
+  /** The waiting invites that have not expired. */
+  open: readonly Invite[];
   areSeatsFull: boolean;
   /** How many more seats it takes for everyone invited to join. */
   seatsMissing: number;
@@ -33,6 +35,7 @@ export function useInvites(): Invites {
   const open = (waiting ?? []).filter((invite) => inviteStateOf(invite, now) === "open");
   return {
     waiting,
+    open,
     areSeatsFull: !hasFreeSeat(subscription, crewCount),
     seatsMissing: seatsMissingFor(crewCount + open.length, subscription),
   };

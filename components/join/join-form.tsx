@@ -12,18 +12,29 @@ import type { Action } from "@/hooks/use-action";
 
 interface JoinFormProps {
   code: string;
+  /** The name of the user's own empty company, which joining deletes. */
+  companyToDrop: string | null;
   join: Action<[InputOf<"joinCompany">]>;
 }
 
-export function JoinForm({ code, join }: JoinFormProps): ReactElement {
+export function JoinForm({ code, companyToDrop, join }: JoinFormProps): ReactElement {
   const form = useForm({
     resolver: zodResolver(operations.joinCompany.input),
-    defaultValues: { code, memberName: "" },
+    defaultValues: { code, memberName: "", dropsCompany: companyToDrop !== null },
   });
   const submit = form.handleSubmit((values) => join.run(values));
+  const joinLabel = companyToDrop === null ? "Join the crew" : "Delete it and join";
 
   return (
     <>
+      {companyToDrop !== null && (
+        <Banner
+          tone="amber"
+          icon="domain-disabled"
+          title={`Joining deletes ${companyToDrop}`}
+          text="An account has one company. Yours has no tools, projects or other crew."
+        />
+      )}
       <FormTextField
         control={form.control}
         {...OWN_NAME_FIELD}
@@ -35,7 +46,7 @@ export function JoinForm({ code, join }: JoinFormProps): ReactElement {
         <InlineError message={join.problem?.message} />
       )}
       <Button
-        label={join.problem ? "Try again" : "Join the crew"}
+        label={join.problem ? "Try again" : joinLabel}
         loading={join.isRunning}
         onPress={() => void submit()}
       />

@@ -23,7 +23,11 @@ interface JoinStepsProps {
 
 export function JoinSteps({ code, user, onLeave }: JoinStepsProps): ReactElement {
   const call = useCall();
-  const lookup = useLookup(() => call(user ? "checkInvite" : "previewInvite", { code }));
+  const lookup = useLookup(async () =>
+    user
+      ? call("checkInvite", { code })
+      : { ...(await call("previewInvite", { code })), companyToDrop: null },
+  );
   const join = useAction((input: InputOf<"joinCompany">) => call("joinCompany", input));
   const offer = lookup.answer;
 
@@ -62,7 +66,7 @@ export function JoinSteps({ code, user, onLeave }: JoinStepsProps): ReactElement
   }
   return (
     <AuthLayout title={title} subtitle={invitation} footer={notNow}>
-      <JoinForm code={code} join={join} />
+      <JoinForm code={code} companyToDrop={offer.companyToDrop} join={join} />
     </AuthLayout>
   );
 }

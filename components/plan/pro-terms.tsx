@@ -5,6 +5,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { FREE_TOOL_LIMIT } from "@/domain/limits";
 import type { Subscription } from "@/domain/plan/subscription";
+import { useDirectory } from "@/hooks/use-company-view";
 import { useMemberName } from "@/hooks/use-member-name";
 
 export function ProTerms({
@@ -13,6 +14,8 @@ export function ProTerms({
   subscription: Subscription;
 }): ReactElement {
   const nameOf = useMemberName();
+  const { members } = useDirectory();
+  const hasPayerLeft = paidBy !== null && !members.get(paidBy)?.active;
   return (
     <Section label="Good to know">
       <RowGroup>
@@ -25,9 +28,13 @@ export function ProTerms({
         {paidBy !== null && (
           <ListRow
             icon="credit-card"
-            tone="grey"
+            tone={hasPayerLeft ? "amber" : "grey"}
             title={`Paid for by ${nameOf(paidBy)}`}
-            subtitle="To cancel, open Subscriptions in the app store account that pays."
+            subtitle={
+              hasPayerLeft
+                ? "They are off the crew, and Pro ends if they cancel. Change seats to pay for it yourself."
+                : "To cancel, open Subscriptions in the app store account that pays."
+            }
           />
         )}
         <ListRow

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
 
+import { useInvites } from "@/components/invites/use-invites";
 import { Banner } from "@/components/ui/banner";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { IconButton } from "@/components/ui/icon-button";
@@ -32,19 +33,25 @@ export function SeatsSheet({
 }: SeatsSheetProps): ReactElement {
   const me = useMe();
   const payer = useCompanyView((view) => view.members.get(running?.paidBy ?? me.id));
+  const inviteCount = useInvites().open.length;
+  const isAnotherPaying = payer !== undefined && payer.id !== me.id;
   const newSeats = seatsFieldFor(crewCount).refine(
-    (count) => count !== running?.seats,
+    (count) => isAnotherPaying || count !== running?.seats,
     "That is what you have now.",
   );
   const { control, handleSubmit, setValue, reset } = useForm({
     resolver: zodResolver(z.object({ seats: typedSeats.pipe(newSeats) })),
-    values: { seats: String(running?.seats ?? crewCount) },
+    values: { seats: String(Math.max(running?.seats ?? 0, crewCount + inviteCount)) },
+    resetOptions: { keepDirtyValues: true },
   });
   const seats = Number(useWatch({ control, name: "seats" })) || 0;
   const submit = handleSubmit((form) => pay.run(form.seats));
 
   function step(change: number): void {
-    setValue("seats", String(Math.max(crewCount, seats + change)), { shouldValidate: true });
+    setValue("seats", String(Math.max(crewCount, seats + change)), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
   }
 
   return (
@@ -58,11 +65,11 @@ export function SeatsSheet({
       onConfirm={() => void submit()}
       onClose={onClose}
       onClosed={() => {
-        reset();
+        reset(undefined, { keepDirtyValues: false });
         pay.clearProblem();
       }}
     >
-      {payer && payer.id !== me.id && (
+      {isAnotherPaying && (
         <Banner
           tone="amber"
           icon="credit-card"
@@ -73,7 +80,11 @@ export function SeatsSheet({
         control={control}
         name="seats"
         label="Number of seats"
-        hint={`Your crew is ${formatCount(crewCount, "person", "people")}. Add a seat for each one you plan to invite.`}
+        hint={
+          inviteCount > 0
+            ? `Your crew is ${formatCount(crewCount, "person", "people")}, with ${formatCount(inviteCount, "invite")} waiting. Each needs a seat.`
+            : `Your crew is ${formatCount(crewCount, "person", "people")}. Add a seat for each one you plan to invite.`
+        }
         keyboardType="number-pad"
         selectTextOnFocus
         trailing={

@@ -6,7 +6,7 @@ import { InlineError } from "@/components/ui/inline-error";
 import { useToast } from "@/components/ui/toast";
 import { isRetryable, parseInput, problemOf } from "@/domain/app-error";
 import { SIGN_IN_CODE_LENGTH } from "@/domain/limits";
-import { operations } from "@/domain/operations";
+import { signInCodeField } from "@/domain/operations/sign-in";
 import { useAction } from "@/hooks/use-action";
 import { useBackButton } from "@/hooks/use-back-button";
 import { useCountdown } from "@/hooks/use-countdown";
@@ -30,7 +30,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
   useBackButton(onChangeEmail);
 
   const verify = useAction(async (typed: string) => {
-    parseInput(operations.verifySignInCode.input, { email, code: typed });
+    parseInput(signInCodeField, typed);
     await verifyCode(email, typed).catch((error: unknown) => {
       // Each digit typed into the middle of a whole code would use up a try.
       if (problemOf(error).code === "wrong-code") setCode("");

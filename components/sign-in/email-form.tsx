@@ -13,18 +13,18 @@ import { useSignIn } from "./use-sign-in";
 
 interface EmailFormProps {
   lastEmail: string;
-  onSent: (email: string) => void;
+  onAwaitCode: (email: string) => void;
 }
 
-export function EmailForm({ lastEmail, onSent }: EmailFormProps): ReactElement {
+export function EmailForm({ lastEmail, onAwaitCode }: EmailFormProps): ReactElement {
   const { requestCode } = useSignIn();
   const form = useForm({
-    resolver: zodResolver(operations.requestSignInCode.input),
+    resolver: zodResolver(operations.requestSignInCode.input.pick({ email: true })),
     defaultValues: { email: lastEmail },
   });
   const send = useAction(async (email: string) => {
     await requestCode(email);
-    onSent(email);
+    onAwaitCode(email);
   });
   const submit = form.handleSubmit(({ email }) => send.run(email));
 
@@ -49,14 +49,12 @@ export function EmailForm({ lastEmail, onSent }: EmailFormProps): ReactElement {
         loading={send.isRunning}
         onPress={() => void submit()}
       />
-      {send.problem?.code === "too-many" && (
-        <Button
-          label="I already have a code"
-          variant="link"
-          size="medium"
-          onPress={() => void form.handleSubmit(({ email }) => onSent(email))()}
-        />
-      )}
+      <Button
+        label="I already have a code"
+        variant="link"
+        size="medium"
+        onPress={() => void form.handleSubmit(({ email }) => onAwaitCode(email))()}
+      />
     </>
   );
 }

@@ -1,10 +1,11 @@
-import { type ReactElement, type ReactNode, useState } from "react";
+import type { ReactElement, ReactNode } from "react";
 
 import { AuthLayout } from "@/components/ui/layout/auth-layout";
 import { Text } from "@/components/ui/text";
 
 import { CodeForm } from "./code-form";
 import { EmailForm } from "./email-form";
+import { useSignInStep } from "./use-sign-in-step";
 
 /** These frame the first step, which asks for the address. */
 interface SignInStepsProps {
@@ -14,15 +15,12 @@ interface SignInStepsProps {
 }
 
 export function SignInSteps(firstStep: SignInStepsProps): ReactElement {
-  const [{ step, email }, setProgress] = useState({ step: "email", email: "" });
+  const { step, email, goToCode, goToEmail } = useSignInStep();
 
   if (step === "email") {
     return (
       <AuthLayout {...firstStep}>
-        <EmailForm
-          lastEmail={email}
-          onSent={(sentTo) => setProgress({ step: "code", email: sentTo })}
-        />
+        <EmailForm lastEmail={email} onAwaitCode={goToCode} />
       </AuthLayout>
     );
   }
@@ -31,12 +29,12 @@ export function SignInSteps(firstStep: SignInStepsProps): ReactElement {
       title="Check your email"
       subtitle={
         <>
-          {"We sent a six-digit code to\n"}
+          {"Enter the six-digit code from this inbox:\n"}
           <Text variant="strong">{email}</Text>
         </>
       }
     >
-      <CodeForm email={email} onChangeEmail={() => setProgress({ step: "email", email })} />
+      <CodeForm email={email} onChangeEmail={goToEmail} />
     </AuthLayout>
   );
 }

@@ -1,8 +1,8 @@
-import { useRef } from "react";
-
+import { MAIL_CALL } from "@/domain/operations/operation";
 import { useCall } from "@/hooks/use-call";
-import { useServices } from "@/hooks/use-services";
+import { useSession } from "@/hooks/use-session";
 import { signInWithToken } from "@/services/auth.service";
+import { findOrMakeDeviceKey, forgetSignIn } from "@/sync/kept-sign-in";
 
 export interface SignIn {
   requestCode: (email: string) => Promise<void>;
@@ -10,21 +10,19 @@ export interface SignIn {
 }
 
 export function useSignIn(): SignIn {
-  const { firebase } = useServices();
+  const { firebase, files, newId } = useSession().services;
   const call = useCall();
-  /** A code works once, so a retry after a dropped link reuses the token that it earned. */
-  const earned = useRef<{ email: string; code: string; token: string } | null>(null);
 
   return {
     async requestCode(email) {
-      await call("requestSignInCode", { email });
+      const deviceKey = await findOrMakeDeviceKey(files, newId);
+      await call("requestSignInCode", { email, deviceKey }, MAIL_CALL);
     },
     async verifyCode(email, code) {
-      if (earned.current?.email !== email || earned.current.code !== code) {
-        const { token } = await call("verifySignInCode", { email, code });
-        earned.current = { email, code, token };
-      }
-      await signInWithToken(firebase, earned.current.token);
+      const deviceKey = await findOrMakeDeviceKey(files, newId);
+      const { token } = await call("verifySignInCode", { email, code, deviceKey });
+      await signInWithToken(firebase, token);
+      await forgetSignIn(files);
     },
   };
 }

@@ -47,9 +47,8 @@ function answerForObject(objects: Objects, key: string, request: HttpRequest): H
   }
 }
 
-function answerForBucket(objects: Objects, { method, url, body }: HttpRequest): HttpReply {
+function answerForBucket(objects: Objects, { method, url }: HttpRequest): HttpReply {
   if (method === "GET") return listObjects(objects, url.searchParams);
-  if (method === "POST" && url.searchParams.has("delete")) return deleteObjects(objects, body);
   return refusal(501, "NotImplemented");
 }
 
@@ -67,12 +66,6 @@ function listObjects(objects: Objects, query: URLSearchParams): HttpReply {
     ...page.map((key) => element("Contents", element("Key", key))),
   );
   return { status: 200, body: listing };
-}
-
-function deleteObjects(objects: Objects, body: Buffer): HttpReply {
-  const keys = body.toString().match(/(?<=<Key>)[^<]+/g) ?? [];
-  for (const key of keys) objects.delete(key);
-  return { status: 200, body: element("DeleteResult") };
 }
 
 function refusal(status: number, code: string): HttpReply {

@@ -5,7 +5,7 @@ export const userSchema = z.object({
   id: z.string(),
   email: z.string(),
   companyId: z.string().nullable(),
-  /** An admin has removed them from a company, which explains it whenever they have none. */
+  /** Someone else took them off their last crew. False if they left it themselves. */
   wasRemoved: z.boolean().optional(),
   isSupportStaff: z.boolean(),
 });

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { mailOutcomeSchema } from "@/domain/account/mail-outcome";
 import { instant } from "@/domain/instant";
 
 import { roleSchema } from "./member";
@@ -12,6 +13,8 @@ export const inviteSchema = z.object({
   role: roleSchema,
   invitedBy: z.string(),
   sentAt: instant,
+  /** What became of its latest email. Null on an invite from before this was recorded. */
+  mail: mailOutcomeSchema.nullable().default(null),
   expiresAt: instant,
   usedBy: z.string().nullable(),
   isRevoked: z.boolean(),

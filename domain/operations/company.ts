@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { mailOutcomeSchema } from "@/domain/account/mail-outcome";
 import { inviteOfferSchema } from "@/domain/company/invite";
 import { roleSchema } from "@/domain/company/member";
 import { emailField, idField, nameField, optionalNameField } from "@/domain/fields";
@@ -15,20 +16,24 @@ const inviteCode = z.object({ code: z.string().max(MAX_CODE_LENGTH, "That link i
 /** For clearing out thousands of tools. Past it the server carries on, and a retry is safe. */
 export const LONG_CALL = { deadlineMs: 60_000 };
 
-/** Longer than the server waits for mail, so that a mail outage is reported as one. */
-export const INVITE_CALL = { deadlineMs: 30_000 };
-
 export const companyOperations = {
   /** Also resends: an address has one waiting invite, whose link stays the same. */
   sendInvite: {
     access: "admin",
     input: z.object({ email: emailField }),
-    output: z.object({ code: z.string(), email: z.string(), isMailed: z.boolean() }),
+    output: z.object({ code: z.string(), email: z.string(), mail: mailOutcomeSchema }),
   },
   revokeInvite: { access: "admin", input: z.object({ code: idField }), output: nothing },
   previewInvite: { access: "anyone", input: inviteCode, output: inviteOfferSchema },
   /** A preview that also refuses an invite that the caller could not use. */
-  checkInvite: { access: "signedIn", input: inviteCode, output: inviteOfferSchema },
+  checkInvite: {
+    access: "signedIn",
+    input: inviteCode,
+    output: inviteOfferSchema.extend({
+      /** The name of the caller's own empty company, which joining would delete. */
+      companyToDrop: z.string().nullable(),
+    }),
+  },
   listOwnInvites: {
     access: "signedIn",
     input: nothing,
@@ -36,7 +41,11 @@ export const companyOperations = {
   },
   joinCompany: {
     access: "signedIn",
-    input: inviteCode.extend({ memberName: nameField }),
+    input: inviteCode.extend({
+      memberName: nameField,
+      /** The caller has agreed to delete the empty company that they are in. */
+      dropsCompany: z.boolean().default(false),
+    }),
     output: nothing,
   },
 

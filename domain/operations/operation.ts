@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { MAIL_DEADLINE_MS } from "@/domain/limits";
+
 /** Who may call: checked once, by the server, before the input is even read. */
 export type Access = "anyone" | "signedIn" | "member" | "admin";
 
@@ -13,3 +15,6 @@ export interface Operation {
 export type Operations = Record<string, Operation>;
 
 export const nothing = z.object({});
+
+/** Longer than the server waits for mail, so that a mail outage is reported as one. */
+export const MAIL_CALL = { deadlineMs: MAIL_DEADLINE_MS + 15_000 };

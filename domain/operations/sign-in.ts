@@ -5,21 +5,24 @@ import { SIGN_IN_CODE_LENGTH } from "@/domain/limits";
 
 import { nothing, type Operations } from "./operation";
 
-const codeField = z
+export const signInCodeField = z
   .string()
   .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), "Enter the six digits from the email.");
+
+/** A secret that a device makes up, so that the server can tell its tries from anyone else's. */
+const deviceKey = z.uuid();
 
 export const signInOperations = {
   /** For measuring a phone's clock. It reads nothing, so that the round trip is short. */
   readClock: { access: "signedIn", input: nothing, output: z.object({ serverTime: z.number() }) },
   requestSignInCode: {
     access: "anyone",
-    input: z.object({ email: emailField }),
+    input: z.object({ email: emailField, deviceKey }),
     output: nothing,
   },
   verifySignInCode: {
     access: "anyone",
-    input: z.object({ email: emailField, code: codeField }),
+    input: z.object({ email: emailField, code: signInCodeField, deviceKey }),
     output: z.object({ token: z.string() }),
   },
   createCompany: {

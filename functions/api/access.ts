@@ -6,9 +6,14 @@ import { companyData } from "@/functions/collections";
 
 import type { Callers, MemberCaller, SignedInCaller } from "./handler";
 
-/** The user is Firebase's word. The company is only the caller's, until it is checked here. */
-export interface Identity {
+/** What the platform says of a request, which the caller cannot forge. */
+export interface Sender {
   userId: string | null;
+  network: string;
+}
+
+/** The company is only the caller's word, until it is checked here. */
+export interface Identity extends Sender {
   companyId: string | null;
 }
 
@@ -38,7 +43,7 @@ async function requireAdmin(backend: Backend, identity: Identity): Promise<Membe
 const checks: {
   [Level in Access]: (backend: Backend, identity: Identity) => Promise<Callers[Level]>;
 } = {
-  anyone: () => Promise.resolve(null),
+  anyone: (_backend, { network }) => Promise.resolve({ network }),
   signedIn: requireSignedIn,
   member: requireMember,
   admin: requireAdmin,

@@ -28,7 +28,7 @@ import { addTool } from "@/functions/tools/add-tool";
 import { editTool } from "@/functions/tools/edit-tool";
 import { restoreTool, retireTool } from "@/functions/tools/retirement";
 
-import { admit, type Identity } from "./access";
+import { admit, type Identity, type Sender } from "./access";
 import type { HandlersFor } from "./handler";
 
 const handlers: HandlersFor<OperationName> = {
@@ -70,11 +70,7 @@ async function run<Name extends OperationName>(
 }
 
 /** Serves one call from the app. It refuses by AppError. */
-export async function dispatch(
-  backend: Backend,
-  userId: string | null,
-  call: unknown,
-): Promise<unknown> {
+export async function dispatch(backend: Backend, sender: Sender, call: unknown): Promise<unknown> {
   const { locale } = callSchema
     .pick({ locale: true })
     .catch({ locale: DEFAULT_LOCALE })
@@ -82,6 +78,6 @@ export async function dispatch(
   return forReader(locale, () => {
     requireServedApp(call);
     const { operation, companyId, input } = parseInput(callSchema, call);
-    return run(backend, { userId, companyId }, operation, input);
+    return run(backend, { ...sender, companyId }, operation, input);
   });
 }

@@ -3,6 +3,10 @@ import type { AccessOf, OperationName, OutputOf, ParsedInputOf } from "@/domain/
 import type { Owner } from "@/domain/photos/photo-keys";
 import type { Backend } from "@/functions/backend";
 
+export interface AnyCaller {
+  network: string;
+}
+
 export interface SignedInCaller {
   userId: string;
 }
@@ -13,7 +17,7 @@ export interface MemberCaller extends Owner {
 }
 
 export interface Callers {
-  anyone: null;
+  anyone: AnyCaller;
   signedIn: SignedInCaller;
   member: MemberCaller;
   admin: MemberCaller;

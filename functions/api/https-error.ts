@@ -16,6 +16,8 @@ const STATUSES: Partial<Record<ProblemCode, FunctionsErrorCode>> = {
   "already-in-company": "already-exists",
   conflict: "aborted",
   "too-many": "resource-exhausted",
+  "upload-limit": "resource-exhausted",
+  "mail-failed": "unavailable",
   offline: "unavailable",
   slow: "deadline-exceeded",
   unexpected: "internal",

@@ -5,7 +5,8 @@ import { isLastAdmin } from "@/domain/company/crew";
 import type { Member } from "@/domain/company/member";
 import { isAdmin } from "@/domain/company/permissions";
 import type { Handler } from "@/functions/api/handler";
-import { companyData, type CompanyData, updateMirrored, usersIn } from "@/functions/collections";
+import { type CompanyData, companyData, updateMirrored, usersIn } from "@/functions/collections";
+import { waitingInvitesOf } from "@/functions/invites/invites";
 import { readActiveMembers } from "@/functions/shared/company";
 
 /** Another admin may have demoted or removed the caller since the call was let in. */
@@ -22,6 +23,17 @@ async function readCrewAsAdmin(
 export function requireAnotherAdmin(memberId: string, crew: readonly Member[]): void {
   if (!isLastAdmin(memberId, crew)) return;
   throw new AppError("last-admin", "A company needs an admin. Make someone else an admin first.");
+}
+
+/** Ends a member's access, and revokes the invites that they sent. It reads, then writes. */
+export async function endMembership(
+  transaction: Transaction,
+  data: CompanyData,
+  memberId: string,
+): Promise<void> {
+  const invites = await transaction.get(waitingInvitesOf(data).where("invitedBy", "==", memberId));
+  for (const invite of invites.docs) transaction.update(invite.ref, { isRevoked: true });
+  updateMirrored(transaction, data.members.doc(memberId), { active: false });
 }
 
 export const setRole: Handler<"setRole"> = ({ db }, caller, { memberId, role }) => {
@@ -46,8 +58,9 @@ export const removeMember: Handler<"removeMember"> = ({ db }, caller, { memberId
     if (!crew.some(({ id }) => id === memberId)) return {};
     requireAnotherAdmin(memberId, crew);
 
-    updateMirrored(transaction, data.members.doc(memberId), { active: false });
-    transaction.update(usersIn(db).doc(memberId), { companyId: null, wasRemoved: true });
+    await endMembership(transaction, data, memberId);
+    const wasRemoved = memberId !== caller.userId;
+    transaction.update(usersIn(db).doc(memberId), { companyId: null, wasRemoved });
     return {};
   });
 };

@@ -8,9 +8,7 @@ import {
   type InviteState,
   inviteStateOf,
 } from "@/domain/company/invite";
-import type { Backend } from "@/functions/backend";
-import { type CompanyData, companyData, typed } from "@/functions/collections";
-import { readCompany } from "@/functions/shared/company";
+import { type CompanyData, typed } from "@/functions/collections";
 
 const REFUSALS: Record<Exclude<InviteState, "open">, [ProblemCode, string]> = {
   expired: ["expired", "This invite has expired. Ask the office to send it again."],
@@ -23,6 +21,11 @@ const REFUSALS: Record<Exclude<InviteState, "open">, [ProblemCode, string]> = {
 
 export function invitesOf(data: CompanyData): CollectionReference<Invite> {
   return typed(data.company.collection("invites"), inviteSchema);
+}
+
+/** Neither used nor revoked, though they may have expired. */
+export function waitingInvitesOf(data: CompanyData): Query<Invite> {
+  return invitesOf(data).where("usedBy", "==", null).where("isRevoked", "==", false);
 }
 
 /** From every company, in every state. */
@@ -53,24 +56,12 @@ export function hasJoinedBy(invite: Invite, user: User): boolean {
   return invite.usedBy === user.id && user.companyId === invite.companyId;
 }
 
-export async function requireUsableBy(
-  transaction: Transaction,
-  backend: Backend,
-  invite: Invite,
-  user: User,
-): Promise<void> {
-  requireOpen(invite, backend.now());
+export function requireUsableBy(invite: Invite, user: User, now: number): void {
+  requireOpen(invite, now);
   if (invite.email !== user.email) {
     throw new AppError(
       "wrong-address",
       `You are signed in as ${user.email}. Use the address that the invite was sent to.`,
-    );
-  }
-  if (user.companyId !== null) {
-    const { name } = await readCompany(transaction, companyData(backend.db, user.companyId));
-    throw new AppError(
-      "already-in-company",
-      `You are in ${name}, and an account has one company. Ask an admin there to remove you. If it is only you, delete your account in Settings and ask for a new invite.`,
     );
   }
 }

@@ -1,6 +1,7 @@
 import { AppError } from "@/domain/app-error";
 import type { ParsedInputOf } from "@/domain/operations";
 import { hasFreeSeat } from "@/domain/plan/subscription";
+import { closeCompany } from "@/functions/account/close-company";
 import type { Handler } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
 import { companyData, usersIn } from "@/functions/collections";
@@ -8,20 +9,28 @@ import { readActiveMembers } from "@/functions/shared/company";
 import { subscriptionOf } from "@/functions/shared/seats";
 import { readUser } from "@/functions/sign-in/accounts";
 
+import { readCompanyToDrop } from "./company-to-drop";
 import { hasJoinedBy, invitesOf, readInvite, requireUsableBy } from "./invites";
 
 /** It returns "noSeat", because throwing would roll back the mark that tells admins why. */
 function redeem(
   backend: Backend,
   userId: string,
-  { code, memberName }: ParsedInputOf<"joinCompany">,
+  { code, memberName, dropsCompany }: ParsedInputOf<"joinCompany">,
 ): Promise<"joined" | "noSeat"> {
   const { db } = backend;
   return db.runTransaction(async (transaction) => {
     const user = await readUser(transaction, db, userId);
     const invite = await readInvite(transaction, db, code);
     if (hasJoinedBy(invite, user)) return "joined";
-    await requireUsableBy(transaction, backend, invite, user);
+    requireUsableBy(invite, user, backend.now());
+    const ownCompany = await readCompanyToDrop(transaction, db, user);
+    if (ownCompany && !dropsCompany) {
+      throw new AppError(
+        "already-in-company",
+        `You are in ${ownCompany.name}. Open the invite again to delete that company and join.`,
+      );
+    }
 
     const { companyId } = invite;
     const data = companyData(db, companyId);
@@ -32,6 +41,7 @@ function redeem(
       return "noSeat";
     }
 
+    if (ownCompany) await closeCompany(transaction, companyData(db, ownCompany.id), userId);
     transaction.set(data.members.doc(userId), {
       id: userId,
       companyId,

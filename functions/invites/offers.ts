@@ -12,6 +12,7 @@ import { companyData } from "@/functions/collections";
 import { readCompany } from "@/functions/shared/company";
 import { readUser } from "@/functions/sign-in/accounts";
 
+import { readCompanyToDrop } from "./company-to-drop";
 import { hasJoinedBy, invitesSentTo, readInvite, requireOpen, requireUsableBy } from "./invites";
 
 /** Takes no locks, so looking at an invite never holds up the company's work. */
@@ -45,8 +46,13 @@ export const checkInvite: Handler<"checkInvite"> = (backend, { userId }, { code 
   backend.db.runTransaction(async (transaction) => {
     const user = await readUser(transaction, backend.db, userId);
     const invite = await readInvite(transaction, backend.db, code);
-    if (!hasJoinedBy(invite, user)) await requireUsableBy(transaction, backend, invite, user);
-    return offerOf(transaction, backend.db, invite);
+    if (hasJoinedBy(invite, user)) {
+      return { ...(await offerOf(transaction, backend.db, invite)), companyToDrop: null };
+    }
+    requireUsableBy(invite, user, backend.now());
+    const ownCompany = await readCompanyToDrop(transaction, backend.db, user);
+    const offer = await offerOf(transaction, backend.db, invite);
+    return { ...offer, companyToDrop: ownCompany?.name ?? null };
   }, READ_ONLY);
 
 export const listOwnInvites: Handler<"listOwnInvites"> = (backend, { userId }) =>

@@ -1,7 +1,5 @@
 import { randomBytes } from "node:crypto";
 
-import * as logger from "firebase-functions/logger";
-
 import { AppError } from "@/domain/app-error";
 import { inviteLink } from "@/domain/company/invite";
 import { INVITE_LIFETIME_MS } from "@/domain/limits";
@@ -12,7 +10,7 @@ import { readCompany } from "@/functions/shared/company";
 
 import { countInviteMail } from "./daily-limit";
 import { inviteMail } from "./invite-mail";
-import { invitesOf } from "./invites";
+import { invitesOf, waitingInvitesOf } from "./invites";
 
 const CODE_BYTES = 16;
 
@@ -23,10 +21,7 @@ function storeInvite(
 ): Promise<{ code: string; companyName: string }> {
   const data = companyData(backend.db, companyId);
   const onCrew = data.members.where("email", "==", email).where("active", "==", true);
-  const waiting = invitesOf(data)
-    .where("email", "==", email)
-    .where("usedBy", "==", null)
-    .where("isRevoked", "==", false);
+  const waiting = waitingInvitesOf(data).where("email", "==", email);
 
   return backend.db.runTransaction(async (transaction) => {
     const company = await readCompany(transaction, data);
@@ -44,6 +39,7 @@ function storeInvite(
       role: "field",
       invitedBy: userId,
       sentAt,
+      mail: "unconfirmed",
       expiresAt: sentAt + INVITE_LIFETIME_MS,
       usedBy: null,
       isRevoked: false,
@@ -56,14 +52,10 @@ function storeInvite(
 export const sendInvite: Handler<"sendInvite"> = async (backend, caller, { email }) => {
   const { code, companyName } = await storeInvite(backend, caller, email);
   const link = inviteLink(backend.settings.webUrl, code);
-  try {
-    await backend.mailer.send(
-      inviteMail({ to: email, inviterName: caller.member.name, companyName, link }),
-    );
-  } catch (error) {
-    // The invite stands, and the admin can pass its link on by hand.
-    logger.error("An invite could not be mailed.", error);
-    return { code, email, isMailed: false };
-  }
-  return { code, email, isMailed: true };
+  const mail = await backend.mailer.send(
+    inviteMail({ to: email, inviterName: caller.member.name, companyName, link }),
+  );
+  // The invite stands whatever became of its mail, since the admin can pass the link on by hand.
+  await invitesOf(companyData(backend.db, caller.companyId)).doc(code).update({ mail });
+  return { code, email, mail };
 };

@@ -3,6 +3,9 @@ import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 import { AppError } from "@/domain/app-error";
 import { companyPhotoPrefix, type Owner, ownPhotoPrefix } from "@/domain/photos/photo-keys";
 import type { Handler } from "@/functions/api/handler";
+import { companyData } from "@/functions/collections";
+
+import { countUploadBytes } from "./upload-limit";
 
 const UPLOAD_LIFETIME_MS = 15 * millisecondsInMinute;
 const DOWNLOAD_LIFETIME_MS = millisecondsInHour;
@@ -17,13 +20,15 @@ export function requireCompanyPhotos(companyId: string, keys: readonly string[])
   throw new AppError("not-allowed", "That photo belongs to another company.");
 }
 
-export const signUploads: Handler<"signUploads"> = async ({ bucket }, caller, { uploads }) => {
+export const signUploads: Handler<"signUploads"> = async (backend, caller, { uploads }) => {
   const keys = uploads.map(({ key }) => key);
   requireOwnPhotos(caller, keys);
+  const totalBytes = uploads.reduce((sum, { bytes }) => sum + bytes, 0);
+  await countUploadBytes(companyData(backend.db, caller.companyId), totalBytes, backend.now());
 
   const urls: Record<string, string> = {};
   for (const { key, bytes } of uploads) {
-    urls[key] = await bucket.signUpload(key, bytes, UPLOAD_LIFETIME_MS);
+    urls[key] = await backend.bucket.signUpload(key, bytes, UPLOAD_LIFETIME_MS);
   }
   return { urls, lifetimeMs: UPLOAD_LIFETIME_MS };
 };

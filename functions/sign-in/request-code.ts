@@ -1,21 +1,27 @@
 import { randomInt, randomUUID } from "node:crypto";
 
-import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
+import { millisecondsInDay, millisecondsInMinute } from "date-fns/constants";
 import { FieldValue } from "firebase-admin/firestore";
 
-import { AppError } from "@/domain/app-error";
-import {
-  MAX_SIGN_IN_CODES_A_DAY,
-  MAX_SIGN_IN_CODES_AN_HOUR,
-  SIGN_IN_CODE_LENGTH,
-  SIGN_IN_CODE_LIFETIME_MS,
-} from "@/domain/limits";
+import type { MailOutcome } from "@/domain/account/mail-outcome";
+import { requireCodeAllowed } from "@/domain/account/sign-in-limits";
+import { AppError, type ProblemCode } from "@/domain/app-error";
+import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MS } from "@/domain/limits";
 import type { Handler } from "@/functions/api/handler";
 import type { Backend, Mail } from "@/functions/backend";
 
-import { hashCode, type SignInState, signInStateOf } from "./sign-in-state";
+import { type IssuedCode, keyedHash, networkStateOf, signInStateOf } from "./sign-in-state";
 
-type CodeRequest = SignInState["requests"][number];
+const KNOWN_NETWORKS_KEPT_MS = 90 * millisecondsInDay;
+
+const MAIL_PROBLEMS: Record<Exclude<MailOutcome, "sent">, [ProblemCode, string]> = {
+  refused: ["invalid", "Email to this address was refused. Check its spelling, or use another."],
+  failed: ["mail-failed", "Our mail server couldn't send your code. Try again in a few minutes."],
+  unconfirmed: [
+    "mail-failed",
+    "Our mail server is slow, and your code may still arrive. If it doesn't, try again.",
+  ],
+};
 
 function randomCode(): string {
   return String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, "0");
@@ -34,53 +40,68 @@ function codeMail(to: string, code: string): Mail {
   };
 }
 
-/** Counted before the mail goes, so that requests in parallel cannot pass the limits. */
-function countRequest({ db }: Backend, email: string, request: CodeRequest): Promise<void> {
-  const document = signInStateOf(db, email);
-  return db.runTransaction(async (transaction) => {
-    const state = (await transaction.get(document)).data();
-    const lastDay = state?.requests.filter(({ at }) => request.at - at < millisecondsInDay) ?? [];
-    const lastHour = lastDay.filter(({ at }) => request.at - at < millisecondsInHour);
+/** Comes before the mail, so that parallel requests can't pass the limits and a late mail is good. */
+function storeCode({ db }: Backend, email: string, issued: IssuedCode): Promise<void> {
+  const { id, at, network } = issued;
+  const isRecent = (code: { at: number }): boolean => at - code.at < millisecondsInDay;
 
-    if (lastDay.length >= MAX_SIGN_IN_CODES_A_DAY) {
-      const limit = `An address gets ${MAX_SIGN_IN_CODES_A_DAY} codes a day.`;
-      throw new AppError("too-many", `${limit} Use the last one, or try again tomorrow.`);
-    }
-    if (lastHour.length >= MAX_SIGN_IN_CODES_AN_HOUR) {
-      const limit = `An address gets ${MAX_SIGN_IN_CODES_AN_HOUR} codes an hour.`;
-      throw new AppError("too-many", `${limit} Use the last one, or try again later.`);
-    }
-    transaction.set(document, {
-      liveCode: state?.liveCode ?? null,
-      requests: [...lastDay, request],
-      forgetAt: request.at + millisecondsInDay,
+  return db.runTransaction(async (transaction) => {
+    const networkState = (await transaction.get(networkStateOf(db, network))).data();
+    const mailboxState = (await transaction.get(signInStateOf(db, email))).data();
+    const forMailbox = mailboxState?.codes.filter(isRecent) ?? [];
+    const knownNetworks = mailboxState?.knownNetworks ?? [];
+    const fromNetwork = networkState?.codes.filter(isRecent) ?? [];
+    const usedIds = new Set(networkState?.usedCodeIds);
+
+    const earlier = {
+      forMailbox,
+      forMailboxFromNetwork: forMailbox.filter((code) => code.network === network),
+      fromNetwork,
+      unusedFromNetwork: fromNetwork.filter((code) => !usedIds.has(code.id)),
+      isKnownNetwork: knownNetworks.includes(network),
+    };
+    requireCodeAllowed(earlier, at);
+
+    transaction.set(signInStateOf(db, email), {
+      codes: [...forMailbox, issued],
+      knownNetworks,
+      forgetAt: at + KNOWN_NETWORKS_KEPT_MS,
+    });
+    transaction.set(networkStateOf(db, network), {
+      codes: [...fromNetwork, { id, at }],
+      usedCodeIds: fromNetwork.map((code) => code.id).filter((codeId) => usedIds.has(codeId)),
+      forgetAt: at + millisecondsInDay,
     });
   });
 }
 
+/**
+ * Keeps a mail outage from using up anyone's codes. A code that has been guessed at no longer
+ * equals `issued`, so it stays counted, and an outage gives no extra guesses.
+ */
+async function withdrawCode({ db }: Backend, email: string, issued: IssuedCode): Promise<void> {
+  const { id, at, network } = issued;
+  await signInStateOf(db, email).update({ codes: FieldValue.arrayRemove(issued) });
+  await networkStateOf(db, network).update({ codes: FieldValue.arrayRemove({ id, at }) });
+}
+
 /** It never looks for an account, so neither its reply nor its speed tells whether there is one. */
-export const requestSignInCode: Handler<"requestSignInCode"> = async (backend, _caller, input) => {
-  const { email } = input;
-  const document = signInStateOf(backend.db, email);
-  const request = { id: randomUUID(), at: backend.now() };
-  await countRequest(backend, email, request);
-
+export const requestSignInCode: Handler<"requestSignInCode"> = async (backend, caller, input) => {
+  const { email, deviceKey } = input;
   const code = randomCode();
-  try {
-    await backend.mailer.send(codeMail(email, code));
-  } catch (error) {
-    // A mail outage must not use up the address's codes for the hour.
-    await document.update({ requests: FieldValue.arrayRemove(request) });
-    throw error;
-  }
+  const issued: IssuedCode = {
+    id: randomUUID(),
+    at: backend.now(),
+    hash: keyedHash(backend, email, code),
+    network: keyedHash(backend, caller.network),
+    device: keyedHash(backend, deviceKey),
+    wrongTries: { askingDevice: 0, otherDevices: 0 },
+    usedByDevice: null,
+  };
+  await storeCode(backend, email, issued);
 
-  // Only a code that was sent replaces the one that the user may be holding.
-  await document.update({
-    liveCode: {
-      hash: hashCode(backend.settings.signInSecret, email, code),
-      expiresAt: new Date(backend.now() + SIGN_IN_CODE_LIFETIME_MS),
-      tries: 0,
-    },
-  });
-  return {};
+  const outcome = await backend.mailer.send(codeMail(email, code));
+  if (outcome === "sent") return {};
+  if (outcome === "failed") await withdrawCode(backend, email, issued);
+  throw new AppError(...MAIL_PROBLEMS[outcome]);
 };

@@ -78,11 +78,10 @@ export async function processMessage(backend: Backend, address: MessageAddress):
   );
   if (!notice) return;
 
-  try {
-    await mailer.send(notice.mail);
-  } catch (error) {
-    // Throwing makes the trigger run again, and that run must find the mail still unsent.
-    await threadOf(db, address.threadId).update(`${notice.reader}.isMailed`, false);
-    throw error;
-  }
+  const outcome = await mailer.send(notice.mail);
+  if (outcome === "sent" || outcome === "refused") return;
+
+  // Throwing makes the trigger run again, and that run must find the mail still unsent.
+  await threadOf(db, address.threadId).update(`${notice.reader}.isMailed`, false);
+  throw new Error("The mail server did not take a support mail, so it will be tried again.");
 }

@@ -60,7 +60,7 @@ test.each(["launchRocket", "constructor", "__proto__"])("%s is no operation", as
 });
 
 test("a call with no envelope is refused", async () => {
-  expect(await outcomeOf(dispatch(backend, company.admin.id, null))).toBe("invalid");
+  expect(await outcomeOf(dispatch(backend, { userId: company.admin.id }, null))).toBe("invalid");
 });
 
 test("a path cannot stand in for a company's id", async () => {

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { deleteApp, getApps, initializeApp } from "firebase/app";
 import { connectAuthEmulator, getAuth, signInWithCustomToken } from "firebase/auth";
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from "firebase/functions";
@@ -5,6 +7,7 @@ import { connectFunctionsEmulator, getFunctions, httpsCallable } from "firebase/
 import { API_FUNCTION } from "@/domain/operations";
 import { APP_VERSION } from "@/domain/operations/app-version";
 import { UPLOAD_HEADERS } from "@/domain/operations/photos";
+import { FUNCTIONS_REGION } from "@/domain/operations/region";
 import { testBackend, uniqueId } from "@/tests/support/backend";
 import { aNote, aServiceEntry, aStock, aStockChange, aTransfer } from "@/tests/support/builders";
 import { makeCompany, photoBy } from "@/tests/support/company";
@@ -16,7 +19,7 @@ const backend = testBackend();
 function aClient(companyId = null) {
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: "test" }, uniqueId());
   const auth = getAuth(app);
-  const functions = getFunctions(app);
+  const functions = getFunctions(app, FUNCTIONS_REGION);
   connectAuthEmulator(auth, stack.url("auth"), { disableWarnings: true });
   connectFunctionsEmulator(functions, stack.host, stack.port("functions"));
   const api = httpsCallable(functions, API_FUNCTION);
@@ -39,9 +42,10 @@ describe("the callable, over HTTP", () => {
   test("a code sent by SMTP signs a new user in, who can then create a company", async () => {
     const client = aClient();
     const email = `${uniqueId()}@example.com`;
-    await client.call("requestSignInCode", { email });
+    const deviceKey = randomUUID();
+    await client.call("requestSignInCode", { email, deviceKey });
     const code = await signInCodeSentTo(email);
-    await client.signIn((await client.call("verifySignInCode", { email, code })).token);
+    await client.signIn((await client.call("verifySignInCode", { email, code, deviceKey })).token);
 
     const { companyId } = await client.call("createCompany", {
       companyName: "Acme",

@@ -62,12 +62,22 @@ describe("sending", () => {
   });
 
   test("when mail is down the admin is told, and the link works", async () => {
-    backend.mailer.isDown = true;
+    backend.mailer.outcome = "failed";
 
-    const { code, isMailed } = await invite();
+    const { code, mail } = await invite();
 
-    expect(isMailed).toBe(false);
+    expect(mail).toBe("failed");
     expect(await outcomeOf(preview(code))).toBe("ok");
+  });
+
+  test("a resend that goes out replaces the failure on record", async () => {
+    backend.mailer.outcome = "failed";
+    const { email } = await invite();
+    backend.mailer.outcome = "sent";
+
+    await invite(email);
+
+    expect(await listInvites(company)).toMatchObject([{ mail: "sent" }]);
   });
 
   test("resending revives an expired link", async () => {

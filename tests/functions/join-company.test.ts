@@ -1,4 +1,5 @@
 import { INVITE_LIFETIME_MS } from "@/domain/limits";
+import { closedCompanies } from "@/functions/account/erasure";
 import { usersIn } from "@/functions/collections";
 import {
   countOutcomes,
@@ -141,5 +142,54 @@ describe("on Pro, with two members", () => {
     await giveSeats(company, 2, "lapsed");
 
     expect(await outcomeOf(join(sam))).toBe("ok");
+  });
+});
+
+describe("someone who is alone in a company", () => {
+  let own, olga;
+  beforeEach(async () => {
+    own = await makeCompany(backend, { name: "Made by mistake" });
+    await backend.call(own.admin, "removeMember", { memberId: own.field.id });
+    const { code } = await asAdmin("sendInvite", { email: own.admin.email });
+    olga = { ...own.admin, code };
+  });
+
+  const dropAndJoin = () =>
+    backend.call(olga, "joinCompany", { code: olga.code, memberName: "Olga", dropsCompany: true });
+  const isClosed = async () => (await closedCompanies(backend.db).doc(own.id).get()).exists;
+
+  test("is told which company joining would delete", async () => {
+    const offer = await backend.call(olga, "checkInvite", { code: olga.code });
+
+    expect(offer.companyToDrop).toBe("Made by mistake");
+  });
+
+  test("joins by dropping it", async () => {
+    await dropAndJoin();
+
+    expect((await memberOf(olga)).active).toBe(true);
+    expect(await isClosed()).toBe(true);
+  });
+
+  test("must agree to drop it", async () => {
+    expect(await outcomeOf(join(olga))).toBe("already-in-company");
+  });
+
+  test("keeps it if the other company has no seat", async () => {
+    await giveSeats(company, 2);
+
+    expect(await outcomeOf(dropAndJoin())).toBe("seat-limit");
+    expect(await isClosed()).toBe(false);
+  });
+
+  test.each([
+    ["a tool", () => own.addTool()],
+    ["a project", () => own.addProject()],
+    ["another member", () => own.addMember()],
+    ["a paid plan", () => giveSeats(own, 1)],
+  ])("cannot drop it once it has %s", async (_title, addToIt) => {
+    await addToIt();
+
+    expect(await outcomeOf(dropAndJoin())).toBe("already-in-company");
   });
 });

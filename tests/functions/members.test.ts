@@ -7,6 +7,7 @@ import {
   times,
 } from "@/tests/support/backend";
 import { makeCompany } from "@/tests/support/company";
+import { makeInvitee } from "@/tests/support/invites";
 
 const backend = testBackend({ projectId: QUIET_PROJECT });
 
@@ -90,6 +91,31 @@ describe("removing", () => {
 
     const user = await usersIn(backend.db).doc(company.field.id).get();
     expect(user.data().wasRemoved).toBe(true);
+  });
+
+  test("oneself is not marked as being removed", async () => {
+    await company.addMember({ role: "admin" });
+
+    await remove(company.admin);
+
+    const user = await usersIn(backend.db).doc(company.admin.id).get();
+    expect(user.data().wasRemoved).toBe(false);
+  });
+
+  test("revokes the invites that the member sent", async () => {
+    const { code } = await makeInvitee(backend, company);
+
+    await remove(company.admin, await company.addMember({ role: "admin" }));
+
+    expect(await outcomeOf(backend.call(null, "previewInvite", { code }))).toBe("invite-revoked");
+  });
+
+  test("leaves the invites that others sent", async () => {
+    const { code } = await makeInvitee(backend, company);
+
+    await remove(await company.addMember({ role: "admin" }));
+
+    expect(await outcomeOf(backend.call(null, "previewInvite", { code }))).toBe("ok");
   });
 
   test("cannot reach someone in another company", async () => {

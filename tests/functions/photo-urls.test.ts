@@ -1,6 +1,16 @@
-import { MAX_PHOTO_BYTES } from "@/domain/limits";
+import { millisecondsInDay } from "date-fns/constants";
+
+import { isRetryable } from "@/domain/app-error";
+import { MAX_PHOTO_BYTES, MAX_URLS_A_CALL } from "@/domain/limits";
 import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
-import { outcomeOf, QUIET_PROJECT, testBackend } from "@/tests/support/backend";
+import {
+  countOutcomes,
+  outcomeOf,
+  QUIET_PROJECT,
+  refusalOf,
+  testBackend,
+  times,
+} from "@/tests/support/backend";
 import { makeCompany, photoBy } from "@/tests/support/company";
 
 const backend = testBackend({ projectId: QUIET_PROJECT });
@@ -45,6 +55,44 @@ describe("uploading", () => {
 
   test("more than 5 MB is refused with the limit", async () => {
     await expect(upload([photoBy(field)], MAX_PHOTO_BYTES + 1)).rejects.toThrow("at most 5 MB");
+  });
+});
+
+describe("a company's uploads in a day", () => {
+  const aMemberOn = async (plan) => (await makeCompany(backend, { plan })).field;
+  const askForAGigabyte = (member) =>
+    backend.call(member, "signUploads", {
+      uploads: times(MAX_URLS_A_CALL, () => ({ key: photoBy(member), bytes: MAX_PHOTO_BYTES })),
+    });
+
+  test("stop at 1 GB on the free plan, even when asked for at once", async () => {
+    const member = await aMemberOn("free");
+
+    const outcomes = await countOutcomes(times(4, () => askForAGigabyte(member)));
+
+    expect(outcomes["upload-limit"]).toBeGreaterThanOrEqual(3);
+  });
+
+  test("go further on Pro", async () => {
+    const member = await aMemberOn("pro");
+    await askForAGigabyte(member);
+
+    expect(await outcomeOf(askForAGigabyte(member))).toBe("ok");
+  });
+
+  test("past the limit are put off, so that the phone keeps the photos", async () => {
+    const member = await aMemberOn("free");
+    await askForAGigabyte(member);
+
+    expect(isRetryable(await refusalOf(askForAGigabyte(member)))).toBe(true);
+  });
+
+  test("start again the next day", async () => {
+    const member = await aMemberOn("free");
+    await askForAGigabyte(member);
+    backend.advanceTime(millisecondsInDay);
+
+    expect(await outcomeOf(askForAGigabyte(member))).toBe("ok");
   });
 });
 

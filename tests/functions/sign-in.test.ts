@@ -1,6 +1,12 @@
+import { randomUUID } from "node:crypto";
+
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
-import { SIGN_IN_CODE_LIFETIME_MS } from "@/domain/limits";
+import {
+  MAX_CODES_A_MAILBOX_A_DAY,
+  MAX_UNUSED_CODES_A_NETWORK_AN_HOUR,
+  SIGN_IN_CODE_LIFETIME_MS,
+} from "@/domain/limits";
 import { usersIn } from "@/functions/collections";
 import { signInStateOf } from "@/functions/sign-in/sign-in-state";
 import {
@@ -13,31 +19,37 @@ import {
 } from "@/tests/support/backend";
 import { makeUser } from "@/tests/support/company";
 
-let backend, email;
+const aCaller = (network = uniqueId("network")) => ({ network, deviceKey: randomUUID() });
+const anAddress = () => `${uniqueId()}@example.com`;
+
+let backend, email, owner;
 beforeEach(() => {
   backend = testBackend({ projectId: QUIET_PROJECT });
-  email = `${uniqueId()}@example.com`;
+  email = anAddress();
+  owner = aCaller();
 });
 
-const request = (address = email) => backend.call(null, "requestSignInCode", { email: address });
-const verify = (code, address = email) =>
-  backend.call(null, "verifySignInCode", { email: address, code });
+const request = (address = email, { network, deviceKey } = owner) =>
+  backend.call({ network }, "requestSignInCode", { email: address, deviceKey });
+const verify = (code, address = email, { network, deviceKey } = owner) =>
+  backend.call({ network }, "verifySignInCode", { email: address, code, deviceKey });
 const otherThan = (code) => (code === "000000" ? "000001" : "000000");
+const lastMailedCode = () => backend.mailer.sent.at(-1).text.match(/\d{6}/)[0];
 
-async function getCode(address = email) {
-  await request(address);
-  return backend.mailer.sent.at(-1).text.match(/\d{6}/)[0];
+async function getCode(address = email, caller = owner) {
+  await request(address, caller);
+  return lastMailedCode();
 }
 
-async function getCodes(count) {
-  const codes = [];
-  while (codes.length < count) codes.push(await getCode());
-  return codes;
+async function oneByOne(count, work) {
+  const results = [];
+  while (results.length < count) results.push(await work(results.length));
+  return results;
 }
 
-async function guessWrong(code, count) {
-  for (let guess = 0; guess < count; guess++) await outcomeOf(verify(otherThan(code)));
-}
+const getCodes = (count) => oneByOne(count, () => getCode());
+const guessWrong = (code, count, caller = owner) =>
+  oneByOne(count, () => outcomeOf(verify(otherThan(code), email, caller)));
 
 async function signIn(address = email) {
   const { token } = await verify(await getCode(address), address);
@@ -85,13 +97,11 @@ describe("a code", () => {
   });
 
   test("is stored only as a hash", async () => {
-    await request();
+    const code = await getCode();
 
-    expect((await signInStateOf(backend.db, email).get()).get("liveCode")).toEqual({
-      hash: expect.stringMatching(/^[0-9a-f]{64}$/),
-      expiresAt: expect.anything(),
-      tries: 0,
-    });
+    const [stored] = (await signInStateOf(backend.db, email).get()).get("codes");
+    expect(stored.hash).toMatch(/^[0-9a-f]{64}$/);
+    expect(Object.values(stored)).not.toContain(code);
   });
 
   test("cannot be checked without the server's secret", async () => {
@@ -120,16 +130,32 @@ describe("a code", () => {
     expect(await outcomeOf(verify(code))).toBe(outcome);
   });
 
-  test("signs in once, even when it is sent several times at once", async () => {
+  test("signs in one device, even when several send it at once", async () => {
     const code = await getCode();
 
-    expect(await countOutcomes(times(4, () => verify(code)))).toEqual({ ok: 1, expired: 3 });
+    const outcomes = await countOutcomes(times(4, () => verify(code, email, aCaller())));
+
+    expect(outcomes).toEqual({ ok: 1, expired: 3 });
   });
 
-  test("is replaced by a newer one", async () => {
+  test("can be sent again by the device whose reply was lost", async () => {
+    const code = await getCode();
+    await verify(code);
+
+    expect(await outcomeOf(verify(code))).toBe("ok");
+  });
+
+  test("is still good when its mail arrives after a newer one was asked for", async () => {
     const [older] = await getCodes(2);
 
-    expect(await outcomeOf(verify(older))).toBe("wrong-code");
+    expect(await outcomeOf(verify(older))).toBe("ok");
+  });
+
+  test("is good when its mail arrives although the mail server never answered", async () => {
+    backend.mailer.outcome = "unconfirmed";
+    await expect(request()).rejects.toThrow("may still arrive");
+
+    expect(await outcomeOf(verify(lastMailedCode()))).toBe("ok");
   });
 
   test("is still good on the fifth try", async () => {
@@ -195,7 +221,7 @@ describe("requests", () => {
 
   test("one whose mail fails leaves the live code good", async () => {
     const code = await getCode();
-    backend.mailer.isDown = true;
+    backend.mailer.outcome = "failed";
     await expect(request()).rejects.toThrow("mail server");
 
     expect(await outcomeOf(verify(code))).toBe("ok");
@@ -203,10 +229,105 @@ describe("requests", () => {
 
   test("one whose mail fails does not count against the limit", async () => {
     await getCodes(4);
-    backend.mailer.isDown = true;
+    backend.mailer.outcome = "failed";
     await expect(request()).rejects.toThrow("mail server");
-    backend.mailer.isDown = false;
+    backend.mailer.outcome = "sent";
 
     expect(await outcomeOf(request())).toBe("ok");
+  });
+
+  test("one whose mail fails still counts if its code was guessed at meanwhile", async () => {
+    await getCodes(4);
+    backend.mailer.send = () => guessWrong("000000", 1).then(() => "failed");
+    await expect(request()).rejects.toThrow("mail server");
+
+    expect(await outcomeOf(request())).toBe("too-many");
+  });
+
+  test("one for an address that mail is refused to says to check the address", async () => {
+    backend.mailer.outcome = "refused";
+
+    await expect(request()).rejects.toThrow("Check its spelling");
+  });
+
+  test("plus-addresses share their mailbox's limit", async () => {
+    await oneByOne(5, (tag) => request(email.replace("@", `+${tag}@`)));
+
+    expect(await outcomeOf(request())).toBe("too-many");
+  });
+
+  test("so do the dotted spellings of a Gmail address", async () => {
+    const name = uniqueId();
+    await oneByOne(5, () => request(`s.am${name}@gmail.com`));
+
+    expect(await outcomeOf(request(`sa.m${name}@googlemail.com`))).toBe("too-many");
+  });
+
+  test("an address whose state the first release stored can sign in", async () => {
+    const stored = { liveCode: null, requests: [{ id: "a", at: 1 }], forgetAt: new Date() };
+    await signInStateOf(backend.db, email).withConverter(null).set(stored);
+
+    expect(await outcomeOf(signIn())).toBe("ok");
+  });
+});
+
+describe("one network", () => {
+  test("cannot have codes mailed to address after address", async () => {
+    await oneByOne(MAX_UNUSED_CODES_A_NETWORK_AN_HOUR, () => request(anAddress()));
+
+    expect(await outcomeOf(request(email, aCaller(owner.network)))).toBe("too-many");
+  });
+
+  test("can sign in a large crew", async () => {
+    await oneByOne(MAX_UNUSED_CODES_A_NETWORK_AN_HOUR, () => signIn(anAddress()));
+
+    expect(await outcomeOf(signIn())).toBe("ok");
+  });
+});
+
+describe("a stranger", () => {
+  const askFromManyNetworks = () =>
+    oneByOne(MAX_CODES_A_MAILBOX_A_DAY, () => request(email, aCaller()));
+
+  test("cannot use up the owner's codes", async () => {
+    const stranger = aCaller();
+    await oneByOne(8, () => outcomeOf(request(email, stranger)));
+
+    expect(await outcomeOf(signIn())).toBe("ok");
+  });
+
+  test("cannot void the owner's code by asking for another", async () => {
+    const code = await getCode();
+    await request(email, aCaller());
+
+    expect(await outcomeOf(verify(code))).toBe("ok");
+  });
+
+  test("cannot use up the owner's tries, even from the same network", async () => {
+    const code = await getCode();
+    await guessWrong(code, 8, aCaller(owner.network));
+
+    expect(await outcomeOf(verify(code))).toBe("ok");
+  });
+
+  test("gets five guesses at the owner's code, however many devices they use", async () => {
+    const code = await getCode();
+    await oneByOne(5, () => guessWrong(code, 1, aCaller()));
+
+    expect(await outcomeOf(verify(code, email, aCaller()))).toBe("too-many");
+  });
+
+  test("with many networks gets only so many codes to guess at", async () => {
+    await askFromManyNetworks();
+
+    expect(await outcomeOf(request(email, aCaller()))).toBe("too-many");
+  });
+
+  test("with many networks cannot stop the owner where they have signed in before", async () => {
+    await signIn();
+    backend.advanceTime(millisecondsInDay);
+    await askFromManyNetworks();
+
+    expect(await outcomeOf(signIn())).toBe("ok");
   });
 });

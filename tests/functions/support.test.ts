@@ -133,11 +133,18 @@ describe("email", () => {
     expect((await readThread(backend, ana)).staff.unreadCount).toBe(1);
   });
 
+  test("that is refused for good does not make the trigger run again", async () => {
+    const message = await storeMessage(backend, ana, "Help");
+    backend.mailer.outcome = "refused";
+
+    await expect(processMessage(backend, message)).resolves.toBeUndefined();
+  });
+
   test("that could not be sent goes when the trigger is retried", async () => {
     const message = await storeMessage(backend, ana, "Help");
-    backend.mailer.isDown = true;
-    await expect(processMessage(backend, message)).rejects.toThrow("mail server is down");
-    backend.mailer.isDown = false;
+    backend.mailer.outcome = "failed";
+    await expect(processMessage(backend, message)).rejects.toThrow("mail server");
+    backend.mailer.outcome = "sent";
 
     await processMessage(backend, message);
 

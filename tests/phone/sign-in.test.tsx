@@ -46,13 +46,19 @@ test("a code pasted with words around it signs in", async () => {
 });
 
 test.each([
-  ["a wrong code", { "liveCode.hash": "0".repeat(64) }, /code is wrong/],
-  ["an expired code", { "liveCode.expiresAt": new Date(0) }, /has expired/],
-  ["a code tried too often", { "liveCode.tries": MAX_SIGN_IN_TRIES }, /Too many tries/],
+  ["a wrong code", { hash: "0".repeat(64) }, /code is wrong/],
+  ["an expired code", { at: 0 }, /has expired/],
+  [
+    "a code tried too often",
+    { wrongTries: { askingDevice: MAX_SIGN_IN_TRIES, otherDevices: 0 } },
+    /Too many tries/,
+  ],
 ])("%s is refused with its reason", async (_, storedState, reason) => {
   const email = aNewAddress();
   const code = await askForCode(email);
-  await signInStateOf(backend.db, email).update(storedState);
+  const state = signInStateOf(backend.db, email);
+  const [stored] = (await state.get()).get("codes");
+  await state.update({ codes: [{ ...stored, ...storedState }] });
 
   await fillIn("Six-digit code", code);
 
@@ -78,6 +84,44 @@ test("a sign-in that hangs after its code was used up can be tried again", async
   network.link.restore();
 
   await tap("Try again");
+
+  expect(await screen.findByLabelText("Company name")).toBeOnTheScreen();
+});
+
+test("a code whose reply was lost is good on the next try", async () => {
+  const code = await askForCode(aNewAddress());
+  const replyLost = network.link.dropReplies({ only: "functions" });
+  await fillIn("Six-digit code", code);
+  await replyLost;
+  network.link.cut();
+  network.link.restore();
+
+  await tap("Try again");
+
+  expect(await screen.findByLabelText("Company name")).toBeOnTheScreen();
+});
+
+test("a restart while the code is being fetched comes back to the code", async () => {
+  const code = await askForCode(aNewAddress());
+
+  await restartApp();
+  await fillIn("Six-digit code", code);
+
+  expect(await screen.findByLabelText("Company name")).toBeOnTheScreen();
+});
+
+test("a code that arrives although its request seemed to fail can be entered", async () => {
+  const email = aNewAddress();
+  await openApp();
+  await fillIn("Email", email);
+  const replyLost = network.link.dropReplies({ only: "functions" });
+  await tap("Email me a code");
+  await replyLost;
+  network.link.cut();
+  network.link.restore();
+
+  await tap("I already have a code");
+  await fillIn("Six-digit code", await signInCodeSentTo(email));
 
   expect(await screen.findByLabelText("Company name")).toBeOnTheScreen();
 });

@@ -20,10 +20,11 @@ export const uniqueId = (prefix = "id") => `${prefix}-${randomUUID().slice(-12)}
 function recordingMailer() {
   const mailer = {
     sent: [],
-    isDown: false,
+    /** What becomes of the next mails. One that is "unconfirmed" does arrive. */
+    outcome: "sent",
     async send(mail) {
-      if (mailer.isDown) throw new Error("The mail server is down.");
-      mailer.sent.push(mail);
+      if (["sent", "unconfirmed"].includes(mailer.outcome)) mailer.sent.push(mail);
+      return mailer.outcome;
     },
   };
   return mailer;
@@ -49,6 +50,7 @@ export function testBackend({ projectId = PROJECT_ID, ...parts } = {}) {
   }
   const app =
     getApps().find(({ name }) => name === projectId) ?? initializeApp({ projectId }, projectId);
+  const ownNetwork = uniqueId("network");
   let fixedTime = null;
 
   const backend = {
@@ -67,12 +69,16 @@ export function testBackend({ projectId = PROJECT_ID, ...parts } = {}) {
     advanceTime: (ms) => backend.setTime(backend.now() + ms),
     /** `as` is a member or a user, or null when signed out. The call names `as.companyId`. */
     call: (as, operation, input = {}, app = { appVersion: APP_VERSION }) =>
-      dispatch(backend, as?.id ?? null, {
-        ...app,
-        operation,
-        companyId: as?.companyId ?? null,
-        input,
-      }),
+      dispatch(
+        backend,
+        { userId: as?.id ?? null, network: as?.network ?? ownNetwork },
+        {
+          ...app,
+          operation,
+          companyId: as?.companyId ?? null,
+          input,
+        },
+      ),
     ...parts,
   };
   return backend;

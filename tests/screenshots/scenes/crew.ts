@@ -1,9 +1,23 @@
 import { adminOfLongNames, loneAdmin } from "@/tests/screenshots/companies";
 import type { Scene } from "@/tests/screenshots/scene";
 import { inOrder, loseSignal, press, see, type } from "@/tests/screenshots/steps";
+import { aReceipt, backendWithStore, redeem } from "@/tests/support/billing";
+import { makeCompany } from "@/tests/support/company";
 
 const dana = "dana@demo.test";
 const sendInvite = inOrder(type("Email", "sam.lee@example.com"), press("Send invite"));
+
+async function payerWithUnsentInvites() {
+  const backend = backendWithStore();
+  const company = await makeCompany(backend);
+  await company.addMember({ role: "admin" });
+  await redeem(backend, company, aReceipt({ purchaseId: company.id, seats: 5 }));
+  backend.mailer.outcome = "failed";
+  await backend.call(company.admin, "sendInvite", { email: "sam.lee@example.com" });
+  backend.mailer.outcome = "refused";
+  await backend.call(company.admin, "sendInvite", { email: "lius@example.com" });
+  return company.admin.email;
+}
 
 export const scenes: Scene[] = [
   { name: "tab", as: dana, path: "/crew", steps: see("3 tools need a holder") },
@@ -37,6 +51,13 @@ export const scenes: Scene[] = [
       see("This needs a connection"),
     ),
   },
+  {
+    name: "payer leaves",
+    as: payerWithUnsentInvites,
+    path: "/crew",
+    steps: inOrder(press(/^Olga Marsh/), press("Leave"), see("You pay for Pro")),
+  },
+  { name: "invite mail failed", as: payerWithUnsentInvites, path: "/invite", steps: see("go out") },
   { name: "invite empty", as: loneAdmin, path: "/invite", steps: see("No invites waiting") },
   {
     name: "invite sent",

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { signIn } from "@/tests/browser/support/actions";
 import { LONG_COMPANY_NAME } from "@/tests/screenshots/companies";
 import type { Scene } from "@/tests/screenshots/scene";
 import { inOrder, loseSignal, press, see, type } from "@/tests/screenshots/steps";
@@ -14,6 +15,13 @@ async function inviteeOfFullCompany() {
   const company = await makeCompany(backend);
   await giveSeats(company, 2);
   return (await makeInvitee(backend, company)).email;
+}
+
+async function ownerOfEmptyCompany() {
+  const backend = testBackend();
+  const user = await makeUser(backend);
+  await backend.call(user, "createCompany", { companyName: "Sam's Crew", memberName: "Sam Lee" });
+  return user.email;
 }
 
 const openInviteTo =
@@ -56,6 +64,14 @@ export const scenes: Scene[] = [
   {
     name: "revoked",
     steps: inOrder(openInviteTo(sam, { isRevoked: true }), see("Invite withdrawn")),
+  },
+  {
+    name: "drops an empty company",
+    async steps(page) {
+      const email = await ownerOfEmptyCompany();
+      await signIn(page, email);
+      await inOrder(openInviteTo(email), see("Joining deletes"))(page);
+    },
   },
   { name: "wrong address", as: marco, steps: inOrder(openInviteTo(sam), see("another email")) },
   {

@@ -1,0 +1,41 @@
+import { fillIn, openAppAs, screen, tap, waitFor } from "@/tests/phone/support";
+import { testBackend } from "@/tests/support/backend";
+import { makeCompany } from "@/tests/support/company";
+import { makeInvitee } from "@/tests/support/invites";
+
+let backend, company;
+beforeEach(async () => {
+  backend = testBackend();
+  company = await makeCompany(backend);
+});
+
+test("an invite whose mail failed is listed as not having gone out", async () => {
+  backend.mailer.outcome = "failed";
+  await makeInvitee(backend, company);
+
+  await openAppAs(company.admin, { at: "invite" });
+
+  expect(await screen.findByText("The email didn't go out")).toBeOnTheScreen();
+});
+
+test("the seats that are offered first cover the waiting invites", async () => {
+  await makeInvitee(backend, company);
+  await openAppAs(company.admin, { at: "plan" });
+
+  await tap("Subscribe to Pro");
+
+  await waitFor(() => expect(screen.getByLabelText("Number of seats")).toHaveDisplayValue("3"));
+});
+
+test("someone who made an empty company by mistake drops it and joins", async () => {
+  await company.addTool({ name: "Rotary laser" });
+  const sam = await makeInvitee(backend, company);
+  await backend.call(sam, "createCompany", { companyName: "Sam's", memberName: "Sam" });
+  await openAppAs(sam, { at: `join/${sam.code}` });
+  await screen.findByText("Joining deletes Sam's");
+
+  await fillIn("Your name", "Sam Lee");
+  await tap("Delete it and join");
+
+  expect(await screen.findByText("Rotary laser")).toBeOnTheScreen();
+});
