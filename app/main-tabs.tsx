@@ -12,6 +12,7 @@ import { useLayout } from "@/hooks/use-layout";
 import { PAGES } from "./pages";
 import type { TabParams } from "./routes";
 import { ActivityScreen } from "./screens/activity-screen";
+import { ConnectingScreen } from "./screens/connecting-screen";
 import { CrewScreen } from "./screens/crew-screen";
 import { InventoryScreen } from "./screens/inventory-screen";
 import { ProjectsScreen } from "./screens/projects-screen";
@@ -32,6 +33,7 @@ export function MainTabs(): ReactElement {
       : toast(t("Back where you left off"), "info"),
   );
 
+  if (firstTab === null) return <ConnectingScreen />;
   return (
     <Tabs.Navigator
       initialRouteName={firstTab}

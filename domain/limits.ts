@@ -13,6 +13,9 @@ export const MAX_COST_CENTS = 1_000_000_000;
 export const MAX_STOCK_AMOUNT = 1_000_000;
 
 export const FREE_TOOL_LIMIT = 25;
+export const MAX_FREE_TOOLS_WITH_RETIRED = 2500;
+export const MAX_PROJECTS = 10_000;
+export const MAX_CATEGORIES = 2500;
 export const MAX_SEATS = 10_000;
 export const MAX_RECEIPT_LENGTH = 100_000;
 export const MAX_TOOLS_A_TRANSFER = 500;

@@ -1,6 +1,6 @@
 import { useStore } from "zustand";
 
-import type { Company } from "@/domain/company/company";
+import type { CountedCompany } from "@/domain/company/company";
 import type { Member } from "@/domain/company/member";
 import { type Directory, type Holder, holderName, whereabouts } from "@/domain/holders/holder";
 import type { CompanyView } from "@/domain/mirror/company-view";
@@ -15,7 +15,7 @@ export function useCompanyView<Part>(pick: (view: CompanyView) => Part): Part {
   return useStore(useWorkspace().view, (view) => pick(loaded(view)));
 }
 
-export function useCompany(): Company {
+export function useCompany(): CountedCompany {
   return useCompanyView((view) => view.company);
 }
 

@@ -111,6 +111,11 @@ export async function fetchPage<Name extends MirroredName>(
   return fetchedFrom(collection.name, docs);
 }
 
+export async function countDocuments(collection: MirroredCollection): Promise<number> {
+  const request = getCountFromServer(collectionOf(collection));
+  return (await fromServer(request, READ_DEADLINE_MS)).data().count;
+}
+
 /** How many documents were last written from one time to the other, both included. */
 export async function countWrittenBetween(
   collection: MirroredCollection,

@@ -30,9 +30,10 @@ interface SignedUrl {
 
 type Sign<Request> = (companyId: string, requests: Request[]) => Promise<OutputOf<"signUploads">>;
 
+/** A URL is used again while it is good, so retries don't count against the day's uploads. */
 function signerOf<Request extends { key: string }>(
   sign: Sign<Request>,
-): DataLoader<Request, SignedUrl> {
+): (request: Request) => Promise<string> {
   async function signAll(requests: readonly Request[]): Promise<(SignedUrl | Error)[]> {
     const { companyId } = ownerOfPhoto(requests[0]?.key ?? "");
     const { urls, lifetimeMs } = await sign(companyId, [...requests]);
@@ -43,11 +44,20 @@ function signerOf<Request extends { key: string }>(
     });
   }
 
-  return new DataLoader(signAll, {
+  const loader = new DataLoader(signAll, {
     cache: false,
     maxBatchSize: MAX_URLS_A_CALL,
     batchScheduleFn: (send) => setTimeout(send, GATHER_MS),
   });
+  const signedUrls = new Map<string, SignedUrl>();
+
+  return async (request) => {
+    const known = signedUrls.get(request.key);
+    if (known && known.goodUntil > Date.now()) return known.url;
+    const signed = await loader.load(request);
+    signedUrls.set(request.key, signed);
+    return signed.url;
+  };
 }
 
 /** The server signed the upload a moment ago, so the phone has a signal. */
@@ -61,17 +71,16 @@ export function createSignedUrlMediaStore(
   firebase: FirebaseClient,
   uploader: Uploader,
 ): MediaStore {
-  const uploadSigner = signerOf<Upload>((companyId, uploads) =>
+  const signUpload = signerOf<Upload>((companyId, uploads) =>
     callOperation(firebase, companyId, "signUploads", { uploads }),
   );
-  const downloadSigner = signerOf<{ key: string }>((companyId, requests) =>
+  const signDownload = signerOf<{ key: string }>((companyId, requests) =>
     callOperation(firebase, companyId, "signDownloads", { keys: requests.map(({ key }) => key) }),
   );
-  const downloadUrls = new Map<string, SignedUrl>();
 
   async function put(localUri: string, key: string): Promise<void> {
     const bytes = await uploader.sizeOf(localUri);
-    const { url } = await uploadSigner.load({ key, bytes });
+    const url = await signUpload({ key, bytes });
     const signal = AbortSignal.timeout(UPLOAD_GRACE_MS + Math.ceil(bytes / SLOWEST_BYTES_A_MS));
     const status = await uploader
       .put(localUri, url, { headers: UPLOAD_HEADERS, signal })
@@ -83,18 +92,10 @@ export function createSignedUrlMediaStore(
     if (!isStored) throw bucketDown(`It answered ${status}.`);
   }
 
-  async function getUrl(key: string): Promise<string> {
-    const known = downloadUrls.get(key);
-    if (known && known.goodUntil > Date.now()) return known.url;
-    const signed = await downloadSigner.load({ key });
-    downloadUrls.set(key, signed);
-    return signed.url;
-  }
-
   async function findStored(keys: string[]): Promise<string[]> {
     const { companyId } = ownerOfPhoto(keys[0] ?? "");
     return (await callOperation(firebase, companyId, "findStoredPhotos", { keys })).stored;
   }
 
-  return { put, getUrl, watch: createPhotoWatcher(findStored) };
+  return { put, getUrl: (key) => signDownload({ key }), watch: createPhotoWatcher(findStored) };
 }

@@ -4,11 +4,12 @@ import { Card } from "@/components/ui/card";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
 import { t } from "@/domain/language/words";
-import { useCompanyView } from "@/hooks/use-company-view";
 import { useConnection } from "@/hooks/use-connection";
+import { useToolTotal } from "@/hooks/use-tool-total";
 
 export function FirstLoadCard({ loadedCount }: { loadedCount: number }): ReactElement | null {
-  const total = useCompanyView((view) => Math.max(view.company.activeToolCount, loadedCount));
+  const counted = useToolTotal();
+  const total = Math.max(counted ?? 0, loadedCount);
   const isOffline = useConnection() === "offline";
   if (total === 0) return null;
 
@@ -16,17 +17,26 @@ export function FirstLoadCard({ loadedCount }: { loadedCount: number }): ReactEl
     <Card padding="tight">
       <Text variant="label" tone="muted">
         <Text variant="control">
-          {t("{{loadedCount}} of {{count}} tools loaded.", {
-            loadedCount,
-            count: total,
-            defaultValue_one: "{{loadedCount}} of {{count}} tool loaded.",
-          })}
+          {counted === null
+            ? t("{{count}} tools loaded so far.", {
+                count: loadedCount,
+                defaultValue_one: "{{count}} tool loaded so far.",
+              })
+            : t("{{loadedCount}} of {{count}} tools loaded.", {
+                loadedCount,
+                count: total,
+                defaultValue_one: "{{loadedCount}} of {{count}} tool loaded.",
+              })}
         </Text>{" "}
         {isOffline
           ? t("The rest will follow with signal.")
           : t("After this they open with no signal.")}
       </Text>
-      <ProgressBar value={loadedCount} max={total} label={t("Tools loaded")} />
+      <ProgressBar
+        value={counted === null ? 0 : loadedCount}
+        max={total}
+        label={t("Tools loaded")}
+      />
     </Card>
   );
 }

@@ -6,7 +6,7 @@ import { Divider } from "@/components/ui/divider";
 import { Icon } from "@/components/ui/icon";
 import { BrandGradient } from "@/components/ui/layout/brand-gradient";
 import { Text } from "@/components/ui/text";
-import type { Company } from "@/domain/company/company";
+import type { CountedCompany } from "@/domain/company/company";
 import { formatDate } from "@/domain/language/dates";
 import type { Subscription } from "@/domain/plan/subscription";
 import { colors, radius, spacing, touch } from "@/theme";
@@ -14,13 +14,13 @@ import { colors, radius, spacing, touch } from "@/theme";
 import { UsageRow } from "./usage-row";
 
 interface PlanCardProps {
-  company: Company;
+  company: CountedCompany;
   /** Null on the free plan, and on Pro until the server has answered. */
   running: Subscription | null;
   crewCount: number;
 }
 
-function termsOf(company: Company, running: Subscription | null): string {
+function termsOf(company: CountedCompany, running: Subscription | null): string {
   if (company.plan === "free") return "For as long as you like";
   if (!running) return "No limit on tools";
   return `${running.paidBy ? "Renews" : "Runs until"} ${formatDate(running.renewsAt)}`;

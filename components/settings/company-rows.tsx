@@ -3,7 +3,7 @@ import { type ReactElement, useState } from "react";
 
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
-import type { Company } from "@/domain/company/company";
+import type { CountedCompany } from "@/domain/company/company";
 import { isAdmin } from "@/domain/company/permissions";
 import { formatCount, formatNumber } from "@/domain/language/numbers";
 import { useCall } from "@/hooks/use-call";
@@ -12,7 +12,7 @@ import { useCompany, useCompanyView, useMe } from "@/hooks/use-company-view";
 import { FieldTransfersRow } from "./field-transfers-row";
 import { NameSheet } from "./name-sheet";
 
-function describePlan({ activeToolCount, toolLimit }: Company): string {
+function describePlan({ activeToolCount, toolLimit }: CountedCompany): string {
   if (toolLimit === null) return `Pro · ${formatCount(activeToolCount, "tool")}`;
   return `Free · ${formatNumber(activeToolCount)} of ${formatCount(toolLimit, "tool")}`;
 }

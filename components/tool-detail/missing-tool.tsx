@@ -5,8 +5,9 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import { ProgressBar } from "@/components/ui/progress-bar";
-import { useCompany, useCompanyView } from "@/hooks/use-company-view";
+import { useCompanyView } from "@/hooks/use-company-view";
 import { useConnection } from "@/hooks/use-connection";
+import { useToolTotal } from "@/hooks/use-tool-total";
 import { useQueue } from "@/hooks/use-outbox";
 
 /** Takes the place of a screen about a tool that this phone doesn't have, and says why. */
@@ -21,9 +22,7 @@ export function MissingTool({ toolId }: { toolId: string }): ReactElement {
 function Reason({ toolId }: { toolId: string }): ReactElement {
   const navigation = useNavigation();
   const connection = useConnection();
-  const { activeToolCount } = useCompany();
   const isComplete = useCompanyView((view) => view.isComplete);
-  const loadedCount = useCompanyView((view) => view.tools.length);
   const queued = useQueue(({ items }) =>
     items.filter((item) => item.type === "newTool").find(({ id }) => id === toolId),
   );
@@ -55,11 +54,7 @@ function Reason({ toolId }: { toolId: string }): ReactElement {
         title="Loading your tools"
         text="This one will open as soon as it arrives."
       >
-        <ProgressBar
-          value={loadedCount}
-          max={Math.max(activeToolCount, loadedCount + 1)}
-          label="Tools loaded"
-        />
+        <LoadProgress />
       </EmptyState>
     );
   }
@@ -74,5 +69,17 @@ function Reason({ toolId }: { toolId: string }): ReactElement {
         onPress={() => navigation.navigate("Tabs", { screen: "Inventory" }, { pop: true })}
       />
     </EmptyState>
+  );
+}
+
+function LoadProgress(): ReactElement {
+  const total = useToolTotal();
+  const loadedCount = useCompanyView((view) => view.tools.length);
+  return (
+    <ProgressBar
+      value={total === null ? 0 : loadedCount}
+      max={Math.max(total ?? 0, loadedCount + 1)}
+      label="Tools loaded"
+    />
   );
 }

@@ -147,14 +147,13 @@ export function demoMember(id: PersonId, now: number): Member {
   return member;
 }
 
-export function demoCompany(activeToolCount: number, now: number): Company {
+export function demoCompany(now: number): Company {
   return {
     id: DEMO_COMPANY_ID,
     name: "Demo Builders",
     plan: "pro",
     fieldTransfersEnabled: true,
     toolLimit: null,
-    activeToolCount,
     createdAt: FOUNDED(now),
   };
 }

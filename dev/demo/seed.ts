@@ -49,7 +49,7 @@ function saveStory(writer: Writer, data: CompanyData, { tool, records }: ToolSto
 
 export async function seedDemoCompany(backend: Backend): Promise<void> {
   const now = backend.now();
-  const company = demoCompany(DEMO_TOOLS.length, now);
+  const company = demoCompany(now);
   const stories = DEMO_TOOLS.map((tool) => replayHistory(tool, company, now));
   const data = companyData(backend.db, company.id);
 

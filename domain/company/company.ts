@@ -8,15 +8,18 @@ export const companySchema = z.object({
   plan: z.enum(["free", "pro"]),
   fieldTransfersEnabled: z.boolean(),
   toolLimit: z.number().nullable(),
-  /** Tools that are not retired. Kept here so that checking the limit reads one document. */
-  activeToolCount: z.number(),
   createdAt: instant,
 });
 export type Company = z.infer<typeof companySchema>;
 
+export interface CountedCompany extends Company {
+  /** Tools that are not retired. It is worked out where it is needed, and never stored. */
+  activeToolCount: number;
+}
+
 export function hasRoomFor(
   newTools: number,
-  company: Pick<Company, "toolLimit" | "activeToolCount">,
+  company: Pick<CountedCompany, "toolLimit" | "activeToolCount">,
 ): boolean {
   return company.toolLimit === null || company.activeToolCount + newTools <= company.toolLimit;
 }
@@ -26,6 +29,6 @@ export const blockedWorkSchema = z.enum(["tool", "import", "restore"]);
 export type BlockedWork = z.infer<typeof blockedWorkSchema>;
 
 /** An import's size isn't known here, so only a plan with no limit is sure to hold it. */
-export function isUnblocked(work: BlockedWork, company: Company): boolean {
+export function isUnblocked(work: BlockedWork, company: CountedCompany): boolean {
   return work === "import" ? company.toolLimit === null : hasRoomFor(1, company);
 }

@@ -1,4 +1,4 @@
-import type { Company } from "@/domain/company/company";
+import type { Company, CountedCompany } from "@/domain/company/company";
 import type { Member } from "@/domain/company/member";
 import { type Directory, survivorOf } from "@/domain/holders/holder";
 import { findActiveProject } from "@/domain/holders/project";
@@ -41,7 +41,7 @@ interface QueuedTool {
 /** What screens show: the mirror with the queue laid over it. */
 export interface CompanyView extends Directory {
   /** Its count of tools includes the queued ones. */
-  company: Company;
+  company: CountedCompany;
   me: Member;
   categories: ReadonlyMap<string, Category>;
   /** Transfers that await approval, oldest first. */
@@ -160,10 +160,14 @@ function workThrough(
   return { worked, entries };
 }
 
-/** The company's own count can take in a new tool before the mirror does, so the tools are counted. */
-function withToolsCounted(view: CompanyView, tools: readonly Tool[]): Company {
-  const estimate = view.company.activeToolCount + tools.length - view.tools.length;
-  return { ...view.company, activeToolCount: view.isComplete ? countActive(tools) : estimate };
+/** Gives back `shown` if nothing has changed, so that what shows the company is not drawn again. */
+function withToolsCounted(
+  company: Company,
+  tools: readonly Tool[],
+  shown?: CountedCompany,
+): CountedCompany {
+  const counted = { ...company, activeToolCount: countActive(tools) };
+  return shown && JSON.stringify(shown) === JSON.stringify(counted) ? shown : counted;
 }
 
 function lookUpIn(queued: CompanyView["queuedTools"], mirror: Mirror): CompanyView["toolById"] {
@@ -198,7 +202,7 @@ export function withItems(
   const addsTools = standing.some(({ type }) => type === "newTool");
   return {
     ...view,
-    company: addsTools ? withToolsCounted(view, tools) : view.company,
+    company: addsTools ? withToolsCounted(view.company, tools) : view.company,
     tools,
     toolById: lookUpIn(queuedTools, view.mirror),
     syncStates: syncStatesWith(view, items),
@@ -230,7 +234,7 @@ export function viewOf(
 
   const unqueued: CompanyView = {
     ...directory,
-    company,
+    company: withToolsCounted(company, tools, shown?.company),
     me,
     categories: byId(categories.filter(isListed)),
     requests,

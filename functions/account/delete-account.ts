@@ -1,5 +1,5 @@
 import { FirebaseAuthError } from "firebase-admin/auth";
-import type { Firestore, Transaction } from "firebase-admin/firestore";
+import type { Firestore, Query, Transaction } from "firebase-admin/firestore";
 
 import { asFormerMember } from "@/domain/account/account-deletion";
 import { AppError } from "@/domain/app-error";
@@ -8,6 +8,7 @@ import type { Handler } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
 import { companyData, usersIn } from "@/functions/collections";
 import { invitesSentTo } from "@/functions/invites/invites";
+import { withdrawRequestsOf } from "@/functions/records/approvals";
 import { addressDocument } from "@/functions/sign-in/accounts";
 import { signInStateOf } from "@/functions/sign-in/sign-in-state";
 import { messagesOf, threadOf } from "@/functions/support/threads";
@@ -24,6 +25,18 @@ async function deleteSignIn({ auth }: Backend, userId: string): Promise<void> {
   }
 }
 
+/** In every company that the user is or was in. */
+function membershipsOf(db: Firestore, userId: string): Query {
+  return db.collectionGroup("members").where("authUserId", "==", userId);
+}
+
+async function withdrawAllRequestsOf(backend: Backend, userId: string): Promise<void> {
+  for (const membership of (await membershipsOf(backend.db, userId).get()).docs) {
+    const { companyId } = memberSchema.parse(membership.data());
+    await withdrawRequestsOf(backend, { companyId, userId });
+  }
+}
+
 /** Takes the person's name and address out of every company that they were in or invited to. */
 async function forgetUser(transaction: Transaction, db: Firestore, userId: string): Promise<void> {
   const user = (await transaction.get(usersIn(db).doc(userId))).data();
@@ -31,9 +44,7 @@ async function forgetUser(transaction: Transaction, db: Firestore, userId: strin
   if (user.companyId !== null) {
     throw new AppError("conflict", "You have just joined a company. Check it, and try again.");
   }
-  const memberships = await transaction.get(
-    db.collectionGroup("members").where("authUserId", "==", userId),
-  );
+  const memberships = await transaction.get(membershipsOf(db, userId));
   const invites = await transaction.get(invitesSentTo(db, user.email));
 
   for (const membership of memberships.docs) {
@@ -59,6 +70,7 @@ export const deleteAccount: Handler<"deleteAccount"> = async (backend, { userId 
       await leaveCompany(transaction, db, { userId, companyId }, input.companyName ?? "");
   });
   await eraseCompaniesClosedBy(backend, userId);
+  await withdrawAllRequestsOf(backend, userId);
   await db.recursiveDelete(messagesOf(db, userId));
   await deleteSignIn(backend, userId);
   await db.runTransaction((transaction) => forgetUser(transaction, db, userId));

@@ -6,6 +6,7 @@ import { findNamed } from "@/domain/named";
 import { buildCategory, type Category, categoryNameTaken } from "@/domain/tools/category";
 import type { Handler } from "@/functions/api/handler";
 import { companyData, type CompanyData, readableIn, updateMirrored } from "@/functions/collections";
+import { requireRoomIn } from "@/functions/shared/company-limits";
 import { saveTool } from "@/functions/shared/tools";
 
 const TOOLS_A_STEP = 200;
@@ -42,6 +43,7 @@ export const addCategory: Handler<"addCategory"> = ({ db }, { companyId }, given
   return db.runTransaction(async (transaction) => {
     // A phone whose reply was lost sends the same category again.
     if ((await transaction.get(data.categories.doc(category.id))).exists) return {};
+    await requireRoomIn(transaction, data, "categories", 1);
 
     const namesake = await findNamesake(transaction, data, category);
     transaction.set(data.categories.doc(category.id), {

@@ -7,6 +7,7 @@ import { isAdmin } from "@/domain/company/permissions";
 import type { Handler } from "@/functions/api/handler";
 import { type CompanyData, companyData, updateMirrored, usersIn } from "@/functions/collections";
 import { waitingInvitesOf } from "@/functions/invites/invites";
+import { withdrawRequestsOf } from "@/functions/records/approvals";
 import { readActiveMembers } from "@/functions/shared/company";
 
 /** Another admin may have demoted or removed the caller since the call was let in. */
@@ -50,17 +51,19 @@ export const setRole: Handler<"setRole"> = ({ db }, caller, { memberId, role }) 
   });
 };
 
-export const removeMember: Handler<"removeMember"> = ({ db }, caller, { memberId }) => {
+export const removeMember: Handler<"removeMember"> = async (backend, caller, { memberId }) => {
+  const { db } = backend;
   const data = companyData(db, caller.companyId);
-  return db.runTransaction(async (transaction) => {
+  await db.runTransaction(async (transaction) => {
     const crew = await readCrewAsAdmin(transaction, data, caller.userId);
     // Someone who was removed before may be in another company by now.
-    if (!crew.some(({ id }) => id === memberId)) return {};
+    if (!crew.some(({ id }) => id === memberId)) return;
     requireAnotherAdmin(memberId, crew);
 
     await endMembership(transaction, data, memberId);
     const wasRemoved = memberId !== caller.userId;
     transaction.update(usersIn(db).doc(memberId), { companyId: null, wasRemoved });
-    return {};
   });
+  await withdrawRequestsOf(backend, { companyId: caller.companyId, userId: memberId });
+  return {};
 };

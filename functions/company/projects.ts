@@ -13,6 +13,7 @@ import { isListed } from "@/domain/named";
 import type { Handler, MemberCaller } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
 import { companyData, type CompanyData, readableIn } from "@/functions/collections";
+import { requireRoomIn } from "@/functions/shared/company-limits";
 
 /** Another active project that has this one's name. */
 async function findNamesake(
@@ -35,6 +36,7 @@ export const addProject: Handler<"addProject"> = ({ db }, caller, given) => {
   return db.runTransaction(async (transaction) => {
     // A phone whose reply was lost sends the same project again.
     if ((await transaction.get(data.projects.doc(project.id))).exists) return {};
+    await requireRoomIn(transaction, data, "projects", 1);
 
     const namesake = await findNamesake(transaction, data, project);
     transaction.set(data.projects.doc(project.id), { ...project, sameAs: namesake?.id ?? null });

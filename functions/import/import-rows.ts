@@ -16,11 +16,10 @@ import type { Handler } from "@/functions/api/handler";
 import { type CompanyData, companyData, typed } from "@/functions/collections";
 import { doneBy, logActivity } from "@/functions/shared/activity";
 import { claimCodes, findTakenCodes } from "@/functions/shared/code-claims";
-import { readCompany } from "@/functions/shared/company";
-import { changeToolCount, requireRoomFor } from "@/functions/shared/tool-limit";
+import { requireRoomForTools } from "@/functions/shared/company-limits";
 import { readTool, saveTool } from "@/functions/shared/tools";
 
-import { makePlaces, readKnownPlaces } from "./places";
+import { makePlaces, readKnownPlaces, requireRoomForPlaces } from "./places";
 
 const NOT_STARTED = { lastRow: 0, toolCount: 0, skipped: [] };
 
@@ -59,14 +58,16 @@ export const importRows: Handler<"importRows"> = (backend, caller, input) => {
         }),
       );
     }
-    const [rivals, known, company] = await Promise.all([
+    const [rivals, known] = await Promise.all([
       toolsWithCodesOf(transaction, data, rows),
       readKnownPlaces(transaction, data, rows),
-      readCompany(transaction, data),
     ]);
     const { tools, repeats } = withoutRepeatedCodes(rows, rivals);
-    const placesNeeded = placesNeededFor(tools);
-    requireRoomFor(placesNeeded + input.placesNeededLater, company);
+    await requireRoomForTools(transaction, data, {
+      active: placesNeededFor(tools) + input.placesNeededLater,
+      stored: tools.length,
+    });
+    await requireRoomForPlaces(transaction, data, { tools, known });
 
     const run: ImportRun = {
       fileHash,
@@ -92,7 +93,6 @@ export const importRows: Handler<"importRows"> = (backend, caller, input) => {
         saveTool(transaction, data, buildImportedTool(imported, placement)),
       );
     }
-    changeToolCount(transaction, data, placesNeeded);
     logActivity(transaction, data, runIdOf(run), {
       ...doneBy(caller.userId, null, at),
       kind: "import",

@@ -9,6 +9,7 @@ import { buildCategory } from "@/domain/tools/category";
 import type { Placement } from "@/domain/tools/new-tool";
 import { type CompanyData, readableIn } from "@/functions/collections";
 import { readActiveMembers } from "@/functions/shared/company";
+import { requireRoomIn } from "@/functions/shared/company-limits";
 
 interface Named {
   id: string;
@@ -37,6 +38,19 @@ export async function readKnownPlaces(
     projects: readableIn(projects).filter(isListed),
     memberIds: members.map(({ id }) => id),
   };
+}
+
+export async function requireRoomForPlaces(
+  transaction: Transaction,
+  data: CompanyData,
+  { tools, known }: { tools: ImportedTool[]; known: KnownPlaces },
+): Promise<void> {
+  const projects = tools.map(({ project }) => project);
+  const categories = tools.map(({ category }) => category);
+  await Promise.all([
+    requireRoomIn(transaction, data, "projects", newNames(projects, known.projects).length),
+    requireRoomIn(transaction, data, "categories", newNames(categories, known.categories).length),
+  ]);
 }
 
 function idsByLowerName(

@@ -41,7 +41,6 @@ export const createCompany: Handler<"createCompany"> = (backend, { userId }, inp
       plan: "free",
       fieldTransfersEnabled: true,
       toolLimit: FREE_TOOL_LIMIT,
-      activeToolCount: 0,
       createdAt,
     });
     transaction.set(data.members.doc(userId), {

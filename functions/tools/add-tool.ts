@@ -9,9 +9,8 @@ import { readSurvivingCategory } from "@/functions/company/categories";
 import { requireOwnPhotos } from "@/functions/photos/sign-urls";
 import { doneBy, logActivity } from "@/functions/shared/activity";
 import { claimCodes, requireFreeCodes } from "@/functions/shared/code-claims";
-import { readCompany } from "@/functions/shared/company";
+import { requireRoomForTools } from "@/functions/shared/company-limits";
 import { readSurvivingHolder } from "@/functions/shared/holders";
-import { changeToolCount, requireRoomFor } from "@/functions/shared/tool-limit";
 import { saveTool } from "@/functions/shared/tools";
 
 export const addTool: Handler<"addTool"> = async (backend, caller, input) => {
@@ -33,12 +32,11 @@ export const addTool: Handler<"addTool"> = async (backend, caller, input) => {
     await requireFreeCodes(transaction, data, codesOf(given));
     const category = await readSurvivingCategory(transaction, data, given.categoryId);
     const holder = await readSurvivingHolder(transaction, data, given.holder);
-    requireRoomFor(1, await readCompany(transaction, data));
+    await requireRoomForTools(transaction, data, { active: 1, stored: 1 });
 
     const placement = { id, owner: caller, photoKeys, categoryId: category?.id ?? null, holder };
     const tool = saveTool(transaction, data, buildTool(given, { ...placement, at: happenedAt }));
     claimCodes(transaction, data, tool);
-    changeToolCount(transaction, data, 1);
     logActivity(transaction, data, id, {
       ...doneBy(caller.userId, id, now),
       kind: "tool_added",

@@ -2,8 +2,7 @@ import { withStatus } from "@/domain/tools/tool";
 import type { Handler } from "@/functions/api/handler";
 import { companyData } from "@/functions/collections";
 import { doneBy, logActivity } from "@/functions/shared/activity";
-import { readCompany } from "@/functions/shared/company";
-import { changeToolCount, requireRoomFor } from "@/functions/shared/tool-limit";
+import { requireRoomForTools } from "@/functions/shared/company-limits";
 import { readTool, revisionIdOf, saveTool } from "@/functions/shared/tools";
 
 export const retireTool: Handler<"retireTool"> = (backend, caller, { toolId, reason }) => {
@@ -14,7 +13,6 @@ export const retireTool: Handler<"retireTool"> = (backend, caller, { toolId, rea
 
     const at = backend.now();
     const tool = saveTool(transaction, data, withStatus({ ...before, retirement: { reason, at } }));
-    changeToolCount(transaction, data, -1);
     logActivity(transaction, data, revisionIdOf(tool), {
       ...doneBy(caller.userId, toolId, at),
       kind: "retired",
@@ -29,10 +27,9 @@ export const restoreTool: Handler<"restoreTool"> = (backend, caller, { toolId })
   return backend.db.runTransaction(async (transaction) => {
     const before = await readTool(transaction, data, toolId);
     if (!before.retirement) return { tool: before };
-    requireRoomFor(1, await readCompany(transaction, data));
+    await requireRoomForTools(transaction, data, { active: 1, stored: 0 });
 
     const tool = saveTool(transaction, data, withStatus({ ...before, retirement: null }));
-    changeToolCount(transaction, data, 1);
     logActivity(transaction, data, revisionIdOf(tool), {
       ...doneBy(caller.userId, toolId, backend.now()),
       kind: "restored",

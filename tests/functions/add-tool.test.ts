@@ -87,7 +87,7 @@ describe("a new tool", () => {
   test("sent five times at once is added once", async () => {
     await Promise.all(times(5, () => add({ id: "drill", tagCode: "QR-1" })));
 
-    expect((await company.read()).activeToolCount).toBe(1);
+    expect(await company.countActiveTools()).toBe(1);
   });
 
   test("cannot take the id of another member's tool", async () => {
@@ -147,12 +147,27 @@ describe("the limit", () => {
     expect(await outcomeOf(add({ id }))).toBe("ok");
   });
 
+  test("the count that the first release stored plays no part", async () => {
+    await company.update({ activeToolCount: 25 });
+
+    expect(await outcomeOf(add())).toBe("ok");
+  });
+
+  test("adding a tool does not write the company, which every phone listens to", async () => {
+    const before = await company.data.company.get();
+
+    await add();
+
+    expect((await company.data.company.get()).updateTime).toEqual(before.updateTime);
+  });
+
   test("a Pro company has none, even for three adds at once", async () => {
-    await company.update({ plan: "pro", toolLimit: null, activeToolCount: 25 });
+    await company.update({ plan: "pro", toolLimit: null });
+    await company.fillWithTools(25);
 
     await Promise.all(times(3, () => add()));
 
-    expect((await company.read()).activeToolCount).toBe(28);
+    expect(await company.countActiveTools()).toBe(28);
   });
 
   test("the refusal names the limit", async () => {

@@ -18,7 +18,6 @@ test("a new company is free and empty, with field transfers on", async () => {
     name: "Acme Builders",
     plan: "free",
     toolLimit: 25,
-    activeToolCount: 0,
     fieldTransfersEnabled: true,
   });
 });

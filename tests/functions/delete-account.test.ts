@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import { createAccountTriggers } from "@/functions/account/erasure";
 import { usersIn } from "@/functions/collections";
 import { addressDocument, findOrMakeUser } from "@/functions/sign-in/accounts";
@@ -58,7 +60,7 @@ test("no company that they were in or invited to keeps the person's name or addr
 
 test("the account, its address and its sign-in code are deleted", async () => {
   const sam = await makeUser(backend);
-  await backend.call(null, "requestSignInCode", { email: sam.email });
+  await backend.call(null, "requestSignInCode", { email: sam.email, deviceKey: randomUUID() });
 
   await deleteAccount(sam);
 

@@ -1,5 +1,7 @@
 import { guessColumns } from "@/domain/import/headings";
+import { MAX_CATEGORIES, MAX_FREE_TOOLS_WITH_RETIRED, MAX_PROJECTS } from "@/domain/limits";
 import { outcomeOf, QUIET_PROJECT, testBackend } from "@/tests/support/backend";
+import { aCategory } from "@/tests/support/builders";
 import { makeCompany } from "@/tests/support/company";
 import { aToolList, previewOf } from "@/tests/support/import";
 
@@ -49,7 +51,7 @@ test("imported tools count against the limit", async () => {
 
   await importFile(company, SHOVELS);
 
-  expect((await company.read()).activeToolCount).toBe(3);
+  expect(await company.countActiveTools()).toBe(3);
 });
 
 test("a double tap imports once", async () => {
@@ -57,7 +59,7 @@ test("a double tap imports once", async () => {
 
   await Promise.all([importFile(company, SHOVELS), importFile(company, SHOVELS)]);
 
-  expect((await company.read()).activeToolCount).toBe(3);
+  expect(await company.countActiveTools()).toBe(3);
 });
 
 test("an interrupted import is finished without repeating a row", async () => {
@@ -66,7 +68,7 @@ test("an interrupted import is finished without repeating a row", async () => {
 
   await importFile(company, SHOVELS);
 
-  expect((await company.read()).activeToolCount).toBe(3);
+  expect(await company.countActiveTools()).toBe(3);
 });
 
 test("an import in several calls leaves one activity row", async () => {
@@ -132,4 +134,21 @@ test("the server refuses a row that the preview would have skipped", async () =>
   const tools = [{ ...firstShovel.tools[0], name: " " }];
 
   expect(await outcomeOf(importFile(company, SHOVELS, { tools }))).toBe("invalid");
+});
+
+test.each([
+  ["retired tools", "tools", MAX_FREE_TOOLS_WITH_RETIRED, { status: "retired" }],
+  ["projects", "projects", MAX_PROJECTS, { status: "archived" }],
+  ["categories", "categories", MAX_CATEGORIES, aCategory({ name: "Old" })],
+])("a free company cannot import %s without end", async (_title, name, limit, fields) => {
+  const company = await makeCompany(backend);
+  const batch = backend.db.batch();
+  for (let count = 0; count < limit; count++) {
+    batch.set(company.data.company.collection(name).doc(), fields);
+  }
+  await batch.commit();
+
+  const importing = importFile(company, "Name,Status,Category,Project\nDrill,Retired,New,Yard");
+
+  await expect(importing).rejects.toThrow(`${limit.toLocaleString("en-US")} ${name}`);
 });

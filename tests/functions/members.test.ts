@@ -6,8 +6,10 @@ import {
   testBackend,
   times,
 } from "@/tests/support/backend";
+import { aTransfer } from "@/tests/support/builders";
 import { makeCompany } from "@/tests/support/company";
 import { makeInvitee } from "@/tests/support/invites";
+import { sendRecord } from "@/tests/support/records";
 
 const backend = testBackend({ projectId: QUIET_PROJECT });
 
@@ -125,6 +127,26 @@ describe("removing", () => {
 
     expect(await companyIdOf(other.field)).toBe(other.id);
   });
+});
+
+test.each([
+  ["is removed", () => remove(company.field)],
+  [
+    "deletes their account",
+    () => backend.call(company.field, "deleteAccount", { companyName: null }),
+  ],
+])("the open requests of a member who %s are withdrawn", async (_title, depart) => {
+  await company.update({ fieldTransfersEnabled: false });
+  const { id: toolId } = await company.addTool();
+  await sendRecord(
+    backend,
+    company.field,
+    aTransfer({ toolId, toType: "member", toId: company.admin.id }),
+  );
+
+  await depart();
+
+  expect(await company.list("requests")).toMatchObject([{ state: "withdrawn" }]);
 });
 
 describe("settings", () => {

@@ -43,7 +43,7 @@ describe("retiring", () => {
 
     await Promise.all(times(3, () => retire(tool)));
 
-    expect((await company.read()).activeToolCount).toBe(1);
+    expect(await company.countActiveTools()).toBe(1);
   });
 
   test("gives the reason in the feed", async () => {
@@ -68,12 +68,12 @@ describe("restoring", () => {
 
     await Promise.all(times(3, () => restore(tool)));
 
-    expect((await company.read()).activeToolCount).toBe(1);
+    expect(await company.countActiveTools()).toBe(1);
   });
 
   test("two tools at once into the last place lets one in", async () => {
     const tools = await company.addTools([{ retirement }, { retirement }]);
-    await company.update({ activeToolCount: 24 });
+    await company.fillWithTools(24);
 
     expect(await countOutcomes(tools.map(restore))).toEqual({ ok: 1, "tool-limit": 1 });
   });

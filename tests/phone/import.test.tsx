@@ -69,7 +69,7 @@ test("an import whose reply was lost goes in once when tried again", async () =>
   await tap("Import 201 tools");
 
   await screen.findByText("201 tools imported");
-  expect((await company.read()).activeToolCount).toBe(201);
+  expect(await company.countActiveTools()).toBe(201);
 });
 
 test("picking a file that was imported before warns", async () => {

@@ -82,7 +82,7 @@ test("work on a new tool whose code is taken moves to the existing tool", async 
 
 test("a new tool refused for the limit leads to Plan, and can be discarded with its photo", async () => {
   const { company } = await anUnsentTool();
-  await company.update({ activeToolCount: 25 });
+  await company.fillWithTools(25);
   await reconnectAndOpenRefusal();
 
   await tap("See the plan");

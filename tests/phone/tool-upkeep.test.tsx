@@ -170,10 +170,8 @@ describe("retiring", () => {
   });
 
   test("restoring past the limit leads to Plan", async () => {
-    const company = await companyWith(
-      { retirement: aRetiredTool().retirement },
-      { activeToolCount: 25 },
-    );
+    const company = await companyWith({ retirement: aRetiredTool().retirement });
+    await company.fillWithTools(25);
     await openAppAs(company.admin, { at: "tools/drill" });
 
     await tap("Restore");

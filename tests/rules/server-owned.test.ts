@@ -46,7 +46,7 @@ describe.each(COLLECTIONS)("%s", (path) => {
 test.each([
   ["a plan", "companies/acme", { plan: "pro" }],
   ["a tool limit", "companies/acme", { toolLimit: null }],
-  ["a count of tools", "companies/acme", { activeToolCount: 0 }],
+  ["a higher limit of tools", "companies/acme", { toolLimit: 500 }],
   ["a subscription", "companies/acme/subscriptions/one", { seats: 100 }],
   ["a role", "companies/acme/members/ana", { role: "admin" }],
   ["a removed member's return", "companies/acme/members/rex", { active: true }],

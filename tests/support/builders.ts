@@ -12,7 +12,6 @@ export const aCompany = (fields = {}) => ({
   plan: "free",
   fieldTransfersEnabled: true,
   toolLimit: 25,
-  activeToolCount: 0,
   createdAt: at("06:00"),
   ...fields,
 });

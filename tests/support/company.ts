@@ -1,11 +1,10 @@
 import { photoKeyFor } from "@/domain/photos/photo-keys";
 import { companyData } from "@/functions/collections";
 import { claimCodes } from "@/functions/shared/code-claims";
-import { changeToolCount } from "@/functions/shared/tool-limit";
 import { saveTool } from "@/functions/shared/tools";
 import { saveUser } from "@/functions/sign-in/accounts";
 
-import { uniqueId } from "./backend";
+import { times, uniqueId } from "./backend";
 import { aCategory, aCompany, aMember, aProject, aTool } from "./builders";
 
 async function commit({ db }, write) {
@@ -55,18 +54,16 @@ export async function makeCompany(backend, companyFields = {}) {
     data.company.set(aCompany({ id: companyId, ...companyFields })),
   ]);
 
-  /** Stores tools as the server would, with their code claims and count, but no activity. */
+  /** Stores tools as the server would, with their code claims, but no activity. */
   const addTools = (fieldsOfEach) =>
-    commit(backend, (batch) => {
-      const tools = fieldsOfEach.map((fields) => {
+    commit(backend, (batch) =>
+      fieldsOfEach.map((fields) => {
         const defaults = { id: uniqueId("tool"), companyId, createdBy: admin.id, revision: 0 };
         const tool = saveTool(batch, data, aTool({ ...defaults, ...fields }));
         claimCodes(batch, data, tool);
         return tool;
-      });
-      changeToolCount(batch, data, tools.filter((tool) => !tool.retirement).length);
-      return tools;
-    });
+      }),
+    );
 
   return {
     id: companyId,
@@ -76,6 +73,11 @@ export async function makeCompany(backend, companyFields = {}) {
     addMember,
     addTools,
     addTool: async (fields = {}) => (await addTools([fields]))[0],
+    /** Adds this many plain tools. */
+    fillWithTools: (count, fields = {}) =>
+      addTools(times(count, () => ({ name: "Shovel", ...fields }))),
+    countActiveTools: async () =>
+      (await data.tools.where("retirement", "==", null).count().get()).data().count,
     addProject: (fields = {}) =>
       store(
         data.projects,

@@ -70,9 +70,8 @@ export function generateCompany(options: CompanyOptions): GeneratedCompany {
     return withWear(random, tool);
   });
 
-  const activeToolCount = tools.filter((tool) => tool.status !== "retired").length;
   return {
-    company: aCompany({ id: companyId, plan: "pro", toolLimit: null, activeToolCount }),
+    company: aCompany({ id: companyId, plan: "pro", toolLimit: null }),
     members,
     projects,
     categories,

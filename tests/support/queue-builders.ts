@@ -35,7 +35,7 @@ export const aDirectory = ({ members = [aMember()], projects = [], sameAs = {} }
 
 export const aMirror = ({ tools = [aTool()], projects = [], requests = [], ...fields } = {}) => ({
   ...withTools(EMPTY_MIRROR, tools),
-  company: aCompany({ activeToolCount: tools.length }),
+  company: aCompany(),
   members: byId([aMember()]),
   projects: byId(projects),
   requests: byId(requests),

@@ -83,7 +83,7 @@ test("a new tool whose reply is lost is counted once", async () => {
   await phone.goOnline();
   await phone.drained();
 
-  expect((await company.read()).activeToolCount).toBe(2);
+  expect(await company.countActiveTools()).toBe(2);
 });
 
 describe("photos", () => {

@@ -9,7 +9,9 @@ const MAIL = { to: "sam@example.com", subject: "Hello", text: "Hello, Sam." };
 
 let server, logError;
 beforeEach(() => {
-  logError = jest.spyOn(require("firebase-functions/logger"), "error").mockImplementation();
+  logError = jest
+    .spyOn(jest.requireActual("firebase-functions/logger"), "error")
+    .mockImplementation();
 });
 afterEach(() => {
   server?.close();

@@ -103,10 +103,8 @@ describe("a queued tool", () => {
     expect(viewWith([waitingTool()], { tools: [aTool({ id: "saw" })] }).tools).toHaveLength(1);
   });
 
-  test("is counted once when the company's count has it before the mirror does", () => {
-    const company = aCompany({ activeToolCount: 2 });
-
-    expect(viewWith([waitingTool()], { company }).company.activeToolCount).toBe(2);
+  test("is counted with the mirror's tools", () => {
+    expect(viewWith([waitingTool()]).company.activeToolCount).toBe(2);
   });
 });
 

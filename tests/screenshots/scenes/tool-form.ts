@@ -12,7 +12,9 @@ const button = (page, name) => page.getByRole("button", { name });
 const field = (page, name) => page.getByRole("textbox", { name, exact: true });
 
 async function adminAtTheLimit() {
-  return (await makeCompany(testBackend(), { activeToolCount: FREE_TOOL_LIMIT })).admin.email;
+  const company = await makeCompany(testBackend());
+  await company.fillWithTools(FREE_TOOL_LIMIT);
+  return company.admin.email;
 }
 
 export const scenes: Scene[] = [

@@ -1,0 +1,70 @@
+import type { Query, Transaction } from "firebase-admin/firestore";
+
+import { AppError } from "@/domain/app-error";
+import { hasRoomFor } from "@/domain/company/company";
+import { MAX_CATEGORIES, MAX_FREE_TOOLS_WITH_RETIRED, MAX_PROJECTS } from "@/domain/limits";
+import { formatCount, formatNumber } from "@/domain/language/numbers";
+import type { CompanyData } from "@/functions/collections";
+
+import { readCompany } from "./company";
+
+async function countOf(transaction: Transaction, query: Query): Promise<number> {
+  return (await transaction.get(query.count())).data().count;
+}
+
+interface ToolGrowth {
+  /** How many more tools will be in use, as when one is added or restored. */
+  active: number;
+  /** How many more tools will be stored, retired ones included. */
+  stored: number;
+}
+
+/** It counts the tools only on a plan that has a limit, so Pro companies add tools side by side. */
+export async function requireRoomForTools(
+  transaction: Transaction,
+  data: CompanyData,
+  growth: ToolGrowth,
+): Promise<void> {
+  const { toolLimit } = await readCompany(transaction, data);
+  if (toolLimit === null) return;
+
+  const [storedCount, retiredCount] = await Promise.all([
+    countOf(transaction, data.tools),
+    countOf(transaction, data.tools.where("status", "==", "retired")),
+  ]);
+  if (!hasRoomFor(growth.active, { toolLimit, activeToolCount: storedCount - retiredCount })) {
+    throw new AppError(
+      "tool-limit",
+      `The free plan holds ${formatCount(toolLimit, "tool")}. Move to Pro, or retire a tool.`,
+    );
+  }
+  if (growth.stored > 0 && storedCount + growth.stored > MAX_FREE_TOOLS_WITH_RETIRED) {
+    throw new AppError(
+      "too-many",
+      `The free plan keeps ${formatNumber(MAX_FREE_TOOLS_WITH_RETIRED)} tools, retired ones included. Move to Pro to add more.`,
+    );
+  }
+}
+
+const LIST_LIMITS = {
+  projects: {
+    limit: MAX_PROJECTS,
+    refusal: `A company can have ${formatNumber(MAX_PROJECTS)} projects, archived ones included. Rename an old one instead.`,
+  },
+  categories: {
+    limit: MAX_CATEGORIES,
+    refusal: `A company can make ${formatNumber(MAX_CATEGORIES)} categories. Rename an old one instead.`,
+  },
+};
+
+export async function requireRoomIn(
+  transaction: Transaction,
+  data: CompanyData,
+  list: keyof typeof LIST_LIMITS,
+  newCount: number,
+): Promise<void> {
+  if (newCount === 0) return;
+  const { limit, refusal } = LIST_LIMITS[list];
+  const count = await countOf(transaction, data[list]);
+  if (count + newCount > limit) throw new AppError("too-many", refusal);
+}
