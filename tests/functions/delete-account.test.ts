@@ -38,6 +38,7 @@ test("the company keeps a nameless, inactive member for its history", async () =
     name: "Former member",
     email: "",
     active: false,
+    updatedAt: expect.any(Number),
   });
 });
 

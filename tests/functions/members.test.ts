@@ -153,7 +153,11 @@ describe("settings", () => {
   test("renaming oneself changes the name and nothing else", async () => {
     await backend.call(company.field, "renameSelf", { name: " Ana Cole ", role: "admin" });
 
-    expect(await stored(company.field)).toEqual({ ...company.field, name: "Ana Cole" });
+    expect(await stored(company.field)).toEqual({
+      ...company.field,
+      name: "Ana Cole",
+      updatedAt: expect.any(Number),
+    });
   });
 
   test("renaming the company changes the name and nothing else", async () => {

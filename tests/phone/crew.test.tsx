@@ -41,7 +41,11 @@ test("an admin promotes a field employee", async () => {
   await tap("Save role");
 
   await screen.findByText("Role changed");
-  expect(await company.list("members")).toContainEqual({ ...company.field, role: "admin" });
+  expect(await company.list("members")).toContainEqual({
+    ...company.field,
+    role: "admin",
+    updatedAt: expect.any(Number),
+  });
 });
 
 test("a removed member's tools are listed for the admin, and move in one transfer", async () => {
