@@ -1,3 +1,4 @@
+import { use } from "react";
 import { useStore } from "zustand";
 
 import type { CountedCompany } from "@/domain/company/company";
@@ -8,7 +9,12 @@ import { documentsIn, type MirroredName } from "@/domain/mirror/mirror";
 import type { Tool } from "@/domain/tools/tool";
 import { loaded } from "@/stores/view-store";
 
-import { useWorkspace } from "./use-workspace";
+import { useWorkspace, WorkspaceContext } from "./use-workspace";
+
+/** The other hooks here can be used only where this is true. */
+export function useIsInCompany(): boolean {
+  return use(WorkspaceContext) !== null;
+}
 
 /** Picks a part of the mirror, with the queue laid over it. `pick` must not build a new object. */
 export function useCompanyView<Part>(pick: (view: CompanyView) => Part): Part {

@@ -1,4 +1,4 @@
-import { type ReactElement, use } from "react";
+import type { ReactElement } from "react";
 
 import { useLeftoverCount } from "@/components/sync/use-leftover-work";
 import { useUnsentCount } from "@/components/sync/use-unsent-count";
@@ -7,12 +7,12 @@ import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import type { SheetProps } from "@/components/ui/sheets/sheet";
 import { formatCount } from "@/domain/language/numbers";
 import { useAction } from "@/hooks/use-action";
+import { useIsInCompany } from "@/hooks/use-company-view";
 import { useSession } from "@/hooks/use-session";
-import { WorkspaceContext } from "@/hooks/use-workspace";
 
 export function SignOutSheet(sheet: Pick<SheetProps, "visible" | "onClose">): ReactElement {
   const session = useSession();
-  const isInCompany = use(WorkspaceContext) !== null;
+  const isInCompany = useIsInCompany();
   const signOut = useAction(() => session.signOut());
   return (
     <ConfirmSheet
