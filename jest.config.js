@@ -48,7 +48,7 @@ function phoneProject(platform, { files, environment }) {
     setupFilesAfterEnv: [DEMAND_INDEXES, `${support}/setup-tests.ts`, RETRY_ON_CI],
     transform: {
       // The app is tested as it ships, after React Compiler. Jest can't run `import()` itself.
-      "^(?!.*/(node_modules|tests)/).*\\.tsx?$": [
+      [`^(?!.*/node_modules/|${__dirname}/tests/).*\\.tsx?$`]: [
         babel,
         {
           caller: { ...caller, supportsReactCompiler: true },
@@ -61,6 +61,8 @@ function phoneProject(platform, { files, environment }) {
       "\\.[jt]sx?$": [babel, { caller }],
     },
     transformIgnorePatterns: [`/node_modules/(?!${NEED_COMPILING.join("|")})`],
+    // The entry that Metro takes. Jest would take the CommonJS build, whose worklets can't run.
+    moduleNameMapper: { "^@gorhom/bottom-sheet$": "@gorhom/bottom-sheet/src/index.ts" },
   };
 }
 

@@ -19,6 +19,16 @@ Error.stackTraceLimit = 10;
 setLogLevel("silent");
 configure({ asyncUtilTimeout: 30_000 });
 
+// Jest's own would print an element with all of React's state, on every try of a `waitFor`. That
+// takes seconds, during which the app stands still.
+expect.extend({
+  toBeNull(received: unknown) {
+    const message = () =>
+      `Expected ${this.isNot ? "a value" : "null"}, but got ${this.utils.stringify(received, 2)}`;
+    return { pass: received === null, message };
+  },
+});
+
 // A dropdown opens only once it knows where its field is.
 View.prototype.measureInWindow = (reply: MeasureInWindowOnSuccessCallback) => reply(0, 0, 358, 48);
 
