@@ -1,12 +1,9 @@
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, type ReactNode, useEffect, useState } from "react";
-import { Keyboard, StyleSheet } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Overlay } from "@/components/ui/sheets/overlay";
-import { SHEET_EXIT_MS, useSheetPresence } from "@/components/ui/sheets/use-sheet-presence";
 import { colors } from "@/theme";
 
 interface PhotoModalProps {
@@ -19,42 +16,13 @@ interface PhotoModalProps {
 }
 
 /** The dark full screen that photos are looked at on. */
-export function PhotoModal({
-  label,
-  onClose,
-  onClosed,
-  children,
-}: PhotoModalProps): ReactElement | null {
-  const isOpen = Boolean(children);
-  const isPresent = useSheetPresence(isOpen, onClosed);
-  if (!isPresent) return null;
-  return (
-    <Overlay label={label} onClose={onClose}>
-      <StatusBar style="light" />
-      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
-      <GestureHandlerRootView onAccessibilityEscape={onClose}>
-        <Fade isOpen={isOpen}>{children}</Fade>
-      </GestureHandlerRootView>
-    </Overlay>
-  );
-}
-
-function Fade({ isOpen, children }: { isOpen: boolean; children: ReactNode }): ReactElement {
+export function PhotoModal({ children, ...overlay }: PhotoModalProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
-  const [lastShown, setLastShown] = useState(children);
-  if (isOpen && lastShown !== children) setLastShown(children);
-
-  const opacity = useSharedValue(0);
-  const fade = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => {
-    Keyboard.dismiss();
-    opacity.set(withTiming(isOpen ? 1 : 0, { duration: SHEET_EXIT_MS }));
-  }, [opacity, isOpen]);
-
   return (
-    <Animated.View style={[styles.dark, { paddingTop: top, paddingBottom: bottom }, fade]}>
-      {lastShown}
-    </Animated.View>
+    <Overlay {...overlay} visible={Boolean(children)}>
+      <StatusBar style="light" />
+      <View style={[styles.dark, { paddingTop: top, paddingBottom: bottom }]}>{children}</View>
+    </Overlay>
   );
 }
 

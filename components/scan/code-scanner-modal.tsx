@@ -1,8 +1,7 @@
 import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
-import { type ReactElement, useEffect } from "react";
-import { Keyboard, Modal } from "react-native";
+import type { ReactElement } from "react";
 
-import { useSheetHostPresence } from "@/components/ui/sheets/use-sheet-presence";
+import { Overlay } from "@/components/ui/sheets/overlay";
 import { tidyCode } from "@/domain/code-lookup";
 import { t } from "@/domain/language/words";
 import type { ScannedCode } from "@/domain/scanning/scanned-code";
@@ -30,12 +29,7 @@ export function CodeScannerModal({
   onScanned,
   onClose,
 }: CodeScannerModalProps): ReactElement {
-  const isPresent = useSheetHostPresence(visible);
   const task = TASKS[field]();
-
-  useEffect(() => {
-    if (visible) Keyboard.dismiss();
-  }, [visible]);
 
   function take({ text }: ScannedCode): void {
     void notificationAsync(NotificationFeedbackType.Success);
@@ -44,21 +38,8 @@ export function CodeScannerModal({
   }
 
   return (
-    <Modal
-      visible={isPresent}
-      animationType="slide"
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={task}
-      onRequestClose={onClose}
-    >
-      <Scanner
-        isInFront={visible}
-        hint={task}
-        typedCodeAction={t("Use this code")}
-        onCode={take}
-        onClose={onClose}
-      />
-    </Modal>
+    <Overlay visible={visible} label={task} onClose={onClose}>
+      <Scanner hint={task} typedCodeAction={t("Use this code")} onCode={take} onClose={onClose} />
+    </Overlay>
   );
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { NoCameraCard } from "@/components/camera/no-camera-card";
 import { useCamera } from "@/components/camera/use-camera";
 import { Button } from "@/components/ui/button";
+import { useIsOverlayOpen } from "@/components/ui/sheets/overlay";
 import { t } from "@/domain/language/words";
 import type { Box } from "@/domain/scanning/camera-event";
 import { certainSerial } from "@/domain/scanning/plate";
@@ -48,6 +49,7 @@ export function Scanner({
   const { top, bottom } = useSafeAreaInsets();
   const { readPlate, locatesBarcodes } = useServices().device;
   const lookUp = useCodeLookup();
+  const isOpen = useIsOverlayOpen();
   const camera = useCamera();
   const [frame, setFrame] = useState<Box | null>(null);
   const [zoom, setZoom] = useState(0);
@@ -87,7 +89,7 @@ export function Scanner({
           footer ? styles.aboveFooter : { paddingBottom: bottom },
         ]}
       >
-        {isInFront && state === "granted" && (
+        {isInFront && isOpen && state === "granted" && (
           <CodeCamera
             camera={camera}
             zoom={zoom}

@@ -1,5 +1,8 @@
+import { createNavigationContainerRef, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { useState, type ReactNode } from "react";
+import { Modal } from "react-native";
 import { SafeAreaInsetsContext } from "react-native-safe-area-context";
 
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
@@ -11,11 +14,7 @@ const FRAME_MS = 20;
 
 beforeEach(() => jest.useFakeTimers());
 
-// A sheet that was unmounted must finish closing, or the next one would wait for it.
-afterEach(() => {
-  playFrames();
-  jest.useRealTimers();
-});
+afterEach(() => jest.useRealTimers());
 
 function wrapper({ children }: { children: ReactNode }) {
   const insets = { top: 0, right: 0, bottom: 0, left: 0 };
@@ -51,6 +50,29 @@ function openProjectPicker(onCreate = jest.fn()) {
   );
   playFrames();
 }
+
+/** Shows the sheet on one screen, and then opens another screen over that one. */
+function leaveScreenOf(sheet: ReactNode) {
+  const Stack = createNativeStackNavigator();
+  const navigation = createNavigationContainerRef<{ First: undefined; Next: undefined }>();
+  render(
+    <NavigationContainer ref={navigation}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="First">{() => sheet}</Stack.Screen>
+        <Stack.Screen name="Next">{() => null}</Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>,
+    { wrapper },
+  );
+  playFrames();
+  expect(openTitles()).not.toBe("");
+  act(() => navigation.navigate("Next"));
+  playFrames();
+  return navigation;
+}
+
+/** A modal shows even if its screen is covered, so this counts those too. */
+const shownModals = () => screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible);
 
 function search(text: string) {
   fireEvent.changeText(screen.getByLabelText("Search"), text);
@@ -127,6 +149,78 @@ test("a confirmation can't be dismissed while it is being carried out", () => {
   fireEvent.press(screen.getByRole("button", { name: "Dismiss" }));
 
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test("Android's back button closes a sheet", () => {
+  const onClosed = jest.fn();
+  function Details() {
+    const [visible, setVisible] = useState(true);
+    return (
+      <Sheet
+        visible={visible}
+        title="Details"
+        onClose={() => setVisible(false)}
+        onClosed={onClosed}
+      />
+    );
+  }
+  render(<Details />, { wrapper });
+  playFrames();
+
+  fireEvent(screen.getByRole("heading"), "requestClose");
+  playFrames();
+
+  expect(openTitles()).toBe("");
+  expect(onClosed).toHaveBeenCalledTimes(1);
+});
+
+test("a sheet that is closed under another stays until that one has gone", () => {
+  const gone: string[] = [];
+  const sheets = (visible: boolean) => (
+    <Sheet visible={visible} title="Dates" onClose={jest.fn()} onClosed={() => gone.push("Dates")}>
+      <Sheet visible title="From" onClose={jest.fn()} onClosed={() => gone.push("From")} />
+    </Sheet>
+  );
+  render(sheets(true), { wrapper });
+  playFrames();
+  const seen = new Set<string>();
+
+  screen.rerender(sheets(false));
+  playFrames(() => seen.add(openTitles()));
+
+  expect([...seen]).toEqual(["Dates and From", "Dates", ""]);
+  expect(gone).toEqual(["From", "Dates"]);
+});
+
+test("a sheet that is removed while open doesn't hold up the next", () => {
+  render(<Sheet key="first" visible title="First" onClose={jest.fn()} />, { wrapper });
+  playFrames();
+
+  screen.rerender(<Sheet key="second" visible title="Second" onClose={jest.fn()} />);
+  playFrames();
+
+  expect(openTitles()).toBe("Second");
+});
+
+test("a sheet closes when its screen is left", () => {
+  const onClose = jest.fn();
+
+  leaveScreenOf(<Sheet visible title="Rename" onClose={onClose} />);
+
+  expect(shownModals()).toHaveLength(0);
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test("a sheet that is saving when its screen is left shows again on that screen", () => {
+  const onClose = jest.fn();
+  const navigation = leaveScreenOf(<Sheet visible loading title="Rename" onClose={onClose} />);
+  expect(shownModals()).toHaveLength(0);
+
+  act(() => navigation.goBack());
+  playFrames();
+
+  expect(onClose).not.toHaveBeenCalled();
+  expect(openTitles()).toBe("Rename");
 });
 
 test("a picker's search ignores case, accents and the order of words", () => {

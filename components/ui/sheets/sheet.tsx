@@ -1,13 +1,13 @@
-import { useEffect, type ReactElement, type ReactNode } from "react";
-import { Keyboard, ScrollView, StyleSheet, View } from "react-native";
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { GutterContext } from "@/components/ui/layout/gutter-context";
 import { Text } from "@/components/ui/text";
 import { spacing } from "@/theme";
 
-import { SheetModal } from "./sheet-modal";
-import { useSheetPresence } from "./use-sheet-presence";
+import { Overlay } from "./overlay";
+import { SheetPanel } from "./sheet-panel";
 
 export interface SheetProps {
   visible: boolean;
@@ -33,42 +33,36 @@ export function Sheet({
   scroll = true,
   footer,
   children,
-}: SheetProps): ReactElement | null {
-  const present = useSheetPresence(visible, onClosed);
-
-  // A keyboard that was already open would cover the sheet, which only hears of later ones.
-  useEffect(() => {
-    if (visible) Keyboard.dismiss();
-  }, [visible]);
-
+}: SheetProps): ReactElement {
   function close(): void {
     if (!loading) onClose();
   }
 
-  if (!present) return null;
   return (
-    <SheetModal label={title} visible={visible} onClose={close}>
-      <GutterContext value={spacing.xl}>
-        <View style={styles.header}>
-          <Text role="heading" variant="heading" numberOfLines={4} style={styles.title}>
-            {title}
-          </Text>
-          <IconButton icon="close" label="Dismiss" onPress={close} />
-        </View>
-        {scroll ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.body}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          children
-        )}
-        {footer && <View style={styles.footer}>{footer}</View>}
-      </GutterContext>
-    </SheetModal>
+    <Overlay visible={visible} label={title} onClose={close} onClosed={onClosed}>
+      <SheetPanel canClose={!loading} onClose={close}>
+        <GutterContext value={spacing.xl}>
+          <View style={styles.header}>
+            <Text role="heading" variant="heading" numberOfLines={4} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Dismiss" onPress={close} />
+          </View>
+          {scroll ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.body}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {footer && <View style={styles.footer}>{footer}</View>}
+        </GutterContext>
+      </SheetPanel>
+    </Overlay>
   );
 }
 

@@ -36,6 +36,8 @@ globalThis.XMLHttpRequest = class extends NodeRequest {
   }
 };
 
+jest.mock("react-native/Libraries/Modal/Modal", () => jest.requireActual("./native/modal"));
+
 jest.mock("react-native-worklets", () => jest.requireActual("react-native-worklets/src/mock"));
 
 jest.mock(
