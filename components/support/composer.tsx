@@ -13,14 +13,15 @@ import { messageFormSchema } from "@/domain/support/support";
 import { useAction } from "@/hooks/use-action";
 import { useAskBeforeClosing } from "@/hooks/use-ask-before-closing";
 import { useLayout } from "@/hooks/use-layout";
-import type { SupportChat } from "@/sync/support-chat";
 import { colors, spacing, touch, typography } from "@/theme";
+
+import type { OpenChat } from "./use-support-chat";
 
 /** A phone's box grows with its text by itself. A browser's has to be told to. */
 const GROWS_WITH_TEXT = { fieldSizing: "content" };
 
 interface ComposerProps {
-  chat: SupportChat;
+  chat: OpenChat["chat"];
   draft: string;
   /** Words to start from when there is no draft. */
   opening?: string;

@@ -1,5 +1,5 @@
 import { inEveryLanguage } from "@/domain/language/locale";
-import { fold } from "@/domain/tool-search/fold";
+import { fold } from "@/domain/tool-search";
 import {
   RETIRE_REASON_LABELS,
   retireReasonSchema,
