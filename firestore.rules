@@ -140,7 +140,7 @@ service cloud.firestore {
           && entry.date >= '1970'
           && (entry.dayEndedAt == null || entry.dayEndedAt > timestamp.date(1900, 1, 1))
           && entry.type in ['repair', 'calibration', 'inspection', 'other']
-          && (cost == null || (cost is int && isBetween(cost, 0, 1000000000)))
+          && (cost == null || (cost is int && isBetween(cost, 0, 100000000000)))
           && isText(entry.text)
           && (entry.photoKey == null || isOwnPhoto(entry.photoKey))
           && entry.setsInService is bool

@@ -9,7 +9,8 @@ export const MAX_CODE_LENGTH = 1000;
 export const MAX_TEXT_LENGTH = 4000;
 export const MAX_EMAIL_LENGTH = 254;
 export const EARLIEST_SERVICE_YEAR = 1970;
-export const MAX_COST_CENTS = 1_000_000_000;
+/** High enough for a currency of which thousands make a dollar. */
+export const MAX_COST_CENTS = 100_000_000_000;
 export const MAX_STOCK_AMOUNT = 1_000_000;
 
 export const FREE_TOOL_LIMIT = 25;

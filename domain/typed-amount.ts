@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { currencySignOf, formatForTyping, hasCents, hasDecimalComma } from "./language/numbers";
 import { t } from "./language/words";
 
 const CURRENCY = /^(?:[A-Z]{0,2}[$€£]|USD)\s*|\s*(?:[$€£]|USD)$/gi;
@@ -13,6 +14,11 @@ const NOTATIONS = [
   /^([1-9]\d{0,2}(?:\.\d{3})+)(?:,(\d*))?$/, // 1.250,50
   /^([1-9]\d{0,2}(?:[\s']\d{3})+)(?:[.,](\d*))?$/, // 1 250,50
 ];
+
+/** The notations put the decimal point first, so where a comma is usual the two marks trade places. */
+function withDecimalPoint(typed: string): string {
+  return hasDecimalComma() ? typed.replace(/[.,]/g, (mark) => (mark === "." ? "," : ".")) : typed;
+}
 
 /** Every number that the text could mean: "1.250" gives 1.25 and 1250. */
 function readingsOf(typed: string): number[] {
@@ -40,15 +46,30 @@ export const typedAmountField = z
     };
     if (typed === "") return null;
 
-    const [amount, other] = readingsOf(typed);
-    if (amount === undefined) return refuse(t("Enter a number, like 40 or 12.50."));
+    const [amount, other] = readingsOf(withDecimalPoint(typed));
+    if (amount === undefined)
+      return refuse(
+        t("Enter a number, like 40 or {{example}}.", { example: formatForTyping(12.5, 2) }),
+      );
     const rounded = Number(amount.toFixed(2));
     if (other !== undefined)
       return refuse(
         t("That reads two ways. Type {{other}} or {{rounded}}.", {
-          other: String(other),
-          rounded: String(rounded),
+          other: formatForTyping(other),
+          rounded: formatForTyping(rounded),
         }),
       );
     return rounded === amount ? rounded : refuse(t("Use at most two decimal places."));
   });
+
+/** An amount of money as a person types it, in hundredths of the currency. */
+export function typedCentsField(currency: string): z.ZodType<number | null, string> {
+  return z
+    .string()
+    .transform((typed) => typed.replace(currency, " ").replace(currencySignOf(currency), " "))
+    .pipe(typedAmountField)
+    .refine((amount) => amount === null || hasCents(currency) || Number.isInteger(amount), {
+      error: () => t("{{currency}} has no cents. Enter a whole number.", { currency }),
+    })
+    .transform((amount) => (amount === null ? null : Math.round(amount * 100)));
+}

@@ -25,6 +25,10 @@ export function useCompany(): CountedCompany {
   return useCompanyView((view) => view.company);
 }
 
+export function useCurrency(): string {
+  return useCompanyView((view) => view.company.currency);
+}
+
 export function useMe(): Member {
   return useCompanyView((view) => view.me);
 }

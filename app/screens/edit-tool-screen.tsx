@@ -6,6 +6,7 @@ import { EditToolForm } from "@/components/tool-form/edit-tool-form";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import { mayChange } from "@/domain/company/permissions";
+import { t } from "@/domain/language/words";
 import { useMe, useTool } from "@/hooks/use-company-view";
 
 export function EditToolScreen({ route }: ScreenProps<"EditTool">): ReactElement {
@@ -16,11 +17,11 @@ export function EditToolScreen({ route }: ScreenProps<"EditTool">): ReactElement
   if (!tool) return <MissingTool toolId={toolId} />;
   if (mayChange(me, tool)) return <EditToolForm key={toolId} tool={tool} />;
   return (
-    <Screen title="Edit tool" leading="close">
+    <Screen title={t("Edit tool")} leading="close">
       <EmptyState
         illustration="crew"
-        title="Ask an admin"
-        text="Only an admin or whoever added this tool can edit it."
+        title={t("Ask an admin")}
+        text={t("Only an admin or whoever added this tool can edit it.")}
       />
     </Screen>
   );

@@ -19,7 +19,7 @@ import { formatTime } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
 import { coverKeyOf } from "@/domain/tools/tool";
 import { toolNumberOf } from "@/domain/tools/tool-number";
-import { useCompanyView, useDirectory, useTool } from "@/hooks/use-company-view";
+import { useCompanyView, useCurrency, useDirectory, useTool } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
 import { colors, spacing, type Tone, tones, touch } from "@/theme";
 
@@ -178,6 +178,7 @@ function RowWords({ title, number, children, ...props }: RowWordsProps): ReactEl
   const { row, listedAt } = props.entry;
   const directory = useDirectory();
   const overtakenNote = useOvertakenNote(props);
+  const currency = useCurrency();
   const timingNote = timingNoteOf(row, props.now);
   const detail = detailOf(row);
   const isOwnWords = row.kind !== "edited" && row.kind !== "import";
@@ -191,7 +192,7 @@ function RowWords({ title, number, children, ...props }: RowWordsProps): ReactEl
         </View>
         <Pill label={KIND_LABELS[row.kind]()} tone={KIND_TONES[row.kind]} />
       </View>
-      <Text tone="soft">{sentenceOf(row, directory)}</Text>
+      <Text tone="soft">{sentenceOf(row, directory, currency)}</Text>
       {timingNote && <Note {...timingNote} />}
       {overtakenNote && <Note text={overtakenNote} isWarning />}
       <View style={[styles.line, styles.lastLine]}>

@@ -5,6 +5,7 @@ import type { Zoom } from "@/components/photos/use-zoom";
 import { ZoomPager } from "@/components/photos/zoom-pager";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
+import { t } from "@/domain/language/words";
 import { colors, radius, spacing, TIGHT_FONT_SCALE } from "@/theme";
 
 const ONE_LINE = { numberOfLines: 1, maxFontSizeMultiplier: TIGHT_FONT_SCALE };
@@ -20,7 +21,7 @@ export interface Sighting {
 }
 
 interface ComparisonPaneProps {
-  side: "Before" | "After";
+  side: "before" | "after";
   sighting: Sighting;
   zoom: Zoom;
 }
@@ -29,15 +30,16 @@ interface ComparisonPaneProps {
 export function ComparisonPane({ side, sighting, zoom }: ComparisonPaneProps): ReactElement {
   const [index, setIndex] = useState(0);
   const { photoKeys, title, detail, comment } = sighting;
+  const label = side === "before" ? t("Before") : t("After");
 
   return (
-    <View role="group" aria-label={side} style={styles.pane}>
+    <View role="group" aria-label={label} style={styles.pane}>
       <View style={styles.words}>
         <View style={styles.title}>
           <Text {...ONE_LINE} variant="strong" tone="inverse" style={styles.fill}>
             {title}
           </Text>
-          <Pill label={side} tone={side === "Before" ? "grey" : "blue"} dot={false} />
+          <Pill label={label} tone={side === "before" ? "grey" : "blue"} dot={false} />
         </View>
         <Text {...ONE_LINE} variant="caption" color={colors.borderStrong}>
           {detail}
@@ -50,7 +52,7 @@ export function ComparisonPane({ side, sighting, zoom }: ComparisonPaneProps): R
           index={index}
           onIndexChange={setIndex}
           zoom={zoom}
-          noun={`${side.toLowerCase()} photo`}
+          subject={side}
         />
         {!!comment && !zoom.isZoomed && (
           <View style={styles.comment}>

@@ -7,6 +7,7 @@ import { useZoom } from "@/components/photos/use-zoom";
 import { ZoomButtons } from "@/components/photos/zoom-buttons";
 import { IconButton } from "@/components/ui/icon-button";
 import { formatDay } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 import type { TimelineEntry } from "@/domain/records/transfer-timeline";
 import type { Tool } from "@/domain/tools/tool";
 import { photosBefore } from "@/domain/tools/tool-photos";
@@ -17,8 +18,6 @@ import { spacing } from "@/theme";
 import { ComparisonPane, type Sighting } from "./comparison-pane";
 import { StepButton } from "./step-button";
 import { useTransferWords } from "./use-transfer-words";
-
-const TITLE = "Before and after";
 
 interface ComparisonProps {
   tool: Tool;
@@ -32,7 +31,7 @@ interface ComparisonProps {
 export function Comparison({ shownId, ...props }: ComparisonProps): ReactElement {
   const shown = props.handOvers.find(({ transfer }) => transfer.id === shownId);
   return (
-    <PhotoModal label={TITLE} onClose={() => props.onShow(null)}>
+    <PhotoModal label={t("Before and after")} onClose={() => props.onShow(null)}>
       {shown && <OpenComparison {...props} shown={shown} />}
     </PhotoModal>
   );
@@ -68,8 +67,8 @@ function OpenComparison({ tool, handOvers, shown, onShow }: OpenComparisonProps)
   const asListed: Sighting = {
     id: tool.id,
     photoKeys: photosBefore(tool, shown.transfer.orderedAt),
-    title: "The tool's own photos",
-    detail: `Added to the inventory: ${formatDay(tool.createdAt, now)}`,
+    title: t("The tool's own photos"),
+    detail: t("Added to the inventory: {{day}}", { day: formatDay(tool.createdAt, now) }),
     comment: null,
   };
   const before = shown.previous ? sightingOf(shown.previous) : asListed;
@@ -88,14 +87,14 @@ function OpenComparison({ tool, handOvers, shown, onShow }: OpenComparisonProps)
   return (
     <>
       <PhotoHeader
-        title={TITLE}
-        subtitle={isLinked ? "Both photos zoom together" : "Each photo zooms by itself"}
-        closeLabel="Close comparison"
+        title={t("Before and after")}
+        subtitle={isLinked ? t("Both photos zoom together") : t("Each photo zooms by itself")}
+        closeLabel={t("Close comparison")}
         onClose={() => onShow(null)}
         action={
           <IconButton
             icon={isLinked ? "link" : "link-off"}
-            label={isLinked ? "Zoom separately" : "Zoom together"}
+            label={isLinked ? t("Zoom separately") : t("Zoom together")}
             variant="onHero"
             onPress={toggleLink}
           />
@@ -104,21 +103,21 @@ function OpenComparison({ tool, handOvers, shown, onShow }: OpenComparisonProps)
       <View style={[styles.panes, width > height && styles.sideBySide]}>
         <ComparisonPane
           key={`before-${before.id}`}
-          side="Before"
+          side="before"
           sighting={before}
           zoom={beforeZoom}
         />
         <ComparisonPane
           key={`after-${after.id}`}
-          side="After"
+          side="after"
           sighting={after}
           zoom={isLinked ? beforeZoom : ownAfterZoom}
         />
       </View>
       <PhotoToolbar>
-        <StepButton direction="Earlier" onPress={earlier && (() => stepTo(earlier))} />
+        <StepButton direction="earlier" onPress={earlier && (() => stepTo(earlier))} />
         <ZoomButtons zooms={zooms} />
-        <StepButton direction="Later" onPress={later && (() => stepTo(later))} />
+        <StepButton direction="later" onPress={later && (() => stepTo(later))} />
       </PhotoToolbar>
     </>
   );

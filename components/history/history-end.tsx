@@ -5,32 +5,33 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
+import { t } from "@/domain/language/words";
 import type { RecordKind } from "@/domain/records/records";
 import { useConnection } from "@/hooks/use-connection";
 
 import type { HistoryExtent } from "./use-tool-history";
 
-const NOTHING_YET: Record<RecordKind, ComponentProps<typeof EmptyState>> = {
-  transfer: {
+const NOTHING_YET: Record<RecordKind, () => ComponentProps<typeof EmptyState>> = {
+  transfer: () => ({
     illustration: "history",
-    title: "No transfers yet",
-    text: "Each hand-over shows here, with photos of the tool's condition.",
-  },
-  service: {
+    title: t("No transfers yet"),
+    text: t("Each hand-over shows here, with photos of the tool's condition."),
+  }),
+  service: () => ({
     illustration: "service",
-    title: "No service logged",
-    text: "Keep track of repairs, calibrations and inspections, and what they cost.",
-  },
-  note: {
+    title: t("No service logged"),
+    text: t("Keep track of repairs, calibrations and inspections, and what they cost."),
+  }),
+  note: () => ({
     illustration: "notes",
-    title: "No notes yet",
-    text: "Leave a word for whoever has it next.",
-  },
-  stock: {
+    title: t("No notes yet"),
+    text: t("Leave a word for whoever has it next."),
+  }),
+  stock: () => ({
     illustration: "history",
-    title: "Nothing used yet",
-    text: "Each use, restock and recount shows here.",
-  },
+    title: t("Nothing used yet"),
+    text: t("Each use, restock and recount shows here."),
+  }),
 };
 
 interface HistoryEndProps {
@@ -49,28 +50,28 @@ export function HistoryEnd({
 }: HistoryEndProps): ReactElement | null {
   const isOffline = useConnection() === "offline";
 
-  if (extent === "whole") return isEmpty ? <EmptyState compact {...NOTHING_YET[kind]} /> : null;
+  if (extent === "whole") return isEmpty ? <EmptyState compact {...NOTHING_YET[kind]()} /> : null;
   if (extent === "unknown") {
-    if (!isOffline) return <SkeletonRows count={isEmpty ? 3 : 1} label="Loading history" />;
+    if (!isOffline) return <SkeletonRows count={isEmpty ? 3 : 1} label={t("Loading history")} />;
     return (
       <Banner
         tone="grey"
         icon="cloud-off"
-        title="This history isn't on this device"
-        text="It will load when you have a signal. Anything you save now is kept."
+        title={t("This history isn't on this device")}
+        text={t("It will load when you have a signal. Anything you save now is kept.")}
       />
     );
   }
   if (isOffline) {
     return (
       <Text variant="label" tone="muted" align="center">
-        Older entries need a signal.
+        {t("Older entries need a signal.")}
       </Text>
     );
   }
   return (
     <Button
-      label="Show older"
+      label={t("Show older")}
       variant="tinted"
       size="medium"
       loading={extent === "loadingOlder"}

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
 import { formatMoment } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 import { useNow } from "@/hooks/use-now";
 
 interface OutdatedBannerProps {
@@ -16,11 +17,11 @@ export function OutdatedBanner({ loadedAt, lacksTransfers }: OutdatedBannerProps
     <Banner
       tone="grey"
       icon="cloud-off"
-      title={lacksTransfers ? "Some transfers need a signal" : "This may be out of date"}
+      title={lacksTransfers ? t("Some transfers need a signal") : t("This may be out of date")}
       text={
         loadedAt === null
-          ? "Last updated when you last opened this tool with a signal."
-          : `Last updated: ${formatMoment(loadedAt, now)}`
+          ? t("Last updated when you last opened this tool with a signal.")
+          : t("Last updated: {{moment}}", { moment: formatMoment(loadedAt, now) })
       }
     />
   );

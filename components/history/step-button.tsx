@@ -3,10 +3,11 @@ import { StyleSheet } from "react-native";
 
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { t } from "@/domain/language/words";
 import { colors, radius, TIGHT_FONT_SCALE, touch } from "@/theme";
 
 interface StepButtonProps {
-  direction: "Earlier" | "Later";
+  direction: "earlier" | "later";
   /** Left out at the end of the history. */
   onPress?: () => void;
 }
@@ -14,7 +15,7 @@ interface StepButtonProps {
 export function StepButton({ direction, onPress }: StepButtonProps): ReactElement {
   return (
     <Touchable
-      aria-label={`${direction} hand-over`}
+      aria-label={direction === "earlier" ? t("Earlier hand-over") : t("Later hand-over")}
       disabled={!onPress}
       onPress={onPress}
       style={styles.button}
@@ -24,7 +25,9 @@ export function StepButton({ direction, onPress }: StepButtonProps): ReactElemen
         color={onPress ? colors.textInverse : colors.control}
         maxFontSizeMultiplier={TIGHT_FONT_SCALE}
       >
-        {direction}
+        {direction === "earlier"
+          ? t("Earlier", { context: "handOver" })
+          : t("Later", { context: "handOver" })}
       </Text>
     </Touchable>
   );

@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/button";
 import { MapLink } from "@/components/ui/map-link";
 import { Text } from "@/components/ui/text";
 import { isAdmin } from "@/domain/company/permissions";
+import { t } from "@/domain/language/words";
 import type { TimelineEntry } from "@/domain/records/transfer-timeline";
 import { useMe } from "@/hooks/use-company-view";
 import { colors, spacing } from "@/theme";
@@ -41,7 +42,7 @@ export function TransferCard({
       <EntryHeading title={route} lines={[when, who]} state={state}>
         <EntryPhoto
           album={{ photoKeys, recordedAt: orderedAt, title: route, caption }}
-          label="Condition photo 1"
+          label={t("Condition photo 1")}
           onView={onView}
         />
       </EntryHeading>
@@ -53,7 +54,7 @@ export function TransferCard({
       <TransferRemarks handOver={handOver} now={now} />
       {mayAnswer && (
         <Button
-          label="Answer the request"
+          label={t("Answer the request")}
           variant="tinted"
           size="medium"
           onPress={() => navigation.navigate("Approvals")}
@@ -63,7 +64,7 @@ export function TransferCard({
         <View style={styles.links}>
           {onCompare && (
             <Button
-              label="Compare photos"
+              label={t("Compare photos")}
               icon="compare"
               variant="link"
               size="medium"

@@ -4,11 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { formatMoment } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 import { destinationOf } from "@/domain/records/kinds/transfer";
 import { type TimelineEntry, lateArrivalOf } from "@/domain/records/transfer-timeline";
-import { useHolderName } from "@/hooks/use-company-view";
-import { useMemberName } from "@/hooks/use-member-name";
+import { useHolderName, useMe } from "@/hooks/use-company-view";
 import { radius, spacing, type Tone, tones } from "@/theme";
+
+import { useByline } from "./use-byline";
 
 /** What became of a transfer on its way to the office. An ordinary one has no remarks. */
 export function TransferRemarks({
@@ -19,26 +21,31 @@ export function TransferRemarks({
   now: number;
 }): ReactElement {
   const { transfer, crossed } = handOver;
-  const memberName = useMemberName();
-  const decider = transfer.decidedBy ? memberName(transfer.decidedBy) : "the office";
+  const { decidedBy } = transfer;
+  const bylineOf = useByline();
   const arrivedAt = lateArrivalOf(transfer);
 
   return (
     <>
-      {transfer.state === "applied" && transfer.decidedBy !== null && (
-        <Remark tone="green" icon="check-circle" title={`Confirmed by ${decider}`} />
+      {transfer.state === "applied" && decidedBy !== null && (
+        <Remark tone="green" icon="check-circle" title={bylineOf("confirmed", decidedBy)} />
       )}
       {transfer.state === "declined" && (
-        <Remark tone="red" icon="block" title={`Declined by ${decider}`} text={transfer.reason} />
+        <Remark
+          tone="red"
+          icon="block"
+          title={decidedBy ? bylineOf("declined", decidedBy) : t("Declined by the office")}
+          text={transfer.reason}
+        />
       )}
-      {transfer.state === "withdrawn" && <Remark tone="grey" icon="undo" title="Withdrawn" />}
+      {transfer.state === "withdrawn" && <Remark tone="grey" icon="undo" title={t("Withdrawn")} />}
       {crossed && <Crossing {...crossed} />}
       {arrivedAt !== null && (
         <Remark
           tone="grey"
           icon="cloud-done"
-          title="Synced late"
-          text={`Reached the office: ${formatMoment(arrivedAt, now)}`}
+          title={t("Synced late")}
+          text={t("Reached the office: {{moment}}", { moment: formatMoment(arrivedAt, now) })}
         />
       )}
     </>
@@ -46,22 +53,37 @@ export function TransferRemarks({
 }
 
 function Crossing({ other, otherWas }: NonNullable<TimelineEntry["crossed"]>): ReactElement {
-  const memberName = useMemberName();
+  const me = useMe();
   const nameOf = useHolderName();
-  const to = destinationOf(other);
-  const where = {
-    member: `gone to ${memberName(to.id ?? "")}`,
-    project: `gone to ${nameOf(to)}`,
-    none: "been returned",
-  }[to.type];
-  const story =
-    otherWas === "earlier"
-      ? `The tool had already ${where}, but the phone that logged this hadn't heard.`
-      : `The next hand-over was logged by ${memberName(other.byMemberId)} before word of this one got through.`;
 
-  return (
-    <Remark tone="amber" icon="shuffle" title="Crossed" text={`${story} The later one counts.`} />
-  );
+  function explain(): string {
+    if (otherWas !== "earlier") {
+      return other.byMemberId === me.id
+        ? t(
+            "The next hand-over was logged by you before word of this one got through. The later one counts.",
+          )
+        : t(
+            "The next hand-over was logged by {{name}} before word of this one got through. The later one counts.",
+            { name: nameOf({ type: "member", id: other.byMemberId }) },
+          );
+    }
+    const to = destinationOf(other);
+    if (to.type === "none") {
+      return t(
+        "The tool had already been returned, but the phone that logged this hadn't heard. The later one counts.",
+      );
+    }
+    return to.id === me.id
+      ? t(
+          "The tool had already gone to you, but the phone that logged this hadn't heard. The later one counts.",
+        )
+      : t(
+          "The tool had already gone to {{name}}, but the phone that logged this hadn't heard. The later one counts.",
+          { name: nameOf(to) },
+        );
+  }
+
+  return <Remark tone="amber" icon="shuffle" title={t("Crossed")} text={explain()} />;
 }
 
 interface RemarkProps {

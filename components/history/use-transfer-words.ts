@@ -6,7 +6,8 @@ import {
   wasRequested,
 } from "@/domain/records/transfer-timeline";
 import { useDirectory, useMe } from "@/hooks/use-company-view";
-import { useMemberName } from "@/hooks/use-member-name";
+
+import { useByline } from "./use-byline";
 
 interface TransferWords {
   /** "Mill Street → You". */
@@ -18,13 +19,10 @@ interface TransferWords {
 export function useTransferWords(now: number): (handOver: TimelineEntry) => TransferWords {
   const directory = useDirectory();
   const me = useMe();
-  const memberName = useMemberName();
-  return ({ transfer, from }) => {
-    const author = memberName(transfer.byMemberId);
-    return {
-      route: describeRoute({ from, to: destinationOf(transfer) }, directory, me.id),
-      when: formatMoment(transfer.orderedAt, now),
-      who: wasRequested(transfer) ? `Requested by ${author}` : `Logged by ${author}`,
-    };
-  };
+  const bylineOf = useByline();
+  return ({ transfer, from }) => ({
+    route: describeRoute({ from, to: destinationOf(transfer) }, directory, me.id),
+    when: formatMoment(transfer.orderedAt, now),
+    who: bylineOf(wasRequested(transfer) ? "requested" : "logged", transfer.byMemberId),
+  });
 }

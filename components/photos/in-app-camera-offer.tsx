@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { PhotoCamera } from "@/components/camera/photo-camera";
 import { Banner } from "@/components/ui/banner";
+import { t } from "@/domain/language/words";
 
 import type { PhotoTaker } from "./use-photo-taker";
 
@@ -19,15 +20,15 @@ export function InAppCameraOffer({ taker, title }: InAppCameraOfferProps): React
         <Banner
           tone="blue"
           icon="photo-camera"
-          title="No photo came back"
-          actionLabel="Use Toolhand's camera"
+          title={t("No photo came back")}
+          actionLabel={t("Use Toolhand's camera")}
           onPress={() => setOpen(true)}
         />
       )}
       <PhotoCamera
         visible={isOpen}
         title={title}
-        prompt="The photo goes straight into the form"
+        prompt={t("The photo goes straight into the form")}
         onPhoto={taker.addInAppPhoto}
         onClose={() => setOpen(false)}
       />

@@ -4,11 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { spacing } from "@/theme";
 
+import { PAGING_LABELS, type PhotoSubject } from "./paging-labels";
+
 interface PageArrowsProps {
   index: number;
   count: number;
-  /** Completes "Previous" and "Next" for a screen reader. */
-  noun?: string;
+  subject: PhotoSubject;
   onTurn: (index: number) => void;
 }
 
@@ -16,7 +17,7 @@ interface PageArrowsProps {
 export function PageArrows({
   index,
   count,
-  noun = "photo",
+  subject,
   onTurn,
 }: PageArrowsProps): ReactElement | null {
   if (count < 2) return null;
@@ -25,7 +26,7 @@ export function PageArrows({
       {index > 0 && (
         <IconButton
           icon="chevron-left"
-          label={`Previous ${noun}`}
+          label={PAGING_LABELS[subject].previous()}
           variant="onPhoto"
           onPress={() => onTurn(index - 1)}
         />
@@ -33,7 +34,7 @@ export function PageArrows({
       {index < count - 1 && (
         <IconButton
           icon="chevron-right"
-          label={`Next ${noun}`}
+          label={PAGING_LABELS[subject].next()}
           variant="onPhoto"
           onPress={() => onTurn(index + 1)}
           style={styles.next}

@@ -8,6 +8,7 @@ import {
 
 import type { FormDraft } from "@/components/drafts/use-draft";
 import { Field } from "@/components/ui/fields/field";
+import { t } from "@/domain/language/words";
 
 import { CameraDeniedBanner } from "./camera-denied-banner";
 import { InAppCameraOffer } from "./in-app-camera-offer";
@@ -54,7 +55,9 @@ export function PhotoField<Values extends FieldValues, Parsed = Values>({
 
   return (
     <Field
-      label={max > 1 ? `${label} · ${keys.length} of ${max}` : label}
+      label={
+        max > 1 ? t("{{label}} · {{taken}} of {{max}}", { label, taken: keys.length, max }) : label
+      }
       hint={hint}
       error={error}
       ref={focusTarget}
@@ -77,14 +80,18 @@ export function PhotoField<Values extends FieldValues, Parsed = Values>({
         {room > 0 && (
           <AddTile
             icon="photo-camera"
-            label="Take photo"
+            label={t("Take photo")}
             loading={taker.isBusy && draft.isAddingPhoto}
             invalid={fieldState.invalid}
             onPress={taker.take}
           />
         )}
         {room > 0 && source === "cameraOrLibrary" && (
-          <AddTile icon="photo-library" label="From library" onPress={() => taker.choose(room)} />
+          <AddTile
+            icon="photo-library"
+            label={t("From library")}
+            onPress={() => taker.choose(room)}
+          />
         )}
       </TileGrid>
       <PhotoViewer
@@ -93,11 +100,11 @@ export function PhotoField<Values extends FieldValues, Parsed = Values>({
         onClose={() => setViewed(null)}
         title={label}
         actions={[
-          { label: "Retake", icon: "photo-camera", onPress: taker.retake },
+          { label: t("Retake"), icon: "photo-camera", onPress: taker.retake },
           ...(offersCover
-            ? [{ label: "Use as cover", icon: "star", onPress: makeCover } as const]
+            ? [{ label: t("Use as cover"), icon: "star", onPress: makeCover } as const]
             : []),
-          { label: "Remove", icon: "delete", onPress: taker.remove },
+          { label: t("Remove"), icon: "delete", onPress: taker.remove },
         ]}
       />
     </Field>

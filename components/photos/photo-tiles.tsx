@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { t } from "@/domain/language/words";
 import { useLayout } from "@/hooks/use-layout";
 import { colors, radius, spacing, touch } from "@/theme";
 
@@ -42,18 +43,22 @@ export function PhotoTile({
 }: PhotoTileProps): ReactElement {
   return (
     <View>
-      <Touchable aria-label={`View photo ${position}`} disabled={disabled} onPress={onView}>
+      <Touchable
+        aria-label={t("View photo {{position}}", { position })}
+        disabled={disabled}
+        onPress={onView}
+      >
         <Photo photoKey={photoKey} style={styles.tile} />
         {isCover && (
           <View style={styles.cover}>
             <Text variant="caption" weight="semibold" tone="inverse">
-              Cover
+              {t("Cover")}
             </Text>
           </View>
         )}
       </Touchable>
       <Touchable
-        aria-label={`Remove photo ${position}`}
+        aria-label={t("Remove photo {{position}}", { position })}
         disabled={disabled}
         onPress={onRemove}
         pressedScale={0.9}

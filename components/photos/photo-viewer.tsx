@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
 import type { IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { t } from "@/domain/language/words";
 import { spacing } from "@/theme";
 
 import { PhotoHeader, PhotoToolbar } from "./photo-bars";
@@ -72,7 +73,7 @@ function OpenViewer({
 
   return (
     <>
-      <PhotoHeader title={title} closeLabel="Close photo" onClose={onClose} />
+      <PhotoHeader title={title} closeLabel={t("Close photo")} onClose={onClose} />
       <ZoomPager
         photoKeys={photoKeys}
         recordedAt={recordedAt}

@@ -4,11 +4,13 @@ import { GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle } from "react-native-reanimated";
 
 import { Text } from "@/components/ui/text";
+import { t } from "@/domain/language/words";
 import { coverageOf, keptInFrame } from "@/domain/photos/zoom";
 import { useConnection } from "@/hooks/use-connection";
 import { colors, spacing } from "@/theme";
 
 import { PageArrows } from "./page-arrows";
+import { PAGING_LABELS, type PhotoSubject } from "./paging-labels";
 import { Photo } from "./photo";
 import { PhotoCount } from "./photo-count";
 import { usePhotoGestures } from "./use-photo-gestures";
@@ -21,8 +23,7 @@ interface ZoomPagerProps {
   index: number;
   onIndexChange: (index: number) => void;
   zoom: Zoom;
-  /** What a screen reader calls one of these photos. */
-  noun?: string;
+  subject?: PhotoSubject;
 }
 
 /** Fills the room it is given with photos that page and zoom. */
@@ -32,7 +33,7 @@ export function ZoomPager({
   index,
   onIndexChange,
   zoom,
-  noun = "photo",
+  subject = "any",
 }: ZoomPagerProps): ReactElement {
   const isOffline = useConnection() === "offline";
   const [{ width, height }, setFrame] = useState({ width: 1, height: 1 });
@@ -73,7 +74,7 @@ export function ZoomPager({
                 recordedAt={recordedAt}
                 quality="full"
                 fit="contain"
-                label={page === index ? `${noun} ${page + 1} of ${count}` : undefined}
+                label={page === index ? PAGING_LABELS[subject].shown(page + 1, count) : undefined}
                 onShape={(found) => setShapes((known) => ({ ...known, [photoKey]: found }))}
                 style={styles.page}
               />
@@ -85,10 +86,10 @@ export function ZoomPager({
       </GestureDetector>
       {isOffline && shape === undefined && (
         <Text variant="label" tone="inverse" align="center" style={styles.missing}>
-          This photo needs a signal.
+          {t("This photo needs a signal.")}
         </Text>
       )}
-      <PageArrows index={index} count={count} noun={noun} onTurn={onTurn} />
+      <PageArrows index={index} count={count} subject={subject} onTurn={onTurn} />
       <PhotoCount index={index} count={count} />
     </View>
   );

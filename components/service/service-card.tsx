@@ -4,15 +4,16 @@ import { StyleSheet } from "react-native";
 
 import { EntryHeading } from "@/components/history/entry-heading";
 import { type Album, EntryPhoto } from "@/components/history/entry-photo";
+import { useByline } from "@/components/history/use-byline";
 import { Button } from "@/components/ui/button";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { formatDay, startOf } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 import { serviceTitleOf, shownPhotosOf } from "@/domain/records/kinds/service-entry";
 import { mayCorrect, type ServiceLine } from "@/domain/records/service-log";
 import type { Tool } from "@/domain/tools/tool";
-import { useMe } from "@/hooks/use-company-view";
-import { useMemberName } from "@/hooks/use-member-name";
+import { useCurrency, useMe } from "@/hooks/use-company-view";
 import { spacing } from "@/theme";
 
 interface ServiceCardProps {
@@ -25,10 +26,9 @@ interface ServiceCardProps {
 export function ServiceCard({ line, tool, now, onView }: ServiceCardProps): ReactElement {
   const { entry, isReplaced } = line;
   const navigation = useNavigation();
-  const memberName = useMemberName();
+  const bylineOf = useByline();
   const offersCorrection = mayCorrect(useMe(), line) && tool.status !== "retired";
-  const author = memberName(entry.byMemberId);
-  const title = serviceTitleOf(entry);
+  const title = serviceTitleOf(entry, useCurrency());
   const day = formatDay(startOf(entry.date), now);
   const album = {
     photoKeys: shownPhotosOf(entry),
@@ -39,24 +39,24 @@ export function ServiceCard({ line, tool, now, onView }: ServiceCardProps): Reac
 
   return (
     <>
-      {isReplaced && <Pill label="Replaced by a correction" tone="grey" icon="history" />}
+      {isReplaced && <Pill label={t("Replaced by a correction")} tone="grey" icon="history" />}
       <EntryHeading
         title={title}
-        lines={[day, entry.corrects ? `Corrected by ${author}` : `Logged by ${author}`]}
+        lines={[day, bylineOf(entry.corrects ? "corrected" : "logged", entry.byMemberId)]}
         state={entry.state}
         isStruckOut={isReplaced}
       >
-        <EntryPhoto album={album} label="Service photo" onView={onView} />
+        <EntryPhoto album={album} label={t("Service photo")} onView={onView} />
       </EntryHeading>
       <Text tone={isReplaced ? "muted" : "soft"} selectable>
         {entry.text}
       </Text>
       {entry.setsInService && (
-        <Pill label="Sent for repair" tone={isReplaced ? "grey" : "purple"} icon="build" />
+        <Pill label={t("Sent for repair")} tone={isReplaced ? "grey" : "purple"} icon="build" />
       )}
       {offersCorrection && (
         <Button
-          label="Correct entry"
+          label={t("Correct entry")}
           icon="edit"
           variant="link"
           size="medium"

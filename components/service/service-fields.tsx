@@ -7,12 +7,15 @@ import { Dropdown } from "@/components/ui/fields/dropdown";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { SwitchRow } from "@/components/ui/fields/switch-row";
 import type { IconName } from "@/components/ui/icon";
+import { formatCents } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import {
   SERVICE_TYPE_LABELS,
   type ServiceType,
   serviceTypeSchema,
 } from "@/domain/records/kinds/service-entry";
 import type { ServiceFormValues, ServiceWork } from "@/domain/records/service-log";
+import { useCurrency } from "@/hooks/use-company-view";
 
 const TYPE_ICONS: Record<ServiceType, IconName> = {
   repair: "build",
@@ -27,13 +30,14 @@ interface ServiceFieldsProps {
 }
 
 export function ServiceFields({ control, today }: ServiceFieldsProps): ReactElement {
+  const currency = useCurrency();
   const type = useController({ control, name: "type" }).field;
   const setsInService = useController({ control, name: "setsInService" }).field;
 
   return (
     <>
       <Dropdown
-        label="Type"
+        label={t("Type")}
         options={serviceTypeSchema.options.map((value) => ({
           value,
           label: SERVICE_TYPE_LABELS[value](),
@@ -45,15 +49,15 @@ export function ServiceFields({ control, today }: ServiceFieldsProps): ReactElem
       <FormTextField
         control={control}
         name="text"
-        label="What was done"
-        placeholder="e.g. New brushes fitted"
+        label={t("What was done")}
+        placeholder={t("e.g. New brushes fitted")}
         multiline
       />
       <FormTextField
         control={control}
         name="cost"
-        label="Cost (optional)"
-        placeholder="$0.00"
+        label={t("Cost (optional)")}
+        placeholder={formatCents(0, currency)}
         inputMode="decimal"
       />
       <Controller
@@ -62,7 +66,7 @@ export function ServiceFields({ control, today }: ServiceFieldsProps): ReactElem
         render={({ field, fieldState }) => (
           <DateField
             ref={field.ref}
-            label="Date"
+            label={t("Date")}
             value={field.value}
             onChange={field.onChange}
             latest={today}
@@ -73,8 +77,8 @@ export function ServiceFields({ control, today }: ServiceFieldsProps): ReactElem
       {type.value === "repair" && (
         <Card padding="none">
           <SwitchRow
-            title="Out for repair"
-            subtitle="Shows as In service until its next transfer"
+            title={t("Out for repair")}
+            subtitle={t("Shows as In repair until its next transfer")}
             value={setsInService.value}
             onValueChange={setsInService.onChange}
           />

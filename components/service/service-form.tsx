@@ -11,6 +11,7 @@ import { Screen } from "@/components/ui/layout/screen";
 import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
 import { dayOf } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 import type { EntryOf } from "@/domain/records/history";
 import { refusalMessageOf } from "@/domain/records/records";
 import {
@@ -24,6 +25,7 @@ import {
 } from "@/domain/records/service-log";
 import type { Tool } from "@/domain/tools/tool";
 import { useAction } from "@/hooks/use-action";
+import { useCurrency } from "@/hooks/use-company-view";
 import { useNow } from "@/hooks/use-now";
 import { useFieldWork } from "@/hooks/use-outbox";
 
@@ -41,14 +43,15 @@ interface ServiceFormProps {
 export function ServiceForm({ tool, logged, refused, onSaved }: ServiceFormProps): ReactElement {
   const fieldWork = useFieldWork();
   const toast = useToast();
+  const currency = useCurrency();
   const today = dayOf(useNow());
   const start = logged ?? refused?.record;
   const link = logged
     ? correctionLinkTo(logged)
     : { corrects: refused?.record.corrects ?? undefined };
   const form = useForm({
-    resolver: zodResolver(serviceFormSchema(today)),
-    defaultValues: start ? serviceFormOf(start) : blankServiceForm(today),
+    resolver: zodResolver(serviceFormSchema(today, currency)),
+    defaultValues: start ? serviceFormOf(start, currency) : blankServiceForm(today),
   });
   const { control } = form;
   const draft = useDraft(form);
@@ -67,21 +70,21 @@ export function ServiceForm({ tool, logged, refused, onSaved }: ServiceFormProps
     if (refused) await fieldWork.correctRecord(refused.itemId, entry);
     else await fieldWork.saveRecords([entry]);
     await draft.drop();
-    toast(link.corrects ? "Entry corrected" : "Service logged");
+    toast(link.corrects ? t("Entry corrected") : t("Service logged"));
     guard.leave(onSaved);
   });
   const submit = form.handleSubmit((work) => save.run(work));
 
   return (
     <Screen
-      title={start ? "Correct service entry" : "Log service"}
+      title={start ? t("Correct service entry") : t("Log service")}
       subtitle={tool.name}
       leading="close"
       footer={
         <>
           <InlineError message={save.problem?.message} />
           <Button
-            label={link.corrects ? "Save correction" : "Save entry"}
+            label={link.corrects ? t("Save correction") : t("Save entry")}
             loading={save.isRunning}
             disabled={isRetired || draft.isAddingPhoto}
             onPress={() => void submit()}
@@ -94,17 +97,22 @@ export function ServiceForm({ tool, logged, refused, onSaved }: ServiceFormProps
           tone="red"
           icon="archive"
           title={refusalMessageOf("tool-retired")}
-          text="An admin has to restore it before service can be logged."
+          text={t("An admin has to restore it before service can be logged.")}
         />
       )}
       {refused && !isRetired && (
-        <Banner tone="amber" icon="history" title="Why it was turned down" text={refused.reason} />
+        <Banner
+          tone="amber"
+          icon="history"
+          title={t("Why it was turned down")}
+          text={refused.reason}
+        />
       )}
       {logged && !isRetired && (
         <Banner
           tone="blue"
           icon="history"
-          text="The log keeps the old entry. Totals use the correction."
+          text={t("The log keeps the old entry. Totals use the correction.")}
         />
       )}
       <ServiceFields control={control} today={today} />
@@ -112,7 +120,7 @@ export function ServiceForm({ tool, logged, refused, onSaved }: ServiceFormProps
         control={control}
         name="photoKeys"
         draft={draft}
-        label="Photo (optional)"
+        label={t("Photo (optional)")}
         max={1}
         source="cameraOrLibrary"
       />

@@ -3,8 +3,10 @@ import type { ReactElement } from "react";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
-import { formatCents, formatCount } from "@/domain/language/numbers";
+import { formatCents } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { type ServiceLine, totalsOf } from "@/domain/records/service-log";
+import { useCurrency } from "@/hooks/use-company-view";
 
 interface ServiceTotalProps {
   log: readonly ServiceLine[];
@@ -13,17 +15,24 @@ interface ServiceTotalProps {
 }
 
 export function ServiceTotal({ log, isWhole }: ServiceTotalProps): ReactElement | null {
-  const totals = totalsOf(log);
-  if (totals.costCents === 0) return null;
+  const currency = useCurrency();
+  const { count, costCents } = totalsOf(log);
+  if (costCents === 0) return null;
 
-  const count = formatCount(totals.count, "entry", "entries");
   return (
     <Card padding="none">
       <ListRow
         icon="payments"
-        title={isWhole ? "Total spent" : "Spent lately"}
-        subtitle={isWhole ? count : `${count} loaded so far`}
-        trailing={<Text variant="heading">{formatCents(totals.costCents)}</Text>}
+        title={isWhole ? t("Total spent") : t("Spent lately")}
+        subtitle={
+          isWhole
+            ? t("{{count}} entries", { count, defaultValue_one: "{{count}} entry" })
+            : t("{{count}} entries loaded so far", {
+                count,
+                defaultValue_one: "{{count}} entry loaded so far",
+              })
+        }
+        trailing={<Text variant="heading">{formatCents(costCents, currency)}</Text>}
       />
     </Card>
   );

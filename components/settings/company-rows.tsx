@@ -9,6 +9,7 @@ import { formatCount, formatNumber } from "@/domain/language/numbers";
 import { useCall } from "@/hooks/use-call";
 import { useCompany, useCompanyView, useMe } from "@/hooks/use-company-view";
 
+import { CurrencyRow } from "./currency-row";
 import { FieldTransfersRow } from "./field-transfers-row";
 import { NameSheet } from "./name-sheet";
 
@@ -52,6 +53,7 @@ export function CompanyRows(): ReactElement {
           onPress={() => setRenaming(true)}
         />
         <FieldTransfersRow />
+        <CurrencyRow />
         <ListRow
           icon="sell"
           title="Categories"

@@ -8,6 +8,7 @@ import { Pill } from "@/components/ui/pill";
 import { Sheet } from "@/components/ui/sheets/sheet";
 import { Text } from "@/components/ui/text";
 import { formatNumber } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import type { StockChangeType } from "@/domain/records/kinds/stock-change";
 import { isLowStock, needsRecount, type Stock, unitOf } from "@/domain/stock/stock";
 import type { Tool } from "@/domain/tools/tool";
@@ -16,10 +17,10 @@ import { spacing } from "@/theme";
 
 import { StockForm } from "./stock-form";
 
-const QUESTIONS: Record<StockChangeType, string> = {
-  used: "How much was used?",
-  restocked: "How much came in?",
-  recounted: "How much is there now?",
+const QUESTIONS: Record<StockChangeType, () => string> = {
+  used: () => t("How much was used?"),
+  restocked: () => t("How much came in?"),
+  recounted: () => t("How much is there now?"),
 };
 
 export function StockCard({ tool, stock }: { tool: Tool; stock: Stock }): ReactElement {
@@ -36,18 +37,18 @@ export function StockCard({ tool, stock }: { tool: Tool; stock: Stock }): ReactE
           {formatNumber(stock.amount)}
           <Text variant="heading" tone="soft">{` ${unitOf(stock)}`}</Text>
         </Text>
-        {isShort && <Pill label="Needs a recount" tone="red" />}
-        {isInUse && !isShort && isLowStock(stock) && <Pill label="Low stock" tone="amber" />}
+        {isShort && <Pill label={t("Needs a recount")} tone="red" />}
+        {isInUse && !isShort && isLowStock(stock) && <Pill label={t("Low stock")} tone="amber" />}
       </View>
       <View style={styles.hint}>
         <Text variant="label" tone="muted" style={styles.words}>
           {isShort
-            ? "More was used than was on record."
-            : `Reorder at ${formatNumber(stock.reorderLevel)}`}
+            ? t("More was used than was on record.")
+            : t("Reorder at {{reorderLevel}}", { reorderLevel: stock.reorderLevel })}
         </Text>
         {isInUse && (
           <Button
-            label="Recount"
+            label={t("Recount")}
             variant="link"
             size="medium"
             onPress={() => setAsked("recounted")}
@@ -58,14 +59,14 @@ export function StockCard({ tool, stock }: { tool: Tool; stock: Stock }): ReactE
       {isInUse && (
         <ButtonRow>
           <Button
-            label="Used"
+            label={t("Used", { context: "button" })}
             icon={isCompact ? undefined : "remove"}
             variant="tinted"
             size="medium"
             onPress={() => setAsked("used")}
           />
           <Button
-            label="Restocked"
+            label={t("Restocked", { context: "button" })}
             icon={isCompact ? undefined : "add"}
             variant="tinted"
             size="medium"
@@ -73,7 +74,7 @@ export function StockCard({ tool, stock }: { tool: Tool; stock: Stock }): ReactE
           />
         </ButtonRow>
       )}
-      <Sheet visible={asked !== null} title={asked ? QUESTIONS[asked] : ""} onClose={close}>
+      <Sheet visible={asked !== null} title={asked ? QUESTIONS[asked]() : ""} onClose={close}>
         {asked && (
           <StockForm key={asked} toolId={tool.id} stock={stock} type={asked} onSaved={close} />
         )}

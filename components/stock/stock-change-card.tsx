@@ -4,11 +4,15 @@ import { EntryHeading } from "@/components/history/entry-heading";
 import { Text } from "@/components/ui/text";
 import { formatMoment } from "@/domain/language/dates";
 import { formatNumber } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import type { EntryOf } from "@/domain/records/history";
 import { useHolderName } from "@/hooks/use-company-view";
 import { colors, tones } from "@/theme";
 
-const VERBS = { used: "Used", restocked: "Restocked", recounted: "Counted" };
+function titleOf({ type, counted }: EntryOf<"stock">): string {
+  if (counted !== undefined) return t("Counted {{counted}}", { counted });
+  return type === "used" ? t("Used") : t("Restocked");
+}
 
 interface StockChangeCardProps {
   entry: EntryOf<"stock">;
@@ -18,12 +22,10 @@ interface StockChangeCardProps {
 export function StockChangeCard({ entry, now }: StockChangeCardProps): ReactElement {
   const nameOf = useHolderName();
   const size = formatNumber(Math.abs(entry.change));
-  const verb = VERBS[entry.type];
-  const title = entry.counted === undefined ? verb : `${verb} ${formatNumber(entry.counted)}`;
   const line = `${formatMoment(entry.orderedAt, now)} · ${nameOf({ type: "member", id: entry.byMemberId })}`;
 
   return (
-    <EntryHeading title={title} lines={[line]} state={entry.state}>
+    <EntryHeading title={titleOf(entry)} lines={[line]} state={entry.state}>
       {entry.change !== 0 && (
         <Text variant="heading" color={entry.change > 0 ? tones.green.text : colors.textSoft}>
           {`${entry.change > 0 ? "+" : "−"}${size}`}

@@ -10,7 +10,8 @@ import { IconButton } from "@/components/ui/icon-button";
 import { InlineError } from "@/components/ui/inline-error";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
-import { formatNumber } from "@/domain/language/numbers";
+import { formatForTyping } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import type { StockChangeType } from "@/domain/records/kinds/stock-change";
 import { describeStock, roundAmount, type Stock } from "@/domain/stock/stock";
 import { stockChangeFor, stockFormSchema } from "@/domain/stock/stock-form";
@@ -33,7 +34,9 @@ export function StockForm({ toolId, stock, type, onSaved }: StockFormProps): Rea
   const schema = stockFormSchema(type);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
-    defaultValues: { amount: String(type === "recounted" ? Math.max(stock.amount, 0) : 1) },
+    defaultValues: {
+      amount: formatForTyping(type === "recounted" ? Math.max(stock.amount, 0) : 1),
+    },
   });
   const { field, fieldState } = useController({ control, name: "amount" });
   useAskBeforeClosing(fieldState.isDirty);
@@ -43,13 +46,13 @@ export function StockForm({ toolId, stock, type, onSaved }: StockFormProps): Rea
       { kind: "stock", id, toolId, ...stockChangeFor(type, amount, stock) },
     ]);
     onSaved();
-    toast("Stock updated");
+    toast(t("Stock updated"));
   });
   const submit = handleSubmit(({ amount }) => save.run(amount));
 
   const typed = schema.safeParse({ amount: field.value }).data?.amount;
   const step = (by: number): void =>
-    field.onChange(String(roundAmount(Math.max(0, (typed ?? 0) + by))));
+    field.onChange(formatForTyping(roundAmount(Math.max(0, (typed ?? 0) + by))));
   const outcome = typed === undefined ? null : stockChangeFor(type, typed, stock);
   const left = outcome && (outcome.counted ?? roundAmount(stock.amount + outcome.change));
 
@@ -58,13 +61,13 @@ export function StockForm({ toolId, stock, type, onSaved }: StockFormProps): Rea
       <View style={styles.stepper}>
         <IconButton
           icon="remove"
-          label="One less"
+          label={t("One less")}
           variant="tinted"
           size="large"
           onPress={() => step(-1)}
         />
         <TextInput
-          aria-label="Amount"
+          aria-label={t("Amount")}
           aria-invalid={fieldState.invalid}
           inputMode="decimal"
           selectTextOnFocus
@@ -75,7 +78,7 @@ export function StockForm({ toolId, stock, type, onSaved }: StockFormProps): Rea
         />
         <IconButton
           icon="add"
-          label="One more"
+          label={t("One more")}
           variant="tinted"
           size="large"
           onPress={() => step(1)}
@@ -85,17 +88,17 @@ export function StockForm({ toolId, stock, type, onSaved }: StockFormProps): Rea
         {describeOutcome(stock, left)}
       </Text>
       <InlineError message={fieldState.error?.message ?? save.problem?.message} />
-      <Button label="Save" loading={save.isRunning} onPress={() => void submit()} />
+      <Button label={t("Save")} loading={save.isRunning} onPress={() => void submit()} />
     </>
   );
 }
 
 function describeOutcome(stock: Stock, left: number | null): string {
-  const recorded = `${describeStock(stock)} on record`;
-  if (left === null || left === stock.amount) return recorded;
-  if (left < 0) return `${recorded}. It will need a recount.`;
-  if (left < stock.amount) return `Leaves ${formatNumber(left)} of ${describeStock(stock)}`;
-  return `Makes ${formatNumber(left)} in all`;
+  const recorded = describeStock(stock);
+  if (left === null || left === stock.amount) return t("{{recorded}} on record", { recorded });
+  if (left < 0) return t("{{recorded}} on record. It will need a recount.", { recorded });
+  if (left < stock.amount) return t("Leaves {{left}} of {{recorded}}", { left, recorded });
+  return t("Makes {{left}} in all", { left });
 }
 
 const styles = StyleSheet.create({

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "@/components/ui/icon-button";
 import { ScreenHeader } from "@/components/ui/layout/screen-header";
+import { t } from "@/domain/language/words";
 import { colors, spacing } from "@/theme";
 
 interface FloatingHeaderProps {
@@ -21,7 +22,7 @@ export function FloatingHeader({ title, onMore }: FloatingHeaderProps): ReactEle
   const more = (
     <IconButton
       icon="more-horiz"
-      label="More"
+      label={t("More")}
       variant={title === null ? "onPhoto" : "neutral"}
       onPress={onMore}
     />
@@ -44,7 +45,7 @@ export function FloatingHeader({ title, onMore }: FloatingHeaderProps): ReactEle
       <View style={[styles.buttons, { paddingTop: top + spacing.sm }]}>
         <IconButton
           icon="arrow-back"
-          label="Back"
+          label={t("Back")}
           variant="onPhoto"
           onPress={() => navigation.goBack()}
         />

@@ -5,15 +5,18 @@ import { HOLDER_ICONS, OPEN_HOLDER_PAGE } from "@/components/holders/holder-look
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { formatSince } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 import { holderOf, needsHolder, type Tool } from "@/domain/tools/tool";
-import { useDirectory, useHolderName } from "@/hooks/use-company-view";
+import { useDirectory, useHolderName, useMe } from "@/hooks/use-company-view";
 import { useNow } from "@/hooks/use-now";
 
 export function HolderCard({ tool }: { tool: Tool }): ReactElement | null {
   const navigation = useNavigation();
+  const me = useMe();
   const nameOf = useHolderName();
   const isStranded = needsHolder(tool, useDirectory());
-  const since = `Since ${formatSince(tool.lastTransfer?.orderedAt ?? tool.createdAt, useNow())}`;
+  const day = formatSince(tool.lastTransfer?.orderedAt ?? tool.createdAt, useNow());
+  const since = t("Since {{day}}", { day });
   const holder = holderOf(tool);
   const isRetired = tool.status === "retired";
 
@@ -21,13 +24,20 @@ export function HolderCard({ tool }: { tool: Tool }): ReactElement | null {
     if (isRetired) return null;
     return (
       <Card padding="none">
-        <ListRow icon={HOLDER_ICONS.none} tone="green" title="Nobody has it" subtitle={since} />
+        <ListRow
+          icon={HOLDER_ICONS.none}
+          tone="green"
+          title={t("Nobody has it")}
+          subtitle={since}
+        />
       </Card>
     );
   }
 
   const open = (): void => navigation.dispatch(OPEN_HOLDER_PAGE[holder.type](holder.id));
-  const subtitle = isRetired ? "Had it last" : since;
+  const heldBy =
+    holder.id === me.id ? t("Held by you") : t("Held by {{name}}", { name: nameOf(holder) });
+  const subtitle = isRetired ? t("Had it last") : since;
 
   return (
     <Card padding="none">
@@ -36,7 +46,7 @@ export function HolderCard({ tool }: { tool: Tool }): ReactElement | null {
         tone={isStranded ? "amber" : "blue"}
         title={nameOf(holder)}
         subtitle={subtitle}
-        aria-label={`Held by ${nameOf(holder)}. ${subtitle}`}
+        aria-label={`${heldBy}. ${subtitle}`}
         onPress={open}
       />
     </Card>

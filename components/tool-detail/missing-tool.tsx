@@ -5,15 +5,16 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import { ProgressBar } from "@/components/ui/progress-bar";
+import { t } from "@/domain/language/words";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useConnection } from "@/hooks/use-connection";
-import { useToolTotal } from "@/hooks/use-tool-total";
 import { useQueue } from "@/hooks/use-outbox";
+import { useToolTotal } from "@/hooks/use-tool-total";
 
 /** Takes the place of a screen about a tool that this phone doesn't have, and says why. */
 export function MissingTool({ toolId }: { toolId: string }): ReactElement {
   return (
-    <Screen title="Tool">
+    <Screen title={t("Tool")}>
       <Reason toolId={toolId} />
     </Screen>
   );
@@ -31,10 +32,10 @@ function Reason({ toolId }: { toolId: string }): ReactElement {
     return (
       <EmptyState
         illustration="error"
-        title={`${queued.toolName} wasn't added`}
+        title={t("{{toolName}} wasn't added", { toolName: queued.toolName })}
         text={queued.progress.problem.message}
       >
-        <Button label="Sort it out" onPress={() => navigation.navigate("PendingSync")} />
+        <Button label={t("Sort it out")} onPress={() => navigation.navigate("PendingSync")} />
       </EmptyState>
     );
   }
@@ -42,8 +43,8 @@ function Reason({ toolId }: { toolId: string }): ReactElement {
     return (
       <EmptyState
         illustration="offline"
-        title="This tool isn't on this device"
-        text="If it's one of your company's, it will show here once you have a signal."
+        title={t("This tool isn't on this device")}
+        text={t("If it's one of your company's, it will show here once you have a signal.")}
       />
     );
   }
@@ -51,8 +52,8 @@ function Reason({ toolId }: { toolId: string }): ReactElement {
     return (
       <EmptyState
         illustration="tools"
-        title="Loading your tools"
-        text="This one will open as soon as it arrives."
+        title={t("Loading your tools")}
+        text={t("This one will open as soon as it arrives.")}
       >
         <LoadProgress />
       </EmptyState>
@@ -61,11 +62,11 @@ function Reason({ toolId }: { toolId: string }): ReactElement {
   return (
     <EmptyState
       illustration="noResults"
-      title="No such tool"
-      text="The link may be mistyped, or for another company's tool."
+      title={t("No such tool")}
+      text={t("The link may be mistyped, or for another company's tool.")}
     >
       <Button
-        label="Go to Inventory"
+        label={t("Go to Inventory")}
         onPress={() => navigation.navigate("Tabs", { screen: "Inventory" }, { pop: true })}
       />
     </EmptyState>
@@ -79,7 +80,7 @@ function LoadProgress(): ReactElement {
     <ProgressBar
       value={total === null ? 0 : loadedCount}
       max={Math.max(total ?? 0, loadedCount + 1)}
-      label="Tools loaded"
+      label={t("Tools loaded")}
     />
   );
 }

@@ -4,6 +4,7 @@ import { Banner } from "@/components/ui/banner";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
 import { formatMoment } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 import { destinationOf, type Transfer } from "@/domain/records/kinds/transfer";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
@@ -26,13 +27,15 @@ export function OwnRequests({ toolId }: { toolId: string }): ReactElement {
     if (chosenId === null) return;
     await call("withdrawRequest", { transferId: chosenId });
     setChosenId(null);
-    toast("Request withdrawn");
+    toast(t("Request withdrawn"));
   });
 
   function titleOf(request: Transfer): string {
     const to = destinationOf(request);
-    if (to.type === "none") return "You asked to return it";
-    return to.id === me.id ? "You asked to take it" : `You asked to move it to ${nameOf(to)}`;
+    if (to.type === "none") return t("You asked to return it");
+    return to.id === me.id
+      ? t("You asked to take it")
+      : t("You asked to move it to {{to}}", { to: nameOf(to) });
   }
 
   return (
@@ -44,16 +47,16 @@ export function OwnRequests({ toolId }: { toolId: string }): ReactElement {
           icon="hourglass-top"
           title={titleOf(request)}
           text={formatMoment(request.orderedAt, now)}
-          actionLabel="Withdraw"
+          actionLabel={t("Withdraw")}
           onPress={() => setChosenId(request.id)}
         />
       ))}
       <ConfirmSheet
         visible={chosenId !== null}
-        title="Withdraw this request?"
-        message="The tool keeps its holder, and its history shows the request as withdrawn."
-        confirmLabel="Withdraw request"
-        cancelLabel="Keep"
+        title={t("Withdraw this request?")}
+        message={t("The tool keeps its holder, and its history shows the request as withdrawn.")}
+        confirmLabel={t("Withdraw request")}
+        cancelLabel={t("Keep")}
         destructive
         loading={withdraw.isRunning}
         error={withdraw.problem?.message}

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
+import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 import { useAction } from "@/hooks/use-action";
 
@@ -21,7 +22,7 @@ export function RestoreSheet({ visible, tool, onClose }: RestoreSheetProps): Rea
   const restore = useAction(async () => {
     await retirement.restore();
     onClose();
-    toast("Tool restored");
+    toast(t("Tool restored"));
   });
   const isAtLimit = restore.problem?.code === "tool-limit";
 
@@ -35,9 +36,9 @@ export function RestoreSheet({ visible, tool, onClose }: RestoreSheetProps): Rea
   return (
     <ConfirmSheet
       visible={visible && !isAtLimit}
-      title={`Restore ${tool.name}?`}
-      message="It goes back into the inventory, with whoever had it last."
-      confirmLabel="Restore tool"
+      title={t("Restore {{name}}?", { name: tool.name })}
+      message={t("It goes back into the inventory, with whoever had it last.")}
+      confirmLabel={t("Restore tool")}
       loading={restore.isRunning}
       error={restore.problem?.message}
       onConfirm={() => void restore.run()}

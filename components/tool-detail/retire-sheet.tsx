@@ -6,6 +6,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import {
   RETIRE_REASON_LABELS,
   type RetireReason,
@@ -35,10 +36,10 @@ export function RetireSheet({ visible, tool, onClose }: RetireSheetProps): React
   const retirement = useRetirement(tool.id);
   const [reason, setReason] = useState<RetireReason | null>(null);
   const retire = useAction(async () => {
-    if (!reason) throw new AppError("invalid", "Pick a reason first.");
+    if (!reason) throw new AppError("invalid", t("Pick a reason first."));
     await retirement.retire(reason);
     onClose();
-    toast("Tool retired");
+    toast(t("Tool retired"));
   });
 
   function choose(choice: RetireReason | null): void {
@@ -49,17 +50,17 @@ export function RetireSheet({ visible, tool, onClose }: RetireSheetProps): React
   return (
     <ConfirmSheet
       visible={visible}
-      title={`Retire ${tool.name}?`}
-      message="It leaves the inventory and keeps its history. You can restore it later."
+      title={t("Retire {{name}}?", { name: tool.name })}
+      message={t("It leaves the inventory and keeps its history. You can restore it later.")}
       destructive
-      confirmLabel="Retire tool"
+      confirmLabel={t("Retire tool")}
       loading={retire.isRunning}
       error={retire.problem?.message}
       onConfirm={() => void retire.run()}
       onClose={onClose}
       onClosed={() => choose(null)}
     >
-      <View role="radiogroup" aria-label="Reason" style={styles.reasons}>
+      <View role="radiogroup" aria-label={t("Reason")} style={styles.reasons}>
         {retireReasonSchema.options.map((option) => (
           <ListRow
             key={option}

@@ -1,15 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
-import { IconButton } from "@/components/ui/icon-button";
 import { isAdmin, needsApproval } from "@/domain/company/permissions";
+import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 import { useCompany, useMe } from "@/hooks/use-company-view";
-import { useLayout } from "@/hooks/use-layout";
-import { spacing } from "@/theme";
 
 interface ToolActionsProps {
   tool: Tool;
@@ -20,11 +17,9 @@ interface ToolActionsProps {
 
 export function ToolActions({ tool, onTransfer, onRestore }: ToolActionsProps): ReactElement {
   const navigation = useNavigation();
-  const { isCompact, isTablet } = useLayout();
   const me = useMe();
   const isRequest = needsApproval(me, useCompany());
   const toolId = tool.id;
-  const logService = (): void => navigation.navigate("ServiceEntry", { toolId });
   const addNote = (): void => navigation.navigate("Note", { toolId });
 
   function transfer(): void {
@@ -35,41 +30,17 @@ export function ToolActions({ tool, onTransfer, onRestore }: ToolActionsProps): 
   if (tool.status === "retired") {
     return (
       <ButtonRow>
-        <Button label="Add note" icon="edit-note" variant="tinted" onPress={addNote} />
-        {isAdmin(me) && <Button label="Restore" icon="unarchive" onPress={onRestore} />}
+        <Button label={t("Add note")} icon="edit-note" variant="tinted" onPress={addNote} />
+        {isAdmin(me) && <Button label={t("Restore")} icon="unarchive" onPress={onRestore} />}
       </ButtonRow>
     );
   }
 
-  const SideButton = isTablet ? Button : IconButton;
   return (
-    <View style={[styles.row, isCompact && styles.tight]}>
-      <SideButton
-        icon="build"
-        label="Log service"
-        variant="tinted"
-        size="large"
-        onPress={logService}
-      />
-      <SideButton
-        icon="edit-note"
-        label="Add note"
-        variant="tinted"
-        size="large"
-        onPress={addNote}
-      />
-      <Button
-        label={isRequest ? "Request transfer" : "Transfer"}
-        icon={isRequest ? undefined : "swap-horiz"}
-        onPress={transfer}
-        style={styles.main}
-      />
-    </View>
+    <Button
+      label={isRequest ? t("Request transfer") : t("Transfer")}
+      icon="swap-horiz"
+      onPress={transfer}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: spacing.md },
-  tight: { gap: 6 },
-  main: { flex: 1 },
-});

@@ -5,6 +5,7 @@ import { HistoryList } from "@/components/history/history-list";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/layout/screen";
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
+import { t } from "@/domain/language/words";
 import type { RecordKind } from "@/domain/records/records";
 import type { Tool } from "@/domain/tools/tool";
 import { useLayout } from "@/hooks/use-layout";
@@ -16,16 +17,16 @@ import { ToolOverview } from "./tool-overview";
 import { type ToolSheet, ToolSheets } from "./tool-sheets";
 
 const TOOL_TABS = [
-  { value: "transfer", label: "Transfer history" },
-  { value: "service", label: "Service log" },
-  { value: "note", label: "Notes" },
+  { value: "transfer", label: () => t("Transfer history") },
+  { value: "service", label: () => t("Service log") },
+  { value: "note", label: () => t("Notes") },
 ] as const;
 
 const CONSUMABLE_TABS = [
-  { value: "stock", label: "Stock" },
-  { value: "transfer", label: "Transfers" },
-  { value: "service", label: "Service" },
-  { value: "note", label: "Notes" },
+  { value: "stock", label: () => t("Stock", { context: "tab" }) },
+  { value: "transfer", label: () => t("Transfers") },
+  { value: "service", label: () => t("Service") },
+  { value: "note", label: () => t("Notes") },
 ] as const;
 
 interface ToolDetailProps {
@@ -42,6 +43,7 @@ export function ToolDetail({ tool, askedTab, onTabChange }: ToolDetailProps): Re
   const [isScrolled, setScrolled] = useState(false);
 
   const tabs = tool.stock ? CONSUMABLE_TABS : TOOL_TABS;
+  const tabOptions = tabs.map(({ value, label }) => ({ value, label: label() }));
   const tab = (tabs.find(({ value }) => value === askedTab) ?? tabs[0]).value;
   const photoHeight = Math.round(Math.min(width * 0.72, height * 0.36));
   // From here on the header names the tool. On a phone that is where the photo ends.
@@ -53,8 +55,10 @@ export function ToolDetail({ tool, askedTab, onTabChange }: ToolDetailProps): Re
     <Screen
       body="list"
       width="detail"
-      title={isTablet ? (name ?? "Tool") : undefined}
-      action={<IconButton icon="more-horiz" label="More" variant="neutral" onPress={openMenu} />}
+      title={isTablet ? (name ?? t("Tool")) : undefined}
+      action={
+        <IconButton icon="more-horiz" label={t("More")} variant="neutral" onPress={openMenu} />
+      }
       statusBar={isTablet || isScrolled ? "dark" : "light"}
       footer={
         <ToolActions
@@ -76,7 +80,7 @@ export function ToolDetail({ tool, askedTab, onTabChange }: ToolDetailProps): Re
               photoHeight={photoHeight}
               onShowDetails={() => setSheet("details")}
             />
-            <SegmentedTabs<RecordKind> options={tabs} value={tab} onChange={onTabChange} />
+            <SegmentedTabs<RecordKind> options={tabOptions} value={tab} onChange={onTabChange} />
           </>
         }
       />

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { StatusPill } from "@/components/tool/tool-status-pill";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { t } from "@/domain/language/words";
 import { codesOf } from "@/domain/tools/codes";
 import type { Tool } from "@/domain/tools/tool";
 import { describeCode } from "@/domain/tools/tool-number";
@@ -60,7 +61,7 @@ export function ToolFacts({ tool, onShowDetails }: ToolFactsProps): ReactElement
       )}
       {(isLong || hasCutCode) && (
         <Button
-          label="Show all details"
+          label={t("Show all details")}
           variant="link"
           size="medium"
           onPress={onShowDetails}

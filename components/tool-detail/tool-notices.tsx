@@ -4,9 +4,17 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/ui/banner";
 import { isPerson } from "@/domain/holders/holder";
 import { formatMoment, formatSince } from "@/domain/language/dates";
-import { holderOf, needsHolder, RETIRE_REASON_LABELS, type Tool } from "@/domain/tools/tool";
+import { t } from "@/domain/language/words";
+import { holderOf, needsHolder, type RetireReason, type Tool } from "@/domain/tools/tool";
 import { useCompanyView, useDirectory, useIsSynced } from "@/hooks/use-company-view";
 import { useNow } from "@/hooks/use-now";
+
+const RETIRED_TITLES: Record<RetireReason, () => string> = {
+  worn_out: () => t("Retired: worn out"),
+  sold: () => t("Retired: sold"),
+  lost: () => t("Retired: lost"),
+  stolen: () => t("Retired: stolen"),
+};
 
 /** What is out of the ordinary about a tool. Most tools have nothing here. */
 export function ToolNotices({ tool }: { tool: Tool }): ReactElement {
@@ -17,8 +25,8 @@ export function ToolNotices({ tool }: { tool: Tool }): ReactElement {
   const hasRefusedWork = useCompanyView((view) => view.syncStates.get(tool.id) === "refused");
   const { retirement, inServiceSince } = tool;
   const whyStranded = isPerson(holderOf(tool))
-    ? "The person who has it is no longer on the crew."
-    : "Its project has been archived.";
+    ? t("The person who has it is no longer on the crew. Transfer it to whoever has it now.")
+    : t("Its project has been archived. Transfer it to whoever has it now.");
 
   return (
     <>
@@ -26,8 +34,8 @@ export function ToolNotices({ tool }: { tool: Tool }): ReactElement {
         <Banner
           tone="red"
           icon="error-outline"
-          title="Needs you"
-          text="Something you saved for this tool was turned down."
+          title={t("Needs you")}
+          text={t("Something you saved for this tool was turned down.")}
           onPress={() => navigation.navigate("PendingSync")}
         />
       )}
@@ -35,7 +43,7 @@ export function ToolNotices({ tool }: { tool: Tool }): ReactElement {
         <Banner
           tone="grey"
           icon="archive"
-          title={`Retired: ${RETIRE_REASON_LABELS[retirement.reason]().toLowerCase()}`}
+          title={RETIRED_TITLES[retirement.reason]()}
           text={formatMoment(retirement.at, now)}
         />
       )}
@@ -43,24 +51,19 @@ export function ToolNotices({ tool }: { tool: Tool }): ReactElement {
         <Banner
           tone="purple"
           icon="build"
-          title={`Out for repair since ${formatSince(inServiceSince, now)}`}
-          text="The next transfer puts it back to work."
+          title={t("Out for repair since {{day}}", { day: formatSince(inServiceSince, now) })}
+          text={t("The next transfer puts it back to work.")}
         />
       )}
       {isStranded && (
-        <Banner
-          tone="amber"
-          icon="warning-amber"
-          title="Needs a holder"
-          text={`${whyStranded} Transfer it to whoever has it now.`}
-        />
+        <Banner tone="amber" icon="warning-amber" title={t("Needs a holder")} text={whyStranded} />
       )}
       {!isSynced && (
         <Banner
           tone="amber"
           icon="cloud-upload"
-          title="Pending sync"
-          text="This tool is saved on this device, and you can already hand it over."
+          title={t("Pending sync")}
+          text={t("This tool is saved on this device, and you can already hand it over.")}
         />
       )}
     </>

@@ -11,6 +11,7 @@ import { OwnRequests } from "./own-requests";
 import { ToolFacts } from "./tool-facts";
 import { ToolNotices } from "./tool-notices";
 import { ToolPhotos } from "./tool-photos";
+import { ToolShortcuts } from "./tool-shortcuts";
 
 interface ToolOverviewProps {
   tool: Tool;
@@ -36,6 +37,7 @@ export function ToolOverview({
         <OwnRequests toolId={tool.id} />
         {tool.stock && <StockCard tool={tool} stock={tool.stock} />}
         <HolderCard tool={tool} />
+        {tool.status !== "retired" && <ToolShortcuts toolId={tool.id} />}
       </View>
     </View>
   );

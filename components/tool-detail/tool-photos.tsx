@@ -16,11 +16,10 @@ import { Illustration } from "@/components/ui/illustrations/illustration";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { t } from "@/domain/language/words";
 import { coverKeyOf, type Tool } from "@/domain/tools/tool";
 import { useLayout } from "@/hooks/use-layout";
 import { colors, spacing } from "@/theme";
-
-const BORROWED = "Last condition photo";
 
 interface ToolPhotosProps {
   tool: Tool;
@@ -41,7 +40,7 @@ export function ToolPhotos({ tool, style }: ToolPhotosProps): ReactElement {
       <View style={[styles.frame, styles.empty, style]} onLayout={measure}>
         <Illustration name="tools" width={140} />
         <Text variant="control" tone="muted">
-          No photo yet
+          {t("No photo yet")}
         </Text>
       </View>
     );
@@ -71,7 +70,7 @@ export function ToolPhotos({ tool, style }: ToolPhotosProps): ReactElement {
         {photoKeys.map((photoKey, position) => (
           <Touchable
             key={photoKey}
-            aria-label={`Tool photo ${position + 1}`}
+            aria-label={t("Tool photo {{position}}", { position: position + 1 })}
             pressedScale={1}
             onPress={() => setViewed(position)}
             style={{ width, height }}
@@ -88,17 +87,24 @@ export function ToolPhotos({ tool, style }: ToolPhotosProps): ReactElement {
         <PageArrows
           index={index}
           count={count}
-          noun="tool photo"
+          subject="tool"
           onTurn={(next) => pager.current?.scrollTo({ x: next * width })}
         />
       )}
       <PhotoCount index={index} count={count} />
-      {isBorrowed && <Pill label={BORROWED} tone="grey" icon="history" style={styles.borrowed} />}
+      {isBorrowed && (
+        <Pill
+          label={t("Last condition photo")}
+          tone="grey"
+          icon="history"
+          style={styles.borrowed}
+        />
+      )}
       <PhotoViewer
         photoKeys={photoKeys}
         openAt={viewed}
         title={tool.name}
-        caption={isBorrowed ? BORROWED : undefined}
+        caption={isBorrowed ? t("Last condition photo") : undefined}
         onClose={() => setViewed(null)}
       />
     </View>

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { type MenuAction, MenuSheet } from "@/components/ui/sheets/menu-sheet";
 import { isAdmin, mayChange } from "@/domain/company/permissions";
+import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 import { useIsSynced, useMe } from "@/hooks/use-company-view";
 
@@ -26,26 +27,26 @@ export function ToolSheets({ tool, open, onOpen }: ToolSheetsProps): ReactElemen
   const close = (): void => onOpen(null);
 
   const details: MenuAction = {
-    label: "Details",
+    label: t("Details"),
     icon: "info-outline",
     onPress: () => onOpen("details"),
   };
   const edit: MenuAction = {
-    label: "Edit",
+    label: t("Edit"),
     icon: "edit",
     onPress: () => navigation.navigate("EditTool", { toolId: tool.id }),
   };
   const restore: MenuAction = {
-    label: "Restore",
+    label: t("Restore"),
     icon: "unarchive",
     onPress: () => onOpen("restore"),
   };
   const retire: MenuAction = {
-    label: "Retire",
+    label: t("Retire"),
     icon: "archive",
     destructive: true,
     disabled: !isSynced,
-    subtitle: isSynced ? undefined : "Once this tool has synced",
+    subtitle: isSynced ? undefined : t("Once this tool has synced"),
     onPress: () => onOpen("retire"),
   };
   const actions = [details];

@@ -8,6 +8,7 @@ import { ButtonRow } from "@/components/ui/button-row";
 import { useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
 import { hasRoomFor } from "@/domain/company/company";
+import { t } from "@/domain/language/words";
 import type { NewToolItem, UnreadableItem } from "@/domain/queue/queue-item";
 import type { ParsedToolForm, ToolEntry, ToolFormValues } from "@/domain/tools/tool-form";
 import { useAction } from "@/hooks/use-action";
@@ -58,13 +59,13 @@ export function AddToolForm({
       : fieldWork.saveNewTool(tool));
     if (unreadable) await discardUnreadable(unreadable);
     await draft.drop();
-    toast("Tool saved");
+    toast(t("Tool saved"));
     then(tool);
   });
 
   return (
     <ToolFormScreen
-      title="Add tool"
+      title={t("Add tool")}
       toolForm={toolForm}
       guard={guard}
       save={save}
@@ -73,12 +74,15 @@ export function AddToolForm({
           {refused?.progress.stage === "refused" && (
             <Banner tone="red" icon="error-outline" text={refused.progress.problem.message} />
           )}
-          {!hasRoom && !save.isRunning && (
+          {company.toolLimit !== null && !hasRoom && !save.isRunning && (
             <Banner
               tone="amber"
               icon="workspace-premium"
-              title="Your plan is full"
-              text={`It holds ${company.toolLimit} tools. Pro has no limit.`}
+              title={t("Your plan is full")}
+              text={t("It holds {{count}} tools. Pro has no limit.", {
+                count: company.toolLimit,
+                defaultValue_one: "It holds {{count}} tool. Pro has no limit.",
+              })}
               onPress={openPlan}
             />
           )}
@@ -88,7 +92,7 @@ export function AddToolForm({
         <ButtonRow shares="byLabel">
           {!refused && (
             <Button
-              label="Save and add another"
+              label={t("Save and add another")}
               variant="tinted"
               style={styles.longLabel}
               disabled={draft.isAddingPhoto}
@@ -96,7 +100,7 @@ export function AddToolForm({
             />
           )}
           <Button
-            label="Save tool"
+            label={t("Save tool")}
             loading={save.isRunning}
             disabled={draft.isAddingPhoto}
             onPress={() => submit((values) => save.run(values, leave))}

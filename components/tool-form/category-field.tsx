@@ -4,6 +4,7 @@ import { get, useController } from "react-hook-form";
 import { categoryOptions } from "@/components/tool/picker-options";
 import { Dropdown } from "@/components/ui/fields/dropdown";
 import { TextField } from "@/components/ui/fields/text-field";
+import { t } from "@/domain/language/words";
 import { survivingId } from "@/domain/named";
 import type { CategoryChoice } from "@/domain/tools/tool-form";
 import { useCompanyView, useDirectory } from "@/hooks/use-company-view";
@@ -29,23 +30,23 @@ export function CategoryField({ control }: { control: ToolControl }): ReactEleme
   return (
     <>
       <Dropdown
-        label="Category"
-        placeholder="No category"
+        label={t("Category")}
+        placeholder={t("No category")}
         value={choice.type === "new" ? NEW : existingId}
         options={[
-          { value: NEW, label: "New category", icon: "add" },
+          { value: NEW, label: t("New category"), icon: "add" },
           ...categoryOptions(categories.values()).map((option) => ({
             ...option,
             icon: "sell" as const,
           })),
-          { value: NONE, label: "No category", icon: "label-off" },
+          { value: NONE, label: t("No category"), icon: "label-off" },
         ]}
         onChange={(option) => field.onChange(choiceOf(option))}
       />
       {choice.type === "new" && (
         <TextField
           ref={focusTarget}
-          label="Category name"
+          label={t("Category name")}
           value={choice.name}
           error={get(formState.errors, "category.name.message")}
           onChangeText={(name) => field.onChange({ type: "new", name })}

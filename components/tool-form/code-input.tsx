@@ -8,20 +8,35 @@ import { Card } from "@/components/ui/card";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { IconButton } from "@/components/ui/icon-button";
 import { isRetailBarcode } from "@/domain/code-lookup";
+import { t } from "@/domain/language/words";
 import { CODE_LABELS, type CodeField } from "@/domain/tools/codes";
 import { holderOf, STATUS_LABELS, type Tool } from "@/domain/tools/tool";
 import { useHolderName } from "@/hooks/use-company-view";
 
 import type { ToolForm } from "./use-tool-form";
 
-export const RETAIL_HINT =
-  "This is a shop's barcode, and every such tool carries the same one. A serial number tells them apart.";
-const LOOKALIKE_HINT = "A scan of this code also finds the tool below.";
+export function retailBarcodeHint(): string {
+  return t(
+    "This is a shop's barcode, and every such tool carries the same one. A serial number tells them apart.",
+  );
+}
 
-const PLACEHOLDERS: Record<CodeField, string> = {
-  serialNumber: "From the maker's plate",
-  internalNumber: "Your own number for it",
-  tagCode: "Any barcode or QR label",
+const WORDS: Record<CodeField, () => { placeholder: string; scan: string; taken: string }> = {
+  serialNumber: () => ({
+    placeholder: t("From the maker's plate"),
+    scan: t("Scan serial number"),
+    taken: t("Another tool already has this serial number."),
+  }),
+  internalNumber: () => ({
+    placeholder: t("Your own number for it"),
+    scan: t("Scan internal number"),
+    taken: t("Another tool already has this internal number."),
+  }),
+  tagCode: () => ({
+    placeholder: t("Any barcode or QR label"),
+    scan: t("Scan tag code"),
+    taken: t("Another tool already has this tag code."),
+  }),
 };
 
 interface CodeInputProps extends Pick<ToolForm, "form" | "draft" | "ownerOf" | "lookalikeOf"> {
@@ -39,8 +54,8 @@ export function CodeInput({
   const code = useWatch({ control: form.control, name: field }) ?? "";
   const owner = ownerOf({ field, code });
   const otherTool = owner ?? lookalikeOf({ field, code });
-  const retailHint = isRetailBarcode(code) ? RETAIL_HINT : undefined;
-  const noun = CODE_LABELS[field]().toLowerCase();
+  const retailHint = isRetailBarcode(code) ? retailBarcodeHint() : undefined;
+  const words = WORDS[field]();
 
   function scan(): void {
     // iOS ends the app if the camera has to be allowed in Settings.
@@ -54,12 +69,14 @@ export function CodeInput({
         control={form.control}
         name={field}
         label={CODE_LABELS[field]()}
-        placeholder={PLACEHOLDERS[field]}
-        hint={otherTool && !owner ? LOOKALIKE_HINT : retailHint}
-        error={owner && `Another tool already has this ${noun}.`}
+        placeholder={words.placeholder}
+        hint={
+          otherTool && !owner ? t("A scan of this code also finds the tool below.") : retailHint
+        }
+        error={owner && words.taken}
         autoCapitalize="characters"
         autoCorrect={false}
-        trailing={<IconButton icon="qr-code-scanner" label={`Scan ${noun}`} onPress={scan} />}
+        trailing={<IconButton icon="qr-code-scanner" label={words.scan} onPress={scan} />}
       />
       {otherTool && <OtherToolCard tool={otherTool} />}
       <CodeScannerModal

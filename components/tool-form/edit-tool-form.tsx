@@ -5,6 +5,7 @@ import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
+import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 import { formForEdit, type ParsedToolForm } from "@/domain/tools/tool-form";
 import { useAction } from "@/hooks/use-action";
@@ -24,20 +25,20 @@ export function EditToolForm({ tool }: { tool: Tool }): ReactElement {
   const save = useAction(async ({ original, ...edited }: ParsedToolForm) => {
     if (original) await saveToolEdit(original, { ...edited, id: tool.id });
     await toolForm.draft.drop();
-    toast("Changes saved");
+    toast(t("Changes saved"));
     guard.leave();
   });
 
   return (
     <ToolFormScreen
-      title="Edit tool"
+      title={t("Edit tool")}
       toolForm={toolForm}
       guard={guard}
       save={save}
       notices={<CannotSaveYet toolId={tool.id} />}
       buttons={
         <Button
-          label="Save changes"
+          label={t("Save changes")}
           loading={save.isRunning}
           disabled={toolForm.draft.isAddingPhoto}
           onPress={() => toolForm.submit(save.run)}
@@ -54,10 +55,10 @@ function CannotSaveYet({ toolId }: { toolId: string }): ReactElement | null {
       <Banner
         tone="amber"
         icon="cloud-upload"
-        title="Not synced yet"
-        text="Changes can be saved once this tool has reached the office."
+        title={t("Not synced yet")}
+        text={t("Changes can be saved once this tool has reached the office.")}
       />
     );
   }
-  return <NeedsSignal text="Changes can be saved once you are back in range." />;
+  return <NeedsSignal text={t("Changes can be saved once you are back in range.")} />;
 }

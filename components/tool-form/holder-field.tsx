@@ -8,6 +8,7 @@ import { TextField } from "@/components/ui/fields/text-field";
 import { type PickerOption, PickerSheet } from "@/components/ui/sheets/picker-sheet";
 import type { Member } from "@/domain/company/member";
 import { type Directory, findHolder, NOBODY } from "@/domain/holders/holder";
+import { t } from "@/domain/language/words";
 import { survivingId } from "@/domain/named";
 import type { StartingHolder } from "@/domain/tools/tool-form";
 import { useDirectory, useMe } from "@/hooks/use-company-view";
@@ -20,9 +21,9 @@ const NEW = "(new)";
 
 function optionsFor(me: Member, { members, projects }: Directory): PickerOption[] {
   return [
-    { value: me.id, label: "Me", icon: HOLDER_ICONS.member },
-    { value: NONE, label: "Unassigned", icon: HOLDER_ICONS.none, tone: "green" },
-    { value: NEW, label: "New project", icon: "add" },
+    { value: me.id, label: t("Me"), icon: HOLDER_ICONS.member },
+    { value: NONE, label: t("Unassigned"), icon: HOLDER_ICONS.none, tone: "green" },
+    { value: NEW, label: t("New project"), icon: "add" },
     ...projectOptions([...projects.values()].filter(({ status }) => status === "active")),
     ...memberOptions([...members.values()].filter(({ id, active }) => active && id !== me.id)),
   ];
@@ -51,7 +52,7 @@ export function HolderField({ control }: { control: ToolControl }): ReactElement
   return (
     <>
       <SelectField
-        label="Who has it"
+        label={t("Who has it")}
         value={chosen?.label}
         icon={HOLDER_ICONS[holder.type === "newProject" ? "project" : holder.type]}
         onPress={() => setOpen(true)}
@@ -59,7 +60,7 @@ export function HolderField({ control }: { control: ToolControl }): ReactElement
       {holder.type === "newProject" && (
         <TextField
           ref={focusTarget}
-          label="Project name"
+          label={t("Project name")}
           value={holder.name}
           error={get(formState.errors, "holder.name.message")}
           autoCapitalize="words"
@@ -68,11 +69,11 @@ export function HolderField({ control }: { control: ToolControl }): ReactElement
       )}
       <PickerSheet
         visible={isOpen}
-        title="Who has it?"
+        title={t("Who has it?")}
         options={options}
         value={chosen?.value}
-        searchPlaceholder="Search crew and projects"
-        createLabel={(name) => `New project “${name}”`}
+        searchPlaceholder={t("Search crew and projects")}
+        createLabel={(name) => t("New project “{{name}}”", { name })}
         onSelect={(option) => field.onChange(holderFor(option, directory))}
         onCreate={nameProject}
         onClose={() => setOpen(false)}

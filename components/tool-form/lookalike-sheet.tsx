@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { FoundToolRow } from "@/components/scan/code-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
+import { t } from "@/domain/language/words";
 
 import type { LookalikeQuestion } from "./use-tool-form";
 
@@ -10,10 +11,12 @@ export function LookalikeSheet({ question }: { question: LookalikeQuestion | nul
   return (
     <ConfirmSheet
       visible={question !== null}
-      title="Is this a different tool?"
-      message="A code that you entered also leads to another tool, so a scan could mix them up."
-      confirmLabel="Save anyway"
-      cancelLabel="Keep editing"
+      title={t("Is this a different tool?")}
+      message={t(
+        "A code that you entered also leads to another tool, so a scan could mix them up.",
+      )}
+      confirmLabel={t("Save anyway")}
+      cancelLabel={t("Keep editing")}
       onConfirm={() => question?.saveAnyway()}
       onClose={() => question?.cancel()}
     >

@@ -6,10 +6,11 @@ import { Card } from "@/components/ui/card";
 import { RowContent } from "@/components/ui/row-content";
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
 import { isRetailBarcode } from "@/domain/code-lookup";
+import { t } from "@/domain/language/words";
 import { CODE_FIELDS, CODE_LABELS, type CodeField } from "@/domain/tools/codes";
 import { spacing } from "@/theme";
 
-import { RETAIL_HINT } from "./code-input";
+import { retailBarcodeHint } from "./code-input";
 import type { ToolForm } from "./use-tool-form";
 
 interface ScannedCodeCardProps extends Pick<ToolForm, "form"> {
@@ -32,8 +33,8 @@ export function ScannedCodeCard({ field, form }: ScannedCodeCardProps): ReactEle
       <View style={styles.row}>
         <RowContent
           icon="qr-code-scanner"
-          title={code || "No code"}
-          subtitle={isRetailBarcode(code) ? RETAIL_HINT : "Save the scanned code as"}
+          title={code || t("No code")}
+          subtitle={isRetailBarcode(code) ? retailBarcodeHint() : t("Save the scanned code as")}
         />
       </View>
       <SegmentedTabs

@@ -6,6 +6,7 @@ import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { SwitchRow } from "@/components/ui/fields/switch-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
+import { t } from "@/domain/language/words";
 import { describeStock } from "@/domain/stock/stock";
 import { useTool } from "@/hooks/use-company-view";
 import { spacing } from "@/theme";
@@ -38,8 +39,8 @@ export function StockFields({ control, toolId }: StockFieldsProps): ReactElement
     <>
       <RowGroup>
         <SwitchRow
-          title="Consumable"
-          subtitle="Gets used up, like screws."
+          title={t("Consumable")}
+          subtitle={t("Gets used up, like screws.")}
           icon="inventory-2"
           value={field.value}
           onValueChange={toggle}
@@ -51,25 +52,25 @@ export function StockFields({ control, toolId }: StockFieldsProps): ReactElement
                 <FormTextField
                   control={control}
                   name="stock.amount"
-                  label="Amount"
+                  label={t("Amount")}
                   inputMode="decimal"
                 />
               )}
               <FormTextField
                 control={control}
                 name="stock.unit"
-                label="Unit"
-                placeholder="e.g. boxes"
-                hint={hasAmount ? "Change the amount with Used or Restocked." : undefined}
+                label={t("Unit")}
+                placeholder={t("e.g. boxes")}
+                hint={hasAmount ? t("Change the amount with Used or Restocked.") : undefined}
                 autoCapitalize="none"
               />
             </FieldRow>
             <FormTextField
               control={control}
               name="stock.reorderLevel"
-              label="Reorder level"
+              label={t("Reorder level")}
               placeholder="0"
-              hint="At this amount or less, it shows as low stock."
+              hint={t("At this amount or less, it shows as low stock.")}
               inputMode="decimal"
             />
           </View>
@@ -78,11 +79,13 @@ export function StockFields({ control, toolId }: StockFieldsProps): ReactElement
       {stock && (
         <ConfirmSheet
           visible={isAsking}
-          title="Stop counting this item?"
-          message={`Saving will erase its stock of ${describeStock(stock)} and its reorder level.`}
+          title={t("Stop counting this item?")}
+          message={t("Saving will erase its stock of {{amount}} and its reorder level.", {
+            amount: describeStock(stock),
+          })}
           destructive
-          confirmLabel="Stop counting"
-          cancelLabel="Keep counting"
+          confirmLabel={t("Stop counting")}
+          cancelLabel={t("Keep counting")}
           onConfirm={stopCounting}
           onClose={() => setAsking(false)}
         />

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { PhotoField } from "@/components/photos/photo-field";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { Text } from "@/components/ui/text";
+import { t } from "@/domain/language/words";
 import { MAX_TOOL_PHOTOS } from "@/domain/limits";
 import { CODE_FIELDS } from "@/domain/tools/codes";
 import { colors, spacing } from "@/theme";
@@ -30,7 +31,7 @@ export function ToolFields({ toolId, form, draft, ownerOf, lookalikeOf }: ToolFo
         control={control}
         name="photoKeys"
         draft={draft}
-        label="Photos"
+        label={t("Photos")}
         max={MAX_TOOL_PHOTOS}
         source="cameraOrLibrary"
         hasCover
@@ -38,14 +39,14 @@ export function ToolFields({ toolId, form, draft, ownerOf, lookalikeOf }: ToolFo
       <FormTextField
         control={control}
         name="name"
-        label="Name"
-        placeholder="What the crew calls it"
+        label={t("Name")}
+        placeholder={t("What the crew calls it")}
         enterKeyHint="done"
       />
       <CategoryField control={control} />
       {isNew && <HolderField control={control} />}
 
-      <OptionalHeading title="Codes" />
+      <OptionalHeading title={t("Codes")} />
       {CODE_FIELDS.map((field) => (
         <CodeInput
           key={field}
@@ -57,24 +58,24 @@ export function ToolFields({ toolId, form, draft, ownerOf, lookalikeOf }: ToolFo
         />
       ))}
 
-      <OptionalHeading title="Details" />
+      <OptionalHeading title={t("Details")} />
       <FieldRow>
         <FormTextField
           control={control}
           name="brand"
-          label="Brand"
+          label={t("Brand")}
           autoCapitalize="words"
           autoCorrect={false}
         />
         <FormTextField
           control={control}
           name="model"
-          label="Model"
+          label={t("Model")}
           autoCapitalize="characters"
           autoCorrect={false}
         />
       </FieldRow>
-      <FormTextField control={control} name="description" label="Description" multiline />
+      <FormTextField control={control} name="description" label={t("Description")} multiline />
       <StockFields control={control} toolId={toolId} />
     </>
   );
@@ -87,7 +88,7 @@ function OptionalHeading({ title }: { title: string }): ReactElement {
         {title}
       </Text>
       <Text variant="label" tone="muted">
-        Optional
+        {t("Optional")}
       </Text>
     </View>
   );

@@ -153,6 +153,7 @@ export function demoCompany(now: number): Company {
     name: "Demo Builders",
     plan: "pro",
     fieldTransfersEnabled: true,
+    currency: "USD",
     toolLimit: null,
     createdAt: FOUNDED(now),
   };

@@ -11,7 +11,7 @@ import { earlierDateOf, isAnswer } from "./days";
 import { splitByTool } from "./loads";
 import { detailOf, KIND_LABELS, sentenceOf } from "./sentences";
 
-type Names = Directory & Pick<CompanyView, "toolById">;
+type Names = Directory & Pick<CompanyView, "toolById" | "company">;
 type Column = [heading: () => string, cellOf: (row: Activity, names: Names) => CsvCell | undefined];
 
 /** In the viewer's time zone, written so that a spreadsheet reads it as a time in any country. */
@@ -40,7 +40,7 @@ const COLUMNS: Column[] = [
     () => t("To", { context: "column" }),
     (row, names) => ("to" in row ? holderName(row.to, names) : null),
   ],
-  [() => t("What happened"), sentenceOf],
+  [() => t("What happened"), (row, names) => sentenceOf(row, names, names.company.currency)],
   [() => t("Details"), detailOf],
   [
     () => t("Cost"),

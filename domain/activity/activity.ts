@@ -5,6 +5,8 @@ import { instant } from "@/domain/instant";
 import { recordActivitySchema } from "@/domain/records/records";
 import { retireReasonSchema } from "@/domain/tools/tool";
 
+import { storedChangeSchema } from "./field-change";
+
 const row = z.object({
   id: z.string(),
   companyId: z.string(),
@@ -19,19 +21,11 @@ const row = z.object({
   text: z.string().nullable(),
 });
 
-export const fieldChangeSchema = z.object({
-  /** The field's name as users know it. */
-  label: z.string(),
-  before: z.string().nullable(),
-  after: z.string().nullable(),
-});
-export type FieldChange = z.infer<typeof fieldChangeSchema>;
-
 export const activitySchema = row.and(
   z.discriminatedUnion("kind", [
     ...recordActivitySchema.options,
     z.object({ kind: z.literal("tool_added"), to: holderSchema }),
-    z.object({ kind: z.literal("edited"), changes: z.array(fieldChangeSchema) }),
+    z.object({ kind: z.literal("edited"), changes: z.array(storedChangeSchema) }),
     z.object({ kind: z.literal("retired"), reason: retireReasonSchema }),
     z.object({ kind: z.literal("restored") }),
     z.object({ kind: z.literal("import"), toolCount: z.number() }),

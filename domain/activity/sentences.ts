@@ -4,7 +4,8 @@ import { t } from "@/domain/language/words";
 import { serviceTitleOf } from "@/domain/records/kinds/service-entry";
 import { describeStock } from "@/domain/stock/stock";
 
-import type { Activity, ActivityKind, FieldChange } from "./activity";
+import type { Activity, ActivityKind } from "./activity";
+import { describeChange } from "./field-change";
 import { handOverSentenceOf } from "./hand-over-sentences";
 
 export const KIND_LABELS: Record<ActivityKind, () => string> = {
@@ -25,11 +26,14 @@ export const KIND_LABELS: Record<ActivityKind, () => string> = {
 
 type RowOf<Kind extends ActivityKind> = Extract<Activity, { kind: Kind }>;
 
-function serviceSentenceOf(row: RowOf<"service">, by: string): string {
+function serviceSentenceOf(row: RowOf<"service">, by: string, currency: string): string {
   if (row.correctedId) {
-    return t("{{by}} corrected a service entry to “{{entry}}”", { by, entry: serviceTitleOf(row) });
+    return t("{{by}} corrected a service entry to “{{entry}}”", {
+      by,
+      entry: serviceTitleOf(row, currency),
+    });
   }
-  const cost = row.costCents ? formatCents(row.costCents) : null;
+  const cost = row.costCents ? formatCents(row.costCents, currency) : null;
   switch (row.type) {
     case "repair":
       return cost
@@ -79,7 +83,7 @@ function retirementSentenceOf({ reason }: RowOf<"retired">, by: string): string 
 }
 
 /** Who did what, to stand under the tool's name. */
-export function sentenceOf(row: Activity, directory: Directory): string {
+export function sentenceOf(row: Activity, directory: Directory, currency: string): string {
   if ("load" in row) return handOverSentenceOf(row, directory);
 
   const by = holderName({ type: "member", id: row.byMemberId }, directory);
@@ -89,7 +93,7 @@ export function sentenceOf(row: Activity, directory: Directory): string {
         ? t("{{by}} added it", { by })
         : t("{{by}} added it, assigned to {{to}}", { by, to: holderName(row.to, directory) });
     case "service":
-      return serviceSentenceOf(row, by);
+      return serviceSentenceOf(row, by, currency);
     case "stock":
       return stockSentenceOf(row, by);
     case "note":
@@ -107,10 +111,6 @@ export function sentenceOf(row: Activity, directory: Directory): string {
         defaultValue_one: "{{by}} imported {{count}} tool",
       });
   }
-}
-
-function describeChange({ label, before, after }: FieldChange): string {
-  return `${label}: ${before || "none"} → ${after || "none"}`;
 }
 
 /** The user's own words, or what an edit changed. */

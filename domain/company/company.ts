@@ -2,11 +2,15 @@ import { z } from "zod";
 
 import { instant } from "@/domain/instant";
 
+import { DEFAULT_CURRENCY } from "./currency";
+
 export const companySchema = z.object({
   id: z.string(),
   name: z.string(),
   plan: z.enum(["free", "pro"]),
   fieldTransfersEnabled: z.boolean(),
+  /** The ISO code that every cost is shown and typed in. */
+  currency: z.string().default(DEFAULT_CURRENCY),
   toolLimit: z.number().nullable(),
   createdAt: instant,
 });

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { mailOutcomeSchema } from "@/domain/account/mail-outcome";
+import { currencySchema } from "@/domain/company/currency";
 import { inviteOfferSchema } from "@/domain/company/invite";
 import { roleSchema } from "@/domain/company/member";
 import { emailField, idField, nameField, optionalNameField } from "@/domain/fields";
@@ -81,6 +82,7 @@ export const companyOperations = {
 
   renameSelf: { access: "member", input: z.object({ name: nameField }), output: nothing },
   renameCompany: { access: "admin", input: z.object({ name: nameField }), output: nothing },
+  setCurrency: { access: "admin", input: z.object({ currency: currencySchema }), output: nothing },
   setFieldTransfers: {
     access: "admin",
     input: z.object({ enabled: z.boolean() }),

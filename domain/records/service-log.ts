@@ -2,10 +2,11 @@ import { z } from "zod";
 
 import type { Member } from "@/domain/company/member";
 import { isAdmin, mayChange } from "@/domain/company/permissions";
+import { decimalsOf, formatForTyping } from "@/domain/language/numbers";
 import { t } from "@/domain/language/words";
 import { photoKeyField } from "@/domain/photos/photo-keys";
 import type { QueueItem } from "@/domain/queue/queue-item";
-import { typedAmountField } from "@/domain/typed-amount";
+import { typedCentsField } from "@/domain/typed-amount";
 
 import type { EntryOf } from "./history";
 import {
@@ -30,13 +31,16 @@ export interface ServiceFormValues {
 
 export type ServiceWork = Omit<ServiceEntry, "id" | "toolId" | "kind">;
 
-export function serviceFormSchema(today: string): z.ZodType<ServiceWork, ServiceFormValues> {
+export function serviceFormSchema(
+  today: string,
+  currency: string,
+): z.ZodType<ServiceWork, ServiceFormValues> {
   const { date, type, costCents, text, setsInService } = serviceEntrySchema.shape;
   return z
     .object({
       date: date.refine((day) => day <= today, { error: () => t("Pick today or an earlier day.") }),
       type,
-      cost: typedAmountField.transform(toCents).pipe(costCents),
+      cost: typedCentsField(currency).pipe(costCents),
       text,
       photoKeys: z.array(photoKeyField).max(1),
       setsInService,
@@ -49,17 +53,14 @@ export function serviceFormSchema(today: string): z.ZodType<ServiceWork, Service
     }));
 }
 
-function toCents(amount: number | null): number | null {
-  return amount === null ? null : Math.round(amount * 100);
-}
-
 export function blankServiceForm(today: string): ServiceFormValues {
   return { date: today, type: "repair", cost: "", text: "", photoKeys: [], setsInService: false };
 }
 
-export function serviceFormOf(entry: CapturedService): ServiceFormValues {
+export function serviceFormOf(entry: CapturedService, currency: string): ServiceFormValues {
   const { date, type, costCents, text, setsInService } = entry;
-  const cost = costCents === null ? "" : (costCents / 100).toFixed(2);
+  const cost =
+    costCents === null ? "" : formatForTyping(costCents / 100, decimalsOf(costCents, currency));
   return { date, type, cost, text, photoKeys: shownPhotosOf(entry), setsInService };
 }
 

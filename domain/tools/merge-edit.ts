@@ -44,7 +44,10 @@ function mergeStock({ seen, edited, stored }: Copies<StockDetails | null>): Stoc
   if (stored && (stored.unit !== edited.unit || stored.amount !== edited.amount)) {
     throw new AppError(
       "conflict",
-      `This item is now counted at ${describeStock(stored)}. Switch Consumable off to keep that count and save your other changes.`,
+      t(
+        "This item is now counted at {{amount}}. Switch Consumable off to keep that count and save your other changes.",
+        { amount: describeStock(stored) },
+      ),
     );
   }
   return edited;

@@ -1,8 +1,6 @@
-import type { FieldChange } from "@/domain/activity/activity";
-import { formatCount, formatNumber } from "@/domain/language/numbers";
+import { type FieldChange, VALUE_FIELDS, type ValueChange } from "@/domain/activity/field-change";
 import type { Stock, StockDetails } from "@/domain/stock/stock";
 
-import { CODE_LABELS } from "./codes";
 import type { ToolFacts } from "./new-tool";
 import type { Tool } from "./tool";
 
@@ -25,43 +23,38 @@ export function applyEdit(tool: Tool, { stock, ...fields }: ToolEdit): Tool {
   };
 }
 
-function describeFields(tool: Tool, categoryName: string | null): Record<string, string | null> {
+type FieldValues = Record<ValueChange["field"], ValueChange["after"]>;
+
+function valuesOf(tool: Tool, categoryName: string | null): FieldValues {
   return {
-    Name: tool.name,
-    Category: categoryName,
-    Description: tool.description || null,
-    Brand: tool.brand,
-    Model: tool.model,
-    [CODE_LABELS.serialNumber()]: tool.serialNumber,
-    [CODE_LABELS.internalNumber()]: tool.internalNumber,
-    [CODE_LABELS.tagCode()]: tool.tagCode,
-    Amount: tool.stock && formatNumber(tool.stock.amount),
-    Unit: tool.stock && tool.stock.unit,
-    "Reorder level": tool.stock && formatNumber(tool.stock.reorderLevel),
+    ...tool,
+    category: categoryName,
+    description: tool.description || null,
+    amount: tool.stock && tool.stock.amount,
+    unit: tool.stock && tool.stock.unit,
+    reorderLevel: tool.stock && tool.stock.reorderLevel,
   };
 }
 
-function describePhotoChange(before: string[], after: string[]): FieldChange[] {
+function photoChangesOf(before: string[], after: string[]): FieldChange[] {
   if (before.join() === after.join()) return [];
 
   const added = after.filter((key) => !before.includes(key)).length;
-  const parts = [formatCount(after.length, "photo")];
-  if (added > 0) parts.push(`${added} new`);
-  else if (after.length === before.length) parts.push("in a new order");
-  return [
-    { label: "Photos", before: formatCount(before.length, "photo"), after: parts.join(", ") },
-  ];
+  return [{ field: "photos", before: before.length, after: after.length, added }];
 }
 
-/** What an edit changed, in users' words. It is empty when the edit changed nothing. */
+/** What an edit changed. It is empty when the edit changed nothing. */
 export function describeEdit(
   before: Tool,
   after: Tool,
-  categoryName: Pick<FieldChange, "before" | "after">,
+  categoryName: { before: string | null; after: string | null },
 ): FieldChange[] {
-  const was = describeFields(before, categoryName.before);
-  const fieldChanges = Object.entries(describeFields(after, categoryName.after))
-    .map(([label, value]) => ({ label, before: was[label] ?? null, after: value }))
-    .filter((change) => change.before !== change.after);
-  return [...fieldChanges, ...describePhotoChange(before.photoKeys, after.photoKeys)];
+  const was = valuesOf(before, categoryName.before);
+  const now = valuesOf(after, categoryName.after);
+  const valueChanges = VALUE_FIELDS.filter((field) => was[field] !== now[field]).map((field) => ({
+    field,
+    before: was[field],
+    after: now[field],
+  }));
+  return [...valueChanges, ...photoChangesOf(before.photoKeys, after.photoKeys)];
 }

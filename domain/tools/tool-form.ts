@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { changedFields, idField, nameField } from "@/domain/fields";
 import { holderSchema, NOBODY } from "@/domain/holders/holder";
+import { formatForTyping } from "@/domain/language/numbers";
 import { t } from "@/domain/language/words";
 import { stockAmountField, stockDetailsSchema } from "@/domain/stock/stock";
 import { typedAmountField } from "@/domain/typed-amount";
@@ -99,9 +100,9 @@ function formOf({ stock, categoryId, ...details }: ToolDetails): ToolFormValues 
     stock: stock
       ? {
           isCounted: true,
-          amount: String(stock.amount),
+          amount: formatForTyping(stock.amount),
           unit: stock.unit,
-          reorderLevel: String(stock.reorderLevel),
+          reorderLevel: formatForTyping(stock.reorderLevel),
         }
       : BLANK_TOOL_FORM.stock,
   };

@@ -9,7 +9,7 @@ import { sendInvite } from "@/functions/invites/send-invite";
 import { addCategory, deleteCategory, renameCategory } from "./categories";
 import { removeMember, setRole } from "./members";
 import { addProject, editProject, setProjectStatus } from "./projects";
-import { renameCompany, renameSelf, setFieldTransfers } from "./settings";
+import { renameCompany, renameSelf, setCurrency, setFieldTransfers } from "./settings";
 
 export const companyHandlers: HandlersFor<keyof typeof companyOperations> = {
   sendInvite,
@@ -28,6 +28,7 @@ export const companyHandlers: HandlersFor<keyof typeof companyOperations> = {
   deleteCategory,
   renameSelf,
   renameCompany,
+  setCurrency,
   setFieldTransfers,
   deleteAccount,
 };

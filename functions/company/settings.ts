@@ -13,6 +13,11 @@ export const renameCompany: Handler<"renameCompany"> = async ({ db }, caller, { 
   return {};
 };
 
+export const setCurrency: Handler<"setCurrency"> = async ({ db }, caller, { currency }) => {
+  await companyData(db, caller.companyId).company.update({ currency });
+  return {};
+};
+
 export const setFieldTransfers: Handler<"setFieldTransfers"> = async ({ db }, caller, input) => {
   await companyData(db, caller.companyId).company.update({ fieldTransfersEnabled: input.enabled });
   return {};

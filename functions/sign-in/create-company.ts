@@ -1,6 +1,7 @@
 import type { Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
+import { DEFAULT_CURRENCY } from "@/domain/company/currency";
 import { isAdmin } from "@/domain/company/permissions";
 import { FREE_TOOL_LIMIT } from "@/domain/limits";
 import { buildCategory, starterCategories } from "@/domain/tools/category";
@@ -40,6 +41,7 @@ export const createCompany: Handler<"createCompany"> = (backend, { userId }, inp
       name: input.companyName,
       plan: "free",
       fieldTransfersEnabled: true,
+      currency: DEFAULT_CURRENCY,
       toolLimit: FREE_TOOL_LIMIT,
       createdAt,
     });

@@ -4,7 +4,7 @@ import { dayRangeSchema, feedFilterSchema, feedQueryOf } from "@/domain/activity
 import { detailOf, sentenceOf } from "@/domain/activity/sentences";
 import { NOBODY } from "@/domain/holders/holder";
 import { byId } from "@/domain/mirror/mirror";
-import { aMember, anActivity, aProject, aTool } from "@/tests/support/builders";
+import { aCompany, aMember, anActivity, aProject, aTool } from "@/tests/support/builders";
 
 /** A time in January by the viewer's own clock, whatever the zone. */
 const january = (day, hour = 0) => new Date(2027, 0, day, hour).getTime();
@@ -103,18 +103,22 @@ test.each([
   ["Ana retired it as worn out", { kind: "retired", reason: "worn_out" }],
   ["Ana imported 1,200 tools", { kind: "import", toolCount: 1200 }],
 ])("a row reads: %s", (sentence, fields) => {
-  expect(sentenceOf(anActivity(fields), directory)).toBe(sentence);
+  expect(sentenceOf(anActivity(fields), directory, "USD")).toBe(sentence);
 });
 
 test("an edit says what changed", () => {
-  const changes = [{ label: "Tag code", before: null, after: "QR-1" }];
+  const changes = [{ field: "tagCode", before: null, after: "QR-1" }];
 
   expect(detailOf(anActivity({ kind: "edited", changes }))).toBe("Tag code: none → QR-1");
 });
 
 describe("an export", () => {
   const csvOf = (fields) =>
-    activityCsv([anActivity(fields)], { ...directory, toolById: () => aTool() });
+    activityCsv([anActivity(fields)], {
+      ...directory,
+      company: aCompany(),
+      toolById: () => aTool(),
+    });
 
   test("gives both when it happened and when it synced", () => {
     expect(csvOf({ happenedAt: january(4, 9), at: january(5, 15) })).toContain(

@@ -59,7 +59,7 @@ test.each([
 test("any cost that the app shows can be typed back in", () => {
   fc.assert(
     fc.property(fc.nat(1_000_000_000), (cents) => {
-      expect(typedAmountField.parse(formatCents(cents))).toBe(cents / 100);
+      expect(typedAmountField.parse(formatCents(cents, "USD"))).toBe(cents / 100);
     }),
     { seed: 1 },
   );

@@ -19,6 +19,7 @@ test("a new company is free and empty, with field transfers on", async () => {
     plan: "free",
     toolLimit: 25,
     fieldTransfersEnabled: true,
+    currency: "USD",
   });
 });
 

@@ -97,8 +97,8 @@ describe("an edit", () => {
     await edit(tool, { name: "Saw", categoryId: saws.id });
 
     const changes = [
-      { label: "Name", before: "Drill", after: "Saw" },
-      { label: "Category", before: "Drills", after: "Saws" },
+      { field: "name", before: "Drill", after: "Saw" },
+      { field: "category", before: "Drills", after: "Saws" },
     ];
     expect(await company.list("activity")).toMatchObject([{ kind: "edited", changes }]);
   });

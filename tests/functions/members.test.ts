@@ -168,6 +168,18 @@ describe("settings", () => {
     expect(await company.read()).toEqual({ ...before, name: "Birch Roofing" });
   });
 
+  test("an admin picks the currency", async () => {
+    await backend.call(company.admin, "setCurrency", { currency: "MXN" });
+
+    expect((await company.read()).currency).toBe("MXN");
+  });
+
+  test("an unknown currency is refused", async () => {
+    const call = backend.call(company.admin, "setCurrency", { currency: "pesos" });
+
+    expect(await outcomeOf(call)).toBe("invalid");
+  });
+
   test("an admin turns field transfers off", async () => {
     await backend.call(company.admin, "setFieldTransfers", { enabled: false });
 
@@ -183,6 +195,7 @@ test.each([
   "renameCategory",
   "deleteCategory",
   "renameCompany",
+  "setCurrency",
   "setFieldTransfers",
 ])("%s is for admins", async (operation) => {
   expect(await outcomeOf(backend.call(company.field, operation))).toBe("not-allowed");

@@ -68,7 +68,7 @@ test("acceptance 8: with field transfers off, the holder is unchanged until an a
 
   expect(await site.judgedTransfers()).toMatchObject([{ state: "pending" }]);
   expect(await screen.findAllByText("Awaiting approval")).not.toHaveLength(0);
-  expect(screen.getByRole("button", { name: /^Held by You/ })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /^Held by you/ })).toBeOnTheScreen();
   expect((await company.readTool(drill.id)).holderId).toBe(company.field.id);
 
   await openAppAs(company.admin);

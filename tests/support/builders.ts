@@ -11,6 +11,7 @@ export const aCompany = (fields = {}) => ({
   name: "Acme Builders",
   plan: "free",
   fieldTransfersEnabled: true,
+  currency: "USD",
   toolLimit: 25,
   createdAt: at("06:00"),
   ...fields,

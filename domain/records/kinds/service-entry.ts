@@ -35,12 +35,12 @@ export const SERVICE_TYPE_LABELS: Record<ServiceType, () => string> = {
   other: () => t("Other"),
 };
 
-export function serviceTitleOf({
-  type,
-  costCents,
-}: Pick<CapturedService, "type" | "costCents">): string {
+export function serviceTitleOf(
+  { type, costCents }: Pick<CapturedService, "type" | "costCents">,
+  currency: string,
+): string {
   const label = SERVICE_TYPE_LABELS[type]();
-  return costCents === null ? label : `${label} · ${formatCents(costCents)}`;
+  return costCents === null ? label : `${label} · ${formatCents(costCents, currency)}`;
 }
 
 /** What a correction holds about the version that its author was looking at. */
@@ -57,7 +57,7 @@ const correctedSchema = z.object({
 export const serviceEntrySchema = entryBase.extend({
   kind: z.literal("service"),
   date: z.iso
-    .date({ error: "Pick the day of the work.", abort: true })
+    .date({ error: () => t("Pick the day of the work."), abort: true })
     .refine((day) => day >= `${EARLIEST_SERVICE_YEAR}`, {
       error: () =>
         t("Check the year. It can't be before {{year}}.", { year: String(EARLIEST_SERVICE_YEAR) }),

@@ -1,5 +1,6 @@
 import type { Transaction } from "firebase-admin/firestore";
 
+import { withFieldCode } from "@/domain/activity/field-change";
 import type { Ordered } from "@/domain/records/kinds/record-kind";
 import type { StockChange } from "@/domain/records/kinds/stock-change";
 import { toolRecordSchema } from "@/domain/records/records";
@@ -28,7 +29,11 @@ async function readStartRevision(
     .filter(
       (row) =>
         row.kind === "edited" &&
-        row.changes.some(({ label, before }) => label === "Amount" && before === null),
+        row.changes
+          .map(withFieldCode)
+          .some(
+            (change) => "field" in change && change.field === "amount" && change.before === null,
+          ),
     )
     .map(({ id }) => Number(id.split("-").at(-1)));
   return Math.max(0, ...revisions);

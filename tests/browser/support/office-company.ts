@@ -55,7 +55,7 @@ export async function makeOfficeCompany() {
     EDITS.map((_, index) => ({
       kind: "edited",
       at: Date.UTC(2026, 0, 15, 12) - index * 1000,
-      changes: [{ label: "Model", before: null, after: `M${index}.` }],
+      changes: [{ field: "model", before: null, after: `M${index}.` }],
     })),
   );
 

@@ -5,11 +5,12 @@ import { topTransferIdsOf } from "@/domain/activity/overtaken";
 import { sentenceOf } from "@/domain/activity/sentences";
 import { type Holder, NOBODY } from "@/domain/holders/holder";
 import { byId } from "@/domain/mirror/mirror";
-import { aMember, anActivity, aProject, aTool } from "@/tests/support/builders";
+import { aCompany, aMember, anActivity, aProject, aTool } from "@/tests/support/builders";
 
 const ANA: Holder = { type: "member", id: "ana" };
 const YARD: Holder = { type: "project", id: "yard" };
 const names = {
+  company: aCompany(),
   members: byId([aMember({ id: "ana", name: "Ana" }), aMember({ id: "olga", name: "Olga" })]),
   projects: byId([
     aProject({ id: "yard", name: "Yard" }),
@@ -39,7 +40,7 @@ test.each<[string, Partial<HandOverRow>]>([
   ["Ana’s request to move them to Clinic was withdrawn", { kind: "withdrawn" }],
   ["Ana tried to move it to Clinic, but it was retired", { kind: "refused", load: [] }],
 ])("a row reads: %s", (sentence, fields) => {
-  expect(sentenceOf(aLoad(fields), names)).toBe(sentence);
+  expect(sentenceOf(aLoad(fields), names, "USD")).toBe(sentence);
 });
 
 const listedToolIds = (load: HandOverRow, openLoadIds: string[] = []) =>

@@ -11,7 +11,11 @@ import { aPhotoKey, aRepair, aServiceEntry, at } from "@/tests/support/builders"
 const TODAY = "2027-01-04";
 
 const submit = (values) =>
-  serviceFormSchema(TODAY).safeParse({ ...blankServiceForm(TODAY), text: "New cord.", ...values });
+  serviceFormSchema(TODAY, "USD").safeParse({
+    ...blankServiceForm(TODAY),
+    text: "New cord.",
+    ...values,
+  });
 
 test("a cost is stored in whole cents", () => {
   expect(submit({ cost: "19.99" }).data.costCents).toBe(1999);
@@ -23,7 +27,7 @@ test("a cost may be left out", () => {
 
 test.each([
   [{ cost: "-0.01" }, "cost", "A cost can't be negative."],
-  [{ cost: "10,000,000.01" }, "cost", "A cost can be at most 10,000,000."],
+  [{ cost: "1,000,000,000.01" }, "cost", "A cost can be at most 1,000,000,000."],
   [{ date: "2027-01-05" }, "date", "Pick today or an earlier day."],
   [{ date: "0026-01-04" }, "date", "Check the year. It can't be before 1970."],
   [{ date: "" }, "date", "Pick the day of the work."],
@@ -42,7 +46,7 @@ test("a refused entry that is saved untouched says what it said before", () => {
 
   const refused = refusedServiceOf({ id: "item", type: "record", record, progress });
 
-  expect(record).toMatchObject(submit(serviceFormOf(refused.record)).data);
+  expect(record).toMatchObject(submit(serviceFormOf(refused.record, "USD")).data);
 });
 
 test("the log goes by the day of the work, not the day it was typed", () => {

@@ -82,6 +82,17 @@ describe("a consumable that was switched off and on again", () => {
     expect((await readStock()).amount).toBe(8);
   });
 
+  test("keeps its fresh amount when the first release stored those edits", async () => {
+    const activity = backend.db.collection(`companies/${company.id}/activity`);
+    const inEnglish = (before, after) => ({ changes: [{ label: "Amount", before, after }] });
+    await activity.doc("edited-screws-2").update(inEnglish("70", null));
+    await activity.doc("edited-screws-3").update(inEnglish(null, "8"));
+
+    await run();
+
+    expect((await readStock()).amount).toBe(8);
+  });
+
   test("counts only what was used since", async () => {
     await sendRecord(backend, company.field, aUse(at("12:00")));
 
