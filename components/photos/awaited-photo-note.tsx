@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.xxs,
-    paddingHorizontal: spacing.xxs,
+    paddingHorizontal: 3,
     backgroundColor: colors.border,
   },
 });

@@ -1,7 +1,8 @@
 import type { Locator, Page } from "@playwright/test";
 
 import { testBackend, times } from "@/tests/support/backend";
-import { makeCompany } from "@/tests/support/company";
+import { makeCompany, photoBy } from "@/tests/support/company";
+import { uploadThumbnail } from "@/tests/support/uploaded-photo";
 
 import { button, DESKTOP, downloadFrom, expect, heading, test } from "./support/office";
 import { EDITS, logRows } from "./support/office-company";
@@ -78,4 +79,17 @@ test("the feed downloads as a CSV of every row that its filter lets through", as
   expect(name).toMatch(/^toolhand-activity-.*\.csv$/);
   const [, ...rows] = text.trim().split("\r\n");
   expect(rows).toEqual(EDITS.map((edit) => expect.stringContaining(edit)));
+});
+
+test("a row's picture appears by itself soon after its photo arrives", async ({ openAppAs }) => {
+  const company = await makeCompany(testBackend());
+  const photoKey = photoBy(company.field);
+  await logRows(company, [{ photoKeys: [photoKey], at: Date.now(), happenedAt: Date.now() }]);
+  const page = await openAppAs(company.admin, { viewport: DESKTOP, path: "/activity" });
+  await page.getByText("Photo on its way").waitFor();
+
+  await uploadThumbnail(photoKey);
+
+  const picture = page.getByRole("link", { name: /added a note/ }).locator("img");
+  await expect(picture).toHaveJSProperty("naturalWidth", 640, { timeout: 5000 });
 });
