@@ -1,18 +1,19 @@
 import { ImageManipulator, type ImageRef, SaveFormat } from "expo-image-manipulator";
 
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import { fitWithin } from "@/domain/photos/photo-size";
 
 const JPEG_QUALITY = 0.75;
 
 export function unreadableImage(): never {
-  throw new AppError("invalid", "That picture could not be read. Take or choose another.");
+  throw new AppError("invalid", t("That picture could not be read. Take or choose another."));
 }
 
 export function noRoom(): never {
   throw new AppError(
     "disk-full",
-    "There is no room for this photo. Free some space and try again.",
+    t("There is no room for this photo. Free some space and try again."),
   );
 }
 

@@ -1,6 +1,7 @@
 import DataLoader from "dataloader";
 
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import { MAX_URLS_A_CALL } from "@/domain/limits";
 import type { OutputOf } from "@/domain/operations";
 import { UPLOAD_HEADERS } from "@/domain/operations/photos";
@@ -63,7 +64,7 @@ function signerOf<Request extends { key: string }>(
 /** The server signed the upload a moment ago, so the phone has a signal. */
 function bucketDown(cause: unknown): AppError {
   console.warn("A photo could not be put in the bucket.", cause);
-  return new AppError("bucket-down", "The photo store can't be reached just now.");
+  return new AppError("bucket-down", t("The photo store can't be reached just now."));
 }
 
 /** Keeps photos in any S3-compatible bucket, through URLs that the server signs. */
@@ -89,7 +90,7 @@ export function createSignedUrlMediaStore(
       });
 
     const isStored = (status >= 200 && status < 300) || status === ALREADY_STORED;
-    if (!isStored) throw bucketDown(`It answered ${status}.`);
+    if (!isStored) throw bucketDown({ status });
   }
 
   async function findStored(keys: string[]): Promise<string[]> {

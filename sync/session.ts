@@ -62,8 +62,8 @@ export class Session {
     const workspace = await this.inTurn(() => this.workspace);
     if (!workspace) return 0;
     await workspace.sendAll();
-    const { items, uploaded } = workspace.outbox.store.getState();
-    return items.filter((item) => isUnsent(item, uploaded)).length;
+    const { items, uploaded, unreadable } = workspace.outbox.store.getState();
+    return items.filter((item) => isUnsent(item, uploaded)).length + unreadable.length;
   }
 
   stop(): Promise<void> {

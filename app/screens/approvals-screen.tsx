@@ -9,7 +9,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import { ScreenList } from "@/components/ui/layout/screen-list";
 import { SectionLabel } from "@/components/ui/layout/section-label";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import type { Transfer } from "@/domain/records/kinds/transfer";
 import { routineRequests } from "@/domain/records/requests";
 import { useCompany, useCompanyView, useDirectory } from "@/hooks/use-company-view";
@@ -36,12 +36,12 @@ export function ApprovalsScreen(): ReactElement {
 
   return (
     <Screen
-      title="Approvals"
+      title={t("Approvals")}
       body="list"
       width="detail"
       footer={
         routine.length > 1 && (
-          <Button label="Confirm all" variant="tinted" onPress={askToConfirmAll} />
+          <Button label={t("Confirm all")} variant="tinted" onPress={askToConfirmAll} />
         )
       }
     >
@@ -51,20 +51,29 @@ export function ApprovalsScreen(): ReactElement {
         renderItem={({ item }) => <RequestCard request={item} sideBySide={isTablet} />}
         ListHeaderComponent={
           <>
-            <NeedsSignal text="This list may be out of date, and answering needs a connection." />
+            <NeedsSignal
+              text={t("This list may be out of date, and answering needs a connection.")}
+            />
             {requests.length > 0 && (
-              <SectionLabel>{`${formatCount(requests.length, "request")} · oldest first`}</SectionLabel>
+              <SectionLabel>
+                {t("{{count}} requests · oldest first", {
+                  count: requests.length,
+                  defaultValue_one: "{{count}} request · oldest first",
+                })}
+              </SectionLabel>
             )}
           </>
         }
         ListEmptyComponent={
           <EmptyState
             illustration="allDone"
-            title="Nothing to approve"
+            title={t("Nothing to approve")}
             text={
               fieldTransfersEnabled
-                ? "Field transfers are on, so the crew hands tools over without asking. You can change that in Settings."
-                : "When the crew requests a transfer, it shows up here with its photos."
+                ? t(
+                    "Field transfers are on, so the crew hands tools over without asking. You can change that in Settings.",
+                  )
+                : t("When the crew requests a transfer, it shows up here with its photos.")
             }
           />
         }

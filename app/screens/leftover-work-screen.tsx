@@ -8,22 +8,22 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import { ScreenList } from "@/components/ui/layout/screen-list";
 import { SkeletonRows } from "@/components/ui/skeleton";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 
 export function LeftoverWorkScreen(): ReactElement {
   const { leftovers, discard } = useLeftoverWork();
 
   if (!leftovers?.length) {
     return (
-      <Screen title="Unsent work">
+      <Screen title={t("Unsent work")}>
         {leftovers ? (
           <EmptyState
             illustration="allDone"
-            title="Nothing left"
-            text="You have no unsent work from a company that you were in."
+            title={t("Nothing left")}
+            text={t("You have no unsent work from a company that you were in.")}
           />
         ) : (
-          <SkeletonRows label="Loading unsent work" />
+          <SkeletonRows label={t("Loading unsent work")} />
         )}
       </Screen>
     );
@@ -31,14 +31,17 @@ export function LeftoverWorkScreen(): ReactElement {
 
   const discardAll = leftovers.length > 1 && (
     <DiscardButton
-      label="Discard all"
-      question={`Discard all ${formatCount(leftovers.length, "item")}?`}
-      warning="They will be deleted from this device, with their photos. This can't be undone."
+      label={t("Discard all")}
+      question={t("Discard all {{count}} items?", {
+        count: leftovers.length,
+        defaultValue_one: "Discard {{count}} item?",
+      })}
+      warning={t("They will be deleted from this device, with their photos. This can't be undone.")}
       onDiscard={() => discard(leftovers)}
     />
   );
   return (
-    <Screen title="Unsent work" body="list" footer={discardAll}>
+    <Screen title={t("Unsent work")} body="list" footer={discardAll}>
       <ScreenList
         data={leftovers}
         keyExtractor={({ item }) => item.id}
@@ -49,8 +52,10 @@ export function LeftoverWorkScreen(): ReactElement {
           <Banner
             tone="red"
             icon="person-off"
-            title="You were removed from the company"
-            text="This work had not been sent. If an admin invites you back, it goes out by itself."
+            title={t("You were removed from the company")}
+            text={t(
+              "This work had not been sent. If an admin invites you back, it goes out by itself.",
+            )}
           />
         }
       />

@@ -10,6 +10,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import { ScreenList } from "@/components/ui/layout/screen-list";
 import { SectionLabel } from "@/components/ui/layout/section-label";
+import { t } from "@/domain/language/words";
 import { blockerOf, refusalOf } from "@/domain/queue/pending-work";
 import { isUnreadable, type QueueItem, type UnreadableItem } from "@/domain/queue/queue-item";
 import { useQueue } from "@/hooks/use-outbox";
@@ -38,11 +39,11 @@ export function PendingSyncScreen(): ReactElement {
   }
 
   return (
-    <Screen title="Pending sync" body="list">
+    <Screen title={t("Pending sync")} body="list">
       <ScreenList
         data={[
-          ...section("Needs you", [...unreadable, ...refused]),
-          ...section("Waiting · oldest first", waiting),
+          ...section(t("Needs you"), [...unreadable, ...refused]),
+          ...section(t("Waiting · oldest first"), waiting),
         ]}
         keyExtractor={(row) => (typeof row === "string" ? row : row.id)}
         getItemType={(row) => typeof row}
@@ -59,8 +60,8 @@ export function PendingSyncScreen(): ReactElement {
           otherUnsent?.length === 0 ? (
             <EmptyState
               illustration="allDone"
-              title="Everything is sent"
-              text="The office has all the work that was saved on this device."
+              title={t("Everything is sent")}
+              text={t("The office has all the work that was saved on this device.")}
             />
           ) : null
         }

@@ -6,7 +6,11 @@ import { TransferForm } from "@/components/transfer/transfer-form";
 import { useTransferTools } from "@/components/transfer/use-transfer-tools";
 
 /** These show the result themselves. From anywhere else a single transfer goes on to its tool. */
-const WAIT_FOR_THE_RESULT: (keyof StackParams)[] = ["ToolDetail", "Scan", "PendingSync"];
+const WAIT_FOR_THE_RESULT: Partial<Record<keyof StackParams, true>> = {
+  ToolDetail: true,
+  Scan: true,
+  PendingSync: true,
+};
 
 export function TransferScreen({ route, navigation }: ScreenProps<"Transfer">): ReactElement {
   const { toolIds, correctItemId } = route.params;
@@ -15,7 +19,7 @@ export function TransferScreen({ route, navigation }: ScreenProps<"Transfer">): 
   function leave(): void {
     const [toolId, ...others] = toolIds;
     const opener = navigation.getState().routes.at(-2);
-    const isAwaited = opener !== undefined && WAIT_FOR_THE_RESULT.includes(opener.name);
+    const isAwaited = opener !== undefined && opener.name in WAIT_FOR_THE_RESULT;
     if (toolId && others.length === 0 && !isAwaited) navigation.replace("ToolDetail", { toolId });
     else navigation.goBack();
   }

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { AuthLayout } from "@/components/ui/layout/auth-layout";
+import { t } from "@/domain/language/words";
 import { useServices } from "@/hooks/use-services";
 
 /** Takes the place of the whole app while the server refuses it as too old. */
@@ -11,27 +12,29 @@ export function UpdateScreen(): ReactElement {
 
   return (
     <AuthLayout
-      title="Update Toolhand"
+      title={t("Update Toolhand")}
       subtitle={
         reload
-          ? "This page is out of date. Reload it to get the new version."
-          : "This version is out of date. Open this phone's app store, find Toolhand and tap Update."
+          ? t("This page is out of date. Reload it to get the new version.")
+          : t(
+              "This version is out of date. Open this phone's app store, find Toolhand and tap Update.",
+            )
       }
     >
       <Banner
         tone="green"
         icon="check-circle"
-        title="Your saved work is safe"
-        text="Unsent work is kept on this device, and will go out after the update."
+        title={t("Your saved work is safe")}
+        text={t("Unsent work is kept on this device, and will go out after the update.")}
       />
       {reload ? (
-        <Button label="Reload" icon="refresh" onPress={reload} />
+        <Button label={t("Reload")} icon="refresh" onPress={reload} />
       ) : (
         <Banner
           tone="amber"
           icon="warning"
-          title="Don't delete the app"
-          text="That would delete its unsent work too."
+          title={t("Don't delete the app")}
+          text={t("That would delete its unsent work too.")}
         />
       )}
     </AuthLayout>

@@ -4,7 +4,7 @@ import { ProgressBar } from "@/components/ui/progress-bar";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
 import { problemOf } from "@/domain/app-error";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import type { Transfer } from "@/domain/records/kinds/transfer";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
@@ -34,22 +34,32 @@ export function ConfirmAllSheet({ requests, ...sheet }: ConfirmAllSheetProps): R
       setSent(replies.length);
       replies.push(await call("confirmTransfer", { transferId }).catch(unlessOvertaken));
     }
-    toast(`${formatCount(replies.filter(Boolean).length, "transfer")} confirmed`);
+    toast(
+      t("{{count}} transfers confirmed", {
+        count: replies.filter(Boolean).length,
+        defaultValue_one: "{{count}} transfer confirmed",
+      }),
+    );
     sheet.onClose();
   });
 
   return (
     <ConfirmSheet
       {...sheet}
-      title={`Confirm ${formatCount(requests.length, "request")}?`}
-      message="Each tool goes to its new holder. A request stays on the list if it has a warning or no photo yet, or if two people asked for its tool."
-      confirmLabel="Confirm them"
+      title={t("Confirm {{count}} requests?", {
+        count: requests.length,
+        defaultValue_one: "Confirm {{count}} request?",
+      })}
+      message={t(
+        "Each tool goes to its new holder. A request stays on the list if it has a warning or no photo yet, or if two people asked for its tool.",
+      )}
+      confirmLabel={t("Confirm them")}
       loading={confirmAll.isRunning}
       error={confirmAll.problem?.message}
       onConfirm={() => void confirmAll.run()}
     >
       {confirmAll.isRunning && (
-        <ProgressBar value={sent} max={requests.length} label="Confirming" />
+        <ProgressBar value={sent} max={requests.length} label={t("Confirming")} />
       )}
     </ConfirmSheet>
   );

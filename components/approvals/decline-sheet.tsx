@@ -5,6 +5,7 @@ import { useForm, type UseFormReturn, useFormState } from "react-hook-form";
 import { useDraftOf } from "@/components/drafts/use-draft";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
+import { t } from "@/domain/language/words";
 import { operations } from "@/domain/operations";
 import type { Action } from "@/hooks/use-action";
 import { useAskBeforeClosing } from "@/hooks/use-ask-before-closing";
@@ -14,7 +15,8 @@ const reasonSchema = operations.declineTransfer.input.pick({ reason: true });
 interface DeclineSheetProps {
   visible: boolean;
   transferId: string;
-  requester: string;
+  /** Null for the viewer's own request. */
+  requester: string | null;
   decline: Action<[reason: string]>;
   onClose: () => void;
 }
@@ -31,8 +33,8 @@ export function DeclineSheet({
   return (
     <ConfirmSheet
       {...sheet}
-      title="Decline this request?"
-      confirmLabel="Decline request"
+      title={t("Decline this request?")}
+      confirmLabel={t("Decline request")}
       destructive
       loading={decline.isRunning}
       error={decline.problem?.message}
@@ -57,8 +59,12 @@ function ReasonField({ form, transferId, requester }: ReasonFieldProps): ReactEl
     <FormTextField
       control={control}
       name="reason"
-      label="Reason"
-      hint={`${requester} will see this in the tool's history.`}
+      label={t("Reason")}
+      hint={
+        requester === null
+          ? t("You will see this in the tool's history.")
+          : t("{{requester}} will see this in the tool's history.", { requester })
+      }
       multiline
     />
   );

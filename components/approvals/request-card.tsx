@@ -11,6 +11,7 @@ import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
 import { Touchable } from "@/components/ui/touchable";
 import { formatMoment } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 import { destinationOf, originOf, type Transfer } from "@/domain/records/kinds/transfer";
 import { stepOf, warningsOf } from "@/domain/records/requests";
 import { describeRoute } from "@/domain/records/transfer-timeline";
@@ -52,7 +53,7 @@ function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): 
   const when = formatMoment(request.orderedAt, useNow());
   const answer = useRequestAnswer(request, useToast());
 
-  const toolName = tool?.name ?? "A tool";
+  const toolName = tool?.name ?? t("A tool");
   const requester = nameOf({ type: "member", id: request.byMemberId });
   const isAnswered = answer.stage === "answered";
   const toolNumber = tool && toolNumberOf(tool);
@@ -93,7 +94,14 @@ function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): 
           <Text variant="label" tone="muted">{`${requester} · ${when}`}</Text>
         </Touchable>
         {step && step.count > 1 && (
-          <Pill label={`Step ${step.position} of ${step.count}`} tone="blue" dot={false} />
+          <Pill
+            label={t("Step {{position}} of {{total}}", {
+              position: step.position,
+              total: step.count,
+            })}
+            tone="blue"
+            dot={false}
+          />
         )}
         {!!request.comment && <Text tone="soft">{`“${request.comment}”`}</Text>}
         {tool &&
@@ -101,14 +109,14 @@ function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): 
         <InlineError message={answer.confirm.problem?.message} />
         <ButtonRow shares={isOvertaken ? "byLabel" : "equal"}>
           <Button
-            label="Decline"
+            label={t("Decline")}
             variant="neutral"
             size="medium"
             disabled={isAnswered || answer.confirm.isRunning}
             onPress={answer.askForReason}
           />
           <Button
-            label={isOvertaken ? "Add to history" : "Confirm"}
+            label={isOvertaken ? t("Add to history") : t("Confirm")}
             size="medium"
             loading={answer.confirm.isRunning}
             disabled={isAnswered || warnings.includes("retired")}
@@ -119,7 +127,7 @@ function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): 
       <DeclineSheet
         visible={answer.stage === "givingReason"}
         transferId={request.id}
-        requester={requester}
+        requester={request.byMemberId === me.id ? null : requester}
         decline={answer.decline}
         onClose={answer.cancelDecline}
       />

@@ -5,7 +5,7 @@ import { Photo } from "@/components/photos/photo";
 import { PhotoCount } from "@/components/photos/photo-count";
 import { PhotoViewer } from "@/components/photos/photo-viewer";
 import { Touchable } from "@/components/ui/touchable";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { radius } from "@/theme";
 
 interface RequestPhotosProps {
@@ -21,7 +21,10 @@ export function RequestPhotos(photos: RequestPhotosProps): ReactElement {
   return (
     <>
       <Touchable
-        aria-label={`View ${formatCount(photoKeys.length, "condition photo")}`}
+        aria-label={t("View {{count}} condition photos", {
+          count: photoKeys.length,
+          defaultValue_one: "View {{count}} condition photo",
+        })}
         pressedScale={0.99}
         onPress={() => setViewed(0)}
       >

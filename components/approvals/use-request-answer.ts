@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { problemOf } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import type { RecordState } from "@/domain/records/kinds/record-kind";
 import type { Transfer } from "@/domain/records/kinds/transfer";
 import { type Action, useAction } from "@/hooks/use-action";
@@ -37,18 +38,18 @@ export function useRequestAnswer({ id: transferId }: Transfer, report: Report): 
   }
 
   const confirm = useAction(() =>
-    answer(call("confirmTransfer", { transferId }), "Transfer confirmed"),
+    answer(call("confirmTransfer", { transferId }), t("Transfer confirmed")),
   );
   const decline = useAction((reason: string) =>
-    answer(call("declineTransfer", { transferId, reason }), "Request declined"),
+    answer(call("declineTransfer", { transferId, reason }), t("Request declined")),
   );
 
   const isTyping = stage === "givingReason" && !decline.isRunning;
   const reportClosed = useEffectEvent((state: RecordState | undefined) =>
     report(
       state === "withdrawn"
-        ? "This request has been withdrawn."
-        : "Another admin has just answered this request.",
+        ? t("This request has been withdrawn.")
+        : t("Another admin has just answered this request."),
       "info",
     ),
   );

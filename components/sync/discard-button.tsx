@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
+import { t } from "@/domain/language/words";
 import { useAction } from "@/hooks/use-action";
 
 interface DiscardButtonProps {
@@ -13,7 +14,7 @@ interface DiscardButtonProps {
 }
 
 export function DiscardButton({
-  label = "Discard",
+  label = t("Discard"),
   question,
   warning,
   onDiscard,
@@ -31,8 +32,8 @@ export function DiscardButton({
         visible={isAsking}
         title={question}
         message={warning}
-        confirmLabel="Discard for good"
-        cancelLabel="Keep"
+        confirmLabel={t("Discard for good")}
+        cancelLabel={t("Keep")}
         destructive
         loading={discard.isRunning}
         error={discard.problem?.message}

@@ -7,7 +7,7 @@ import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
 import { holderName } from "@/domain/holders/holder";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import type { NewToolItem } from "@/domain/queue/queue-item";
 import { dependentsOf } from "@/domain/queue/queue-rules";
 import type { Tool } from "@/domain/tools/tool";
@@ -31,15 +31,23 @@ export function ExistingToolOffer({ item, existing }: ExistingToolOfferProps): R
   const waiting = useQueue(({ items }) => dependentsOf(item, items).length);
   const move = useAction(async () => {
     await fieldWork.moveWorkToExistingTool(item, existing);
-    toast(`Now using ${existing.name}`);
+    toast(t("Now using {{name}}", { name: existing.name }));
   });
 
   const { holder } = item.tool;
   const outcome = [
     holder.type === "none"
-      ? "The one that you added will be dropped, with its details and photos."
-      : `The one that you added will be dropped. ${existing.name} gets a transfer to ${holderName(holder, directory)} instead, with your photos, dated when you saved it.`,
-    waiting > 0 && `The ${formatCount(waiting, "item")} behind it will go to ${existing.name}.`,
+      ? t("The one that you added will be dropped, with its details and photos.")
+      : t(
+          "The one that you added will be dropped. {{name}} gets a transfer to {{holder}} instead, with your photos, dated when you saved it.",
+          { name: existing.name, holder: holderName(holder, directory) },
+        ),
+    waiting > 0 &&
+      t("The {{count}} items behind it will go to {{name}}.", {
+        count: waiting,
+        name: existing.name,
+        defaultValue_one: "The {{count}} item behind it will go to {{name}}.",
+      }),
   ];
   return (
     <>
@@ -49,12 +57,12 @@ export function ExistingToolOffer({ item, existing }: ExistingToolOfferProps): R
           onPress={() => navigation.navigate("ToolDetail", { toolId: existing.id })}
         />
       </View>
-      <Button label="Use the existing tool" size="medium" onPress={() => setAsking(true)} />
+      <Button label={t("Use the existing tool")} size="medium" onPress={() => setAsking(true)} />
       <ConfirmSheet
         visible={isAsking}
-        title="Is it the same tool?"
+        title={t("Is it the same tool?")}
         message={outcome.filter(Boolean).join(" ")}
-        confirmLabel="Yes, same tool"
+        confirmLabel={t("Yes, same tool")}
         loading={move.isRunning}
         error={move.problem?.message}
         onConfirm={() => void move.run()}

@@ -1,3 +1,4 @@
+import { t } from "@/domain/language/words";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
@@ -10,7 +11,6 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { formatMoment } from "@/domain/language/dates";
-import { formatCount } from "@/domain/language/numbers";
 import { subjectNameOf } from "@/domain/queue/pending-work";
 import { photosOf, type QueueItem } from "@/domain/queue/queue-item";
 import { useNow } from "@/hooks/use-now";
@@ -43,7 +43,10 @@ export function ItemCard({
   const when = formatMoment(item.capturedAt, useNow());
   const photoKeys = photosOf(item);
   const [firstPhoto] = photoKeys;
-  const photoCount = formatCount(photoKeys.length, "photo");
+  const photoCount = t("{{count}} photos", {
+    count: photoKeys.length,
+    defaultValue_one: "{{count}} photo",
+  });
   const icon = ICONS[item.type];
   const standIn = icon ? (
     <IconTile icon={icon} size={56} />
@@ -56,7 +59,11 @@ export function ItemCard({
       <View style={styles.summary}>
         {firstPhoto ? (
           <Touchable
-            aria-label={`View ${photoCount} of ${subjectNameOf(item)}`}
+            aria-label={t("View {{count}} photos of {{name}}", {
+              count: photoKeys.length,
+              name: subjectNameOf(item),
+              defaultValue_one: "View {{count}} photo of {{name}}",
+            })}
             onPress={() => setViewedItemId(item.id)}
           >
             <Photo photoKey={firstPhoto} size={56} />

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 
 import { useLeftoverCount } from "./use-leftover-work";
 
@@ -14,8 +14,11 @@ export function LeftoverBanner(): ReactElement | null {
     <Banner
       tone="amber"
       icon="cloud-off"
-      title={formatCount(count, "item was never sent", "items were never sent")}
-      text="From a company that you were in."
+      title={t("{{count}} items were never sent", {
+        count,
+        defaultValue_one: "{{count}} item was never sent",
+      })}
+      text={t("From a company that you were in.")}
       onPress={() => navigation.navigate("LeftoverWork")}
     />
   );

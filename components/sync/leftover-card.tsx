@@ -3,7 +3,13 @@ import { useStore } from "zustand";
 
 import { LeftoverPhotosContext } from "@/components/photos/use-photo-source";
 import { Text } from "@/components/ui/text";
-import { discardWarning, itemTitle, kindLabelOf, typedTextOf } from "@/domain/queue/pending-work";
+import { t } from "@/domain/language/words";
+import {
+  discardWarning,
+  itemTitle,
+  discardQuestionOf,
+  typedTextOf,
+} from "@/domain/queue/pending-work";
 import { isUnreadable, photosOf } from "@/domain/queue/queue-item";
 
 import { DiscardButton } from "./discard-button";
@@ -34,13 +40,13 @@ export function LeftoverCard({ item, outbox, onDiscard }: LeftoverCardProps): Re
         {item.progress.stage === "accepted" && (
           <Text variant="label" tone="muted">
             {photosOf(item).length > 0
-              ? "The office has this one, but may lack its photos."
-              : "The office has this one."}
+              ? t("The office has this one, but may lack its photos.")
+              : t("The office has this one.")}
           </Text>
         )}
         <DiscardButton
           key={item.id}
-          question={`Discard this ${kindLabelOf(item).toLowerCase()}?`}
+          question={discardQuestionOf(item)}
           warning={discardWarning(item, items)}
           onDiscard={onDiscard}
         />

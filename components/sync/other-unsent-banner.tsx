@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
+import { t } from "@/domain/language/words";
 import { useMe } from "@/hooks/use-company-view";
 
 import { LeftoverBanner } from "./leftover-banner";
@@ -22,8 +23,8 @@ export function OtherUnsentBanner({ unsent }: { unsent: OtherUnsent }): ReactEle
         <Banner
           tone="amber"
           icon="chat"
-          title="A support message is not sent"
-          text="Open the chat to send it again."
+          title={t("A support message is not sent")}
+          text={t("Open the chat to send it again.")}
           onPress={() => openThread(unsent.threadId)}
         />
       );
@@ -34,8 +35,8 @@ export function OtherUnsentBanner({ unsent }: { unsent: OtherUnsent }): ReactEle
         <Banner
           tone="amber"
           icon="people"
-          title="Someone else has unsent work on this device"
-          text="It waits until they sign in here again."
+          title={t("Someone else has unsent work on this device")}
+          text={t("It waits until they sign in here again.")}
         />
       );
   }

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
+import { t } from "@/domain/language/words";
 import type { UnreadableItem } from "@/domain/queue/queue-item";
 import type { Tool } from "@/domain/tools/tool";
 import { useTool } from "@/hooks/use-company-view";
@@ -22,26 +23,31 @@ function redoOf(
   if (tool && isTransfer) {
     const opens = StackActions.push("Transfer", { correctItemId, toolIds: [tool.id] });
     return {
-      advice: "Redo it with the same photos. It is saved as a transfer made now.",
-      button: { label: "Redo transfer", opens },
+      advice: t("Redo it with the same photos. It is saved as a transfer made now."),
+      button: { label: t("Redo transfer"), opens },
     };
   }
   if (tool) {
     return {
-      advice: "Check the tool's history and log again whatever is missing. Then discard this.",
+      advice: t("Check the tool's history and log again whatever is missing. Then discard this."),
       button: {
-        label: "Open the tool",
+        label: t("Open the tool"),
         opens: StackActions.push("ToolDetail", { toolId: tool.id }),
       },
     };
   }
   if (toolId === null && photoKeys.length > 0) {
     return {
-      advice: "If it was a new tool, add it again with the same photos.",
-      button: { label: "Add as new tool", opens: StackActions.push("AddTool", { correctItemId }) },
+      advice: t("If it was a new tool, add it again with the same photos."),
+      button: {
+        label: t("Add as new tool"),
+        opens: StackActions.push("AddTool", { correctItemId }),
+      },
     };
   }
-  return { advice: "Check your latest work and log again whatever is missing. Then discard this." };
+  return {
+    advice: t("Check your latest work and log again whatever is missing. Then discard this."),
+  };
 }
 
 /** An unreadable item, with the best way to do its work again. */

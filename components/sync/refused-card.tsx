@@ -5,11 +5,13 @@ import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { InlineError } from "@/components/ui/inline-error";
 import { Text } from "@/components/ui/text";
-import type { Problem } from "@/domain/app-error";
+import type { Refusal } from "@/domain/queue/refusal";
+import { useRefusalText } from "./use-refusal-text";
+import { t } from "@/domain/language/words";
 import {
   correctionFormOf,
   discardWarning,
-  kindLabelOf,
+  discardQuestionOf,
   typedTextOf,
 } from "@/domain/queue/pending-work";
 import type { QueueItem } from "@/domain/queue/queue-item";
@@ -23,7 +25,7 @@ import { QueuedCard } from "./queued-card";
 
 interface RefusedCardProps {
   item: QueueItem;
-  problem: Problem;
+  problem: Refusal;
 }
 
 export function RefusedCard({ item, problem }: RefusedCardProps): ReactElement {
@@ -33,23 +35,24 @@ export function RefusedCard({ item, problem }: RefusedCardProps): ReactElement {
   const warning = useQueue(({ items }) => discardWarning(item, items));
   const retry = useAction(() => actions.retry(item));
   const form = correctionFormOf(item, problem);
+  const reason = useRefusalText(item);
   const typed = typedTextOf(item);
 
   return (
     <QueuedCard item={item}>
       {!!typed && <Text tone="soft" selectable>{`“${typed}”`}</Text>}
-      <InlineError message={retry.problem?.message ?? problem.message} />
+      <InlineError message={retry.problem?.message ?? reason} />
       {item.type === "newTool" && existing && <ExistingToolOffer item={item} existing={existing} />}
       {problem.code === "tool-limit" && (
         <Button
-          label="See the plan"
+          label={t("See the plan")}
           size="medium"
           onPress={() => navigation.navigate("Plan", { blocked: "tool" })}
         />
       )}
       {form && (
         <Button
-          label={problem.code === "code-taken" ? "Change the code" : "Correct"}
+          label={problem.code === "code-taken" ? t("Change the code") : t("Correct")}
           variant={existing ? "tinted" : "primary"}
           size="medium"
           onPress={() => navigation.dispatch(StackActions.push(form.name, form.params))}
@@ -57,12 +60,12 @@ export function RefusedCard({ item, problem }: RefusedCardProps): ReactElement {
       )}
       <ButtonRow>
         <DiscardButton
-          question={`Discard this ${kindLabelOf(item).toLowerCase()}?`}
+          question={discardQuestionOf(item)}
           warning={warning}
           onDiscard={() => actions.discard(item)}
         />
         <Button
-          label="Try again"
+          label={t("Try again")}
           variant="tinted"
           size="medium"
           loading={retry.isRunning}

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { useConnection, useSendingFault } from "@/hooks/use-connection";
 import { useHasLasted } from "@/hooks/use-has-lasted";
 import { useQueue } from "@/hooks/use-outbox";
@@ -25,8 +25,11 @@ export function SyncBanner(): ReactElement | null {
       <Banner
         tone="red"
         icon="error-outline"
-        title={formatCount(refused + unreadable, "item needs you", "items need you")}
-        text="See why and what to do."
+        title={t("{{count}} items need you", {
+          count: refused + unreadable,
+          defaultValue_one: "{{count}} item needs you",
+        })}
+        text={t("See why and what to do.")}
         onPress={open}
       />
     );
@@ -34,15 +37,26 @@ export function SyncBanner(): ReactElement | null {
   if (isOffline) {
     const text =
       items.length > 0
-        ? `${formatCount(items.length, "item")} waiting to send.`
-        : "You can keep working.";
-    return <Banner tone="amber" icon="cloud-off" title="No signal" text={text} onPress={open} />;
+        ? t("{{count}} items waiting to send.", {
+            count: items.length,
+            defaultValue_one: "{{count}} item waiting to send.",
+          })
+        : t("You can keep working.");
+    return (
+      <Banner tone="amber" icon="cloud-off" title={t("No signal")} text={text} onPress={open} />
+    );
   }
   if (!isSlow) return null;
   if (fault) {
-    const heldUp = formatCount(items.length, "item is held up", "items are held up");
+    const heldUp = t("{{count}} items are held up", {
+      count: items.length,
+      defaultValue_one: "{{count}} item is held up",
+    });
     return <Banner tone="amber" icon="sync-problem" title={heldUp} onPress={open} />;
   }
-  const title = `Sending ${formatCount(items.length, "item")}`;
+  const title = t("Sending {{count}} items", {
+    count: items.length,
+    defaultValue_one: "Sending {{count}} item",
+  });
   return <Banner tone="blue" icon="cloud-upload" title={title} onPress={open} />;
 }

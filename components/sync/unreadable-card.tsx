@@ -6,6 +6,7 @@ import { PhotoViewer } from "@/components/photos/photo-viewer";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import { t } from "@/domain/language/words";
 import type { UnreadableItem } from "@/domain/queue/queue-item";
 import { spacing } from "@/theme";
 
@@ -26,7 +27,7 @@ export function UnreadableCard({
   children,
 }: UnreadableCardProps): ReactElement {
   const [viewed, setViewed] = useState<number | null>(null);
-  const title = item.isTransfer ? "This transfer can't be read" : "This item can't be read";
+  const title = item.isTransfer ? t("This transfer can't be read") : t("This item can't be read");
 
   return (
     <Card padding="tight">
@@ -34,7 +35,7 @@ export function UnreadableCard({
         <Text variant="strong">{title}</Text>
         {!!toolName && <Text>{toolName}</Text>}
         <Text variant="label" tone="muted">
-          Its file is damaged, so the office may not have it.
+          {t("Its file is damaged, so the office may not have it.")}
         </Text>
       </View>
       {item.photoKeys.length > 0 && (
@@ -42,7 +43,7 @@ export function UnreadableCard({
           {item.photoKeys.map((key, index) => (
             <Touchable
               key={key}
-              aria-label={`View saved photo ${index + 1}`}
+              aria-label={t("View saved photo {{number}}", { number: index + 1 })}
               onPress={() => setViewed(index)}
             >
               <Photo photoKey={key} size={56} />
@@ -52,8 +53,8 @@ export function UnreadableCard({
       )}
       {children}
       <DiscardButton
-        question="Discard this item?"
-        warning="It will be deleted from this device, with any photos. This can't be undone."
+        question={t("Discard this item?")}
+        warning={t("It will be deleted from this device, with any photos. This can't be undone.")}
         onDiscard={onDiscard}
       />
       <PhotoViewer

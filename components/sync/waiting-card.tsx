@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
-import { formatCount } from "@/domain/language/numbers";
-import { kindLabelOf, subjectNameOf } from "@/domain/queue/pending-work";
+import { t } from "@/domain/language/words";
+import { sentLabelOf, subjectNameOf } from "@/domain/queue/pending-work";
 import { photosOf, type QueueItem } from "@/domain/queue/queue-item";
 import { useQueue } from "@/hooks/use-outbox";
 import { tones } from "@/theme";
@@ -26,17 +26,21 @@ export function WaitingCard({ item, blocker }: WaitingCardProps): ReactElement {
       <QueuedCard item={item}>
         {blocker && (
           <Text variant="label" weight="medium" color={tones.amber.text}>
-            {`On hold until “${subjectNameOf(blocker)}” above is sorted out.`}
+            {t("On hold until “{{name}}” above is sorted out.", { name: subjectNameOf(blocker) })}
           </Text>
         )}
       </QueuedCard>
     );
   }
 
-  const sent = `${kindLabelOf(item)} sent`;
+  const sent = sentLabelOf(item);
   if (photoKeys.length === 0) return <QueuedCard item={item} status={sent} />;
 
-  const uploads = `${uploadedCount} of ${formatCount(photoKeys.length, "full photo")} uploaded`;
+  const uploads = t("{{uploadedCount}} of {{count}} full photos uploaded", {
+    uploadedCount,
+    count: photoKeys.length,
+    defaultValue_one: "{{uploadedCount}} of {{count}} full photo uploaded",
+  });
   return (
     <QueuedCard item={item} status={`${sent} · ${uploads}`}>
       <ProgressBar value={uploadedCount} max={photoKeys.length} label={uploads} />

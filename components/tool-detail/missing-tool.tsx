@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { useRefusalText } from "@/components/sync/use-refusal-text";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
@@ -27,13 +28,14 @@ function Reason({ toolId }: { toolId: string }): ReactElement {
   const queued = useQueue(({ items }) =>
     items.filter((item) => item.type === "newTool").find(({ id }) => id === toolId),
   );
+  const refusalText = useRefusalText(queued);
 
   if (queued?.progress.stage === "refused") {
     return (
       <EmptyState
         illustration="error"
         title={t("{{toolName}} wasn't added", { toolName: queued.toolName })}
-        text={queued.progress.problem.message}
+        text={refusalText}
       >
         <Button label={t("Sort it out")} onPress={() => navigation.navigate("PendingSync")} />
       </EmptyState>

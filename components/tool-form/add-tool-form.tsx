@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
+import { useRefusalText } from "@/components/sync/use-refusal-text";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { useDiscardGuard } from "@/components/ui/sheets/discard-guard";
@@ -39,6 +40,7 @@ export function AddToolForm({
   const { discardUnreadable } = useQueueActions();
   const company = useCompany();
   const toast = useToast();
+  const refusalText = useRefusalText(refused);
   const toolForm = useToolForm(start, refused?.tool.id);
   const guard = useDiscardGuard(toolForm.isDirty);
   const { toolId, draft, submit } = toolForm;
@@ -71,9 +73,7 @@ export function AddToolForm({
       save={save}
       notices={
         <>
-          {refused?.progress.stage === "refused" && (
-            <Banner tone="red" icon="error-outline" text={refused.progress.problem.message} />
-          )}
+          {!!refusalText && <Banner tone="red" icon="error-outline" text={refusalText} />}
           {company.toolLimit !== null && !hasRoom && !save.isRunning && (
             <Banner
               tone="amber"

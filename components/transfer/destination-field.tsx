@@ -22,6 +22,7 @@ import {
   isSameHolder,
   NOBODY,
 } from "@/domain/holders/holder";
+import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 import { useDirectory, useMe } from "@/hooks/use-company-view";
 import { colors } from "@/theme";
@@ -57,11 +58,12 @@ export function DestinationField({
     const kind = to.type === "none" ? undefined : HOLDER_RULES[to.type].label();
     const isLastUsed = recent[0] !== undefined && isSameHolder(to, recent[0]);
     const isOnRecord = onRecord !== null && isSameHolder(to, onRecord);
-    const description = (isMe ? me.name : kind) + (isLastUsed ? " · last used" : "");
+    const detail = isMe ? me.name : kind;
+    const description = isLastUsed ? t("{{detail}} · last used", { detail }) : detail;
     return {
       value: holderKey(to),
-      label: isMe ? "Me" : holderName(to, directory),
-      subtitle: isOnRecord ? "Holder on record" : description,
+      label: isMe ? t("Me") : holderName(to, directory),
+      subtitle: isOnRecord ? t("Holder on record") : description,
       icon: HOLDER_ICONS[to.type],
       avatar: isPerson(to) && !isMe,
     };
@@ -73,7 +75,7 @@ export function DestinationField({
   }
 
   return (
-    <Field label="Hand over to" error={error} ref={ref}>
+    <Field label={t("Hand over to")} error={error} ref={ref}>
       <RowGroup>
         {[...quick, ...searchedFor].map((to) => {
           const { value: key, label, subtitle, icon, avatar } = optionFor(to);
@@ -90,15 +92,15 @@ export function DestinationField({
           );
         })}
         <ListRow
-          title="Return"
-          subtitle="Available to anyone"
+          title={t("Return")}
+          subtitle={t("Available to anyone")}
           icon={HOLDER_ICONS.none}
           tone="green"
           checked={isChosen(NOBODY)}
           onPress={() => onChange(NOBODY)}
         />
         <ListRow
-          title="All crew and projects"
+          title={t("All crew and projects")}
           titleTone="brand"
           leading={
             <View style={styles.search}>
@@ -111,9 +113,9 @@ export function DestinationField({
       </RowGroup>
       <PickerSheet
         visible={isSearching}
-        title="Hand over to"
-        searchPlaceholder="Search crew and projects"
-        emptyText="There is no other crew member or project yet."
+        title={t("Hand over to")}
+        searchPlaceholder={t("Search crew and projects")}
+        emptyText={t("There is no other crew member or project yet.")}
         options={[...everywhere.values()].map(optionFor)}
         value={value && holderKey(value)}
         onSelect={choose}

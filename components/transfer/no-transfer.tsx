@@ -5,38 +5,42 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import { SkeletonRows } from "@/components/ui/skeleton";
+import { t } from "@/domain/language/words";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
 
 import type { Obstacle } from "./use-transfer-tools";
 
-const EXPLANATIONS: Record<Exclude<Obstacle, "loading">, { title: string; text: string }> = {
-  tooMany: {
-    title: "Too many tools at once",
-    text: `One transfer takes at most ${MAX_TOOLS_A_TRANSFER} tools. Pick fewer, and hand the rest over after.`,
-  },
-  retired: {
-    title: "Nothing to hand over",
-    text: "A retired tool can't be transferred. An admin can restore it.",
-  },
-  notFound: {
-    title: "Tool not found",
-    text: "It is not in your company's inventory.",
-  },
-  nothingToCorrect: {
-    title: "Nothing to correct",
-    text: "This transfer has been sent again or discarded.",
-  },
+const EXPLANATIONS: Record<Exclude<Obstacle, "loading">, () => { title: string; text: string }> = {
+  tooMany: () => ({
+    title: t("Too many tools at once"),
+    text: t(
+      "One transfer takes at most {{limit}} tools. Pick fewer, and hand the rest over after.",
+      { limit: MAX_TOOLS_A_TRANSFER },
+    ),
+  }),
+  retired: () => ({
+    title: t("Nothing to hand over"),
+    text: t("A retired tool can't be transferred. An admin can restore it."),
+  }),
+  notFound: () => ({
+    title: t("Tool not found"),
+    text: t("It is not in your company's inventory."),
+  }),
+  nothingToCorrect: () => ({
+    title: t("Nothing to correct"),
+    text: t("This transfer has been sent again or discarded."),
+  }),
 };
 
 export function NoTransfer({ obstacle }: { obstacle: Obstacle }): ReactElement {
   const navigation = useNavigation();
   return (
-    <Screen title="Transfer" leading="close">
+    <Screen title={t("Transfer")} leading="close">
       {obstacle === "loading" ? (
-        <SkeletonRows label="Loading tools" />
+        <SkeletonRows label={t("Loading tools")} />
       ) : (
-        <EmptyState illustration="tools" {...EXPLANATIONS[obstacle]}>
-          <Button label="Go back" variant="tinted" onPress={() => navigation.goBack()} />
+        <EmptyState illustration="tools" {...EXPLANATIONS[obstacle]()}>
+          <Button label={t("Go back")} variant="tinted" onPress={() => navigation.goBack()} />
         </EmptyState>
       )}
     </Screen>

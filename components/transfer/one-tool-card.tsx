@@ -1,3 +1,4 @@
+import { t } from "@/domain/language/words";
 import type { ReactElement } from "react";
 
 import { ToolRow } from "@/components/tool/tool-row";
@@ -11,10 +12,16 @@ export function OneToolCard({ tool }: { tool: Tool }): ReactElement {
   const whereaboutsOf = useWhereabouts();
   const now = useNow();
 
-  const since = tool.lastTransfer ? ` since ${formatSince(tool.lastTransfer.orderedAt, now)}` : "";
+  const whereabouts = whereaboutsOf(holderOf(tool));
+  const subtitle = tool.lastTransfer
+    ? t("{{whereabouts}} since {{when}}", {
+        whereabouts,
+        when: formatSince(tool.lastTransfer.orderedAt, now),
+      })
+    : whereabouts;
   return (
     <Card padding="none">
-      <ToolRow tool={tool} subtitle={whereaboutsOf(holderOf(tool)) + since} />
+      <ToolRow tool={tool} subtitle={subtitle} />
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { Sheet } from "@/components/ui/sheets/sheet";
 import { Text } from "@/components/ui/text";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { coverKeyOf, type Tool } from "@/domain/tools/tool";
 import { colors, spacing } from "@/theme";
 
@@ -29,14 +29,16 @@ export function SeveralToolsCard({ tools, form, draft }: SeveralToolsCardProps):
   const [isOpen, setOpen] = useState(false);
   const toolPhotos = useWatch({ control: form.control, name: "toolPhotos" });
   const closeUps = tools.filter(({ id }) => toolPhotos[id]?.length).length;
-  const title = formatCount(tools.length, "tool");
+  const title = t("{{count}} tools", { count: tools.length, defaultValue_one: "{{count}} tool" });
 
   return (
     <Card padding="none">
       <ListRow
         title={title}
         subtitle={
-          closeUps > 0 ? formatCount(closeUps, "close-up") : "See all or add a photo of one"
+          closeUps > 0
+            ? t("{{count}} close-ups", { count: closeUps, defaultValue_one: "{{count}} close-up" })
+            : t("See all or add a photo of one")
         }
         leading={
           <View style={styles.covers}>
@@ -56,11 +58,11 @@ export function SeveralToolsCard({ tools, form, draft }: SeveralToolsCardProps):
         visible={isOpen}
         title={title}
         scroll={false}
-        footer={<Button label="Done" onPress={() => setOpen(false)} />}
+        footer={<Button label={t("Done")} onPress={() => setOpen(false)} />}
         onClose={() => setOpen(false)}
       >
         <Text tone="soft" style={styles.advice}>
-          Each tool gets the group photo. Add a close-up of any that is damaged.
+          {t("Each tool gets the group photo. Add a close-up of any that is damaged.")}
         </Text>
         <FlatList
           data={tools}

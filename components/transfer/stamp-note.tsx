@@ -4,15 +4,17 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
+import { t } from "@/domain/language/words";
 import { colors, spacing } from "@/theme";
 
 import type { LocationStamp } from "./use-location";
 
-const NOTES: Record<LocationStamp["state"], string> = {
-  notAllowed: "The time is stamped when you save.",
-  approximate: "The time is stamped when you save. The place needs Precise Location turned on.",
-  searching: "The time is stamped when you save. No place has been found yet.",
-  found: "Time and place are stamped when you save.",
+const NOTES: Record<LocationStamp["state"], () => string> = {
+  notAllowed: () => t("The time is stamped when you save."),
+  approximate: () =>
+    t("The time is stamped when you save. The place needs Precise Location turned on."),
+  searching: () => t("The time is stamped when you save. No place has been found yet."),
+  found: () => t("Time and place are stamped when you save."),
 };
 
 interface StampNoteProps {
@@ -25,10 +27,10 @@ export function StampNote({ place, isCorrection }: StampNoteProps): ReactElement
     <View style={styles.note}>
       <Icon name="schedule" size={18} color={colors.textMuted} />
       <Text variant="label" tone="muted" style={styles.words}>
-        {isCorrection ? "It keeps the time of the hand-over." : NOTES[place.state]}
+        {isCorrection ? t("It keeps the time of the hand-over.") : NOTES[place.state]()}
       </Text>
       {place.ask && !isCorrection && (
-        <Button label="Add place" icon="place" variant="link" onPress={place.ask} />
+        <Button label={t("Add place")} icon="place" variant="link" onPress={place.ask} />
       )}
     </View>
   );

@@ -11,6 +11,7 @@ import { ToolRow } from "@/components/tool/tool-row";
 import { IconButton } from "@/components/ui/icon-button";
 import { InlineError } from "@/components/ui/inline-error";
 import { Touchable } from "@/components/ui/touchable";
+import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 import { colors, spacing, touch } from "@/theme";
 
@@ -27,13 +28,16 @@ export function ToolPhotoRow({ tool, draft, photos }: ToolPhotoRowProps): ReactE
   const [closeUp] = photos.value;
 
   const action = closeUp ? (
-    <Touchable aria-label={`View close-up of ${tool.name}`} onPress={() => setViewed(0)}>
+    <Touchable
+      aria-label={t("View close-up of {{name}}", { name: tool.name })}
+      onPress={() => setViewed(0)}
+    >
       <Photo photoKey={closeUp} size={touch.target} style={styles.closeUp} />
     </Touchable>
   ) : (
     <IconButton
       icon="add-a-photo"
-      label={`Take close-up of ${tool.name}`}
+      label={t("Take close-up of {{name}}", { name: tool.name })}
       variant="tinted"
       loading={taker.isBusy}
       onPress={taker.take}
@@ -53,8 +57,8 @@ export function ToolPhotoRow({ tool, draft, photos }: ToolPhotoRowProps): ReactE
         openAt={viewed}
         title={tool.name}
         actions={[
-          { label: "Retake", icon: "photo-camera", onPress: taker.retake },
-          { label: "Remove", icon: "delete", onPress: taker.remove },
+          { label: t("Retake"), icon: "photo-camera", onPress: taker.retake },
+          { label: t("Remove"), icon: "delete", onPress: taker.remove },
         ]}
         onClose={() => setViewed(null)}
       />

@@ -12,7 +12,7 @@ import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-gu
 import { useToast } from "@/components/ui/toast";
 import { needsApproval } from "@/domain/company/permissions";
 import type { Holder } from "@/domain/holders/holder";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import type { UnreadableItem } from "@/domain/queue/queue-item";
 import {
@@ -42,9 +42,18 @@ interface TransferFormProps {
   onDone: () => void;
 }
 
+function saveLabel(count: number, isRequest: boolean): string {
+  if (count <= 1) return isRequest ? t("Request transfer") : t("Save transfer");
+  return isRequest
+    ? t("Request {{count}} transfers", { count, defaultValue_one: "Request {{count}} transfer" })
+    : t("Save {{count}} transfers", { count, defaultValue_one: "Save {{count}} transfer" });
+}
+
 function savedMessage(count: number, isRequest: boolean): string {
-  if (isRequest) return "Request saved. An admin has to confirm it.";
-  return count > 1 ? `${formatCount(count, "transfer")} saved` : "Transfer saved";
+  if (isRequest) return t("Request saved. An admin has to confirm it.");
+  return count > 1
+    ? t("{{count}} transfers saved", { count, defaultValue_one: "{{count}} transfer saved" })
+    : t("Transfer saved");
 }
 
 export function TransferForm({
@@ -71,7 +80,6 @@ export function TransferForm({
   const leftOut = lineup.retired.length;
   const alreadyThereNote = to && alreadyThereNoteOf(lineup, to);
   const repairWarning = repairWarningOf(lineup);
-  const what = lineup.going.length > 1 ? formatCount(lineup.going.length, "transfer") : "transfer";
 
   function finish(count: number): void {
     toast(savedMessage(count, isRequest));
@@ -89,14 +97,14 @@ export function TransferForm({
 
   return (
     <Screen
-      title={refused ? "Correct transfer" : "Transfer"}
+      title={refused ? t("Correct transfer") : t("Transfer")}
       leading="close"
       scrollRef={scroll}
       footer={
         <>
           <InlineError message={save.problem?.message} />
           <Button
-            label={`${isRequest ? "Request" : "Save"} ${what}`}
+            label={saveLabel(lineup.going.length, isRequest)}
             loading={isSaving}
             disabled={draft.isAddingPhoto}
             onPress={submit}
@@ -114,7 +122,7 @@ export function TransferForm({
         <Banner
           tone="amber"
           icon="hourglass-top"
-          text="The holder changes once an admin confirms your request."
+          text={t("The holder changes once an admin confirms your request.")}
         />
       )}
       <DestinationField
@@ -129,7 +137,10 @@ export function TransferForm({
         <Banner
           tone="blue"
           icon="info-outline"
-          title={`${formatCount(leftOut, "tool")} left out`}
+          title={t("{{count}} tools left out", {
+            count: leftOut,
+            defaultValue_one: "{{count}} tool left out",
+          })}
           text={whyLeftOut(lineup)}
         />
       )}
@@ -138,21 +149,21 @@ export function TransferForm({
           control={form.control}
           name="photoKeys"
           draft={draft}
-          label={onlyTool ? "Condition photos" : "Group photos"}
+          label={onlyTool ? t("Condition photos") : t("Group photos")}
           max={onlyTool ? MAX_TRANSFER_PHOTOS : MAX_GROUP_PHOTOS}
         />
       </View>
       <FormTextField
         control={form.control}
         name="comment"
-        label="Comment (optional)"
-        placeholder="Damage, missing parts, anything to know"
+        label={t("Comment (optional)")}
+        placeholder={t("Damage, missing parts, anything to know")}
         multiline
       />
       <StampNote place={place} isCorrection={refused !== null} />
       <DiscardGuard
         guard={guard}
-        title={refused ? "Discard your changes?" : "Discard this transfer?"}
+        title={refused ? t("Discard your changes?") : t("Discard this transfer?")}
         onDiscard={draft.drop}
       />
     </Screen>

@@ -6,6 +6,7 @@ import { type FormDraft, useDraft } from "@/components/drafts/use-draft";
 import { AppError } from "@/domain/app-error";
 import { stillOpen } from "@/domain/holders/destinations";
 import type { Holder } from "@/domain/holders/holder";
+import { t } from "@/domain/language/words";
 import type { UnreadableItem } from "@/domain/queue/queue-item";
 import {
   type HandOver,
@@ -80,7 +81,7 @@ export function useTransferForm(
   }
 
   const save = useAction(async (handOver: HandOver, onSaved: (count: number) => void) => {
-    if (!to) throw new AppError("invalid", "That destination is gone. Choose another.");
+    if (!to) throw new AppError("invalid", t("That destination is gone. Choose another."));
     const lineup = lineUp(liveTools);
     if (lineup.going.length === 0) throw new AppError("invalid", whyLeftOut(lineup));
 

@@ -1,13 +1,13 @@
 /** react-native-web leaves these keys to the browser, which acts only on its own elements. */
-const PRESSED_BY = new Map([
-  [" ", "div:is([role=checkbox], [role=radio], [role=tab], [role=switch])"],
-  ["Enter", "div[role=link]"],
-]);
+const PRESSED_BY: Partial<Record<string, string>> = {
+  " ": "div:is([role=checkbox], [role=radio], [role=tab], [role=switch])",
+  Enter: "div[role=link]",
+};
 
-const LIST_CELL = '[style*="position: absolute"]';
+const LIST_CELL = "[style*=position][style*=absolute]";
 
 function pressControl(event: KeyboardEvent, control: HTMLElement): void {
-  const selector = PRESSED_BY.get(event.key);
+  const selector = PRESSED_BY[event.key];
   if (!selector || !control.matches(selector)) return;
   event.preventDefault();
   if (!event.repeat) control.click();

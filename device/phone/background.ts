@@ -4,6 +4,7 @@ import { defineTask } from "expo-task-manager";
 import { Platform } from "react-native";
 
 import type { Background } from "@/device/device";
+import { t } from "@/domain/language/words";
 
 import { hasMarker, setMarker } from "./markers";
 
@@ -55,15 +56,15 @@ export const phoneBackground: Background = {
     if (!granted) return;
     if (Platform.OS === "android") {
       await Notifications.setNotificationChannelAsync(REMINDER, {
-        name: "Unsent work",
+        name: t("Unsent work"),
         importance: Notifications.AndroidImportance.DEFAULT,
       });
     }
     await Notifications.scheduleNotificationAsync({
       identifier: REMINDER,
       content: {
-        title: "Work is still on this phone",
-        body: "Open Toolhand where there is signal, so that the office gets it.",
+        title: t("Work is still on this phone"),
+        body: t("Open Toolhand where there is signal, so that the office gets it."),
         sound: true,
       },
       trigger: {

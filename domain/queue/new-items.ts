@@ -41,7 +41,7 @@ function namesFor(
   const destination = rulesOf(record.kind).destinationOf(record);
   return {
     toolName: requireTool(view, record.toolId).name,
-    destinationName: destination && holderName(destination, view),
+    destinationName: destination?.id ? holderName(destination, view) : null,
   };
 }
 

@@ -1,21 +1,58 @@
-import type { Problem } from "@/domain/app-error";
 import type { Holder } from "@/domain/holders/holder";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
+import type { CompanyView } from "@/domain/mirror/company-view";
 import { SERVICE_TYPE_LABELS } from "@/domain/records/kinds/service-entry";
 import { rulesOf } from "@/domain/records/records";
+import { codesOf, hasCode } from "@/domain/tools/codes";
+import { alreadyOn, asCodeOwner } from "@/domain/tools/taken-code";
 
 import type { FormRoute } from "./form-draft";
-import { type AdditionItem, photosOf, type QueueItem } from "./queue-item";
+import { type AdditionItem, type RecordItem, photosOf, type QueueItem } from "./queue-item";
 import { dependentsOf, idsNamedBy } from "./queue-rules";
+import { describeRefusal, type Refusal } from "./refusal";
 
-const ADDITION_LABELS: Record<AdditionItem["type"], string> = {
-  newTool: "New tool",
-  newProject: "New project",
-  newCategory: "New category",
+const ADDITION_LABELS: Record<AdditionItem["type"], () => string> = {
+  newTool: () => t("New tool"),
+  newProject: () => t("New project"),
+  newCategory: () => t("New category"),
 };
 
-export function kindLabelOf(item: QueueItem): string {
-  return item.type === "record" ? rulesOf(item.record.kind).label() : ADDITION_LABELS[item.type];
+type ItemKind = AdditionItem["type"] | RecordItem["record"]["kind"];
+
+const DISCARD_QUESTIONS: Record<ItemKind, () => string> = {
+  transfer: () => t("Discard this transfer?"),
+  service: () => t("Discard this service entry?"),
+  stock: () => t("Discard this stock change?"),
+  note: () => t("Discard this note?"),
+  newTool: () => t("Discard this new tool?"),
+  newProject: () => t("Discard this new project?"),
+  newCategory: () => t("Discard this new category?"),
+};
+
+const SENT_LABELS: Record<ItemKind, () => string> = {
+  transfer: () => t("Transfer sent"),
+  service: () => t("Service entry sent"),
+  stock: () => t("Stock change sent"),
+  note: () => t("Note sent"),
+  newTool: () => t("New tool sent"),
+  newProject: () => t("New project sent"),
+  newCategory: () => t("New category sent"),
+};
+
+function kindOf(item: QueueItem): ItemKind {
+  return item.type === "record" ? item.record.kind : item.type;
+}
+
+export function discardQuestionOf(item: QueueItem): string {
+  return DISCARD_QUESTIONS[kindOf(item)]();
+}
+
+export function sentLabelOf(item: QueueItem): string {
+  return SENT_LABELS[kindOf(item)]();
+}
+
+function kindLabelOf(item: QueueItem): string {
+  return item.type === "record" ? rulesOf(item.record.kind).label() : ADDITION_LABELS[item.type]();
 }
 
 /** The name of the tool, project or category that an item is about. */
@@ -24,8 +61,27 @@ export function subjectNameOf(item: QueueItem): string {
   return item.type === "newCategory" ? item.category.name : item.toolName;
 }
 
-export function refusalOf({ progress }: QueueItem): Problem | null {
+export function refusalOf({ progress }: QueueItem): Refusal | null {
   return progress.stage === "refused" ? progress.problem : null;
+}
+
+/** Names the taken code or the limit, where the mirror knows it. */
+export function refusalTextOf(
+  item: QueueItem,
+  { toolById, company }: Pick<CompanyView, "toolById" | "company">,
+): string | undefined {
+  const refusal = refusalOf(item);
+  if (!refusal) return undefined;
+  if (refusal.code === "tool-limit" && company.toolLimit !== null) {
+    return t("The free plan holds {{count}} tools. Move to Pro, or retire a tool.", {
+      count: company.toolLimit,
+      defaultValue_one: "The free plan holds {{count}} tool. Move to Pro, or retire a tool.",
+    });
+  }
+  const owner = refusal.toolId ? toolById(refusal.toolId) : undefined;
+  const codes = item.type === "newTool" ? codesOf(item.tool) : [];
+  const taken = owner && codes.find((code) => hasCode(owner, code));
+  return taken ? alreadyOn(taken, asCodeOwner(owner)) : describeRefusal(refusal);
 }
 
 /** "Hammer drill → Harbor Clinic", "Circular saw · Inspection". With no mirror there is no `nameOf`. */
@@ -34,6 +90,7 @@ export function itemTitle(item: QueueItem, nameOf?: (holder: Holder) => string):
 
   const { record, toolName } = item;
   const destination = rulesOf(record.kind).destinationOf(record);
+  if (destination?.type === "none") return `${toolName} → ${t("Returned")}`;
   const destinationName = destination && nameOf ? nameOf(destination) : item.destinationName;
   if (destinationName) return `${toolName} → ${destinationName}`;
   const isNamedService = record.kind === "service" && record.type !== "other";
@@ -55,16 +112,50 @@ export function blockerOf(item: QueueItem, refused: readonly QueueItem[]): Queue
 export function discardWarning(item: QueueItem, items: readonly QueueItem[]): string {
   const photos = photosOf(item).length;
   const dependents = dependentsOf(item, items).length;
-  const alsoLost = [
-    photos > 0 && `its ${photos > 1 ? formatCount(photos, "photo") : "photo"}`,
-    dependents > 0 && `the ${formatCount(dependents, "item")} waiting behind it`,
-  ].filter(Boolean);
-  const withIt = alsoLost.length > 0 ? `, with ${alsoLost.join(" and ")}` : "";
-  return `It will be deleted from this device${withIt}. This can't be undone.`;
+  if (dependents === 0) {
+    if (photos === 0) return t("It will be deleted from this device. This can't be undone.");
+    return t(
+      "It will be deleted from this device, with its {{count}} photos. This can't be undone.",
+      {
+        count: photos,
+        defaultValue_one:
+          "It will be deleted from this device, with its photo. This can't be undone.",
+      },
+    );
+  }
+  if (photos === 0) {
+    return t(
+      "It will be deleted from this device, with the {{count}} items waiting behind it. This can't be undone.",
+      {
+        count: dependents,
+        defaultValue_one:
+          "It will be deleted from this device, with the {{count}} item waiting behind it. This can't be undone.",
+      },
+    );
+  }
+  if (photos === 1) {
+    return t(
+      "It will be deleted from this device, with its photo and the {{count}} items waiting behind it. This can't be undone.",
+      {
+        count: dependents,
+        defaultValue_one:
+          "It will be deleted from this device, with its photo and the {{count}} item waiting behind it. This can't be undone.",
+      },
+    );
+  }
+  return t(
+    "It will be deleted from this device, with its {{photos}} photos and the {{count}} items waiting behind it. This can't be undone.",
+    {
+      count: dependents,
+      photos,
+      defaultValue_one:
+        "It will be deleted from this device, with its {{photos}} photos and the {{count}} item waiting behind it. This can't be undone.",
+    },
+  );
 }
 
 /** The form in which a refused item can be put right, unless no edit could help. */
-export function correctionFormOf(item: QueueItem, { code }: Problem): FormRoute | null {
+export function correctionFormOf(item: QueueItem, { code }: Refusal): FormRoute | null {
   if (code === "tool-retired" || code === "tool-limit") return null;
   const correctItemId = item.id;
   if (item.type === "newTool") return { name: "AddTool", params: { correctItemId } };

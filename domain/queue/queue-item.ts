@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { problemSchema } from "@/domain/app-error";
+import { refusalSchema } from "./refusal";
 import { projectSchema } from "@/domain/holders/project";
 import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
 import { recordStateSchema } from "@/domain/records/kinds/record-kind";
@@ -28,7 +28,7 @@ export const progressSchema = z.discriminatedUnion("stage", [
   }),
   z.object({
     stage: z.literal("refused"),
-    problem: problemSchema,
+    problem: refusalSchema,
     /** For a record that the server judged: the revision of the tool that it was judged against. */
     toolRevision: z.number().optional(),
   }),
@@ -60,6 +60,7 @@ export const queueItemSchema = z.discriminatedUnion("type", [
     type: z.literal("record"),
     record: capturedRecordSchema,
     toolName: z.string(),
+    /** Null for a return, and for a record that moves nothing. */
     destinationName: z.string().nullable(),
   }),
   item.extend({ type: z.literal("newTool"), tool: newToolSchema, toolName: z.string() }),

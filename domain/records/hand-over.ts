@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { type Holder, holderSchema, isSameHolder } from "@/domain/holders/holder";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import { photoKeyField } from "@/domain/photos/photo-keys";
 import { holderOf, type Tool } from "@/domain/tools/tool";
@@ -17,7 +17,7 @@ export const MAX_GROUP_PHOTOS = MAX_TRANSFER_PHOTOS - 1;
 export const handOverSchema = transferEntrySchema.pick({ photoKeys: true, comment: true }).extend({
   to: holderSchema
     .nullable()
-    .refine((to): boolean => to !== null, "Choose who or where it goes to.")
+    .refine((to): boolean => to !== null, { error: () => t("Choose who or where it goes to.") })
     .pipe(holderSchema),
   /** By tool id. */
   toolPhotos: z.record(z.string(), z.array(photoKeyField)),
@@ -40,8 +40,11 @@ export function lineUp(tools: readonly Tool[]): Lineup {
 
 export function whyLeftOut({ retired }: Lineup): string {
   const [first, second] = retired;
-  if (first && !second) return `${first.name} is retired.`;
-  return `${formatCount(retired.length, "tool")} are retired.`;
+  if (first && !second) return t("{{name}} is retired.", { name: first.name });
+  return t("{{count}} tools are retired.", {
+    count: retired.length,
+    defaultValue_one: "{{count}} tool is retired.",
+  });
 }
 
 /** Tools that are out for repair have a warning of their own. */
@@ -51,8 +54,14 @@ export function alreadyThereNoteOf({ going }: Lineup, to: Holder): string | null
   );
   const [first, second] = there;
   if (!first) return null;
-  if (!second) return `${first.name} is on record there already. It still gets this transfer.`;
-  return `${formatCount(there.length, "tool")} are on record there already. They still get this transfer.`;
+  if (!second)
+    return t("{{name}} is on record there already. It still gets this transfer.", {
+      name: first.name,
+    });
+  return t("{{count}} tools are on record there already. They still get this transfer.", {
+    count: there.length,
+    defaultValue_one: "{{count}} tool is on record there already. It still gets this transfer.",
+  });
 }
 
 /** A transfer ends a repair, which is easy to miss in a load of many tools. */
@@ -60,8 +69,12 @@ export function repairWarningOf({ going }: Lineup): string | null {
   const inRepair = going.filter((tool) => tool.status === "in_service");
   const [first, second] = inRepair;
   if (!first) return null;
-  if (!second) return `${first.name} is out for repair. A transfer puts it back to work.`;
-  return `${formatCount(inRepair.length, "tool")} are out for repair. A transfer puts them back to work.`;
+  if (!second)
+    return t("{{name}} is out for repair. A transfer puts it back to work.", { name: first.name });
+  return t("{{count}} tools are out for repair. A transfer puts them back to work.", {
+    count: inRepair.length,
+    defaultValue_one: "{{count}} tool is out for repair. A transfer puts it back to work.",
+  });
 }
 
 /** The id follows from the form's, so saving the form again makes the same transfer. */

@@ -1,3 +1,4 @@
+import { describeRefusal } from "@/domain/queue/refusal";
 import { z } from "zod";
 
 import type { Member } from "@/domain/company/member";
@@ -100,7 +101,7 @@ export interface RefusedService {
 export function refusedServiceOf(item: QueueItem | undefined): RefusedService | null {
   if (item?.type !== "record" || item.record.kind !== "service") return null;
   if (item.progress.stage !== "refused") return null;
-  return { itemId: item.id, reason: item.progress.problem.message, record: item.record };
+  return { itemId: item.id, reason: describeRefusal(item.progress.problem), record: item.record };
 }
 
 export interface ServiceLine {

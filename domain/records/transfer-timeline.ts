@@ -1,4 +1,5 @@
 import { type Directory, type Holder, holderName, isSameHolder } from "@/domain/holders/holder";
+import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 import { photosBefore } from "@/domain/tools/tool-photos";
 
@@ -102,10 +103,10 @@ export function describeRoute(
   directory: Directory,
   viewerId: string,
 ): string {
-  const destination = to.type === "none" ? "Returned" : holderName(to, directory, viewerId);
+  const destination = to.type === "none" ? t("Returned") : holderName(to, directory, viewerId);
   if (!isSameHolder(from, to)) return `${holderName(from, directory, viewerId)} → ${destination}`;
   if (to.type === "none") return destination;
-  return to.id === viewerId ? "To you" : `To ${destination}`;
+  return to.id === viewerId ? t("To you") : t("To {{destination}}", { destination });
 }
 
 /** When the transfer reached the server, if that was well after it was made. */

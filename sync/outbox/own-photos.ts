@@ -1,4 +1,10 @@
-import { AppError, type Problem } from "@/domain/app-error";
+import {
+  describeRefusal,
+  PHOTO_DAMAGED,
+  PHOTO_MISSING,
+  type Refusal,
+} from "@/domain/queue/refusal";
+import { AppError } from "@/domain/app-error";
 import { MAX_PHOTO_BYTES } from "@/domain/limits";
 import {
   type Owner,
@@ -13,15 +19,6 @@ import type { SyncServices } from "@/sync/sync-services";
 
 /** An empty file with this ending stands beside each photo that has reached the bucket. */
 const UPLOADED = ".uploaded";
-
-const MISSING: Problem = {
-  code: "bad-photo",
-  message: "Its photo is no longer on this device. Take a new one.",
-};
-const DAMAGED: Problem = {
-  code: "bad-photo",
-  message: "Its photo is damaged or over 5 MB. Take a new one.",
-};
 
 /** A photo's id ends with its size and its thumbnail's, so a file that was cut short can be told. */
 function expectedSizeOf(key: string): number | null {
@@ -84,14 +81,14 @@ export class OwnPhotos {
   }
 
   /** By key, for the photos that are not fit to send. A missing full photo's thumbnail stands in for it. */
-  async findProblems(photoKeys: readonly string[]): Promise<Map<string, Problem>> {
-    const problems = new Map<string, Problem>();
+  async findProblems(photoKeys: readonly string[]): Promise<Map<string, Refusal>> {
+    const problems = new Map<string, Refusal>();
     for (const key of new Set(photoKeys)) {
       const [thumbnail, full] = await Promise.all([
         this.check(thumbnailKeyOf(key)),
         this.check(key),
       ]);
-      const problem = thumbnail ?? (full === MISSING ? null : full);
+      const problem = thumbnail ?? (full === PHOTO_MISSING ? null : full);
       if (problem) problems.set(key, problem);
     }
     return problems;
@@ -100,7 +97,7 @@ export class OwnPhotos {
   async upload(key: string): Promise<void> {
     if (this.isUploaded(key)) return;
     const [uri, problem] = await Promise.all([this.uriOf(key), this.check(key)]);
-    if (!uri || problem) throw new AppError("bad-photo", (problem ?? MISSING).message);
+    if (!uri || problem) throw new AppError("bad-photo", describeRefusal(problem ?? PHOTO_MISSING));
 
     await this.services.media.put(uri, key);
     // Without the mark the photo is only put again after a restart, so a full disk stops nothing.
@@ -122,12 +119,12 @@ export class OwnPhotos {
     }));
   }
 
-  private async check(key: string): Promise<Problem | null> {
+  private async check(key: string): Promise<Refusal | null> {
     if (this.isUploaded(key)) return null;
-    if (!(await this.uriOf(key))) return MISSING;
+    if (!(await this.uriOf(key))) return PHOTO_MISSING;
     const bytes = await this.services.files.sizeOf(this.pathOf(key));
     const isWhole = bytes > 0 && bytes === (expectedSizeOf(key) ?? bytes);
-    return isWhole && bytes <= MAX_PHOTO_BYTES ? null : DAMAGED;
+    return isWhole && bytes <= MAX_PHOTO_BYTES ? null : PHOTO_DAMAGED;
   }
 
   private pathOf(key: string): string {

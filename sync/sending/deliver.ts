@@ -1,8 +1,9 @@
+import { refusalFrom } from "@/domain/queue/refusal";
 import { isRetryable, type Problem, problemOf } from "@/domain/app-error";
 import { byId } from "@/domain/mirror/mirror";
 import type { AdditionItem, Progress, QueueItem, RecordItem } from "@/domain/queue/queue-item";
 import type { Verdict } from "@/domain/records/kinds/record-kind";
-import { refusalMessageOf, type SentRecord, type ToolRecord } from "@/domain/records/records";
+import type { SentRecord, ToolRecord } from "@/domain/records/records";
 import { callOperation } from "@/services/api.service";
 import type { CompanyServer } from "@/services/firebase";
 import { storeRecords } from "@/services/records.service";
@@ -44,7 +45,7 @@ export async function sendAddition(server: CompanyServer, item: AdditionItem): P
   } catch (error) {
     const problem = problemOf(error);
     if (!isFinal(problem)) throw error;
-    return { ...item, progress: { stage: "refused", problem } };
+    return { ...item, progress: { stage: "refused", problem: refusalFrom(problem) } };
   }
 }
 
@@ -75,7 +76,7 @@ function withVerdict(item: RecordItem, verdict: Verdict, newId: () => string): R
     record: { ...item.record, id: newId() },
     progress: {
       stage: "refused",
-      problem: { code, message: refusalMessageOf(refusalCode) },
+      problem: { code, reason: refusalCode },
       toolRevision,
     },
   };

@@ -1,3 +1,4 @@
+import { RECORD_REJECTED } from "@/domain/queue/refusal";
 import { problemOf } from "@/domain/app-error";
 import { MAX_RECORDS_A_CALL } from "@/domain/limits";
 import { byId } from "@/domain/mirror/mirror";
@@ -21,10 +22,7 @@ import type { Step } from "@/sync/worker";
 import { type Clock } from "./clock";
 import { fetchVerdicts, sendAddition, tryToStore } from "./deliver";
 
-const REJECTED: Progress = {
-  stage: "refused",
-  problem: { code: "invalid", message: "The server would not take this. Check it and try again." },
-};
+const REJECTED: Progress = { stage: "refused", problem: RECORD_REJECTED };
 
 const MAY_BE_STORED: Progress = { stage: "waiting", mayBeStored: true };
 

@@ -29,6 +29,12 @@ test("a transfer is titled by where it goes", () => {
   expect(itemTitle(queued(aTransfer()), () => "Harbor Clinic")).toBe("Drill → Harbor Clinic");
 });
 
+test("a return is titled as one, whatever name was stored with it", () => {
+  const item = queued(aTransfer({ toType: "none", toId: null }));
+
+  expect(itemTitle({ ...item, destinationName: "Unassigned" })).toBe("Drill → Returned");
+});
+
 test("a service entry is titled by its type", () => {
   expect(itemTitle(queued(aServiceEntry({ type: "inspection" })))).toBe("Drill · Inspection");
 });
