@@ -14,6 +14,7 @@ import { ScreenList } from "@/components/ui/layout/screen-list";
 import { activeOf, inCrewOrder } from "@/domain/company/crew";
 import { isAdmin } from "@/domain/company/permissions";
 import { countHeldBy } from "@/domain/holders/holdings";
+import { t } from "@/domain/language/words";
 import { mentions } from "@/domain/tool-search/mentions";
 import { useDirectory, useMe } from "@/hooks/use-company-view";
 import { useHoldings } from "@/hooks/use-holdings";
@@ -38,7 +39,7 @@ export function CrewScreen(): ReactElement {
       floating={
         isAdmin(me) && (
           <FloatingButton
-            label="Invite"
+            label={t("Invite")}
             icon="person-add"
             variant="primary"
             onPress={() => navigation.navigate("Invite")}
@@ -53,19 +54,19 @@ export function CrewScreen(): ReactElement {
         ListHeaderComponent={
           <>
             <HoldersHero
-              title="Crew"
+              title={t("Crew")}
               counts={[
-                { label: isAlone ? "Person" : "People", value: crew.length },
-                { label: adminCount === 1 ? "Admin" : "Admins", value: adminCount },
-                { label: toolCount === 1 ? "Tool held" : "Tools held", value: toolCount },
+                { label: isAlone ? t("Person") : t("People"), value: crew.length },
+                { label: adminCount === 1 ? t("Admin") : t("Admins"), value: adminCount },
+                { label: toolCount === 1 ? t("Tool held") : t("Tools held"), value: toolCount },
               ]}
             />
             <SyncBanner />
             {isAdmin(me) && <CrewNotices holdings={holdings} />}
             {!isAlone && (
               <SearchBox
-                label="Search crew"
-                placeholder="Search by name"
+                label={t("Search crew")}
+                placeholder={t("Search by name")}
                 value={search}
                 onChangeText={setSearch}
               />
@@ -77,8 +78,10 @@ export function CrewScreen(): ReactElement {
           isAlone ? (
             <EmptyState
               illustration="crew"
-              title="Just you so far"
-              text="Invite your crew, so they can find tools and hand them over from their own phones."
+              title={t("Just you so far")}
+              text={t(
+                "Invite your crew, so they can find tools and hand them over from their own phones.",
+              )}
             />
           ) : null
         }

@@ -6,6 +6,7 @@ import { Screen } from "@/components/ui/layout/screen";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { useToast } from "@/components/ui/toast";
+import { t } from "@/domain/language/words";
 import { LONG_CALL } from "@/domain/operations/company";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
@@ -28,7 +29,7 @@ export function DeleteAccountScreen(): ReactElement {
   const deletion = useAction(async () => {
     await call("deleteAccount", { companyName }, LONG_CALL);
     if (userId) await session.erase(userId);
-    toast("Your account is deleted");
+    toast(t("Your account is deleted"));
   });
 
   function ask(typedCompanyName: string | null): void {
@@ -37,15 +38,15 @@ export function DeleteAccountScreen(): ReactElement {
   }
 
   return (
-    <Screen title="Delete account" onBack={leave}>
+    <Screen title={t("Delete account")} onBack={leave}>
       {isLoaded && <MemberDeletion onDelete={ask} />}
-      {!isLoaded && hasCompany && <SkeletonRows label="Loading your company" />}
+      {!isLoaded && hasCompany && <SkeletonRows label={t("Loading your company")} />}
       {!hasCompany && <UserDeletion onDelete={() => ask(null)} />}
       <ConfirmSheet
         visible={isAsking}
-        title={companyName ? "Delete your account and the company?" : "Delete your account?"}
-        message="This can't be undone."
-        confirmLabel="Delete for good"
+        title={companyName ? t("Delete your account and the company?") : t("Delete your account?")}
+        message={t("This can't be undone.")}
+        confirmLabel={t("Delete for good")}
         destructive
         loading={deletion.isRunning}
         error={deletion.problem?.message}

@@ -8,7 +8,7 @@ import { WaitingInvites } from "@/components/invites/waiting-invites";
 import { NeedsSignal } from "@/components/sync/needs-signal";
 import { Banner } from "@/components/ui/banner";
 import { Screen } from "@/components/ui/layout/screen";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import type { OutputOf } from "@/domain/operations";
 import { useDirectory } from "@/hooks/use-company-view";
 
@@ -18,14 +18,14 @@ export function InviteScreen({ route, navigation }: ScreenProps<"Invite">): Reac
   const [sent, setSent] = useState<OutputOf<"sendInvite"> | null>(null);
 
   return (
-    <Screen title="Invite crew">
-      <NeedsSignal text="Invites need a connection." />
+    <Screen title={t("Invite crew")}>
+      <NeedsSignal text={t("Invites need a connection.")} />
       {invites.areSeatsFull && (
         <Banner
           tone="amber"
           icon="event-seat"
-          title="Every seat is taken"
-          text="Invites stay good, but nobody can join until you add a seat in Plan."
+          title={t("Every seat is taken")}
+          text={t("Invites stay good, but nobody can join until you add a seat in Plan.")}
           onPress={() => navigation.navigate("Plan")}
         />
       )}
@@ -33,8 +33,11 @@ export function InviteScreen({ route, navigation }: ScreenProps<"Invite">): Reac
         <Banner
           tone="amber"
           icon="event-seat"
-          title="More invites than free seats"
-          text={`Add ${formatCount(invites.seatsMissing, "seat")} in Plan so that everyone can join.`}
+          title={t("More invites than free seats")}
+          text={t("Add {{count}} seats in Plan so that everyone can join.", {
+            count: invites.seatsMissing,
+            defaultValue_one: "Add {{count}} seat in Plan so that everyone can join.",
+          })}
           onPress={() => navigation.navigate("Plan")}
         />
       )}

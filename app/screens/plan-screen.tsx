@@ -15,6 +15,7 @@ import { blockedWorkSchema, isUnblocked } from "@/domain/company/company";
 import { activeOf } from "@/domain/company/crew";
 import { isAdmin } from "@/domain/company/permissions";
 import { formatDate } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 import { useCompany, useCompanyView, useMe } from "@/hooks/use-company-view";
 import { useLookup } from "@/hooks/use-lookup";
 import { useServices } from "@/hooks/use-services";
@@ -40,15 +41,15 @@ export function PlanScreen({ route, navigation }: ScreenProps<"Plan">): ReactEle
     );
 
   return (
-    <Screen title="Plan" subtitle={company.name} short footer={footer}>
+    <Screen title={t("Plan")} subtitle={company.name} short footer={footer}>
       {blocked && <BlockedBanner work={blocked} isStillOpen={isWorkStillOpen} />}
-      <NeedsSignal text="This is the plan as last seen. Changing it needs a connection." />
+      <NeedsSignal text={t("This is the plan as last seen. Changing it needs a connection.")} />
       {subscription?.status === "lapsed" && (
         <Banner
           tone="grey"
           icon="event-busy"
-          title={`Pro ended on ${formatDate(subscription.renewsAt)}`}
-          text="Every tool is still here, and can still be transferred."
+          title={t("Pro ended on {{date}}", { date: formatDate(subscription.renewsAt) })}
+          text={t("Every tool is still here, and can still be transferred.")}
         />
       )}
       <PlanCard company={company} running={running} crewCount={crew.length} />

@@ -11,23 +11,24 @@ import { NeedsSignal } from "@/components/sync/needs-signal";
 import { Screen } from "@/components/ui/layout/screen";
 import { Section } from "@/components/ui/layout/section";
 import { Text } from "@/components/ui/text";
+import { t } from "@/domain/language/words";
 
 export function SettingsScreen(): ReactElement {
   return (
-    <Screen title="Settings">
-      <NeedsSignal text="Changing a setting needs a connection." />
+    <Screen title={t("Settings")}>
+      <NeedsSignal text={t("Changing a setting needs a connection.")} />
       <ProfileCard />
-      <Section label="Company">
+      <Section label={t("Company")}>
         <CompanyRows />
       </Section>
-      <Section label="This device">
+      <Section label={t("This device")}>
         <SyncRow />
         <LeftoverBanner />
       </Section>
-      <Section label="Help">
+      <Section label={t("Help")}>
         <HelpRows />
       </Section>
-      <Section label="Account">
+      <Section label={t("Account")}>
         <AccountRows />
       </Section>
       <Text variant="caption" tone="muted" align="center">

@@ -10,6 +10,7 @@ import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { AuthLayout } from "@/components/ui/layout/auth-layout";
 import { SkeletonRows } from "@/components/ui/skeleton";
+import { t } from "@/domain/language/words";
 import { FREE_TOOL_LIMIT } from "@/domain/limits";
 import { useCall } from "@/hooks/use-call";
 import { useLookup } from "@/hooks/use-lookup";
@@ -30,22 +31,22 @@ export function StartScreen(): ReactElement {
 
   if (invites.isFirstAsk) {
     return (
-      <AuthLayout title="Welcome" footer={<StartLinks />}>
-        <SkeletonRows count={2} label="Looking for invites" />
+      <AuthLayout title={t("Welcome")} footer={<StartLinks />}>
+        <SkeletonRows count={2} label={t("Looking for invites")} />
       </AuthLayout>
     );
   }
   if (offers.length > 0 && !wantsOwnCompany) {
     return (
       <AuthLayout
-        title="You're invited"
-        subtitle="Join your crew to see its tools and hand them over."
+        title={t("You're invited")}
+        subtitle={t("Join your crew to see its tools and hand them over.")}
         footer={<StartLinks />}
       >
         <LeftoverBanner />
         <InviteOffers offers={offers} />
         <Button
-          label="Create a company instead"
+          label={t("Create a company instead")}
           variant="link"
           size="medium"
           onPress={() => setWantsOwnCompany(true)}
@@ -55,8 +56,10 @@ export function StartScreen(): ReactElement {
   }
   return (
     <AuthLayout
-      title="Set up your company"
-      subtitle={`Free for up to ${FREE_TOOL_LIMIT} tools, with all your crew and projects.`}
+      title={t("Set up your company")}
+      subtitle={t("Free for up to {{limit}} tools, with all your crew and projects.", {
+        limit: FREE_TOOL_LIMIT,
+      })}
       footer={
         <>
           <InviteCheck
@@ -73,8 +76,8 @@ export function StartScreen(): ReactElement {
         <Banner
           tone="grey"
           icon="person-off"
-          title="You were taken off the crew"
-          text="If that was a mistake, ask the office to invite you back."
+          title={t("You were taken off the crew")}
+          text={t("If that was a mistake, ask the office to invite you back.")}
         />
       )}
       <LeftoverBanner />

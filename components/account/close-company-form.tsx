@@ -8,6 +8,7 @@ import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { Text } from "@/components/ui/text";
 import { namesCompany } from "@/domain/account/account-deletion";
 import type { Company } from "@/domain/company/company";
+import { t } from "@/domain/language/words";
 
 interface CloseCompanyFormProps {
   company: Company;
@@ -16,9 +17,9 @@ interface CloseCompanyFormProps {
 
 export function CloseCompanyForm({ company, onDelete }: CloseCompanyFormProps): ReactElement {
   const schema = z.object({
-    companyName: z
-      .string()
-      .refine((typed) => namesCompany(typed, company), "That isn't the company's name."),
+    companyName: z.string().refine((typed) => namesCompany(typed, company), {
+      error: () => t("That isn't the company's name."),
+    }),
   });
   const form = useForm({ resolver: zodResolver(schema), defaultValues: { companyName: "" } });
   const submit = form.handleSubmit(({ companyName }) => onDelete(companyName));
@@ -26,18 +27,22 @@ export function CloseCompanyForm({ company, onDelete }: CloseCompanyFormProps): 
   return (
     <>
       <Text tone="soft">
-        To confirm, type <Text variant="strong">{company.name}</Text>
+        {t("To confirm, type")} <Text variant="strong">{company.name}</Text>
       </Text>
       <FormTextField
         control={form.control}
         name="companyName"
-        label="Company name"
+        label={t("Company name")}
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="done"
         onSubmitEditing={() => void submit()}
       />
-      <Button label="Delete company and account" variant="danger" onPress={() => void submit()} />
+      <Button
+        label={t("Delete company and account")}
+        variant="danger"
+        onPress={() => void submit()}
+      />
     </>
   );
 }

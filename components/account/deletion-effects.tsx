@@ -5,7 +5,7 @@ import { Section } from "@/components/ui/layout/section";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { FORMER_MEMBER } from "@/domain/account/account-deletion";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 
 interface DeletionEffectsProps {
   unsentCount: number;
@@ -25,18 +25,21 @@ export function DeletionEffects({
         <Banner
           tone="red"
           icon="cloud-upload"
-          title={`${formatCount(unsentCount, "item")} not sent yet`}
-          text="Unsent work and its photos are deleted with your account."
+          title={t("{{count}} items not sent yet", {
+            count: unsentCount,
+            defaultValue_one: "{{count}} item not sent yet",
+          })}
+          text={t("Unsent work and its photos are deleted with your account.")}
           onPress={onSeeUnsent}
         />
       )}
-      <Section label="What happens">
+      <Section label={t("What happens")}>
         <RowGroup>
           <ListRow
             icon="no-accounts"
             tone="red"
-            title="Your details are erased"
-            subtitle="Your sign-in, name, email address and support chat."
+            title={t("Your details are erased")}
+            subtitle={t("Your sign-in, name, email address and support chat.")}
           />
           {children}
         </RowGroup>
@@ -50,8 +53,10 @@ export function HistoryStaysRow(): ReactElement {
     <ListRow
       icon="history"
       tone="grey"
-      title="Company history stays"
-      subtitle={`Transfers, photos and notes that you logged show as by “${FORMER_MEMBER}”.`}
+      title={t("Company history stays")}
+      subtitle={t("Transfers, photos and notes that you logged show as by “{{member}}”.", {
+        member: FORMER_MEMBER,
+      })}
     />
   );
 }

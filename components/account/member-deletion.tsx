@@ -9,7 +9,7 @@ import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { ListRow } from "@/components/ui/list-row";
 import { departureOf } from "@/domain/account/account-deletion";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { useCompany, useDirectory, useMe } from "@/hooks/use-company-view";
 import { useHoldings } from "@/hooks/use-holdings";
 import { useSubscription } from "@/hooks/use-subscription";
@@ -37,11 +37,13 @@ export function MemberDeletion({ onDelete }: MemberDeletionProps): ReactElement 
     return (
       <EmptyState
         illustration="crew"
-        title="Name another admin first"
-        text="You are the company's only admin. Pick someone in Crew and change their role, then come back."
+        title={t("Name another admin first")}
+        text={t(
+          "You are the company's only admin. Pick someone in Crew and change their role, then come back.",
+        )}
       >
         <Button
-          label="Go to Crew"
+          label={t("Go to Crew")}
           onPress={() => navigation.navigate("Tabs", { screen: "Crew" }, { pop: true })}
         />
       </EmptyState>
@@ -49,13 +51,15 @@ export function MemberDeletion({ onDelete }: MemberDeletionProps): ReactElement 
   }
   return (
     <>
-      <NeedsSignal text="Deleting your account needs a connection." />
+      <NeedsSignal text={t("Deleting your account needs a connection.")} />
       {company.plan === "pro" && (isPayer || closesCompany) && (
         <Banner
           tone="amber"
           icon="payments"
-          title="Pro is still running"
-          text="Deleting your account doesn't stop its charges. If you pay for it, cancel it first where you bought it."
+          title={t("Pro is still running")}
+          text={t(
+            "Deleting your account doesn't stop its charges. If you pay for it, cancel it first where you bought it.",
+          )}
         />
       )}
       <LeftoverBanner />
@@ -67,8 +71,8 @@ export function MemberDeletion({ onDelete }: MemberDeletionProps): ReactElement 
           <ListRow
             icon="domain-disabled"
             tone="red"
-            title="The company is erased too"
-            subtitle="You are its only member. All its tools, projects, history and photos go."
+            title={t("The company is erased too")}
+            subtitle={t("You are its only member. All its tools, projects, history and photos go.")}
           />
         ) : (
           <HistoryStaysRow />
@@ -77,8 +81,11 @@ export function MemberDeletion({ onDelete }: MemberDeletionProps): ReactElement 
           <ListRow
             icon="handyman"
             tone="amber"
-            title={`You still hold ${formatCount(heldCount, "tool")}`}
-            subtitle="What you don't hand over is flagged for the office."
+            title={t("You still hold {{count}} tools", {
+              count: heldCount,
+              defaultValue_one: "You still hold {{count}} tool",
+            })}
+            subtitle={t("What you don't hand over is flagged for the office.")}
             onPress={() => navigation.navigate("Member", { memberId: me.id })}
           />
         )}
@@ -86,7 +93,7 @@ export function MemberDeletion({ onDelete }: MemberDeletionProps): ReactElement 
       {closesCompany ? (
         <CloseCompanyForm company={company} onDelete={onDelete} />
       ) : (
-        <Button label="Delete my account" variant="danger" onPress={() => onDelete(null)} />
+        <Button label={t("Delete my account")} variant="danger" onPress={() => onDelete(null)} />
       )}
     </>
   );

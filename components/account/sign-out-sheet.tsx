@@ -5,7 +5,7 @@ import { useUnsentCount } from "@/components/sync/use-unsent-count";
 import { Banner } from "@/components/ui/banner";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import type { SheetProps } from "@/components/ui/sheets/sheet";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { useAction } from "@/hooks/use-action";
 import { useIsInCompany } from "@/hooks/use-company-view";
 import { useSession } from "@/hooks/use-session";
@@ -17,9 +17,9 @@ export function SignOutSheet(sheet: Pick<SheetProps, "visible" | "onClose">): Re
   return (
     <ConfirmSheet
       {...sheet}
-      title="Sign out?"
-      message="To get back in you will need signal and a new code from your email."
-      confirmLabel="Sign out now"
+      title={t("Sign out?")}
+      message={t("To get back in you will need signal and a new code from your email.")}
+      confirmLabel={t("Sign out now")}
       destructive
       loading={signOut.isRunning}
       error={signOut.problem?.message}
@@ -44,8 +44,11 @@ function UnsentWarning({ count }: { count: number }): ReactElement | null {
     <Banner
       tone="amber"
       icon="cloud-upload"
-      title={`${formatCount(count, "item")} not sent yet`}
-      text="Unsent work and photos wait on this device until you sign in here again."
+      title={t("{{count}} items not sent yet", {
+        count,
+        defaultValue_one: "{{count}} item not sent yet",
+      })}
+      text={t("Unsent work and photos wait on this device until you sign in here again.")}
     />
   );
 }

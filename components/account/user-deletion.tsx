@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { useLeftoverCount } from "@/components/sync/use-leftover-work";
 import { Button } from "@/components/ui/button";
+import { t } from "@/domain/language/words";
 
 import { DeletionEffects, HistoryStaysRow } from "./deletion-effects";
 
@@ -18,7 +19,7 @@ export function UserDeletion({ onDelete }: { onDelete: () => void }): ReactEleme
       >
         <HistoryStaysRow />
       </DeletionEffects>
-      <Button label="Delete my account" variant="danger" onPress={onDelete} />
+      <Button label={t("Delete my account")} variant="danger" onPress={onDelete} />
     </>
   );
 }

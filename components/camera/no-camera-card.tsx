@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { EmptyState } from "@/components/ui/empty-state";
+import { t } from "@/domain/language/words";
 import { useServices } from "@/hooks/use-services";
 import { spacing, widths } from "@/theme";
 
@@ -33,15 +34,20 @@ export function NoCameraCard({
         <EmptyState
           compact
           illustration="cameraDenied"
-          title={hasFailed ? "The camera won't start" : "The camera is off"}
+          title={hasFailed ? t("The camera won't start") : t("The camera is off")}
           text={hasFailed ? advice.failed : advice.notAllowed}
         >
           {children}
           {!hasFailed && openSettings && (
-            <Button label="Open Settings" variant="tinted" size="medium" onPress={openSettings} />
+            <Button
+              label={t("Open Settings")}
+              variant="tinted"
+              size="medium"
+              onPress={openSettings}
+            />
           )}
           {reason !== "blocked" && (
-            <Button label="Try again" variant="neutral" size="medium" onPress={onRetry} />
+            <Button label={t("Try again")} variant="neutral" size="medium" onPress={onRetry} />
           )}
         </EmptyState>
       </Card>

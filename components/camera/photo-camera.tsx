@@ -6,6 +6,7 @@ import { PhotoModal } from "@/components/photos/photo-modal";
 import { Banner } from "@/components/ui/banner";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
+import { t } from "@/domain/language/words";
 import { type Action, useAction } from "@/hooks/use-action";
 import { spacing, TIGHT_FONT_SCALE, type Tone, widths } from "@/theme";
 
@@ -15,10 +16,10 @@ import { ShutterButton } from "./shutter-button";
 import { TorchButton } from "./torch-button";
 import { type Camera, useCamera } from "./use-camera";
 
-const NO_CAMERA_ADVICE = {
-  notAllowed: "Toolhand needs the camera to photograph tools. Allow it in your settings.",
-  failed: "Close any other app that is using it and try again.",
-};
+const noCameraAdvice = () => ({
+  notAllowed: t("Toolhand needs the camera to photograph tools. Allow it in your settings."),
+  failed: t("Close any other app that is using it and try again."),
+});
 
 interface CameraWords {
   title: string;
@@ -56,7 +57,7 @@ export function PhotoCamera({
   }
 
   return (
-    <PhotoModal label="Camera" onClose={backOut}>
+    <PhotoModal label={t("Camera")} onClose={backOut}>
       {visible && <OpenCamera {...words} shutter={shutter} onClose={backOut} />}
     </PhotoModal>
   );
@@ -83,7 +84,7 @@ function OpenCamera({
       <PhotoHeader
         title={title}
         subtitle={subtitle}
-        closeLabel="Close camera"
+        closeLabel={t("Close camera")}
         onClose={onClose}
         action={<TorchButton camera={camera} variant="onHero" />}
       />
@@ -118,7 +119,7 @@ function OpenCamera({
           </View>
         </>
       ) : (
-        <NoCameraCard reason={state} advice={NO_CAMERA_ADVICE} onRetry={camera.retry} />
+        <NoCameraCard reason={state} advice={noCameraAdvice()} onRetry={camera.retry} />
       )}
     </>
   );

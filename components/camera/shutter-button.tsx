@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { ActivityIndicator, StyleSheet, View } from "react-native";
 
 import { Touchable } from "@/components/ui/touchable";
+import { t } from "@/domain/language/words";
 import { colors, radius, spacing } from "@/theme";
 
 interface ShutterButtonProps {
@@ -13,7 +14,7 @@ interface ShutterButtonProps {
 export function ShutterButton({ isBusy, onPress }: ShutterButtonProps): ReactElement {
   return (
     <Touchable
-      aria-label="Shutter"
+      aria-label={t("Shutter")}
       aria-busy={isBusy}
       disabled={isBusy}
       pressedScale={0.92}

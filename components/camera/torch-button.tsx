@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { IconButton } from "@/components/ui/icon-button";
+import { t } from "@/domain/language/words";
 
 import type { Camera } from "./use-camera";
 
@@ -15,7 +16,7 @@ export function TorchButton({ camera, variant }: TorchButtonProps): ReactElement
   return (
     <IconButton
       icon="flashlight-on"
-      label="Torch"
+      label={t("Torch")}
       role="switch"
       aria-checked={camera.isTorchOn}
       variant={camera.isTorchOn ? "accent" : variant}

@@ -3,6 +3,7 @@ import pTimeout from "p-timeout";
 import { useRef, useState } from "react";
 
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import { useOnForeground } from "@/hooks/use-on-foreground";
 
 /** Android never answers a request for a photo while its camera is closed. */
@@ -35,7 +36,7 @@ function stateOf(permission: PermissionResponse | null): Camera["state"] {
 }
 
 function noPhoto(): never {
-  throw new AppError("unexpected", "The camera gave no photo. Try again.");
+  throw new AppError("unexpected", t("The camera gave no photo. Try again."));
 }
 
 /** The camera behind one <CameraPreview>. It asks for the permission at once. */

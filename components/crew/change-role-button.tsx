@@ -6,6 +6,7 @@ import { ListRow } from "@/components/ui/list-row";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
 import { type Member, ROLE_LABELS } from "@/domain/company/member";
+import { t } from "@/domain/language/words";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 import { spacing } from "@/theme";
@@ -15,13 +16,13 @@ const CHOICES = [
     role: "field",
     icon: "engineering",
     tone: "blue",
-    subtitle: "Finds, adds and hands over tools.",
+    subtitle: () => t("Finds, adds and hands over tools."),
   },
   {
     role: "admin",
     icon: "admin-panel-settings",
     tone: "purple",
-    subtitle: "Also runs the crew, approvals, imports and the plan.",
+    subtitle: () => t("Also runs the crew, approvals, imports and the plan."),
   },
 ] as const;
 
@@ -33,7 +34,7 @@ export function ChangeRoleButton({ member }: { member: Member }): ReactElement {
   const save = useAction(async () => {
     await call("setRole", { memberId: member.id, role: chosen });
     setOpen(false);
-    toast("Role changed");
+    toast(t("Role changed"));
   });
 
   function open(): void {
@@ -44,22 +45,23 @@ export function ChangeRoleButton({ member }: { member: Member }): ReactElement {
 
   return (
     <>
-      <Button label="Change role" variant="tinted" size="medium" onPress={open} />
+      <Button label={t("Change role")} variant="tinted" size="medium" onPress={open} />
       <ConfirmSheet
         visible={isOpen}
-        title={`Role for ${member.name}`}
-        confirmLabel="Save role"
+        title={t("Role for {{name}}", { name: member.name })}
+        confirmLabel={t("Save role")}
         confirmDisabled={chosen === member.role}
         loading={save.isRunning}
         error={save.problem?.message}
         onConfirm={() => void save.run()}
         onClose={() => setOpen(false)}
       >
-        <View role="radiogroup" aria-label="Role" style={styles.choices}>
-          {CHOICES.map(({ role, ...row }) => (
+        <View role="radiogroup" aria-label={t("Role")} style={styles.choices}>
+          {CHOICES.map(({ role, subtitle, ...row }) => (
             <ListRow
               key={role}
               {...row}
+              subtitle={subtitle()}
               title={ROLE_LABELS[role]()}
               checked={role === chosen}
               onPress={() => setChosen(role)}

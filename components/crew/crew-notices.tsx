@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { useInvites } from "@/components/invites/use-invites";
 import { Banner } from "@/components/ui/banner";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 import { useDirectory } from "@/hooks/use-company-view";
 
@@ -30,8 +30,11 @@ export function CrewNotices({ holdings }: CrewNoticesProps): ReactElement {
           key={id}
           tone="amber"
           icon="person-off"
-          title={`${formatCount(holdings.get(id)?.length ?? 0, "tool needs", "tools need")} a holder`}
-          text={`${name} is no longer on the crew.`}
+          title={t("{{count}} tools need a holder", {
+            count: holdings.get(id)?.length ?? 0,
+            defaultValue_one: "{{count}} tool needs a holder",
+          })}
+          text={t("{{name}} is no longer on the crew.", { name })}
           onPress={() => navigation.navigate("Member", { memberId: id })}
         />
       ))}
@@ -39,8 +42,11 @@ export function CrewNotices({ holdings }: CrewNoticesProps): ReactElement {
         <Banner
           tone="amber"
           icon="event-seat"
-          title={`${formatCount(turnedAway.length, "person", "people")} couldn't join`}
-          text="Every seat is taken. Add one in Plan."
+          title={t("{{count}} people couldn't join", {
+            count: turnedAway.length,
+            defaultValue_one: "{{count}} person couldn't join",
+          })}
+          text={t("Every seat is taken. Add one in Plan.")}
           onPress={() => navigation.navigate("Plan")}
         />
       )}
@@ -48,7 +54,10 @@ export function CrewNotices({ holdings }: CrewNoticesProps): ReactElement {
         <Banner
           tone="blue"
           icon="mail-outline"
-          title={`${formatCount(invites.length, "invite")} waiting`}
+          title={t("{{count}} invites waiting", {
+            count: invites.length,
+            defaultValue_one: "{{count}} invite waiting",
+          })}
           onPress={() => navigation.navigate("Invite")}
         />
       )}

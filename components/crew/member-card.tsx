@@ -9,6 +9,7 @@ import { Text } from "@/components/ui/text";
 import { isLastAdmin } from "@/domain/company/crew";
 import type { Member } from "@/domain/company/member";
 import { isAdmin } from "@/domain/company/permissions";
+import { t } from "@/domain/language/words";
 import { useDirectory, useMe } from "@/hooks/use-company-view";
 import { useHoldings } from "@/hooks/use-holdings";
 
@@ -37,7 +38,7 @@ function AdminActions({ member }: { member: Member }): ReactElement {
         {tools.length > 0 && <TransferAllButton tools={tools} />}
         {!!member.email && (
           <Button
-            label="Invite back"
+            label={t("Invite back")}
             variant="tinted"
             size="medium"
             onPress={() => navigation.navigate("Invite", { removedMemberId: member.id })}
@@ -49,7 +50,7 @@ function AdminActions({ member }: { member: Member }): ReactElement {
   if (isLastAdmin(member.id, members.values())) {
     return (
       <Text variant="label" tone="muted">
-        You are the only admin. To step down or leave, first make someone else an admin.
+        {t("You are the only admin. To step down or leave, first make someone else an admin.")}
       </Text>
     );
   }

@@ -7,6 +7,7 @@ import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import type { Member } from "@/domain/company/member";
 import { describeHolding } from "@/domain/holders/holdings";
+import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 import { useMe } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
@@ -21,7 +22,7 @@ interface MemberRowProps {
 export function MemberRow({ member, tools }: MemberRowProps): ReactElement {
   const navigation = useNavigation();
   const { isCompact, isTablet } = useLayout();
-  const name = useMe().id === member.id ? `${member.name} (you)` : member.name;
+  const name = useMe().id === member.id ? t("{{name}} (you)", { name: member.name }) : member.name;
   const holding = describeHolding(tools);
   const { label, tone } = standingOf(member);
 

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
 import type { Member } from "@/domain/company/member";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 
 interface RemovalWarningsProps {
   member: Member;
@@ -26,11 +26,15 @@ export function RemovalWarnings({
         <Banner
           tone="amber"
           icon="credit-card"
-          title={isMe ? "You pay for Pro" : `${member.name} pays for Pro`}
+          title={isMe ? t("You pay for Pro") : t("{{name}} pays for Pro", { name: member.name })}
           text={
             isMe
-              ? "Leaving doesn't stop the charges. Cancel in your app store, and ask another admin to subscribe."
-              : "They are charged until they cancel in their app store. To keep Pro after that, subscribe in Plan."
+              ? t(
+                  "Leaving doesn't stop the charges. Cancel in your app store, and ask another admin to subscribe.",
+                )
+              : t(
+                  "They are charged until they cancel in their app store. To keep Pro after that, subscribe in Plan.",
+                )
           }
         />
       )}
@@ -38,16 +42,24 @@ export function RemovalWarnings({
         <Banner
           tone="amber"
           icon="handyman"
-          title={`${formatCount(toolCount, "tool")} will need a holder`}
-          text="An admin can move them all in one transfer."
+          title={t("{{count}} tools will need a holder", {
+            count: toolCount,
+            defaultValue_one: "{{count}} tool will need a holder",
+          })}
+          text={t("An admin can move them all in one transfer.")}
         />
       )}
       {inviteCount > 0 && (
         <Banner
           tone="amber"
           icon="unsubscribe"
-          title={`${formatCount(inviteCount, "invite")} will be revoked`}
-          text="An invite stops working when its sender is off the crew. An admin can send a new one."
+          title={t("{{count}} invites will be revoked", {
+            count: inviteCount,
+            defaultValue_one: "{{count}} invite will be revoked",
+          })}
+          text={t(
+            "An invite stops working when its sender is off the crew. An admin can send a new one.",
+          )}
         />
       )}
     </>

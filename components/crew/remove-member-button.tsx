@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
 import type { Member } from "@/domain/company/member";
+import { t } from "@/domain/language/words";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 import { useMe } from "@/hooks/use-company-view";
@@ -27,26 +28,27 @@ export function RemoveMemberButton({ member, toolCount }: RemoveMemberButtonProp
   const remove = useAction(async () => {
     await call("removeMember", { memberId: member.id });
     setOpen(false);
-    if (!isMe) toast("Removed from the crew");
+    if (!isMe) toast(t("Removed from the crew"));
   });
 
   const question = isMe
     ? {
-        title: "Leave the company?",
-        message: "You lose access at once, and will need a new invite to come back.",
-        confirmLabel: "Leave company",
+        title: t("Leave the company?"),
+        message: t("You lose access at once, and will need a new invite to come back."),
+        confirmLabel: t("Leave company"),
       }
     : {
-        title: `Remove ${member.name}?`,
-        message:
+        title: t("Remove {{name}}?", { name: member.name }),
+        message: t(
           "They lose access at once, and work that their phone hasn't sent stays unsent. Their name stays in history.",
-        confirmLabel: "Remove from crew",
+        ),
+        confirmLabel: t("Remove from crew"),
       };
 
   return (
     <>
       <Button
-        label={isMe ? "Leave" : "Remove"}
+        label={isMe ? t("Leave") : t("Remove")}
         variant="dangerQuiet"
         size="medium"
         onPress={() => setOpen(true)}

@@ -1,8 +1,9 @@
 import { type Member, ROLE_LABELS } from "@/domain/company/member";
 import { isAdmin } from "@/domain/company/permissions";
+import { t } from "@/domain/language/words";
 import type { Tone } from "@/theme";
 
 export function standingOf(member: Member): { label: string; tone: Tone } {
-  if (!member.active) return { label: "Removed", tone: "grey" };
+  if (!member.active) return { label: t("Removed"), tone: "grey" };
   return { label: ROLE_LABELS[member.role](), tone: isAdmin(member) ? "purple" : "blue" };
 }

@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/button";
 import { InlineError } from "@/components/ui/inline-error";
 import { PickerSheet } from "@/components/ui/sheets/picker-sheet";
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import { useAction } from "@/hooks/use-action";
 import { useServices } from "@/hooks/use-services";
 
@@ -22,7 +23,7 @@ export function ContactButton({ onPicked }: ContactButtonProps): ReactElement | 
     if (!contact) return;
     const [first, ...others] = new Set(contact.emails);
     if (!first)
-      throw new AppError("invalid", "That contact has no email address. Type one instead.");
+      throw new AppError("invalid", t("That contact has no email address. Type one instead."));
     if (others.length === 0) return onPicked(first);
     setEmails([first, ...others]);
     setChoosing(true);
@@ -32,7 +33,7 @@ export function ContactButton({ onPicked }: ContactButtonProps): ReactElement | 
   return (
     <>
       <Button
-        label="Pick a contact"
+        label={t("Pick a contact")}
         icon="contacts"
         variant="tinted"
         size="medium"
@@ -43,7 +44,7 @@ export function ContactButton({ onPicked }: ContactButtonProps): ReactElement | 
           tone="amber"
           icon="lock-outline"
           text={pick.problem.message}
-          actionLabel="Open Settings"
+          actionLabel={t("Open Settings")}
           onPress={() => void openSettings?.()}
         />
       ) : (
@@ -51,7 +52,7 @@ export function ContactButton({ onPicked }: ContactButtonProps): ReactElement | 
       )}
       <PickerSheet
         visible={isChoosing}
-        title="Which address?"
+        title={t("Which address?")}
         options={emails.map((email) => ({ value: email, label: email, icon: "mail-outline" }))}
         onSelect={onPicked}
         onClose={() => setChoosing(false)}

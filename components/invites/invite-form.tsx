@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
+import { t } from "@/domain/language/words";
 import { INVITE_LIFETIME_DAYS } from "@/domain/limits";
 import { operations, type OutputOf } from "@/domain/operations";
 import { MAIL_CALL } from "@/domain/operations/operation";
@@ -44,9 +45,11 @@ export function InviteForm({ email, onSent }: InviteFormProps): ReactElement {
       <FormTextField
         control={form.control}
         name="email"
-        label="Email"
+        label={t("Email")}
         placeholder="name@company.com"
-        hint={`They join as field crew. The link lasts ${INVITE_LIFETIME_DAYS} days.`}
+        hint={t("They join as field crew. The link lasts {{days}} days.", {
+          days: INVITE_LIFETIME_DAYS,
+        })}
         error={send.problem?.message}
         readOnly={send.isRunning}
         inputMode="email"
@@ -59,7 +62,7 @@ export function InviteForm({ email, onSent }: InviteFormProps): ReactElement {
       />
       <ContactButton onPicked={fillIn} />
       <Button
-        label="Send invite"
+        label={t("Send invite")}
         icon="send"
         loading={send.isRunning}
         onPress={() => void submit()}
@@ -67,8 +70,8 @@ export function InviteForm({ email, onSent }: InviteFormProps): ReactElement {
       <DiscardGuard
         guard={guard}
         isSaving={send.isRunning}
-        title="Discard this invite?"
-        message="It hasn't been sent."
+        title={t("Discard this invite?")}
+        message={t("It hasn't been sent.")}
       />
     </Card>
   );

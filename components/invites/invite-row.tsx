@@ -4,6 +4,7 @@ import type { IconName } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { type Invite, inviteStateOf } from "@/domain/company/invite";
 import { formatSince } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 import type { Tone } from "@/theme";
 
 import { InviteSheet } from "./invite-sheet";
@@ -22,26 +23,31 @@ function describe({ invite, now, areSeatsFull }: InviteRowProps): {
   subtitle: string;
 } {
   if (inviteStateOf(invite, now) === "expired") {
-    return { icon: "schedule", tone: "grey", subtitle: "Expired. Resend it to renew the link." };
+    return { icon: "schedule", tone: "grey", subtitle: t("Expired. Resend it to renew the link.") };
   }
   if (invite.metSeatLimit && areSeatsFull) {
-    return { icon: "event-seat", tone: "amber", subtitle: "Tried to join, but no seat is free." };
+    return {
+      icon: "event-seat",
+      tone: "amber",
+      subtitle: t("Tried to join, but no seat is free."),
+    };
   }
   if (invite.metSeatLimit) {
     return {
       icon: "event-seat",
       tone: "green",
-      subtitle: "A seat is free. Ask them to try again.",
+      subtitle: t("A seat is free. Ask them to try again."),
     };
   }
   if (invite.mail !== null && invite.mail !== "sent") {
-    return { icon: "unsubscribe", tone: "amber", subtitle: MAIL_PROBLEMS[invite.mail].title };
+    return { icon: "unsubscribe", tone: "amber", subtitle: MAIL_PROBLEMS[invite.mail].title() };
   }
   const since = formatSince(invite.sentAt, now);
   return {
     icon: "mail-outline",
     tone: "blue",
-    subtitle: invite.mail === "sent" ? `Sent ${since}` : `Invited ${since}`,
+    subtitle:
+      invite.mail === "sent" ? t("Sent {{since}}", { since }) : t("Invited {{since}}", { since }),
   };
 }
 

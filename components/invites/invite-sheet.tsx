@@ -7,6 +7,7 @@ import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
 import { AppError } from "@/domain/app-error";
 import type { Invite } from "@/domain/company/invite";
+import { t } from "@/domain/language/words";
 import { MAIL_CALL } from "@/domain/operations/operation";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
@@ -40,12 +41,12 @@ export function InviteSheet({
 
   const resend = useAction(async () => {
     const { mail } = await call("sendInvite", { email }, MAIL_CALL);
-    if (mail !== "sent") throw new AppError("mail-failed", MAIL_PROBLEMS[mail].advice);
-    finish("Invite sent again");
+    if (mail !== "sent") throw new AppError("mail-failed", MAIL_PROBLEMS[mail].advice());
+    finish(t("Invite sent again"));
   });
   const revoke = useAction(async () => {
     await call("revokeInvite", { code });
-    finish("Invite revoked");
+    finish(t("Invite revoked"));
   });
 
   function clearProblems(): void {
@@ -65,14 +66,14 @@ export function InviteSheet({
       <LinkButtons code={code} email={email} />
       <InlineError message={(revoke.problem ?? resend.problem)?.message} />
       <Button
-        label="Resend email"
+        label={t("Resend email")}
         icon="send"
         loading={resend.isRunning}
         disabled={revoke.isRunning}
         onPress={() => void resend.run()}
       />
       <Button
-        label="Revoke invite"
+        label={t("Revoke invite")}
         variant="dangerQuiet"
         size="medium"
         loading={revoke.isRunning}

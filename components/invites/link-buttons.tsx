@@ -6,6 +6,7 @@ import { ButtonRow } from "@/components/ui/button-row";
 import { InlineError } from "@/components/ui/inline-error";
 import { AppError } from "@/domain/app-error";
 import { type Invite, inviteLink } from "@/domain/company/invite";
+import { t } from "@/domain/language/words";
 import { useAction } from "@/hooks/use-action";
 import { useCompany } from "@/hooks/use-company-view";
 import { useServices } from "@/hooks/use-services";
@@ -17,11 +18,18 @@ export function LinkButtons({ code, email }: Pick<Invite, "code" | "email">): Re
   const link = inviteLink(settings.webUrl, code);
 
   const share = useAction(async () =>
-    device.shareText?.(`Join ${company.name} on Toolhand. Sign in as ${email}.\n${link}`),
+    device.shareText?.(
+      t("Join {{name}} on Toolhand. Sign in as {{email}}.\n{{link}}", {
+        name: company.name,
+        email,
+        link,
+      }),
+    ),
   );
   const copy = useAction(async () => {
     const isOnClipboard = await setStringAsync(link);
-    if (!isOnClipboard) throw new AppError("not-allowed", `Copy the link from here: ${link}`);
+    if (!isOnClipboard)
+      throw new AppError("not-allowed", t("Copy the link from here: {{link}}", { link }));
     setCopied(true);
   });
 
@@ -30,14 +38,14 @@ export function LinkButtons({ code, email }: Pick<Invite, "code" | "email">): Re
       <ButtonRow>
         {device.shareText && (
           <Button
-            label="Share link"
+            label={t("Share link")}
             variant="tinted"
             size="medium"
             onPress={() => void share.run()}
           />
         )}
         <Button
-          label={isCopied ? "Copied" : "Copy link"}
+          label={isCopied ? t("Copied") : t("Copy link")}
           icon={isCopied ? "check" : undefined}
           variant="tinted"
           size="medium"

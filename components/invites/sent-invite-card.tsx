@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { Banner } from "@/components/ui/banner";
 import { Card } from "@/components/ui/card";
+import { t } from "@/domain/language/words";
 import type { OutputOf } from "@/domain/operations";
 
 import { LinkButtons } from "./link-buttons";
@@ -14,15 +15,15 @@ export function SentInviteCard({ code, email, mail }: OutputOf<"sendInvite">): R
         <Banner
           tone="green"
           icon="mark-email-read"
-          title="Invite sent"
-          text={`The link works only for ${email}.`}
+          title={t("Invite sent")}
+          text={t("The link works only for {{email}}.", { email })}
         />
       ) : (
         <Banner
           tone="amber"
           icon="unsubscribe"
-          title={MAIL_PROBLEMS[mail].title}
-          text={MAIL_PROBLEMS[mail].advice}
+          title={MAIL_PROBLEMS[mail].title()}
+          text={MAIL_PROBLEMS[mail].advice()}
         />
       )}
       <LinkButtons code={code} email={email} />

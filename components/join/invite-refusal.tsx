@@ -4,15 +4,16 @@ import { SignOutButton } from "@/components/account/sign-out-button";
 import { Button } from "@/components/ui/button";
 import { AuthLayout } from "@/components/ui/layout/auth-layout";
 import type { Problem, ProblemCode } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import { useUser } from "@/hooks/use-session";
 
-const TITLES: Partial<Record<ProblemCode, string>> = {
-  "not-found": "Invite not found",
-  expired: "Invite expired",
-  "invite-used": "Invite already used",
-  "invite-revoked": "Invite withdrawn",
-  "wrong-address": "This invite is for another email",
-  "already-in-company": "You already have a company",
+const TITLES: Partial<Record<ProblemCode, () => string>> = {
+  "not-found": () => t("Invite not found"),
+  expired: () => t("Invite expired"),
+  "invite-used": () => t("Invite already used"),
+  "invite-revoked": () => t("Invite withdrawn"),
+  "wrong-address": () => t("This invite is for another email"),
+  "already-in-company": () => t("You already have a company"),
 };
 
 /** Trying again cannot help, as it can with a lost signal or a full plan. */
@@ -28,13 +29,13 @@ interface InviteRefusalProps {
 export function InviteRefusal({ problem, onLeave }: InviteRefusalProps): ReactElement {
   const user = useUser();
   const isWrongAddress = problem.code === "wrong-address";
-  const signedInExit = user?.companyId ? "Back to my company" : "Continue";
+  const signedInExit = user?.companyId ? t("Back to my company") : t("Continue");
 
   return (
-    <AuthLayout title={TITLES[problem.code] ?? "Can't join"} subtitle={problem.message}>
-      {isWrongAddress && <SignOutButton label="Use another email" />}
+    <AuthLayout title={TITLES[problem.code]?.() ?? t("Can't join")} subtitle={problem.message}>
+      {isWrongAddress && <SignOutButton label={t("Use another email")} />}
       <Button
-        label={user ? signedInExit : "Go to sign-in"}
+        label={user ? signedInExit : t("Go to sign-in")}
         variant={isWrongAddress ? "neutral" : "primary"}
         onPress={onLeave}
       />

@@ -2,11 +2,12 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm } from "react-hook-form";
 
-import { OWN_NAME_FIELD } from "@/components/start/own-name-field";
+import { ownNameField } from "@/components/start/own-name-field";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { InlineError } from "@/components/ui/inline-error";
+import { t } from "@/domain/language/words";
 import { type InputOf, operations } from "@/domain/operations";
 import type { Action } from "@/hooks/use-action";
 
@@ -23,7 +24,7 @@ export function JoinForm({ code, companyToDrop, join }: JoinFormProps): ReactEle
     defaultValues: { code, memberName: "", dropsCompany: companyToDrop !== null },
   });
   const submit = form.handleSubmit((values) => join.run(values));
-  const joinLabel = companyToDrop === null ? "Join the crew" : "Delete it and join";
+  const joinLabel = companyToDrop === null ? t("Join the crew") : t("Delete it and join");
 
   return (
     <>
@@ -31,22 +32,27 @@ export function JoinForm({ code, companyToDrop, join }: JoinFormProps): ReactEle
         <Banner
           tone="amber"
           icon="domain-disabled"
-          title={`Joining deletes ${companyToDrop}`}
-          text="An account has one company. Yours has no tools, projects or other crew."
+          title={t("Joining deletes {{companyToDrop}}", { companyToDrop })}
+          text={t("An account has one company. Yours has no tools, projects or other crew.")}
         />
       )}
       <FormTextField
         control={form.control}
-        {...OWN_NAME_FIELD}
+        {...ownNameField()}
         onSubmitEditing={() => void submit()}
       />
       {join.problem?.code === "seat-limit" ? (
-        <Banner tone="amber" icon="event-seat" title="No free seat" text={join.problem.message} />
+        <Banner
+          tone="amber"
+          icon="event-seat"
+          title={t("No free seat")}
+          text={join.problem.message}
+        />
       ) : (
         <InlineError message={join.problem?.message} />
       )}
       <Button
-        label={join.problem ? "Try again" : joinLabel}
+        label={join.problem ? t("Try again") : joinLabel}
         loading={join.isRunning}
         onPress={() => void submit()}
       />

@@ -7,6 +7,7 @@ import { AuthLayout } from "@/components/ui/layout/auth-layout";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import type { User } from "@/domain/account/user";
+import { t } from "@/domain/language/words";
 import type { InputOf } from "@/domain/operations";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
@@ -40,26 +41,28 @@ export function JoinSteps({ code, user, onLeave }: JoinStepsProps): ReactElement
   const problem = lookup.problem ?? join.problem;
   if (problem && endsInvite(problem)) return <InviteRefusal problem={problem} onLeave={onLeave} />;
 
-  const notNow = <Button label="Not now" variant="link" size="medium" onPress={onLeave} />;
+  const notNow = <Button label={t("Not now")} variant="link" size="medium" onPress={onLeave} />;
   if (!offer) {
     return (
-      <AuthLayout title="Opening your invite" footer={notNow}>
+      <AuthLayout title={t("Opening your invite")} footer={notNow}>
         <InlineError message={problem?.message} />
         {problem ? (
-          <Button label="Try again" onPress={lookup.askAgain} />
+          <Button label={t("Try again")} onPress={lookup.askAgain} />
         ) : (
-          <SkeletonRows count={2} label="Loading the invite" />
+          <SkeletonRows count={2} label={t("Loading the invite")} />
         )}
       </AuthLayout>
     );
   }
 
-  const title = `Join ${offer.companyName}`;
-  const invitation = `${offer.inviterName} has invited you to the crew.`;
+  const title = t("Join {{companyName}}", { companyName: offer.companyName });
+  const invitation = t("{{inviterName}} has invited you to the crew.", {
+    inviterName: offer.inviterName,
+  });
   if (!user) {
     const subtitle = (
       <>
-        {invitation} First sign in with <Text variant="strong">{offer.maskedEmail}</Text>
+        {invitation} {t("First sign in with")} <Text variant="strong">{offer.maskedEmail}</Text>
       </>
     );
     return <SignInSteps title={title} subtitle={subtitle} footer={notNow} />;

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import type { BlockedWork } from "@/domain/company/company";
+import { t } from "@/domain/language/words";
 import type { FilterAddress } from "@/domain/tool-search";
 
 import type { BlockedWorkProps } from "./blocked-banner";
@@ -23,7 +24,7 @@ export function FinishWorkButton({ work, isStillOpen }: BlockedWorkProps): React
   const navigation = useNavigation();
   return (
     <Button
-      label="Go back and finish"
+      label={t("Go back and finish")}
       icon="arrow-back"
       onPress={() => (isStillOpen ? navigation.goBack() : navigation.dispatch(OPEN_AGAIN[work]))}
     />

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
 import { InlineError } from "@/components/ui/inline-error";
+import { t } from "@/domain/language/words";
 import type { Subscription } from "@/domain/plan/subscription";
 import { useCompany } from "@/hooks/use-company-view";
 import type { Lookup } from "@/hooks/use-lookup";
@@ -27,10 +28,10 @@ export function PlanActions({ store, running, crewCount }: PlanActionsProps): Re
     return (
       <>
         <InlineError
-          message={store.problem && "The app store isn't answering. Check your signal."}
+          message={store.problem && t("The app store isn't answering. Check your signal.")}
         />
         <Button
-          label="Check the store"
+          label={t("Check the store")}
           variant="tinted"
           loading={!store.problem}
           onPress={store.askAgain}
@@ -45,7 +46,7 @@ export function PlanActions({ store, running, crewCount }: PlanActionsProps): Re
   }
   return (
     <Button
-      label={isPro ? "Ask about seats" : "Ask about Pro"}
+      label={isPro ? t("Ask about seats") : t("Ask about Pro")}
       icon="support-agent"
       onPress={() => navigation.navigate("Support", { topic: isPro ? "seats" : "pro" })}
     />

@@ -8,6 +8,7 @@ import { BrandGradient } from "@/components/ui/layout/brand-gradient";
 import { Text } from "@/components/ui/text";
 import type { CountedCompany } from "@/domain/company/company";
 import { formatDate } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 import type { Subscription } from "@/domain/plan/subscription";
 import { colors, radius, spacing, touch } from "@/theme";
 
@@ -21,9 +22,9 @@ interface PlanCardProps {
 }
 
 function termsOf(company: CountedCompany, running: Subscription | null): string {
-  if (company.plan === "free") return "For as long as you like";
-  if (!running) return "No limit on tools";
-  return `${running.paidBy ? "Renews" : "Runs until"} ${formatDate(running.renewsAt)}`;
+  if (company.plan === "free") return t("For as long as you like");
+  if (!running) return t("No limit on tools");
+  return `${running.paidBy ? t("Renews") : t("Runs until")} ${formatDate(running.renewsAt)}`;
 }
 
 export function PlanCard({ company, running, crewCount }: PlanCardProps): ReactElement {
@@ -33,10 +34,10 @@ export function PlanCard({ company, running, crewCount }: PlanCardProps): ReactE
       <BrandGradient style={styles.top}>
         <View style={styles.words}>
           <Text variant="overline" tone="inverse">
-            Your plan
+            {t("Your plan")}
           </Text>
           <Text role="heading" aria-level={2} variant="display" tone="inverse">
-            {isPro ? "Pro" : "Free"}
+            {isPro ? t("Pro") : t("Free")}
           </Text>
           <Text variant="control" weight="medium" tone="inverse">
             {termsOf(company, running)}
@@ -52,15 +53,15 @@ export function PlanCard({ company, running, crewCount }: PlanCardProps): ReactE
       </BrandGradient>
       <UsageRow
         icon="handyman"
-        label="Tools"
+        label={t("Tools")}
         used={company.activeToolCount}
         limit={company.toolLimit}
       />
       <Divider />
       {isPro ? (
-        <UsageRow icon="groups" label="Seats" used={crewCount} limit={running?.seats} />
+        <UsageRow icon="groups" label={t("Seats")} used={crewCount} limit={running?.seats} />
       ) : (
-        <UsageRow icon="groups" label="Crew" used={crewCount} limit={null} />
+        <UsageRow icon="groups" label={t("Crew")} used={crewCount} limit={null} />
       )}
     </Card>
   );

@@ -8,7 +8,7 @@ import { Banner } from "@/components/ui/banner";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { IconButton } from "@/components/ui/icon-button";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { MAX_SEATS } from "@/domain/limits";
 import { seatsFieldFor, type Subscription, typedSeats } from "@/domain/plan/subscription";
 import type { Action } from "@/hooks/use-action";
@@ -37,7 +37,7 @@ export function SeatsSheet({
   const isAnotherPaying = payer !== undefined && payer.id !== me.id;
   const newSeats = seatsFieldFor(crewCount).refine(
     (count) => isAnotherPaying || count !== running?.seats,
-    "That is what you have now.",
+    { error: () => t("That is what you have now.") },
   );
   const { control, handleSubmit, setValue, reset } = useForm({
     resolver: zodResolver(z.object({ seats: typedSeats.pipe(newSeats) })),
@@ -57,9 +57,12 @@ export function SeatsSheet({
   return (
     <ConfirmSheet
       visible={visible}
-      title="How many seats?"
-      message={`${pricePerSeat} a seat, charged by your app store each month until you cancel there.`}
-      confirmLabel="Continue to payment"
+      title={t("How many seats?")}
+      message={t(
+        "{{pricePerSeat}} a seat, charged by your app store each month until you cancel there.",
+        { pricePerSeat },
+      )}
+      confirmLabel={t("Continue to payment")}
       loading={pay.isRunning}
       error={pay.problem?.message}
       onConfirm={() => void submit()}
@@ -73,17 +76,33 @@ export function SeatsSheet({
         <Banner
           tone="amber"
           icon="credit-card"
-          text={`${payer.name} pays for Pro now. This starts a subscription of your own, so ask them to cancel theirs.`}
+          text={t(
+            "{{name}} pays for Pro now. This starts a subscription of your own, so ask them to cancel theirs.",
+            { name: payer.name },
+          )}
         />
       )}
       <FormTextField
         control={control}
         name="seats"
-        label="Number of seats"
+        label={t("Number of seats")}
         hint={
           inviteCount > 0
-            ? `Your crew is ${formatCount(crewCount, "person", "people")}, with ${formatCount(inviteCount, "invite")} waiting. Each needs a seat.`
-            : `Your crew is ${formatCount(crewCount, "person", "people")}. Add a seat for each one you plan to invite.`
+            ? [
+                t("Your crew is {{count}} people.", {
+                  count: crewCount,
+                  defaultValue_one: "Your crew is {{count}} person.",
+                }),
+                t("{{count}} invites are waiting, and each needs a seat too.", {
+                  count: inviteCount,
+                  defaultValue_one: "{{count}} invite is waiting, and needs a seat too.",
+                }),
+              ].join(" ")
+            : t("Your crew is {{count}} people. Add a seat for each one you plan to invite.", {
+                count: crewCount,
+                defaultValue_one:
+                  "Your crew is {{count}} person. Add a seat for each one you plan to invite.",
+              })
         }
         keyboardType="number-pad"
         selectTextOnFocus
@@ -91,13 +110,13 @@ export function SeatsSheet({
           <>
             <IconButton
               icon="remove"
-              label="One seat fewer"
+              label={t("One seat fewer")}
               disabled={seats <= crewCount}
               onPress={() => step(-1)}
             />
             <IconButton
               icon="add"
-              label="One seat more"
+              label={t("One seat more")}
               disabled={seats >= MAX_SEATS}
               onPress={() => step(1)}
             />

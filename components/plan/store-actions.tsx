@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { Button } from "@/components/ui/button";
 import { InlineError } from "@/components/ui/inline-error";
 import { useToast } from "@/components/ui/toast";
+import { t } from "@/domain/language/words";
 import type { Subscription } from "@/domain/plan/subscription";
 import { useAction } from "@/hooks/use-action";
 import { useCompany } from "@/hooks/use-company-view";
@@ -33,25 +34,28 @@ export function StoreActions(terms: StoreActionsProps): ReactElement {
     const purchase = await billing.pay(seats);
     if (!purchase) return;
     setChoosing(false);
-    await confirm.run(() => billing.redeem(purchase), isPro ? "Seats changed" : "You're on Pro");
+    await confirm.run(
+      () => billing.redeem(purchase),
+      isPro ? t("Seats changed") : t("You're on Pro"),
+    );
   });
 
   return (
     <>
       <InlineError message={confirm.problem?.message} />
       <Button
-        label={isPro ? "Change seats" : "Subscribe to Pro"}
+        label={isPro ? t("Change seats") : t("Subscribe to Pro")}
         icon={isPro ? "group-add" : "workspace-premium"}
         loading={confirm.isRunning}
         disabled={isOffline || (isPro && !terms.running)}
         onPress={() => setChoosing(true)}
       />
       <Button
-        label="Restore purchase"
+        label={t("Restore purchase")}
         variant="link"
         size="medium"
         disabled={isOffline || confirm.isRunning}
-        onPress={() => void confirm.run(billing.restore, "Purchase restored")}
+        onPress={() => void confirm.run(billing.restore, t("Purchase restored"))}
       />
       <SeatsSheet {...terms} visible={isChoosing} pay={pay} onClose={() => setChoosing(false)} />
     </>

@@ -5,7 +5,7 @@ import type { IconName } from "@/components/ui/icon";
 import { IconTile } from "@/components/ui/icon-tile";
 import { ProgressBar } from "@/components/ui/progress-bar";
 import { Text } from "@/components/ui/text";
-import { formatNumber } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { spacing } from "@/theme";
 
 interface UsageRowProps {
@@ -17,9 +17,9 @@ interface UsageRowProps {
 }
 
 function usageText(used: number, limit: UsageRowProps["limit"]): string {
-  if (limit === undefined) return `${formatNumber(used)} in use`;
-  if (limit === null) return `${formatNumber(used)} · no limit`;
-  return `${formatNumber(used)} of ${formatNumber(limit)}`;
+  if (limit === undefined) return t("{{used}} in use", { used });
+  if (limit === null) return t("{{used}} · no limit", { used });
+  return t("{{used}} of {{limit}}", { used, limit });
 }
 
 export function UsageRow({ icon, label, used, limit }: UsageRowProps): ReactElement {
@@ -35,7 +35,14 @@ export function UsageRow({ icon, label, used, limit }: UsageRowProps): ReactElem
             {usageText(used, limit)}
           </Text>
         </View>
-        {hasLimit && <ProgressBar value={used} max={limit} tone={tone} label={`${label} in use`} />}
+        {hasLimit && (
+          <ProgressBar
+            value={used}
+            max={limit}
+            tone={tone}
+            label={t("{{label}} in use", { label })}
+          />
+        )}
       </View>
     </View>
   );

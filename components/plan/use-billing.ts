@@ -1,4 +1,5 @@
 import { AppError, isRetryable, problemOf } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import { useCall } from "@/hooks/use-call";
 import { useServices } from "@/hooks/use-services";
 
@@ -28,14 +29,17 @@ export function useBilling(): Billing {
       if (!isRetryable(problem)) throw error;
       throw new AppError(
         problem.code,
-        "The store has your purchase, but we couldn't confirm it. Check your signal, then tap Restore purchase. You won't pay twice.",
+        t(
+          "The store has your purchase, but we couldn't confirm it. Check your signal, then tap Restore purchase. You won't pay twice.",
+        ),
       );
     });
   }
 
   async function restore(): Promise<void> {
     const purchase = await billing.restore();
-    if (!purchase) throw new AppError("not-found", "This store account has no Pro subscription.");
+    if (!purchase)
+      throw new AppError("not-found", t("This store account has no Pro subscription."));
     await redeem(purchase);
   }
 

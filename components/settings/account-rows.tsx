@@ -4,6 +4,7 @@ import { type ReactElement, useState } from "react";
 import { SignOutSheet } from "@/components/account/sign-out-sheet";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
+import { t } from "@/domain/language/words";
 
 export function AccountRows(): ReactElement {
   const navigation = useNavigation();
@@ -14,14 +15,14 @@ export function AccountRows(): ReactElement {
         <ListRow
           icon="logout"
           tone="grey"
-          title="Sign out"
+          title={t("Sign out")}
           chevron={false}
           onPress={() => setSigningOut(true)}
         />
         <ListRow
           icon="delete-forever"
           tone="red"
-          title="Delete account"
+          title={t("Delete account")}
           titleTone="danger"
           onPress={() => navigation.navigate("DeleteAccount")}
         />

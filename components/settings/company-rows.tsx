@@ -5,7 +5,8 @@ import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import type { CountedCompany } from "@/domain/company/company";
 import { isAdmin } from "@/domain/company/permissions";
-import { formatCount, formatNumber } from "@/domain/language/numbers";
+import { formatNumber } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { useCall } from "@/hooks/use-call";
 import { useCompany, useCompanyView, useMe } from "@/hooks/use-company-view";
 
@@ -14,8 +15,16 @@ import { FieldTransfersRow } from "./field-transfers-row";
 import { NameSheet } from "./name-sheet";
 
 function describePlan({ activeToolCount, toolLimit }: CountedCompany): string {
-  if (toolLimit === null) return `Pro · ${formatCount(activeToolCount, "tool")}`;
-  return `Free · ${formatNumber(activeToolCount)} of ${formatCount(toolLimit, "tool")}`;
+  if (toolLimit === null)
+    return t("Pro · {{count}} tools", {
+      count: activeToolCount,
+      defaultValue_one: "Pro · {{count}} tool",
+    });
+  return t("Free · {{activeToolCount}} of {{count}} tools", {
+    activeToolCount,
+    count: toolLimit,
+    defaultValue_one: "Free · {{activeToolCount}} of {{count}} tool",
+  });
 }
 
 export function CompanyRows(): ReactElement {
@@ -30,7 +39,7 @@ export function CompanyRows(): ReactElement {
     <ListRow
       icon="workspace-premium"
       tone="purple"
-      title="Plan"
+      title={t("Plan")}
       subtitle={describePlan(company)}
       onPress={() => navigation.navigate("Plan")}
     />
@@ -48,7 +57,7 @@ export function CompanyRows(): ReactElement {
       <RowGroup>
         <ListRow
           icon="business"
-          title="Company name"
+          title={t("Company name")}
           subtitle={company.name}
           onPress={() => setRenaming(true)}
         />
@@ -56,21 +65,21 @@ export function CompanyRows(): ReactElement {
         <CurrencyRow />
         <ListRow
           icon="sell"
-          title="Categories"
+          title={t("Categories")}
           value={formatNumber(categoryCount)}
           onPress={() => navigation.navigate("Categories")}
         />
         <ListRow
           icon="upload-file"
-          title="Import tools"
+          title={t("Import tools")}
           onPress={() => navigation.navigate("Import")}
         />
         {planRow}
       </RowGroup>
       <NameSheet
         visible={isRenaming}
-        title="Rename the company"
-        label="Company name"
+        title={t("Rename the company")}
+        label={t("Company name")}
         name={company.name}
         onSave={(name) => call("renameCompany", { name })}
         onClose={() => setRenaming(false)}

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { SwitchRow } from "@/components/ui/fields/switch-row";
 import { useToast } from "@/components/ui/toast";
 import { problemOf } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import { useCall } from "@/hooks/use-call";
 import { useCompany } from "@/hooks/use-company-view";
 
@@ -27,8 +28,8 @@ export function FieldTransfersRow(): ReactElement {
   return (
     <SwitchRow
       icon="swap-horiz"
-      title="Field transfers"
-      subtitle={isOn ? "Crew hand tools over freely." : "An admin confirms each one."}
+      title={t("Field transfers")}
+      subtitle={isOn ? t("Crew hand tools over freely.") : t("An admin confirms each one.")}
       value={isOn}
       disabled={wanted !== null}
       onValueChange={change}

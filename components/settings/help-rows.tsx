@@ -8,6 +8,7 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { useToast } from "@/components/ui/toast";
+import { t } from "@/domain/language/words";
 import { useServices } from "@/hooks/use-services";
 import { useUser } from "@/hooks/use-session";
 import { colors } from "@/theme";
@@ -21,20 +22,20 @@ export function HelpRows(): ReactElement {
     <RowGroup>
       <ListRow
         icon="support-agent"
-        title="Support"
+        title={t("Support")}
         trailing={<Badge count={unreadReplies} />}
         onPress={() => navigation.navigate("Support")}
       />
       {user?.isSupportStaff && (
         <ListRow
           icon="forum"
-          title="Support desk"
+          title={t("Support desk")}
           onPress={() => navigation.navigate("SupportDesk")}
         />
       )}
-      <ListRow icon="menu-book" title="Guide" onPress={() => navigation.navigate("Guide")} />
-      <WebPageRow icon="privacy-tip" title="Privacy policy" url={privacyUrl} />
-      <WebPageRow icon="description" title="Terms of use" url={termsUrl} />
+      <ListRow icon="menu-book" title={t("Guide")} onPress={() => navigation.navigate("Guide")} />
+      <WebPageRow icon="privacy-tip" title={t("Privacy policy")} url={privacyUrl} />
+      <WebPageRow icon="description" title={t("Terms of use")} url={termsUrl} />
     </RowGroup>
   );
 }
@@ -48,7 +49,7 @@ interface WebPageRowProps {
 function WebPageRow({ url, ...row }: WebPageRowProps): ReactElement {
   const toast = useToast();
   function open(): void {
-    Linking.openURL(url).catch(() => toast(`No browser could open ${url}`, "error"));
+    Linking.openURL(url).catch(() => toast(t("No browser could open {{url}}", { url }), "error"));
   }
   return (
     <ListRow

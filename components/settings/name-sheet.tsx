@@ -7,6 +7,7 @@ import { Button } from "@/components/ui/button";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { Sheet, type SheetProps } from "@/components/ui/sheets/sheet";
 import { nameField } from "@/domain/fields";
+import { t } from "@/domain/language/words";
 import { type Action, useAction } from "@/hooks/use-action";
 import { useAskBeforeClosing } from "@/hooks/use-ask-before-closing";
 
@@ -60,7 +61,7 @@ function NameForm({ label, name, save }: NameFormProps): ReactElement {
         onChangeText={save.clearProblem}
         onSubmitEditing={() => void submit()}
       />
-      <Button label="Save" loading={save.isRunning} onPress={() => void submit()} />
+      <Button label={t("Save")} loading={save.isRunning} onPress={() => void submit()} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { MemberIdentity } from "@/components/crew/member-identity";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { t } from "@/domain/language/words";
 import { useCall } from "@/hooks/use-call";
 import { useMe } from "@/hooks/use-company-view";
 
@@ -16,15 +17,15 @@ export function ProfileCard(): ReactElement {
     <Card>
       <MemberIdentity member={me} />
       <Button
-        label="Change your name"
+        label={t("Change your name")}
         variant="tinted"
         size="medium"
         onPress={() => setRenaming(true)}
       />
       <NameSheet
         visible={isRenaming}
-        title="What should the crew call you?"
-        label="Your name"
+        title={t("What should the crew call you?")}
+        label={t("Your name")}
         name={me.name}
         onSave={(name) => call("renameSelf", { name })}
         onClose={() => setRenaming(false)}

@@ -5,7 +5,7 @@ import { useOtherUnsent } from "@/components/sync/use-other-unsent";
 import { useUnsentCount } from "@/components/sync/use-unsent-count";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 
 export function SyncRow(): ReactElement {
   const navigation = useNavigation();
@@ -14,9 +14,9 @@ export function SyncRow(): ReactElement {
   const isWaiting = count > 0 || (otherUnsent !== null && otherUnsent.length > 0);
 
   function summary(): string | undefined {
-    if (count > 0) return formatCount(count, "item");
+    if (count > 0) return t("{{count}} items", { count, defaultValue_one: "{{count}} item" });
     if (otherUnsent === null) return undefined;
-    return isWaiting ? "Something waits" : "All sent";
+    return isWaiting ? t("Something waits") : t("All sent");
   }
 
   return (
@@ -24,7 +24,7 @@ export function SyncRow(): ReactElement {
       <ListRow
         icon={isWaiting ? "cloud-upload" : "cloud-done"}
         tone={isWaiting ? "amber" : "green"}
-        title="Pending sync"
+        title={t("Pending sync")}
         value={summary()}
         onPress={() => navigation.navigate("PendingSync")}
       />

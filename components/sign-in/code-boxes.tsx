@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View } from "react-native";
 import { inputStyles } from "@/components/ui/fields/field";
 import { Text } from "@/components/ui/text";
 import { nextSignInCode } from "@/domain/account/sign-in-code";
+import { t } from "@/domain/language/words";
 import { SIGN_IN_CODE_LENGTH } from "@/domain/limits";
 import { colors, spacing, TIGHT_FONT_SCALE, touch, typography } from "@/theme";
 
@@ -39,7 +40,7 @@ export function CodeBoxes({ code, isWrong, onChange }: CodeBoxesProps): ReactEle
         ))}
       </View>
       <TextInput
-        aria-label="Six-digit code"
+        aria-label={t("Six-digit code")}
         value={code}
         onChangeText={(text) => onChange(nextSignInCode(code, text))}
         onFocus={() => setFocused(true)}

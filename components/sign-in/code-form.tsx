@@ -5,6 +5,7 @@ import { Button } from "@/components/ui/button";
 import { InlineError } from "@/components/ui/inline-error";
 import { useToast } from "@/components/ui/toast";
 import { isRetryable, parseInput, problemOf } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import { SIGN_IN_CODE_LENGTH } from "@/domain/limits";
 import { signInCodeField } from "@/domain/operations/sign-in";
 import { useAction } from "@/hooks/use-action";
@@ -42,7 +43,7 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
     await requestCode(email);
     setCode("");
     wait.restart();
-    toast("We sent a new code.");
+    toast(t("We sent a new code."));
   });
 
   function type(typed: string): void {
@@ -59,14 +60,19 @@ export function CodeForm({ email, onChangeEmail }: CodeFormProps): ReactElement 
       <CodeBoxes code={code} isWrong={verify.problem !== null && !canRetry} onChange={type} />
       <InlineError message={(verify.problem ?? resend.problem)?.message} />
       <Button
-        label={canRetry ? "Try again" : "Sign in"}
+        label={canRetry ? t("Try again") : t("Sign in")}
         loading={verify.isRunning}
         onPress={() => void verify.run(code)}
       />
       <View style={styles.links}>
-        <Button label="Use another email" variant="link" size="medium" onPress={onChangeEmail} />
         <Button
-          label={wait.secondsLeft > 0 ? `Resend in ${clock}` : "Resend code"}
+          label={t("Use another email")}
+          variant="link"
+          size="medium"
+          onPress={onChangeEmail}
+        />
+        <Button
+          label={wait.secondsLeft > 0 ? t("Resend in {{clock}}", { clock }) : t("Resend code")}
           variant="link"
           size="medium"
           disabled={wait.secondsLeft > 0}

@@ -6,6 +6,7 @@ import { Button } from "@/components/ui/button";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { InlineError } from "@/components/ui/inline-error";
 import { isRetryable } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import { operations } from "@/domain/operations";
 import { useAction } from "@/hooks/use-action";
 
@@ -33,7 +34,7 @@ export function EmailForm({ lastEmail, onAwaitCode }: EmailFormProps): ReactElem
       <FormTextField
         control={form.control}
         name="email"
-        label="Email"
+        label={t("Email")}
         placeholder="name@company.com"
         inputMode="email"
         autoComplete="email"
@@ -45,12 +46,12 @@ export function EmailForm({ lastEmail, onAwaitCode }: EmailFormProps): ReactElem
       />
       <InlineError message={send.problem?.message} />
       <Button
-        label={send.problem && isRetryable(send.problem) ? "Try again" : "Email me a code"}
+        label={send.problem && isRetryable(send.problem) ? t("Try again") : t("Email me a code")}
         loading={send.isRunning}
         onPress={() => void submit()}
       />
       <Button
-        label="I already have a code"
+        label={t("I already have a code")}
         variant="link"
         size="medium"
         onPress={() => void form.handleSubmit(({ email }) => onAwaitCode(email))()}

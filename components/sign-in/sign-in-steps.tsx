@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 
 import { AuthLayout } from "@/components/ui/layout/auth-layout";
 import { Text } from "@/components/ui/text";
+import { t } from "@/domain/language/words";
 
 import { CodeForm } from "./code-form";
 import { EmailForm } from "./email-form";
@@ -26,10 +27,10 @@ export function SignInSteps(firstStep: SignInStepsProps): ReactElement {
   }
   return (
     <AuthLayout
-      title="Check your email"
+      title={t("Check your email")}
       subtitle={
         <>
-          {"Enter the six-digit code from this inbox:\n"}
+          {t("Enter the six-digit code from this inbox:\n")}
           <Text variant="strong">{email}</Text>
         </>
       }

@@ -5,11 +5,12 @@ import { useForm } from "react-hook-form";
 import { Button } from "@/components/ui/button";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { InlineError } from "@/components/ui/inline-error";
+import { t } from "@/domain/language/words";
 import { type InputOf, operations } from "@/domain/operations";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 
-import { OWN_NAME_FIELD } from "./own-name-field";
+import { ownNameField } from "./own-name-field";
 
 /** The app moves on by itself, once the server says that the user has a company. */
 export function CreateCompanyForm(): ReactElement {
@@ -26,7 +27,7 @@ export function CreateCompanyForm(): ReactElement {
       <FormTextField
         control={form.control}
         name="companyName"
-        label="Company name"
+        label={t("Company name")}
         autoCapitalize="words"
         autoComplete="organization"
         enterKeyHint="next"
@@ -35,11 +36,15 @@ export function CreateCompanyForm(): ReactElement {
       />
       <FormTextField
         control={form.control}
-        {...OWN_NAME_FIELD}
+        {...ownNameField()}
         onSubmitEditing={() => void submit()}
       />
       <InlineError message={create.problem?.message} />
-      <Button label="Create company" loading={create.isRunning} onPress={() => void submit()} />
+      <Button
+        label={t("Create company")}
+        loading={create.isRunning}
+        onPress={() => void submit()}
+      />
     </>
   );
 }

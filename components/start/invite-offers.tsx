@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/button";
 import { RowContent } from "@/components/ui/row-content";
 import type { InviteOffer } from "@/domain/company/invite";
+import { t } from "@/domain/language/words";
 import { colors, radius, spacing } from "@/theme";
 
 export function InviteOffers({ offers }: { offers: readonly InviteOffer[] }): ReactElement[] {
@@ -12,11 +13,15 @@ export function InviteOffers({ offers }: { offers: readonly InviteOffer[] }): Re
   return offers.map(({ code, companyName, inviterName }) => (
     <View key={code} style={styles.offer}>
       <View style={styles.company}>
-        <RowContent icon="business" title={companyName} subtitle={`${inviterName} invited you`} />
+        <RowContent
+          icon="business"
+          title={companyName}
+          subtitle={t("{{inviterName}} invited you", { inviterName })}
+        />
       </View>
       <Button
-        label="Join"
-        aria-label={`Join ${companyName}`}
+        label={t("Join")}
+        aria-label={t("Join {{companyName}}", { companyName })}
         onPress={() => navigation.navigate("Join", { code })}
       />
     </View>

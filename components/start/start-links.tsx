@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { SignOutButton } from "@/components/account/sign-out-button";
 import { useUnreadReplies } from "@/components/support/use-support-threads";
 import { Button } from "@/components/ui/button";
+import { t } from "@/domain/language/words";
 import { spacing } from "@/theme";
 
 const LINK = { variant: "link", size: "medium" } as const;
@@ -17,13 +18,15 @@ export function StartLinks(): ReactElement {
     <View style={styles.links}>
       <Button
         {...LINK}
-        label={unreadReplies > 0 ? `Support (${unreadReplies} new)` : "Support"}
+        label={
+          unreadReplies > 0 ? t("Support ({{unreadReplies}} new)", { unreadReplies }) : t("Support")
+        }
         onPress={() => navigation.navigate("Support")}
       />
-      <SignOutButton {...LINK} label="Sign out" />
+      <SignOutButton {...LINK} label={t("Sign out")} />
       <Button
         {...LINK}
-        label="Delete account"
+        label={t("Delete account")}
         onPress={() => navigation.navigate("DeleteAccount")}
       />
     </View>

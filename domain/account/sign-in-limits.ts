@@ -1,6 +1,7 @@
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import {
   MAX_CODES_A_MAILBOX_A_DAY,
   MAX_CODES_A_NETWORK_A_DAY,
@@ -41,13 +42,17 @@ export function requireCodeAllowed(earlier: EarlierCodes, now: number): void {
   if (inLastDay(earlier.forMailboxFromNetwork) >= MAX_SIGN_IN_CODES_A_DAY) {
     throw new AppError(
       "too-many",
-      `An address gets ${MAX_SIGN_IN_CODES_A_DAY} codes a day. Use the last one, or try again tomorrow.`,
+      t("An address gets {{limit}} codes a day. Use the last one, or try again tomorrow.", {
+        limit: MAX_SIGN_IN_CODES_A_DAY,
+      }),
     );
   }
   if (inLastHour(earlier.forMailboxFromNetwork) >= MAX_SIGN_IN_CODES_AN_HOUR) {
     throw new AppError(
       "too-many",
-      `An address gets ${MAX_SIGN_IN_CODES_AN_HOUR} codes an hour. Use the last one, or try again later.`,
+      t("An address gets {{limit}} codes an hour. Use the last one, or try again later.", {
+        limit: MAX_SIGN_IN_CODES_AN_HOUR,
+      }),
     );
   }
   if (
@@ -57,13 +62,17 @@ export function requireCodeAllowed(earlier: EarlierCodes, now: number): void {
   ) {
     throw new AppError(
       "too-many",
-      "This network has asked for too many codes. Switch between Wi-Fi and mobile data, or try again later.",
+      t(
+        "This network has asked for too many codes. Switch between Wi-Fi and mobile data, or try again later.",
+      ),
     );
   }
   if (!earlier.isKnownNetwork && inLastDay(earlier.forMailbox) >= MAX_CODES_A_MAILBOX_A_DAY) {
     throw new AppError(
       "too-many",
-      "This address has had too many codes today. Use a network that you have signed in from before, or try again tomorrow.",
+      t(
+        "This address has had too many codes today. Use a network that you have signed in from before, or try again tomorrow.",
+      ),
     );
   }
 }

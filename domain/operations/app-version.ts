@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { AppError, parseInput } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 
 /** Every call carries it. Raise it with each release of the app. */
 export const APP_VERSION = 2;
@@ -18,5 +19,8 @@ export const versionedCallSchema = z.object({ appVersion: z.int().default(1) });
 export function requireServedApp(call: unknown): void {
   const { appVersion } = parseInput(versionedCallSchema, call);
   if (appVersion >= OLDEST_SERVED_VERSION) return;
-  throw new AppError("update-app", "This version of Toolhand is too old. Update it to carry on.");
+  throw new AppError(
+    "update-app",
+    t("This version of Toolhand is too old. Update it to carry on."),
+  );
 }

@@ -6,13 +6,16 @@ import { inviteOfferSchema } from "@/domain/company/invite";
 import { roleSchema } from "@/domain/company/member";
 import { emailField, idField, nameField, optionalNameField } from "@/domain/fields";
 import { newProjectSchema, projectDetailsSchema, projectSchema } from "@/domain/holders/project";
+import { t } from "@/domain/language/words";
 import { MAX_CODE_LENGTH } from "@/domain/limits";
 import { newCategorySchema } from "@/domain/tools/category";
 
 import { nothing, type Operations } from "./operation";
 
 /** Any text, so that a mangled link is "not found" like any other unknown one. */
-const inviteCode = z.object({ code: z.string().max(MAX_CODE_LENGTH, "That link is too long.") });
+const inviteCode = z.object({
+  code: z.string().max(MAX_CODE_LENGTH, { error: () => t("That link is too long.") }),
+});
 
 /** For clearing out thousands of tools. Past it the server carries on, and a retry is safe. */
 export const LONG_CALL = { deadlineMs: 60_000 };

@@ -5,16 +5,16 @@ import { columnsSchema } from "@/domain/import/columns";
 import { importRunSchema, ROWS_A_CALL } from "@/domain/import/import-run";
 import { importedToolSchema } from "@/domain/import/imported-tool";
 import { sheetSchema } from "@/domain/import/sheet";
+import { t } from "@/domain/language/words";
 
 import type { Operations } from "./operation";
 
 const toolsInOrder = z
   .array(importedToolSchema)
   .max(ROWS_A_CALL)
-  .refine(
-    (tools) => tools.every(({ row }, position) => row > (tools[position - 1]?.row ?? 0)),
-    "Rows must come in order.",
-  );
+  .refine((tools) => tools.every(({ row }, position) => row > (tools[position - 1]?.row ?? 0)), {
+    error: () => t("Rows must come in order."),
+  });
 
 export const importOperations = {
   readImportFile: {

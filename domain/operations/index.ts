@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { idField } from "@/domain/fields";
 import { DEFAULT_LOCALE, localeSchema } from "@/domain/language/locale";
+import { t } from "@/domain/language/words";
 
 import { versionedCallSchema } from "./app-version";
 import { companyOperations } from "./company";
@@ -35,7 +36,7 @@ export const API_FUNCTION = "api";
 export const callSchema = versionedCallSchema.extend({
   operation: z.custom<OperationName>(
     (name) => typeof name === "string" && Object.keys(operations).includes(name),
-    "The server can't do this yet. Try again later.",
+    { error: () => t("The server can't do this yet. Try again later.") },
   ),
   companyId: idField.nullable(),
   locale: localeSchema.catch(DEFAULT_LOCALE),

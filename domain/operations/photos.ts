@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { t } from "@/domain/language/words";
 import { MAX_PHOTO_BYTES, MAX_URLS_A_CALL } from "@/domain/limits";
 import { photoOrThumbnailKeyField } from "@/domain/photos/photo-keys";
 
@@ -7,7 +8,10 @@ import type { Operations } from "./operation";
 
 const upload = z.object({
   key: photoOrThumbnailKeyField,
-  bytes: z.int().min(1).max(MAX_PHOTO_BYTES, "A photo can be at most 5 MB."),
+  bytes: z
+    .int()
+    .min(1)
+    .max(MAX_PHOTO_BYTES, { error: () => t("A photo can be at most 5 MB.") }),
 });
 
 const someKeys = z.object({ keys: z.array(photoOrThumbnailKeyField).min(1).max(MAX_URLS_A_CALL) });

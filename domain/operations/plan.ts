@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { t } from "@/domain/language/words";
 import { MAX_RECEIPT_LENGTH } from "@/domain/limits";
 import { seatsField } from "@/domain/plan/subscription";
 
@@ -11,7 +12,9 @@ export const planOperations = {
   /** Seats and dates come from the store's word on the receipt, so the caller sends neither. */
   redeemReceipt: {
     access: "admin",
-    input: z.object({ receipt: z.string().max(MAX_RECEIPT_LENGTH, "That receipt is too long.") }),
+    input: z.object({
+      receipt: z.string().max(MAX_RECEIPT_LENGTH, { error: () => t("That receipt is too long.") }),
+    }),
     output: nothing,
   },
 } as const satisfies Operations;

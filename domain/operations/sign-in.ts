@@ -1,13 +1,14 @@
 import { z } from "zod";
 
 import { emailField, nameField } from "@/domain/fields";
+import { t } from "@/domain/language/words";
 import { SIGN_IN_CODE_LENGTH } from "@/domain/limits";
 
 import { nothing, type Operations } from "./operation";
 
-export const signInCodeField = z
-  .string()
-  .regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), "Enter the six digits from the email.");
+export const signInCodeField = z.string().regex(new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`), {
+  error: () => t("Enter the six digits from the email."),
+});
 
 /** A secret that a device makes up, so that the server can tell its tries from anyone else's. */
 const deviceKey = z.uuid();

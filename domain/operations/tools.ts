@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { idField, textField } from "@/domain/fields";
+import { t } from "@/domain/language/words";
 import { MAX_RECORDS_A_CALL } from "@/domain/limits";
 import { recordStateSchema, verdictSchema } from "@/domain/records/kinds/record-kind";
 import { RECORD_KINDS } from "@/domain/records/records";
@@ -63,7 +64,10 @@ export const toolOperations = {
   },
   declineTransfer: {
     access: "admin",
-    input: z.object({ transferId: idField, reason: textField.min(1, "Say why.") }),
+    input: z.object({
+      transferId: idField,
+      reason: textField.min(1, { error: () => t("Say why.") }),
+    }),
     output: z.object({ state: recordStateSchema }),
   },
   withdrawRequest: {

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { instant } from "@/domain/instant";
-import { formatCount } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { MAX_SEATS } from "@/domain/limits";
 
 /** A company has one subscription at most, under this id. */
@@ -33,20 +33,30 @@ export function seatsMissingFor(people: number, subscription: Subscription | nul
 }
 
 export const seatsField = z
-  .int("Enter the seats as a whole number.")
-  .min(1, "Pro needs at least 1 seat.")
-  .max(MAX_SEATS, `Pro goes up to ${formatCount(MAX_SEATS, "seat")}.`);
+  .int({ error: () => t("Enter the seats as a whole number.") })
+  .min(1, { error: () => t("Pro needs at least 1 seat.") })
+  .max(MAX_SEATS, {
+    error: () =>
+      t("Pro goes up to {{count}} seats.", {
+        count: MAX_SEATS,
+        defaultValue_one: "Pro goes up to {{count}} seat.",
+      }),
+  });
 
 /** The seats that a company with this many active members may have. */
 export function seatsFieldFor(activeMembers: number): z.ZodType<number, number> {
-  return seatsField.refine(
-    (seats) => seatsCover(seats, activeMembers),
-    `Everyone on the crew needs a seat, so Pro needs at least ${formatCount(activeMembers, "seat")}.`,
-  );
+  return seatsField.refine((seats) => seatsCover(seats, activeMembers), {
+    error: () =>
+      t("Everyone on the crew needs a seat, so Pro needs at least {{count}} seats.", {
+        count: activeMembers,
+        defaultValue_one:
+          "Everyone on the crew needs a seat, so Pro needs at least {{count}} seat.",
+      }),
+  });
 }
 
 export const typedSeats = z
   .string()
   .trim()
-  .regex(/^\d+$/, "Enter the seats as a whole number.")
+  .regex(/^\d+$/, { error: () => t("Enter the seats as a whole number.") })
   .transform(Number);

@@ -4,6 +4,7 @@ import type { Firestore, Query, Transaction } from "firebase-admin/firestore";
 import { asFormerMember } from "@/domain/account/account-deletion";
 import { AppError } from "@/domain/app-error";
 import { memberSchema } from "@/domain/company/member";
+import { t } from "@/domain/language/words";
 import type { Handler } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
 import { companyData, usersIn } from "@/functions/collections";
@@ -42,7 +43,7 @@ async function forgetUser(transaction: Transaction, db: Firestore, userId: strin
   const user = (await transaction.get(usersIn(db).doc(userId))).data();
   if (!user) return;
   if (user.companyId !== null) {
-    throw new AppError("conflict", "You have just joined a company. Check it, and try again.");
+    throw new AppError("conflict", t("You have just joined a company. Check it, and try again."));
   }
   const memberships = await transaction.get(membershipsOf(db, userId));
   const invites = await transaction.get(invitesSentTo(db, user.email));

@@ -2,6 +2,7 @@ import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import { departureOf, namesCompany } from "@/domain/account/account-deletion";
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import type { Owner } from "@/domain/photos/photo-keys";
 import { companyData, usersIn } from "@/functions/collections";
 import { endMembership, requireAnotherAdmin } from "@/functions/company/members";
@@ -21,7 +22,7 @@ export async function leaveCompany(
 
   if (departureOf(userId, crew) === "closesCompany") {
     if (!namesCompany(typedCompanyName, await readCompany(transaction, data))) {
-      throw new AppError("invalid", "Type the company's name to delete it with your account.");
+      throw new AppError("invalid", t("Type the company's name to delete it with your account."));
     }
     await closeCompany(transaction, data, userId);
   } else {

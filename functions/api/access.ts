@@ -1,5 +1,6 @@
 import { AppError } from "@/domain/app-error";
 import { isAdmin } from "@/domain/company/permissions";
+import { t } from "@/domain/language/words";
 import type { Access } from "@/domain/operations/operation";
 import type { Backend } from "@/functions/backend";
 import { companyData } from "@/functions/collections";
@@ -18,25 +19,28 @@ export interface Identity extends Sender {
 }
 
 async function requireSignedIn(_backend: Backend, { userId }: Identity): Promise<SignedInCaller> {
-  if (userId === null) throw new AppError("signed-out", "Sign in to continue.");
+  if (userId === null) throw new AppError("signed-out", t("Sign in to continue."));
   return { userId };
 }
 
 async function requireMember(backend: Backend, identity: Identity): Promise<MemberCaller> {
   const { userId } = await requireSignedIn(backend, identity);
   const { companyId } = identity;
-  if (companyId === null) throw new AppError("not-a-member", "Join or create a company first.");
+  if (companyId === null) throw new AppError("not-a-member", t("Join or create a company first."));
 
   const member = (await companyData(backend.db, companyId).members.doc(userId).get()).data();
   if (!member?.active) {
-    throw new AppError("not-a-member", "You are not in this company. Ask an admin for an invite.");
+    throw new AppError(
+      "not-a-member",
+      t("You are not in this company. Ask an admin for an invite."),
+    );
   }
   return { userId, companyId, member };
 }
 
 async function requireAdmin(backend: Backend, identity: Identity): Promise<MemberCaller> {
   const caller = await requireMember(backend, identity);
-  if (!isAdmin(caller.member)) throw new AppError("not-allowed", "Only an admin can do that.");
+  if (!isAdmin(caller.member)) throw new AppError("not-allowed", t("Only an admin can do that."));
   return caller;
 }
 

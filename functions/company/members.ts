@@ -4,6 +4,7 @@ import { AppError } from "@/domain/app-error";
 import { isLastAdmin } from "@/domain/company/crew";
 import type { Member } from "@/domain/company/member";
 import { isAdmin } from "@/domain/company/permissions";
+import { t } from "@/domain/language/words";
 import type { Handler } from "@/functions/api/handler";
 import { type CompanyData, companyData, updateMirrored, usersIn } from "@/functions/collections";
 import { waitingInvitesOf } from "@/functions/invites/invites";
@@ -18,12 +19,15 @@ async function readCrewAsAdmin(
 ): Promise<Member[]> {
   const crew = await readActiveMembers(transaction, data);
   if (crew.some((member) => member.id === callerId && isAdmin(member))) return crew;
-  throw new AppError("not-allowed", "You are no longer an admin.");
+  throw new AppError("not-allowed", t("You are no longer an admin."));
 }
 
 export function requireAnotherAdmin(memberId: string, crew: readonly Member[]): void {
   if (!isLastAdmin(memberId, crew)) return;
-  throw new AppError("last-admin", "A company needs an admin. Make someone else an admin first.");
+  throw new AppError(
+    "last-admin",
+    t("A company needs an admin. Make someone else an admin first."),
+  );
 }
 
 /** Ends a member's access, and revokes the invites that they sent. It reads, then writes. */
@@ -42,7 +46,7 @@ export const setRole: Handler<"setRole"> = ({ db }, caller, { memberId, role }) 
   return db.runTransaction(async (transaction) => {
     const crew = await readCrewAsAdmin(transaction, data, caller.userId);
     if (!crew.some(({ id }) => id === memberId)) {
-      throw new AppError("not-found", "That person is not on your crew.");
+      throw new AppError("not-found", t("That person is not on your crew."));
     }
     if (role !== "admin") requireAnotherAdmin(memberId, crew);
 

@@ -3,6 +3,7 @@ import type { Firestore, Transaction } from "firebase-admin/firestore";
 import type { User } from "@/domain/account/user";
 import { AppError } from "@/domain/app-error";
 import type { Company } from "@/domain/company/company";
+import { t } from "@/domain/language/words";
 import { isEmptyCompany } from "@/functions/account/close-company";
 import { companyData } from "@/functions/collections";
 import { readCompany } from "@/functions/shared/company";
@@ -22,6 +23,9 @@ export async function readCompanyToDrop(
   if (await isEmptyCompany(transaction, data)) return company;
   throw new AppError(
     "already-in-company",
-    `You are in ${company.name}, and an account has one company. Ask an admin there to remove you. If it is only you, delete your account in Settings and ask for a new invite.`,
+    t(
+      "You are in {{name}}, and an account has one company. Ask an admin there to remove you. If it is only you, delete your account in Settings and ask for a new invite.",
+      { name: company.name },
+    ),
   );
 }

@@ -3,6 +3,7 @@ import type { Transaction } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import { MAX_INVITES_A_DAY } from "@/domain/limits";
 import { type CompanyData, typed } from "@/functions/collections";
 
@@ -20,7 +21,9 @@ export async function countInviteMail(
   if (lastDay.length >= MAX_INVITES_A_DAY) {
     throw new AppError(
       "too-many",
-      `A company can send ${MAX_INVITES_A_DAY} invites a day. Try again tomorrow.`,
+      t("A company can send {{limit}} invites a day. Try again tomorrow.", {
+        limit: MAX_INVITES_A_DAY,
+      }),
     );
   }
   transaction.set(counter, { times: [...lastDay, now] });

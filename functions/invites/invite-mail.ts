@@ -1,3 +1,4 @@
+import { t } from "@/domain/language/words";
 import { INVITE_LIFETIME_DAYS } from "@/domain/limits";
 import type { Mail } from "@/functions/backend";
 
@@ -11,12 +12,18 @@ interface InviteFacts {
 export function inviteMail({ to, inviterName, companyName, link }: InviteFacts): Mail {
   return {
     to,
-    subject: `Join ${companyName} on Toolhand`,
+    subject: t("Join {{companyName}} on Toolhand", { companyName }),
     text: [
-      `${inviterName} has invited you to join ${companyName} on Toolhand, where the crew keeps track of who has which tool.`,
-      `Open this link to join:\n${link}`,
-      `It works once, for ${to} only, for the next ${INVITE_LIFETIME_DAYS} days.`,
-      "If you weren't expecting it, you can ignore this email.",
+      t(
+        "{{inviterName}} has invited you to join {{companyName}} on Toolhand, where the crew keeps track of who has which tool.",
+        { inviterName, companyName },
+      ),
+      t("Open this link to join:\n{{link}}", { link }),
+      t("It works once, for {{to}} only, for the next {{days}} days.", {
+        to,
+        days: INVITE_LIFETIME_DAYS,
+      }),
+      t("If you weren't expecting it, you can ignore this email."),
     ].join("\n\n"),
   };
 }

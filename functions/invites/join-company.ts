@@ -1,4 +1,5 @@
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import type { ParsedInputOf } from "@/domain/operations";
 import { hasFreeSeat } from "@/domain/plan/subscription";
 import { closeCompany } from "@/functions/account/close-company";
@@ -28,7 +29,9 @@ function redeem(
     if (ownCompany && !dropsCompany) {
       throw new AppError(
         "already-in-company",
-        `You are in ${ownCompany.name}. Open the invite again to delete that company and join.`,
+        t("You are in {{name}}. Open the invite again to delete that company and join.", {
+          name: ownCompany.name,
+        }),
       );
     }
 
@@ -63,6 +66,8 @@ export const joinCompany: Handler<"joinCompany"> = async (backend, { userId }, i
   if ((await redeem(backend, userId, input)) === "joined") return {};
   throw new AppError(
     "seat-limit",
-    "Every seat on this company's plan is taken. Your invite is still good: ask the office to add a seat, then try again.",
+    t(
+      "Every seat on this company's plan is taken. Your invite is still good: ask the office to add a seat, then try again.",
+    ),
   );
 };

@@ -7,6 +7,7 @@ import {
   inviteStateOf,
   maskEmail,
 } from "@/domain/company/invite";
+import { t } from "@/domain/language/words";
 import type { Handler } from "@/functions/api/handler";
 import { companyData } from "@/functions/collections";
 import { readCompany } from "@/functions/shared/company";
@@ -30,7 +31,7 @@ async function offerOf(
     code: invite.code,
     companyId: company.id,
     companyName: company.name,
-    inviterName: inviter?.active ? inviter.name : "The office",
+    inviterName: inviter?.active ? inviter.name : t("The office"),
     maskedEmail: maskEmail(invite.email),
   };
 }

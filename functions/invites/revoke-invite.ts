@@ -1,4 +1,5 @@
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import type { Handler } from "@/functions/api/handler";
 import { companyData } from "@/functions/collections";
 
@@ -8,9 +9,12 @@ export const revokeInvite: Handler<"revokeInvite"> = ({ db }, { companyId }, { c
   const document = invitesOf(companyData(db, companyId)).doc(code);
   return db.runTransaction(async (transaction) => {
     const invite = (await transaction.get(document)).data();
-    if (!invite) throw new AppError("not-found", "That invite no longer exists.");
+    if (!invite) throw new AppError("not-found", t("That invite no longer exists."));
     if (invite.usedBy !== null) {
-      throw new AppError("invite-used", "They have already joined. Remove them in Crew instead.");
+      throw new AppError(
+        "invite-used",
+        t("They have already joined. Remove them in Crew instead."),
+      );
     }
     transaction.update(document, { isRevoked: true });
     return {};

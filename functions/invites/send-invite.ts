@@ -2,6 +2,7 @@ import { randomBytes } from "node:crypto";
 
 import { AppError } from "@/domain/app-error";
 import { inviteLink } from "@/domain/company/invite";
+import { t } from "@/domain/language/words";
 import { INVITE_LIFETIME_MS } from "@/domain/limits";
 import type { Handler, MemberCaller } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
@@ -26,7 +27,11 @@ function storeInvite(
   return backend.db.runTransaction(async (transaction) => {
     const company = await readCompany(transaction, data);
     const [member] = (await transaction.get(onCrew)).docs;
-    if (member) throw new AppError("conflict", `${member.data().name} is already on your crew.`);
+    if (member)
+      throw new AppError(
+        "conflict",
+        t("{{name}} is already on your crew.", { name: member.data().name }),
+      );
     const [earlier] = (await transaction.get(waiting)).docs;
 
     const code = earlier?.id ?? randomBytes(CODE_BYTES).toString("hex");

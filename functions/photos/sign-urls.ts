@@ -1,6 +1,7 @@
 import { millisecondsInHour, millisecondsInMinute } from "date-fns/constants";
 
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import { companyPhotoPrefix, type Owner, ownPhotoPrefix } from "@/domain/photos/photo-keys";
 import type { Handler } from "@/functions/api/handler";
 import { companyData } from "@/functions/collections";
@@ -12,12 +13,12 @@ const DOWNLOAD_LIFETIME_MS = millisecondsInHour;
 
 export function requireOwnPhotos(owner: Owner, keys: readonly string[]): void {
   if (keys.every((key) => key.startsWith(ownPhotoPrefix(owner)))) return;
-  throw new AppError("not-allowed", "You can only add photos that you took.");
+  throw new AppError("not-allowed", t("You can only add photos that you took."));
 }
 
 export function requireCompanyPhotos(companyId: string, keys: readonly string[]): void {
   if (keys.every((key) => key.startsWith(companyPhotoPrefix(companyId)))) return;
-  throw new AppError("not-allowed", "That photo belongs to another company.");
+  throw new AppError("not-allowed", t("That photo belongs to another company."));
 }
 
 export const signUploads: Handler<"signUploads"> = async (backend, caller, { uploads }) => {

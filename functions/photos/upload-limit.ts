@@ -2,6 +2,7 @@ import { millisecondsInDay } from "date-fns/constants";
 import { FieldValue } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import { MAX_UPLOAD_BYTES_A_DAY } from "@/domain/limits";
 import type { CompanyData } from "@/functions/collections";
 
@@ -27,6 +28,8 @@ export async function countUploadBytes(
   await counter.update({ bytes: FieldValue.increment(-bytes) });
   throw new AppError(
     "upload-limit",
-    "Your company has reached today's limit for photo uploads. The rest stay on this device and can go tomorrow.",
+    t(
+      "Your company has reached today's limit for photo uploads. The rest stay on this device and can go tomorrow.",
+    ),
   );
 }

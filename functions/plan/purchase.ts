@@ -1,4 +1,5 @@
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import type { Handler } from "@/functions/api/handler";
 import { companyData } from "@/functions/collections";
 
@@ -14,10 +15,13 @@ export const checkSeats: Handler<"checkSeats"> = async ({ db }, { companyId }, {
 export const redeemReceipt: Handler<"redeemReceipt"> = async (backend, caller, { receipt }) => {
   const check = await backend.receiptChecker.check(receipt);
   if (check.status === "invalid") {
-    throw new AppError("invalid", "The store doesn't know this purchase. Ask support for help.");
+    throw new AppError("invalid", t("The store doesn't know this purchase. Ask support for help."));
   }
   if (check.status === "ended") {
-    throw new AppError("expired", "That subscription has ended. Subscribe again to get Pro back.");
+    throw new AppError(
+      "expired",
+      t("That subscription has ended. Subscribe again to get Pro back."),
+    );
   }
 
   const { purchaseId, seats, renewsAt } = check;
@@ -27,7 +31,7 @@ export const redeemReceipt: Handler<"redeemReceipt"> = async (backend, caller, {
     if (await servesAnotherCompany(transaction, data, purchaseId)) {
       throw new AppError(
         "conflict",
-        "This subscription already pays for another company. Ask support for help.",
+        t("This subscription already pays for another company. Ask support for help."),
       );
     }
     await putOnPro(transaction, data, { seats, renewsAt, paidBy });

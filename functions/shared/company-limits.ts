@@ -2,8 +2,8 @@ import type { Query, Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
 import { hasRoomFor } from "@/domain/company/company";
+import { t } from "@/domain/language/words";
 import { MAX_CATEGORIES, MAX_FREE_TOOLS_WITH_RETIRED, MAX_PROJECTS } from "@/domain/limits";
-import { formatCount, formatNumber } from "@/domain/language/numbers";
 import type { CompanyData } from "@/functions/collections";
 
 import { readCompany } from "./company";
@@ -35,13 +35,18 @@ export async function requireRoomForTools(
   if (!hasRoomFor(growth.active, { toolLimit, activeToolCount: storedCount - retiredCount })) {
     throw new AppError(
       "tool-limit",
-      `The free plan holds ${formatCount(toolLimit, "tool")}. Move to Pro, or retire a tool.`,
+      t("The free plan holds {{count}} tools. Move to Pro, or retire a tool.", {
+        count: toolLimit,
+        defaultValue_one: "The free plan holds {{count}} tool. Move to Pro, or retire a tool.",
+      }),
     );
   }
   if (growth.stored > 0 && storedCount + growth.stored > MAX_FREE_TOOLS_WITH_RETIRED) {
     throw new AppError(
       "too-many",
-      `The free plan keeps ${formatNumber(MAX_FREE_TOOLS_WITH_RETIRED)} tools, retired ones included. Move to Pro to add more.`,
+      t("The free plan keeps {{limit}} tools, retired ones included. Move to Pro to add more.", {
+        limit: MAX_FREE_TOOLS_WITH_RETIRED,
+      }),
     );
   }
 }
@@ -49,11 +54,18 @@ export async function requireRoomForTools(
 const LIST_LIMITS = {
   projects: {
     limit: MAX_PROJECTS,
-    refusal: `A company can have ${formatNumber(MAX_PROJECTS)} projects, archived ones included. Rename an old one instead.`,
+    refusal: () =>
+      t(
+        "A company can have {{limit}} projects, archived ones included. Rename an old one instead.",
+        { limit: MAX_PROJECTS },
+      ),
   },
   categories: {
     limit: MAX_CATEGORIES,
-    refusal: `A company can make ${formatNumber(MAX_CATEGORIES)} categories. Rename an old one instead.`,
+    refusal: () =>
+      t("A company can make {{limit}} categories. Rename an old one instead.", {
+        limit: MAX_CATEGORIES,
+      }),
   },
 };
 
@@ -66,5 +78,5 @@ export async function requireRoomIn(
   if (newCount === 0) return;
   const { limit, refusal } = LIST_LIMITS[list];
   const count = await countOf(transaction, data[list]);
-  if (count + newCount > limit) throw new AppError("too-many", refusal);
+  if (count + newCount > limit) throw new AppError("too-many", refusal());
 }

@@ -3,11 +3,12 @@ import type { Transaction } from "firebase-admin/firestore";
 import { AppError } from "@/domain/app-error";
 import type { Company } from "@/domain/company/company";
 import type { Member } from "@/domain/company/member";
+import { t } from "@/domain/language/words";
 import { type CompanyData, readableIn } from "@/functions/collections";
 
 export async function readCompany(transaction: Transaction, data: CompanyData): Promise<Company> {
   const company = (await transaction.get(data.company)).data();
-  if (!company) throw new AppError("not-a-member", "This company has been deleted.");
+  if (!company) throw new AppError("not-a-member", t("This company has been deleted."));
   return company;
 }
 

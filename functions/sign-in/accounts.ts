@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import type { User } from "@/domain/account/user";
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import { typed, usersIn } from "@/functions/collections";
 import { hashOf } from "@/functions/shared/hash";
 import type { Writer } from "@/functions/shared/writer";
@@ -44,6 +45,6 @@ export async function readUser(
   userId: string,
 ): Promise<User> {
   const user = (await transaction.get(usersIn(db).doc(userId))).data();
-  if (!user) throw new AppError("signed-out", "Sign in again to continue.");
+  if (!user) throw new AppError("signed-out", t("Sign in again to continue."));
   return user;
 }

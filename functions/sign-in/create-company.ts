@@ -3,6 +3,7 @@ import type { Transaction } from "firebase-admin/firestore";
 import { AppError } from "@/domain/app-error";
 import { DEFAULT_CURRENCY } from "@/domain/company/currency";
 import { isAdmin } from "@/domain/company/permissions";
+import { t } from "@/domain/language/words";
 import { FREE_TOOL_LIMIT } from "@/domain/limits";
 import { buildCategory, starterCategories } from "@/domain/tools/category";
 import type { Handler } from "@/functions/api/handler";
@@ -21,7 +22,10 @@ async function requireRepeat(
   const company = await readCompany(transaction, data);
   const member = (await transaction.get(data.members.doc(userId))).data();
   if (member && isAdmin(member) && company.name === companyName) return;
-  throw new AppError("already-in-company", `You are already in ${company.name}.`);
+  throw new AppError(
+    "already-in-company",
+    t("You are already in {{name}}.", { name: company.name }),
+  );
 }
 
 export const createCompany: Handler<"createCompany"> = (backend, { userId }, input) => {

@@ -5,7 +5,8 @@ import { FieldValue } from "firebase-admin/firestore";
 
 import type { MailOutcome } from "@/domain/account/mail-outcome";
 import { requireCodeAllowed } from "@/domain/account/sign-in-limits";
-import { AppError, type ProblemCode } from "@/domain/app-error";
+import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MS } from "@/domain/limits";
 import type { Handler } from "@/functions/api/handler";
 import type { Backend, Mail } from "@/functions/backend";
@@ -14,13 +15,22 @@ import { type IssuedCode, keyedHash, networkStateOf, signInStateOf } from "./sig
 
 const KNOWN_NETWORKS_KEPT_MS = 90 * millisecondsInDay;
 
-const MAIL_PROBLEMS: Record<Exclude<MailOutcome, "sent">, [ProblemCode, string]> = {
-  refused: ["invalid", "Email to this address was refused. Check its spelling, or use another."],
-  failed: ["mail-failed", "Our mail server couldn't send your code. Try again in a few minutes."],
-  unconfirmed: [
-    "mail-failed",
-    "Our mail server is slow, and your code may still arrive. If it doesn't, try again.",
-  ],
+const MAIL_PROBLEMS: Record<Exclude<MailOutcome, "sent">, () => AppError> = {
+  refused: () =>
+    new AppError(
+      "invalid",
+      t("Email to this address was refused. Check its spelling, or use another."),
+    ),
+  failed: () =>
+    new AppError(
+      "mail-failed",
+      t("Our mail server couldn't send your code. Try again in a few minutes."),
+    ),
+  unconfirmed: () =>
+    new AppError(
+      "mail-failed",
+      t("Our mail server is slow, and your code may still arrive. If it doesn't, try again."),
+    ),
 };
 
 function randomCode(): string {
@@ -31,11 +41,11 @@ function codeMail(to: string, code: string): Mail {
   const minutes = SIGN_IN_CODE_LIFETIME_MS / millisecondsInMinute;
   return {
     to,
-    subject: `${code} is your Toolhand sign-in code`,
+    subject: t("{{code}} is your Toolhand sign-in code", { code }),
     text: [
-      `Your Toolhand sign-in code is ${code}.`,
-      `It works once, for the next ${minutes} minutes.`,
-      "If you didn't ask for it, you can ignore this email.",
+      t("Your Toolhand sign-in code is {{code}}.", { code }),
+      t("It works once, for the next {{minutes}} minutes.", { minutes }),
+      t("If you didn't ask for it, you can ignore this email."),
     ].join("\n\n"),
   };
 }
@@ -103,5 +113,5 @@ export const requestSignInCode: Handler<"requestSignInCode"> = async (backend, c
   const outcome = await backend.mailer.send(codeMail(email, code));
   if (outcome === "sent") return {};
   if (outcome === "failed") await withdrawCode(backend, email, issued);
-  throw new AppError(...MAIL_PROBLEMS[outcome]);
+  throw MAIL_PROBLEMS[outcome]();
 };

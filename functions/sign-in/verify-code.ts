@@ -3,6 +3,7 @@ import { timingSafeEqual } from "node:crypto";
 import { FieldValue } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
+import { t } from "@/domain/language/words";
 import { MAX_SIGN_IN_TRIES, SIGN_IN_CODE_LIFETIME_MS } from "@/domain/limits";
 import type { ParsedInputOf } from "@/domain/operations";
 import type { Handler } from "@/functions/api/handler";
@@ -14,9 +15,10 @@ import { type IssuedCode, keyedHash, networkStateOf, signInStateOf } from "./sig
 const MAX_KNOWN_NETWORKS = 5;
 
 const REFUSALS = {
-  "wrong-code": "That code is wrong. Check the latest email and try again.",
-  expired: "That code has expired or was already used. Ask for a new one.",
-  "too-many": `Too many tries: a code allows ${MAX_SIGN_IN_TRIES}. Ask for a new one.`,
+  "wrong-code": () => t("That code is wrong. Check the latest email and try again."),
+  expired: () => t("That code has expired or was already used. Ask for a new one."),
+  "too-many": () =>
+    t("Too many tries: a code allows {{limit}}. Ask for a new one.", { limit: MAX_SIGN_IN_TRIES }),
 };
 
 type Outcome = { accepted: IssuedCode } | { refusal: keyof typeof REFUSALS };
@@ -73,7 +75,7 @@ function tryCode(backend: Backend, input: ParsedInputOf<"verifySignInCode">): Pr
 
 export const verifySignInCode: Handler<"verifySignInCode"> = async (backend, _caller, input) => {
   const outcome = await tryCode(backend, input);
-  if ("refusal" in outcome) throw new AppError(outcome.refusal, REFUSALS[outcome.refusal]);
+  if ("refusal" in outcome) throw new AppError(outcome.refusal, REFUSALS[outcome.refusal]());
 
   const { id, network } = outcome.accepted;
   await networkStateOf(backend.db, network).update({ usedCodeIds: FieldValue.arrayUnion(id) });

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { InlineError } from "@/components/ui/inline-error";
 import { Text } from "@/components/ui/text";
+import { t } from "@/domain/language/words";
 
 import { Sheet, type SheetProps } from "./sheet";
 
@@ -19,7 +20,7 @@ interface ConfirmSheetProps extends Omit<SheetProps, "scroll" | "footer"> {
 export function ConfirmSheet({
   message,
   confirmLabel,
-  cancelLabel = "Cancel",
+  cancelLabel = t("Cancel"),
   destructive = false,
   confirmDisabled = false,
   loading = false,

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from "@react-navigation/native";
 import { useRef, useState, type ReactElement } from "react";
 
+import { t } from "@/domain/language/words";
 import { useAskBeforeClosing } from "@/hooks/use-ask-before-closing";
 
 import { ConfirmSheet } from "./confirm-sheet";
@@ -57,8 +58,8 @@ interface DiscardGuardProps {
 
 export function DiscardGuard({
   guard,
-  title = "Discard your changes?",
-  message = "What you entered here hasn't been saved.",
+  title = t("Discard your changes?"),
+  message = t("What you entered here hasn't been saved."),
   isSaving = false,
   onDiscard,
 }: DiscardGuardProps): ReactElement {
@@ -69,8 +70,8 @@ export function DiscardGuard({
       title={title}
       message={message}
       destructive
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
+      confirmLabel={t("Discard")}
+      cancelLabel={t("Keep editing")}
       onConfirm={() => {
         guard.question.onConfirm();
         onDiscard?.();

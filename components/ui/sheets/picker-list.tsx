@@ -6,6 +6,7 @@ import { SearchBox } from "@/components/ui/fields/search-box";
 import type { IconName } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
+import { t } from "@/domain/language/words";
 import { fold } from "@/domain/tool-search/fold";
 import { mentions } from "@/domain/tool-search/mentions";
 import { spacing, type Tone } from "@/theme";
@@ -43,8 +44,8 @@ export function PickerList<Value extends string>({
   onSelect,
   onCreate,
   createLabel,
-  searchPlaceholder = "Search",
-  emptyText = "Nothing to choose from yet.",
+  searchPlaceholder = t("Search"),
+  emptyText = t("Nothing to choose from yet."),
 }: PickerListProps<Value>): ReactElement {
   const [query, setQuery] = useState("");
   const typed = query.trim();
@@ -53,7 +54,7 @@ export function PickerList<Value extends string>({
   const createRow =
     onCreate && isNewName ? (
       <ListRow
-        title={createLabel?.(typed) ?? `Create “${typed}”`}
+        title={createLabel?.(typed) ?? t("Create “{{typed}}”", { typed })}
         icon="add"
         titleTone="brand"
         chevron={false}
@@ -88,7 +89,9 @@ export function PickerList<Value extends string>({
         ListEmptyComponent={
           createRow ? null : (
             <Text tone="muted" align="center" style={styles.empty}>
-              {typed === "" ? emptyText : `Nothing matches “${typed}”. Try fewer letters.`}
+              {typed === ""
+                ? emptyText
+                : t("Nothing matches “{{typed}}”. Try fewer letters.", { typed })}
             </Text>
           )
         }
