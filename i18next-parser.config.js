@@ -6,6 +6,7 @@ const CATALOGS = "domain/language/catalogs";
 module.exports = {
   input: [
     "{app,components,device,domain,functions,hooks,services,sync}/**/*.{ts,tsx}",
+    "plugins/with-languages.js",
     "!domain/language/words.ts",
   ],
   output: `${CATALOGS}/$LOCALE.json`,

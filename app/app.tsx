@@ -26,6 +26,7 @@ import { UpdateScreen } from "./screens/update-screen";
 import { useRunningSession } from "./shared-session";
 import { useAppFonts } from "./use-app-fonts";
 import { useLocale } from "./use-locale";
+import { useMailLocale } from "./use-mail-locale";
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -86,6 +87,7 @@ interface ScreensProps {
 function Screens({ localeTag, isInCompany }: ScreensProps): ReactElement {
   const { webUrl } = useServices().settings;
   const { isWide } = useLayout();
+  useMailLocale(localeTag);
   const navigation = useNavigationContainerRef();
   const [start, setStart] = useState<{ localeTag: string; state?: InitialState }>({ localeTag });
   if (start.localeTag !== localeTag) setStart({ localeTag, state: navigation.getRootState() });

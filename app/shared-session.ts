@@ -1,10 +1,13 @@
 import { randomUUID } from "expo-crypto";
 import { Image } from "expo-image";
+import { getLocales } from "expo-localization";
 import { useEffect } from "react";
 import { AppState } from "react-native";
 
 import { onNetworkChange } from "@/device/network";
+import { localeFor, setLocaleSource } from "@/domain/language/locale";
 import type { Services } from "@/hooks/use-services";
+import { readChosenLanguage } from "@/sync/preferences/chosen-language";
 import { Session } from "@/sync/session";
 
 import { keepBackgroundWorkUpdated, updateBackgroundWork } from "./background-work";
@@ -63,6 +66,10 @@ class SharedSession {
     this.session = createSession(services);
   }
 
+  get isHeld(): boolean {
+    return this.holdCount > 0;
+  }
+
   hold(): void {
     this.holdCount++;
     if (this.holdCount === 1) this.stop = run(this.session, this.services);
@@ -95,6 +102,9 @@ export function useRunningSession(services: Services): Session {
 /** The background task. It resolves with how many items are still unsent. */
 export async function sendInBackground(services: Services): Promise<number> {
   const shared = sharedSessionOf(services);
+  const chosen = await readChosenLanguage(services.device.files).catch(() => null);
+  // With the app closed, nothing else says which language the reminder is in.
+  if (!shared.isHeld) setLocaleSource(() => localeFor(getLocales(), chosen));
   shared.hold();
   try {
     return await shared.session.sendAll();

@@ -4,12 +4,13 @@ import { type GlobalOptions, setGlobalOptions } from "firebase-functions/options
 import { FUNCTIONS_REGION } from "@/domain/operations/region";
 
 import { createAccountTriggers } from "./account/erasure";
-import { dispatch } from "./api/dispatch";
+import { callerLocale, dispatch } from "./api/dispatch";
 import { toHttpsError } from "./api/https-error";
 import { networkOf } from "./api/network";
 import type { Backend } from "./backend";
 import { createPlanTriggers } from "./plan/triggers";
 import { createRecordTriggers } from "./records/triggers";
+import { forReader } from "./shared/reader-locale";
 import { createSupportTriggers } from "./support/triggers";
 
 /** An import of 2,000 rows and the deletion of a company are the calls that need this much. */
@@ -33,7 +34,7 @@ export function createFunctions(getBackend: () => Backend, options: GlobalOption
       const sender = { userId: request.auth?.uid ?? null, network: networkOf(request.rawRequest) };
       return await dispatch(getBackend(), sender, request.data);
     } catch (error) {
-      throw toHttpsError(error);
+      throw forReader(callerLocale(request.data), () => toHttpsError(error));
     }
   });
   return {

@@ -5,13 +5,14 @@ import { MemberCard } from "@/components/crew/member-card";
 import { MissingHolder } from "@/components/holders/missing-holder";
 import { HolderTools } from "@/components/inventory/holder-tools";
 import { SyncBanner } from "@/components/sync/sync-banner";
+import { nameOfMember } from "@/domain/company/member";
 import { t } from "@/domain/language/words";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { usePageTitle } from "@/hooks/use-page-title";
 
 export function MemberScreen({ route }: ScreenProps<"Member">): ReactElement {
   const member = useCompanyView((view) => view.members.get(route.params.memberId));
-  usePageTitle(member?.name);
+  usePageTitle(member && nameOfMember(member));
   if (!member) return <MissingHolder kind="member" />;
 
   return (

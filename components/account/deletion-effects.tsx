@@ -4,7 +4,6 @@ import { Banner } from "@/components/ui/banner";
 import { Section } from "@/components/ui/layout/section";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
-import { FORMER_MEMBER } from "@/domain/account/account-deletion";
 import { t } from "@/domain/language/words";
 
 interface DeletionEffectsProps {
@@ -55,7 +54,7 @@ export function HistoryStaysRow(): ReactElement {
       tone="grey"
       title={t("Company history stays")}
       subtitle={t("Transfers, photos and notes that you logged show as by “{{member}}”.", {
-        member: FORMER_MEMBER,
+        member: t("Former member"),
       })}
     />
   );

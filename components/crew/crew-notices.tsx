@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { useInvites } from "@/components/invites/use-invites";
 import { Banner } from "@/components/ui/banner";
+import { nameOfMember } from "@/domain/company/member";
 import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 import { useDirectory } from "@/hooks/use-company-view";
@@ -25,17 +26,17 @@ export function CrewNotices({ holdings }: CrewNoticesProps): ReactElement {
 
   return (
     <>
-      {removedWithTools.map(({ id, name }) => (
+      {removedWithTools.map((member) => (
         <Banner
-          key={id}
+          key={member.id}
           tone="amber"
           icon="person-off"
           title={t("{{count}} tools need a holder", {
-            count: holdings.get(id)?.length ?? 0,
+            count: holdings.get(member.id)?.length ?? 0,
             defaultValue_one: "{{count}} tool needs a holder",
           })}
-          text={t("{{name}} is no longer on the crew.", { name })}
-          onPress={() => navigation.navigate("Member", { memberId: id })}
+          text={t("{{name}} is no longer on the crew.", { name: nameOfMember(member) })}
+          onPress={() => navigation.navigate("Member", { memberId: member.id })}
         />
       ))}
       {turnedAway.length > 0 && (

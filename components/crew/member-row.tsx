@@ -5,7 +5,7 @@ import { ToolStack } from "@/components/holders/tool-stack";
 import { Avatar } from "@/components/ui/avatar";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
-import type { Member } from "@/domain/company/member";
+import { type Member, nameOfMember } from "@/domain/company/member";
 import { describeHolding } from "@/domain/holders/holdings";
 import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
@@ -22,7 +22,8 @@ interface MemberRowProps {
 export function MemberRow({ member, tools }: MemberRowProps): ReactElement {
   const navigation = useNavigation();
   const { isCompact, isTablet } = useLayout();
-  const name = useMe().id === member.id ? t("{{name}} (you)", { name: member.name }) : member.name;
+  const name =
+    useMe().id === member.id ? t("{{name}} (you)", { name: member.name }) : nameOfMember(member);
   const holding = describeHolding(tools);
   const { label, tone } = standingOf(member);
 
@@ -32,7 +33,7 @@ export function MemberRow({ member, tools }: MemberRowProps): ReactElement {
         aria-label={`${name}, ${holding}, ${label}`}
         title={name}
         subtitle={`${holding} · ${label}`}
-        leading={<Avatar name={member.name} tone={tone} />}
+        leading={<Avatar name={nameOfMember(member)} tone={tone} />}
         trailing={!isCompact && <ToolStack tools={tools} max={isTablet ? 8 : 2} size={44} />}
         onPress={() => navigation.navigate("Member", { memberId: member.id })}
       />

@@ -8,6 +8,7 @@ import { Banner } from "@/components/ui/banner";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { IconButton } from "@/components/ui/icon-button";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
+import { nameOfMember } from "@/domain/company/member";
 import { t } from "@/domain/language/words";
 import { MAX_SEATS } from "@/domain/limits";
 import { seatsFieldFor, type Subscription, typedSeats } from "@/domain/plan/subscription";
@@ -78,7 +79,7 @@ export function SeatsSheet({
           icon="credit-card"
           text={t(
             "{{name}} pays for Pro now. This starts a subscription of your own, so ask them to cancel theirs.",
-            { name: payer.name },
+            { name: nameOfMember(payer) },
           )}
         />
       )}

@@ -1,6 +1,6 @@
 import { HOLDER_ICONS } from "@/components/holders/holder-looks";
 import type { PickerOption } from "@/components/ui/sheets/picker-sheet";
-import type { Member } from "@/domain/company/member";
+import { type Member, nameOfMember } from "@/domain/company/member";
 import type { Project } from "@/domain/holders/project";
 import { t } from "@/domain/language/words";
 import type { Category } from "@/domain/tools/category";
@@ -18,10 +18,10 @@ export function categoryOptions(categories: Iterable<Category>): PickerOption[] 
 
 export function memberOptions(members: Iterable<Member>): PickerOption[] {
   return inOrder(
-    Array.from(members, ({ id, name, active }) => ({
-      value: id,
-      label: name,
-      subtitle: active ? undefined : t("Removed"),
+    Array.from(members, (member) => ({
+      value: member.id,
+      label: nameOfMember(member),
+      subtitle: member.active ? undefined : t("Removed"),
       avatar: true,
     })),
   );

@@ -3,6 +3,7 @@ import type { Company } from "@/domain/company/company";
 import type { Member } from "@/domain/company/member";
 import type { Holder } from "@/domain/holders/holder";
 import type { Project } from "@/domain/holders/project";
+import { DEFAULT_LOCALE } from "@/domain/language/locale";
 import type { Owner } from "@/domain/photos/photo-keys";
 import { type Category, starterCategories } from "@/domain/tools/category";
 
@@ -125,6 +126,7 @@ export const USERS: User[] = PEOPLE.map(({ id, email, role }) => ({
   email,
   companyId: role === "Admin" || role === "Field crew" ? DEMO_COMPANY_ID : null,
   isSupportStaff: role === "Support staff",
+  locale: DEFAULT_LOCALE,
 }));
 
 export function demoMembers(now: number): Member[] {

@@ -3,8 +3,6 @@ import { activeOf, isLastAdmin } from "@/domain/company/crew";
 import type { Member } from "@/domain/company/member";
 import { tidyName } from "@/domain/fields";
 
-export const FORMER_MEMBER = "Former member";
-
 /** What deleting a member's account means for their company. */
 export type Departure = "leaves" | "mustNameAdmin" | "closesCompany";
 
@@ -16,7 +14,7 @@ export function departureOf(memberId: string, members: Iterable<Member>): Depart
 
 /** History and held tools go by the member's id, which says nothing about the person. */
 export function asFormerMember(member: Member): Member {
-  return { ...member, name: FORMER_MEMBER, email: "", active: false };
+  return { ...member, name: "", email: "", active: false };
 }
 
 /** An iPhone's keyboard curls quotes, and starts with a capital. */

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { mailOutcomeSchema } from "@/domain/account/mail-outcome";
 import { instant } from "@/domain/instant";
+import { languageField } from "@/domain/language/locale";
 
 import { roleSchema } from "./member";
 
@@ -11,6 +12,8 @@ export const inviteSchema = z.object({
   companyId: z.string(),
   email: z.string(),
   role: roleSchema,
+  /** What its email is written in. */
+  language: languageField.default("en"),
   invitedBy: z.string(),
   sentAt: instant,
   /** What became of its latest email. Null on an invite from before this was recorded. */

@@ -25,3 +25,8 @@ export const memberSchema = z.object({
   updatedAt: updatedAtField,
 });
 export type Member = z.infer<typeof memberSchema>;
+
+/** A deleted account is known by its erased address, because 1.0.0 stored an English name for it. */
+export function nameOfMember({ name, email, active }: Member): string {
+  return !active && email === "" ? t("Former member") : name;
+}

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { Member } from "@/domain/company/member";
+import { type Member, nameOfMember } from "@/domain/company/member";
 import { idField } from "@/domain/fields";
 import { t } from "@/domain/language/words";
 import { survivingId } from "@/domain/named";
@@ -98,6 +98,8 @@ export function holderName(given: Holder, directory: Directory, viewerId?: strin
   const { type, id } = survivorOf(given, directory);
   if (type === "none") return t("Unassigned");
   if (id === viewerId) return t("You");
+  const member = type === "member" ? directory.members.get(id) : undefined;
+  if (member) return nameOfMember(member);
   return holdersOfKind(type, directory).get(id)?.name ?? HOLDER_RULES[type].unknownName();
 }
 

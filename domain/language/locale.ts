@@ -19,13 +19,12 @@ export const LANGUAGE_CODES = Object.keys(LANGUAGES).filter(isLanguage);
 /** A language that this release lacks is read as English. */
 export const languageField = z.custom<Language>(isLanguage).catch("en");
 
+export const regionField = z.string().regex(/^([A-Z]{2}|\d{3})$/);
+
 /** The reader's language, and the region whose way of writing dates and numbers they are used to. */
 export const localeSchema = z.object({
   language: languageField,
-  region: z
-    .string()
-    .regex(/^([A-Z]{2}|\d{3})$/)
-    .catch("US"),
+  region: regionField.catch("US"),
 });
 export type Locale = z.infer<typeof localeSchema>;
 

@@ -6,6 +6,7 @@ import { inviteOfferSchema } from "@/domain/company/invite";
 import { roleSchema } from "@/domain/company/member";
 import { emailField, idField, nameField, optionalNameField } from "@/domain/fields";
 import { newProjectSchema, projectDetailsSchema, projectSchema } from "@/domain/holders/project";
+import { LANGUAGE_CODES } from "@/domain/language/locale";
 import { t } from "@/domain/language/words";
 import { MAX_CODE_LENGTH } from "@/domain/limits";
 import { newCategorySchema } from "@/domain/tools/category";
@@ -24,7 +25,8 @@ export const companyOperations = {
   /** Also resends: an address has one waiting invite, whose link stays the same. */
   sendInvite: {
     access: "admin",
-    input: z.object({ email: emailField }),
+    /** With no language, an invite that is sent again keeps its own. */
+    input: z.object({ email: emailField, language: z.enum(LANGUAGE_CODES).optional() }),
     output: z.object({ code: z.string(), email: z.string(), mail: mailOutcomeSchema }),
   },
   revokeInvite: { access: "admin", input: z.object({ code: idField }), output: nothing },

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { emailField, nameField } from "@/domain/fields";
+import { LANGUAGE_CODES, regionField } from "@/domain/language/locale";
 import { t } from "@/domain/language/words";
 import { SIGN_IN_CODE_LENGTH } from "@/domain/limits";
 
@@ -25,6 +26,11 @@ export const signInOperations = {
     access: "anyone",
     input: z.object({ email: emailField, code: signInCodeField, deviceKey }),
     output: z.object({ token: z.string() }),
+  },
+  setLocale: {
+    access: "signedIn",
+    input: z.object({ language: z.enum(LANGUAGE_CODES), region: regionField }),
+    output: nothing,
   },
   createCompany: {
     access: "signedIn",

@@ -1,5 +1,6 @@
 import { millisecondsInDay } from "date-fns/constants";
 
+import { nameOfMember } from "@/domain/company/member";
 import type { Directory } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 
@@ -21,5 +22,7 @@ export function describeAwaitedPhoto(
   if (now - since < millisecondsInDay) return t("Photo on its way");
 
   const owner = members.get(ownerOfPhoto(photoKey).userId);
-  return owner ? t("Waiting for {{name}}’s phone", { name: owner.name }) : t("Photo not sent yet");
+  return owner
+    ? t("Waiting for {{name}}’s phone", { name: nameOfMember(owner) })
+    : t("Photo not sent yet");
 }

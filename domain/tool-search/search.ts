@@ -1,3 +1,4 @@
+import { nameOfMember } from "@/domain/company/member";
 import type { Directory } from "@/domain/holders/holder";
 import type { Category } from "@/domain/tools/category";
 import type { Tool } from "@/domain/tools/tool";
@@ -85,8 +86,8 @@ export function createToolSearch(): ToolSearch {
 
   function prepare({ tools, members, projects, categories }: Catalog): ToolText[] {
     return tools.map((tool) => {
-      const holders = tool.holderType === "member" ? members : projects;
-      const holder = holders.get(tool.holderId ?? "")?.name;
+      const member = members.get(tool.holderId ?? "");
+      const holder = member ? nameOfMember(member) : projects.get(tool.holderId ?? "")?.name;
       const category = categories.get(tool.categoryId ?? "")?.name;
       const cached = cache.get(tool);
       if (cached && cached.holder === holder && cached.category === category) return cached;

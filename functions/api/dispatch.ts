@@ -1,7 +1,7 @@
 import type { z } from "zod";
 
 import { parseInput } from "@/domain/app-error";
-import { DEFAULT_LOCALE } from "@/domain/language/locale";
+import { DEFAULT_LOCALE, type Locale } from "@/domain/language/locale";
 import {
   type AccessOf,
   callSchema,
@@ -11,6 +11,7 @@ import {
   type ParsedInputOf,
 } from "@/domain/operations";
 import { requireServedApp } from "@/domain/operations/app-version";
+import { setLocale } from "@/functions/account/set-locale";
 import type { Backend } from "@/functions/backend";
 import { companyHandlers } from "@/functions/company/handlers";
 import { importHandlers } from "@/functions/import/handlers";
@@ -35,6 +36,7 @@ const handlers: HandlersFor<OperationName> = {
   readClock: async ({ now }) => ({ serverTime: now() }),
   requestSignInCode,
   verifySignInCode,
+  setLocale,
   createCompany,
   addTool,
   editTool,
@@ -69,13 +71,14 @@ async function run<Name extends OperationName>(
   return handlers[name](backend, caller, parseInput(contract.input, input));
 }
 
+/** Even a call that is otherwise unreadable is answered in its own language. */
+export function callerLocale(call: unknown): Locale {
+  return callSchema.pick({ locale: true }).catch({ locale: DEFAULT_LOCALE }).parse(call).locale;
+}
+
 /** Serves one call from the app. It refuses by AppError. */
 export async function dispatch(backend: Backend, sender: Sender, call: unknown): Promise<unknown> {
-  const { locale } = callSchema
-    .pick({ locale: true })
-    .catch({ locale: DEFAULT_LOCALE })
-    .parse(call);
-  return forReader(locale, () => {
+  return forReader(callerLocale(call), () => {
     requireServedApp(call);
     const { operation, companyId, input } = parseInput(callSchema, call);
     return run(backend, { ...sender, companyId }, operation, input);

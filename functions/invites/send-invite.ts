@@ -2,12 +2,15 @@ import { randomBytes } from "node:crypto";
 
 import { AppError } from "@/domain/app-error";
 import { inviteLink } from "@/domain/company/invite";
+import { currentLocale, type Language } from "@/domain/language/locale";
 import { t } from "@/domain/language/words";
 import { INVITE_LIFETIME_MS } from "@/domain/limits";
+import type { ParsedInputOf } from "@/domain/operations";
 import type { Handler, MemberCaller } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
 import { companyData } from "@/functions/collections";
 import { readCompany } from "@/functions/shared/company";
+import { forReader } from "@/functions/shared/reader-locale";
 
 import { countInviteMail } from "./daily-limit";
 import { inviteMail } from "./invite-mail";
@@ -18,8 +21,8 @@ const CODE_BYTES = 16;
 function storeInvite(
   backend: Backend,
   { companyId, userId }: MemberCaller,
-  email: string,
-): Promise<{ code: string; companyName: string }> {
+  { email, language: picked }: ParsedInputOf<"sendInvite">,
+): Promise<{ code: string; companyName: string; language: Language }> {
   const data = companyData(backend.db, companyId);
   const onCrew = data.members.where("email", "==", email).where("active", "==", true);
   const waiting = waitingInvitesOf(data).where("email", "==", email);
@@ -35,6 +38,7 @@ function storeInvite(
     const [earlier] = (await transaction.get(waiting)).docs;
 
     const code = earlier?.id ?? randomBytes(CODE_BYTES).toString("hex");
+    const language = picked ?? earlier?.data().language ?? currentLocale().language;
     const sentAt = backend.now();
     await countInviteMail(transaction, data, sentAt);
     transaction.set(invitesOf(data).doc(code), {
@@ -42,6 +46,7 @@ function storeInvite(
       companyId,
       email,
       role: "field",
+      language,
       invitedBy: userId,
       sentAt,
       mail: "unconfirmed",
@@ -50,15 +55,18 @@ function storeInvite(
       isRevoked: false,
       metSeatLimit: earlier?.data().metSeatLimit ?? false,
     });
-    return { code, companyName: company.name };
+    return { code, companyName: company.name, language };
   });
 }
 
-export const sendInvite: Handler<"sendInvite"> = async (backend, caller, { email }) => {
-  const { code, companyName } = await storeInvite(backend, caller, email);
+export const sendInvite: Handler<"sendInvite"> = async (backend, caller, input) => {
+  const { email } = input;
+  const { code, companyName, language } = await storeInvite(backend, caller, input);
   const link = inviteLink(backend.settings.webUrl, code);
   const mail = await backend.mailer.send(
-    inviteMail({ to: email, inviterName: caller.member.name, companyName, link }),
+    forReader({ ...currentLocale(), language }, () =>
+      inviteMail({ to: email, inviterName: caller.member.name, companyName, link }),
+    ),
   );
   // The invite stands whatever became of its mail, since the admin can pass the link on by hand.
   await invitesOf(companyData(backend.db, caller.companyId)).doc(code).update({ mail });

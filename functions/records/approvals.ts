@@ -1,6 +1,7 @@
 import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 
 import { AppError, problemOf } from "@/domain/app-error";
+import { nameOfMember } from "@/domain/company/member";
 import { t } from "@/domain/language/words";
 import type { Owner } from "@/domain/photos/photo-keys";
 import { applyTransfer, type Transfer, transferSchema } from "@/domain/records/kinds/transfer";
@@ -33,7 +34,8 @@ async function describeOutcome(
 ): Promise<string> {
   if (decidedBy === null) return t("That transfer is not waiting for approval.");
   if (state === "withdrawn") return t("This request has been withdrawn.");
-  const name = (await transaction.get(data.members.doc(decidedBy))).data()?.name ?? t("An admin");
+  const decider = (await transaction.get(data.members.doc(decidedBy))).data();
+  const name = decider ? nameOfMember(decider) : t("An admin");
   if (state === "applied") return t("{{name}} has already confirmed this request.", { name });
   return t("{{name}} has already declined this request.", { name });
 }

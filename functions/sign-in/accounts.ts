@@ -3,6 +3,7 @@ import { z } from "zod";
 
 import type { User } from "@/domain/account/user";
 import { AppError } from "@/domain/app-error";
+import { currentLocale } from "@/domain/language/locale";
 import { t } from "@/domain/language/words";
 import { typed, usersIn } from "@/functions/collections";
 import { hashOf } from "@/functions/shared/hash";
@@ -33,7 +34,13 @@ export function findOrMakeUser(db: Firestore, email: string): Promise<string> {
     if (address) return address.userId;
 
     const { id } = usersIn(db).doc();
-    saveUser(transaction, db, { id, email, companyId: null, isSupportStaff: false });
+    saveUser(transaction, db, {
+      id,
+      email,
+      companyId: null,
+      isSupportStaff: false,
+      locale: currentLocale(),
+    });
     return id;
   });
 }

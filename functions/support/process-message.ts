@@ -1,6 +1,7 @@
 import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import type { User } from "@/domain/account/user";
+import { DEFAULT_LOCALE } from "@/domain/language/locale";
 import {
   type Asker,
   EMPTY_INBOX,
@@ -12,6 +13,7 @@ import {
 } from "@/domain/support/support";
 import type { Backend, Mail } from "@/functions/backend";
 import { companyData, usersIn } from "@/functions/collections";
+import { forReader } from "@/functions/shared/reader-locale";
 
 import { MAIL_TO } from "./support-mail";
 import { messagesOf, readInbox, threadOf } from "./threads";
@@ -67,7 +69,11 @@ async function fileMessage(
     ...thread,
     [reader]: { ...inbox, isMailed: inbox.isMailed || needsMail },
   });
-  return needsMail ? { reader, mail: MAIL_TO[reader](settings, thread, message.text) } : null;
+  if (!needsMail) return null;
+
+  // The staff share one inbox, which belongs to no user.
+  const locale = reader === "user" ? owner.locale : DEFAULT_LOCALE;
+  return { reader, mail: forReader(locale, () => MAIL_TO[reader](settings, thread, message.text)) };
 }
 
 /** Safe to run twice, and in any order with other messages. */

@@ -3,6 +3,7 @@ import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs"
 import { tmpdir } from "node:os";
 import path from "node:path";
 
+const CATALOGS = "domain/language/catalogs";
 const APP_DELEGATE = "ios/Toolhand/AppDelegate.swift";
 const INFO_PLIST = "ios/Toolhand/Info.plist";
 const MAIN_APPLICATION = "android/app/src/main/java/com/toolhand/app/MainApplication.kt";
@@ -12,7 +13,7 @@ const generated = (file: string) => readFileSync(path.join(copy, file), "utf8");
 
 // Prebuild only writes source files, so it needs neither Xcode nor the Android SDK.
 beforeAll(() => {
-  for (const name of ["app.json", "app.config.js", "package.json", "assets", "plugins"]) {
+  for (const name of ["app.json", "app.config.js", "package.json", "assets", "plugins", CATALOGS]) {
     cpSync(name, path.join(copy, name), { recursive: true });
   }
   symlinkSync(path.resolve("node_modules"), path.join(copy, "node_modules"));
@@ -34,6 +35,21 @@ describe("the generated iOS project", () => {
 
   test("has the sentence on motion data that App Store Connect demands", () => {
     expect(generated(INFO_PLIST)).toMatch(/NSMotionUsageDescription<\/key>\s*<string>Toolhand/);
+  });
+
+  test("has every permission prompt in Spanish", () => {
+    // Only a development build asks for the local network, to find Metro.
+    const prompts = generated(INFO_PLIST).match(/NS(?!LocalNetwork)\w+UsageDescription/g);
+    const spanish = generated("ios/Toolhand/Supporting/es.lproj/InfoPlist.strings");
+
+    expect(spanish.match(/NS\w+UsageDescription/g)?.sort()).toEqual(prompts?.sort());
+    expect(spanish).toContain("Toolhand usa la cámara");
+  });
+
+  test("offers each language in the system's settings", () => {
+    expect(generated(INFO_PLIST)).toMatch(
+      /CFBundleLocalizations<\/key>\s*<array>\s*<string>en<\/string>\s*<string>es</,
+    );
   });
 
   test("may run the background task", () => {
@@ -59,6 +75,10 @@ describe("the generated Android project", () => {
     expect(generated(MAIN_APPLICATION)).toMatch(
       /setOkHttpClientFactory[^]+pingInterval[^]+loadReactNative\(this\)/,
     );
+  });
+
+  test("offers each language in the system's settings", () => {
+    expect(generated("android/app/src/main/res/xml/locales_config.xml")).toMatch(/"en"[^]+"es"/);
   });
 
   test("is left out of backups", () => {

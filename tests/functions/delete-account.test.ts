@@ -35,7 +35,7 @@ test("the company keeps a nameless, inactive member for its history", async () =
 
   expect(await company.list("members")).toContainEqual({
     ...company.field,
-    name: "Former member",
+    name: "",
     email: "",
     active: false,
     updatedAt: expect.any(Number),

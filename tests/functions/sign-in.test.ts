@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { millisecondsInDay, millisecondsInHour } from "date-fns/constants";
 
+import { DEFAULT_LOCALE } from "@/domain/language/locale";
 import {
   MAX_CODES_A_MAILBOX_A_DAY,
   MAX_UNUSED_CODES_A_NETWORK_AN_HOUR,
@@ -61,7 +62,13 @@ describe("accounts", () => {
     const id = await signIn();
 
     const user = await usersIn(backend.db).doc(id).get();
-    expect(user.data()).toEqual({ id, email, companyId: null, isSupportStaff: false });
+    expect(user.data()).toEqual({
+      id,
+      email,
+      companyId: null,
+      isSupportStaff: false,
+      locale: DEFAULT_LOCALE,
+    });
   });
 
   test("a later sign-in leaves the user as they were", async () => {

@@ -1,3 +1,4 @@
+import { DEFAULT_LOCALE } from "@/domain/language/locale";
 import { photoKeyFor } from "@/domain/photos/photo-keys";
 import { companyData } from "@/functions/collections";
 import { claimCodes } from "@/functions/shared/code-claims";
@@ -30,6 +31,7 @@ export async function makeUser(backend, { id = uniqueId("user"), ...fields } = {
     email: `${id}@example.com`,
     companyId: null,
     isSupportStaff: false,
+    locale: DEFAULT_LOCALE,
     ...fields,
   };
   await commit(backend, (batch) => saveUser(batch, backend.db, user));

@@ -1,5 +1,6 @@
 import type { Firestore } from "firebase-admin/firestore";
 
+import { DEFAULT_LOCALE } from "@/domain/language/locale";
 import { companyData } from "@/functions/collections";
 import { claimCodes } from "@/functions/shared/code-claims";
 import { saveUser } from "@/functions/sign-in/accounts";
@@ -23,7 +24,13 @@ export async function storeLargeCompany(
   for (const member of members) {
     const { id, email, companyId } = member;
     directory.set(data.members.doc(id), member);
-    saveUser(directory, db, { id, email, companyId, isSupportStaff: false });
+    saveUser(directory, db, {
+      id,
+      email,
+      companyId,
+      isSupportStaff: false,
+      locale: DEFAULT_LOCALE,
+    });
   }
   for (const project of projects) directory.set(data.projects.doc(project.id), project);
   for (const category of categories) directory.set(data.categories.doc(category.id), category);
