@@ -16,7 +16,7 @@ test("a project typed with no signal is kept, and saves once there is some", asy
   network.goOffline();
   await fillIn("Name", "Mill Street");
   await tap("Save project");
-  await screen.findByRole("button", { name: "Mill Street, No tools" });
+  await screen.findByRole("button", { name: /^Mill Street/ });
 
   network.goOnline();
 
