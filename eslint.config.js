@@ -68,7 +68,7 @@ module.exports = defineConfig([
         "error",
         {
           selector:
-            "CallExpression[callee.property.name='update'] MemberExpression[property.name='doc'][object.property.name=/^(members|projects|categories|requests|tools)$/]",
+            "CallExpression[callee.property.name='update'] MemberExpression[property.name='doc'][object.property.name=/^(members|people|projects|categories|requests|tools)$/]",
           message:
             "No phone would hear of this change. Use updateMirrored, or saveTool for a tool.",
         },

@@ -82,7 +82,7 @@ service cloud.firestore {
       }
 
       function isHolder(type, id) {
-        return (type == 'none' && id == null) || (type in ['member', 'project'] && isId(id));
+        return (type == 'none' && id == null) || (type in ['member', 'person', 'project'] && isId(id));
       }
 
       function isOwnRecord(record, recordId, kind, fieldsOfKind) {
@@ -102,19 +102,42 @@ service cloud.firestore {
           && record.createdAt == request.time;
       }
 
+      // The photos, comment and location of a transfer or a check.
+      function hasOwnEvidence(record) {
+        let photos = record.photoKeys;
+        return photos is list
+          && photos.size() <= 3
+          && (photos.size() < 1 || isOwnPhoto(photos[0]))
+          && (photos.size() < 2 || isOwnPhoto(photos[1]))
+          && (photos.size() < 3 || isOwnPhoto(photos[2]))
+          && (record.comment == null || isText(record.comment))
+          && (record.lat == null || isBetween(record.lat, -90, 90))
+          && (record.lng == null || isBetween(record.lng, -180, 180));
+      }
+
+      function isOfficeCorrection(transfer) {
+        return isAdmin() && transfer.comment != null && transfer.photoKeys == [];
+      }
+
       function isOwnTransfer(transfer, id) {
-        let fields = ['fromType', 'fromId', 'toType', 'toId', 'photoKeys', 'comment', 'lat', 'lng'];
-        let photos = transfer.photoKeys;
+        let fields = ['fromType', 'fromId', 'toType', 'toId', 'atId', 'isCorrection', 'asksReceipt', 'photoKeys', 'comment', 'lat', 'lng'];
         return isOwnRecord(transfer, id, 'transfer', fields)
           && isHolder(transfer.fromType, transfer.fromId)
           && isHolder(transfer.toType, transfer.toId)
-          && isBetween(photos.size(), 1, 3)
-          && isOwnPhoto(photos[0])
-          && (photos.size() < 2 || isOwnPhoto(photos[1]))
-          && (photos.size() < 3 || isOwnPhoto(photos[2]))
-          && (transfer.comment == null || isText(transfer.comment))
-          && (transfer.lat == null || isBetween(transfer.lat, -90, 90))
-          && (transfer.lng == null || isBetween(transfer.lng, -180, 180));
+          && (transfer.atId == null || (isId(transfer.atId) && transfer.toType in ['member', 'person']))
+          && transfer.asksReceipt is bool
+          && (transfer.isCorrection ? isOfficeCorrection(transfer) : transfer.photoKeys.size() > 0)
+          && hasOwnEvidence(transfer);
+      }
+
+      function isOwnCheck(check, id) {
+        let fields = ['result', 'whereType', 'whereId', 'transferId', 'countId', 'photoKeys', 'comment', 'lat', 'lng'];
+        return isOwnRecord(check, id, 'check', fields)
+          && check.result in ['here', 'broken', 'not_here']
+          && isHolder(check.whereType, check.whereId)
+          && (check.transferId == null || isId(check.transferId))
+          && (check.countId == null || isId(check.countId))
+          && hasOwnEvidence(check);
       }
 
       function isCalendarDay(day) {
@@ -133,7 +156,7 @@ service cloud.firestore {
       }
 
       function isOwnServiceEntry(entry, id) {
-        let fields = ['date', 'dayEndedAt', 'type', 'costCents', 'text', 'photoKey', 'setsInService', 'corrects'];
+        let fields = ['date', 'dayEndedAt', 'type', 'costCents', 'text', 'photoKey', 'setsInService', 'outcome', 'corrects'];
         let cost = entry.costCents;
         return isOwnRecord(entry, id, 'service', fields)
           && isCalendarDay(entry.date)
@@ -144,6 +167,7 @@ service cloud.firestore {
           && isText(entry.text)
           && (entry.photoKey == null || isOwnPhoto(entry.photoKey))
           && entry.setsInService is bool
+          && entry.outcome in (entry.type == 'repair' ? [null, 'fixed'] : [null, 'passed', 'failed'])
           && (entry.corrects == null || isCorrection(entry.corrects));
       }
 
@@ -163,6 +187,9 @@ service cloud.firestore {
       allow get: if isMember();
 
       match /members/{id} {
+        allow read: if isMember();
+      }
+      match /people/{id} {
         allow read: if isMember();
       }
       match /projects/{id} {
@@ -202,6 +229,10 @@ service cloud.firestore {
       match /stockChanges/{id} {
         allow read: if isMember();
         allow create: if isMember() && isOwnStockChange(request.resource.data, id);
+      }
+      match /checks/{id} {
+        allow read: if isMember();
+        allow create: if isMember() && isOwnCheck(request.resource.data, id);
       }
       match /notes/{id} {
         allow read: if isMember();

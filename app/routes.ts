@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { FeedFilter } from "@/domain/activity/filter";
 import type { BlockedWork } from "@/domain/company/company";
-import type { RecordKind } from "@/domain/records/records";
+import type { HistoryTab } from "@/domain/records/history";
 import type { FilterAddress } from "@/domain/tool-search";
 import type { CodeField } from "@/domain/tools/codes";
 import type { SortAddress } from "@/domain/tools/tool-sort";
@@ -28,7 +28,7 @@ export type StackParams = {
   Join: { code: string };
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Scan: undefined;
-  ToolDetail: { toolId: string; tab?: RecordKind };
+  ToolDetail: { toolId: string; tab?: HistoryTab };
   AddTool: (Correction & { code?: string; codeField?: CodeField }) | undefined;
   EditTool: { toolId: string };
   Transfer: Correction & { toolIds: string[] };

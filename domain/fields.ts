@@ -6,6 +6,7 @@ import {
   MAX_CODE_LENGTH,
   MAX_EMAIL_LENGTH,
   MAX_NAME_LENGTH,
+  MAX_PHONE_LENGTH,
   MAX_TEXT_LENGTH,
 } from "./limits";
 
@@ -72,3 +73,10 @@ export function changedFields<Values extends object>(
   }
   return changes;
 }
+
+/** As people write a number, and with nothing that could do more than dial it. */
+export const optionalPhoneField = optional(
+  textUpTo(MAX_PHONE_LENGTH, tidyName).regex(/^$|^\+?[\d\s().-]*\d[\d\s().-]*$/, {
+    error: () => t("Enter a phone number, like 555 010 0199."),
+  }),
+);

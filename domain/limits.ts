@@ -7,6 +7,7 @@ export const MAX_NAME_LENGTH = 80;
 export const MAX_ADDRESS_LENGTH = 200;
 export const MAX_CODE_LENGTH = 1000;
 export const MAX_TEXT_LENGTH = 4000;
+export const MAX_PHONE_LENGTH = 30;
 export const MAX_EMAIL_LENGTH = 254;
 export const EARLIEST_SERVICE_YEAR = 1970;
 /** High enough for a currency of which thousands make a dollar. */

@@ -3,7 +3,7 @@ import { z } from "zod";
 // What projects and categories share: a company has one of each name.
 
 /**
- * Set on a project or category that turned out to be another, as when two phones each add "Pier 9"
+ * Set on a project, person or category that turned out to be another, as when two phones each add "Pier 9"
  * with no signal. It stays stored, so that work which names it still finds the one that survives.
  */
 export const sameAsField = z.string().nullable().default(null);
@@ -14,7 +14,7 @@ interface Named {
   isDeleted?: boolean;
 }
 
-export function isListed({ sameAs, isDeleted }: Named): boolean {
+export function isListed({ sameAs, isDeleted }: Omit<Named, "nameLower">): boolean {
   return !sameAs && !isDeleted;
 }
 

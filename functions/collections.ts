@@ -14,6 +14,7 @@ import { type User, userSchema } from "@/domain/account/user";
 import { type Activity, activitySchema } from "@/domain/activity/activity";
 import { type Company, companySchema } from "@/domain/company/company";
 import { type Member, memberSchema } from "@/domain/company/member";
+import { type Person, personSchema } from "@/domain/holders/person";
 import { type Project, projectSchema } from "@/domain/holders/project";
 import { requestSchema, type TransferRequest } from "@/domain/records/kinds/transfer";
 import { type Category, categorySchema } from "@/domain/tools/category";
@@ -83,6 +84,7 @@ export function usersIn(db: Firestore): CollectionReference<User> {
 export interface CompanyData {
   company: DocumentReference<Company>;
   members: CollectionReference<Member>;
+  people: CollectionReference<Person>;
   projects: CollectionReference<Project>;
   categories: CollectionReference<Category>;
   tools: CollectionReference<Tool>;
@@ -96,6 +98,7 @@ export function companyData(db: Firestore, companyId: string): CompanyData {
   return {
     company,
     members: mirrored(company.collection("members"), memberSchema),
+    people: mirrored(company.collection("people"), personSchema),
     projects: mirrored(company.collection("projects"), projectSchema),
     categories: mirrored(company.collection("categories"), categorySchema),
     tools: typed(company.collection("tools"), toolSchema),

@@ -52,7 +52,8 @@ export function useDirectory(): Directory {
   const members = useCompanyView((view) => view.members);
   const projects = useCompanyView((view) => view.projects);
   const sameAs = useCompanyView((view) => view.sameAs);
-  return { members, projects, sameAs };
+  const people = useCompanyView((view) => view.people);
+  return { members, people, projects, sameAs };
 }
 
 /** Names holders as the viewer would: "You", "Ana Reyes", "Harbor Clinic". */

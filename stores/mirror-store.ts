@@ -19,6 +19,7 @@ const NOT_LOADED: Bookmark = { loadedUpToId: "", newest: null, checkedUpTo: 0 };
 
 export const NOTHING_LOADED: Record<MirroredName, Bookmark> = {
   members: NOT_LOADED,
+  people: NOT_LOADED,
   projects: NOT_LOADED,
   categories: NOT_LOADED,
   requests: NOT_LOADED,

@@ -16,6 +16,7 @@ function reuseUnchanged(next: CompanyView, shown: CompanyView): CompanyView {
   }
   return {
     ...next,
+    people: part("people"),
     projects: part("projects"),
     categories: part("categories"),
     sameAs: part("sameAs"),

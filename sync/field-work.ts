@@ -1,4 +1,5 @@
 import { AppError, parseInput } from "@/domain/app-error";
+import { type NewPerson, newPersonSchema } from "@/domain/holders/person";
 import {
   findActiveProject,
   type NewProject,
@@ -13,6 +14,7 @@ import {
   categoryItem,
   correctedRecordItem,
   newToolItems,
+  personItem,
   projectItem,
   recordItems,
   startingHolderItem,
@@ -63,6 +65,11 @@ export class FieldWork {
       );
       return [...additions, toolItem];
     });
+  }
+
+  async saveNewPerson(given: NewPerson): Promise<void> {
+    const person = parseInput(newPersonSchema, given);
+    await this.outbox.queue.add(() => [personItem(person, this.view, this.clock.momentOfSave())]);
   }
 
   async saveNewProject(given: NewProject): Promise<void> {

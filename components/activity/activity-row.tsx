@@ -29,6 +29,8 @@ const KIND_TONES: Record<ActivityKind, Tone> = {
   restored: "green",
   transfer: "blue",
   request: "amber",
+  correction: "grey",
+  check: "amber",
   declined: "red",
   refused: "red",
   withdrawn: "grey",

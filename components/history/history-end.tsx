@@ -6,12 +6,12 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { SkeletonRows } from "@/components/ui/skeleton";
 import { Text } from "@/components/ui/text";
 import { t } from "@/domain/language/words";
-import type { RecordKind } from "@/domain/records/records";
+import type { HistoryTab } from "@/domain/records/history";
 import { useConnection } from "@/hooks/use-connection";
 
 import type { HistoryExtent } from "./use-tool-history";
 
-const NOTHING_YET: Record<RecordKind, () => ComponentProps<typeof EmptyState>> = {
+const NOTHING_YET: Record<HistoryTab, () => ComponentProps<typeof EmptyState>> = {
   transfer: () => ({
     illustration: "history",
     title: t("No transfers yet"),
@@ -35,7 +35,7 @@ const NOTHING_YET: Record<RecordKind, () => ComponentProps<typeof EmptyState>> =
 };
 
 interface HistoryEndProps {
-  kind: RecordKind;
+  kind: HistoryTab;
   extent: HistoryExtent;
   isEmpty: boolean;
   onShowOlder: () => void;

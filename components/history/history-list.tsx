@@ -8,8 +8,7 @@ import { ServiceTotal } from "@/components/service/service-total";
 import { StockChangeCard } from "@/components/stock/stock-change-card";
 import { ScreenList } from "@/components/ui/layout/screen-list";
 import { needsApproval } from "@/domain/company/permissions";
-import type { EntryOf, HistoryEntry } from "@/domain/records/history";
-import type { RecordKind } from "@/domain/records/records";
+import type { EntryOf, HistoryTab } from "@/domain/records/history";
 import { serviceLogOf } from "@/domain/records/service-log";
 import { comparableHandOvers, timelineOf } from "@/domain/records/transfer-timeline";
 import type { Tool } from "@/domain/tools/tool";
@@ -31,7 +30,7 @@ const QUICK_ANSWER_MS = 3000;
 
 interface HistoryListProps {
   tool: Tool;
-  kind: RecordKind;
+  kind: HistoryTab;
   /** Scrolls with the entries, above them. */
   header: ReactElement;
   onScroll: (offset: number) => void;
@@ -52,7 +51,7 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
   const [noteToDelete, setNoteToDelete] = useState<EntryOf<"note"> | null>(null);
 
   const serviceLog = serviceLogOf(entriesOf("service"));
-  const entries: HistoryEntry[] =
+  const entries: EntryOf<HistoryTab>[] =
     kind === "service" ? serviceLog.map(({ entry }) => entry) : entriesOf(kind);
   const handOvers = timelineOf(entriesOf("transfer"), {
     queuedAreRequests,
@@ -65,7 +64,7 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
   const lacksSome =
     kind === "transfer" && (isBehind || handOvers.some(({ followsGap }) => followsGap));
 
-  function cardOf(entry: HistoryEntry, index: number): ReactElement | null {
+  function cardOf(entry: EntryOf<HistoryTab>, index: number): ReactElement | null {
     switch (entry.kind) {
       case "service": {
         const line = serviceLog[index];

@@ -32,6 +32,7 @@ export function ProjectForm({ project }: { project: Project | null }): ReactElem
     resolver: zodResolver(projectFormSchema),
     defaultValues: {
       name: project?.name ?? "",
+      kind: project?.kind ?? "job",
       address: project?.address ?? "",
       original: project,
     },

@@ -6,7 +6,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/layout/screen";
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
 import { t } from "@/domain/language/words";
-import type { RecordKind } from "@/domain/records/records";
+import type { HistoryTab } from "@/domain/records/history";
 import type { Tool } from "@/domain/tools/tool";
 import { useLayout } from "@/hooks/use-layout";
 import { touch } from "@/theme";
@@ -33,7 +33,7 @@ interface ToolDetailProps {
   tool: Tool;
   /** It can come from an address, so it may name no tab. */
   askedTab?: string;
-  onTabChange: (tab: RecordKind) => void;
+  onTabChange: (tab: HistoryTab) => void;
 }
 
 export function ToolDetail({ tool, askedTab, onTabChange }: ToolDetailProps): ReactElement {
@@ -80,7 +80,7 @@ export function ToolDetail({ tool, askedTab, onTabChange }: ToolDetailProps): Re
               photoHeight={photoHeight}
               onShowDetails={() => setSheet("details")}
             />
-            <SegmentedTabs<RecordKind> options={tabOptions} value={tab} onChange={onTabChange} />
+            <SegmentedTabs<HistoryTab> options={tabOptions} value={tab} onChange={onTabChange} />
           </>
         }
       />

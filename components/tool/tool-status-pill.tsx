@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import type { IconName } from "@/components/ui/icon";
 import { Pill } from "@/components/ui/pill";
-import { SHOWN_STATUS_LABELS, type ShownStatus, shownStatusOf } from "@/domain/tools/shown-status";
+import { SHOWN_STATUS_LABELS, type ShownStatus, shownStatusOf } from "@/domain/tools/standing";
 import type { Tool } from "@/domain/tools/tool";
 import { useCompanyView } from "@/hooks/use-company-view";
 import type { Tone } from "@/theme";
@@ -11,6 +11,10 @@ const LOOKS: Record<ShownStatus, { tone: Tone; icon?: IconName }> = {
   available: { tone: "green" },
   assigned: { tone: "blue" },
   in_service: { tone: "purple" },
+  missing: { tone: "red" },
+  disputed: { tone: "red" },
+  broken: { tone: "red" },
+  notReceived: { tone: "amber" },
   retired: { tone: "grey" },
   pendingSync: { tone: "amber", icon: "cloud-upload" },
   awaitingApproval: { tone: "amber", icon: "hourglass-top" },

@@ -8,15 +8,11 @@ import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { type PickerOption, PickerSheet } from "@/components/ui/sheets/picker-sheet";
-import {
-  allDestinations,
-  holderKey,
-  holderOnRecord,
-  quickDestinations,
-} from "@/domain/holders/destinations";
+import { allDestinations, holderOnRecord, quickDestinations } from "@/domain/holders/destinations";
 import {
   type Holder,
   HOLDER_RULES,
+  holderKey,
   holderName,
   isPerson,
   isSameHolder,

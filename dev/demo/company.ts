@@ -102,6 +102,7 @@ export const PROJECTS: Project[] = Object.entries(SITES).map(([id, { name, addre
   companyId: DEMO_COMPANY_ID,
   name,
   nameLower: name.toLowerCase(),
+  kind: id === "main-yard" ? "yard" : "job",
   sameAs: null,
   updatedAt: 0,
   address,
@@ -139,6 +140,7 @@ export function demoMembers(now: number): Member[] {
     role: role === "Admin" ? "admin" : "field",
     active: role !== "Removed",
     createdAt: FOUNDED(now),
+    phone: null,
     updatedAt: now,
   }));
 }
@@ -156,6 +158,7 @@ export function demoCompany(now: number): Company {
     plan: "pro",
     fieldTransfersEnabled: true,
     currency: "USD",
+    receiptsEnabled: true,
     toolLimit: null,
     createdAt: FOUNDED(now),
   };

@@ -14,7 +14,7 @@ export function departureOf(memberId: string, members: Iterable<Member>): Depart
 
 /** History and held tools go by the member's id, which says nothing about the person. */
 export function asFormerMember(member: Member): Member {
-  return { ...member, name: "", email: "", active: false };
+  return { ...member, name: "", email: "", phone: null, active: false };
 }
 
 /** An iPhone's keyboard curls quotes, and starts with a capital. */

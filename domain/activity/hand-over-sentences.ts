@@ -16,7 +16,10 @@ type Move = "take" | "return" | "move";
 /** `oneFrom` also says where the tool was. A load's tools may each come from somewhere else. */
 type Sentences = Record<Move, { one: string; oneFrom?: string; load: string }>;
 
-const SENTENCES: Record<HandOverRow["kind"] | "confirmed", (names: Names) => Sentences> = {
+const SENTENCES: Record<
+  Exclude<HandOverRow["kind"], "correction"> | "confirmed",
+  (names: Names) => Sentences
+> = {
   transfer: ({ by, from, to }) => ({
     take: {
       one: t("{{by}} took it", { by }),
@@ -133,6 +136,12 @@ const SENTENCES: Record<HandOverRow["kind"] | "confirmed", (names: Names) => Sen
   }),
 };
 
+function correctionSentenceOf(row: HandOverRow, { by, from, to }: Names): string {
+  return isLoad(row)
+    ? t("{{by}} corrected their holder to {{to}}", { by, to })
+    : t("{{by}} corrected its holder from {{from}} to {{to}}", { by, from, to });
+}
+
 function moveOf({ to, byMemberId }: HandOverRow): Move {
   if (to.type === "none") return "return";
   return to.id === byMemberId ? "take" : "move";
@@ -146,6 +155,8 @@ export function handOverSentenceOf(row: HandOverRow, directory: Directory): stri
     from: holderName(from, directory),
     to: holderName(to, directory),
   };
+  if (kind === "correction") return correctionSentenceOf(row, names);
+
   const isConfirmed = kind === "transfer" && decidedBy !== null;
   const {
     one,

@@ -11,6 +11,8 @@ import { handOverSentenceOf } from "./hand-over-sentences";
 export const KIND_LABELS: Record<ActivityKind, () => string> = {
   tool_added: () => t("Added"),
   transfer: () => t("Transfer", { context: "noun" }),
+  correction: () => t("Correction"),
+  check: () => t("Check", { context: "noun" }),
   request: () => t("Request", { context: "noun" }),
   declined: () => t("Declined"),
   withdrawn: () => t("Withdrawn"),
@@ -69,6 +71,21 @@ function stockSentenceOf({ type, change, unit }: RowOf<"stock">, by: string): st
   }
 }
 
+function checkSentenceOf({ result, transferId }: RowOf<"check">, by: string): string {
+  switch (result) {
+    case "here":
+      return transferId ? t("{{by}} received it", { by }) : t("{{by}} found it", { by });
+    case "broken":
+      return transferId
+        ? t("{{by}} received it broken", { by })
+        : t("{{by}} reported it broken", { by });
+    case "not_here":
+      return transferId
+        ? t("{{by}} never received it", { by })
+        : t("{{by}} reported it missing", { by });
+  }
+}
+
 function retirementSentenceOf({ reason }: RowOf<"retired">, by: string): string {
   switch (reason) {
     case "worn_out":
@@ -96,6 +113,8 @@ export function sentenceOf(row: Activity, directory: Directory, currency: string
       return serviceSentenceOf(row, by, currency);
     case "stock":
       return stockSentenceOf(row, by);
+    case "check":
+      return checkSentenceOf(row, by);
     case "note":
       return t("{{by}} added a note", { by });
     case "edited":

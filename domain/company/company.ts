@@ -11,6 +11,8 @@ export const companySchema = z.object({
   fieldTransfersEnabled: z.boolean(),
   /** The ISO code that every cost is shown and typed in. */
   currency: z.string().default(DEFAULT_CURRENCY),
+  /** Whether a member is asked to confirm what someone else hands them. */
+  receiptsEnabled: z.boolean().default(true),
   toolLimit: z.number().nullable(),
   createdAt: instant,
 });

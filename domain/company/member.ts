@@ -18,6 +18,7 @@ export const memberSchema = z.object({
   authUserId: z.string(),
   name: z.string(),
   email: z.string(),
+  phone: z.string().nullable().default(null),
   role: roleSchema,
   /** False once removed. The document stays, so that history keeps the name. */
   active: z.boolean(),

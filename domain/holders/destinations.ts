@@ -5,6 +5,7 @@ import {
   findHolder,
   type Holder,
   HOLDER_KINDS,
+  holderKey,
   holdersOfKind,
   isGone,
   isPerson,
@@ -18,10 +19,6 @@ export interface DestinationContext {
   tools: readonly Tool[];
   directory: Directory;
   myId: string;
-}
-
-export function holderKey({ type, id }: Holder): string {
-  return `${type}/${id}`;
 }
 
 function distinct(holders: readonly Holder[]): Holder[] {

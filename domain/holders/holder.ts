@@ -5,9 +5,10 @@ import { idField } from "@/domain/fields";
 import { t } from "@/domain/language/words";
 import { survivingId } from "@/domain/named";
 
+import type { Person } from "./person";
 import type { Project } from "./project";
 
-const holderKindSchema = z.enum(["member", "project"]);
+const holderKindSchema = z.enum(["member", "person", "project"]);
 export type HolderKind = z.infer<typeof holderKindSchema>;
 
 export const holderTypeSchema = z.enum([...holderKindSchema.options, "none"]);
@@ -24,6 +25,7 @@ export const NOBODY: Holder = { type: "none", id: null };
 /** Everyone and everywhere that a tool can be, by id. */
 export interface Directory {
   members: ReadonlyMap<string, Member>;
+  people: ReadonlyMap<string, Person>;
   projects: ReadonlyMap<string, Project>;
   /** For each holder or category that turned out to be another: that other's id. */
   sameAs: ReadonlyMap<string, string>;
@@ -50,6 +52,13 @@ export const HOLDER_RULES: Record<HolderKind, HolderRules> = {
     unknownName: () => t("A crew member"),
     isGone: (id, { members }) => members.get(id)?.active === false,
   },
+  person: {
+    collection: "people",
+    isPerson: true,
+    label: () => t("No login"),
+    unknownName: () => t("Someone"),
+    isGone: (id, { people }) => people.get(id)?.active === false,
+  },
   project: {
     collection: "projects",
     isPerson: false,
@@ -63,6 +72,10 @@ export const HOLDER_KINDS = holderKindSchema.options;
 
 export function toHolder(type: HolderType, id: string | null): Holder {
   return type === "none" || id === null ? NOBODY : { type, id };
+}
+
+export function holderKey({ type, id }: Holder): string {
+  return `${type}/${id}`;
 }
 
 export function isSameHolder(a: Holder, b: Holder): boolean {

@@ -1,19 +1,22 @@
 import { t } from "@/domain/language/words";
-import { type Tool, toolCountText } from "@/domain/tools/tool";
+import { holdersOf, type Tool, toolCountText } from "@/domain/tools/tool";
 
 import type { HolderKind } from "./holder";
 
-/** The tools of each member, or of each project, by its id. Retired tools count for nobody. */
+/** The tools of each holder of one kind, by its id. Retired tools count for nobody. */
 export function holdingsOf(
   tools: readonly Tool[],
   holderType: HolderKind,
 ): ReadonlyMap<string, readonly Tool[]> {
   const holdings = new Map<string, Tool[]>();
   for (const tool of tools) {
-    if (tool.holderType !== holderType || !tool.holderId || tool.status === "retired") continue;
-    const held = holdings.get(tool.holderId) ?? [];
-    held.push(tool);
-    holdings.set(tool.holderId, held);
+    if (tool.status === "retired") continue;
+    for (const { type, id } of holdersOf(tool)) {
+      if (type !== holderType) continue;
+      const held = holdings.get(id) ?? [];
+      held.push(tool);
+      holdings.set(id, held);
+    }
   }
   return holdings;
 }

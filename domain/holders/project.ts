@@ -7,11 +7,16 @@ import { t } from "@/domain/language/words";
 import { findNamed, sameAsField } from "@/domain/named";
 import type { Owner } from "@/domain/photos/photo-keys";
 
+/** A trailer or a gang box is a vehicle. */
+export const projectKindSchema = z.enum(["job", "yard", "vehicle"]);
+export type ProjectKind = z.infer<typeof projectKindSchema>;
+
 export const projectSchema = z.object({
   id: z.string(),
   companyId: z.string(),
   name: z.string(),
   nameLower: z.string(),
+  kind: projectKindSchema.default("job"),
   address: z.string().nullable(),
   status: z.enum(["active", "archived"]),
   createdBy: z.string(),
@@ -20,18 +25,28 @@ export const projectSchema = z.object({
 });
 export type Project = z.infer<typeof projectSchema>;
 
-export const projectDetailsSchema = z.object({ name: nameField, address: optionalAddressField });
+export const projectDetailsSchema = z.object({
+  name: nameField,
+  kind: projectKindSchema,
+  address: optionalAddressField,
+});
 export type ProjectDetails = z.infer<typeof projectDetailsSchema>;
 
-export const newProjectSchema = projectDetailsSchema.extend({ id: idField });
+export const newProjectSchema = projectDetailsSchema
+  .extend({ id: idField })
+  .partial({ kind: true });
 export type NewProject = z.infer<typeof newProjectSchema>;
 
-export function buildProject({ id, name, address }: NewProject, owner: Owner): Project {
+export function buildProject(
+  { id, name, kind = "job", address }: NewProject,
+  owner: Owner,
+): Project {
   return {
     id,
     companyId: owner.companyId,
     name,
     nameLower: name.toLowerCase(),
+    kind,
     address,
     status: "active",
     createdBy: owner.userId,

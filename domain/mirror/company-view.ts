@@ -78,8 +78,11 @@ function syncStatesWith(view: CompanyView, items: readonly QueueItem[]): Map<str
 }
 
 /** Like the server, this takes a queued project or category for one that already has its name. */
-function withProjectOrCategory(view: CompanyView, item: QueueItem): CompanyView {
-  const { mirror, projects, categories, sameAs } = view;
+function withAddition(view: CompanyView, item: QueueItem): CompanyView {
+  const { mirror, people, projects, categories, sameAs } = view;
+  if (item.type === "newPerson" && !mirror.people.has(item.id)) {
+    return { ...view, people: new Map(people).set(item.id, item.person) };
+  }
   if (item.type === "newProject" && !mirror.projects.has(item.id)) {
     const namesake = findActiveProject(projects.values(), item.project.name);
     if (namesake) return { ...view, sameAs: new Map(sameAs).set(item.id, namesake.id) };
@@ -185,7 +188,7 @@ export function withItems(
 ): CompanyView {
   if (items.length === 0) return start;
   const standing = items.filter(({ progress }) => progress.stage !== "refused");
-  const view = standing.reduce(withProjectOrCategory, start);
+  const view = standing.reduce(withAddition, start);
   const { worked, entries } = workThrough(view, standing);
 
   const queuedTools = new Map(view.queuedTools);
@@ -222,11 +225,18 @@ export function viewOf(
   const me = members.get(owner.userId);
   if (!company || !me) return null;
 
-  const [projects, categories] = [[...mirror.projects.values()], [...mirror.categories.values()]];
+  const people = [...mirror.people.values()];
+  const projects = [...mirror.projects.values()];
+  const categories = [...mirror.categories.values()];
   const sameAs = new Map<string, string>();
-  for (const each of [...projects, ...categories])
+  for (const each of [...people, ...projects, ...categories])
     if (each.sameAs) sameAs.set(each.id, each.sameAs);
-  const directory = { members, projects: byId(projects.filter(isListed)), sameAs };
+  const directory = {
+    members,
+    people: byId(people.filter(isListed)),
+    projects: byId(projects.filter(isListed)),
+    sameAs,
+  };
   const requests = [...mirror.requests.values()]
     .filter(({ state }) => state === "pending")
     .map((request) => withSurvivors(request, directory))

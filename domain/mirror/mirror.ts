@@ -2,6 +2,7 @@ import type { z } from "zod";
 
 import type { Company } from "@/domain/company/company";
 import { type Member, memberSchema } from "@/domain/company/member";
+import { type Person, personSchema } from "@/domain/holders/person";
 import { type Project, projectSchema } from "@/domain/holders/project";
 import { requestSchema, type TransferRequest } from "@/domain/records/kinds/transfer";
 import { type Category, categorySchema } from "@/domain/tools/category";
@@ -9,12 +10,20 @@ import { type Tool, toolSchema } from "@/domain/tools/tool";
 import { withChanges } from "@/domain/tools/tool-list";
 
 /** The collections that every phone keeps a copy of. Members load first: the app opens with them. */
-export const MIRRORED_NAMES = ["members", "projects", "categories", "requests", "tools"] as const;
+export const MIRRORED_NAMES = [
+  "members",
+  "people",
+  "projects",
+  "categories",
+  "requests",
+  "tools",
+] as const;
 export type MirroredName = (typeof MIRRORED_NAMES)[number];
 
 export interface MirroredDocuments {
   tools: Tool;
   members: Member;
+  people: Person;
   projects: Project;
   categories: Category;
   requests: TransferRequest;
@@ -25,6 +34,7 @@ export const MIRRORED_SCHEMAS: {
 } = {
   tools: toolSchema,
   members: memberSchema,
+  people: personSchema,
   projects: projectSchema,
   categories: categorySchema,
   requests: requestSchema,
@@ -34,6 +44,7 @@ export const MIRRORED_SCHEMAS: {
 export interface Mirror {
   company: Company | null;
   members: ReadonlyMap<string, Member>;
+  people: ReadonlyMap<string, Person>;
   projects: ReadonlyMap<string, Project>;
   categories: ReadonlyMap<string, Category>;
   /** Open ones, and those that were answered lately. */
@@ -48,6 +59,7 @@ export interface Mirror {
 export const EMPTY_MIRROR: Mirror = {
   company: null,
   members: new Map(),
+  people: new Map(),
   projects: new Map(),
   categories: new Map(),
   requests: new Map(),
@@ -132,6 +144,7 @@ const APPLY_CHANGE: {
 } = {
   tools: (mirror, { documents, goneIds }) => withTools(withoutTools(mirror, goneIds), documents),
   members: (mirror, change) => ({ ...mirror, members: changedMap(mirror.members, change) }),
+  people: (mirror, change) => ({ ...mirror, people: changedMap(mirror.people, change) }),
   projects: (mirror, change) => ({ ...mirror, projects: changedMap(mirror.projects, change) }),
   categories: (mirror, change) => ({
     ...mirror,

@@ -5,6 +5,7 @@ import { currencySchema } from "@/domain/company/currency";
 import { inviteOfferSchema } from "@/domain/company/invite";
 import { roleSchema } from "@/domain/company/member";
 import { emailField, idField, nameField, optionalNameField } from "@/domain/fields";
+import { newPersonSchema } from "@/domain/holders/person";
 import { newProjectSchema, projectDetailsSchema, projectSchema } from "@/domain/holders/project";
 import { LANGUAGE_CODES } from "@/domain/language/locale";
 import { t } from "@/domain/language/words";
@@ -61,6 +62,9 @@ export const companyOperations = {
     output: nothing,
   },
   removeMember: { access: "admin", input: z.object({ memberId: idField }), output: nothing },
+
+  /** Two people may share a name. */
+  addPerson: { access: "member", input: newPersonSchema, output: nothing },
 
   /** If an active project has the name already, the new one is stored as the same as that one. */
   addProject: { access: "member", input: newProjectSchema, output: nothing },

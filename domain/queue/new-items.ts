@@ -1,5 +1,6 @@
 import { AppError } from "@/domain/app-error";
 import { type Holder, holderName } from "@/domain/holders/holder";
+import { buildPerson, type NewPerson } from "@/domain/holders/person";
 import { buildProject, findActiveProject, type NewProject } from "@/domain/holders/project";
 import { t } from "@/domain/language/words";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
@@ -112,6 +113,11 @@ export function startingHolderItem(
   };
   const unheld: Tool = { ...existing, holderType: "none", holderId: null };
   return recordItem(captureRecord(entry, stampFor(view, moment), unheld), view, moment);
+}
+
+export function personItem(given: NewPerson, { me }: CompanyView, moment: SaveMoment): QueueItem {
+  const person = buildPerson(given, { companyId: me.companyId, userId: me.id });
+  return { ...moment, type: "newPerson", id: person.id, progress: WAITING, person };
 }
 
 export function projectItem(given: NewProject, { me }: CompanyView, moment: SaveMoment): QueueItem {

@@ -13,6 +13,7 @@ import { describeRefusal, type Refusal } from "./refusal";
 
 const ADDITION_LABELS: Record<AdditionItem["type"], () => string> = {
   newTool: () => t("New tool"),
+  newPerson: () => t("New person"),
   newProject: () => t("New project"),
   newCategory: () => t("New category"),
 };
@@ -24,7 +25,9 @@ const DISCARD_QUESTIONS: Record<ItemKind, () => string> = {
   service: () => t("Discard this service entry?"),
   stock: () => t("Discard this stock change?"),
   note: () => t("Discard this note?"),
+  check: () => t("Discard this check?"),
   newTool: () => t("Discard this new tool?"),
+  newPerson: () => t("Discard this new person?"),
   newProject: () => t("Discard this new project?"),
   newCategory: () => t("Discard this new category?"),
 };
@@ -34,7 +37,9 @@ const SENT_LABELS: Record<ItemKind, () => string> = {
   service: () => t("Service entry sent"),
   stock: () => t("Stock change sent"),
   note: () => t("Note sent"),
+  check: () => t("Check sent"),
   newTool: () => t("New tool sent"),
+  newPerson: () => t("New person sent"),
   newProject: () => t("New project sent"),
   newCategory: () => t("New category sent"),
 };
@@ -57,6 +62,7 @@ function kindLabelOf(item: QueueItem): string {
 
 /** The name of the tool, project or category that an item is about. */
 export function subjectNameOf(item: QueueItem): string {
+  if (item.type === "newPerson") return item.person.name;
   if (item.type === "newProject") return item.project.name;
   return item.type === "newCategory" ? item.category.name : item.toolName;
 }

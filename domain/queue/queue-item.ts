@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { refusalSchema } from "./refusal";
+import { personSchema } from "@/domain/holders/person";
 import { projectSchema } from "@/domain/holders/project";
 import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
 import { recordStateSchema } from "@/domain/records/kinds/record-kind";
@@ -10,6 +10,7 @@ import { categorySchema } from "@/domain/tools/category";
 import { newToolSchema } from "@/domain/tools/new-tool";
 
 import { readingSchema } from "./clock-error";
+import { refusalSchema } from "./refusal";
 
 export const progressSchema = z.discriminatedUnion("stage", [
   z.object({
@@ -64,13 +65,14 @@ export const queueItemSchema = z.discriminatedUnion("type", [
     destinationName: z.string().nullable(),
   }),
   item.extend({ type: z.literal("newTool"), tool: newToolSchema, toolName: z.string() }),
+  item.extend({ type: z.literal("newPerson"), person: personSchema }),
   item.extend({ type: z.literal("newProject"), project: projectSchema }),
   item.extend({ type: z.literal("newCategory"), category: categorySchema }),
 ]);
 export type QueueItem = z.infer<typeof queueItemSchema>;
 export type RecordItem = Extract<QueueItem, { type: "record" }>;
 export type NewToolItem = Extract<QueueItem, { type: "newTool" }>;
-/** Adds a tool, project or category, whose id is the item's own. */
+/** Adds a tool, person, project or category, whose id is the item's own. */
 export type AdditionItem = Exclude<QueueItem, RecordItem>;
 
 export const WAITING: Progress = { stage: "waiting" };
@@ -104,6 +106,7 @@ export function photosOf(item: QueueItem): string[] {
       return photoKeysOf(item.record);
     case "newTool":
       return item.tool.photoKeys;
+    case "newPerson":
     case "newProject":
     case "newCategory":
       return [];
@@ -117,6 +120,7 @@ export function thumbnailsOf(item: QueueItem): string[] {
 /** Within one Save, an item comes after those that it may name. */
 const ORDER_IN_A_SAVE: Record<QueueItem["type"], number> = {
   newCategory: 0,
+  newPerson: 1,
   newProject: 1,
   newTool: 2,
   record: 3,

@@ -17,11 +17,12 @@ import {
 export function idsNamedBy(item: QueueItem): string[] {
   switch (item.type) {
     case "record": {
-      const destinationId = rulesOf(item.record.kind).destinationOf(item.record)?.id;
-      return destinationId ? [item.record.toolId, destinationId] : [item.record.toolId];
+      const holders = rulesOf(item.record.kind).holdersNamedBy(item.record);
+      return [item.record.toolId, ...holders.flatMap(({ id }) => id ?? [])];
     }
     case "newTool":
       return [item.tool.categoryId, item.tool.holder.id].filter((id) => id !== null);
+    case "newPerson":
     case "newProject":
     case "newCategory":
       return [];
@@ -90,6 +91,8 @@ export function isInMirror(item: QueueItem, mirror: Mirror): boolean {
     }
     case "newTool":
       return showsEffectOn(item.id);
+    case "newPerson":
+      return mirror.people.has(item.id);
     case "newProject":
       return mirror.projects.has(item.id);
     case "newCategory":

@@ -1,12 +1,13 @@
 import { z } from "zod";
 
+import { optionalTextField } from "@/domain/fields";
 import { type Holder, holderSchema, isSameHolder } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import { photoKeyField } from "@/domain/photos/photo-keys";
 import { holderOf, type Tool } from "@/domain/tools/tool";
 
-import { transferEntrySchema } from "./kinds/transfer";
+import { conditionPhotosField } from "./kinds/transfer";
 import type { Coordinates } from "./location";
 import type { RecordEntry } from "./records";
 
@@ -14,7 +15,9 @@ import type { RecordEntry } from "./records";
 export const MAX_GROUP_PHOTOS = MAX_TRANSFER_PHOTOS - 1;
 
 /** One trip through the Transfer form, which gives each of its tools a transfer. */
-export const handOverSchema = transferEntrySchema.pick({ photoKeys: true, comment: true }).extend({
+export const handOverSchema = z.object({
+  photoKeys: conditionPhotosField,
+  comment: optionalTextField,
   to: holderSchema
     .nullable()
     .refine((to): boolean => to !== null, { error: () => t("Choose who or where it goes to.") })

@@ -9,6 +9,9 @@ export type HistoryEntry = OrderedRecord & {
   decidedBy: string | null;
 };
 
+/** The tabs of a tool's page. Checks have none of their own. */
+export type HistoryTab = Exclude<RecordKind, "check">;
+
 export type EntryOf<Kind extends RecordKind> = OfKind<HistoryEntry, Kind>;
 
 /** One tool's entries of one kind, newest first. The server's copy of a record wins. */

@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 /** An older fix may be from the last site, and a vaguer one may point at the next. */
 const MAX_FIX_AGE_MS = 2 * 60_000;
 const MAX_FIX_ERROR_METRES = 500;
@@ -7,10 +9,11 @@ export interface Fix {
   coords: { latitude: number; longitude: number; accuracy: number | null };
 }
 
-export interface Coordinates {
-  lat: number | null;
-  lng: number | null;
-}
+export const coordinatesSchema = z.object({
+  lat: z.number().min(-90).max(90).nullable(),
+  lng: z.number().min(-180).max(180).nullable(),
+});
+export type Coordinates = z.infer<typeof coordinatesSchema>;
 
 export const NO_COORDINATES: Coordinates = { lat: null, lng: null };
 

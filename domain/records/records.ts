@@ -4,6 +4,12 @@ import { type Directory, type Holder, survivorOf } from "@/domain/holders/holder
 import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 
+import {
+  capturedCheckSchema,
+  checkActivitySchema,
+  checkEntrySchema,
+  checkRules,
+} from "./kinds/check";
 import { capturedNoteSchema, noteActivitySchema, noteEntrySchema, noteRules } from "./kinds/note";
 import {
   type Decision,
@@ -39,6 +45,7 @@ export const recordEntrySchema = z.discriminatedUnion("kind", [
   serviceEntrySchema,
   noteEntrySchema,
   stockEntrySchema,
+  checkEntrySchema,
 ]);
 export type RecordEntry = z.infer<typeof recordEntrySchema>;
 
@@ -48,6 +55,7 @@ export const capturedRecordSchema = z.discriminatedUnion("kind", [
   capturedServiceSchema,
   capturedNoteSchema,
   capturedStockChangeSchema,
+  capturedCheckSchema,
 ]);
 export type CapturedRecord = z.infer<typeof capturedRecordSchema>;
 
@@ -57,6 +65,7 @@ export const recordActivitySchema = z.discriminatedUnion("kind", [
   serviceActivitySchema,
   noteActivitySchema,
   stockActivitySchema,
+  checkActivitySchema,
 ]);
 
 export type RecordKind = CapturedRecord["kind"];
@@ -74,6 +83,7 @@ const RECORD_RULES: { [Kind in RecordKind]: RulesFor<Kind> } = {
   service: serviceRules,
   note: noteRules,
   stock: stockRules,
+  check: checkRules,
 };
 
 export const RECORD_KINDS = capturedRecordSchema.options.map(({ shape }) => shape.kind.value);

@@ -1,6 +1,6 @@
 import type { Directory, Holder } from "@/domain/holders/holder";
 import { isLowStock } from "@/domain/stock/stock";
-import { needsHolder, type Tool, type ToolStatus } from "@/domain/tools/tool";
+import { isWith, needsHolder, type Tool, type ToolStatus } from "@/domain/tools/tool";
 
 /** Each part that is set narrows the list, except `showRetired`, which widens it. */
 export interface ToolFilter {
@@ -44,7 +44,7 @@ export function filterTools(
   const { categoryId, holder, status } = filter;
   let kept = tools;
   if (holder) {
-    kept = kept.filter((tool) => tool.holderId === holder.id && tool.holderType === holder.type);
+    kept = kept.filter((tool) => isWith(tool, holder));
   }
   if (categoryId) kept = kept.filter((tool) => tool.categoryId === categoryId);
   if (filter.lowStock) kept = kept.filter((tool) => isLowStock(tool.stock));

@@ -1,7 +1,6 @@
-import { nameOfMember } from "@/domain/company/member";
-import type { Directory } from "@/domain/holders/holder";
+import { type Directory, holderName } from "@/domain/holders/holder";
 import type { Category } from "@/domain/tools/category";
-import type { Tool } from "@/domain/tools/tool";
+import { holderOf, type Tool } from "@/domain/tools/tool";
 
 import { type Names, namesHolder, type SearchIndex, SHORT_NUMBER, toolsWith } from "./terms";
 import { foldWords, type ToolText, toolTextOf, whole } from "./tool-text";
@@ -31,10 +30,10 @@ function wordsOf(query: string): string[] {
     .filter(Boolean);
 }
 
-function namesIn({ members, projects, categories }: Catalog): Names {
+function namesIn({ members, people: others, projects, categories }: Catalog): Names {
   const namesOf = (things: ReadonlyMap<string, { name: string }>): string[] =>
     Array.from(things.values(), ({ name }) => whole(foldWords(name)));
-  const people = namesOf(members);
+  const people = [...namesOf(members), ...namesOf(others)];
   return { people, holders: [...people, ...namesOf(projects)], categories: namesOf(categories) };
 }
 
@@ -70,6 +69,7 @@ function isSameCatalog(a: Catalog, b: Catalog): boolean {
   return (
     a.tools === b.tools &&
     a.members === b.members &&
+    a.people === b.people &&
     a.projects === b.projects &&
     a.categories === b.categories
   );
@@ -84,10 +84,10 @@ export function createToolSearch(): ToolSearch {
   const cache = new WeakMap<Tool, ToolText>();
   let latest: { catalog: Catalog; index: SearchIndex } | null = null;
 
-  function prepare({ tools, members, projects, categories }: Catalog): ToolText[] {
+  function prepare(catalog: Catalog): ToolText[] {
+    const { tools, categories } = catalog;
     return tools.map((tool) => {
-      const member = members.get(tool.holderId ?? "");
-      const holder = member ? nameOfMember(member) : projects.get(tool.holderId ?? "")?.name;
+      const holder = tool.holderType === "none" ? undefined : holderName(holderOf(tool), catalog);
       const category = categories.get(tool.categoryId ?? "")?.name;
       const cached = cache.get(tool);
       if (cached && cached.holder === holder && cached.category === category) return cached;

@@ -13,6 +13,7 @@ import { MAX_TOOL_PHOTOS } from "@/domain/limits";
 import { type Owner, photoKeyField } from "@/domain/photos/photo-keys";
 import { stockDetailsSchema } from "@/domain/stock/stock";
 
+import { NOTHING_KNOWN } from "./condition";
 import { type Tool, withStatus } from "./tool";
 
 /** What is typed about a tool, whether in its form or in a spreadsheet's row. */
@@ -72,7 +73,9 @@ export function buildTool(facts: ToolFacts, placement: Placement): Tool {
     photoKeys: placement.photoKeys,
     holderType: placement.holder.type,
     holderId: placement.holder.id,
+    atId: null,
     lastTransfer: null,
+    condition: NOTHING_KNOWN,
     inServiceSince: null,
     retirement: null,
     stock: facts.stock && { ...facts.stock, recentChangeIds: [] },

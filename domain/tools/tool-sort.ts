@@ -5,12 +5,12 @@ import type { CompanyView } from "@/domain/mirror/company-view";
 import { compareText } from "@/domain/records/ordering";
 import { fold } from "@/domain/tool-search";
 
-import { SHOWN_STATUS_LABELS, shownStatusOf } from "./shown-status";
+import { SHOWN_STATUS_LABELS, shownStatusOf } from "./standing";
 import { holderOf, type Tool } from "./tool";
 import { withPaddedNumbers } from "./tool-list";
 import { SHORT_LABELS, shortenCode, shownCodeOf } from "./tool-number";
 
-type Names = Directory & Pick<CompanyView, "me" | "categories" | "syncStates">;
+type Names = Directory & Pick<CompanyView, "me" | "company" | "categories" | "syncStates">;
 
 const sortColumnSchema = z.enum(["name", "number", "category", "holder", "status", "moved"]);
 export type SortColumn = z.infer<typeof sortColumnSchema>;

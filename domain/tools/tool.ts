@@ -11,6 +11,14 @@ import { instant } from "@/domain/instant";
 import { t } from "@/domain/language/words";
 import { lastStockEventAt, stockSchema } from "@/domain/stock/stock";
 
+import {
+  type Condition,
+  conditionSchema,
+  lastConditionEventAt,
+  NOTHING_KNOWN,
+  withoutEnded,
+} from "./condition";
+
 export const toolStatusSchema = z.enum(["available", "assigned", "in_service", "retired"]);
 export type ToolStatus = z.infer<typeof toolStatusSchema>;
 
@@ -48,6 +56,8 @@ export const toolSchema = z.object({
   addedPhotos: z.array(z.object({ key: z.string(), at: instant })).optional(),
   holderType: holderTypeSchema,
   holderId: z.string().nullable(),
+  /** The project where the person who holds it has it. */
+  atId: z.string().nullable().default(null),
   status: toolStatusSchema,
   lastTransfer: z
     .object({
@@ -55,9 +65,14 @@ export const toolSchema = z.object({
       orderedAt: instant,
       capturedAt: instant,
       photoKey: z.string().nullable(),
+      /** Null for a transfer of the first release. */
+      byMemberId: z.string().nullable().default(null),
+      batchId: z.string().nullable().default(null),
+      asksReceipt: z.boolean().default(false),
     })
     .nullable(),
   inServiceSince: instant.nullable(),
+  condition: conditionSchema.default(NOTHING_KNOWN),
   retirement: z.object({ reason: retireReasonSchema, at: instant }).nullable(),
   /** Set for a consumable. */
   stock: stockSchema.nullable(),
@@ -84,6 +99,27 @@ export function holderOf(tool: Tool): Holder {
   return toHolder(tool.holderType, tool.holderId);
 }
 
+/** Everyone and everywhere whose list the tool is on: its holder, and the place where a person has it. */
+export function holdersOf(tool: Tool): Holder[] {
+  return tool.atId ? [holderOf(tool), toHolder("project", tool.atId)] : [holderOf(tool)];
+}
+
+/** Whether the holder is one of `holdersOf(tool)`. A filter asks this of every tool, so it builds no list. */
+export function isWith(tool: Tool, { id }: Holder): boolean {
+  return tool.holderId === id || (id !== null && tool.atId === id);
+}
+
+/** The tool with these facts, or the same object if none of them is news. */
+export function withCondition(tool: Tool, facts: Partial<Condition>): Tool {
+  const condition = withoutEnded(
+    { ...tool.condition, ...facts },
+    tool.lastTransfer?.orderedAt ?? 0,
+  );
+  return JSON.stringify(condition) === JSON.stringify(tool.condition)
+    ? tool
+    : { ...tool, condition };
+}
+
 /** A tool's own first photo, or else its last condition photo. */
 export function coverKeyOf(tool: Tool): string | null {
   return tool.photoKeys[0] ?? tool.lastTransfer?.photoKey ?? null;
@@ -98,11 +134,18 @@ export function countActive(tools: readonly Tool[]): number {
 }
 
 /** The time of the latest event that the tool shows. */
-export function lastEventAt({ createdAt, inServiceSince, lastTransfer, stock }: Tool): number {
+export function lastEventAt({
+  createdAt,
+  inServiceSince,
+  lastTransfer,
+  condition,
+  stock,
+}: Tool): number {
   return Math.max(
     createdAt,
     inServiceSince ?? 0,
     lastTransfer?.orderedAt ?? 0,
+    lastConditionEventAt(condition),
     lastStockEventAt(stock),
   );
 }

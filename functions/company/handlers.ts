@@ -8,6 +8,7 @@ import { sendInvite } from "@/functions/invites/send-invite";
 
 import { addCategory, deleteCategory, renameCategory } from "./categories";
 import { removeMember, setRole } from "./members";
+import { addPerson } from "./people";
 import { addProject, editProject, setProjectStatus } from "./projects";
 import { renameCompany, renameSelf, setCurrency, setFieldTransfers } from "./settings";
 
@@ -20,6 +21,7 @@ export const companyHandlers: HandlersFor<keyof typeof companyOperations> = {
   joinCompany,
   setRole,
   removeMember,
+  addPerson,
   addProject,
   editProject,
   setProjectStatus,

@@ -14,6 +14,7 @@ import type { Handler, MemberCaller } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
 import { companyData, type CompanyData, readableIn } from "@/functions/collections";
 import { requireRoomIn } from "@/functions/shared/company-limits";
+import { requireUnusedHolderId } from "@/functions/shared/holders";
 
 /** Another active project that has this one's name. */
 async function findNamesake(
@@ -38,6 +39,7 @@ export const addProject: Handler<"addProject"> = ({ db }, caller, given) => {
     if ((await transaction.get(data.projects.doc(project.id))).exists) return {};
     await requireRoomIn(transaction, data, "projects", 1);
 
+    await requireUnusedHolderId(transaction, data, project.id);
     const namesake = await findNamesake(transaction, data, project);
     transaction.set(data.projects.doc(project.id), { ...project, sameAs: namesake?.id ?? null });
     if (namesake && !namesake.address && project.address && mayChange(caller.member, namesake)) {

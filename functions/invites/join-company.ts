@@ -51,6 +51,7 @@ function redeem(
       authUserId: userId,
       name: memberName,
       email: user.email,
+      phone: null,
       role: invite.role,
       active: true,
       createdAt: backend.now(),

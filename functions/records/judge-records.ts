@@ -2,9 +2,8 @@ import type { DocumentData, DocumentReference } from "firebase-admin/firestore";
 
 import { companySchema } from "@/domain/company/company";
 import { memberSchema } from "@/domain/company/member";
-import { NOBODY, toHolder } from "@/domain/holders/holder";
+import { NOBODY } from "@/domain/holders/holder";
 import { MAX_RECORDS_A_CALL } from "@/domain/limits";
-import { sameAsField } from "@/domain/named";
 import { type Decision, refusal, verdictSchema } from "@/domain/records/kinds/record-kind";
 import { trueTimeOf } from "@/domain/records/ordering";
 import {
@@ -31,7 +30,7 @@ import {
   unlessUnreadable,
 } from "@/functions/collections";
 import { activityRow } from "@/functions/shared/activity";
-import { holderDocument } from "@/functions/shared/holders";
+import { holderDocument, survivorIn } from "@/functions/shared/holders";
 import { type Reader, runOptimistically } from "@/functions/shared/optimistic";
 import { saveTool } from "@/functions/shared/tools";
 import type { Writer } from "@/functions/shared/writer";
@@ -53,18 +52,16 @@ function destinationDocument(data: CompanyData, record: CapturedRecord): Documen
   return holderDocument(data, rulesOf(record.kind).destinationOf(record) ?? NOBODY);
 }
 
-/** The record, sent on to the survivor if its destination has turned out to be the same as another. */
-function withSurvivingDestination(
+/** The record, with any holder that has turned out to be the same as another replaced by that other. */
+function withSurvivingHolders(
   data: CompanyData,
   read: Reader,
   record: ArrivedRecord,
 ): ArrivedRecord {
-  const destination = destinationDocument(data, record);
-  const survivorId = destination && sameAsField.parse(read(destination)?.sameAs);
-  if (!survivorId) return record;
-  return withHolders(record, (holder) =>
-    holder.id === destination.id ? toHolder(holder.type, survivorId) : holder,
-  );
+  return withHolders(record, (holder) => {
+    const document = holderDocument(data, holder);
+    return document ? survivorIn(read(document), holder) : holder;
+  });
 }
 
 function decide(
@@ -106,7 +103,7 @@ async function judgeOne(
   const toolDocument = data.tools.doc(arrived.toolId);
   let tool = unlessUnreadable(toolDocument, () => toolSchema.optional().parse(read(toolDocument)));
   const record = {
-    ...withSurvivingDestination(data, read, arrived),
+    ...withSurvivingHolders(data, read, arrived),
     orderedAt: trueTimeOf(arrived),
   };
   const log = await readLog(data, record);
@@ -130,7 +127,9 @@ function judgeTogether(
     recordOf(data, record),
     data.tools.doc(record.toolId),
     data.members.doc(record.byMemberId),
-    destinationDocument(data, record) ?? [],
+    rulesOf(record.kind)
+      .holdersNamedBy(record)
+      .flatMap((holder) => holderDocument(data, holder) ?? []),
   ]);
 
   return runOptimistically(backend.db, [data.company, ...needed.flat()], async (read, writer) => {

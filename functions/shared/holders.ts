@@ -1,7 +1,15 @@
-import type { DocumentReference, Transaction } from "firebase-admin/firestore";
+import type { DocumentData, DocumentReference, Transaction } from "firebase-admin/firestore";
+import { z } from "zod";
 
 import { AppError } from "@/domain/app-error";
-import { type Holder, HOLDER_RULES, toHolder } from "@/domain/holders/holder";
+import {
+  type Holder,
+  HOLDER_KINDS,
+  HOLDER_RULES,
+  holderTypeSchema,
+  toHolder,
+} from "@/domain/holders/holder";
+import { t } from "@/domain/language/words";
 import { sameAsField } from "@/domain/named";
 import { refusalMessageOf } from "@/domain/records/records";
 import type { CompanyData } from "@/functions/collections";
@@ -25,5 +33,26 @@ export async function readSurvivingHolder(
   if (!document) return holder;
   const stored = await transaction.get(document);
   if (!stored.exists) throw new AppError("not-found", refusalMessageOf("unknown-holder"));
-  return toHolder(holder.type, sameAsField.parse(stored.get("sameAs")) ?? holder.id);
+  return survivorIn(stored.data(), holder);
+}
+
+const mergedSchema = z.object({ sameAs: sameAsField, sameAsType: holderTypeSchema.nullish() });
+
+/** A merge points every earlier one at the new survivor too, so one step is always enough. */
+export function survivorIn(stored: DocumentData | undefined, holder: Holder): Holder {
+  const { sameAs, sameAsType } = mergedSchema.parse(stored ?? {});
+  return sameAs ? toHolder(sameAsType ?? holder.type, sameAs) : holder;
+}
+
+/** Phones choose these ids, and find a holder by its id alone. So no two kinds may share one. */
+export async function requireUnusedHolderId(
+  transaction: Transaction,
+  data: CompanyData,
+  id: string,
+): Promise<void> {
+  const others = await transaction.getAll(
+    ...HOLDER_KINDS.flatMap((type) => holderDocument(data, { type, id }) ?? []),
+  );
+  if (others.some(({ exists }) => exists))
+    throw new AppError("invalid", t("That is not a valid id."));
 }

@@ -46,6 +46,7 @@ export const createCompany: Handler<"createCompany"> = (backend, { userId }, inp
       plan: "free",
       fieldTransfersEnabled: true,
       currency: DEFAULT_CURRENCY,
+      receiptsEnabled: true,
       toolLimit: FREE_TOOL_LIMIT,
       createdAt,
     });
@@ -55,6 +56,7 @@ export const createCompany: Handler<"createCompany"> = (backend, { userId }, inp
       authUserId: userId,
       name: input.memberName,
       email: user.email,
+      phone: null,
       role: "admin",
       active: true,
       createdAt,

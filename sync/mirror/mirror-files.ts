@@ -3,11 +3,13 @@ import { z } from "zod";
 
 import { companySchema } from "@/domain/company/company";
 import { memberSchema } from "@/domain/company/member";
+import { personSchema } from "@/domain/holders/person";
 import { projectSchema } from "@/domain/holders/project";
 import { byId, MIRRORED_NAMES, withTools } from "@/domain/mirror/mirror";
 import { requestSchema } from "@/domain/records/kinds/transfer";
 import { categorySchema } from "@/domain/tools/category";
-import type { Tool } from "@/domain/tools/tool";
+import { type Tool, toolSchema } from "@/domain/tools/tool";
+import type { FileStore } from "@/services/file-store";
 import {
   bookmarkSchema,
   type MirrorState,
@@ -32,6 +34,7 @@ const indexFile = fileFormat(
   z.object({
     company: companySchema.nullable(),
     members: z.array(memberSchema),
+    people: z.array(personSchema).default([]),
     projects: z.array(projectSchema),
     categories: z.array(categorySchema),
     requests: z.array(requestSchema),
@@ -43,9 +46,16 @@ const indexFile = fileFormat(
 
 // Each tool was parsed when it arrived. Parsing them all again would slow every start-up.
 const partFile = fileFormat(
-  1,
+  2,
   z.custom<Tool[]>((part) => Array.isArray(part) && part.every((tool) => tool?.id)),
 );
+
+/** Parsing gives the tools of the first release their newer fields. */
+const version1PartFile = fileFormat(1, z.array(toolSchema));
+
+async function readPart(files: FileStore, path: string): Promise<Tool[] | null> {
+  return (await partFile.read(files, path)) ?? version1PartFile.read(files, path);
+}
 
 /**
  * The mirror on disk: an index that lists parts, each holding some tools. A save adds one part with
@@ -69,8 +79,8 @@ export class MirrorFiles {
     const { files } = this.services;
     const index = await indexFile.read(files, `${this.folder}/index.json`);
     if (!index) return;
-    const { parts, members, projects, categories, requests, ...rest } = index;
-    const tools = await Promise.all(parts.map((name) => partFile.read(files, this.pathOf(name))));
+    const { parts, members, people, projects, categories, requests, ...rest } = index;
+    const tools = await Promise.all(parts.map((name) => readPart(files, this.pathOf(name))));
     if (!tools.every((part) => part !== null)) return;
 
     const cutOff = (rest.bookmarks.requests.newest?.updatedAt ?? 0) - ANSWERED_REQUEST_AGE_MS;
@@ -78,6 +88,7 @@ export class MirrorFiles {
       ...withTools(empty, tools.flat()),
       ...rest,
       members: byId(members),
+      people: byId(people),
       projects: byId(projects),
       categories: byId(categories),
       requests: byId(
@@ -124,6 +135,7 @@ export class MirrorFiles {
     await indexFile.write(files, `${this.folder}/index.json`, {
       ...rest,
       members: [...rest.members.values()],
+      people: [...rest.people.values()],
       projects: [...rest.projects.values()],
       categories: [...rest.categories.values()],
       requests: [...rest.requests.values()],

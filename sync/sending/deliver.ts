@@ -24,6 +24,9 @@ async function add({ firebase, companyId }: CompanyServer, item: AdditionItem): 
     toolRevision: 0,
   } as const;
   switch (item.type) {
+    case "newPerson":
+      await callOperation(firebase, companyId, "addPerson", item.person);
+      return accepted;
     case "newProject":
       await callOperation(firebase, companyId, "addProject", item.project);
       return accepted;

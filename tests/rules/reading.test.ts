@@ -7,6 +7,7 @@ const { as, seed } = setUpWorld();
 
 const COLLECTIONS = [
   ["companies/acme/members", MEMBERS],
+  ["companies/acme/people", MEMBERS],
   ["companies/acme/projects", MEMBERS],
   ["companies/acme/categories", MEMBERS],
   ["companies/acme/tools", MEMBERS],
@@ -15,6 +16,7 @@ const COLLECTIONS = [
   ["companies/acme/transfers", MEMBERS],
   ["companies/acme/serviceEntries", MEMBERS],
   ["companies/acme/stockChanges", MEMBERS],
+  ["companies/acme/checks", MEMBERS],
   ["companies/acme/notes", MEMBERS],
   ["companies/acme/activity", ["an admin"]],
   ["companies/acme/invites", ["an admin"]],

@@ -10,7 +10,14 @@ import {
   MAX_TRANSFER_PHOTOS,
 } from "@/domain/limits";
 import { serviceTypeSchema } from "@/domain/records/kinds/service-entry";
-import { aNote, aPhotoKey, aServiceEntry, aStockChange, aTransfer } from "@/tests/support/builders";
+import {
+  aCheck,
+  aNote,
+  aPhotoKey,
+  aServiceEntry,
+  aStockChange,
+  aTransfer,
+} from "@/tests/support/builders";
 
 import { asSent, setUpWorld, without } from "./world";
 
@@ -26,7 +33,7 @@ function send(built, fields = {}) {
   return setDoc(doc(as("Ana"), path), { ...data, ...fields });
 }
 
-describe.each([aTransfer(), aServiceEntry(), aStockChange(), aNote()])(
+describe.each([aTransfer(), aServiceEntry(), aStockChange(), aNote(), aCheck()])(
   "a $kind record",
   (built) => {
     test.each([
@@ -197,4 +204,16 @@ describe("a note's text", () => {
     ["a list", ["Chuck sticks."]],
     ["bytes", Bytes.fromBase64String("AAAA")],
   ])("cannot be %s", (_what, text) => assertFails(send(aNote(), { text })));
+});
+
+describe("a check", () => {
+  test("is accepted with a photo and a comment", () =>
+    assertSucceeds(send(aCheck(), { photoKeys: [aPhotoKey()], comment: "Cracked." })));
+
+  test.each([
+    ["an unknown result", { result: "fine" }],
+    ["another member's photo", { photoKeys: [aPhotoKey("photo", "ben")] }],
+    ["a searched project that has no id", { whereType: "project" }],
+    ["a path for a transfer id", { transferId: "a/b" }],
+  ])("is denied with %s", (_what, fields) => assertFails(send(aCheck(), fields)));
 });

@@ -1,7 +1,14 @@
 import { assertFails, assertSucceeds } from "@firebase/rules-unit-testing";
 import { deleteDoc, doc, runTransaction, setDoc, updateDoc } from "firebase/firestore";
 
-import { aNote, aPhotoKey, aServiceEntry, aStockChange, aTransfer } from "@/tests/support/builders";
+import {
+  aCheck,
+  aNote,
+  aPhotoKey,
+  aServiceEntry,
+  aStockChange,
+  aTransfer,
+} from "@/tests/support/builders";
 
 import { asSent, EVERYONE, everyoneBut, idOf, MEMBERS, setUpWorld } from "./world";
 
@@ -11,6 +18,7 @@ const RECORD_BY = {
   transfer: (id) => aTransfer({ byMemberId: id, photoKeys: [aPhotoKey("photo", id)] }),
   "service entry": (id) => aServiceEntry({ byMemberId: id }),
   "stock change": (id) => aStockChange({ byMemberId: id }),
+  check: (id) => aCheck({ byMemberId: id }),
   note: (id) => aNote({ byMemberId: id }),
 };
 

@@ -8,6 +8,7 @@ const { as, seed } = setUpWorld();
 const COLLECTIONS = [
   "companies",
   "companies/acme/members",
+  "companies/acme/people",
   "companies/acme/projects",
   "companies/acme/categories",
   "companies/acme/tools",

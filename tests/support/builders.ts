@@ -1,4 +1,5 @@
 import { correctionLinkTo } from "@/domain/records/service-log";
+import { NOTHING_KNOWN } from "@/domain/tools/condition";
 import { withStatus } from "@/domain/tools/tool";
 
 /** A time of day on one fixed date: at("09:30"). */
@@ -12,6 +13,7 @@ export const aCompany = (fields = {}) => ({
   plan: "free",
   fieldTransfersEnabled: true,
   currency: "USD",
+  receiptsEnabled: true,
   toolLimit: 25,
   createdAt: at("06:00"),
   ...fields,
@@ -23,9 +25,24 @@ export const aMember = ({ id = "ana", ...fields } = {}) => ({
   authUserId: id,
   name: "Ana Reyes",
   email: `${id}@example.com`,
+  phone: null,
   role: "field",
   active: true,
   createdAt: at("06:00"),
+  updatedAt: at("06:00"),
+  ...fields,
+});
+
+export const aPerson = (fields = {}) => ({
+  id: "chuy",
+  companyId: "acme",
+  name: "Chuy Hernández",
+  phone: null,
+  firm: null,
+  active: true,
+  createdBy: "ana",
+  sameAs: null,
+  sameAsType: null,
   updatedAt: at("06:00"),
   ...fields,
 });
@@ -35,6 +52,7 @@ export const aProject = ({ name = "Harbor Clinic", ...fields } = {}) => ({
   companyId: "acme",
   name,
   nameLower: name.toLowerCase(),
+  kind: "job",
   address: null,
   status: "active",
   createdBy: "ana",
@@ -79,7 +97,9 @@ export const aTool = ({ name = "Hammer drill", ...fields } = {}) =>
     photoKeys: [],
     holderType: "none",
     holderId: null,
+    atId: null,
     lastTransfer: null,
+    condition: NOTHING_KNOWN,
     inServiceSince: null,
     retirement: null,
     stock: null,
@@ -120,6 +140,9 @@ export const aTransfer = (fields = {}) =>
     fromId: null,
     toType: "project",
     toId: "clinic",
+    atId: null,
+    isCorrection: false,
+    asksReceipt: false,
     photoKeys: [aPhotoKey()],
     comment: null,
     lat: null,
@@ -137,6 +160,7 @@ export const aServiceEntry = (fields = {}) =>
     text: "Guard and cord checked.",
     photoKey: null,
     setsInService: false,
+    outcome: null,
     corrects: null,
     ...fields,
   });
@@ -160,6 +184,21 @@ export const aNote = (fields = {}) => aRecord({ kind: "note", text: "Chuck stick
 
 export const aStockChange = (fields = {}) =>
   aRecord({ kind: "stock", type: "used", change: -1, ...fields });
+
+export const aCheck = (fields = {}) =>
+  aRecord({
+    kind: "check",
+    result: "here",
+    whereType: "none",
+    whereId: null,
+    transferId: null,
+    countId: null,
+    photoKeys: [],
+    comment: null,
+    lat: null,
+    lng: null,
+    ...fields,
+  });
 
 export const anActivity = ({ at: arrivedAt = at("08:00"), ...fields } = {}) => ({
   id: `note-${arrivedAt}`,

@@ -6,7 +6,7 @@ import { saveTool } from "@/functions/shared/tools";
 import { saveUser } from "@/functions/sign-in/accounts";
 
 import { times, uniqueId } from "./backend";
-import { aCategory, aCompany, aMember, aProject, aTool } from "./builders";
+import { aCategory, aCompany, aMember, aPerson, aProject, aTool } from "./builders";
 
 async function commit({ db }, write) {
   const batch = db.batch();
@@ -84,6 +84,11 @@ export async function makeCompany(backend, companyFields = {}) {
       store(
         data.projects,
         aProject({ id: uniqueId("project"), companyId, createdBy: admin.id, ...fields }),
+      ),
+    addPerson: (fields = {}) =>
+      store(
+        data.people,
+        aPerson({ id: uniqueId("person"), companyId, createdBy: admin.id, ...fields }),
       ),
     addCategory: (fields = {}) =>
       store(data.categories, aCategory({ id: uniqueId("category"), companyId, ...fields })),

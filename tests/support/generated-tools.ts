@@ -76,7 +76,12 @@ export function generateCompany(options: CompanyOptions): GeneratedCompany {
     projects,
     categories,
     tools,
-    directory: { members: byId(members), projects: byId(projects), categories: byId(categories) },
+    directory: {
+      members: byId(members),
+      people: byId([]),
+      projects: byId(projects),
+      categories: byId(categories),
+    },
   };
 }
 

@@ -27,8 +27,14 @@ export function aToolEntry(fields = {}) {
   return { ...tool, category: { type: "none" }, ...fields };
 }
 
-export const aDirectory = ({ members = [aMember()], projects = [], sameAs = {} } = {}) => ({
+export const aDirectory = ({
+  members = [aMember()],
+  people = [],
+  projects = [],
+  sameAs = {},
+} = {}) => ({
   members: byId(members),
+  people: byId(people),
   projects: byId(projects),
   sameAs: new Map(Object.entries(sameAs)),
 });

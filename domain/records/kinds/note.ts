@@ -26,6 +26,7 @@ export const noteRules: RecordRules<
   photoKeysOf: () => [],
   textOf: (note) => note.text,
   destinationOf: () => null,
+  holdersNamedBy: () => [],
   withHolders: (note) => note,
   judge: () => APPLIED,
   needsLogSince: () => null,

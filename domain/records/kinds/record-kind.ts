@@ -86,8 +86,10 @@ export interface RecordRules<Entry, Captured, ActivityDetails> {
   photoKeysOf(record: Captured): string[];
   /** The author's own words. */
   textOf(record: Captured): string | null;
-  /** The holder that must exist before the record can be applied. */
+  /** Where it takes the tool, if anywhere. The record is refused if there is no such holder. */
   destinationOf(record: Captured): Holder | null;
+  /** The holders that its effect depends on. It waits for a new one, and follows one that is merged. */
+  holdersNamedBy(record: Captured): Holder[];
   /** The record with each holder that it names put through `change`. */
   withHolders(record: Captured, change: (holder: Holder) => Holder): Captured;
   /**

@@ -12,7 +12,8 @@ import { EARLIEST_SERVICE_YEAR, MAX_COST_CENTS } from "@/domain/limits";
 import { photoKeyField } from "@/domain/photos/photo-keys";
 import { afterKnownEvents } from "@/domain/records/ordering";
 import { originalIdOf, versionsByEntry } from "@/domain/records/service-versions";
-import { type Tool, withStatus } from "@/domain/tools/tool";
+import { laterOf, reportOf } from "@/domain/tools/condition";
+import { type Tool, withCondition, withStatus } from "@/domain/tools/tool";
 
 import {
   APPLIED,
@@ -27,6 +28,10 @@ import {
 
 export const serviceTypeSchema = z.enum(["repair", "calibration", "inspection", "other"]);
 export type ServiceType = z.infer<typeof serviceTypeSchema>;
+
+/** A repair may have fixed the tool, and an inspection or calibration is passed or failed. */
+const serviceOutcomeSchema = z.enum(["fixed", "passed", "failed"]);
+export type ServiceOutcome = z.infer<typeof serviceOutcomeSchema>;
 
 export const SERVICE_TYPE_LABELS: Record<ServiceType, () => string> = {
   repair: () => t("Repair"),
@@ -73,6 +78,7 @@ export const serviceEntrySchema = entryBase.extend({
   text: textField.min(1, { error: () => t("Say what was done.") }),
   photoKey: photoKeyField.nullable(),
   setsInService: z.boolean(),
+  outcome: serviceOutcomeSchema.nullish(),
   corrects: correctedSchema.optional(),
   /** The server's time for the version being corrected, which the correction must come after. */
   followsAt: z.number().optional(),
@@ -90,6 +96,7 @@ export const capturedServiceSchema = recordBase.extend({
   text: z.string(),
   photoKey: z.string().nullable(),
   setsInService: z.boolean(),
+  outcome: serviceOutcomeSchema.nullable().default(null),
   corrects: correctedSchema.nullable().default(null),
 });
 export type CapturedService = z.infer<typeof capturedServiceSchema>;
@@ -101,6 +108,7 @@ export const serviceActivitySchema = z.object({
   type: serviceTypeSchema,
   costCents: z.number().nullable(),
   date: z.string().nullable().default(null),
+  outcome: serviceOutcomeSchema.nullable().default(null),
   /** Set once the row shows a correction: the id of the original entry. */
   correctedId: z.string().nullable().default(null),
 });
@@ -137,18 +145,26 @@ function listedTimeOf(entry: OrderedService, versions: ServiceLog): number {
   return Math.min(dayEndedAt - millisecondsInDay / 2, orderedAt);
 }
 
-/** A repair puts a tool in service, unless the tool has been handed on since. */
+/** A tool is in repair from the latest entry that sent it out, until it is handed on or fixed. */
 export function applyServiceEntry(
-  tool: Tool,
+  before: Tool,
   entry: OrderedService,
   versions: ServiceLog = [],
 ): Tool {
-  if (entry.type !== "repair" || !entry.setsInService) return tool;
-  const effectiveAt = effectiveTimeOf(entry, versions);
-  if (tool.lastTransfer && tool.lastTransfer.orderedAt > effectiveAt) return tool;
+  const { type, outcome, setsInService, byMemberId, text } = entry;
+  const at = effectiveTimeOf(entry, versions);
+  const { seen, failed, fixedAt } = before.condition;
+  const tool = withCondition(before, {
+    seen: laterOf(seen, { at, byMemberId, lat: null, lng: null }),
+    failed: outcome === "failed" ? laterOf(failed, reportOf(entry, at, text)) : failed,
+    fixedAt: outcome === "fixed" ? Math.max(at, fixedAt ?? 0) : fixedAt,
+  });
 
-  const inServiceSince = Math.max(effectiveAt, tool.inServiceSince ?? effectiveAt);
-  return withStatus({ ...tool, inServiceSince });
+  const sentOutAt = Math.max(tool.inServiceSince ?? 0, type === "repair" && setsInService ? at : 0);
+  const isOut =
+    sentOutAt > (tool.condition.fixedAt ?? 0) && sentOutAt >= (tool.lastTransfer?.orderedAt ?? 0);
+  const inServiceSince = isOut ? sentOutAt : null;
+  return inServiceSince === tool.inServiceSince ? tool : withStatus({ ...tool, inServiceSince });
 }
 
 function versionsOf(entry: OrderedService, log: ServiceLog): OrderedService[] {
@@ -165,9 +181,17 @@ function applyCorrection(tool: Tool, correction: OrderedService, log: ServiceLog
     effectiveTimeOf(version),
     version.corrects?.effectiveAt,
   ]);
-  const isItsRepair = startTimes.some((time) => time === tool.inServiceSince);
+  const unlessOwn = (time: number | null): number | null =>
+    startTimes.some((start) => start === time) ? null : time;
+  const { failed, fixedAt } = tool.condition;
 
-  let after = withStatus({ ...tool, inServiceSince: isItsRepair ? null : tool.inServiceSince });
+  let after = withCondition(
+    withStatus({ ...tool, inServiceSince: unlessOwn(tool.inServiceSince) }),
+    {
+      failed: failed && unlessOwn(failed.at) ? failed : null,
+      fixedAt: unlessOwn(fixedAt),
+    },
+  );
   for (const versions of versionsByEntry([...log, correction]).values()) {
     const latest = versions.at(-1);
     if (latest) after = applyServiceEntry(after, latest, versions);
@@ -195,16 +219,18 @@ export const serviceRules: RecordRules<
 > = {
   collection: "serviceEntries",
   label: () => t("Service entry"),
-  capture: ({ corrects = null, followsAt, ...entry }, stamp) => ({
+  capture: ({ corrects = null, outcome = null, followsAt, ...entry }, stamp) => ({
     ...entry,
     ...stamp,
     corrects,
+    outcome,
     followsAt: followsAt ? Math.max(followsAt, stamp.followsAt ?? 0) : stamp.followsAt,
     dayEndedAt: endOfPastDay(entry.date, stamp.capturedAt),
   }),
   photoKeysOf: ({ photoKey }) => (photoKey ? [photoKey] : []),
   textOf: (entry) => entry.text,
   destinationOf: () => null,
+  holdersNamedBy: () => [],
   withHolders: (entry) => entry,
   needsLogSince: ({ corrects }) => (corrects ? 0 : null),
   judge: judgeServiceEntry,
@@ -213,12 +239,13 @@ export const serviceRules: RecordRules<
   activityOf(entry, _tool, log) {
     const versions = versionsOf(entry, log);
     if (entry.state !== "applied" || versions.at(-1) !== entry) return null;
-    const { kind, type, costCents, date } = entry;
+    const { kind, type, costCents, date, outcome } = entry;
     return {
       kind,
       type,
       costCents,
       date,
+      outcome,
       correctedId: entry.corrects?.id ?? null,
       happenedAt: listedTimeOf(entry, versions),
       photoKeys: shownPhotosOf(entry),

@@ -46,6 +46,7 @@ export const stockRules: RecordRules<
   photoKeysOf: () => [],
   textOf: () => null,
   destinationOf: () => null,
+  holdersNamedBy: () => [],
   withHolders: (change) => change,
   judge(_change, { tool }) {
     if (tool.status === "retired") return refusal("tool-retired");

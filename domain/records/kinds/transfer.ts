@@ -1,11 +1,12 @@
 import { z } from "zod";
 
 import { needsApproval } from "@/domain/company/permissions";
-import { optionalTextField } from "@/domain/fields";
+import { idField, optionalTextField, textField } from "@/domain/fields";
 import {
   type Holder,
   holderSchema,
   holderTypeSchema,
+  isPerson,
   isSameHolder,
   toHolder,
 } from "@/domain/holders/holder";
@@ -13,8 +14,10 @@ import { updatedAtField } from "@/domain/instant";
 import { t } from "@/domain/language/words";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import { photoKeyField } from "@/domain/photos/photo-keys";
+import { coordinatesSchema } from "@/domain/records/location";
 import { oldestFirst, type PlaceInTime } from "@/domain/records/ordering";
-import { holderOf, type Tool, withStatus } from "@/domain/tools/tool";
+import { laterOf } from "@/domain/tools/condition";
+import { holderOf, type Tool, withCondition, withStatus } from "@/domain/tools/tool";
 
 import {
   APPLIED,
@@ -24,22 +27,37 @@ import {
   type RecordRules,
   type RecordState,
   refusal,
+  type Stamp,
   verdictSchema,
 } from "./record-kind";
 
-export const transferEntrySchema = entryBase.extend({
+export const conditionPhotosField = z
+  .array(photoKeyField)
+  .min(1, { error: () => t("Take at least one photo of the tool's condition.") })
+  .max(MAX_TRANSFER_PHOTOS, {
+    error: () => t("A transfer takes at most {{limit}} photos.", { limit: MAX_TRANSFER_PHOTOS }),
+  });
+
+const moveEntry = entryBase.extend({
   kind: z.literal("transfer"),
   to: holderSchema,
-  photoKeys: z
-    .array(photoKeyField)
-    .min(1, { error: () => t("Take at least one photo of the tool's condition.") })
-    .max(MAX_TRANSFER_PHOTOS, {
-      error: () => t("A transfer takes at most {{limit}} photos.", { limit: MAX_TRANSFER_PHOTOS }),
-    }),
-  comment: optionalTextField,
-  lat: z.number().min(-90).max(90).nullable(),
-  lng: z.number().min(-180).max(180).nullable(),
+  /** The project where the person who gets it is working. */
+  atId: idField.nullish(),
+  ...coordinatesSchema.shape,
 });
+
+export const transferEntrySchema = z.discriminatedUnion("isCorrection", [
+  moveEntry.extend({
+    isCorrection: z.undefined().optional(),
+    photoKeys: conditionPhotosField,
+    comment: optionalTextField,
+  }),
+  moveEntry.extend({
+    isCorrection: z.literal(true),
+    photoKeys: z.tuple([]),
+    comment: textField.min(1, { error: () => t("Say why.") }),
+  }),
+]);
 
 export const capturedTransferSchema = recordBase.extend({
   kind: z.literal("transfer"),
@@ -47,6 +65,11 @@ export const capturedTransferSchema = recordBase.extend({
   fromId: z.string().nullable(),
   toType: holderTypeSchema,
   toId: z.string().nullable(),
+  atId: z.string().nullable().default(null),
+  /** The office is mending the record, and nothing changed hands. It has a reason and no photo. */
+  isCorrection: z.boolean().default(false),
+  /** The member who gets the tool is asked to confirm it. */
+  asksReceipt: z.boolean().default(false),
   photoKeys: z.array(z.string()),
   comment: z.string().nullable(),
   lat: z.number().nullable(),
@@ -62,7 +85,7 @@ export const requestSchema = transferSchema.extend({ updatedAt: updatedAtField }
 export type TransferRequest = z.infer<typeof requestSchema>;
 
 export const transferActivitySchema = z.object({
-  kind: z.enum(["transfer", "request", "declined", "withdrawn", "refused"]),
+  kind: z.enum(["transfer", "correction", "request", "declined", "withdrawn", "refused"]),
   from: holderSchema,
   to: holderSchema,
   decidedBy: z.string().nullable(),
@@ -102,19 +125,49 @@ export function hasMovedSince(tool: Tool, event: PlaceInTime): boolean {
   return tool.holderType !== "none" && event.orderedAt < tool.createdAt;
 }
 
-/** The holder is the destination of the latest transfer, in whatever order transfers arrive. */
-export function applyTransfer(tool: Tool, transfer: Ordered<CapturedTransfer>): Tool {
-  if (hasMovedSince(tool, transfer)) return tool;
-
-  const { id, orderedAt, capturedAt, photoKeys } = transfer;
+function moved(tool: Tool, transfer: Ordered<CapturedTransfer>): Tool {
+  const { id, orderedAt, capturedAt, photoKeys, byMemberId, batchId, asksReceipt } = transfer;
   const endsRepair = tool.inServiceSince !== null && orderedAt > tool.inServiceSince;
   return withStatus({
     ...tool,
     holderType: transfer.toType,
     holderId: transfer.toId,
-    lastTransfer: { id, orderedAt, capturedAt, photoKey: photoKeys[0] ?? null },
+    atId: transfer.atId,
+    lastTransfer: {
+      id,
+      orderedAt,
+      capturedAt,
+      photoKey: photoKeys[0] ?? null,
+      byMemberId,
+      batchId,
+      asksReceipt,
+    },
     inServiceSince: endsRepair ? null : tool.inServiceSince,
   });
+}
+
+/** The holder is the destination of the latest transfer, in whatever order transfers arrive. */
+export function applyTransfer(before: Tool, transfer: Ordered<CapturedTransfer>): Tool {
+  const tool = hasMovedSince(before, transfer) ? before : moved(before, transfer);
+  const { orderedAt: at, byMemberId, lat, lng, isCorrection } = transfer;
+  const seen = laterOf(tool.condition.seen, { at, byMemberId, lat, lng });
+  return withCondition(tool, isCorrection ? {} : { seen });
+}
+
+function captureTransfer(
+  { to, atId, isCorrection, ...entry }: z.infer<typeof transferEntrySchema>,
+  stamp: Stamp,
+  tool: Tool,
+): CapturedTransfer {
+  const goesToAnotherMember = to.type === "member" && to.id !== stamp.byMemberId;
+  return {
+    ...entry,
+    ...stamp,
+    ...routeFields(holderOf(tool), to),
+    atId: (isPerson(to) && atId) || null,
+    isCorrection: !!isCorrection,
+    asksReceipt: goesToAnotherMember && !isCorrection && !tool.stock,
+  };
 }
 
 /** Two transfers crossed when the later does not start where the earlier ended. */
@@ -137,17 +190,15 @@ export const transferRules: RecordRules<
 > = {
   collection: "transfers",
   label: () => t("Transfer", { context: "noun" }),
-  capture: ({ to, ...entry }, stamp, tool) => ({
-    ...entry,
-    ...routeFields(holderOf(tool), to),
-    ...stamp,
-  }),
+  capture: captureTransfer,
   photoKeysOf: (transfer) => transfer.photoKeys,
   textOf: (transfer) => transfer.comment,
   destinationOf,
+  holdersNamedBy: (transfer) => [destinationOf(transfer), toHolder("project", transfer.atId)],
   withHolders: (transfer, change) => ({
     ...transfer,
     ...routeFields(change(originOf(transfer)), change(destinationOf(transfer))),
+    atId: change(toHolder("project", transfer.atId)).id,
   }),
   judge(_transfer, { tool, author, company }) {
     if (tool.status === "retired") return refusal("tool-retired");
@@ -157,9 +208,13 @@ export const transferRules: RecordRules<
   apply: applyTransfer,
   activityOf(transfer) {
     // Of all refusals, only this one tells the office something: a retired tool is still in use.
-    if (transfer.state === "refused" && transfer.refusalCode !== "tool-retired") return null;
+    if (
+      transfer.state === "refused" &&
+      (transfer.refusalCode !== "tool-retired" || transfer.isCorrection)
+    )
+      return null;
     return {
-      kind: ACTIVITY_KINDS[transfer.state],
+      kind: transfer.isCorrection ? "correction" : ACTIVITY_KINDS[transfer.state],
       from: originOf(transfer),
       to: destinationOf(transfer),
       decidedBy: transfer.decidedBy,

@@ -9,6 +9,7 @@ function search(query, tools, { people = [], places = [] } = {}) {
     tools: tools.map((tool, at) =>
       aTool({ id: `tool-${at}`, ...(typeof tool === "string" ? { name: tool } : tool) }),
     ),
+    people: new Map(),
     members: byId(people.map((name) => aMember({ id: name, name }))),
     projects: byId(places.map((name) => aProject({ id: name, name }))),
     categories: new Map(),

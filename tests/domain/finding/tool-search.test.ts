@@ -6,6 +6,7 @@ const byId = (...things) => new Map(things.map((thing) => [thing.id, thing]));
 
 const aCatalog = (tools, fields = {}) => ({
   tools,
+  people: new Map(),
   members: byId(aMember({ name: "José O'Neil" })),
   projects: byId(aProject()),
   categories: byId(aCategory({ name: "Cordless" })),

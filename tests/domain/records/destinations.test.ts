@@ -9,6 +9,7 @@ import { byId } from "@/domain/mirror/mirror";
 import { aMember, aProject, aTool } from "@/tests/support/builders";
 
 const directory = {
+  people: new Map(),
   members: byId([
     aMember({ id: "ana", name: "Ana" }),
     aMember({ id: "ben", name: "Ben" }),

@@ -1,4 +1,5 @@
 import { applyRecord, judgeRecord } from "@/domain/records/records";
+import { NOTHING_KNOWN } from "@/domain/tools/condition";
 import {
   aCompany,
   aMember,
@@ -7,6 +8,7 @@ import {
   aServiceEntry,
   aStock,
   aStockChange,
+  at,
   aTool,
   aTransfer,
 } from "@/tests/support/builders";
@@ -66,10 +68,17 @@ test("a stock change is refused for a tool that is not a consumable", () => {
 
 test.each([
   ["a note", aNote()],
-  ["an inspection", aServiceEntry()],
   ["a stock change that is already counted", aStockChange({ id: "counted" })],
 ])("%s gives back the very same tool, so nothing is written or redrawn", (_what, record) => {
   const tool = aTool({ stock: aStock({ recentChangeIds: ["counted"] }) });
 
   expect(applyRecord(tool, record)).toBe(tool);
+});
+
+test("an inspection changes nothing but when the tool was last seen", () => {
+  const tool = applyRecord(aTool(), aServiceEntry({ capturedAt: at("09:00") }));
+
+  expect(tool).toEqual(
+    aTool({ condition: { ...NOTHING_KNOWN, seen: expect.objectContaining({ at: at("09:00") }) } }),
+  );
 });

@@ -1,0 +1,40 @@
+import type { Company } from "@/domain/company/company";
+import { holderKey } from "@/domain/holders/holder";
+
+import { laterOf, type Report } from "./condition";
+import { holdersOf, type Tool } from "./tool";
+
+/** The report or failed inspection that no repair has fixed since. A transfer never ends it. */
+export function brokenReportOf({ condition }: Tool): Report | null {
+  const { reportedBroken, failed, fixedAt } = condition;
+  const latest = failed ? laterOf(reportedBroken, failed) : reportedBroken;
+  return latest && latest.at > (fixedAt ?? 0) ? latest : null;
+}
+
+/** The search that did not find the tool where it is on record, if nobody has seen it since. */
+export function missingReportOf(tool: Tool): Report | null {
+  const { notFound } = tool.condition;
+  if (Object.keys(notFound).length === 0) return null;
+  return (
+    holdersOf(tool)
+      .map((holder) => notFound[holderKey(holder)])
+      .find(Boolean) ?? null
+  );
+}
+
+/** The holder's word that the last transfer never reached them. */
+export function disputeOf({ condition, holderId, lastTransfer }: Tool): Report | null {
+  const answer = condition.answers[holderId ?? ""];
+  return answer && answer.deniedTransferId === lastTransfer?.id ? answer : null;
+}
+
+/** Someone else handed it to its holder, who has not answered. */
+export function awaitsReceipt(
+  tool: Tool,
+  { receiptsEnabled }: Pick<Company, "receiptsEnabled">,
+): boolean {
+  if (!receiptsEnabled || !tool.lastTransfer?.asksReceipt || tool.status === "retired")
+    return false;
+  const hasSeenIt = tool.condition.answers[tool.holderId ?? ""]?.deniedTransferId === null;
+  return !hasSeenIt && !disputeOf(tool);
+}

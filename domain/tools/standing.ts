@@ -1,0 +1,86 @@
+import type { Directory } from "@/domain/holders/holder";
+import { t } from "@/domain/language/words";
+import type { CompanyView, SyncState } from "@/domain/mirror/company-view";
+import { isLowStock, needsRecount } from "@/domain/stock/stock";
+
+import { awaitsReceipt, brokenReportOf, disputeOf, missingReportOf } from "./problems";
+import { needsHolder, STATUS_LABELS, type Tool } from "./tool";
+
+/** Every fact that a tool can stand under, worst first. */
+export const STANDINGS = [
+  "retired",
+  "missing",
+  "disputed",
+  "in_service",
+  "broken",
+  "needsHolder",
+  "needsRecount",
+  "lowStock",
+  "notReceived",
+  "assigned",
+  "available",
+] as const;
+export type Standing = (typeof STANDINGS)[number];
+
+/** All that a standing depends on beside the tool itself. */
+export type StandingFacts = Directory & Pick<CompanyView, "company">;
+
+/** A tool at a yard is there for anyone to take, although its stored status is "assigned". */
+function isFreeToTake({ holderType, holderId }: Tool, { projects }: Directory): boolean {
+  return holderType === "none" || projects.get(holderId ?? "")?.kind === "yard";
+}
+
+function isUsable(tool: Tool): boolean {
+  return tool.status !== "in_service" && !brokenReportOf(tool) && !missingReportOf(tool);
+}
+
+const TESTS: Record<Exclude<Standing, "retired">, (tool: Tool, facts: StandingFacts) => boolean> = {
+  missing: (tool) => missingReportOf(tool) !== null,
+  disputed: (tool) => disputeOf(tool) !== null,
+  in_service: (tool) => tool.status === "in_service",
+  broken: (tool) => brokenReportOf(tool) !== null,
+  needsHolder,
+  needsRecount: (tool) => needsRecount(tool.stock),
+  lowStock: (tool) => isLowStock(tool.stock),
+  notReceived: (tool, { company }) => awaitsReceipt(tool, company),
+  assigned: (tool, facts) => tool.status === "assigned" && !isFreeToTake(tool, facts),
+  available: (tool, facts) => isFreeToTake(tool, facts) && isUsable(tool),
+};
+
+/** A filter matches any of a tool's standings. A retired tool has no other. */
+export function hasStanding(tool: Tool, standing: Standing, facts: StandingFacts): boolean {
+  if (standing === "retired") return tool.status === "retired";
+  return tool.status !== "retired" && TESTS[standing](tool, facts);
+}
+
+export function worstStandingOf(tool: Tool, facts: StandingFacts): Standing {
+  return STANDINGS.find((standing) => hasStanding(tool, standing, facts)) ?? "available";
+}
+
+export type ShownStatus = Standing | SyncState;
+
+export const SHOWN_STATUS_LABELS: Record<ShownStatus, () => string> = {
+  ...STATUS_LABELS,
+  missing: () => t("Missing"),
+  disputed: () => t("Disputed"),
+  broken: () => t("Broken"),
+  needsHolder: () => t("Needs a holder"),
+  needsRecount: () => t("Needs a recount"),
+  lowStock: () => t("Low stock"),
+  notReceived: () => t("Not yet received"),
+  pendingSync: () => t("Pending sync"),
+  awaitingApproval: () => t("Awaiting approval"),
+  refused: () => t("Needs you"),
+};
+
+/** These matter more to whoever picks the tool up than whether its last change has been sent. */
+const SHOWN_BEFORE_SYNC_STATE: Standing[] = ["retired", "missing", "disputed", "broken"];
+
+/** The one thing most worth knowing about a tool right now. */
+export function shownStatusOf(
+  tool: Tool,
+  view: StandingFacts & Pick<CompanyView, "syncStates">,
+): ShownStatus {
+  const worst = worstStandingOf(tool, view);
+  return SHOWN_BEFORE_SYNC_STATE.includes(worst) ? worst : (view.syncStates.get(tool.id) ?? worst);
+}
