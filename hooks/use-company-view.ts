@@ -6,6 +6,7 @@ import type { Member } from "@/domain/company/member";
 import { type Directory, type Holder, holderName, whereabouts } from "@/domain/holders/holder";
 import type { CompanyView } from "@/domain/mirror/company-view";
 import { documentsIn, type MirroredName } from "@/domain/mirror/mirror";
+import type { StandingFacts } from "@/domain/tools/standing";
 import type { Tool } from "@/domain/tools/tool";
 import { loaded } from "@/stores/view-store";
 
@@ -54,6 +55,10 @@ export function useDirectory(): Directory {
   const sameAs = useCompanyView((view) => view.sameAs);
   const people = useCompanyView((view) => view.people);
   return { members, people, projects, sameAs };
+}
+
+export function useStandingFacts(): StandingFacts {
+  return { ...useDirectory(), company: useCompany() };
 }
 
 /** Names holders as the viewer would: "You", "Ana Reyes", "Harbor Clinic". */

@@ -12,7 +12,7 @@ import { SectionLabel } from "@/components/ui/layout/section-label";
 import { t } from "@/domain/language/words";
 import type { Transfer } from "@/domain/records/kinds/transfer";
 import { routineRequests } from "@/domain/records/requests";
-import { useCompany, useCompanyView, useDirectory } from "@/hooks/use-company-view";
+import { useCompany, useCompanyView, useStandingFacts } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
 
 export function ApprovalsScreen(): ReactElement {
@@ -23,7 +23,7 @@ export function ApprovalsScreen(): ReactElement {
   const storedPhotos = useStoredPhotos(requests.flatMap(({ photoKeys }) => photoKeys.slice(0, 1)));
   const routine = routineRequests(requests, {
     toolById,
-    directory: useDirectory(),
+    directory: useStandingFacts(),
     hasPhoto: ({ photoKeys }) => storedPhotos.has(photoKeys[0] ?? ""),
   });
   const [batch, setBatch] = useState<readonly Transfer[]>([]);

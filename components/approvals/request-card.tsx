@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { WarningPills } from "@/components/problems/hand-over-warnings";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { Card } from "@/components/ui/card";
@@ -103,6 +104,7 @@ function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): 
             dot={false}
           />
         )}
+        {tool && <WarningPills tool={tool} layout="row" />}
         {!!request.comment && <Text tone="soft">{`“${request.comment}”`}</Text>}
         {tool &&
           warnings.map((warning) => <WarningBanner key={warning} warning={warning} tool={tool} />)}

@@ -47,7 +47,7 @@ async function keepPhoto(photos: OwnPhotos, device: Device, pickedUri: string): 
 }
 
 /** Resizes what a picker gave and moves it out of the cache, one at a time to spare memory. */
-function useKeepPhotos(): KeepPhotos {
+export function useKeepPhotos(): KeepPhotos {
   const { photos } = useWorkspace().outbox;
   const { device } = useServices();
 
@@ -163,8 +163,8 @@ export function useReopenDraft(onReopened: (photoProblem: Problem | null) => voi
   const reopen = useEffectEvent(async () => {
     if (!device.hasOneWindow) return;
     const drafts = await unfinishedDrafts(outbox, loaded(view.getState()));
-    const draft =
-      drafts.find(({ form }) => form.awaiting) ?? drafts.find(({ form }) => isScreen(form.route));
+    const screens = drafts.filter(({ form }) => isScreen(form.route));
+    const draft = screens.find(({ form }) => form.awaiting) ?? screens[0];
     if (!draft) return;
     const problem = await collectPhoto(draft).catch(problemOf);
     // Someone who came by a link stays where it led. The form resumes when it is next opened.

@@ -12,6 +12,7 @@ import { canBePicked } from "@/domain/tools/tool-selection";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { spacing } from "@/theme";
 
+import { SelectionMenu } from "./selection-menu";
 import type { ToolSelection } from "./use-tool-selection";
 
 export function SelectionBar({ picked, change }: ToolSelection): ReactElement {
@@ -22,6 +23,7 @@ export function SelectionBar({ picked, change }: ToolSelection): ReactElement {
   const tools = [...(picked ?? [])].flatMap((id) => toolById(id) ?? []).filter(canBePicked);
   const label = useTransferLabel(tools.length);
   const isTooMany = tools.length > MAX_TOOLS_A_TRANSFER;
+  const stop = (): void => change({ type: "stop" });
 
   return (
     <>
@@ -38,8 +40,9 @@ export function SelectionBar({ picked, change }: ToolSelection): ReactElement {
           label={t("Stop selecting")}
           variant="neutral"
           size="large"
-          onPress={() => change({ type: "stop" })}
+          onPress={stop}
         />
+        <SelectionMenu tools={tools} disabled={tools.length === 0 || isTooMany} onDone={stop} />
         <Button
           label={tools.length > 0 ? label : t("Pick tools")}
           icon="swap-horiz"

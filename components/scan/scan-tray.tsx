@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { TransferAllButton } from "@/components/holders/transfer-all-button";
+import { WarningPills } from "@/components/problems/hand-over-warnings";
 import { IconButton } from "@/components/ui/icon-button";
 import { centredColumn } from "@/components/ui/layout/screen-column";
 import { Pill } from "@/components/ui/pill";
@@ -44,7 +45,10 @@ export function ScanTray({ tray, onSortOut }: ScanTrayProps): ReactElement {
       return (
         <LoneCodeRow {...row} tone="amber" subtitle={t("Tap to sort it out")} onPress={onPress} />
       );
-    if (tool.status !== "retired") return <FoundToolRow {...row} tool={tool} />;
+    if (tool.status !== "retired") {
+      const warnings = <WarningPills tool={tool} layout="column" />;
+      return <FoundToolRow {...row} tool={tool} trailing={warnings} />;
+    }
     return (
       <FoundToolRow
         {...row}

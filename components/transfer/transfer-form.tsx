@@ -3,6 +3,8 @@ import { useController, useFormState } from "react-hook-form";
 import { type ScrollView, View } from "react-native";
 
 import { PhotoField } from "@/components/photos/photo-field";
+import { WarningBanners } from "@/components/problems/hand-over-warnings";
+import { MissingFromLoad } from "@/components/problems/missing-from-load";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
@@ -15,12 +17,7 @@ import type { Holder } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import type { UnreadableItem } from "@/domain/queue/queue-item";
-import {
-  alreadyThereNoteOf,
-  MAX_GROUP_PHOTOS,
-  repairWarningOf,
-  whyLeftOut,
-} from "@/domain/records/hand-over";
+import { alreadyThereNoteOf, MAX_GROUP_PHOTOS, whyLeftOut } from "@/domain/records/hand-over";
 import type { Tool } from "@/domain/tools/tool";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
@@ -79,7 +76,6 @@ export function TransferForm({
   const onlyTool = tools.length === 1 ? tools[0] : undefined;
   const leftOut = lineup.retired.length;
   const alreadyThereNote = to && alreadyThereNoteOf(lineup, to);
-  const repairWarning = repairWarningOf(lineup);
 
   function finish(count: number): void {
     toast(savedMessage(count, isRequest));
@@ -117,7 +113,8 @@ export function TransferForm({
       ) : (
         <SeveralToolsCard tools={lineup.going} form={form} draft={draft} />
       )}
-      {repairWarning && <Banner tone="amber" icon="build" text={repairWarning} />}
+      <WarningBanners tools={lineup.going} />
+      <MissingFromLoad tools={lineup.missing} />
       {isRequest && (
         <Banner
           tone="amber"

@@ -33,6 +33,7 @@ export const formRouteSchema = z.discriminatedUnion("name", [
     name: z.literal("ProjectForm"),
     params: z.object({ projectId: z.string().optional() }).default({}),
   }),
+  z.object({ name: z.literal("ProblemSheet"), params: z.object({ toolIds: z.array(z.string()) }) }),
   z.object({ name: z.literal("DeclineSheet"), params: z.object({ transferId: z.string() }) }),
 ]);
 export type FormRoute = z.infer<typeof formRouteSchema>;
@@ -65,7 +66,7 @@ export function isSameForm(a: FormRoute, b: FormRoute): boolean {
 
 /** A screen's draft is reopened at start-up. A sheet's waits until the sheet is next opened. */
 export function isScreen({ name }: FormRoute): boolean {
-  return name !== "DeclineSheet";
+  return !name.endsWith("Sheet");
 }
 
 /** A retaken photo keeps its place in the list, and stays if the camera was cancelled. */
@@ -100,6 +101,7 @@ export function isSpent(
     return !mayChange(me, tool) || photoKeys.some((key) => tool.photoKeys.includes(key));
   }
   const isRetired = (toolId: string): boolean => toolById(toolId)?.status === "retired";
+  if (route.name === "ProblemSheet") return route.params.toolIds.every(isRetired);
   if (route.name === "Transfer" && route.params.toolIds.every(isRetired)) return true;
 
   const { correctItemId } = route.params;

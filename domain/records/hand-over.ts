@@ -5,6 +5,7 @@ import { type Holder, holderSchema, isSameHolder } from "@/domain/holders/holder
 import { t } from "@/domain/language/words";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import { photoKeyField } from "@/domain/photos/photo-keys";
+import { missingReportOf } from "@/domain/tools/problems";
 import { holderOf, type Tool } from "@/domain/tools/tool";
 
 import { conditionPhotosField } from "./kinds/transfer";
@@ -31,19 +32,27 @@ export type HandOver = z.output<typeof handOverSchema>;
 export interface Lineup {
   going: Tool[];
   retired: Tool[];
+  missing: Tool[];
 }
 
-/** Only a retired tool stays behind. One that seems to be there already may have moved meanwhile. */
+/**
+ * A load's group photo does not show that a missing tool is in it, so that stays behind, as a retired
+ * one does. A tool that seems to be there already still goes, because it may have moved meanwhile.
+ */
 export function lineUp(tools: readonly Tool[]): Lineup {
+  const inUse = tools.filter(({ status }) => status !== "retired");
+  const missing = tools.length > 1 ? inUse.filter(missingReportOf) : [];
   return {
-    going: tools.filter(({ status }) => status !== "retired"),
+    going: inUse.filter((tool) => !missing.includes(tool)),
     retired: tools.filter(({ status }) => status === "retired"),
+    missing,
   };
 }
 
 export function whyLeftOut({ retired }: Lineup): string {
   const [first, second] = retired;
-  if (first && !second) return t("{{name}} is retired.", { name: first.name });
+  if (!first) return t("These tools are all missing. Mark those that you have as found.");
+  if (!second) return t("{{name}} is retired.", { name: first.name });
   return t("{{count}} tools are retired.", {
     count: retired.length,
     defaultValue_one: "{{count}} tool is retired.",
@@ -64,19 +73,6 @@ export function alreadyThereNoteOf({ going }: Lineup, to: Holder): string | null
   return t("{{count}} tools are on record there already. They still get this transfer.", {
     count: there.length,
     defaultValue_one: "{{count}} tool is on record there already. It still gets this transfer.",
-  });
-}
-
-/** A transfer ends a repair, which is easy to miss in a load of many tools. */
-export function repairWarningOf({ going }: Lineup): string | null {
-  const inRepair = going.filter((tool) => tool.status === "in_service");
-  const [first, second] = inRepair;
-  if (!first) return null;
-  if (!second)
-    return t("{{name}} is out for repair. A transfer puts it back to work.", { name: first.name });
-  return t("{{count}} tools are out for repair. A transfer puts them back to work.", {
-    count: inRepair.length,
-    defaultValue_one: "{{count}} tool is out for repair. A transfer puts it back to work.",
   });
 }
 

@@ -6,7 +6,9 @@ import {
   isSameHolder,
 } from "@/domain/holders/holder";
 import { ownerOfPhoto } from "@/domain/photos/photo-keys";
+import type { StandingFacts } from "@/domain/tools/standing";
 import { holderOf, type Tool } from "@/domain/tools/tool";
+import { handOverWarnings } from "@/domain/tools/warnings";
 
 import {
   applyTransfer,
@@ -87,7 +89,7 @@ export function stepOf(request: Transfer, tool: Tool, open: readonly Transfer[])
 
 interface ApprovalFacts {
   toolById: (id: string) => Tool | undefined;
-  directory: Directory;
+  directory: StandingFacts;
   /** Nobody should confirm a request whose photo they could not see. */
   hasPhoto: (request: Transfer) => boolean;
 }
@@ -106,7 +108,11 @@ export function routineRequests(
   const routine: Transfer[] = [];
   for (const request of open) {
     const tool = toolById(request.toolId);
-    const isSound = tool && hasPhoto(request) && warningsOf(request, tool, directory).length === 0;
+    const isSound =
+      tool &&
+      hasPhoto(request) &&
+      warningsOf(request, tool, directory).length === 0 &&
+      handOverWarnings([tool], directory).length === 0;
     if (isSound && !heldToolIds.has(request.toolId)) routine.push(request);
     else heldToolIds.add(request.toolId);
   }
