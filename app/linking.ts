@@ -18,7 +18,13 @@ const ADDRESSES: LinkingOptions<StackParams>["config"] = {
     LeftoverWork: "unsent-work",
     Join: "join/:code",
     Tabs: {
-      screens: { Inventory: "inventory", Crew: "crew", Projects: "projects", Activity: "activity" },
+      screens: {
+        Inventory: "inventory",
+        ToDo: "to-do",
+        Crew: "crew",
+        Projects: "projects",
+        Activity: "activity",
+      },
     },
     Scan: "scan",
     AddTool: "add-tool",

@@ -16,6 +16,7 @@ import { ConnectingScreen } from "./screens/connecting-screen";
 import { CrewScreen } from "./screens/crew-screen";
 import { InventoryScreen } from "./screens/inventory-screen";
 import { ProjectsScreen } from "./screens/projects-screen";
+import { ToDoScreen } from "./screens/to-do-screen";
 import { useFirstTab } from "./use-first-tab";
 import { useReminderPermission } from "./use-reminder-permission";
 
@@ -42,6 +43,7 @@ export function MainTabs(): ReactElement {
       tabBar={(props) => (isWide ? null : <TabBar {...props} />)}
     >
       <Tabs.Screen name="Inventory" component={InventoryScreen} />
+      <Tabs.Screen name="ToDo" component={ToDoScreen} />
       <Tabs.Screen name="Crew" component={CrewScreen} />
       <Tabs.Screen name="Projects" component={ProjectsScreen} />
       {isAdmin(me) && <Tabs.Screen name="Activity" component={ActivityScreen} />}

@@ -15,6 +15,7 @@ interface Correction {
 
 export type TabParams = {
   Inventory: (FilterAddress & SortAddress & { view?: "grid" | "table" }) | undefined;
+  ToDo: undefined;
   Crew: undefined;
   Projects: undefined;
   Activity: FeedFilter | undefined;

@@ -51,3 +51,6 @@ export const MAIL_DEADLINE_MS = 20_000;
 export const INVITE_LIFETIME_DAYS = 14;
 export const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * DAY_MS;
 export const MAX_INVITES_A_DAY = 200;
+
+/** How long an answered request stays on a device, and on its author's To do. */
+export const ANSWERED_REQUEST_AGE_MS = 14 * 24 * 60 * 60_000;

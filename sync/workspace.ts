@@ -60,8 +60,13 @@ export class Workspace {
   /** Opens from disk alone, so that a cold start never waits for the network. */
   static async open(services: SyncServices, owner: Owner): Promise<Workspace> {
     const workspace = new Workspace(services, owner);
-    const { outbox, clock, mirror, mirrorFiles, stops } = workspace;
-    await Promise.all([outbox.load(), clock.load(), mirrorFiles.load().catch(logUnexpected)]);
+    const { outbox, clock, mirror, mirrorFiles, preferences, stops } = workspace;
+    await Promise.all([
+      outbox.load(),
+      clock.load(),
+      mirrorFiles.load().catch(logUnexpected),
+      preferences.loadDismissed().catch(logUnexpected),
+    ]);
     await outbox.tidy().catch(logUnexpected);
     stops.push(mirror.subscribe(() => mirrorFiles.saveSoon()));
     return workspace;

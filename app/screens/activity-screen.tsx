@@ -5,7 +5,6 @@ import type { TabParams } from "@/app/routes";
 import { ActivityHero } from "@/components/activity/activity-hero";
 import { FeedFilters } from "@/components/activity/feed-filters";
 import { FeedList } from "@/components/activity/feed-list";
-import { NeedsAttention } from "@/components/activity/needs-attention";
 import { OfficeDesk } from "@/components/activity/office-desk";
 import { useFeed } from "@/components/activity/use-feed";
 import { SyncBanner } from "@/components/sync/sync-banner";
@@ -60,7 +59,6 @@ export function ActivityScreen({
           <>
             <ActivityHero now={now} actions={exportButton} />
             <SyncBanner />
-            <NeedsAttention />
             {filters}
           </>
         }

@@ -3,7 +3,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import type { TabParams } from "@/app/routes";
-import { ApprovalsBanner } from "@/components/inventory/approvals-banner";
 import { FirstLoadCard } from "@/components/inventory/first-load-card";
 import { InventoryFilters } from "@/components/inventory/inventory-filters";
 import { InventoryHero } from "@/components/inventory/inventory-hero";
@@ -80,7 +79,6 @@ export function InventoryScreen({
           <>
             <InventoryHero counts={counts} {...control} />
             <SyncBanner />
-            <ApprovalsBanner />
             <OnboardingCard />
             {!isComplete && <FirstLoadCard loadedCount={counts.all} />}
             {hasTools && (

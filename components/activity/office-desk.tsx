@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { Button } from "@/components/ui/button";
@@ -12,9 +12,6 @@ import { useConnection } from "@/hooks/use-connection";
 import { spacing } from "@/theme";
 
 import { ActivityHero } from "./activity-hero";
-import { NeedsAttention } from "./needs-attention";
-
-const SIDE_WIDTH = 330;
 
 const CONNECTION_PILLS = {
   online: { label: () => t("Live"), tone: "green" },
@@ -30,7 +27,7 @@ interface OfficeDeskProps {
   children: ReactNode;
 }
 
-/** Activity in a wide window: the feed, with what needs attention beside it. */
+/** Activity in a wide window: the feed scrolls under its filters. */
 export function OfficeDesk({ now, filters, exportCsv, children }: OfficeDeskProps): ReactElement {
   const connectionPill = CONNECTION_PILLS[useConnection()];
   return (
@@ -52,13 +49,9 @@ export function OfficeDesk({ now, filters, exportCsv, children }: OfficeDeskProp
             onPress={() => void exportCsv.run()}
           />
         </View>
-        <View style={styles.columns}>
-          <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
-            <NeedsAttention />
-          </ScrollView>
-          <View style={styles.fill}>
-            <ScreenColumnContext value={styles.feed}>{children}</ScreenColumnContext>
-          </View>
+
+        <View style={styles.fill}>
+          <ScreenColumnContext value={styles.feed}>{children}</ScreenColumnContext>
         </View>
       </View>
     </Screen>
@@ -69,10 +62,5 @@ const styles = StyleSheet.create({
   page: { flex: 1, gap: spacing.md, padding: spacing.xxl, paddingBottom: 0 },
   fill: { flex: 1 },
   toolbar: { flexDirection: "row", alignItems: "center", gap: spacing.md },
-  // The side comes first, so that the Tab key reaches Confirm without going through the feed.
-  columns: { flex: 1, flexDirection: "row-reverse", gap: spacing.lg },
   feed: { paddingBottom: spacing.xxl },
-  side: { flexGrow: 0, width: SIDE_WIDTH },
-  // The padding leaves room for the cards' shadows, which a scroll view would cut off.
-  sideContent: { gap: spacing.md, padding: spacing.xs, paddingVertical: spacing.xxl },
 });

@@ -34,7 +34,6 @@ import { WarningBanner } from "./warning-banner";
 
 interface RequestCardProps {
   request: Transfer;
-  heading?: string;
   /** Puts the photo beside the words, so that a wide list shows several requests at once. */
   sideBySide?: boolean;
 }
@@ -44,7 +43,7 @@ export function RequestCard(props: RequestCardProps): ReactElement {
   return <AnswerableRequest key={props.request.id} {...props} />;
 }
 
-function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): ReactElement {
+function AnswerableRequest({ request, sideBySide }: RequestCardProps): ReactElement {
   const navigation = useNavigation();
   const tool = useTool(request.toolId);
   const openRequests = useCompanyView((view) => view.requests);
@@ -65,11 +64,6 @@ function AnswerableRequest({ request, heading, sideBySide }: RequestCardProps): 
 
   return (
     <Card style={sideBySide && styles.row}>
-      {!!heading && (
-        <Text role="heading" aria-level={2} variant="heading">
-          {heading}
-        </Text>
-      )}
       <View style={sideBySide && styles.sidePhoto}>
         <RequestPhotos
           photoKeys={request.photoKeys}

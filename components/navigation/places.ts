@@ -1,9 +1,10 @@
 import type { IconName } from "@/components/ui/icon";
 import { t } from "@/domain/language/words";
 
-/** The icon of each place that the tabs or the sidebar lead to. Its label is its name. */
+/** The icon of each place that the tabs or the sidebar lead to. */
 export const PLACE_ICONS = {
   Inventory: "handyman",
+  ToDo: "task-alt",
   Crew: "groups",
   Projects: "apartment",
   Activity: "history",
@@ -24,6 +25,7 @@ export function isTab(place: Place): place is Exclude<Place, "Import" | "Setting
 
 export const PLACE_LABELS: Record<Place, () => string> = {
   Inventory: () => t("Inventory"),
+  ToDo: () => t("To do"),
   Crew: () => t("Crew"),
   Projects: () => t("Projects"),
   Activity: () => t("Activity"),

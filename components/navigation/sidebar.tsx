@@ -10,7 +10,9 @@ import { AppMark } from "@/components/ui/illustrations/app-mark";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { Role } from "@/domain/company/member";
-import { useCompanyView, useMe } from "@/hooks/use-company-view";
+import { countToDo } from "@/domain/to-do/to-do";
+import { useMe } from "@/hooks/use-company-view";
+import { useToDo } from "@/hooks/use-to-do";
 import { colors, radius, spacing, touch, widths } from "@/theme";
 
 import { isPlace, isTab, type Place, PLACE_ICONS, PLACE_LABELS } from "./places";
@@ -25,10 +27,10 @@ const PLACES: Record<Role, Place[]> = {
 export function Sidebar({ current }: { current: Place | undefined }): ReactElement {
   const { top } = useSafeAreaInsets();
   const { role } = useMe();
-  const requestCount = useCompanyView((view) => view.requests.length);
+  const toDoCount = countToDo(useToDo());
   const unreadReplies = useUnreadReplies();
   const counts: Partial<Record<Place, number>> = {
-    Activity: requestCount,
+    ToDo: toDoCount,
     Settings: unreadReplies,
   };
 

@@ -8,13 +8,14 @@ import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { t } from "@/domain/language/words";
-import { useCompanyView } from "@/hooks/use-company-view";
+import { countToDo } from "@/domain/to-do/to-do";
+import { useToDo } from "@/hooks/use-to-do";
 import { colors, radius, spacing, TIGHT_FONT_SCALE, touch } from "@/theme";
 
 import { isPlace, PLACE_ICONS, PLACE_LABELS } from "./places";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const requestCount = useCompanyView((view) => view.requests.length);
+  const toDoCount = countToDo(useToDo());
 
   function open({ key, name, params }: Route<string>): void {
     navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });
@@ -27,16 +28,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
         const isCurrent = position === state.index;
         const color = isCurrent ? colors.brand : colors.textMuted;
         const label = isPlace(route.name) ? PLACE_LABELS[route.name]() : route.name;
-        const waiting = route.name === "Activity" ? requestCount : 0;
+        const waiting = route.name === "ToDo" ? toDoCount : 0;
         return (
           <Touchable
             key={route.key}
             role="tab"
             aria-selected={isCurrent}
             aria-label={
-              waiting > 0
-                ? t("{{name}}, {{waiting}} awaiting approval", { name: label, waiting })
-                : label
+              waiting > 0 ? t("{{name}}, {{waiting}} waiting", { name: label, waiting }) : label
             }
             onPress={() => open(route)}
             style={styles.tab}

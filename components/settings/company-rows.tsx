@@ -10,8 +10,8 @@ import { t } from "@/domain/language/words";
 import { useCall } from "@/hooks/use-call";
 import { useCompany, useCompanyView, useMe } from "@/hooks/use-company-view";
 
+import { FieldTransfersRow, ReceiptsRow } from "./company-switches";
 import { CurrencyRow } from "./currency-row";
-import { FieldTransfersRow } from "./field-transfers-row";
 import { NameSheet } from "./name-sheet";
 
 function describePlan({ activeToolCount, toolLimit }: CountedCompany): string {
@@ -62,6 +62,7 @@ export function CompanyRows(): ReactElement {
           onPress={() => setRenaming(true)}
         />
         <FieldTransfersRow />
+        <ReceiptsRow />
         <CurrencyRow />
         <ListRow
           icon="sell"

@@ -13,6 +13,8 @@ export const companySchema = z.object({
   currency: z.string().default(DEFAULT_CURRENCY),
   /** Whether a member is asked to confirm what someone else hands them. */
   receiptsEnabled: z.boolean().default(true),
+  /** When receipts were last switched back on, if they ever were. */
+  receiptsSince: instant.optional(),
   toolLimit: z.number().nullable(),
   createdAt: instant,
 });

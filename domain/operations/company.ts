@@ -92,6 +92,11 @@ export const companyOperations = {
   renameSelf: { access: "member", input: z.object({ name: nameField }), output: nothing },
   renameCompany: { access: "admin", input: z.object({ name: nameField }), output: nothing },
   setCurrency: { access: "admin", input: z.object({ currency: currencySchema }), output: nothing },
+  setReceipts: {
+    access: "admin",
+    input: z.object({ enabled: z.boolean() }),
+    output: nothing,
+  },
   setFieldTransfers: {
     access: "admin",
     input: z.object({ enabled: z.boolean() }),

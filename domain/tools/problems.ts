@@ -31,10 +31,11 @@ export function disputeOf({ condition, holderId, lastTransfer }: Tool): Report |
 /** Someone else handed it to its holder, who has not answered. */
 export function awaitsReceipt(
   tool: Tool,
-  { receiptsEnabled }: Pick<Company, "receiptsEnabled">,
+  { receiptsEnabled, receiptsSince = 0 }: Pick<Company, "receiptsEnabled" | "receiptsSince">,
 ): boolean {
   if (!receiptsEnabled || !tool.lastTransfer?.asksReceipt || tool.status === "retired")
     return false;
+  if (tool.lastTransfer.orderedAt < receiptsSince) return false;
   const hasSeenIt = tool.condition.answers[tool.holderId ?? ""]?.deniedTransferId === null;
   return !hasSeenIt && !disputeOf(tool);
 }

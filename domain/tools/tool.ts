@@ -69,6 +69,8 @@ export const toolSchema = z.object({
       byMemberId: z.string().nullable().default(null),
       batchId: z.string().nullable().default(null),
       asksReceipt: z.boolean().default(false),
+      /** Where it was made, if the phone knew. */
+      location: z.object({ lat: z.number(), lng: z.number() }).optional(),
     })
     .nullable(),
   inServiceSince: instant.nullable(),

@@ -10,7 +10,7 @@ import { addCategory, deleteCategory, renameCategory } from "./categories";
 import { removeMember, setRole } from "./members";
 import { addPerson } from "./people";
 import { addProject, editProject, setProjectStatus } from "./projects";
-import { renameCompany, renameSelf, setCurrency, setFieldTransfers } from "./settings";
+import { renameCompany, renameSelf, setCurrency, setFieldTransfers, setReceipts } from "./settings";
 
 export const companyHandlers: HandlersFor<keyof typeof companyOperations> = {
   sendInvite,
@@ -32,5 +32,6 @@ export const companyHandlers: HandlersFor<keyof typeof companyOperations> = {
   renameCompany,
   setCurrency,
   setFieldTransfers,
+  setReceipts,
   deleteAccount,
 };

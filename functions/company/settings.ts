@@ -1,3 +1,4 @@
+import { instant } from "@/domain/instant";
 import type { Handler } from "@/functions/api/handler";
 import { companyData, updateMirrored } from "@/functions/collections";
 
@@ -20,5 +21,17 @@ export const setCurrency: Handler<"setCurrency"> = async ({ db }, caller, { curr
 
 export const setFieldTransfers: Handler<"setFieldTransfers"> = async ({ db }, caller, input) => {
   await companyData(db, caller.companyId).company.update({ fieldTransfersEnabled: input.enabled });
+  return {};
+};
+
+/** Switching receipts on notes the time, so that nobody is asked about earlier hand-overs. */
+export const setReceipts: Handler<"setReceipts"> = async (backend, caller, { enabled }) => {
+  const { company } = companyData(backend.db, caller.companyId);
+  await backend.db.runTransaction(async (transaction) => {
+    const wasEnabled = (await transaction.get(company)).data()?.receiptsEnabled;
+    if (enabled === wasEnabled) return;
+    const since = enabled ? { receiptsSince: instant.encode(backend.now()) } : {};
+    transaction.update(company, { receiptsEnabled: enabled, ...since });
+  });
   return {};
 };

@@ -5,6 +5,7 @@ import { companySchema } from "@/domain/company/company";
 import { memberSchema } from "@/domain/company/member";
 import { personSchema } from "@/domain/holders/person";
 import { projectSchema } from "@/domain/holders/project";
+import { ANSWERED_REQUEST_AGE_MS } from "@/domain/limits";
 import { byId, MIRRORED_NAMES, withTools } from "@/domain/mirror/mirror";
 import { requestSchema } from "@/domain/records/kinds/transfer";
 import { categorySchema } from "@/domain/tools/category";
@@ -24,9 +25,6 @@ import { pause } from "@/sync/worker";
 const SAVE_DELAY_MS = 500;
 const TOOLS_A_PART = 1000;
 const SPARE_PARTS = 50;
-
-/** Long enough for someone back from leave to learn what became of their request. */
-const ANSWERED_REQUEST_AGE_MS = 14 * 24 * 60 * 60_000;
 
 // An index with no bookmarks is from the first release. It serves until everything has been loaded again.
 const indexFile = fileFormat(

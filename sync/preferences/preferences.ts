@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { createStore } from "zustand/vanilla";
 
 import { withLatest } from "@/domain/holders/destinations";
 import { type Holder, holderSchema } from "@/domain/holders/holder";
@@ -11,9 +12,16 @@ export type DeviceFlag = "checklist-hidden" | "invite-sent";
 
 const flagFile = fileFormat(1, z.boolean());
 const destinationsFile = fileFormat(1, z.array(holderSchema));
+const dismissedFile = fileFormat(1, z.array(z.string()));
+
+/** What was dismissed leaves To do by itself within days, so only the latest need keeping. */
+const MOST_DISMISSED_KEPT = 2000;
 
 /** What this device remembers about one user in one company, also after a sign-out. */
 export class Preferences {
+  /** The ids of what the user has dismissed from To do. */
+  readonly dismissed = createStore<ReadonlySet<string>>(() => new Set());
+
   private readonly folder: string;
 
   constructor(
@@ -39,6 +47,17 @@ export class Preferences {
   async rememberDestination(used: Holder): Promise<void> {
     const recent = withLatest(await this.readRecentDestinations(), used);
     await destinationsFile.write(this.files, this.pathOf("recent-destinations"), recent);
+  }
+
+  async loadDismissed(): Promise<void> {
+    const ids = await dismissedFile.read(this.files, this.pathOf("dismissed"));
+    this.dismissed.setState(new Set(ids), true);
+  }
+
+  dismiss(ids: readonly string[]): Promise<void> {
+    const kept = [...this.dismissed.getState(), ...ids].slice(-MOST_DISMISSED_KEPT);
+    this.dismissed.setState(new Set(kept), true);
+    return dismissedFile.write(this.files, this.pathOf("dismissed"), kept);
   }
 
   private pathOf(name: string): string {

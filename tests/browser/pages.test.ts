@@ -29,6 +29,7 @@ const ADMINS_PAGES: Row[] = [
   ["Transfer", "/transfer/drill", "Transfer", "Save transfer"],
   ["Transfer", "/transfer/drill,saw", "Transfer", "Save 2 transfers"],
   ["PendingSync", "/pending-sync", "Pending sync", "Everything is sent"],
+  ["ToDo", "/to-do", "To do", "transfer request"],
   ["Approvals", "/approvals", "Approvals", "Circular saw"],
   ["Crew", "/crew", "Crew", "Ana Reyes"],
   ["Member", "/crew/:ana", "Ana Reyes", "Circular saw"],

@@ -19,6 +19,7 @@ test("a field employee gets the tabs without Activity", async () => {
   const tabs = await screen.findAllByRole("tab");
   expect(tabs.map(({ props }) => props.accessibilityLabel)).toEqual([
     "Inventory",
+    "To do",
     "Crew",
     "Projects",
   ]);

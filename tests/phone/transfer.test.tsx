@@ -72,7 +72,8 @@ test("acceptance 8: with field transfers off, the holder is unchanged until an a
   expect((await company.readTool(drill.id)).holderId).toBe(company.field.id);
 
   await openAppAs(company.admin);
-  await tap("1 request awaiting approval");
+  await tap(/^To do/, "tab");
+  await tap(/^1 transfer request/);
   await tap("Confirm");
 
   expect(await screen.findByText("Nothing to approve")).toBeOnTheScreen();

@@ -127,6 +127,7 @@ export function hasMovedSince(tool: Tool, event: PlaceInTime): boolean {
 
 function moved(tool: Tool, transfer: Ordered<CapturedTransfer>): Tool {
   const { id, orderedAt, capturedAt, photoKeys, byMemberId, batchId, asksReceipt } = transfer;
+  const { lat, lng } = transfer;
   const endsRepair = tool.inServiceSince !== null && orderedAt > tool.inServiceSince;
   return withStatus({
     ...tool,
@@ -141,6 +142,7 @@ function moved(tool: Tool, transfer: Ordered<CapturedTransfer>): Tool {
       byMemberId,
       batchId,
       asksReceipt,
+      ...(lat !== null && lng !== null && { location: { lat, lng } }),
     },
     inServiceSince: endsRepair ? null : tool.inServiceSince,
   });

@@ -1,0 +1,54 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { FirstLoadCard } from "@/components/inventory/first-load-card";
+import { SyncBanner } from "@/components/sync/sync-banner";
+import { SectionCard } from "@/components/to-do/section-card";
+import { ToDoHero } from "@/components/to-do/to-do-hero";
+import { EmptyState } from "@/components/ui/empty-state";
+import { Screen } from "@/components/ui/layout/screen";
+import { t } from "@/domain/language/words";
+import { useCompanyView } from "@/hooks/use-company-view";
+import { useLayout } from "@/hooks/use-layout";
+import { useToDo } from "@/hooks/use-to-do";
+import { spacing } from "@/theme";
+
+export function ToDoScreen(): ReactElement {
+  const { isWide } = useLayout();
+  const sections = useToDo();
+  const isComplete = useCompanyView((view) => view.isComplete);
+  const loadedCount = useCompanyView((view) => view.company.activeToolCount);
+  const listsRefusedWork = sections.some(({ name }) => name === "notSent");
+
+  const half = Math.ceil(sections.length / 2);
+  const columns = isWide ? [sections.slice(0, half), sections.slice(half)] : [sections];
+
+  return (
+    <Screen hero width="grid">
+      <ToDoHero sections={sections} />
+      {!listsRefusedWork && <SyncBanner />}
+      {!isComplete && <FirstLoadCard loadedCount={loadedCount} />}
+      {isComplete && sections.length === 0 && (
+        <EmptyState
+          illustration="allDone"
+          title={t("All caught up")}
+          text={t("Hand-overs to confirm, problems and what is due show up here.")}
+        />
+      )}
+      <View style={styles.columns}>
+        {columns.map((column, position) => (
+          <View key={position} style={styles.column}>
+            {column.map((section) => (
+              <SectionCard key={section.name} section={section} />
+            ))}
+          </View>
+        ))}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flexDirection: "row", gap: spacing.lg },
+  column: { flex: 1, gap: spacing.lg },
+});

@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { Photo } from "@/components/photos/photo";
+import { Button, type ButtonProps } from "@/components/ui/button";
+import type { IconName } from "@/components/ui/icon";
+import { IconTile } from "@/components/ui/icon-tile";
+import { ListRow } from "@/components/ui/list-row";
+import { describeRow, type ToDoRow } from "@/domain/to-do/to-do";
+import { coverKeyOf, type Tool } from "@/domain/tools/tool";
+import { useToDoContext } from "@/hooks/use-to-do";
+import { spacing, type Tone } from "@/theme";
+
+const PICTURE_SIZE = 52;
+/** With less room than this for the picture and words, the buttons go under them. */
+const LEAST_WORDS_WIDTH = 230;
+
+interface ToDoLineProps {
+  row: ToDoRow;
+  /** A tool's photo, or an icon. */
+  picture: Tool | { icon: IconName; tone: Tone };
+  /** Something to read at the end of the line, such as a pill. */
+  trailing?: ReactNode;
+  onPress: () => void;
+  /** The `LineButton`s that end the row. */
+  children?: ReactNode;
+}
+
+/** How most kinds of row are drawn. */
+export function ToDoLine({
+  row,
+  picture,
+  trailing,
+  onPress,
+  children,
+}: ToDoLineProps): ReactElement {
+  const { title, detail } = describeRow(row, useToDoContext());
+  const leading =
+    "icon" in picture ? (
+      <IconTile {...picture} size={PICTURE_SIZE} />
+    ) : (
+      <Photo photoKey={coverKeyOf(picture)} size={PICTURE_SIZE} />
+    );
+  return (
+    <View role="group" aria-label={title} style={styles.line}>
+      <View style={styles.words}>
+        <ListRow
+          leading={leading}
+          title={title}
+          subtitle={detail}
+          trailing={trailing}
+          chevron={!children && !trailing}
+          onPress={onPress}
+        />
+      </View>
+      {children && <View style={styles.buttons}>{children}</View>}
+    </View>
+  );
+}
+
+export function LineButton(props: ButtonProps): ReactElement {
+  return <Button variant="tinted" size="medium" {...props} />;
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+  },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: LEAST_WORDS_WIDTH },
+  buttons: {
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "flex-end",
+    gap: spacing.sm,
+    paddingVertical: spacing.sm,
+    paddingRight: spacing.md,
+  },
+});

@@ -1,0 +1,42 @@
+import { useMemo } from "react";
+import { useStore } from "zustand";
+
+import type { ToDoContext } from "@/domain/to-do/kinds/row-kind";
+import { cachedToolSorter, toDoOf, type ToDoSection } from "@/domain/to-do/to-do";
+
+import { useCompany, useCompanyView, useDirectory, useMe } from "./use-company-view";
+import { useNow } from "./use-now";
+import { useQueue } from "./use-outbox";
+import { useWorkspace } from "./use-workspace";
+
+export function useToDoContext(): ToDoContext {
+  const directory = useDirectory();
+  const me = useMe();
+  const company = useCompany();
+  const categories = useCompanyView((view) => view.categories);
+  const now = useNow();
+  return { ...directory, me, company, categories, now };
+}
+
+/** The viewer's To do, from what this device holds. */
+export function useToDo(): ToDoSection[] {
+  const context = useToDoContext();
+  const tools = useCompanyView((view) => view.tools);
+  const requests = useCompanyView((view) => view.mirror.requests);
+  const items = useQueue((queue) => queue.items);
+  const unreadable = useQueue((queue) => queue.unreadable);
+  const dismissed = useStore(useWorkspace().preferences.dismissed);
+  const kindsOf = useMemo(() => cachedToolSorter(context), [context]);
+
+  const queueItems = [...items, ...unreadable];
+  return toDoOf(
+    { ...context, tools, requests: [...requests.values()], queueItems, dismissed },
+    kindsOf,
+  );
+}
+
+/** Takes what has been read off the viewer's To do, on this device. */
+export function useDismiss(): (ids: readonly string[]) => Promise<void> {
+  const { preferences } = useWorkspace();
+  return (ids) => preferences.dismiss(ids);
+}
