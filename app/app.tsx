@@ -10,6 +10,7 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { SignInExtrasContext } from "@/components/sign-in/sign-in-extras";
+import { TypedEmailProvider } from "@/components/sign-in/typed-email";
 import { ErrorBoundary } from "@/components/ui/error-boundary";
 import { ToastProvider } from "@/components/ui/toast";
 import { tagOf } from "@/domain/language/locale";
@@ -66,12 +67,14 @@ function RunningApp({ services }: { services: Services }): ReactElement {
 
   if (state.status === "failed") throw state.error;
   if (state.status === "starting" || !hasFonts || !locale) return <Splash />;
-  if (isTooOld) return <UpdateScreen />;
+  if (isTooOld) return <UpdateScreen key={tagOf(locale)} />;
   return (
     <SessionContext value={session}>
       <ChooseLanguageContext value={chooseLanguage}>
         <ToastProvider>
-          <Screens localeTag={tagOf(locale)} isInCompany={state.status === "inCompany"} />
+          <TypedEmailProvider>
+            <Screens localeTag={tagOf(locale)} isInCompany={state.status === "inCompany"} />
+          </TypedEmailProvider>
         </ToastProvider>
       </ChooseLanguageContext>
     </SessionContext>

@@ -1,6 +1,7 @@
 import Constants from "expo-constants";
 import type { ReactElement } from "react";
 
+import { LanguageSwitch } from "@/components/language/language-switch";
 import { AccountRows } from "@/components/settings/account-rows";
 import { CompanyRows } from "@/components/settings/company-rows";
 import { HelpRows } from "@/components/settings/help-rows";
@@ -18,6 +19,9 @@ export function SettingsScreen(): ReactElement {
     <Screen title={t("Settings")}>
       <NeedsSignal text={t("Changing a setting needs a connection.")} />
       <ProfileCard />
+      <Section label={t("Language")}>
+        <LanguageSwitch />
+      </Section>
       <Section label={t("Company")}>
         <CompanyRows />
       </Section>

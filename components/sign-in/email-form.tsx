@@ -10,6 +10,7 @@ import { t } from "@/domain/language/words";
 import { operations } from "@/domain/operations";
 import { useAction } from "@/hooks/use-action";
 
+import { useTypedEmail } from "./typed-email";
 import { useSignIn } from "./use-sign-in";
 
 interface EmailFormProps {
@@ -19,13 +20,21 @@ interface EmailFormProps {
 
 export function EmailForm({ lastEmail, onAwaitCode }: EmailFormProps): ReactElement {
   const { requestCode } = useSignIn();
+  const [typedEmail, setTypedEmail] = useTypedEmail();
   const form = useForm({
     resolver: zodResolver(operations.requestSignInCode.input.pick({ email: true })),
-    defaultValues: { email: lastEmail },
+    defaultValues: { email: typedEmail || lastEmail },
   });
+
+  function awaitCode(email: string): void {
+    // The next person to sign in on this device starts with an empty field.
+    setTypedEmail("");
+    onAwaitCode(email);
+  }
+
   const send = useAction(async (email: string) => {
     await requestCode(email);
-    onAwaitCode(email);
+    awaitCode(email);
   });
   const submit = form.handleSubmit(({ email }) => send.run(email));
 
@@ -41,7 +50,10 @@ export function EmailForm({ lastEmail, onAwaitCode }: EmailFormProps): ReactElem
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
-        onChangeText={send.clearProblem}
+        onChangeText={(text) => {
+          setTypedEmail(text);
+          send.clearProblem();
+        }}
         onSubmitEditing={() => void submit()}
       />
       <InlineError message={send.problem?.message} />
@@ -54,7 +66,7 @@ export function EmailForm({ lastEmail, onAwaitCode }: EmailFormProps): ReactElem
         label={t("I already have a code")}
         variant="link"
         size="medium"
-        onPress={() => void form.handleSubmit(({ email }) => onAwaitCode(email))()}
+        onPress={() => void form.handleSubmit(({ email }) => awaitCode(email))()}
       />
     </>
   );

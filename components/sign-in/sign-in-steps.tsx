@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { LanguageSwitch } from "@/components/language/language-switch";
 import { AuthLayout } from "@/components/ui/layout/auth-layout";
 import { Text } from "@/components/ui/text";
 import { t } from "@/domain/language/words";
@@ -20,7 +21,15 @@ export function SignInSteps(firstStep: SignInStepsProps): ReactElement {
 
   if (step === "email") {
     return (
-      <AuthLayout {...firstStep}>
+      <AuthLayout
+        {...firstStep}
+        footer={
+          <>
+            <LanguageSwitch />
+            {firstStep.footer}
+          </>
+        }
+      >
         <EmailForm lastEmail={email} onAwaitCode={goToCode} />
       </AuthLayout>
     );

@@ -3,6 +3,7 @@ import type { Browser, BrowserContext, BrowserContextOptions } from "@playwright
 import { signIn, untilAppIsOpen } from "@/tests/browser/support/actions";
 import { stack } from "@/tests/support/stack";
 
+import { findCutOffText } from "./cut-off-text";
 import type { Scene, SceneUser, Viewport } from "./scene";
 import { watchActivity } from "./stillness";
 
@@ -25,13 +26,14 @@ export class Photographer {
   constructor(
     private readonly browser: Browser,
     private readonly deviceScaleFactor: number,
+    private readonly locale: string,
   ) {}
 
-  /** Returns what went wrong. The picture is taken either way, since it shows how far things got. */
+  /** Returns what went wrong, and the text that is cut off. A failed scene still gets its picture. */
   async capture(scene: Scene, viewport: Viewport, file: string) {
     const page = await (scene.as
       ? this.openPageAs(scene.as, viewport)
-      : this.openPage({ viewport }));
+      : this.openPage({ viewport, locale: this.locale }));
     const untilStill = watchActivity(page);
     const problems: string[] = [];
     page.on("pageerror", (error) => problems.push(error.stack ?? error.message));
@@ -51,15 +53,16 @@ export class Photographer {
       problems.push(String(error));
     }
     await page.screenshot({ path: file });
+    const cutOff = await findCutOffText(page);
     await page.context().close();
-    return problems;
+    return { problems, cutOff };
   }
 
   /** Playwright does not wait for IndexedDB to commit a session, so now and then it loses one. */
   private async openPageAs(user: SceneUser, viewport: Viewport) {
     const storageState = await this.sessionOf(user);
     for (let attempt = 0; attempt < RESTORE_ATTEMPTS; attempt++) {
-      const page = await this.openPage({ viewport, storageState });
+      const page = await this.openPage({ viewport, storageState, locale: this.locale });
       const restored = await page.context().storageState({ indexedDB: true });
       if (countRecords(restored) === countRecords(storageState)) return page;
       console.warn("  The browser lost its session, and is given it again.");

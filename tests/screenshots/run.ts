@@ -7,6 +7,13 @@ import { stackAt } from "@/dev/stack/addresses";
 import { pointEnvironmentAt } from "@/dev/stack/environment";
 import { scratchPath } from "@/dev/stack/paths";
 import { firstPortFor, LOOPBACK } from "@/dev/stack/ports";
+import {
+  DEFAULT_LOCALE,
+  isLanguage,
+  LANGUAGE_CODES,
+  LANGUAGES,
+  tagOf,
+} from "@/domain/language/locale";
 import { launchOptions } from "@/tests/browser/support/chromium";
 import { exportWebApp } from "@/tests/browser/support/web-export";
 import { serveWebApp } from "@/tests/browser/support/web-server";
@@ -14,13 +21,20 @@ import { serveWebApp } from "@/tests/browser/support/web-server";
 import { writeContactSheet } from "./contact-sheet";
 import { Photographer } from "./photographer";
 import { findFeatures, VIEWPORTS, type Scene, type Viewport } from "./scene";
+import { findByEnglishNames } from "./translated-names";
 
 const { values: options, positionals: patterns } = parseArgs({
   allowPositionals: true,
-  options: { width: { type: "string", multiple: true }, scale: { type: "string", default: "1" } },
+  options: {
+    width: { type: "string", multiple: true },
+    scale: { type: "string", default: "1" },
+    language: { type: "string", default: "en" },
+  },
 });
 
 async function main() {
+  const { language } = options;
+  if (!isLanguage(language)) throw new Error(`The languages are ${LANGUAGE_CODES.join(", ")}.`);
   // Scene files may make a backend as they load, which is before the stack is up.
   pointEnvironmentAt(stackAt(LOOPBACK, firstPortFor("screenshots")));
   const features = findFeatures(new RegExp(patterns.join("|"), "i"));
@@ -36,7 +50,13 @@ async function main() {
   ]);
   await serveWebApp(webApp);
   const browser = await chromium.launch(launchOptions());
-  const photographer = new Photographer(browser, Number(options.scale));
+  if (language !== "en") {
+    const page = await browser.newPage();
+    findByEnglishNames(page, LANGUAGES[language].catalog);
+    await page.close();
+  }
+  const locale = tagOf({ ...DEFAULT_LOCALE, language });
+  const photographer = new Photographer(browser, Number(options.scale), locale);
 
   const sheets = features.flatMap(({ feature, scenes }) =>
     viewports.map((viewport) => () => captureFeature(photographer, feature, scenes, viewport)),
@@ -64,7 +84,9 @@ async function captureFeature(
     const name = `${feature}/${scene.name.replace(/\W+/g, "-")}-${viewport.width}`;
     const file = scratchPath("screenshots", `${name}.png`);
     try {
-      report(name, await photographer.capture(scene, viewport, file));
+      const { problems, cutOff } = await photographer.capture(scene, viewport, file);
+      report(name, problems);
+      for (const text of cutOff) console.log(`    Cut off: ${text}`);
       files.push(file);
     } catch (error) {
       report(name, [String(error)]);
