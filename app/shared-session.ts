@@ -11,6 +11,7 @@ import { readChosenLanguage } from "@/sync/preferences/chosen-language";
 import { Session } from "@/sync/session";
 
 import { keepBackgroundWorkUpdated, updateBackgroundWork } from "./background-work";
+import { loadLocale } from "./use-locale";
 
 function createSession({ firebase, media, device }: Services): Session {
   const { files, lockFolder, uploader, thumbnailCapBytes } = device;
@@ -107,6 +108,7 @@ export async function sendInBackground(services: Services): Promise<number> {
   if (!shared.isHeld) setLocaleSource(() => localeFor(getLocales(), chosen));
   shared.hold();
   try {
+    await loadLocale(services.device.files);
     return await shared.session.sendAll();
   } finally {
     // The system may end the app as soon as the task is over.

@@ -1,15 +1,9 @@
-import { useLocales } from "expo-localization";
+import { getLocales, useLocales } from "expo-localization";
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 import { createStore } from "zustand/vanilla";
 
-import {
-  DEFAULT_LOCALE,
-  type Language,
-  type Locale,
-  localeFor,
-  setLocaleSource,
-} from "@/domain/language/locale";
+import { type Language, type Locale, localeFor, setLocaleSource } from "@/domain/language/locale";
 import type { FileStore } from "@/services/file-store";
 import { logUnexpected } from "@/sync/log";
 import { keepChosenLanguage, readChosenLanguage } from "@/sync/preferences/chosen-language";
@@ -20,6 +14,12 @@ interface AppLocale {
   chooseLanguage: (language: Language) => void;
 }
 
+/** For the background task, which words a reminder and may run with no window. */
+export async function loadLocale(files: FileStore): Promise<void> {
+  const locale = localeFor(getLocales(), await readChosenLanguage(files).catch(() => null));
+  setLocaleSource(() => locale);
+}
+
 /** Follows the device's language and region, unless the user has chosen a language. */
 export function useLocale(files: FileStore): AppLocale {
   const deviceLocales = useLocales();
@@ -27,12 +27,14 @@ export function useLocale(files: FileStore): AppLocale {
   const [store] = useState(() => createStore<Locale | null>(() => null));
 
   useEffect(() => {
-    setLocaleSource(() => store.getState() ?? DEFAULT_LOCALE);
     readChosenLanguage(files).then(setChosen, () => setChosen(null));
-  }, [files, store]);
+  }, [files]);
 
   useEffect(() => {
-    if (chosen !== "unread") store.setState(localeFor(deviceLocales, chosen), true);
+    if (chosen === "unread") return;
+    const locale = localeFor(deviceLocales, chosen);
+    setLocaleSource(() => locale);
+    store.setState(locale, true);
   }, [store, deviceLocales, chosen]);
 
   function chooseLanguage(language: Language): void {

@@ -166,6 +166,18 @@ test("a damaged item's file stays with its photo, and holds up nothing", async (
   expect(phone.disk.find(/outbox/)).toEqual(damaged);
 });
 
+test("a damaged item counts as unsent", async () => {
+  const { ana, drill, clinic } = await aSite();
+  const phone = await phoneOf(ana);
+  phone.link.hang();
+  await phone.transfer(drill, clinic);
+  phone.disk.rewrite(/queue/, (text) => text.slice(0, -5));
+  await phone.restart();
+  await phone.goOnline();
+
+  expect(await phone.session.sendAll()).toBe(1);
+});
+
 describe("on a full disk", () => {
   test("a save of several tools says so and queues none of them", async () => {
     const { company, ana, clinic } = await aSite();

@@ -1,6 +1,10 @@
 import {
   act,
+  backgroundTask,
+  launchWithNoWindow,
   network,
+  notifications,
+  permissions,
   openAppAs,
   scanner,
   screen,
@@ -47,4 +51,18 @@ test("a refusal that arrived in English is shown in Spanish after a change of la
   await act(async () => setPhoneLocale("es", "MX"));
 
   expect(await screen.findByText("La oficina dio de baja esta herramienta.")).toBeOnTheScreen();
+});
+
+test("a reminder that is set with no window open is in the phone's language", async () => {
+  permissions.notifications.grant();
+  const { openTransferForm } = await aJobSite();
+  await openTransferForm();
+  await network.goOffline();
+  await handOverTo("Harbor Clinic");
+  await launchWithNoWindow();
+  setPhoneLocale("es", "MX");
+
+  await backgroundTask.run();
+
+  expect(notifications.scheduled()).toMatchObject([{ title: "Queda trabajo en este teléfono" }]);
 });
