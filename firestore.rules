@@ -120,9 +120,10 @@ service cloud.firestore {
       }
 
       function isOwnTransfer(transfer, id) {
-        let fields = ['fromType', 'fromId', 'toType', 'toId', 'atId', 'isCorrection', 'asksReceipt', 'photoKeys', 'comment', 'lat', 'lng'];
+        let fields = ['fromType', 'fromId', 'fromAtId', 'toType', 'toId', 'atId', 'isCorrection', 'asksReceipt', 'photoKeys', 'comment', 'lat', 'lng'];
         return isOwnRecord(transfer, id, 'transfer', fields)
           && isHolder(transfer.fromType, transfer.fromId)
+          && (transfer.fromAtId == null || isId(transfer.fromAtId))
           && isHolder(transfer.toType, transfer.toId)
           && (transfer.atId == null || (isId(transfer.atId) && transfer.toType in ['member', 'person']))
           && transfer.asksReceipt is bool

@@ -7,6 +7,11 @@ import { isTab } from "@/components/navigation/places";
 import { pageNamed } from "./pages";
 import type { StackParams } from "./routes";
 
+const TOOL_IDS = {
+  parse: { toolIds: (text: string): string[] => text.split(",") },
+  stringify: { toolIds: (ids: string[]): string => ids.join(",") },
+};
+
 /** Each screen's address: a link into the phone app, and a page of the web admin. */
 const ADDRESSES: LinkingOptions<StackParams>["config"] = {
   // Back from a screen opened by its address leads to the tabs.
@@ -32,17 +37,15 @@ const ADDRESSES: LinkingOptions<StackParams>["config"] = {
     EditTool: "tools/:toolId/edit",
     ServiceEntry: "tools/:toolId/service",
     Note: "tools/:toolId/note",
-    Transfer: {
-      path: "transfer/:toolIds",
-      parse: { toolIds: (text) => text.split(",") },
-      stringify: { toolIds: (ids: string[]) => ids.join(",") },
-    },
+    Transfer: { path: "transfer/:toolIds", ...TOOL_IDS },
+    CorrectHolder: { path: "correct-holder/:toolIds", ...TOOL_IDS },
     PendingSync: "pending-sync",
     Approvals: "approvals",
     Member: "crew/:memberId",
     Invite: "invite",
     Project: "projects/:projectId",
     ProjectForm: "project-form",
+    HolderHistory: "history/:holderId",
     Import: "import",
     Settings: "settings",
     Categories: "categories",

@@ -12,9 +12,11 @@ import { AddToolScreen } from "./screens/add-tool-screen";
 import { ApprovalsScreen } from "./screens/approvals-screen";
 import { CategoriesScreen } from "./screens/categories-screen";
 import { ConnectingScreen } from "./screens/connecting-screen";
+import { CorrectHolderScreen } from "./screens/correct-holder-screen";
 import { DeleteAccountScreen } from "./screens/delete-account-screen";
 import { EditToolScreen } from "./screens/edit-tool-screen";
 import { GuideScreen } from "./screens/guide-screen";
+import { HolderHistoryScreen } from "./screens/holder-history-screen";
 import { ImportScreen } from "./screens/import-screen";
 import { InviteScreen } from "./screens/invite-screen";
 import { JoinScreen } from "./screens/join-screen";
@@ -67,6 +69,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="PendingSync" component={PendingSyncScreen} />
             <Stack.Screen name="Member" component={MemberScreen} />
             <Stack.Screen name="Project" component={ProjectScreen} />
+            <Stack.Screen name="HolderHistory" component={HolderHistoryScreen} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
             <Stack.Screen name="Plan" component={PlanScreen} />
             <Stack.Screen name="Guide" component={GuideScreen} />
@@ -87,6 +90,11 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Invite" component={InviteScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="Categories" component={CategoriesScreen} />
+            <Stack.Screen
+              name="CorrectHolder"
+              component={CorrectHolderScreen}
+              options={{ animation: "slide_from_bottom" }}
+            />
           </>
         )}
         {user?.isSupportStaff && <Stack.Screen name="SupportDesk" component={SupportDeskScreen} />}

@@ -38,10 +38,12 @@ export type StackParams = {
   Note: { toolId: string };
   PendingSync: undefined;
   Approvals: undefined;
+  CorrectHolder: { toolIds: string[] };
   Member: { memberId: string };
   Invite: { removedMemberId?: string } | undefined;
   Project: { projectId: string };
   ProjectForm: { projectId?: string } | undefined;
+  HolderHistory: { holderId: string };
   Import: undefined;
   Settings: undefined;
   Categories: undefined;

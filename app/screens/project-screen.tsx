@@ -5,6 +5,7 @@ import { MissingHolder } from "@/components/holders/missing-holder";
 import { HolderTools } from "@/components/inventory/holder-tools";
 import { ProjectCard } from "@/components/projects/project-card";
 import { SyncBanner } from "@/components/sync/sync-banner";
+import { PROJECT_KIND_LABELS } from "@/domain/holders/project";
 import { t } from "@/domain/language/words";
 import { survivingId } from "@/domain/named";
 import { useDirectory } from "@/hooks/use-company-view";
@@ -18,7 +19,7 @@ export function ProjectScreen({ route }: ScreenProps<"Project">): ReactElement {
 
   return (
     <HolderTools
-      title={t("Project")}
+      title={PROJECT_KIND_LABELS[project.kind]()}
       holder={{ type: "project", id: project.id }}
       header={
         <>

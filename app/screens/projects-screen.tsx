@@ -11,14 +11,21 @@ import { SearchBox } from "@/components/ui/fields/search-box";
 import { FloatingButton } from "@/components/ui/floating-button";
 import { Screen } from "@/components/ui/layout/screen";
 import { ScreenList } from "@/components/ui/layout/screen-list";
+import { SectionLabel } from "@/components/ui/layout/section-label";
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
 import { isAdmin } from "@/domain/company/permissions";
-import { countHeldBy } from "@/domain/holders/holdings";
-import type { Project } from "@/domain/holders/project";
+import { countHeldBy, withoutPeoplesTools } from "@/domain/holders/holdings";
+import { groupedByKind, type Project, type ProjectKind } from "@/domain/holders/project";
 import { t } from "@/domain/language/words";
 import { mentions } from "@/domain/tool-search/mentions";
 import { useDirectory, useMe } from "@/hooks/use-company-view";
 import { useHoldings } from "@/hooks/use-holdings";
+
+const HEADINGS: Record<ProjectKind, () => string> = {
+  job: () => t("Jobs"),
+  yard: () => t("Yards"),
+  vehicle: () => t("Vehicles"),
+};
 
 export function ProjectsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -30,10 +37,15 @@ export function ProjectsScreen(): ReactElement {
 
   const byName = [...projects.values()].sort((a, b) => a.name.localeCompare(b.name));
   const active = byName.filter(({ status }) => status === "active");
-  const toolCount = countHeldBy(active, holdings);
+  const jobs = active.filter(({ kind }) => kind === "job");
+  const toolCount = countHeldBy(jobs, holdings);
   const archived = byName.filter(({ status }) => status === "archived");
   const listed = tab === "archived" && archived.length > 0 ? archived : active;
-  const strandedCount = countHeldBy(archived, holdings);
+  const strandedCount = withoutPeoplesTools(
+    archived.flatMap(({ id }) => holdings.get(id) ?? []),
+  ).length;
+
+  const found = listed.filter(({ name, address }) => mentions(`${name} ${address ?? ""}`, search));
 
   function addProject(): void {
     setTab("active");
@@ -56,9 +68,16 @@ export function ProjectsScreen(): ReactElement {
       }
     >
       <ScreenList
-        data={listed.filter(({ name, address }) => mentions(`${name} ${address ?? ""}`, search))}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <ProjectRow project={item} tools={holdings.get(item.id) ?? []} />}
+        data={groupedByKind(found)}
+        keyExtractor={(row) => (typeof row === "string" ? `heading/${row}` : row.id)}
+        getItemType={(row) => typeof row}
+        renderItem={({ item }) =>
+          typeof item === "string" ? (
+            <SectionLabel>{HEADINGS[item]()}</SectionLabel>
+          ) : (
+            <ProjectRow project={item} tools={holdings.get(item.id) ?? []} />
+          )
+        }
         ListHeaderComponent={
           <>
             <HoldersHero

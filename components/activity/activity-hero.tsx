@@ -5,6 +5,7 @@ import { Hero } from "@/components/ui/layout/hero";
 import { dayOf, startOf } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
 import type { FilterAddress } from "@/domain/tool-search";
+import { lastHandOverOf } from "@/domain/tools/tool";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
 import { useToolCounts } from "@/hooks/use-tool-counts";
@@ -16,7 +17,7 @@ export function ActivityHero({ now, actions }: { now: number; actions?: ReactNod
   const tools = useCompanyView((view) => view.tools);
   const { all, inService, lowStock } = useToolCounts();
   const midnight = startOf(dayOf(now));
-  const movedToday = tools.filter(({ lastTransfer }) => (lastTransfer?.orderedAt ?? 0) >= midnight);
+  const movedToday = tools.filter((tool) => (lastHandOverOf(tool)?.at ?? 0) >= midnight);
 
   const openInventory = (params: FilterAddress): void =>
     navigation.navigate("Tabs", { screen: "Inventory", params });

@@ -11,11 +11,19 @@ import { useConnection } from "@/hooks/use-connection";
 
 import type { HistoryExtent } from "./use-tool-history";
 
-const NOTHING_YET: Record<HistoryTab, () => ComponentProps<typeof EmptyState>> = {
+/** One of a tool's histories, or that of a person or place. */
+type HistoryKind = HistoryTab | "holder";
+
+const NOTHING_YET: Record<HistoryKind, () => ComponentProps<typeof EmptyState>> = {
   transfer: () => ({
     illustration: "history",
     title: t("No transfers yet"),
     text: t("Each hand-over shows here, with photos of the tool's condition."),
+  }),
+  holder: () => ({
+    illustration: "history",
+    title: t("No transfers yet"),
+    text: t("Each tool that is handed over shows here, as it comes and as it goes."),
   }),
   service: () => ({
     illustration: "service",
@@ -35,7 +43,7 @@ const NOTHING_YET: Record<HistoryTab, () => ComponentProps<typeof EmptyState>> =
 };
 
 interface HistoryEndProps {
-  kind: HistoryTab;
+  kind: HistoryKind;
   extent: HistoryExtent;
   isEmpty: boolean;
   onShowOlder: () => void;

@@ -32,14 +32,18 @@ export function TransferCard({
 }: TransferCardProps): ReactElement {
   const navigation = useNavigation();
   const { photoKeys, comment, lat, lng, state, orderedAt } = handOver.transfer;
-  const { route, when, who } = useTransferWords(now)(handOver);
+  const { route, workplace, when, who } = useTransferWords(now)(handOver);
   const caption = [`${when} · ${who}`, comment].filter(Boolean).join("\n");
   const hasPlace = lat !== null && lng !== null;
   const mayAnswer = isAdmin(useMe()) && state === "pending";
 
   return (
     <>
-      <EntryHeading title={route} lines={[when, who]} state={state}>
+      <EntryHeading
+        title={route}
+        lines={workplace ? [workplace, when, who] : [when, who]}
+        state={state}
+      >
         <EntryPhoto
           album={{ photoKeys, recordedAt: orderedAt, title: route, caption }}
           label={t("Condition photo 1")}

@@ -39,6 +39,14 @@ export function TransferRemarks({
         />
       )}
       {transfer.state === "withdrawn" && <Remark tone="grey" icon="undo" title={t("Withdrawn")} />}
+      {transfer.isCorrection && (
+        <Remark
+          tone="grey"
+          icon="edit-location-alt"
+          title={t("Correction")}
+          text={t("The office changed the record. It was not a hand-over.")}
+        />
+      )}
       {crossed && <Crossing {...crossed} />}
       {arrivedAt !== null && (
         <Remark

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { HOLDER_ICONS } from "@/components/holders/holder-looks";
+import { holderIconOf } from "@/components/holders/holder-looks";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { holderName } from "@/domain/holders/holder";
@@ -11,9 +11,10 @@ import { spacing } from "@/theme";
 
 export function HolderLine({ tool, lines = 1 }: { tool: Tool; lines?: number }): ReactElement {
   const name = useCompanyView((view) => holderName(holderOf(tool), view, view.me.id));
+  const icon = useCompanyView((view) => holderIconOf(holderOf(tool), view));
   return (
     <View style={styles.line}>
-      <Icon name={HOLDER_ICONS[tool.holderType]} size={15} />
+      <Icon name={icon} size={15} />
       <Text variant="label" tone="muted" numberOfLines={lines} style={styles.name}>
         {name}
       </Text>

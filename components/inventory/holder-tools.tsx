@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { HistoryLink } from "@/components/holders/history-link";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import type { ScreenHeaderProps } from "@/components/ui/layout/screen-header";
@@ -57,6 +58,7 @@ export function HolderTools({
         header={
           <>
             {header}
+            {holder.id !== null && <HistoryLink holderId={holder.id} />}
             {tools.length > 0 && (
               <GridToolbar summary={summary} tools={tools} selection={selection} />
             )}

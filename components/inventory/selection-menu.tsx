@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { useCorrectHolderAction } from "@/components/corrections/use-correct-holder-action";
 import { FoundSheet } from "@/components/problems/found-sheet";
 import { ProblemSheet } from "@/components/problems/problem-sheet";
 import { IconButton } from "@/components/ui/icon-button";
@@ -22,6 +23,7 @@ interface SelectionMenuProps {
 export function SelectionMenu({ tools, disabled, onDone }: SelectionMenuProps): ReactElement {
   const [open, setOpen] = useState<SelectionSheet | null>(null);
   const close = (): void => setOpen(null);
+  const correctHolder = useCorrectHolderAction(tools);
   const reportable = tools.filter(canBeReported);
   const missing = tools.filter(missingReportOf);
 
@@ -39,6 +41,7 @@ export function SelectionMenu({ tools, disabled, onDone }: SelectionMenuProps): 
       icon: "where-to-vote",
       onPress: () => setOpen("found"),
     },
+    correctHolder,
   ];
 
   return (

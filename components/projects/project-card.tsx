@@ -9,6 +9,7 @@ import { ButtonRow } from "@/components/ui/button-row";
 import { MapLink } from "@/components/ui/map-link";
 import { Pill } from "@/components/ui/pill";
 import { mayChange } from "@/domain/company/permissions";
+import { withoutPeoplesTools } from "@/domain/holders/holdings";
 import type { Project } from "@/domain/holders/project";
 import { t } from "@/domain/language/words";
 import { useIsSynced, useMe } from "@/hooks/use-company-view";
@@ -40,7 +41,7 @@ export function ProjectCard({ project }: { project: Project }): ReactElement {
 
 function ProjectActions({ project }: { project: Project }): ReactElement {
   const navigation = useNavigation();
-  const tools = useHoldings("project").get(project.id) ?? [];
+  const tools = withoutPeoplesTools(useHoldings("project").get(project.id) ?? []);
   const isArchived = project.status === "archived";
   return (
     <>

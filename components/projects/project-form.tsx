@@ -1,6 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
-import { useForm, useFormState } from "react-hook-form";
+import { useController, useForm, useFormState } from "react-hook-form";
 import { z } from "zod";
 
 import { useDraft } from "@/components/drafts/use-draft";
@@ -17,6 +17,8 @@ import { t } from "@/domain/language/words";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 import { useFieldWork } from "@/hooks/use-outbox";
+
+import { KindField } from "./kind-field";
 
 const projectFormSchema = projectDetailsSchema.extend({
   /** The project as it was when an edit began. It is in the form so that a draft keeps it. */
@@ -38,6 +40,7 @@ export function ProjectForm({ project }: { project: Project | null }): ReactElem
     },
   });
   const draft = useDraft(form);
+  const kind = useController({ control: form.control, name: "kind" }).field;
   const guard = useDiscardGuard(useFormState({ control: form.control }).isDirty);
   const save = useAction(async ({ original, ...values }: z.infer<typeof projectFormSchema>) => {
     if (original) {
@@ -83,6 +86,7 @@ export function ProjectForm({ project }: { project: Project | null }): ReactElem
         onChangeText={save.clearProblem}
         onSubmitEditing={() => form.setFocus("address")}
       />
+      <KindField value={kind.value} onChange={kind.onChange} />
       <FormTextField
         control={form.control}
         name="address"

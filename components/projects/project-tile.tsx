@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 
-import { HOLDER_ICONS } from "@/components/holders/holder-looks";
+import { PROJECT_ICONS } from "@/components/holders/holder-looks";
 import { IconTile } from "@/components/ui/icon-tile";
 import type { Project } from "@/domain/holders/project";
 
 export function ProjectTile({ project, size }: { project: Project; size?: number }): ReactElement {
   const tone = project.status === "active" ? "blue" : "grey";
-  return <IconTile icon={HOLDER_ICONS.project} tone={tone} size={size} />;
+  return <IconTile icon={PROJECT_ICONS[project.kind]} tone={tone} size={size} />;
 }

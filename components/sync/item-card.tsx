@@ -2,7 +2,7 @@ import { t } from "@/domain/language/words";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { HOLDER_ICONS } from "@/components/holders/holder-looks";
+import { HOLDER_ICONS, PROJECT_ICONS } from "@/components/holders/holder-looks";
 import { Photo } from "@/components/photos/photo";
 import { PhotoViewer } from "@/components/photos/photo-viewer";
 import { Card } from "@/components/ui/card";
@@ -18,7 +18,7 @@ import { spacing } from "@/theme";
 
 /** For the items that are not about a tool. */
 const ICONS: Partial<Record<QueueItem["type"], IconName>> = {
-  newProject: HOLDER_ICONS.project,
+  newPerson: HOLDER_ICONS.person,
   newCategory: "sell",
 };
 
@@ -47,7 +47,7 @@ export function ItemCard({
     count: photoKeys.length,
     defaultValue_one: "{{count}} photo",
   });
-  const icon = ICONS[item.type];
+  const icon = item.type === "newProject" ? PROJECT_ICONS[item.project.kind] : ICONS[item.type];
   const standIn = icon ? (
     <IconTile icon={icon} size={56} />
   ) : (

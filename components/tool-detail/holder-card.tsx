@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { HOLDER_ICONS, OPEN_HOLDER_PAGE } from "@/components/holders/holder-looks";
+import { HOLDER_ICONS, holderIconOf, OPEN_HOLDER_PAGE } from "@/components/holders/holder-looks";
+import { WorkplaceRow } from "@/components/projects/workplace-row";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { formatSince } from "@/domain/language/dates";
@@ -14,7 +15,8 @@ export function HolderCard({ tool }: { tool: Tool }): ReactElement | null {
   const navigation = useNavigation();
   const me = useMe();
   const nameOf = useHolderName();
-  const isStranded = needsHolder(tool, useDirectory());
+  const directory = useDirectory();
+  const isStranded = needsHolder(tool, directory);
   const day = formatSince(tool.lastTransfer?.orderedAt ?? tool.createdAt, useNow());
   const since = t("Since {{day}}", { day });
   const holder = holderOf(tool);
@@ -42,13 +44,14 @@ export function HolderCard({ tool }: { tool: Tool }): ReactElement | null {
   return (
     <Card padding="none">
       <ListRow
-        icon={HOLDER_ICONS[holder.type]}
+        icon={holderIconOf(holder, directory)}
         tone={isStranded ? "amber" : "blue"}
         title={nameOf(holder)}
         subtitle={subtitle}
         aria-label={`${heldBy}. ${subtitle}`}
         onPress={open}
       />
+      {!isRetired && !!tool.atId && <WorkplaceRow projectId={tool.atId} />}
     </Card>
   );
 }

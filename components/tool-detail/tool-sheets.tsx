@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { useCorrectHolderAction } from "@/components/corrections/use-correct-holder-action";
 import { type MenuAction, MenuSheet } from "@/components/ui/sheets/menu-sheet";
 import { isAdmin, mayChange } from "@/domain/company/permissions";
 import { t } from "@/domain/language/words";
@@ -24,6 +25,7 @@ export function ToolSheets({ tool, open, onOpen }: ToolSheetsProps): ReactElemen
   const navigation = useNavigation();
   const me = useMe();
   const isSynced = useIsSynced("tools", tool.id);
+  const correctHolder = useCorrectHolderAction([tool]);
   const close = (): void => onOpen(null);
 
   const details: MenuAction = {
@@ -51,6 +53,7 @@ export function ToolSheets({ tool, open, onOpen }: ToolSheetsProps): ReactElemen
   };
   const actions = [details];
   if (mayChange(me, tool)) actions.push(edit);
+  if (correctHolder) actions.push(correctHolder);
   if (isAdmin(me)) actions.push(tool.retirement ? restore : retire);
 
   return (

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from "react";
 import { get, useController } from "react-hook-form";
 
-import { HOLDER_ICONS } from "@/components/holders/holder-looks";
+import { HOLDER_ICONS, holderIconOf } from "@/components/holders/holder-looks";
 import { memberOptions, projectOptions } from "@/components/tool/picker-options";
 import { SelectField } from "@/components/ui/fields/select-field";
 import { TextField } from "@/components/ui/fields/text-field";
@@ -54,7 +54,7 @@ export function HolderField({ control }: { control: ToolControl }): ReactElement
       <SelectField
         label={t("Who has it")}
         value={chosen?.label}
-        icon={HOLDER_ICONS[holder.type === "newProject" ? "project" : holder.type]}
+        icon={holder.type === "newProject" ? HOLDER_ICONS.project : holderIconOf(holder, directory)}
         onPress={() => setOpen(true)}
       />
       {holder.type === "newProject" && (

@@ -1,4 +1,4 @@
-import { HOLDER_ICONS } from "@/components/holders/holder-looks";
+import { PROJECT_ICONS } from "@/components/holders/holder-looks";
 import type { PickerOption } from "@/components/ui/sheets/picker-sheet";
 import { type Member, nameOfMember } from "@/domain/company/member";
 import type { Project } from "@/domain/holders/project";
@@ -29,11 +29,11 @@ export function memberOptions(members: Iterable<Member>): PickerOption[] {
 
 export function projectOptions(projects: Iterable<Project>): PickerOption[] {
   return inOrder(
-    Array.from(projects, ({ id, name, status }) => ({
+    Array.from(projects, ({ id, name, kind, status }) => ({
       value: id,
       label: name,
       subtitle: status === "active" ? undefined : t("Archived", { context: "project" }),
-      icon: HOLDER_ICONS.project,
+      icon: PROJECT_ICONS[kind],
     })),
   );
 }

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { HOLDER_ICONS } from "@/components/holders/holder-looks";
+import { holderIconOf } from "@/components/holders/holder-looks";
 import { Avatar } from "@/components/ui/avatar";
 import { Field, type FieldProps } from "@/components/ui/fields/field";
 import { Icon } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
-import { type PickerOption, PickerSheet } from "@/components/ui/sheets/picker-sheet";
-import { allDestinations, holderOnRecord, quickDestinations } from "@/domain/holders/destinations";
+import type { PickerOption } from "@/components/ui/sheets/picker-list";
+import { holderOnRecord, quickDestinations, returnOffered } from "@/domain/holders/destinations";
 import {
   type Holder,
   HOLDER_RULES,
@@ -23,15 +23,18 @@ import type { Tool } from "@/domain/tools/tool";
 import { useDirectory, useMe } from "@/hooks/use-company-view";
 import { colors } from "@/theme";
 
+import { DestinationSheet } from "./destination-sheet";
 import { useRecentDestinations } from "./use-recent-destinations";
 
 interface DestinationFieldProps extends Pick<FieldProps, "error" | "ref"> {
+  purpose?: "handOver" | "correction";
   tools: readonly Tool[];
   value: Holder | null;
   onChange: (to: Holder) => void;
 }
 
 export function DestinationField({
+  purpose = "handOver",
   tools,
   value,
   error,
@@ -43,15 +46,18 @@ export function DestinationField({
   const recent = useRecentDestinations();
   const [isSearching, setSearching] = useState(false);
 
-  const everywhere = new Map(allDestinations(directory).map((to) => [holderKey(to), to]));
-  const quick = quickDestinations({ tools, directory, myId: me.id }, recent);
+  const isCorrection = purpose === "correction";
+  const title = isCorrection ? t("Who really has it") : t("Hand over to");
+  const context = { tools, directory, myId: me.id };
+  const returnTo = isCorrection ? NOBODY : returnOffered(context, recent);
+  const quick = quickDestinations(context, recent, returnTo);
   const onRecord = holderOnRecord(tools);
-  const isChosen = (to: Holder): boolean => value !== null && isSameHolder(to, value);
-  const searchedFor = value && value.type !== "none" && !quick.some(isChosen) ? [value] : [];
+  const isChosen = (to: Holder | null): boolean => !!to && !!value && isSameHolder(to, value);
+  const searchedFor = value && ![...quick, returnTo].some(isChosen) ? [value] : [];
 
   function optionFor(to: Holder): PickerOption {
     const isMe = to.type === "member" && to.id === me.id;
-    const kind = to.type === "none" ? undefined : HOLDER_RULES[to.type].label();
+    const kind = to.type === "none" ? undefined : HOLDER_RULES[to.type].label(to.id, directory);
     const isLastUsed = recent[0] !== undefined && isSameHolder(to, recent[0]);
     const isOnRecord = onRecord !== null && isSameHolder(to, onRecord);
     const detail = isMe ? me.name : kind;
@@ -60,18 +66,13 @@ export function DestinationField({
       value: holderKey(to),
       label: isMe ? t("Me") : holderName(to, directory),
       subtitle: isOnRecord ? t("Holder on record") : description,
-      icon: HOLDER_ICONS[to.type],
+      icon: holderIconOf(to, directory),
       avatar: isPerson(to) && !isMe,
     };
   }
 
-  function choose(key: string): void {
-    const to = everywhere.get(key);
-    if (to) onChange(to);
-  }
-
   return (
-    <Field label={t("Hand over to")} error={error} ref={ref}>
+    <Field label={title} error={error} ref={ref}>
       <RowGroup>
         {[...quick, ...searchedFor].map((to) => {
           const { value: key, label, subtitle, icon, avatar } = optionFor(to);
@@ -87,16 +88,22 @@ export function DestinationField({
             />
           );
         })}
+        {returnTo && (
+          <ListRow
+            title={isCorrection ? t("Nobody has it") : t("Return")}
+            subtitle={
+              returnTo.type === "none"
+                ? t("Available to anyone")
+                : t("To {{destination}}", { destination: holderName(returnTo, directory) })
+            }
+            icon={holderIconOf(returnTo, directory)}
+            tone="green"
+            checked={isChosen(returnTo)}
+            onPress={() => onChange(returnTo)}
+          />
+        )}
         <ListRow
-          title={t("Return")}
-          subtitle={t("Available to anyone")}
-          icon={HOLDER_ICONS.none}
-          tone="green"
-          checked={isChosen(NOBODY)}
-          onPress={() => onChange(NOBODY)}
-        />
-        <ListRow
-          title={t("All crew and projects")}
+          title={t("Someone or somewhere else")}
           titleTone="brand"
           leading={
             <View style={styles.search}>
@@ -107,14 +114,12 @@ export function DestinationField({
           onPress={() => setSearching(true)}
         />
       </RowGroup>
-      <PickerSheet
+      <DestinationSheet
         visible={isSearching}
-        title={t("Hand over to")}
-        searchPlaceholder={t("Search crew and projects")}
-        emptyText={t("There is no other crew member or project yet.")}
-        options={[...everywhere.values()].map(optionFor)}
-        value={value && holderKey(value)}
-        onSelect={choose}
+        title={title}
+        optionFor={optionFor}
+        value={value}
+        onChange={onChange}
         onClose={() => setSearching(false)}
       />
     </Field>

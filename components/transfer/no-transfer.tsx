@@ -32,10 +32,18 @@ const EXPLANATIONS: Record<Exclude<Obstacle, "loading">, () => { title: string; 
   }),
 };
 
-export function NoTransfer({ obstacle }: { obstacle: Obstacle }): ReactElement {
+interface NoTransferProps {
+  title?: string;
+  obstacle: Obstacle;
+}
+
+export function NoTransfer({
+  title = t("Transfer", { context: "noun" }),
+  obstacle,
+}: NoTransferProps): ReactElement {
   const navigation = useNavigation();
   return (
-    <Screen title={t("Transfer")} leading="close">
+    <Screen title={title} leading="close">
       {obstacle === "loading" ? (
         <SkeletonRows label={t("Loading tools")} />
       ) : (

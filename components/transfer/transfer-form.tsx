@@ -27,6 +27,7 @@ import { OneToolCard } from "./one-tool-card";
 import { SeveralToolsCard } from "./several-tools-card";
 import { StampNote } from "./stamp-note";
 import { type RefusedTransfer, useTransferForm } from "./use-transfer-form";
+import { WorkplaceField } from "./workplace-field";
 
 /** On a screen shorter than this, the camera tile starts out of sight. */
 const SHORT_SCREEN = 760;
@@ -59,7 +60,7 @@ export function TransferForm({
   unreadable,
   onDone,
 }: TransferFormProps): ReactElement {
-  const { form, draft, place, tools, to, lineup, save, isSaving } = useTransferForm(
+  const { form, draft, place, tools, to, atId, lineup, save, isSaving } = useTransferForm(
     picked,
     refused,
     unreadable,
@@ -128,6 +129,11 @@ export function TransferForm({
         value={to}
         error={errors.to?.message}
         onChange={chooseDestination}
+      />
+      <WorkplaceField
+        to={to}
+        value={atId}
+        onChange={(id) => form.setValue("atId", id, { shouldDirty: true })}
       />
       {alreadyThereNote && <Banner tone="blue" icon="info-outline" text={alreadyThereNote} />}
       {leftOut > 0 && (

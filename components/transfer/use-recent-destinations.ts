@@ -1,6 +1,8 @@
 import { useEffect, useState } from "react";
 
+import { returnDestination } from "@/domain/holders/destinations";
 import type { Holder } from "@/domain/holders/holder";
+import { useDirectory } from "@/hooks/use-company-view";
 import { useWorkspace } from "@/hooks/use-workspace";
 import { logUnexpected } from "@/sync/log";
 
@@ -11,4 +13,8 @@ export function useRecentDestinations(): readonly Holder[] {
     preferences.readRecentDestinations().then(setRecent, logUnexpected);
   }, [preferences]);
   return recent;
+}
+
+export function useReturnDestination(): Holder {
+  return returnDestination(useDirectory(), useRecentDestinations());
 }

@@ -26,6 +26,7 @@ import { useWorkspace } from "@/hooks/use-workspace";
 import { logUnexpected } from "@/sync/log";
 
 import { type LocationStamp, useLocation } from "./use-location";
+import { useWorkplaceId } from "./use-workplace";
 
 export type HandOverForm = UseFormReturn<HandOverValues, unknown, HandOver>;
 
@@ -40,6 +41,7 @@ interface TransferFormState {
   place: LocationStamp;
   tools: readonly Tool[];
   to: Holder | null;
+  atId: string | null;
   lineup: Lineup;
   save: Action<[handOver: HandOver, onSaved: (count: number) => void]>;
   /** Stays true after a save, while the screen slides away. */
@@ -58,6 +60,7 @@ export function useTransferForm(
     resolver: zodResolver(handOverSchema),
     defaultValues: {
       to: refused && destinationOf(refused.record),
+      atId: refused?.record.atId,
       photoKeys: refused?.record.photoKeys ?? unreadable?.photoKeys ?? [],
       toolPhotos: {},
       comment: refused?.record.comment ?? "",
@@ -66,6 +69,7 @@ export function useTransferForm(
   const draft = useDraft(form);
   const chosen = useWatch({ control: form.control, name: "to" });
   const to = chosen && stillOpen(chosen, directory);
+  const atId = useWorkplaceId(to, useWatch({ control: form.control, name: "atId" }));
   // A save moves the tools at once, and the closing form must not rearrange itself for that.
   const [toolsAtSave, setToolsAtSave] = useState<readonly Tool[] | null>(null);
 
@@ -86,14 +90,15 @@ export function useTransferForm(
     if (lineup.going.length === 0) throw new AppError("invalid", whyLeftOut(lineup));
 
     setToolsAtSave(liveTools);
-    await store({ ...handOver, to }, lineup.going);
+    await store({ ...handOver, to, atId }, lineup.going);
     if (unreadable) await outbox.discardUnreadable(unreadable);
     await draft.drop();
     await preferences.rememberDestination(to).catch(logUnexpected);
+    await preferences.rememberWorkplace(to, atId).catch(logUnexpected);
     onSaved(lineup.going.length);
   });
 
   const isSaving = toolsAtSave !== null && save.problem === null;
   const tools = isSaving ? toolsAtSave : liveTools;
-  return { form, draft, place, tools, to, lineup: lineUp(tools), save, isSaving };
+  return { form, draft, place, tools, to, atId, lineup: lineUp(tools), save, isSaving };
 }

@@ -20,7 +20,7 @@ export type KindGroup = z.infer<typeof kindGroupSchema>;
 export const KIND_GROUPS: Record<KindGroup, { label: () => string; kinds: ActivityKind[] }> = {
   transfers: {
     label: () => t("Transfers"),
-    kinds: ["transfer", "request", "declined", "withdrawn", "refused"],
+    kinds: ["transfer", "correction", "request", "declined", "withdrawn", "refused"],
   },
   added: { label: () => t("Added tools"), kinds: ["tool_added", "import"] },
   service: { label: () => t("Service"), kinds: ["service"] },

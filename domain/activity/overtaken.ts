@@ -9,7 +9,8 @@ import { splitByTool } from "./loads";
 export function topTransferIdsOf(rows: readonly Activity[]): ReadonlySet<string> {
   const topByTool = new Map<string | null, string>();
   for (const row of rows.flatMap(splitByTool)) {
-    if (row.kind === "transfer" && !topByTool.has(row.toolId)) topByTool.set(row.toolId, row.id);
+    const isMove = row.kind === "transfer" || row.kind === "correction";
+    if (isMove && !topByTool.has(row.toolId)) topByTool.set(row.toolId, row.id);
   }
   return new Set(topByTool.values());
 }
@@ -19,6 +20,10 @@ export function overtakenNoteOf(row: Activity, tool: Tool, directory: Directory)
   const holder = holderOf(tool);
   const hasMovedOn = tool.lastTransfer !== null && tool.lastTransfer.orderedAt > row.happenedAt;
   if (row.kind !== "transfer" || !hasMovedOn || isSameHolder(row.to, holder)) return null;
+  if (tool.lastTransfer?.correction)
+    return t("Its holder has since been corrected to {{to}}", {
+      to: holderName(holder, directory),
+    });
   if (holder.type === "none") return t("A later transfer returned it");
   return t("A later transfer moved it to {{to}}", { to: holderName(holder, directory) });
 }

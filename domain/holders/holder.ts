@@ -6,7 +6,7 @@ import { t } from "@/domain/language/words";
 import { survivingId } from "@/domain/named";
 
 import type { Person } from "./person";
-import type { Project } from "./project";
+import { type Project, PROJECT_KIND_LABELS } from "./project";
 
 const holderKindSchema = z.enum(["member", "person", "project"]);
 export type HolderKind = z.infer<typeof holderKindSchema>;
@@ -36,7 +36,7 @@ interface HolderRules {
   collection: Exclude<keyof Directory, "sameAs">;
   /** A tool is with a person, and at a place. */
   isPerson: boolean;
-  label(): string;
+  label(id: string, directory: Directory): string;
   /** Stands in for the name of one that this device has not heard of. */
   unknownName(): string;
   /** True for one that is kept only for history, and takes no more tools. */
@@ -62,7 +62,7 @@ export const HOLDER_RULES: Record<HolderKind, HolderRules> = {
   project: {
     collection: "projects",
     isPerson: false,
-    label: () => t("Project"),
+    label: (id, { projects }) => PROJECT_KIND_LABELS[projects.get(id)?.kind ?? "job"](),
     unknownName: () => t("A project"),
     isGone: (id, { projects }) => projects.get(id)?.status === "archived",
   },

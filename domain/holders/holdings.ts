@@ -21,6 +21,11 @@ export function holdingsOf(
   return holdings;
 }
 
+/** Of a place's tools, those that it holds itself. What a person has there stays theirs when it closes. */
+export function withoutPeoplesTools(tools: readonly Tool[]): Tool[] {
+  return tools.filter(({ atId }) => !atId);
+}
+
 export function countHeldBy(
   holders: readonly { id: string }[],
   holdings: ReadonlyMap<string, readonly Tool[]>,

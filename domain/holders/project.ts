@@ -11,6 +11,12 @@ import type { Owner } from "@/domain/photos/photo-keys";
 export const projectKindSchema = z.enum(["job", "yard", "vehicle"]);
 export type ProjectKind = z.infer<typeof projectKindSchema>;
 
+export const PROJECT_KIND_LABELS: Record<ProjectKind, () => string> = {
+  job: () => t("Job"),
+  yard: () => t("Yard"),
+  vehicle: () => t("Vehicle"),
+};
+
 export const projectSchema = z.object({
   id: z.string(),
   companyId: z.string(),
@@ -66,4 +72,13 @@ export function projectNameTaken({ name }: Project): AppError {
     "conflict",
     t("An active project is already called {{name}}. Give this one another name.", { name }),
   );
+}
+
+/** Each kind that is there, followed by its projects. A list of jobs alone needs no heading. */
+export function groupedByKind(projects: readonly Project[]): (ProjectKind | Project)[] {
+  if (projects.every(({ kind }) => kind === "job")) return [...projects];
+  return projectKindSchema.options.flatMap((kind) => {
+    const group = projects.filter((project) => project.kind === kind);
+    return group.length > 0 ? [kind, ...group] : [];
+  });
 }

@@ -16,7 +16,8 @@ function cellsOf(tool: Tool, names: Names): Record<ImportField, CsvCell> {
     ...tool,
     category: names.categories.get(tool.categoryId ?? "")?.name ?? null,
     crewMember: isPerson(holderOf(tool)) ? holder : null,
-    project: tool.holderType === "project" ? holder : null,
+    project:
+      tool.holderType === "project" ? holder : (names.projects.get(tool.atId ?? "")?.name ?? null),
     stockAmount: tool.stock?.amount ?? null,
     stockUnit: tool.stock?.unit ?? null,
     reorderLevel: tool.stock?.reorderLevel ?? null,

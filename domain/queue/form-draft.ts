@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { mayChange } from "@/domain/company/permissions";
+import { isAdmin, mayChange } from "@/domain/company/permissions";
 import type { CompanyView } from "@/domain/mirror/company-view";
 import { CODE_FIELDS } from "@/domain/tools/codes";
 
@@ -22,6 +22,10 @@ export const formRouteSchema = z.discriminatedUnion("name", [
         codeField: z.enum(CODE_FIELDS).optional().catch(undefined),
       })
       .default({}),
+  }),
+  z.object({
+    name: z.literal("CorrectHolder"),
+    params: z.object({ toolIds: z.array(z.string()) }),
   }),
   z.object({ name: z.literal("EditTool"), params: z.object({ toolId: z.string() }) }),
   z.object({
@@ -95,12 +99,13 @@ export function isSpent(
   if (route.name === "DeclineSheet") {
     return !requests.some(({ id, state }) => id === route.params.transferId && state === "pending");
   }
+  const isRetired = (toolId: string): boolean => toolById(toolId)?.status === "retired";
+  if (route.name === "CorrectHolder") return !isAdmin(me) || route.params.toolIds.every(isRetired);
   if (route.name === "EditTool") {
     const tool = toolById(route.params.toolId);
     if (!tool) return false;
     return !mayChange(me, tool) || photoKeys.some((key) => tool.photoKeys.includes(key));
   }
-  const isRetired = (toolId: string): boolean => toolById(toolId)?.status === "retired";
   if (route.name === "ProblemSheet") return route.params.toolIds.every(isRetired);
   if (route.name === "Transfer" && route.params.toolIds.every(isRetired)) return true;
 

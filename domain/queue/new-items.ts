@@ -83,7 +83,7 @@ export function correctedRecordItem(
   // A transfer still starts where the tool was at the time, wherever it has gone since.
   const tool =
     before.kind === "transfer"
-      ? { ...toolNow, holderType: before.fromType, holderId: before.fromId }
+      ? { ...toolNow, holderType: before.fromType, holderId: before.fromId, atId: before.fromAtId }
       : toolNow;
   const stamp = { ...stampFor(view, item), followsAt: before.followsAt };
   const record = captureRecord({ ...entry, id: before.id }, stamp, tool);

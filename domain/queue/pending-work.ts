@@ -18,10 +18,11 @@ const ADDITION_LABELS: Record<AdditionItem["type"], () => string> = {
   newCategory: () => t("New category"),
 };
 
-type ItemKind = AdditionItem["type"] | RecordItem["record"]["kind"];
+type ItemKind = AdditionItem["type"] | RecordItem["record"]["kind"] | "correction";
 
 const DISCARD_QUESTIONS: Record<ItemKind, () => string> = {
   transfer: () => t("Discard this transfer?"),
+  correction: () => t("Discard this correction?"),
   service: () => t("Discard this service entry?"),
   stock: () => t("Discard this stock change?"),
   note: () => t("Discard this note?"),
@@ -34,6 +35,7 @@ const DISCARD_QUESTIONS: Record<ItemKind, () => string> = {
 
 const SENT_LABELS: Record<ItemKind, () => string> = {
   transfer: () => t("Transfer sent"),
+  correction: () => t("Correction sent"),
   service: () => t("Service entry sent"),
   stock: () => t("Stock change sent"),
   note: () => t("Note sent"),
@@ -44,7 +46,12 @@ const SENT_LABELS: Record<ItemKind, () => string> = {
   newCategory: () => t("New category sent"),
 };
 
+function isHolderCorrection(item: QueueItem): boolean {
+  return item.type === "record" && item.record.kind === "transfer" && item.record.isCorrection;
+}
+
 function kindOf(item: QueueItem): ItemKind {
+  if (isHolderCorrection(item)) return "correction";
   return item.type === "record" ? item.record.kind : item.type;
 }
 
@@ -95,6 +102,7 @@ export function itemTitle(item: QueueItem, nameOf?: (holder: Holder) => string):
   if (item.type !== "record") return `${subjectNameOf(item)} · ${kindLabelOf(item)}`;
 
   const { record, toolName } = item;
+  if (isHolderCorrection(item)) return `${toolName} · ${t("Correction")}`;
   const destination = rulesOf(record.kind).destinationOf(record);
   if (destination?.type === "none") return `${toolName} → ${t("Returned")}`;
   const destinationName = destination && nameOf ? nameOf(destination) : item.destinationName;
@@ -165,7 +173,7 @@ export function correctionFormOf(item: QueueItem, { code }: Refusal): FormRoute 
   if (code === "tool-retired" || code === "tool-limit") return null;
   const correctItemId = item.id;
   if (item.type === "newTool") return { name: "AddTool", params: { correctItemId } };
-  if (item.type !== "record") return null;
+  if (item.type !== "record" || isHolderCorrection(item)) return null;
 
   const { kind, toolId } = item.record;
   if (kind === "transfer")

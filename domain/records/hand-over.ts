@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { optionalTextField } from "@/domain/fields";
+import { idField, optionalTextField } from "@/domain/fields";
 import { type Holder, holderSchema, isSameHolder } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
@@ -23,6 +23,8 @@ export const handOverSchema = z.object({
     .nullable()
     .refine((to): boolean => to !== null, { error: () => t("Choose who or where it goes to.") })
     .pipe(holderSchema),
+  /** Where a person is working. Left out until the user chooses a place, or none. */
+  atId: idField.nullish(),
   /** By tool id. */
   toolPhotos: z.record(z.string(), z.array(photoKeyField)),
 });
@@ -79,7 +81,7 @@ export function alreadyThereNoteOf({ going }: Lineup, to: Holder): string | null
 /** The id follows from the form's, so saving the form again makes the same transfer. */
 export function transferOf(
   toolId: string,
-  { to, photoKeys, toolPhotos, comment }: HandOver,
+  { to, atId, photoKeys, toolPhotos, comment }: HandOver,
   { formId, place }: { formId: string; place: Coordinates },
 ): RecordEntry {
   return {
@@ -87,6 +89,7 @@ export function transferOf(
     id: `${formId}_${toolId}`,
     toolId,
     to,
+    atId,
     photoKeys: [...(toolPhotos[toolId] ?? []), ...photoKeys],
     comment,
     lat: place.lat,

@@ -15,7 +15,7 @@ export interface TimelineEntry {
   transfer: TransferEntry;
   /** Where it starts. After a request by the same person, that is where that request ends. */
   from: Holder;
-  /** The last one before it that moved the tool. */
+  /** The last hand-over before it that moved the tool. A correction is none. */
   previous: TimelineEntry | null;
   /** A transfer that this device has not heard of comes just before it. */
   followsGap: boolean;
@@ -34,15 +34,19 @@ export function wasRequested({ state, decidedBy }: TransferEntry): boolean {
 }
 
 /** Whoever made a request knew of it, even though it had not yet moved the tool on their phone. */
-function cross(earlier: TransferEntry, later: TransferEntry): boolean {
+function startsElsewhere(earlier: TransferEntry, later: TransferEntry): boolean {
   if (wasRequested(earlier) && earlier.byMemberId === later.byMemberId) return false;
-  return crossedTransferIds([earlier, later]).size > 0;
+  return !isSameHolder(destinationOf(earlier), originOf(later));
 }
 
-/** It seems to cross that move, yet its author knew of something after that move. */
+function cross(earlier: TransferEntry, later: TransferEntry): boolean {
+  return startsElsewhere(earlier, later) && crossedTransferIds([earlier, later]).size > 0;
+}
+
+/** It does not start where that move ended, yet its author knew of something after that move. */
 function skipsAMove(transfer: TransferEntry, move: TransferEntry): boolean {
   const knewOfMore = transfer.followsAt !== null && transfer.followsAt > move.orderedAt;
-  return knewOfMore && cross(move, transfer);
+  return knewOfMore && startsElsewhere(move, transfer);
 }
 
 /** Links a history, newest first. A request moves nothing until it is confirmed. */
@@ -63,7 +67,7 @@ export function timelineOf(
     const handOver: TimelineEntry = {
       transfer,
       from: requested.get(transfer.byMemberId) ?? originOf(transfer),
-      previous: lastMove ?? null,
+      previous: (lastMove?.transfer.isCorrection ? lastMove.previous : lastMove) ?? null,
       followsGap,
       crossed: null,
     };
@@ -92,6 +96,7 @@ export function comparableHandOvers(
   { tool, hasOlder }: { tool: Tool; hasOlder: boolean },
 ): TimelineEntry[] {
   return handOvers.filter(({ transfer, previous, followsGap }) => {
+    if (transfer.isCorrection) return false;
     if (previous) return true;
     return !hasOlder && !followsGap && photosBefore(tool, transfer.orderedAt).length > 0;
   });
@@ -99,11 +104,12 @@ export function comparableHandOvers(
 
 /** "Mill Street → You". A transfer to the holder on record does not know where the tool came from. */
 export function describeRoute(
-  { from, to }: { from: Holder; to: Holder },
+  { from, to, isCorrection }: { from: Holder; to: Holder; isCorrection?: boolean },
   directory: Directory,
   viewerId: string,
 ): string {
-  const destination = to.type === "none" ? t("Returned") : holderName(to, directory, viewerId);
+  const isReturn = to.type === "none" && !isCorrection;
+  const destination = isReturn ? t("Returned") : holderName(to, directory, viewerId);
   if (!isSameHolder(from, to)) return `${holderName(from, directory, viewerId)} → ${destination}`;
   if (to.type === "none") return destination;
   return to.id === viewerId ? t("To you") : t("To {{destination}}", { destination });

@@ -89,10 +89,17 @@ export function createToolSearch(): ToolSearch {
     return tools.map((tool) => {
       const holder = tool.holderType === "none" ? undefined : holderName(holderOf(tool), catalog);
       const category = categories.get(tool.categoryId ?? "")?.name;
+      const place = tool.atId ? catalog.projects.get(tool.atId)?.name : undefined;
       const cached = cache.get(tool);
-      if (cached && cached.holder === holder && cached.category === category) return cached;
+      if (
+        cached &&
+        cached.holder === holder &&
+        cached.place === place &&
+        cached.category === category
+      )
+        return cached;
 
-      const fresh = toolTextOf({ tool, holder, category }, vocabulary.learn);
+      const fresh = toolTextOf({ tool, holder, place, category }, vocabulary.learn);
       cache.set(tool, fresh);
       return fresh;
     });

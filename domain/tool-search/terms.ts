@@ -1,4 +1,4 @@
-import { detailsIn, holderIn, nameIn, type ToolText, whole } from "./tool-text";
+import { detailsIn, holderIn, nameIn, placeIn, type ToolText, whole } from "./tool-text";
 import type { Vocabulary } from "./vocabulary";
 
 /* What each word of a query asks of a tool. All words and names here are folded. */
@@ -60,6 +60,7 @@ function holderTest(phrase: string, holders: string[]): Test {
   return (tool) =>
     tool.text.includes(firstWord) &&
     (meant.includes(holderIn(tool)) ||
+      meant.includes(placeIn(tool)) ||
       detailsIn(tool).includes(wanted) ||
       words.every((word) => nameIn(tool).includes(whole(word))));
 }

@@ -17,8 +17,11 @@ export interface ToolText {
   tool: Tool;
   /** The names that `text` was made with. They can change while the tool does not. */
   holder: string | undefined;
+  /** Where the person who holds it is working. It follows the holder in `text`. */
+  place: string | undefined;
   category: string | undefined;
   text: string;
+  placeAt: number;
   nameAt: number;
   detailsAt: number;
   descriptionAt: number;
@@ -49,30 +52,38 @@ function spellingsOfName(name: string): string[] {
 }
 
 export function toolTextOf(
-  { tool, holder, category }: Pick<ToolText, "tool" | "holder" | "category">,
+  { tool, holder, place, category }: Pick<ToolText, "tool" | "holder" | "place" | "category">,
   learn: (words: string) => void,
 ): ToolText {
   const holderPart = whole(foldWords(holder ?? ""));
+  const placePart = place ? whole(foldWords(place)) : "";
   const name = spellingsOfName(tool.name).map(whole).join("");
   const kind = whole(foldWords([tool.brand, category].join(" ")));
   const codes = whole(NUMBERED_FIELDS.flatMap((field) => spellingsOfCode(tool[field])).join("  "));
   const description = whole(foldWords(tool.description));
-  learn(holderPart + name + kind + description + fold(tool.model ?? ""));
+  learn(holderPart + placePart + name + kind + description + fold(tool.model ?? ""));
 
-  const text = [holderPart, name, kind, codes, description].join("");
+  const text = [holderPart, placePart, name, kind, codes, description].join("");
+  const nameAt = holderPart.length + placePart.length;
   return {
     tool,
     holder,
+    place,
     category,
     text,
-    nameAt: holderPart.length,
-    detailsAt: holderPart.length + name.length,
+    placeAt: holderPart.length,
+    nameAt,
+    detailsAt: nameAt + name.length,
     descriptionAt: text.length - description.length,
   };
 }
 
-export function holderIn({ text, nameAt }: ToolText): string {
-  return text.slice(0, nameAt);
+export function holderIn({ text, placeAt }: ToolText): string {
+  return text.slice(0, placeAt);
+}
+
+export function placeIn({ text, placeAt, nameAt }: ToolText): string {
+  return text.slice(placeAt, nameAt);
 }
 
 export function nameIn({ text, nameAt, detailsAt }: ToolText): string {

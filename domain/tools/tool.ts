@@ -39,6 +39,9 @@ export const RETIRE_REASON_LABELS: Record<RetireReason, () => string> = {
   stolen: () => t("Stolen"),
 };
 
+const pastHandOverSchema = z.object({ at: instant, photoKey: z.string().nullable() });
+type PastHandOver = z.infer<typeof pastHandOverSchema>;
+
 export const toolSchema = z.object({
   id: z.string(),
   companyId: z.string(),
@@ -69,6 +72,8 @@ export const toolSchema = z.object({
       byMemberId: z.string().nullable().default(null),
       batchId: z.string().nullable().default(null),
       asksReceipt: z.boolean().default(false),
+      /** Set if it was the office's correction, which has no photo and ends no repair. */
+      correction: z.object({ lastHandOver: pastHandOverSchema.nullable() }).optional(),
       /** Where it was made, if the phone knew. */
       location: z.object({ lat: z.number(), lng: z.number() }).optional(),
     })
@@ -122,9 +127,15 @@ export function withCondition(tool: Tool, facts: Partial<Condition>): Tool {
     : { ...tool, condition };
 }
 
+/** The tool's latest transfer that was not a correction. */
+export function lastHandOverOf({ lastTransfer }: Tool): PastHandOver | null {
+  if (lastTransfer?.correction) return lastTransfer.correction.lastHandOver;
+  return lastTransfer && { at: lastTransfer.orderedAt, photoKey: lastTransfer.photoKey };
+}
+
 /** A tool's own first photo, or else its last condition photo. */
 export function coverKeyOf(tool: Tool): string | null {
-  return tool.photoKeys[0] ?? tool.lastTransfer?.photoKey ?? null;
+  return tool.photoKeys[0] ?? lastHandOverOf(tool)?.photoKey ?? null;
 }
 
 export function needsHolder(tool: Tool, directory: Directory): boolean {

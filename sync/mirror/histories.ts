@@ -12,6 +12,7 @@ import {
 } from "@/domain/records/records";
 import type { Stop } from "@/services/listen";
 import { HISTORY_PAGE_SIZE } from "@/services/records.service";
+import { watchHistoryPage } from "@/services/records.service";
 import { fileFormat } from "@/sync/file-format";
 import { mirrorFolder } from "@/sync/folders";
 import { logUnexpected } from "@/sync/log";
@@ -123,10 +124,14 @@ export class Histories {
 
     const following: Following = { pages: new Map(), watcherCount: 0 };
     for (const kind of RECORD_KINDS) {
-      const pages = new HistoryPages(firebase, { companyId, toolId, kind }, (loaded) => {
-        const kept = { ...loaded, loadedAt: now(), isFollowed: true };
-        void this.queueUp(() => this.write(toolId, kind, kept));
-      });
+      const address = { companyId, toolId, kind };
+      const pages = new HistoryPages(
+        (bounds, onChange) => watchHistoryPage(firebase, address, bounds, onChange),
+        (loaded) => {
+          const kept = { ...loaded, loadedAt: now(), isFollowed: true };
+          void this.queueUp(() => this.write(toolId, kind, kept));
+        },
+      );
       following.pages.set(kind, pages);
     }
     this.following.set(toolId, following);

@@ -1,12 +1,6 @@
 import type { ToolRecord } from "@/domain/records/records";
-import type { FirebaseClient } from "@/services/firebase";
 import type { Stop } from "@/services/listen";
-import {
-  HISTORY_PAGE_SIZE,
-  type HistoryAddress,
-  type PageBounds,
-  watchHistoryPage,
-} from "@/services/records.service";
+import { HISTORY_PAGE_SIZE, type OnPage, type PageBounds } from "@/services/records.service";
 
 interface Page extends PageBounds {
   /** Null until the server has answered. */
@@ -22,15 +16,14 @@ export interface LoadedRecords {
 }
 
 /**
- * Follows one kind of a tool's records. Each page has a listener of its own, so an older page costs
+ * Follows a tool's or a holder's records. Each page has a listener of its own, so an older page costs
  * only its own reads, and a note that is deleted or a request that is answered shows on any page.
  */
 export class HistoryPages {
   private readonly pages: Page[] = [];
 
   constructor(
-    private readonly firebase: FirebaseClient,
-    private readonly address: HistoryAddress,
+    private readonly watchPage: (bounds: PageBounds, onChange: OnPage) => Stop,
     private readonly onChange: (loaded: LoadedRecords) => void,
   ) {
     this.addPage(null);
@@ -58,7 +51,7 @@ export class HistoryPages {
   private listenTo(page: Page): void {
     const bounds = { after: page.after, through: page.through };
     page.stop?.();
-    page.stop = watchHistoryPage(this.firebase, this.address, bounds, (records, storedCount) => {
+    page.stop = this.watchPage(bounds, (records, storedCount) => {
       // A page of a fixed size stops meeting the next one when it gains or loses a record.
       // So at its first change it is read again, down to the record where the next one starts.
       if (page.through !== bounds.through) return this.listenTo(page);

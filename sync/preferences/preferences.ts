@@ -2,7 +2,7 @@ import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
 import { withLatest } from "@/domain/holders/destinations";
-import { type Holder, holderSchema } from "@/domain/holders/holder";
+import { type Holder, holderSchema, isPerson } from "@/domain/holders/holder";
 import type { Owner } from "@/domain/photos/photo-keys";
 import type { FileStore } from "@/services/file-store";
 import { fileFormat } from "@/sync/file-format";
@@ -16,6 +16,10 @@ const dismissedFile = fileFormat(1, z.array(z.string()));
 
 /** What was dismissed leaves To do by itself within days, so only the latest need keeping. */
 const MOST_DISMISSED_KEPT = 2000;
+
+/** By a person's id: the project where they were working at this device's last hand-over to them. */
+export type Workplaces = Record<string, string | null>;
+const workplacesFile = fileFormat(1, z.record(z.string(), z.string().nullable()));
 
 /** What this device remembers about one user in one company, also after a sign-out. */
 export class Preferences {
@@ -58,6 +62,16 @@ export class Preferences {
     const kept = [...this.dismissed.getState(), ...ids].slice(-MOST_DISMISSED_KEPT);
     this.dismissed.setState(new Set(kept), true);
     return dismissedFile.write(this.files, this.pathOf("dismissed"), kept);
+  }
+
+  async readWorkplaces(): Promise<Workplaces> {
+    return (await workplacesFile.read(this.files, this.pathOf("workplaces"))) ?? {};
+  }
+
+  async rememberWorkplace(holder: Holder, projectId: string | null): Promise<void> {
+    if (holder.id === null || !isPerson(holder)) return;
+    const workplaces = { ...(await this.readWorkplaces()), [holder.id]: projectId };
+    await workplacesFile.write(this.files, this.pathOf("workplaces"), workplaces);
   }
 
   private pathOf(name: string): string {

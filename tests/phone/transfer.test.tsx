@@ -106,7 +106,7 @@ test("a destination found by search is, after a restart, part of a five-tap tran
   const wharf = await company.addProject({ name: "Wharf" });
   const ladder = await company.addTool({ name: "Ladder" });
   await openTransferForm();
-  await tap("All crew and projects");
+  await tap("Someone or somewhere else");
   await handOverTo("Wharf");
   await restartApp();
 

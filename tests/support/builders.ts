@@ -141,6 +141,7 @@ export const aTransfer = (fields = {}) =>
     toType: "project",
     toId: "clinic",
     atId: null,
+    fromAtId: null,
     isCorrection: false,
     asksReceipt: false,
     photoKeys: [aPhotoKey()],

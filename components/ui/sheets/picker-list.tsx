@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 
 import { Avatar } from "@/components/ui/avatar";
@@ -8,10 +8,12 @@ import { ListRow } from "@/components/ui/list-row";
 import { Text } from "@/components/ui/text";
 import { t } from "@/domain/language/words";
 import { fold } from "@/domain/tool-search/fold";
-import { mentions } from "@/domain/tool-search/mentions";
+import { mentionTest } from "@/domain/tool-search/mentions";
 import { spacing, type Tone } from "@/theme";
 
 const MOST_OPTIONS_WITHOUT_SEARCH = 6;
+/** Each keystroke draws these rows again, so a long list keeps few that are out of sight. */
+const SCREENFULS_DRAWN = 3;
 
 export interface PickerOption<Value extends string = string> {
   value: Value;
@@ -32,10 +34,12 @@ export interface PickerListProps<Value extends string> {
   createLabel?: (name: string) => string;
   searchPlaceholder?: string;
   emptyText?: string;
+  /** Stays under the list, and is told what was typed. */
+  footer?: (typed: string) => ReactNode;
 }
 
-function matches(option: PickerOption, typed: string): boolean {
-  return mentions(`${option.label} ${option.subtitle ?? ""}`, typed);
+function searchTextOf({ label, subtitle }: PickerOption): string {
+  return fold(`${label} ${subtitle ?? ""}`);
 }
 
 export function PickerList<Value extends string>({
@@ -44,15 +48,20 @@ export function PickerList<Value extends string>({
   onSelect,
   onCreate,
   createLabel,
+  footer,
   searchPlaceholder = t("Search"),
   emptyText = t("Nothing to choose from yet."),
 }: PickerListProps<Value>): ReactElement {
   const [query, setQuery] = useState("");
   const typed = query.trim();
-  const isSearchable = Boolean(onCreate) || options.length > MOST_OPTIONS_WITHOUT_SEARCH;
-  const isNewName = typed !== "" && !options.some((option) => fold(option.label) === fold(typed));
+  const isSearchable = Boolean(onCreate ?? footer) || options.length > MOST_OPTIONS_WITHOUT_SEARCH;
+  const searchTexts = useMemo(() => options.map(searchTextOf), [options]);
+  const isMentionedIn = mentionTest(typed);
+  const found = options.filter((_, index) => isMentionedIn(searchTexts[index] ?? ""));
+  const isNewName = (): boolean =>
+    typed !== "" && !found.some(({ label }) => fold(label) === fold(typed));
   const createRow =
-    onCreate && isNewName ? (
+    onCreate && isNewName() ? (
       <ListRow
         title={createLabel?.(typed) ?? t("Create “{{typed}}”", { typed })}
         icon="add"
@@ -70,7 +79,8 @@ export function PickerList<Value extends string>({
         </View>
       )}
       <FlatList
-        data={options.filter((option) => matches(option, typed))}
+        data={found}
+        windowSize={SCREENFULS_DRAWN}
         keyExtractor={(option) => option.value}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.rows}
@@ -96,6 +106,7 @@ export function PickerList<Value extends string>({
           )
         }
       />
+      {footer && <View style={styles.footer}>{footer(typed)}</View>}
     </View>
   );
 }
@@ -106,5 +117,6 @@ const styles = StyleSheet.create({
   steady: { height: 480 },
   search: { paddingHorizontal: spacing.xl, paddingTop: spacing.xs, paddingBottom: spacing.sm },
   rows: { paddingHorizontal: spacing.sm },
+  footer: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
   empty: { padding: spacing.xxl },
 });

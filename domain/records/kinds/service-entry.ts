@@ -13,7 +13,7 @@ import { photoKeyField } from "@/domain/photos/photo-keys";
 import { afterKnownEvents } from "@/domain/records/ordering";
 import { originalIdOf, versionsByEntry } from "@/domain/records/service-versions";
 import { laterOf, reportOf } from "@/domain/tools/condition";
-import { type Tool, withCondition, withStatus } from "@/domain/tools/tool";
+import { lastHandOverOf, type Tool, withCondition, withStatus } from "@/domain/tools/tool";
 
 import {
   APPLIED,
@@ -162,7 +162,7 @@ export function applyServiceEntry(
 
   const sentOutAt = Math.max(tool.inServiceSince ?? 0, type === "repair" && setsInService ? at : 0);
   const isOut =
-    sentOutAt > (tool.condition.fixedAt ?? 0) && sentOutAt >= (tool.lastTransfer?.orderedAt ?? 0);
+    sentOutAt > (tool.condition.fixedAt ?? 0) && sentOutAt >= (lastHandOverOf(tool)?.at ?? 0);
   const inServiceSince = isOut ? sentOutAt : null;
   return inServiceSince === tool.inServiceSince ? tool : withStatus({ ...tool, inServiceSince });
 }

@@ -17,7 +17,13 @@ import { photoKeyField } from "@/domain/photos/photo-keys";
 import { coordinatesSchema } from "@/domain/records/location";
 import { oldestFirst, type PlaceInTime } from "@/domain/records/ordering";
 import { laterOf } from "@/domain/tools/condition";
-import { holderOf, type Tool, withCondition, withStatus } from "@/domain/tools/tool";
+import {
+  holderOf,
+  lastHandOverOf,
+  type Tool,
+  withCondition,
+  withStatus,
+} from "@/domain/tools/tool";
 
 import {
   APPLIED,
@@ -38,6 +44,8 @@ export const conditionPhotosField = z
     error: () => t("A transfer takes at most {{limit}} photos.", { limit: MAX_TRANSFER_PHOTOS }),
   });
 
+export const correctionReasonField = textField.min(1, { error: () => t("Say why.") });
+
 const moveEntry = entryBase.extend({
   kind: z.literal("transfer"),
   to: holderSchema,
@@ -55,7 +63,7 @@ export const transferEntrySchema = z.discriminatedUnion("isCorrection", [
   moveEntry.extend({
     isCorrection: z.literal(true),
     photoKeys: z.tuple([]),
-    comment: textField.min(1, { error: () => t("Say why.") }),
+    comment: correctionReasonField,
   }),
 ]);
 
@@ -63,6 +71,8 @@ export const capturedTransferSchema = recordBase.extend({
   kind: z.literal("transfer"),
   fromType: holderTypeSchema,
   fromId: z.string().nullable(),
+  /** The project where the person who had it was working. */
+  fromAtId: z.string().nullable().default(null),
   toType: holderTypeSchema,
   toId: z.string().nullable(),
   atId: z.string().nullable().default(null),
@@ -128,7 +138,6 @@ export function hasMovedSince(tool: Tool, event: PlaceInTime): boolean {
 function moved(tool: Tool, transfer: Ordered<CapturedTransfer>): Tool {
   const { id, orderedAt, capturedAt, photoKeys, byMemberId, batchId, asksReceipt } = transfer;
   const { lat, lng } = transfer;
-  const endsRepair = tool.inServiceSince !== null && orderedAt > tool.inServiceSince;
   return withStatus({
     ...tool,
     holderType: transfer.toType,
@@ -143,17 +152,35 @@ function moved(tool: Tool, transfer: Ordered<CapturedTransfer>): Tool {
       batchId,
       asksReceipt,
       ...(lat !== null && lng !== null && { location: { lat, lng } }),
+      ...(transfer.isCorrection && { correction: { lastHandOver: lastHandOverOf(tool) } }),
     },
-    inServiceSince: endsRepair ? null : tool.inServiceSince,
   });
+}
+
+/** A hand-over that arrives after a later correction may still be the tool's last one. */
+function withLateHandOver(tool: Tool, { orderedAt, photoKeys }: Ordered<CapturedTransfer>): Tool {
+  const { lastTransfer } = tool;
+  if (!lastTransfer?.correction) return tool;
+  const handOver = { at: orderedAt, photoKey: photoKeys[0] ?? null };
+  const lastHandOver = laterOf(lastTransfer.correction.lastHandOver, handOver);
+  if (lastHandOver !== handOver) return tool;
+  return { ...tool, lastTransfer: { ...lastTransfer, correction: { lastHandOver } } };
+}
+
+/** A repair ends with the next hand-over. A correction is none, so it leaves the tool in repair. */
+function withoutEndedRepair(tool: Tool): Tool {
+  const handedOverAt = lastHandOverOf(tool)?.at ?? 0;
+  const hasEnded = tool.inServiceSince !== null && handedOverAt > tool.inServiceSince;
+  return hasEnded ? withStatus({ ...tool, inServiceSince: null }) : tool;
 }
 
 /** The holder is the destination of the latest transfer, in whatever order transfers arrive. */
 export function applyTransfer(before: Tool, transfer: Ordered<CapturedTransfer>): Tool {
   const tool = hasMovedSince(before, transfer) ? before : moved(before, transfer);
   const { orderedAt: at, byMemberId, lat, lng, isCorrection } = transfer;
+  if (isCorrection) return withCondition(tool, {});
   const seen = laterOf(tool.condition.seen, { at, byMemberId, lat, lng });
-  return withCondition(tool, isCorrection ? {} : { seen });
+  return withCondition(withoutEndedRepair(withLateHandOver(tool, transfer)), { seen });
 }
 
 function captureTransfer(
@@ -166,19 +193,21 @@ function captureTransfer(
     ...entry,
     ...stamp,
     ...routeFields(holderOf(tool), to),
+    fromAtId: (isPerson(holderOf(tool)) && tool.atId) || null,
     atId: (isPerson(to) && atId) || null,
     isCorrection: !!isCorrection,
     asksReceipt: goesToAnotherMember && !isCorrection && !tool.stock,
   };
 }
 
-/** Two transfers crossed when the later does not start where the earlier ended. */
+/** Two hand-overs crossed when the later does not start where the earlier ended. A correction crosses nothing. */
 export function crossedTransferIds(applied: readonly Ordered<CapturedTransfer>[]): Set<string> {
   const inOrder = [...applied].sort(oldestFirst);
   const crossed = new Set<string>();
   inOrder.forEach((transfer, position) => {
     const before = inOrder[position - 1];
-    if (before && !isSameHolder(destinationOf(before), originOf(transfer))) {
+    if (!before || before.isCorrection || transfer.isCorrection) return;
+    if (!isSameHolder(destinationOf(before), originOf(transfer))) {
       crossed.add(before.id).add(transfer.id);
     }
   });
@@ -200,6 +229,7 @@ export const transferRules: RecordRules<
   withHolders: (transfer, change) => ({
     ...transfer,
     ...routeFields(change(originOf(transfer)), change(destinationOf(transfer))),
+    fromAtId: change(toHolder("project", transfer.fromAtId)).id,
     atId: change(toHolder("project", transfer.atId)).id,
   }),
   judge(_transfer, { tool, author, company }) {

@@ -16,7 +16,7 @@ test("a phone that missed a move can hand the tool back to the holder that it kn
   await network.goOffline();
   await sendRecord(backend, company.admin, aTransfer({ toolId: drill.id, toId: clinic.id }));
 
-  await tap("All crew and projects");
+  await tap("Someone or somewhere else");
   await tap(/Holder on record/);
   await takePhoto();
   await tap("Save transfer");

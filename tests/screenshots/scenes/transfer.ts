@@ -46,7 +46,12 @@ export const scenes: Scene[] = [
     },
   },
   { name: "incomplete", as, path: ONE, steps: (page) => button(page, "Save transfer").click() },
-  { name: "search", as, path: ONE, steps: (page) => button(page, "All crew and projects").click() },
+  {
+    name: "search",
+    as,
+    path: ONE,
+    steps: (page) => button(page, "Someone or somewhere else").click(),
+  },
   {
     name: "unreadable photo",
     as,
