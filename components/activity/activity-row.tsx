@@ -14,10 +14,10 @@ import { earlierDateOf, type FeedEntry, timingNoteOf } from "@/domain/activity/d
 import { isLoad, splitByTool } from "@/domain/activity/loads";
 import { overtakenLoadNoteOf, overtakenNoteOf } from "@/domain/activity/overtaken";
 import { detailOf, KIND_LABELS, sentenceOf } from "@/domain/activity/sentences";
-import { holderName } from "@/domain/holders/holder";
+import { type Directory, holderName } from "@/domain/holders/holder";
 import { formatTime } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
-import { coverKeyOf } from "@/domain/tools/tool";
+import { coverKeyOf, toolCountText } from "@/domain/tools/tool";
 import { toolNumberOf } from "@/domain/tools/tool-number";
 import { useCompanyView, useCurrency, useDirectory, useTool } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
@@ -31,6 +31,7 @@ const KIND_TONES: Record<ActivityKind, Tone> = {
   request: "amber",
   correction: "grey",
   check: "amber",
+  count: "green",
   declined: "red",
   refused: "red",
   withdrawn: "grey",
@@ -101,15 +102,26 @@ function ImportRow(props: ActivityRowProps): ReactElement {
 
 function LoadRow(props: ActivityRowProps): ReactElement {
   const { entry, isOpen, onToggle } = props;
-  const count = splitByTool(entry.row).length;
+  const { row } = entry;
+  const count = "load" in row ? row.load.length : 0;
+  const directory = useDirectory();
   const size = usePictureSize();
+  const isCount = row.kind === "count";
+  const picture = isCount ? <IconTile icon="checklist" tone="green" size={size} /> : <RowPhoto row={row} size={size} />;
+  const title = isCount ? holderName(row.where, directory) : toolCountText(count);
+
+  if (count === 0) {
+    return (
+      <View style={styles.row}>
+        {picture}
+        <RowWords {...props} title={title} />
+      </View>
+    );
+  }
   return (
     <Touchable aria-expanded={isOpen} pressedScale={0.99} onPress={onToggle} style={styles.row}>
-      <RowPhoto row={entry.row} size={size} />
-      <RowWords
-        {...props}
-        title={t("{{count}} tools", { count, defaultValue_one: "{{count}} tool" })}
-      >
+      {picture}
+      <RowWords {...props} title={title}>
         <View style={styles.toggle}>
           <Text variant="control" tone="brand">
             {isOpen ? t("Hide the tools") : t("Show the tools")}
@@ -121,6 +133,14 @@ function LoadRow(props: ActivityRowProps): ReactElement {
   );
 }
 
+function describePart(row: Activity, directory: Directory, currency: string): string | null {
+  if (row.kind === "count") return detailOf(row);
+  if (!("from" in row)) return sentenceOf(row, directory, currency);
+  return row.from.type === "none"
+    ? t("Was unassigned")
+    : t("From {{name}}", { name: holderName(row.from, directory) });
+}
+
 /** One tool under an opened load. The load's row says the rest. */
 function LoadPartRow(props: ToolRowProps): ReactElement {
   const { row } = props.entry;
@@ -129,16 +149,14 @@ function LoadPartRow(props: ToolRowProps): ReactElement {
   const directory = useDirectory();
   const overtakenNote = useOvertakenNote(props);
   const paddingLeft = usePictureSize() + 2 * spacing.md;
-  const origin = "from" in row && row.from.type !== "none" ? row.from : null;
+  const currency = useCurrency();
   return (
     <Touchable link={link} pressedScale={0.99} style={[styles.row, styles.part, { paddingLeft }]}>
       <RowPhoto row={row} size={touch.target} />
       <View style={styles.words}>
         <RowTitle title={tool?.name ?? t("A tool")} number={tool && toolNumberOf(tool)} />
         <Text variant="label" tone="soft">
-          {origin
-            ? t("From {{name}}", { name: holderName(origin, directory) })
-            : t("Was unassigned")}
+          {describePart(row, directory, currency)}
         </Text>
         {overtakenNote && <Note text={overtakenNote} isWarning />}
       </View>
@@ -183,7 +201,7 @@ function RowWords({ title, number, children, ...props }: RowWordsProps): ReactEl
   const currency = useCurrency();
   const timingNote = timingNoteOf(row, props.now);
   const detail = detailOf(row);
-  const isOwnWords = row.kind !== "edited" && row.kind !== "import";
+  const isOwnWords = !["edited", "import", "count"].includes(row.kind);
   const hasTimeOfDay = listedAt === row.at || earlierDateOf(row) === null;
 
   return (

@@ -20,10 +20,15 @@ export interface FeedEntry {
 
 type Line = Pick<FeedEntry, "row" | "isPartOfLoad">;
 
+function differencesFirst(a: Activity, b: Activity): number {
+  const isAsExpected = (row: Activity): boolean => "finding" in row && row.finding?.type === "seen";
+  return Number(isAsExpected(a)) - Number(isAsExpected(b));
+}
+
 /** A load of which only one tool has arrived or been answered shows as that tool's own row. */
 function linesOf(row: Activity, isOpen: boolean): Line[] {
   if (!isLoad(row)) return splitByTool(row).map((only) => ({ row: only, isPartOfLoad: false }));
-  const parts = isOpen ? splitByTool(row) : [];
+  const parts = isOpen ? splitByTool(row).sort(differencesFirst) : [];
   return [
     { row, isPartOfLoad: false },
     ...parts.map((part) => ({ row: part, isPartOfLoad: true })),

@@ -5,14 +5,17 @@ import { serviceTitleOf } from "@/domain/records/kinds/service-entry";
 import { describeStock } from "@/domain/stock/stock";
 
 import type { Activity, ActivityKind } from "./activity";
+import { countResultOf, countSentenceOf } from "./count-sentences";
 import { describeChange } from "./field-change";
 import { handOverSentenceOf } from "./hand-over-sentences";
+import { isLoad } from "./loads";
 
 export const KIND_LABELS: Record<ActivityKind, () => string> = {
   tool_added: () => t("Added"),
   transfer: () => t("Transfer", { context: "noun" }),
   correction: () => t("Correction"),
   check: () => t("Check", { context: "noun" }),
+  count: () => t("Count", { context: "noun" }),
   request: () => t("Request", { context: "noun" }),
   declined: () => t("Declined"),
   withdrawn: () => t("Withdrawn"),
@@ -86,6 +89,24 @@ function checkSentenceOf({ result, transferId }: RowOf<"check">, by: string): st
   }
 }
 
+function checksSentenceOf({ result, transferId, load }: RowOf<"check">, by: string): string {
+  if (load.some((line) => line.result !== result)) {
+    return t("{{by}} checked them, and reported a problem", { by });
+  }
+  switch (result) {
+    case "here":
+      return transferId ? t("{{by}} received them", { by }) : t("{{by}} found them", { by });
+    case "broken":
+      return transferId
+        ? t("{{by}} received them broken", { by })
+        : t("{{by}} reported them broken", { by });
+    case "not_here":
+      return transferId
+        ? t("{{by}} never received them", { by })
+        : t("{{by}} reported them missing", { by });
+  }
+}
+
 function retirementSentenceOf({ reason }: RowOf<"retired">, by: string): string {
   switch (reason) {
     case "worn_out":
@@ -101,7 +122,7 @@ function retirementSentenceOf({ reason }: RowOf<"retired">, by: string): string 
 
 /** Who did what, to stand under the tool's name. */
 export function sentenceOf(row: Activity, directory: Directory, currency: string): string {
-  if ("load" in row) return handOverSentenceOf(row, directory);
+  if ("decidedBy" in row) return handOverSentenceOf(row, directory);
 
   const by = holderName({ type: "member", id: row.byMemberId }, directory);
   switch (row.kind) {
@@ -114,7 +135,9 @@ export function sentenceOf(row: Activity, directory: Directory, currency: string
     case "stock":
       return stockSentenceOf(row, by);
     case "check":
-      return checkSentenceOf(row, by);
+      return isLoad(row) ? checksSentenceOf(row, by) : checkSentenceOf(row, by);
+    case "count":
+      return countSentenceOf(row, by, directory);
     case "note":
       return t("{{by}} added a note", { by });
     case "edited":
@@ -132,7 +155,8 @@ export function sentenceOf(row: Activity, directory: Directory, currency: string
   }
 }
 
-/** The user's own words, or what an edit changed. */
+/** The user's own words, what an edit changed, or what a count found. */
 export function detailOf(row: Activity): string | null {
+  if (row.kind === "count") return countResultOf(row);
   return row.kind === "edited" ? row.changes.map(describeChange).join("; ") : row.text;
 }

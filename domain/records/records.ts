@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { countActivitySchema } from "@/domain/counts/count-row";
 import { type Directory, type Holder, survivorOf } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
@@ -66,6 +67,7 @@ export const recordActivitySchema = z.discriminatedUnion("kind", [
   noteActivitySchema,
   stockActivitySchema,
   checkActivitySchema,
+  countActivitySchema,
 ]);
 
 export type RecordKind = CapturedRecord["kind"];

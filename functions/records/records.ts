@@ -1,10 +1,5 @@
-import {
-  type CollectionReference,
-  type DocumentReference,
-  FieldValue,
-} from "firebase-admin/firestore";
+import type { CollectionReference, DocumentReference } from "firebase-admin/firestore";
 
-import { activitySchema } from "@/domain/activity/activity";
 import {
   type RecordKind,
   rulesOf,
@@ -14,7 +9,7 @@ import {
 import type { Tool } from "@/domain/tools/tool";
 import type { CompanyData } from "@/functions/collections";
 import { activityRow, doneBy, logActivity, type NewActivity } from "@/functions/shared/activity";
-import { hashOf } from "@/functions/shared/hash";
+import { logShares, type Share, shareOf } from "@/functions/shared/shared-rows";
 import type { Writer } from "@/functions/shared/writer";
 
 export function recordsOf(data: CompanyData, kind: RecordKind): CollectionReference {
@@ -36,8 +31,6 @@ export interface Judged {
   log?: readonly ToolRecord[];
 }
 
-type LoadRow = Extract<NewActivity, { load: unknown }>;
-
 function rowFor({ record, tool, log = [] }: Judged, at: number): NewActivity | null {
   const rules = rulesOf(record.kind);
   const details = tool && rules.activityOf(record, tool, log);
@@ -53,32 +46,22 @@ function rowFor({ record, tool, log = [] }: Judged, at: number): NewActivity | n
   };
 }
 
-/** Parts of a load can be judged or answered at different times, so each part adds its tools. */
-function addToLoadRow(writer: Writer, data: CompanyData, loadId: string, row: LoadRow): void {
-  const document = activityRow(data, row.kind, loadId).withConverter(null);
-  const fields = activitySchema.encode({ ...row, id: document.id, companyId: data.company.id });
-  writer.set(document, { ...fields, load: FieldValue.arrayUnion(...row.load) }, { merge: true });
-}
-
-/** Each record gets a row in the feed, but the transfers of one Save share theirs. */
+/** Each record gets a row in the feed, or a share in one. */
 function logRecords(writer: Writer, data: CompanyData, all: readonly Judged[], at: number): void {
-  const loads = new Map<string, LoadRow>();
+  const shares: Share[] = [];
   for (const judged of all) {
     const { id, batchId, toolId } = judged.record;
     const row = rowFor(judged, at);
-    if (row && batchId !== null && "load" in row) {
-      const { kind, byMemberId, from, to, decidedBy, text, photoKeys } = row;
-      const loadId = hashOf(JSON.stringify([kind, byMemberId, batchId, to.id, decidedBy, text]));
-      // A tool's close-up comes first among its photos, so the last one shows the whole load.
-      const shared = loads.get(loadId) ?? { ...row, toolId: null, photoKeys: photoKeys.slice(-1) };
-      loads.set(loadId, { ...shared, load: [...shared.load, { toolId, from, photoKeys }] });
+    const share = row && shareOf(row, toolId, batchId);
+    if (share) {
+      shares.push(share);
     } else if (row) {
       // A correction takes over its entry's row, so that the cost is in the feed once.
       const correctedId = row.kind === "service" ? row.correctedId : null;
       logActivity(writer, data, correctedId ?? id, row);
     }
   }
-  for (const [loadId, row] of loads) addToLoadRow(writer, data, loadId, row);
+  logShares(writer, data, shares);
 }
 
 /** The only way to write verdicts, so that the requests and the feed always match the records. */

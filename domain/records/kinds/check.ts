@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { type CountActivity, countLineOf, type Finding } from "@/domain/counts/count-row";
 import { idField, optionalTextField } from "@/domain/fields";
 import {
   type Holder,
@@ -13,7 +14,8 @@ import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import { photoKeyField } from "@/domain/photos/photo-keys";
 import { coordinatesSchema } from "@/domain/records/location";
 import { type Condition, laterOf, reportOf } from "@/domain/tools/condition";
-import { holderOf, type Tool, withCondition } from "@/domain/tools/tool";
+import { missingReportOf } from "@/domain/tools/problems";
+import { holderOf, isWith, type Tool, withCondition } from "@/domain/tools/tool";
 
 import {
   APPLIED,
@@ -58,11 +60,18 @@ export const capturedCheckSchema = recordBase.extend({
 });
 export type CapturedCheck = z.infer<typeof capturedCheckSchema>;
 
-export const checkActivitySchema = z.object({
-  kind: z.literal("check"),
+const checkDetails = z.object({
   result: checkResultSchema,
   where: holderSchema,
   transferId: z.string().nullable(),
+});
+
+export const checkActivitySchema = checkDetails.extend({
+  kind: z.literal("check"),
+  /** The tools of a Save that had several. The row's own `toolId` is then null. */
+  load: z
+    .array(checkDetails.extend({ toolId: z.string(), photoKeys: z.array(z.string()), text: z.string().nullable() }))
+    .default([]),
 });
 
 export function whereOf({ whereType, whereId }: CapturedCheck): Holder {
@@ -93,10 +102,20 @@ function applyCheck(tool: Tool, check: Ordered<CapturedCheck>): Tool {
   });
 }
 
+/** `tool` is as the server has it just after the check, which may be news to the phone that counted. */
+function findingOf(check: Ordered<CapturedCheck>, tool: Tool): Finding {
+  const isListedHere = isWith(tool, whereOf(check));
+  if (check.result === "not_here") {
+    return { type: isListedHere && missingReportOf(tool) ? "missing" : "notSeen" };
+  }
+  const hasMovedOn = (tool.lastTransfer?.orderedAt ?? 0) > check.orderedAt;
+  return { type: isListedHere || hasMovedOn ? "seen" : "extra" };
+}
+
 export const checkRules: RecordRules<
   CheckEntry,
   CapturedCheck,
-  z.infer<typeof checkActivitySchema>
+  z.infer<typeof checkActivitySchema> | CountActivity
 > = {
   collection: "checks",
   label: () => t("Check", { context: "noun" }),
@@ -115,8 +134,10 @@ export const checkRules: RecordRules<
   needsLogSince: () => null,
   judge: (_check, { tool }) => (tool.status === "retired" ? refusal("tool-retired") : APPLIED),
   apply: applyCheck,
-  activityOf(check) {
-    const { kind, state, result, transferId } = check;
-    return state === "applied" ? { kind, result, where: whereOf(check), transferId } : null;
+  activityOf(check, tool) {
+    const { kind, state, result, transferId, countId } = check;
+    if (state !== "applied") return null;
+    if (countId) return countLineOf(countId, whereOf(check), findingOf(check, tool));
+    return { kind, result, where: whereOf(check), transferId, load: [] };
   },
 };

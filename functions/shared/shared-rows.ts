@@ -1,0 +1,72 @@
+import { FieldValue } from "firebase-admin/firestore";
+
+import { activitySchema } from "@/domain/activity/activity";
+import type { CompanyData } from "@/functions/collections";
+
+import { activityRow, type NewActivity } from "./activity";
+import { hashOf } from "./hash";
+import type { Writer } from "./writer";
+
+/*
+ * The transfers of one Save share a row of the feed. So do the checks of one Save, and the lines of
+ * one count. Such a row has no tool of its own, and lists its tools in `load`.
+ */
+
+type SharedRow = Extract<NewActivity, { load: unknown }>;
+
+/** Some of a shared row's tools. */
+export interface Share {
+  /** What all who share the row have in common, beside its kind and its author. */
+  key: (string | null)[];
+  row: SharedRow;
+}
+
+/** One tool's row as a share in a larger one, or null if it stands alone. */
+export function shareOf(row: NewActivity, toolId: string, batchId: string | null): Share | null {
+  const { photoKeys, text, happenedAt } = row;
+  if (row.kind === "count" && row.finding) {
+    const load = [{ toolId, happenedAt, finding: row.finding }];
+    return { key: [row.countId], row: { ...row, toolId: null, finding: null, load } };
+  }
+  if (batchId === null) return null;
+
+  // A tool's close-up comes first among its photos, so the last one shows the whole load.
+  const whole = { toolId: null, photoKeys: photoKeys.slice(-1) };
+  if (row.kind === "check") {
+    const { result, where, transferId } = row;
+    const load = [{ toolId, result, where, transferId, photoKeys, text }];
+    return { key: [batchId], row: { ...row, ...whole, load } };
+  }
+  if (!("decidedBy" in row)) return null;
+  const load = [{ toolId, from: row.from, photoKeys }];
+  return { key: [batchId, row.to.id, row.decidedBy, text], row: { ...row, ...whole, load } };
+}
+
+function storedLinesOf(row: SharedRow & { id: string; companyId: string }): object[] {
+  const stored = activitySchema.encode(row);
+  return ("load" in stored && stored.load) || [];
+}
+
+/** A row's tools can be judged or answered at different times, so each write adds to its list. */
+export function logShares(writer: Writer, data: CompanyData, shares: readonly Share[]): void {
+  const rowsById = new Map<string, [SharedRow, ...SharedRow[]]>();
+  for (const { key, row } of shares) {
+    const id = hashOf(JSON.stringify([row.kind, row.byMemberId, ...key]));
+    const earlier = rowsById.get(id);
+    rowsById.set(id, earlier ? [...earlier, row] : [row]);
+  }
+
+  for (const [id, rows] of rowsById) {
+    const document = activityRow(data, rows[0].kind, id).withConverter(null);
+    const ids = { id: document.id, companyId: data.company.id };
+    const parts = rows.map((row) => ({ ...row, ...ids }));
+    const lists = {
+      load: FieldValue.arrayUnion(...parts.flatMap(storedLinesOf)),
+    };
+    writer.set(
+      document,
+      { ...activitySchema.encode({ ...rows[0], ...ids }), ...lists },
+      { merge: true },
+    );
+  }
+}
