@@ -1,7 +1,7 @@
 import { filterTools, type ToolFilter } from "@/domain/tool-search";
 import type { Tool } from "@/domain/tools/tool";
 
-import { useCompanyView, useDirectory } from "./use-company-view";
+import { useCompanyView, useDirectory, useStandingFacts } from "./use-company-view";
 import { useFinder } from "./use-finder";
 
 export interface FoundTools {
@@ -20,10 +20,11 @@ export function useToolSearch(filter: ToolFilter): FoundTools {
   const allTools = useCompanyView((view) => view.tools);
   const categories = useCompanyView((view) => view.categories);
   const directory = useDirectory();
+  const facts = useStandingFacts();
 
   const found = finder.search({ tools: allTools, categories, ...directory }, filter.text);
-  const tools = filterTools(found.tools, filter, directory);
-  const withRetired = filterTools(found.tools, { ...filter, showRetired: true }, directory);
+  const tools = filterTools(found.tools, filter, facts);
+  const withRetired = filterTools(found.tools, { ...filter, showRetired: true }, facts);
   const retired = tools.length === 0 ? withRetired : [];
   const offered = [...new Set([...found.codeMatches, ...retired, ...found.suggestions])].filter(
     (tool) => !tools.includes(tool),

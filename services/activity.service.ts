@@ -7,12 +7,14 @@ import {
   orderBy,
   query,
   type Query,
+  type QueryConstraint,
   startAfter,
   where,
 } from "firebase/firestore";
 
 import { type Activity, activitySchema } from "@/domain/activity/activity";
 import { type FeedQuery, KIND_GROUPS } from "@/domain/activity/filter";
+import { holderTag } from "@/domain/activity/holder-tags";
 import { AppError } from "@/domain/app-error";
 import { t } from "@/domain/language/words";
 import { MAX_ACTIVITY_EXPORT_ROWS } from "@/domain/limits";
@@ -24,16 +26,27 @@ import { parseDocument, type Stop, watchQuery } from "./listen";
 const FEED_PAGE_SIZE = 40;
 const EXPORT_PAGE_SIZE = 500;
 const READ_DEADLINE_MS = 30_000;
+/** Firestore's own limit. */
+const MAX_VALUES_A_FILTER = 30;
 
 export interface Feed extends FeedQuery {
   firebase: FirebaseClient;
   companyId: string;
+  /** The ids of the one holder whose rows are wanted. Empty for everyone's. */
+  holderIds: readonly string[];
 }
 
-function newestFirst({ firebase, companyId, clock, since, before, kind }: Feed): Query {
+function byKindAndHolder({ kind, holderIds }: Feed): QueryConstraint[] {
+  if (holderIds.length === 0) return kind ? [where("kind", "in", KIND_GROUPS[kind].kinds)] : [];
+  const tags = holderIds.slice(0, MAX_VALUES_A_FILTER).map((id) => holderTag(id, kind));
+  return [where("holderTags", "array-contains-any", tags)];
+}
+
+function newestFirst(feed: Feed): Query {
+  const { firebase, companyId, clock, since, before } = feed;
   return query(
     companyCollection(firebase, companyId, "activity"),
-    ...(kind ? [where("kind", "in", KIND_GROUPS[kind].kinds)] : []),
+    ...byKindAndHolder(feed),
     ...(since === null ? [] : [where(clock, ">=", new Date(since))]),
     ...(before === null ? [] : [where(clock, "<", new Date(before))]),
     orderBy(clock, "desc"),

@@ -1,11 +1,14 @@
 import { type ReactElement, useState } from "react";
 
 import { ChoiceChip } from "@/components/inventory/choice-chip";
+import { HolderChips } from "@/components/inventory/holder-chips";
 import { Chip } from "@/components/ui/chip";
 import { ChipRow } from "@/components/ui/chip-row";
 import { type FeedFilter, KIND_GROUPS, kindGroupSchema } from "@/domain/activity/filter";
+import { findHolder } from "@/domain/holders/holder";
 import { dayOf, formatDay, startOf } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
+import { useDirectory } from "@/hooks/use-company-view";
 
 import { DateRangeSheet } from "./date-range-sheet";
 
@@ -21,8 +24,9 @@ interface FeedFiltersProps {
 }
 
 export function FeedFilters({ filter, now, onChange }: FeedFiltersProps): ReactElement {
+  const directory = useDirectory();
   const [isPicking, setPicking] = useState(false);
-  const { kind, from, to } = filter;
+  const { kind, holder, from, to } = filter;
   const today = dayOf(now);
   const kinds = kindGroupSchema.options.map((value) => ({
     value,
@@ -40,7 +44,9 @@ export function FeedFilters({ filter, now, onChange }: FeedFiltersProps): ReactE
             key={value}
             label={label()}
             selected={filter.recent === value}
-            onPress={() => onChange(filter.recent === value ? { kind } : { kind, recent: value })}
+            onPress={() =>
+              onChange(filter.recent === value ? { kind, holder } : { kind, holder, recent: value })
+            }
           />
         ))}
         <Chip
@@ -56,12 +62,16 @@ export function FeedFilters({ filter, now, onChange }: FeedFiltersProps): ReactE
           value={kind ?? null}
           onChange={(picked) => onChange({ ...filter, kind: picked ?? undefined })}
         />
+        <HolderChips
+          value={(holder && findHolder(holder, directory)) || null}
+          onChange={(picked) => onChange({ ...filter, holder: picked?.id ?? undefined })}
+        />
       </ChipRow>
       <DateRangeSheet
         visible={isPicking}
         range={{ from: from ?? today, to: to ?? today }}
         today={today}
-        onPick={(range) => onChange({ kind, ...range })}
+        onPick={(range) => onChange({ kind, holder, ...range })}
         onClose={() => setPicking(false)}
       />
     </>

@@ -1,11 +1,14 @@
 import { useEffect, useMemo, useState } from "react";
+import { useShallow } from "zustand/react/shallow";
 
 import type { Activity } from "@/domain/activity/activity";
 import { activityCsv } from "@/domain/activity/activity-csv";
 import { type FeedFilter, feedQueryOf } from "@/domain/activity/filter";
+import { idsOfHolder } from "@/domain/activity/holder-tags";
 import { AppError } from "@/domain/app-error";
 import { t } from "@/domain/language/words";
 import { type Action, useAction } from "@/hooks/use-action";
+import { useCompanyView } from "@/hooks/use-company-view";
 import { useWorkspace } from "@/hooks/use-workspace";
 import {
   type Feed,
@@ -41,10 +44,13 @@ export function useFeed(filter: FeedFilter, now: number): FeedRows {
     view,
   } = useWorkspace();
   const { clock, since, before, kind } = feedQueryOf(filter, now);
+  const holderIds = useCompanyView(
+    useShallow((known) => (filter.holder ? idsOfHolder(filter.holder, known) : [])),
+  );
   // The listener starts again whenever this changes identity.
   const feed = useMemo(
-    () => ({ firebase, companyId, clock, since, before, kind }),
-    [firebase, companyId, clock, since, before, kind],
+    () => ({ firebase, companyId, clock, since, before, kind, holderIds }),
+    [firebase, companyId, clock, since, before, kind, holderIds],
   );
 
   // Each of these names its feed, so that nothing of one filter shows under the next.

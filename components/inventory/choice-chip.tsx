@@ -13,6 +13,7 @@ interface ChoiceChipProps<Value extends string> {
   options: readonly PickerOption<Value>[];
   value: Value | null;
   onChange: (value: Value | null) => void;
+  onOpen?: () => void;
 }
 
 export function ChoiceChip<Value extends string>({
@@ -21,9 +22,15 @@ export function ChoiceChip<Value extends string>({
   options,
   value,
   onChange,
+  onOpen,
 }: ChoiceChipProps<Value>): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
+
+  function open(): void {
+    onOpen?.();
+    setOpen(true);
+  }
 
   return (
     <>
@@ -32,7 +39,7 @@ export function ChoiceChip<Value extends string>({
         label={chosen?.label ?? label}
         aria-label={chosen ? `${label}, ${chosen.label}` : label}
         selected={value !== null}
-        onPress={() => setOpen(true)}
+        onPress={open}
       />
       <PickerSheet<Value | typeof ANY>
         visible={isOpen}

@@ -7,7 +7,7 @@ import type { ScreenHeaderProps } from "@/components/ui/layout/screen-header";
 import type { Holder } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { filterTools, NO_FILTER } from "@/domain/tool-search";
-import { useCompanyView, useDirectory } from "@/hooks/use-company-view";
+import { useCompanyView, useStandingFacts } from "@/hooks/use-company-view";
 
 import { GridSkeleton } from "./grid-skeleton";
 import { GridToolbar } from "./grid-toolbar";
@@ -33,10 +33,10 @@ export function HolderTools({
 }: HolderToolsProps): ReactElement {
   const allTools = useCompanyView((view) => view.tools);
   const isComplete = useCompanyView((view) => view.isComplete);
-  const directory = useDirectory();
+  const facts = useStandingFacts();
   const selection = useToolSelection();
 
-  const tools = filterTools(allTools, { ...NO_FILTER, holder }, directory);
+  const tools = filterTools(allTools, { ...NO_FILTER, holder }, facts);
   const summary = t("{{count}} tools", { count: tools.length, defaultValue_one: "{{count}} tool" });
   const nothing = isComplete ? (
     <EmptyState illustration="tools" title={t("No tools here")} text={emptyText} compact />

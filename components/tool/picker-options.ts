@@ -16,7 +16,9 @@ export function categoryOptions(categories: Iterable<Category>): PickerOption[] 
   return inOrder(Array.from(categories, ({ id, name }) => ({ value: id, label: name })));
 }
 
-export function memberOptions(members: Iterable<Member>): PickerOption[] {
+export function memberOptions(
+  members: Iterable<Pick<Member, "id" | "name" | "active">>,
+): PickerOption[] {
   return inOrder(
     Array.from(members, (member) => ({
       value: member.id,

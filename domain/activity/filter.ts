@@ -1,6 +1,7 @@
 import { addDays } from "date-fns/addDays";
 import { z } from "zod";
 
+import { idField } from "@/domain/fields";
 import { dayOf, startOf } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
 
@@ -8,6 +9,7 @@ import type { ActivityKind } from "./activity";
 
 export const kindGroupSchema = z.enum([
   "transfers",
+  "checks",
   "added",
   "service",
   "notes",
@@ -22,6 +24,7 @@ export const KIND_GROUPS: Record<KindGroup, { label: () => string; kinds: Activi
     label: () => t("Transfers"),
     kinds: ["transfer", "correction", "request", "declined", "withdrawn", "refused"],
   },
+  checks: { label: () => t("Problems and checks"), kinds: ["check"] },
   added: { label: () => t("Added tools"), kinds: ["tool_added", "import"] },
   service: { label: () => t("Service"), kinds: ["service"] },
   notes: { label: () => t("Notes"), kinds: ["note"] },
@@ -48,6 +51,8 @@ export const feedFilterSchema = z.object({
   from: dayField.optional().catch(undefined),
   to: dayField.optional().catch(undefined),
   kind: kindGroupSchema.optional().catch(undefined),
+  /** The id of a person or a place. */
+  holder: idField.optional().catch(undefined),
 });
 export type FeedFilter = z.infer<typeof feedFilterSchema>;
 

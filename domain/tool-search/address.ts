@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import type { Holder } from "@/domain/holders/holder";
-import { toolStatusSchema } from "@/domain/tools/tool";
+import { type Standing, STANDINGS } from "@/domain/tools/standing";
 
 import type { ToolFilter } from "./filter";
 
@@ -14,7 +14,7 @@ const addressSchema = z.object({
   category: word,
   crew: word,
   project: word,
-  status: toolStatusSchema.optional().catch(undefined),
+  status: z.enum(STANDINGS).optional().catch(undefined),
   lowStock: flag,
   needsHolder: flag,
   showRetired: flag,
@@ -28,15 +28,20 @@ function holderAt({ crew, project }: FilterAddress): Holder | null {
   return project ? { type: "project", id: project } : null;
 }
 
+/** Bookmarks from the first release name two of the standings as flags. */
+function standingAt({ status, lowStock, needsHolder }: FilterAddress): Standing | null {
+  if (lowStock) return "lowStock";
+  if (needsHolder) return "needsHolder";
+  return status ?? null;
+}
+
 export function filterAt(uncheckedAddress: FilterAddress): ToolFilter {
   const address = addressSchema.parse(uncheckedAddress);
   return {
     text: address.search ?? "",
     categoryId: address.category || null,
     holder: holderAt(address),
-    status: address.status ?? null,
-    lowStock: address.lowStock === "yes",
-    needsHolder: address.needsHolder === "yes",
+    status: standingAt(address),
     showRetired: address.showRetired === "yes",
   };
 }
@@ -50,8 +55,8 @@ export function addressOf(filter: ToolFilter): FilterAddress {
     crew: holder?.type === "member" ? holder.id : undefined,
     project: holder?.type === "project" ? holder.id : undefined,
     status: filter.status ?? undefined,
-    lowStock: filter.lowStock ? "yes" : undefined,
-    needsHolder: filter.needsHolder ? "yes" : undefined,
+    lowStock: undefined,
+    needsHolder: undefined,
     showRetired: filter.showRetired ? "yes" : undefined,
   };
 }

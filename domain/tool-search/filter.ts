@@ -1,6 +1,6 @@
-import type { Directory, Holder } from "@/domain/holders/holder";
-import { isLowStock } from "@/domain/stock/stock";
-import { isWith, needsHolder, type Tool, type ToolStatus } from "@/domain/tools/tool";
+import type { Holder } from "@/domain/holders/holder";
+import { hasStanding, type Standing, type StandingFacts } from "@/domain/tools/standing";
+import { isWith, type Tool } from "@/domain/tools/tool";
 
 /** Each part that is set narrows the list, except `showRetired`, which widens it. */
 export interface ToolFilter {
@@ -8,10 +8,8 @@ export interface ToolFilter {
   categoryId: string | null;
   /** A tool has one holder, so the crew chip, the project chip and "With me" share this. */
   holder: Holder | null;
-  status: ToolStatus | null;
+  status: Standing | null;
   showRetired: boolean;
-  lowStock: boolean;
-  needsHolder: boolean;
 }
 
 export const NO_FILTER: ToolFilter = {
@@ -20,8 +18,6 @@ export const NO_FILTER: ToolFilter = {
   holder: null,
   status: null,
   showRetired: false,
-  lowStock: false,
-  needsHolder: false,
 };
 
 export function isNarrowed(filter: ToolFilter): boolean {
@@ -29,9 +25,7 @@ export function isNarrowed(filter: ToolFilter): boolean {
     filter.text.trim() !== "" ||
     filter.categoryId !== null ||
     filter.holder !== null ||
-    filter.status !== null ||
-    filter.lowStock ||
-    filter.needsHolder
+    filter.status !== null
   );
 }
 
@@ -39,7 +33,7 @@ export function isNarrowed(filter: ToolFilter): boolean {
 export function filterTools(
   tools: readonly Tool[],
   filter: Omit<ToolFilter, "text">,
-  directory: Directory,
+  facts: StandingFacts,
 ): readonly Tool[] {
   const { categoryId, holder, status } = filter;
   let kept = tools;
@@ -47,8 +41,6 @@ export function filterTools(
     kept = kept.filter((tool) => isWith(tool, holder));
   }
   if (categoryId) kept = kept.filter((tool) => tool.categoryId === categoryId);
-  if (filter.lowStock) kept = kept.filter((tool) => isLowStock(tool.stock));
-  if (filter.needsHolder) kept = kept.filter((tool) => needsHolder(tool, directory));
-  if (status) return kept.filter((tool) => tool.status === status);
+  if (status) return kept.filter((tool) => hasStanding(tool, status, facts));
   return filter.showRetired ? kept : kept.filter((tool) => tool.status !== "retired");
 }

@@ -57,6 +57,11 @@ export function worstStandingOf(tool: Tool, facts: StandingFacts): Standing {
   return STANDINGS.find((standing) => hasStanding(tool, standing, facts)) ?? "available";
 }
 
+/** The standings that at least one of the tools has, worst first. */
+export function standingsAmong(tools: readonly Tool[], facts: StandingFacts): Standing[] {
+  return STANDINGS.filter((standing) => tools.some((tool) => hasStanding(tool, standing, facts)));
+}
+
 export type ShownStatus = Standing | SyncState;
 
 export const SHOWN_STATUS_LABELS: Record<ShownStatus, () => string> = {

@@ -1,6 +1,7 @@
 import type { DocumentReference } from "firebase-admin/firestore";
 
-import type { Activity, ActivityKind } from "@/domain/activity/activity";
+import { type Activity, type ActivityKind, activitySchema } from "@/domain/activity/activity";
+import { holderTagsOf } from "@/domain/activity/holder-tags";
 import type { CompanyData } from "@/functions/collections";
 
 import type { Writer } from "./writer";
@@ -31,5 +32,9 @@ export function logActivity(
   activity: NewActivity,
 ): void {
   const row = activityRow(data, activity.kind, sourceId);
-  writer.set(row, { ...activity, id: row.id, companyId: data.company.id });
+  const whole = { ...activity, id: row.id, companyId: data.company.id };
+  writer.set(row.withConverter(null), {
+    ...activitySchema.encode(whole),
+    holderTags: holderTagsOf(whole),
+  });
 }

@@ -2,6 +2,7 @@ import { composeCodeClaims } from "./compose-code-claims";
 import { dateServiceRows } from "./date-service-rows";
 import { placeLateRecounts } from "./place-late-recounts";
 import type { MigrationStep } from "./step";
+import { tagFeedRows } from "./tag-feed-rows";
 import { tidyNames } from "./tidy-names";
 
 /** They run in this order. */
@@ -10,4 +11,6 @@ export const MIGRATION_STEPS: MigrationStep[] = [
   composeCodeClaims,
   ...tidyNames,
   dateServiceRows,
+  // Last, because a step that rewrites a row of the feed drops its tags.
+  tagFeedRows,
 ];

@@ -6,8 +6,18 @@ import {
   isNarrowed,
   NO_FILTER,
 } from "@/domain/tool-search";
+import { standingsAmong } from "@/domain/tools/standing";
 import { toolNumberOf } from "@/domain/tools/tool-number";
-import { aMember, aProject, aRetiredTool, aStock, aTool, at } from "@/tests/support/builders";
+import {
+  aCompany,
+  aMember,
+  aProject,
+  aRetiredTool,
+  aStock,
+  aTool,
+  at,
+} from "@/tests/support/builders";
+import { aBrokenTool, aMissingTool } from "@/tests/support/problem-builders";
 
 const directory = {
   members: new Map([aMember(), aMember({ id: "gone", active: false })].map((m) => [m.id, m])),
@@ -31,12 +41,28 @@ test.each([
   [{ holder: { type: "member", id: "ana" } }, ["mine"]],
   [{ status: "in_service" }, ["broken"]],
   [{ status: "retired" }, ["retired"]],
-  [{ lowStock: true }, ["screws"]],
-  [{ needsHolder: true }, ["stranded"]],
+  [{ status: "lowStock" }, ["screws"]],
+  [{ status: "needsHolder" }, ["stranded"]],
 ])("the filter %j keeps %j", (chips, ids) => {
   const kept = filterTools(tools, { ...NO_FILTER, ...chips }, directory);
 
   expect(kept.map(({ id }) => id)).toEqual(ids);
+});
+
+test("a filter matches any of a tool's standings, not only its worst", () => {
+  const tool = aBrokenTool({ inServiceSince: at("07:00") });
+
+  expect(filterTools([tool], { ...NO_FILTER, status: "broken" }, directory)).toEqual([tool]);
+});
+
+test("only the standings that some tool has are offered", () => {
+  const facts = { ...directory, company: aCompany() };
+
+  expect(standingsAmong([aTool(), aMissingTool()], facts)).toEqual(["missing", "available"]);
+});
+
+test.each(["lowStock", "needsHolder"])("the address %s=yes filters by that standing", (flag) => {
+  expect(filterAt({ [flag]: "yes" }).status).toBe(flag);
 });
 
 test("the counts leave retired tools out", () => {
@@ -50,7 +76,7 @@ test("the counts leave retired tools out", () => {
 });
 
 test("a chip narrows the list", () => {
-  expect(isNarrowed({ ...NO_FILTER, lowStock: true })).toBe(true);
+  expect(isNarrowed({ ...NO_FILTER, status: "lowStock" })).toBe(true);
 });
 
 test("showing retired tools does not narrow the list", () => {
@@ -74,7 +100,7 @@ test.each([
   { holder: { type: "member", id: "ana" } },
   { holder: { type: "project", id: "clinic" } },
   { status: "in_service" },
-  { lowStock: true, needsHolder: true, showRetired: true },
+  { status: "missing", showRetired: true },
 ])("the filter %j comes back whole from its address", (part) => {
   const filter = { ...NO_FILTER, ...part };
 
