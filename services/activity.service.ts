@@ -22,12 +22,11 @@ import { MAX_ACTIVITY_EXPORT_ROWS } from "@/domain/limits";
 import { fromServer } from "./connection-errors";
 import { companyCollection, type FirebaseClient } from "./firebase";
 import { parseDocument, type Stop, watchQuery } from "./listen";
+import { MOST_IDS_A_QUERY } from "./records.service";
 
 const FEED_PAGE_SIZE = 40;
 const EXPORT_PAGE_SIZE = 500;
 const READ_DEADLINE_MS = 30_000;
-/** Firestore's own limit. */
-const MAX_VALUES_A_FILTER = 30;
 
 export interface Feed extends FeedQuery {
   firebase: FirebaseClient;
@@ -38,7 +37,7 @@ export interface Feed extends FeedQuery {
 
 function byKindAndHolder({ kind, holderIds }: Feed): QueryConstraint[] {
   if (holderIds.length === 0) return kind ? [where("kind", "in", KIND_GROUPS[kind].kinds)] : [];
-  const tags = holderIds.slice(0, MAX_VALUES_A_FILTER).map((id) => holderTag(id, kind));
+  const tags = holderIds.slice(0, MOST_IDS_A_QUERY).map((id) => holderTag(id, kind));
   return [where("holderTags", "array-contains-any", tags)];
 }
 

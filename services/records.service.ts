@@ -94,7 +94,7 @@ export function watchHistoryPage(
 const HOLDER_FIELDS = ["fromId", "fromAtId", "toId", "atId"];
 
 /** Firestore's limit on the values of an "in" filter. */
-const MOST_IDS_A_QUERY = 30;
+export const MOST_IDS_A_QUERY = 30;
 
 function filtersNaming(holderIds: readonly string[]): QueryConstraint[] {
   const filters: QueryConstraint[] = [];

@@ -3,6 +3,7 @@ import { notificationAsync, NotificationFeedbackType } from "expo-haptics";
 import { type ReactElement, useEffect, useState } from "react";
 
 import type { ScreenProps } from "@/app/routes";
+import { FoundSheet } from "@/components/problems/found-sheet";
 import { AttachSheet } from "@/components/scan/attach-sheet";
 import { CodeResultSheet } from "@/components/scan/code-result-sheet";
 import { ScanTray } from "@/components/scan/scan-tray";
@@ -16,6 +17,7 @@ import { tidyCode } from "@/domain/code-lookup";
 import { t } from "@/domain/language/words";
 import { likelyFieldOf, type ScannedCode } from "@/domain/scanning/scanned-code";
 import { describeScan, soleMatchOf, type TrayRow } from "@/domain/scanning/tray";
+import { isMissing } from "@/domain/tools/problems";
 import type { Tool } from "@/domain/tools/tool";
 import { useCodeLookup } from "@/hooks/use-code-lookup";
 
@@ -32,6 +34,7 @@ export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
   const [trayMessage, setTrayMessage] = useState<string | null>(null);
   const [hasSkippedRepeat, setSkippedRepeat] = useState(false);
   const [sheet, setSheet] = useState<{ kind: "result" | "attach"; code: ScannedCode } | null>(null);
+  const [missingScan, setMissingScan] = useState<TrayRow | null>(null);
   const isGathering = mode === "several";
 
   useEffect(() => {
@@ -49,6 +52,16 @@ export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
     if (!navigation.isFocused()) return;
     void notificationAsync(tool ? Success : Warning);
     setSheet(null);
+    if (tool && isMissing(tool)) setMissingScan({ code, tool });
+    else openOrGather({ code, tool });
+  }
+
+  function goOnAfterAnswer(): void {
+    setMissingScan(null);
+    if (missingScan && navigation.isFocused()) openOrGather(missingScan);
+  }
+
+  function openOrGather({ code, tool }: TrayRow): void {
     if (!isGathering) return show({ code, tool });
 
     setTrayMessage(describeScan({ code, tool }, tray));
@@ -81,7 +94,7 @@ export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
     <>
       <Scanner
         isInFront={isFocused && !tray.isFinished}
-        isPaused={sheet !== null || guard.question.visible}
+        isPaused={sheet !== null || missingScan !== null || guard.question.visible}
         header={
           <SegmentedTabs
             onDark
@@ -114,6 +127,7 @@ export function ScanScreen({ navigation }: ScreenProps<"Scan">): ReactElement {
         }}
         onClose={() => setSheet(null)}
       />
+      <FoundSheet tools={missingScan?.tool ? [missingScan.tool] : []} onClose={goOnAfterAnswer} />
       <DiscardGuard
         guard={guard}
         title={t("Discard these scans?")}

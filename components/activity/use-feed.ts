@@ -4,9 +4,10 @@ import { useShallow } from "zustand/react/shallow";
 import type { Activity } from "@/domain/activity/activity";
 import { activityCsv } from "@/domain/activity/activity-csv";
 import { type FeedFilter, feedQueryOf } from "@/domain/activity/filter";
-import { idsOfHolder } from "@/domain/activity/holder-tags";
 import { AppError } from "@/domain/app-error";
+import { idsInHistoryOf } from "@/domain/holders/holder-history";
 import { t } from "@/domain/language/words";
+import { survivingId } from "@/domain/named";
 import { type Action, useAction } from "@/hooks/use-action";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useWorkspace } from "@/hooks/use-workspace";
@@ -45,7 +46,9 @@ export function useFeed(filter: FeedFilter, now: number): FeedRows {
   } = useWorkspace();
   const { clock, since, before, kind } = feedQueryOf(filter, now);
   const holderIds = useCompanyView(
-    useShallow((known) => (filter.holder ? idsOfHolder(filter.holder, known) : [])),
+    useShallow((known) =>
+      filter.holder ? idsInHistoryOf(survivingId(filter.holder, known), known) : [],
+    ),
   );
   // The listener starts again whenever this changes identity.
   const feed = useMemo(

@@ -8,7 +8,7 @@ import { ServiceTotal } from "@/components/service/service-total";
 import { StockChangeCard } from "@/components/stock/stock-change-card";
 import { ScreenList } from "@/components/ui/layout/screen-list";
 import { needsApproval } from "@/domain/company/permissions";
-import type { EntryOf, HistoryTab } from "@/domain/records/history";
+import type { EntryOf, HistoryEntry, HistoryTab } from "@/domain/records/history";
 import { serviceLogOf } from "@/domain/records/service-log";
 import { comparableHandOvers, timelineOf } from "@/domain/records/transfer-timeline";
 import type { Tool } from "@/domain/tools/tool";
@@ -17,6 +17,7 @@ import { useConnection } from "@/hooks/use-connection";
 import { useHasLasted } from "@/hooks/use-has-lasted";
 import { useNow } from "@/hooks/use-now";
 
+import { CheckCard } from "./check-card";
 import { Comparison } from "./comparison";
 import type { Album } from "./entry-photo";
 import { HistoryEnd } from "./history-end";
@@ -39,7 +40,7 @@ interface HistoryListProps {
 /** Cards are recycled as they scroll, so whatever they open is held here. */
 export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps): ReactElement {
   const now = useNow();
-  const { entriesOf, extentOf, showOlder, mayBeOutdated, loadedAtOf, isBehind } = useToolHistory(
+  const { entriesOf, extentOf, tabOf, mayBeOutdated, loadedAtOf, isBehind } = useToolHistory(
     tool.id,
   );
   const isOffline = useConnection() === "offline";
@@ -50,9 +51,10 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
   const [comparedId, setComparedId] = useState<string | null>(null);
   const [noteToDelete, setNoteToDelete] = useState<EntryOf<"note"> | null>(null);
 
+  const tab = tabOf(kind);
   const serviceLog = serviceLogOf(entriesOf("service"));
-  const entries: EntryOf<HistoryTab>[] =
-    kind === "service" ? serviceLog.map(({ entry }) => entry) : entriesOf(kind);
+  const entries: HistoryEntry[] =
+    kind === "service" ? serviceLog.map(({ entry }) => entry) : tab.entries;
   const handOvers = timelineOf(entriesOf("transfer"), {
     queuedAreRequests,
     mayHaveGaps: isBehind || isOffline,
@@ -64,18 +66,20 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
   const lacksSome =
     kind === "transfer" && (isBehind || handOvers.some(({ followsGap }) => followsGap));
 
-  function cardOf(entry: EntryOf<HistoryTab>, index: number): ReactElement | null {
+  function cardOf(entry: HistoryEntry, index: number): ReactElement | null {
     switch (entry.kind) {
       case "service": {
         const line = serviceLog[index];
         return line ? <ServiceCard line={line} tool={tool} now={now} onView={setAlbum} /> : null;
       }
+      case "check":
+        return <CheckCard check={entry} now={now} onView={setAlbum} />;
       case "note":
         return <NoteCard note={entry} now={now} onDelete={() => setNoteToDelete(entry)} />;
       case "stock":
         return <StockChangeCard entry={entry} now={now} />;
       case "transfer": {
-        const handOver = handOvers[index];
+        const handOver = handOvers.find(({ transfer }) => transfer.id === entry.id);
         if (!handOver) return null;
         const onCompare = comparable.includes(handOver) ? () => setComparedId(entry.id) : undefined;
         return (
@@ -109,9 +113,9 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
         ListFooterComponent={
           <HistoryEnd
             kind={kind}
-            extent={extentOf(kind)}
+            extent={tab.extent}
             isEmpty={entries.length === 0 && !lacksSome && !mayBeOutdated(kind)}
-            onShowOlder={() => showOlder(kind)}
+            onShowOlder={tab.showOlder}
           />
         }
         onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}

@@ -1,7 +1,14 @@
 import { useEffect, useState } from "react";
 import { useStore } from "zustand";
 
-import { type EntryOf, historyOf, lacksTransfer } from "@/domain/records/history";
+import {
+  type EntryOf,
+  type HistoryEntry,
+  historyOf,
+  type HistoryTab,
+  interleave,
+  lacksTransfer,
+} from "@/domain/records/history";
 import { type RecordKind, type ToolRecord, withSurvivors } from "@/domain/records/records";
 import { useCompanyView, useDirectory, useIsSynced } from "@/hooks/use-company-view";
 import { useConnection } from "@/hooks/use-connection";
@@ -11,10 +18,18 @@ import type { LoadedRecords } from "@/sync/mirror/history-pages";
 /** How much of a history this phone has. It is "unknown" until the server has answered once. */
 export type HistoryExtent = "unknown" | LoadedRecords["extent"];
 
+const PARTLY_LOADED: HistoryExtent[] = ["loadingOlder", "hasOlder"];
+
+interface TabHistory {
+  entries: HistoryEntry[];
+  extent: HistoryExtent;
+  showOlder: () => void;
+}
+
 export interface ToolHistory {
+  tabOf: (tab: HistoryTab) => TabHistory;
   entriesOf: <Kind extends RecordKind>(kind: Kind) => EntryOf<Kind>[];
   extentOf: (kind: RecordKind) => HistoryExtent;
-  showOlder: (kind: RecordKind) => void;
   /** Whether the entries are this device's own copy, which the server is not keeping current. */
   mayBeOutdated: (kind: RecordKind) => boolean;
   loadedAtOf: (kind: RecordKind) => number | null;
@@ -69,11 +84,23 @@ export function useToolHistory(toolId: string): ToolHistory {
     );
   }
 
+  function tabOf(tab: HistoryTab): TabHistory {
+    const kinds: RecordKind[] = tab === "transfer" ? ["transfer", "check"] : [tab];
+    const hasOlder = (kind: RecordKind): boolean => PARTLY_LOADED.includes(extentOf(kind));
+    return {
+      entries: interleave(
+        kinds.map((kind) => ({ entries: entriesOf(kind), hasOlder: hasOlder(kind) })),
+      ),
+      extent: PARTLY_LOADED.find((extent) => kinds.map(extentOf).includes(extent)) ?? extentOf(tab),
+      showOlder: () => kinds.forEach((kind) => histories.showOlder(toolId, kind)),
+    };
+  }
+
   return {
+    tabOf,
     entriesOf,
     isBehind: isBehind(),
     extentOf,
-    showOlder: (kind) => histories.showOlder(toolId, kind),
     mayBeOutdated,
     loadedAtOf: (kind) => history?.[kind]?.loadedAt ?? null,
   };

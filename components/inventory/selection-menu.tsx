@@ -7,7 +7,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { type MenuAction, MenuSheet } from "@/components/ui/sheets/menu-sheet";
 import { t } from "@/domain/language/words";
 import { canBeReported } from "@/domain/records/problem-entries";
-import { missingReportOf } from "@/domain/tools/problems";
+import { isMissing } from "@/domain/tools/problems";
 import { type Tool, toolCountText } from "@/domain/tools/tool";
 
 type SelectionSheet = "menu" | "problem" | "found";
@@ -25,7 +25,7 @@ export function SelectionMenu({ tools, disabled, onDone }: SelectionMenuProps): 
   const close = (): void => setOpen(null);
   const correctHolder = useCorrectHolderAction(tools);
   const reportable = tools.filter(canBeReported);
-  const missing = tools.filter(missingReportOf);
+  const missing = tools.filter(isMissing);
 
   // An action that does not apply is `false`.
   const actions: (MenuAction | false)[] = [

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { TakeOrReturn } from "@/components/transfer/take-or-return";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { isAdmin, needsApproval } from "@/domain/company/permissions";
@@ -10,7 +11,7 @@ import { useCompany, useMe } from "@/hooks/use-company-view";
 
 interface ToolActionsProps {
   tool: Tool;
-  /** Called as the Transfer screen opens. */
+  /** Called as a hand-over starts. */
   onTransfer: () => void;
   onRestore: () => void;
 }
@@ -37,10 +38,14 @@ export function ToolActions({ tool, onTransfer, onRestore }: ToolActionsProps): 
   }
 
   return (
-    <Button
-      label={isRequest ? t("Request transfer") : t("Transfer")}
-      icon="swap-horiz"
-      onPress={transfer}
-    />
+    <ButtonRow shares={isRequest ? "byLabel" : "equal"}>
+      {/* A counted item needs the form, to say how many. */}
+      {!tool.stock && <TakeOrReturn tool={tool} onOpen={onTransfer} />}
+      <Button
+        label={isRequest ? t("Request transfer") : t("Transfer")}
+        icon="swap-horiz"
+        onPress={transfer}
+      />
+    </ButtonRow>
   );
 }

@@ -6,9 +6,10 @@ import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { t } from "@/domain/language/words";
 import { codesOf } from "@/domain/tools/codes";
+import { worstStandingOf } from "@/domain/tools/standing";
 import type { Tool } from "@/domain/tools/tool";
 import { describeCode } from "@/domain/tools/tool-number";
-import { useCompanyView } from "@/hooks/use-company-view";
+import { useCompanyView, useStandingFacts } from "@/hooks/use-company-view";
 import { spacing } from "@/theme";
 
 const SHOWN_LINES = 3;
@@ -21,6 +22,7 @@ interface ToolFactsProps {
 
 export function ToolFacts({ tool, onShowDetails }: ToolFactsProps): ReactElement {
   const category = useCompanyView((view) => view.categories.get(tool.categoryId ?? ""));
+  const standing = worstStandingOf(tool, useStandingFacts());
   const { description } = tool;
   const codes = codesOf(tool);
   const make = [tool.brand, tool.model].filter(Boolean).join(" ");
@@ -38,7 +40,7 @@ export function ToolFacts({ tool, onShowDetails }: ToolFactsProps): ReactElement
         <Text role="heading" variant="title" selectable style={styles.name}>
           {tool.name}
         </Text>
-        <StatusPill status={tool.status} />
+        <StatusPill status={standing} />
       </View>
       {!!make && (
         <Text variant="control" tone="soft" selectable>

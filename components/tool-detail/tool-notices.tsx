@@ -1,10 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { FixedButton } from "@/components/problems/fixed-button";
+import { ProblemNotices } from "@/components/problems/problem-notices";
 import { Banner } from "@/components/ui/banner";
 import { isPerson } from "@/domain/holders/holder";
 import { formatMoment, formatSince } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
+import { brokenReportOf } from "@/domain/tools/problems";
 import { holderOf, needsHolder, type RetireReason, type Tool } from "@/domain/tools/tool";
 import { useCompanyView, useDirectory, useIsSynced } from "@/hooks/use-company-view";
 import { useNow } from "@/hooks/use-now";
@@ -24,6 +27,7 @@ export function ToolNotices({ tool }: { tool: Tool }): ReactElement {
   const isSynced = useIsSynced("tools", tool.id);
   const hasRefusedWork = useCompanyView((view) => view.syncStates.get(tool.id) === "refused");
   const { retirement, inServiceSince } = tool;
+  const isBroken = brokenReportOf(tool) !== null;
   const whyStranded = isPerson(holderOf(tool))
     ? t("The person who has it is no longer on the crew. Transfer it to whoever has it now.")
     : t("Its project has been archived. Transfer it to whoever has it now.");
@@ -47,12 +51,14 @@ export function ToolNotices({ tool }: { tool: Tool }): ReactElement {
           text={formatMoment(retirement.at, now)}
         />
       )}
+      {!retirement && <ProblemNotices tool={tool} />}
       {!retirement && inServiceSince !== null && (
         <Banner
           tone="purple"
           icon="build"
           title={t("Out for repair since {{day}}", { day: formatSince(inServiceSince, now) })}
-          text={t("The next transfer puts it back to work.")}
+          text={isBroken ? undefined : t("The next transfer puts it back to work.")}
+          button={!isBroken && <FixedButton tool={tool} variant="onTint" />}
         />
       )}
       {isStranded && (

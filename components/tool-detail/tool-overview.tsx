@@ -37,7 +37,7 @@ export function ToolOverview({
         <OwnRequests toolId={tool.id} />
         {tool.stock && <StockCard tool={tool} stock={tool.stock} />}
         <HolderCard tool={tool} />
-        {tool.status !== "retired" && <ToolShortcuts toolId={tool.id} />}
+        {tool.status !== "retired" && <ToolShortcuts tool={tool} />}
       </View>
     </View>
   );

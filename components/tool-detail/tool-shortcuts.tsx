@@ -1,19 +1,28 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { ProblemSheet } from "@/components/problems/problem-sheet";
 import { Card } from "@/components/ui/card";
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { t } from "@/domain/language/words";
+import { canBeReported } from "@/domain/records/problem-entries";
+import type { Tool } from "@/domain/tools/tool";
 import { colors, spacing, touch } from "@/theme";
 import { TIGHT_FONT_SCALE } from "@/theme/typography";
 
 /** What can be done to a tool besides handing it over. */
-export function ToolShortcuts({ toolId }: { toolId: string }): ReactElement {
+export function ToolShortcuts({ tool }: { tool: Tool }): ReactElement {
   const navigation = useNavigation();
+  const [isReporting, setReporting] = useState(false);
+  const toolId = tool.id;
+
   return (
     <View style={styles.row}>
+      {canBeReported(tool) && (
+        <Shortcut icon="warning" label={t("Report problem")} onPress={() => setReporting(true)} />
+      )}
       <Shortcut
         icon="build"
         label={t("Log service")}
@@ -24,6 +33,7 @@ export function ToolShortcuts({ toolId }: { toolId: string }): ReactElement {
         label={t("Add note")}
         onPress={() => navigation.navigate("Note", { toolId })}
       />
+      <ProblemSheet visible={isReporting} tools={[tool]} onClose={() => setReporting(false)} />
     </View>
   );
 }

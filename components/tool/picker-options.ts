@@ -1,6 +1,7 @@
 import { PROJECT_ICONS } from "@/components/holders/holder-looks";
 import type { PickerOption } from "@/components/ui/sheets/picker-sheet";
 import { type Member, nameOfMember } from "@/domain/company/member";
+import type { Person } from "@/domain/holders/person";
 import type { Project } from "@/domain/holders/project";
 import { t } from "@/domain/language/words";
 import type { Category } from "@/domain/tools/category";
@@ -16,13 +17,11 @@ export function categoryOptions(categories: Iterable<Category>): PickerOption[] 
   return inOrder(Array.from(categories, ({ id, name }) => ({ value: id, label: name })));
 }
 
-export function memberOptions(
-  members: Iterable<Pick<Member, "id" | "name" | "active">>,
-): PickerOption[] {
+export function memberOptions(members: Iterable<Member | Person>): PickerOption[] {
   return inOrder(
     Array.from(members, (member) => ({
       value: member.id,
-      label: nameOfMember(member),
+      label: "email" in member ? nameOfMember(member) : member.name,
       subtitle: member.active ? undefined : t("Removed"),
       avatar: true,
     })),

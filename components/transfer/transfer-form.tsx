@@ -24,6 +24,7 @@ import { useLayout } from "@/hooks/use-layout";
 
 import { DestinationField } from "./destination-field";
 import { OneToolCard } from "./one-tool-card";
+import { savedMessage } from "./saved-message";
 import { SeveralToolsCard } from "./several-tools-card";
 import { StampNote } from "./stamp-note";
 import { type RefusedTransfer, useTransferForm } from "./use-transfer-form";
@@ -45,13 +46,6 @@ function saveLabel(count: number, isRequest: boolean): string {
   return isRequest
     ? t("Request {{count}} transfers", { count, defaultValue_one: "Request {{count}} transfer" })
     : t("Save {{count}} transfers", { count, defaultValue_one: "Save {{count}} transfer" });
-}
-
-function savedMessage(count: number, isRequest: boolean): string {
-  if (isRequest) return t("Request saved. An admin has to confirm it.");
-  return count > 1
-    ? t("{{count}} transfers saved", { count, defaultValue_one: "{{count}} transfer saved" })
-    : t("Transfer saved");
 }
 
 export function TransferForm({

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { radius, spacing, tones, touch, type Tone } from "@/theme";
@@ -17,6 +17,8 @@ interface BannerProps {
   onPress?: () => void;
   /** Names what a press does. Without it, a chevron shows that the banner leads on. */
   actionLabel?: string;
+  /** A button beside the words, for a banner that is not one itself. */
+  button?: ReactNode;
 }
 
 export function Banner({
@@ -26,6 +28,7 @@ export function Banner({
   text,
   onPress,
   actionLabel,
+  button,
 }: BannerProps): ReactElement {
   const { text: ink, fill, border } = tones[tone];
   const isAlert = tone === "red";
@@ -58,8 +61,11 @@ export function Banner({
 
   if (!onPress)
     return (
-      <View accessible role={isAlert ? "alert" : "status"} style={style}>
-        {content}
+      <View style={style}>
+        <View accessible role={isAlert ? "alert" : "status"} style={styles.message}>
+          {content}
+        </View>
+        {button}
       </View>
     );
   return (
@@ -79,6 +85,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     borderWidth: 1,
   },
+  message: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md },
   words: { flex: 1 },
   action: { marginTop: spacing.xs, textDecorationLine: "underline" },
 });

@@ -15,6 +15,7 @@ const VARIANTS = {
   dangerQuiet: { fill: colors.fill, ink: colors.danger },
   accent: { fill: colors.accent, ink: colors.text },
   onDark: { fill: colors.scrim, ink: colors.textInverse },
+  onTint: { fill: colors.card, ink: colors.text },
   link: { fill: colors.transparent, ink: colors.brand },
 };
 

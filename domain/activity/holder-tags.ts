@@ -1,6 +1,3 @@
-import type { Directory } from "@/domain/holders/holder";
-import { survivingId } from "@/domain/named";
-
 import type { Activity } from "./activity";
 import { KIND_GROUPS, type KindGroup, kindGroupSchema } from "./filter";
 import { splitByTool } from "./loads";
@@ -19,6 +16,7 @@ function idsNamedBy(row: Activity): (string | null)[] {
     row.byMemberId,
     "from" in row ? row.from.id : null,
     "to" in row ? row.to.id : null,
+    ...("atIds" in row ? row.atIds : []),
     "where" in row ? row.where.id : null,
     "decidedBy" in row ? row.decidedBy : null,
   ];
@@ -34,11 +32,4 @@ export function holderTagsOf(row: Activity): string[] {
     KIND_GROUPS[group].kinds.includes(row.kind),
   );
   return [...ids].flatMap((id) => [null, ...groups].map((group) => holderTag(id, group)));
-}
-
-/** History keeps its ids, so a holder's rows are also under the ids that were merged into it. */
-export function idsOfHolder(id: string, known: Pick<Directory, "sameAs">): string[] {
-  const survivor = survivingId(id, known);
-  const merged = [...known.sameAs.keys()].filter((other) => survivingId(other, known) === survivor);
-  return [survivor, ...merged];
 }

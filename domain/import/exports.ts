@@ -2,6 +2,8 @@ import { type CsvCell, toCsv } from "@/domain/csv";
 import { type Directory, holderName, isPerson } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import type { CompanyView } from "@/domain/mirror/company-view";
+import { brokenReportOf, disputeOf, missingReportOf } from "@/domain/tools/problems";
+import { SHOWN_STATUS_LABELS } from "@/domain/tools/standing";
 import { holderOf, type Tool } from "@/domain/tools/tool";
 
 import { FIELD_LABELS, IMPORT_FIELDS, type ImportField } from "./columns";
@@ -25,11 +27,31 @@ function cellsOf(tool: Tool, names: Names): Record<ImportField, CsvCell> {
   };
 }
 
-/** Has the columns that import reads, so an export can be imported as it is. */
+/** "Broken: The handle is cracked". */
+function problemCellOf(tool: Tool): string {
+  if (tool.status === "retired") return "";
+  const reports = [
+    { label: SHOWN_STATUS_LABELS.missing, report: missingReportOf(tool) },
+    { label: SHOWN_STATUS_LABELS.disputed, report: disputeOf(tool) },
+    { label: SHOWN_STATUS_LABELS.broken, report: brokenReportOf(tool) },
+  ];
+  return reports
+    .flatMap(({ label, report }) =>
+      report ? [label(), report.text].filter(Boolean).join(": ") : [],
+    )
+    .join("; ");
+}
+
+/** Has the columns that import reads, so an export can be imported as it is. Problems get one more. */
 export function inventoryCsv(tools: readonly Tool[], names: Names): string {
   const headings = IMPORT_FIELDS.map((field) => FIELD_LABELS[field]());
-  const rows = tools.map((tool) => cellsOf(tool, names));
-  return toCsv([headings, ...rows.map((cells) => IMPORT_FIELDS.map((field) => cells[field]))]);
+  const hasProblems = tools.some(problemCellOf);
+  const rows = tools.map((tool) => {
+    const cells = cellsOf(tool, names);
+    const row = IMPORT_FIELDS.map((field) => cells[field]);
+    return hasProblems ? [...row, problemCellOf(tool)] : row;
+  });
+  return toCsv([hasProblems ? [...headings, t("Problem")] : headings, ...rows]);
 }
 
 /** The skipped rows under their own headings, ready to be mended and imported. */

@@ -5,7 +5,7 @@ import { type Holder, holderSchema, isSameHolder } from "@/domain/holders/holder
 import { t } from "@/domain/language/words";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import { photoKeyField } from "@/domain/photos/photo-keys";
-import { missingReportOf } from "@/domain/tools/problems";
+import { isMissing } from "@/domain/tools/problems";
 import { holderOf, type Tool } from "@/domain/tools/tool";
 
 import { conditionPhotosField } from "./kinds/transfer";
@@ -43,7 +43,7 @@ export interface Lineup {
  */
 export function lineUp(tools: readonly Tool[]): Lineup {
   const inUse = tools.filter(({ status }) => status !== "retired");
-  const missing = tools.length > 1 ? inUse.filter(missingReportOf) : [];
+  const missing = tools.length > 1 ? inUse.filter(isMissing) : [];
   return {
     going: inUse.filter((tool) => !missing.includes(tool)),
     retired: tools.filter(({ status }) => status === "retired"),

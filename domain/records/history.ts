@@ -9,7 +9,7 @@ export type HistoryEntry = OrderedRecord & {
   decidedBy: string | null;
 };
 
-/** The tabs of a tool's page. Checks have none of their own. */
+/** The tabs of a tool's page. Checks are listed among the transfers. */
 export type HistoryTab = Exclude<RecordKind, "check">;
 
 export type EntryOf<Kind extends RecordKind> = OfKind<HistoryEntry, Kind>;
@@ -26,6 +26,22 @@ export function historyOf<Kind extends RecordKind>(
   const onceEach = new Map(wanted.map((entry) => [entry.id, entry]));
   return [...onceEach.values()]
     .filter((entry) => entry.state !== "refused")
+    .sort((a, b) => oldestFirst(b, a));
+}
+
+/**
+ * Several kinds as one list, newest first. Each kind is loaded in pages of its own, so the list
+ * stops where one of them has older entries to come, which would otherwise seem not to exist.
+ */
+export function interleave(
+  kinds: readonly { entries: readonly HistoryEntry[]; hasOlder: boolean }[],
+): HistoryEntry[] {
+  const wholeSince = Math.max(
+    ...kinds.map(({ entries, hasOlder }) => (hasOlder ? (entries.at(-1)?.orderedAt ?? 0) : 0)),
+  );
+  return kinds
+    .flatMap(({ entries }) => entries)
+    .filter(({ orderedAt }) => orderedAt >= wholeSince)
     .sort((a, b) => oldestFirst(b, a));
 }
 

@@ -1,3 +1,4 @@
+import { needsApproval } from "@/domain/company/permissions";
 import {
   type Directory,
   type Holder,
@@ -5,11 +6,13 @@ import {
   isPerson,
   isSameHolder,
 } from "@/domain/holders/holder";
+import type { CompanyView } from "@/domain/mirror/company-view";
 import { ownerOfPhoto } from "@/domain/photos/photo-keys";
 import type { StandingFacts } from "@/domain/tools/standing";
 import { holderOf, type Tool } from "@/domain/tools/tool";
 import { handOverWarnings } from "@/domain/tools/warnings";
 
+import { historyOf } from "./history";
 import {
   applyTransfer,
   destinationOf,
@@ -62,6 +65,18 @@ export function warningsOf(request: Transfer, tool: Tool, directory: Directory):
   const requester: Holder = { type: "member", id: request.byMemberId };
   if (isGone(requester, directory) && !isSameHolder(requester, to)) warnings.push("requesterGone");
   return warnings;
+}
+
+/** Where the viewer has asked for the tool to be, or else where it is. A request moves nothing by itself. */
+export function holderAfterOwnRequests(
+  tool: Tool,
+  { me, company, requests, queuedEntries }: CompanyView,
+): Holder {
+  if (!needsApproval(me, company)) return holderOf(tool);
+  const latest = historyOf({ toolId: tool.id, kind: "transfer" }, requests, queuedEntries).find(
+    ({ byMemberId, state }) => byMemberId === me.id && (state === "pending" || state === "queued"),
+  );
+  return latest && !hasMovedSince(tool, latest) ? destinationOf(latest) : holderOf(tool);
 }
 
 export interface RequestStep {

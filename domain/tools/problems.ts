@@ -22,6 +22,11 @@ export function missingReportOf(tool: Tool): Report | null {
   );
 }
 
+/** A tool that was retired as lost is no longer looked for. */
+export function isMissing(tool: Tool): boolean {
+  return tool.status !== "retired" && missingReportOf(tool) !== null;
+}
+
 /** The holder's word that the last transfer never reached them. */
 export function disputeOf({ condition, holderId, lastTransfer }: Tool): Report | null {
   const answer = condition.answers[holderId ?? ""];

@@ -98,6 +98,8 @@ export const transferActivitySchema = z.object({
   kind: z.enum(["transfer", "correction", "request", "declined", "withdrawn", "refused"]),
   from: holderSchema,
   to: holderSchema,
+  /** The projects where the people who gave and got it were working. */
+  atIds: z.array(z.string()).default([]),
   decidedBy: z.string().nullable(),
   /** The tools of a Save that had several. The row's own `toolId` is then null. */
   load: z
@@ -249,6 +251,7 @@ export const transferRules: RecordRules<
       kind: transfer.isCorrection ? "correction" : ACTIVITY_KINDS[transfer.state],
       from: originOf(transfer),
       to: destinationOf(transfer),
+      atIds: [transfer.fromAtId, transfer.atId].filter((id) => id !== null),
       decidedBy: transfer.decidedBy,
       load: [],
     };
