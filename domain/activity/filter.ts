@@ -24,7 +24,7 @@ export const KIND_GROUPS: Record<KindGroup, { label: () => string; kinds: Activi
     label: () => t("Transfers"),
     kinds: ["transfer", "correction", "request", "declined", "withdrawn", "refused"],
   },
-  checks: { label: () => t("Problems and checks"), kinds: ["check"] },
+  checks: { label: () => t("Problems and checks"), kinds: ["check", "count"] },
   added: { label: () => t("Added tools"), kinds: ["tool_added", "import"] },
   service: { label: () => t("Service"), kinds: ["service"] },
   notes: { label: () => t("Notes"), kinds: ["note"] },

@@ -1,6 +1,7 @@
 import { FieldValue } from "firebase-admin/firestore";
 
 import { activitySchema } from "@/domain/activity/activity";
+import { holderTagsOf } from "@/domain/activity/holder-tags";
 import type { CompanyData } from "@/functions/collections";
 
 import { activityRow, type NewActivity } from "./activity";
@@ -62,6 +63,7 @@ export function logShares(writer: Writer, data: CompanyData, shares: readonly Sh
     const parts = rows.map((row) => ({ ...row, ...ids }));
     const lists = {
       load: FieldValue.arrayUnion(...parts.flatMap(storedLinesOf)),
+      holderTags: FieldValue.arrayUnion(...new Set(parts.flatMap(holderTagsOf))),
     };
     writer.set(
       document,
