@@ -120,13 +120,14 @@ service cloud.firestore {
       }
 
       function isOwnTransfer(transfer, id) {
-        let fields = ['fromType', 'fromId', 'fromAtId', 'toType', 'toId', 'atId', 'isCorrection', 'asksReceipt', 'photoKeys', 'comment', 'lat', 'lng'];
+        let fields = ['fromType', 'fromId', 'fromAtId', 'toType', 'toId', 'atId', 'isCorrection', 'asksReceipt', 'backBy', 'photoKeys', 'comment', 'lat', 'lng'];
         return isOwnRecord(transfer, id, 'transfer', fields)
           && isHolder(transfer.fromType, transfer.fromId)
           && (transfer.fromAtId == null || isId(transfer.fromAtId))
           && isHolder(transfer.toType, transfer.toId)
           && (transfer.atId == null || (isId(transfer.atId) && transfer.toType in ['member', 'person']))
           && transfer.asksReceipt is bool
+          && (transfer.backBy == null || isCalendarDay(transfer.backBy))
           && (transfer.isCorrection ? isOfficeCorrection(transfer) : transfer.photoKeys.size() > 0)
           && hasOwnEvidence(transfer);
       }
@@ -163,9 +164,9 @@ service cloud.firestore {
           && isCalendarDay(entry.date)
           && entry.date >= '1970'
           && (entry.dayEndedAt == null || entry.dayEndedAt > timestamp.date(1900, 1, 1))
-          && entry.type in ['repair', 'calibration', 'inspection', 'other']
+          && entry.type in ['repair', 'calibration', 'inspection', 'maintenance', 'other']
           && (cost == null || (cost is int && isBetween(cost, 0, 100000000000)))
-          && isText(entry.text)
+          && (isText(entry.text) || (entry.text == '' && entry.outcome != null))
           && (entry.photoKey == null || isOwnPhoto(entry.photoKey))
           && entry.setsInService is bool
           && entry.outcome in (entry.type == 'repair' ? [null, 'fixed'] : [null, 'passed', 'failed'])

@@ -17,6 +17,7 @@ import { CrewScreen } from "./screens/crew-screen";
 import { InventoryScreen } from "./screens/inventory-screen";
 import { ProjectsScreen } from "./screens/projects-screen";
 import { ToDoScreen } from "./screens/to-do-screen";
+import { useFirstTimeZone, useMidnightTurnover } from "./use-company-day";
 import { useFirstTab } from "./use-first-tab";
 import { useReminderPermission } from "./use-reminder-permission";
 
@@ -27,6 +28,8 @@ export function MainTabs(): ReactElement {
   const { isWide } = useLayout();
   const firstTab = useFirstTab();
   const toast = useToast();
+  useFirstTimeZone();
+  useMidnightTurnover();
   useReminderPermission();
   useReopenDraft((photoProblem) =>
     photoProblem

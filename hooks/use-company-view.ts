@@ -30,6 +30,11 @@ export function useCurrency(): string {
   return useCompanyView((view) => view.company.currency);
 }
 
+/** The calendar day in the company's time zone: "2027-01-31". It turns over at midnight. */
+export function useToday(): string {
+  return useCompanyView((view) => view.today);
+}
+
 export function useMe(): Member {
   return useCompanyView((view) => view.me);
 }
@@ -58,7 +63,9 @@ export function useDirectory(): Directory {
 }
 
 export function useStandingFacts(): StandingFacts {
-  return { ...useDirectory(), company: useCompany() };
+  const categories = useCompanyView((view) => view.categories);
+  const today = useToday();
+  return { ...useDirectory(), company: useCompany(), categories, today };
 }
 
 /** Names holders as the viewer would: "You", "Ana Reyes", "Harbor Clinic". */

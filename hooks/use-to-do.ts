@@ -4,7 +4,7 @@ import { useStore } from "zustand";
 import type { ToDoContext } from "@/domain/to-do/kinds/row-kind";
 import { cachedToolSorter, toDoOf, type ToDoSection } from "@/domain/to-do/to-do";
 
-import { useCompany, useCompanyView, useDirectory, useMe } from "./use-company-view";
+import { useCompany, useCompanyView, useDirectory, useMe, useToday } from "./use-company-view";
 import { useNow } from "./use-now";
 import { useQueue } from "./use-outbox";
 import { useWorkspace } from "./use-workspace";
@@ -15,7 +15,8 @@ export function useToDoContext(): ToDoContext {
   const company = useCompany();
   const categories = useCompanyView((view) => view.categories);
   const now = useNow();
-  return { ...directory, me, company, categories, now };
+  const today = useToday();
+  return { ...directory, me, company, categories, now, today };
 }
 
 /** The viewer's To do, from what this device holds. */

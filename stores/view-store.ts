@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import { shallow } from "zustand/vanilla/shallow";
 
+import { dayIn } from "@/domain/company/time-zone";
 import { type CompanyView, viewOf, withItems } from "@/domain/mirror/company-view";
 import type { Owner } from "@/domain/photos/photo-keys";
 
@@ -40,6 +41,14 @@ export function createViewStore(mirror: MirrorStore, queue: QueueStore, owner: O
     view.setState(onlyGrew ? withItems(shown, items.slice(before.length)) : afresh(shown), true);
   });
   return view;
+}
+
+/** Moves the view on to a new day, if one has begun in the company's time zone. */
+export function updateToday(store: ViewStore): void {
+  const view = store.getState();
+  if (!view) return;
+  const today = dayIn(view.company.timeZone, Date.now());
+  if (today !== view.today) store.setState({ ...view, today }, true);
 }
 
 /** Company screens open only once there is a view, and a view never goes back to null. */

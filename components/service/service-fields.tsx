@@ -21,6 +21,7 @@ const TYPE_ICONS: Record<ServiceType, IconName> = {
   repair: "build",
   calibration: "straighten",
   inspection: "fact-check",
+  maintenance: "oil-barrel",
   other: "handyman",
 };
 

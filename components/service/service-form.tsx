@@ -10,7 +10,6 @@ import { InlineError } from "@/components/ui/inline-error";
 import { Screen } from "@/components/ui/layout/screen";
 import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { useToast } from "@/components/ui/toast";
-import { dayOf } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
 import type { EntryOf } from "@/domain/records/history";
 import { refusalMessageOf } from "@/domain/records/records";
@@ -25,8 +24,7 @@ import {
 } from "@/domain/records/service-log";
 import type { Tool } from "@/domain/tools/tool";
 import { useAction } from "@/hooks/use-action";
-import { useCurrency } from "@/hooks/use-company-view";
-import { useNow } from "@/hooks/use-now";
+import { useCurrency, useToday } from "@/hooks/use-company-view";
 import { useFieldWork } from "@/hooks/use-outbox";
 
 import { ServiceFields } from "./service-fields";
@@ -44,7 +42,7 @@ export function ServiceForm({ tool, logged, refused, onSaved }: ServiceFormProps
   const fieldWork = useFieldWork();
   const toast = useToast();
   const currency = useCurrency();
-  const today = dayOf(useNow());
+  const today = useToday();
   const start = logged ?? refused?.record;
   const link = logged
     ? correctionLinkTo(logged)

@@ -13,6 +13,7 @@ import { useCompany, useCompanyView, useMe } from "@/hooks/use-company-view";
 import { FieldTransfersRow, ReceiptsRow } from "./company-switches";
 import { CurrencyRow } from "./currency-row";
 import { NameSheet } from "./name-sheet";
+import { TimeZoneRow } from "./time-zone-row";
 
 function describePlan({ activeToolCount, toolLimit }: CountedCompany): string {
   if (toolLimit === null)
@@ -64,6 +65,7 @@ export function CompanyRows(): ReactElement {
         <FieldTransfersRow />
         <ReceiptsRow />
         <CurrencyRow />
+        <TimeZoneRow />
         <ListRow
           icon="sell"
           title={t("Categories")}

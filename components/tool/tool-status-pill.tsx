@@ -14,6 +14,7 @@ const LOOKS: Record<ShownStatus, { tone: Tone; icon?: IconName }> = {
   missing: { tone: "red" },
   disputed: { tone: "red" },
   broken: { tone: "red" },
+  overdue: { tone: "red" },
   notReceived: { tone: "amber" },
   retired: { tone: "grey" },
   pendingSync: { tone: "amber", icon: "cloud-upload" },

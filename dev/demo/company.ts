@@ -158,6 +158,7 @@ export function demoCompany(now: number): Company {
     plan: "pro",
     fieldTransfersEnabled: true,
     currency: "USD",
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     receiptsEnabled: true,
     toolLimit: null,
     createdAt: FOUNDED(now),

@@ -52,6 +52,10 @@ function serviceSentenceOf(row: RowOf<"service">, by: string, currency: string):
       return cost
         ? t("{{by}} logged an inspection for {{cost}}", { by, cost })
         : t("{{by}} logged an inspection", { by });
+    case "maintenance":
+      return cost
+        ? t("{{by}} logged maintenance for {{cost}}", { by, cost })
+        : t("{{by}} logged maintenance", { by });
     case "other":
       return cost
         ? t("{{by}} logged service for {{cost}}", { by, cost })

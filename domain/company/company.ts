@@ -15,6 +15,8 @@ export const companySchema = z.object({
   receiptsEnabled: z.boolean().default(true),
   /** When receipts were last switched back on, if they ever were. */
   receiptsSince: instant.optional(),
+  /** Whose calendar its due dates follow. Null until an admin's device has supplied it. */
+  timeZone: z.string().nullable().default(null),
   toolLimit: z.number().nullable(),
   createdAt: instant,
 });

@@ -1,5 +1,6 @@
 import type { Company, CountedCompany } from "@/domain/company/company";
 import type { Member } from "@/domain/company/member";
+import { dayIn } from "@/domain/company/time-zone";
 import { type Directory, survivorOf } from "@/domain/holders/holder";
 import { findActiveProject } from "@/domain/holders/project";
 import { findNamed, isListed, survivingId } from "@/domain/named";
@@ -42,6 +43,8 @@ interface QueuedTool {
 export interface CompanyView extends Directory {
   /** Its count of tools includes the queued ones. */
   company: CountedCompany;
+  /** The calendar day in the company's time zone. */
+  today: string;
   me: Member;
   categories: ReadonlyMap<string, Category>;
   /** Transfers that await approval, oldest first. */
@@ -220,6 +223,7 @@ export function viewOf(
   items: readonly QueueItem[],
   owner: Owner,
   shown: CompanyView | null = null,
+  now: number = Date.now(),
 ): CompanyView | null {
   const { company, members, tools, isComplete } = mirror;
   const me = members.get(owner.userId);
@@ -245,6 +249,7 @@ export function viewOf(
   const unqueued: CompanyView = {
     ...directory,
     company: withToolsCounted(company, tools, shown?.company),
+    today: dayIn(company.timeZone, now),
     me,
     categories: byId(categories.filter(isListed)),
     requests,

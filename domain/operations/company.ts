@@ -4,6 +4,7 @@ import { mailOutcomeSchema } from "@/domain/account/mail-outcome";
 import { currencySchema } from "@/domain/company/currency";
 import { inviteOfferSchema } from "@/domain/company/invite";
 import { roleSchema } from "@/domain/company/member";
+import { timeZoneField } from "@/domain/company/time-zone";
 import { emailField, idField, nameField, optionalNameField } from "@/domain/fields";
 import { newPersonSchema } from "@/domain/holders/person";
 import { newProjectSchema, projectDetailsSchema, projectSchema } from "@/domain/holders/project";
@@ -95,6 +96,11 @@ export const companyOperations = {
   setReceipts: {
     access: "admin",
     input: z.object({ enabled: z.boolean() }),
+    output: nothing,
+  },
+  setTimeZone: {
+    access: "admin",
+    input: z.object({ timeZone: timeZoneField, onlyIfUnset: z.boolean() }),
     output: nothing,
   },
   setFieldTransfers: {

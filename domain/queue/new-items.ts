@@ -68,7 +68,8 @@ export function recordItems(
     const mirrored = view.mirror.toolsById.get(entry.toolId);
     const followsAt = mirrored ? lastEventAt(mirrored) : null;
     const stamp = { ...stampFor(view, moment), followsAt, batchId };
-    return recordItem(captureRecord(entry, stamp, requireTool(view, entry.toolId)), view, moment);
+    const tool = requireTool(view, entry.toolId);
+    return recordItem(captureRecord(entry, stamp, tool, view.company.timeZone), view, moment);
   });
 }
 
@@ -86,7 +87,7 @@ export function correctedRecordItem(
       ? { ...toolNow, holderType: before.fromType, holderId: before.fromId, atId: before.fromAtId }
       : toolNow;
   const stamp = { ...stampFor(view, item), followsAt: before.followsAt };
-  const record = captureRecord({ ...entry, id: before.id }, stamp, tool);
+  const record = captureRecord({ ...entry, id: before.id }, stamp, tool, view.company.timeZone);
   return { ...item, ...namesFor(record, view), record };
 }
 

@@ -114,8 +114,13 @@ export type ToolRecord = z.infer<typeof toolRecordSchema>;
 
 export type OrderedRecord = Ordered<CapturedRecord>;
 
-export function captureRecord(entry: RecordEntry, stamp: Stamp, tool: Tool): CapturedRecord {
-  return rulesOf(entry.kind).capture(entry, stamp, tool);
+export function captureRecord(
+  entry: RecordEntry,
+  stamp: Stamp,
+  tool: Tool,
+  timeZone: string | null = null,
+): CapturedRecord {
+  return rulesOf(entry.kind).capture(entry, stamp, tool, timeZone);
 }
 
 export function photoKeysOf(record: CapturedRecord): string[] {

@@ -13,8 +13,10 @@ import type { EntryOf } from "./history";
 import {
   type CapturedService,
   effectiveTimeOf,
+  saysWhatWasDone,
   type ServiceEntry,
   serviceEntrySchema,
+  type ServiceOutcome,
   type ServiceType,
   shownPhotosOf,
 } from "./kinds/service-entry";
@@ -28,6 +30,7 @@ export interface ServiceFormValues {
   text: string;
   photoKeys: string[];
   setsInService: boolean;
+  outcome?: ServiceOutcome | null;
 }
 
 export type ServiceWork = Omit<ServiceEntry, "id" | "toolId" | "kind">;
@@ -36,7 +39,7 @@ export function serviceFormSchema(
   today: string,
   currency: string,
 ): z.ZodType<ServiceWork, ServiceFormValues> {
-  const { date, type, costCents, text, setsInService } = serviceEntrySchema.shape;
+  const { date, type, costCents, text, setsInService, outcome } = serviceEntrySchema.shape;
   return z
     .object({
       date: date.refine((day) => day <= today, { error: () => t("Pick today or an earlier day.") }),
@@ -45,24 +48,34 @@ export function serviceFormSchema(
       text,
       photoKeys: z.array(photoKeyField).max(1),
       setsInService,
+      outcome,
     })
+    .check(saysWhatWasDone)
     .transform(({ cost, photoKeys, ...work }) => ({
       ...work,
       costCents: cost,
       photoKey: photoKeys[0] ?? null,
-      setsInService: work.type === "repair" && work.setsInService,
+      setsInService: work.type === "repair" && work.setsInService && work.outcome !== "fixed",
     }));
 }
 
 export function blankServiceForm(today: string): ServiceFormValues {
-  return { date: today, type: "repair", cost: "", text: "", photoKeys: [], setsInService: false };
+  return {
+    date: today,
+    type: "repair",
+    cost: "",
+    text: "",
+    photoKeys: [],
+    setsInService: false,
+    outcome: null,
+  };
 }
 
 export function serviceFormOf(entry: CapturedService, currency: string): ServiceFormValues {
-  const { date, type, costCents, text, setsInService } = entry;
+  const { date, type, costCents, text, setsInService, outcome } = entry;
   const cost =
     costCents === null ? "" : formatForTyping(costCents / 100, decimalsOf(costCents, currency));
-  return { date, type, cost, text, photoKeys: shownPhotosOf(entry), setsInService };
+  return { date, type, cost, text, photoKeys: shownPhotosOf(entry), setsInService, outcome };
 }
 
 /** What ties a correction to its entry. It is empty for a new entry. */

@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { AppError } from "@/domain/app-error";
+import { intervalsSchema } from "@/domain/due/schedule";
 import { idField, nameField } from "@/domain/fields";
 import { updatedAtField } from "@/domain/instant";
 import { t } from "@/domain/language/words";
@@ -13,6 +14,8 @@ export const categorySchema = z.object({
   companyId: z.string(),
   name: z.string(),
   nameLower: z.string(),
+  /** How often its tools need service. Absent until an admin says. */
+  intervals: intervalsSchema.optional(),
   sameAs: sameAsField,
   /** A deleted category stays stored, because that is how phones hear that it has gone. */
   isDeleted: z.boolean().default(false),

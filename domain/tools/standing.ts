@@ -1,3 +1,4 @@
+import { type DueFacts, isOverdue } from "@/domain/due/due";
 import type { Directory } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import type { CompanyView, SyncState } from "@/domain/mirror/company-view";
@@ -13,6 +14,7 @@ export const STANDINGS = [
   "disputed",
   "in_service",
   "broken",
+  "overdue",
   "needsHolder",
   "needsRecount",
   "lowStock",
@@ -23,7 +25,7 @@ export const STANDINGS = [
 export type Standing = (typeof STANDINGS)[number];
 
 /** All that a standing depends on beside the tool itself. */
-export type StandingFacts = Directory & Pick<CompanyView, "company">;
+export type StandingFacts = Directory & DueFacts & Pick<CompanyView, "company">;
 
 /** A tool at a yard is there for anyone to take, although its stored status is "assigned". */
 function isFreeToTake({ holderType, holderId }: Tool, { projects }: Directory): boolean {
@@ -39,6 +41,7 @@ const TESTS: Record<Exclude<Standing, "retired">, (tool: Tool, facts: StandingFa
   disputed: (tool) => disputeOf(tool) !== null,
   in_service: (tool) => tool.status === "in_service",
   broken: (tool) => brokenReportOf(tool) !== null,
+  overdue: isOverdue,
   needsHolder,
   needsRecount: (tool) => needsRecount(tool.stock),
   lowStock: (tool) => isLowStock(tool.stock),
@@ -69,6 +72,7 @@ export const SHOWN_STATUS_LABELS: Record<ShownStatus, () => string> = {
   missing: () => t("Missing"),
   disputed: () => t("Disputed"),
   broken: () => t("Broken"),
+  overdue: () => t("Overdue"),
   needsHolder: () => t("Needs a holder"),
   needsRecount: () => t("Needs a recount"),
   lowStock: () => t("Low stock"),

@@ -10,7 +10,8 @@ import { holderOf, type Tool } from "./tool";
 import { withPaddedNumbers } from "./tool-list";
 import { SHORT_LABELS, shortenCode, shownCodeOf } from "./tool-number";
 
-type Names = Directory & Pick<CompanyView, "me" | "company" | "categories" | "syncStates">;
+type Names = Directory &
+  Pick<CompanyView, "me" | "company" | "categories" | "syncStates" | "today">;
 
 const sortColumnSchema = z.enum(["name", "number", "category", "holder", "status", "moved"]);
 export type SortColumn = z.infer<typeof sortColumnSchema>;

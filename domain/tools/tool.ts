@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { loanSchema, rentalSchema } from "@/domain/due/return-dates";
+import { fixedDatesSchema, intervalsSchema, passSchema } from "@/domain/due/schedule";
 import {
   type Directory,
   type Holder,
@@ -72,6 +74,8 @@ export const toolSchema = z.object({
       byMemberId: z.string().nullable().default(null),
       batchId: z.string().nullable().default(null),
       asksReceipt: z.boolean().default(false),
+      /** Absent unless it has a Back by day. */
+      loan: loanSchema.optional(),
       /** Set if it was the office's correction, which has no photo and ends no repair. */
       correction: z.object({ lastHandOver: pastHandOverSchema.nullable() }).optional(),
       /** Where it was made, if the phone knew. */
@@ -80,6 +84,15 @@ export const toolSchema = z.object({
     .nullable(),
   inServiceSince: instant.nullable(),
   condition: conditionSchema.default(NOTHING_KNOWN),
+  /** Its own intervals, which take the place of its category's. */
+  intervals: intervalsSchema.optional(),
+  fixedDates: fixedDatesSchema.optional(),
+  passes: z.array(passSchema).optional(),
+  rental: rentalSchema.nullish(),
+  /** When `rental` was last set or taken off. */
+  rentalSetAt: instant.optional(),
+  /** The latest word from a member that it is back with its vendor. */
+  vendorReturn: z.object({ at: instant, byMemberId: z.string() }).nullish(),
   retirement: z.object({ reason: retireReasonSchema, at: instant }).nullable(),
   /** Set for a consumable. */
   stock: stockSchema.nullable(),

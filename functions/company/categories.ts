@@ -63,7 +63,7 @@ export const renameCategory: Handler<"renameCategory"> = ({ db }, { companyId },
     const renamed = buildCategory({ id: before.id, name: input.name }, companyId);
     const namesake = await findNamesake(transaction, data, renamed);
     if (namesake) throw categoryNameTaken(namesake);
-    transaction.set(data.categories.doc(renamed.id), renamed);
+    transaction.set(data.categories.doc(renamed.id), { ...before, ...renamed });
     return {};
   });
 };

@@ -10,7 +10,14 @@ import { addCategory, deleteCategory, renameCategory } from "./categories";
 import { removeMember, setRole } from "./members";
 import { addPerson } from "./people";
 import { addProject, editProject, setProjectStatus } from "./projects";
-import { renameCompany, renameSelf, setCurrency, setFieldTransfers, setReceipts } from "./settings";
+import {
+  renameCompany,
+  renameSelf,
+  setCurrency,
+  setTimeZone,
+  setFieldTransfers,
+  setReceipts,
+} from "./settings";
 
 export const companyHandlers: HandlersFor<keyof typeof companyOperations> = {
   sendInvite,
@@ -31,6 +38,7 @@ export const companyHandlers: HandlersFor<keyof typeof companyOperations> = {
   renameSelf,
   renameCompany,
   setCurrency,
+  setTimeZone,
   setFieldTransfers,
   setReceipts,
   deleteAccount,

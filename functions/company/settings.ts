@@ -19,6 +19,15 @@ export const setCurrency: Handler<"setCurrency"> = async ({ db }, caller, { curr
   return {};
 };
 
+export const setTimeZone: Handler<"setTimeZone"> = ({ db }, caller, { timeZone, onlyIfUnset }) => {
+  const { company } = companyData(db, caller.companyId);
+  return db.runTransaction(async (transaction) => {
+    const hasOne = Boolean((await transaction.get(company)).data()?.timeZone);
+    if (!hasOne || !onlyIfUnset) transaction.update(company, { timeZone });
+    return {};
+  });
+};
+
 export const setFieldTransfers: Handler<"setFieldTransfers"> = async ({ db }, caller, input) => {
   await companyData(db, caller.companyId).company.update({ fieldTransfersEnabled: input.enabled });
   return {};

@@ -47,6 +47,7 @@ export const createCompany: Handler<"createCompany"> = (backend, { userId }, inp
       fieldTransfersEnabled: true,
       currency: DEFAULT_CURRENCY,
       receiptsEnabled: true,
+      timeZone: null,
       toolLimit: FREE_TOOL_LIMIT,
       createdAt,
     });

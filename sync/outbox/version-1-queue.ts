@@ -149,7 +149,8 @@ export class Version1Queue {
 
   private recordItem(item: Extract<OldItem, { type: "record" }>): RecordItem {
     const record = withHolders(item.record, (holder) => this.withRealId(holder));
-    if (record.kind === "service") record.dayEndedAt = endOfPastDay(record.date, record.capturedAt);
+    if (record.kind === "service")
+      record.dayEndedAt = endOfPastDay(record.date, record.capturedAt, null);
     const destination = rulesOf(record.kind).destinationOf(record);
     const destinationName = this.holderNames.get(destination?.id ?? null) ?? null;
     return { ...item, ...oldMomentOf(item), progress: progressOf(item), record, destinationName };

@@ -14,6 +14,7 @@ export const toDoFactsFor = (me, facts = {}) => ({
   company: aCompany(),
   categories: new Map(),
   now: at("12:00"),
+  today: "2027-01-04",
   tools: [],
   requests: [],
   queueItems: [],

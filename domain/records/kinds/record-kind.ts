@@ -81,8 +81,8 @@ export type Ordered<Captured> = Captured & { orderedAt: number };
 export interface RecordRules<Entry, Captured, ActivityDetails> {
   collection: string;
   label(): string;
-  /** `tool` is as the author sees it. */
-  capture(entry: Entry, stamp: Stamp, tool: Tool): Captured;
+  /** `tool` is as the author sees it, and `timeZone` is the company's. */
+  capture(entry: Entry, stamp: Stamp, tool: Tool, timeZone: string | null): Captured;
   photoKeysOf(record: Captured): string[];
   /** The author's own words. */
   textOf(record: Captured): string | null;

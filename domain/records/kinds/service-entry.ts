@@ -1,11 +1,12 @@
-import { addDays } from "date-fns/addDays";
 import { millisecondsInDay } from "date-fns/constants";
 import { z } from "zod";
 
 import { mayChange } from "@/domain/company/permissions";
+import { dayIn, startIn } from "@/domain/company/time-zone";
+import { plusDays } from "@/domain/due/interval";
+import { isScheduledType, latestPasses, type Pass } from "@/domain/due/schedule";
 import { idField, textField } from "@/domain/fields";
 import { instant } from "@/domain/instant";
-import { dayOf, startOf } from "@/domain/language/dates";
 import { formatCents } from "@/domain/language/numbers";
 import { t } from "@/domain/language/words";
 import { EARLIEST_SERVICE_YEAR, MAX_COST_CENTS } from "@/domain/limits";
@@ -26,10 +27,16 @@ import {
   refusal,
 } from "./record-kind";
 
-export const serviceTypeSchema = z.enum(["repair", "calibration", "inspection", "other"]);
+export const serviceTypeSchema = z.enum([
+  "repair",
+  "calibration",
+  "inspection",
+  "maintenance",
+  "other",
+]);
 export type ServiceType = z.infer<typeof serviceTypeSchema>;
 
-/** A repair may have fixed the tool, and an inspection or calibration is passed or failed. */
+/** A repair may have fixed the tool. An inspection or calibration is passed or failed, and maintenance passed. */
 const serviceOutcomeSchema = z.enum(["fixed", "passed", "failed"]);
 export type ServiceOutcome = z.infer<typeof serviceOutcomeSchema>;
 
@@ -37,6 +44,7 @@ export const SERVICE_TYPE_LABELS: Record<ServiceType, () => string> = {
   repair: () => t("Repair"),
   calibration: () => t("Calibration"),
   inspection: () => t("Inspection"),
+  maintenance: () => t("Maintenance"),
   other: () => t("Other"),
 };
 
@@ -59,7 +67,7 @@ const correctedSchema = z.object({
   keptPhotoKey: z.string().nullable(),
 });
 
-export const serviceEntrySchema = entryBase.extend({
+const serviceEntryFields = entryBase.extend({
   kind: z.literal("service"),
   date: z.iso
     .date({ error: () => t("Pick the day of the work."), abort: true })
@@ -75,7 +83,7 @@ export const serviceEntrySchema = entryBase.extend({
       error: () => t("A cost can be at most {{limit}}.", { limit: MAX_COST_CENTS / 100 }),
     })
     .nullable(),
-  text: textField.min(1, { error: () => t("Say what was done.") }),
+  text: textField,
   photoKey: photoKeyField.nullable(),
   setsInService: z.boolean(),
   outcome: serviceOutcomeSchema.nullish(),
@@ -83,13 +91,21 @@ export const serviceEntrySchema = entryBase.extend({
   /** The server's time for the version being corrected, which the correction must come after. */
   followsAt: z.number().optional(),
 });
+
+/** An outcome says what was done, so with one the text may be left blank. */
+export const saysWhatWasDone = z.refine<{ text: string; outcome?: ServiceOutcome | null }>(
+  ({ text, outcome }) => text !== "" || Boolean(outcome),
+  { path: ["text"], error: () => t("Say what was done.") },
+);
+
+export const serviceEntrySchema = serviceEntryFields.check(saysWhatWasDone);
 export type ServiceEntry = z.infer<typeof serviceEntrySchema>;
 
 export const capturedServiceSchema = recordBase.extend({
   kind: z.literal("service"),
   /** A calendar day, as 2027-01-31, so that it is the same day in every time zone. */
   date: z.string(),
-  /** For a back-dated entry: when `date` ended, in its author's time zone. */
+  /** For a back-dated entry: when `date` ended, in the company's time zone. */
   dayEndedAt: instant.nullable().default(null),
   type: serviceTypeSchema,
   costCents: z.number().nullable(),
@@ -113,9 +129,9 @@ export const serviceActivitySchema = z.object({
   correctedId: z.string().nullable().default(null),
 });
 
-/** When the day ended, or null if it had not ended by then. */
-export function endOfPastDay(day: string, now: number): number | null {
-  return day < dayOf(now) ? addDays(startOf(day), 1).getTime() : null;
+/** When the day ended in the company's time zone, or null if it had not ended by then. */
+export function endOfPastDay(day: string, now: number, timeZone: string | null): number | null {
+  return day < dayIn(timeZone, now) ? startIn(timeZone, plusDays(day, 1)) : null;
 }
 
 /** The photo that a version shows, whether it is its own or was kept from an earlier one. */
@@ -138,11 +154,29 @@ export function effectiveTimeOf(entry: OrderedService, versions: ServiceLog = []
   return Math.min(afterKnown, dayEndedAt - 1, orderedAt);
 }
 
-/** The feed lists a back-dated entry at noon, which is the same day in the office's time zone too. */
+/** The feed lists a back-dated entry at noon, which is the same day in its reader's time zone too. */
 function listedTimeOf(entry: OrderedService, versions: ServiceLog): number {
   const { dayEndedAt, orderedAt } = firstWithSameDate(entry, versions);
   if (dayEndedAt === null) return effectiveTimeOf(entry, versions);
   return Math.min(dayEndedAt - millisecondsInDay / 2, orderedAt);
+}
+
+/** An entry with no outcome counts as passed, because the first release stored none. */
+function passOf(entry: OrderedService): Pass | null {
+  const { type, outcome, date: day } = entry;
+  if (!isScheduledType(type) || outcome === "failed") return null;
+  return { type, entryId: originalIdOf(entry), day };
+}
+
+/** The passes that a tool with this service log keeps. */
+export function passesIn(log: ServiceLog): Pass[] {
+  const counting = [...versionsByEntry(log).values()].flatMap((versions) => versions.slice(-1));
+  return latestPasses(counting.flatMap((entry) => passOf(entry) ?? []));
+}
+
+function withPass(tool: Tool, entry: OrderedService): Tool {
+  const pass = passOf(entry);
+  return pass ? { ...tool, passes: latestPasses([...(tool.passes ?? []), pass]) } : tool;
 }
 
 /** A tool is in repair from the latest entry that sent it out, until it is handed on or fixed. */
@@ -154,7 +188,7 @@ export function applyServiceEntry(
   const { type, outcome, setsInService, byMemberId, text } = entry;
   const at = effectiveTimeOf(entry, versions);
   const { seen, failed, fixedAt } = before.condition;
-  const tool = withCondition(before, {
+  const tool = withCondition(withPass(before, entry), {
     seen: laterOf(seen, { at, byMemberId, lat: null, lng: null }),
     failed: outcome === "failed" ? laterOf(failed, reportOf(entry, at, text)) : failed,
     fixedAt: outcome === "fixed" ? Math.max(at, fixedAt ?? 0) : fixedAt,
@@ -184,9 +218,10 @@ function applyCorrection(tool: Tool, correction: OrderedService, log: ServiceLog
   const unlessOwn = (time: number | null): number | null =>
     startTimes.some((start) => start === time) ? null : time;
   const { failed, fixedAt } = tool.condition;
+  const passes = (tool.passes ?? []).filter(({ entryId }) => entryId !== originalIdOf(correction));
 
   let after = withCondition(
-    withStatus({ ...tool, inServiceSince: unlessOwn(tool.inServiceSince) }),
+    withStatus({ ...tool, passes, inServiceSince: unlessOwn(tool.inServiceSince) }),
     {
       failed: failed && unlessOwn(failed.at) ? failed : null,
       fixedAt: unlessOwn(fixedAt),
@@ -219,13 +254,13 @@ export const serviceRules: RecordRules<
 > = {
   collection: "serviceEntries",
   label: () => t("Service entry"),
-  capture: ({ corrects = null, outcome = null, followsAt, ...entry }, stamp) => ({
+  capture: ({ corrects = null, outcome = null, followsAt, ...entry }, stamp, _tool, timeZone) => ({
     ...entry,
     ...stamp,
     corrects,
     outcome,
     followsAt: followsAt ? Math.max(followsAt, stamp.followsAt ?? 0) : stamp.followsAt,
-    dayEndedAt: endOfPastDay(entry.date, stamp.capturedAt),
+    dayEndedAt: endOfPastDay(entry.date, stamp.capturedAt, timeZone),
   }),
   photoKeysOf: ({ photoKey }) => (photoKey ? [photoKey] : []),
   textOf: (entry) => entry.text,

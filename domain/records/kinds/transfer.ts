@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { needsApproval } from "@/domain/company/permissions";
+import { dueDayField } from "@/domain/due/return-dates";
 import { idField, optionalTextField, textField } from "@/domain/fields";
 import {
   type Holder,
@@ -57,11 +58,13 @@ const moveEntry = entryBase.extend({
 export const transferEntrySchema = z.discriminatedUnion("isCorrection", [
   moveEntry.extend({
     isCorrection: z.undefined().optional(),
+    backBy: dueDayField.nullish(),
     photoKeys: conditionPhotosField,
     comment: optionalTextField,
   }),
   moveEntry.extend({
     isCorrection: z.literal(true),
+    backBy: z.null().optional(),
     photoKeys: z.tuple([]),
     comment: correctionReasonField,
   }),
@@ -80,6 +83,8 @@ export const capturedTransferSchema = recordBase.extend({
   isCorrection: z.boolean().default(false),
   /** The member who gets the tool is asked to confirm it. */
   asksReceipt: z.boolean().default(false),
+  /** The day by which the tool should be back, which makes the transfer a loan. */
+  backBy: z.string().nullable().default(null),
   photoKeys: z.array(z.string()),
   comment: z.string().nullable(),
   lat: z.number().nullable(),
@@ -138,7 +143,8 @@ export function hasMovedSince(tool: Tool, event: PlaceInTime): boolean {
 }
 
 function moved(tool: Tool, transfer: Ordered<CapturedTransfer>): Tool {
-  const { id, orderedAt, capturedAt, photoKeys, byMemberId, batchId, asksReceipt } = transfer;
+  const { id, orderedAt, capturedAt, photoKeys, byMemberId, batchId, asksReceipt, backBy } =
+    transfer;
   const { lat, lng } = transfer;
   return withStatus({
     ...tool,
@@ -153,6 +159,7 @@ function moved(tool: Tool, transfer: Ordered<CapturedTransfer>): Tool {
       byMemberId,
       batchId,
       asksReceipt,
+      ...(backBy && { loan: { backBy, from: originOf(transfer), setAt: orderedAt } }),
       ...(lat !== null && lng !== null && { location: { lat, lng } }),
       ...(transfer.isCorrection && { correction: { lastHandOver: lastHandOverOf(tool) } }),
     },
@@ -197,6 +204,7 @@ function captureTransfer(
     ...routeFields(holderOf(tool), to),
     fromAtId: (isPerson(holderOf(tool)) && tool.atId) || null,
     atId: (isPerson(to) && atId) || null,
+    backBy: (to.type !== "none" && !tool.stock && entry.backBy) || null,
     isCorrection: !!isCorrection,
     asksReceipt: goesToAnotherMember && !isCorrection && !tool.stock,
   };

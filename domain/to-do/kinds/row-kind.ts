@@ -14,6 +14,8 @@ export interface ToDoContext extends Directory {
   company: Company;
   categories: ReadonlyMap<string, Category>;
   now: number;
+  /** The calendar day in the company's time zone. */
+  today: string;
 }
 
 export interface ToDoFacts extends ToDoContext {

@@ -31,6 +31,8 @@ const toBen = made(aTransfer, { id: "to-ben", toType: "member", toId: "ben", ask
 const denied = made(aCheck, { result: "not_here", byMemberId: "ben", transferId: "to-ben" });
 
 const FACTS = {
+  categories: new Map(),
+  today: "2027-01-04",
   ...aDirectory({ projects: [aProject({ id: "yard", kind: "yard" })] }),
   company: aCompany(),
 };

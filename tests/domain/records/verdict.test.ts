@@ -75,10 +75,13 @@ test.each([
   expect(applyRecord(tool, record)).toBe(tool);
 });
 
-test("an inspection changes nothing but when the tool was last seen", () => {
+test("an inspection changes nothing but when the tool was last seen and last passed", () => {
   const tool = applyRecord(aTool(), aServiceEntry({ capturedAt: at("09:00") }));
 
   expect(tool).toEqual(
-    aTool({ condition: { ...NOTHING_KNOWN, seen: expect.objectContaining({ at: at("09:00") }) } }),
+    aTool({
+      condition: { ...NOTHING_KNOWN, seen: expect.objectContaining({ at: at("09:00") }) },
+      passes: [expect.objectContaining({ type: "inspection", day: "2027-01-04" })],
+    }),
   );
 });

@@ -5,7 +5,7 @@ import { aCompany, at, aTool, aTransfer } from "@/tests/support/builders";
 import { aBrokenTool, aMissingTool } from "@/tests/support/problem-builders";
 import { aDirectory } from "@/tests/support/queue-builders";
 
-const FACTS = { ...aDirectory(), company: aCompany() };
+const FACTS = { categories: new Map(), today: "2027-01-04", ...aDirectory(), company: aCompany() };
 const inRepair = (name) => aTool({ name, inServiceSince: 1 });
 const sentencesFor = (...tools) => handOverWarnings(tools, FACTS).map(({ sentence }) => sentence);
 

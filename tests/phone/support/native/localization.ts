@@ -8,7 +8,15 @@ export function setPhoneLocale(languageCode: string, regionCode: string) {
   changes.emit();
 }
 
+const calendar = phoneState(() => ({ timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone }));
+
+export function setPhoneTimeZone(timeZone: string) {
+  calendar.timeZone = timeZone;
+  changes.emit();
+}
+
 export const nativeModule = {
   addListener: changes.addListener,
+  getCalendars: () => [{ ...calendar }],
   getLocales: () => [{ ...settings }],
 };

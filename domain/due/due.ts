@@ -1,0 +1,93 @@
+import { compareText } from "@/domain/records/ordering";
+import type { Category } from "@/domain/tools/category";
+import type { Tool } from "@/domain/tools/tool";
+
+import { dayAfter, type Interval } from "./interval";
+import { SCHEDULED_TYPES, type ScheduledType } from "./schedule";
+
+// Nothing here is stored, so a change to a category's interval writes no tool.
+
+export type DueKind = ScheduledType | "loan" | "rental";
+
+export interface Due {
+  kind: DueKind;
+  /** Null for a service that the tool needs and has never passed. That is not overdue. */
+  day: string | null;
+}
+
+type Categories = ReadonlyMap<string, Category>;
+
+/** All that being overdue depends on beside the tool itself. */
+export interface DueFacts {
+  categories: Categories;
+  /** In the company's time zone. */
+  today: string;
+}
+
+/** The tool's own interval, or else its category's. */
+export function intervalOf(
+  tool: Tool,
+  type: ScheduledType,
+  categories: Categories,
+): Interval | null {
+  return tool.intervals?.[type] ?? categories.get(tool.categoryId ?? "")?.intervals?.[type] ?? null;
+}
+
+export function lastPassedOn({ passes }: Tool, type: ScheduledType): string | null {
+  return passes?.find((pass) => pass.type === type)?.day ?? null;
+}
+
+/**
+ * A certificate's date holds until the tool passes again. The work that the certificate is for may be
+ * logged afterwards, so a pass ends it only from the day after it was entered, or from the date itself.
+ */
+export function fixedDateOf(tool: Tool, type: ScheduledType): string | null {
+  const fixed = tool.fixedDates?.[type];
+  if (!fixed) return null;
+  const passedOn = lastPassedOn(tool, type);
+  const isMet = passedOn !== null && (passedOn > fixed.enteredOn || passedOn >= fixed.day);
+  return isMet ? null : fixed.day;
+}
+
+function serviceDueOf(tool: Tool, kind: ScheduledType, categories: Categories): Due | null {
+  const fixedDate = fixedDateOf(tool, kind);
+  if (fixedDate) return { kind, day: fixedDate };
+  const interval = intervalOf(tool, kind, categories);
+  if (!interval) return null;
+  const passedOn = lastPassedOn(tool, kind);
+  return { kind, day: passedOn && dayAfter(passedOn, interval) };
+}
+
+/** A member's word that a rented tool is back with its vendor, which the office has yet to answer. */
+export function vendorReturnOf(tool: Tool): NonNullable<Tool["vendorReturn"]> | null {
+  const { status, rental, rentalSetAt = 0, vendorReturn } = tool;
+  if (status === "retired" || !rental || !vendorReturn) return null;
+  return vendorReturn.at > rentalSetAt ? vendorReturn : null;
+}
+
+/** Retired tools and counted items have no schedules or return dates. */
+export function canBeDue({ status, stock }: Tool): boolean {
+  return status !== "retired" && !stock;
+}
+
+/** Everything that the tool has a date for, however far off. The earliest comes first. */
+export function dueOn(tool: Tool, categories: Categories): Due[] {
+  if (!canBeDue(tool)) return [];
+  const all: Due[] = [];
+  for (const type of SCHEDULED_TYPES) {
+    const due = serviceDueOf(tool, type, categories);
+    if (due) all.push(due);
+  }
+  if (tool.lastTransfer?.loan) all.push({ kind: "loan", day: tool.lastTransfer.loan.backBy });
+  if (tool.rental) all.push({ kind: "rental", day: tool.rental.returnBy });
+  // Nobody is chased for a tool that has gone back to its vendor.
+  return vendorReturnOf(tool) ? [] : all.sort((a, b) => compareText(a.day ?? "", b.day ?? ""));
+}
+
+export function isLate(due: Due, today: string): due is Due & { day: string } {
+  return due.day !== null && due.day < today;
+}
+
+export function isOverdue(tool: Tool, { categories, today }: DueFacts): boolean {
+  return dueOn(tool, categories).some((due) => isLate(due, today));
+}
