@@ -125,14 +125,14 @@ function changedMap<Document extends { id: string }>(
   known: ReadonlyMap<string, Document>,
   { documents, goneIds }: CollectionChange<Document>,
 ): ReadonlyMap<string, Document> {
-  const changed = documents.filter(
+  const isAnyChanged = documents.some(
     (document) => JSON.stringify(document) !== JSON.stringify(known.get(document.id)),
   );
-  if (changed.length === 0 && goneIds.length === 0) return known;
+  if (!isAnyChanged && goneIds.length === 0) return known;
 
   const result = new Map(known);
   for (const id of goneIds) result.delete(id);
-  for (const document of changed) result.set(document.id, document);
+  for (const document of documents) result.set(document.id, document);
   return result;
 }
 

@@ -44,17 +44,20 @@ async function settle(parts: SendingParts, lostKeys: ReadonlySet<string>): Retur
   return "idle";
 }
 
-/** Sends a refused item again when the reason has gone, once each time, in case the mirror is behind. */
+/**
+ * Sends a refused item again when the reason has gone. For a record, the tool's revision tells. A new
+ * tool's reason must first have shown in the mirror, which may otherwise just be behind the server.
+ */
 function retryOutdatedRefusals({ outbox, mirror }: SendingParts): Step {
-  let retriedIds = new Set<string>();
+  const refusedItems = (): QueueItem[] =>
+    outbox.queue.items.filter(({ progress }) => progress.stage === "refused");
+  const idsWithKnownReason = new Set(refusedItems().map(({ id }) => id));
   return async () => {
-    const { items } = outbox.queue;
-    const outdated = items.filter((item) => isRefusalOutdated(item, mirror.getState()));
-    const beingRetried = items.filter(
-      ({ id, progress }) => retriedIds.has(id) && progress.stage !== "refused",
-    );
-    const dueIds = outdated.map(({ id }) => id).filter((id) => !retriedIds.has(id));
-    retriedIds = new Set([...outdated, ...beingRetried].map(({ id }) => id));
+    const dueIds: string[] = [];
+    for (const item of refusedItems()) {
+      if (!isRefusalOutdated(item, mirror.getState())) idsWithKnownReason.add(item.id);
+      else if (idsWithKnownReason.delete(item.id) || item.type === "record") dueIds.push(item.id);
+    }
     if (dueIds.length > 0) await outbox.retry(dueIds);
     return "idle";
   };

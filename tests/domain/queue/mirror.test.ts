@@ -1,7 +1,8 @@
 import fc from "fast-check";
 
-import { EMPTY_MIRROR, withTools } from "@/domain/mirror/mirror";
-import { aTool } from "@/tests/support/builders";
+import { documentsIn, EMPTY_MIRROR, withChange, withTools } from "@/domain/mirror/mirror";
+import { aMember, aTool } from "@/tests/support/builders";
+import { aMirror } from "@/tests/support/queue-builders";
 
 test("an older copy of a tool changes nothing", () => {
   const mirror = withTools(EMPTY_MIRROR, [aTool({ revision: 2 })]);
@@ -33,4 +34,13 @@ test("any batches of additions and renames give each tool once, sorted by name",
   });
 
   fc.assert(property, { seed: 1, numRuns: 300 });
+});
+
+test.each([
+  ["members", aMember()],
+  ["tools", aTool()],
+])("a page of %s that replaces a range keeps what has not changed in it", (name, document) => {
+  const mirror = withChange(aMirror(), name, { documents: [document], goneIds: [document.id] });
+
+  expect([...documentsIn(mirror, name).values()]).toEqual([document]);
 });
