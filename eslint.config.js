@@ -3,6 +3,7 @@ const { defineConfig } = require("eslint/config");
 const globals = require("globals");
 
 const noImportCycle = require("./dev/lint/no-import-cycle");
+const noLooseWords = require("./dev/lint/no-loose-words");
 
 const REACT = ["react", "react-native", "react-native-.*", "expo", "expo-.*"];
 const FIREBASE = ["firebase", "firebase-admin", "firebase-functions"];
@@ -52,7 +53,9 @@ module.exports = defineConfig([
   {
     files: ["**/*.{ts,tsx}"],
     ignores: ["tests/**"],
-    plugins: { toolhand: { rules: { "no-import-cycle": noImportCycle } } },
+    plugins: {
+      toolhand: { rules: { "no-import-cycle": noImportCycle, "no-loose-words": noLooseWords } },
+    },
     rules: {
       "toolhand/no-import-cycle": "error",
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
@@ -60,6 +63,12 @@ module.exports = defineConfig([
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/no-non-null-assertion": "error",
     },
+  },
+  {
+    files: ["{app,components,device,domain,functions,hooks,services,stores,sync}/**/*.{ts,tsx}"],
+    // The operator's command is in English only. The two hooks name routes, and show nothing.
+    ignores: ["functions/operator/**", "app/use-{first-tab,reminder-permission}.ts"],
+    rules: { "toolhand/no-loose-words": "error" },
   },
   {
     files: ["functions/**"],

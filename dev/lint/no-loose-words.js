@@ -7,8 +7,9 @@ const WORD_BESIDE_A_VALUE = /(?:^| )[A-Za-z]{2,} $|^[,.:]? [A-Za-z]{2,}/;
 
 /** Their text is for developers, or is a name that the code goes by. */
 const NOT_FOR_USERS =
-  /^(t|Error|require|console\.\w+|logger\.\w+|z\.literal|.*\.(navigate|push|replace|popTo|jumpTo))$/;
-const NAMING_KEYS = /^(name|screen|under|code|key|boxShadow|d|transform|viewBox|initialRouteName)$/;
+  /^(t|(Aggregate)?Error|require|console\.\w+|logger\.\w+|z\.literal|.*\.(navigate|push|replace|popTo|jumpTo))$/;
+const NAMING_KEYS =
+  /^(name|ownName|screen|under|code|key|boxShadow|d|transform|viewBox|initialRouteName)$/;
 
 function isExempt(node, source) {
   const { parent } = node;

@@ -52,8 +52,3 @@ export function currencySignOf(currency: string): string {
     .replace(/0([.,]0+)?/, "")
     .trim();
 }
-
-/** "1 tool", "2,000 tools". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
-}

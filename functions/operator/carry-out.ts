@@ -2,7 +2,6 @@ import type { Firestore, Transaction } from "firebase-admin/firestore";
 
 import type { User } from "@/domain/account/user";
 import { AppError } from "@/domain/app-error";
-import { formatCount } from "@/domain/language/numbers";
 import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData, usersIn } from "@/functions/collections";
 import { receiptOf } from "@/functions/plan/receipts";
@@ -47,7 +46,7 @@ async function grantPro(
   const { name } = await readCompany(transaction, data);
   await requireNoStoreSubscription(transaction, data);
   await putOnPro(transaction, data, { seats, renewsAt, paidBy: null });
-  return `${name} is on Pro with ${formatCount(seats, "seat")} until the end of ${until} (UTC).`;
+  return `${name} is on Pro with ${seats} ${seats === 1 ? "seat" : "seats"} until the end of ${until} (UTC).`;
 }
 
 async function revokePro(

@@ -62,6 +62,7 @@ test("the production functions refuse the fake store's receipt", async () => {
 
   const call = productionApi.run({
     auth: { uid: admin.id },
+    rawRequest: { headers: {}, socket: {} },
     data: { appVersion: APP_VERSION, operation: "redeemReceipt", companyId: id, input },
   });
 

@@ -6,14 +6,15 @@ import { unfinishedDrafts } from "@/sync/drafts/draft-keeper";
 
 import { newPhone } from "./support";
 
-// The server used it to place a record in time, and no screen ever showed it.
-const withoutSentAt = (key, value) => (key === "sentAt" ? undefined : value);
+// Both are worked out now, and no longer kept.
+const withoutDerived = (key, value) =>
+  ["sentAt", "activeToolCount"].includes(key) ? undefined : value;
 
 // A phone can be updated with unsent work on it. So a fixture is never edited: a new one is added.
 describe.each(["version-1"])("a phone with the files of %s", (fixture) => {
   const folder = path.join(__dirname, "fixtures", fixture);
   const stored = (file, root = folder) =>
-    JSON.parse(readFileSync(path.join(root, "users/ana/acme", file), "utf8"), withoutSentAt).value;
+    JSON.parse(readFileSync(path.join(root, "users/ana/acme", file), "utf8"), withoutDerived).value;
   let phone;
 
   beforeEach(async () => {

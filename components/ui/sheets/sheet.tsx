@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { IconButton } from "@/components/ui/icon-button";
 import { GutterContext } from "@/components/ui/layout/gutter-context";
 import { Text } from "@/components/ui/text";
+import { t } from "@/domain/language/words";
 import { spacing } from "@/theme";
 
 import { Overlay } from "./overlay";
@@ -46,7 +47,7 @@ export function Sheet({
             <Text role="heading" variant="heading" numberOfLines={4} style={styles.title}>
               {title}
             </Text>
-            <IconButton icon="close" label="Dismiss" onPress={close} />
+            <IconButton icon="close" label={t("Dismiss")} onPress={close} />
           </View>
           {scroll ? (
             <ScrollView
