@@ -44,6 +44,19 @@ describe.each([
     expect(phone.view.tools).toMatchObject([{ id: drill.id, holderId: ana.id }]);
   });
 
+  test("the phone goes on hearing of changes", async () => {
+    const { phone, company, restoreBackup } = await afterABackup();
+    await phone.addTool();
+    await phone.drained();
+    await restoreWith(phone, restoreBackup);
+    await waitUntil("the new tool has gone", () => phone.view.tools.length === 1);
+
+    const pier = await company.addProject({ name: "Pier 9" });
+    await waitUntil("the project shows", () => phone.view.projects.has(pier.id));
+
+    expect(phone.view.projects.size).toBe(3);
+  });
+
   test("the phone's next transfer stays", async () => {
     const { phone, olga, drill, clinic, yard, restoreBackup } = await afterABackup();
     for (const to of [clinic, olga]) await phone.transfer(drill, to);
