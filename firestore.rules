@@ -116,7 +116,7 @@ service cloud.firestore {
       }
 
       function isOfficeCorrection(transfer) {
-        return isAdmin() && transfer.comment != null && transfer.photoKeys == [];
+        return isAdmin() && transfer.comment != null && transfer.photoKeys == [] && !transfer.asksReceipt;
       }
 
       function isOwnTransfer(transfer, id) {

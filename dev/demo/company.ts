@@ -26,7 +26,7 @@ const PEOPLE = [
 
 export type PersonId = (typeof PEOPLE)[number]["id"];
 
-interface Site extends Pick<Project, "name" | "address" | "status"> {
+interface Site extends Pick<Project, "name" | "kind" | "address" | "status"> {
   lat: number;
   lng: number;
   backdrop: Backdrop;
@@ -35,6 +35,7 @@ interface Site extends Pick<Project, "name" | "address" | "status"> {
 export const SITES = {
   "harbor-clinic": {
     name: "Harbor Clinic",
+    kind: "job",
     address: "410 Dock Street, Tacoma",
     status: "active",
     lat: 47.2603,
@@ -43,6 +44,7 @@ export const SITES = {
   },
   "mill-street": {
     name: "Mill Street",
+    kind: "job",
     address: "88 Mill Street, Tacoma",
     status: "active",
     lat: 47.2412,
@@ -51,6 +53,7 @@ export const SITES = {
   },
   "cedar-ridge": {
     name: "Cedar Ridge Homes",
+    kind: "job",
     address: "2150 Cedar Ridge Drive, Puyallup",
     status: "active",
     lat: 47.1618,
@@ -59,6 +62,7 @@ export const SITES = {
   },
   "northgate-garage": {
     name: "Northgate Garage",
+    kind: "job",
     address: "5 Northgate Way, Federal Way",
     status: "active",
     lat: 47.3174,
@@ -67,14 +71,25 @@ export const SITES = {
   },
   "main-yard": {
     name: "Main yard",
+    kind: "yard",
     address: "1720 Foundry Road, Fife",
     status: "active",
     lat: 47.2391,
     lng: -122.3626,
     backdrop: "pegboard",
   },
+  "truck-4": {
+    name: "Truck 4",
+    kind: "vehicle",
+    address: null,
+    status: "active",
+    lat: 47.2394,
+    lng: -122.3631,
+    backdrop: "container",
+  },
   "lakeside-school": {
     name: "Lakeside School",
+    kind: "job",
     address: "900 Lakeside Avenue, Lakewood",
     status: "archived",
     lat: 47.1665,
@@ -97,18 +112,20 @@ export function ownerOf(userId: PersonId): Owner {
   return { companyId: DEMO_COMPANY_ID, userId };
 }
 
-export const PROJECTS: Project[] = Object.entries(SITES).map(([id, { name, address, status }]) => ({
-  id,
-  companyId: DEMO_COMPANY_ID,
-  name,
-  nameLower: name.toLowerCase(),
-  kind: id === "main-yard" ? "yard" : "job",
-  sameAs: null,
-  updatedAt: 0,
-  address,
-  status,
-  createdBy: ADMIN_ID,
-}));
+export const PROJECTS: Project[] = Object.entries(SITES).map(
+  ([id, { name, kind, address, status }]) => ({
+    id,
+    companyId: DEMO_COMPANY_ID,
+    name,
+    nameLower: name.toLowerCase(),
+    kind,
+    sameAs: null,
+    updatedAt: 0,
+    address,
+    status,
+    createdBy: ADMIN_ID,
+  }),
+);
 
 const CATEGORY_NAMES = [...starterCategories(), "Concrete", "Site gear", "Consumables"];
 

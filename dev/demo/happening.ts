@@ -9,6 +9,8 @@ import type { Subject } from "./pictures/picture";
 interface HandOverDetails {
   comment?: string;
   photoCount?: number;
+  /** Where the person who gets it is working. */
+  atId?: SiteId;
   /** What the photos show, when the tool no longer looks as it did. */
   looks?: Subject;
   /** When it reached the server, if the phone had no signal at the time. */
@@ -29,6 +31,7 @@ export type Deed =
   | HandOver
   | { kind: "service"; type: ServiceType; text: string; costCents: number | null }
   | { kind: "costCorrection"; costCents: number }
+  | { kind: "holderCorrection"; to: Holder; reason: string }
   | { kind: "note"; text: string }
   | { kind: "stock"; type: StockChangeType; change: number; counted?: number };
 
@@ -44,6 +47,10 @@ export function handedTo(person: PersonId, place: SiteId, details?: HandOverDeta
 
 export function returned(details?: HandOverDetails): Deed {
   return { kind: "transfer", to: NOBODY, place: "main-yard", ...details };
+}
+
+export function correctedHolder(to: Holder, reason: string): Deed {
+  return { kind: "holderCorrection", to, reason };
 }
 
 export function serviced(type: ServiceType, text: string, costCents: number | null = null): Deed {

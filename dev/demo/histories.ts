@@ -2,6 +2,7 @@ import { minutesAgo, workdaysAgo } from "./calendar";
 import { site } from "./company";
 import {
   correctedCost,
+  correctedHolder,
   counted,
   handedTo,
   type Happening,
@@ -98,6 +99,14 @@ export const HISTORIES: Record<string, Happening[]> = {
     [workdaysAgo(9, 6, 40), "jose", sentTo("northgate-garage", { photoCount: 2 })],
     [workdaysAgo(3, 13, 50), "jose", serviced("inspection", "Belt tightened, oil topped up.")],
   ],
+  "plate-compactor-2": [
+    [
+      workdaysAgo(2, 9, 20),
+      "dana",
+      correctedHolder(site("truck-4"), "José says that it has been on the truck all week."),
+    ],
+  ],
+  "shop-vacuum-2": [[workdaysAgo(4, 6, 45), "jose", sentTo("truck-4")]],
   "concrete-mixer": [
     [workdaysAgo(8, 14, 45), "dana", sentTo("mill-street", { comment: "Lakeside is finished." })],
   ],
@@ -116,7 +125,7 @@ export const HISTORIES: Record<string, Happening[]> = {
   "generator-2": [[workdaysAgo(1, 7, 50), "jose", sentTo("northgate-garage", { isRequest: true })]],
   "work-light": [
     [workdaysAgo(7, 6, 30), "priya", sentTo("northgate-garage")],
-    [minutesAgo(240), "jose", handedTo("priya", "harbor-clinic")],
+    [minutesAgo(240), "jose", handedTo("priya", "harbor-clinic", { atId: "harbor-clinic" })],
   ],
   "shop-vacuum": [[workdaysAgo(2, 14, 0), "priya", handedTo("marco", "harbor-clinic")]],
   ladder: [[workdaysAgo(5, 7, 45), "priya", serviced("inspection", "Rails and feet are good.")]],

@@ -2,6 +2,7 @@ import { formatISO } from "date-fns/formatISO";
 
 import type { Company } from "@/domain/company/company";
 import type { Member } from "@/domain/company/member";
+import { correctionOf } from "@/domain/records/holder-correction";
 import { serviceEntrySchema } from "@/domain/records/kinds/service-entry";
 import { trueTimeOf } from "@/domain/records/ordering";
 import {
@@ -45,10 +46,11 @@ function entryOf(
   earlier: ToolRecord[],
 ): RecordEntry {
   if (deed.kind === "transfer") {
-    const { to, place, comment = null } = deed;
+    const { to, atId, place, comment = null } = deed;
     const { lat, lng } = SITES[place];
-    return { ...ids, kind: "transfer", to, comment, lat, lng, photoKeys: keysOf(photos) };
+    return { ...ids, kind: "transfer", to, atId, comment, lat, lng, photoKeys: keysOf(photos) };
   }
+  if (deed.kind === "holderCorrection") return correctionOf(ids.toolId, deed, ids.id);
   if (deed.kind === "service") {
     const date = formatISO(at, { representation: "date" });
     return { ...ids, ...deed, date, photoKey: null, setsInService: deed.type === "repair" };

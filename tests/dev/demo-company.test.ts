@@ -103,3 +103,9 @@ test("today's work still falls today when seeded just after midnight", () => {
 
   expect(new Date(minutesAgo(240)(now)).getDate()).toBe(5);
 });
+
+test("there is a place of each kind", async () => {
+  const kinds = (await readAll(data.projects)).map(({ kind }) => kind);
+
+  expect(new Set(kinds)).toEqual(new Set(["job", "yard", "vehicle"]));
+});

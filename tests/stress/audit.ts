@@ -9,6 +9,7 @@ import { type Action, type Log, ROUND_TRIP_MS } from "./log";
 
 const COLLECTIONS = {
   transfer: "transfers",
+  correction: "transfers",
   repair: "serviceEntries",
   note: "notes",
   stock: "stockChanges",
@@ -72,7 +73,7 @@ function timesInFeed({ kind, id, toolId, label }, server) {
       (rowId) => rowId.endsWith(id) && /^(stock|tool_added)-/.test(rowId),
     );
   const rows = [...server.activity.values()].filter(
-    (row) => row.text === label && ["transfer", "service", "note"].includes(row.kind),
+    (row) => row.text === label && ["transfer", "correction", "service", "note"].includes(row.kind),
   );
   return count(
     rows.flatMap((row) => (row.toolId ? [row] : row.load)),
@@ -100,7 +101,8 @@ function replay(start, actions) {
   for (const { kind, holderName, change, counted } of actions.filter(
     ({ state }) => state === "applied",
   )) {
-    if (holderName) Object.assign(tool, { holderName, isInRepair: false });
+    if (kind === "correction") tool.holderName = holderName;
+    else if (holderName) Object.assign(tool, { holderName, isInRepair: false });
     if (kind === "repair") tool.isInRepair = true;
     if (kind === "stock") tool.amount = counted ?? tool.amount + change;
   }

@@ -10,6 +10,7 @@ import { type Action, type Log, ROUND_TRIP_MS } from "./log";
 const JOBS = {
   handOver: 10,
   load: 2,
+  correctHolder: 3,
   changeStock: 4,
   sendForRepair: 2,
   addNote: 1,
@@ -67,6 +68,25 @@ export class Crew {
 
   load(phone: Phone) {
     return this.handOver(phone, this.random.between(2, 8));
+  }
+
+  async correctHolder(phone: Phone) {
+    if (phone.view.me.role !== "admin") return;
+    const label = randomUUID();
+    const { id, name } = this.random.pick([...phone.view.projects.values()]);
+    const correction = {
+      to: { type: "project", id },
+      comment: label,
+      photoKeys: [],
+      lat: null,
+      lng: null,
+    };
+    await this.saveOne(
+      phone,
+      (tool) => !tool.stock,
+      { kind: "correction", label, holderName: name },
+      { kind: "transfer", isCorrection: true, ...correction },
+    );
   }
 
   changeStock(phone: Phone) {

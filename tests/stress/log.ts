@@ -8,7 +8,7 @@ export interface TakenPhoto {
 
 /** One thing done to one tool, or one project added. */
 export interface Action {
-  kind: "transfer" | "repair" | "note" | "stock" | "newTool" | "newProject";
+  kind: "transfer" | "correction" | "repair" | "note" | "stock" | "newTool" | "newProject";
   /** Of the document that it should become. */
   id: string;
   memberId: string;

@@ -16,6 +16,7 @@ import { Mishaps } from "./mishaps";
 import { Office } from "./office";
 
 const PHONES = 10;
+const ADMINS_PHONES = 2;
 const TOOLS = 50;
 const CONSUMABLES = 8;
 const PROJECTS = 10;
@@ -64,7 +65,11 @@ async function waitForTheServer(phones: Phone[], mishaps: Mishaps) {
 async function stress(seed: number) {
   const backend = testBackend();
   const company = await makeCompany(backend, { plan: "pro", toolLimit: null });
-  const members = await Promise.all(times(PHONES, (n) => company.addMember({ name: `Hand ${n}` })));
+  const members = await Promise.all(
+    times(PHONES, (n) =>
+      company.addMember({ name: `Hand ${n}`, role: n < ADMINS_PHONES ? "admin" : "field" }),
+    ),
+  );
   await Promise.all(times(PROJECTS, (n) => company.addProject({ name: `Site ${n}` })));
   const tools = await company.addTools([
     ...times(TOOLS, () => ({})),

@@ -16,6 +16,15 @@ export const scenes: Scene[] = [
   },
   { name: "tab long names", as: adminOfLongNames, path: "/projects", steps: see("1 tool") },
   { name: "project", as: dana, path: "/projects/harbor-clinic", steps: see("Select") },
+  { name: "vehicle", as: dana, path: "/projects/truck-4", steps: see("Select") },
+  { name: "history", as: "marco@demo.test", path: "/history/harbor-clinic", steps: see("Came") },
+  {
+    name: "history empty",
+    as: adminOfLongNames,
+    path: "/history/long",
+    steps: see("No transfers yet"),
+  },
+  { name: "tool at a place", as: dana, path: "/tools/work-light", steps: see("Logged by") },
   { name: "archived", as: dana, path: "/projects/lakeside-school", steps: see("Transfer 1 tool") },
   { name: "long names", as: adminOfLongNames, path: "/projects/long", steps: see("1 tool") },
   {
@@ -40,6 +49,6 @@ export const scenes: Scene[] = [
     name: "form offline",
     as: dana,
     path: "/project-form",
-    steps: inOrder(loseSignal, saveAs("Elm Court"), see("This needs a connection")),
+    steps: inOrder(loseSignal, saveAs("Elm Court"), see("Project added")),
   },
 ];

@@ -53,6 +53,17 @@ export const scenes: Scene[] = [
     steps: (page) => button(page, "Someone or somewhere else").click(),
   },
   {
+    name: "add place",
+    as,
+    path: ONE,
+    async steps(page) {
+      await button(page, "Someone or somewhere else").click();
+      await page.getByRole("searchbox", { name: "Search people and places" }).fill("Trailer 2");
+      await button(page, "Add place").click();
+      await page.getByRole("radio", { name: "Vehicle", exact: true }).click();
+    },
+  },
+  {
     name: "unreadable photo",
     as,
     path: ONE,
