@@ -1,12 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
-import { HOLDER_ICONS, OPEN_HOLDER_PAGE } from "@/components/holders/holder-looks";
+import { holderIconOf, OPEN_HOLDER_PAGE } from "@/components/holders/holder-looks";
 import type { Holder } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
 import type { ToDoRow } from "@/domain/to-do/to-do";
 import { holderOf } from "@/domain/tools/tool";
+import { useDirectory } from "@/hooks/use-company-view";
 
 import { LineButton, ToDoLine } from "./to-do-line";
 
@@ -30,12 +31,13 @@ export function OpenRequestsLine({ row }: { row: ToDoRow<"openRequests"> }): Rea
 
 export function NeedsHolderLine({ row }: { row: ToDoRow<"needsHolder"> }): ReactElement {
   const navigation = useNavigation();
+  const directory = useDirectory();
   const openHolder = useOpenHolder(row.holder);
   const toolIds = row.tools.slice(0, MAX_TOOLS_A_TRANSFER).map(({ id }) => id);
   return (
     <ToDoLine
       row={row}
-      picture={{ icon: HOLDER_ICONS[row.holder.type], tone: "amber" }}
+      picture={{ icon: holderIconOf(row.holder, directory), tone: "amber" }}
       onPress={openHolder}
     >
       <LineButton
