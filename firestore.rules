@@ -120,12 +120,13 @@ service cloud.firestore {
       }
 
       function isOwnTransfer(transfer, id) {
-        let fields = ['fromType', 'fromId', 'fromAtId', 'toType', 'toId', 'atId', 'isCorrection', 'asksReceipt', 'backBy', 'photoKeys', 'comment', 'lat', 'lng'];
+        let fields = ['fromType', 'fromId', 'fromAtId', 'toType', 'toId', 'atId', 'amount', 'isCorrection', 'asksReceipt', 'backBy', 'photoKeys', 'comment', 'lat', 'lng'];
         return isOwnRecord(transfer, id, 'transfer', fields)
           && isHolder(transfer.fromType, transfer.fromId)
           && (transfer.fromAtId == null || isId(transfer.fromAtId))
           && isHolder(transfer.toType, transfer.toId)
           && (transfer.atId == null || (isId(transfer.atId) && transfer.toType in ['member', 'person']))
+          && (transfer.amount == null || (transfer.amount > 0 && transfer.amount <= 1000000))
           && transfer.asksReceipt is bool
           && (transfer.backBy == null || isCalendarDay(transfer.backBy))
           && (transfer.isCorrection ? isOfficeCorrection(transfer) : transfer.photoKeys.size() > 0)
@@ -175,7 +176,9 @@ service cloud.firestore {
 
       function isOwnStockChange(stockChange, id) {
         let isRecount = stockChange.type == 'recounted';
-        return isOwnRecord(stockChange, id, 'stock', isRecount ? ['type', 'change', 'counted'] : ['type', 'change'])
+        let holder = stockChange.holder;
+        return isOwnRecord(stockChange, id, 'stock', isRecount ? ['type', 'holder', 'change', 'counted'] : ['type', 'holder', 'change'])
+          && (holder == null || (hasExactly(holder, ['type', 'id']) && isHolder(holder.type, holder.id)))
           && (!isRecount || isBetween(stockChange.counted, 0, 1000000))
           && stockChange.type in ['used', 'restocked', 'recounted']
           && isBetween(stockChange.change, -1000000, 1000000);

@@ -11,7 +11,7 @@ import { formatNumber } from "@/domain/language/numbers";
 import { t } from "@/domain/language/words";
 import type { StockChangeType } from "@/domain/records/kinds/stock-change";
 import { isLowStock, needsRecount, type Stock, unitOf } from "@/domain/stock/stock";
-import type { Tool } from "@/domain/tools/tool";
+import { holderOf, type Tool } from "@/domain/tools/tool";
 import { useLayout } from "@/hooks/use-layout";
 import { spacing } from "@/theme";
 
@@ -76,7 +76,14 @@ export function StockCard({ tool, stock }: { tool: Tool; stock: Stock }): ReactE
       )}
       <Sheet visible={asked !== null} title={asked ? QUESTIONS[asked]() : ""} onClose={close}>
         {asked && (
-          <StockForm key={asked} toolId={tool.id} stock={stock} type={asked} onSaved={close} />
+          <StockForm
+            key={asked}
+            toolId={tool.id}
+            stock={stock}
+            holder={holderOf(tool)}
+            type={asked}
+            onSaved={close}
+          />
         )}
       </Sheet>
     </Card>

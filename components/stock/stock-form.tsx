@@ -10,6 +10,7 @@ import { IconButton } from "@/components/ui/icon-button";
 import { InlineError } from "@/components/ui/inline-error";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
+import type { Holder } from "@/domain/holders/holder";
 import { formatForTyping } from "@/domain/language/numbers";
 import { t } from "@/domain/language/words";
 import type { StockChangeType } from "@/domain/records/kinds/stock-change";
@@ -23,11 +24,12 @@ import { colors, spacing, touch, typography } from "@/theme";
 interface StockFormProps {
   toolId: string;
   stock: Stock;
+  holder: Holder;
   type: StockChangeType;
   onSaved: () => void;
 }
 
-export function StockForm({ toolId, stock, type, onSaved }: StockFormProps): ReactElement {
+export function StockForm({ toolId, stock, holder, type, onSaved }: StockFormProps): ReactElement {
   const fieldWork = useFieldWork();
   const toast = useToast();
   const [id] = useState(randomUUID);
@@ -43,7 +45,7 @@ export function StockForm({ toolId, stock, type, onSaved }: StockFormProps): Rea
 
   const save = useAction(async (amount: number) => {
     await fieldWork.saveRecords([
-      { kind: "stock", id, toolId, ...stockChangeFor(type, amount, stock) },
+      { kind: "stock", id, toolId, ...stockChangeFor(type, amount, { ...stock, holder }) },
     ]);
     onSaved();
     toast(t("Stock updated"));
@@ -53,7 +55,7 @@ export function StockForm({ toolId, stock, type, onSaved }: StockFormProps): Rea
   const typed = schema.safeParse({ amount: field.value }).data?.amount;
   const step = (by: number): void =>
     field.onChange(formatForTyping(roundAmount(Math.max(0, (typed ?? 0) + by))));
-  const outcome = typed === undefined ? null : stockChangeFor(type, typed, stock);
+  const outcome = typed === undefined ? null : stockChangeFor(type, typed, { ...stock, holder });
   const left = outcome && (outcome.counted ?? roundAmount(stock.amount + outcome.change));
 
   return (

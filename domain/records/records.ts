@@ -3,7 +3,8 @@ import { z } from "zod";
 import { countActivitySchema } from "@/domain/counts/count-row";
 import { type Directory, type Holder, survivorOf } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
-import type { Tool } from "@/domain/tools/tool";
+import { amountMovedBy } from "@/domain/stock/amount-changes";
+import { holderOf, type Tool } from "@/domain/tools/tool";
 
 import {
   capturedCheckSchema,
@@ -158,6 +159,22 @@ export function applyRecord(
   log: readonly OrderedRecord[] = [],
 ): Tool {
   return rulesOf(record.kind).apply(tool, record, log);
+}
+
+/** The kinds that make up a record's log. Transfers move amounts too, so a recount needs them. */
+export function logKindsOf(kind: RecordKind): RecordKind[] {
+  return kind === "stock" ? ["stock", "transfer"] : [kind];
+}
+
+/**
+ * A record of the first release names no amount or holder. The server stores what it took them to
+ * be, given the tool just `before`, so that a late recount can be placed against the record.
+ */
+export function withAmountStated<Given extends OrderedRecord>(record: Given, before: Tool): Given {
+  if (!before.stock) return record;
+  if (record.kind === "transfer") return { ...record, amount: amountMovedBy(record, before) };
+  if (record.kind === "stock") return { ...record, holder: record.holder ?? holderOf(before) };
+  return record;
 }
 
 const REFUSAL_MESSAGES = new Map<string | undefined, () => string>(

@@ -1,17 +1,16 @@
 import { z } from "zod";
 
 import { nameField } from "@/domain/fields";
+import { holderSchema } from "@/domain/holders/holder";
 import { formatNumber } from "@/domain/language/numbers";
 import { t } from "@/domain/language/words";
 import { MAX_STOCK_AMOUNT } from "@/domain/limits";
 
-const REMEMBERED_CHANGES = 30;
 const COMMON_PLURAL_UNIT =
   /^(bag|bit|blade|bottle|box|bucket|bundle|can|case|disc|gallon|pack|pair|pc|piece|roll|set|sheet|tube|unit)e?s\b/i;
 
-/** Work arrives in any order, so a change is placed in time against these. */
 const tallySchema = z.object({
-  /** When the latest recount was made. */
+  /** When the first release last recounted the item. Each balance now has a time of its own. */
   countedAt: z.number(),
   /** When the latest change of any type was made. */
   changedAt: z.number().optional(),
@@ -19,9 +18,25 @@ const tallySchema = z.object({
 
 const NEVER_COUNTED: z.infer<typeof tallySchema> = { countedAt: 0 };
 
-export const stockSchema = z.object({
-  /** Below zero when the crew used more than was recorded. */
+/** What one holder has of a counted item. */
+const balanceSchema = z.object({
+  holder: holderSchema,
+  /** Below zero when more was taken or used than was on record. */
   amount: z.number(),
+  /** When its latest recount was made, or 0. */
+  countedAt: z.number(),
+  /** The holders that were merged into this one. Their stored records still have these ids. */
+  formerIds: z.array(z.string()),
+  /** When another holder's balance was last added to it by a merge, or 0. */
+  mergedAt: z.number(),
+});
+export type Balance = z.infer<typeof balanceSchema>;
+
+export const stockSchema = z.object({
+  /** The total at all holders. */
+  amount: z.number(),
+  /** The starting holder's comes first. Absent until the first change: read it with `balancesOf`. */
+  balances: z.array(balanceSchema).optional(),
   unit: z.string(),
   reorderLevel: z.number(),
   /** Lets a phone see that the amount already counts a change that is still in its queue. */
@@ -40,6 +55,10 @@ export const stockAmountField = z
     error: () => t("An amount can be at most {{limit}}.", { limit: MAX_STOCK_AMOUNT }),
   });
 
+export const positiveAmountField = stockAmountField.positive({
+  error: () => t("Enter more than 0."),
+});
+
 export const stockDetailsSchema = z.object({
   amount: stockAmountField,
   unit: nameField,
@@ -52,39 +71,8 @@ export function roundAmount(amount: number): number {
   return Math.round(amount * 1000) / 1000;
 }
 
-interface StockEvent {
-  id: string;
-  byMemberId: string;
-  orderedAt: number;
-  change: number;
-  counted?: number;
-}
-
-/**
- * The amount is the latest recount plus every change after it, in whatever order they arrive. So a
- * recount needs `later`: the changes that were made after it and have already been applied.
- */
-export function addToStock(
-  stock: Stock,
-  event: StockEvent,
-  later: readonly StockEvent[] = [],
-): Stock {
-  const { id, byMemberId, orderedAt, change, counted } = event;
-  if (stock.recentChangeIds.includes(id) || stock.lastChangeIds?.[byMemberId] === id) return stock;
-
-  const { countedAt, changedAt = 0 } = stock.tally ?? NEVER_COUNTED;
-  const noted = {
-    ...stock,
-    recentChangeIds: [...stock.recentChangeIds, id].slice(-REMEMBERED_CHANGES),
-    lastChangeIds: { ...stock.lastChangeIds, [byMemberId]: id },
-    tally: { countedAt, changedAt: Math.max(changedAt, orderedAt) },
-  };
-  const isInLastCount = orderedAt < countedAt;
-  if (isInLastCount) return noted;
-  if (counted === undefined) return { ...noted, amount: roundAmount(stock.amount + change) };
-
-  const amount = roundAmount(later.reduce((sum, each) => sum + each.change, counted));
-  return { ...noted, amount, tally: { ...noted.tally, countedAt: orderedAt } };
+export function sumOf(amounts: readonly number[]): number {
+  return roundAmount(amounts.reduce((sum, amount) => sum + amount, 0));
 }
 
 /** It is 0 if there has been no change. */
@@ -111,5 +99,5 @@ export function isLowStock(stock: Stock | null): boolean {
 }
 
 export function needsRecount(stock: Stock | null): boolean {
-  return stock !== null && stock.amount < 0;
+  return stock !== null && (stock.balances ?? [stock]).some(({ amount }) => amount < 0);
 }

@@ -11,6 +11,7 @@ import {
 } from "@/domain/holders/holder";
 import { instant } from "@/domain/instant";
 import { t } from "@/domain/language/words";
+import { amountAt, amountsOf } from "@/domain/stock/amounts";
 import { lastStockEventAt, stockSchema } from "@/domain/stock/stock";
 
 import {
@@ -94,7 +95,7 @@ export const toolSchema = z.object({
   /** The latest word from a member that it is back with its vendor. */
   vendorReturn: z.object({ at: instant, byMemberId: z.string() }).nullish(),
   retirement: z.object({ reason: retireReasonSchema, at: instant }).nullable(),
-  /** Set for a consumable. */
+  /** Set for a counted item. Its holder above is then the one that has the most. */
   stock: stockSchema.nullable(),
   createdBy: z.string(),
   createdAt: instant,
@@ -119,13 +120,19 @@ export function holderOf(tool: Tool): Holder {
   return toHolder(tool.holderType, tool.holderId);
 }
 
-/** Everyone and everywhere whose list the tool is on: its holder, and the place where a person has it. */
+/**
+ * Everyone and everywhere whose list the tool is on: its holder, and the place where a person has it.
+ * A counted item is on the list of each holder whose amount is not zero.
+ */
 export function holdersOf(tool: Tool): Holder[] {
+  if (tool.stock) return amountsOf(tool).map(({ holder }) => holder);
   return tool.atId ? [holderOf(tool), toHolder("project", tool.atId)] : [holderOf(tool)];
 }
 
 /** Whether the holder is one of `holdersOf(tool)`. A filter asks this of every tool, so it builds no list. */
-export function isWith(tool: Tool, { id }: Holder): boolean {
+export function isWith(tool: Tool, holder: Holder): boolean {
+  if (tool.stock) return amountAt(tool, holder) !== 0;
+  const { id } = holder;
   return tool.holderId === id || (id !== null && tool.atId === id);
 }
 
@@ -152,7 +159,9 @@ export function coverKeyOf(tool: Tool): string | null {
 }
 
 export function needsHolder(tool: Tool, directory: Directory): boolean {
-  return tool.status !== "retired" && isGone(holderOf(tool), directory);
+  if (tool.status === "retired") return false;
+  if (tool.stock) return holdersOf(tool).some((holder) => isGone(holder, directory));
+  return isGone(holderOf(tool), directory);
 }
 
 export function countActive(tools: readonly Tool[]): number {

@@ -5,6 +5,7 @@ import { nameOfMember } from "@/domain/company/member";
 import { t } from "@/domain/language/words";
 import type { Owner } from "@/domain/photos/photo-keys";
 import { applyTransfer, type Transfer, transferSchema } from "@/domain/records/kinds/transfer";
+import { withAmountStated } from "@/domain/records/records";
 import type { Handler } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
 import { companyData, type CompanyData } from "@/functions/collections";
@@ -68,7 +69,8 @@ function answerRequest(
 
     const after = state === "applied" ? applyTransfer(before, request) : before;
     const tool = after === before ? before : saveTool(transaction, data, after);
-    const record = { ...request, ...answer, decidedBy: userId, toolRevision: tool.revision };
+    const stated = state === "applied" ? withAmountStated(request, before) : request;
+    const record = { ...stated, ...answer, decidedBy: userId, toolRevision: tool.revision };
     saveVerdicts(transaction, data, [{ record, tool }], backend.now());
     return { state };
   });

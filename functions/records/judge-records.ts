@@ -12,11 +12,13 @@ import {
   arrivedRecordSchema,
   type CapturedRecord,
   judgeRecord,
+  logKindsOf,
   type OrderedRecord,
   type RecordKind,
   rulesOf,
   type ToolRecord,
   toolRecordSchema,
+  withAmountStated,
   withHolders,
 } from "@/domain/records/records";
 import { type Tool, toolSchema } from "@/domain/tools/tool";
@@ -64,6 +66,14 @@ function withSurvivingHolders(
   });
 }
 
+/** An amount must not be taken from, or counted at, a holder that the company does not have. */
+function namesUnknownHolder(data: CompanyData, read: Reader, record: CapturedRecord): boolean {
+  return rulesOf(record.kind)
+    .holdersNamedBy(record)
+    .flatMap((holder) => holderDocument(data, holder) ?? [])
+    .some((document) => !read(document));
+}
+
 function decide(
   data: CompanyData,
   read: Reader,
@@ -79,18 +89,23 @@ function decide(
   if (!tool)
     return refusal(read(data.tools.doc(record.toolId)) ? "unreadable-tool" : "unknown-tool");
   if (destination && !read(destination)) return refusal("unknown-holder");
+  if (tool.stock && namesUnknownHolder(data, read, record)) return refusal("unknown-holder");
   return judgeRecord(record, { tool, author, company }, log);
 }
 
 async function readLog(data: CompanyData, record: OrderedRecord): Promise<ToolRecord[]> {
   const since = rulesOf(record.kind).needsLogSince(record);
   if (since === null) return [];
-  const found = await typed(recordsOf(data, record.kind), toolRecordSchema)
-    .where("toolId", "==", record.toolId)
-    .where("orderedAt", ">=", new Date(since))
-    .orderBy("orderedAt", "desc")
-    .get();
-  return readableIn(found).filter(({ state }) => state === "applied");
+  const logs = await Promise.all(
+    logKindsOf(record.kind).map((kind) =>
+      typed(recordsOf(data, kind), toolRecordSchema)
+        .where("toolId", "==", record.toolId)
+        .where("orderedAt", ">=", new Date(since))
+        .orderBy("orderedAt", "desc")
+        .get(),
+    ),
+  );
+  return logs.flatMap((found) => readableIn(found)).filter(({ state }) => state === "applied");
 }
 
 /** Gives one record its verdict, and writes its tool if that changes. */
@@ -102,7 +117,7 @@ async function judgeOne(
 ): Promise<Judged> {
   const toolDocument = data.tools.doc(arrived.toolId);
   let tool = unlessUnreadable(toolDocument, () => toolSchema.optional().parse(read(toolDocument)));
-  const record = {
+  let record = {
     ...withSurvivingHolders(data, read, arrived),
     orderedAt: trueTimeOf(arrived),
   };
@@ -111,6 +126,7 @@ async function judgeOne(
 
   if (tool && decision.state === "applied") {
     const after = applyRecord(tool, record, log);
+    record = withAmountStated(record, tool);
     if (after !== tool) tool = saveTool(writer, data, after);
   }
   const verdict = { ...decision, reason: null, decidedBy: null, toolRevision: tool?.revision ?? 0 };

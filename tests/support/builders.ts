@@ -143,6 +143,7 @@ export const aTransfer = (fields = {}) =>
     toId: "clinic",
     atId: null,
     fromAtId: null,
+    amount: null,
     isCorrection: false,
     asksReceipt: false,
     backBy: null,
@@ -186,7 +187,7 @@ export const aCorrectionOf = (entry, fields = {}) =>
 export const aNote = (fields = {}) => aRecord({ kind: "note", text: "Chuck sticks.", ...fields });
 
 export const aStockChange = (fields = {}) =>
-  aRecord({ kind: "stock", type: "used", change: -1, ...fields });
+  aRecord({ kind: "stock", type: "used", holder: null, change: -1, ...fields });
 
 export const aCheck = (fields = {}) =>
   aRecord({

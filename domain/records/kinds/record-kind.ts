@@ -93,7 +93,7 @@ export interface RecordRules<Entry, Captured, ActivityDetails> {
   /** The record with each holder that it names put through `change`. */
   withHolders(record: Captured, change: (holder: Holder) => Holder): Captured;
   /**
-   * The log is the tool's other applied records of this kind, newest first. This gives the time from
+   * The log is the tool's other applied records of `logKindsOf` this kind. This gives the time from
    * which the server must read it for the functions below, or null if they need none of it.
    */
   needsLogSince(record: Ordered<Captured>): number | null;

@@ -1,8 +1,11 @@
 import { z } from "zod";
 
+import { holderSchema } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { MAX_STOCK_AMOUNT } from "@/domain/limits";
-import { addToStock, stockAmountField } from "@/domain/stock/stock";
+import { applyStockChange } from "@/domain/stock/amount-changes";
+import { stockAmountField } from "@/domain/stock/stock";
+import { holderOf } from "@/domain/tools/tool";
 
 import { APPLIED, entryBase, recordBase, type RecordRules, refusal } from "./record-kind";
 
@@ -12,6 +15,8 @@ export type StockChangeType = z.infer<typeof stockChangeTypeSchema>;
 export const stockEntrySchema = entryBase.extend({
   kind: z.literal("stock"),
   type: stockChangeTypeSchema,
+  /** Whose amount it changes. Without one, that is the holder with the most. */
+  holder: holderSchema.optional(),
   change: z.number().refine((change) => Math.abs(change) <= MAX_STOCK_AMOUNT, {
     error: () => t("An amount can change by at most {{limit}}.", { limit: MAX_STOCK_AMOUNT }),
   }),
@@ -21,6 +26,8 @@ export const stockEntrySchema = entryBase.extend({
 export const capturedStockChangeSchema = recordBase.extend({
   kind: z.literal("stock"),
   type: stockChangeTypeSchema,
+  /** Null in a record of the first release, which applies where the item is. */
+  holder: holderSchema.nullable().default(null),
   /** What to add to the amount: negative when used. For a recount, the gap that its author saw. */
   change: z.number(),
   /** What a recount found. No other type has it. */
@@ -31,6 +38,7 @@ export type StockChange = z.infer<typeof capturedStockChangeSchema>;
 export const stockActivitySchema = z.object({
   kind: z.literal("stock"),
   type: stockChangeTypeSchema,
+  holder: holderSchema.nullable().default(null),
   change: z.number(),
   unit: z.string(),
 });
@@ -42,21 +50,18 @@ export const stockRules: RecordRules<
 > = {
   collection: "stockChanges",
   label: () => t("Stock change"),
-  capture: (entry, stamp) => ({ ...entry, ...stamp }),
+  capture: (entry, stamp, tool) => ({ ...entry, ...stamp, holder: entry.holder ?? holderOf(tool) }),
   photoKeysOf: () => [],
   textOf: () => null,
   destinationOf: () => null,
-  holdersNamedBy: () => [],
-  withHolders: (change) => change,
+  holdersNamedBy: ({ holder }) => (holder ? [holder] : []),
+  withHolders: (record, change) => ({ ...record, holder: record.holder && change(record.holder) }),
   judge(_change, { tool }) {
     if (tool.status === "retired") return refusal("tool-retired");
     return tool.stock ? APPLIED : refusal("not-counted");
   },
   needsLogSince: (change) => (change.type === "recounted" ? change.orderedAt : null),
-  apply(tool, change, later) {
-    const stock = tool.stock && addToStock(tool.stock, change, later);
-    return stock === tool.stock ? tool : { ...tool, stock };
-  },
-  activityOf: ({ kind, state, type, change }, tool) =>
-    state === "applied" ? { kind, type, change, unit: tool.stock?.unit ?? "" } : null,
+  apply: applyStockChange,
+  activityOf: ({ kind, state, type, holder, change }, tool) =>
+    state === "applied" ? { kind, type, holder, change, unit: tool.stock?.unit ?? "" } : null,
 };

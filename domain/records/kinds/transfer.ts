@@ -17,6 +17,8 @@ import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import { photoKeyField } from "@/domain/photos/photo-keys";
 import { coordinatesSchema } from "@/domain/records/location";
 import { oldestFirst, type PlaceInTime } from "@/domain/records/ordering";
+import { moveAmount } from "@/domain/stock/amount-changes";
+import { positiveAmountField } from "@/domain/stock/stock";
 import { laterOf } from "@/domain/tools/condition";
 import {
   holderOf,
@@ -47,9 +49,14 @@ export const conditionPhotosField = z
 
 export const correctionReasonField = textField.min(1, { error: () => t("Say why.") });
 
+export const portionSchema = z.object({ from: holderSchema, amount: positiveAmountField });
+export type Portion = z.infer<typeof portionSchema>;
+
 const moveEntry = entryBase.extend({
   kind: z.literal("transfer"),
   to: holderSchema,
+  /** Of a counted item: how many, and from where. Without it, the holder with the most gives all. */
+  portion: portionSchema.optional(),
   /** The project where the person who gets it is working. */
   atId: idField.nullish(),
   ...coordinatesSchema.shape,
@@ -79,6 +86,8 @@ export const capturedTransferSchema = recordBase.extend({
   toType: holderTypeSchema,
   toId: z.string().nullable(),
   atId: z.string().nullable().default(null),
+  /** How many of a counted item. Null for a single tool, and in a record of the first release. */
+  amount: z.number().nullable().default(null),
   /** The office is mending the record, and nothing changed hands. It has a reason and no photo. */
   isCorrection: z.boolean().default(false),
   /** The member who gets the tool is asked to confirm it. */
@@ -148,9 +157,12 @@ function moved(tool: Tool, transfer: Ordered<CapturedTransfer>): Tool {
   const { lat, lng } = transfer;
   return withStatus({
     ...tool,
-    holderType: transfer.toType,
-    holderId: transfer.toId,
-    atId: transfer.atId,
+    // A counted item's holder follows from its amounts.
+    ...(!tool.stock && {
+      holderType: transfer.toType,
+      holderId: transfer.toId,
+      atId: transfer.atId,
+    }),
     lastTransfer: {
       id,
       orderedAt,
@@ -185,7 +197,8 @@ function withoutEndedRepair(tool: Tool): Tool {
 
 /** The holder is the destination of the latest transfer, in whatever order transfers arrive. */
 export function applyTransfer(before: Tool, transfer: Ordered<CapturedTransfer>): Tool {
-  const tool = hasMovedSince(before, transfer) ? before : moved(before, transfer);
+  const counted = moveAmount(before, transfer);
+  const tool = hasMovedSince(before, transfer) ? counted : moved(counted, transfer);
   const { orderedAt: at, byMemberId, lat, lng, isCorrection } = transfer;
   if (isCorrection) return withCondition(tool, {});
   const seen = laterOf(tool.condition.seen, { at, byMemberId, lat, lng });
@@ -193,7 +206,7 @@ export function applyTransfer(before: Tool, transfer: Ordered<CapturedTransfer>)
 }
 
 function captureTransfer(
-  { to, atId, isCorrection, ...entry }: z.infer<typeof transferEntrySchema>,
+  { to, portion, atId, isCorrection, ...entry }: z.infer<typeof transferEntrySchema>,
   stamp: Stamp,
   tool: Tool,
 ): CapturedTransfer {
@@ -201,9 +214,10 @@ function captureTransfer(
   return {
     ...entry,
     ...stamp,
-    ...routeFields(holderOf(tool), to),
+    ...routeFields(portion?.from ?? holderOf(tool), to),
+    amount: portion?.amount ?? null,
     fromAtId: (isPerson(holderOf(tool)) && tool.atId) || null,
-    atId: (isPerson(to) && atId) || null,
+    atId: (isPerson(to) && !tool.stock && atId) || null,
     backBy: (to.type !== "none" && !tool.stock && entry.backBy) || null,
     isCorrection: !!isCorrection,
     asksReceipt: goesToAnotherMember && !isCorrection && !tool.stock,
@@ -235,7 +249,11 @@ export const transferRules: RecordRules<
   photoKeysOf: (transfer) => transfer.photoKeys,
   textOf: (transfer) => transfer.comment,
   destinationOf,
-  holdersNamedBy: (transfer) => [destinationOf(transfer), toHolder("project", transfer.atId)],
+  holdersNamedBy: (transfer) => [
+    destinationOf(transfer),
+    toHolder("project", transfer.atId),
+    ...(transfer.amount === null ? [] : [originOf(transfer)]),
+  ],
   withHolders: (transfer, change) => ({
     ...transfer,
     ...routeFields(change(originOf(transfer)), change(destinationOf(transfer))),

@@ -1,11 +1,12 @@
+import { isDeepStrictEqual } from "node:util";
+
 import type { Transaction } from "firebase-admin/firestore";
 
 import { withFieldCode } from "@/domain/activity/field-change";
-import type { Ordered } from "@/domain/records/kinds/record-kind";
-import type { StockChange } from "@/domain/records/kinds/stock-change";
-import { toolRecordSchema } from "@/domain/records/records";
-import { addToStock, type Stock } from "@/domain/stock/stock";
-import { toolSchema } from "@/domain/tools/tool";
+import { logKindsOf, toolRecordSchema } from "@/domain/records/records";
+import { type AmountEvent, isRecountOf, withRecount } from "@/domain/stock/amount-changes";
+import { balancesOf } from "@/domain/stock/amounts";
+import { type Tool, toolSchema } from "@/domain/tools/tool";
 import type { CompanyData } from "@/functions/collections";
 import { recordsOf } from "@/functions/records/records";
 import { saveTool } from "@/functions/shared/tools";
@@ -39,35 +40,42 @@ async function readStartRevision(
   return Math.max(0, ...revisions);
 }
 
-/** The records that make up today's amount, oldest first. */
-async function readStockLog(
+/** The records that make up today's amounts, oldest first. */
+async function readAmountLog(
   transaction: Transaction,
   data: CompanyData,
   toolId: string,
-): Promise<Ordered<StockChange>[]> {
+): Promise<AmountEvent[]> {
   const startRevision = await readStartRevision(transaction, data, toolId);
-  const applied = await transaction.get(
-    recordsOf(data, "stock").where("toolId", "==", toolId).where("state", "==", "applied"),
+  const logs = await Promise.all(
+    logKindsOf("stock").map((kind) =>
+      transaction.get(
+        recordsOf(data, kind).where("toolId", "==", toolId).where("state", "==", "applied"),
+      ),
+    ),
   );
-  return applied.docs
-    .map((document) => toolRecordSchema.parse(document.data()))
-    .filter((record) => record.kind === "stock")
+  return logs
+    .flatMap(({ docs }) => docs.map((document) => toolRecordSchema.parse(document.data())))
+    .filter((record) => record.kind === "stock" || record.kind === "transfer")
     .filter(({ toolRevision }) => toolRevision > startRevision)
     .sort((a, b) => a.orderedAt - b.orderedAt || a.toolRevision - b.toolRevision);
 }
 
-/** The latest recount plus every change since. With no recount, the stock is left as it is. */
-function recompute(stock: Stock, log: Ordered<StockChange>[]): Stock {
-  const recount = log.findLast(({ counted }) => counted !== undefined);
-  if (!recount) return stock;
+/**
+ * Places the last recount that the first release stored, which is one that names no holder. It
+ * belongs to the balance that the item started with, unless that has been counted again since.
+ */
+function withOldRecountPlaced(tool: Tool, log: readonly AmountEvent[]): Tool {
+  const [start] = balancesOf(tool);
+  const recount = log
+    .filter((event) => event.kind === "stock")
+    .findLast(({ holder, counted }) => !holder && counted !== undefined);
+  if (!start || recount?.counted === undefined) return tool;
 
-  const changes = log.filter(({ counted }) => counted === undefined);
-  const empty: Stock = { ...stock, recentChangeIds: [], lastChangeIds: {}, tally: undefined };
-  const { amount, tally } = [recount, ...changes].reduce(
-    (sum, change) => addToStock(sum, change),
-    empty,
-  );
-  return { ...stock, amount, tally };
+  const { counted, orderedAt } = recount;
+  const later = log.filter((event) => event.orderedAt >= orderedAt);
+  if (later.some((event) => isRecountOf(start, event))) return tool;
+  return withRecount(tool, start, { counted, orderedAt }, later);
 }
 
 /** The first release ignored a recount that arrived after 30 later stock changes. */
@@ -79,12 +87,10 @@ export const placeLateRecounts: MigrationStep = {
     const tool = toolSchema.parse(document.data());
     if (!tool.stock) return false;
 
-    const stock = recompute(tool.stock, await readStockLog(transaction, data, tool.id));
-    const isRight =
-      stock.amount === tool.stock.amount && stock.tally?.countedAt === tool.stock.tally?.countedAt;
-    if (isRight) return false;
+    const placed = withOldRecountPlaced(tool, await readAmountLog(transaction, data, tool.id));
+    if (isDeepStrictEqual(balancesOf(placed), balancesOf(tool))) return false;
 
-    saveTool(transaction, data, { ...tool, stock });
+    saveTool(transaction, data, placed);
     return true;
   },
 };

@@ -1,15 +1,16 @@
 import fc from "fast-check";
 
-import { addToStock } from "@/domain/stock/stock";
+import { NOBODY } from "@/domain/holders/holder";
+import { applyStockChange } from "@/domain/stock/amount-changes";
 import { stockChangeFor, stockFormSchema } from "@/domain/stock/stock-form";
 import { lastEventAt } from "@/domain/tools/tool";
 import { aStock, aStockChange, at, aTool } from "@/tests/support/builders";
 
-const TEN = aStock({ amount: 10 });
+const TEN = aTool({ stock: aStock({ amount: 10 }) });
 
 /** Each is made on a phone that still thinks there are ten. */
 const made = (type) => (amount, capturedAt) =>
-  aStockChange({ capturedAt, ...stockChangeFor(type, amount, TEN) });
+  aStockChange({ capturedAt, ...stockChangeFor(type, amount, { holder: NOBODY, amount: 10 }) });
 const used = made("used");
 const restocked = made("restocked");
 const counted = made("recounted");
@@ -19,9 +20,9 @@ function amountAfter(...arrivals) {
   const laterThan = (event, index) =>
     arrivals.slice(0, index).filter(({ orderedAt }) => orderedAt >= event.orderedAt);
   return arrivals.reduce(
-    (stock, event, index) => addToStock(stock, event, laterThan(event, index)),
+    (tool, event, index) => applyStockChange(tool, event, laterThan(event, index)),
     TEN,
-  ).amount;
+  ).stock.amount;
 }
 
 test("two people who each count 7 leave 7", () => {
@@ -58,9 +59,9 @@ test("changes and recounts give the same amount in any order", () => {
 });
 
 test("work done after seeing a recount follows it, whatever the phone's clock says", () => {
-  const stock = addToStock(TEN, counted(7, at("10:00")));
+  const tool = applyStockChange(TEN, counted(7, at("10:00")));
 
-  expect(lastEventAt(aTool({ stock }))).toBe(at("10:00"));
+  expect(lastEventAt(tool)).toBe(at("10:00"));
 });
 
 test.each([

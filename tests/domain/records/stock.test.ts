@@ -1,17 +1,20 @@
-import { addToStock, describeStock, isLowStock, needsRecount } from "@/domain/stock/stock";
-import { aStock, aStockChange } from "@/tests/support/builders";
+import { applyStockChange } from "@/domain/stock/amount-changes";
+import { describeStock, isLowStock, needsRecount } from "@/domain/stock/stock";
+import { aStock, aStockChange, aTool } from "@/tests/support/builders";
+
+const addToStock = (stock, event) => applyStockChange(aTool({ stock }), event).stock;
 
 const stockAfter = (amount, ...changes) =>
   changes
-    .map((change, index) => ({ id: `change-${index}`, change }))
-    .reduce((stock, event) => addToStock(stock, event), aStock({ amount }));
+    .map((change, index) => aStockChange({ id: `change-${index}`, change }))
+    .reduce(addToStock, aStock({ amount }));
 
 test("using 3 and 4 of 10 leaves 3", () => {
   expect(stockAfter(10, -3, -4).amount).toBe(3);
 });
 
 test("a change is counted once", () => {
-  const change = { id: "used", change: -3 };
+  const change = aStockChange({ id: "used", change: -3 });
 
   expect(
     [change, change].reduce((stock, event) => addToStock(stock, event), aStock({ amount: 10 }))
