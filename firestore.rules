@@ -184,6 +184,22 @@ service cloud.firestore {
           && isBetween(stockChange.change, -1000000, 1000000);
       }
 
+      // Whose loan or tool it is, is checked by the server when it judges the update.
+      function isOwnReturnUpdate(record, id) {
+        let news = record['update'];
+        let fields = {
+          'loan_extended': ['type', 'transferId', 'day'],
+          'rented': ['type', 'vendor', 'day'],
+          'not_rented': ['type'],
+          'returned_to_vendor': ['type']
+        };
+        return isOwnRecord(record, id, 'returnUpdate', ['update'])
+          && hasExactly(news, fields[news.type])
+          && (!('transferId' in news) || isId(news.transferId))
+          && (!('vendor' in news) || (news.vendor is string && isBetween(news.vendor.size(), 1, 400)))
+          && (!('day' in news) || isCalendarDay(news.day));
+      }
+
       function isOwnNote(note, id) {
         return isOwnRecord(note, id, 'note', ['text'])
           && isText(note.text);
@@ -238,6 +254,10 @@ service cloud.firestore {
       match /checks/{id} {
         allow read: if isMember();
         allow create: if isMember() && isOwnCheck(request.resource.data, id);
+      }
+      match /returnUpdates/{id} {
+        allow read: if isMember();
+        allow create: if isMember() && isOwnReturnUpdate(request.resource.data, id);
       }
       match /notes/{id} {
         allow read: if isMember();

@@ -36,6 +36,7 @@ const ADDRESSES: LinkingOptions<StackParams>["config"] = {
     ToolDetail: "tools/:toolId",
     EditTool: "tools/:toolId/edit",
     ServiceEntry: "tools/:toolId/service",
+    Inspect: { path: "inspect/:toolIds", ...TOOL_IDS },
     Note: "tools/:toolId/note",
     Transfer: { path: "transfer/:toolIds", ...TOOL_IDS },
     CorrectHolder: { path: "correct-holder/:toolIds", ...TOOL_IDS },

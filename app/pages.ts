@@ -28,6 +28,7 @@ export const PAGES: Record<PageName, Page> = {
   ToolDetail: { title: () => t("Tool"), under: "Inventory" },
   EditTool: { title: () => t("Edit tool"), under: "Inventory" },
   ServiceEntry: { title: () => t("Log service"), under: "Inventory" },
+  Inspect: { title: () => t("Log service"), under: "Inventory" },
   Note: { title: () => t("Add note"), under: "Inventory" },
   Transfer: { title: () => t("Transfer", { context: "noun" }), under: "Inventory" },
   CorrectHolder: { title: () => t("Correct holder"), under: "Inventory" },

@@ -18,6 +18,7 @@ import { EditToolScreen } from "./screens/edit-tool-screen";
 import { GuideScreen } from "./screens/guide-screen";
 import { HolderHistoryScreen } from "./screens/holder-history-screen";
 import { ImportScreen } from "./screens/import-screen";
+import { InspectScreen } from "./screens/inspect-screen";
 import { InviteScreen } from "./screens/invite-screen";
 import { JoinScreen } from "./screens/join-screen";
 import { LeftoverWorkScreen } from "./screens/leftover-work-screen";
@@ -79,6 +80,7 @@ export function RootNavigator(): ReactElement {
               <Stack.Screen name="EditTool" component={EditToolScreen} />
               <Stack.Screen name="Transfer" component={TransferScreen} />
               <Stack.Screen name="ServiceEntry" component={ServiceEntryScreen} />
+              <Stack.Screen name="Inspect" component={InspectScreen} />
               <Stack.Screen name="Note" component={NoteScreen} />
               <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
             </Stack.Group>

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { FeedFilter } from "@/domain/activity/filter";
 import type { BlockedWork } from "@/domain/company/company";
+import type { ScheduledType } from "@/domain/due/schedule";
 import type { HistoryTab } from "@/domain/records/history";
 import type { FilterAddress } from "@/domain/tool-search";
 import type { CodeField } from "@/domain/tools/codes";
@@ -35,6 +36,7 @@ export type StackParams = {
   Transfer: Correction & { toolIds: string[] };
   /** With `entryId`, it corrects that entry of the service log. */
   ServiceEntry: Correction & { toolId: string; entryId?: string };
+  Inspect: { toolIds: string[]; type?: ScheduledType };
   Note: { toolId: string };
   PendingSync: undefined;
   Approvals: undefined;

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 
 import { CategoryRow } from "@/components/categories/category-row";
 import { DeleteCategorySheet } from "@/components/categories/delete-category-sheet";
+import { CategoryScheduleSheet } from "@/components/due/schedule-sheets";
 import { NameSheet } from "@/components/settings/name-sheet";
 import { NeedsSignal } from "@/components/sync/needs-signal";
 import { Button } from "@/components/ui/button";
@@ -16,7 +17,7 @@ import { useCall } from "@/hooks/use-call";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useFieldWork } from "@/hooks/use-outbox";
 
-type CategorySheet = "name" | "delete";
+type CategorySheet = "name" | "schedule" | "delete";
 
 export function CategoriesScreen(): ReactElement {
   const call = useCall();
@@ -52,6 +53,7 @@ export function CategoriesScreen(): ReactElement {
             category={item}
             toolCount={counts.get(item.id) ?? 0}
             onRename={() => open("name", item)}
+            onSchedule={() => open("schedule", item)}
             onDelete={() => open("delete", item)}
           />
         )}
@@ -60,7 +62,7 @@ export function CategoriesScreen(): ReactElement {
             <NeedsSignal text={t("Renaming or deleting a category needs a connection.")} />
             {categories.size > 0 && (
               <Text variant="label" tone="muted">
-                {t("Tap a category to rename it.")}
+                {t("Tap a category to rename it, or its calendar to schedule inspections.")}
               </Text>
             )}
           </>
@@ -83,6 +85,11 @@ export function CategoriesScreen(): ReactElement {
             ? call("renameCategory", { categoryId: chosen.id, name })
             : fieldWork.saveNewCategory({ id: chosen.id, name })
         }
+        onClose={() => setSheet(null)}
+      />
+      <CategoryScheduleSheet
+        visible={sheet === "schedule"}
+        categoryId={chosen.id}
         onClose={() => setSheet(null)}
       />
       <DeleteCategorySheet

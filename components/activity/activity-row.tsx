@@ -38,6 +38,7 @@ const KIND_TONES: Record<ActivityKind, Tone> = {
   service: "purple",
   stock: "grey",
   note: "grey",
+  returnUpdate: "grey",
   edited: "grey",
   retired: "grey",
 };
@@ -107,7 +108,11 @@ function LoadRow(props: ActivityRowProps): ReactElement {
   const directory = useDirectory();
   const size = usePictureSize();
   const isCount = row.kind === "count";
-  const picture = isCount ? <IconTile icon="checklist" tone="green" size={size} /> : <RowPhoto row={row} size={size} />;
+  const picture = isCount ? (
+    <IconTile icon="checklist" tone="green" size={size} />
+  ) : (
+    <RowPhoto row={row} size={size} />
+  );
   const title = isCount ? holderName(row.where, directory) : toolCountText(count);
 
   if (count === 0) {

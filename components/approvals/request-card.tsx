@@ -11,6 +11,7 @@ import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { useToast } from "@/components/ui/toast";
 import { Touchable } from "@/components/ui/touchable";
+import { describeDueBack } from "@/domain/due/due-words";
 import { formatMoment } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
 import { destinationOf, originOf, type Transfer } from "@/domain/records/kinds/transfer";
@@ -22,6 +23,7 @@ import {
   useDirectory,
   useHolderName,
   useMe,
+  useToday,
   useTool,
 } from "@/hooks/use-company-view";
 import { useNow } from "@/hooks/use-now";
@@ -49,6 +51,7 @@ function AnswerableRequest({ request, sideBySide }: RequestCardProps): ReactElem
   const openRequests = useCompanyView((view) => view.requests);
   const directory = useDirectory();
   const me = useMe();
+  const today = useToday();
   const nameOf = useHolderName();
   const when = formatMoment(request.orderedAt, useNow());
   const answer = useRequestAnswer(request, useToast());
@@ -87,6 +90,11 @@ function AnswerableRequest({ request, sideBySide }: RequestCardProps): ReactElem
           )}
           <Text>{describeRoute(route, directory, me.id)}</Text>
           <Text variant="label" tone="muted">{`${requester} · ${when}`}</Text>
+          {request.backBy !== null && (
+            <Text variant="label" tone="muted">
+              {describeDueBack(request.backBy, today)}
+            </Text>
+          )}
         </Touchable>
         {step && step.count > 1 && (
           <Pill

@@ -1,9 +1,14 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
 import { IconButton } from "@/components/ui/icon-button";
 import { ListRow } from "@/components/ui/list-row";
+import { describeInterval } from "@/domain/due/interval";
+import { SCHEDULED_TYPES } from "@/domain/due/schedule";
 import { t } from "@/domain/language/words";
+import { SERVICE_TYPE_LABELS } from "@/domain/records/kinds/service-entry";
+import { sideBySide } from "@/domain/to-do/kinds/row-kind";
 import type { Category } from "@/domain/tools/category";
 import { useIsSynced } from "@/hooks/use-company-view";
 
@@ -11,17 +16,23 @@ interface CategoryRowProps {
   category: Category;
   toolCount: number;
   onRename: () => void;
+  onSchedule: () => void;
   onDelete: () => void;
 }
 
 export function CategoryRow({
-  category: { id, name },
+  category: { id, name, intervals },
   toolCount,
   onRename,
+  onSchedule,
   onDelete,
 }: CategoryRowProps): ReactElement {
   const count = t("{{count}} tools", { count: toolCount, defaultValue_one: "{{count}} tool" });
   const isSynced = useIsSynced("categories", id);
+  const schedules = SCHEDULED_TYPES.flatMap((type) => {
+    const interval = intervals?.[type];
+    return interval ? sideBySide(SERVICE_TYPE_LABELS[type](), describeInterval(interval)) : [];
+  });
   return (
     <Card padding="none">
       {!isSynced ? (
@@ -40,13 +51,20 @@ export function CategoryRow({
           })}
           icon="sell"
           title={name}
-          subtitle={count}
+          subtitle={[count, ...schedules].join("\n")}
           action={
-            <IconButton
-              icon="delete-outline"
-              label={t("Delete {{name}}", { name })}
-              onPress={onDelete}
-            />
+            <View style={styles.buttons}>
+              <IconButton
+                icon="event-repeat"
+                label={t("Schedule for {{name}}", { name })}
+                onPress={onSchedule}
+              />
+              <IconButton
+                icon="delete-outline"
+                label={t("Delete {{name}}", { name })}
+                onPress={onDelete}
+              />
+            </View>
           }
           onPress={onRename}
         />
@@ -54,3 +72,7 @@ export function CategoryRow({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row" },
+});

@@ -76,6 +76,8 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
         return <CheckCard check={entry} now={now} onView={setAlbum} />;
       case "note":
         return <NoteCard note={entry} now={now} onDelete={() => setNoteToDelete(entry)} />;
+      case "returnUpdate":
+        return null;
       case "stock":
         return <StockChangeCard entry={entry} now={now} />;
       case "transfer": {

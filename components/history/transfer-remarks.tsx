@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Icon, type IconName } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
-import { formatMoment } from "@/domain/language/dates";
+import { formatDateInSentence, formatMoment, startOf } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
 import { destinationOf } from "@/domain/records/kinds/transfer";
 import { type TimelineEntry, lateArrivalOf } from "@/domain/records/transfer-timeline";
@@ -45,6 +45,13 @@ export function TransferRemarks({
           icon="edit-location-alt"
           title={t("Correction")}
           text={t("The office changed the record. It was not a hand-over.")}
+        />
+      )}
+      {transfer.backBy !== null && (
+        <Remark
+          tone="blue"
+          icon="event"
+          title={t("Lent until {{day}}", { day: formatDateInSentence(startOf(transfer.backBy)) })}
         />
       )}
       {crossed && <Crossing {...crossed} />}

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
 import { useCorrectHolderAction } from "@/components/corrections/use-correct-holder-action";
@@ -21,6 +22,7 @@ interface SelectionMenuProps {
 
 /** What can be done to the picked tools besides a transfer. */
 export function SelectionMenu({ tools, disabled, onDone }: SelectionMenuProps): ReactElement {
+  const navigation = useNavigation();
   const [open, setOpen] = useState<SelectionSheet | null>(null);
   const close = (): void => setOpen(null);
   const correctHolder = useCorrectHolderAction(tools);
@@ -35,6 +37,12 @@ export function SelectionMenu({ tools, disabled, onDone }: SelectionMenuProps): 
       subtitle: reportable.length < tools.length ? t("Leaves out counted items") : undefined,
       disabled: reportable.length === 0,
       onPress: () => setOpen("problem"),
+    },
+    {
+      label: t("Inspect"),
+      icon: "fact-check",
+      subtitle: t("Or log a calibration or maintenance"),
+      onPress: () => navigation.navigate("Inspect", { toolIds: tools.map(({ id }) => id) }),
     },
     missing.length > 0 && {
       label: t("Mark found"),

@@ -1,6 +1,6 @@
 import { type Dispatch, useReducer } from "react";
 
-import { useOnTransferSaved } from "@/components/transfer/use-on-transfer-saved";
+import { useOnToolsHandled } from "@/components/tool/use-on-tools-handled";
 import {
   changeSelection,
   type Selection,
@@ -19,7 +19,7 @@ export function useToolSelection(): ToolSelection {
   useBackButton(picked ? stop : null);
 
   // Picks stay until their transfer is saved, so backing out of Transfer to add one loses none.
-  useOnTransferSaved((toolIds) => {
+  useOnToolsHandled((toolIds) => {
     if (toolIds.some((id) => picked?.has(id))) stop();
   });
 

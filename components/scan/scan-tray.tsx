@@ -1,15 +1,19 @@
+import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { TransferAllButton } from "@/components/holders/transfer-all-button";
 import { WarningPills } from "@/components/problems/hand-over-warnings";
+import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
 import { IconButton } from "@/components/ui/icon-button";
 import { centredColumn } from "@/components/ui/layout/screen-column";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { tidyCode } from "@/domain/code-lookup";
 import { t } from "@/domain/language/words";
+import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
 import type { TrayRow } from "@/domain/scanning/tray";
 import { colors, radius, spacing } from "@/theme";
 
@@ -23,9 +27,11 @@ interface ScanTrayProps {
 }
 
 export function ScanTray({ tray, onSortOut }: ScanTrayProps): ReactElement {
+  const navigation = useNavigation();
   const { bottom } = useSafeAreaInsets();
   const { ready, setAside } = tray;
   const count = ready.length;
+  const toolIds = ready.slice(0, MAX_TOOLS_A_TRANSFER).map(({ tool }) => tool.id);
   const titleWithNoTools = tray.isEmpty ? t("Scan the first tool") : t("Left to sort out");
 
   function renderRow({ item }: { item: TrayRow }): ReactElement {
@@ -92,7 +98,14 @@ export function ScanTray({ tray, onSortOut }: ScanTrayProps): ReactElement {
         />
         {ready.length > 0 && (
           <View style={styles.transfer}>
-            <TransferAllButton tools={ready.map(({ tool }) => tool)} />
+            <ButtonRow shares="byLabel">
+              <Button
+                label={t("Inspect")}
+                variant="tinted"
+                onPress={() => navigation.navigate("Inspect", { toolIds })}
+              />
+              <TransferAllButton tools={ready.map(({ tool }) => tool)} />
+            </ButtonRow>
           </View>
         )}
       </View>

@@ -10,11 +10,21 @@ import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { formatDay, startOf } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
-import { serviceTitleOf, shownPhotosOf } from "@/domain/records/kinds/service-entry";
+import {
+  type ServiceOutcome,
+  serviceTitleOf,
+  shownPhotosOf,
+} from "@/domain/records/kinds/service-entry";
 import { mayCorrect, type ServiceLine } from "@/domain/records/service-log";
 import type { Tool } from "@/domain/tools/tool";
 import { useCurrency, useMe } from "@/hooks/use-company-view";
-import { spacing } from "@/theme";
+import { spacing, type Tone } from "@/theme";
+
+const OUTCOMES: Record<ServiceOutcome, { label: () => string; tone: Tone }> = {
+  passed: { label: () => t("Passed"), tone: "green" },
+  failed: { label: () => t("Failed", { context: "inspection" }), tone: "red" },
+  fixed: { label: () => t("Fixed"), tone: "green" },
+};
 
 interface ServiceCardProps {
   line: ServiceLine;
@@ -30,6 +40,7 @@ export function ServiceCard({ line, tool, now, onView }: ServiceCardProps): Reac
   const offersCorrection = mayCorrect(useMe(), line) && tool.status !== "retired";
   const title = serviceTitleOf(entry, useCurrency());
   const day = formatDay(startOf(entry.date), now);
+  const outcome = entry.type !== "maintenance" && entry.outcome && OUTCOMES[entry.outcome];
   const album = {
     photoKeys: shownPhotosOf(entry),
     recordedAt: entry.orderedAt,
@@ -48,9 +59,12 @@ export function ServiceCard({ line, tool, now, onView }: ServiceCardProps): Reac
       >
         <EntryPhoto album={album} label={t("Service photo")} onView={onView} />
       </EntryHeading>
-      <Text tone={isReplaced ? "muted" : "soft"} selectable>
-        {entry.text}
-      </Text>
+      {!!entry.text && (
+        <Text tone={isReplaced ? "muted" : "soft"} selectable>
+          {entry.text}
+        </Text>
+      )}
+      {outcome && <Pill label={outcome.label()} tone={isReplaced ? "grey" : outcome.tone} />}
       {entry.setsInService && (
         <Pill label={t("Sent for repair")} tone={isReplaced ? "grey" : "purple"} icon="build" />
       )}

@@ -3,6 +3,7 @@ import type { ComponentType, ReactElement } from "react";
 import { ReceiptCard } from "@/components/receipts/receipt-card";
 import type { RowKind, ToDoRow } from "@/domain/to-do/to-do";
 
+import { LoanDueLine, RentalLine, ServiceDueLine } from "./due-rows";
 import { LowStockLine, NeedsHolderLine, OpenRequestsLine, UnconfirmedLine } from "./office-rows";
 import { AnswerLine, RefusedWorkLine } from "./own-work-rows";
 import { BrokenLine, DisputedLine, MissingLine } from "./problem-rows";
@@ -18,6 +19,10 @@ const ROW_VIEWS: { [Kind in RowKind]: ComponentType<{ row: ToDoRow<Kind> }> } = 
   needsHolder: NeedsHolderLine,
   lowStock: LowStockLine,
   unconfirmed: UnconfirmedLine,
+  vendorReturn: RentalLine,
+  rentalDue: RentalLine,
+  loanDue: LoanDueLine,
+  serviceDue: ServiceDueLine,
 };
 
 export function RowView<Kind extends RowKind>({ row }: { row: ToDoRow<Kind> }): ReactElement {

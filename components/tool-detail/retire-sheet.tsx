@@ -23,6 +23,7 @@ const REASON_ICONS: Record<RetireReason, IconName> = {
   sold: "sell",
   lost: "location-off",
   stolen: "report",
+  returned: "storefront",
 };
 
 interface RetireSheetProps {
@@ -35,6 +36,7 @@ export function RetireSheet({ visible, tool, onClose }: RetireSheetProps): React
   const toast = useToast();
   const retirement = useRetirement(tool.id);
   const [reason, setReason] = useState<RetireReason | null>(null);
+  const reasons = retireReasonSchema.options.filter((each) => each !== "returned" || tool.rental);
   const retire = useAction(async () => {
     if (!reason) throw new AppError("invalid", t("Pick a reason first."));
     await retirement.retire(reason);
@@ -61,7 +63,7 @@ export function RetireSheet({ visible, tool, onClose }: RetireSheetProps): React
       onClosed={() => choose(null)}
     >
       <View role="radiogroup" aria-label={t("Reason")} style={styles.reasons}>
-        {retireReasonSchema.options.map((option) => (
+        {reasons.map((option) => (
           <ListRow
             key={option}
             title={RETIRE_REASON_LABELS[option]()}

@@ -17,6 +17,7 @@ const RETIRED_TITLES: Record<RetireReason, () => string> = {
   sold: () => t("Retired: sold"),
   lost: () => t("Retired: lost"),
   stolen: () => t("Retired: stolen"),
+  returned: () => t("Retired: returned to vendor"),
 };
 
 /** What is out of the ordinary about a tool. Most tools have nothing here. */

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { DueCard } from "@/components/due/due-card";
 import { StockCard } from "@/components/stock/stock-card";
 import type { Tool } from "@/domain/tools/tool";
 import { useLayout } from "@/hooks/use-layout";
@@ -37,6 +38,7 @@ export function ToolOverview({
         <OwnRequests toolId={tool.id} />
         {tool.stock && <StockCard tool={tool} stock={tool.stock} />}
         <HolderCard tool={tool} />
+        <DueCard tool={tool} />
         {tool.status !== "retired" && <ToolShortcuts tool={tool} />}
       </View>
     </View>

@@ -2,8 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { useCorrectHolderAction } from "@/components/corrections/use-correct-holder-action";
+import { RentalSheet } from "@/components/due/rental-sheet";
+import { ToolScheduleSheet } from "@/components/due/schedule-sheets";
 import { type MenuAction, MenuSheet } from "@/components/ui/sheets/menu-sheet";
 import { isAdmin, mayChange } from "@/domain/company/permissions";
+import { canBeDue } from "@/domain/due/due";
 import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 import { useIsSynced, useMe } from "@/hooks/use-company-view";
@@ -12,7 +15,7 @@ import { DetailsSheet } from "./details-sheet";
 import { RestoreSheet } from "./restore-sheet";
 import { RetireSheet } from "./retire-sheet";
 
-export type ToolSheet = "menu" | "details" | "retire" | "restore";
+export type ToolSheet = "menu" | "details" | "schedule" | "rental" | "retire" | "restore";
 
 interface ToolSheetsProps {
   tool: Tool;
@@ -38,6 +41,16 @@ export function ToolSheets({ tool, open, onOpen }: ToolSheetsProps): ReactElemen
     icon: "edit",
     onPress: () => navigation.navigate("EditTool", { toolId: tool.id }),
   };
+  const schedule: MenuAction = {
+    label: t("Service schedule"),
+    icon: "event-repeat",
+    onPress: () => onOpen("schedule"),
+  };
+  const rental: MenuAction = {
+    label: tool.rental ? t("Change rental") : t("Mark as rented"),
+    icon: "storefront",
+    onPress: () => onOpen("rental"),
+  };
   const restore: MenuAction = {
     label: t("Restore"),
     icon: "unarchive",
@@ -53,6 +66,8 @@ export function ToolSheets({ tool, open, onOpen }: ToolSheetsProps): ReactElemen
   };
   const actions = [details];
   if (mayChange(me, tool)) actions.push(edit);
+  if (canBeDue(tool) && isAdmin(me) && isSynced) actions.push(schedule);
+  if (canBeDue(tool) && mayChange(me, tool)) actions.push(rental);
   if (correctHolder) actions.push(correctHolder);
   if (isAdmin(me)) actions.push(tool.retirement ? restore : retire);
 
@@ -60,6 +75,8 @@ export function ToolSheets({ tool, open, onOpen }: ToolSheetsProps): ReactElemen
     <>
       <MenuSheet visible={open === "menu"} title={tool.name} actions={actions} onClose={close} />
       <DetailsSheet visible={open === "details"} tool={tool} onClose={close} />
+      <ToolScheduleSheet visible={open === "schedule"} tool={tool} onClose={close} />
+      <RentalSheet visible={open === "rental"} tool={tool} onClose={close} />
       <RetireSheet visible={open === "retire"} tool={tool} onClose={close} />
       <RestoreSheet visible={open === "restore"} tool={tool} onClose={close} />
     </>

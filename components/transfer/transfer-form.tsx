@@ -2,6 +2,7 @@ import { type ReactElement, useRef } from "react";
 import { useController, useFormState } from "react-hook-form";
 import { type ScrollView, View } from "react-native";
 
+import { BackByField } from "@/components/due/back-by-field";
 import { PhotoField } from "@/components/photos/photo-field";
 import { WarningBanners } from "@/components/problems/hand-over-warnings";
 import { MissingFromLoad } from "@/components/problems/missing-from-load";
@@ -150,6 +151,7 @@ export function TransferForm({
           max={onlyTool ? MAX_TRANSFER_PHOTOS : MAX_GROUP_PHOTOS}
         />
       </View>
+      <BackByField control={form.control} tools={lineup.going} to={to} />
       <FormTextField
         control={form.control}
         name="comment"

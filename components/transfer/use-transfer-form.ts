@@ -4,6 +4,7 @@ import { useForm, type UseFormReturn, useWatch } from "react-hook-form";
 
 import { type FormDraft, useDraft } from "@/components/drafts/use-draft";
 import { AppError } from "@/domain/app-error";
+import { dueDayField, upcomingDayField } from "@/domain/due/return-dates";
 import { stillOpen } from "@/domain/holders/destinations";
 import type { Holder } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
@@ -21,7 +22,7 @@ import { destinationOf } from "@/domain/records/kinds/transfer";
 import type { CapturedRecord, OfKind } from "@/domain/records/records";
 import type { Tool } from "@/domain/tools/tool";
 import { type Action, useAction } from "@/hooks/use-action";
-import { useDirectory } from "@/hooks/use-company-view";
+import { useDirectory, useToday } from "@/hooks/use-company-view";
 import { useWorkspace } from "@/hooks/use-workspace";
 import { logUnexpected } from "@/sync/log";
 
@@ -56,11 +57,15 @@ export function useTransferForm(
   const { fieldWork, outbox, preferences } = useWorkspace();
   const directory = useDirectory();
   const place = useLocation();
+  const today = useToday();
+  // A refused transfer keeps its time, so its Back by day may have passed.
+  const backBy = (refused ? dueDayField : upcomingDayField(today)).nullish();
   const form: HandOverForm = useForm({
-    resolver: zodResolver(handOverSchema),
+    resolver: zodResolver(handOverSchema.extend({ backBy })),
     defaultValues: {
       to: refused && destinationOf(refused.record),
       atId: refused?.record.atId,
+      backBy: refused?.record.backBy ?? null,
       photoKeys: refused?.record.photoKeys ?? unreadable?.photoKeys ?? [],
       toolPhotos: {},
       comment: refused?.record.comment ?? "",

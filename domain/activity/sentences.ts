@@ -9,6 +9,7 @@ import { countResultOf, countSentenceOf } from "./count-sentences";
 import { describeChange } from "./field-change";
 import { handOverSentenceOf } from "./hand-over-sentences";
 import { isLoad } from "./loads";
+import { returnSentenceOf } from "./return-sentences";
 
 export const KIND_LABELS: Record<ActivityKind, () => string> = {
   tool_added: () => t("Added"),
@@ -23,6 +24,7 @@ export const KIND_LABELS: Record<ActivityKind, () => string> = {
   service: () => t("Service"),
   stock: () => t("Stock"),
   note: () => t("Note"),
+  returnUpdate: () => t("Loan or rental"),
   edited: () => t("Edit", { context: "noun" }),
   retired: () => t("Retired"),
   restored: () => t("Restored"),
@@ -37,6 +39,9 @@ function serviceSentenceOf(row: RowOf<"service">, by: string, currency: string):
       by,
       entry: serviceTitleOf(row, currency),
     });
+  }
+  if (row.outcome === "failed") {
+    return t("{{by}} logged a Fail: {{entry}}", { by, entry: serviceTitleOf(row, currency) });
   }
   const cost = row.costCents ? formatCents(row.costCents, currency) : null;
   switch (row.type) {
@@ -119,6 +124,8 @@ function retirementSentenceOf({ reason }: RowOf<"retired">, by: string): string 
       return t("{{by}} retired it as sold", { by });
     case "lost":
       return t("{{by}} retired it as lost", { by });
+    case "returned":
+      return t("{{by}} retired it as returned to its vendor", { by });
     case "stolen":
       return t("{{by}} retired it as stolen", { by });
   }
@@ -142,6 +149,8 @@ export function sentenceOf(row: Activity, directory: Directory, currency: string
       return isLoad(row) ? checksSentenceOf(row, by) : checkSentenceOf(row, by);
     case "count":
       return countSentenceOf(row, by, directory);
+    case "returnUpdate":
+      return returnSentenceOf(row.update, by);
     case "note":
       return t("{{by}} added a note", { by });
     case "edited":

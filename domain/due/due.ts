@@ -2,7 +2,7 @@ import { compareText } from "@/domain/records/ordering";
 import type { Category } from "@/domain/tools/category";
 import type { Tool } from "@/domain/tools/tool";
 
-import { dayAfter, type Interval } from "./interval";
+import { dayAfter, type Interval, plusDays } from "./interval";
 import { SCHEDULED_TYPES, type ScheduledType } from "./schedule";
 
 // Nothing here is stored, so a change to a category's interval writes no tool.
@@ -84,10 +84,18 @@ export function dueOn(tool: Tool, categories: Categories): Due[] {
   return vendorReturnOf(tool) ? [] : all.sort((a, b) => compareText(a.day ?? "", b.day ?? ""));
 }
 
-export function isLate(due: Due, today: string): due is Due & { day: string } {
-  return due.day !== null && due.day < today;
+const DAYS_AHEAD = 14;
+
+/** Past, today, or near enough to be on To do. */
+export function isSoon(day: string, today: string): boolean {
+  return day <= plusDays(today, DAYS_AHEAD);
 }
 
-export function isOverdue(tool: Tool, { categories, today }: DueFacts): boolean {
-  return dueOn(tool, categories).some((due) => isLate(due, today));
+/** What the tool has been late for the longest, if anything. */
+export function overdueKindOf(tool: Tool, { categories, today }: DueFacts): DueKind | null {
+  return dueOn(tool, categories).find(({ day }) => day !== null && day < today)?.kind ?? null;
+}
+
+export function isOverdue(tool: Tool, facts: DueFacts): boolean {
+  return overdueKindOf(tool, facts) !== null;
 }

@@ -64,6 +64,19 @@ function inSentence(day: string): string {
   return t("{{day}}", { day, context: "inSentence" });
 }
 
+/** "Friday". */
+export function formatWeekday(time: number): string {
+  return write(time, "weekday");
+}
+
+export function formatWeekdayInSentence(time: number): string {
+  return inSentence(formatWeekday(time));
+}
+
+export function formatDateInSentence(time: number): string {
+  return inSentence(formatDate(time));
+}
+
 /** For the middle of a sentence: "today", "yesterday" or "Mon, Jan 4". */
 export function formatDayInSentence(time: number, now: number): string {
   const daysAgo = differenceInCalendarDays(now, time);
@@ -81,6 +94,6 @@ export function formatSince(time: number, now: number): string {
   const daysAgo = differenceInCalendarDays(now, time);
   if (daysAgo === 0) return formatMomentInSentence(time, now);
   return daysAgo > 1 && daysAgo < 7
-    ? inSentence(write(time, "weekday"))
+    ? formatWeekdayInSentence(time)
     : formatDayInSentence(time, now);
 }

@@ -5,6 +5,8 @@ import { currencySchema } from "@/domain/company/currency";
 import { inviteOfferSchema } from "@/domain/company/invite";
 import { roleSchema } from "@/domain/company/member";
 import { timeZoneField } from "@/domain/company/time-zone";
+import { intervalSchema } from "@/domain/due/interval";
+import { scheduledTypeSchema } from "@/domain/due/schedule";
 import { emailField, idField, nameField, optionalNameField } from "@/domain/fields";
 import { newPersonSchema } from "@/domain/holders/person";
 import { newProjectSchema, projectDetailsSchema, projectSchema } from "@/domain/holders/project";
@@ -86,6 +88,15 @@ export const companyOperations = {
   renameCategory: {
     access: "admin",
     input: z.object({ categoryId: idField, name: nameField }),
+    output: nothing,
+  },
+  setCategoryInterval: {
+    access: "admin",
+    input: z.object({
+      categoryId: idField,
+      type: scheduledTypeSchema,
+      interval: intervalSchema.nullable(),
+    }),
     output: nothing,
   },
   deleteCategory: { access: "admin", input: z.object({ categoryId: idField }), output: nothing },

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { scheduledTypeSchema } from "@/domain/due/schedule";
+import { scheduleSchema } from "@/domain/due/schedule-form";
 import { idField, textField } from "@/domain/fields";
 import { t } from "@/domain/language/words";
 import { MAX_RECORDS_A_CALL } from "@/domain/limits";
@@ -34,6 +36,11 @@ export const toolOperations = {
         })
         .optional(),
     }),
+    output: toolReply,
+  },
+  setToolSchedule: {
+    access: "admin",
+    input: scheduleSchema.extend({ toolId: idField, type: scheduledTypeSchema }),
     output: toolReply,
   },
   retireTool: {

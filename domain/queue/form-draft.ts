@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { isAdmin, mayChange } from "@/domain/company/permissions";
+import { scheduledTypeSchema } from "@/domain/due/schedule";
 import type { CompanyView } from "@/domain/mirror/company-view";
 import { CODE_FIELDS } from "@/domain/tools/codes";
 
@@ -31,6 +32,13 @@ export const formRouteSchema = z.discriminatedUnion("name", [
   z.object({
     name: z.literal("ServiceEntry"),
     params: correction.extend({ toolId: z.string(), entryId: z.string().optional() }),
+  }),
+  z.object({
+    name: z.literal("Inspect"),
+    params: z.object({
+      toolIds: z.array(z.string()),
+      type: scheduledTypeSchema.optional().catch(undefined),
+    }),
   }),
   z.object({ name: z.literal("Note"), params: z.object({ toolId: z.string() }) }),
   z.object({
@@ -106,7 +114,8 @@ export function isSpent(
     if (!tool) return false;
     return !mayChange(me, tool) || photoKeys.some((key) => tool.photoKeys.includes(key));
   }
-  if (route.name === "ProblemSheet") return route.params.toolIds.every(isRetired);
+  if (route.name === "ProblemSheet" || route.name === "Inspect")
+    return route.params.toolIds.every(isRetired);
   if (route.name === "Transfer" && route.params.toolIds.every(isRetired)) return true;
 
   const { correctItemId } = route.params;

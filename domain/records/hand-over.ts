@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { dueDayField } from "@/domain/due/return-dates";
 import { idField, optionalTextField } from "@/domain/fields";
 import { type Holder, holderSchema, isSameHolder } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
@@ -25,6 +26,7 @@ export const handOverSchema = z.object({
     .pipe(holderSchema),
   /** Where a person is working. Left out until the user chooses a place, or none. */
   atId: idField.nullish(),
+  backBy: dueDayField.nullish(),
   /** By tool id. */
   toolPhotos: z.record(z.string(), z.array(photoKeyField)),
 });
@@ -81,7 +83,7 @@ export function alreadyThereNoteOf({ going }: Lineup, to: Holder): string | null
 /** The id follows from the form's, so saving the form again makes the same transfer. */
 export function transferOf(
   toolId: string,
-  { to, atId, photoKeys, toolPhotos, comment }: HandOver,
+  { to, atId, backBy, photoKeys, toolPhotos, comment }: HandOver,
   { formId, place }: { formId: string; place: Coordinates },
 ): RecordEntry {
   return {
@@ -90,6 +92,7 @@ export function transferOf(
     toolId,
     to,
     atId,
+    backBy,
     photoKeys: [...(toolPhotos[toolId] ?? []), ...photoKeys],
     comment,
     lat: place.lat,

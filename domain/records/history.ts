@@ -1,6 +1,12 @@
 import type { RecordState } from "./kinds/record-kind";
 import { oldestFirst } from "./ordering";
-import type { OfKind, OrderedRecord, RecordKind, ToolRecord } from "./records";
+import {
+  type OfKind,
+  type OrderedRecord,
+  RECORD_KINDS,
+  type RecordKind,
+  type ToolRecord,
+} from "./records";
 
 /** A record as history shows it. "queued" is one that the server has given no verdict yet. */
 export type HistoryEntry = OrderedRecord & {
@@ -10,7 +16,10 @@ export type HistoryEntry = OrderedRecord & {
 };
 
 /** The tabs of a tool's page. Checks are listed among the transfers. */
-export type HistoryTab = Exclude<RecordKind, "check">;
+export type HistoryTab = Exclude<RecordKind, "check" | "returnUpdate">;
+
+/** A tool's page shows a return update only by its effect. The office's feed lists each. */
+export const HISTORY_KINDS = RECORD_KINDS.filter((kind) => kind !== "returnUpdate");
 
 export type EntryOf<Kind extends RecordKind> = OfKind<HistoryEntry, Kind>;
 

@@ -23,6 +23,12 @@ import {
   verdictSchema,
 } from "./kinds/record-kind";
 import {
+  capturedReturnSchema,
+  returnActivitySchema,
+  returnEntrySchema,
+  returnRules,
+} from "./kinds/return-update";
+import {
   capturedServiceSchema,
   serviceActivitySchema,
   serviceEntrySchema,
@@ -48,6 +54,7 @@ export const recordEntrySchema = z.discriminatedUnion("kind", [
   noteEntrySchema,
   stockEntrySchema,
   checkEntrySchema,
+  returnEntrySchema,
 ]);
 export type RecordEntry = z.infer<typeof recordEntrySchema>;
 
@@ -58,6 +65,7 @@ export const capturedRecordSchema = z.discriminatedUnion("kind", [
   capturedNoteSchema,
   capturedStockChangeSchema,
   capturedCheckSchema,
+  capturedReturnSchema,
 ]);
 export type CapturedRecord = z.infer<typeof capturedRecordSchema>;
 
@@ -69,6 +77,7 @@ export const recordActivitySchema = z.discriminatedUnion("kind", [
   stockActivitySchema,
   checkActivitySchema,
   countActivitySchema,
+  returnActivitySchema,
 ]);
 
 export type RecordKind = CapturedRecord["kind"];
@@ -87,6 +96,7 @@ const RECORD_RULES: { [Kind in RecordKind]: RulesFor<Kind> } = {
   note: noteRules,
   stock: stockRules,
   check: checkRules,
+  returnUpdate: returnRules,
 };
 
 export const RECORD_KINDS = capturedRecordSchema.options.map(({ shape }) => shape.kind.value);
@@ -187,6 +197,9 @@ const REFUSAL_MESSAGES = new Map<string | undefined, () => string>(
     "unknown-holder": () => t("That crew member or project is not in this company. Pick another."),
     "unknown-entry": () => t("The entry that this corrects is not in the service log."),
     "not-own-entry": () => t("Only an admin or whoever logged an entry can correct it."),
+    "not-own-loan": () => t("Only an admin or whoever lent a tool can extend the loan."),
+    "not-own-tool": () => t("Only an admin or whoever added a tool can change its rental."),
+    "not-rented": () => t("This tool is no longer marked as rented."),
     "not-a-member": () => t("You are not in this company."),
   } satisfies Record<RefusalCode, () => string>),
 );

@@ -1,12 +1,13 @@
-import { describeRefusal } from "@/domain/queue/refusal";
 import { z } from "zod";
 
 import type { Member } from "@/domain/company/member";
 import { isAdmin, mayChange } from "@/domain/company/permissions";
+import { isScheduledType } from "@/domain/due/schedule";
 import { decimalsOf, formatForTyping } from "@/domain/language/numbers";
 import { t } from "@/domain/language/words";
 import { photoKeyField } from "@/domain/photos/photo-keys";
 import type { QueueItem } from "@/domain/queue/queue-item";
+import { describeRefusal } from "@/domain/queue/refusal";
 import { typedCentsField } from "@/domain/typed-amount";
 
 import type { EntryOf } from "./history";
@@ -35,14 +36,29 @@ export interface ServiceFormValues {
 
 export type ServiceWork = Omit<ServiceEntry, "id" | "toolId" | "kind">;
 
+export function workDayField(today: string): typeof serviceEntrySchema.shape.date {
+  return serviceEntrySchema.shape.date.refine((day) => day <= today, {
+    error: () => t("Pick today or an earlier day."),
+  });
+}
+
+export function canFail(type: ServiceType): boolean {
+  return type === "inspection" || type === "calibration";
+}
+
+/** What the form starts from when a type is picked. */
+export function usualOutcomeOf(type: ServiceType): ServiceOutcome | null {
+  return isScheduledType(type) ? "passed" : null;
+}
+
 export function serviceFormSchema(
   today: string,
   currency: string,
 ): z.ZodType<ServiceWork, ServiceFormValues> {
-  const { date, type, costCents, text, setsInService, outcome } = serviceEntrySchema.shape;
+  const { type, costCents, text, setsInService, outcome } = serviceEntrySchema.shape;
   return z
     .object({
-      date: date.refine((day) => day <= today, { error: () => t("Pick today or an earlier day.") }),
+      date: workDayField(today),
       type,
       cost: typedCentsField(currency).pipe(costCents),
       text,
@@ -72,7 +88,8 @@ export function blankServiceForm(today: string): ServiceFormValues {
 }
 
 export function serviceFormOf(entry: CapturedService, currency: string): ServiceFormValues {
-  const { date, type, costCents, text, setsInService, outcome } = entry;
+  const { date, type, costCents, text, setsInService } = entry;
+  const outcome = entry.outcome ?? usualOutcomeOf(type);
   const cost =
     costCents === null ? "" : formatForTyping(costCents / 100, decimalsOf(costCents, currency));
   return { date, type, cost, text, photoKeys: shownPhotosOf(entry), setsInService, outcome };

@@ -1,6 +1,16 @@
 import type { Tool } from "@/domain/tools/tool";
 
 import {
+  type LoanDueRow,
+  loanDueRules,
+  type RentalDueRow,
+  rentalDueRules,
+  type ServiceDueRow,
+  serviceDueRules,
+  type VendorReturnRow,
+  vendorReturnRules,
+} from "./kinds/due";
+import {
   type LowStockRow,
   lowStockRules,
   type NeedsHolderRow,
@@ -35,6 +45,10 @@ export interface RowsByKind {
   needsHolder: NeedsHolderRow;
   lowStock: LowStockRow;
   unconfirmed: UnconfirmedRow;
+  vendorReturn: VendorReturnRow;
+  rentalDue: RentalDueRow;
+  loanDue: LoanDueRow;
+  serviceDue: ServiceDueRow;
 }
 export type RowKind = keyof RowsByKind;
 export type ToDoRow<Kind extends RowKind = RowKind> = RowsByKind[Kind] & { kind: Kind };
@@ -51,6 +65,10 @@ const ROW_RULES: { [Kind in RowKind]: RowRules<RowsByKind[Kind]> } = {
   needsHolder: needsHolderRules,
   lowStock: lowStockRules,
   unconfirmed: unconfirmedRules,
+  vendorReturn: vendorReturnRules,
+  rentalDue: rentalDueRules,
+  loanDue: loanDueRules,
+  serviceDue: serviceDueRules,
 };
 
 export const ROW_KINDS = Object.keys(ROW_RULES).filter(

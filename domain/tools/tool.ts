@@ -32,7 +32,7 @@ export const STATUS_LABELS: Record<ToolStatus, () => string> = {
   retired: () => t("Retired"),
 };
 
-export const retireReasonSchema = z.enum(["worn_out", "sold", "lost", "stolen"]);
+export const retireReasonSchema = z.enum(["worn_out", "sold", "lost", "stolen", "returned"]);
 export type RetireReason = z.infer<typeof retireReasonSchema>;
 
 export const RETIRE_REASON_LABELS: Record<RetireReason, () => string> = {
@@ -40,6 +40,7 @@ export const RETIRE_REASON_LABELS: Record<RetireReason, () => string> = {
   sold: () => t("Sold"),
   lost: () => t("Lost"),
   stolen: () => t("Stolen"),
+  returned: () => t("Returned to vendor"),
 };
 
 const pastHandOverSchema = z.object({ at: instant, photoKey: z.string().nullable() });
@@ -175,11 +176,16 @@ export function lastEventAt({
   lastTransfer,
   condition,
   stock,
+  rentalSetAt = 0,
+  vendorReturn,
 }: Tool): number {
   return Math.max(
     createdAt,
     inServiceSince ?? 0,
     lastTransfer?.orderedAt ?? 0,
+    lastTransfer?.loan?.setAt ?? 0,
+    rentalSetAt,
+    vendorReturn?.at ?? 0,
     lastConditionEventAt(condition),
     lastStockEventAt(stock),
   );

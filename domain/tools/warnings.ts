@@ -1,3 +1,5 @@
+import { overdueKindOf } from "@/domain/due/due";
+import { OVERDUE_LABELS, OVERDUE_SENTENCES } from "@/domain/due/due-words";
 import { t } from "@/domain/language/words";
 
 import { hasStanding, SHOWN_STATUS_LABELS, type Standing, type StandingFacts } from "./standing";
@@ -48,6 +50,18 @@ const WARNING_RULES: WarningRule[] = [
       t("{{count}} tools are out for repair. A transfer puts them back to work.", {
         count,
         defaultValue_one: "{{count}} tool is out for repair. A transfer puts it back to work.",
+      }),
+  },
+  {
+    standing: "overdue",
+    tone: "amber",
+    label: (tool, facts) => OVERDUE_LABELS[overdueKindOf(tool, facts) ?? "inspection"](),
+    aboutOne: (tool, facts) =>
+      OVERDUE_SENTENCES[overdueKindOf(tool, facts) ?? "inspection"](tool.name),
+    aboutSeveral: (count) =>
+      t("{{count}} tools are overdue for service or return.", {
+        count,
+        defaultValue_one: "{{count}} tool is overdue for service or return.",
       }),
   },
 ];

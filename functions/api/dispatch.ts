@@ -28,6 +28,7 @@ import { markSupportRead } from "@/functions/support/mark-read";
 import { addTool } from "@/functions/tools/add-tool";
 import { editTool } from "@/functions/tools/edit-tool";
 import { restoreTool, retireTool } from "@/functions/tools/retirement";
+import { setToolSchedule } from "@/functions/tools/schedules";
 
 import { admit, type Identity, type Sender } from "./access";
 import type { HandlersFor } from "./handler";
@@ -42,6 +43,7 @@ const handlers: HandlersFor<OperationName> = {
   editTool,
   retireTool,
   restoreTool,
+  setToolSchedule,
   judgeRecords,
   confirmTransfer,
   declineTransfer,

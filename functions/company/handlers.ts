@@ -5,6 +5,7 @@ import { joinCompany } from "@/functions/invites/join-company";
 import { checkInvite, listOwnInvites, previewInvite } from "@/functions/invites/offers";
 import { revokeInvite } from "@/functions/invites/revoke-invite";
 import { sendInvite } from "@/functions/invites/send-invite";
+import { setCategoryInterval } from "@/functions/tools/schedules";
 
 import { addCategory, deleteCategory, renameCategory } from "./categories";
 import { removeMember, setRole } from "./members";
@@ -34,6 +35,7 @@ export const companyHandlers: HandlersFor<keyof typeof companyOperations> = {
   setProjectStatus,
   addCategory,
   renameCategory,
+  setCategoryInterval,
   deleteCategory,
   renameSelf,
   renameCompany,

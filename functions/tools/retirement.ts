@@ -29,7 +29,11 @@ export const restoreTool: Handler<"restoreTool"> = (backend, caller, { toolId })
     if (!before.retirement) return { tool: before };
     await requireRoomForTools(transaction, data, { active: 1, stored: 0 });
 
-    const tool = saveTool(transaction, data, withStatus({ ...before, retirement: null }));
+    const tool = saveTool(
+      transaction,
+      data,
+      withStatus({ ...before, retirement: null, vendorReturn: null }),
+    );
     logActivity(transaction, data, revisionIdOf(tool), {
       ...doneBy(caller.userId, toolId, backend.now()),
       kind: "restored",

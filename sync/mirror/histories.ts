@@ -3,6 +3,7 @@ import { z } from "zod";
 import { createStore } from "zustand/vanilla";
 
 import type { Owner } from "@/domain/photos/photo-keys";
+import { HISTORY_KINDS } from "@/domain/records/history";
 import {
   type CapturedRecord,
   RECORD_KINDS,
@@ -11,8 +12,7 @@ import {
   toolRecordSchema,
 } from "@/domain/records/records";
 import type { Stop } from "@/services/listen";
-import { HISTORY_PAGE_SIZE } from "@/services/records.service";
-import { watchHistoryPage } from "@/services/records.service";
+import { HISTORY_PAGE_SIZE, watchHistoryPage } from "@/services/records.service";
 import { fileFormat } from "@/sync/file-format";
 import { mirrorFolder } from "@/sync/folders";
 import { logUnexpected } from "@/sync/log";
@@ -123,7 +123,7 @@ export class Histories {
     void this.queueUp(() => this.open(toolId));
 
     const following: Following = { pages: new Map(), watcherCount: 0 };
-    for (const kind of RECORD_KINDS) {
+    for (const kind of HISTORY_KINDS) {
       const address = { companyId, toolId, kind };
       const pages = new HistoryPages(
         (bounds, onChange) => watchHistoryPage(firebase, address, bounds, onChange),

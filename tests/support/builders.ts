@@ -204,6 +204,13 @@ export const aCheck = (fields = {}) =>
     ...fields,
   });
 
+export const aReturnUpdate = (fields = {}) =>
+  aRecord({
+    kind: "returnUpdate",
+    update: { type: "rented", vendor: "Valley Rentals", day: "2027-01-15" },
+    ...fields,
+  });
+
 export const anActivity = ({ at: arrivedAt = at("08:00"), ...fields } = {}) => ({
   id: `note-${arrivedAt}`,
   companyId: "acme",

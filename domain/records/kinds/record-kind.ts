@@ -57,6 +57,9 @@ export type RefusalCode =
   | "unknown-holder"
   | "unknown-entry"
   | "not-own-entry"
+  | "not-own-loan"
+  | "not-own-tool"
+  | "not-rented"
   | "not-a-member";
 
 export type Decision =

@@ -15,7 +15,7 @@ export interface ProblemRow<Kind extends string> extends RowBase<Kind> {
 }
 
 /** The office answers for every tool, and the crew for their own. */
-function answersFor(tool: Tool, { me }: ToDoContext): boolean {
+export function answersFor(tool: Tool, { me }: ToDoContext): boolean {
   return isAdmin(me) || isWith(tool, toHolder("member", me.id));
 }
 
@@ -36,7 +36,7 @@ function problemRows<Kind extends string>(
   };
 }
 
-function whereUnlessOwn(tool: Tool, context: ToDoContext): string | null {
+export function whereUnlessOwn(tool: Tool, context: ToDoContext): string | null {
   const { id } = context.me;
   return tool.holderId === id ? null : whereabouts(holderOf(tool), context, id);
 }

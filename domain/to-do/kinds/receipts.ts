@@ -1,6 +1,7 @@
 import { millisecondsInDay } from "date-fns/constants";
 
 import { isAdmin } from "@/domain/company/permissions";
+import { describeDueBack } from "@/domain/due/due-words";
 import { holderName, toHolder } from "@/domain/holders/holder";
 import { formatDayInSentence, formatMoment } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
@@ -8,7 +9,14 @@ import { awaitsReceipt, missingReportOf } from "@/domain/tools/problems";
 import { type HandedTool, wasHandedOver } from "@/domain/tools/receipt";
 import { holderOf, needsHolder, type Tool } from "@/domain/tools/tool";
 
-import { groupsOf, type RowBase, type RowRules, type Several, type ToDoContext } from "./row-kind";
+import {
+  groupsOf,
+  type RowBase,
+  type RowRules,
+  type Several,
+  sideBySide,
+  type ToDoContext,
+} from "./row-kind";
 
 /** How long a receiver has to answer before the office is told. */
 const TIME_TO_CONFIRM_MS = 2 * millisecondsInDay;
@@ -47,7 +55,7 @@ export const receiptRules: RowRules<ReceiptRow> = {
       .reverse()
       .map((load) => ({ ...load, kind: "receipt", section: "handedToYou", count: 1 })),
   describe({ tools }, context) {
-    const { byMemberId, orderedAt } = tools[0].lastTransfer;
+    const { byMemberId, orderedAt, loan } = tools[0].lastTransfer;
     const name = holderName(toHolder("member", byMemberId), context);
     return {
       title: t("{{count}} tools from {{name}}", {
@@ -56,7 +64,10 @@ export const receiptRules: RowRules<ReceiptRow> = {
         tool: tools[0].name,
         defaultValue_one: "{{tool}} from {{name}}",
       }),
-      detail: formatMoment(orderedAt, context.now),
+      detail: sideBySide(
+        formatMoment(orderedAt, context.now),
+        loan && describeDueBack(loan.backBy, context.today),
+      ),
     };
   },
 };

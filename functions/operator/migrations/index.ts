@@ -1,5 +1,6 @@
 import { composeCodeClaims } from "./compose-code-claims";
 import { dateServiceRows } from "./date-service-rows";
+import { noteLastPasses } from "./note-last-passes";
 import { placeLateRecounts } from "./place-late-recounts";
 import type { MigrationStep } from "./step";
 import { tagFeedRows } from "./tag-feed-rows";
@@ -11,6 +12,7 @@ export const MIGRATION_STEPS: MigrationStep[] = [
   composeCodeClaims,
   ...tidyNames,
   dateServiceRows,
+  noteLastPasses,
   // Last, because a step that rewrites a row of the feed drops its tags.
   tagFeedRows,
 ];

@@ -1,10 +1,13 @@
 import { useEffect, useEffectEvent } from "react";
 
 import { toolIdOf } from "@/domain/queue/queue-item";
+import type { RecordKind } from "@/domain/records/records";
 import { useWorkspace } from "@/hooks/use-workspace";
 
-/** Tells a screen under the Transfer form which tools were just handed over. */
-export function useOnTransferSaved(onSaved: (toolIds: string[]) => void): void {
+const HANDLING_KINDS: RecordKind[] = ["transfer", "service"];
+
+/** Tells a screen under a form which tools were just handed over or inspected. */
+export function useOnToolsHandled(onSaved: (toolIds: string[]) => void): void {
   const queue = useWorkspace().outbox.store;
   const report = useEffectEvent(onSaved);
 
@@ -14,7 +17,7 @@ export function useOnTransferSaved(onSaved: (toolIds: string[]) => void): void {
         const earlier = new Set(before.items.map(({ id }) => id));
         const toolIds = items
           .filter(({ id }) => !earlier.has(id))
-          .filter((item) => item.type === "record" && item.record.kind === "transfer")
+          .filter((item) => item.type === "record" && HANDLING_KINDS.includes(item.record.kind))
           .flatMap((item) => toolIdOf(item) ?? []);
         if (toolIds.length > 0) report(toolIds);
       }),

@@ -1,0 +1,73 @@
+import type { ReactElement } from "react";
+import { type Control, useWatch } from "react-hook-form";
+import { StyleSheet, View } from "react-native";
+
+import { PassFail } from "@/components/service/pass-fail";
+import { ToolRow } from "@/components/tool/tool-row";
+import { Banner } from "@/components/ui/banner";
+import { Card } from "@/components/ui/card";
+import type { Round } from "@/domain/due/inspection-round";
+import { t } from "@/domain/language/words";
+import { toolTitleOf } from "@/domain/to-do/kinds/row-kind";
+import { brokenReportOf, missingReportOf } from "@/domain/tools/problems";
+import type { Tool } from "@/domain/tools/tool";
+import { spacing } from "@/theme";
+
+interface InspectRowProps {
+  control: Control<Round>;
+  tool: Tool;
+  /** Null for work that can't be failed. */
+  isFailed: boolean | null;
+  onChange: (isFailed: boolean) => void;
+  onOpen: () => void;
+}
+
+function cautionOf(tool: Tool): string | null {
+  if (missingReportOf(tool)) return t("It was reported missing. Saving marks it found.");
+  return brokenReportOf(tool) ? t("It stays Broken until it is marked Fixed.") : null;
+}
+
+export function InspectRow({
+  control,
+  tool,
+  isFailed,
+  onChange,
+  onOpen,
+}: InspectRowProps): ReactElement {
+  const [comments, photos] = useWatch({ control, name: ["comments", "photos"] });
+  const hasRemarks = Boolean(comments[tool.id] || photos[tool.id]?.length);
+  const caution = isFailed ? null : cautionOf(tool);
+  return (
+    <Card padding="none">
+      <ToolRow
+        tool={tool}
+        action={
+          isFailed !== null && (
+            <PassFail label={toolTitleOf(tool)} isFailed={isFailed} onChange={onChange} />
+          )
+        }
+        onPress={onOpen}
+      />
+      {isFailed && (
+        <View style={styles.notice}>
+          <Banner
+            tone="red"
+            icon="report"
+            text={t("It will be marked Broken.")}
+            actionLabel={hasRemarks ? t("Change photo or comment") : t("Add photo or comment")}
+            onPress={onOpen}
+          />
+        </View>
+      )}
+      {caution !== null && (
+        <View style={styles.notice}>
+          <Banner tone="amber" icon="warning-amber" text={caution} />
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
+});

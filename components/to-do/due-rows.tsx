@@ -1,0 +1,69 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { ExtendLoanButton, RentalButtons } from "@/components/due/return-buttons";
+import { TimeLeftPill } from "@/components/due/time-left-pill";
+import { t } from "@/domain/language/words";
+import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
+import { mayExtendLoan } from "@/domain/records/kinds/return-update";
+import type { ToDoRow } from "@/domain/to-do/to-do";
+import type { Tool } from "@/domain/tools/tool";
+import { useMe } from "@/hooks/use-company-view";
+
+import { LineButton, ToDoLine } from "./to-do-line";
+
+/** As many as one Save takes. The row then shows the rest. */
+function idsOf(tools: readonly Tool[]): string[] {
+  return tools.slice(0, MAX_TOOLS_A_TRANSFER).map(({ id }) => id);
+}
+
+export function ServiceDueLine({ row }: { row: ToDoRow<"serviceDue"> }): ReactElement {
+  const navigation = useNavigation();
+  const { tools, type, day } = row;
+  return (
+    <ToDoLine
+      row={row}
+      picture={tools[0]}
+      trailing={day !== null && <TimeLeftPill day={day} />}
+      onPress={() => navigation.navigate("Inspect", { toolIds: idsOf(tools), type })}
+    />
+  );
+}
+
+export function LoanDueLine({ row }: { row: ToDoRow<"loanDue"> }): ReactElement {
+  const navigation = useNavigation();
+  const me = useMe();
+  const [first] = row.tools;
+  return (
+    <ToDoLine
+      row={row}
+      picture={first}
+      trailing={<TimeLeftPill day={row.day} />}
+      onPress={() => navigation.navigate("ToolDetail", { toolId: first.id })}
+    >
+      {mayExtendLoan(me, first) && <ExtendLoanButton tools={row.tools} />}
+      <LineButton
+        label={t("Transfer")}
+        onPress={() => navigation.navigate("Transfer", { toolIds: idsOf(row.tools) })}
+      />
+    </ToDoLine>
+  );
+}
+
+export function RentalLine({
+  row,
+}: {
+  row: ToDoRow<"rentalDue"> | ToDoRow<"vendorReturn">;
+}): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ToDoLine
+      row={row}
+      picture={row.tool}
+      trailing={row.kind === "rentalDue" && <TimeLeftPill day={row.day} />}
+      onPress={() => navigation.navigate("ToolDetail", { toolId: row.tool.id })}
+    >
+      <RentalButtons tool={row.tool} />
+    </ToDoLine>
+  );
+}
