@@ -3,11 +3,11 @@ import { type ReactElement, useState } from "react";
 import { Button, type ButtonVariant } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
-import { dayOf } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
 import { fixedEntry } from "@/domain/records/problem-entries";
 import type { Tool } from "@/domain/tools/tool";
 import { useAction } from "@/hooks/use-action";
+import { useToday } from "@/hooks/use-company-view";
 import { useFieldWork } from "@/hooks/use-outbox";
 import { useWorkspace } from "@/hooks/use-workspace";
 
@@ -18,15 +18,16 @@ interface FixedButtonProps {
 
 /** Logs a repair marked Fixed. It asks first, because a stray tap would clear an unsafe tool for use. */
 export function FixedButton({ tool, variant = "tinted" }: FixedButtonProps): ReactElement {
-  const { newId, now } = useWorkspace().services;
+  const { newId } = useWorkspace().services;
   const fieldWork = useFieldWork();
+  const today = useToday();
   const toast = useToast();
   // Lists reuse their cells, so the question keeps the tool that it was asked about.
   const [asked, setAsked] = useState<Tool | null>(null);
 
   const save = useAction(async () => {
     if (!asked) return;
-    await fieldWork.saveRecords([fixedEntry(asked, dayOf(now()), newId())]);
+    await fieldWork.saveRecords([fixedEntry(asked, today, newId())]);
     setAsked(null);
     toast(t("Marked fixed"));
   });

@@ -1,6 +1,7 @@
 import { type Holder, NOBODY } from "@/domain/holders/holder";
 import type { ServiceType } from "@/domain/records/kinds/service-entry";
 import type { StockChangeType } from "@/domain/records/kinds/stock-change";
+import type { ReportedResult } from "@/domain/records/problem-entries";
 
 import type { Moment } from "./calendar";
 import { crew, type PersonId, site, type SiteId } from "./company";
@@ -29,6 +30,7 @@ export type HandOver = { kind: "transfer"; to: Holder; place: SiteId } & HandOve
 
 export type Deed =
   | HandOver
+  | { kind: "check"; result: ReportedResult; comment: string }
   | { kind: "service"; type: ServiceType; text: string; costCents: number | null }
   | { kind: "costCorrection"; costCents: number }
   | { kind: "holderCorrection"; to: Holder; reason: string }
@@ -51,6 +53,10 @@ export function returned(details?: HandOverDetails): Deed {
 
 export function correctedHolder(to: Holder, reason: string): Deed {
   return { kind: "holderCorrection", to, reason };
+}
+
+export function reported(result: ReportedResult, comment: string): Deed {
+  return { kind: "check", result, comment };
 }
 
 export function serviced(type: ServiceType, text: string, costCents: number | null = null): Deed {

@@ -7,6 +7,7 @@ import {
   handedTo,
   type Happening,
   noted,
+  reported,
   returned,
   sentTo,
   serviced,
@@ -35,7 +36,9 @@ export const HISTORIES: Record<string, Happening[]> = {
         photoCount: 2,
       }),
     ],
+    [minutesAgo(11), "priya", reported("broken", "It twists out of your hand.")],
   ],
+  "work-light-2": [[workdaysAgo(1, 15, 40), "marco", reported("not_here", "It's not in my van.")]],
   "circular-saw": [
     [workdaysAgo(13, 7, 10), "keisha", sentTo("cedar-ridge")],
     [workdaysAgo(6, 11, 45), "keisha", noted("The rip fence is in the lid of the case.")],

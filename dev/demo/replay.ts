@@ -61,6 +61,7 @@ function entryOf(
     const { costCents } = deed;
     return serviceEntrySchema.parse({ ...wrong, ...correctionLinkTo(wrong), ...ids, costCents });
   }
+  if (deed.kind === "check") return { ...ids, ...deed, photoKeys: [], lat: null, lng: null };
   return { ...ids, ...deed };
 }
 

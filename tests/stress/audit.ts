@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from "node:util";
+
 import type { DocumentReference } from "firebase-admin/firestore";
 
 import { readFromBucket } from "@/tests/sync/support/bucket";
@@ -11,6 +13,8 @@ const COLLECTIONS = {
   transfer: "transfers",
   correction: "transfers",
   repair: "serviceEntries",
+  fix: "serviceEntries",
+  check: "checks",
   note: "notes",
   stock: "stockChanges",
   newTool: "tools",
@@ -73,7 +77,9 @@ function timesInFeed({ kind, id, toolId, label }, server) {
       (rowId) => rowId.endsWith(id) && /^(stock|tool_added)-/.test(rowId),
     );
   const rows = [...server.activity.values()].filter(
-    (row) => row.text === label && ["transfer", "correction", "service", "note"].includes(row.kind),
+    (row) =>
+      row.text === label &&
+      ["transfer", "correction", "service", "check", "note"].includes(row.kind),
   );
   return count(
     rows.flatMap((row) => (row.toolId ? [row] : row.load)),
@@ -104,9 +110,35 @@ function replay(start, actions) {
     if (kind === "correction") tool.holderName = holderName;
     else if (holderName) Object.assign(tool, { holderName, isInRepair: false });
     if (kind === "repair") tool.isInRepair = true;
+    if (kind === "fix") tool.isInRepair = false;
     if (kind === "stock") tool.amount = counted ?? tool.amount + change;
   }
   return tool;
+}
+
+function replayProblems(actions) {
+  const searchedSinceSeen = new Set();
+  let isBroken = false;
+  let holderNow;
+  for (const { kind, state, holderName, result, searchedName } of actions) {
+    if (state !== "applied" || kind === "note") continue;
+    holderNow = holderName ?? holderNow;
+    if (result === "broken") isBroken = true;
+    if (kind === "fix") isBroken = false;
+    if (result === "not_here") searchedSinceSeen.add(searchedName);
+    else if (kind !== "correction") searchedSinceSeen.clear();
+  }
+  return { isBroken, isMissing: searchedSinceSeen.has(holderNow) };
+}
+
+/** The server's copy of a tool has Firestore's times, and a phone's has numbers. */
+const millisOf = (time) => time?.toMillis?.() ?? time ?? 0;
+
+function problemsOf({ condition, holderId }) {
+  return {
+    isBroken: millisOf(condition.reportedBroken?.at) > millisOf(condition.fixedAt),
+    isMissing: Object.keys(condition.notFound).some((key) => key.includes(holderId ?? "none")),
+  };
 }
 
 export async function audit(company: DocumentReference, startingTools, log: Log, phones: Phone[]) {
@@ -128,7 +160,7 @@ export async function audit(company: DocumentReference, startingTools, log: Log,
     );
     return {
       history,
-      expected,
+      expected: { ...expected, problems: replayProblems(history) },
       copies: [tool, ...phones.map(({ view }) => view.toolById(tool.id))],
     };
   });
@@ -139,9 +171,14 @@ export async function audit(company: DocumentReference, startingTools, log: Log,
     );
 
   const loggedIds = new Set([...log.actions, ...startingTools].map(({ id }) => id));
-  const storedIds = ["transfers", "serviceEntries", "notes", "stockChanges", "tools"].flatMap(
-    (name) => [...server[name].keys()],
-  );
+  const storedIds = [
+    "transfers",
+    "serviceEntries",
+    "checks",
+    "notes",
+    "stockChanges",
+    "tools",
+  ].flatMap((name) => [...server[name].keys()]);
   const projectNames = [...server.projects.values()]
     .filter(({ sameAs }) => !sameAs)
     .map(({ name }) => name);
@@ -164,6 +201,9 @@ export async function audit(company: DocumentReference, startingTools, log: Log,
       ),
       "wrong repairs": countWrong(
         ({ status }, { isInRepair }) => (status === "in_service") === isInRepair,
+      ),
+      "wrong problems": countWrong((tool, { problems }) =>
+        isDeepStrictEqual(problemsOf(tool), problems),
       ),
       "wrong amounts": countWrong(({ stock }, { amount }) => stock?.amount === amount),
       "wrong times": misplaced.length - unknowable.size,

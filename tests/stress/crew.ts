@@ -1,6 +1,8 @@
 import { randomBytes, randomUUID } from "node:crypto";
 
 import { dayOf } from "@/domain/language/dates";
+import { NO_COORDINATES } from "@/domain/records/location";
+import { checkEntries } from "@/domain/records/problem-entries";
 import type { Random } from "@/tests/support/random";
 import type { Phone } from "@/tests/sync/support/phone";
 
@@ -13,6 +15,8 @@ const JOBS = {
   correctHolder: 3,
   changeStock: 4,
   sendForRepair: 2,
+  fix: 2,
+  check: 4,
   addNote: 1,
   addTool: 1,
   addProject: 1,
@@ -104,20 +108,49 @@ export class Crew {
     );
   }
 
+  async check(phone: Phone) {
+    const { members, people, projects } = phone.view;
+    const nameOf = (id) => (members.get(id) ?? people.get(id) ?? projects.get(id))?.name;
+    const [label, result] = [randomUUID(), this.random.pick(["here", "broken", "not_here"])];
+    const tools = this.pickTools(phone, this.random.between(1, 3), (tool) => !tool.stock);
+    const seen = { result, comment: label, photoKeys: [], ...NO_COORDINATES };
+    const entries = checkEntries(tools, seen, randomUUID());
+    await this.save(
+      phone,
+      entries.map(({ id, toolId }, index) => ({
+        kind: "check",
+        id,
+        toolId,
+        label,
+        result,
+        searchedName: nameOf(tools[index].holderId),
+      })),
+      () => phone.save(entries),
+    );
+  }
+
   sendForRepair(phone: Phone) {
+    return this.logRepair(phone, "repair", { setsInService: true });
+  }
+
+  fix(phone: Phone) {
+    return this.logRepair(phone, "fix", { setsInService: false, outcome: "fixed" });
+  }
+
+  private logRepair(phone: Phone, kind: Action["kind"], effect: object) {
     const [label, date] = [randomUUID(), dayOf(Date.now() + phone.clockError)];
     const repair = {
       type: "repair",
       date,
       text: label,
-      setsInService: true,
+      ...effect,
       costCents: null,
       photoKey: null,
     };
     return this.saveOne(
       phone,
       (tool) => !tool.stock,
-      { kind: "repair", label },
+      { kind, label },
       { kind: "service", ...repair },
     );
   }

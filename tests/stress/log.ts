@@ -8,7 +8,16 @@ export interface TakenPhoto {
 
 /** One thing done to one tool, or one project added. */
 export interface Action {
-  kind: "transfer" | "correction" | "repair" | "note" | "stock" | "newTool" | "newProject";
+  kind:
+    | "transfer"
+    | "correction"
+    | "repair"
+    | "fix"
+    | "check"
+    | "note"
+    | "stock"
+    | "newTool"
+    | "newProject";
   /** Of the document that it should become. */
   id: string;
   memberId: string;
@@ -17,6 +26,9 @@ export interface Action {
   label?: string;
   /** Holders go by name, because two phones may each add a project of one name. */
   holderName?: string;
+  result?: "here" | "broken" | "not_here";
+  /** For a check: the holder that its phone had on record. */
+  searchedName?: string;
   change?: number;
   counted?: number;
   photos: TakenPhoto[];

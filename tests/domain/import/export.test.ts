@@ -4,6 +4,7 @@ import { byId, EMPTY_MIRROR } from "@/domain/mirror/mirror";
 import { readSheet } from "@/functions/import/read-sheet";
 import { aCategory, aProject, aStock, aTool, at } from "@/tests/support/builders";
 import { importedValues, previewOf } from "@/tests/support/import";
+import { aBrokenTool, aMissingTool } from "@/tests/support/problem-builders";
 
 const cellOf = (value) => toCsv([[value]]).trim();
 
@@ -87,4 +88,12 @@ test("skipped rows are saved under their headings, with the reason", () => {
   const saved = skippedRowsCsv(readSheet(Buffer.from(file)), previewOf(file).errors);
 
   expect(saved.trim()).toBe("Row,Problem,Name,Serial\r\n3,The name is missing.,,A2");
+});
+
+test("an export says which tools are broken or missing", () => {
+  const lines = inventoryCsv([aBrokenTool(), aMissingTool(), aTool()], EMPTY_MIRROR)
+    .trim()
+    .split("\r\n");
+
+  expect(lines.map((line) => line.split(",").at(-1))).toEqual(["Problem", "Broken", "Missing", ""]);
 });
