@@ -41,7 +41,6 @@ export function WorkplaceField({
       <SelectField
         label={t("Working at (optional)")}
         value={chosen?.name}
-        placeholder={t("No place")}
         icon={chosen && PROJECT_ICONS[chosen.kind]}
         onPress={() => setOpen(true)}
       />

@@ -77,6 +77,7 @@ test("where a person is working is remembered for the next hand-over to them", a
   await tap("Someone or somewhere else");
   await tap("Olga Marsh", "radio");
   await tap(/^Working at/);
+  await screen.findByRole("radio", { name: "No place" });
   await tap("Wharf", "radio");
   await saveTransfer();
   await restartApp({ at: `transfer/${ladder.id}` });
