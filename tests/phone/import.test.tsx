@@ -63,7 +63,7 @@ test("an import whose reply was lost goes in once when tried again", async () =>
   await screen.findByText("201 rows");
   void network.link.dropReplies({ only: "functions", after: "importRows" });
   await tap("Import 201 tools");
-  await screen.findByText(/needs a connection/);
+  await screen.findByText(/server is not answering/);
 
   network.link.restore();
   await tap("Import 201 tools");

@@ -1,18 +1,19 @@
-import * as toolsService from "@/services/tools.service";
+import * as mirrorService from "@/services/mirror.service";
 import { testBackend } from "@/tests/support/backend";
 import { makeCompany } from "@/tests/support/company";
 
 import { openAppAs, scanner, screen } from "./support";
 import { heading, SAW } from "./support/scan";
 
-const { fetchToolPage } = toolsService;
+const { fetchPage } = mirrorService;
 let letToolsLoad: () => void;
 
 function holdBackTools() {
   const mayLoad = new Promise<void>((resolve) => (letToolsLoad = resolve));
-  jest
-    .spyOn(toolsService, "fetchToolPage")
-    .mockImplementation((...args) => mayLoad.then(() => fetchToolPage(...args)));
+  jest.spyOn(mirrorService, "fetchPage").mockImplementation(async (collection, page) => {
+    if (collection.name === "tools") await mayLoad;
+    return fetchPage(collection, page);
+  });
 }
 
 beforeEach(async () => {
