@@ -125,11 +125,6 @@ export function TransferForm({
         error={errors.to?.message}
         onChange={chooseDestination}
       />
-      <WorkplaceField
-        to={to}
-        value={atId}
-        onChange={(id) => form.setValue("atId", id, { shouldDirty: true })}
-      />
       {alreadyThereNote && <Banner tone="blue" icon="info-outline" text={alreadyThereNote} />}
       {leftOut > 0 && (
         <Banner
@@ -151,6 +146,11 @@ export function TransferForm({
           max={onlyTool ? MAX_TRANSFER_PHOTOS : MAX_GROUP_PHOTOS}
         />
       </View>
+      <WorkplaceField
+        to={to}
+        value={atId}
+        onChange={(id) => form.setValue("atId", id, { shouldDirty: true })}
+      />
       <BackByField control={form.control} tools={lineup.going} to={to} />
       <FormTextField
         control={form.control}
