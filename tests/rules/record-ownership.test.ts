@@ -5,6 +5,7 @@ import {
   aCheck,
   aNote,
   aPhotoKey,
+  aReturnUpdate,
   aServiceEntry,
   aStockChange,
   aTransfer,
@@ -19,6 +20,7 @@ const RECORD_BY = {
   "service entry": (id) => aServiceEntry({ byMemberId: id }),
   "stock change": (id) => aStockChange({ byMemberId: id }),
   check: (id) => aCheck({ byMemberId: id }),
+  "return update": (id) => aReturnUpdate({ byMemberId: id }),
   note: (id) => aNote({ byMemberId: id }),
 };
 
