@@ -8,6 +8,7 @@ import type { Owner } from "@/domain/photos/photo-keys";
 import { type Category, starterCategories } from "@/domain/tools/category";
 
 import { workdaysAgo } from "./calendar";
+import { CATEGORY_INTERVALS } from "./due-dates";
 import { DEMO_LOGINS } from "./logins";
 import type { Backdrop } from "./pictures/backdrops";
 
@@ -135,6 +136,7 @@ export const CATEGORIES: Category[] = CATEGORY_NAMES.map((name) => ({
   name,
   nameLower: name.toLowerCase(),
   sameAs: null,
+  intervals: CATEGORY_INTERVALS[name] ?? {},
   isDeleted: false,
   updatedAt: 0,
 }));

@@ -1,5 +1,6 @@
 import { type Holder, NOBODY } from "@/domain/holders/holder";
-import type { ServiceType } from "@/domain/records/kinds/service-entry";
+import type { ReturnUpdate } from "@/domain/records/kinds/return-update";
+import type { ServiceOutcome, ServiceType } from "@/domain/records/kinds/service-entry";
 import type { StockChangeType } from "@/domain/records/kinds/stock-change";
 import type { ReportedResult } from "@/domain/records/problem-entries";
 
@@ -20,6 +21,8 @@ interface HandOverDetails {
   from?: Holder;
   /** Made while field transfers were switched off. */
   isRequest?: boolean;
+  /** For a loan: its Back by day, in days from today. */
+  backInDays?: number;
   /** Shared by the tools of one load. */
   batchId?: string;
   /** The office had retired the tool, so the hand-over was refused. */
@@ -31,7 +34,15 @@ export type HandOver = { kind: "transfer"; to: Holder; place: SiteId } & HandOve
 export type Deed =
   | HandOver
   | { kind: "check"; result: ReportedResult; comment: string }
-  | { kind: "service"; type: ServiceType; text: string; costCents: number | null }
+  | {
+      kind: "service";
+      type: ServiceType;
+      text: string;
+      costCents: number | null;
+      outcome?: ServiceOutcome;
+    }
+  | { kind: "rental"; vendor: string; backInDays: number }
+  | { kind: "returnUpdate"; update: ReturnUpdate }
   | { kind: "costCorrection"; costCents: number }
   | { kind: "holderCorrection"; to: Holder; reason: string }
   | { kind: "note"; text: string }
@@ -66,6 +77,18 @@ export function serviced(type: ServiceType, text: string, costCents: number | nu
 /** Corrects the tool's latest service entry. */
 export function correctedCost(costCents: number): Deed {
   return { kind: "costCorrection", costCents };
+}
+
+export function failedInspection(text: string): Deed {
+  return { kind: "service", type: "inspection", outcome: "failed", text, costCents: null };
+}
+
+export function rented(vendor: string, backInDays: number): Deed {
+  return { kind: "rental", vendor, backInDays };
+}
+
+export function returnedToVendor(): Deed {
+  return { kind: "returnUpdate", update: { type: "returned_to_vendor" } };
 }
 
 export function noted(text: string): Deed {

@@ -4,11 +4,14 @@ import {
   correctedCost,
   correctedHolder,
   counted,
+  failedInspection,
   handedTo,
   type Happening,
   noted,
+  rented,
   reported,
   returned,
+  returnedToVendor,
   sentTo,
   serviced,
 } from "./happening";
@@ -99,8 +102,10 @@ export const HISTORIES: Record<string, Happening[]> = {
     [workdaysAgo(1, 16, 25), "tom", returned({ comment: "Drained, and the hose is coiled." })],
   ],
   "plate-compactor": [
+    [workdaysAgo(15, 8, 10), "dana", rented("Northside Equipment", 1)],
     [workdaysAgo(9, 6, 40), "jose", sentTo("northgate-garage", { photoCount: 2 })],
     [workdaysAgo(3, 13, 50), "jose", serviced("inspection", "Belt tightened, oil topped up.")],
+    [workdaysAgo(1, 16, 50), "jose", returnedToVendor()],
   ],
   "plate-compactor-2": [
     [
@@ -111,9 +116,12 @@ export const HISTORIES: Record<string, Happening[]> = {
   ],
   "shop-vacuum-2": [[workdaysAgo(4, 6, 45), "jose", sentTo("truck-4")]],
   "concrete-mixer": [
+    [workdaysAgo(15, 8, 5), "dana", rented("Valley Rentals", 9)],
     [workdaysAgo(8, 14, 45), "dana", sentTo("mill-street", { comment: "Lakeside is finished." })],
   ],
-  "angle-grinder": [[workdaysAgo(5, 12, 10), "keisha", handedTo("marco", "harbor-clinic")]],
+  "angle-grinder": [
+    [workdaysAgo(5, 12, 10), "keisha", handedTo("marco", "harbor-clinic", { backInDays: 0 })],
+  ],
   "old-grinder": [
     [workdaysAgo(7, 10, 20), "tom", serviced("inspection", "Bearings are gone. Not worth fixing.")],
     [
@@ -125,12 +133,23 @@ export const HISTORIES: Record<string, Happening[]> = {
   "circular-saw-2": [FRAMING_LOAD],
   "framing-nailer-2": [FRAMING_LOAD],
   "ladder-2": [FRAMING_LOAD],
-  "generator-2": [[workdaysAgo(1, 7, 50), "jose", sentTo("northgate-garage", { isRequest: true })]],
+  "generator-2": [
+    [workdaysAgo(15, 8, 0), "dana", rented("Valley Rentals", -2)],
+    [workdaysAgo(1, 7, 50), "jose", sentTo("northgate-garage", { isRequest: true })],
+  ],
   "work-light": [
     [workdaysAgo(7, 6, 30), "priya", sentTo("northgate-garage")],
     [minutesAgo(240), "jose", handedTo("priya", "harbor-clinic", { atId: "harbor-clinic" })],
   ],
-  "shop-vacuum": [[workdaysAgo(2, 14, 0), "priya", handedTo("marco", "harbor-clinic")]],
+  "shop-vacuum": [
+    [workdaysAgo(2, 14, 0), "priya", handedTo("marco", "harbor-clinic", { backInDays: -1 })],
+  ],
+  "drill-driver": [
+    [workdaysAgo(12, 7, 20), "jose", serviced("inspection", "Chuck and case are good.")],
+  ],
+  "hammer-drill-2": [
+    [workdaysAgo(1, 7, 10), "jose", failedInspection("The clutch doesn't release.")],
+  ],
   ladder: [[workdaysAgo(5, 7, 45), "priya", serviced("inspection", "Rails and feet are good.")]],
   "deck-screws": [
     [workdaysAgo(10, 15, 30), "tom", counted("used", -6)],

@@ -18,6 +18,7 @@ import { buildTool } from "@/domain/tools/new-tool";
 import { lastEventAt, type Tool } from "@/domain/tools/tool";
 
 import { demoMember, ownerOf, SITES } from "./company";
+import { dayFromNow, ownSchedules } from "./due-dates";
 import type { Deed, HandOver, Happening } from "./happening";
 import { HISTORIES } from "./histories";
 import { type DemoPhoto, photosOfHandOver, photosOfTool } from "./photos";
@@ -44,11 +45,27 @@ function entryOf(
   at: number,
   photos: DemoPhoto[],
   earlier: ToolRecord[],
+  now: number,
 ): RecordEntry {
   if (deed.kind === "transfer") {
-    const { to, atId, place, comment = null } = deed;
+    const { to, atId, place, backInDays, comment = null } = deed;
+    const backBy = backInDays === undefined ? null : dayFromNow(backInDays, now);
     const { lat, lng } = SITES[place];
-    return { ...ids, kind: "transfer", to, atId, comment, lat, lng, photoKeys: keysOf(photos) };
+    return {
+      ...ids,
+      kind: "transfer",
+      to,
+      atId,
+      backBy,
+      comment,
+      lat,
+      lng,
+      photoKeys: keysOf(photos),
+    };
+  }
+  if (deed.kind === "rental") {
+    const day = dayFromNow(deed.backInDays, now);
+    return { ...ids, kind: "returnUpdate", update: { type: "rented", vendor: deed.vendor, day } };
   }
   if (deed.kind === "holderCorrection") return correctionOf(ids.toolId, deed, ids.id);
   if (deed.kind === "service") {
@@ -134,13 +151,14 @@ export function replayHistory(given: DemoTool, company: Company, now: number): T
     at: given.added(now),
   });
 
-  let story: ToolStory = { asAdded, tool: asAdded, records: [], photos: ownPhotos };
+  const tool = { ...asAdded, ...ownSchedules(now)[given.id] };
+  let story: ToolStory = { asAdded, tool, records: [], photos: ownPhotos };
   for (const happening of HISTORIES[given.id] ?? []) {
     const [when, by, deed] = happening;
     const number = story.records.filter(({ kind }) => kind === deed.kind).length + 1;
     const id = `${given.id}-${deed.kind}-${number}`;
     const photos = deed.kind === "transfer" ? photosOfHandOver(id, given, by, deed) : [];
-    const entry = entryOf(deed, { id, toolId: given.id }, when(now), photos, story.records);
+    const entry = entryOf(deed, { id, toolId: given.id }, when(now), photos, story.records, now);
     const arrived = sendFromPhone(entry, story.tool, happening, now);
     const { isRequest, wasRetired } = handOverIn(deed);
     const companyThen = { ...company, fieldTransfersEnabled: !isRequest };

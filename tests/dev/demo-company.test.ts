@@ -6,6 +6,8 @@ import { HISTORIES } from "@/dev/demo/histories";
 import { DEMO_LOGINS } from "@/dev/demo/logins";
 import { seedDemoCompany } from "@/dev/demo/seed";
 import { isLoad, splitByTool } from "@/domain/activity/loads";
+import { overdueKindOf } from "@/domain/due/due";
+import { dayOf } from "@/domain/language/dates";
 import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
 import { crossedTransferIds, transferSchema } from "@/domain/records/kinds/transfer";
 import { isLowStock } from "@/domain/stock/stock";
@@ -108,4 +110,14 @@ test("there is a place of each kind", async () => {
   const kinds = (await readAll(data.projects)).map(({ kind }) => kind);
 
   expect(new Set(kinds)).toEqual(new Set(["job", "yard", "vehicle"]));
+});
+
+test("a tool is overdue in each way, maintenance aside", async () => {
+  const categories = new Map((await readAll(data.categories)).map((each) => [each.id, each]));
+
+  const kinds = tools.flatMap(
+    (tool) => overdueKindOf(tool, { categories, today: dayOf(Date.now()) }) ?? [],
+  );
+
+  expect(kinds.sort()).toEqual(["calibration", "inspection", "loan", "rental"]);
 });

@@ -15,6 +15,7 @@ const COLLECTIONS = {
   repair: "serviceEntries",
   fix: "serviceEntries",
   check: "checks",
+  returnUpdate: "returnUpdates",
   note: "notes",
   stock: "stockChanges",
   newTool: "tools",
@@ -74,7 +75,7 @@ function timesInFeed({ kind, id, toolId, label }, server) {
   if (!label)
     return count(
       server.activity.keys(),
-      (rowId) => rowId.endsWith(id) && /^(stock|tool_added)-/.test(rowId),
+      (rowId) => rowId.endsWith(id) && /^(stock|returnUpdate|tool_added)-/.test(rowId),
     );
   const rows = [...server.activity.values()].filter(
     (row) =>
@@ -121,7 +122,7 @@ function replayProblems(actions) {
   let isBroken = false;
   let holderNow;
   for (const { kind, state, holderName, result, searchedName } of actions) {
-    if (state !== "applied" || kind === "note") continue;
+    if (state !== "applied" || kind === "note" || kind === "returnUpdate") continue;
     holderNow = holderName ?? holderNow;
     if (result === "broken") isBroken = true;
     if (kind === "fix") isBroken = false;
@@ -129,6 +130,18 @@ function replayProblems(actions) {
     else if (kind !== "correction") searchedSinceSeen.clear();
   }
   return { isBroken, isMissing: searchedSinceSeen.has(holderNow) };
+}
+
+function replayReturnDays(actions) {
+  const days = { backBy: undefined, returnBy: undefined };
+  let lastTransferId;
+  for (const { kind, id, state, returnDay, loanId } of actions) {
+    if (state !== "applied") continue;
+    if (COLLECTIONS[kind] === "transfers") [lastTransferId, days.backBy] = [id, returnDay];
+    if (kind === "returnUpdate" && !loanId) days.returnBy = returnDay;
+    if (loanId && loanId === lastTransferId) days.backBy = returnDay;
+  }
+  return days;
 }
 
 /** The server's copy of a tool has Firestore's times, and a phone's has numbers. */
@@ -160,7 +173,7 @@ export async function audit(company: DocumentReference, startingTools, log: Log,
     );
     return {
       history,
-      expected: { ...expected, problems: replayProblems(history) },
+      expected: { ...expected, problems: replayProblems(history), ...replayReturnDays(history) },
       copies: [tool, ...phones.map(({ view }) => view.toolById(tool.id))],
     };
   });
@@ -175,6 +188,7 @@ export async function audit(company: DocumentReference, startingTools, log: Log,
     "transfers",
     "serviceEntries",
     "checks",
+    "returnUpdates",
     "notes",
     "stockChanges",
     "tools",
@@ -201,6 +215,10 @@ export async function audit(company: DocumentReference, startingTools, log: Log,
       ),
       "wrong repairs": countWrong(
         ({ status }, { isInRepair }) => (status === "in_service") === isInRepair,
+      ),
+      "wrong return days": countWrong(
+        ({ lastTransfer, rental }, { backBy, returnBy }) =>
+          lastTransfer?.loan?.backBy === backBy && rental?.returnBy === returnBy,
       ),
       "wrong problems": countWrong((tool, { problems }) =>
         isDeepStrictEqual(problemsOf(tool), problems),

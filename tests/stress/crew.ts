@@ -17,6 +17,7 @@ const JOBS = {
   sendForRepair: 2,
   fix: 2,
   check: 4,
+  setReturnDay: 3,
   addNote: 1,
   addTool: 1,
   addProject: 1,
@@ -51,6 +52,7 @@ export class Crew {
     const to = this.random.pick([...phone.view.members.values(), ...phone.view.projects.values()]);
     const photos = await takePhotos(phone, tools.length > 0 ? this.random.between(1, 3) : 0);
     const label = randomUUID();
+    const returnDay = this.random.pick([this.aReturnDay(), undefined]);
     const form = await phone.fillInTransfer(
       tools,
       to,
@@ -64,9 +66,10 @@ export class Crew {
         toolId,
         label,
         holderName: to.name,
+        returnDay,
         photos,
       })),
-      () => phone.save(form.map((entry) => ({ ...entry, comment: label }))),
+      () => phone.save(form.map((entry) => ({ ...entry, comment: label, backBy: returnDay }))),
     );
   }
 
@@ -155,6 +158,21 @@ export class Crew {
     );
   }
 
+  /** Extends the tool's loan if the phone knows of one, and else marks it as rented. */
+  async setReturnDay(phone: Phone) {
+    if (phone.view.me.role !== "admin") return;
+    for (const { id: toolId, lastTransfer } of this.pickTools(phone, 1, (tool) => !tool.stock)) {
+      const [day, loanId] = [this.aReturnDay(), lastTransfer?.loan && lastTransfer.id];
+      const update = loanId
+        ? { type: "loan_extended", transferId: loanId, day }
+        : { type: "rented", vendor: "Valley Rentals", day };
+      const ids = { kind: "returnUpdate", id: randomUUID(), toolId };
+      await this.save(phone, [{ ...ids, returnDay: day, loanId }], () =>
+        phone.save([{ ...ids, update }]),
+      );
+    }
+  }
+
   addNote(phone: Phone) {
     const label = randomUUID();
     return this.saveOne(phone, () => true, { kind: "note", label }, { kind: "note", text: label });
@@ -173,6 +191,10 @@ export class Crew {
     await this.save(phone, [{ kind: "newProject", id: project.id, holderName: project.name }], () =>
       phone.workspace.fieldWork.saveNewProject(project),
     );
+  }
+
+  private aReturnDay() {
+    return `2040-01-${this.random.between(10, 31)}`;
   }
 
   private aProjectName() {

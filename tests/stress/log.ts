@@ -14,6 +14,7 @@ export interface Action {
     | "repair"
     | "fix"
     | "check"
+    | "returnUpdate"
     | "note"
     | "stock"
     | "newTool"
@@ -29,6 +30,10 @@ export interface Action {
   result?: "here" | "broken" | "not_here";
   /** For a check: the holder that its phone had on record. */
   searchedName?: string;
+  /** For a loan or a return update: the day that it sets. */
+  returnDay?: string;
+  /** For an extension: the transfer that made the loan. Without it, the update is of a rental. */
+  loanId?: string;
   change?: number;
   counted?: number;
   photos: TakenPhoto[];

@@ -20,6 +20,8 @@ import {
 import { aBrokenTool, aMissingTool } from "@/tests/support/problem-builders";
 
 const directory = {
+  categories: new Map(),
+  today: "2027-01-04",
   members: new Map([aMember(), aMember({ id: "gone", active: false })].map((m) => [m.id, m])),
   projects: new Map([["clinic", aProject()]]),
 };

@@ -12,10 +12,14 @@ import {
 } from "@/tests/support/builders";
 import { aDirectory } from "@/tests/support/queue-builders";
 
-const directory = aDirectory({
-  members: [aMember(), aMember({ id: "ray", active: false })],
-  projects: [aProject(), aProject({ id: "school", status: "archived" })],
-});
+const directory = {
+  ...aDirectory({
+    members: [aMember(), aMember({ id: "ray", active: false })],
+    projects: [aProject(), aProject({ id: "school", status: "archived" })],
+  }),
+  categories: new Map(),
+  today: "2027-01-04",
+};
 
 const byBen = (fields: Partial<Transfer>): Transfer =>
   aTransfer({ byMemberId: "ben", photoKeys: [aPhotoKey("photo", "ben")], ...fields });
