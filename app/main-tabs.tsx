@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { useReopenDraft } from "@/components/drafts/use-draft";
 import { TabBar } from "@/components/navigation/tab-bar";
+import { SharedToDo } from "@/components/to-do/shared-to-do";
 import { useToast } from "@/components/ui/toast";
 import { isAdmin } from "@/domain/company/permissions";
 import { t } from "@/domain/language/words";
@@ -39,17 +40,19 @@ export function MainTabs(): ReactElement {
 
   if (firstTab === null) return <ConnectingScreen />;
   return (
-    <Tabs.Navigator
-      initialRouteName={firstTab}
-      backBehavior={isWide ? "fullHistory" : "firstRoute"}
-      screenOptions={({ route }) => ({ headerShown: false, title: PAGES[route.name].title() })}
-      tabBar={(props) => (isWide ? null : <TabBar {...props} />)}
-    >
-      <Tabs.Screen name="Inventory" component={InventoryScreen} />
-      <Tabs.Screen name="ToDo" component={ToDoScreen} />
-      <Tabs.Screen name="Crew" component={CrewScreen} />
-      <Tabs.Screen name="Projects" component={ProjectsScreen} />
-      {isAdmin(me) && <Tabs.Screen name="Activity" component={ActivityScreen} />}
-    </Tabs.Navigator>
+    <SharedToDo>
+      <Tabs.Navigator
+        initialRouteName={firstTab}
+        backBehavior={isWide ? "fullHistory" : "firstRoute"}
+        screenOptions={({ route }) => ({ headerShown: false, title: PAGES[route.name].title() })}
+        tabBar={(props) => (isWide ? null : <TabBar {...props} />)}
+      >
+        <Tabs.Screen name="Inventory" component={InventoryScreen} />
+        <Tabs.Screen name="ToDo" component={ToDoScreen} />
+        <Tabs.Screen name="Crew" component={CrewScreen} />
+        <Tabs.Screen name="Projects" component={ProjectsScreen} />
+        {isAdmin(me) && <Tabs.Screen name="Activity" component={ActivityScreen} />}
+      </Tabs.Navigator>
+    </SharedToDo>
   );
 }

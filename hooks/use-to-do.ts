@@ -9,19 +9,22 @@ import { useNow } from "./use-now";
 import { useQueue } from "./use-outbox";
 import { useWorkspace } from "./use-workspace";
 
-export function useToDoContext(): ToDoContext {
+/** Each new time has every tool tested again, and no row depends on the exact minute. */
+const RETEST_TOOLS_EVERY_MS = 15 * 60_000;
+
+export function useToDoContext(refreshEveryMs?: number): ToDoContext {
   const directory = useDirectory();
   const me = useMe();
   const company = useCompany();
   const categories = useCompanyView((view) => view.categories);
-  const now = useNow();
+  const now = useNow(refreshEveryMs);
   const today = useToday();
   return { ...directory, me, company, categories, now, today };
 }
 
 /** The viewer's To do, from what this device holds. */
 export function useToDo(): ToDoSection[] {
-  const context = useToDoContext();
+  const context = useToDoContext(RETEST_TOOLS_EVERY_MS);
   const tools = useCompanyView((view) => view.tools);
   const requests = useCompanyView((view) => view.mirror.requests);
   const items = useQueue((queue) => queue.items);

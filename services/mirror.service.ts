@@ -101,7 +101,7 @@ export async function fetchPage<Name extends MirroredName>(
 ): Promise<Fetched<Name>> {
   const page = query(
     collectionOf(collection),
-    // Answered requests pile up for years, and a new phone needs none of them.
+    // Answered requests pile up for years, and a new phone needs only the latest.
     ...(collection.name === "requests" ? [where("state", "==", "pending")] : []),
     orderBy(documentId()),
     ...(afterId ? [startAfter(afterId)] : []),

@@ -6,19 +6,17 @@ import { NoMatches } from "@/components/holders/no-matches";
 import { NoProjects } from "@/components/projects/no-projects";
 import { ProjectRow } from "@/components/projects/project-row";
 import { SyncBanner } from "@/components/sync/sync-banner";
-import { Banner } from "@/components/ui/banner";
 import { SearchBox } from "@/components/ui/fields/search-box";
 import { FloatingButton } from "@/components/ui/floating-button";
 import { Screen } from "@/components/ui/layout/screen";
 import { ScreenList } from "@/components/ui/layout/screen-list";
 import { SectionLabel } from "@/components/ui/layout/section-label";
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
-import { isAdmin } from "@/domain/company/permissions";
-import { countHeldBy, withoutPeoplesTools } from "@/domain/holders/holdings";
+import { countHeldBy } from "@/domain/holders/holdings";
 import { groupedByKind, type Project, type ProjectKind } from "@/domain/holders/project";
 import { t } from "@/domain/language/words";
 import { mentions } from "@/domain/tool-search/mentions";
-import { useDirectory, useMe } from "@/hooks/use-company-view";
+import { useDirectory } from "@/hooks/use-company-view";
 import { useHoldings } from "@/hooks/use-holdings";
 
 const HEADINGS: Record<ProjectKind, () => string> = {
@@ -29,7 +27,6 @@ const HEADINGS: Record<ProjectKind, () => string> = {
 
 export function ProjectsScreen(): ReactElement {
   const navigation = useNavigation();
-  const me = useMe();
   const { projects } = useDirectory();
   const holdings = useHoldings("project");
   const [search, setSearch] = useState("");
@@ -41,9 +38,6 @@ export function ProjectsScreen(): ReactElement {
   const toolCount = countHeldBy(jobs, holdings);
   const archived = byName.filter(({ status }) => status === "archived");
   const listed = tab === "archived" && archived.length > 0 ? archived : active;
-  const strandedCount = withoutPeoplesTools(
-    archived.flatMap(({ id }) => holdings.get(id) ?? []),
-  ).length;
 
   const found = listed.filter(({ name, address }) => mentions(`${name} ${address ?? ""}`, search));
 
@@ -92,18 +86,6 @@ export function ProjectsScreen(): ReactElement {
               ]}
             />
             <SyncBanner />
-            {isAdmin(me) && strandedCount > 0 && (
-              <Banner
-                tone="amber"
-                icon="inventory-2"
-                title={t("{{count}} tools need a holder", {
-                  count: strandedCount,
-                  defaultValue_one: "{{count}} tool needs a holder",
-                })}
-                text={t("Left at an archived project.")}
-                onPress={() => setTab("archived")}
-              />
-            )}
             {projects.size > 1 && (
               <SearchBox
                 label={t("Search projects")}

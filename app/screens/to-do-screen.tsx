@@ -4,18 +4,18 @@ import { StyleSheet, View } from "react-native";
 import { FirstLoadCard } from "@/components/inventory/first-load-card";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { SectionCard } from "@/components/to-do/section-card";
+import { useSharedToDo } from "@/components/to-do/shared-to-do";
 import { ToDoHero } from "@/components/to-do/to-do-hero";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import { t } from "@/domain/language/words";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
-import { useToDo } from "@/hooks/use-to-do";
 import { spacing } from "@/theme";
 
 export function ToDoScreen(): ReactElement {
   const { isWide } = useLayout();
-  const sections = useToDo();
+  const sections = useSharedToDo();
   const isComplete = useCompanyView((view) => view.isComplete);
   const loadedCount = useCompanyView((view) => view.company.activeToolCount);
   const listsRefusedWork = sections.some(({ name }) => name === "notSent");

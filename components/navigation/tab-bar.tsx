@@ -3,19 +3,19 @@ import type { Route } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useSharedToDo } from "@/components/to-do/shared-to-do";
 import { Badge } from "@/components/ui/badge";
 import { Icon } from "@/components/ui/icon";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { t } from "@/domain/language/words";
 import { countToDo } from "@/domain/to-do/to-do";
-import { useToDo } from "@/hooks/use-to-do";
 import { colors, radius, spacing, TIGHT_FONT_SCALE, touch } from "@/theme";
 
 import { isPlace, PLACE_ICONS, PLACE_LABELS } from "./places";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const toDoCount = countToDo(useToDo());
+  const toDoCount = countToDo(useSharedToDo());
 
   function open({ key, name, params }: Route<string>): void {
     navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });

@@ -4,8 +4,7 @@ import type { CheckResult } from "@/domain/records/kinds/check";
 import { answerToHandOver, type HandedTool } from "@/domain/tools/receipt";
 import { type Action, useAction } from "@/hooks/use-action";
 import { useFieldWork } from "@/hooks/use-outbox";
-import { useSession } from "@/hooks/use-session";
-
+import { useWorkspace } from "@/hooks/use-workspace";
 
 export interface Answer {
   tool: HandedTool;
@@ -15,7 +14,7 @@ export interface Answer {
 /** Saves what the receiver says of each tool, as one Save. */
 export function useAnswer(): Action<[answers: readonly Answer[]]> {
   const fieldWork = useFieldWork();
-  const { newId } = useSession().services;
+  const { newId } = useWorkspace().services;
   const toast = useToast();
   return useAction(async (answers: readonly Answer[]) => {
     await fieldWork.saveRecords(

@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { holderIconOf, OPEN_HOLDER_PAGE } from "@/components/holders/holder-looks";
+import { CorrectButton } from "@/components/receipts/dispute";
 import type { Holder } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
@@ -64,5 +65,9 @@ export function LowStockLine({ row }: { row: ToDoRow<"lowStock"> }): ReactElemen
 export function UnconfirmedLine({ row }: { row: ToDoRow<"unconfirmed"> }): ReactElement {
   const [first] = row.tools;
   const openReceiver = useOpenHolder(holderOf(first));
-  return <ToDoLine row={row} picture={first} onPress={openReceiver} />;
+  return (
+    <ToDoLine row={row} picture={first} onPress={openReceiver}>
+      <CorrectButton tools={row.tools} />
+    </ToDoLine>
+  );
 }

@@ -1,10 +1,15 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, type ReactNode, useState } from "react";
 
+import { FixedButton } from "@/components/problems/fixed-button";
+import { FoundButton } from "@/components/problems/found-sheet";
+import { HandOverProof, SettleButtons } from "@/components/receipts/dispute";
 import { RetireSheet } from "@/components/tool-detail/retire-sheet";
+import { Sheet } from "@/components/ui/sheets/sheet";
 import { isAdmin } from "@/domain/company/permissions";
 import { t } from "@/domain/language/words";
 import type { ToDoRow } from "@/domain/to-do/to-do";
+import { wasHandedOver } from "@/domain/tools/receipt";
 import { useMe } from "@/hooks/use-company-view";
 
 import { LineButton, ToDoLine } from "./to-do-line";
@@ -30,6 +35,7 @@ export function MissingLine({ row }: { row: ToDoRow<"missing"> }): ReactElement 
   return (
     <>
       <ProblemLine row={row}>
+        <FoundButton tool={row.tool} />
         {isAdmin(me) && <LineButton label={t("Retire")} onPress={() => setRetiring(true)} />}
       </ProblemLine>
       <RetireSheet visible={isRetiring} tool={row.tool} onClose={() => setRetiring(false)} />
@@ -38,17 +44,26 @@ export function MissingLine({ row }: { row: ToDoRow<"missing"> }): ReactElement 
 }
 
 export function BrokenLine({ row }: { row: ToDoRow<"broken"> }): ReactElement {
-  const navigation = useNavigation();
   return (
     <ProblemLine row={row}>
-      <LineButton
-        label={t("Log repair")}
-        onPress={() => navigation.navigate("ServiceEntry", { toolId: row.tool.id })}
-      />
+      <FixedButton tool={row.tool} />
     </ProblemLine>
   );
 }
 
-export function DisputedLine({ row }: { row: ToDoRow<"disputed"> }): ReactElement {
-  return <ProblemLine row={row}>{null}</ProblemLine>;
+export function DisputedLine({ row }: { row: ToDoRow<"disputed"> }): ReactElement | null {
+  const { tool } = row;
+  const [isOpen, setOpen] = useState(false);
+  if (!wasHandedOver(tool)) return null;
+  return (
+    <>
+      <ProblemLine row={row}>
+        <LineButton label={t("See photo")} onPress={() => setOpen(true)} />
+        <SettleButtons tool={tool} />
+      </ProblemLine>
+      <Sheet visible={isOpen} title={t("At the hand-over")} onClose={() => setOpen(false)}>
+        <HandOverProof tool={tool} />
+      </Sheet>
+    </>
+  );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { DueCard } from "@/components/due/due-card";
+import { DisputeCard } from "@/components/receipts/dispute";
 import { StockCard } from "@/components/stock/stock-card";
 import type { Tool } from "@/domain/tools/tool";
 import { useLayout } from "@/hooks/use-layout";
@@ -35,6 +36,7 @@ export function ToolOverview({
       <View style={[styles.stack, isTablet && styles.factsColumn]}>
         <ToolFacts tool={tool} onShowDetails={onShowDetails} />
         <ToolNotices tool={tool} />
+        <DisputeCard tool={tool} />
         <OwnRequests toolId={tool.id} />
         {tool.stock && <StockCard tool={tool} stock={tool.stock} />}
         <HolderCard tool={tool} />

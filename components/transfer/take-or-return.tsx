@@ -71,7 +71,7 @@ interface HandOverCameraProps extends Route {
   onClose: () => void;
 }
 
-function HandOverCamera({ tool, from, to, onClose }: HandOverCameraProps): ReactElement {
+export function HandOverCamera({ tool, from, to, onClose }: HandOverCameraProps): ReactElement {
   const [formId] = useState(useWorkspace().services.newId);
   const me = useMe();
   const isRequest = needsApproval(me, useCompany());

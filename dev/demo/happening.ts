@@ -1,4 +1,5 @@
 import { type Holder, NOBODY } from "@/domain/holders/holder";
+import type { CheckResult } from "@/domain/records/kinds/check";
 import type { ReturnUpdate } from "@/domain/records/kinds/return-update";
 import type { ServiceOutcome, ServiceType } from "@/domain/records/kinds/service-entry";
 import type { StockChangeType } from "@/domain/records/kinds/stock-change";
@@ -45,6 +46,7 @@ export type Deed =
   | { kind: "returnUpdate"; update: ReturnUpdate }
   | { kind: "costCorrection"; costCents: number }
   | { kind: "holderCorrection"; to: Holder; reason: string }
+  | { kind: "answer"; result: CheckResult }
   | { kind: "note"; text: string }
   | { kind: "stock"; type: StockChangeType; change: number; counted?: number };
 
@@ -89,6 +91,11 @@ export function rented(vendor: string, backInDays: number): Deed {
 
 export function returnedToVendor(): Deed {
   return { kind: "returnUpdate", update: { type: "returned_to_vendor" } };
+}
+
+/** The receiver's answer to the tool's last hand-over. */
+export function answered(result: CheckResult): Deed {
+  return { kind: "answer", result };
 }
 
 export function noted(text: string): Deed {

@@ -1,6 +1,7 @@
 import { minutesAgo, workdaysAgo } from "./calendar";
 import { site } from "./company";
 import {
+  answered,
   correctedCost,
   correctedHolder,
   counted,
@@ -20,6 +21,12 @@ const FRAMING_LOAD: Happening = [
   minutesAgo(25),
   "tom",
   sentTo("cedar-ridge", { batchId: "framing-load", comment: "For the second floor." }),
+];
+
+const MARCOS_LOAD: Happening = [
+  minutesAgo(150),
+  "priya",
+  handedTo("marco", "harbor-clinic", { batchId: "marcos-load" }),
 ];
 
 /** What happened to each tool, in the order that the server heard of it. */
@@ -46,6 +53,7 @@ export const HISTORIES: Record<string, Happening[]> = {
     [workdaysAgo(13, 7, 10), "keisha", sentTo("cedar-ridge")],
     [workdaysAgo(6, 11, 45), "keisha", noted("The rip fence is in the lid of the case.")],
     [workdaysAgo(2, 7, 25), "keisha", handedTo("marco", "mill-street", { comment: "New blade." })],
+    [workdaysAgo(2, 7, 40), "marco", answered("here")],
     [minutesAgo(35), "marco", serviced("inspection", "Guard and brake are sound.")],
   ],
   generator: [
@@ -121,6 +129,7 @@ export const HISTORIES: Record<string, Happening[]> = {
   ],
   "angle-grinder": [
     [workdaysAgo(5, 12, 10), "keisha", handedTo("marco", "harbor-clinic", { backInDays: 0 })],
+    [workdaysAgo(5, 12, 25), "marco", answered("here")],
   ],
   "old-grinder": [
     [workdaysAgo(7, 10, 20), "tom", serviced("inspection", "Bearings are gone. Not worth fixing.")],
@@ -129,6 +138,13 @@ export const HISTORIES: Record<string, Happening[]> = {
       "jose",
       sentTo("northgate-garage", { wasRetired: true, synced: workdaysAgo(7, 16, 30) }),
     ],
+  ],
+  "circular-saw-3": [MARCOS_LOAD],
+  "impact-driver-4": [MARCOS_LOAD],
+  "work-light-3": [MARCOS_LOAD],
+  "reciprocating-saw-3": [
+    [workdaysAgo(1, 7, 15), "priya", handedTo("marco", "mill-street")],
+    [workdaysAgo(1, 12, 40), "marco", answered("not_here")],
   ],
   "circular-saw-2": [FRAMING_LOAD],
   "framing-nailer-2": [FRAMING_LOAD],
@@ -142,7 +158,7 @@ export const HISTORIES: Record<string, Happening[]> = {
     [minutesAgo(240), "jose", handedTo("priya", "harbor-clinic", { atId: "harbor-clinic" })],
   ],
   "shop-vacuum": [
-    [workdaysAgo(2, 14, 0), "priya", handedTo("marco", "harbor-clinic", { backInDays: -1 })],
+    [workdaysAgo(3, 14, 0), "priya", handedTo("marco", "harbor-clinic", { backInDays: -1 })],
   ],
   "drill-driver": [
     [workdaysAgo(12, 7, 20), "jose", serviced("inspection", "Chuck and case are good.")],

@@ -4,6 +4,7 @@ import type { Company } from "@/domain/company/company";
 import type { Member } from "@/domain/company/member";
 import { correctionOf } from "@/domain/records/holder-correction";
 import { serviceEntrySchema } from "@/domain/records/kinds/service-entry";
+import { NO_COORDINATES } from "@/domain/records/location";
 import { trueTimeOf } from "@/domain/records/ordering";
 import {
   applyRecord,
@@ -71,6 +72,18 @@ function entryOf(
   if (deed.kind === "service") {
     const date = formatISO(at, { representation: "date" });
     return { ...ids, ...deed, date, photoKey: null, setsInService: deed.type === "repair" };
+  }
+  if (deed.kind === "answer") {
+    const transferId = earlier.findLast(({ kind }) => kind === "transfer")?.id;
+    return {
+      ...ids,
+      ...deed,
+      ...NO_COORDINATES,
+      kind: "check",
+      transferId,
+      photoKeys: [],
+      comment: null,
+    };
   }
   if (deed.kind === "costCorrection") {
     const wrong = earlier.findLast((record) => record.kind === "service");

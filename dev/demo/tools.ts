@@ -67,6 +67,10 @@ const ROWS: Row[] = [
   ["adhesive", "adhesive", "Sika", null, null, YARD],
   ["sledgehammer", "sledgehammer", "DeWalt", null, null, NOBODY],
   ["wheelbarrow", "wheelbarrow", "Ridgid", null, null, site("mill-street")],
+  ["circular-saw-3", "circularSaw", "Bosch", "GKS18V-25", "331904512", crew("priya")],
+  ["impact-driver-4", "impactDriver", "Ryobi", "PBLID02", "CS22918N077", crew("priya")],
+  ["work-light-3", "light", "Makita", "DML811", "MK-41876", crew("priya")],
+  ["reciprocating-saw-3", "recipSaw", "DeWalt", "DCS382", "DW-6618", crew("priya")],
 ];
 
 const PARTICULARS: Record<string, Partial<DemoTool>> = {

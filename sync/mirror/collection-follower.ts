@@ -1,4 +1,5 @@
 import { problemOf } from "@/domain/app-error";
+import { ANSWERED_REQUEST_AGE_MS } from "@/domain/limits";
 import {
   type CollectionChange,
   documentsIn,
@@ -122,7 +123,10 @@ export class CollectionFollower<Name extends MirroredName> {
     const goneIds = this.mirrored
       .map(({ id }) => id)
       .filter((id) => id > afterId && (lastId === null || id <= lastId));
-    const checkedUpTo = Math.max((newest?.updatedAt ?? 0) - LATE_COMMIT_MS, 1);
+    // Pages leave out answered requests. The first check finds the recent ones missing, and fetches them.
+    const uncheckedMs =
+      this.collection.name === "requests" ? ANSWERED_REQUEST_AGE_MS : LATE_COMMIT_MS;
+    const checkedUpTo = Math.max((newest?.updatedAt ?? 0) - uncheckedMs, 1);
     this.takeIn({ ...page, goneIds }, { loadedUpToId: lastId, newest, checkedUpTo });
     this.pageSize = Math.min(this.pageSize + SLOW_CONNECTION_PAGE_SIZE, PAGE_SIZE);
   }

@@ -1,6 +1,7 @@
 import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
 import { readyToSend } from "@/domain/queue/queue-rules";
 import { photoKeysOf } from "@/domain/records/records";
+import { disputeOf } from "@/domain/tools/problems";
 import { coverKeyOf, type Tool } from "@/domain/tools/tool";
 import { type Stop, stopAll } from "@/services/listen";
 import type { MediaStore } from "@/services/media-store";
@@ -28,15 +29,18 @@ interface Watched {
   userId: string;
 }
 
-/** The viewer's own tools first, then recent hand-overs that they looked at, then the busiest tools. */
+/** The viewer's own tools first, then hand-overs on their To do or that they looked at, then the busiest tools. */
 function wantedThumbnails({ mirror, histories, userId }: Watched): string[] {
   const active = mirror.getState().tools.filter((tool) => tool.status !== "retired");
   const coversOf = (tools: Tool[]): string[] => tools.flatMap((tool) => coverKeyOf(tool) ?? []);
   const handOvers = Object.values(histories.getState()).flatMap(
     (history) => history?.transfer?.records.slice(0, TRANSFERS_A_HISTORY) ?? [],
   );
+  const isOnToDo = (tool: Tool): boolean =>
+    !!tool.lastTransfer?.asksReceipt && (tool.holderId === userId || disputeOf(tool) !== null);
   const keys = new Set([
     ...coversOf(active.filter((tool) => tool.holderId === userId)),
+    ...active.filter(isOnToDo).flatMap((tool) => tool.lastTransfer?.photoKey ?? []),
     ...handOvers.flatMap(photoKeysOf),
     ...coversOf(active.sort((a, b) => b.updatedAt - a.updatedAt)),
   ]);

@@ -8,15 +8,19 @@ import { seedDemoCompany } from "@/dev/demo/seed";
 import { isLoad, splitByTool } from "@/domain/activity/loads";
 import { overdueKindOf } from "@/domain/due/due";
 import { dayOf } from "@/domain/language/dates";
+import { dayIn } from "@/domain/company/time-zone";
+import { byId } from "@/domain/mirror/mirror";
 import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
 import { crossedTransferIds, transferSchema } from "@/domain/records/kinds/transfer";
 import { isLowStock } from "@/domain/stock/stock";
+import { ROW_KINDS } from "@/domain/to-do/to-do";
 import { codesOf } from "@/domain/tools/codes";
 import { companyData, typed } from "@/functions/collections";
 import { createBackend } from "@/functions/create-backend";
 import { noStoreChecker } from "@/functions/plan/receipt-checker";
 import { findTakenCodes } from "@/functions/shared/code-claims";
 import { findOrMakeUser } from "@/functions/sign-in/accounts";
+import { rowsFor } from "@/tests/support/to-do";
 
 const backend = createBackend(noStoreChecker);
 const data = companyData(backend.db, DEMO_COMPANY_ID);
@@ -87,10 +91,39 @@ test.each([
   expect(idsOf(tools.filter((tool) => tool.status === status))).toEqual([id]);
 });
 
-test("the feed has one load, of three tools", async () => {
+test("the feed has two loads, of three tools each", async () => {
   const loads = (await readAll(data.activity)).filter(isLoad);
 
-  expect(loads.map((row) => splitByTool(row).length)).toEqual([3]);
+  expect(loads.map((row) => splitByTool(row).length)).toEqual([3, 3]);
+});
+
+// Refused work is in a phone's own queue, which no seed can fill.
+test("the test logins see every other kind of row on To do", async () => {
+  const company = (await data.company.get()).data();
+  const [members, people, projects, categories] = await Promise.all(
+    [data.members, data.people, data.projects, data.categories].map(async (each) =>
+      byId(await readAll(each)),
+    ),
+  );
+  const requests = await readAll(data.requests);
+  const facts = {
+    company,
+    members,
+    people,
+    projects,
+    categories,
+    tools,
+    requests,
+    now: Date.now(),
+    today: dayIn(company.timeZone, Date.now()),
+  };
+
+  const rows = DEMO_LOGINS.filter(({ id }) => members.has(id)).flatMap(({ id }) =>
+    rowsFor(members.get(id), facts),
+  );
+
+  const shown = new Set(rows.map(({ kind }) => kind));
+  expect(ROW_KINDS.filter((kind) => !shown.has(kind))).toEqual(["refusedWork"]);
 });
 
 test("two consumables are low", () => {

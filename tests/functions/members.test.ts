@@ -185,6 +185,21 @@ describe("settings", () => {
 
     expect((await company.read()).fieldTransfersEnabled).toBe(false);
   });
+
+  test("switching receipts back on notes when", async () => {
+    await backend.call(company.admin, "setReceipts", { enabled: false });
+    const before = backend.now();
+
+    await backend.call(company.admin, "setReceipts", { enabled: true });
+
+    expect((await company.read()).receiptsSince).toBeGreaterThanOrEqual(before);
+  });
+
+  test("switching on receipts that are already on drops no open receipt", async () => {
+    await backend.call(company.admin, "setReceipts", { enabled: true });
+
+    expect((await company.read()).receiptsSince).toBeUndefined();
+  });
 });
 
 test.each([
@@ -197,6 +212,7 @@ test.each([
   "renameCompany",
   "setCurrency",
   "setFieldTransfers",
+  "setReceipts",
 ])("%s is for admins", async (operation) => {
   expect(await outcomeOf(backend.call(company.field, operation))).toBe("not-allowed");
 });

@@ -6,7 +6,7 @@ const dana = "dana@demo.test";
 const saveAs = (name: string) => inOrder(type("Name", name), press("Save project"));
 
 export const scenes: Scene[] = [
-  { name: "tab", as: dana, path: "/projects", steps: see("needs a holder") },
+  { name: "tab", as: dana, path: "/projects", steps: see("Harbor Clinic") },
   { name: "tab empty", as: loneAdmin, path: "/projects", steps: see("No projects yet") },
   {
     name: "tab offline",
