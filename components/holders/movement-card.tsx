@@ -11,10 +11,18 @@ import { Text } from "@/components/ui/text";
 import type { Movement } from "@/domain/holders/holder-history";
 import { t } from "@/domain/language/words";
 import { originOf } from "@/domain/records/kinds/transfer";
-import { coverKeyOf } from "@/domain/tools/tool";
+import { describeStock } from "@/domain/stock/stock";
+import { coverKeyOf, type Tool } from "@/domain/tools/tool";
 import { toolNumberOf } from "@/domain/tools/tool-number";
 import { useTool } from "@/hooks/use-company-view";
 import { spacing } from "@/theme";
+
+/** "Hammer drill · No. 0117", or for a counted item "Deck screws · 4 boxes". */
+function titleOf(tool: Tool, amount: number | null): string {
+  const detail =
+    tool.stock && amount !== null ? describeStock({ ...tool.stock, amount }) : toolNumberOf(tool);
+  return detail ? `${tool.name} · ${detail}` : tool.name;
+}
 
 export function MovementCard({ movement, now }: { movement: Movement; now: number }): ReactElement {
   const navigation = useNavigation();
@@ -25,7 +33,7 @@ export function MovementCard({ movement, now }: { movement: Movement; now: numbe
     transfer,
     from: originOf(transfer),
   });
-  const name = tool ? [tool.name, toolNumberOf(tool)].filter(Boolean).join(" · ") : t("A tool");
+  const name = tool ? titleOf(tool, transfer.amount) : t("A tool");
 
   return (
     <Card

@@ -1,5 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useController, useForm } from "react-hook-form";
 
 import { Button } from "@/components/ui/button";
@@ -10,7 +10,8 @@ import type { Holder } from "@/domain/holders/holder";
 import { type ProjectDetails, projectDetailsSchema } from "@/domain/holders/project";
 import { t } from "@/domain/language/words";
 import { useAction } from "@/hooks/use-action";
-import { useWorkspace } from "@/hooks/use-workspace";
+import { useNewId } from "@/hooks/use-new-id";
+import { useFieldWork } from "@/hooks/use-outbox";
 
 import { KindField } from "./kind-field";
 
@@ -34,8 +35,8 @@ export function AddPlaceSheet({
 }
 
 function AddPlaceForm({ name, onAdded, onClose }: AddPlaceFormProps): ReactElement {
-  const { fieldWork, services } = useWorkspace();
-  const [id] = useState(() => services.newId());
+  const fieldWork = useFieldWork();
+  const id = useNewId();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(projectDetailsSchema),
     defaultValues: { name, kind: "job", address: "" },
