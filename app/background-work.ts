@@ -7,6 +7,8 @@ import type { Stop } from "@/services/listen";
 import { logUnexpected } from "@/sync/log";
 import type { Session } from "@/sync/session";
 
+import { keepDueRemindersUpdated, updateDueReminders } from "./due-reminders";
+
 /** One update at a time, so that a slow one can't bring back what a later one has cancelled. */
 const inTurn = pLimit(1);
 
@@ -26,19 +28,15 @@ async function scheduleOrCancel(session: Session, background: Background): Promi
 }
 
 /** Schedules the background task and the reminder if there is unsent work, and else cancels them. */
-export function updateBackgroundWork(
-  session: Session,
-  background: Background | null,
-): Promise<void> {
-  if (!background) return Promise.resolve();
+function updateUnsentWork(session: Session, background: Background): Promise<void> {
   return inTurn(() => scheduleOrCancel(session, background)).catch(logUnexpected);
 }
 
 /** Does that after every change to the queue, because the app can be ended with no warning. */
-export function keepBackgroundWorkUpdated(session: Session, background: Background | null): Stop {
+function keepUnsentWorkUpdated(session: Session, background: Background): Stop {
   function update(): void {
     // An update that is still waiting will see this change too.
-    if (inTurn.pendingCount === 0) void updateBackgroundWork(session, background);
+    if (inTurn.pendingCount === 0) void updateUnsentWork(session, background);
   }
 
   let stopWatchingQueue: Stop | undefined;
@@ -51,4 +49,23 @@ export function keepBackgroundWorkUpdated(session: Session, background: Backgrou
     stopWatchingSession();
     stopWatchingQueue?.();
   };
+}
+
+/** Brings up to date all that the system is to do while the app is closed. */
+export async function updateBackgroundWork(
+  session: Session,
+  background: Background | null,
+): Promise<void> {
+  if (!background) return;
+  await Promise.all([
+    updateUnsentWork(session, background),
+    updateDueReminders(session, background),
+  ]);
+}
+
+export function keepBackgroundWorkUpdated(session: Session, background: Background | null): Stop {
+  const stops = background
+    ? [keepUnsentWorkUpdated(session, background), keepDueRemindersUpdated(session, background)]
+    : [];
+  return () => stops.forEach((stop) => stop());
 }

@@ -22,6 +22,7 @@ const ADDRESSES: LinkingOptions<StackParams>["config"] = {
     Start: "start",
     LeftoverWork: "unsent-work",
     Join: "join/:code",
+    StopMail: "stop-mail",
     Tabs: {
       screens: {
         Inventory: "inventory",

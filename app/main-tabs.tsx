@@ -20,7 +20,7 @@ import { ProjectsScreen } from "./screens/projects-screen";
 import { ToDoScreen } from "./screens/to-do-screen";
 import { useFirstTimeZone, useMidnightTurnover } from "./use-company-day";
 import { useFirstTab } from "./use-first-tab";
-import { useReminderPermission } from "./use-reminder-permission";
+import { useReminders } from "./use-reminders";
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -31,7 +31,7 @@ export function MainTabs(): ReactElement {
   const toast = useToast();
   useFirstTimeZone();
   useMidnightTurnover();
-  useReminderPermission();
+  useReminders();
   useReopenDraft((photoProblem) =>
     photoProblem
       ? toast(photoProblem.message, "error")

@@ -19,6 +19,7 @@ export const PAGES: Record<PageName, Page> = {
   Start: { title: () => t("Get started") },
   LeftoverWork: { title: () => t("Unsent work"), needsNoCompany: true },
   Join: { title: () => t("Join a company") },
+  StopMail: { title: () => t("Morning email"), needsNoCompany: true },
   Activity: { title: () => t("Activity") },
   ToDo: { title: () => t("To do") },
   Approvals: { title: () => t("Approvals"), under: "ToDo" },

@@ -33,6 +33,7 @@ import { ServiceEntryScreen } from "./screens/service-entry-screen";
 import { SettingsScreen } from "./screens/settings-screen";
 import { SignInScreen } from "./screens/sign-in-screen";
 import { StartScreen } from "./screens/start-screen";
+import { StopMailScreen } from "./screens/stop-mail-screen";
 import { SupportDeskScreen } from "./screens/support-desk-screen";
 import { SupportScreen } from "./screens/support-screen";
 import { ToolDetailScreen } from "./screens/tool-detail-screen";
@@ -109,6 +110,7 @@ export function RootNavigator(): ReactElement {
           </>
         )}
         <Stack.Screen name="Join" component={JoinScreen} />
+        <Stack.Screen name="StopMail" component={StopMailScreen} />
       </Stack.Navigator>
     </WorkspaceContext>
   );

@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { FeedFilter } from "@/domain/activity/filter";
 import type { BlockedWork } from "@/domain/company/company";
 import type { ScheduledType } from "@/domain/due/schedule";
+import type { StopLink } from "@/domain/operations/reminders";
 import type { HistoryTab } from "@/domain/records/history";
 import type { FilterAddress } from "@/domain/tool-search";
 import type { CodeField } from "@/domain/tools/codes";
@@ -28,6 +29,7 @@ export type StackParams = {
   Start: undefined;
   LeftoverWork: undefined;
   Join: { code: string };
+  StopMail: Partial<StopLink> | undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Scan: undefined;
   ToolDetail: { toolId: string; tab?: HistoryTab };

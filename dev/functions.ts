@@ -13,4 +13,4 @@ onInit(() => {
   backend.db = retryingClosedTransactions(backend.db);
 });
 
-export const { api, records, plan, support, account } = createFunctions(() => backend);
+export const { api, records, plan, support, account, reminders } = createFunctions(() => backend);

@@ -14,7 +14,12 @@ import { runCommand } from "./stack/run-command";
 import { devFunctions } from "./stack/stack";
 
 async function main(): Promise<void> {
-  const { lan } = parseArgs({ options: { lan: { type: "boolean", default: false } } }).values;
+  const { lan, "morning-mail": showsMorningMail } = parseArgs({
+    options: {
+      lan: { type: "boolean", default: false },
+      "morning-mail": { type: "boolean", default: false },
+    },
+  }).values;
 
   console.log("Starting the emulators and adding the demo company…");
   const stack = await startDemoStack("dev", {
@@ -23,6 +28,7 @@ async function main(): Promise<void> {
   });
   const functionsBuild = await context(bundleOptions(devFunctions(stack)));
   await functionsBuild.watch();
+  if (showsMorningMail) await stack.sendMorningMailNow();
   printGuide(stack, lan);
 
   const endedWell = await runMetro(stack, lan);
@@ -69,6 +75,7 @@ Toolhand is running. Ctrl-C stops everything.
   Test logins  ${DEMO_LOGINS.map(({ email }) => email).join(", ")}
                Any other address can start a new company.
   Mail         printed here, and listed at ${stack.url("inbox")}
+               Run \`npm run dev -- --morning-mail\` to see the morning mail at any hour.
   Server log   ${emulatorLog(stack)}
 `);
 }

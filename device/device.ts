@@ -1,6 +1,7 @@
 import type { Persistence } from "firebase/auth";
 import type { ComponentType } from "react";
 
+import type { DueReminder } from "@/domain/reminders/due-reminders";
 import type { FileStore, LockFolder } from "@/services/file-store";
 import type { Uploader } from "@/services/media-store";
 
@@ -29,16 +30,24 @@ export interface SharedFile {
   text: string;
 }
 
-/** What the system does about unsent work, even while the app is closed. Each call can be repeated. */
-export interface Background {
-  scheduleSending: () => Promise<void>;
-  cancelSending: () => Promise<void>;
-  /** Replaces the last reminder. It does nothing unless notifications are allowed. */
+/** Notifications that the system shows even while the app is closed. Each call can be repeated. */
+export interface Reminders {
+  /** Replaces the last reminder of unsent work. It does nothing unless notifications are allowed. */
   scheduleReminder: (time: number) => Promise<void>;
   /** Also takes away a reminder that is showing. */
   cancelReminder: () => Promise<void>;
+  /** Replaces those that are scheduled. An empty list also takes away any that are showing. */
+  setDueReminders: (reminders: readonly DueReminder[]) => Promise<void>;
+  /** Also reports the tap that started the app. The result stops listening. */
+  onDueReminderTap: (listener: () => void) => () => void;
   /** Shows the system's prompt for notifications, once in the life of an install. */
   askToRemind: () => Promise<void>;
+}
+
+/** What the system does even while the app is closed: it reminds, and it sends unsent work. */
+export interface Background extends Reminders {
+  scheduleSending: () => Promise<void>;
+  cancelSending: () => Promise<void>;
 }
 
 /** The few things that a phone and a browser do differently. Null means this device can't. */

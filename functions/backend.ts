@@ -9,6 +9,8 @@ export interface Mail {
   subject: string;
   /** Mail is plain text, so nothing that a user typed can become markup. */
   text: string;
+  /** A POST to this address stops mail of this kind. Mail programs show a button for it. */
+  unsubscribeUrl?: string;
 }
 
 export interface Mailer {

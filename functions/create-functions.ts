@@ -10,6 +10,7 @@ import { networkOf } from "./api/network";
 import type { Backend } from "./backend";
 import { createPlanTriggers } from "./plan/triggers";
 import { createRecordTriggers } from "./records/triggers";
+import { createReminderTriggers } from "./reminders/triggers";
 import { forReader } from "./shared/reader-locale";
 import { createSupportTriggers } from "./support/triggers";
 
@@ -23,6 +24,7 @@ export interface Functions {
   plan: Record<string, unknown>;
   support: Record<string, unknown>;
   account: Record<string, unknown>;
+  reminders: Record<string, unknown>;
 }
 
 /** The backend is asked for only when a function runs, because a deploy loads this with no settings. */
@@ -43,5 +45,6 @@ export function createFunctions(getBackend: () => Backend, options: GlobalOption
     plan: createPlanTriggers(getBackend),
     support: createSupportTriggers(getBackend),
     account: createAccountTriggers(getBackend),
+    reminders: createReminderTriggers(getBackend),
   };
 }

@@ -14,4 +14,6 @@ onInit(() => {
   backend = createBackend(noStoreChecker);
 });
 
-export const { api, records, plan, support, account } = createFunctions(() => backend, { secrets });
+export const { api, records, plan, support, account, reminders } = createFunctions(() => backend, {
+  secrets,
+});

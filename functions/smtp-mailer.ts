@@ -44,12 +44,17 @@ function withLoginEscaped(url: string): string {
   );
 }
 
+/** As RFC 8058 has them. */
+function oneClickHeaders(url: string): Record<string, string> {
+  return { "List-Unsubscribe": `<${url}>`, "List-Unsubscribe-Post": "List-Unsubscribe=One-Click" };
+}
+
 export function createSmtpMailer(
   { url, from }: SmtpSettings,
   deadlineMs: number = MAIL_DEADLINE_MS,
 ): Mailer {
   return {
-    async send({ to, subject, text }) {
+    async send({ to, subject, text, unsubscribeUrl }) {
       try {
         // Made for each mail, so that a bad URL stops mail and nothing else.
         const transport = createTransport({
@@ -58,7 +63,8 @@ export function createSmtpMailer(
           greetingTimeout: deadlineMs,
           socketTimeout: deadlineMs,
         });
-        const sending = transport.sendMail({ from, to, subject, text });
+        const headers = unsubscribeUrl ? oneClickHeaders(unsubscribeUrl) : {};
+        const sending = transport.sendMail({ from, to, subject, text, headers });
         await pTimeout(sending, { milliseconds: deadlineMs });
         return "sent";
       } catch (error) {

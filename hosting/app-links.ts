@@ -1,9 +1,11 @@
 import appConfig from "@/app.json";
 
+import LINKED_PATHS from "./linked-paths.json";
+
 const { ios, android } = appConfig.expo;
 
 /**
- * The files, by name, with which the web admin's host lets the phone apps open its invite links.
+ * The files, by name, with which the web admin's host lets the phone apps open the links in its mail.
  * A platform whose signing identity is not set has no released app, and gets no file.
  */
 export function appLinkFiles(settings: Record<string, string | undefined>): Map<string, unknown> {
@@ -13,7 +15,7 @@ export function appLinkFiles(settings: Record<string, string | undefined>): Map<
   if (APPLE_TEAM_ID) {
     const app = {
       appIDs: [`${APPLE_TEAM_ID}.${ios.bundleIdentifier}`],
-      components: [{ "/": "/join/*" }],
+      components: LINKED_PATHS.map((prefix) => ({ "/": `${prefix}*` })),
     };
     files.set("apple-app-site-association", { applinks: { details: [app] } });
   }

@@ -6,11 +6,13 @@ import { AccountRows } from "@/components/settings/account-rows";
 import { CompanyRows } from "@/components/settings/company-rows";
 import { HelpRows } from "@/components/settings/help-rows";
 import { ProfileCard } from "@/components/settings/profile-card";
+import { MorningMailRow } from "@/components/settings/setting-switches";
 import { SyncRow } from "@/components/settings/sync-row";
 import { LeftoverBanner } from "@/components/sync/leftover-banner";
 import { NeedsSignal } from "@/components/sync/needs-signal";
 import { Screen } from "@/components/ui/layout/screen";
 import { Section } from "@/components/ui/layout/section";
+import { RowGroup } from "@/components/ui/row-group";
 import { Text } from "@/components/ui/text";
 import { t } from "@/domain/language/words";
 
@@ -24,6 +26,11 @@ export function SettingsScreen(): ReactElement {
       </Section>
       <Section label={t("Company")}>
         <CompanyRows />
+      </Section>
+      <Section label={t("Reminders")}>
+        <RowGroup>
+          <MorningMailRow />
+        </RowGroup>
       </Section>
       <Section label={t("This device")}>
         <SyncRow />

@@ -10,7 +10,7 @@ import { t } from "@/domain/language/words";
 import { useCall } from "@/hooks/use-call";
 import { useCompany, useCompanyView, useMe } from "@/hooks/use-company-view";
 
-import { FieldTransfersRow, ReceiptsRow } from "./company-switches";
+import { FieldTransfersRow, ReceiptsRow } from "./setting-switches";
 import { CurrencyRow } from "./currency-row";
 import { NameSheet } from "./name-sheet";
 import { TimeZoneRow } from "./time-zone-row";

@@ -2,6 +2,7 @@ import { holderOf } from "@/domain/tools/tool";
 import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData } from "@/functions/collections";
 import { saveVerdicts } from "@/functions/records/records";
+import { mailScheduleOf, scheduleForNextMorning } from "@/functions/reminders/mail-schedule";
 import { doneBy, logActivity } from "@/functions/shared/activity";
 import { claimCodes } from "@/functions/shared/code-claims";
 import { saveTool } from "@/functions/shared/tools";
@@ -55,6 +56,8 @@ export async function seedDemoCompany(backend: Backend): Promise<void> {
 
   const batch = backend.db.batch();
   batch.set(data.company, company);
+  if (company.timeZone)
+    batch.set(mailScheduleOf(data), scheduleForNextMorning(company.timeZone, now));
   for (const user of USERS) saveUser(batch, backend.db, user);
   for (const member of demoMembers(now)) batch.set(data.members.doc(member.id), member);
   for (const project of PROJECTS) batch.set(data.projects.doc(project.id), project);

@@ -12,5 +12,6 @@ export const userSchema = z.object({
   isSupportStaff: z.boolean(),
   /** What they last used the app in, and so what their mail is written in. */
   locale: localeSchema.default(DEFAULT_LOCALE),
+  isMorningMailOff: z.boolean().optional(),
 });
 export type User = z.infer<typeof userSchema>;

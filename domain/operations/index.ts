@@ -9,6 +9,7 @@ import { companyOperations } from "./company";
 import { importOperations } from "./import";
 import { photoOperations } from "./photos";
 import { planOperations } from "./plan";
+import { reminderOperations } from "./reminders";
 import { signInOperations } from "./sign-in";
 import { supportOperations } from "./support";
 import { toolOperations } from "./tools";
@@ -21,6 +22,7 @@ export const operations = {
   ...importOperations,
   ...planOperations,
   ...supportOperations,
+  ...reminderOperations,
 };
 
 type All = typeof operations;

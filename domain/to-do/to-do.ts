@@ -83,7 +83,7 @@ export interface ToDoSection {
 /** Gives the kinds of row that a tool belongs in. */
 type ToolSorter = (tool: Tool) => readonly RowKind[];
 
-function kindsConcerning(tool: Tool, context: ToDoContext): RowKind[] {
+export function kindsConcerning(tool: Tool, context: ToDoContext): RowKind[] {
   if (tool.status === "retired") return [];
   return ROW_KINDS.filter((kind) => ROW_RULES[kind].concerns(tool, context));
 }

@@ -20,6 +20,7 @@ import { signDownloads, signUploads } from "@/functions/photos/sign-urls";
 import { planHandlers } from "@/functions/plan/handlers";
 import { confirmTransfer, declineTransfer, withdrawRequest } from "@/functions/records/approvals";
 import { judgeRecords } from "@/functions/records/judge-records";
+import { setMorningMail, stopMorningMail } from "@/functions/reminders/mail-switch";
 import { forReader } from "@/functions/shared/reader-locale";
 import { createCompany } from "@/functions/sign-in/create-company";
 import { requestSignInCode } from "@/functions/sign-in/request-code";
@@ -38,6 +39,8 @@ const handlers: HandlersFor<OperationName> = {
   requestSignInCode,
   verifySignInCode,
   setLocale,
+  setMorningMail,
+  stopMorningMail,
   createCompany,
   addTool,
   editTool,

@@ -1,6 +1,7 @@
 import { instant } from "@/domain/instant";
 import type { Handler } from "@/functions/api/handler";
 import { companyData, updateMirrored } from "@/functions/collections";
+import { mailScheduleOf, scheduleForNextMorning } from "@/functions/reminders/mail-schedule";
 
 export const renameSelf: Handler<"renameSelf"> = async ({ db }, caller, { name }) => {
   const batch = db.batch();
@@ -19,11 +20,14 @@ export const setCurrency: Handler<"setCurrency"> = async ({ db }, caller, { curr
   return {};
 };
 
-export const setTimeZone: Handler<"setTimeZone"> = ({ db }, caller, { timeZone, onlyIfUnset }) => {
-  const { company } = companyData(db, caller.companyId);
+export const setTimeZone: Handler<"setTimeZone"> = ({ db, now }, caller, input) => {
+  const { timeZone, onlyIfUnset } = input;
+  const data = companyData(db, caller.companyId);
   return db.runTransaction(async (transaction) => {
-    const hasOne = Boolean((await transaction.get(company)).data()?.timeZone);
-    if (!hasOne || !onlyIfUnset) transaction.update(company, { timeZone });
+    const hasOne = Boolean((await transaction.get(data.company)).data()?.timeZone);
+    if (hasOne && onlyIfUnset) return {};
+    transaction.update(data.company, { timeZone });
+    transaction.set(mailScheduleOf(data), scheduleForNextMorning(timeZone, now()), { merge: true });
     return {};
   });
 };

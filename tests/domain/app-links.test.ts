@@ -18,7 +18,11 @@ test("the Android app claims only that host's invite links", () => {
   expect(configAt("https://tools.example.com").android.intentFilters).toMatchObject([
     {
       autoVerify: true,
-      data: [{ scheme: "https", host: "tools.example.com", pathPrefix: "/join/" }],
+      data: ["/join/", "/to-do", "/tools/"].map((pathPrefix) => ({
+        scheme: "https",
+        host: "tools.example.com",
+        pathPrefix,
+      })),
     },
   ]);
 });
@@ -27,7 +31,10 @@ test("the host grants invite links to the team's iOS app", () => {
   const file = appLinkFiles({ APPLE_TEAM_ID: "TEAM123456" }).get("apple-app-site-association");
 
   expect(file.applinks.details).toEqual([
-    { appIDs: ["TEAM123456.com.toolhand.app"], components: [{ "/": "/join/*" }] },
+    {
+      appIDs: ["TEAM123456.com.toolhand.app"],
+      components: [{ "/": "/join/*" }, { "/": "/to-do*" }, { "/": "/tools/*" }],
+    },
   ]);
 });
 

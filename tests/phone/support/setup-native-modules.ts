@@ -20,6 +20,7 @@ const NATIVE_MODULES: Record<string, string> = {
   ExpoNotificationPermissionsModule: "./native/notifications",
   ExpoNotificationPresenter: "./native/notifications",
   ExpoNotificationScheduler: "./native/notifications",
+  ExpoNotificationsEmitter: "./native/notifications",
   ExpoPushTokenManager: "./native/notifications",
   ExpoSecureStore: "./native/secure-store",
   ExpoSharing: "./native/share-sheet",

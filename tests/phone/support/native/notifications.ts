@@ -5,13 +5,34 @@ import { phoneEvents, phoneState } from "./phone-state";
 
 const state = phoneState(() => ({
   timesAsked: 0,
-  scheduled: new Map<string, { title: string; at: number }>(),
+  scheduled: new Map<string, { title: string; body: string; at: number }>(),
+  showingIds: new Set<string>(),
+  lastTap: null,
 }));
+
+const TAP_EVENT = "onDidReceiveNotificationResponse";
+const taps = phoneEvents();
+const otherEvents = phoneEvents();
+
+const requestOf = (identifier: string) => ({ identifier, content: {} });
 
 export const notifications = {
   timesAsked: () => state.timesAsked,
   /** What the system will show by itself, whether or not the app is running. */
   scheduled: () => [...state.scheduled.values()],
+  showingCount: () => state.showingIds.size,
+  /** The time of the earliest one comes. */
+  showNext() {
+    const [[id]] = [...state.scheduled].sort(([, a], [, b]) => a.at - b.at);
+    state.scheduled.delete(id);
+    state.showingIds.add(id);
+  },
+  tapShowing() {
+    const [id] = state.showingIds;
+    state.showingIds.delete(id);
+    state.lastTap = { notification: { request: requestOf(id) } };
+    taps.emit(state.lastTap);
+  },
 };
 
 /** Stands in for the parts of expo-notifications that the app reaches. */
@@ -28,15 +49,24 @@ export const nativeModule = {
   },
   async scheduleNotificationAsync(
     id: string,
-    { title }: { title: string },
+    { title, body }: { title: string; body: string },
     { timestamp }: { timestamp: number },
   ) {
-    state.scheduled.set(id, { title, at: timestamp });
+    state.scheduled.set(id, { title, body, at: timestamp });
     return id;
   },
   cancelScheduledNotificationAsync: async (id: string) => void state.scheduled.delete(id),
-  dismissNotificationAsync: async () => {},
+  getAllScheduledNotificationsAsync: async () => [...state.scheduled.keys()].map(requestOf),
+  getPresentedNotificationsAsync: async () =>
+    [...state.showingIds].map((id) => ({ request: requestOf(id) })),
+  dismissNotificationAsync: async (id: string) => void state.showingIds.delete(id),
+  getLastNotificationResponse: () => state.lastTap,
+  clearLastNotificationResponse: () => void (state.lastTap = null),
   setNotificationChannelAsync: async () => null,
   getRegistrationInfoAsync: async () => null,
-  addListener: phoneEvents().addListener,
+  // A module that has a name is its own event emitter.
+  __expo_module_name__: "ExpoNotifications",
+  addListener: (name: string, listener) =>
+    (name === TAP_EVENT ? taps : otherEvents).addListener(name, listener),
+  emit: () => {},
 };

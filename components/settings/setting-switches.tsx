@@ -7,10 +7,11 @@ import { problemOf } from "@/domain/app-error";
 import { t } from "@/domain/language/words";
 import { useCall } from "@/hooks/use-call";
 import { useCompany } from "@/hooks/use-company-view";
+import { useUser } from "@/hooks/use-session";
 
-interface CompanySwitchProps {
-  operation: "setFieldTransfers" | "setReceipts";
-  /** What the mirror says. */
+interface SettingSwitchProps {
+  operation: "setFieldTransfers" | "setReceipts" | "setMorningMail";
+  /** What the server last said. */
   stored: boolean;
   icon: IconName;
   title: string;
@@ -18,18 +19,18 @@ interface CompanySwitchProps {
   whenOff: string;
 }
 
-function CompanySwitch({
+function SettingSwitch({
   operation,
   stored,
   icon,
   title,
   whenOn,
   whenOff,
-}: CompanySwitchProps): ReactElement {
+}: SettingSwitchProps): ReactElement {
   const call = useCall();
   const toast = useToast();
 
-  // The switch moves at once, and stays there until the mirror agrees or the call fails.
+  // The switch moves at once, and stays there until the server agrees or the call fails.
   const [wanted, setWanted] = useState<boolean | null>(null);
   if (wanted === stored) setWanted(null);
   const isOn = wanted ?? stored;
@@ -57,7 +58,7 @@ function CompanySwitch({
 export function FieldTransfersRow(): ReactElement {
   const { fieldTransfersEnabled } = useCompany();
   return (
-    <CompanySwitch
+    <SettingSwitch
       operation="setFieldTransfers"
       stored={fieldTransfersEnabled}
       icon="swap-horiz"
@@ -71,13 +72,27 @@ export function FieldTransfersRow(): ReactElement {
 export function ReceiptsRow(): ReactElement {
   const { receiptsEnabled } = useCompany();
   return (
-    <CompanySwitch
+    <SettingSwitch
       operation="setReceipts"
       stored={receiptsEnabled}
       icon="task-alt"
       title={t("Receipts")}
       whenOn={t("Crew confirm what they are handed.")}
       whenOff={t("Nobody is asked to confirm.")}
+    />
+  );
+}
+
+export function MorningMailRow(): ReactElement {
+  const user = useUser();
+  return (
+    <SettingSwitch
+      operation="setMorningMail"
+      stored={!user?.isMorningMailOff}
+      icon="mail-outline"
+      title={t("Morning email")}
+      whenOn={t("On weekdays, if something is due or wrong.")}
+      whenOff={t("You get no morning email.")}
     />
   );
 }
