@@ -1,6 +1,7 @@
 import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
 import { fromZonedTime } from "date-fns-tz/fromZonedTime";
 import { getTimezoneOffset } from "date-fns-tz/getTimezoneOffset";
+import { toZonedTime } from "date-fns-tz/toZonedTime";
 import { z } from "zod";
 
 import { dayOf, startOf } from "@/domain/language/dates";
@@ -28,6 +29,11 @@ export function dayIn(timeZone: string | null, time: number): string {
 /** The first moment of one of the company's calendar days. */
 export function startIn(timeZone: string | null, day: string): number {
   return isKnown(timeZone) ? fromZonedTime(`${day}T00:00`, timeZone).getTime() : startOf(day);
+}
+
+/** The moment at which this device's clock shows what the company's shows at `time`. It is only for wording. */
+export function clockTimeIn(timeZone: string | null, time: number): number {
+  return isKnown(timeZone) ? toZonedTime(time, timeZone).getTime() : time;
 }
 
 /** "America/Los_Angeles" is shown as "Los Angeles". */

@@ -14,7 +14,7 @@ test("the iOS app claims the web admin's host", () => {
   ]);
 });
 
-test("the Android app claims only that host's invite links", () => {
+test("the Android app claims only that host's links that are sent by mail", () => {
   expect(configAt("https://tools.example.com").android.intentFilters).toMatchObject([
     {
       autoVerify: true,
@@ -27,7 +27,7 @@ test("the Android app claims only that host's invite links", () => {
   ]);
 });
 
-test("the host grants invite links to the team's iOS app", () => {
+test("the host grants those links to the team's iOS app", () => {
   const file = appLinkFiles({ APPLE_TEAM_ID: "TEAM123456" }).get("apple-app-site-association");
 
   expect(file.applinks.details).toEqual([

@@ -23,6 +23,8 @@ const COLLECTIONS = [
   ["companies/acme/imports", ["an admin"]],
   ["companies/acme/codes", []],
   ["companies/acme/counters", []],
+  ["companies/acme/mailSchedules", []],
+  ["companies/acme/waitingMails", []],
   ["companies/acme/receipts", []],
   ["supportThreads/ana/messages", ["Ana", "support staff"]],
   ["signInCodes", []],

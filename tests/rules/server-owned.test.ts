@@ -19,6 +19,8 @@ const COLLECTIONS = [
   "companies/acme/imports",
   "companies/acme/codes",
   "companies/acme/counters",
+  "companies/acme/mailSchedules",
+  "companies/acme/waitingMails",
   "companies/acme/receipts",
   "users",
   "supportThreads",

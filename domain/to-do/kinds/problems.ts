@@ -7,7 +7,14 @@ import type { Report } from "@/domain/tools/condition";
 import { brokenReportOf, disputeOf, missingReportOf } from "@/domain/tools/problems";
 import { holderOf, isWith, type Tool } from "@/domain/tools/tool";
 
-import { type RowBase, type RowRules, sideBySide, type ToDoContext, toolTitleOf } from "./row-kind";
+import {
+  byCompanyClock,
+  type RowBase,
+  type RowRules,
+  sideBySide,
+  type ToDoContext,
+  toolTitleOf,
+} from "./row-kind";
 
 export interface ProblemRow<Kind extends string> extends RowBase<Kind> {
   tool: Tool;
@@ -47,14 +54,16 @@ export const missingRules: RowRules<ProblemRow<"missing">> = {
   describe: ({ tool, report }, context) => ({
     title: toolTitleOf(tool),
     detail: sideBySide(
-      t("Reported missing {{day}}", { day: formatDayInSentence(report.at, context.now) }),
+      t("Reported missing {{day}}", {
+        day: byCompanyClock(formatDayInSentence, report.at, context),
+      }),
       whereUnlessOwn(tool, context),
     ),
   }),
 };
 
-function whyBroken({ tool, report }: ProblemRow<"broken">, now: number): string {
-  const day = formatDayInSentence(report.at, now);
+function whyBroken({ tool, report }: ProblemRow<"broken">, context: ToDoContext): string {
+  const day = byCompanyClock(formatDayInSentence, report.at, context);
   if (report === tool.condition.failed) return t("Failed its test {{day}}", { day });
   if (report.text) return t("Broken: “{{comment}}”", { comment: report.text });
   return t("Reported broken {{day}}", { day });
@@ -65,7 +74,7 @@ export const brokenRules: RowRules<ProblemRow<"broken">> = {
   rowsOf: problemRows("broken", "broken", brokenReportOf),
   describe: (row, context) => ({
     title: toolTitleOf(row.tool),
-    detail: sideBySide(whyBroken(row, context.now), whereUnlessOwn(row.tool, context)),
+    detail: sideBySide(whyBroken(row, context), whereUnlessOwn(row.tool, context)),
   }),
 };
 

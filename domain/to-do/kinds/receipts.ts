@@ -10,6 +10,7 @@ import { type HandedTool, wasHandedOver } from "@/domain/tools/receipt";
 import { holderOf, needsHolder, type Tool } from "@/domain/tools/tool";
 
 import {
+  byCompanyClock,
   groupsOf,
   type RowBase,
   type RowRules,
@@ -65,7 +66,7 @@ export const receiptRules: RowRules<ReceiptRow> = {
         defaultValue_one: "{{tool}} from {{name}}",
       }),
       detail: sideBySide(
-        formatMoment(orderedAt, context.now),
+        byCompanyClock(formatMoment, orderedAt, context),
         loan && describeDueBack(loan.backBy, context.today),
       ),
     };
@@ -95,7 +96,7 @@ export const unconfirmedRules: RowRules<UnconfirmedRow> = {
       defaultValue_one: "{{tool}} to {{name}}",
     }),
     detail: t("The hand-over was {{day}}", {
-      day: formatDayInSentence(tools[0].lastTransfer.orderedAt, context.now),
+      day: byCompanyClock(formatDayInSentence, tools[0].lastTransfer.orderedAt, context),
     }),
   }),
 };

@@ -9,6 +9,7 @@ import { oldestFirst } from "@/domain/records/ordering";
 import { type Tool, toolCountText } from "@/domain/tools/tool";
 
 import {
+  byCompanyClock,
   groupsOf,
   type RowBase,
   type RowRules,
@@ -30,12 +31,12 @@ export const openRequestsRules: RowRules<OpenRequestsRow> = {
     const oldestAt = open[0].orderedAt;
     return [{ kind: "openRequests", id: "all", section: "toAnswer", count: open.length, oldestAt }];
   },
-  describe: ({ count, oldestAt }, { now }) => ({
+  describe: ({ count, oldestAt }, context) => ({
     title: t("{{count}} transfer requests", {
       count,
       defaultValue_one: "{{count}} transfer request",
     }),
-    detail: t("Waiting since {{day}}", { day: formatSince(oldestAt, now) }),
+    detail: t("Waiting since {{day}}", { day: byCompanyClock(formatSince, oldestAt, context) }),
   }),
 };
 

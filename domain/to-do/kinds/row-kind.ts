@@ -1,5 +1,6 @@
 import type { Company } from "@/domain/company/company";
 import type { Member } from "@/domain/company/member";
+import { clockTimeIn } from "@/domain/company/time-zone";
 import type { Directory } from "@/domain/holders/holder";
 import type { QueueItem, UnreadableItem } from "@/domain/queue/queue-item";
 import type { TransferRequest } from "@/domain/records/kinds/transfer";
@@ -66,6 +67,15 @@ export function groupsOf<Thing>(
     else groups.set(keyOf(thing), [thing]);
   }
   return [...groups.values()];
+}
+
+/** Words a moment by the company's clock, because the server, which words the mail, is in no reader's zone. */
+export function byCompanyClock(
+  format: (time: number, now: number) => string,
+  time: number,
+  { company: { timeZone }, now }: ToDoContext,
+): string {
+  return format(clockTimeIn(timeZone, time), clockTimeIn(timeZone, now));
 }
 
 /** Facts side by side on one line, without those that are absent. */

@@ -1,5 +1,7 @@
 import { once } from "node:events";
+import { text } from "node:stream/consumers";
 
+import PostalMime from "postal-mime";
 import { SMTPServer } from "smtp-server";
 
 import { createSmtpMailer } from "@/functions/smtp-mailer";
@@ -117,5 +119,23 @@ describe("a server that hangs", () => {
 
   test("after taking the message may still deliver it", async () => {
     expect(await sendVia({ onData: (stream) => stream.resume() })).toBe("unconfirmed");
+  });
+});
+
+test("a mail that can be stopped carries the headers for one-click unsubscribing", async () => {
+  let headers;
+  const host = await startServer({
+    async onData(stream, _session, done) {
+      ({ headers } = await PostalMime.parse(await text(stream)));
+      done();
+    },
+  });
+  const mailer = createSmtpMailer({ url: `smtp://${host}`, from: "app@example.com" }, DEADLINE_MS);
+
+  await mailer.send({ ...MAIL, unsubscribeUrl: "https://toolhand.test/unsubscribe?userId=sam" });
+
+  expect(Object.fromEntries(headers.map(({ key, value }) => [key, value]))).toMatchObject({
+    "list-unsubscribe": "<https://toolhand.test/unsubscribe?userId=sam>",
+    "list-unsubscribe-post": "List-Unsubscribe=One-Click",
   });
 });
