@@ -67,7 +67,7 @@ module.exports = defineConfig([
   {
     files: ["{app,components,device,domain,functions,hooks,services,stores,sync}/**/*.{ts,tsx}"],
     // The operator's command is in English only. The two hooks name routes, and show nothing.
-    ignores: ["functions/operator/**", "app/use-{first-tab,reminder-permission}.ts"],
+    ignores: ["functions/operator/**", "app/use-{first-tab,reminders}.ts"],
     rules: { "toolhand/no-loose-words": "error" },
   },
   {
