@@ -9,9 +9,14 @@ import { ToDoHero } from "@/components/to-do/to-do-hero";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import { t } from "@/domain/language/words";
+import type { SectionName } from "@/domain/to-do/sections";
+import type { ToDoSection } from "@/domain/to-do/to-do";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
 import { spacing } from "@/theme";
+
+/** A section keeps its column, because moving it would close a sheet that one of its rows has open. */
+const RIGHT_COLUMN: SectionName[] = ["yourRequests", "overdue", "due", "notReceived", "comingUp"];
 
 export function ToDoScreen(): ReactElement {
   const { isWide } = useLayout();
@@ -20,8 +25,8 @@ export function ToDoScreen(): ReactElement {
   const loadedCount = useCompanyView((view) => view.company.activeToolCount);
   const listsRefusedWork = sections.some(({ name }) => name === "notSent");
 
-  const half = Math.ceil(sections.length / 2);
-  const columns = isWide ? [sections.slice(0, half), sections.slice(half)] : [sections];
+  const isOnRight = ({ name }: ToDoSection): boolean => isWide && RIGHT_COLUMN.includes(name);
+  const columns = [sections.filter((section) => !isOnRight(section)), sections.filter(isOnRight)];
 
   return (
     <Screen hero width="grid">
@@ -36,13 +41,16 @@ export function ToDoScreen(): ReactElement {
         />
       )}
       <View style={styles.columns}>
-        {columns.map((column, position) => (
-          <View key={position} style={styles.column}>
-            {column.map((section) => (
-              <SectionCard key={section.name} section={section} />
-            ))}
-          </View>
-        ))}
+        {columns.map(
+          (column, position) =>
+            column.length > 0 && (
+              <View key={position} style={styles.column}>
+                {column.map((section) => (
+                  <SectionCard key={section.name} section={section} />
+                ))}
+              </View>
+            ),
+        )}
       </View>
     </Screen>
   );

@@ -19,7 +19,7 @@ interface ToDoLineProps {
   row: ToDoRow;
   /** A tool's photo, or an icon. */
   picture: Tool | { icon: IconName; tone: Tone };
-  /** Something to read at the end of the line, such as a pill. */
+  /** Something to read, such as a pill. It goes beside the buttons, or else at the end of the line. */
   trailing?: ReactNode;
   onPress: () => void;
   /** The `LineButton`s that end the row. */
@@ -48,12 +48,17 @@ export function ToDoLine({
           leading={leading}
           title={title}
           subtitle={detail}
-          trailing={trailing}
+          trailing={!children && trailing}
           chevron={!children && !trailing}
           onPress={onPress}
         />
       </View>
-      {children && <View style={styles.buttons}>{children}</View>}
+      {children && (
+        <View style={styles.buttons}>
+          {trailing}
+          {children}
+        </View>
+      )}
     </View>
   );
 }
@@ -74,6 +79,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     flexDirection: "row",
     flexWrap: "wrap",
+    alignItems: "center",
     justifyContent: "flex-end",
     gap: spacing.sm,
     paddingVertical: spacing.sm,
