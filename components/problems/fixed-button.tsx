@@ -9,7 +9,7 @@ import type { Tool } from "@/domain/tools/tool";
 import { useAction } from "@/hooks/use-action";
 import { useToday } from "@/hooks/use-company-view";
 import { useFieldWork } from "@/hooks/use-outbox";
-import { useWorkspace } from "@/hooks/use-workspace";
+import { useSession } from "@/hooks/use-session";
 
 interface FixedButtonProps {
   tool: Tool;
@@ -18,7 +18,7 @@ interface FixedButtonProps {
 
 /** Logs a repair marked Fixed. It asks first, because a stray tap would clear an unsafe tool for use. */
 export function FixedButton({ tool, variant = "tinted" }: FixedButtonProps): ReactElement {
-  const { newId } = useWorkspace().services;
+  const { newId } = useSession().services;
   const fieldWork = useFieldWork();
   const today = useToday();
   const toast = useToast();
@@ -44,7 +44,7 @@ export function FixedButton({ tool, variant = "tinted" }: FixedButtonProps): Rea
       <ConfirmSheet
         visible={asked !== null}
         title={t("Is it fixed?")}
-        message={t("This logs a repair of {{name}}, and tells everyone that it can be used.", {
+        message={t("This logs a repair of {{name}}, and marks it fit to use.", {
           name: (asked ?? tool).name,
         })}
         confirmLabel={t("It's fixed")}

@@ -13,7 +13,7 @@ import { checkEntries } from "@/domain/records/problem-entries";
 import type { Tool } from "@/domain/tools/tool";
 import { type Action, useAction } from "@/hooks/use-action";
 import { useFieldWork } from "@/hooks/use-outbox";
-import { useWorkspace } from "@/hooks/use-workspace";
+import { useSession } from "@/hooks/use-session";
 import { spacing } from "@/theme";
 
 interface FoundSheetProps {
@@ -25,7 +25,7 @@ interface FoundSheetProps {
 
 /** Asks whether missing tools have turned up, and notes who found them, when and where. */
 export function FoundSheet({ tools, onClose }: FoundSheetProps): ReactElement {
-  const { newId } = useWorkspace().services;
+  const { newId } = useSession().services;
   const fieldWork = useFieldWork();
   const toast = useToast();
 

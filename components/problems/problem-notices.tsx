@@ -33,7 +33,7 @@ export function ProblemNotices({ tool }: { tool: Tool }): ReactElement {
         <Banner
           tone="red"
           icon="search-off"
-          title={t("Missing. Have you seen it?")}
+          title={t("Missing. Seen it?")}
           text={describe(missing)}
           button={<FoundButton tool={tool} variant="onTint" />}
         />

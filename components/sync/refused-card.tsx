@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
+import { SendWithoutPhoto } from "@/components/problems/send-without-photo";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { InlineError } from "@/components/ui/inline-error";
@@ -37,11 +38,16 @@ export function RefusedCard({ item, problem }: RefusedCardProps): ReactElement {
   const form = correctionFormOf(item, problem);
   const reason = useRefusalText(item);
   const typed = typedTextOf(item);
+  const check = item.type === "record" && item.record.kind === "check" ? item.record : null;
 
   return (
     <QueuedCard item={item}>
       {!!typed && <Text tone="soft" selectable>{`“${typed}”`}</Text>}
-      <InlineError message={retry.problem?.message ?? reason} />
+      {check && problem.code === "bad-photo" ? (
+        <SendWithoutPhoto itemId={item.id} check={check} />
+      ) : (
+        <InlineError message={retry.problem?.message ?? reason} />
+      )}
       {item.type === "newTool" && existing && <ExistingToolOffer item={item} existing={existing} />}
       {problem.code === "tool-limit" && (
         <Button

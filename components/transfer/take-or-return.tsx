@@ -22,7 +22,7 @@ import {
   useStandingFacts,
 } from "@/hooks/use-company-view";
 import { useFieldWork } from "@/hooks/use-outbox";
-import { useWorkspace } from "@/hooks/use-workspace";
+import { useSession } from "@/hooks/use-session";
 
 import { savedMessage } from "./saved-message";
 import { useLocation } from "./use-location";
@@ -72,7 +72,7 @@ interface HandOverCameraProps extends Route {
 }
 
 export function HandOverCamera({ tool, from, to, onClose }: HandOverCameraProps): ReactElement {
-  const [formId] = useState(useWorkspace().services.newId);
+  const [formId] = useState(useSession().services.newId);
   const me = useMe();
   const isRequest = needsApproval(me, useCompany());
   const warnings = handOverWarnings([tool], useStandingFacts());

@@ -17,6 +17,7 @@ function idsNamedBy(row: Activity): (string | null)[] {
     "from" in row ? row.from.id : null,
     "to" in row ? row.to.id : null,
     ...("atIds" in row ? row.atIds : []),
+    "holder" in row && row.holder ? row.holder.id : null,
     "where" in row ? row.where.id : null,
     "decidedBy" in row ? row.decidedBy : null,
   ];

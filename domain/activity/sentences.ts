@@ -44,6 +44,11 @@ function serviceSentenceOf(row: RowOf<"service">, by: string, currency: string):
     return t("{{by}} logged a Fail: {{entry}}", { by, entry: serviceTitleOf(row, currency) });
   }
   const cost = row.costCents ? formatCents(row.costCents, currency) : null;
+  if (row.outcome === "fixed") {
+    return cost
+      ? t("{{by}} marked it fixed, at a cost of {{cost}}", { by, cost })
+      : t("{{by}} marked it fixed", { by });
+  }
   switch (row.type) {
     case "repair":
       return cost

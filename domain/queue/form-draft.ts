@@ -78,7 +78,7 @@ export function isSameForm(a: FormRoute, b: FormRoute): boolean {
 
 /** A screen's draft is reopened at start-up. A sheet's waits until the sheet is next opened. */
 export function isScreen({ name }: FormRoute): boolean {
-  return !name.endsWith("Sheet");
+  return name !== "DeclineSheet" && name !== "ProblemSheet";
 }
 
 /** A retaken photo keeps its place in the list, and stays if the camera was cancelled. */

@@ -2,7 +2,7 @@ import type { z } from "zod";
 
 import type { Tool } from "@/domain/tools/tool";
 
-import { checkEntrySchema, type CheckResult } from "./kinds/check";
+import { type CapturedCheck, checkEntrySchema, type CheckResult, whereOf } from "./kinds/check";
 import type { Coordinates } from "./location";
 import type { RecordEntry } from "./records";
 
@@ -33,6 +33,16 @@ export function checkEntries(
     id: `${saveId}_${id}`,
     toolId: id,
   }));
+}
+
+export function withoutPhotos(check: CapturedCheck): RecordEntry {
+  return {
+    ...check,
+    where: whereOf(check),
+    transferId: check.transferId ?? undefined,
+    countId: check.countId ?? undefined,
+    photoKeys: [],
+  };
 }
 
 /** The repair that ends Broken and In repair. Its cost and details can be added later, as a correction. */

@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import type { Holder } from "@/domain/holders/holder";
+import { type Holder, isPerson } from "@/domain/holders/holder";
 import { type Standing, STANDINGS } from "@/domain/tools/standing";
 
 import type { ToolFilter } from "./filter";
@@ -23,6 +23,7 @@ const addressSchema = z.object({
 /** A filter as it stands in a link or in a page's address. */
 export type FilterAddress = z.infer<typeof addressSchema>;
 
+/** An address does not say whether `crew` has a login. `survivorOf` finds that out from the id. */
 function holderAt({ crew, project }: FilterAddress): Holder | null {
   if (crew) return { type: "member", id: crew };
   return project ? { type: "project", id: project } : null;
@@ -52,7 +53,7 @@ export function addressOf(filter: ToolFilter): FilterAddress {
   return {
     search: filter.text || undefined,
     category: filter.categoryId ?? undefined,
-    crew: holder?.type === "member" ? holder.id : undefined,
+    crew: holder?.id && isPerson(holder) ? holder.id : undefined,
     project: holder?.type === "project" ? holder.id : undefined,
     status: filter.status ?? undefined,
     lowStock: undefined,

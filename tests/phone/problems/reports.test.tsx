@@ -1,5 +1,6 @@
 import { brokenReportOf, isMissing } from "@/domain/tools/problems";
 import {
+  disk,
   fillIn,
   gps,
   network,
@@ -10,10 +11,10 @@ import {
   tap,
   waitFor,
 } from "@/tests/phone/support";
-import { takePhoto } from "@/tests/phone/support/hand-over";
+import { outboxFiles, takePhoto } from "@/tests/phone/support/hand-over";
 import { DRILL, heading, SAW } from "@/tests/phone/support/scan";
 import { testBackend } from "@/tests/support/backend";
-import { at } from "@/tests/support/builders";
+import { aPerson, at } from "@/tests/support/builders";
 import { makeCompany } from "@/tests/support/company";
 import { aBrokenTool, aMissingTool } from "@/tests/support/problem-builders";
 
@@ -44,6 +45,18 @@ async function selectAll() {
   await tap(/^Select all/);
 }
 
+async function reportSawWithPhoto() {
+  await tap(/Circular saw/);
+  await tap("Report problem");
+  await tap("Broken");
+  await tap("Take photo");
+  await tap("Shutter");
+  await screen.findByRole("button", { name: "View photo 1" });
+  await fillIn("Comment (optional)", "Guard is cracked");
+  await tap("Save");
+  await screen.findByText("Report saved");
+}
+
 describe("with no signal", () => {
   test("three taps mark a tool broken, on its page and in its history", async () => {
     await openOffline(SAW);
@@ -71,15 +84,7 @@ describe("with no signal", () => {
 
   test("a report's photo and comment wait for the signal", async () => {
     const company = await openOffline(SAW);
-    await tap(/Circular saw/);
-    await tap("Report problem");
-    await tap("Broken");
-    await tap("Take photo");
-    await tap("Shutter");
-    await screen.findByRole("button", { name: "View photo 1" });
-    await fillIn("Comment (optional)", "Guard is cracked");
-    await tap("Save");
-    await screen.findByText("Report saved");
+    await reportSawWithPhoto();
 
     network.goOnline();
 
@@ -164,6 +169,22 @@ describe("with no signal", () => {
   });
 });
 
+test("a report whose photo is damaged can be sent without it", async () => {
+  const company = await openOffline(SAW);
+  await reportSawWithPhoto();
+  await isGone("Report a problem");
+  await tap("Back");
+  for (const uri of outboxFiles("photos")) disk.write(uri, "cut short");
+  network.goOnline();
+
+  await tap("1 item needs you");
+  await tap("Send without the photo");
+
+  await onceSynced(company, "saw", (saw) =>
+    expect(brokenReportOf(saw)?.text).toBe("Guard is cracked"),
+  );
+});
+
 describe("a load", () => {
   test("warns of its broken tool, and takes it along", async () => {
     await openOffline(BROKEN_SAW, DRILL);
@@ -205,6 +226,20 @@ test("Inventory filters by Broken", async () => {
 
   await tap("Status");
   await tap("Broken", "radio");
+
+  await isGone("Hammer drill");
+  expect(await screen.findByText("Circular saw")).toBeOnTheScreen();
+});
+
+test("Inventory filters by a person with no login", async () => {
+  const company = await makeCompany(testBackend());
+  await company.data.people.doc("chuy").set(aPerson({ companyId: company.id }));
+  await company.addTools([{ ...SAW, holderType: "person", holderId: "chuy" }, DRILL]);
+  await openAppAs(company.field);
+  await screen.findByText("Hammer drill");
+
+  await tap("Crew", "button");
+  await tap(/Chuy/, "radio");
 
   await isGone("Hammer drill");
   expect(await screen.findByText("Circular saw")).toBeOnTheScreen();

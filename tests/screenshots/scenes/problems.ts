@@ -25,7 +25,7 @@ const typeCode = (code) => inOrder(press("Type a code"), type("Code", code), pre
 
 export const scenes: Scene[] = [
   scene("broken", "/tools/hammer-drill", see("Reported broken")),
-  scene("missing", "/tools/work-light-2", see("Missing. Have you seen it?")),
+  scene("missing", "/tools/work-light-2", see("Missing. Seen it?")),
   scene("report", "/tools/impact-driver-2", press("Report problem"), press("Broken", "radio")),
   scene("fixed", "/tools/hammer-drill", press(/^Fixed/), see("Is it fixed?")),
   scene("take-it", "/tools/hammer-drill", press("Take it"), pointAtDrill, see(/to take it$/)),
