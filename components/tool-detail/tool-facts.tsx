@@ -6,7 +6,7 @@ import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
 import { t } from "@/domain/language/words";
 import { codesOf } from "@/domain/tools/codes";
-import { worstStandingOf } from "@/domain/tools/standing";
+import { type Standing, STANDINGS, worstStandingOf } from "@/domain/tools/standing";
 import type { Tool } from "@/domain/tools/tool";
 import { describeCode } from "@/domain/tools/tool-number";
 import { useCompanyView, useStandingFacts } from "@/hooks/use-company-view";
@@ -15,6 +15,10 @@ import { spacing } from "@/theme";
 const SHOWN_LINES = 3;
 const SHOWN_CHARACTERS = 160;
 
+/** The holder's card and the stock card say these themselves. */
+const SAID_BELOW: Standing[] = ["needsHolder", "needsRecount", "lowStock"];
+const BESIDE_THE_NAME = STANDINGS.filter((standing) => !SAID_BELOW.includes(standing));
+
 interface ToolFactsProps {
   tool: Tool;
   onShowDetails: () => void;
@@ -22,7 +26,7 @@ interface ToolFactsProps {
 
 export function ToolFacts({ tool, onShowDetails }: ToolFactsProps): ReactElement {
   const category = useCompanyView((view) => view.categories.get(tool.categoryId ?? ""));
-  const standing = worstStandingOf(tool, useStandingFacts());
+  const standing = worstStandingOf(tool, useStandingFacts(), BESIDE_THE_NAME);
   const { description } = tool;
   const codes = codesOf(tool);
   const make = [tool.brand, tool.model].filter(Boolean).join(" ");

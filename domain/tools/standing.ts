@@ -56,8 +56,12 @@ export function hasStanding(tool: Tool, standing: Standing, facts: StandingFacts
   return tool.status !== "retired" && TESTS[standing](tool, facts);
 }
 
-export function worstStandingOf(tool: Tool, facts: StandingFacts): Standing {
-  return STANDINGS.find((standing) => hasStanding(tool, standing, facts)) ?? "available";
+export function worstStandingOf(
+  tool: Tool,
+  facts: StandingFacts,
+  among: readonly Standing[] = STANDINGS,
+): Standing {
+  return among.find((standing) => hasStanding(tool, standing, facts)) ?? "available";
 }
 
 /** The standings that at least one of the tools has, worst first. */

@@ -213,6 +213,7 @@ export const aReturnUpdate = (fields = {}) =>
 
 export const anActivity = ({ at: arrivedAt = at("08:00"), ...fields } = {}) => ({
   id: `note-${arrivedAt}`,
+  atIds: [],
   companyId: "acme",
   kind: "note",
   toolId: "drill",

@@ -68,7 +68,12 @@ test("a place's feed has the rows of a place that was merged into it", async () 
 test("a row that the first release stored is found once it is migrated", async () => {
   const { id, admin, data } = await aBusyCompany();
   const route = { from: { type: "project", id: "mill" }, to: { type: "none", id: null } };
-  const old = anActivity({ kind: "transfer", ...route, decidedBy: null, text: "Long ago" });
+  const { atIds: _notYetStored, ...old } = anActivity({
+    kind: "transfer",
+    ...route,
+    decidedBy: null,
+    text: "Long ago",
+  });
   await data.company
     .collection("activity")
     .doc(old.id)
