@@ -177,7 +177,10 @@ service cloud.firestore {
       function isOwnStockChange(stockChange, id) {
         let isRecount = stockChange.type == 'recounted';
         let holder = stockChange.holder;
-        return isOwnRecord(stockChange, id, 'stock', isRecount ? ['type', 'holder', 'change', 'counted'] : ['type', 'holder', 'change'])
+        let isInCount = 'countId' in stockChange;
+        let recountFields = isInCount ? ['counted', 'countId'] : ['counted'];
+        return isOwnRecord(stockChange, id, 'stock', ['type', 'holder', 'change'].concat(isRecount ? recountFields : []))
+          && (!isInCount || isId(stockChange.countId))
           && (holder == null || (hasExactly(holder, ['type', 'id']) && isHolder(holder.type, holder.id)))
           && (!isRecount || isBetween(stockChange.counted, 0, 1000000))
           && stockChange.type in ['used', 'restocked', 'recounted']

@@ -41,6 +41,7 @@ const ADDRESSES: LinkingOptions<StackParams>["config"] = {
     Note: "tools/:toolId/note",
     Transfer: { path: "transfer/:toolIds", ...TOOL_IDS },
     CorrectHolder: { path: "correct-holder/:toolIds", ...TOOL_IDS },
+    Count: "count/:holderId",
     PendingSync: "pending-sync",
     Approvals: "approvals",
     Member: "crew/:memberId",

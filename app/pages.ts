@@ -33,6 +33,7 @@ export const PAGES: Record<PageName, Page> = {
   Note: { title: () => t("Add note"), under: "Inventory" },
   Transfer: { title: () => t("Transfer", { context: "noun" }), under: "Inventory" },
   CorrectHolder: { title: () => t("Correct holder"), under: "Inventory" },
+  Count: { title: () => t("Count", { context: "noun" }), under: "Inventory" },
   Crew: { title: () => t("Crew") },
   Member: { title: () => t("Crew member"), under: "Crew" },
   Invite: { title: () => t("Invite crew"), under: "Crew" },

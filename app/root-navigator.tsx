@@ -13,6 +13,7 @@ import { ApprovalsScreen } from "./screens/approvals-screen";
 import { CategoriesScreen } from "./screens/categories-screen";
 import { ConnectingScreen } from "./screens/connecting-screen";
 import { CorrectHolderScreen } from "./screens/correct-holder-screen";
+import { CountScreen } from "./screens/count-screen";
 import { DeleteAccountScreen } from "./screens/delete-account-screen";
 import { EditToolScreen } from "./screens/edit-tool-screen";
 import { GuideScreen } from "./screens/guide-screen";
@@ -77,6 +78,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Guide" component={GuideScreen} />
             <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>
               <Stack.Screen name="Scan" component={ScanScreen} />
+              <Stack.Screen name="Count" component={CountScreen} />
               <Stack.Screen name="AddTool" component={AddToolScreen} />
               <Stack.Screen name="EditTool" component={EditToolScreen} />
               <Stack.Screen name="Transfer" component={TransferScreen} />

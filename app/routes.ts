@@ -33,13 +33,15 @@ export type StackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Scan: undefined;
   ToolDetail: { toolId: string; tab?: HistoryTab };
-  AddTool: (Correction & { code?: string; codeField?: CodeField }) | undefined;
+  /** `holderId` is who the new tool starts with. */
+  AddTool: (Correction & { code?: string; codeField?: CodeField; holderId?: string }) | undefined;
   EditTool: { toolId: string };
   Transfer: Correction & { toolIds: string[] };
   /** With `entryId`, it corrects that entry of the service log. */
   ServiceEntry: Correction & { toolId: string; entryId?: string };
   Inspect: { toolIds: string[]; type?: ScheduledType };
   Note: { toolId: string };
+  Count: { holderId: string };
   PendingSync: undefined;
   Approvals: undefined;
   CorrectHolder: { toolIds: string[] };

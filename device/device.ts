@@ -79,6 +79,8 @@ export interface Device {
   reload: (() => void) | null;
   /** Has a browser ask before a reload or a closed tab, until the result is called. */
   askBeforeClosing: (() => () => void) | null;
+  /** Calls `focusField` whenever typing would otherwise go to no field, until the result is called. */
+  claimStrayTyping: (focusField: () => void) => () => void;
   /** False in a browser, where expo-camera reports the wrong bounds for a barcode. */
   locatesBarcodes: boolean;
   /** The lines of text in a photo. */

@@ -21,6 +21,8 @@ export const MAX_CATEGORIES = 2500;
 export const MAX_SEATS = 10_000;
 export const MAX_RECEIPT_LENGTH = 100_000;
 export const MAX_TOOLS_A_TRANSFER = 500;
+/** A count's row in the feed lists every tool, and must fit in one Firestore document. */
+export const MAX_TOOLS_A_COUNT = 4000;
 export const MAX_RECORDS_A_CALL = 100;
 
 export const MAX_TOOL_PHOTOS = 5;

@@ -6,6 +6,8 @@ import { createMirrorStore } from "@/stores/mirror-store";
 import { createViewStore, type ViewStore } from "@/stores/view-store";
 
 import { Connection } from "./connection";
+import { CountWork } from "./counts/count-work";
+import { OpenCounts } from "./counts/open-counts";
 import { FailureCounts } from "./failure-counts";
 import { FieldWork } from "./field-work";
 import { mirrorFolder } from "./folders";
@@ -31,6 +33,8 @@ export class Workspace {
   readonly outbox: Outbox;
   readonly view: ViewStore;
   readonly fieldWork: FieldWork;
+  readonly openCounts: OpenCounts;
+  readonly countWork: CountWork;
   readonly histories: Histories;
   readonly thumbnails: Thumbnails;
   readonly preferences: Preferences;
@@ -48,9 +52,17 @@ export class Workspace {
     this.server = { firebase: services.firebase, companyId: owner.companyId };
     this.connection = new Connection(this.server);
     this.outbox = new Outbox(services, owner);
-    this.clock = new Clock(services, owner, this.outbox.queue);
+    this.openCounts = new OpenCounts(services, owner);
+    this.clock = new Clock(services, owner, this.outbox.queue, this.openCounts);
     this.view = createViewStore(this.mirror, this.outbox.store, owner);
     this.fieldWork = new FieldWork(this.outbox, this.view, this.clock);
+    this.countWork = new CountWork(
+      this.openCounts,
+      this.outbox.queue,
+      this.view,
+      this.clock,
+      services.newId,
+    );
     this.histories = new Histories(services, owner);
     this.thumbnails = new Thumbnails(services, owner);
     this.preferences = new Preferences(services.files, owner);
@@ -60,14 +72,17 @@ export class Workspace {
   /** Opens from disk alone, so that a cold start never waits for the network. */
   static async open(services: SyncServices, owner: Owner): Promise<Workspace> {
     const workspace = new Workspace(services, owner);
-    const { outbox, clock, mirror, mirrorFiles, preferences, stops } = workspace;
+    const { outbox, openCounts, countWork, clock, mirror, mirrorFiles, preferences, stops } =
+      workspace;
     await Promise.all([
       outbox.load(),
+      openCounts.load(),
       clock.load(),
       mirrorFiles.load().catch(logUnexpected),
       preferences.loadDismissed().catch(logUnexpected),
     ]);
     await outbox.tidy().catch(logUnexpected);
+    await countWork.closeSaved().catch(logUnexpected);
     stops.push(mirror.subscribe(() => mirrorFiles.saveSoon()));
     return workspace;
   }

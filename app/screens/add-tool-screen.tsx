@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import type { ScreenProps, StackParams } from "@/app/routes";
 import { AddToolForm } from "@/components/tool-form/add-tool-form";
+import { findHolder } from "@/domain/holders/holder";
 import { CODE_FIELDS } from "@/domain/tools/codes";
 import {
   BLANK_TOOL_FORM,
@@ -11,6 +12,7 @@ import {
   type ToolEntry,
   type ToolFormValues,
 } from "@/domain/tools/tool-form";
+import { useDirectory } from "@/hooks/use-company-view";
 import { useRefusedItem, useUnreadableItem } from "@/hooks/use-outbox";
 
 function formFor(params: StackParams["AddTool"]): ToolFormValues {
@@ -25,9 +27,10 @@ export function AddToolScreen({ route, navigation }: ScreenProps<"AddTool">): Re
   const refused = item?.type === "newTool" ? item : undefined;
   const [previous, setPrevious] = useState<ToolEntry | null>(null);
   const unreadable = useUnreadableItem(route.params?.correctItemId);
+  const holder = findHolder(route.params?.holderId ?? "", useDirectory()) ?? BLANK_TOOL_FORM.holder;
   const first = refused
     ? formForCorrection(refused.tool)
-    : { ...formFor(route.params), photoKeys: unreadable?.photoKeys ?? [] };
+    : { ...formFor(route.params), holder, photoKeys: unreadable?.photoKeys ?? [] };
 
   function addAnother(saved: ToolEntry): void {
     navigation.setParams({ code: undefined, codeField: undefined, correctItemId: undefined });

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { CountFirstButton } from "@/components/counts/count-first-button";
 import { useInvites } from "@/components/invites/use-invites";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
@@ -70,6 +71,7 @@ export function RemoveMemberButton({ member, toolCount }: RemoveMemberButtonProp
           toolCount={toolCount}
           inviteCount={theirInvites.length}
         />
+        <CountFirstButton holderId={member.id} onPress={() => setOpen(false)} />
       </ConfirmSheet>
     </>
   );

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { categoryOptions } from "@/components/tool/picker-options";
 import { Chip } from "@/components/ui/chip";
 import { ChipRow } from "@/components/ui/chip-row";
+import { notSeenSpanSchema } from "@/domain/counts/last-seen";
 import { t } from "@/domain/language/words";
 import { useCompanyView } from "@/hooks/use-company-view";
 
@@ -26,6 +27,16 @@ export function FilterChips({ filter, onChange }: FilterControl): ReactElement {
       />
       <HolderChips value={filter.holder} onChange={(holder) => onChange({ holder })} />
       <StandingChip value={filter.status} onChange={(status) => onChange({ status })} />
+      <ChoiceChip
+        label={t("Last seen")}
+        any={{ label: t("Any time") }}
+        options={notSeenSpanSchema.options.map((days) => ({
+          value: days,
+          label: t("Not seen for {{days}} days", { days }),
+        }))}
+        value={filter.notSeenFor}
+        onChange={(notSeenFor) => onChange({ notSeenFor })}
+      />
       <Chip
         label={t("Show retired")}
         selected={showRetired}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 
+import { CountCard } from "@/components/counts/count-card";
 import { HistoryLink } from "@/components/holders/history-link";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
@@ -58,6 +59,7 @@ export function HolderTools({
         header={
           <>
             {header}
+            {holder.type !== "none" && <CountCard holder={holder} />}
             {holder.id !== null && <HistoryLink holderId={holder.id} />}
             {tools.length > 0 && (
               <GridToolbar summary={summary} tools={tools} selection={selection} />

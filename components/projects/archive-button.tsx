@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { CountFirstButton } from "@/components/counts/count-first-button";
 import { TransferAllButton } from "@/components/holders/transfer-all-button";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
@@ -42,6 +43,7 @@ export function ArchiveButton({ project, tools }: ArchiveButtonProps): ReactElem
         footer={
           <>
             <InlineError message={archive.problem?.message} />
+            <CountFirstButton holderId={project.id} onPress={close} />
             {hasTools && <TransferAllButton tools={tools} onPress={close} />}
             <Button
               label={hasTools ? t("Archive anyway") : t("Archive project")}

@@ -20,6 +20,7 @@ import { spacing } from "@/theme";
 const ICONS: Partial<Record<QueueItem["type"], IconName>> = {
   newPerson: HOLDER_ICONS.person,
   newCategory: "sell",
+  count: "checklist",
 };
 
 interface ItemCardProps {

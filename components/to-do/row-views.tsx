@@ -4,6 +4,7 @@ import { ReceiptCard } from "@/components/receipts/receipt-card";
 import type { RowKind, ToDoRow } from "@/domain/to-do/to-do";
 
 import { LoanDueLine, RentalLine, ServiceDueLine } from "./due-rows";
+import { AskedCountLine } from "./asked-count-line";
 import { LowStockLine, NeedsHolderLine, OpenRequestsLine, UnconfirmedLine } from "./office-rows";
 import { AnswerLine, RefusedWorkLine } from "./own-work-rows";
 import { BrokenLine, DisputedLine, MissingLine } from "./problem-rows";
@@ -23,6 +24,7 @@ const ROW_VIEWS: { [Kind in RowKind]: ComponentType<{ row: ToDoRow<Kind> }> } = 
   rentalDue: RentalLine,
   loanDue: LoanDueLine,
   serviceDue: ServiceDueLine,
+  askedCount: AskedCountLine,
 };
 
 export function RowView<Kind extends RowKind>({ row }: { row: ToDoRow<Kind> }): ReactElement {

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { LastSeen } from "@/components/counts/last-seen";
 import { StatusPill } from "@/components/tool/tool-status-pill";
 import { Button } from "@/components/ui/button";
 import { Text } from "@/components/ui/text";
@@ -56,6 +57,7 @@ export function ToolFacts({ tool, onShowDetails }: ToolFactsProps): ReactElement
           {labels}
         </Text>
       )}
+      <LastSeen tool={tool} />
       {!!description && (
         <Text
           tone="soft"

@@ -10,6 +10,7 @@ import type { Writer } from "@/functions/shared/writer";
 import { saveUser } from "@/functions/sign-in/accounts";
 
 import { ADMIN_ID, CATEGORIES, demoCompany, demoMembers, PROJECTS, USERS } from "./company";
+import { makeCounts } from "./counts";
 import { doOfficeWork } from "./office-work";
 import { uploadPhoto } from "./photos";
 import { replayHistory, type ToolStory } from "./replay";
@@ -72,5 +73,6 @@ export async function seedDemoCompany(backend: Backend): Promise<void> {
     doOfficeWork(backend, now),
     ...photos.map((photo) => uploadPhoto(backend.bucket, photo)),
   ]);
+  await makeCounts(backend, now);
   await holdSupportChats(backend, now);
 }

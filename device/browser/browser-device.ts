@@ -7,6 +7,7 @@ import { DateInput } from "./date-input";
 import { downloadCsv } from "./download-csv";
 import { browserFiles, swapLockHolder } from "./files";
 import { fillTransparency } from "./fill-transparency";
+import { claimStrayTyping } from "./keyboard";
 import { readBase64 } from "./read-base64";
 import { lockAcrossTabs } from "./tab-lock";
 import { browserUploader } from "./uploader";
@@ -33,6 +34,7 @@ export const browserDevice: Device = {
   openSettings: null,
   reload: () => location.reload(),
   askBeforeClosing,
+  claimStrayTyping,
   locatesBarcodes: false,
   readPlate: null,
 };

@@ -35,3 +35,14 @@ function onKeyDown(event: KeyboardEvent): void {
 export function completeKeyboardSupport(): void {
   document.addEventListener("keydown", onKeyDown, { capture: true });
 }
+
+/** A key's character goes to whichever field has the focus once its keydown has been handled. */
+export function claimStrayTyping(focusField: () => void): () => void {
+  function claim({ key, ctrlKey, metaKey, target }: KeyboardEvent): void {
+    const isCharacter = key.length === 1 && key !== " " && !ctrlKey && !metaKey;
+    const isInField = target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
+    if (isCharacter && !isInField) focusField();
+  }
+  document.addEventListener("keydown", claim, { capture: true });
+  return () => document.removeEventListener("keydown", claim, { capture: true });
+}

@@ -3,7 +3,7 @@ import "intl-pluralrules";
 
 import pLimit from "p-limit";
 import { File } from "expo-file-system";
-import { Linking, Share } from "react-native";
+import { Keyboard, Linking, Share } from "react-native";
 
 import type { Device } from "@/device/device";
 
@@ -36,6 +36,10 @@ export const phoneDevice: Device = {
   openSettings: () => Linking.openSettings(),
   reload: null,
   askBeforeClosing: null,
+  claimStrayTyping(focusField) {
+    const listener = Keyboard.addListener("keyboardDidHide", focusField);
+    return () => listener.remove();
+  },
   locatesBarcodes: true,
   readPlate,
 };

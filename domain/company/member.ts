@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { countingSchema } from "@/domain/counts/count-ask";
 import { instant, updatedAtField } from "@/domain/instant";
 import { t } from "@/domain/language/words";
 
@@ -23,6 +24,7 @@ export const memberSchema = z.object({
   /** False once removed. The document stays, so that history keeps the name. */
   active: z.boolean(),
   createdAt: instant,
+  ...countingSchema.shape,
   updatedAt: updatedAtField,
 });
 export type Member = z.infer<typeof memberSchema>;

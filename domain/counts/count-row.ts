@@ -23,7 +23,16 @@ export const countActivitySchema = z.object({
   where: holderSchema,
   /** Set where the row stands for one of its tools. */
   finding: findingSchema.nullable(),
-  load: z.array(z.object({ toolId: z.string(), happenedAt: instant, finding: findingSchema })),
+  load: z
+    .array(
+      z.object({
+        toolId: z.string(),
+        /** When it was ticked, if it was. */
+        happenedAt: instant.optional(),
+        finding: findingSchema,
+      }),
+    )
+    .default([]),
 });
 export type CountActivity = z.infer<typeof countActivitySchema>;
 

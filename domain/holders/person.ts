@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { countingSchema } from "@/domain/counts/count-ask";
 import { idField, nameField, optionalNameField, optionalPhoneField } from "@/domain/fields";
 import { updatedAtField } from "@/domain/instant";
 import { sameAsField } from "@/domain/named";
@@ -19,6 +20,7 @@ export const personSchema = z.object({
   sameAs: sameAsField,
   /** Whether `sameAs` is another person, or the member that this one became. */
   sameAsType: z.enum(["person", "member"]).nullable(),
+  ...countingSchema.shape,
   updatedAt: updatedAtField,
 });
 export type Person = z.infer<typeof personSchema>;

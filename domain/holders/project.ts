@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { AppError } from "@/domain/app-error";
+import { countingSchema } from "@/domain/counts/count-ask";
 import { idField, nameField, optionalAddressField } from "@/domain/fields";
 import { updatedAtField } from "@/domain/instant";
 import { t } from "@/domain/language/words";
@@ -27,6 +28,7 @@ export const projectSchema = z.object({
   status: z.enum(["active", "archived"]),
   createdBy: z.string(),
   sameAs: sameAsField,
+  ...countingSchema.shape,
   updatedAt: updatedAtField,
 });
 export type Project = z.infer<typeof projectSchema>;

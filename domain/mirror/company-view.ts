@@ -1,6 +1,7 @@
 import type { Company, CountedCompany } from "@/domain/company/company";
 import type { Member } from "@/domain/company/member";
 import { dayIn } from "@/domain/company/time-zone";
+import { withLastCount } from "@/domain/counts/saved-count";
 import { type Directory, survivorOf } from "@/domain/holders/holder";
 import { findActiveProject } from "@/domain/holders/project";
 import { findNamed, isListed, survivingId } from "@/domain/named";
@@ -83,6 +84,15 @@ function syncStatesWith(view: CompanyView, items: readonly QueueItem[]): Map<str
 /** Like the server, this takes a queued project or category for one that already has its name. */
 function withAddition(view: CompanyView, item: QueueItem): CompanyView {
   const { mirror, people, projects, categories, sameAs } = view;
+  if (item.type === "count" && !isInMirror(item, mirror)) {
+    const { id, holder, followsAt } = item.count;
+    const lastCount = {
+      id,
+      at: afterKnownEvents(bestTimeOf(item), followsAt),
+      byMemberId: view.me.id,
+    };
+    return { ...view, ...withLastCount(view, survivingId(holder.id, view), lastCount) };
+  }
   if (item.type === "newPerson" && !mirror.people.has(item.id)) {
     return { ...view, people: new Map(people).set(item.id, item.person) };
   }
@@ -130,6 +140,11 @@ function entryOf(item: RecordItem, view: CompanyView, lastWorkAt: number | null)
   return { ...entry, state: "queued", orderedAt: guess };
 }
 
+/** A count's recount may be older than changes that the tool already shows, so only its gap is added. */
+function asShown(entry: HistoryEntry): HistoryEntry {
+  return entry.kind === "stock" && entry.countId ? { ...entry, counted: undefined } : entry;
+}
+
 function toolAfter(entry: HistoryEntry, tool: Tool, { me, company }: CompanyView): Tool {
   if (entry.state === "applied") return applyRecord(tool, entry);
   if (entry.state !== "queued") return tool;
@@ -159,7 +174,7 @@ function workThrough(
     const before = earlier?.tool ?? view.toolById(toolId);
     if (!before) continue;
     const entry = entryOf(item, view, earlier?.lastWorkAt ?? null);
-    const tool = isInMirror(item, view.mirror) ? before : toolAfter(entry, before, view);
+    const tool = isInMirror(item, view.mirror) ? before : toolAfter(asShown(entry), before, view);
     worked.set(toolId, { tool, lastWorkAt: entry.orderedAt });
     entries.push(entry);
   }

@@ -6,6 +6,7 @@ import { t } from "@/domain/language/words";
 
 import { versionedCallSchema } from "./app-version";
 import { companyOperations } from "./company";
+import { countOperations } from "./counts";
 import { importOperations } from "./import";
 import { photoOperations } from "./photos";
 import { planOperations } from "./plan";
@@ -19,6 +20,7 @@ export const operations = {
   ...toolOperations,
   ...photoOperations,
   ...companyOperations,
+  ...countOperations,
   ...importOperations,
   ...planOperations,
   ...supportOperations,

@@ -14,7 +14,7 @@ import { retireReasonSchema, toolSchema } from "@/domain/tools/tool";
 import type { Operations } from "./operation";
 
 const toolReply = z.object({ tool: toolSchema });
-const phoneTime = z.int().min(0).max(Date.UTC(3000, 0));
+export const phoneTime = z.int().min(0).max(Date.UTC(3000, 0));
 
 export const toolOperations = {
   addTool: {

@@ -40,6 +40,7 @@ export const formRouteSchema = z.discriminatedUnion("name", [
       type: scheduledTypeSchema.optional().catch(undefined),
     }),
   }),
+  z.object({ name: z.literal("Count"), params: z.object({ holderId: z.string() }) }),
   z.object({ name: z.literal("Note"), params: z.object({ toolId: z.string() }) }),
   z.object({
     name: z.literal("ProjectForm"),
@@ -98,6 +99,7 @@ export function isSpent(
   { toolById, me, projects, requests, isComplete }: CompanyView,
   unreadable: readonly UnreadableItem[] = [],
 ): boolean {
+  if (route.name === "Count") return false;
   if (route.name === "Note") return isComplete && !toolById(route.params.toolId);
   if (route.name === "ProjectForm") {
     if (route.params.projectId === undefined) return false;

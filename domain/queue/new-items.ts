@@ -55,6 +55,23 @@ function recordItem(record: CapturedRecord, view: CompanyView, moment: SaveMomen
   return { ...moment, ...names, type: "record", id: record.id, progress: WAITING, record };
 }
 
+/** From the mirror, not the view, because only the server's times can be trusted. */
+export function lastKnownEventAt({ mirror }: CompanyView, toolId: string): number | null {
+  const mirrored = mirror.toolsById.get(toolId);
+  return mirrored ? lastEventAt(mirrored) : null;
+}
+
+export function recordItemAt(
+  entry: RecordEntry,
+  view: CompanyView,
+  moment: SaveMoment,
+  links: Pick<Stamp, "followsAt" | "batchId">,
+): RecordItem {
+  const stamp = { ...stampFor(view, moment), ...links };
+  const tool = requireTool(view, entry.toolId);
+  return recordItem(captureRecord(entry, stamp, tool, view.company.timeZone), view, moment);
+}
+
 /** The records of one Save. If there are several, they share a batch id. */
 export function recordItems(
   entries: readonly RecordEntry[],
@@ -63,14 +80,9 @@ export function recordItems(
 ): RecordItem[] {
   const [first, second] = entries;
   const batchId = first && second ? first.id : null;
-  return entries.map((entry) => {
-    // From the mirror, not the view, because only the server's times can be trusted.
-    const mirrored = view.mirror.toolsById.get(entry.toolId);
-    const followsAt = mirrored ? lastEventAt(mirrored) : null;
-    const stamp = { ...stampFor(view, moment), followsAt, batchId };
-    const tool = requireTool(view, entry.toolId);
-    return recordItem(captureRecord(entry, stamp, tool, view.company.timeZone), view, moment);
-  });
+  return entries.map((entry) =>
+    recordItemAt(entry, view, moment, { followsAt: lastKnownEventAt(view, entry.toolId), batchId }),
+  );
 }
 
 /** A refused record with new content. It keeps its id and its time, and leaves any batch. */

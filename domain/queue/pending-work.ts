@@ -16,6 +16,7 @@ const ADDITION_LABELS: Record<AdditionItem["type"], () => string> = {
   newPerson: () => t("New person"),
   newProject: () => t("New project"),
   newCategory: () => t("New category"),
+  count: () => t("Count", { context: "noun" }),
 };
 
 type ItemKind = AdditionItem["type"] | RecordItem["record"]["kind"] | "correction";
@@ -32,6 +33,7 @@ const DISCARD_QUESTIONS: Record<ItemKind, () => string> = {
   newPerson: () => t("Discard this new person?"),
   newProject: () => t("Discard this new project?"),
   newCategory: () => t("Discard this new category?"),
+  count: () => t("Discard this count?"),
 };
 
 const SENT_LABELS: Record<ItemKind, () => string> = {
@@ -46,6 +48,7 @@ const SENT_LABELS: Record<ItemKind, () => string> = {
   newPerson: () => t("New person sent"),
   newProject: () => t("New project sent"),
   newCategory: () => t("New category sent"),
+  count: () => t("Count sent"),
 };
 
 function isHolderCorrection(item: QueueItem): boolean {
@@ -71,6 +74,7 @@ function kindLabelOf(item: QueueItem): string {
 
 /** The name of the tool, project or category that an item is about. */
 export function subjectNameOf(item: QueueItem): string {
+  if (item.type === "count") return item.holderName;
   if (item.type === "newPerson") return item.person.name;
   if (item.type === "newProject") return item.project.name;
   return item.type === "newCategory" ? item.category.name : item.toolName;

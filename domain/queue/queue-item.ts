@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { savedCountSchema } from "@/domain/counts/saved-count";
 import { personSchema } from "@/domain/holders/person";
 import { projectSchema } from "@/domain/holders/project";
 import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
@@ -36,7 +37,7 @@ export const progressSchema = z.discriminatedUnion("stage", [
 ]);
 export type Progress = z.infer<typeof progressSchema>;
 
-/** When a Save was made. Every item of one Save has the same. */
+/** When a Save was made. Every item of one Save has the same, but for the lines of a count. */
 const momentSchema = z.object({
   /** Counts the Saves in a queue, which is in this order whatever the clock does. */
   sequence: z.number(),
@@ -63,16 +64,22 @@ export const queueItemSchema = z.discriminatedUnion("type", [
     toolName: z.string(),
     /** Null for a return, and for a record that moves nothing. */
     destinationName: z.string().nullable(),
+    /**
+     * A line of a count was ticked before it joined the queue. So of the items ahead of it, it follows
+     * only those that were queued by then.
+     */
+    countLine: z.object({ countId: z.string(), followsItemIds: z.array(z.string()) }).optional(),
   }),
   item.extend({ type: z.literal("newTool"), tool: newToolSchema, toolName: z.string() }),
   item.extend({ type: z.literal("newPerson"), person: personSchema }),
   item.extend({ type: z.literal("newProject"), project: projectSchema }),
   item.extend({ type: z.literal("newCategory"), category: categorySchema }),
+  item.extend({ type: z.literal("count"), count: savedCountSchema, holderName: z.string() }),
 ]);
 export type QueueItem = z.infer<typeof queueItemSchema>;
 export type RecordItem = Extract<QueueItem, { type: "record" }>;
 export type NewToolItem = Extract<QueueItem, { type: "newTool" }>;
-/** Adds a tool, person, project or category, whose id is the item's own. */
+/** Adds a tool, person, project, category or count, whose id is the item's own. */
 export type AdditionItem = Exclude<QueueItem, RecordItem>;
 
 export const WAITING: Progress = { stage: "waiting" };
@@ -109,6 +116,7 @@ export function photosOf(item: QueueItem): string[] {
     case "newPerson":
     case "newProject":
     case "newCategory":
+    case "count":
       return [];
   }
 }
@@ -124,6 +132,7 @@ const ORDER_IN_A_SAVE: Record<QueueItem["type"], number> = {
   newProject: 1,
   newTool: 2,
   record: 3,
+  count: 4,
 };
 
 export function inQueueOrder(a: QueueItem, b: QueueItem): number {

@@ -1,4 +1,5 @@
 import { hasRoomFor } from "@/domain/company/company";
+import { countingOf } from "@/domain/counts/saved-count";
 import type { Mirror } from "@/domain/mirror/mirror";
 import { judgeRecord, rulesOf, type SentRecord } from "@/domain/records/records";
 import { codesOf, hasCode } from "@/domain/tools/codes";
@@ -22,6 +23,8 @@ export function idsNamedBy(item: QueueItem): string[] {
     }
     case "newTool":
       return [item.tool.categoryId, item.tool.holder.id].filter((id) => id !== null);
+    case "count":
+      return [item.count.holder.id];
     case "newPerson":
     case "newProject":
     case "newCategory":
@@ -52,6 +55,11 @@ export function readyToSend(items: readonly QueueItem[]): QueueItem[] {
   return ready;
 }
 
+function wasDoneBefore(other: QueueItem, item: RecordItem): boolean {
+  if (item.countLine) return item.countLine.followsItemIds.includes(other.id);
+  return inQueueOrder(other, item) < 0;
+}
+
 /** Records as they go out together. Each comes after this phone's own earlier work on its tool. */
 export function recordsToSend(
   sending: readonly RecordItem[],
@@ -63,7 +71,7 @@ export function recordsToSend(
   const followsAt = new Map(sending.map((item) => [item, item.record.followsAt]));
   for (const earlier of items) {
     const item = byToolId.get(toolIdOf(earlier));
-    if (item && earlier.progress.stage === "accepted" && inQueueOrder(earlier, item) < 0) {
+    if (item && earlier.progress.stage === "accepted" && wasDoneBefore(earlier, item)) {
       followsAt.set(item, Math.max(followsAt.get(item) ?? 0, earlier.progress.orderedAt));
     }
   }
@@ -97,6 +105,10 @@ export function isInMirror(item: QueueItem, mirror: Mirror): boolean {
       return mirror.projects.has(item.id);
     case "newCategory":
       return mirror.categories.has(item.id);
+    case "count": {
+      const { lastCount, sameAs } = countingOf(item.count.holder, mirror);
+      return !!sameAs || (lastCount?.at ?? 0) >= progress.orderedAt;
+    }
   }
 }
 

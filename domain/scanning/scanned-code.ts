@@ -1,3 +1,5 @@
+import { z } from "zod";
+
 import { isRetailBarcode, tidyCode } from "@/domain/code-lookup";
 import type { Member } from "@/domain/company/member";
 import { mayChange } from "@/domain/company/permissions";
@@ -7,9 +9,11 @@ import type { Tool } from "@/domain/tools/tool";
 const RETAIL_SYMBOLOGIES = ["ean8", "ean13", "itf14", "upc_a", "upc_e"];
 const PLAIN_NUMBER = /^\d{1,14}$/;
 
-export type ScannedCode =
-  | { text: string; source: "barcode"; symbology: string }
-  | { text: string; source: "plate" | "typed" };
+export const scannedCodeSchema = z.discriminatedUnion("source", [
+  z.object({ text: z.string(), source: z.literal("barcode"), symbology: z.string() }),
+  z.object({ text: z.string(), source: z.enum(["plate", "typed"]) }),
+]);
+export type ScannedCode = z.infer<typeof scannedCodeSchema>;
 
 /** One serial in ten ends in a good check digit by chance, so where it was read counts too. */
 export function namesOnlyProduct(code: ScannedCode): boolean {

@@ -1,5 +1,6 @@
 import type { Tool } from "@/domain/tools/tool";
 
+import { type AskedCountRow, askedCountRules } from "./kinds/counts";
 import {
   type LoanDueRow,
   loanDueRules,
@@ -49,6 +50,7 @@ export interface RowsByKind {
   rentalDue: RentalDueRow;
   loanDue: LoanDueRow;
   serviceDue: ServiceDueRow;
+  askedCount: AskedCountRow;
 }
 export type RowKind = keyof RowsByKind;
 export type ToDoRow<Kind extends RowKind = RowKind> = RowsByKind[Kind] & { kind: Kind };
@@ -69,6 +71,7 @@ const ROW_RULES: { [Kind in RowKind]: RowRules<RowsByKind[Kind]> } = {
   rentalDue: rentalDueRules,
   loanDue: loanDueRules,
   serviceDue: serviceDueRules,
+  askedCount: askedCountRules,
 };
 
 export const ROW_KINDS = Object.keys(ROW_RULES).filter(

@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { notSeenSpanSchema } from "@/domain/counts/last-seen";
 import { type Holder, isPerson } from "@/domain/holders/holder";
 import { type Standing, STANDINGS } from "@/domain/tools/standing";
 
@@ -15,6 +16,7 @@ const addressSchema = z.object({
   crew: word,
   project: word,
   status: z.enum(STANDINGS).optional().catch(undefined),
+  notSeen: notSeenSpanSchema.optional().catch(undefined),
   lowStock: flag,
   needsHolder: flag,
   showRetired: flag,
@@ -43,6 +45,7 @@ export function filterAt(uncheckedAddress: FilterAddress): ToolFilter {
     categoryId: address.category || null,
     holder: holderAt(address),
     status: standingAt(address),
+    notSeenFor: address.notSeen ?? null,
     showRetired: address.showRetired === "yes",
   };
 }
@@ -56,6 +59,7 @@ export function addressOf(filter: ToolFilter): FilterAddress {
     crew: holder?.id && isPerson(holder) ? holder.id : undefined,
     project: holder?.type === "project" ? holder.id : undefined,
     status: filter.status ?? undefined,
+    notSeen: filter.notSeenFor ?? undefined,
     lowStock: undefined,
     needsHolder: undefined,
     showRetired: filter.showRetired ? "yes" : undefined,

@@ -1,4 +1,8 @@
+import { addDays } from "date-fns/addDays";
+
+import { type NotSeenSpan, wasSeenSince } from "@/domain/counts/last-seen";
 import type { Holder } from "@/domain/holders/holder";
+import { startOf } from "@/domain/language/dates";
 import { hasStanding, type Standing, type StandingFacts } from "@/domain/tools/standing";
 import { isWith, type Tool } from "@/domain/tools/tool";
 
@@ -9,6 +13,8 @@ export interface ToolFilter {
   /** A tool has one holder, so the crew chip, the project chip and "With me" share this. */
   holder: Holder | null;
   status: Standing | null;
+  /** Tools that nobody has seen for this many days. */
+  notSeenFor: NotSeenSpan | null;
   showRetired: boolean;
 }
 
@@ -17,6 +23,7 @@ export const NO_FILTER: ToolFilter = {
   categoryId: null,
   holder: null,
   status: null,
+  notSeenFor: null,
   showRetired: false,
 };
 
@@ -25,7 +32,8 @@ export function isNarrowed(filter: ToolFilter): boolean {
     filter.text.trim() !== "" ||
     filter.categoryId !== null ||
     filter.holder !== null ||
-    filter.status !== null
+    filter.status !== null ||
+    filter.notSeenFor !== null
   );
 }
 
@@ -41,6 +49,10 @@ export function filterTools(
     kept = kept.filter((tool) => isWith(tool, holder));
   }
   if (categoryId) kept = kept.filter((tool) => tool.categoryId === categoryId);
+  if (filter.notSeenFor) {
+    const since = addDays(startOf(facts.today), 1 - Number(filter.notSeenFor)).getTime();
+    kept = kept.filter((tool) => !wasSeenSince(tool, since));
+  }
   if (status) return kept.filter((tool) => hasStanding(tool, status, facts));
   return filter.showRetired ? kept : kept.filter((tool) => tool.status !== "retired");
 }

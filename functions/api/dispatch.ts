@@ -14,6 +14,7 @@ import { requireServedApp } from "@/domain/operations/app-version";
 import { setLocale } from "@/functions/account/set-locale";
 import type { Backend } from "@/functions/backend";
 import { companyHandlers } from "@/functions/company/handlers";
+import { countHandlers } from "@/functions/counts/handlers";
 import { importHandlers } from "@/functions/import/handlers";
 import { findStoredPhotos } from "@/functions/photos/find-stored-photos";
 import { signDownloads, signUploads } from "@/functions/photos/sign-urls";
@@ -56,6 +57,7 @@ const handlers: HandlersFor<OperationName> = {
   findStoredPhotos,
   markSupportRead,
   ...companyHandlers,
+  ...countHandlers,
   ...importHandlers,
   ...planHandlers,
 };

@@ -1,4 +1,4 @@
-import { FieldValue } from "firebase-admin/firestore";
+import { type DocumentData, FieldValue } from "firebase-admin/firestore";
 
 import { activitySchema } from "@/domain/activity/activity";
 import { holderTagsOf } from "@/domain/activity/holder-tags";
@@ -61,14 +61,14 @@ export function logShares(writer: Writer, data: CompanyData, shares: readonly Sh
     const document = activityRow(data, rows[0].kind, id).withConverter(null);
     const ids = { id: document.id, companyId: data.company.id };
     const parts = rows.map((row) => ({ ...row, ...ids }));
+    const lines = parts.flatMap(storedLinesOf);
+    const fields: DocumentData = activitySchema.encode({ ...rows[0], ...ids });
+    // With no lines to add, those that are stored must be left alone.
+    delete fields.load;
     const lists = {
-      load: FieldValue.arrayUnion(...parts.flatMap(storedLinesOf)),
+      ...(lines.length > 0 && { load: FieldValue.arrayUnion(...lines) }),
       holderTags: FieldValue.arrayUnion(...new Set(parts.flatMap(holderTagsOf))),
     };
-    writer.set(
-      document,
-      { ...activitySchema.encode({ ...rows[0], ...ids }), ...lists },
-      { merge: true },
-    );
+    writer.set(document, { ...fields, ...lists }, { merge: true });
   }
 }

@@ -11,6 +11,7 @@ import {
 } from "@/domain/queue/clock-error";
 import type { QueueItem, SaveMoment } from "@/domain/queue/queue-item";
 import { callOperation } from "@/services/api.service";
+import type { OpenCounts } from "@/sync/counts/open-counts";
 import { fileFormat } from "@/sync/file-format";
 import { clockPath } from "@/sync/folders";
 import { logUnexpected } from "@/sync/log";
@@ -26,6 +27,17 @@ function readingOf({ capturedAt, clock: { runId, uptimeMs } }: QueueItem): Clock
   return { time: capturedAt, runId, uptimeMs };
 }
 
+/**
+ * Splits items into lists that are each in the order in which the work was done. A count's lines are
+ * a list of their own: they may be older than Saves ahead of them, which would look like a clock set back.
+ */
+function inOrderOfDoing(items: readonly QueueItem[]): QueueItem[][] {
+  const countIdOf = (item: QueueItem): string | undefined =>
+    item.type === "record" ? item.countLine?.countId : undefined;
+  const countIds = new Set(items.map(countIdOf));
+  return [...countIds].map((id) => items.filter((item) => countIdOf(item) === id));
+}
+
 /** Knows how wrong this device's clock is, and was. The arithmetic is in domain/queue/clock-error.ts. */
 export class Clock {
   private readonly runId: string;
@@ -37,6 +49,7 @@ export class Clock {
     private readonly services: SyncServices,
     owner: Owner,
     private readonly queue: Queue,
+    private readonly openCounts: OpenCounts,
   ) {
     this.runId = services.newId();
     this.path = clockPath(owner);
@@ -59,7 +72,7 @@ export class Clock {
     return errorMs === null ? null : this.services.now() + errorMs;
   }
 
-  /** Measures the clock against the server's, and gives its error to each item that lacks one. */
+  /** Measures the clock against the server's, and gives its error to each item and tick that lacks one. */
   async measure(): Promise<void> {
     const before = this.measurement;
     const knownErrorMs = before?.errorMs ?? 0;
@@ -71,10 +84,17 @@ export class Clock {
     if (this.isClosed) return;
     const after = { ...trip.answered, errorMs: errorShownBy(trip, knownErrorMs) };
     this.measurement = after;
+    const errorsAt = (readings: readonly ClockReading[]): number[] =>
+      errorsBetween(before, readings, after);
+    await this.openCounts.setClockErrors(errorsAt);
+
     await this.queue.refresh();
     const untimed = this.queue.items.filter(({ clock }) => clock.errorMs === null);
-    const errors = errorsBetween(before, untimed.map(readingOf), after);
-    const errorById = new Map(untimed.map(({ id }, index) => [id, errors[index]]));
+    const errorById = new Map<string, number | undefined>();
+    for (const items of inOrderOfDoing(untimed)) {
+      const errors = errorsAt(items.map(readingOf));
+      items.forEach(({ id }, index) => errorById.set(id, errors[index]));
+    }
     await this.queue.advance([...errorById.keys()], (item) => ({
       ...item,
       clock: { ...item.clock, errorMs: errorById.get(item.id) ?? null },

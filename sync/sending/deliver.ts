@@ -33,6 +33,11 @@ async function add({ firebase, companyId }: CompanyServer, item: AdditionItem): 
     case "newCategory":
       await callOperation(firebase, companyId, "addCategory", item.category);
       return accepted;
+    case "count": {
+      const input = { count: item.count, capturedAt, clockErrorMs: clock.errorMs ?? 0 };
+      const { countedAt } = await callOperation(firebase, companyId, "saveCount", input);
+      return { ...accepted, orderedAt: countedAt };
+    }
     case "newTool": {
       const input = { tool: item.tool, capturedAt, clockErrorMs: clock.errorMs ?? 0 };
       const { tool } = await callOperation(firebase, companyId, "addTool", input);
@@ -41,7 +46,7 @@ async function add({ firebase, companyId }: CompanyServer, item: AdditionItem): 
   }
 }
 
-/** Sends a new tool, project or category. The reply is its verdict, and a repeat adds nothing. */
+/** Sends anything but a record. The reply is its verdict, and a repeat adds nothing. */
 export async function sendAddition(server: CompanyServer, item: AdditionItem): Promise<QueueItem> {
   try {
     return { ...item, progress: await add(server, item) };

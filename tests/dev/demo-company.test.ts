@@ -91,8 +91,12 @@ test.each([
   expect(idsOf(tools.filter((tool) => tool.status === status))).toEqual([id]);
 });
 
+test("the feed has one count", async () => {
+  expect((await readAll(data.activity)).filter(({ kind }) => kind === "count")).toHaveLength(1);
+});
+
 test("the feed has two loads, of three tools each", async () => {
-  const loads = (await readAll(data.activity)).filter(isLoad);
+  const loads = (await readAll(data.activity)).filter((row) => isLoad(row) && row.kind !== "count");
 
   expect(loads.map((row) => splitByTool(row).length)).toEqual([3, 3]);
 });

@@ -164,6 +164,7 @@ describe("a stock change", () => {
     ["the type restocked", { type: "restocked" }],
     ["what a recount found", { type: "recounted", counted: 0 }],
     ["a fraction", { change: -0.5 }],
+    ["a recount that names its count", { type: "recounted", counted: 3, countId: "count" }],
     ["the largest gain", { change: MAX_STOCK_AMOUNT }],
     ["the largest loss", { change: -MAX_STOCK_AMOUNT }],
   ])("is accepted with %s", (_what, fields) => assertSucceeds(send(aStockChange(), fields)));
@@ -173,6 +174,8 @@ describe("a stock change", () => {
     ["a recount with no count", { type: "recounted" }],
     ["a count below zero", { type: "recounted", counted: -1 }],
     ["a count on another type", { counted: 0 }],
+    ["a count that is no id", { type: "recounted", counted: 3, countId: "a/b" }],
+    ["a count on a change that is no recount", { type: "used", countId: "count" }],
     ["too large a gain", { change: MAX_STOCK_AMOUNT + 1 }],
     ["too large a loss", { change: -MAX_STOCK_AMOUNT - 1 }],
     ["an amount that is not a number", { change: NaN }],

@@ -18,6 +18,7 @@ const COLLECTIONS = {
   returnUpdate: "returnUpdates",
   note: "notes",
   stock: "stockChanges",
+  countLine: "checks",
   newTool: "tools",
   newProject: "projects",
 };
@@ -72,6 +73,13 @@ function hasRightState({ kind, id, memberId, state }, log: Log) {
 /** How often the feed shows the action as done. */
 function timesInFeed({ kind, id, toolId, label }, server) {
   if (kind === "newProject") return 1;
+  if (kind === "countLine") {
+    const counts = [...server.activity.values()].filter((row) => id === `${row.countId}-${toolId}`);
+    return count(
+      counts.flatMap((row) => row.load ?? []),
+      (line) => line.toolId === toolId,
+    );
+  }
   if (!label)
     return count(
       server.activity.keys(),

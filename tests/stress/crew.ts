@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from "node:crypto";
 
+import { NO_MENDS } from "@/domain/counts/count-items";
 import { dayOf } from "@/domain/language/dates";
 import { NO_COORDINATES } from "@/domain/records/location";
 import { checkEntries } from "@/domain/records/problem-entries";
@@ -19,6 +20,7 @@ const JOBS = {
   check: 4,
   setReturnDay: 3,
   addNote: 1,
+  count: 2,
   addTool: 1,
   addProject: 1,
 };
@@ -171,6 +173,25 @@ export class Crew {
         phone.save([{ ...ids, update }]),
       );
     }
+  }
+
+  async count(phone: Phone) {
+    const { countWork, openCounts } = phone.workspace;
+    const holder = { type: "member", id: phone.view.me.id } as const;
+    const tools = this.pickTools(phone, this.random.between(1, 5), (tool) => !tool.stock);
+    // The app may have been killed in the middle of the last one.
+    await countWork.drop(holder);
+    await countWork.start(holder);
+    const [{ id: countId }] = openCounts.store.getState();
+    const lines = tools.map(({ id }) => ({
+      kind: "countLine",
+      id: `${countId}-${id}`,
+      toolId: id,
+    }));
+    await this.save(phone, lines, async () => {
+      for (const tool of tools) await countWork.tick(holder, tool);
+      await countWork.save(holder, NO_MENDS);
+    });
   }
 
   addNote(phone: Phone) {

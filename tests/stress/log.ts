@@ -17,6 +17,7 @@ export interface Action {
     | "returnUpdate"
     | "note"
     | "stock"
+    | "countLine"
     | "newTool"
     | "newProject";
   /** Of the document that it should become. */

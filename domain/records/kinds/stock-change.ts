@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { type CountActivity, countLineOf } from "@/domain/counts/count-row";
+import { idField } from "@/domain/fields";
 import { holderSchema } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { MAX_STOCK_AMOUNT } from "@/domain/limits";
@@ -21,6 +23,7 @@ export const stockEntrySchema = entryBase.extend({
     error: () => t("An amount can change by at most {{limit}}.", { limit: MAX_STOCK_AMOUNT }),
   }),
   counted: stockAmountField.optional(),
+  countId: idField.optional(),
 });
 
 export const capturedStockChangeSchema = recordBase.extend({
@@ -32,6 +35,8 @@ export const capturedStockChangeSchema = recordBase.extend({
   change: z.number(),
   /** What a recount found. No other type has it. */
   counted: z.number().optional(),
+  /** For a recount that is a line of a count. */
+  countId: z.string().optional(),
 });
 export type StockChange = z.infer<typeof capturedStockChangeSchema>;
 
@@ -46,7 +51,7 @@ export const stockActivitySchema = z.object({
 export const stockRules: RecordRules<
   z.infer<typeof stockEntrySchema>,
   StockChange,
-  z.infer<typeof stockActivitySchema>
+  z.infer<typeof stockActivitySchema> | CountActivity
 > = {
   collection: "stockChanges",
   label: () => t("Stock change"),
@@ -62,6 +67,11 @@ export const stockRules: RecordRules<
   },
   needsLogSince: (change) => (change.type === "recounted" ? change.orderedAt : null),
   apply: applyStockChange,
-  activityOf: ({ kind, state, type, holder, change }, tool) =>
-    state === "applied" ? { kind, type, holder, change, unit: tool.stock?.unit ?? "" } : null,
+  activityOf({ kind, state, type, holder, change, counted, countId }, tool) {
+    if (state !== "applied") return null;
+    const unit = tool.stock?.unit ?? "";
+    return countId && holder && counted !== undefined
+      ? countLineOf(countId, holder, { type: "amount", counted, change, unit })
+      : { kind, type, holder, change, unit };
+  },
 };
