@@ -36,7 +36,8 @@ export type StackParams = {
   /** `holderId` is who the new tool starts with. */
   AddTool: (Correction & { code?: string; codeField?: CodeField; holderId?: string }) | undefined;
   EditTool: { toolId: string };
-  Transfer: Correction & { toolIds: string[] };
+  /** `fromId` is the holder whose list the tools were picked from. Counted items are taken from there. */
+  Transfer: Correction & { toolIds: string[]; fromId?: string };
   /** With `entryId`, it corrects that entry of the service log. */
   ServiceEntry: Correction & { toolId: string; entryId?: string };
   Inspect: { toolIds: string[]; type?: ScheduledType };

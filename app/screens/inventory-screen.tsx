@@ -7,6 +7,7 @@ import { FirstLoadCard } from "@/components/inventory/first-load-card";
 import { InventoryFilters } from "@/components/inventory/inventory-filters";
 import { InventoryHero } from "@/components/inventory/inventory-hero";
 import { InventoryToolbar } from "@/components/inventory/inventory-toolbar";
+import { ListedHolderContext } from "@/components/inventory/listed-holder-context";
 import { NothingToShow } from "@/components/inventory/nothing-to-show";
 import { SelectionBar } from "@/components/inventory/selection-bar";
 import { ToolGrid } from "@/components/inventory/tool-grid";
@@ -66,42 +67,44 @@ export function InventoryScreen({
       hero
       body="list"
       width="grid"
-      footer={selection.picked && <SelectionBar {...selection} />}
+      footer={selection.picked && <SelectionBar {...selection} holder={control.filter.holder} />}
       floating={
         showsScan && <FloatingButton label={t("Scan")} icon="qr-code-scanner" onPress={scan} />
       }
     >
-      <ToolGrid
-        tools={tools}
-        selection={selection}
-        instead={tools.length === 0 ? offer || <NothingToShow {...control} /> : table}
-        header={
-          <>
-            <InventoryHero counts={counts} {...control} />
-            <SyncBanner />
-            <OnboardingCard />
-            {!isComplete && <FirstLoadCard loadedCount={counts.all} />}
-            {hasTools && (
-              <InventoryFilters
-                {...control}
-                view={view}
-                onChangeView={(next) => tab.setParams({ view: next })}
-              />
-            )}
-            <CorrectedQuery query={correctedQuery} />
-            {tools.length > 0 && offer}
-            {tools.length > 0 && (
-              <InventoryToolbar
-                {...control}
-                tools={tools}
-                withRetired={withRetired}
-                sort={sort}
-                selection={selection}
-              />
-            )}
-          </>
-        }
-      />
+      <ListedHolderContext value={control.filter.holder}>
+        <ToolGrid
+          tools={tools}
+          selection={selection}
+          instead={tools.length === 0 ? offer || <NothingToShow {...control} /> : table}
+          header={
+            <>
+              <InventoryHero counts={counts} {...control} />
+              <SyncBanner />
+              <OnboardingCard />
+              {!isComplete && <FirstLoadCard loadedCount={counts.all} />}
+              {hasTools && (
+                <InventoryFilters
+                  {...control}
+                  view={view}
+                  onChangeView={(next) => tab.setParams({ view: next })}
+                />
+              )}
+              <CorrectedQuery query={correctedQuery} />
+              {tools.length > 0 && offer}
+              {tools.length > 0 && (
+                <InventoryToolbar
+                  {...control}
+                  tools={tools}
+                  withRetired={withRetired}
+                  sort={sort}
+                  selection={selection}
+                />
+              )}
+            </>
+          }
+        />
+      </ListedHolderContext>
     </Screen>
   );
 }

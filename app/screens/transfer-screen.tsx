@@ -13,7 +13,7 @@ const WAIT_FOR_THE_RESULT: Partial<Record<keyof StackParams, true>> = {
 };
 
 export function TransferScreen({ route, navigation }: ScreenProps<"Transfer">): ReactElement {
-  const { toolIds, correctItemId } = route.params;
+  const { toolIds, fromId, correctItemId } = route.params;
   const { tools, refused, unreadable, obstacle } = useTransferTools(toolIds, correctItemId);
 
   function leave(): void {
@@ -25,5 +25,13 @@ export function TransferScreen({ route, navigation }: ScreenProps<"Transfer">): 
   }
 
   if (obstacle) return <NoTransfer obstacle={obstacle} />;
-  return <TransferForm tools={tools} refused={refused} unreadable={unreadable} onDone={leave} />;
+  return (
+    <TransferForm
+      tools={tools}
+      fromId={fromId}
+      refused={refused}
+      unreadable={unreadable}
+      onDone={leave}
+    />
+  );
 }

@@ -13,7 +13,7 @@ import type { Activity, ActivityKind } from "@/domain/activity/activity";
 import { earlierDateOf, type FeedEntry, timingNoteOf } from "@/domain/activity/days";
 import { isLoad, splitByTool } from "@/domain/activity/loads";
 import { overtakenLoadNoteOf, overtakenNoteOf } from "@/domain/activity/overtaken";
-import { detailOf, KIND_LABELS, sentenceOf } from "@/domain/activity/sentences";
+import { amountLineOf, detailOf, KIND_LABELS, sentenceOf } from "@/domain/activity/sentences";
 import { type Directory, holderName } from "@/domain/holders/holder";
 import { formatTime } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
@@ -81,7 +81,7 @@ function OneToolRow(props: ToolRowProps): ReactElement {
   const tool = useTool(props.toolId);
   const link = useToolLink(props.toolId);
   const size = usePictureSize();
-  const number = tool && toolNumberOf(tool);
+  const number = amountLineOf(props.entry.row, useDirectory()) ?? (tool && toolNumberOf(tool));
   return (
     <Touchable link={link} pressedScale={0.99} style={styles.row}>
       <RowPhoto row={props.entry.row} size={size} />
@@ -159,7 +159,10 @@ function LoadPartRow(props: ToolRowProps): ReactElement {
     <Touchable link={link} pressedScale={0.99} style={[styles.row, styles.part, { paddingLeft }]}>
       <RowPhoto row={row} size={touch.target} />
       <View style={styles.words}>
-        <RowTitle title={tool?.name ?? t("A tool")} number={tool && toolNumberOf(tool)} />
+        <RowTitle
+          title={tool?.name ?? t("A tool")}
+          number={amountLineOf(row, directory) ?? (tool && toolNumberOf(tool))}
+        />
         <Text variant="label" tone="soft">
           {describePart(row, directory, currency)}
         </Text>

@@ -14,9 +14,15 @@ import { Touchable } from "@/components/ui/touchable";
 import { describeDueBack } from "@/domain/due/due-words";
 import { formatMoment } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
-import { destinationOf, originOf, type Transfer } from "@/domain/records/kinds/transfer";
+import {
+  destinationOf,
+  originOf,
+  quantityOf,
+  type Transfer,
+} from "@/domain/records/kinds/transfer";
 import { stepOf, warningsOf } from "@/domain/records/requests";
 import { describeRoute } from "@/domain/records/transfer-timeline";
+import { describeStock } from "@/domain/stock/stock";
 import { toolNumberOf } from "@/domain/tools/tool-number";
 import {
   useCompanyView,
@@ -60,6 +66,7 @@ function AnswerableRequest({ request, sideBySide }: RequestCardProps): ReactElem
   const requester = nameOf({ type: "member", id: request.byMemberId });
   const isAnswered = answer.stage === "answered";
   const toolNumber = tool && toolNumberOf(tool);
+  const quantity = quantityOf(request, tool);
   const warnings = tool ? warningsOf(request, tool, directory) : [];
   const isOvertaken = warnings.includes("overtaken");
   const step = tool && stepOf(request, tool, openRequests);
@@ -88,6 +95,7 @@ function AnswerableRequest({ request, sideBySide }: RequestCardProps): ReactElem
               {toolNumber}
             </Text>
           )}
+          {quantity && <Text weight="semibold">{describeStock(quantity)}</Text>}
           <Text>{describeRoute(route, directory, me.id)}</Text>
           <Text variant="label" tone="muted">{`${requester} · ${when}`}</Text>
           {request.backBy !== null && (

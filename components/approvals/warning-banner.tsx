@@ -32,6 +32,12 @@ export function WarningBanner({ warning, tool }: WarningBannerProps): ReactEleme
       title: t("This tool has moved since"),
       text: t("{{whereabouts}} now. Confirming moves it again.", { whereabouts }),
     },
+    tooFew: {
+      tone: "amber",
+      icon: "inventory-2",
+      title: t("It asks for more than is on record there"),
+      text: t("If you confirm it, the item will need a recount."),
+    },
     endsRepair: {
       tone: "amber",
       icon: "build",

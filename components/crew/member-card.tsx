@@ -35,7 +35,7 @@ function AdminActions({ member }: { member: Member }): ReactElement {
   if (!member.active) {
     return (
       <>
-        {tools.length > 0 && <TransferAllButton tools={tools} />}
+        {tools.length > 0 && <TransferAllButton tools={tools} fromId={member.id} />}
         {!!member.email && (
           <Button
             label={t("Invite back")}

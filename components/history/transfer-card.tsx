@@ -7,8 +7,10 @@ import { MapLink } from "@/components/ui/map-link";
 import { Text } from "@/components/ui/text";
 import { isAdmin } from "@/domain/company/permissions";
 import { t } from "@/domain/language/words";
+import { quantityOf } from "@/domain/records/kinds/transfer";
 import type { TimelineEntry } from "@/domain/records/transfer-timeline";
-import { useMe } from "@/hooks/use-company-view";
+import { describeStock } from "@/domain/stock/stock";
+import { useMe, useTool } from "@/hooks/use-company-view";
 import { colors, spacing } from "@/theme";
 
 import { EntryHeading } from "./entry-heading";
@@ -33,6 +35,7 @@ export function TransferCard({
   const navigation = useNavigation();
   const { photoKeys, comment, lat, lng, state, orderedAt } = handOver.transfer;
   const { route, workplace, when, who } = useTransferWords(now)(handOver);
+  const quantity = quantityOf(handOver.transfer, useTool(handOver.transfer.toolId));
   const caption = [`${when} · ${who}`, comment].filter(Boolean).join("\n");
   const hasPlace = lat !== null && lng !== null;
   const mayAnswer = isAdmin(useMe()) && state === "pending";
@@ -41,7 +44,9 @@ export function TransferCard({
     <>
       <EntryHeading
         title={route}
-        lines={workplace ? [workplace, when, who] : [when, who]}
+        lines={[quantity && describeStock(quantity), workplace, when, who].filter(
+          (line) => line !== null,
+        )}
         state={state}
       >
         <EntryPhoto

@@ -8,11 +8,17 @@ import type { Tool } from "@/domain/tools/tool";
 
 interface TransferAllButtonProps {
   tools: readonly Tool[];
+  /** The holder that has them. A counted item gives all that it has there. */
+  fromId?: string;
   onPress?: () => void;
 }
 
 /** Starts one transfer of all these tools, or of as many as a transfer takes. */
-export function TransferAllButton({ tools, onPress }: TransferAllButtonProps): ReactElement {
+export function TransferAllButton({
+  tools,
+  fromId,
+  onPress,
+}: TransferAllButtonProps): ReactElement {
   const navigation = useNavigation();
 
   const toolIds = tools.slice(0, MAX_TOOLS_A_TRANSFER).map(({ id }) => id);
@@ -24,7 +30,7 @@ export function TransferAllButton({ tools, onPress }: TransferAllButtonProps): R
       icon="swap-horiz"
       onPress={() => {
         onPress?.();
-        navigation.navigate("Transfer", { toolIds });
+        navigation.navigate("Transfer", { toolIds, fromId });
       }}
     />
   );

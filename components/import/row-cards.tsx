@@ -5,7 +5,7 @@ import { ListRow } from "@/components/ui/list-row";
 import type { ImportedTool } from "@/domain/import/imported-tool";
 import type { RowError } from "@/domain/import/sheet";
 import { t } from "@/domain/language/words";
-import { describeStock } from "@/domain/stock/stock";
+import { describeStock, sumOf } from "@/domain/stock/stock";
 import { codesOf } from "@/domain/tools/codes";
 import { describeCode } from "@/domain/tools/tool-number";
 import { useHolderName } from "@/hooks/use-company-view";
@@ -16,7 +16,11 @@ export function ImportedToolCard({ tool }: { tool: ImportedTool }): ReactElement
     [tool.brand, tool.model].filter(Boolean).join(" "),
     tool.category,
     ...codesOf(tool).map(describeCode),
-    tool.stock && describeStock(tool.stock),
+    tool.stock &&
+      describeStock({
+        ...tool.stock,
+        amount: sumOf([tool.stock, ...tool.otherAmounts].map(({ amount }) => amount)),
+      }),
     tool.memberId ? nameOf({ type: "member", id: tool.memberId }) : tool.project,
   ];
   return (

@@ -12,6 +12,7 @@ import { useCompanyView, useStandingFacts } from "@/hooks/use-company-view";
 
 import { GridSkeleton } from "./grid-skeleton";
 import { GridToolbar } from "./grid-toolbar";
+import { ListedHolderContext } from "./listed-holder-context";
 import { SelectionBar } from "./selection-bar";
 import { ToolGrid } from "./tool-grid";
 import { useToolSelection } from "./use-tool-selection";
@@ -50,23 +51,25 @@ export function HolderTools({
       {...screen}
       body="list"
       width="grid"
-      footer={selection.picked && <SelectionBar {...selection} />}
+      footer={selection.picked && <SelectionBar {...selection} holder={holder} />}
     >
-      <ToolGrid
-        tools={tools}
-        selection={selection}
-        instead={tools.length === 0 ? nothing : null}
-        header={
-          <>
-            {header}
-            {holder.type !== "none" && <CountCard holder={holder} />}
-            {holder.id !== null && <HistoryLink holderId={holder.id} />}
-            {tools.length > 0 && (
-              <GridToolbar summary={summary} tools={tools} selection={selection} />
-            )}
-          </>
-        }
-      />
+      <ListedHolderContext value={holder}>
+        <ToolGrid
+          tools={tools}
+          selection={selection}
+          instead={tools.length === 0 ? nothing : null}
+          header={
+            <>
+              {header}
+              {holder.type !== "none" && <CountCard holder={holder} />}
+              {holder.id !== null && <HistoryLink holderId={holder.id} />}
+              {tools.length > 0 && (
+                <GridToolbar summary={summary} tools={tools} selection={selection} />
+              )}
+            </>
+          }
+        />
+      </ListedHolderContext>
       {children}
     </Screen>
   );

@@ -6,6 +6,7 @@ import { useTransferLabel } from "@/components/transfer/use-transfer-label";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
 import { InlineError } from "@/components/ui/inline-error";
+import type { Holder } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
 import { canBePicked } from "@/domain/tools/tool-selection";
@@ -15,7 +16,12 @@ import { spacing } from "@/theme";
 import { SelectionMenu } from "./selection-menu";
 import type { ToolSelection } from "./use-tool-selection";
 
-export function SelectionBar({ picked, change }: ToolSelection): ReactElement {
+interface SelectionBarProps extends ToolSelection {
+  /** The one holder whose tools are listed, if any. */
+  holder: Holder | null;
+}
+
+export function SelectionBar({ picked, change, holder }: SelectionBarProps): ReactElement {
   const navigation = useNavigation();
   const toolById = useCompanyView((view) => view.toolById);
 
@@ -47,7 +53,12 @@ export function SelectionBar({ picked, change }: ToolSelection): ReactElement {
           label={tools.length > 0 ? label : t("Pick tools")}
           icon="swap-horiz"
           disabled={tools.length === 0 || isTooMany}
-          onPress={() => navigation.navigate("Transfer", { toolIds: tools.map(({ id }) => id) })}
+          onPress={() =>
+            navigation.navigate("Transfer", {
+              toolIds: tools.map(({ id }) => id),
+              fromId: holder?.id ?? undefined,
+            })
+          }
           style={styles.main}
         />
       </View>

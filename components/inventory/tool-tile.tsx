@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import { memo, type ReactElement, use } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { Photo } from "@/components/photos/photo";
@@ -6,21 +6,30 @@ import { ToolStatusPill } from "@/components/tool/tool-status-pill";
 import { CheckMark } from "@/components/ui/check-mark";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
+import type { Holder } from "@/domain/holders/holder";
+import { amountAt } from "@/domain/stock/amounts";
 import { describeStock } from "@/domain/stock/stock";
-import { coverKeyOf } from "@/domain/tools/tool";
+import { coverKeyOf, type Tool } from "@/domain/tools/tool";
 import { toolNumberOf } from "@/domain/tools/tool-number";
 import { canBePicked } from "@/domain/tools/tool-selection";
 import { colors, radius, shadows, spacing, TIGHT_FONT_SCALE } from "@/theme";
 
 import { TILE_GAP, TILE_PHOTO_RATIO } from "./grid-layout";
 import { HolderLine } from "./holder-line";
+import { ListedHolderContext } from "./listed-holder-context";
 import { type PickableTool, useToolPress } from "./use-tool-press";
+
+function figureOf(tool: Tool, listed: Holder | null): string | null {
+  const { stock } = tool;
+  if (!stock) return toolNumberOf(tool);
+  return describeStock(listed ? { ...stock, amount: amountAt(tool, listed) } : stock);
+}
 
 // The list asks for every tile again when one tool changes, which the compiler cannot see.
 export const ToolTile = memo(function ToolTile(props: PickableTool): ReactElement {
   const { tool, isPicked } = props;
   const press = useToolPress(props);
-  const figure = tool.stock ? describeStock(tool.stock) : toolNumberOf(tool);
+  const figure = figureOf(tool, tool.stock ? use(ListedHolderContext) : null);
 
   return (
     <Touchable {...press} pressedScale={0.98} style={[styles.tile, isPicked && styles.picked]}>
@@ -29,7 +38,7 @@ export const ToolTile = memo(function ToolTile(props: PickableTool): ReactElemen
         <Text variant="strong" numberOfLines={2}>
           {tool.name}
         </Text>
-        <HolderLine tool={tool} />
+        <HolderLine tool={tool} lines={tool.stock ? 2 : 1} />
       </View>
       <View style={styles.overPhoto}>
         <ToolStatusPill tool={tool} />

@@ -44,7 +44,7 @@ export function ArchiveButton({ project, tools }: ArchiveButtonProps): ReactElem
           <>
             <InlineError message={archive.problem?.message} />
             <CountFirstButton holderId={project.id} onPress={close} />
-            {hasTools && <TransferAllButton tools={tools} onPress={close} />}
+            {hasTools && <TransferAllButton tools={tools} fromId={project.id} onPress={close} />}
             <Button
               label={hasTools ? t("Archive anyway") : t("Archive project")}
               variant={hasTools ? "neutral" : "primary"}

@@ -45,7 +45,7 @@ function ProjectActions({ project }: { project: Project }): ReactElement {
   const isArchived = project.status === "archived";
   return (
     <>
-      {isArchived && tools.length > 0 && <TransferAllButton tools={tools} />}
+      {isArchived && tools.length > 0 && <TransferAllButton tools={tools} fromId={project.id} />}
       <ButtonRow>
         <Button
           label={t("Edit")}

@@ -11,7 +11,7 @@ import { formatNumber } from "@/domain/language/numbers";
 import { t } from "@/domain/language/words";
 import type { StockChangeType } from "@/domain/records/kinds/stock-change";
 import { isLowStock, needsRecount, type Stock, unitOf } from "@/domain/stock/stock";
-import { holderOf, type Tool } from "@/domain/tools/tool";
+import type { Tool } from "@/domain/tools/tool";
 import { useLayout } from "@/hooks/use-layout";
 import { spacing } from "@/theme";
 
@@ -43,7 +43,7 @@ export function StockCard({ tool, stock }: { tool: Tool; stock: Stock }): ReactE
       <View style={styles.hint}>
         <Text variant="label" tone="muted" style={styles.words}>
           {isShort
-            ? t("More was used than was on record.")
+            ? t("More was taken or used than was on record.")
             : t("Reorder at {{reorderLevel}}", { reorderLevel: stock.reorderLevel })}
         </Text>
         {isInUse && (
@@ -58,13 +58,15 @@ export function StockCard({ tool, stock }: { tool: Tool; stock: Stock }): ReactE
       </View>
       {isInUse && (
         <ButtonRow>
-          <Button
-            label={t("Used", { context: "button" })}
-            icon={isCompact ? undefined : "remove"}
-            variant="tinted"
-            size="medium"
-            onPress={() => setAsked("used")}
-          />
+          {!stock.comesBack && (
+            <Button
+              label={t("Used", { context: "button" })}
+              icon={isCompact ? undefined : "remove"}
+              variant="tinted"
+              size="medium"
+              onPress={() => setAsked("used")}
+            />
+          )}
           <Button
             label={t("Restocked", { context: "button" })}
             icon={isCompact ? undefined : "add"}
@@ -76,14 +78,7 @@ export function StockCard({ tool, stock }: { tool: Tool; stock: Stock }): ReactE
       )}
       <Sheet visible={asked !== null} title={asked ? QUESTIONS[asked]() : ""} onClose={close}>
         {asked && (
-          <StockForm
-            key={asked}
-            toolId={tool.id}
-            stock={stock}
-            holder={holderOf(tool)}
-            type={asked}
-            onSaved={close}
-          />
+          <StockForm key={asked} tool={tool} unit={stock.unit} type={asked} onSaved={close} />
         )}
       </Sheet>
     </Card>

@@ -43,7 +43,9 @@ export function NeedsHolderLine({ row }: { row: ToDoRow<"needsHolder"> }): React
     >
       <LineButton
         label={t("Transfer")}
-        onPress={() => navigation.navigate("Transfer", { toolIds })}
+        onPress={() =>
+          navigation.navigate("Transfer", { toolIds, fromId: row.holder.id ?? undefined })
+        }
       />
     </ToDoLine>
   );

@@ -5,10 +5,11 @@ import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
 import { formatMoment } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
-import { destinationOf, type Transfer } from "@/domain/records/kinds/transfer";
+import { destinationOf, quantityOf, type Transfer } from "@/domain/records/kinds/transfer";
+import { describeStock } from "@/domain/stock/stock";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
-import { useCompanyView, useHolderName, useMe } from "@/hooks/use-company-view";
+import { useCompanyView, useHolderName, useMe, useTool } from "@/hooks/use-company-view";
 import { useNow } from "@/hooks/use-now";
 
 /** The viewer's open requests for a tool, oldest first. Each can be withdrawn. */
@@ -16,6 +17,7 @@ export function OwnRequests({ toolId }: { toolId: string }): ReactElement {
   const call = useCall();
   const toast = useToast();
   const me = useMe();
+  const tool = useTool(toolId);
   const now = useNow();
   const nameOf = useHolderName();
   const own = useCompanyView((view) => view.requests).filter(
@@ -38,6 +40,12 @@ export function OwnRequests({ toolId }: { toolId: string }): ReactElement {
       : t("You asked to move it to {{to}}", { to: nameOf(to) });
   }
 
+  function detailsOf(request: Transfer): string {
+    const quantity = quantityOf(request, tool);
+    const when = formatMoment(request.orderedAt, now);
+    return quantity ? `${describeStock(quantity)} · ${when}` : when;
+  }
+
   return (
     <>
       {own.map((request) => (
@@ -46,7 +54,7 @@ export function OwnRequests({ toolId }: { toolId: string }): ReactElement {
           tone="amber"
           icon="hourglass-top"
           title={titleOf(request)}
-          text={formatMoment(request.orderedAt, now)}
+          text={detailsOf(request)}
           actionLabel={t("Withdraw")}
           onPress={() => setChosenId(request.id)}
         />

@@ -22,7 +22,7 @@ const TOOL_TABS = [
   { value: "note", label: () => t("Notes") },
 ] as const;
 
-const CONSUMABLE_TABS = [
+const COUNTED_ITEM_TABS = [
   { value: "stock", label: () => t("Stock", { context: "tab" }) },
   { value: "transfer", label: () => t("Transfers") },
   { value: "service", label: () => t("Service") },
@@ -42,7 +42,7 @@ export function ToolDetail({ tool, askedTab, onTabChange }: ToolDetailProps): Re
   const [sheet, setSheet] = useState<ToolSheet | null>(null);
   const [isScrolled, setScrolled] = useState(false);
 
-  const tabs = tool.stock ? CONSUMABLE_TABS : TOOL_TABS;
+  const tabs = tool.stock ? COUNTED_ITEM_TABS : TOOL_TABS;
   const tabOptions = tabs.map(({ value, label }) => ({ value, label: label() }));
   const tab = (tabs.find(({ value }) => value === askedTab) ?? tabs[0]).value;
   const photoHeight = Math.round(Math.min(width * 0.72, height * 0.36));

@@ -63,7 +63,18 @@ export function ToolNotices({ tool }: { tool: Tool }): ReactElement {
         />
       )}
       {isStranded && (
-        <Banner tone="amber" icon="warning-amber" title={t("Needs a holder")} text={whyStranded} />
+        <Banner
+          tone="amber"
+          icon="warning-amber"
+          title={t("Needs a holder")}
+          text={
+            tool.stock
+              ? t(
+                  "Some of it is with someone who has left, or at an archived project. Transfer it or recount it.",
+                )
+              : whyStranded
+          }
+        />
       )}
       {!isSynced && (
         <Banner

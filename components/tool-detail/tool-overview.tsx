@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { DueCard } from "@/components/due/due-card";
 import { DisputeCard } from "@/components/receipts/dispute";
+import { AmountsCard } from "@/components/stock/amounts-card";
 import { StockCard } from "@/components/stock/stock-card";
 import type { Tool } from "@/domain/tools/tool";
 import { useLayout } from "@/hooks/use-layout";
@@ -39,7 +40,7 @@ export function ToolOverview({
         <DisputeCard tool={tool} />
         <OwnRequests toolId={tool.id} />
         {tool.stock && <StockCard tool={tool} stock={tool.stock} />}
-        <HolderCard tool={tool} />
+        {tool.stock ? <AmountsCard tool={tool} stock={tool.stock} /> : <HolderCard tool={tool} />}
         <DueCard tool={tool} />
         {tool.status !== "retired" && <ToolShortcuts tool={tool} />}
       </View>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { SwitchRow } from "@/components/ui/fields/switch-row";
 import { RowGroup } from "@/components/ui/row-group";
+import { SegmentedTabs } from "@/components/ui/segmented-tabs";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { t } from "@/domain/language/words";
 import { describeStock } from "@/domain/stock/stock";
@@ -21,6 +22,7 @@ interface StockFieldsProps {
 
 export function StockFields({ control, toolId }: StockFieldsProps): ReactElement {
   const { field } = useController({ control, name: "stock.isCounted" });
+  const comesBack = useController({ control, name: "stock.comesBack" }).field;
   const hasAmount = Boolean(useWatch({ control, name: "original" })?.stock);
   const stock = useTool(toolId)?.stock;
   const [isAsking, setAsking] = useState(false);
@@ -39,14 +41,22 @@ export function StockFields({ control, toolId }: StockFieldsProps): ReactElement
     <>
       <RowGroup>
         <SwitchRow
-          title={t("Consumable")}
-          subtitle={t("Gets used up, like screws.")}
+          title={t("Counted item")}
+          subtitle={t("Many of one thing, like screws or cords.")}
           icon="inventory-2"
           value={field.value}
           onValueChange={toggle}
         />
         {field.value && (
           <View style={styles.fields}>
+            <SegmentedTabs
+              options={[
+                { value: "usedUp", label: t("Gets used up") },
+                { value: "comesBack", label: t("Comes back") },
+              ]}
+              value={comesBack.value ? "comesBack" : "usedUp"}
+              onChange={(choice) => comesBack.onChange(choice === "comesBack")}
+            />
             <FieldRow>
               {!hasAmount && (
                 <FormTextField
@@ -61,7 +71,7 @@ export function StockFields({ control, toolId }: StockFieldsProps): ReactElement
                 name="stock.unit"
                 label={t("Unit")}
                 placeholder={t("e.g. boxes")}
-                hint={hasAmount ? t("Change the amount with Used or Restocked.") : undefined}
+                hint={hasAmount ? t("Change the amounts on the item's page.") : undefined}
                 autoCapitalize="none"
               />
             </FieldRow>

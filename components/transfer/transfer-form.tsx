@@ -6,6 +6,7 @@ import { BackByField } from "@/components/due/back-by-field";
 import { PhotoField } from "@/components/photos/photo-field";
 import { WarningBanners } from "@/components/problems/hand-over-warnings";
 import { MissingFromLoad } from "@/components/problems/missing-from-load";
+import { PortionsCard } from "@/components/stock/portions-card";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
@@ -19,6 +20,7 @@ import { t } from "@/domain/language/words";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import type { UnreadableItem } from "@/domain/queue/queue-item";
 import { alreadyThereNoteOf, MAX_GROUP_PHOTOS, whyLeftOut } from "@/domain/records/hand-over";
+import { withoutEmptyPortions } from "@/domain/stock/portions";
 import type { Tool } from "@/domain/tools/tool";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
@@ -36,6 +38,8 @@ const SHORT_SCREEN = 760;
 
 interface TransferFormProps {
   tools: readonly Tool[];
+  /** The holder whose list the tools were picked from. */
+  fromId: string | undefined;
   refused: RefusedTransfer | null;
   /** The damaged transfer that this one replaces. */
   unreadable: UnreadableItem | undefined;
@@ -51,15 +55,13 @@ function saveLabel(count: number, isRequest: boolean): string {
 
 export function TransferForm({
   tools: picked,
+  fromId,
   refused,
   unreadable,
   onDone,
 }: TransferFormProps): ReactElement {
-  const { form, draft, place, tools, to, atId, lineup, save, isSaving } = useTransferForm(
-    picked,
-    refused,
-    unreadable,
-  );
+  const { form, draft, place, tools, to, atId, lineup, portions, changePortion, save, isSaving } =
+    useTransferForm(picked, refused, unreadable, fromId);
   const { isDirty, errors } = useFormState({ control: form.control });
   const isRequest = useCompanyView(({ me, company }) => needsApproval(me, company));
   const guard = useDiscardGuard(isDirty || draft.isAddingPhoto);
@@ -70,6 +72,7 @@ export function TransferForm({
   const { ref: destinationRef } = useController({ control: form.control, name: "to" }).field;
 
   const onlyTool = tools.length === 1 ? tools[0] : undefined;
+  const countedItems = lineup.going.filter(({ id }) => id in portions);
   const leftOut = lineup.retired.length;
   const alreadyThereNote = to && alreadyThereNoteOf(lineup, to);
 
@@ -96,7 +99,7 @@ export function TransferForm({
         <>
           <InlineError message={save.problem?.message} />
           <Button
-            label={saveLabel(lineup.going.length, isRequest)}
+            label={saveLabel(withoutEmptyPortions(lineup.going, portions).length, isRequest)}
             loading={isSaving}
             disabled={draft.isAddingPhoto}
             onPress={submit}
@@ -104,10 +107,10 @@ export function TransferForm({
         </>
       }
     >
-      {onlyTool ? (
-        <OneToolCard tool={onlyTool} />
-      ) : (
-        <SeveralToolsCard tools={lineup.going} form={form} draft={draft} />
+      {onlyTool && countedItems.length === 0 && <OneToolCard tool={onlyTool} />}
+      {!onlyTool && <SeveralToolsCard tools={lineup.going} form={form} draft={draft} />}
+      {countedItems.length > 0 && (
+        <PortionsCard tools={countedItems} portions={portions} onChange={changePortion} />
       )}
       <WarningBanners tools={lineup.going} />
       <MissingFromLoad tools={lineup.missing} />

@@ -3,6 +3,7 @@ import type { CheckResult } from "@/domain/records/kinds/check";
 import type { ReturnUpdate } from "@/domain/records/kinds/return-update";
 import type { ServiceOutcome, ServiceType } from "@/domain/records/kinds/service-entry";
 import type { StockChangeType } from "@/domain/records/kinds/stock-change";
+import type { Portion } from "@/domain/records/kinds/transfer";
 import type { ReportedResult } from "@/domain/records/problem-entries";
 
 import type { Moment } from "./calendar";
@@ -12,6 +13,8 @@ import type { Subject } from "./pictures/picture";
 interface HandOverDetails {
   comment?: string;
   photoCount?: number;
+  /** Of a counted item. */
+  portion?: Portion;
   /** Where the person who gets it is working. */
   atId?: SiteId;
   /** What the photos show, when the tool no longer looks as it did. */

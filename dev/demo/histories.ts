@@ -176,6 +176,18 @@ export const HISTORIES: Record<string, Happening[]> = {
     [workdaysAgo(8, 7, 0), "tom", counted("used", -8)],
     [workdaysAgo(2, 16, 5), "dana", { kind: "stock", type: "recounted", change: -2, counted: 2 }],
   ],
+  "extension-cords": [
+    [
+      workdaysAgo(5, 6, 55),
+      "tom",
+      sentTo("harbor-clinic", { portion: { from: site("main-yard"), amount: 6 } }),
+    ],
+    [
+      workdaysAgo(2, 15, 30),
+      "priya",
+      sentTo("mill-street", { portion: { from: site("harbor-clinic"), amount: 2 } }),
+    ],
+  ],
   caulk: [
     [workdaysAgo(6, 14, 20), "priya", counted("used", -14)],
     [workdaysAgo(3, 8, 40), "dana", counted("restocked", 24)],

@@ -49,13 +49,14 @@ function entryOf(
   now: number,
 ): RecordEntry {
   if (deed.kind === "transfer") {
-    const { to, atId, place, backInDays, comment = null } = deed;
+    const { to, portion, atId, place, backInDays, comment = null } = deed;
     const backBy = backInDays === undefined ? null : dayFromNow(backInDays, now);
     const { lat, lng } = SITES[place];
     return {
       ...ids,
       kind: "transfer",
       to,
+      portion,
       atId,
       backBy,
       comment,

@@ -71,6 +71,7 @@ const ROWS: Row[] = [
   ["impact-driver-4", "impactDriver", "Ryobi", "PBLID02", "CS22918N077", crew("priya")],
   ["work-light-3", "light", "Makita", "DML811", "MK-41876", crew("priya")],
   ["reciprocating-saw-3", "recipSaw", "DeWalt", "DCS382", "DW-6618", crew("priya")],
+  ["extension-cords", "cordReel", "Southwire", null, null, YARD],
 ];
 
 const PARTICULARS: Record<string, Partial<DemoTool>> = {
@@ -81,10 +82,18 @@ const PARTICULARS: Record<string, Partial<DemoTool>> = {
   jackhammer: { tagCode: "https://tags.example/t?id=17" },
   "impact-driver": { addedBy: "marco", added: workdaysAgo(12, 6, 50) },
   "impact-driver-3": { added: minutesAgo(170) },
-  "deck-screws": { tagCode: "712345000125", stock: { amount: 18, unit: "boxes", reorderLevel: 5 } },
-  "saw-blades": { stock: { amount: 12, unit: "blades", reorderLevel: 4 } },
-  caulk: { stock: { amount: 20, unit: "tubes", reorderLevel: 12 } },
-  adhesive: { stock: { amount: 48, unit: "tubes", reorderLevel: 12 } },
+  "deck-screws": {
+    tagCode: "712345000125",
+    stock: { amount: 18, unit: "boxes", reorderLevel: 5, comesBack: false },
+  },
+  "saw-blades": { stock: { amount: 12, unit: "blades", reorderLevel: 4, comesBack: false } },
+  caulk: { stock: { amount: 20, unit: "tubes", reorderLevel: 12, comesBack: false } },
+  "extension-cords": {
+    name: "Cord, 50 ft",
+    description: "12 gauge, on a reel.",
+    stock: { amount: 14, unit: "cords", reorderLevel: 0, comesBack: true },
+  },
+  adhesive: { stock: { amount: 48, unit: "tubes", reorderLevel: 12, comesBack: false } },
 };
 
 export const DEMO_TOOLS: DemoTool[] = ROWS.map(

@@ -48,6 +48,11 @@ const COLUMNS: Column[] = [
   ],
   [() => t("Stock change"), (row) => (row.kind === "stock" ? row.change : null)],
   [() => t("Answered"), (row) => (isAnswer(row) ? formatStamp(row.at) : null)],
+  [() => t("Amount moved"), (row) => ("quantity" in row ? row.quantity?.amount : null)],
+  [
+    () => t("Stock at"),
+    (row, names) => (row.kind === "stock" && row.holder ? holderName(row.holder, names) : null),
+  ],
 ];
 
 /** A load gets a line for each of its tools. */

@@ -17,6 +17,7 @@ const valueChangeSchema = z.object({
     "amount",
     "unit",
     "reorderLevel",
+    "comesBack",
   ]),
   before: value,
   after: value,
@@ -105,6 +106,7 @@ const FIELD_LABELS: Record<ValueChange["field"], () => string> = {
   amount: () => t("Amount"),
   unit: () => t("Unit"),
   reorderLevel: () => t("Reorder level"),
+  comesBack: () => t("Comes back"),
 };
 
 function describeValue(given: ValueChange["before"]): string {
@@ -129,6 +131,8 @@ function describePhotos({ before, after, added }: PhotosChange): string {
 export function describeChange(stored: StoredChange): string {
   const change = withFieldCode(stored);
   if ("field" in change && change.field === "photos") return describePhotos(change);
+  if ("field" in change && change.field === "comesBack")
+    return change.after ? FIELD_LABELS.comesBack() : t("No longer comes back");
 
   const label = "field" in change ? FIELD_LABELS[change.field]() : change.label;
   return `${label}: ${describeValue(change.before)} → ${describeValue(change.after)}`;

@@ -19,6 +19,7 @@ function idsNamedBy(row: Activity): (string | null)[] {
     ...("atIds" in row ? row.atIds : []),
     "holder" in row && row.holder ? row.holder.id : null,
     "where" in row ? row.where.id : null,
+    row.kind === "stock" ? (row.holder?.id ?? null) : null,
     "decidedBy" in row ? row.decidedBy : null,
   ];
 }

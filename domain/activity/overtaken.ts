@@ -17,6 +17,7 @@ export function topTransferIdsOf(rows: readonly Activity[]): ReadonlySet<string>
 
 /** The feed is in order of arrival, so a transfer made offline can stand above a later one. */
 export function overtakenNoteOf(row: Activity, tool: Tool, directory: Directory): string | null {
+  if (tool.stock) return null;
   const holder = holderOf(tool);
   const hasMovedOn = tool.lastTransfer !== null && tool.lastTransfer.orderedAt > row.happenedAt;
   if (row.kind !== "transfer" || !hasMovedOn || isSameHolder(row.to, holder)) return null;

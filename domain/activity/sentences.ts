@@ -1,4 +1,4 @@
-import { type Directory, holderName } from "@/domain/holders/holder";
+import { type Directory, holderName, whereabouts } from "@/domain/holders/holder";
 import { formatCents } from "@/domain/language/numbers";
 import { t } from "@/domain/language/words";
 import { serviceTitleOf } from "@/domain/records/kinds/service-entry";
@@ -171,6 +171,12 @@ export function sentenceOf(row: Activity, directory: Directory, currency: string
         defaultValue_one: "{{by}} imported {{count}} tool",
       });
   }
+}
+
+/** For a counted item: how much a transfer moved, or whose amount a stock change was about. */
+export function amountLineOf(row: Activity, directory: Directory): string | null {
+  if (row.kind === "stock") return row.holder?.id ? whereabouts(row.holder, directory) : null;
+  return "quantity" in row && row.quantity ? describeStock(row.quantity) : null;
 }
 
 /** The user's own words, what an edit changed, or what a count found. */

@@ -1,6 +1,6 @@
 import { compareText } from "@/domain/records/ordering";
 import { fold } from "@/domain/tool-search/fold";
-import { holderOf, type Tool } from "@/domain/tools/tool";
+import { holderOf, holdersOf, type Tool } from "@/domain/tools/tool";
 
 import {
   type Directory,
@@ -80,7 +80,9 @@ export function returnOffered(
 /** Where this device has all of the tools on record. Null if they are in different places. */
 export function holderOnRecord(tools: readonly Tool[]): Holder | null {
   const inUse = tools.filter(({ status }) => status !== "retired");
-  const [holder, another] = distinct(inUse.map(holderOf));
+  const [holder, another] = distinct(
+    inUse.flatMap((tool) => (tool.stock ? holdersOf(tool) : holderOf(tool))),
+  );
   return holder && !another ? holder : null;
 }
 

@@ -86,6 +86,11 @@ export function isPerson({ type }: Holder): boolean {
   return type !== "none" && HOLDER_RULES[type].isPerson;
 }
 
+/** A yard, or nobody. What is there is free for anyone to take. */
+export function isStorage({ type, id }: Holder, { projects }: Directory): boolean {
+  return type === "none" || projects.get(id)?.kind === "yard";
+}
+
 export function holdersOfKind(
   kind: HolderKind,
   directory: Omit<Directory, "sameAs">,
@@ -117,7 +122,7 @@ export function holderName(given: Holder, directory: Directory, viewerId?: strin
 }
 
 /** "With you", "With Ana Reyes", "At Main Yard" or "Unassigned". */
-export function whereabouts(holder: Holder, directory: Directory, viewerId: string): string {
+export function whereabouts(holder: Holder, directory: Directory, viewerId?: string): string {
   const name = holderName(holder, directory);
   if (holder.type === "none") return name;
   if (holder.id === viewerId) return t("With you");

@@ -2,9 +2,10 @@ import { type CsvCell, toCsv } from "@/domain/csv";
 import { type Directory, holderName, isPerson } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import type { CompanyView } from "@/domain/mirror/company-view";
+import { amountsOf } from "@/domain/stock/amounts";
 import { brokenReportOf, disputeOf, missingReportOf } from "@/domain/tools/problems";
 import { SHOWN_STATUS_LABELS } from "@/domain/tools/standing";
-import { holderOf, type Tool } from "@/domain/tools/tool";
+import { holderOf, type Tool, withStatus } from "@/domain/tools/tool";
 
 import { FIELD_LABELS, IMPORT_FIELDS, type ImportField } from "./columns";
 import type { RowError, Sheet } from "./sheet";
@@ -12,7 +13,11 @@ import { statusCellOf } from "./status-cell";
 
 type Names = Directory & Pick<CompanyView, "categories">;
 
-function cellsOf(tool: Tool, names: Names): Record<ImportField, CsvCell> {
+function cellsOf(
+  tool: Tool,
+  names: Names,
+  splitNumber: number | null,
+): Record<ImportField, CsvCell> {
   const holder = holderName(holderOf(tool), names);
   return {
     ...tool,
@@ -23,8 +28,23 @@ function cellsOf(tool: Tool, names: Names): Record<ImportField, CsvCell> {
     stockAmount: tool.stock?.amount ?? null,
     stockUnit: tool.stock?.unit ?? null,
     reorderLevel: tool.stock?.reorderLevel ?? null,
-    status: statusCellOf(tool),
+    status: statusCellOf(tool, splitNumber),
   };
+}
+
+/** A counted item that is in several places as one tool for each, with that holder's amount. */
+function partsOf(tool: Tool): Tool[] {
+  const { stock } = tool;
+  const amounts = amountsOf(tool);
+  if (!stock || amounts.length < 2) return [tool];
+  return amounts.map(({ holder, amount }) =>
+    withStatus({
+      ...tool,
+      holderType: holder.type,
+      holderId: holder.id,
+      stock: { ...stock, amount },
+    }),
+  );
 }
 
 /** "Broken: The handle is cracked". */
@@ -46,8 +66,13 @@ function problemCellOf(tool: Tool): string {
 export function inventoryCsv(tools: readonly Tool[], names: Names): string {
   const headings = IMPORT_FIELDS.map((field) => FIELD_LABELS[field]());
   const hasProblems = tools.some(problemCellOf);
-  const rows = tools.map((tool) => {
-    const cells = cellsOf(tool, names);
+  const lines = tools
+    .map(partsOf)
+    .flatMap((parts, index) =>
+      parts.map((tool) => ({ tool, splitNumber: parts.length > 1 ? index + 1 : null })),
+    );
+  const rows = lines.map(({ tool, splitNumber }) => {
+    const cells = cellsOf(tool, names, splitNumber);
     const row = IMPORT_FIELDS.map((field) => cells[field]);
     return hasProblems ? [...row, problemCellOf(tool)] : row;
   });

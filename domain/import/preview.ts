@@ -5,10 +5,12 @@ import { fold } from "@/domain/tool-search";
 
 import type { Columns } from "./columns";
 import { isPlainQuantity } from "./headings";
-import type { ImportedTool } from "./imported-tool";
+import { type ImportedTool, projectsNamedBy } from "./imported-tool";
 import { readRow, type RowContext } from "./read-row";
 import { rowErrorOf, withoutRepeatedCodes } from "./repeated-codes";
 import { columnName, firstValueIn, type RowError, type Sheet } from "./sheet";
+import { joinSplitItems } from "./split-items";
+import { splitNumberIn } from "./status-cell";
 
 /** What importing a sheet would do. */
 export interface ImportPreview {
@@ -82,7 +84,11 @@ export function previewImport(
     }
   }
 
-  const { tools, repeats } = withoutRepeatedCodes(valid, company.tools);
+  const statusCells = new Map(
+    sheet.rows.map(({ row, cells }) => [row, cells[columns.indexOf("status")]]),
+  );
+  const joined = joinSplitItems(valid, (row) => splitNumberIn(statusCells.get(row) ?? ""));
+  const { tools, repeats } = withoutRepeatedCodes(joined, company.tools);
   const activeProjects = [...company.projects.values()].filter(({ status }) => status === "active");
   return {
     tools,
@@ -91,10 +97,7 @@ export function previewImport(
       tools.map(({ category }) => category),
       [...company.categories.values()],
     ),
-    newProjects: newNames(
-      tools.map(({ project }) => project),
-      activeProjects,
-    ),
+    newProjects: newNames(projectsNamedBy(tools), activeProjects),
     unknownCrew: newNames(strangers),
     columnsLeftOut: columns.flatMap((field, column) =>
       field === null && firstValueIn(sheet, column) ? [columnName(sheet, column)] : [],

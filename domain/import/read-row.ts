@@ -6,7 +6,7 @@ import { typedAmountField } from "@/domain/typed-amount";
 import { type Columns, FIELD_LABELS, type ImportField, importFieldSchema } from "./columns";
 import { type ImportedTool, importedToolSchema } from "./imported-tool";
 import { FAULT_MESSAGES, type SheetRow } from "./sheet";
-import { readStatusCell } from "./status-cell";
+import { readStatusCell, saysComesBack } from "./status-cell";
 
 /** What people write where there is nothing to write. */
 const NOTHING = /^(#?n[/\\.]?a\.?|nil|null|none|unknown|unassigned|tbd|no serial|[-–—_?.]+)$/i;
@@ -86,7 +86,13 @@ function stockIn(textOf: TextOf, { isMixedQuantity }: RowContext): ImportedTool[
   if (isMixedQuantity && reorderLevel === 0 && COUNTING_UNIT.test(unit)) return null;
 
   const amount = amountIn(textOf, "stockAmount");
-  return amount === null ? null : { amount, unit: unit || t("pcs"), reorderLevel };
+  if (amount === null) return null;
+  return {
+    amount,
+    unit: unit || t("pcs"),
+    reorderLevel,
+    comesBack: saysComesBack(textOf("status")),
+  };
 }
 
 /** The tool that a row describes. It refuses with what is wrong with the row. */
@@ -111,6 +117,7 @@ export function readRow(row: SheetRow, context: RowContext): ImportedTool {
     memberId,
     project: memberId ? null : textOf("project"),
     stock: stockIn(textOf, context),
+    otherAmounts: [],
     ...readStatusCell(textOf("status")),
   } satisfies ImportedTool);
   if (!error) return data;

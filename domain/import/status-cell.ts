@@ -1,4 +1,5 @@
 import { inEveryLanguage } from "@/domain/language/locale";
+import { t } from "@/domain/language/words";
 import { fold } from "@/domain/tool-search";
 import {
   RETIRE_REASON_LABELS,
@@ -9,10 +10,28 @@ import {
 
 import type { ImportedTool } from "./imported-tool";
 
-/** "Available", "In repair", "Retired: Sold". */
-export function statusCellOf({ status, retirement }: Tool): string {
+const comesBackLabel = (): string => t("Comes back");
+
+/**
+ * "Available", "In repair", "Retired: Sold", "Assigned; Comes back; Split item #3". The rows of a
+ * counted item that is in several places share a `splitNumber`.
+ */
+export function statusCellOf(
+  { status, retirement, stock }: Tool,
+  splitNumber: number | null,
+): string {
   const label = STATUS_LABELS[status]();
-  return retirement ? `${label}: ${RETIRE_REASON_LABELS[retirement.reason]()}` : label;
+  return [
+    retirement ? `${label}: ${RETIRE_REASON_LABELS[retirement.reason]()}` : label,
+    stock?.comesBack && comesBackLabel(),
+    splitNumber && t("Split item #{{number}}", { number: String(splitNumber) }),
+  ]
+    .filter(Boolean)
+    .join("; ");
+}
+
+export function splitNumberIn(cell: string): string | null {
+  return /#(\d+)/.exec(cell)?.[1] ?? null;
 }
 
 /** What the first release's exports call a tool that is in repair. */
@@ -25,6 +44,10 @@ function translationsOf(label: () => string): string[] {
   const folded = translations.get(label) ?? inEveryLanguage(label).map(fold);
   translations.set(label, folded);
   return folded;
+}
+
+export function saysComesBack(cell: string): boolean {
+  return translationsOf(comesBackLabel).some((words) => fold(cell).includes(words));
 }
 
 /** Reads the cell whatever language it was exported in. */

@@ -13,7 +13,7 @@ const correction = z.object({ correctItemId: z.string().optional() });
 export const formRouteSchema = z.discriminatedUnion("name", [
   z.object({
     name: z.literal("Transfer"),
-    params: correction.extend({ toolIds: z.array(z.string()) }),
+    params: correction.extend({ toolIds: z.array(z.string()), fromId: z.string().optional() }),
   }),
   z.object({
     name: z.literal("AddTool"),

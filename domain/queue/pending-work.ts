@@ -1,4 +1,5 @@
 import type { Holder } from "@/domain/holders/holder";
+import { formatNumber } from "@/domain/language/numbers";
 import { t } from "@/domain/language/words";
 import type { CompanyView } from "@/domain/mirror/company-view";
 import { SERVICE_TYPE_LABELS } from "@/domain/records/kinds/service-entry";
@@ -107,7 +108,9 @@ export function refusalTextOf(
 export function itemTitle(item: QueueItem, nameOf?: (holder: Holder) => string): string {
   if (item.type !== "record") return `${subjectNameOf(item)} · ${kindLabelOf(item)}`;
 
-  const { record, toolName } = item;
+  const { record } = item;
+  const amount = record.kind === "transfer" ? record.amount : null;
+  const toolName = amount ? `${item.toolName} × ${formatNumber(amount)}` : item.toolName;
   if (isHolderCorrection(item)) return `${toolName} · ${t("Correction")}`;
   const destination = rulesOf(record.kind).destinationOf(record);
   if (destination?.type === "none") return `${toolName} → ${t("Returned")}`;

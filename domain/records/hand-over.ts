@@ -6,10 +6,11 @@ import { type Holder, holderSchema, isSameHolder } from "@/domain/holders/holder
 import { t } from "@/domain/language/words";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import { photoKeyField } from "@/domain/photos/photo-keys";
+import { stockAmountField } from "@/domain/stock/stock";
 import { isMissing } from "@/domain/tools/problems";
 import { holderOf, type Tool } from "@/domain/tools/tool";
 
-import { conditionPhotosField } from "./kinds/transfer";
+import { conditionPhotosField, type Portion } from "./kinds/transfer";
 import type { Coordinates } from "./location";
 import type { RecordEntry } from "./records";
 
@@ -29,6 +30,10 @@ export const handOverSchema = z.object({
   backBy: dueDayField.nullish(),
   /** By tool id. */
   toolPhotos: z.record(z.string(), z.array(photoKeyField)),
+  /** By the id of a counted item, as far as the user has chosen them. */
+  portions: z
+    .record(z.string(), z.object({ from: holderSchema, amount: stockAmountField }).partial())
+    .optional(),
 });
 export type HandOverValues = z.input<typeof handOverSchema>;
 export type HandOver = z.output<typeof handOverSchema>;
@@ -66,7 +71,7 @@ export function whyLeftOut({ retired }: Lineup): string {
 /** Tools that are out for repair have a warning of their own. */
 export function alreadyThereNoteOf({ going }: Lineup, to: Holder): string | null {
   const there = going.filter(
-    (tool) => tool.status !== "in_service" && isSameHolder(holderOf(tool), to),
+    (tool) => !tool.stock && tool.status !== "in_service" && isSameHolder(holderOf(tool), to),
   );
   const [first, second] = there;
   if (!first) return null;
@@ -85,12 +90,14 @@ export function transferOf(
   toolId: string,
   { to, atId, backBy, photoKeys, toolPhotos, comment }: HandOver,
   { formId, place }: { formId: string; place: Coordinates },
+  portion?: Portion,
 ): RecordEntry {
   return {
     kind: "transfer",
     id: `${formId}_${toolId}`,
     toolId,
     to,
+    portion,
     atId,
     backBy,
     photoKeys: [...(toolPhotos[toolId] ?? []), ...photoKeys],

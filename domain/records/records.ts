@@ -190,7 +190,7 @@ export function withAmountStated<Given extends OrderedRecord>(record: Given, bef
 const REFUSAL_MESSAGES = new Map<string | undefined, () => string>(
   Object.entries({
     "tool-retired": () => t("The office has retired this tool."),
-    "not-counted": () => t("This item is no longer counted as a consumable."),
+    "not-counted": () => t("This item is no longer counted."),
     "unknown-tool": () => t("That tool is not in this company's inventory."),
     "unreadable-tool": () =>
       t("This tool's details are damaged on the server. Ask support to mend them."),

@@ -8,6 +8,8 @@ import {
 } from "@/domain/holders/holder";
 import type { CompanyView } from "@/domain/mirror/company-view";
 import { ownerOfPhoto } from "@/domain/photos/photo-keys";
+import { moveAmount } from "@/domain/stock/amount-changes";
+import { amountAt } from "@/domain/stock/amounts";
 import type { StandingFacts } from "@/domain/tools/standing";
 import { holderOf, type Tool } from "@/domain/tools/tool";
 import { handOverWarnings } from "@/domain/tools/warnings";
@@ -30,6 +32,7 @@ type RequestStanding = "asAsked" | "elsewhere" | "overtaken" | "retired";
 /** Why an admin should look twice before confirming a request. */
 export type RequestWarning =
   | Exclude<RequestStanding, "asAsked">
+  | "tooFew"
   | "endsRepair"
   | "staysInRepair"
   | "personGone"
@@ -45,6 +48,8 @@ function followsOwnTransfer(request: Transfer, tool: Tool): boolean {
 
 export function standingOf(request: Transfer, tool: Tool): RequestStanding {
   if (tool.status === "retired") return "retired";
+  // Transfers of a counted item add up, so none overtakes another.
+  if (tool.stock) return "asAsked";
   if (hasMovedSince(tool, request)) return "overtaken";
   // The mirror can show a confirmation on the tool a moment before it shows it on the request.
   const isConfirmed = tool.lastTransfer?.id === request.id;
@@ -53,10 +58,15 @@ export function standingOf(request: Transfer, tool: Tool): RequestStanding {
   return isSameHolder(holderOf(tool), destinationOf(request)) ? "overtaken" : "elsewhere";
 }
 
+function takesTooMany(request: Transfer, tool: Tool): boolean {
+  return amountAt(moveAmount(tool, request), originOf(request)) < 0;
+}
+
 export function warningsOf(request: Transfer, tool: Tool, directory: Directory): RequestWarning[] {
   const standing = standingOf(request, tool);
   const to = destinationOf(request);
   const warnings: RequestWarning[] = standing === "asAsked" ? [] : [standing];
+  if (takesTooMany(request, tool)) warnings.push("tooFew");
   if (tool.status === "in_service") {
     const staysInRepair = applyTransfer(tool, request).status === "in_service";
     warnings.push(staysInRepair ? "staysInRepair" : "endsRepair");
@@ -91,6 +101,7 @@ export interface RequestStep {
  * A request does not move the tool, so on record they all start at the same holder.
  */
 export function stepOf(request: Transfer, tool: Tool, open: readonly Transfer[]): RequestStep {
+  if (tool.stock) return { from: originOf(request), position: 1, count: 1 };
   const steps = open
     .filter(({ toolId, byMemberId }) => toolId === tool.id && byMemberId === request.byMemberId)
     .filter((step) => !hasMovedSince(tool, step));
@@ -116,13 +127,16 @@ export function routineRequests(
 ): Transfer[] {
   const lastRequesters = new Map(open.map(({ toolId, byMemberId }) => [toolId, byMemberId]));
   const contested = open.filter(
-    ({ toolId, byMemberId }) => lastRequesters.get(toolId) !== byMemberId,
+    ({ toolId, byMemberId }) =>
+      lastRequesters.get(toolId) !== byMemberId && !toolById(toolId)?.stock,
   );
   const heldToolIds = new Set(contested.map(({ toolId }) => toolId));
 
   const routine: Transfer[] = [];
+  /** Each counted item as it will be once the routine requests so far are confirmed. */
+  const afterRoutine = new Map<string, Tool>();
   for (const request of open) {
-    const tool = toolById(request.toolId);
+    const tool = afterRoutine.get(request.toolId) ?? toolById(request.toolId);
     const isSound =
       tool &&
       hasPhoto(request) &&
@@ -130,6 +144,7 @@ export function routineRequests(
       handOverWarnings([tool], directory).length === 0;
     if (isSound && !heldToolIds.has(request.toolId)) routine.push(request);
     else heldToolIds.add(request.toolId);
+    if (tool?.stock) afterRoutine.set(tool.id, moveAmount(tool, request));
   }
   return routine;
 }

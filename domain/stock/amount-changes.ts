@@ -56,7 +56,7 @@ function withBalance(tool: Tool, balance: Balance): Tool {
 }
 
 /** A change made before the holder's latest recount is in that count already. */
-function addAt(tool: Tool, holder: Holder, change: number, madeAt: number): Tool {
+export function addAt(tool: Tool, holder: Holder, change: number, madeAt: number): Tool {
   const balance = balanceAt(tool, holder);
   if (madeAt < balance.countedAt) return withBalance(tool, balance);
   return withBalance(tool, { ...balance, amount: roundAmount(balance.amount + change) });

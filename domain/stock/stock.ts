@@ -7,7 +7,7 @@ import { t } from "@/domain/language/words";
 import { MAX_STOCK_AMOUNT } from "@/domain/limits";
 
 const COMMON_PLURAL_UNIT =
-  /^(bag|bit|blade|bottle|box|bucket|bundle|can|case|disc|gallon|pack|pair|pc|piece|roll|set|sheet|tube|unit)e?s\b/i;
+  /^(bag|bit|blade|bottle|box|bucket|bundle|can|case|clamp|cone|cord|disc|gallon|pack|pair|pc|piece|roll|set|sheet|tube|unit)e?s\b/i;
 
 const tallySchema = z.object({
   /** When the first release last recounted the item. Each balance now has a time of its own. */
@@ -39,6 +39,8 @@ export const stockSchema = z.object({
   balances: z.array(balanceSchema).optional(),
   unit: z.string(),
   reorderLevel: z.number(),
+  /** Cords come back. Screws are used up. */
+  comesBack: z.boolean().default(false),
   /** Lets a phone see that the amount already counts a change that is still in its queue. */
   recentChangeIds: z.array(z.string()),
   /** The same, however many changes others have made since: each member's last, by their id. */
@@ -63,6 +65,7 @@ export const stockDetailsSchema = z.object({
   amount: stockAmountField,
   unit: nameField,
   reorderLevel: stockAmountField,
+  comesBack: stockSchema.shape.comesBack,
 });
 export type StockDetails = z.infer<typeof stockDetailsSchema>;
 
@@ -81,7 +84,8 @@ export function lastStockEventAt(stock: Stock | null): number {
   return Math.max(countedAt, changedAt);
 }
 
-type Quantity = Pick<Stock, "amount" | "unit">;
+export const quantitySchema = stockSchema.pick({ amount: true, unit: true });
+export type Quantity = z.infer<typeof quantitySchema>;
 
 /** People type a unit in the plural and in any language, so only known words are made singular. */
 export function unitOf({ amount, unit }: Quantity): string {

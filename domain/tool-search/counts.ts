@@ -1,6 +1,6 @@
-import type { Directory } from "@/domain/holders/holder";
+import type { Directory, Holder } from "@/domain/holders/holder";
 import { isLowStock } from "@/domain/stock/stock";
-import { needsHolder, type Tool } from "@/domain/tools/tool";
+import { isWith, needsHolder, type Tool } from "@/domain/tools/tool";
 
 /** Each is the length of the list that its filter gives. Retired tools count in none. */
 export interface ToolCounts {
@@ -16,11 +16,12 @@ export function countTools(
   directory: Directory,
   viewerId: string,
 ): ToolCounts {
+  const me: Holder = { type: "member", id: viewerId };
   const counts = { all: 0, withMe: 0, inService: 0, lowStock: 0, needsHolder: 0 };
   for (const tool of tools) {
     if (tool.status === "retired") continue;
     counts.all++;
-    if (tool.holderType === "member" && tool.holderId === viewerId) counts.withMe++;
+    if (isWith(tool, me)) counts.withMe++;
     if (tool.status === "in_service") counts.inService++;
     if (isLowStock(tool.stock)) counts.lowStock++;
     if (needsHolder(tool, directory)) counts.needsHolder++;

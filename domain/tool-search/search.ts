@@ -1,6 +1,6 @@
 import { type Directory, holderName } from "@/domain/holders/holder";
 import type { Category } from "@/domain/tools/category";
-import { holderOf, type Tool } from "@/domain/tools/tool";
+import { holderOf, holdersOf, type Tool } from "@/domain/tools/tool";
 
 import { type Names, namesHolder, type SearchIndex, SHORT_NUMBER, toolsWith } from "./terms";
 import { foldWords, type ToolText, toolTextOf, whole } from "./tool-text";
@@ -75,6 +75,13 @@ function isSameCatalog(a: Catalog, b: Catalog): boolean {
   );
 }
 
+/** A counted item is found by the name of any of its holders. */
+function holderTextOf(tool: Tool, catalog: Catalog): string | undefined {
+  const holders = tool.stock ? holdersOf(tool) : [holderOf(tool)];
+  const names = holders.flatMap((holder) => (holder.id ? holderName(holder, catalog) : []));
+  return names.join(", ") || undefined;
+}
+
 /**
  * Prepares nothing unasked, so it costs start-up nothing. A tool is prepared again only when its
  * object is replaced, or its holder or category is renamed.
@@ -87,7 +94,7 @@ export function createToolSearch(): ToolSearch {
   function prepare(catalog: Catalog): ToolText[] {
     const { tools, categories } = catalog;
     return tools.map((tool) => {
-      const holder = tool.holderType === "none" ? undefined : holderName(holderOf(tool), catalog);
+      const holder = holderTextOf(tool, catalog);
       const category = categories.get(tool.categoryId ?? "")?.name;
       const place = tool.atId ? catalog.projects.get(tool.atId)?.name : undefined;
       const cached = cache.get(tool);

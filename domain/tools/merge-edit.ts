@@ -37,7 +37,7 @@ function mergeStock({ seen, edited, stored }: Copies<StockDetails | null>): Stoc
     throw new AppError(
       "conflict",
       t(
-        "Someone else has stopped counting this item. Switch Consumable off to save your other changes.",
+        "Someone else has stopped counting this item. Switch Counted item off to save your other changes.",
       ),
     );
   }
@@ -45,7 +45,7 @@ function mergeStock({ seen, edited, stored }: Copies<StockDetails | null>): Stoc
     throw new AppError(
       "conflict",
       t(
-        "This item is now counted at {{amount}}. Switch Consumable off to keep that count and save your other changes.",
+        "This item is now counted at {{amount}}. Switch Counted item off to keep that count and save your other changes.",
         { amount: describeStock(stored) },
       ),
     );

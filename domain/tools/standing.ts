@@ -1,11 +1,12 @@
 import { type DueFacts, isOverdue } from "@/domain/due/due";
-import type { Directory } from "@/domain/holders/holder";
+import { type Directory, isStorage } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import type { CompanyView, SyncState } from "@/domain/mirror/company-view";
+import { amountsOf } from "@/domain/stock/amounts";
 import { isLowStock, needsRecount } from "@/domain/stock/stock";
 
 import { awaitsReceipt, brokenReportOf, disputeOf, missingReportOf } from "./problems";
-import { needsHolder, STATUS_LABELS, type Tool } from "./tool";
+import { holderOf, holdersOf, needsHolder, STATUS_LABELS, type Tool } from "./tool";
 
 /** Every fact that a tool can stand under, worst first. */
 export const STANDINGS = [
@@ -28,8 +29,15 @@ export type Standing = (typeof STANDINGS)[number];
 export type StandingFacts = Directory & DueFacts & Pick<CompanyView, "company">;
 
 /** A tool at a yard is there for anyone to take, although its stored status is "assigned". */
-function isFreeToTake({ holderType, holderId }: Tool, { projects }: Directory): boolean {
-  return holderType === "none" || projects.get(holderId ?? "")?.kind === "yard";
+function isFreeToTake(tool: Tool, directory: Directory): boolean {
+  if (!tool.stock) return isStorage(holderOf(tool), directory);
+  return amountsOf(tool).some(({ holder, amount }) => amount > 0 && isStorage(holder, directory));
+}
+
+/** A counted item can be both: some out on jobs, and some free to take. */
+function isOut(tool: Tool, directory: Directory): boolean {
+  if (!tool.stock) return !isFreeToTake(tool, directory);
+  return holdersOf(tool).some((holder) => !isStorage(holder, directory));
 }
 
 function isUsable(tool: Tool): boolean {
@@ -46,7 +54,7 @@ const TESTS: Record<Exclude<Standing, "retired">, (tool: Tool, facts: StandingFa
   needsRecount: (tool) => needsRecount(tool.stock),
   lowStock: (tool) => isLowStock(tool.stock),
   notReceived: (tool, { company }) => awaitsReceipt(tool, company),
-  assigned: (tool, facts) => tool.status === "assigned" && !isFreeToTake(tool, facts),
+  assigned: (tool, facts) => tool.status !== "in_service" && isOut(tool, facts),
   available: (tool, facts) => isFreeToTake(tool, facts) && isUsable(tool),
 };
 

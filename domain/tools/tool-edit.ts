@@ -11,7 +11,7 @@ export type ToolEdit = Partial<ToolFacts & Pick<Tool, "categoryId" | "photoKeys"
 function editStock(stock: Stock | null, details: StockDetails | null): Stock | null {
   if (details === null) return null;
   if (stock === null) return { ...details, recentChangeIds: [] };
-  return { ...stock, unit: details.unit, reorderLevel: details.reorderLevel };
+  return { ...stock, ...details, amount: stock.amount };
 }
 
 export function applyEdit(tool: Tool, { stock, ...fields }: ToolEdit): Tool {
@@ -33,6 +33,7 @@ function valuesOf(tool: Tool, categoryName: string | null): FieldValues {
     amount: tool.stock && tool.stock.amount,
     unit: tool.stock && tool.stock.unit,
     reorderLevel: tool.stock && tool.stock.reorderLevel,
+    comesBack: tool.stock?.comesBack ? "yes" : null,
   };
 }
 

@@ -38,6 +38,7 @@ const stockFieldsSchema = z
       amount: z.string(),
       unit: z.string(),
       reorderLevel: z.string(),
+      comesBack: stockDetailsSchema.shape.comesBack,
     }),
     z.object({
       isCounted: z.literal(true),
@@ -48,13 +49,10 @@ const stockFieldsSchema = z
         .min(1, { error: () => t("Enter a unit.") })
         .pipe(stockDetailsSchema.shape.unit),
       reorderLevel: typedAmountField.transform((level) => level ?? 0).pipe(stockAmountField),
+      comesBack: stockDetailsSchema.shape.comesBack,
     }),
   ])
-  .transform((fields) =>
-    fields.isCounted
-      ? { amount: fields.amount, unit: fields.unit, reorderLevel: fields.reorderLevel }
-      : null,
-  );
+  .transform((fields) => (fields.isCounted ? stockDetailsSchema.parse(fields) : null));
 
 export const toolFormSchema = toolEntrySchema.omit({ id: true }).extend({
   stock: stockFieldsSchema,
@@ -82,7 +80,7 @@ export const BLANK_TOOL_FORM: ToolFormValues = {
   brand: "",
   model: "",
   description: "",
-  stock: { isCounted: false, amount: "", unit: "", reorderLevel: "" },
+  stock: { isCounted: false, amount: "", unit: "", reorderLevel: "", comesBack: false },
   scannedField: null,
   original: null,
 };
@@ -103,6 +101,7 @@ function formOf({ stock, categoryId, ...details }: ToolDetails): ToolFormValues 
           amount: formatForTyping(stock.amount),
           unit: stock.unit,
           reorderLevel: formatForTyping(stock.reorderLevel),
+          comesBack: stock.comesBack,
         }
       : BLANK_TOOL_FORM.stock,
   };
@@ -147,6 +146,7 @@ export function formForEdit(tool: Tool): ToolFormValues {
       amount: 0,
       unit: tool.stock.unit,
       reorderLevel: tool.stock.reorderLevel,
+      comesBack: tool.stock.comesBack,
     },
   };
   return { ...formOf(original), original };

@@ -83,14 +83,25 @@ export const importRows: Handler<"importRows"> = (backend, caller, input) => {
     transaction.set(importRunOf(data, fileHash), run);
     if (tools.length === 0) return run;
 
-    const placeOf = makePlaces(transaction, data, { tools, known, createdBy: caller.userId });
+    const { categoryIdOf, holderFor } = makePlaces(transaction, data, {
+      tools,
+      known,
+      createdBy: caller.userId,
+    });
     for (const imported of tools) {
       const id = `${runIdOf(run)}-${imported.row}`;
-      const placement = { id, owner: caller, photoKeys: [], at, ...placeOf(imported) };
+      const placement = {
+        id,
+        owner: caller,
+        photoKeys: [],
+        at,
+        categoryId: categoryIdOf(imported),
+        holder: holderFor(imported),
+      };
       claimCodes(
         transaction,
         data,
-        saveTool(transaction, data, buildImportedTool(imported, placement)),
+        saveTool(transaction, data, buildImportedTool(imported, placement, holderFor)),
       );
     }
     logActivity(transaction, data, runIdOf(run), {

@@ -2,7 +2,11 @@ import type { Transaction } from "firebase-admin/firestore";
 
 import { toHolder } from "@/domain/holders/holder";
 import { buildProject } from "@/domain/holders/project";
-import type { ImportedTool } from "@/domain/import/imported-tool";
+import {
+  type ImportedTool,
+  type NamedHolder,
+  projectsNamedBy,
+} from "@/domain/import/imported-tool";
 import { newNames } from "@/domain/import/preview";
 import { isListed } from "@/domain/named";
 import { buildCategory } from "@/domain/tools/category";
@@ -31,7 +35,9 @@ export async function readKnownPlaces(
   const [categories, projects, members] = await Promise.all([
     transaction.get(data.categories),
     transaction.get(data.projects.where("status", "==", "active")),
-    rows.some(({ memberId }) => memberId) ? readActiveMembers(transaction, data) : [],
+    rows.some(({ memberId, otherAmounts }) => memberId || otherAmounts.length > 0)
+      ? readActiveMembers(transaction, data)
+      : [],
   ]);
   return {
     categories: readableIn(categories).filter(isListed),
@@ -45,7 +51,7 @@ export async function requireRoomForPlaces(
   data: CompanyData,
   { tools, known }: { tools: ImportedTool[]; known: KnownPlaces },
 ): Promise<void> {
-  const projects = tools.map(({ project }) => project);
+  const projects = projectsNamedBy(tools);
   const categories = tools.map(({ category }) => category);
   await Promise.all([
     requireRoomIn(transaction, data, "projects", newNames(projects, known.projects).length),
@@ -65,12 +71,17 @@ function idsByLowerName(
   return ids;
 }
 
+interface Places {
+  categoryIdOf: (tool: ImportedTool) => Placement["categoryId"];
+  holderFor: (named: NamedHolder) => Placement["holder"];
+}
+
 /** Writes the categories and projects that are new, and gives back where each tool goes. */
 export function makePlaces(
   transaction: Transaction,
   data: CompanyData,
   { tools, known, createdBy }: { tools: ImportedTool[]; known: KnownPlaces; createdBy: string },
-): (tool: ImportedTool) => Pick<Placement, "categoryId" | "holder"> {
+): Places {
   const owner = { companyId: data.company.id, userId: createdBy };
 
   function makeCategory(name: string): string {
@@ -90,16 +101,13 @@ export function makePlaces(
     known.categories,
     makeCategory,
   );
-  const projects = idsByLowerName(
-    tools.map(({ project }) => project),
-    known.projects,
-    makeProject,
-  );
+  const projects = idsByLowerName(projectsNamedBy(tools), known.projects, makeProject);
 
-  return ({ category, project, memberId }) => ({
-    categoryId: categories.get(category?.toLowerCase()) ?? null,
-    holder: known.memberIds.includes(memberId)
-      ? toHolder("member", memberId)
-      : toHolder("project", projects.get(project?.toLowerCase()) ?? null),
-  });
+  return {
+    categoryIdOf: ({ category }) => categories.get(category?.toLowerCase()) ?? null,
+    holderFor: ({ memberId, project }) =>
+      known.memberIds.includes(memberId)
+        ? toHolder("member", memberId)
+        : toHolder("project", projects.get(project?.toLowerCase()) ?? null),
+  };
 }

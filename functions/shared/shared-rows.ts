@@ -39,7 +39,7 @@ export function shareOf(row: NewActivity, toolId: string, batchId: string | null
     return { key: [batchId], row: { ...row, ...whole, load } };
   }
   if (!("decidedBy" in row)) return null;
-  const load = [{ toolId, from: row.from, photoKeys }];
+  const load = [{ toolId, from: row.from, quantity: row.quantity, photoKeys }];
   return { key: [batchId, row.to.id, row.decidedBy, text], row: { ...row, ...whole, load } };
 }
 

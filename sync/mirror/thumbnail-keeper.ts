@@ -2,7 +2,7 @@ import { thumbnailKeyOf } from "@/domain/photos/photo-keys";
 import { readyToSend } from "@/domain/queue/queue-rules";
 import { photoKeysOf } from "@/domain/records/records";
 import { disputeOf } from "@/domain/tools/problems";
-import { coverKeyOf, type Tool } from "@/domain/tools/tool";
+import { coverKeyOf, isWith, type Tool } from "@/domain/tools/tool";
 import { type Stop, stopAll } from "@/services/listen";
 import type { MediaStore } from "@/services/media-store";
 import type { ConnectionStore } from "@/stores/connection-store";
@@ -39,7 +39,7 @@ function wantedThumbnails({ mirror, histories, userId }: Watched): string[] {
   const isOnToDo = (tool: Tool): boolean =>
     !!tool.lastTransfer?.asksReceipt && (tool.holderId === userId || disputeOf(tool) !== null);
   const keys = new Set([
-    ...coversOf(active.filter((tool) => tool.holderId === userId)),
+    ...coversOf(active.filter((tool) => isWith(tool, { type: "member", id: userId }))),
     ...active.filter(isOnToDo).flatMap((tool) => tool.lastTransfer?.photoKey ?? []),
     ...handOvers.flatMap(photoKeysOf),
     ...coversOf(active.sort((a, b) => b.updatedAt - a.updatedAt)),

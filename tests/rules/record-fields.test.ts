@@ -159,8 +159,19 @@ describe("a correction of a service entry", () => {
   ])("is denied with %s", (_what, fields) => assertFails(sendCorrection(fields)));
 });
 
+describe("a transfer's amount", () => {
+  test.each([0.5, MAX_STOCK_AMOUNT])("can be %j", (amount) =>
+    assertSucceeds(send(aTransfer(), { amount })),
+  );
+
+  test.each([0, -1, MAX_STOCK_AMOUNT + 1, "3"])("can't be %j", (amount) =>
+    assertFails(send(aTransfer(), { amount })),
+  );
+});
+
 describe("a stock change", () => {
   test.each([
+    ["a holder", { holder: { type: "project", id: "clinic" } }],
     ["the type restocked", { type: "restocked" }],
     ["what a recount found", { type: "recounted", counted: 0 }],
     ["a fraction", { change: -0.5 }],
@@ -171,6 +182,8 @@ describe("a stock change", () => {
 
   test.each([
     ["an unknown type", { type: "lost" }],
+    ["an unknown kind of holder", { holder: { type: "shelf", id: "clinic" } }],
+    ["an extra field in its holder", { holder: { type: "project", id: "clinic", amount: 1 } }],
     ["a recount with no count", { type: "recounted" }],
     ["a count below zero", { type: "recounted", counted: -1 }],
     ["a count on another type", { counted: 0 }],

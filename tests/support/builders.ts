@@ -77,6 +77,7 @@ export const aStock = (fields = {}) => ({
   amount: 10,
   unit: "boxes",
   reorderLevel: 2,
+  comesBack: false,
   recentChangeIds: [],
   ...fields,
 });

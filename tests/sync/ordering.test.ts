@@ -1,6 +1,8 @@
 import { dayOf } from "@/domain/language/dates";
 import { historyOf } from "@/domain/records/history";
 import { crossedTransferIds } from "@/domain/records/kinds/transfer";
+import { amountAt } from "@/domain/stock/amounts";
+import { aStock } from "@/tests/support/builders";
 
 import { aSite, backend, phoneOf, track, waitUntil } from "./support";
 
@@ -55,6 +57,33 @@ test("two offline phones that use 3 and 4 of 10 both end on 3", async () => {
   expect(amounts).toEqual([
     [10, 7, 3],
     [10, 6, 3],
+  ]);
+});
+
+test("two offline phones that each take 5 of 14 leave 4", async () => {
+  const { company, ana, olga, yard } = await aSite();
+  const from = { type: "project", id: yard.id };
+  const cords = await company.addTool({
+    holderType: "project",
+    holderId: yard.id,
+    stock: aStock({ amount: 14 }),
+  });
+  const phones = await Promise.all([phoneOf(ana), phoneOf(olga)]);
+  const left = phones.map((phone) =>
+    track(phone, (view) => amountAt(view.toolById(cords.id), from)),
+  );
+  for (const phone of phones) {
+    phone.goOffline();
+    const [entry] = await phone.fillInTransfer([cords], phone.view.me);
+    await phone.save([{ ...entry, portion: { from, amount: 5 } }]);
+  }
+
+  await Promise.all(phones.map((phone) => phone.goOnline().then(() => phone.drained())));
+  await waitUntil("each has heard of the other", () => left.every((shown) => shown.length > 2));
+
+  expect(left).toEqual([
+    [14, 9, 4],
+    [14, 9, 4],
   ]);
 });
 

@@ -18,7 +18,7 @@ import { photoKeyField } from "@/domain/photos/photo-keys";
 import { coordinatesSchema } from "@/domain/records/location";
 import { oldestFirst, type PlaceInTime } from "@/domain/records/ordering";
 import { moveAmount } from "@/domain/stock/amount-changes";
-import { positiveAmountField } from "@/domain/stock/stock";
+import { positiveAmountField, type Quantity, quantitySchema } from "@/domain/stock/stock";
 import { laterOf } from "@/domain/tools/condition";
 import {
   holderOf,
@@ -108,6 +108,9 @@ export type Transfer = z.infer<typeof transferSchema>;
 export const requestSchema = transferSchema.extend({ updatedAt: updatedAtField });
 export type TransferRequest = z.infer<typeof requestSchema>;
 
+/** Null for a single tool. */
+const movedQuantityField = quantitySchema.nullable().default(null);
+
 export const transferActivitySchema = z.object({
   kind: z.enum(["transfer", "correction", "request", "declined", "withdrawn", "refused"]),
   from: holderSchema,
@@ -115,9 +118,17 @@ export const transferActivitySchema = z.object({
   /** The projects where the people who gave and got it were working. */
   atIds: z.array(z.string()).default([]),
   decidedBy: z.string().nullable(),
+  quantity: movedQuantityField,
   /** The tools of a Save that had several. The row's own `toolId` is then null. */
   load: z
-    .array(z.object({ toolId: z.string(), from: holderSchema, photoKeys: z.array(z.string()) }))
+    .array(
+      z.object({
+        toolId: z.string(),
+        from: holderSchema,
+        quantity: movedQuantityField,
+        photoKeys: z.array(z.string()),
+      }),
+    )
     .default([]),
 });
 type TransferActivity = z.infer<typeof transferActivitySchema>;
@@ -136,6 +147,11 @@ export function originOf(transfer: CapturedTransfer): Holder {
 
 export function destinationOf(transfer: CapturedTransfer): Holder {
   return toHolder(transfer.toType, transfer.toId);
+}
+
+/** How much of a counted item the transfer moves, if it says. */
+export function quantityOf({ amount }: CapturedTransfer, tool: Tool | undefined): Quantity | null {
+  return amount === null ? null : { amount, unit: tool?.stock?.unit ?? "" };
 }
 
 function routeFields(
@@ -224,13 +240,14 @@ function captureTransfer(
   };
 }
 
-/** Two hand-overs crossed when the later does not start where the earlier ended. A correction crosses nothing. */
+/** Two hand-overs crossed when the later does not start where the earlier ended. Corrections and amounts cross nothing. */
 export function crossedTransferIds(applied: readonly Ordered<CapturedTransfer>[]): Set<string> {
   const inOrder = [...applied].sort(oldestFirst);
   const crossed = new Set<string>();
   inOrder.forEach((transfer, position) => {
     const before = inOrder[position - 1];
     if (!before || before.isCorrection || transfer.isCorrection) return;
+    if (before.amount !== null || transfer.amount !== null) return;
     if (!isSameHolder(destinationOf(before), originOf(transfer))) {
       crossed.add(before.id).add(transfer.id);
     }
@@ -266,7 +283,7 @@ export const transferRules: RecordRules<
   },
   needsLogSince: () => null,
   apply: applyTransfer,
-  activityOf(transfer) {
+  activityOf(transfer, tool) {
     // Of all refusals, only this one tells the office something: a retired tool is still in use.
     if (
       transfer.state === "refused" &&
@@ -279,6 +296,7 @@ export const transferRules: RecordRules<
       to: destinationOf(transfer),
       atIds: [transfer.fromAtId, transfer.atId].filter((id) => id !== null),
       decidedBy: transfer.decidedBy,
+      quantity: quantityOf(transfer, tool),
       load: [],
     };
   },

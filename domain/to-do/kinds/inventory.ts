@@ -17,10 +17,15 @@ export interface NeedsHolderRow extends RowBase<"needsHolder"> {
 export const needsHolderRules: RowRules<NeedsHolderRow> = {
   concerns: (tool, context) => isAdmin(context.me) && needsHolder(tool, context),
   rowsOf(stranded, facts) {
-    const goneHolderOf = (tool: Tool): Holder =>
-      holdersOf(tool).find((holder) => isGone(holder, facts)) ?? holderOf(tool);
-    return groupsOf(stranded, (tool) => holderKey(goneHolderOf(tool))).map((tools) => {
-      const holder = goneHolderOf(tools[0]);
+    // A counted item can be left with several holders, and is then in the row of each.
+    const left = stranded.flatMap((tool) =>
+      (tool.stock ? holdersOf(tool) : [holderOf(tool)])
+        .filter((holder) => isGone(holder, facts))
+        .map((holder) => ({ tool, holder })),
+    );
+    return groupsOf(left, ({ holder }) => holderKey(holder)).map((group) => {
+      const { holder } = group[0];
+      const tools = group.map(({ tool }) => tool);
       return {
         kind: "needsHolder",
         id: holderKey(holder),

@@ -50,7 +50,7 @@ test("a plain Quantity column makes no consumables", () => {
 test("a Stock column makes consumables of the rows that fill it", () => {
   const stock = importedValues("stock", "Name,Stock\nScrews,12\nDrill,");
 
-  expect(stock).toEqual([{ amount: 12, unit: "pcs", reorderLevel: 0 }, null]);
+  expect(stock).toEqual([{ amount: 12, unit: "pcs", reorderLevel: 0, comesBack: false }, null]);
 });
 
 test("in a list that counts everything, only a row with a real unit or a reorder level is a consumable", () => {

@@ -54,7 +54,7 @@ test.each([10, 0, -3, 2.5])("a stock of %d comes back unchanged from an export",
     stock: aStock({ amount, unit: "each", reorderLevel: 0 }),
   });
 
-  expect(stock).toEqual({ amount, unit: "each", reorderLevel: 0 });
+  expect(stock).toEqual({ amount, unit: "each", reorderLevel: 0, comesBack: false });
 });
 
 test("a category and a project come back by name", () => {

@@ -72,7 +72,7 @@ describe("a consumable", () => {
   test("has its typed amounts read as numbers", () => {
     const { stock } = aNewTool(counted({ amount: "12,5" }));
 
-    expect(stock).toEqual({ amount: 12.5, unit: "boxes", reorderLevel: 3 });
+    expect(stock).toEqual({ amount: 12.5, unit: "boxes", reorderLevel: 3, comesBack: false });
   });
 
   test("with no reorder level is low only when it runs out", () => {

@@ -2,7 +2,7 @@ import { toolRecordSchema } from "@/domain/records/records";
 import { migrateCompany } from "@/functions/operator/migrate";
 import { placeLateRecounts } from "@/functions/operator/migrations/place-late-recounts";
 import { QUIET_PROJECT, testBackend, times } from "@/tests/support/backend";
-import { aStock, aStockChange, at } from "@/tests/support/builders";
+import { aStock, aStockChange, at, aTransfer } from "@/tests/support/builders";
 import { makeCompany } from "@/tests/support/company";
 import { recordDocument, sendRecord } from "@/tests/support/records";
 
@@ -52,6 +52,28 @@ test("an amount that is right is not written again", async () => {
   await run();
 
   expect(await run()).toEqual({ changed: 0, failed: 0 });
+});
+
+describe("once some of the item has moved", () => {
+  beforeEach(async () => {
+    await company.addProject({ id: "clinic" });
+    const transfer = aTransfer({ toolId: "screws", amount: 5, capturedAt: at("12:00") });
+    await sendRecord(backend, company.admin, transfer);
+  });
+
+  test("the ignored recount is placed where the item was", async () => {
+    await run();
+
+    expect((await readStock()).balances).toMatchObject([{ amount: 15 }, { amount: 5 }]);
+  });
+
+  test("a second run changes nothing", async () => {
+    await run();
+    const holder = { type: "project", id: "clinic" };
+    await sendRecord(backend, company.field, aRecount(at("13:00"), 2, { holder }));
+
+    expect(await run()).toEqual({ changed: 0, failed: 0 });
+  });
 });
 
 test("what was used before the recount is not taken off again", async () => {

@@ -9,11 +9,11 @@ beforeEach(async () => {
   company = await makeCompany(testBackend());
   await company.addTool({ id: "screws", stock: aStock({ amount: 12, unit: "boxes" }) });
   await openAppAs(company.admin, { at: "tools/screws/edit" });
-  const toggle = await screen.findByLabelText("Consumable");
+  const toggle = await screen.findByLabelText("Counted item");
   await act(async () => fireEvent(toggle, "valueChange", false));
 });
 
-test("switching Consumable off first says what it would erase", async () => {
+test("switching Counted item off first says what it would erase", async () => {
   expect(await screen.findByText(/erase its stock of 12 boxes/)).toBeOnTheScreen();
 });
 

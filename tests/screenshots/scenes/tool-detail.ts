@@ -84,6 +84,17 @@ export const scenes: Scene[] = [
   ),
   scene("stock", CREW, "deck-screws", see("−4")),
   scene("stock used", CREW, "deck-screws", press("Used"), press("One more")),
+  scene("amounts", CREW, "extension-cords?tab=transfer", scrollTo("Mill Street")),
+  scene("amounts recount", CREW, "extension-cords", press("Recount"), see("8 cords on record")),
+  scene(
+    "amounts holders",
+    CREW,
+    "extension-cords",
+    press("Recount"),
+    press(/^Where, /),
+    see("4 cords"),
+  ),
+  scene("amounts transfer", CREW, "extension-cords", press("Transfer"), press(/^One more of/)),
   scene("stock short", adminOfLongNames, "short", see("Nothing used yet")),
   scene("service corrected", ADMIN, "generator?tab=service", scrollTo("Logged by")),
   scene(

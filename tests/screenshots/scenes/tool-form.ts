@@ -68,7 +68,7 @@ export const scenes: Scene[] = [
     name: "consumable",
     ...ADD,
     async steps(page) {
-      await page.getByRole("switch", { name: "Consumable" }).click();
+      await page.getByRole("switch", { name: "Counted item" }).click();
       await field(page, "Amount").fill("12");
       await page.getByText("shows as low stock").scrollIntoViewIfNeeded();
     },
