@@ -32,7 +32,9 @@ export const toolOperations = {
       seen: z
         .object({
           photoKeys: toolDetailsSchema.shape.photoKeys,
-          stock: stockSchema.pick({ amount: true, unit: true, reorderLevel: true }).nullable(),
+          stock: stockSchema
+            .pick({ amount: true, unit: true, reorderLevel: true, comesBack: true })
+            .nullable(),
         })
         .optional(),
     }),

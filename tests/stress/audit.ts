@@ -5,6 +5,7 @@ import type { DocumentReference } from "firebase-admin/firestore";
 import { readFromBucket } from "@/tests/sync/support/bucket";
 import type { Phone } from "@/tests/sync/support/phone";
 
+import { replayAmounts, storedAmounts } from "./amounts";
 import { type Action, type Log, ROUND_TRIP_MS } from "./log";
 
 // Compares what the server stored with the log of what was done. It uses none of the app's own rules.
@@ -112,15 +113,12 @@ function isUnknowable(action, outcomes, log: Log) {
 }
 
 function replay(start, actions) {
-  const tool = { holderName: undefined, isInRepair: false, amount: start?.stock?.amount };
-  for (const { kind, holderName, change, counted } of actions.filter(
-    ({ state }) => state === "applied",
-  )) {
+  const tool = { holderName: undefined, isInRepair: false, amounts: replayAmounts(start, actions) };
+  for (const { kind, holderName } of actions.filter(({ state }) => state === "applied")) {
     if (kind === "correction") tool.holderName = holderName;
     else if (holderName) Object.assign(tool, { holderName, isInRepair: false });
     if (kind === "repair") tool.isInRepair = true;
     if (kind === "fix") tool.isInRepair = false;
-    if (kind === "stock") tool.amount = counted ?? tool.amount + change;
   }
   return tool;
 }
@@ -218,8 +216,8 @@ export async function audit(company: DocumentReference, startingTools, log: Log,
         (projectNames.length - new Set(projectNames).size),
       stuck: phones.flatMap(({ queue }) => queue).length,
       "wrong holders": countWrong(
-        ({ holderId }, { holderName }) =>
-          nameOf(holderId) === holderName && !server.projects.get(holderId)?.sameAs,
+        ({ holderId, stock }, { holderName }) =>
+          (!!stock || nameOf(holderId) === holderName) && !server.projects.get(holderId)?.sameAs,
       ),
       "wrong repairs": countWrong(
         ({ status }, { isInRepair }) => (status === "in_service") === isInRepair,
@@ -231,7 +229,9 @@ export async function audit(company: DocumentReference, startingTools, log: Log,
       "wrong problems": countWrong((tool, { problems }) =>
         isDeepStrictEqual(problemsOf(tool), problems),
       ),
-      "wrong amounts": countWrong(({ stock }, { amount }) => stock?.amount === amount),
+      "wrong amounts": countWrong((tool, { amounts }) =>
+        isDeepStrictEqual(storedAmounts(tool, nameOf), amounts),
+      ),
       "wrong times": misplaced.length - unknowable.size,
       "histories out of order": count(tools, ({ history }) =>
         history.some(({ placedAt }, index) => placedAt < history[index - 1]?.placedAt),

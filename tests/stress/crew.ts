@@ -1,12 +1,14 @@
 import { randomBytes, randomUUID } from "node:crypto";
 
 import { NO_MENDS } from "@/domain/counts/count-items";
+import { NOBODY } from "@/domain/holders/holder";
 import { dayOf } from "@/domain/language/dates";
 import { NO_COORDINATES } from "@/domain/records/location";
 import { checkEntries } from "@/domain/records/problem-entries";
 import type { Random } from "@/tests/support/random";
 import type { Phone } from "@/tests/sync/support/phone";
 
+import { NOBODYS_NAME } from "./amounts";
 import { type Action, type Log, ROUND_TRIP_MS } from "./log";
 
 /** How often each is done, against the others. */
@@ -15,6 +17,7 @@ const JOBS = {
   load: 2,
   correctHolder: 3,
   changeStock: 4,
+  moveAmount: 4,
   sendForRepair: 2,
   fix: 2,
   check: 4,
@@ -28,6 +31,9 @@ const JOB_LOTTERY = Object.entries(JOBS).flatMap(([job, tickets]) => Array(ticke
 
 /** Few enough that two phones often add the same one. */
 const NEW_PROJECT_NAMES = 25;
+
+/** Phones add the lots, so one lot can have several ids. */
+const STOCKED_PLACES = ["Site 1", "Lot 1", "Lot 2", "Lot 3"];
 
 /** Does a day's field work, one Save after another, and logs it. */
 export class Crew {
@@ -105,11 +111,27 @@ export class Crew {
       { type: "restocked", change: amount },
       { type: "recounted", change: 0, counted: amount },
     ]);
+    const { holder, name } = this.pickStockHolder(phone);
     return this.saveOne(
       phone,
       (tool) => tool.stock,
-      { kind: "stock", ...fields },
-      { kind: "stock", ...fields },
+      { kind: "stock", stockAt: name, ...fields },
+      { kind: "stock", holder, ...fields },
+    );
+  }
+
+  async moveAmount(phone: Phone) {
+    const [tool] = this.pickTools(phone, 1, ({ stock }) => stock);
+    if (!tool) return;
+    const [from, to] = [this.pickStockHolder(phone), this.pickStockHolder(phone)];
+    const [label, amount] = [randomUUID(), this.random.between(1, 9)];
+    const photos = await takePhotos(phone, 1);
+    const transfer = { kind: "transfer", id: randomUUID(), toolId: tool.id };
+    const move = { from: from.name, to: to.name, amount };
+    const route = { portion: { from: from.holder, amount }, to: to.holder };
+    const evidence = { photoKeys: [photos[0].key], comment: label, ...NO_COORDINATES };
+    await this.save(phone, [{ ...transfer, label, move, photos }], () =>
+      phone.save([{ ...transfer, ...route, ...evidence }]),
     );
   }
 
@@ -216,6 +238,14 @@ export class Crew {
 
   private aReturnDay() {
     return `2040-01-${this.random.between(10, 31)}`;
+  }
+
+  /** One of a few, so that recounts and transfers often meet at a holder. */
+  private pickStockHolder(phone: Phone) {
+    const places = [...phone.view.projects.values()]
+      .filter(({ name }) => STOCKED_PLACES.includes(name))
+      .map(({ id, name }) => ({ holder: { type: "project", id }, name }));
+    return this.random.pick([{ holder: NOBODY, name: NOBODYS_NAME }, ...places]);
   }
 
   private aProjectName() {

@@ -35,6 +35,10 @@ export interface Action {
   returnDay?: string;
   /** For an extension: the transfer that made the loan. Without it, the update is of a rental. */
   loanId?: string;
+  /** For a transfer of a counted item, which has no one holder. */
+  move?: { from: string; to: string; amount: number };
+  /** The holder that a stock change names. */
+  stockAt?: string;
   change?: number;
   counted?: number;
   photos: TakenPhoto[];

@@ -57,7 +57,7 @@ describe("a new tool", () => {
     expect(next).toEqual({
       ...BLANK_TOOL_FORM,
       ...kept,
-      ...counted({ amount: "" }),
+      ...counted({ amount: "", comesBack: false }),
     });
   });
 
