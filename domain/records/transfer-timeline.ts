@@ -78,7 +78,9 @@ export function timelineOf(
     const isRequest = isQueued ? queuedAreRequests : wasRequested(transfer);
     const isMove = isQueued ? !queuedAreRequests : transfer.state === "applied";
     if (isMove) requested.clear();
-    if (isRequest) requested.set(transfer.byMemberId, destinationOf(transfer));
+    // A request for an amount names its own origin, so it is no step of a chain.
+    if (isRequest && transfer.amount === null)
+      requested.set(transfer.byMemberId, destinationOf(transfer));
     if (!isMove) continue;
 
     if (lastMove && cross(lastMove.transfer, transfer)) {

@@ -7,6 +7,7 @@ import {
   toHolder,
 } from "@/domain/holders/holder";
 import { formatNumber } from "@/domain/language/numbers";
+import { t } from "@/domain/language/words";
 import { compareText } from "@/domain/records/ordering";
 
 import type { Balance, Stock } from "./stock";
@@ -51,11 +52,13 @@ export function amountsOf(item: Item): Balance[] {
     .sort((a, b) => b.amount - a.amount || compareText(holderKey(a.holder), holderKey(b.holder)));
 }
 
-/** "Main yard: 10 · Truck 4: 4". It is empty when nobody has any. */
-export function describeAmounts(item: Item, directory: Directory, viewerId?: string): string {
-  return amountsOf(item)
-    .map(
-      ({ holder, amount }) => `${holderName(holder, directory, viewerId)}: ${formatNumber(amount)}`,
-    )
+/** The holder's name. A counted item that is in several places gives "Main yard: 10 · Truck 4: 4". */
+export function describeHolders(item: Item, directory: Directory, viewerId?: string): string {
+  const nameOf = (holder: Holder): string => holderName(holder, directory, viewerId);
+  const amounts = amountsOf(item);
+  if (!item.stock || amounts.length === 1) return nameOf(toHolder(item.holderType, item.holderId));
+  if (amounts.length === 0) return t("None left");
+  return amounts
+    .map(({ holder, amount }) => `${nameOf(holder)}: ${formatNumber(amount)}`)
     .join(" · ");
 }

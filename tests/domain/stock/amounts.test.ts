@@ -6,8 +6,9 @@ import { byId, EMPTY_MIRROR } from "@/domain/mirror/mirror";
 import { crossedTransferIds } from "@/domain/records/kinds/transfer";
 import { applyRecord, withAmountStated } from "@/domain/records/records";
 import { routineRequests, warningsOf } from "@/domain/records/requests";
+import { timelineOf } from "@/domain/records/transfer-timeline";
 import { mergeAmounts } from "@/domain/stock/amount-changes";
-import { amountsOf, describeAmounts } from "@/domain/stock/amounts";
+import { amountsOf, describeHolders } from "@/domain/stock/amounts";
 import { portionErrorOf, portionsOf } from "@/domain/stock/portions";
 import { hasStanding } from "@/domain/tools/standing";
 import { holdersOf, needsHolder } from "@/domain/tools/tool";
@@ -141,7 +142,7 @@ describe("an item in two places", () => {
   const cords = after(moved(4, YARD, TRUCK));
 
   test("says how many are at each", () => {
-    expect(describeAmounts(cords, facts)).toBe("Yard: 10 · Truck: 4");
+    expect(describeHolders(cords, facts)).toBe("Yard: 10 · Truck: 4");
   });
 
   test.each(["available", "assigned"])("stands as %s", (standing) => {
@@ -218,6 +219,12 @@ describe("transfers of amounts", () => {
 
   test("never cross", () => {
     expect(crossedTransferIds([first, second]).size).toBe(0);
+  });
+
+  test("each keep their own origin in history when one person requests both", () => {
+    const requests = [second, first].map((each) => ({ ...each, state: "pending" }));
+
+    expect(timelineOf(requests, {}).map(({ from }) => from)).toEqual([YARD, YARD]);
   });
 
   test("do not overtake an earlier request", () => {
