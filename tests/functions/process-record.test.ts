@@ -145,7 +145,7 @@ describe("a refusal", () => {
     ["a note on an unknown tool", aNote({ toolId: "unknown" }), "inventory"],
     ["a transfer to an unknown project", aTransfer({ toId: "unknown" }), "or project"],
     ["a transfer to an unknown member", aTransfer({ toType: "member" }), "crew member"],
-    ["a stock change of a plain tool", aStockChange(), "consumable"],
+    ["a stock change of a plain tool", aStockChange(), "no longer counted"],
   ])("of %s gives its reason", async (_what, built, words) => {
     const { state, refusalCode } = await send(built);
 

@@ -130,7 +130,7 @@ function codeSource(random: Random, everyCode: boolean): CodeSource {
 
 function generateFacts(random: Random, category: string, newCode: CodeSource): ToolFacts {
   const kind = random.pickCommon(words.KINDS[category]);
-  const stock = { amount: random.between(0, 60), unit: "boxes", reorderLevel: 5 };
+  const stock = { amount: random.between(0, 60), unit: "boxes", reorderLevel: 5, comesBack: false };
   return {
     name: random.chance(0.5) ? kind : `${kind} ${random.pick(words.QUALIFIERS)}`,
     description: random.chance(0.3) ? `Kept in case ${random.fill("@##")} with its manual.` : "",

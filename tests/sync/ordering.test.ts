@@ -42,7 +42,13 @@ describe("A to B offline at 09:00, A to C online at 10:00, and the first syncs a
 
 test("two offline phones that use 3 and 4 of 10 both end on 3", async () => {
   const { company, ana, olga } = await aSite();
-  const stock = { amount: 10, unit: "boxes", reorderLevel: 0, recentChangeIds: [] };
+  const stock = {
+    amount: 10,
+    unit: "boxes",
+    reorderLevel: 0,
+    comesBack: false,
+    recentChangeIds: [],
+  };
   const screws = await company.addTool({ stock });
   const phones = await Promise.all([phoneOf(ana), phoneOf(olga)]);
   const amounts = phones.map((phone) =>

@@ -19,7 +19,13 @@ async function memberWithLongNames() {
   const company = await makeCompany(testBackend(), { name: LONG });
   const project = await company.addProject({ name: LONG });
   const held = { holderType: "project", holderId: project.id, photoKeys: [] };
-  const stock = { amount: 125000, unit: LONG, reorderLevel: 1, recentChangeIds: [] };
+  const stock = {
+    amount: 125000,
+    unit: LONG,
+    reorderLevel: 1,
+    comesBack: false,
+    recentChangeIds: [],
+  };
   await company.addTools([
     { ...held, name: LONG, serialNumber: "WWWW-4471-000123" },
     { ...held, name: "Anchors", stock },
