@@ -129,7 +129,8 @@ function ScheduleForm({
         control={control}
         name="count"
         label={t("Every")}
-        hint={hint}
+        placeholder={t("Optional")}
+        hint={fixedDate.value === null ? hint : undefined}
         inputMode="numeric"
       />
       <SegmentedTabs<Interval["unit"]>

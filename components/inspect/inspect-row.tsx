@@ -10,7 +10,9 @@ import type { Round } from "@/domain/due/inspection-round";
 import { t } from "@/domain/language/words";
 import { toolTitleOf } from "@/domain/to-do/kinds/row-kind";
 import { brokenReportOf, missingReportOf } from "@/domain/tools/problems";
-import type { Tool } from "@/domain/tools/tool";
+import { holderOf, type Tool } from "@/domain/tools/tool";
+import { toolNumberOf } from "@/domain/tools/tool-number";
+import { useWhereabouts } from "@/hooks/use-company-view";
 import { spacing } from "@/theme";
 
 interface InspectRowProps {
@@ -35,12 +37,14 @@ export function InspectRow({
   onOpen,
 }: InspectRowProps): ReactElement {
   const [comments, photos] = useWatch({ control, name: ["comments", "photos"] });
+  const whereabouts = useWhereabouts();
   const hasRemarks = Boolean(comments[tool.id] || photos[tool.id]?.length);
   const caution = isFailed ? null : cautionOf(tool);
   return (
     <Card padding="none">
       <ToolRow
         tool={tool}
+        subtitle={[toolNumberOf(tool), whereabouts(holderOf(tool))].filter(Boolean).join("\n")}
         action={
           isFailed !== null && (
             <PassFail label={toolTitleOf(tool)} isFailed={isFailed} onChange={onChange} />

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { ExtendLoanButton, RentalButtons } from "@/components/due/return-buttons";
 import { TimeLeftPill } from "@/components/due/time-left-pill";
+import { isAdmin } from "@/domain/company/permissions";
 import { t } from "@/domain/language/words";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
 import { mayExtendLoan } from "@/domain/records/kinds/return-update";
@@ -20,11 +21,13 @@ function idsOf(tools: readonly Tool[]): string[] {
 export function ServiceDueLine({ row }: { row: ToDoRow<"serviceDue"> }): ReactElement {
   const navigation = useNavigation();
   const { tools, type, day } = row;
+  // The office's headings already say what is late.
+  const showsPill = !isAdmin(useMe()) && day !== null;
   return (
     <ToDoLine
       row={row}
       picture={tools[0]}
-      trailing={day !== null && <TimeLeftPill day={day} />}
+      trailing={showsPill && <TimeLeftPill day={day} />}
       onPress={() => navigation.navigate("Inspect", { toolIds: idsOf(tools), type })}
     />
   );
@@ -38,7 +41,6 @@ export function LoanDueLine({ row }: { row: ToDoRow<"loanDue"> }): ReactElement 
     <ToDoLine
       row={row}
       picture={first}
-      trailing={<TimeLeftPill day={row.day} />}
       onPress={() => navigation.navigate("ToolDetail", { toolId: first.id })}
     >
       {mayExtendLoan(me, first) && <ExtendLoanButton tools={row.tools} />}
@@ -60,7 +62,6 @@ export function RentalLine({
     <ToDoLine
       row={row}
       picture={row.tool}
-      trailing={row.kind === "rentalDue" && <TimeLeftPill day={row.day} />}
       onPress={() => navigation.navigate("ToolDetail", { toolId: row.tool.id })}
     >
       <RentalButtons tool={row.tool} />

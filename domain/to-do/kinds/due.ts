@@ -8,6 +8,7 @@ import { compareText } from "@/domain/records/ordering";
 import type { SectionName } from "@/domain/to-do/sections";
 import { missingReportOf } from "@/domain/tools/problems";
 import type { Tool } from "@/domain/tools/tool";
+import { toolNumberOf } from "@/domain/tools/tool-number";
 
 import { answersFor, whereUnlessOwn } from "./problems";
 import {
@@ -100,8 +101,10 @@ function serviceRowsOf(
   type: ScheduledType,
   context: ToDoContext,
 ): ServiceDueRow[] {
-  const idOf = ({ tool, day, section }: DueTool): string =>
-    `${type}/${isAdmin(context.me) ? (day ? section : "never") : tool.id}`;
+  function idOf({ tool, day, section }: DueTool): string {
+    if (!isAdmin(context.me)) return `${type}/${tool.id}`;
+    return `${type}/${day ? section : "never"}`;
+  }
   return groupsOf(dueToolsOf(tools, type, context), idOf).map((group) => {
     const [{ day, section }] = group;
     const count = day ? group.length : 1;
@@ -133,8 +136,12 @@ export const serviceDueRules: RowRules<ServiceDueRow> = {
       return { title: SERVICE_COUNTS[type](tools.length), detail };
     }
     return {
-      title: toolTitleOf(first),
-      detail: sideBySide(when ? SERVICE_DUE[type](when) : never, whereUnlessOwn(first, context)),
+      title: first.name,
+      detail: sideBySide(
+        toolNumberOf(first),
+        when ? SERVICE_DUE[type](when) : never,
+        whereUnlessOwn(first, context),
+      ),
     };
   },
 };

@@ -13,7 +13,7 @@ const reach = (text) => (page) =>
     .evaluate((node) => node.scrollIntoView({ block: "center" }));
 
 export const scenes: Scene[] = [
-  scene("crew's rows", CREW, "/to-do", reach("Due back yesterday")),
+  scene("crew's rows", CREW, "/to-do", reach("3 days late")),
   scene("office's rows", ADMIN, "/to-do", reach("Rental due at")),
   scene("inspect several", CREW, "/inspect/ladder,ladder-2", press("Fail", "radio")),
   scene(
