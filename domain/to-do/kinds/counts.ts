@@ -4,7 +4,7 @@ import { HOLDER_KINDS, holderName, holdersOfKind, isGone } from "@/domain/holder
 import { formatDayInSentence } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
 
-import type { RowBase, RowRules, ToDoContext } from "./row-kind";
+import { byCompanyClock, type RowBase, type RowRules, type ToDoContext } from "./row-kind";
 
 /** A count that the member was asked for. */
 export interface AskedCountRow extends RowBase<"askedCount"> {
@@ -41,7 +41,7 @@ export const askedCountRules: RowRules<AskedCountRow> = {
     title: countTitleOf(holder, context, context.me.id),
     detail: t("Asked by {{name}} · Due since {{day}}", {
       name: holderName({ type: "member", id: askedBy }, context),
-      day: formatDayInSentence(owedSince, context.now),
+      day: byCompanyClock(formatDayInSentence, owedSince, context),
     }),
   }),
 };
