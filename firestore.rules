@@ -235,6 +235,9 @@ service cloud.firestore {
       match /activity/{id} {
         allow read: if isAdmin();
       }
+      match /toolCosts/{id} {
+        allow read: if isAdmin();
+      }
       match /invites/{id} {
         allow read: if isAdmin();
       }

@@ -24,6 +24,8 @@ export const MAX_TOOLS_A_TRANSFER = 500;
 /** A count's row in the feed lists every tool, and must fit in one Firestore document. */
 export const MAX_TOOLS_A_COUNT = 4000;
 export const MAX_RECORDS_A_CALL = 100;
+export const MAX_TOOLS_A_CHANGE = 2000;
+export const MAX_TOOLS_A_CALL = 200;
 
 export const MAX_TOOL_PHOTOS = 5;
 export const MAX_TRANSFER_PHOTOS = 3;

@@ -18,6 +18,7 @@ import { type Person, personSchema } from "@/domain/holders/person";
 import { type Project, projectSchema } from "@/domain/holders/project";
 import { requestSchema, type TransferRequest } from "@/domain/records/kinds/transfer";
 import { type Category, categorySchema } from "@/domain/tools/category";
+import { type ToolCost, toolCostSchema } from "@/domain/tools/cost";
 import { type Tool, toolSchema } from "@/domain/tools/tool";
 
 import type { Writer } from "./shared/writer";
@@ -88,6 +89,8 @@ export interface CompanyData {
   projects: CollectionReference<Project>;
   categories: CollectionReference<Category>;
   tools: CollectionReference<Tool>;
+  /** By tool id. Only an admin may be told what is here. */
+  toolCosts: CollectionReference<ToolCost>;
   /** A copy of each transfer that needed approval, so that no phone has to listen to all transfers. */
   requests: CollectionReference<TransferRequest>;
   activity: CollectionReference<Activity>;
@@ -102,6 +105,7 @@ export function companyData(db: Firestore, companyId: string): CompanyData {
     projects: mirrored(company.collection("projects"), projectSchema),
     categories: mirrored(company.collection("categories"), categorySchema),
     tools: typed(company.collection("tools"), toolSchema),
+    toolCosts: typed(company.collection("toolCosts"), toolCostSchema),
     requests: mirrored(company.collection("requests"), requestSchema),
     activity: typed(company.collection("activity"), activitySchema),
   };

@@ -1,13 +1,15 @@
 import type { CapturedNote } from "@/domain/records/kinds/note";
 import type { ToolDetails } from "@/domain/tools/new-tool";
-import type { ToolEntry } from "@/domain/tools/tool-form";
-import { deleteNote, saveToolEdit } from "@/sync/online-edits";
+import type { CategoryChoice, ToolEntry } from "@/domain/tools/tool-form";
+import { deleteNote, saveToolEdit, storedCategoryId } from "@/sync/online-edits";
 
 import { useWorkspace } from "./use-workspace";
 
 interface OnlineEdits {
   saveToolEdit: (original: ToolDetails, edited: ToolEntry) => Promise<void>;
   deleteNote: (note: CapturedNote) => Promise<void>;
+  /** Gives the category's id once the server has it. */
+  storeCategory: (choice: CategoryChoice) => Promise<string | null>;
 }
 
 export function useOnlineEdits(): OnlineEdits {
@@ -16,5 +18,6 @@ export function useOnlineEdits(): OnlineEdits {
     saveToolEdit: (original, edited) =>
       saveToolEdit(workspace, original, edited, workspace.services.newId()),
     deleteNote: (note) => deleteNote(workspace, note),
+    storeCategory: (choice) => storedCategoryId(workspace, choice, workspace.services.newId()),
   };
 }

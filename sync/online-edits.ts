@@ -21,7 +21,7 @@ interface EditParts {
 }
 
 /** The id of the chosen category, after making sure that the server has it. */
-async function storedCategoryId(
+export async function storedCategoryId(
   { server: { firebase, companyId }, outbox }: EditParts,
   choice: CategoryChoice,
   newId: string,
@@ -32,7 +32,7 @@ async function storedCategoryId(
     .filter((item) => item.type === "newCategory")
     .find((item) => item.id === id);
   const name = choice.type === "new" ? choice.name : queued?.category.name;
-  if (name) await callOperation(firebase, companyId, "addCategory", { id, name });
+  if (name !== undefined) await callOperation(firebase, companyId, "addCategory", { id, name });
   return id;
 }
 

@@ -40,6 +40,7 @@ const KIND_TONES: Record<ActivityKind, Tone> = {
   note: "grey",
   returnUpdate: "grey",
   edited: "grey",
+  field_set: "grey",
   retired: "grey",
 };
 
@@ -139,7 +140,8 @@ function LoadRow(props: ActivityRowProps): ReactElement {
 }
 
 function describePart(row: Activity, directory: Directory, currency: string): string | null {
-  if (row.kind === "count") return detailOf(row);
+  if (row.kind === "count" || row.kind === "field_set") return detailOf(row);
+  if (row.kind === "retired" || row.kind === "restored") return null;
   if (!("from" in row)) return sentenceOf(row, directory, currency);
   return row.from.type === "none"
     ? t("Was unassigned")
@@ -209,7 +211,7 @@ function RowWords({ title, number, children, ...props }: RowWordsProps): ReactEl
   const currency = useCurrency();
   const timingNote = timingNoteOf(row, props.now);
   const detail = detailOf(row);
-  const isOwnWords = !["edited", "import", "count"].includes(row.kind);
+  const isOwnWords = detail === row.text && row.kind !== "import";
   const hasTimeOfDay = listedAt === row.at || earlierDateOf(row) === null;
 
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 
-import { useRetirement } from "@/components/tool-detail/use-retirement";
+import { useChangeTools } from "@/components/tool-changes/use-change-tools";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { useToast } from "@/components/ui/toast";
 import { isAdmin } from "@/domain/company/permissions";
@@ -25,10 +25,10 @@ export function VendorReturnSheet({
 }: VendorReturnSheetProps): ReactElement {
   const toast = useToast();
   const retires = isAdmin(useMe());
-  const retirement = useRetirement(tool.id);
+  const { changeTools } = useChangeTools();
   const saveUpdates = useReturnUpdate();
   const confirm = useAction(async () => {
-    if (retires) await retirement.retire("returned");
+    if (retires) await changeTools([tool], { type: "retire", reason: "returned" });
     else await saveUpdates([{ toolId: tool.id, update: { type: "returned_to_vendor" } }]);
     onClose();
     toast(retires ? t("Tool retired") : t("Saved for the office to confirm"));

@@ -2,29 +2,22 @@ import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/ui/button";
 import { MenuSheet } from "@/components/ui/sheets/menu-sheet";
-import { useShareCsv } from "@/components/ui/use-share-csv";
-import { inventoryCsv } from "@/domain/import/exports";
 import { t } from "@/domain/language/words";
-import type { Tool } from "@/domain/tools/tool";
-import { sortTools, type ToolSort } from "@/domain/tools/tool-sort";
-import { useReadView } from "@/hooks/use-company-view";
+import type { ToolSort } from "@/domain/tools/tool-sort";
 import type { FoundTools } from "@/hooks/use-tool-search";
+
+import { useExportTools } from "./use-export-tools";
 
 export interface ExportButtonProps extends Pick<FoundTools, "tools" | "withRetired"> {
   sort: ToolSort | null;
 }
 
 export function ExportButton({ tools, withRetired, sort }: ExportButtonProps): ReactElement {
-  const readView = useReadView();
   const [isAsking, setAsking] = useState(false);
   const retiredCount = withRetired.length - tools.length;
 
-  function csvOf(list: readonly Tool[]): string {
-    const view = readView();
-    return inventoryCsv(sort ? sortTools(list, sort, view) : list, view);
-  }
-  const shareShown = useShareCsv(t("inventory"), () => csvOf(tools));
-  const shareAll = useShareCsv(t("inventory"), () => csvOf(withRetired));
+  const shareShown = useExportTools(tools, sort);
+  const shareAll = useExportTools(withRetired, sort);
 
   return (
     <>

@@ -9,7 +9,6 @@ import { InlineError } from "@/components/ui/inline-error";
 import type { Holder } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
-import { canBePicked } from "@/domain/tools/tool-selection";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { spacing } from "@/theme";
 
@@ -25,8 +24,8 @@ export function SelectionBar({ picked, change, holder }: SelectionBarProps): Rea
   const navigation = useNavigation();
   const toolById = useCompanyView((view) => view.toolById);
 
-  // The office can retire a tool after it was picked.
-  const tools = [...(picked ?? [])].flatMap((id) => toolById(id) ?? []).filter(canBePicked);
+  const withRetired = [...(picked ?? [])].flatMap((id) => toolById(id) ?? []);
+  const tools = withRetired.filter((tool) => !tool.retirement);
   const label = useTransferLabel(tools.length);
   const isTooMany = tools.length > MAX_TOOLS_A_TRANSFER;
   const stop = (): void => change({ type: "stop" });
@@ -48,9 +47,9 @@ export function SelectionBar({ picked, change, holder }: SelectionBarProps): Rea
           size="large"
           onPress={stop}
         />
-        <SelectionMenu tools={tools} disabled={tools.length === 0 || isTooMany} onDone={stop} />
+        <SelectionMenu tools={tools} withRetired={withRetired} onDone={stop} />
         <Button
-          label={tools.length > 0 ? label : t("Pick tools")}
+          label={withRetired.length > 0 ? label : t("Pick tools")}
           icon="swap-horiz"
           disabled={tools.length === 0 || isTooMany}
           onPress={() =>

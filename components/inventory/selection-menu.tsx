@@ -7,30 +7,35 @@ import { ProblemSheet } from "@/components/problems/problem-sheet";
 import { IconButton } from "@/components/ui/icon-button";
 import { type MenuAction, MenuSheet } from "@/components/ui/sheets/menu-sheet";
 import { t } from "@/domain/language/words";
+import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
 import { canBeReported } from "@/domain/records/problem-entries";
 import { isMissing } from "@/domain/tools/problems";
 import { type Tool, toolCountText } from "@/domain/tools/tool";
 
+import { useOfficeActions } from "./use-office-actions";
+
 type SelectionSheet = "menu" | "problem" | "found";
 
 interface SelectionMenuProps {
+  /** The picked tools that are in use. */
   tools: readonly Tool[];
-  disabled: boolean;
+  withRetired: readonly Tool[];
   /** Ends the selection. */
   onDone: () => void;
 }
 
 /** What can be done to the picked tools besides a transfer. */
-export function SelectionMenu({ tools, disabled, onDone }: SelectionMenuProps): ReactElement {
+export function SelectionMenu({ tools, withRetired, onDone }: SelectionMenuProps): ReactElement {
   const navigation = useNavigation();
   const [open, setOpen] = useState<SelectionSheet | null>(null);
   const close = (): void => setOpen(null);
   const correctHolder = useCorrectHolderAction(tools);
+  const office = useOfficeActions(withRetired, onDone);
   const reportable = tools.filter(canBeReported);
   const missing = tools.filter(isMissing);
 
   // An action that does not apply is `false`.
-  const actions: (MenuAction | false)[] = [
+  const fieldActions: (MenuAction | false)[] = [
     {
       label: t("Report problem"),
       icon: "warning",
@@ -51,6 +56,8 @@ export function SelectionMenu({ tools, disabled, onDone }: SelectionMenuProps): 
     },
     correctHolder,
   ];
+  const fitsOneSave = tools.length > 0 && tools.length <= MAX_TOOLS_A_TRANSFER;
+  const actions = [...(fitsOneSave ? fieldActions : []), ...office.actions];
 
   return (
     <>
@@ -59,12 +66,12 @@ export function SelectionMenu({ tools, disabled, onDone }: SelectionMenuProps): 
         label={t("More actions")}
         variant="neutral"
         size="large"
-        disabled={disabled}
+        disabled={actions.length === 0}
         onPress={() => setOpen("menu")}
       />
       <MenuSheet
         visible={open === "menu"}
-        title={toolCountText(tools.length)}
+        title={toolCountText(withRetired.length)}
         actions={actions.filter((action) => action !== false)}
         onClose={close}
       />
@@ -75,6 +82,7 @@ export function SelectionMenu({ tools, disabled, onDone }: SelectionMenuProps): 
         onSaved={onDone}
       />
       <FoundSheet tools={open === "found" ? missing : []} onClose={close} />
+      {office.sheets}
     </>
   );
 }

@@ -11,7 +11,6 @@ import { amountAt } from "@/domain/stock/amounts";
 import { describeStock } from "@/domain/stock/stock";
 import { coverKeyOf, type Tool } from "@/domain/tools/tool";
 import { toolNumberOf } from "@/domain/tools/tool-number";
-import { canBePicked } from "@/domain/tools/tool-selection";
 import { colors, radius, shadows, spacing, TIGHT_FONT_SCALE } from "@/theme";
 
 import { TILE_GAP, TILE_PHOTO_RATIO } from "./grid-layout";
@@ -56,7 +55,7 @@ export const ToolTile = memo(function ToolTile(props: PickableTool): ReactElemen
               </Text>
             </View>
           )}
-          {isPicked !== undefined && canBePicked(tool) && (
+          {isPicked !== undefined && (
             <View style={styles.mark}>
               <CheckMark checked={isPicked} />
             </View>

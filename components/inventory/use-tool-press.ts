@@ -3,7 +3,6 @@ import { selectionAsync } from "expo-haptics";
 
 import type { TouchableProps } from "@/components/ui/touchable";
 import type { Tool } from "@/domain/tools/tool";
-import { canBePicked } from "@/domain/tools/tool-selection";
 
 import type { ToolSelection } from "./use-tool-selection";
 
@@ -27,13 +26,12 @@ export function useToolPress({ tool, isPicked, onPick }: PickableTool): Touchabl
   if (isPicked === undefined) {
     return {
       onPress: () => navigation.navigate("ToolDetail", { toolId: tool.id }),
-      onLongPress: canBePicked(tool) ? hold : undefined,
+      onLongPress: hold,
     };
   }
   return {
     role: "checkbox",
     "aria-checked": isPicked,
-    disabled: !canBePicked(tool),
     onPress: toggle,
     // Without it, lifting the finger that began the picking would count as a press and undo it.
     onLongPress: hold,

@@ -4,7 +4,7 @@ import { type ReactElement, type ReactNode, useState } from "react";
 import { FixedButton } from "@/components/problems/fixed-button";
 import { FoundButton } from "@/components/problems/found-sheet";
 import { HandOverProof, SettleButtons } from "@/components/receipts/dispute";
-import { RetireSheet } from "@/components/tool-detail/retire-sheet";
+import { RetireSheet } from "@/components/tool-changes/retire-sheet";
 import { Sheet } from "@/components/ui/sheets/sheet";
 import { isAdmin } from "@/domain/company/permissions";
 import { t } from "@/domain/language/words";
@@ -38,7 +38,7 @@ export function MissingLine({ row }: { row: ToDoRow<"missing"> }): ReactElement 
         <FoundButton tool={row.tool} />
         {isAdmin(me) && <LineButton label={t("Retire")} onPress={() => setRetiring(true)} />}
       </ProblemLine>
-      <RetireSheet visible={isRetiring} tool={row.tool} onClose={() => setRetiring(false)} />
+      <RetireSheet visible={isRetiring} tools={[row.tool]} onClose={() => setRetiring(false)} />
     </>
   );
 }

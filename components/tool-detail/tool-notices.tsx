@@ -8,7 +8,13 @@ import { isPerson } from "@/domain/holders/holder";
 import { formatMoment, formatSince } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
 import { brokenReportOf } from "@/domain/tools/problems";
-import { holderOf, needsHolder, type RetireReason, type Tool } from "@/domain/tools/tool";
+import {
+  describeLoss,
+  holderOf,
+  needsHolder,
+  type RetireReason,
+  type Tool,
+} from "@/domain/tools/tool";
 import { useCompanyView, useDirectory, useIsSynced } from "@/hooks/use-company-view";
 import { useNow } from "@/hooks/use-now";
 
@@ -49,7 +55,7 @@ export function ToolNotices({ tool }: { tool: Tool }): ReactElement {
           tone="grey"
           icon="archive"
           title={RETIRED_TITLES[retirement.reason]()}
-          text={formatMoment(retirement.at, now)}
+          text={retirement.loss ? describeLoss(retirement.loss) : formatMoment(retirement.at, now)}
         />
       )}
       {!retirement && <ProblemNotices tool={tool} />}

@@ -2,8 +2,11 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { useCorrectHolderAction } from "@/components/corrections/use-correct-holder-action";
+import { CostSheet } from "@/components/costs/cost-sheet";
 import { RentalSheet } from "@/components/due/rental-sheet";
 import { ToolScheduleSheet } from "@/components/due/schedule-sheets";
+import { RestoreSheet } from "@/components/tool-changes/restore-sheet";
+import { RetireSheet } from "@/components/tool-changes/retire-sheet";
 import { type MenuAction, MenuSheet } from "@/components/ui/sheets/menu-sheet";
 import { isAdmin, mayChange } from "@/domain/company/permissions";
 import { canBeDue } from "@/domain/due/due";
@@ -12,10 +15,8 @@ import type { Tool } from "@/domain/tools/tool";
 import { useIsSynced, useMe } from "@/hooks/use-company-view";
 
 import { DetailsSheet } from "./details-sheet";
-import { RestoreSheet } from "./restore-sheet";
-import { RetireSheet } from "./retire-sheet";
 
-export type ToolSheet = "menu" | "details" | "schedule" | "rental" | "retire" | "restore";
+export type ToolSheet = "menu" | "details" | "cost" | "schedule" | "rental" | "retire" | "restore";
 
 interface ToolSheetsProps {
   tool: Tool;
@@ -40,6 +41,11 @@ export function ToolSheets({ tool, open, onOpen }: ToolSheetsProps): ReactElemen
     label: t("Edit"),
     icon: "edit",
     onPress: () => navigation.navigate("EditTool", { toolId: tool.id }),
+  };
+  const cost: MenuAction = {
+    label: t("Cost and purchase"),
+    icon: "receipt-long",
+    onPress: () => onOpen("cost"),
   };
   const schedule: MenuAction = {
     label: t("Service schedule"),
@@ -66,6 +72,7 @@ export function ToolSheets({ tool, open, onOpen }: ToolSheetsProps): ReactElemen
   };
   const actions = [details];
   if (mayChange(me, tool)) actions.push(edit);
+  if (isAdmin(me) && isSynced) actions.push(cost);
   if (canBeDue(tool) && isAdmin(me) && isSynced) actions.push(schedule);
   if (canBeDue(tool) && mayChange(me, tool)) actions.push(rental);
   if (correctHolder) actions.push(correctHolder);
@@ -75,10 +82,11 @@ export function ToolSheets({ tool, open, onOpen }: ToolSheetsProps): ReactElemen
     <>
       <MenuSheet visible={open === "menu"} title={tool.name} actions={actions} onClose={close} />
       <DetailsSheet visible={open === "details"} tool={tool} onClose={close} />
+      <CostSheet visible={open === "cost"} tool={tool} onClose={close} />
       <ToolScheduleSheet visible={open === "schedule"} tool={tool} onClose={close} />
       <RentalSheet visible={open === "rental"} tool={tool} onClose={close} />
-      <RetireSheet visible={open === "retire"} tool={tool} onClose={close} />
-      <RestoreSheet visible={open === "restore"} tool={tool} onClose={close} />
+      <RetireSheet visible={open === "retire"} tools={[tool]} onClose={close} />
+      <RestoreSheet visible={open === "restore"} tools={[tool]} onClose={close} />
     </>
   );
 }

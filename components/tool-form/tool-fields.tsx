@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
-import { useWatch } from "react-hook-form";
+import { get, useController, useWatch } from "react-hook-form";
 import { StyleSheet, View } from "react-native";
 
 import { PhotoField } from "@/components/photos/photo-field";
+import { CategoryPicker } from "@/components/tool/category-picker";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { Text } from "@/components/ui/text";
 import { t } from "@/domain/language/words";
@@ -10,13 +11,12 @@ import { MAX_TOOL_PHOTOS } from "@/domain/limits";
 import { CODE_FIELDS } from "@/domain/tools/codes";
 import { colors, spacing } from "@/theme";
 
-import { CategoryField } from "./category-field";
 import { CodeInput } from "./code-input";
 import { FieldRow } from "./field-row";
 import { HolderField } from "./holder-field";
 import { ScannedCodeCard } from "./scanned-code-card";
 import { StockFields } from "./stock-fields";
-import type { ToolForm } from "./use-tool-form";
+import type { ToolControl, ToolForm } from "./use-tool-form";
 
 /** All that a tool needs comes first, so that adding one takes no scrolling. */
 export function ToolFields({ toolId, form, draft, ownerOf, lookalikeOf }: ToolForm): ReactElement {
@@ -105,3 +105,10 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
   },
 });
+
+function CategoryField({ control }: { control: ToolControl }): ReactElement {
+  const { field, formState } = useController({ control, name: "category" });
+  const { value, onChange, ref: focusTarget } = field;
+  const error: string | undefined = get(formState.errors, "category.name.message");
+  return <CategoryPicker ref={focusTarget} choice={value} error={error} onChange={onChange} />;
+}

@@ -1,7 +1,7 @@
 import type { Backend } from "@/functions/backend";
 import { confirmTransfer, declineTransfer, withdrawRequest } from "@/functions/records/approvals";
+import { changeTools } from "@/functions/tools/change-tools";
 import { editTool } from "@/functions/tools/edit-tool";
-import { retireTool } from "@/functions/tools/retirement";
 
 import { type Moment, workdaysAgo } from "./calendar";
 import { ADMIN_ID, demoMember, ownerOf } from "./company";
@@ -12,7 +12,11 @@ export async function doOfficeWork(backend: Backend, now: number): Promise<void>
   const jose = { ...ownerOf("jose"), member: demoMember("jose", now) };
   const at = (moment: Moment): Backend => ({ ...backend, now: () => moment(now) });
 
-  await retireTool(at(workdaysAgo(7, 11, 5)), admin, { toolId: "old-grinder", reason: "worn_out" });
+  await changeTools(at(workdaysAgo(7, 11, 5)), admin, {
+    toolIds: ["old-grinder"],
+    change: { type: "retire", reason: "worn_out" },
+    batchId: null,
+  });
   await editTool(at(workdaysAgo(3, 10, 30)), admin, {
     toolId: "compressor",
     changes: { tagCode: "QR-0016" },

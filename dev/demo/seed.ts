@@ -10,6 +10,7 @@ import type { Writer } from "@/functions/shared/writer";
 import { saveUser } from "@/functions/sign-in/accounts";
 
 import { ADMIN_ID, CATEGORIES, demoCompany, demoMembers, PROJECTS, USERS } from "./company";
+import { DEMO_COSTS } from "./costs";
 import { makeCounts } from "./counts";
 import { doOfficeWork } from "./office-work";
 import { uploadPhoto } from "./photos";
@@ -64,6 +65,7 @@ export async function seedDemoCompany(backend: Backend): Promise<void> {
   for (const project of PROJECTS) batch.set(data.projects.doc(project.id), project);
   for (const category of CATEGORIES) batch.set(data.categories.doc(category.id), category);
   for (const story of stories) saveStory(batch, data, story);
+  for (const [toolId, cost] of DEMO_COSTS) batch.set(data.toolCosts.doc(toolId), cost);
   logArrivals(batch, data, stories);
   await batch.commit();
   await buyPro(backend, now);

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { holderSchema } from "@/domain/holders/holder";
 import { instant } from "@/domain/instant";
 import { recordActivitySchema } from "@/domain/records/records";
-import { retireReasonSchema } from "@/domain/tools/tool";
+import { lossSchema, retireReasonSchema } from "@/domain/tools/tool";
 
 import { storedChangeSchema } from "./field-change";
 
@@ -21,13 +21,27 @@ const row = z.object({
   text: z.string().nullable(),
 });
 
+const toolLine = z.object({ toolId: z.string() });
+
 export const activitySchema = row.and(
   z.discriminatedUnion("kind", [
     ...recordActivitySchema.options,
     z.object({ kind: z.literal("tool_added"), to: holderSchema }),
     z.object({ kind: z.literal("edited"), changes: z.array(storedChangeSchema) }),
-    z.object({ kind: z.literal("retired"), reason: retireReasonSchema }),
-    z.object({ kind: z.literal("restored") }),
+    z.object({
+      kind: z.literal("field_set"),
+      field: z.enum(["category", "brand", "model"]),
+      before: z.string().nullable(),
+      after: z.string().nullable(),
+      load: z.array(toolLine.extend({ before: z.string().nullable() })),
+    }),
+    z.object({
+      kind: z.literal("retired"),
+      reason: retireReasonSchema,
+      loss: lossSchema.nullable().default(null),
+      load: z.array(toolLine).default([]),
+    }),
+    z.object({ kind: z.literal("restored"), load: z.array(toolLine).default([]) }),
     z.object({ kind: z.literal("import"), toolCount: z.number() }),
   ]),
 );

@@ -3,8 +3,10 @@ import { formatCents } from "@/domain/language/numbers";
 import { t } from "@/domain/language/words";
 import { serviceTitleOf } from "@/domain/records/kinds/service-entry";
 import { describeStock } from "@/domain/stock/stock";
+import { describeLoss } from "@/domain/tools/tool";
 
 import type { Activity, ActivityKind } from "./activity";
+import { fieldSetSentenceOf, retirementSentenceOf } from "./change-sentences";
 import { countResultOf, countSentenceOf } from "./count-sentences";
 import { describeChange } from "./field-change";
 import { handOverSentenceOf } from "./hand-over-sentences";
@@ -26,6 +28,7 @@ export const KIND_LABELS: Record<ActivityKind, () => string> = {
   note: () => t("Note"),
   returnUpdate: () => t("Loan or rental"),
   edited: () => t("Edit", { context: "noun" }),
+  field_set: () => t("Edit", { context: "noun" }),
   retired: () => t("Retired"),
   restored: () => t("Restored"),
   import: () => t("Import", { context: "noun" }),
@@ -121,21 +124,6 @@ function checksSentenceOf({ result, transferId, load }: RowOf<"check">, by: stri
   }
 }
 
-function retirementSentenceOf({ reason }: RowOf<"retired">, by: string): string {
-  switch (reason) {
-    case "worn_out":
-      return t("{{by}} retired it as worn out", { by });
-    case "sold":
-      return t("{{by}} retired it as sold", { by });
-    case "lost":
-      return t("{{by}} retired it as lost", { by });
-    case "returned":
-      return t("{{by}} retired it as returned to its vendor", { by });
-    case "stolen":
-      return t("{{by}} retired it as stolen", { by });
-  }
-}
-
 /** Who did what, to stand under the tool's name. */
 export function sentenceOf(row: Activity, directory: Directory, currency: string): string {
   if ("decidedBy" in row) return handOverSentenceOf(row, directory);
@@ -160,10 +148,12 @@ export function sentenceOf(row: Activity, directory: Directory, currency: string
       return t("{{by}} added a note", { by });
     case "edited":
       return t("{{by}} edited it", { by });
+    case "field_set":
+      return fieldSetSentenceOf(row, by);
     case "retired":
       return retirementSentenceOf(row, by);
     case "restored":
-      return t("{{by}} restored it", { by });
+      return isLoad(row) ? t("{{by}} restored them", { by }) : t("{{by}} restored it", { by });
     case "import":
       return t("{{by}} imported {{count}} tools", {
         by,
@@ -179,8 +169,18 @@ export function amountLineOf(row: Activity, directory: Directory): string | null
   return "quantity" in row && row.quantity ? describeStock(row.quantity) : null;
 }
 
-/** The user's own words, what an edit changed, or what a count found. */
+/** The user's own words, what an edit changed, what a count found, or a loss's day and case. */
 export function detailOf(row: Activity): string | null {
-  if (row.kind === "count") return countResultOf(row);
-  return row.kind === "edited" ? row.changes.map(describeChange).join("; ") : row.text;
+  switch (row.kind) {
+    case "count":
+      return countResultOf(row);
+    case "edited":
+      return row.changes.map(describeChange).join("; ");
+    case "field_set":
+      return isLoad(row) ? null : describeChange(row);
+    case "retired":
+      return row.loss && describeLoss(row.loss);
+    default:
+      return row.text;
+  }
 }

@@ -46,6 +46,11 @@ export function formatCents(cents: number, currency: string): string {
   return formatterFor({ style: "currency", currency, minimumFractionDigits }).format(cents / 100);
 }
 
+/** Blank for no amount. */
+export function formatCentsForTyping(cents: number | null, currency: string): string {
+  return cents === null ? "" : formatForTyping(cents / 100, decimalsOf(cents, currency));
+}
+
 /** What stands beside the figure: "$", "S/" or "MXN". */
 export function currencySignOf(currency: string): string {
   return formatCents(0, currency)

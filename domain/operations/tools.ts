@@ -4,12 +4,14 @@ import { scheduledTypeSchema } from "@/domain/due/schedule";
 import { scheduleSchema } from "@/domain/due/schedule-form";
 import { idField, textField } from "@/domain/fields";
 import { t } from "@/domain/language/words";
-import { MAX_RECORDS_A_CALL } from "@/domain/limits";
+import { MAX_RECORDS_A_CALL, MAX_TOOLS_A_CALL } from "@/domain/limits";
 import { recordStateSchema, verdictSchema } from "@/domain/records/kinds/record-kind";
 import { RECORD_KINDS } from "@/domain/records/records";
 import { stockSchema } from "@/domain/stock/stock";
+import { toolCostSchema } from "@/domain/tools/cost";
 import { newToolSchema, toolDetailsSchema } from "@/domain/tools/new-tool";
-import { retireReasonSchema, toolSchema } from "@/domain/tools/tool";
+import { toolSchema } from "@/domain/tools/tool";
+import { leftOutSchema, toolChangeSchema } from "@/domain/tools/tool-change";
 
 import type { Operations } from "./operation";
 
@@ -45,15 +47,20 @@ export const toolOperations = {
     input: scheduleSchema.extend({ toolId: idField, type: scheduledTypeSchema }),
     output: toolReply,
   },
-  retireTool: {
+  /** Calls with the same `batchId` share a row of the feed. `tools` are those that changed. */
+  changeTools: {
     access: "admin",
-    input: z.object({ toolId: idField, reason: retireReasonSchema }),
-    output: toolReply,
+    input: z.object({
+      toolIds: z.array(idField).min(1).max(MAX_TOOLS_A_CALL),
+      change: toolChangeSchema,
+      batchId: idField.nullable().default(null),
+    }),
+    output: z.object({ tools: z.array(toolSchema), leftOut: z.array(leftOutSchema) }),
   },
-  restoreTool: {
+  setToolCost: {
     access: "admin",
-    input: z.object({ toolId: idField }),
-    output: toolReply,
+    input: z.object({ toolId: idField, changes: toolCostSchema.partial() }),
+    output: z.object({}),
   },
   /** The verdict on each of these records that is stored. Any that has none yet is judged now. */
   judgeRecords: {

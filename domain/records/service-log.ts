@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { Member } from "@/domain/company/member";
 import { isAdmin, mayChange } from "@/domain/company/permissions";
 import { isScheduledType } from "@/domain/due/schedule";
-import { decimalsOf, formatForTyping } from "@/domain/language/numbers";
+import { formatCentsForTyping } from "@/domain/language/numbers";
 import { t } from "@/domain/language/words";
 import { photoKeyField } from "@/domain/photos/photo-keys";
 import type { QueueItem } from "@/domain/queue/queue-item";
@@ -90,8 +90,7 @@ export function blankServiceForm(today: string): ServiceFormValues {
 export function serviceFormOf(entry: CapturedService, currency: string): ServiceFormValues {
   const { date, type, costCents, text, setsInService } = entry;
   const outcome = entry.outcome ?? usualOutcomeOf(type);
-  const cost =
-    costCents === null ? "" : formatForTyping(costCents / 100, decimalsOf(costCents, currency));
+  const cost = formatCentsForTyping(costCents, currency);
   return { date, type, cost, text, photoKeys: shownPhotosOf(entry), setsInService, outcome };
 }
 

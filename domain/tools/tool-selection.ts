@@ -1,6 +1,6 @@
 import type { Tool } from "./tool";
 
-/** The ids picked for one transfer. Null while the user is only browsing. */
+/** The ids of the picked tools. Null while the user is only browsing. */
 export type Selection = ReadonlySet<string> | null;
 
 export type SelectionChange =
@@ -9,12 +9,8 @@ export type SelectionChange =
   | { type: "addAll"; tools: readonly Tool[] }
   | { type: "stop" };
 
-export function canBePicked(tool: Tool): boolean {
-  return tool.status !== "retired";
-}
-
 function including(selection: Selection, tools: readonly Tool[]): Selection {
-  return new Set([...(selection ?? []), ...tools.filter(canBePicked).map(({ id }) => id)]);
+  return new Set([...(selection ?? []), ...tools.map(({ id }) => id)]);
 }
 
 /** Picks outlast a change of filter, so that one load can be gathered from several searches. */
@@ -33,5 +29,5 @@ export function changeSelection(selection: Selection, change: SelectionChange): 
 }
 
 export function hasAll(selection: ReadonlySet<string>, tools: readonly Tool[]): boolean {
-  return tools.every((tool) => selection.has(tool.id) || !canBePicked(tool));
+  return tools.every((tool) => selection.has(tool.id));
 }

@@ -10,6 +10,7 @@ import {
   toHolder,
 } from "@/domain/holders/holder";
 import { instant } from "@/domain/instant";
+import { formatDate, startOf } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
 import { amountAt, amountsOf } from "@/domain/stock/amounts";
 import { lastStockEventAt, stockSchema } from "@/domain/stock/stock";
@@ -42,6 +43,15 @@ export const RETIRE_REASON_LABELS: Record<RetireReason, () => string> = {
   stolen: () => t("Stolen"),
   returned: () => t("Returned to vendor"),
 };
+
+/** The day that a tool was lost or stolen, and the number of the police or insurance case. */
+export const lossSchema = z.object({ day: z.string(), caseNumber: z.string().nullable() });
+type Loss = z.infer<typeof lossSchema>;
+
+export function describeLoss({ day, caseNumber }: Loss): string {
+  const date = formatDate(startOf(day));
+  return caseNumber ? t("{{date}}, case {{caseNumber}}", { date, caseNumber }) : date;
+}
 
 const pastHandOverSchema = z.object({ at: instant, photoKey: z.string().nullable() });
 type PastHandOver = z.infer<typeof pastHandOverSchema>;
@@ -95,7 +105,9 @@ export const toolSchema = z.object({
   rentalSetAt: instant.optional(),
   /** The latest word from a member that it is back with its vendor. */
   vendorReturn: z.object({ at: instant, byMemberId: z.string() }).nullish(),
-  retirement: z.object({ reason: retireReasonSchema, at: instant }).nullable(),
+  retirement: z
+    .object({ reason: retireReasonSchema, at: instant, loss: lossSchema.optional() })
+    .nullable(),
   /** Set for a counted item. Its holder above is then the one that has the most. */
   stock: stockSchema.nullable(),
   createdBy: z.string(),
@@ -194,4 +206,10 @@ export function lastEventAt({
 /** "1 tool", "2,000 tools". */
 export function toolCountText(count: number): string {
   return t("{{count}} tools", { count, defaultValue_one: "{{count}} tool" });
+}
+
+/** One tool's name, or how many there are. */
+export function nameOrCountOf(tools: readonly Tool[]): string {
+  const [first] = tools;
+  return first && tools.length === 1 ? first.name : toolCountText(tools.length);
 }

@@ -28,8 +28,9 @@ import { requestSignInCode } from "@/functions/sign-in/request-code";
 import { verifySignInCode } from "@/functions/sign-in/verify-code";
 import { markSupportRead } from "@/functions/support/mark-read";
 import { addTool } from "@/functions/tools/add-tool";
+import { changeTools } from "@/functions/tools/change-tools";
+import { setToolCost } from "@/functions/tools/costs";
 import { editTool } from "@/functions/tools/edit-tool";
-import { restoreTool, retireTool } from "@/functions/tools/retirement";
 import { setToolSchedule } from "@/functions/tools/schedules";
 
 import { admit, type Identity, type Sender } from "./access";
@@ -45,8 +46,8 @@ const handlers: HandlersFor<OperationName> = {
   createCompany,
   addTool,
   editTool,
-  retireTool,
-  restoreTool,
+  changeTools,
+  setToolCost,
   setToolSchedule,
   judgeRecords,
   confirmTransfer,

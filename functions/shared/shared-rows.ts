@@ -9,8 +9,8 @@ import { hashOf } from "./hash";
 import type { Writer } from "./writer";
 
 /*
- * The transfers of one Save share a row of the feed. So do the checks of one Save, and the lines of
- * one count. Such a row has no tool of its own, and lists its tools in `load`.
+ * The transfers of one Save share a row of the feed. So do the checks of one Save, the lines of one
+ * count and the tools of one change to many. Such a row has no tool of its own, and lists its tools in `load`.
  */
 
 type SharedRow = Extract<NewActivity, { load: unknown }>;
@@ -30,6 +30,15 @@ export function shareOf(row: NewActivity, toolId: string, batchId: string | null
     return { key: [row.countId], row: { ...row, toolId: null, finding: null, load } };
   }
   if (batchId === null) return null;
+
+  if (row.kind === "field_set") {
+    const whole = { toolId: null, before: null, load: [{ toolId, before: row.before }] };
+    return { key: [batchId, row.field, row.after], row: { ...row, ...whole } };
+  }
+  if (row.kind === "retired" || row.kind === "restored") {
+    const how = row.kind === "retired" ? JSON.stringify([row.reason, row.loss]) : null;
+    return { key: [batchId, how], row: { ...row, toolId: null, load: [{ toolId }] } };
+  }
 
   // A tool's close-up comes first among its photos, so the last one shows the whole load.
   const whole = { toolId: null, photoKeys: photoKeys.slice(-1) };

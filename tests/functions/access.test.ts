@@ -50,7 +50,7 @@ test.each(Object.keys(operations).filter((name) => fieldsOf(name).length > 0))(
   },
 );
 
-test.each(["retireTool", "restoreTool", "confirmTransfer", "declineTransfer"])(
+test.each(["changeTools", "setToolCost", "confirmTransfer", "declineTransfer"])(
   "%s is for admins",
   (name) => expect(openTo("admin")).toContain(name),
 );

@@ -21,6 +21,7 @@ const COLLECTIONS = [
   ["companies/acme/activity", ["an admin"]],
   ["companies/acme/invites", ["an admin"]],
   ["companies/acme/imports", ["an admin"]],
+  ["companies/acme/toolCosts", ["an admin"]],
   ["companies/acme/codes", []],
   ["companies/acme/counters", []],
   ["companies/acme/mailSchedules", []],

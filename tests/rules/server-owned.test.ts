@@ -17,6 +17,7 @@ const COLLECTIONS = [
   "companies/acme/activity",
   "companies/acme/invites",
   "companies/acme/imports",
+  "companies/acme/toolCosts",
   "companies/acme/codes",
   "companies/acme/counters",
   "companies/acme/mailSchedules",

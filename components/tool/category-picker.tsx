@@ -1,5 +1,4 @@
-import type { ReactElement } from "react";
-import { get, useController } from "react-hook-form";
+import type { ComponentProps, ReactElement } from "react";
 
 import { categoryOptions } from "@/components/tool/picker-options";
 import { Dropdown } from "@/components/ui/fields/dropdown";
@@ -8,8 +7,6 @@ import { t } from "@/domain/language/words";
 import { survivingId } from "@/domain/named";
 import type { CategoryChoice } from "@/domain/tools/tool-form";
 import { useCompanyView, useDirectory } from "@/hooks/use-company-view";
-
-import type { ToolControl } from "./use-tool-form";
 
 // Neither can be an id.
 const NONE = "(none)";
@@ -20,11 +17,15 @@ function choiceOf(option: string): CategoryChoice {
   return option === NEW ? { type: "new", name: "" } : { type: "existing", id: option };
 }
 
-export function CategoryField({ control }: { control: ToolControl }): ReactElement {
+interface CategoryPickerProps extends Pick<ComponentProps<typeof TextField>, "error" | "ref"> {
+  choice: CategoryChoice;
+  onChange: (choice: CategoryChoice) => void;
+}
+
+/** `error` and `ref` are those of a new category's name. */
+export function CategoryPicker({ choice, onChange, ...name }: CategoryPickerProps): ReactElement {
   const categories = useCompanyView((view) => view.categories);
   const directory = useDirectory();
-  const { field, formState } = useController({ control, name: "category" });
-  const { value: choice, ref: focusTarget } = field;
   const existingId = choice.type === "existing" ? survivingId(choice.id, directory) : null;
 
   return (
@@ -41,15 +42,14 @@ export function CategoryField({ control }: { control: ToolControl }): ReactEleme
           })),
           { value: NONE, label: t("No category"), icon: "label-off" },
         ]}
-        onChange={(option) => field.onChange(choiceOf(option))}
+        onChange={(option) => onChange(choiceOf(option))}
       />
       {choice.type === "new" && (
         <TextField
-          ref={focusTarget}
+          {...name}
           label={t("Category name")}
           value={choice.name}
-          error={get(formState.errors, "category.name.message")}
-          onChangeText={(name) => field.onChange({ type: "new", name })}
+          onChangeText={(name) => onChange({ type: "new", name })}
         />
       )}
     </>
