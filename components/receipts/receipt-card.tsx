@@ -7,6 +7,7 @@ import { InlineError } from "@/components/ui/inline-error";
 import { Text } from "@/components/ui/text";
 import { t } from "@/domain/language/words";
 import { describeRow, type ToDoRow } from "@/domain/to-do/to-do";
+import { useLayout } from "@/hooks/use-layout";
 import { useToDoContext } from "@/hooks/use-to-do";
 import { spacing } from "@/theme";
 
@@ -18,6 +19,7 @@ import { useAnswer } from "./use-answer";
 export function ReceiptCard({ row }: { row: ToDoRow<"receipt"> }): ReactElement {
   const { tools } = row;
   const { title, detail } = describeRow(row, useToDoContext());
+  const { isCompact } = useLayout();
   const answer = useAnswer();
   const [isMarking, setMarking] = useState(false);
 
@@ -35,7 +37,7 @@ export function ReceiptCard({ row }: { row: ToDoRow<"receipt"> }): ReactElement 
         <Button label={t("Not quite")} variant="neutral" onPress={() => setMarking(true)} />
         <Button
           label={tools.length === 1 ? t("Got it", { context: "received" }) : t("Got them")}
-          icon="check"
+          icon={isCompact ? undefined : "check"}
           loading={answer.isRunning}
           onPress={() => void answer.run(tools.map((tool) => ({ tool, result: "here" })))}
         />

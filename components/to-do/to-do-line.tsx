@@ -8,6 +8,7 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
 import { describeRow, type ToDoRow } from "@/domain/to-do/to-do";
 import { coverKeyOf, type Tool } from "@/domain/tools/tool";
+import { useLayout } from "@/hooks/use-layout";
 import { useToDoContext } from "@/hooks/use-to-do";
 import { spacing, type Tone } from "@/theme";
 
@@ -35,6 +36,9 @@ export function ToDoLine({
   children,
 }: ToDoLineProps): ReactElement {
   const { title, detail } = describeRow(row, useToDoContext());
+  const { isCompact } = useLayout();
+  // The side wraps under the words. On the smallest phones a pill alone needs that too.
+  const hasSide = Boolean(children || (isCompact && trailing));
   const leading =
     "icon" in picture ? (
       <IconTile {...picture} size={PICTURE_SIZE} />
@@ -48,13 +52,13 @@ export function ToDoLine({
           leading={leading}
           title={title}
           subtitle={detail}
-          trailing={!children && trailing}
+          trailing={!hasSide && trailing}
           chevron={!children && !trailing}
           onPress={onPress}
         />
       </View>
-      {children && (
-        <View style={styles.buttons}>
+      {hasSide && (
+        <View style={styles.side}>
           {trailing}
           {children}
         </View>
@@ -75,7 +79,7 @@ const styles = StyleSheet.create({
     justifyContent: "flex-end",
   },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: LEAST_WORDS_WIDTH },
-  buttons: {
+  side: {
     flexShrink: 1,
     flexDirection: "row",
     flexWrap: "wrap",

@@ -127,11 +127,12 @@ function replayProblems(actions) {
   const searchedSinceSeen = new Set();
   let isBroken = false;
   let holderNow;
-  for (const { kind, state, holderName, result, searchedName } of actions) {
+  for (const { kind, state, holderName, result, searchedName, isAnswer } of actions) {
     if (state !== "applied" || kind === "note" || kind === "returnUpdate") continue;
     holderNow = holderName ?? holderNow;
     if (result === "broken") isBroken = true;
     if (kind === "fix") isBroken = false;
+    if (result === "not_here" && isAnswer) continue;
     if (result === "not_here") searchedSinceSeen.add(searchedName);
     else if (kind !== "correction") searchedSinceSeen.clear();
   }

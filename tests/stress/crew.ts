@@ -5,6 +5,7 @@ import { NOBODY } from "@/domain/holders/holder";
 import { dayOf } from "@/domain/language/dates";
 import { NO_COORDINATES } from "@/domain/records/location";
 import { checkEntries } from "@/domain/records/problem-entries";
+import { answerToHandOver } from "@/domain/tools/receipt";
 import type { Random } from "@/tests/support/random";
 import type { Phone } from "@/tests/sync/support/phone";
 
@@ -21,6 +22,7 @@ const JOBS = {
   sendForRepair: 2,
   fix: 2,
   check: 4,
+  answerHandOver: 2,
   setReturnDay: 3,
   addNote: 1,
   count: 2,
@@ -154,6 +156,19 @@ export class Crew {
       })),
       () => phone.save(entries),
     );
+  }
+
+  async answerHandOver(phone: Phone) {
+    const isHandedToMe = (tool) =>
+      tool.holderId === phone.view.me.id && tool.lastTransfer?.asksReceipt;
+    for (const tool of this.pickTools(phone, 1, isHandedToMe)) {
+      const [id, result] = [randomUUID(), this.random.pick(["here", "broken", "not_here"])];
+      await this.save(
+        phone,
+        [{ kind: "check", id, toolId: tool.id, label: id, result, isAnswer: true }],
+        () => phone.save([{ ...answerToHandOver(id, tool, result), comment: id }]),
+      );
+    }
   }
 
   sendForRepair(phone: Phone) {

@@ -31,6 +31,8 @@ export interface Action {
   result?: "here" | "broken" | "not_here";
   /** For a check: the holder that its phone had on record. */
   searchedName?: string;
+  /** For a check that answers a hand-over. Its "not here" makes no tool missing. */
+  isAnswer?: boolean;
   /** For a loan or a return update: the day that it sets. */
   returnDay?: string;
   /** For an extension: the transfer that made the loan. Without it, the update is of a rental. */
