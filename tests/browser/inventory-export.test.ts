@@ -21,7 +21,10 @@ for (const [choice, names] of [
     const backend = testBackend();
     const company = await makeCompany(backend);
     await company.addTools([{ name: "Auger" }, { id: "welder", name: "Welder" }]);
-    await backend.call(company.admin, "retireTool", { toolId: "welder", reason: "sold" });
+    await backend.call(company.admin, "changeTools", {
+      toolIds: ["welder"],
+      change: { type: "retire", reason: "sold" },
+    });
     const page = await openAppAs(company.admin);
     await button(page, "Export").click();
 

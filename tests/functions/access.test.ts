@@ -66,5 +66,9 @@ test("a call with no envelope is refused", async () => {
 test("a path cannot stand in for a company's id", async () => {
   const caller = { ...company.admin, companyId: `${company.id}/notes/mine` };
 
-  expect(await outcomeOf(backend.call(caller, "restoreTool", { toolId: "saw" }))).toBe("invalid");
+  expect(
+    await outcomeOf(
+      backend.call(caller, "changeTools", { toolIds: ["saw"], change: { type: "restore" } }),
+    ),
+  ).toBe("invalid");
 });

@@ -25,7 +25,11 @@ const withdraw = (by = company.field) =>
   backend.call(by, "withdrawRequest", { transferId: request.id });
 const openRequests = async () =>
   (await company.list("requests")).filter(({ state }) => state === "pending");
-const retire = () => backend.call(company.admin, "retireTool", { toolId: "drill", reason: "sold" });
+const retire = () =>
+  backend.call(company.admin, "changeTools", {
+    toolIds: ["drill"],
+    change: { type: "retire", reason: "sold" },
+  });
 const holder = async () => (await company.readTool("drill")).holderId;
 const rowsOf = async (kind) => (await company.list("activity")).filter((row) => row.kind === kind);
 

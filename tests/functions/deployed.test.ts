@@ -57,7 +57,9 @@ describe("the callable, over HTTP", () => {
   });
 
   test("a signed-out call is unauthenticated", async () => {
-    await expect(aClient("acme").call("restoreTool", { toolId: "drill" })).rejects.toMatchObject({
+    await expect(
+      aClient("acme").call("changeTools", { toolIds: ["drill"], change: { type: "restore" } }),
+    ).rejects.toMatchObject({
       code: "functions/unauthenticated",
       details: { code: "signed-out" },
     });
@@ -81,7 +83,9 @@ describe("the callable, over HTTP", () => {
     await backend.db.doc(`companies/${company.id}/tools/broken`).set({ name: 7 });
     const client = await clientOf(company, company.admin);
 
-    await expect(client.call("restoreTool", { toolId: "broken" })).rejects.toMatchObject({
+    await expect(
+      client.call("changeTools", { toolIds: ["broken"], change: { type: "restore" } }),
+    ).rejects.toMatchObject({
       code: "functions/internal",
       details: { code: "unexpected", message: "Something went wrong. Try again." },
     });

@@ -95,7 +95,10 @@ test("a load is one row that opens to its tools", async () => {
 test("the office sees that someone tried to hand over a retired tool", async () => {
   const company = await openFeedOf([]);
   const [{ id: toolId }, clinic] = [await company.addTool(), await company.addProject()];
-  await backend.call(company.admin, "retireTool", { toolId, reason: "lost" });
+  await backend.call(company.admin, "changeTools", {
+    toolIds: [toolId],
+    change: { type: "retire", reason: "lost" },
+  });
 
   await sendRecord(backend, company.field, aTransfer({ toolId, toId: clinic.id }));
 

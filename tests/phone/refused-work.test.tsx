@@ -37,11 +37,17 @@ const everythingIsSent = () => screen.findByText("Everything is sent");
 
 test("a transfer refused for a retired tool goes through once the tool is restored", async () => {
   const { backend, company, clinic, drill } = await anUnsentTransfer();
-  await backend.call(company.admin, "retireTool", { toolId: drill.id, reason: "lost" });
+  await backend.call(company.admin, "changeTools", {
+    toolIds: [drill.id],
+    change: { type: "retire", reason: "lost" },
+  });
   await reconnectAndOpenRefusal();
   await screen.findByText("The office has retired this tool.");
 
-  await backend.call(company.admin, "restoreTool", { toolId: drill.id });
+  await backend.call(company.admin, "changeTools", {
+    toolIds: [drill.id],
+    change: { type: "restore" },
+  });
   await tap("Try again");
 
   await everythingIsSent();

@@ -66,11 +66,17 @@ describe("service", () => {
     await fillIn("What was done", "New cord.");
     network.goOffline();
     await tap("Save entry");
-    await backend.call(company.admin, "retireTool", { toolId: "drill", reason: "lost" });
+    await backend.call(company.admin, "changeTools", {
+      toolIds: ["drill"],
+      change: { type: "retire", reason: "lost" },
+    });
     network.goOnline();
     await screen.findByText(/was turned down/);
     const [refused] = await serviceEntriesOf(company);
-    await backend.call(company.admin, "restoreTool", { toolId: "drill" });
+    await backend.call(company.admin, "changeTools", {
+      toolIds: ["drill"],
+      change: { type: "restore" },
+    });
 
     await links.tap(`toolhand://tools/drill/service?correctItemId=${refused.id}`);
     await fillIn("Cost (optional)", "12,50");

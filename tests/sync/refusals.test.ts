@@ -10,7 +10,11 @@ describe("a transfer of a tool that was retired meanwhile", () => {
     const entry = await phone.transfer(site.drill, site.clinic);
     await site.retire(site.drill);
     await phone.goOnline();
-    const restore = () => backend.call(site.olga, "restoreTool", { toolId: site.drill.id });
+    const restore = () =>
+      backend.call(site.olga, "changeTools", {
+        toolIds: [site.drill.id],
+        change: { type: "restore" },
+      });
     return { ...site, phone, entry, restore, item: await phone.itemAt("refused") };
   }
 

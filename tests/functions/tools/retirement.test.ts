@@ -11,8 +11,12 @@ beforeEach(async () => {
 });
 
 const retire = ({ id }) =>
-  backend.call(company.admin, "retireTool", { toolId: id, reason: "sold" });
-const restore = ({ id }) => backend.call(company.admin, "restoreTool", { toolId: id });
+  backend.call(company.admin, "changeTools", {
+    toolIds: [id],
+    change: { type: "retire", reason: "sold" },
+  });
+const restore = ({ id }) =>
+  backend.call(company.admin, "changeTools", { toolIds: [id], change: { type: "restore" } });
 
 describe("retiring", () => {
   test("keeps the tool's last holder", async () => {

@@ -43,7 +43,10 @@ test("a refusal that arrived in English is shown in Spanish after a change of la
   await network.goOffline();
   await handOverTo("Harbor Clinic");
   await tap("Back");
-  await backend.call(company.admin, "retireTool", { toolId: drill.id, reason: "lost" });
+  await backend.call(company.admin, "changeTools", {
+    toolIds: [drill.id],
+    change: { type: "retire", reason: "lost" },
+  });
   await network.goOnline();
   await tap("1 item needs you");
   await screen.findByText("The office has retired this tool.");

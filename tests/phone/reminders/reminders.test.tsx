@@ -67,7 +67,10 @@ describe("the phone's reminder", () => {
   test("is cancelled once the tool is no longer due", async () => {
     const lift = await openWithALiftDue();
 
-    await backend.call(company.admin, "retireTool", { toolId: lift.id, reason: "sold" });
+    await backend.call(company.admin, "changeTools", {
+      toolIds: [lift.id],
+      change: { type: "retire", reason: "sold" },
+    });
 
     await waitFor(() => expect(notifications.scheduled()).toEqual([]));
   });

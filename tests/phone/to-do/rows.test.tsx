@@ -64,7 +64,10 @@ test("refused work leads from To do to its reason", async () => {
   await handOverTo("Harbor Clinic");
   await tap("Back");
   await tap(/^To do/, "tab");
-  await backend.call(company.admin, "retireTool", { toolId: drill.id, reason: "sold" });
+  await backend.call(company.admin, "changeTools", {
+    toolIds: [drill.id],
+    change: { type: "retire", reason: "sold" },
+  });
   await network.goOnline();
 
   await tap(/^1 item needs you/);

@@ -22,7 +22,10 @@ async function adminWithOvertakenRequests() {
   await sendRecord(backend, field, aTransfer({ ...later, toolId: retired.id }));
   const toAdmin = { toolId: moved.id, toType: "member", toId: admin.id };
   await sendRecord(backend, admin, aTransfer({ ...later, ...toAdmin }));
-  await backend.call(admin, "retireTool", { toolId: retired.id, reason: "sold" });
+  await backend.call(admin, "changeTools", {
+    toolIds: [retired.id],
+    change: { type: "retire", reason: "sold" },
+  });
   for (const { id } of await company.addTools([{ name: "Saw" }, { name: "Ladder" }])) {
     await sendRecord(
       backend,

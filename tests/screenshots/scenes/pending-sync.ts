@@ -106,7 +106,10 @@ export const scenes: Scene[] = [
       const { company, tool } = await signInAndLoseSignal(page);
       await company.addTool({ name: "Hammer drill" });
       await handOver(page, LONG_NAME);
-      await testBackend().call(company.admin, "retireTool", { toolId: tool.id, reason: "sold" });
+      await testBackend().call(company.admin, "changeTools", {
+        toolIds: [tool.id],
+        change: { type: "retire", reason: "sold" },
+      });
       await page.context().setOffline(false);
       await button(page, "1 item needs you").waitFor();
       await page.context().setOffline(true);

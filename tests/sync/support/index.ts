@@ -37,7 +37,11 @@ export async function aSite(companyFields = {}) {
     /** Only for records that have their verdict. */
     stored: async (kind: RecordKind) =>
       (await recordsOf(kind)).docs.map((document) => toolRecordSchema.parse(document.data())),
-    retire: (tool) => backend.call(olga, "retireTool", { toolId: tool.id, reason: "sold" }),
+    retire: (tool) =>
+      backend.call(olga, "changeTools", {
+        toolIds: [tool.id],
+        change: { type: "retire", reason: "sold" },
+      }),
     remove: (member) =>
       backend.db
         .batch()
