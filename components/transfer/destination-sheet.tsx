@@ -10,6 +10,8 @@ import { type Holder, holderKey } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { useDirectory } from "@/hooks/use-company-view";
 
+import { NewPersonSheet } from "./new-person-sheet";
+
 interface DestinationChoice {
   optionFor: (to: Holder) => PickerOption;
   value: Holder | null;
@@ -47,6 +49,12 @@ export function DestinationSheet({
       <Sheet visible={visible} title={title} scroll={false} onClose={onClose}>
         <DestinationList {...choice} onChange={choose} onAdd={add} />
       </Sheet>
+      <NewPersonSheet
+        visible={addition?.kind === "person"}
+        name={addition?.name ?? ""}
+        onAdded={onChange}
+        onClose={() => setAddition(null)}
+      />
       <AddPlaceSheet
         visible={addition?.kind === "place"}
         name={addition?.name ?? ""}
@@ -79,7 +87,13 @@ function DestinationList({
       value={value && holderKey(value)}
       onSelect={choose}
       footer={(name) => (
-        <ButtonRow>
+        <ButtonRow shares="byLabel">
+          <Button
+            label={t("Add person")}
+            variant="tinted"
+            size="medium"
+            onPress={() => onAdd({ kind: "person", name })}
+          />
           <Button
             label={t("Add place")}
             variant="tinted"

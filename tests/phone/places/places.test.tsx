@@ -68,6 +68,24 @@ test("with no signal, a place is added from the picker and handed a tool at once
   );
 });
 
+test("with no signal, a person is added from the picker and handed a tool at once", async () => {
+  const { company, drill } = await aJobSite();
+  await openAppAs(company.field, { at: `transfer/${drill.id}` });
+  await tap("Someone or somewhere else");
+  await network.goOffline();
+
+  await fillIn("Search people and places", "Chuy Hernández");
+  await tap("Add person");
+  await tap("Save person");
+  await screen.findByRole("radio", { name: /Chuy Hernández/, checked: true });
+  await saveTransfer();
+  await network.goOnline();
+
+  await queueIsEmpty();
+  const { holderId } = await company.readTool(drill.id);
+  expect(await company.list("people")).toMatchObject([{ id: holderId, name: "Chuy Hernández" }]);
+});
+
 test("where a person is working is remembered for the next hand-over to them", async () => {
   const { company, drill } = await aJobSite();
   for (const name of ["Airport", "Bakery"]) await company.addProject({ name });
