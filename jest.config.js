@@ -28,7 +28,10 @@ function nodeProject(name) {
     testMatch: [`<rootDir>/tests/${name}/**/*.test.ts`],
     transform: { [`\\.ts$|/(${ES_MODULES})/.*\\.js$`]: ESBUILD },
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
-    moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+    moduleNameMapper: {
+      "^@/(.*)$": "<rootDir>/$1",
+      "^pdfmake$": "<rootDir>/tests/support/pdfmake.js",
+    },
   };
 }
 

@@ -25,9 +25,13 @@ export interface PickedContact {
   emails: string[];
 }
 
+export type FileFormat = "csv" | "pdf";
+
 export interface SharedFile {
   name: string;
-  text: string;
+  format: FileFormat;
+  /** The text of a CSV, or a PDF in base64. */
+  content: string;
 }
 
 /** Notifications that the system shows even while the app is closed. Each call can be repeated. */
@@ -68,7 +72,7 @@ export interface Device {
   /** Reads a file that the user picked. */
   readBase64: (uri: string) => Promise<string>;
   /** The share sheet on a phone, a download in a browser. */
-  shareCsv: (file: SharedFile) => Promise<void>;
+  shareFile: (file: SharedFile) => Promise<void>;
   /** Offers a message to the system's share sheet. */
   shareText: ((text: string) => Promise<unknown>) | null;
   /** Resolves with null if the user backs out. */

@@ -9,6 +9,8 @@ import project from "@/package.json";
 const DEPENDENCIES = {
   "firebase-admin": project.devDependencies["firebase-admin"],
   "firebase-functions": project.devDependencies["firebase-functions"],
+  // It reads its fonts from its own folder, so it can't be bundled.
+  pdfmake: project.devDependencies.pdfmake,
 };
 
 const MANIFEST = {

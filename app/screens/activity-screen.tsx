@@ -10,7 +10,7 @@ import { useFeed } from "@/components/activity/use-feed";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/layout/screen";
-import { useShareCsv } from "@/components/ui/use-share-csv";
+import { useShareFile } from "@/components/ui/use-share-file";
 import { feedFilterSchema } from "@/domain/activity/filter";
 import { t } from "@/domain/language/words";
 import { useLayout } from "@/hooks/use-layout";
@@ -24,7 +24,7 @@ export function ActivityScreen({
   const now = useNow();
   const filter = feedFilterSchema.parse(route.params ?? {});
   const feedRows = useFeed(filter, now);
-  const exportCsv = useShareCsv("activity", feedRows.toCsv);
+  const exportCsv = useShareFile("csv", "activity", feedRows.toCsv);
 
   const filters = <FeedFilters filter={filter} now={now} onChange={navigation.replaceParams} />;
   const isFiltered = Object.values(filter).some(Boolean);

@@ -7,7 +7,7 @@ import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
-import { useShareCsv } from "@/components/ui/use-share-csv";
+import { useShareFile } from "@/components/ui/use-share-file";
 import { inventoryCsv } from "@/domain/import/exports";
 import { t } from "@/domain/language/words";
 import { MAX_IMPORT_ROWS } from "@/domain/limits";
@@ -16,7 +16,7 @@ import { useReadView } from "@/hooks/use-company-view";
 
 export function PickFile({ pick }: { pick: Action<[]> }): ReactElement {
   const readView = useReadView();
-  const shareBlank = useShareCsv(t("blank tool list"), () => inventoryCsv([], readView()));
+  const shareBlank = useShareFile("csv", t("blank tool list"), () => inventoryCsv([], readView()));
 
   return (
     <Screen

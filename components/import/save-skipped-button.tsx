@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Button } from "@/components/ui/button";
-import { useShareCsv } from "@/components/ui/use-share-csv";
+import { useShareFile } from "@/components/ui/use-share-file";
 import { skippedRowsCsv } from "@/domain/import/exports";
 import type { RowError, Sheet } from "@/domain/import/sheet";
 import { t } from "@/domain/language/words";
@@ -12,7 +12,7 @@ interface SaveSkippedButtonProps {
 }
 
 export function SaveSkippedButton({ sheet, errors }: SaveSkippedButtonProps): ReactElement | null {
-  const share = useShareCsv(t("skipped rows"), () => skippedRowsCsv(sheet, errors));
+  const share = useShareFile("csv", t("skipped rows"), () => skippedRowsCsv(sheet, errors));
   if (errors.length === 0) return null;
   return (
     <Button

@@ -1,4 +1,4 @@
-import { useShareCsv } from "@/components/ui/use-share-csv";
+import { useShareFile } from "@/components/ui/use-share-file";
 import { inventoryCsv } from "@/domain/import/exports";
 import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
@@ -8,7 +8,7 @@ import { useReadView } from "@/hooks/use-company-view";
 
 export function useExportTools(tools: readonly Tool[], sort: ToolSort | null): Action<[]> {
   const readView = useReadView();
-  return useShareCsv(t("inventory"), () => {
+  return useShareFile("csv", t("inventory"), () => {
     const view = readView();
     return inventoryCsv(sort ? sortTools(tools, sort, view) : tools, view);
   });

@@ -4,7 +4,7 @@ import type { Device } from "@/device/device";
 
 import { askBeforeClosing } from "./ask-before-closing";
 import { DateInput } from "./date-input";
-import { downloadCsv } from "./download-csv";
+import { downloadFile } from "./download-file";
 import { browserFiles, swapLockHolder } from "./files";
 import { fillTransparency } from "./fill-transparency";
 import { claimStrayTyping } from "./keyboard";
@@ -28,7 +28,7 @@ export const browserDevice: Device = {
   background: null,
   datePicker: { type: "input", Input: DateInput },
   readBase64,
-  shareCsv: downloadCsv,
+  shareFile: downloadFile,
   shareText: null,
   pickContact: null,
   openSettings: null,

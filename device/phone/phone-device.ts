@@ -15,7 +15,7 @@ import { fillTransparency } from "./fill-transparency";
 import { readPlate } from "./plate-reader";
 import { removeCached } from "./remove-cached";
 import { securePersistence } from "./session-persistence";
-import { shareCsv } from "./share-csv";
+import { shareFile } from "./share-file";
 import { phoneUploader } from "./uploader";
 
 export const phoneDevice: Device = {
@@ -30,7 +30,7 @@ export const phoneDevice: Device = {
   background: phoneBackground,
   datePicker,
   readBase64: (uri) => new File(uri).base64(),
-  shareCsv,
+  shareFile,
   shareText: (message) => Share.share({ message }),
   pickContact,
   openSettings: () => Linking.openSettings(),

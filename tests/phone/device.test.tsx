@@ -6,7 +6,7 @@ import { ServicesContext } from "@/hooks/use-services";
 
 import { contacts, datePicker, disk, permissions, shareSheet, tap } from "./support";
 
-const { files, pickContact, shareCsv } = phoneDevice;
+const { files, pickContact, shareFile } = phoneDevice;
 
 describe("files", () => {
   test("a file is still there after the documents folder has moved", async () => {
@@ -59,11 +59,19 @@ describe("contacts", () => {
 });
 
 test("a shared CSV reaches the share sheet under its name", async () => {
-  const file = { name: "All tools.csv", text: "Name\r\nNivel láser" };
+  const text = "Name\r\nNivel láser";
 
-  await shareCsv(file);
+  await shareFile({ name: "All tools.csv", format: "csv", content: text });
 
-  expect(shareSheet.files).toEqual([{ ...file, mimeType: "text/csv" }]);
+  expect(shareSheet.files).toEqual([{ name: "All tools.csv", mimeType: "text/csv", text }]);
+});
+
+test("a shared PDF reaches the share sheet decoded", async () => {
+  const text = "%PDF-1.3";
+
+  await shareFile({ name: "Labels.pdf", format: "pdf", content: btoa(text) });
+
+  expect(shareSheet.files).toEqual([{ name: "Labels.pdf", mimeType: "application/pdf", text }]);
 });
 
 test("a date chosen late in the evening keeps its calendar day", async () => {
