@@ -62,7 +62,7 @@ export function CrewScreen(): ReactElement {
               ]}
             />
             <SyncBanner />
-            {isAdmin(me) && <CrewNotices holdings={holdings} />}
+            {isAdmin(me) && <CrewNotices />}
             {!isAlone && (
               <SearchBox
                 label={t("Search crew")}

@@ -57,7 +57,8 @@ test("a removed member's tools are listed for the admin, and move in one transfe
   await screen.findByText("Removed");
   await tap("Back");
 
-  await tap("2 tools need a holder");
+  await tap(/^To do/, "tab");
+  await tap(/^2 tools need a holder/);
   await tap("Transfer 2 tools");
   await tap("Me", "radio");
   await tap("Take photo");

@@ -20,7 +20,7 @@ async function payerWithUnsentInvites() {
 }
 
 export const scenes: Scene[] = [
-  { name: "tab", as: dana, path: "/crew", steps: see("3 tools need a holder") },
+  { name: "tab", as: dana, path: "/crew", steps: see("Keisha Brooks") },
   { name: "tab alone", as: loneAdmin, path: "/crew", steps: see("Just you so far") },
   {
     name: "tab offline",
