@@ -9,11 +9,12 @@ import {
   type ToDoRow,
   type ToDoSection,
 } from "@/domain/to-do/to-do";
+import type { Tool } from "@/domain/tools/tool";
 
 import { weekdayAfter } from "./mornings";
 
 /** Shared evenly between the sections, so that a long one does not crowd out the rest. */
-const MOST_ROWS = 10;
+const ROWS_TO_SHARE = 10;
 const LONGEST_LINE = 120;
 
 /** Nothing in these is due or wrong. A mail lists them, but none is sent for their sake. */
@@ -39,14 +40,20 @@ function asOneLine(text: string): string {
   return characters.length > LONGEST_LINE ? `${line}…` : line;
 }
 
+function onlyToolOf(row: ToDoRow): Tool | undefined {
+  if ("tool" in row) return row.tool;
+  return "tools" in row && row.tools.length === 1 ? row.tools[0] : undefined;
+}
+
 function rowText(row: ToDoRow, facts: ToDoFacts, webUrl: string): string {
   const { title, detail } = describeRow(row, facts);
-  const url = "tool" in row && row.tool && `${webUrl}/tools/${row.tool.id}`;
+  const tool = onlyToolOf(row);
+  const url = tool && `${webUrl}/tools/${tool.id}`;
   return `- ${[asOneLine(title), asOneLine(detail), url].filter(Boolean).join("\n  ")}`;
 }
 
 function sectionTexts(sections: ToDoSection[], facts: ToDoFacts, webUrl: string): string[] {
-  const rowsEach = Math.max(1, Math.floor(MOST_ROWS / sections.length));
+  const rowsEach = Math.ceil(ROWS_TO_SHARE / sections.length);
   return sections.map(({ name, rows }) => {
     const lines = rows.slice(0, rowsEach).map((row) => rowText(row, facts, webUrl));
     const more = rows.length - rowsEach;

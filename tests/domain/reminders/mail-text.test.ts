@@ -35,6 +35,12 @@ https://toolhand.test/stop`,
   });
 });
 
+test("an inspection that is due links to its tool", () => {
+  const fixedDates = { inspection: { day: "2027-01-05", enteredOn: "2027-01-04" } };
+
+  expect(mailTo(olga, [aTool({ fixedDates })]).text).toContain("https://toolhand.test/tools/drill");
+});
+
 test("the office is mailed about a broken tool", () => {
   expect(mailTo(olga, [aBrokenTool()]).text).toContain("Broken\n- Hammer drill");
 });
@@ -51,7 +57,7 @@ test("Friday's mail is sent for what falls due at the weekend", () => {
   expect(mailTo(ana, [aLift("2027-01-10")], FRIDAY).subject).toBe("Due this weekend at Acme");
 });
 
-test("a long To do is cut to ten rows and a count of the rest", () => {
+test("a long section is cut to ten rows and a count of the rest", () => {
   const { text } = mailTo(olga, missingTools(500));
 
   expect(text.match(/\/tools\//g)).toHaveLength(10);
