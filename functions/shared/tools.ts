@@ -3,7 +3,7 @@ import { FieldValue, type Transaction } from "firebase-admin/firestore";
 import { AppError } from "@/domain/app-error";
 import { refusalMessageOf } from "@/domain/records/records";
 import { type Tool, toolSchema } from "@/domain/tools/tool";
-import type { CompanyData } from "@/functions/collections";
+import { type CompanyData, readableIn } from "@/functions/collections";
 
 import type { Writer } from "./writer";
 
@@ -15,6 +15,14 @@ export async function readTool(
   const tool = (await transaction.get(data.tools.doc(toolId))).data();
   if (!tool) throw new AppError("not-found", refusalMessageOf("unknown-tool"));
   return tool;
+}
+
+/** A query by `holderId` finds a counted item only where the most of it is, so a merge reads them all. */
+export async function readCountedItems(
+  transaction: Transaction,
+  data: CompanyData,
+): Promise<Tool[]> {
+  return readableIn(await transaction.get(data.tools.orderBy("stock.unit")));
 }
 
 /**

@@ -1,12 +1,14 @@
 import { type DocumentData, FieldPath, type Transaction } from "firebase-admin/firestore";
 
 import { tidyName } from "@/domain/fields";
+import { toHolder } from "@/domain/holders/holder";
 import { findActiveProject, projectSchema } from "@/domain/holders/project";
 import { findNamed, isListed } from "@/domain/named";
+import { mergeAmounts } from "@/domain/stock/amount-changes";
 import { categorySchema } from "@/domain/tools/category";
 import { toolSchema } from "@/domain/tools/tool";
 import { type CompanyData, readableIn, updateMirrored } from "@/functions/collections";
-import { saveTool } from "@/functions/shared/tools";
+import { readCountedItems, saveTool } from "@/functions/shared/tools";
 
 import type { MigrationStep } from "./step";
 
@@ -30,14 +32,36 @@ function hasUntidyName({ name, address, brand, model, stock }: DocumentData): bo
   );
 }
 
-async function moveTools(
+interface Merge {
+  fromId: string;
+  toId: string;
+}
+
+async function moveCategoryTools(
   transaction: Transaction,
   data: CompanyData,
-  field: "holderId" | "categoryId",
-  { fromId, toId }: { fromId: string; toId: string },
+  { fromId, toId }: Merge,
 ): Promise<void> {
-  const tools = readableIn(await transaction.get(data.tools.where(field, "==", fromId)));
-  for (const tool of tools) saveTool(transaction, data, { ...tool, [field]: toId });
+  const tools = readableIn(await transaction.get(data.tools.where("categoryId", "==", fromId)));
+  for (const tool of tools) saveTool(transaction, data, { ...tool, categoryId: toId });
+}
+
+async function moveProjectTools(
+  transaction: Transaction,
+  data: CompanyData,
+  { fromId, toId }: Merge,
+): Promise<void> {
+  const held = await transaction.get(data.tools.where("holderId", "==", fromId));
+  const counted = await readCountedItems(transaction, data);
+  const [from, to] = [toHolder("project", fromId), toHolder("project", toId)];
+
+  for (const tool of readableIn(held)) {
+    if (!tool.stock) saveTool(transaction, data, { ...tool, holderId: toId });
+  }
+  for (const item of counted) {
+    const merged = mergeAmounts(item, from, to, held.readTime.toMillis());
+    if (merged !== item) saveTool(transaction, data, merged);
+  }
 }
 
 const tidyToolNames: MigrationStep = {
@@ -69,7 +93,7 @@ const tidyProjectNames: MigrationStep = {
     const survivor = isInUse ? findActiveProject(others, name) : undefined;
 
     const address = tidiedOrNull(project.address);
-    if (survivor) await moveTools(transaction, data, "holderId", { fromId: id, toId: survivor.id });
+    if (survivor) await moveProjectTools(transaction, data, { fromId: id, toId: survivor.id });
     if (survivor && !survivor.address) {
       updateMirrored(transaction, data.projects.doc(survivor.id), { address });
     }
@@ -94,7 +118,7 @@ const tidyCategoryNames: MigrationStep = {
     const survivor = isListed(category) ? findNamed(others, name) : undefined;
 
     if (survivor) {
-      await moveTools(transaction, data, "categoryId", { fromId: id, toId: survivor.id });
+      await moveCategoryTools(transaction, data, { fromId: id, toId: survivor.id });
     }
     transaction.set(data.categories.doc(id), {
       ...category,

@@ -1,7 +1,9 @@
 import { migrateCompany } from "@/functions/operator/migrate";
 import { tidyNames } from "@/functions/operator/migrations/tidy-names";
 import { QUIET_PROJECT, testBackend } from "@/tests/support/backend";
+import { aStock, aTransfer } from "@/tests/support/builders";
 import { makeCompany } from "@/tests/support/company";
+import { sendRecord } from "@/tests/support/records";
 
 const backend = testBackend({ projectId: QUIET_PROJECT });
 
@@ -56,6 +58,22 @@ describe("a project whose tidied name is another's", () => {
 
     expect((await read("projects", "spaced")).sameAs).toBe("plain");
     expect((await company.readTool("drill")).holderId).toBe("plain");
+  });
+
+  test("adds its amounts to that one's", async () => {
+    await company.addTool({
+      id: "cords",
+      holderType: "project",
+      holderId: "plain",
+      stock: aStock(),
+    });
+    const route = { fromType: "project", fromId: "plain", toId: "spaced" };
+    await sendRecord(backend, company.admin, aTransfer({ toolId: "cords", amount: 3, ...route }));
+
+    await run();
+
+    const { balances } = (await company.readTool("cords")).stock;
+    expect(balances).toMatchObject([{ holder: { id: "plain" }, amount: 10 }]);
   });
 
   test("passes on its address", async () => {
