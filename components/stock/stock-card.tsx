@@ -23,6 +23,11 @@ const QUESTIONS: Record<StockChangeType, () => string> = {
   recounted: () => t("How much is there now?"),
 };
 
+function hintOf({ comesBack, reorderLevel }: Stock): string {
+  if (comesBack && reorderLevel === 0) return t("Comes back");
+  return t("Reorder at {{reorderLevel}}", { reorderLevel });
+}
+
 export function StockCard({ tool, stock }: { tool: Tool; stock: Stock }): ReactElement {
   const { isCompact } = useLayout();
   const [asked, setAsked] = useState<StockChangeType | null>(null);
@@ -42,9 +47,7 @@ export function StockCard({ tool, stock }: { tool: Tool; stock: Stock }): ReactE
       </View>
       <View style={styles.hint}>
         <Text variant="label" tone="muted" style={styles.words}>
-          {isShort
-            ? t("More was taken or used than was on record.")
-            : t("Reorder at {{reorderLevel}}", { reorderLevel: stock.reorderLevel })}
+          {isShort ? t("More was taken or used than was on record.") : hintOf(stock)}
         </Text>
         {isInUse && (
           <Button
