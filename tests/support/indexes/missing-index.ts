@@ -86,10 +86,13 @@ function matchedFieldsOf({ clauses }: QueryShape, sorted: IndexField[]): IndexFi
 }
 
 function singleFieldIndexes(file: IndexFile, collection: string, fieldPath: string): Index[] {
-  const override = file.fieldOverrides.find(
-    (entry) =>
-      entry.collectionGroup === collection && `${fieldPath}.`.startsWith(`${entry.fieldPath}.`),
-  );
+  // A field inside a map inherits the map's override, unless it has one of its own.
+  const [override] = file.fieldOverrides
+    .filter(
+      (entry) =>
+        entry.collectionGroup === collection && `${fieldPath}.`.startsWith(`${entry.fieldPath}.`),
+    )
+    .sort((a, b) => b.fieldPath.length - a.fieldPath.length);
   return (override?.indexes ?? AUTOMATIC_INDEXES).map(({ queryScope, ...mode }) => ({
     collectionGroup: collection,
     queryScope,
