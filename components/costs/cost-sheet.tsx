@@ -15,7 +15,7 @@ import { changedFields } from "@/domain/fields";
 import { formatCentsForTyping } from "@/domain/language/numbers";
 import { t } from "@/domain/language/words";
 import { workDayField } from "@/domain/records/service-log";
-import { type ToolCost, toolCostSchema } from "@/domain/tools/cost";
+import { enteredCostSchema, type ToolCost } from "@/domain/tools/cost";
 import type { Tool } from "@/domain/tools/tool";
 import { typedCentsField } from "@/domain/typed-amount";
 import { type Action, useAction } from "@/hooks/use-action";
@@ -69,7 +69,7 @@ function CostForm({ tool, cost, save }: { tool: Tool; cost: ToolCost; save: Save
   const currency = useCurrency();
   const today = useToday();
   const [asOpened] = useState(cost);
-  const { costCents, supplier } = toolCostSchema.shape;
+  const { costCents, supplier } = enteredCostSchema.shape;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(
       z.object({
@@ -84,7 +84,9 @@ function CostForm({ tool, cost, save }: { tool: Tool; cost: ToolCost; save: Save
       supplier: asOpened.supplier ?? "",
     },
   });
-  const submit = handleSubmit((typed) => save.run(changedFields(toolCostSchema, asOpened, typed)));
+  const submit = handleSubmit((typed) =>
+    save.run(changedFields(enteredCostSchema, asOpened, typed)),
+  );
 
   return (
     <>

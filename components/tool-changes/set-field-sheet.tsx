@@ -75,7 +75,11 @@ export function SetFieldSheet(props: ChangeSheetProps): ReactElement {
       {field === "category" ? (
         <CategoryPicker choice={category} onChange={setCategory} />
       ) : (
-        <TextField label={WORDS[field].label()} value={typed} onChangeText={setTyped} />
+        <TextField
+          label={field === "brand" ? t("New brand") : t("New model")}
+          value={typed}
+          onChangeText={setTyped}
+        />
       )}
     </ChangeSheet>
   );

@@ -8,7 +8,7 @@ import { MAX_RECORDS_A_CALL, MAX_TOOLS_A_CALL } from "@/domain/limits";
 import { recordStateSchema, verdictSchema } from "@/domain/records/kinds/record-kind";
 import { RECORD_KINDS } from "@/domain/records/records";
 import { stockSchema } from "@/domain/stock/stock";
-import { toolCostSchema } from "@/domain/tools/cost";
+import { enteredCostSchema } from "@/domain/tools/cost";
 import { newToolSchema, toolDetailsSchema } from "@/domain/tools/new-tool";
 import { toolSchema } from "@/domain/tools/tool";
 import { leftOutSchema, toolChangeSchema } from "@/domain/tools/tool-change";
@@ -59,7 +59,7 @@ export const toolOperations = {
   },
   setToolCost: {
     access: "admin",
-    input: z.object({ toolId: idField, changes: toolCostSchema.partial() }),
+    input: z.object({ toolId: idField, changes: enteredCostSchema.partial() }),
     output: z.object({}),
   },
   /** The verdict on each of these records that is stored. Any that has none yet is judged now. */

@@ -13,9 +13,11 @@ export const toolCostSchema = z.object({
   /** For a counted item, the cost of one. */
   costCents: serviceEntrySchema.shape.costCents,
   purchasedOn: serviceEntrySchema.shape.date.nullable(),
-  supplier: optionalNameField,
+  supplier: z.string().nullable(),
 });
 export type ToolCost = z.infer<typeof toolCostSchema>;
+
+export const enteredCostSchema = toolCostSchema.extend({ supplier: optionalNameField });
 
 export const NO_COST: ToolCost = { costCents: null, purchasedOn: null, supplier: null };
 

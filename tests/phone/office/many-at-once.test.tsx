@@ -30,7 +30,7 @@ test("a selection gets one brand", async () => {
   const company = await pickTwoAs("admin");
   await tap("Set category, brand or model");
   await tap("Brand", "tab");
-  await fillIn("Brand", "Hilti");
+  await fillIn("New brand", "Hilti");
 
   await tap("Set the brand");
 
