@@ -18,10 +18,10 @@ export function ImportedToolCard({ tool }: { tool: ImportedTool }): ReactElement
     ...codesOf(tool).map(describeCode),
     tool.stock &&
       describeStock({
-        ...tool.stock,
-        amount: sumOf([tool.stock, ...tool.otherAmounts].map(({ amount }) => amount)),
+        unit: tool.stock.unit ?? t("pcs"),
+        amount: sumOf(tool.stock.amounts.map(({ amount }) => amount)),
       }),
-    tool.memberId ? nameOf({ type: "member", id: tool.memberId }) : tool.project,
+    tool.holder && (tool.holder.type === "new" ? tool.holder.name : nameOf(tool.holder)),
   ];
   return (
     <Card padding="none">

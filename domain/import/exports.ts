@@ -7,7 +7,7 @@ import { brokenReportOf, disputeOf, missingReportOf } from "@/domain/tools/probl
 import { SHOWN_STATUS_LABELS } from "@/domain/tools/standing";
 import { holderOf, type Tool, withStatus } from "@/domain/tools/tool";
 
-import { FIELD_LABELS, IMPORT_FIELDS, type ImportField } from "./columns";
+import { EXPORT_FIELDS, type ExportField, exportHeadingOf } from "./columns";
 import type { RowError, Sheet } from "./sheet";
 import { statusCellOf } from "./status-cell";
 
@@ -17,7 +17,7 @@ function cellsOf(
   tool: Tool,
   names: Names,
   splitNumber: number | null,
-): Record<ImportField, CsvCell> {
+): Partial<Record<ExportField, CsvCell>> {
   const holder = holderName(holderOf(tool), names);
   return {
     ...tool,
@@ -64,7 +64,7 @@ function problemCellOf(tool: Tool): string {
 
 /** Has the columns that import reads, so an export can be imported as it is. Problems get one more. */
 export function inventoryCsv(tools: readonly Tool[], names: Names): string {
-  const headings = IMPORT_FIELDS.map((field) => FIELD_LABELS[field]());
+  const headings = EXPORT_FIELDS.map(exportHeadingOf);
   const hasProblems = tools.some(problemCellOf);
   const lines = tools
     .map(partsOf)
@@ -73,7 +73,7 @@ export function inventoryCsv(tools: readonly Tool[], names: Names): string {
     );
   const rows = lines.map(({ tool, splitNumber }) => {
     const cells = cellsOf(tool, names, splitNumber);
-    const row = IMPORT_FIELDS.map((field) => cells[field]);
+    const row = EXPORT_FIELDS.map((field) => cells[field] ?? null);
     return hasProblems ? [...row, problemCellOf(tool)] : row;
   });
   return toCsv([hasProblems ? [...headings, t("Problem")] : headings, ...rows]);

@@ -1,12 +1,19 @@
 import { inEveryLanguage } from "@/domain/language/locale";
 import { fold } from "@/domain/tool-search";
 
-import { type Columns, FIELD_LABELS, IMPORT_FIELDS, type ImportField, withColumn } from "./columns";
+import {
+  type Columns,
+  EXPORT_FIELDS,
+  exportHeadingOf,
+  IMPORT_FIELDS,
+  type ImportField,
+  withColumn,
+} from "./columns";
 import spellings from "./heading-spellings.json";
 import { firstValueIn, type Sheet } from "./sheet";
 
 /** What people and other trackers call each field, surest first. "#" and "No." read as "number". */
-const SPELLINGS: Record<ImportField, string[]> = {
+const SPELLINGS: Partial<Record<ImportField, string[]>> = {
   ...spellings,
   stockAmount: [...spellings.stockAmount, ...spellings.plainQuantity],
 };
@@ -25,13 +32,13 @@ export interface Meaning {
 
 /** The headings of an export in every language, and then the spellings, by their keys. */
 function buildMeanings(): Map<string, Meaning> {
-  const exported = IMPORT_FIELDS.flatMap((field) =>
-    inEveryLanguage(FIELD_LABELS[field]).map(
+  const exported = EXPORT_FIELDS.flatMap((field) =>
+    inEveryLanguage(() => exportHeadingOf(field)).map(
       (heading) => [keyOf(heading), { field, doubt: 0 }] as const,
     ),
   );
   const spelled = IMPORT_FIELDS.flatMap((field) =>
-    SPELLINGS[field].map((heading, doubt) => [keyOf(heading), { field, doubt }] as const),
+    (SPELLINGS[field] ?? []).map((heading, doubt) => [keyOf(heading), { field, doubt }] as const),
   );
   return new Map<string, Meaning>([...exported, ...spelled]);
 }

@@ -1,61 +1,102 @@
 import { z } from "zod";
 
-import { idField, optionalNameField } from "@/domain/fields";
-import type { Holder } from "@/domain/holders/holder";
+import { dueDayField } from "@/domain/due/return-dates";
+import { intervalsSchema, scheduledTypeSchema } from "@/domain/due/schedule";
+import { idField, nameField, optionalNameField, optionalTextField } from "@/domain/fields";
+import { HOLDER_KINDS } from "@/domain/holders/holder";
+import { projectKindSchema } from "@/domain/holders/project";
 import { t } from "@/domain/language/words";
 import { MAX_IMPORT_ROWS, MAX_STOCK_AMOUNT } from "@/domain/limits";
-import { addAt } from "@/domain/stock/amount-changes";
-import { stockDetailsSchema } from "@/domain/stock/stock";
-import { buildTool, type Placement, toolFactsSchema } from "@/domain/tools/new-tool";
-import { retireReasonSchema, type Tool, withStatus } from "@/domain/tools/tool";
+import { stockAmountField } from "@/domain/stock/stock";
+import { toolCostSchema } from "@/domain/tools/cost";
+import { toolFactsSchema } from "@/domain/tools/new-tool";
+import { retireReasonSchema } from "@/domain/tools/tool";
 
 /** Below zero is allowed here, since an export can hold an amount that needs a recount. */
-const amountField = z.number().refine((amount) => Math.abs(amount) <= MAX_STOCK_AMOUNT, {
-  error: () => t("An amount can be at most {{limit}}.", { limit: MAX_STOCK_AMOUNT }),
-});
+export const importedAmountField = z
+  .number()
+  .refine((amount) => Math.abs(amount) <= MAX_STOCK_AMOUNT, {
+    error: () => t("An amount can be at most {{limit}}.", { limit: MAX_STOCK_AMOUNT }),
+  });
 
-/** Who holds it: a crew member if there is one, or else a project, by name. */
-const namedHolderSchema = z.object({ memberId: idField.nullable(), project: optionalNameField });
+export const pastDayField = toolCostSchema.shape.purchasedOn.unwrap();
+
+export const newHolderKindSchema = z.enum(["person", ...projectKindSchema.options]);
+export type NewHolderKind = z.infer<typeof newHolderKindSchema>;
+
+/** A holder that the company has, or one that the import adds. */
+export const namedHolderSchema = z.discriminatedUnion("type", [
+  z.object({ type: z.enum(HOLDER_KINDS), id: idField }),
+  z.object({ type: z.literal("new"), kind: newHolderKindSchema, name: nameField }),
+]);
 export type NamedHolder = z.infer<typeof namedHolderSchema>;
 
-/** A valid row. The preview checks rows by this, and the server checks them by it again. */
-export const importedToolSchema = toolFactsSchema.extend({
-  row: z.int().min(1),
-  category: optionalNameField,
-  ...namedHolderSchema.shape,
-  stock: stockDetailsSchema.extend({ amount: amountField }).nullable(),
-  /** What other holders have of a counted item, beside the amount above. */
-  otherAmounts: z
-    .array(namedHolderSchema.extend({ amount: amountField }))
-    .max(MAX_IMPORT_ROWS)
-    .default([]),
+const importedStockSchema = z.object({
+  /** One for each holder. The first is that of the tool's own `holder`. */
+  amounts: z
+    .array(z.object({ holder: namedHolderSchema.nullable(), amount: importedAmountField }))
+    .min(1)
+    .max(MAX_IMPORT_ROWS),
+  unit: optionalNameField,
+  reorderLevel: stockAmountField.nullable(),
+  /** Only our own export says. */
+  comesBack: z.boolean().nullable(),
+});
+export type ImportedStock = z.infer<typeof importedStockSchema>;
+
+const importedStatusSchema = z.object({
   isInService: z.boolean(),
+  isBroken: z.boolean(),
+  isMissing: z.boolean(),
   retiredAs: retireReasonSchema.nullable(),
+});
+export type ImportedStatus = z.infer<typeof importedStatusSchema>;
+
+/**
+ * A valid row. The preview checks rows by this, and the server checks them by it again. A blank cell
+ * is null, "" in the description, or no entry in a record.
+ */
+export const importedToolSchema = toolFactsSchema.extend({
+  /** For a counted item of several rows, the first. */
+  row: z.int().min(1),
+  /** The tool's id in the company that exported it. */
+  id: idField.nullable(),
+  category: optionalNameField,
+  holder: namedHolderSchema.nullable(),
+  /** The place where the person who holds it has it. */
+  at: namedHolderSchema.nullable(),
+  stock: importedStockSchema.nullable(),
+  status: importedStatusSchema.nullable(),
+  /** The comment on a tool that is broken or missing. */
+  problem: optionalTextField,
+  lostOn: pastDayField.nullable(),
+  caseNumber: optionalNameField,
+  rental: z.object({ vendor: nameField, returnBy: dueDayField }).nullable(),
+  cost: toolCostSchema,
+  intervals: intervalsSchema,
+  lastDates: z.partialRecord(scheduledTypeSchema, pastDayField),
+  nextDates: z.partialRecord(scheduledTypeSchema, dueDayField),
 });
 export type ImportedTool = z.infer<typeof importedToolSchema>;
 
-export function buildImportedTool(
-  imported: ImportedTool,
-  placement: Placement,
-  holderFor: (named: NamedHolder) => Holder,
-): Tool {
-  const { at } = placement;
-  const tool = withStatus({
-    ...buildTool(imported, placement),
-    inServiceSince: imported.isInService ? at : null,
-    retirement: imported.retiredAs && { reason: imported.retiredAs, at },
-  });
-  return imported.otherAmounts.reduce(
-    (item, other) => addAt(item, holderFor(other), other.amount, at),
-    tool,
+export function holdersNamedBy({ holder, at, stock }: ImportedTool): NamedHolder[] {
+  const others = stock?.amounts.slice(1).map((each) => each.holder) ?? [];
+  return [holder, at, ...others].filter((each) => each !== null);
+}
+
+/** True of "each" and "pcs", and of no unit. False of "boxes" and "kg". */
+export function countsPieces(unit: string | null): boolean {
+  return /^(ea|each|nos?|u|uds?|unit[eé]?s?|unidad(es)?|p[cz]a?s?|pi[eè]ces?|piezas?|items?)?\.?$/i.test(
+    unit ?? "",
   );
 }
 
-export function projectsNamedBy(tools: readonly ImportedTool[]): (string | null)[] {
-  return tools.flatMap((tool) => [tool, ...tool.otherAmounts]).map(({ project }) => project);
+/** For a new item. Unless the sheet says, what is reordered or is not counted in pieces is used up. */
+export function comesBack(stock: ImportedStock): boolean {
+  return stock.comesBack ?? (!stock.reorderLevel && countsPieces(stock.unit));
 }
 
 /** How many places under the tool limit these take. */
 export function placesNeededFor(tools: readonly ImportedTool[]): number {
-  return tools.filter(({ retiredAs }) => retiredAs === null).length;
+  return tools.filter(({ status }) => !status?.retiredAs).length;
 }

@@ -5,7 +5,7 @@ import { fold } from "@/domain/tool-search";
 
 import type { Columns } from "./columns";
 import { isPlainQuantity } from "./headings";
-import { type ImportedTool, projectsNamedBy } from "./imported-tool";
+import { holdersNamedBy, type ImportedTool } from "./imported-tool";
 import { readRow, type RowContext } from "./read-row";
 import { rowErrorOf, withoutRepeatedCodes } from "./repeated-codes";
 import { columnName, firstValueIn, type RowError, type Sheet } from "./sheet";
@@ -53,6 +53,12 @@ export function newNames(
     fresh.push(name);
   }
   return fresh;
+}
+
+export function projectsNamedBy(tools: readonly ImportedTool[]): string[] {
+  return tools
+    .flatMap(holdersNamedBy)
+    .flatMap((holder) => (holder.type === "new" ? holder.name : []));
 }
 
 export function previewImport(

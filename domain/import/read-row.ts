@@ -1,6 +1,7 @@
 import { AppError } from "@/domain/app-error";
 import { t } from "@/domain/language/words";
 import type { CodeField } from "@/domain/tools/codes";
+import { NO_COST } from "@/domain/tools/cost";
 import { typedAmountField } from "@/domain/typed-amount";
 
 import { type Columns, FIELD_LABELS, type ImportField, importFieldSchema } from "./columns";
@@ -80,7 +81,11 @@ function amountIn(textOf: TextOf, field: "stockAmount" | "reorderLevel"): number
   return error ? refuse(`${FIELD_LABELS[field]()}: ${error.issues[0]?.message}`) : data;
 }
 
-function stockIn(textOf: TextOf, { isMixedQuantity }: RowContext): ImportedTool["stock"] {
+function stockIn(
+  textOf: TextOf,
+  { isMixedQuantity }: RowContext,
+  holder: ImportedTool["holder"],
+): ImportedTool["stock"] {
   const unit = textOf("stockUnit");
   const reorderLevel = amountIn(textOf, "reorderLevel") ?? 0;
   if (isMixedQuantity && reorderLevel === 0 && COUNTING_UNIT.test(unit)) return null;
@@ -88,7 +93,7 @@ function stockIn(textOf: TextOf, { isMixedQuantity }: RowContext): ImportedTool[
   const amount = amountIn(textOf, "stockAmount");
   if (amount === null) return null;
   return {
-    amount,
+    amounts: [{ holder, amount }],
     unit: unit || t("pcs"),
     reorderLevel,
     comesBack: saysComesBack(textOf("status")),
@@ -104,6 +109,10 @@ export function readRow(row: SheetRow, context: RowContext): ImportedTool {
   if (name === "") refuse(t("The name is missing."));
 
   const memberId = textOf("crewMember") ? context.memberIdFor(textOf("crewMember")) : null;
+  const place = textOf("project")
+    ? ({ type: "new", kind: "job", name: textOf("project") } as const)
+    : null;
+  const holder = memberId ? ({ type: "member", id: memberId } as const) : place;
   const { data, error } = importedToolSchema.safeParse({
     row: row.row,
     name,
@@ -114,11 +123,19 @@ export function readRow(row: SheetRow, context: RowContext): ImportedTool {
     serialNumber: codeIn(textOf, "serialNumber"),
     internalNumber: codeIn(textOf, "internalNumber"),
     tagCode: codeIn(textOf, "tagCode"),
-    memberId,
-    project: memberId ? null : textOf("project"),
-    stock: stockIn(textOf, context),
-    otherAmounts: [],
-    ...readStatusCell(textOf("status")),
+    id: null,
+    holder,
+    at: null,
+    stock: stockIn(textOf, context, holder),
+    status: textOf("status") ? readStatusCell(textOf("status")) : null,
+    problem: null,
+    lostOn: null,
+    caseNumber: null,
+    rental: null,
+    cost: NO_COST,
+    intervals: {},
+    lastDates: {},
+    nextDates: {},
   } satisfies ImportedTool);
   if (!error) return data;
 

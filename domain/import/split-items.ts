@@ -10,13 +10,13 @@ export function joinSplitItems(
 ): ImportedTool[] {
   const tools = new Map<string | number, ImportedTool>();
   for (const each of rows) {
-    const { row, name, memberId, project, stock } = each;
+    const { row, name, stock } = each;
     const number = stock && splitNumberOf(row);
     const key = number ? `${number} ${name}` : row;
     const first = tools.get(key);
-    if (first && stock) {
-      const otherAmounts = [...first.otherAmounts, { memberId, project, amount: stock.amount }];
-      tools.set(key, { ...first, otherAmounts });
+    if (first?.stock && stock) {
+      const amounts = [...first.stock.amounts, ...stock.amounts];
+      tools.set(key, { ...first, stock: { ...first.stock, amounts } });
     } else {
       tools.set(key, each);
     }

@@ -1,6 +1,7 @@
 import { inEveryLanguage } from "@/domain/language/locale";
 import { t } from "@/domain/language/words";
 import { fold } from "@/domain/tool-search";
+import { SHOWN_STATUS_LABELS } from "@/domain/tools/standing";
 import {
   RETIRE_REASON_LABELS,
   retireReasonSchema,
@@ -8,7 +9,7 @@ import {
   type Tool,
 } from "@/domain/tools/tool";
 
-import type { ImportedTool } from "./imported-tool";
+import type { ImportedStatus } from "./imported-tool";
 
 const comesBackLabel = (): string => t("Comes back");
 
@@ -51,13 +52,15 @@ export function saysComesBack(cell: string): boolean {
 }
 
 /** Reads the cell whatever language it was exported in. */
-export function readStatusCell(cell: string): Pick<ImportedTool, "isInService" | "retiredAs"> {
+export function readStatusCell(cell: string): ImportedStatus {
   const text = fold(cell);
   const says = (label: () => string): boolean =>
     translationsOf(label).some((words) => text.includes(words));
   const reason = retireReasonSchema.options.find((each) => says(RETIRE_REASON_LABELS[each]));
   return {
     isInService: says(STATUS_LABELS.in_service) || FIRST_RELEASE_IN_REPAIR.test(cell),
+    isBroken: says(SHOWN_STATUS_LABELS.broken),
+    isMissing: says(SHOWN_STATUS_LABELS.missing),
     retiredAs: reason ?? (says(STATUS_LABELS.retired) ? "worn_out" : null),
   };
 }

@@ -1,12 +1,9 @@
 import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
+import { buildImportedTool } from "@/domain/import/build-imported-tool";
 import { type ImportRun, importRunSchema, nextAttempt, runIdOf } from "@/domain/import/import-run";
-import {
-  buildImportedTool,
-  type ImportedTool,
-  placesNeededFor,
-} from "@/domain/import/imported-tool";
+import { type ImportedTool, placesNeededFor } from "@/domain/import/imported-tool";
 import { withoutRepeatedCodes } from "@/domain/import/repeated-codes";
 import { t } from "@/domain/language/words";
 import { MAX_IMPORT_ROWS } from "@/domain/limits";
@@ -96,7 +93,7 @@ export const importRows: Handler<"importRows"> = (backend, caller, input) => {
         photoKeys: [],
         at,
         categoryId: categoryIdOf(imported),
-        holder: holderFor(imported),
+        holder: holderFor(imported.holder),
       };
       claimCodes(
         transaction,

@@ -2,12 +2,8 @@ import type { Transaction } from "firebase-admin/firestore";
 
 import { toHolder } from "@/domain/holders/holder";
 import { buildProject } from "@/domain/holders/project";
-import {
-  type ImportedTool,
-  type NamedHolder,
-  projectsNamedBy,
-} from "@/domain/import/imported-tool";
-import { newNames } from "@/domain/import/preview";
+import { type ImportedTool, type NamedHolder } from "@/domain/import/imported-tool";
+import { newNames, projectsNamedBy } from "@/domain/import/preview";
 import { isListed } from "@/domain/named";
 import { buildCategory } from "@/domain/tools/category";
 import type { Placement } from "@/domain/tools/new-tool";
@@ -35,7 +31,7 @@ export async function readKnownPlaces(
   const [categories, projects, members] = await Promise.all([
     transaction.get(data.categories),
     transaction.get(data.projects.where("status", "==", "active")),
-    rows.some(({ memberId, otherAmounts }) => memberId || otherAmounts.length > 0)
+    rows.some(({ holder, stock }) => holder?.type === "member" || stock)
       ? readActiveMembers(transaction, data)
       : [],
   ]);
@@ -73,7 +69,7 @@ function idsByLowerName(
 
 interface Places {
   categoryIdOf: (tool: ImportedTool) => Placement["categoryId"];
-  holderFor: (named: NamedHolder) => Placement["holder"];
+  holderFor: (named: NamedHolder | null) => Placement["holder"];
 }
 
 /** Writes the categories and projects that are new, and gives back where each tool goes. */
@@ -105,9 +101,9 @@ export function makePlaces(
 
   return {
     categoryIdOf: ({ category }) => categories.get(category?.toLowerCase()) ?? null,
-    holderFor: ({ memberId, project }) =>
-      known.memberIds.includes(memberId)
-        ? toHolder("member", memberId)
-        : toHolder("project", projects.get(project?.toLowerCase()) ?? null),
+    holderFor: (named) =>
+      named?.type === "new"
+        ? toHolder("project", projects.get(named.name.toLowerCase()) ?? null)
+        : toHolder("member", named && known.memberIds.includes(named.id) ? named.id : null),
   };
 }

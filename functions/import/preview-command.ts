@@ -32,9 +32,10 @@ function remark(label: string, names: readonly string[]): void {
 }
 
 function print(preview: ImportPreview): void {
-  const tools = preview.tools.map(({ row: _row, memberId: _memberId, ...tool }) => ({
+  const tools = preview.tools.map(({ row: _row, ...tool }) => ({
     ...tool,
-    holderType: tool.project ? "project" : "none",
+    project: tool.holder?.type === "new" ? tool.holder.name : null,
+    holderType: tool.holder ? "project" : "none",
   }));
   console.log(JSON.stringify({ tools, errors: preview.errors }, null, 2));
   remark(t("Columns left out"), preview.columnsLeftOut);
