@@ -52,6 +52,8 @@ const ADDRESSES: LinkingOptions<StackParams>["config"] = {
     Import: "import",
     Settings: "settings",
     Categories: "categories",
+    Labels: "labels",
+    LabelLink: "tags/:number",
     Plan: "plan",
     Guide: "guide",
     Support: "support",

@@ -22,6 +22,8 @@ import { ImportScreen } from "./screens/import-screen";
 import { InspectScreen } from "./screens/inspect-screen";
 import { InviteScreen } from "./screens/invite-screen";
 import { JoinScreen } from "./screens/join-screen";
+import { LabelLinkScreen } from "./screens/label-link-screen";
+import { LabelsScreen } from "./screens/labels-screen";
 import { LeftoverWorkScreen } from "./screens/leftover-work-screen";
 import { MemberScreen } from "./screens/member-screen";
 import { NoteScreen } from "./screens/note-screen";
@@ -69,6 +71,7 @@ export function RootNavigator(): ReactElement {
           <>
             <Stack.Screen name="Tabs" component={MainTabs} />
             <Stack.Screen name="ToolDetail" component={ToolDetailScreen} />
+            <Stack.Screen name="LabelLink" component={LabelLinkScreen} />
             <Stack.Screen name="PendingSync" component={PendingSyncScreen} />
             <Stack.Screen name="Member" component={MemberScreen} />
             <Stack.Screen name="Project" component={ProjectScreen} />
@@ -95,6 +98,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Invite" component={InviteScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="Categories" component={CategoriesScreen} />
+            <Stack.Screen name="Labels" component={LabelsScreen} />
             <Stack.Screen
               name="CorrectHolder"
               component={CorrectHolderScreen}

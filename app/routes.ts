@@ -54,6 +54,8 @@ export type StackParams = {
   Import: undefined;
   Settings: undefined;
   Categories: undefined;
+  Labels: undefined;
+  LabelLink: { number: string };
   Plan: { blocked?: BlockedWork } | undefined;
   Guide: undefined;
   Support: { topic?: "pro" | "seats" } | undefined;

@@ -26,6 +26,7 @@ export const MAX_TOOLS_A_COUNT = 4000;
 export const MAX_RECORDS_A_CALL = 100;
 export const MAX_TOOLS_A_CHANGE = 2000;
 export const MAX_TOOLS_A_CALL = 200;
+export const MAX_LABELS_A_PDF = MAX_TOOLS_A_CHANGE;
 
 export const MAX_TOOL_PHOTOS = 5;
 export const MAX_TRANSFER_PHOTOS = 3;

@@ -5,7 +5,7 @@ import LINKED_PATHS from "./linked-paths.json";
 const { ios, android } = appConfig.expo;
 
 /**
- * The files, by name, with which the web admin's host lets the phone apps open the links in its mail.
+ * The files, by name, with which the web admin's host lets the phone apps open links in mail and on labels.
  * A platform whose signing identity is not set has no released app, and gets no file.
  */
 export function appLinkFiles(settings: Record<string, string | undefined>): Map<string, unknown> {

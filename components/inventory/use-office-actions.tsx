@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { PrintLabelsSheet } from "@/components/labels/print-labels-sheet";
 import { RestoreSheet } from "@/components/tool-changes/restore-sheet";
 import { RetireSheet } from "@/components/tool-changes/retire-sheet";
 import { SetFieldSheet } from "@/components/tool-changes/set-field-sheet";
@@ -12,7 +13,7 @@ import { useMe } from "@/hooks/use-company-view";
 
 import { useExportTools } from "./use-export-tools";
 
-type OfficeSheet = "setField" | "retire" | "restore";
+type OfficeSheet = "setField" | "labels" | "retire" | "restore";
 
 interface OfficeActions {
   /** An action that does not apply is `false`. */
@@ -46,6 +47,7 @@ export function useOfficeActions(picked: readonly Tool[], onDone: () => void): O
 
   const actions: OfficeActions["actions"] = [
     { label: t("Set category, brand or model"), icon: "edit", ...opening("setField", picked) },
+    { label: t("Print labels"), icon: "qr-code-2", ...opening("labels", picked) },
     { label: t("Export"), icon: "file-download", onPress: () => void exportTools.run() },
     retired.length > 0 && {
       label: t("Restore"),
@@ -66,6 +68,7 @@ export function useOfficeActions(picked: readonly Tool[], onDone: () => void): O
     sheets: (
       <>
         <SetFieldSheet {...shared} visible={open === "setField"} />
+        <PrintLabelsSheet visible={open === "labels"} tools={tools} onClose={shared.onClose} />
         <RetireSheet {...shared} visible={open === "retire"} />
         <RestoreSheet {...shared} visible={open === "restore"} />
       </>

@@ -7,12 +7,14 @@ import { Section } from "@/components/ui/layout/section";
 import { RowGroup } from "@/components/ui/row-group";
 import { Sheet } from "@/components/ui/sheets/sheet";
 import { tidyCode } from "@/domain/code-lookup";
+import { isToolLink } from "@/domain/labels/label-links";
 import { t } from "@/domain/language/words";
 import { MAX_CODE_LENGTH } from "@/domain/limits";
 import { mayAttachTo, type ScannedCode } from "@/domain/scanning/scanned-code";
 import type { Tool } from "@/domain/tools/tool";
 import { useCodeLookup } from "@/hooks/use-code-lookup";
 import { useCompanyView } from "@/hooks/use-company-view";
+import { useServices } from "@/hooks/use-services";
 
 import { CodeReadout } from "./code-readout";
 import { FoundToolRow } from "./code-row";
@@ -46,21 +48,32 @@ export function CodeResultSheet({
   onClose,
   ...actions
 }: CodeResultSheetProps): ReactElement {
+  const { webUrl } = useServices().settings;
   const lookUp = useCodeLookup();
   const isComplete = useCompanyView((view) => view.isComplete);
   if (!code) return <Sheet visible={false} title="" onClose={onClose} />;
 
   const { matches, suggestions } = lookUp(code.text);
   const isMiss = matches.length === 0;
+  // It names one tool for good, so it is not offered as a code for another.
+  const isToolLabel = isToolLink(webUrl, tidyCode(code.text));
   const tools = isMiss ? suggestions : matches;
   return (
     <Sheet
       visible
       title={titleOf(matches.length, isComplete)}
       onClose={onClose}
-      footer={isMiss && isComplete && <NewCodeActions code={code} {...actions} />}
+      footer={isMiss && isComplete && !isToolLabel && <NewCodeActions code={code} {...actions} />}
     >
       <CodeReadout code={code} />
+      {isMiss && isComplete && isToolLabel && (
+        <Banner
+          tone="amber"
+          icon="qr-code-2"
+          title={t("This label's tool isn't on this device")}
+          text={t("It may be new, removed, or another company's.")}
+        />
+      )}
       {isMiss && !isComplete && (
         <Banner
           tone="blue"
@@ -88,7 +101,7 @@ export function CodeResultSheet({
   );
 }
 
-function NewCodeActions({ code, onAdd, onAttach }: NewCodeActionsProps): ReactElement {
+export function NewCodeActions({ code, onAdd, onAttach }: NewCodeActionsProps): ReactElement {
   const mayAttach = useCompanyView(({ me, tools }) => tools.some((tool) => mayAttachTo(me, tool)));
   if (tidyCode(code.text).length > MAX_CODE_LENGTH) {
     return (

@@ -73,6 +73,11 @@ export function CompanyRows(): ReactElement {
           onPress={() => navigation.navigate("Categories")}
         />
         <ListRow
+          icon="qr-code-2"
+          title={t("Labels")}
+          onPress={() => navigation.navigate("Labels")}
+        />
+        <ListRow
           icon="upload-file"
           title={t("Import tools")}
           onPress={() => navigation.navigate("Import")}

@@ -50,27 +50,29 @@ function Reason({ toolId }: { toolId: string }): ReactElement {
       />
     );
   }
-  if (!isComplete || connection === "connecting") {
-    return (
-      <EmptyState
-        illustration="tools"
-        title={t("Loading your tools")}
-        text={t("This one will open as soon as it arrives.")}
-      >
-        <LoadProgress />
-      </EmptyState>
-    );
-  }
+  if (!isComplete || connection === "connecting") return <LoadingTools />;
   return (
     <EmptyState
       illustration="noResults"
       title={t("No such tool")}
-      text={t("The link may be mistyped, or for another company's tool.")}
+      text={t("It may have been removed or be another company's, or the link may be mistyped.")}
     >
       <Button
         label={t("Go to Inventory")}
         onPress={() => navigation.navigate("Tabs", { screen: "Inventory" }, { pop: true })}
       />
+    </EmptyState>
+  );
+}
+
+export function LoadingTools(): ReactElement {
+  return (
+    <EmptyState
+      illustration="tools"
+      title={t("Loading your tools")}
+      text={t("This one will open as soon as it arrives.")}
+    >
+      <LoadProgress />
     </EmptyState>
   );
 }

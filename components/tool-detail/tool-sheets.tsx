@@ -5,6 +5,7 @@ import { useCorrectHolderAction } from "@/components/corrections/use-correct-hol
 import { CostSheet } from "@/components/costs/cost-sheet";
 import { RentalSheet } from "@/components/due/rental-sheet";
 import { ToolScheduleSheet } from "@/components/due/schedule-sheets";
+import { PrintLabelsSheet } from "@/components/labels/print-labels-sheet";
 import { RestoreSheet } from "@/components/tool-changes/restore-sheet";
 import { RetireSheet } from "@/components/tool-changes/retire-sheet";
 import { type MenuAction, MenuSheet } from "@/components/ui/sheets/menu-sheet";
@@ -16,7 +17,8 @@ import { useIsSynced, useMe } from "@/hooks/use-company-view";
 
 import { DetailsSheet } from "./details-sheet";
 
-export type ToolSheet = "menu" | "details" | "cost" | "schedule" | "rental" | "retire" | "restore";
+export type ToolSheet =
+  "menu" | "details" | "cost" | "label" | "schedule" | "rental" | "retire" | "restore";
 
 interface ToolSheetsProps {
   tool: Tool;
@@ -47,6 +49,11 @@ export function ToolSheets({ tool, open, onOpen }: ToolSheetsProps): ReactElemen
     icon: "receipt-long",
     onPress: () => onOpen("cost"),
   };
+  const printLabel: MenuAction = {
+    label: t("Print label"),
+    icon: "qr-code-2",
+    onPress: () => onOpen("label"),
+  };
   const schedule: MenuAction = {
     label: t("Service schedule"),
     icon: "event-repeat",
@@ -72,7 +79,7 @@ export function ToolSheets({ tool, open, onOpen }: ToolSheetsProps): ReactElemen
   };
   const actions = [details];
   if (mayChange(me, tool)) actions.push(edit);
-  if (isAdmin(me) && isSynced) actions.push(cost);
+  if (isAdmin(me) && isSynced) actions.push(cost, printLabel);
   if (canBeDue(tool) && isAdmin(me) && isSynced) actions.push(schedule);
   if (canBeDue(tool) && mayChange(me, tool)) actions.push(rental);
   if (correctHolder) actions.push(correctHolder);
@@ -83,6 +90,7 @@ export function ToolSheets({ tool, open, onOpen }: ToolSheetsProps): ReactElemen
       <MenuSheet visible={open === "menu"} title={tool.name} actions={actions} onClose={close} />
       <DetailsSheet visible={open === "details"} tool={tool} onClose={close} />
       <CostSheet visible={open === "cost"} tool={tool} onClose={close} />
+      <PrintLabelsSheet visible={open === "label"} tools={[tool]} onClose={close} />
       <ToolScheduleSheet visible={open === "schedule"} tool={tool} onClose={close} />
       <RentalSheet visible={open === "rental"} tool={tool} onClose={close} />
       <RetireSheet visible={open === "retire"} tools={[tool]} onClose={close} />

@@ -79,6 +79,7 @@ const PARTICULARS: Record<string, Partial<DemoTool>> = {
   "mitre-saw": { tagCode: "QR-0013" },
   generator: { tagCode: "QR-0014" },
   "rotary-laser": { tagCode: "QR-0015" },
+  "concrete-mixer": { tagCode: "TH-00001" },
   jackhammer: { tagCode: "https://tags.example/t?id=17" },
   "impact-driver": { addedBy: "marco", added: workdaysAgo(12, 6, 50) },
   "impact-driver-3": { added: minutesAgo(170) },

@@ -1,3 +1,4 @@
+import { labelNumberInLink, toolIdInLink } from "@/domain/labels/label-links";
 import { normalizeCode } from "@/domain/tools/codes";
 
 import { parseDigitalLink } from "./digital-link";
@@ -27,7 +28,7 @@ const STARTS_LIKE_GS1 = /^[([]?\d\d/;
 export interface Label {
   /** Trimmed and in lower case, and otherwise as given. */
   exact: string;
-  /** Without what a scanner adds around it. */
+  /** Without what a scanner adds around it. For one of Toolhand's blank labels, its number. */
   body: string;
   /** Two codes that share one of these are the same label. */
   spellings: string[];
@@ -37,14 +38,17 @@ export interface Label {
   product: string | null;
   /** The serial number inside a GS1 or ISO 15434 label. */
   serial: string | null;
+  /** The tool that Toolhand printed it for. */
+  toolId: string | null;
 }
 
 function bodyOf(code: string): string {
-  return code
+  const body = code
     .replace(UNPRINTED_ENDS, "")
     .replace(SYMBOLOGY_PREFIX, "")
     .replace(CODE_39_GUARDS, "$1")
     .trim();
+  return labelNumberInLink(body) ?? body;
 }
 
 function gs1FieldsOf(code: string, body: string): Gs1Fields | null {
@@ -54,7 +58,8 @@ function gs1FieldsOf(code: string, body: string): Gs1Fields | null {
 }
 
 export function readLabel(code: string): Label {
-  const body = normalizeCode(bodyOf(code));
+  const bodyAsWritten = bodyOf(code);
+  const body = normalizeCode(bodyAsWritten);
   const iso = parseIsoLabel(body);
   const isoSerial = iso && isoValueOf(iso, "serial");
   const isoPart = iso && isoSerial ? isoValueOf(iso, "part") : null;
@@ -71,6 +76,7 @@ export function readLabel(code: string): Label {
     unguarded: CODABAR_GUARDS.exec(body)?.[1] ?? null,
     product: fields?.get(PRODUCT) ?? gtins[0] ?? isoPart,
     serial: fields?.get(SERIAL)?.toLowerCase() ?? isoSerial,
+    toolId: toolIdInLink(bodyAsWritten),
   };
 }
 

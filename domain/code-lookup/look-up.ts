@@ -15,6 +15,9 @@ export interface CodeLookup<Item> {
 }
 
 function matchesFor<Item extends Coded>(index: CodeIndex<Item>, label: Label): Item[] {
+  const linked = label.toolId === null ? null : index.slotsById.get(label.toolId)?.tool;
+  if (linked) return [linked];
+
   const slots = keysOf(label).flatMap((key) => index.slotsByKey.get(key) ?? []);
   const tools = slots.map(({ tool }) => tool).filter((tool) => tool !== null);
   return bestMatches(label, [...new Set(tools)]);

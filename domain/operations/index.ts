@@ -8,6 +8,7 @@ import { versionedCallSchema } from "./app-version";
 import { companyOperations } from "./company";
 import { countOperations } from "./counts";
 import { importOperations } from "./import";
+import { labelOperations } from "./labels";
 import { photoOperations } from "./photos";
 import { planOperations } from "./plan";
 import { reminderOperations } from "./reminders";
@@ -22,6 +23,7 @@ export const operations = {
   ...companyOperations,
   ...countOperations,
   ...importOperations,
+  ...labelOperations,
   ...planOperations,
   ...supportOperations,
   ...reminderOperations,

@@ -3,6 +3,7 @@ import { z } from "zod";
 import { isRetailBarcode, tidyCode } from "@/domain/code-lookup";
 import type { Member } from "@/domain/company/member";
 import { mayChange } from "@/domain/company/permissions";
+import { isLabelNumber } from "@/domain/labels/label-links";
 import { CODE_FIELDS, type CodeField, type ToolCodes } from "@/domain/tools/codes";
 import type { Tool } from "@/domain/tools/tool";
 
@@ -23,8 +24,8 @@ export function namesOnlyProduct(code: ScannedCode): boolean {
 }
 
 /** Where a code most likely belongs. The user can still move it. */
-export function likelyFieldOf({ source }: ScannedCode): CodeField {
-  return source === "barcode" ? "tagCode" : "serialNumber";
+export function likelyFieldOf({ source, text }: ScannedCode): CodeField {
+  return source === "barcode" || isLabelNumber(tidyCode(text)) ? "tagCode" : "serialNumber";
 }
 
 /** Attaching is an edit on the server, which has no revision of a tool that is still queued. */

@@ -16,6 +16,7 @@ import type { Backend } from "@/functions/backend";
 import { companyHandlers } from "@/functions/company/handlers";
 import { countHandlers } from "@/functions/counts/handlers";
 import { importHandlers } from "@/functions/import/handlers";
+import { labelHandlers } from "@/functions/labels/handlers";
 import { findStoredPhotos } from "@/functions/photos/find-stored-photos";
 import { signDownloads, signUploads } from "@/functions/photos/sign-urls";
 import { planHandlers } from "@/functions/plan/handlers";
@@ -60,6 +61,7 @@ const handlers: HandlersFor<OperationName> = {
   ...companyHandlers,
   ...countHandlers,
   ...importHandlers,
+  ...labelHandlers,
   ...planHandlers,
 };
 

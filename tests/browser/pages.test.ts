@@ -40,6 +40,8 @@ const ADMINS_PAGES: Row[] = [
   ["Import", "/import", "Import tools", "Pick a CSV file"],
   ["Settings", "/settings", "Settings", "Field transfers"],
   ["Categories", "/categories", "Categories", "Drills"],
+  ["Labels", "/labels", "Labels", "Blank labels"],
+  ["LabelLink", "/tags/TH-00001", "Label", "No tool has this code"],
   ["Plan", "/plan", "Plan", "Subscribe to Pro"],
   ["Guide", "/guide", "Guide", "How Toolhand works"],
   ["Support", "/support", "Support", "How do we print tags?"],

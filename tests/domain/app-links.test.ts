@@ -14,11 +14,11 @@ test("the iOS app claims the web admin's host", () => {
   ]);
 });
 
-test("the Android app claims only that host's links that are sent by mail", () => {
+test("the Android app claims only that host's links that are mailed or printed", () => {
   expect(configAt("https://tools.example.com").android.intentFilters).toMatchObject([
     {
       autoVerify: true,
-      data: ["/join/", "/to-do", "/tools/"].map((pathPrefix) => ({
+      data: ["/join/", "/to-do", "/tools/", "/tags/"].map((pathPrefix) => ({
         scheme: "https",
         host: "tools.example.com",
         pathPrefix,
@@ -33,7 +33,7 @@ test("the host grants those links to the team's iOS app", () => {
   expect(file.applinks.details).toEqual([
     {
       appIDs: ["TEAM123456.com.toolhand.app"],
-      components: [{ "/": "/join/*" }, { "/": "/to-do*" }, { "/": "/tools/*" }],
+      components: [{ "/": "/join/*" }, { "/": "/to-do*" }, { "/": "/tools/*" }, { "/": "/tags/*" }],
     },
   ]);
 });

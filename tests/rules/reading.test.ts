@@ -30,6 +30,7 @@ const COLLECTIONS = [
   ["supportThreads/ana/messages", ["Ana", "support staff"]],
   ["signInCodes", []],
   ["addresses", []],
+  ["labelNumbers", []],
   ["closedCompanies", []],
 ];
 

@@ -27,6 +27,7 @@ const COLLECTIONS = [
   "supportThreads",
   "signInCodes",
   "addresses",
+  "labelNumbers",
   "closedCompanies",
 ];
 

@@ -1,0 +1,53 @@
+import type { Firestore } from "firebase-admin/firestore";
+
+import { AppError } from "@/domain/app-error";
+import { blankLabelOf, toolLabelOf } from "@/domain/labels/printed-label";
+import { t } from "@/domain/language/words";
+import type { Handler } from "@/functions/api/handler";
+import { type CompanyData, companyData } from "@/functions/collections";
+import { readCompany } from "@/functions/shared/company";
+
+import { issueLabelNumbers } from "./label-numbers";
+import { labelsPdf } from "./labels-pdf";
+
+async function readCompanyName(db: Firestore, data: CompanyData): Promise<string> {
+  const company = await db.runTransaction((reader) => readCompany(reader, data), {
+    readOnly: true,
+  });
+  return company.name;
+}
+
+const printToolLabels: Handler<"printToolLabels"> = async (
+  { db, settings },
+  { companyId },
+  { toolIds, layout },
+) => {
+  const data = companyData(db, companyId);
+  const stored = await db.runTransaction(
+    (reader) => reader.getAll(...toolIds.map((id) => data.tools.doc(id))),
+    { readOnly: true },
+  );
+  const tools = stored.flatMap((snapshot) => snapshot.data() ?? []);
+  if (tools.length < toolIds.length) {
+    const message = t("{{count}} of these tools haven't synced yet. Check Pending sync.", {
+      count: toolIds.length - tools.length,
+      defaultValue_one: "One of these tools hasn't synced yet. Check Pending sync.",
+    });
+    throw new AppError("not-found", message);
+  }
+  const labels = tools.map((tool) => toolLabelOf(settings.webUrl, tool));
+  return labelsPdf(await readCompanyName(db, data), labels, layout);
+};
+
+const printBlankLabels: Handler<"printBlankLabels"> = async (
+  { db, settings },
+  { companyId },
+  { count, layout },
+) => {
+  const data = companyData(db, companyId);
+  const numbers = await issueLabelNumbers(db, data, count);
+  const labels = numbers.map((number) => blankLabelOf(settings.webUrl, number));
+  return labelsPdf(await readCompanyName(db, data), labels, layout);
+};
+
+export const labelHandlers = { printToolLabels, printBlankLabels };
