@@ -13,7 +13,8 @@ const generated = (file: string) => readFileSync(path.join(copy, file), "utf8");
 
 // Prebuild only writes source files, so it needs neither Xcode nor the Android SDK.
 beforeAll(() => {
-  for (const name of ["app.json", "app.config.js", "package.json", "assets", "plugins", CATALOGS]) {
+  const folders = ["assets", "hosting", "plugins", CATALOGS];
+  for (const name of ["app.json", "app.config.js", "package.json", ...folders]) {
     cpSync(name, path.join(copy, name), { recursive: true });
   }
   symlinkSync(path.resolve("node_modules"), path.join(copy, "node_modules"));

@@ -167,11 +167,13 @@ export const loanDueRules: RowRules<LoanDueRow> = {
       return day ? [{ kind: "loanDue", id, section, count: 1, day, tools: toolsIn(load) }] : [];
     }),
   describe: ({ day, tools }, context) => ({
-    title: t("{{count}} tools on loan", {
-      count: tools.length,
-      tool: toolTitleOf(tools[0]),
-      defaultValue_one: "{{tool}}",
-    }),
+    title:
+      tools.length === 1
+        ? toolTitleOf(tools[0])
+        : t("{{count}} tools on loan", {
+            count: tools.length,
+            defaultValue_one: "{{count}} tool on loan",
+          }),
     detail: sideBySide(
       describeDueBack(day, context.today),
       whereUnlessOwn(tools[0], context) ?? describeLoanOrigin(tools[0], context),

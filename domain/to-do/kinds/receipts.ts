@@ -7,7 +7,7 @@ import { formatDayInSentence, formatMoment } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
 import { awaitsReceipt, missingReportOf } from "@/domain/tools/problems";
 import { type HandedTool, wasHandedOver } from "@/domain/tools/receipt";
-import { holderOf, needsHolder, type Tool } from "@/domain/tools/tool";
+import { holderOf, nameOrCountOf, needsHolder, type Tool } from "@/domain/tools/tool";
 
 import {
   byCompanyClock,
@@ -59,12 +59,7 @@ export const receiptRules: RowRules<ReceiptRow> = {
     const { byMemberId, orderedAt, loan } = tools[0].lastTransfer;
     const name = holderName(toHolder("member", byMemberId), context);
     return {
-      title: t("{{count}} tools from {{name}}", {
-        count: tools.length,
-        name,
-        tool: tools[0].name,
-        defaultValue_one: "{{tool}} from {{name}}",
-      }),
+      title: t("{{tools}} from {{name}}", { tools: nameOrCountOf(tools), name }),
       detail: sideBySide(
         byCompanyClock(formatMoment, orderedAt, context),
         loan && describeDueBack(loan.backBy, context.today),
@@ -89,11 +84,9 @@ export const unconfirmedRules: RowRules<UnconfirmedRow> = {
       count: 1,
     })),
   describe: ({ tools }, context) => ({
-    title: t("{{count}} tools to {{name}}", {
-      count: tools.length,
+    title: t("{{tools}} to {{name}}", {
+      tools: nameOrCountOf(tools),
       name: holderName(holderOf(tools[0]), context),
-      tool: tools[0].name,
-      defaultValue_one: "{{tool}} to {{name}}",
     }),
     detail: t("The hand-over was {{day}}", {
       day: byCompanyClock(formatDayInSentence, tools[0].lastTransfer.orderedAt, context),
