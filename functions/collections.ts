@@ -6,6 +6,7 @@ import {
   type Firestore,
   type QueryDocumentSnapshot,
   type QuerySnapshot,
+  type Transaction,
 } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
 import type { z } from "zod";
@@ -76,6 +77,22 @@ export function unlessUnreadable<Value>(
 export function readableIn<Value>({ docs }: QuerySnapshot<Value>): Value[] {
   const values = docs.map((each) => unlessUnreadable(each.ref, () => each.data()));
   return values.filter((value) => value !== undefined);
+}
+
+/** Those of the documents that exist, by id, in one round trip. */
+export async function readByIds<Value>(
+  transaction: Transaction,
+  collection: CollectionReference<Value>,
+  ids: readonly string[],
+): Promise<Map<string, Value>> {
+  const values = new Map<string, Value>();
+  if (ids.length === 0) return values;
+  const documents = [...new Set(ids)].map((id) => collection.doc(id));
+  for (const snapshot of await transaction.getAll(...documents)) {
+    const value = snapshot.data();
+    if (value) values.set(snapshot.id, value);
+  }
+  return values;
 }
 
 export function usersIn(db: Firestore): CollectionReference<User> {

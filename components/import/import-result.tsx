@@ -1,30 +1,35 @@
 import { useNavigation } from "@react-navigation/native";
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import { ScreenList } from "@/components/ui/layout/screen-list";
+import type { ImportRun, UndoTally } from "@/domain/import/import-run";
+import { describeRun, describeUndo } from "@/domain/import/merge/run-words";
 import type { RowError, Sheet } from "@/domain/import/sheet";
 import { t } from "@/domain/language/words";
 
 import { SkippedRowCard } from "./row-cards";
 import { SaveSkippedButton } from "./save-skipped-button";
+import { UndoImportSheet } from "./undo-import-sheet";
 
 interface ImportResultProps {
   sheet: Sheet;
-  toolCount: number;
+  run: ImportRun;
   errors: readonly RowError[];
   onPickAnother: () => void;
 }
 
 export function ImportResult({
   sheet,
-  toolCount,
+  run,
   errors,
   onPickAnother,
 }: ImportResultProps): ReactElement {
   const navigation = useNavigation();
+  const [isAsking, setAsking] = useState(false);
+  const [undone, setUndone] = useState<UndoTally | null>(null);
   const text =
     errors.length > 0
       ? t(
@@ -57,7 +62,7 @@ export function ImportResult({
       }
     >
       <ScreenList
-        data={errors}
+        data={undone ? [] : errors}
         keyExtractor={({ row }) => String(row)}
         renderItem={({ item }) => <SkippedRowCard error={item} />}
         ListHeaderComponent={
@@ -65,13 +70,24 @@ export function ImportResult({
             <EmptyState
               illustration="allDone"
               compact={errors.length > 0}
-              title={t("{{count}} tools imported", {
-                count: toolCount,
-                defaultValue_one: "{{count}} tool imported",
-              })}
-              text={text}
+              title={undone ? t("Import undone") : describeRun(run)}
+              text={undone ? describeUndo(undone) : text}
             />
-            <SaveSkippedButton sheet={sheet} errors={errors} />
+            {!undone && <SaveSkippedButton sheet={sheet} errors={errors} />}
+            {!undone && run.partCount > 0 && (
+              <Button
+                label={t("Undo")}
+                icon="undo"
+                variant="link"
+                size="medium"
+                onPress={() => setAsking(true)}
+              />
+            )}
+            <UndoImportSheet
+              runId={isAsking ? run.id : null}
+              onUndone={setUndone}
+              onClose={() => setAsking(false)}
+            />
           </>
         }
       />

@@ -8,11 +8,11 @@ import { ScreenList } from "@/components/ui/layout/screen-list";
 import { ListRow } from "@/components/ui/list-row";
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
 import type { ImportedTool } from "@/domain/import/imported-tool";
-import { rowErrorOf } from "@/domain/import/repeated-codes";
+import { guessColumns } from "@/domain/import/headings";
+import { previewImport } from "@/domain/import/preview";
 import type { RowError } from "@/domain/import/sheet";
-import { formatMoment } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
-import { useNow } from "@/hooks/use-now";
+import { useCompanyView } from "@/hooks/use-company-view";
 
 import { ColumnList } from "./column-list";
 import { ImportFooter } from "./import-footer";
@@ -31,31 +31,27 @@ interface ImportReviewProps {
 }
 
 export function ImportReview({ file, onPickAnother }: ImportReviewProps): ReactElement {
-  const now = useNow();
-  const job = useImport(file);
-  const { columns, preview, run, start } = job;
-  const { sheet, earlier } = file;
+  const { sheet } = file;
+  const mirror = useCompanyView((view) => view.mirror);
+  const [columns, setColumns] = useState(() => guessColumns(sheet));
+  const preview = previewImport(sheet, columns, mirror);
+  const job = useImport(file.name, preview.tools);
+  const { plan, result, start } = job;
+  const errors = [...preview.errors, ...(result?.skipped ?? plan?.errors ?? [])].sort(
+    (a, b) => a.row - b.row,
+  );
   const hasNames = columns.includes("name");
   const [tab, setTab] = useState<Tab>(hasNames ? "tools" : "columns");
 
-  if (run?.isFinished) {
-    const errors = [...preview.errors, ...run.skipped.map(rowErrorOf)].sort(
-      (a, b) => a.row - b.row,
-    );
-    const onceEach = errors.filter(({ row }, position) => row !== errors[position - 1]?.row);
+  if (result) {
     return (
-      <ImportResult
-        sheet={sheet}
-        toolCount={run.toolCount}
-        errors={onceEach}
-        onPickAnother={onPickAnother}
-      />
+      <ImportResult sheet={sheet} run={result.run} errors={errors} onPickAnother={onPickAnother} />
     );
   }
 
   const rows: Record<Tab, (ImportedTool | RowError)[]> = {
     tools: preview.tools,
-    skipped: preview.errors,
+    skipped: errors,
     columns: [],
   };
   const header = (
@@ -78,16 +74,6 @@ export function ImportReview({ file, onPickAnother }: ImportReviewProps): ReactE
           }
         />
       </Card>
-      {earlier?.isFinished && (
-        <Banner
-          tone="amber"
-          icon="history"
-          title={t("This file was imported before")}
-          text={t("{{moment}}. Importing it again doubles every tool that has no code.", {
-            moment: formatMoment(earlier.at, now),
-          })}
-        />
-      )}
       {!hasNames && (
         <Banner
           tone="red"
@@ -109,7 +95,7 @@ export function ImportReview({ file, onPickAnother }: ImportReviewProps): ReactE
           {
             value: "skipped",
             label: t("{{count}} skipped", {
-              count: preview.errors.length,
+              count: errors.length,
               defaultValue_one: "{{count}} skipped",
             }),
           },
@@ -117,27 +103,23 @@ export function ImportReview({ file, onPickAnother }: ImportReviewProps): ReactE
         ]}
       />
       {tab === "tools" && <ImportNotices preview={preview} />}
-      {tab === "skipped" && <SaveSkippedButton sheet={sheet} errors={preview.errors} />}
-      {tab === "skipped" && preview.errors.length === 0 && (
+      {tab === "skipped" && <SaveSkippedButton sheet={sheet} errors={errors} />}
+      {tab === "skipped" && errors.length === 0 && (
         <Banner tone="green" icon="check-circle" text={t("Every row can be imported.")} />
       )}
       {tab === "columns" && (
         <ColumnList
           sheet={sheet}
           columns={columns}
-          isLocked={run !== null || start.isRunning}
-          onChange={job.setColumns}
+          isLocked={start.isRunning}
+          onChange={setColumns}
         />
       )}
     </>
   );
 
   return (
-    <Screen
-      title={t("Import tools")}
-      body="list"
-      footer={<ImportFooter {...job} isRepeat={earlier?.isFinished ?? false} />}
-    >
+    <Screen title={t("Import tools")} body="list" footer={<ImportFooter {...job} />}>
       <ScreenList
         data={rows[tab]}
         keyExtractor={({ row }) => String(row)}

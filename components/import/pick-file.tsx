@@ -14,6 +14,8 @@ import { MAX_IMPORT_ROWS } from "@/domain/limits";
 import type { Action } from "@/hooks/use-action";
 import { useReadView } from "@/hooks/use-company-view";
 
+import { RecentImports } from "./recent-imports";
+
 export function PickFile({ pick }: { pick: Action<[]> }): ReactElement {
   const readView = useReadView();
   const shareBlank = useShareFile("csv", t("blank tool list"), () => inventoryCsv([], readView()));
@@ -68,6 +70,7 @@ export function PickFile({ pick }: { pick: Action<[]> }): ReactElement {
           onPress={() => void shareBlank.run()}
         />
       </RowGroup>
+      <RecentImports />
     </Screen>
   );
 }

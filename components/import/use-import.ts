@@ -2,60 +2,65 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { problemOf } from "@/domain/app-error";
-import type { Columns } from "@/domain/import/columns";
-import { guessColumns } from "@/domain/import/headings";
-import { type ImportRun, nextAttempt, ROWS_A_CALL, runIdOf } from "@/domain/import/import-run";
-import { placesNeededFor } from "@/domain/import/imported-tool";
-import { type ImportPreview, type KnownCompany, previewImport } from "@/domain/import/preview";
+import type { ImportRun } from "@/domain/import/import-run";
+import type { ImportedTool } from "@/domain/import/imported-tool";
+import { type ImportPlan, planImport } from "@/domain/import/merge/plan";
+import { sendRows } from "@/domain/import/merge/send-rows";
+import type { RowError } from "@/domain/import/sheet";
 import { type Action, useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
-import { useWorkspace } from "@/hooks/use-workspace";
+import { useCompanyView } from "@/hooks/use-company-view";
+import { useNewId } from "@/hooks/use-new-id";
 
-import { IMPORT_CALL, type ImportFile } from "./use-import-file";
+import { useToolCosts } from "@/components/costs/use-tool-cost";
+import { IMPORT_CALL } from "./use-import-file";
 
 export interface Import {
-  columns: Columns;
-  setColumns: (columns: Columns) => void;
-  preview: ImportPreview;
-  /** How far the server has come. Null until it has taken some rows. */
-  run: ImportRun | null;
-  toolsLeft: number;
+  /** Null until the device has the company's tools and costs to match the rows with. */
+  plan: ImportPlan | null;
+  /** How many rows the server has taken since the last tap. */
+  sentCount: number;
+  /** Set once every row has been taken. `skipped` has those of the plan and those of the server. */
+  result: { run: ImportRun; skipped: RowError[] } | null;
   start: Action<[]>;
 }
 
-export function useImport({ name: fileName, fileHash, sheet, earlier }: ImportFile): Import {
+/** It follows the mirror, so after an import is cut off, the rows that went in turn Same. */
+function useLivePlan(rows: readonly ImportedTool[] | null): ImportPlan | null {
+  const mirror = useCompanyView((view) => view.mirror);
+  const today = useCompanyView((view) => view.today);
+  const costs = useToolCosts();
+  return rows && costs && mirror.isComplete ? planImport(rows, { ...mirror, costs }, today) : null;
+}
+
+export function useImport(fileName: string, rows: readonly ImportedTool[]): Import {
   const navigation = useNavigation();
-  const { mirror } = useWorkspace();
   const call = useCall();
-  const attempt = nextAttempt(earlier);
+  const runId = useNewId();
+  const [startedPlan, setStartedPlan] = useState<ImportPlan | null>(null);
+  const [sentCount, setSentCount] = useState(0);
+  const [result, setResult] = useState<Import["result"]>(null);
+  const livePlan = useLivePlan(startedPlan ? null : rows);
 
-  const [run, setRun] = useState(earlier?.isFinished ? null : earlier);
-  const [columns, setColumns] = useState(() => run?.columns ?? guessColumns(sheet));
-  // The company as it was before this import, or its own tools would show up as repeats.
-  const [before] = useState((): KnownCompany => {
-    const ownIds = `${runIdOf({ fileHash, attempt })}-`;
-    const { tools, ...rest } = mirror.getState();
-    return { ...rest, tools: tools.filter(({ id }) => !id.startsWith(ownIds)) };
-  });
-  const preview = previewImport(sheet, columns, before);
-  const left = preview.tools.filter(({ row }) => row > (run?.lastRow ?? 0));
-
-  async function sendFrom(first: number): Promise<void> {
-    const tools = left.slice(first, first + ROWS_A_CALL);
-    const later = left.slice(first + ROWS_A_CALL);
-    const rows = { tools, isLast: later.length === 0, placesNeededLater: placesNeededFor(later) };
-    setRun(
-      await call("importRows", { fileHash, attempt, fileName, columns, ...rows }, IMPORT_CALL),
-    );
-    if (!rows.isLast) await sendFrom(first + ROWS_A_CALL);
+  async function send(plan: ImportPlan): Promise<void> {
+    const outcome = await sendRows(plan, { runId, fileName }, async (part) => {
+      const reply = await call("importRows", part, IMPORT_CALL);
+      setSentCount((count) => count + part.rows.length);
+      return reply;
+    });
+    setResult(outcome);
   }
 
-  const start = useAction(() =>
-    sendFrom(0).catch((error: unknown) => {
+  const start = useAction(async () => {
+    if (!livePlan) return;
+    setSentCount(0);
+    setStartedPlan(livePlan);
+    await send(livePlan).catch((error: unknown) => {
+      setStartedPlan(null);
       if (problemOf(error).code !== "tool-limit") throw error;
       navigation.navigate("Plan", { blocked: "import" });
-    }),
-  );
+    });
+  });
 
-  return { columns, setColumns, preview, run, toolsLeft: left.length, start };
+  return { plan: startedPlan ?? livePlan, sentCount, result, start };
 }

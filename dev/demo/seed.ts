@@ -40,6 +40,8 @@ function logArrivals(writer: Writer, data: CompanyData, stories: ToolStory[]): v
     kind: "import",
     text: "hand-tools.csv",
     toolCount: importTimes.length,
+    changedCount: 0,
+    isUndo: false,
   });
 }
 

@@ -42,7 +42,13 @@ export const activitySchema = row.and(
       load: z.array(toolLine).default([]),
     }),
     z.object({ kind: z.literal("restored"), load: z.array(toolLine).default([]) }),
-    z.object({ kind: z.literal("import"), toolCount: z.number() }),
+    z.object({
+      kind: z.literal("import"),
+      /** The tools that it added and changed, or that an undo removed and changed back. */
+      toolCount: z.number(),
+      changedCount: z.number().default(0),
+      isUndo: z.boolean().default(false),
+    }),
   ]),
 );
 export type Activity = z.infer<typeof activitySchema>;

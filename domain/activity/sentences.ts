@@ -155,12 +155,32 @@ export function sentenceOf(row: Activity, directory: Directory, currency: string
     case "restored":
       return isLoad(row) ? t("{{by}} restored them", { by }) : t("{{by}} restored it", { by });
     case "import":
-      return t("{{by}} imported {{count}} tools", {
-        by,
-        count: row.toolCount,
-        defaultValue_one: "{{by}} imported {{count}} tool",
-      });
+      return importSentenceOf(row, by);
   }
+}
+
+function importSentenceOf(row: Extract<Activity, { kind: "import" }>, by: string): string {
+  if (row.isUndo) return t("{{by}} undid an import", { by });
+  if (row.toolCount === 0) {
+    return t("{{by}} updated {{count}} tools from a file", {
+      by,
+      count: row.changedCount,
+      defaultValue_one: "{{by}} updated {{count}} tool from a file",
+    });
+  }
+  if (row.changedCount > 0) {
+    return t("{{by}} imported {{count}} tools and updated {{changed}}", {
+      by,
+      count: row.toolCount,
+      changed: row.changedCount,
+      defaultValue_one: "{{by}} imported {{count}} tool and updated {{changed}}",
+    });
+  }
+  return t("{{by}} imported {{count}} tools", {
+    by,
+    count: row.toolCount,
+    defaultValue_one: "{{by}} imported {{count}} tool",
+  });
 }
 
 /** For a counted item: how much a transfer moved, or whose amount a stock change was about. */

@@ -20,6 +20,8 @@ export const personSchema = z.object({
   sameAs: sameAsField,
   /** Whether `sameAs` is another person, or the member that this one became. */
   sameAsType: z.enum(["person", "member"]).nullable(),
+  /** Set when the import that added it was undone. */
+  isDeleted: z.boolean().optional(),
   ...countingSchema.shape,
   updatedAt: updatedAtField,
 });

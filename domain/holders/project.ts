@@ -28,6 +28,8 @@ export const projectSchema = z.object({
   status: z.enum(["active", "archived"]),
   createdBy: z.string(),
   sameAs: sameAsField,
+  /** Set when the import that added it was undone. */
+  isDeleted: z.boolean().optional(),
   ...countingSchema.shape,
   updatedAt: updatedAtField,
 });

@@ -1,34 +1,103 @@
 import { type CsvCell, toCsv } from "@/domain/csv";
+import { fixedDateOf, intervalOf, lastPassedOn } from "@/domain/due/due";
+import { dayAfter, describeInterval } from "@/domain/due/interval";
+import { SCHEDULED_TYPES } from "@/domain/due/schedule";
 import { type Directory, holderName, isPerson } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import type { CompanyView } from "@/domain/mirror/company-view";
 import { amountsOf } from "@/domain/stock/amounts";
+import { NO_COST, type ToolCost } from "@/domain/tools/cost";
 import { brokenReportOf, disputeOf, missingReportOf } from "@/domain/tools/problems";
 import { SHOWN_STATUS_LABELS } from "@/domain/tools/standing";
 import { holderOf, type Tool, withStatus } from "@/domain/tools/tool";
 
-import { EXPORT_FIELDS, type ExportField, exportHeadingOf } from "./columns";
+import { EXPORT_FIELDS, type ExportField, exportHeadingOf, SERVICE_FIELDS } from "./columns";
 import type { RowError, Sheet } from "./sheet";
 import { statusCellOf } from "./status-cell";
 
 type Names = Directory & Pick<CompanyView, "categories">;
+type Cells = Partial<Record<ExportField, CsvCell>>;
 
-function cellsOf(
+/** Any other column is left out when no tool has anything for it. */
+const ALWAYS_EXPORTED: readonly ExportField[] = [
+  "name",
+  "category",
+  "description",
+  "brand",
+  "model",
+  "serialNumber",
+  "internalNumber",
+  "tagCode",
+  "crewMember",
+  "project",
+  "stockAmount",
+  "stockUnit",
+  "reorderLevel",
+  "status",
+];
+
+const PLACE_FIELDS = { job: "project", yard: "yard", vehicle: "vehicle" } as const;
+
+function holderCellsOf(tool: Tool, names: Names): Cells {
+  const holder = holderOf(tool);
+  const place = names.projects.get(tool.atId ?? holder.id ?? "");
+  return {
+    crewMember: isPerson(holder) ? holderName(holder, names) : null,
+    ...(place && { [PLACE_FIELDS[place.kind]]: place.name }),
+  };
+}
+
+/** A category's interval is written on each of its tools, so that the file stands alone. */
+function serviceCellsOf(tool: Tool, { categories }: Names): Cells {
+  const cells: Cells = {};
+  if (tool.stock) return cells;
+  for (const type of SCHEDULED_TYPES) {
+    const fields = SERVICE_FIELDS[type];
+    const interval = intervalOf(tool, type, categories);
+    const last = lastPassedOn(tool, type);
+    cells[fields.interval] = interval && describeInterval(interval);
+    cells[fields.last] = last;
+    cells[fields.next] = fixedDateOf(tool, type) ?? (last && interval && dayAfter(last, interval));
+  }
+  return cells;
+}
+
+/** The status says "Broken", and the problem "The handle is cracked". */
+function statusCellsOf(tool: Tool, splitNumber: number | null): Cells {
+  const problems = [
+    { label: SHOWN_STATUS_LABELS.missing, report: missingReportOf(tool) },
+    { label: SHOWN_STATUS_LABELS.disputed, report: disputeOf(tool) },
+    { label: SHOWN_STATUS_LABELS.broken, report: brokenReportOf(tool) },
+  ].filter(({ report }) => report && tool.status !== "retired");
+  const comments = new Set(problems.flatMap(({ report }) => report?.text ?? []));
+  return {
+    status: [statusCellOf(tool, splitNumber), ...problems.map(({ label }) => label())].join("; "),
+    problem: [...comments].join("; "),
+    lostOn: tool.retirement?.loss?.day,
+    caseNumber: tool.retirement?.loss?.caseNumber,
+  };
+}
+
+export function cellsOf(
   tool: Tool,
+  cost: ToolCost,
   names: Names,
-  splitNumber: number | null,
-): Partial<Record<ExportField, CsvCell>> {
-  const holder = holderName(holderOf(tool), names);
+  splitNumber: number | null = null,
+): Cells {
   return {
     ...tool,
-    category: names.categories.get(tool.categoryId ?? "")?.name ?? null,
-    crewMember: isPerson(holderOf(tool)) ? holder : null,
-    project:
-      tool.holderType === "project" ? holder : (names.projects.get(tool.atId ?? "")?.name ?? null),
-    stockAmount: tool.stock?.amount ?? null,
-    stockUnit: tool.stock?.unit ?? null,
-    reorderLevel: tool.stock?.reorderLevel ?? null,
-    status: statusCellOf(tool, splitNumber),
+    category: names.categories.get(tool.categoryId ?? "")?.name,
+    ...holderCellsOf(tool, names),
+    stockAmount: tool.stock?.amount,
+    stockUnit: tool.stock?.unit,
+    reorderLevel: tool.stock?.reorderLevel,
+    ...statusCellsOf(tool, splitNumber),
+    cost: cost.costCents === null ? null : cost.costCents / 100,
+    purchasedOn: cost.purchasedOn,
+    supplier: cost.supplier,
+    rentedFrom: tool.rental?.vendor,
+    returnBy: tool.rental?.returnBy,
+    ...serviceCellsOf(tool, names),
   };
 }
 
@@ -47,36 +116,23 @@ function partsOf(tool: Tool): Tool[] {
   );
 }
 
-/** "Broken: The handle is cracked". */
-function problemCellOf(tool: Tool): string {
-  if (tool.status === "retired") return "";
-  const reports = [
-    { label: SHOWN_STATUS_LABELS.missing, report: missingReportOf(tool) },
-    { label: SHOWN_STATUS_LABELS.disputed, report: disputeOf(tool) },
-    { label: SHOWN_STATUS_LABELS.broken, report: brokenReportOf(tool) },
-  ];
-  return reports
-    .flatMap(({ label, report }) =>
-      report ? [label(), report.text].filter(Boolean).join(": ") : [],
-    )
-    .join("; ");
-}
-
-/** Has the columns that import reads, so an export can be imported as it is. Problems get one more. */
-export function inventoryCsv(tools: readonly Tool[], names: Names): string {
-  const headings = EXPORT_FIELDS.map(exportHeadingOf);
-  const hasProblems = tools.some(problemCellOf);
-  const lines = tools
-    .map(partsOf)
-    .flatMap((parts, index) =>
-      parts.map((tool) => ({ tool, splitNumber: parts.length > 1 ? index + 1 : null })),
-    );
-  const rows = lines.map(({ tool, splitNumber }) => {
-    const cells = cellsOf(tool, names, splitNumber);
-    const row = EXPORT_FIELDS.map((field) => cells[field] ?? null);
-    return hasProblems ? [...row, problemCellOf(tool)] : row;
+/** Has the columns that import reads, so an export can be imported as it is. `costs` is by tool id. */
+export function inventoryCsv(
+  tools: readonly Tool[],
+  names: Names,
+  costs: ReadonlyMap<string, ToolCost> = new Map(),
+): string {
+  const rows = tools.map(partsOf).flatMap((parts, index) => {
+    const splitNumber = parts.length > 1 ? index + 1 : null;
+    return parts.map((part) => cellsOf(part, costs.get(part.id) ?? NO_COST, names, splitNumber));
   });
-  return toCsv([hasProblems ? [...headings, t("Problem")] : headings, ...rows]);
+  const fields = EXPORT_FIELDS.filter(
+    (field) => ALWAYS_EXPORTED.includes(field) || rows.some((cells) => (cells[field] ?? "") !== ""),
+  );
+  return toCsv([
+    fields.map(exportHeadingOf),
+    ...rows.map((cells) => fields.map((field) => cells[field] ?? null)),
+  ]);
 }
 
 /** The skipped rows under their own headings, ready to be mended and imported. */

@@ -2,36 +2,30 @@ import { z } from "zod";
 
 import { instant } from "@/domain/instant";
 
-import { columnsSchema } from "./columns";
-import { repeatedCodeSchema } from "./repeated-codes";
-import { rowErrorSchema } from "./sheet";
-
 export const ROWS_A_CALL = 200;
 
-/** How far the latest import of one file has come. The file is known by the hash of its rows. */
-export const importRunSchema = z.object({
-  fileHash: z.string(),
-  companyId: z.string(),
-  /** Counts the times that this file was imported on purpose. A retry keeps its number. */
-  attempt: z.number(),
-  columns: columnsSchema,
-  /** Rows go in order, and every row up to this one is done. */
-  lastRow: z.number(),
+export const undoTallySchema = z.object({
+  removedCount: z.number(),
+  revertedCount: z.number(),
+  /** Tools that were left as they are, because they had been used or changed since. */
+  sparedCount: z.number(),
   isFinished: z.boolean(),
+});
+export type UndoTally = z.infer<typeof undoTallySchema>;
+
+/** What one import has done. The first release stored only `toolCount` and `at` of these. */
+export const importRunSchema = z.object({
+  /** Null for an import of the first release, which can't be undone. */
+  id: z.string().nullable().default(null),
+  companyId: z.string(),
+  fileName: z.string().nullable().default(null),
+  /** The tools that it added. */
   toolCount: z.number(),
-  /** Rows that passed the preview and that the server then set aside. */
-  skipped: z.array(z.union([repeatedCodeSchema, rowErrorSchema])),
+  changedCount: z.number().default(0),
+  /** Each call that writes tools is one part. Undo takes the parts back, the last one first. */
+  partCount: z.number().default(0),
+  /** Set from the first step of an undo. */
+  undo: undoTallySchema.nullable().default(null),
   at: instant,
 });
 export type ImportRun = z.infer<typeof importRunSchema>;
-
-/** Names the run's activity row, and starts the id of each of its tools. */
-export function runIdOf({ fileHash, attempt }: Pick<ImportRun, "fileHash" | "attempt">): string {
-  return `${fileHash.slice(0, 20)}-${attempt}`;
-}
-
-/** An unfinished import carries on. After a finished one, the same file starts afresh. */
-export function nextAttempt(earlier: ImportRun | null): number {
-  if (!earlier) return 1;
-  return earlier.isFinished ? earlier.attempt + 1 : earlier.attempt;
-}

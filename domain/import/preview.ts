@@ -94,7 +94,7 @@ export function previewImport(
     sheet.rows.map(({ row, cells }) => [row, cells[columns.indexOf("status")]]),
   );
   const joined = joinSplitItems(valid, (row) => splitNumberIn(statusCells.get(row) ?? ""));
-  const { tools, repeats } = withoutRepeatedCodes(joined, company.tools);
+  const { tools, repeats } = withoutRepeatedCodes(joined, []);
   const activeProjects = [...company.projects.values()].filter(({ status }) => status === "active");
   return {
     tools,

@@ -7,7 +7,7 @@ import { type Project, projectSchema } from "@/domain/holders/project";
 import { requestSchema, type TransferRequest } from "@/domain/records/kinds/transfer";
 import { type Category, categorySchema } from "@/domain/tools/category";
 import { type Tool, toolSchema } from "@/domain/tools/tool";
-import { withChanges } from "@/domain/tools/tool-list";
+import { type ToolChange, withChanges } from "@/domain/tools/tool-list";
 
 /** The collections that every phone keeps a copy of. Members load first: the app opens with them. */
 export const MIRRORED_NAMES = [
@@ -52,6 +52,8 @@ export interface Mirror {
   /** Sorted by name, retired tools included. */
   tools: readonly Tool[];
   toolsById: ReadonlyMap<string, Tool>;
+  /** Those of an import that was undone. They are kept only to compare the mirror with the server. */
+  undoneTools: ReadonlyMap<string, Tool>;
   /** False until the first load has brought everything. */
   isComplete: boolean;
 }
@@ -65,6 +67,7 @@ export const EMPTY_MIRROR: Mirror = {
   requests: new Map(),
   tools: [],
   toolsById: new Map(),
+  undoneTools: new Map(),
   isComplete: false,
 };
 
@@ -76,9 +79,10 @@ export function documentsIn<Name extends MirroredName>(
   mirror: Mirror,
   name: Name,
 ): ReadonlyMap<string, MirroredDocuments[Name]> {
+  const { toolsById, undoneTools } = mirror;
   const collections: { [Each in MirroredName]: ReadonlyMap<string, MirroredDocuments[Each]> } = {
     ...mirror,
-    tools: mirror.toolsById,
+    tools: undoneTools.size === 0 ? toolsById : new Map([...toolsById, ...undoneTools]),
   };
   return collections[name];
 }
@@ -94,25 +98,36 @@ function isAheadOf(known: Tool | undefined, incoming: Tool): boolean {
 export function withTools(mirror: Mirror, incoming: readonly Tool[]): Mirror {
   const changed = new Map<string, Tool>();
   for (const tool of incoming) {
-    const known = changed.get(tool.id) ?? mirror.toolsById.get(tool.id);
+    const known =
+      changed.get(tool.id) ?? mirror.toolsById.get(tool.id) ?? mirror.undoneTools.get(tool.id);
     if (!isAheadOf(known, tool)) changed.set(tool.id, tool);
   }
   if (changed.size === 0) return mirror;
 
   const toolsById = new Map(mirror.toolsById);
-  const changes = Array.from(changed.values(), (after) => ({
-    before: toolsById.get(after.id),
-    after,
-  }));
-  for (const { after } of changes) toolsById.set(after.id, after);
-  return { ...mirror, toolsById, tools: withChanges(mirror.tools, changes) };
+  const undoneTools = new Map(mirror.undoneTools);
+  const changes: ToolChange[] = [];
+  for (const [id, after] of changed) {
+    if (after.undone) {
+      toolsById.delete(id);
+      undoneTools.set(id, after);
+    } else {
+      changes.push({ before: toolsById.get(id), after });
+      toolsById.set(id, after);
+      undoneTools.delete(id);
+    }
+  }
+  const isAnyUndone = changes.length < changed.size;
+  const staying = isAnyUndone ? mirror.tools.filter(({ id }) => toolsById.has(id)) : mirror.tools;
+  return { ...mirror, toolsById, undoneTools, tools: withChanges(staying, changes) };
 }
 
 function withoutTools(mirror: Mirror, ids: readonly string[]): Mirror {
   if (ids.length === 0) return mirror;
   const gone = new Set(ids);
   const tools = mirror.tools.filter(({ id }) => !gone.has(id));
-  return { ...mirror, tools, toolsById: byId(tools) };
+  const undone = [...mirror.undoneTools.values()].filter(({ id }) => !gone.has(id));
+  return { ...mirror, tools, toolsById: byId(tools), undoneTools: byId(undone) };
 }
 
 export interface CollectionChange<Document> {

@@ -1,44 +1,56 @@
 import { z } from "zod";
 
-import { textField } from "@/domain/fields";
-import { columnsSchema } from "@/domain/import/columns";
-import { importRunSchema, ROWS_A_CALL } from "@/domain/import/import-run";
+import { idField, textField } from "@/domain/fields";
+import { importRunSchema, ROWS_A_CALL, undoTallySchema } from "@/domain/import/import-run";
 import { importedToolSchema } from "@/domain/import/imported-tool";
-import { sheetSchema } from "@/domain/import/sheet";
+import { rowErrorSchema, sheetSchema } from "@/domain/import/sheet";
 import { t } from "@/domain/language/words";
+import { claimOf, codesOf } from "@/domain/tools/codes";
 
 import type { Operations } from "./operation";
 
-const toolsInOrder = z
-  .array(importedToolSchema)
-  .max(ROWS_A_CALL)
-  .refine((tools) => tools.every(({ row }, position) => row > (tools[position - 1]?.row ?? 0)), {
-    error: () => t("Rows must come in order."),
-  });
+/** `toolId` is the company's tool that the row stands for, or null for a new one. */
+const matchedRowSchema = z.object({ tool: importedToolSchema, toolId: idField.nullable() });
+
+function repeatsNothing(rows: z.infer<typeof matchedRowSchema>[]): boolean {
+  const keys = rows.flatMap(({ tool, toolId }) => [
+    tool.row,
+    toolId,
+    ...codesOf(tool).map(claimOf),
+  ]);
+  const given = keys.filter((key) => key !== null);
+  return new Set(given).size === given.length;
+}
 
 export const importOperations = {
   readImportFile: {
     access: "admin",
     input: z.object({ base64: z.string() }),
     output: z.object({
-      fileHash: z.string(),
       sheet: sheetSchema,
-      earlier: importRunSchema.nullable(),
     }),
   },
-  /** Takes the next rows of an import. Rows that it has already taken are passed over. */
+  /** Takes the next rows of an import. */
   importRows: {
     access: "admin",
     input: z.object({
-      fileHash: z.hash("sha256"),
-      attempt: z.int().min(1),
+      runId: idField.max(64),
       fileName: textField,
-      columns: columnsSchema,
-      tools: toolsInOrder,
-      isLast: z.boolean(),
+      /** The latest `importedAt` that the caller knew of when it matched these rows. */
+      lastImportAt: z.int().min(0),
+      rows: z
+        .array(matchedRowSchema)
+        .max(ROWS_A_CALL)
+        .refine(repeatsNothing, { error: () => t("Two rows are about the same tool.") }),
       /** For the rows still to come, so that an import that cannot fit creates nothing. */
       placesNeededLater: z.int().min(0),
     }),
-    output: importRunSchema,
+    output: z.object({ run: importRunSchema, skipped: z.array(rowErrorSchema) }),
+  },
+  /** Takes back one part of an import. It is called until it says that it has finished. */
+  undoImport: {
+    access: "admin",
+    input: z.object({ runId: idField }),
+    output: undoTallySchema,
   },
 } as const satisfies Operations;

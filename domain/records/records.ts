@@ -192,6 +192,10 @@ const REFUSAL_MESSAGES = new Map<string | undefined, () => string>(
     "tool-retired": () => t("The office has retired this tool."),
     "not-counted": () => t("This item is no longer counted."),
     "unknown-tool": () => t("That tool is not in this company's inventory."),
+    "undone-tool": () =>
+      t(
+        "The office undid this tool's import, and the plan has no room to bring it back. Try again once it has.",
+      ),
     "unreadable-tool": () =>
       t("This tool's details are damaged on the server. Ask support to mend them."),
     "unknown-holder": () => t("That crew member or project is not in this company. Pick another."),

@@ -110,6 +110,11 @@ export const toolSchema = z.object({
     .nullable(),
   /** Set for a counted item. Its holder above is then the one that has the most. */
   stock: stockSchema.nullable(),
+  /** When an import last wrote it. */
+  importedAt: instant.optional(),
+  wasRetiredByImport: z.boolean().optional(),
+  /** Set when the import that added it was undone. It is then in no list, and holds no code. */
+  undone: z.object({ at: instant, wasActive: z.boolean() }).optional(),
   createdBy: z.string(),
   createdAt: instant,
   updatedAt: instant,

@@ -2,7 +2,7 @@ import type { DocumentData, DocumentReference } from "firebase-admin/firestore";
 
 import { companySchema } from "@/domain/company/company";
 import { memberSchema } from "@/domain/company/member";
-import { NOBODY } from "@/domain/holders/holder";
+import { type Holder, NOBODY } from "@/domain/holders/holder";
 import { MAX_RECORDS_A_CALL } from "@/domain/limits";
 import { type Decision, refusal, verdictSchema } from "@/domain/records/kinds/record-kind";
 import { trueTimeOf } from "@/domain/records/ordering";
@@ -32,6 +32,7 @@ import {
   unlessUnreadable,
 } from "@/functions/collections";
 import { activityRow } from "@/functions/shared/activity";
+import { bringBackHolders, bringBackTool } from "@/functions/shared/bring-back";
 import { holderDocument, survivorIn } from "@/functions/shared/holders";
 import { type Reader, runOptimistically } from "@/functions/shared/optimistic";
 import { saveTool } from "@/functions/shared/tools";
@@ -88,6 +89,7 @@ function decide(
   if (!author || !company) return refusal("not-a-member");
   if (!tool)
     return refusal(read(data.tools.doc(record.toolId)) ? "unreadable-tool" : "unknown-tool");
+  if (tool.undone) return refusal("undone-tool");
   if (destination && !read(destination)) return refusal("unknown-holder");
   if (tool.stock && namesUnknownHolder(data, read, record)) return refusal("unknown-holder");
   return judgeRecord(record, { tool, author, company }, log);
@@ -133,11 +135,30 @@ async function judgeOne(
   return { record: { ...record, ...verdict }, tool, log };
 }
 
+/** The tools and holders that these records name, and that the undo of an import has removed. */
+function undoneAmong(
+  data: CompanyData,
+  read: Reader,
+  records: readonly ArrivedRecord[],
+): { toolIds: string[]; holders: Holder[] } {
+  const waiting = records.filter((record) => !read(recordOf(data, record))?.state);
+  return {
+    toolIds: waiting.map(({ toolId }) => toolId).filter((id) => read(data.tools.doc(id))?.undone),
+    holders: waiting
+      .flatMap((record) => rulesOf(record.kind).holdersNamedBy(record))
+      .filter((holder) => {
+        const document = holderDocument(data, holder);
+        return document && read(document)?.isDeleted;
+      }),
+  };
+}
+
 /** Judges records on different tools with one read and one commit. Gives each that is still stored. */
 function judgeTogether(
   backend: Backend,
   data: CompanyData,
   records: readonly ArrivedRecord[],
+  { bringsBackUndone } = { bringsBackUndone: true },
 ): Promise<ToolRecord[]> {
   const needed = records.flatMap((record) => [
     recordOf(data, record),
@@ -149,6 +170,13 @@ function judgeTogether(
   ]);
 
   return runOptimistically(backend.db, [data.company, ...needed.flat()], async (read, writer) => {
+    const { toolIds, holders } = undoneAmong(data, read, records);
+    if (bringsBackUndone && toolIds.length + holders.length > 0) {
+      await bringBackHolders(backend.db, data, holders);
+      for (const id of toolIds) await bringBackTool(backend.db, data, id);
+      return judgeTogether(backend, data, records, { bringsBackUndone: false });
+    }
+
     const judgedEarlier: ToolRecord[] = [];
     const judgedNow: Judged[] = [];
     for (const record of records) {

@@ -2,7 +2,7 @@ import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 import { z } from "zod";
 
 import { AppError } from "@/domain/app-error";
-import { claimOf, codesOf, type ToolCode } from "@/domain/tools/codes";
+import { claimOf, codesOf, codesOnlyOn, type ToolCode } from "@/domain/tools/codes";
 import { alreadyOn, asCodeOwner } from "@/domain/tools/taken-code";
 import type { Tool } from "@/domain/tools/tool";
 import { type CompanyData, typed } from "@/functions/collections";
@@ -51,6 +51,19 @@ export async function findClaimedBy(
 ): Promise<ToolCode[]> {
   const taken = await findTakenCodes(transaction, data, codes);
   return taken.filter((code) => code.toolId === toolId);
+}
+
+/** The codes that these tools hold the claims to and are about to lose. With no `after`, that is all of them. */
+export async function findDroppedCodes(
+  transaction: Transaction,
+  data: CompanyData,
+  changes: readonly { before: Tool; after: Tool | null }[],
+): Promise<ToolCode[]> {
+  const ids = new Set(changes.map(({ before }) => before.id));
+  const codes = changes.flatMap(({ before, after }) =>
+    after ? codesOnlyOn(before, after) : codesOf(before),
+  );
+  return (await findTakenCodes(transaction, data, codes)).filter(({ toolId }) => ids.has(toolId));
 }
 
 export async function requireFreeCodes(

@@ -19,6 +19,30 @@ interface ToolGrowth {
   stored: number;
 }
 
+async function countTools(
+  transaction: Transaction,
+  { tools }: CompanyData,
+): Promise<{ stored: number; active: number }> {
+  const [stored, retired, undone] = await Promise.all([
+    countOf(transaction, tools),
+    countOf(transaction, tools.where("status", "==", "retired")),
+    countOf(transaction, tools.where("undone.wasActive", "==", true)),
+  ]);
+  return { stored, active: stored - retired - undone };
+}
+
+/** For tools that are stored already, and would come into use again. */
+export async function hasRoomForTools(
+  transaction: Transaction,
+  data: CompanyData,
+  count: number,
+): Promise<boolean> {
+  const { toolLimit } = await readCompany(transaction, data);
+  if (toolLimit === null) return true;
+  const { active } = await countTools(transaction, data);
+  return hasRoomFor(count, { toolLimit, activeToolCount: active });
+}
+
 /** It counts the tools only on a plan that has a limit, so Pro companies add tools side by side. */
 export async function requireRoomForTools(
   transaction: Transaction,
@@ -28,11 +52,8 @@ export async function requireRoomForTools(
   const { toolLimit } = await readCompany(transaction, data);
   if (toolLimit === null) return;
 
-  const [storedCount, retiredCount] = await Promise.all([
-    countOf(transaction, data.tools),
-    countOf(transaction, data.tools.where("status", "==", "retired")),
-  ]);
-  if (!hasRoomFor(growth.active, { toolLimit, activeToolCount: storedCount - retiredCount })) {
+  const { active, stored } = await countTools(transaction, data);
+  if (!hasRoomFor(growth.active, { toolLimit, activeToolCount: active })) {
     throw new AppError(
       "tool-limit",
       t("The free plan holds {{count}} tools. Move to Pro, or retire a tool.", {
@@ -41,7 +62,7 @@ export async function requireRoomForTools(
       }),
     );
   }
-  if (growth.stored > 0 && storedCount + growth.stored > MAX_FREE_TOOLS_WITH_RETIRED) {
+  if (growth.stored > 0 && stored + growth.stored > MAX_FREE_TOOLS_WITH_RETIRED) {
     throw new AppError(
       "too-many",
       t("The free plan keeps {{limit}} tools, retired ones included. Move to Pro to add more.", {

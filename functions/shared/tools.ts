@@ -13,7 +13,7 @@ export async function readTool(
   toolId: string,
 ): Promise<Tool> {
   const tool = (await transaction.get(data.tools.doc(toolId))).data();
-  if (!tool) throw new AppError("not-found", refusalMessageOf("unknown-tool"));
+  if (!tool || tool.undone) throw new AppError("not-found", refusalMessageOf("unknown-tool"));
   return tool;
 }
 

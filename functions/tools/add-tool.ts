@@ -8,6 +8,7 @@ import { companyData } from "@/functions/collections";
 import { readSurvivingCategory } from "@/functions/company/categories";
 import { requireOwnPhotos } from "@/functions/photos/sign-urls";
 import { doneBy, logActivity } from "@/functions/shared/activity";
+import { bringBackHolders } from "@/functions/shared/bring-back";
 import { claimCodes, requireFreeCodes } from "@/functions/shared/code-claims";
 import { requireRoomForTools } from "@/functions/shared/company-limits";
 import { readSurvivingHolder } from "@/functions/shared/holders";
@@ -22,6 +23,7 @@ export const addTool: Handler<"addTool"> = async (backend, caller, input) => {
   const now = backend.now();
   const happenedAt = trueTimeOf({ capturedAt, clockErrorMs, createdAt: now, followsAt: null });
 
+  await bringBackHolders(backend.db, data, [given.holder]);
   return backend.db.runTransaction(async (transaction) => {
     // A phone whose reply was lost sends the same tool again.
     const stored = (await transaction.get(data.tools.doc(id))).data();

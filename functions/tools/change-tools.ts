@@ -80,7 +80,7 @@ export const changeTools: Handler<"changeTools"> = (backend, caller, input) => {
     const leftOut: LeftOut[] = [];
     const changed: { before: Tool; after: Tool }[] = [];
     for (const snapshot of await transaction.getAll(...documents)) {
-      const before = snapshot.data();
+      const before = snapshot.get("undone") ? undefined : snapshot.data();
       if (!before || isAlreadyRetired(before, change)) {
         leftOut.push({ toolId: snapshot.id, reason: before ? "already_retired" : "not_on_server" });
         continue;

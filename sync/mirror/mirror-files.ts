@@ -6,7 +6,7 @@ import { memberSchema } from "@/domain/company/member";
 import { personSchema } from "@/domain/holders/person";
 import { projectSchema } from "@/domain/holders/project";
 import { ANSWERED_REQUEST_AGE_MS } from "@/domain/limits";
-import { byId, MIRRORED_NAMES, withTools } from "@/domain/mirror/mirror";
+import { byId, documentsIn, MIRRORED_NAMES, withTools } from "@/domain/mirror/mirror";
 import { requestSchema } from "@/domain/records/kinds/transfer";
 import { categorySchema } from "@/domain/tools/category";
 import { type Tool, toolSchema } from "@/domain/tools/tool";
@@ -94,7 +94,7 @@ export class MirrorFiles {
       ),
     }));
     this.parts = parts;
-    this.savedTools = this.store.getState().toolsById;
+    this.savedTools = documentsIn(this.store.getState(), "tools");
   }
 
   saveSoon(): void {
@@ -116,7 +116,10 @@ export class MirrorFiles {
     });
   }
 
-  private async save({ tools, toolsById, ...rest }: MirrorState): Promise<void> {
+  private async save(state: MirrorState): Promise<void> {
+    const { tools: listed, toolsById: _byId, undoneTools, ...rest } = state;
+    const tools = listed.concat([...undoneTools.values()]);
+    const toolsById = documentsIn(state, "tools");
     const { files } = this.services;
     // Another browser tab has written the mirror afresh. From then on it is that tab's to keep.
     const onDisk = await files.list(`${this.folder}/tools`);

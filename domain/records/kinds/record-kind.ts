@@ -54,6 +54,7 @@ export type RefusalCode =
   | "not-counted"
   | "unknown-tool"
   | "unreadable-tool"
+  | "undone-tool"
   | "unknown-holder"
   | "unknown-entry"
   | "not-own-entry"

@@ -17,7 +17,7 @@ export const composeCodeClaims: MigrationStep = {
   name: "compose-code-claims",
   documentsOf: (data) => data.tools,
   mayNeedChange: (tool) =>
-    CODE_FIELDS.some((field) => hasNewClaim({ field, code: tool[field] ?? "" })),
+    !tool.undone && CODE_FIELDS.some((field) => hasNewClaim({ field, code: tool[field] ?? "" })),
   async migrate(transaction, data, document) {
     const tool = toolSchema.parse(document.data());
     const codes = codesOf(tool).filter(hasNewClaim);

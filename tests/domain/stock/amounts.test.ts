@@ -1,7 +1,6 @@
 import fc from "fast-check";
 
 import { inventoryCsv } from "@/domain/import/exports";
-import { buildImportedTool } from "@/domain/import/imported-tool";
 import { byId, EMPTY_MIRROR } from "@/domain/mirror/mirror";
 import { crossedTransferIds } from "@/domain/records/kinds/transfer";
 import { applyRecord, withAmountStated } from "@/domain/records/records";
@@ -22,6 +21,7 @@ import {
   aTransfer,
 } from "@/tests/support/builders";
 import { previewOf } from "@/tests/support/import";
+import { afterImport, anInventory } from "@/tests/support/importing";
 
 const place = (id) => ({ type: "project", id });
 const [YARD, TRUCK, CLINIC, CLOSED] = ["yard", "truck", "clinic", "closed"].map(place);
@@ -158,9 +158,9 @@ describe("an item in two places", () => {
   });
 
   test("comes back from an export as one item with both amounts", () => {
-    const holderFor = ({ project }) => place(project.toLowerCase());
-    const tools = previewOf(inventoryCsv([cords], facts)).tools.map((row) =>
-      buildImportedTool(row, { owner: {}, at: at("12:00"), holder: holderFor(row) }, holderFor),
+    const { tools } = afterImport(
+      inventoryCsv([cords], facts),
+      anInventory({ projects: facts.projects }),
     );
 
     expect(tools.map(amounts)).toEqual([{ yard: 10, truck: 4 }]);

@@ -1,0 +1,123 @@
+import { EXPORT_FIELDS, type ImportField } from "@/domain/import/columns";
+import { cellsOf } from "@/domain/import/exports";
+import type { ImportedTool } from "@/domain/import/imported-tool";
+import type { RowError } from "@/domain/import/sheet";
+import { startOf } from "@/domain/language/dates";
+import { describeHolders } from "@/domain/stock/amounts";
+import { claimOf, codesOf, codesOnlyOn } from "@/domain/tools/codes";
+import { NO_COST, type ToolCost } from "@/domain/tools/cost";
+import { alreadyOn, asCodeOwner } from "@/domain/tools/taken-code";
+import type { Tool } from "@/domain/tools/tool";
+
+import { applyCost, applyRow, type ImportContext } from "./apply-row";
+import { codeOwnersAmong, type Inventory, matchRows } from "./match-rows";
+import { type CompanyNames, type Names, namesFor } from "./names";
+
+export type RowMark = "new" | "changed" | "same";
+
+/** Both are as an export writes them, and "" where there is nothing. */
+export interface CellChange {
+  field: ImportField;
+  before: string;
+  after: string;
+}
+
+export interface PlannedRow {
+  tool: ImportedTool;
+  mark: RowMark;
+  /** The company's tool that the row stands for. Null for a new one. */
+  toolId: string | null;
+  changes: CellChange[];
+}
+
+/** What importing some rows would do to a company. */
+export interface ImportPlan {
+  rows: PlannedRow[];
+  /** Rows with a code that belongs to another tool. */
+  errors: RowError[];
+  /** When an import last wrote any of the tools that the rows were matched with, or 0. */
+  lastImportAt: number;
+}
+
+/** `own` is the tool that the row stands for, and `owners` is by the `claimOf` of each code. */
+export function takenCodeError(
+  row: ImportedTool,
+  own: Tool | undefined,
+  owners: ReadonlyMap<string, Tool>,
+): RowError | null {
+  for (const code of own ? codesOnlyOn(row, own) : codesOf(row)) {
+    const owner = owners.get(claimOf(code));
+    if (owner) return { row: row.row, message: alreadyOn(code, asCodeOwner(owner)) };
+  }
+  return null;
+}
+
+const COMPARED_FIELDS = ["holder", ...EXPORT_FIELDS] as const;
+
+function textsOf(tool: Tool, cost: ToolCost, names: Names): string[] {
+  const directory = { ...names, sameAs: new Map() };
+  const cells = { ...cellsOf(tool, cost, directory), holder: describeHolders(tool, directory) };
+  return COMPARED_FIELDS.map((field) => String(cells[field] ?? ""));
+}
+
+function planUpdate(
+  row: ImportedTool,
+  tool: Tool,
+  cost: ToolCost,
+  context: ImportContext,
+): PlannedRow {
+  const planned = { tool: row, toolId: tool.id };
+  const [toolAfter, costAfter] = [applyRow(tool, row, context), applyCost(cost, row)];
+  if (toolAfter === tool && costAfter === cost) return { ...planned, mark: "same", changes: [] };
+
+  const was = textsOf(tool, cost, context.names);
+  const now = textsOf(toolAfter, costAfter, context.names);
+  const changes = COMPARED_FIELDS.map((field, position) => ({
+    field,
+    before: was[position] ?? "",
+    after: now[position] ?? "",
+  })).filter(({ before, after }) => before !== after);
+  return { ...planned, mark: "changed", changes };
+}
+
+/** A plan stores nothing, so it needs no real author, time or ids. */
+function trialContext(
+  rows: readonly ImportedTool[],
+  company: CompanyNames,
+  today: string,
+): ImportContext {
+  let idCount = 0;
+  const names = namesFor(rows, company, { companyId: "", userId: "" }, () => `new/${idCount++}`);
+  return { names, byMemberId: "", at: startOf(today), today };
+}
+
+export function planImport(
+  rows: readonly ImportedTool[],
+  inventory: Inventory & CompanyNames,
+  today: string,
+): ImportPlan {
+  const context = trialContext(rows, inventory, today);
+  const matches = matchRows(rows, inventory, context);
+  const owners = codeOwnersAmong(inventory.tools);
+  const lastImportAt = inventory.tools.reduce(
+    (last, { importedAt = 0 }) => Math.max(last, importedAt),
+    0,
+  );
+  const plan: ImportPlan = { rows: [], errors: [], lastImportAt };
+  for (const row of rows) {
+    const tool = matches.get(row);
+    const error = takenCodeError(row, tool, owners);
+    if (error) {
+      plan.errors.push(error);
+    } else if (tool) {
+      plan.rows.push(planUpdate(row, tool, inventory.costs.get(tool.id) ?? NO_COST, context));
+    } else {
+      plan.rows.push({ tool: row, mark: "new", toolId: null, changes: [] });
+    }
+  }
+  return plan;
+}
+
+export function countMarked(rows: readonly PlannedRow[], wanted: RowMark): number {
+  return rows.filter(({ mark }) => mark === wanted).length;
+}

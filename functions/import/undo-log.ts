@@ -1,0 +1,56 @@
+import type { CollectionReference, DocumentReference } from "firebase-admin/firestore";
+import { z } from "zod";
+
+import { type ImportRun, importRunSchema } from "@/domain/import/import-run";
+import { compareText } from "@/domain/records/ordering";
+import { toolCostSchema } from "@/domain/tools/cost";
+import { toolSchema } from "@/domain/tools/tool";
+import { type CompanyData, typed } from "@/functions/collections";
+import { hashOf } from "@/functions/shared/hash";
+
+// What an import notes so that it can be undone. It holds costs, and only the server reads it.
+
+const writtenToolSchema = z.object({
+  toolId: z.string(),
+  part: z.number(),
+  /** Null for a tool that the import added. */
+  before: z.object({ tool: toolSchema, cost: toolCostSchema }).nullable(),
+  /** Of the tool and its cost, as the import left them. */
+  fingerprint: z.string(),
+});
+export type WrittenTool = z.infer<typeof writtenToolSchema>;
+
+export const NAME_LISTS = ["people", "projects", "categories"] as const;
+
+const addedNameSchema = z.object({
+  list: z.enum(NAME_LISTS),
+  id: z.string(),
+  fingerprint: z.string(),
+});
+
+interface UndoLog {
+  run: DocumentReference<ImportRun>;
+  writtenTools: CollectionReference<WrittenTool>;
+  addedNames: CollectionReference<z.infer<typeof addedNameSchema>>;
+}
+
+export function undoLogOf(data: CompanyData, runId: string): UndoLog {
+  const run = typed(data.company.collection("imports"), importRunSchema).doc(runId);
+  return {
+    run,
+    writtenTools: typed(run.collection("writtenTools"), writtenToolSchema),
+    addedNames: typed(run.collection("addedNames"), addedNameSchema),
+  };
+}
+
+/** Firestore keeps a map's keys in no set order. */
+function withSortedKeys(_key: string, value: unknown): unknown {
+  if (typeof value !== "object" || value === null || Array.isArray(value)) return value;
+  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => compareText(a, b)));
+}
+
+/** It leaves out the marks of a write, so that once a later import is undone, an earlier one can be. */
+export function fingerprintOf(...documents: object[]): string {
+  const contents = documents.map((document) => ({ ...document, revision: 0, updatedAt: 0 }));
+  return hashOf(JSON.stringify(contents, withSortedKeys));
+}
