@@ -121,7 +121,9 @@ service cloud.firestore {
 
       function isOwnTransfer(transfer, id) {
         let fields = ['fromType', 'fromId', 'fromAtId', 'toType', 'toId', 'atId', 'amount', 'isCorrection', 'asksReceipt', 'backBy', 'photoKeys', 'comment', 'lat', 'lng'];
-        return isOwnRecord(transfer, id, 'transfer', fields)
+        let loadFields = 'groupPhotoOnly' in transfer ? ['groupPhotoOnly'] : [];
+        return isOwnRecord(transfer, id, 'transfer', fields.concat(loadFields))
+          && transfer.get('groupPhotoOnly', true) == true
           && isHolder(transfer.fromType, transfer.fromId)
           && (transfer.fromAtId == null || isId(transfer.fromAtId))
           && isHolder(transfer.toType, transfer.toId)
@@ -203,6 +205,17 @@ service cloud.firestore {
           && (!('day' in news) || isCalendarDay(news.day));
       }
 
+      function isCode(value) {
+        return value is string && value == value.trim() && value.size() > 0 && value.replace('(?s).', 'x').size() <= 1000;
+      }
+
+      // That the tool has no tag or photo yet is checked by the server when it judges the tagging.
+      function isOwnTagging(tagging, id) {
+        return isOwnRecord(tagging, id, 'tagging', ['tagCode', 'photoKey'])
+          && ((tagging.photoKey == null && isCode(tagging.tagCode))
+            || (tagging.tagCode == null && isOwnPhoto(tagging.photoKey)));
+      }
+
       function isOwnNote(note, id) {
         return isOwnRecord(note, id, 'note', ['text'])
           && isText(note.text);
@@ -264,6 +277,10 @@ service cloud.firestore {
       match /returnUpdates/{id} {
         allow read: if isMember();
         allow create: if isMember() && isOwnReturnUpdate(request.resource.data, id);
+      }
+      match /taggings/{id} {
+        allow read: if isMember();
+        allow create: if isMember() && isOwnTagging(request.resource.data, id);
       }
       match /notes/{id} {
         allow read: if isMember();

@@ -33,6 +33,7 @@ const ADDRESSES: LinkingOptions<StackParams>["config"] = {
       },
     },
     Scan: "scan",
+    Tagging: "tag-and-photograph",
     AddTool: "add-tool",
     ToolDetail: "tools/:toolId",
     EditTool: "tools/:toolId/edit",

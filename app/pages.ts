@@ -25,6 +25,7 @@ export const PAGES: Record<PageName, Page> = {
   Approvals: { title: () => t("Approvals"), under: "ToDo" },
   Inventory: { title: () => t("Inventory") },
   Scan: { title: () => t("Scan"), under: "Inventory" },
+  Tagging: { title: () => t("Tag and photograph"), under: "Inventory" },
   AddTool: { title: () => t("Add tool"), under: "Inventory" },
   ToolDetail: { title: () => t("Tool"), under: "Inventory" },
   EditTool: { title: () => t("Edit tool"), under: "Inventory" },

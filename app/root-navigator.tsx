@@ -39,6 +39,7 @@ import { StartScreen } from "./screens/start-screen";
 import { StopMailScreen } from "./screens/stop-mail-screen";
 import { SupportDeskScreen } from "./screens/support-desk-screen";
 import { SupportScreen } from "./screens/support-screen";
+import { TaggingScreen } from "./screens/tagging-screen";
 import { ToolDetailScreen } from "./screens/tool-detail-screen";
 import { TransferScreen } from "./screens/transfer-screen";
 import { SidebarLayout } from "./sidebar-layout";
@@ -81,6 +82,7 @@ export function RootNavigator(): ReactElement {
             <Stack.Screen name="Guide" component={GuideScreen} />
             <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>
               <Stack.Screen name="Scan" component={ScanScreen} />
+              <Stack.Screen name="Tagging" component={TaggingScreen} />
               <Stack.Screen name="Count" component={CountScreen} />
               <Stack.Screen name="AddTool" component={AddToolScreen} />
               <Stack.Screen name="EditTool" component={EditToolScreen} />

@@ -32,6 +32,7 @@ export type StackParams = {
   StopMail: Partial<StopLink> | undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Scan: undefined;
+  Tagging: undefined;
   ToolDetail: { toolId: string; tab?: HistoryTab };
   /** `holderId` is who the new tool starts with. */
   AddTool: (Correction & { code?: string; codeField?: CodeField; holderId?: string }) | undefined;

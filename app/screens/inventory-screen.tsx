@@ -18,6 +18,7 @@ import { OnboardingCard } from "@/components/onboarding/onboarding-card";
 import { CorrectedQuery } from "@/components/search/corrected-query";
 import { OfferedTools } from "@/components/search/offered-tools";
 import { SyncBanner } from "@/components/sync/sync-banner";
+import { TaggingBanner } from "@/components/tagging/tagging-banner";
 import { FloatingButton } from "@/components/ui/floating-button";
 import { Screen } from "@/components/ui/layout/screen";
 import { t } from "@/domain/language/words";
@@ -90,6 +91,7 @@ export function InventoryScreen({
                   onChangeView={(next) => tab.setParams({ view: next })}
                 />
               )}
+              <TaggingBanner filter={control.filter} counts={counts} />
               <CorrectedQuery query={correctedQuery} />
               {tools.length > 0 && offer}
               {tools.length > 0 && (

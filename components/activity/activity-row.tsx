@@ -39,6 +39,7 @@ const KIND_TONES: Record<ActivityKind, Tone> = {
   stock: "grey",
   note: "grey",
   returnUpdate: "grey",
+  tagging: "grey",
   edited: "grey",
   field_set: "grey",
   retired: "grey",

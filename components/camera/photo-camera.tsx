@@ -16,7 +16,7 @@ import { ShutterButton } from "./shutter-button";
 import { TorchButton } from "./torch-button";
 import { type Camera, useCamera } from "./use-camera";
 
-const noCameraAdvice = () => ({
+const noCameraAdvice = (): Record<"notAllowed" | "failed", string> => ({
   notAllowed: t("Toolhand needs the camera to photograph tools. Allow it in your settings."),
   failed: t("Close any other app that is using it and try again."),
 });
@@ -35,6 +35,8 @@ interface PhotoCameraProps extends CameraWords {
   onPhoto: (uri: string) => Promise<unknown>;
   /** Called once the photo is saved, or when the user backs out. */
   onClose: () => void;
+  /** Its preview is gone, so another can start. */
+  onClosed?: () => void;
 }
 
 /** The app's own full-screen camera. Its shutter saves the photo, with no step to confirm it. */
@@ -42,6 +44,7 @@ export function PhotoCamera({
   visible,
   onPhoto,
   onClose,
+  onClosed,
   ...words
 }: PhotoCameraProps): ReactElement {
   const shutter = useAction(async (camera: Camera) => {
@@ -57,7 +60,7 @@ export function PhotoCamera({
   }
 
   return (
-    <PhotoModal label={t("Camera")} onClose={backOut}>
+    <PhotoModal label={t("Camera")} onClose={backOut} onClosed={onClosed}>
       {visible && <OpenCamera {...words} shutter={shutter} onClose={backOut} />}
     </PhotoModal>
   );

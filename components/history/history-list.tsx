@@ -77,6 +77,7 @@ export function HistoryList({ tool, kind, header, onScroll }: HistoryListProps):
       case "note":
         return <NoteCard note={entry} now={now} onDelete={() => setNoteToDelete(entry)} />;
       case "returnUpdate":
+      case "tagging":
         return null;
       case "stock":
         return <StockChangeCard entry={entry} now={now} />;

@@ -14,7 +14,7 @@ import type { FilterControl } from "./use-inventory-filter";
 
 export function FilterChips({ filter, onChange }: FilterControl): ReactElement {
   const categories = useCompanyView((view) => view.categories);
-  const { showRetired } = filter;
+  const { noTag, noPhoto, showRetired } = filter;
 
   return (
     <ChipRow>
@@ -36,6 +36,12 @@ export function FilterChips({ filter, onChange }: FilterControl): ReactElement {
         }))}
         value={filter.notSeenFor}
         onChange={(notSeenFor) => onChange({ notSeenFor })}
+      />
+      <Chip label={t("No tag")} selected={noTag} onPress={() => onChange({ noTag: !noTag })} />
+      <Chip
+        label={t("No photo")}
+        selected={noPhoto}
+        onPress={() => onChange({ noPhoto: !noPhoto })}
       />
       <Chip
         label={t("Show retired")}

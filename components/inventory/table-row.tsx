@@ -4,10 +4,12 @@ import { StyleSheet, View } from "react-native";
 import { useToolLink } from "@/components/navigation/use-tool-link";
 import { Photo } from "@/components/photos/photo";
 import { ToolStatusPill } from "@/components/tool/tool-status-pill";
+import { useBorrowedPhoto } from "@/components/tool/use-borrowed-photo";
 import { CheckMark } from "@/components/ui/check-mark";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { formatDay } from "@/domain/language/dates";
+import { t } from "@/domain/language/words";
 import { describeStock } from "@/domain/stock/stock";
 import { coverKeyOf } from "@/domain/tools/tool";
 import { toolNumberOf } from "@/domain/tools/tool-number";
@@ -80,17 +82,23 @@ function RowControl({ onHover, ...pickable }: RowControlProps): ReactElement {
 }
 
 function ToolName({ tool, isPicked }: PickableTool): ReactElement {
+  const borrowedKey = useBorrowedPhoto(tool);
   const make = [tool.brand, tool.model].filter(Boolean).join(" ");
   const detail = tool.stock ? describeStock(tool.stock) : make;
   return (
     <View style={styles.name}>
       {isPicked !== undefined && <CheckMark checked={isPicked} />}
-      <Photo photoKey={coverKeyOf(tool)} size={touch.target} />
+      <Photo
+        photoKey={borrowedKey ?? coverKeyOf(tool)}
+        isFaded={!!borrowedKey}
+        size={touch.target}
+      />
       <View style={styles.words}>
         <Text variant="strong" tone="brand">
           {tool.name}
         </Text>
         {detail !== "" && <Plain text={detail} />}
+        {!!borrowedKey && <Plain text={t("Photo of the same model")} />}
       </View>
     </View>
   );

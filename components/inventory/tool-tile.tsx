@@ -3,10 +3,13 @@ import { StyleSheet, View } from "react-native";
 
 import { Photo } from "@/components/photos/photo";
 import { ToolStatusPill } from "@/components/tool/tool-status-pill";
+import { useBorrowedPhoto } from "@/components/tool/use-borrowed-photo";
 import { CheckMark } from "@/components/ui/check-mark";
+import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { Holder } from "@/domain/holders/holder";
+import { t } from "@/domain/language/words";
 import { amountAt } from "@/domain/stock/amounts";
 import { describeStock } from "@/domain/stock/stock";
 import { coverKeyOf, type Tool } from "@/domain/tools/tool";
@@ -28,11 +31,16 @@ function figureOf(tool: Tool, listed: Holder | null): string | null {
 export const ToolTile = memo(function ToolTile(props: PickableTool): ReactElement {
   const { tool, isPicked } = props;
   const press = useToolPress(props);
+  const borrowedKey = useBorrowedPhoto(tool);
   const figure = figureOf(tool, tool.stock ? use(ListedHolderContext) : null);
 
   return (
     <Touchable {...press} pressedScale={0.98} style={[styles.tile, isPicked && styles.picked]}>
-      <Photo photoKey={coverKeyOf(tool)} style={styles.photo} />
+      <Photo
+        photoKey={borrowedKey ?? coverKeyOf(tool)}
+        isFaded={!!borrowedKey}
+        style={styles.photo}
+      />
       <View style={styles.words}>
         <Text variant="strong" numberOfLines={2}>
           {tool.name}
@@ -41,6 +49,9 @@ export const ToolTile = memo(function ToolTile(props: PickableTool): ReactElemen
       </View>
       <View style={styles.overPhoto}>
         <ToolStatusPill tool={tool} />
+        {!!borrowedKey && (
+          <Pill label={t("Same model")} tone="grey" icon="content-copy" style={styles.borrowed} />
+        )}
         <View style={styles.photoFoot}>
           {figure !== null && (
             <View style={styles.figure}>
@@ -89,6 +100,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     padding: spacing.sm,
   },
+  borrowed: { alignSelf: "center" },
   photoFoot: { flexDirection: "row", alignItems: "flex-end", gap: spacing.xs },
   figure: {
     flexShrink: 1,

@@ -21,6 +21,8 @@ interface PhotoProps {
   size?: number;
   /** Leave it out where the words beside the photo say what it shows. */
   label?: string;
+  /** For a photo that is borrowed from another tool. */
+  isFaded?: boolean;
   /** Reports width over height once the photo has loaded. */
   onShape?: (shape: number) => void;
   style?: StyleProp<ViewStyle>;
@@ -33,6 +35,7 @@ export function Photo({
   fit = "cover",
   size,
   label,
+  isFaded = false,
   onShape,
   style,
 }: PhotoProps): ReactElement {
@@ -45,7 +48,7 @@ export function Photo({
     ? ({ role: "img", accessible: true, "aria-label": label } as const)
     : {};
   return (
-    <View {...description} style={[styles.frame, square, style]}>
+    <View {...description} style={[styles.frame, square, isFaded && styles.faded, style]}>
       <Icon
         name={photoKey ? "image" : "handyman"}
         size={size ? size * 0.45 : 44}
@@ -90,4 +93,5 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: colors.border,
   },
+  faded: { opacity: 0.55 },
 });

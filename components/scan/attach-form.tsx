@@ -8,10 +8,12 @@ import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
 import { tidyCode } from "@/domain/code-lookup";
 import { t } from "@/domain/language/words";
+import { attachableFieldsOf } from "@/domain/scanning/attaching";
 import { freeFieldFor, type ScannedCode } from "@/domain/scanning/scanned-code";
-import { CODE_FIELDS, CODE_LABELS } from "@/domain/tools/codes";
+import { CODE_LABELS } from "@/domain/tools/codes";
 import type { Tool } from "@/domain/tools/tool";
 import { shortenCode } from "@/domain/tools/tool-number";
+import { useMe } from "@/hooks/use-company-view";
 
 import { CodeReadout } from "./code-readout";
 import type { AttachCode } from "./use-attach-code";
@@ -24,14 +26,15 @@ interface AttachFormProps {
 }
 
 export function AttachForm({ code, tool, attach, onBack }: AttachFormProps): ReactElement {
-  const [chosen, setChosen] = useState(freeFieldFor(code, tool));
+  const fields = attachableFieldsOf(useMe(), tool);
+  const [chosen, setChosen] = useState(fields.length > 1 ? freeFieldFor(code, tool) : "tagCode");
 
   return (
     <>
       <CodeReadout code={code} />
       <Section label={t("Save it as")}>
         <RowGroup>
-          {CODE_FIELDS.map((field) => (
+          {fields.map((field) => (
             <ListRow
               key={field}
               title={CODE_LABELS[field]()}
@@ -53,9 +56,7 @@ export function AttachForm({ code, tool, attach, onBack }: AttachFormProps): Rea
           label={t("Attach")}
           disabled={chosen === null}
           loading={attach.isRunning}
-          onPress={() =>
-            chosen && attach.run(tool.id, { field: chosen, code: tidyCode(code.text) })
-          }
+          onPress={() => chosen && attach.run(tool, { field: chosen, code: tidyCode(code.text) })}
         />
       </ButtonRow>
     </>

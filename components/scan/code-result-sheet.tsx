@@ -9,8 +9,8 @@ import { Sheet } from "@/components/ui/sheets/sheet";
 import { tidyCode } from "@/domain/code-lookup";
 import { isToolLink } from "@/domain/labels/label-links";
 import { t } from "@/domain/language/words";
-import { MAX_CODE_LENGTH } from "@/domain/limits";
-import { mayAttachTo, type ScannedCode } from "@/domain/scanning/scanned-code";
+import { mayAttachTo } from "@/domain/scanning/attaching";
+import { type ScannedCode, whyTooLong } from "@/domain/scanning/scanned-code";
 import type { Tool } from "@/domain/tools/tool";
 import { useCodeLookup } from "@/hooks/use-code-lookup";
 import { useCompanyView } from "@/hooks/use-company-view";
@@ -103,15 +103,8 @@ export function CodeResultSheet({
 
 export function NewCodeActions({ code, onAdd, onAttach }: NewCodeActionsProps): ReactElement {
   const mayAttach = useCompanyView(({ me, tools }) => tools.some((tool) => mayAttachTo(me, tool)));
-  if (tidyCode(code.text).length > MAX_CODE_LENGTH) {
-    return (
-      <InlineError
-        message={t("A tool's code holds at most {{limit}} characters. Scan another label.", {
-          limit: MAX_CODE_LENGTH,
-        })}
-      />
-    );
-  }
+  const problem = whyTooLong(code);
+  if (problem) return <InlineError message={problem} />;
 
   return (
     <>

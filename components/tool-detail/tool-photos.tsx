@@ -12,6 +12,7 @@ import { PageArrows } from "@/components/photos/page-arrows";
 import { Photo } from "@/components/photos/photo";
 import { PhotoCount } from "@/components/photos/photo-count";
 import { PhotoViewer } from "@/components/photos/photo-viewer";
+import { useBorrowedPhoto } from "@/components/tool/use-borrowed-photo";
 import { Illustration } from "@/components/ui/illustrations/illustration";
 import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
@@ -33,7 +34,8 @@ export function ToolPhotos({ tool, style }: ToolPhotosProps): ReactElement {
   const [page, setPage] = useState(0);
   const [viewed, setViewed] = useState<number | null>(null);
 
-  const coverKey = coverKeyOf(tool);
+  const borrowedKey = useBorrowedPhoto(tool);
+  const coverKey = borrowedKey ?? coverKeyOf(tool);
   if (coverKey === null) {
     // This frame stays when the first photo arrives, and is not laid out again then.
     return (
@@ -46,8 +48,9 @@ export function ToolPhotos({ tool, style }: ToolPhotosProps): ReactElement {
     );
   }
 
-  const isBorrowed = tool.photoKeys.length === 0;
-  const photoKeys = isBorrowed ? [coverKey] : tool.photoKeys;
+  const hasOwnPhotos = tool.photoKeys.length > 0;
+  const photoKeys = hasOwnPhotos ? tool.photoKeys : [coverKey];
+  const origin = borrowedKey ? t("Same model, not this tool") : t("Last condition photo");
   const count = photoKeys.length;
   const index = Math.max(0, Math.min(page, count - 1));
 
@@ -92,19 +95,19 @@ export function ToolPhotos({ tool, style }: ToolPhotosProps): ReactElement {
         />
       )}
       <PhotoCount index={index} count={count} />
-      {isBorrowed && (
+      {!hasOwnPhotos && (
         <Pill
-          label={t("Last condition photo")}
+          label={origin}
           tone="grey"
-          icon="history"
-          style={styles.borrowed}
+          icon={borrowedKey ? "content-copy" : "history"}
+          style={styles.origin}
         />
       )}
       <PhotoViewer
         photoKeys={photoKeys}
         openAt={viewed}
         title={tool.name}
-        caption={isBorrowed ? t("Last condition photo") : undefined}
+        caption={hasOwnPhotos ? undefined : origin}
         onClose={() => setViewed(null)}
       />
     </View>
@@ -120,5 +123,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xl,
   },
   photo: { flex: 1 },
-  borrowed: { position: "absolute", left: spacing.lg, bottom: spacing.md, pointerEvents: "none" },
+  origin: { position: "absolute", left: spacing.lg, bottom: spacing.md, pointerEvents: "none" },
 });

@@ -29,7 +29,7 @@ export const KIND_GROUPS: Record<KindGroup, { label: () => string; kinds: Activi
   service: { label: () => t("Service"), kinds: ["service"] },
   notes: { label: () => t("Notes"), kinds: ["note"] },
   stock: { label: () => t("Stock"), kinds: ["stock"] },
-  edits: { label: () => t("Edits"), kinds: ["edited", "field_set", "returnUpdate"] },
+  edits: { label: () => t("Edits"), kinds: ["edited", "field_set", "returnUpdate", "tagging"] },
   retired: { label: () => t("Retired and restored"), kinds: ["retired", "restored"] },
 };
 

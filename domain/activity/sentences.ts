@@ -4,6 +4,7 @@ import { t } from "@/domain/language/words";
 import { serviceTitleOf } from "@/domain/records/kinds/service-entry";
 import { describeStock } from "@/domain/stock/stock";
 import { describeLoss } from "@/domain/tools/tool";
+import { shortenCode } from "@/domain/tools/tool-number";
 
 import type { Activity, ActivityKind } from "./activity";
 import { fieldSetSentenceOf, retirementSentenceOf } from "./change-sentences";
@@ -27,6 +28,7 @@ export const KIND_LABELS: Record<ActivityKind, () => string> = {
   stock: () => t("Stock"),
   note: () => t("Note"),
   returnUpdate: () => t("Loan or rental"),
+  tagging: () => t("Tag or photo"),
   edited: () => t("Edit", { context: "noun" }),
   field_set: () => t("Edit", { context: "noun" }),
   retired: () => t("Retired"),
@@ -144,6 +146,10 @@ export function sentenceOf(row: Activity, directory: Directory, currency: string
       return countSentenceOf(row, by, directory);
     case "returnUpdate":
       return returnSentenceOf(row.update, by);
+    case "tagging":
+      return row.tagCode === null
+        ? t("{{by}} photographed it", { by })
+        : t("{{by}} gave it the tag {{code}}", { by, code: shortenCode(row.tagCode) });
     case "note":
       return t("{{by}} added a note", { by });
     case "edited":

@@ -6,6 +6,7 @@ import { t } from "@/domain/language/words";
 import { MAX_TRANSFER_PHOTOS } from "@/domain/limits";
 import type { CompanyView } from "@/domain/mirror/company-view";
 import { findNamed } from "@/domain/named";
+import { groupPhotosIn, withGroupPhotoMarked } from "@/domain/records/group-photos";
 import type { Stamp } from "@/domain/records/kinds/record-kind";
 import { NO_COORDINATES } from "@/domain/records/location";
 import {
@@ -80,9 +81,11 @@ export function recordItems(
 ): RecordItem[] {
   const [first, second] = entries;
   const batchId = first && second ? first.id : null;
-  return entries.map((entry) =>
+  const items = entries.map((entry) =>
     recordItemAt(entry, view, moment, { followsAt: lastKnownEventAt(view, entry.toolId), batchId }),
   );
+  const groupPhotos = groupPhotosIn(items.map(({ record }) => record));
+  return items.map((item) => ({ ...item, record: withGroupPhotoMarked(item.record, groupPhotos) }));
 }
 
 /** A refused record with new content. It keeps its id and its time, and leaves any batch. */
@@ -99,7 +102,9 @@ export function correctedRecordItem(
       ? { ...toolNow, holderType: before.fromType, holderId: before.fromId, atId: before.fromAtId }
       : toolNow;
   const stamp = { ...stampFor(view, item), followsAt: before.followsAt };
-  const record = captureRecord({ ...entry, id: before.id }, stamp, tool, view.company.timeZone);
+  const captured = captureRecord({ ...entry, id: before.id }, stamp, tool, view.company.timeZone);
+  const groupPhotos = before.kind === "transfer" && before.groupPhotoOnly ? before.photoKeys : [];
+  const record = withGroupPhotoMarked(captured, new Set(groupPhotos));
   return { ...item, ...namesFor(record, view), record };
 }
 

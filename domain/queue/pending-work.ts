@@ -3,9 +3,10 @@ import { formatNumber } from "@/domain/language/numbers";
 import { t } from "@/domain/language/words";
 import type { CompanyView } from "@/domain/mirror/company-view";
 import { SERVICE_TYPE_LABELS } from "@/domain/records/kinds/service-entry";
-import { rulesOf } from "@/domain/records/records";
-import { codesOf, hasCode } from "@/domain/tools/codes";
+import { codeGivenBy, rulesOf } from "@/domain/records/records";
+import { codesOf, findByCode, hasCode } from "@/domain/tools/codes";
 import { alreadyOn, asCodeOwner } from "@/domain/tools/taken-code";
+import { describeCode } from "@/domain/tools/tool-number";
 
 import type { FormRoute } from "./form-draft";
 import { type AdditionItem, type RecordItem, photosOf, type QueueItem } from "./queue-item";
@@ -20,7 +21,7 @@ const ADDITION_LABELS: Record<AdditionItem["type"], () => string> = {
   count: () => t("Count", { context: "noun" }),
 };
 
-type ItemKind = AdditionItem["type"] | RecordItem["record"]["kind"] | "correction";
+type ItemKind = AdditionItem["type"] | RecordItem["record"]["kind"] | "correction" | "firstPhoto";
 
 const DISCARD_QUESTIONS: Record<ItemKind, () => string> = {
   transfer: () => t("Discard this transfer?"),
@@ -30,6 +31,8 @@ const DISCARD_QUESTIONS: Record<ItemKind, () => string> = {
   note: () => t("Discard this note?"),
   check: () => t("Discard this check?"),
   returnUpdate: () => t("Discard this loan or rental change?"),
+  tagging: () => t("Discard this tag?"),
+  firstPhoto: () => t("Discard this photo?"),
   newTool: () => t("Discard this new tool?"),
   newPerson: () => t("Discard this new person?"),
   newProject: () => t("Discard this new project?"),
@@ -45,6 +48,8 @@ const SENT_LABELS: Record<ItemKind, () => string> = {
   note: () => t("Note sent"),
   check: () => t("Check sent"),
   returnUpdate: () => t("Loan or rental change sent"),
+  tagging: () => t("Tag sent"),
+  firstPhoto: () => t("Photo added"),
   newTool: () => t("New tool sent"),
   newPerson: () => t("New person sent"),
   newProject: () => t("New project sent"),
@@ -56,7 +61,12 @@ function isHolderCorrection(item: QueueItem): boolean {
   return item.type === "record" && item.record.kind === "transfer" && item.record.isCorrection;
 }
 
+function isFirstPhoto(item: QueueItem): boolean {
+  return item.type === "record" && item.record.kind === "tagging" && item.record.photoKey !== null;
+}
+
 function kindOf(item: QueueItem): ItemKind {
+  if (isFirstPhoto(item)) return "firstPhoto";
   if (isHolderCorrection(item)) return "correction";
   return item.type === "record" ? item.record.kind : item.type;
 }
@@ -88,7 +98,7 @@ export function refusalOf({ progress }: QueueItem): Refusal | null {
 /** Names the taken code or the limit, where the mirror knows it. */
 export function refusalTextOf(
   item: QueueItem,
-  { toolById, company }: Pick<CompanyView, "toolById" | "company">,
+  { tools, toolById, company }: Pick<CompanyView, "tools" | "toolById" | "company">,
 ): string | undefined {
   const refusal = refusalOf(item);
   if (!refusal) return undefined;
@@ -98,6 +108,10 @@ export function refusalTextOf(
       defaultValue_one: "The free plan holds {{count}} tool. Move to Pro, or retire a tool.",
     });
   }
+  const tag = item.type === "record" && refusal.reason === "tag-taken" && codeGivenBy(item.record);
+  const tagged = tag && findByCode(tools, tag);
+  if (tagged) return alreadyOn(tag, asCodeOwner(tagged));
+
   const owner = refusal.toolId ? toolById(refusal.toolId) : undefined;
   const codes = item.type === "newTool" ? codesOf(item.tool) : [];
   const taken = owner && codes.find((code) => hasCode(owner, code));
@@ -112,6 +126,9 @@ export function itemTitle(item: QueueItem, nameOf?: (holder: Holder) => string):
   const amount = record.kind === "transfer" ? record.amount : null;
   const toolName = amount ? `${item.toolName} × ${formatNumber(amount)}` : item.toolName;
   if (isHolderCorrection(item)) return `${toolName} · ${t("Correction")}`;
+  if (isFirstPhoto(item)) return `${toolName} · ${t("Photo")}`;
+  const tag = codeGivenBy(record);
+  if (tag) return `${toolName} · ${describeCode(tag)}`;
   const destination = rulesOf(record.kind).destinationOf(record);
   if (destination?.type === "none") return `${toolName} → ${t("Returned")}`;
   const destinationName = destination && nameOf ? nameOf(destination) : item.destinationName;

@@ -1,8 +1,8 @@
 import { hasRoomFor } from "@/domain/company/company";
 import { countingOf } from "@/domain/counts/saved-count";
 import type { Mirror } from "@/domain/mirror/mirror";
-import { judgeRecord, rulesOf, type SentRecord } from "@/domain/records/records";
-import { codesOf, hasCode } from "@/domain/tools/codes";
+import { codeGivenBy, judgeRecord, rulesOf, type SentRecord } from "@/domain/records/records";
+import { codesOf, findByCode, hasCode } from "@/domain/tools/codes";
 import { countActive } from "@/domain/tools/tool";
 
 import {
@@ -142,6 +142,8 @@ export function isRefusalOutdated(item: QueueItem, mirror: Mirror): boolean {
     const tool = toolsById.get(item.record.toolId);
     const author = members.get(item.record.byMemberId);
     if (!tool || !author || tool.revision <= (progress.toolRevision ?? Infinity)) return false;
+    const code = codeGivenBy(item.record);
+    if (code && !hasCode(tool, code) && findByCode(mirror.tools, code)) return false;
     return judgeRecord(item.record, { tool, author, company }).state !== "refused";
   }
   if (item.type !== "newTool") return false;

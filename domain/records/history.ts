@@ -16,10 +16,12 @@ export type HistoryEntry = OrderedRecord & {
 };
 
 /** The tabs of a tool's page. Checks are listed among the transfers. */
-export type HistoryTab = Exclude<RecordKind, "check" | "returnUpdate">;
+export type HistoryTab = Exclude<RecordKind, "check" | "returnUpdate" | "tagging">;
 
-/** A tool's page shows a return update only by its effect. The office's feed lists each. */
-export const HISTORY_KINDS = RECORD_KINDS.filter((kind) => kind !== "returnUpdate");
+/** A tool's page shows a return update or a tagging only by its effect. The office's feed lists each. */
+export const HISTORY_KINDS = RECORD_KINDS.filter(
+  (kind) => kind !== "returnUpdate" && kind !== "tagging",
+);
 
 export type EntryOf<Kind extends RecordKind> = OfKind<HistoryEntry, Kind>;
 

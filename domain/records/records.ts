@@ -4,6 +4,7 @@ import { countActivitySchema } from "@/domain/counts/count-row";
 import { type Directory, type Holder, survivorOf } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { amountMovedBy } from "@/domain/stock/amount-changes";
+import type { ToolCode } from "@/domain/tools/codes";
 import { holderOf, type Tool } from "@/domain/tools/tool";
 
 import {
@@ -41,6 +42,12 @@ import {
   stockRules,
 } from "./kinds/stock-change";
 import {
+  capturedTaggingSchema,
+  taggingActivitySchema,
+  taggingEntrySchema,
+  taggingRules,
+} from "./kinds/tagging";
+import {
   capturedTransferSchema,
   transferActivitySchema,
   transferEntrySchema,
@@ -55,6 +62,7 @@ export const recordEntrySchema = z.discriminatedUnion("kind", [
   stockEntrySchema,
   checkEntrySchema,
   returnEntrySchema,
+  taggingEntrySchema,
 ]);
 export type RecordEntry = z.infer<typeof recordEntrySchema>;
 
@@ -66,6 +74,7 @@ export const capturedRecordSchema = z.discriminatedUnion("kind", [
   capturedStockChangeSchema,
   capturedCheckSchema,
   capturedReturnSchema,
+  capturedTaggingSchema,
 ]);
 export type CapturedRecord = z.infer<typeof capturedRecordSchema>;
 
@@ -78,6 +87,7 @@ export const recordActivitySchema = z.discriminatedUnion("kind", [
   checkActivitySchema,
   countActivitySchema,
   returnActivitySchema,
+  taggingActivitySchema,
 ]);
 
 export type RecordKind = CapturedRecord["kind"];
@@ -97,6 +107,7 @@ const RECORD_RULES: { [Kind in RecordKind]: RulesFor<Kind> } = {
   stock: stockRules,
   check: checkRules,
   returnUpdate: returnRules,
+  tagging: taggingRules,
 };
 
 export const RECORD_KINDS = capturedRecordSchema.options.map(({ shape }) => shape.kind.value);
@@ -136,6 +147,12 @@ export function captureRecord(
 
 export function photoKeysOf(record: CapturedRecord): string[] {
   return rulesOf(record.kind).photoKeysOf(record);
+}
+
+/** The code that the record gives its tool. It is refused if another tool has that code. */
+export function codeGivenBy(record: CapturedRecord): ToolCode | null {
+  if (record.kind !== "tagging" || record.tagCode === null) return null;
+  return { field: "tagCode", code: record.tagCode };
 }
 
 export function withHolders<Given extends CapturedRecord>(
@@ -204,6 +221,15 @@ const REFUSAL_MESSAGES = new Map<string | undefined, () => string>(
     "not-own-loan": () => t("Only an admin or whoever lent a tool can extend the loan."),
     "not-own-tool": () => t("Only an admin or whoever added a tool can change its rental."),
     "not-rented": () => t("This tool is no longer marked as rented."),
+    "tag-taken": () => t("This sticker is already on another tool. Use a new one."),
+    "has-tag": () =>
+      t(
+        "This tool already has another tag. Only an admin or whoever added it can replace that, in Edit.",
+      ),
+    "has-photos": () =>
+      t(
+        "This tool already has photos. Only an admin or whoever added it can change them, in Edit.",
+      ),
     "not-a-member": () => t("You are not in this company."),
   } satisfies Record<RefusalCode, () => string>),
 );

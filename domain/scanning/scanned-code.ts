@@ -1,11 +1,10 @@
 import { z } from "zod";
 
 import { isRetailBarcode, tidyCode } from "@/domain/code-lookup";
-import type { Member } from "@/domain/company/member";
-import { mayChange } from "@/domain/company/permissions";
+import { t } from "@/domain/language/words";
+import { MAX_CODE_LENGTH } from "@/domain/limits";
 import { isLabelNumber } from "@/domain/labels/label-links";
 import { CODE_FIELDS, type CodeField, type ToolCodes } from "@/domain/tools/codes";
-import type { Tool } from "@/domain/tools/tool";
 
 const RETAIL_SYMBOLOGIES = ["ean8", "ean13", "itf14", "upc_a", "upc_e"];
 const PLAIN_NUMBER = /^\d{1,14}$/;
@@ -28,9 +27,12 @@ export function likelyFieldOf({ source, text }: ScannedCode): CodeField {
   return source === "barcode" || isLabelNumber(tidyCode(text)) ? "tagCode" : "serialNumber";
 }
 
-/** Attaching is an edit on the server, which has no revision of a tool that is still queued. */
-export function mayAttachTo(member: Member, tool: Tool): boolean {
-  return mayChange(member, tool) && tool.status !== "retired" && tool.revision > 0;
+/** Null for a code that a tool can hold. */
+export function whyTooLong({ text }: ScannedCode): string | null {
+  if (tidyCode(text).length <= MAX_CODE_LENGTH) return null;
+  return t("A tool's code holds at most {{limit}} characters. Scan another label.", {
+    limit: MAX_CODE_LENGTH,
+  });
 }
 
 /** An empty field where there is one, so that attaching a code overwrites nothing unasked. */

@@ -17,6 +17,8 @@ const addressSchema = z.object({
   project: word,
   status: z.enum(STANDINGS).optional().catch(undefined),
   notSeen: notSeenSpanSchema.optional().catch(undefined),
+  noTag: flag,
+  noPhoto: flag,
   lowStock: flag,
   needsHolder: flag,
   showRetired: flag,
@@ -46,6 +48,8 @@ export function filterAt(uncheckedAddress: FilterAddress): ToolFilter {
     holder: holderAt(address),
     status: standingAt(address),
     notSeenFor: address.notSeen ?? null,
+    noTag: address.noTag === "yes",
+    noPhoto: address.noPhoto === "yes",
     showRetired: address.showRetired === "yes",
   };
 }
@@ -60,6 +64,8 @@ export function addressOf(filter: ToolFilter): FilterAddress {
     project: holder?.type === "project" ? holder.id : undefined,
     status: filter.status ?? undefined,
     notSeen: filter.notSeenFor ?? undefined,
+    noTag: filter.noTag ? "yes" : undefined,
+    noPhoto: filter.noPhoto ? "yes" : undefined,
     lowStock: undefined,
     needsHolder: undefined,
     showRetired: filter.showRetired ? "yes" : undefined,

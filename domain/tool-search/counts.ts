@@ -1,6 +1,6 @@
 import type { Directory, Holder } from "@/domain/holders/holder";
 import { isLowStock } from "@/domain/stock/stock";
-import { isWith, needsHolder, type Tool } from "@/domain/tools/tool";
+import { coverKeyOf, isWith, needsHolder, type Tool } from "@/domain/tools/tool";
 
 /** Each is the length of the list that its filter gives. Retired tools count in none. */
 export interface ToolCounts {
@@ -9,6 +9,7 @@ export interface ToolCounts {
   inService: number;
   lowStock: number;
   needsHolder: number;
+  noPhoto: number;
 }
 
 export function countTools(
@@ -17,7 +18,7 @@ export function countTools(
   viewerId: string,
 ): ToolCounts {
   const me: Holder = { type: "member", id: viewerId };
-  const counts = { all: 0, withMe: 0, inService: 0, lowStock: 0, needsHolder: 0 };
+  const counts = { all: 0, withMe: 0, inService: 0, lowStock: 0, needsHolder: 0, noPhoto: 0 };
   for (const tool of tools) {
     if (tool.status === "retired") continue;
     counts.all++;
@@ -25,6 +26,7 @@ export function countTools(
     if (tool.status === "in_service") counts.inService++;
     if (isLowStock(tool.stock)) counts.lowStock++;
     if (needsHolder(tool, directory)) counts.needsHolder++;
+    if (coverKeyOf(tool) === null) counts.noPhoto++;
   }
   return counts;
 }

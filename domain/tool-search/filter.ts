@@ -4,7 +4,7 @@ import { type NotSeenSpan, wasSeenSince } from "@/domain/counts/last-seen";
 import type { Holder } from "@/domain/holders/holder";
 import { startOf } from "@/domain/language/dates";
 import { hasStanding, type Standing, type StandingFacts } from "@/domain/tools/standing";
-import { isWith, type Tool } from "@/domain/tools/tool";
+import { coverKeyOf, isWith, type Tool } from "@/domain/tools/tool";
 
 /** Each part that is set narrows the list, except `showRetired`, which widens it. */
 export interface ToolFilter {
@@ -15,6 +15,9 @@ export interface ToolFilter {
   status: Standing | null;
   /** Tools that nobody has seen for this many days. */
   notSeenFor: NotSeenSpan | null;
+  noTag: boolean;
+  /** A borrowed photo counts as none. */
+  noPhoto: boolean;
   showRetired: boolean;
 }
 
@@ -24,6 +27,8 @@ export const NO_FILTER: ToolFilter = {
   holder: null,
   status: null,
   notSeenFor: null,
+  noTag: false,
+  noPhoto: false,
   showRetired: false,
 };
 
@@ -33,7 +38,9 @@ export function isNarrowed(filter: ToolFilter): boolean {
     filter.categoryId !== null ||
     filter.holder !== null ||
     filter.status !== null ||
-    filter.notSeenFor !== null
+    filter.notSeenFor !== null ||
+    filter.noTag ||
+    filter.noPhoto
   );
 }
 
@@ -53,6 +60,8 @@ export function filterTools(
     const since = addDays(startOf(facts.today), 1 - Number(filter.notSeenFor)).getTime();
     kept = kept.filter((tool) => !wasSeenSince(tool, since));
   }
+  if (filter.noTag) kept = kept.filter((tool) => tool.tagCode === null);
+  if (filter.noPhoto) kept = kept.filter((tool) => coverKeyOf(tool) === null);
   if (status) return kept.filter((tool) => hasStanding(tool, status, facts));
   return filter.showRetired ? kept : kept.filter((tool) => tool.status !== "retired");
 }

@@ -48,6 +48,14 @@ export function hasCode(tool: ToolCodes, code: ToolCode): boolean {
   return codesOf(tool).map(claimOf).includes(claimOf(code));
 }
 
+export function findByCode<Item extends ToolCodes>(
+  tools: readonly Item[],
+  { field, code }: ToolCode,
+): Item | undefined {
+  const wanted = normalizeCode(code);
+  return tools.find((tool) => normalizeCode(tool[field] ?? "") === wanted);
+}
+
 /** The codes of one tool that the other lacks. */
 export function codesOnlyOn(tool: ToolCodes, other: ToolCodes): ToolCode[] {
   return codesOf(tool).filter((code) => !hasCode(other, code));

@@ -54,7 +54,7 @@ export function describeLoss({ day, caseNumber }: Loss): string {
 }
 
 const pastHandOverSchema = z.object({ at: instant, photoKey: z.string().nullable() });
-type PastHandOver = z.infer<typeof pastHandOverSchema>;
+export type PastHandOver = z.infer<typeof pastHandOverSchema>;
 
 export const toolSchema = z.object({
   id: z.string(),
@@ -94,6 +94,8 @@ export const toolSchema = z.object({
       location: z.object({ lat: z.number(), lng: z.number() }).optional(),
     })
     .nullable(),
+  /** The latest hand-over with a photo of this tool alone. Read it with `lastCloseUpOf`. */
+  lastCloseUp: pastHandOverSchema.nullish(),
   inServiceSince: instant.nullable(),
   condition: conditionSchema.default(NOTHING_KNOWN),
   /** Its own intervals, which take the place of its category's. */
@@ -171,9 +173,14 @@ export function lastHandOverOf({ lastTransfer }: Tool): PastHandOver | null {
   return lastTransfer && { at: lastTransfer.orderedAt, photoKey: lastTransfer.photoKey };
 }
 
-/** A tool's own first photo, or else its last condition photo. */
+/** A tool that has not been handed over since the first release has only its last hand-over to go by. */
+export function lastCloseUpOf(tool: Tool): PastHandOver | null {
+  return tool.lastCloseUp === undefined ? lastHandOverOf(tool) : tool.lastCloseUp;
+}
+
+/** A tool's own first photo, or else its last condition photo that is not a load's group photo. */
 export function coverKeyOf(tool: Tool): string | null {
-  return tool.photoKeys[0] ?? lastHandOverOf(tool)?.photoKey ?? null;
+  return tool.photoKeys[0] ?? lastCloseUpOf(tool)?.photoKey ?? null;
 }
 
 export function needsHolder(tool: Tool, directory: Directory): boolean {

@@ -11,6 +11,7 @@ import {
   type ArrivedRecord,
   arrivedRecordSchema,
   type CapturedRecord,
+  codeGivenBy,
   judgeRecord,
   logKindsOf,
   type OrderedRecord,
@@ -21,6 +22,7 @@ import {
   withAmountStated,
   withHolders,
 } from "@/domain/records/records";
+import { claimOf, codesOnlyOn } from "@/domain/tools/codes";
 import { type Tool, toolSchema } from "@/domain/tools/tool";
 import type { Handler } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
@@ -33,6 +35,7 @@ import {
 } from "@/functions/collections";
 import { activityRow } from "@/functions/shared/activity";
 import { bringBackHolders, bringBackTool } from "@/functions/shared/bring-back";
+import { claimCodes, claimDocument } from "@/functions/shared/code-claims";
 import { holderDocument, survivorIn } from "@/functions/shared/holders";
 import { type Reader, runOptimistically } from "@/functions/shared/optimistic";
 import { saveTool } from "@/functions/shared/tools";
@@ -75,6 +78,18 @@ function namesUnknownHolder(data: CompanyData, read: Reader, record: CapturedRec
     .some((document) => !read(document));
 }
 
+/** The claim to the code that the record gives its tool, if it gives one. */
+function claimNeededBy(data: CompanyData, record: CapturedRecord): DocumentReference | null {
+  const code = codeGivenBy(record);
+  return code && claimDocument(data, claimOf(code));
+}
+
+function givesTakenCode(data: CompanyData, read: Reader, record: CapturedRecord): boolean {
+  const document = claimNeededBy(data, record);
+  const claim = document && read(document);
+  return !!claim && claim.toolId !== record.toolId;
+}
+
 function decide(
   data: CompanyData,
   read: Reader,
@@ -92,6 +107,7 @@ function decide(
   if (tool.undone) return refusal("undone-tool");
   if (destination && !read(destination)) return refusal("unknown-holder");
   if (tool.stock && namesUnknownHolder(data, read, record)) return refusal("unknown-holder");
+  if (givesTakenCode(data, read, record)) return refusal("tag-taken");
   return judgeRecord(record, { tool, author, company }, log);
 }
 
@@ -129,6 +145,7 @@ async function judgeOne(
   if (tool && decision.state === "applied") {
     const after = applyRecord(tool, record, log);
     record = withAmountStated(record, tool);
+    claimCodes(writer, data, after, codesOnlyOn(after, tool));
     if (after !== tool) tool = saveTool(writer, data, after);
   }
   const verdict = { ...decision, reason: null, decidedBy: null, toolRevision: tool?.revision ?? 0 };
@@ -164,6 +181,7 @@ function judgeTogether(
     recordOf(data, record),
     data.tools.doc(record.toolId),
     data.members.doc(record.byMemberId),
+    claimNeededBy(data, record) ?? [],
     rulesOf(record.kind)
       .holdersNamedBy(record)
       .flatMap((holder) => holderDocument(data, holder) ?? []),
@@ -192,6 +210,17 @@ function judgeTogether(
   });
 }
 
+/** Records that can be judged together, because no two are about one tool or give one code. */
+function independentOf(records: readonly ArrivedRecord[]): ArrivedRecord[] {
+  const onePerTool = new Map(records.map((record) => [record.toolId, record]));
+  const onePerCode = new Map<string, ArrivedRecord>();
+  for (const record of onePerTool.values()) {
+    const code = codeGivenBy(record);
+    onePerCode.set(code ? claimOf(code) : record.toolId, record);
+  }
+  return [...onePerCode.values()];
+}
+
 /** The verdicts on stored records, after judging those that have none. */
 async function verdictsOn(
   backend: Backend,
@@ -201,9 +230,9 @@ async function verdictsOn(
   const verdicts = stored.filter(({ state }) => state).map((each) => toolRecordSchema.parse(each));
   let left = stored.filter(({ state }) => !state).map((each) => arrivedRecordSchema.parse(each));
   while (left.length > 0) {
-    const onePerTool = new Set(new Map(left.map((record) => [record.toolId, record])).values());
-    verdicts.push(...(await judgeTogether(backend, data, [...onePerTool])));
-    left = left.filter((record) => !onePerTool.has(record));
+    const together = independentOf(left);
+    verdicts.push(...(await judgeTogether(backend, data, together)));
+    left = left.filter((record) => !together.includes(record));
   }
   return verdicts;
 }

@@ -14,7 +14,12 @@ import type { Writer } from "./writer";
 const MOST_ATTEMPTS = 30;
 
 const lostRaceSchema = z.object({
-  code: z.literal([GrpcStatus.FAILED_PRECONDITION, GrpcStatus.NOT_FOUND, GrpcStatus.ABORTED]),
+  code: z.literal([
+    GrpcStatus.FAILED_PRECONDITION,
+    GrpcStatus.NOT_FOUND,
+    GrpcStatus.ALREADY_EXISTS,
+    GrpcStatus.ABORTED,
+  ]),
 });
 
 /** The content of one of the documents that were read, or undefined if there is none. */
@@ -25,6 +30,7 @@ function guardedWriter(batch: WriteBatch, read: ReadonlyMap<string, DocumentSnap
     set(document: DocumentReference, value: DocumentData, options: SetOptions = {}) {
       const lastUpdateTime = read.get(document.path)?.updateTime;
       if (lastUpdateTime) batch.update(document, value, { lastUpdateTime });
+      else if (read.has(document.path)) batch.create(document, value);
       else batch.set(document, value, options);
     },
     update: (document, fields) => batch.update(document, fields),
@@ -34,7 +40,7 @@ function guardedWriter(batch: WriteBatch, read: ReadonlyMap<string, DocumentSnap
 
 /**
  * Like a transaction, but it locks nothing. It reads the documents, and commits what `work` writes
- * only if those that it replaces have not changed meanwhile. Otherwise it starts again at once.
+ * only if none of them that it writes was changed or created meanwhile. Otherwise it starts again at once.
  */
 export async function runOptimistically<Result>(
   db: Firestore,

@@ -14,6 +14,7 @@ import {
   type SaveMoment,
   WAITING,
 } from "@/domain/queue/queue-item";
+import { groupPhotosIn, withGroupPhotoMarked } from "@/domain/records/group-photos";
 import { endOfPastDay } from "@/domain/records/kinds/service-entry";
 import { capturedRecordSchema, rulesOf, withHolders } from "@/domain/records/records";
 import { buildCategory } from "@/domain/tools/category";
@@ -91,12 +92,16 @@ export class Version1Queue {
     const all = [...this.oldItems.values()];
     const tools = all.filter((item) => item.type === "newTool");
     await this.learnHolders(tools);
+    const records = all.filter((item) => item.type === "record");
+    const groupPhotos = groupPhotosIn(records.map(({ record }) => record));
 
     // Of several tools that name the same new project or category, the earliest brings it.
     const latestFirst = [...tools].sort((a, b) => b.capturedAt - a.capturedAt);
     return [
       ...byId(latestFirst.flatMap((item) => this.additionsFor(item))).values(),
-      ...all.filter((item) => item.type === "record").map((item) => this.recordItem(item)),
+      ...records.map((item) =>
+        this.recordItem({ ...item, record: withGroupPhotoMarked(item.record, groupPhotos) }),
+      ),
       ...tools.map((item) => this.toolItem(item)),
     ];
   }

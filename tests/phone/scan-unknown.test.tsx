@@ -1,4 +1,4 @@
-import { links, network, scanner, screen, tap } from "./support";
+import { links, network, scanner, screen, tap, waitFor } from "./support";
 import { DRILL, heading, openScanWith, openToolScreens, SAW, typeCode } from "./support/scan";
 
 test("acceptance 4: an unknown code opens Add tool with the code prefilled", async () => {
@@ -78,11 +78,22 @@ describe("attaching a code", () => {
     await attachToDrill("ZX-9000");
 
     await heading("Hammer drill");
-    expect(await company.readTool("drill")).toMatchObject({ ...DRILL, tagCode: "ZX-9000" });
+    await waitFor(async () =>
+      expect(await company.readTool("drill")).toMatchObject({ ...DRILL, tagCode: "ZX-9000" }),
+    );
   });
 
-  test("says so when there is no signal", async () => {
-    await openScanWith([DRILL], { as: "admin" });
+  test("needs no signal and no admin for a first tag", async () => {
+    await openScanWith([DRILL]);
+    network.goOffline();
+
+    await attachToDrill("ZX-9000");
+
+    expect(await heading("Hammer drill")).toBeOnTheScreen();
+  });
+
+  test("says that any other code needs signal", async () => {
+    await openScanWith([{ ...DRILL, tagCode: "QR-1" }], { as: "admin" });
     network.goOffline();
 
     await attachToDrill("ZX-9000");
@@ -90,8 +101,8 @@ describe("attaching a code", () => {
     expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
   });
 
-  test("is not offered to someone who may edit no tool", async () => {
-    await openScanWith([DRILL]);
+  test("is not offered to someone who may edit no tool, once all are tagged", async () => {
+    await openScanWith([SAW]);
 
     await scanner.see("ZX-9000");
 

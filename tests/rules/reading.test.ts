@@ -16,6 +16,7 @@ const COLLECTIONS = [
   ["companies/acme/transfers", MEMBERS],
   ["companies/acme/serviceEntries", MEMBERS],
   ["companies/acme/stockChanges", MEMBERS],
+  ["companies/acme/taggings", MEMBERS],
   ["companies/acme/checks", MEMBERS],
   ["companies/acme/notes", MEMBERS],
   ["companies/acme/activity", ["an admin"]],

@@ -8,6 +8,7 @@ import {
   aReturnUpdate,
   aServiceEntry,
   aStockChange,
+  aTagging,
   aTransfer,
 } from "@/tests/support/builders";
 
@@ -21,6 +22,7 @@ const RECORD_BY = {
   "stock change": (id) => aStockChange({ byMemberId: id }),
   check: (id) => aCheck({ byMemberId: id }),
   "return update": (id) => aReturnUpdate({ byMemberId: id }),
+  tagging: (id) => aTagging({ byMemberId: id }),
   note: (id) => aNote({ byMemberId: id }),
 };
 

@@ -17,6 +17,7 @@ const COLLECTIONS = {
   fix: "serviceEntries",
   check: "checks",
   returnUpdate: "returnUpdates",
+  tagging: "taggings",
   note: "notes",
   stock: "stockChanges",
   countLine: "checks",
@@ -84,7 +85,7 @@ function timesInFeed({ kind, id, toolId, label }, server) {
   if (!label)
     return count(
       server.activity.keys(),
-      (rowId) => rowId.endsWith(id) && /^(stock|returnUpdate|tool_added)-/.test(rowId),
+      (rowId) => rowId.endsWith(id) && /^(stock|returnUpdate|tagging|tool_added)-/.test(rowId),
     );
   const rows = [...server.activity.values()].filter(
     (row) =>
@@ -128,7 +129,7 @@ function replayProblems(actions) {
   let isBroken = false;
   let holderNow;
   for (const { kind, state, holderName, result, searchedName, isAnswer } of actions) {
-    if (state !== "applied" || kind === "note" || kind === "returnUpdate") continue;
+    if (state !== "applied" || ["note", "returnUpdate", "tagging"].includes(kind)) continue;
     holderNow = holderName ?? holderNow;
     if (result === "broken") isBroken = true;
     if (kind === "fix") isBroken = false;
@@ -180,7 +181,12 @@ export async function audit(company: DocumentReference, startingTools, log: Log,
     );
     return {
       history,
-      expected: { ...expected, problems: replayProblems(history), ...replayReturnDays(history) },
+      expected: {
+        ...expected,
+        problems: replayProblems(history),
+        ...replayReturnDays(history),
+        taggings: history.filter(({ kind }) => kind === "tagging"),
+      },
       copies: [tool, ...phones.map(({ view }) => view.toolById(tool.id))],
     };
   });
@@ -196,6 +202,7 @@ export async function audit(company: DocumentReference, startingTools, log: Log,
     "serviceEntries",
     "checks",
     "returnUpdates",
+    "taggings",
     "notes",
     "stockChanges",
     "tools",
@@ -205,7 +212,8 @@ export async function audit(company: DocumentReference, startingTools, log: Log,
     .map(({ name }) => name);
   const isLost = (action) =>
     !hasRightState(action, log) ||
-    String(action.stored.photoKeys ?? []) !== String(action.photos.map(({ key }) => key)) ||
+    String(action.stored.photoKeys ?? action.stored.photoKey ?? []) !==
+      String(action.photos.map(({ key }) => key)) ||
     (action.state === "applied" && timesInFeed(action, server) === 0);
 
   return {
@@ -226,6 +234,11 @@ export async function audit(company: DocumentReference, startingTools, log: Log,
       "wrong return days": countWrong(
         ({ lastTransfer, rental }, { backBy, returnBy }) =>
           lastTransfer?.loan?.backBy === backBy && rental?.returnBy === returnBy,
+      ),
+      "lost tags and first photos": countWrong((tool, { taggings }) =>
+        taggings.every(({ tagCode, photos }) =>
+          tagCode ? tool.tagCode === tagCode : tool.photoKeys.includes(photos[0].key),
+        ),
       ),
       "wrong problems": countWrong((tool, { problems }) =>
         isDeepStrictEqual(problemsOf(tool), problems),

@@ -3,6 +3,7 @@ import { randomBytes, randomUUID } from "node:crypto";
 import { NO_MENDS } from "@/domain/counts/count-items";
 import { NOBODY } from "@/domain/holders/holder";
 import { dayOf } from "@/domain/language/dates";
+import { MAX_TOOL_PHOTOS } from "@/domain/limits";
 import { NO_COORDINATES } from "@/domain/records/location";
 import { checkEntries } from "@/domain/records/problem-entries";
 import { answerToHandOver } from "@/domain/tools/receipt";
@@ -24,6 +25,8 @@ const JOBS = {
   check: 4,
   answerHandOver: 2,
   setReturnDay: 3,
+  tag: 1,
+  takeFirstPhoto: 1,
   addNote: 1,
   count: 2,
   addTool: 1,
@@ -229,6 +232,27 @@ export class Crew {
       for (const tool of tools) await countWork.tick(holder, tool);
       await countWork.save(holder, NO_MENDS);
     });
+  }
+
+  /** Each tool has one sticker, which several phones may scan. */
+  async tag(phone: Phone) {
+    for (const { id: toolId } of this.pickTools(phone, 1, (tool) => tool.tagCode === null)) {
+      const tagging = { kind: "tagging", id: randomUUID(), toolId, tagCode: `QR-${toolId}` };
+      await this.save(phone, [tagging], () => phone.save([{ ...tagging, photoKey: null }]));
+    }
+  }
+
+  async takeFirstPhoto(phone: Phone) {
+    const taken = this.log.actions.filter(({ kind, tagCode }) => kind === "tagging" && !tagCode);
+    const hasRoom = ({ id }) =>
+      taken.filter(({ toolId }) => toolId === id).length < MAX_TOOL_PHOTOS;
+    const [tool] = this.pickTools(phone, 1, (each) => each.photoKeys.length === 0 && hasRoom(each));
+    if (!tool) return;
+    const photos = await takePhotos(phone, 1);
+    const tagging = { kind: "tagging", id: randomUUID(), toolId: tool.id };
+    await this.save(phone, [{ ...tagging, photos }], () =>
+      phone.save([{ ...tagging, tagCode: null, photoKey: photos[0].key }]),
+    );
   }
 
   addNote(phone: Phone) {

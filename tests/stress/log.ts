@@ -15,6 +15,7 @@ export interface Action {
     | "fix"
     | "check"
     | "returnUpdate"
+    | "tagging"
     | "note"
     | "stock"
     | "countLine"
@@ -33,6 +34,7 @@ export interface Action {
   searchedName?: string;
   /** For a check that answers a hand-over. Its "not here" makes no tool missing. */
   isAnswer?: boolean;
+  tagCode?: string;
   /** For a loan or a return update: the day that it sets. */
   returnDay?: string;
   /** For an extension: the transfer that made the loan. Without it, the update is of a rental. */

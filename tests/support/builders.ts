@@ -212,6 +212,9 @@ export const aReturnUpdate = (fields = {}) =>
     ...fields,
   });
 
+export const aTagging = (fields = {}) =>
+  aRecord({ kind: "tagging", tagCode: "QR-0099", photoKey: null, ...fields });
+
 export const anActivity = ({ at: arrivedAt = at("08:00"), ...fields } = {}) => ({
   id: `note-${arrivedAt}`,
   atIds: [],

@@ -61,6 +61,9 @@ export type RefusalCode =
   | "not-own-loan"
   | "not-own-tool"
   | "not-rented"
+  | "tag-taken"
+  | "has-tag"
+  | "has-photos"
   | "not-a-member";
 
 export type Decision =

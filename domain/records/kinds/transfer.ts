@@ -22,7 +22,9 @@ import { positiveAmountField, type Quantity, quantitySchema } from "@/domain/sto
 import { laterOf } from "@/domain/tools/condition";
 import {
   holderOf,
+  lastCloseUpOf,
   lastHandOverOf,
+  type PastHandOver,
   type Tool,
   withCondition,
   withStatus,
@@ -95,6 +97,8 @@ export const capturedTransferSchema = recordBase.extend({
   /** The day by which the tool should be back, which makes the transfer a loan. */
   backBy: z.string().nullable().default(null),
   photoKeys: z.array(z.string()),
+  /** Set when its photos show a whole load, and none shows this tool alone. */
+  groupPhotoOnly: z.literal(true).optional(),
   comment: z.string().nullable(),
   lat: z.number().nullable(),
   lng: z.number().nullable(),
@@ -204,6 +208,18 @@ function withLateHandOver(tool: Tool, { orderedAt, photoKeys }: Ordered<Captured
   return { ...tool, lastTransfer: { ...lastTransfer, correction: { lastHandOver } } };
 }
 
+/** Null for a transfer with no photo of its tool alone. */
+export function closeUpIn(transfer: Ordered<CapturedTransfer>): PastHandOver | null {
+  const [photoKey] = transfer.photoKeys;
+  return photoKey && !transfer.groupPhotoOnly ? { at: transfer.orderedAt, photoKey } : null;
+}
+
+function withCloseUp(tool: Tool, before: Tool, transfer: Ordered<CapturedTransfer>): Tool {
+  const [known, taken] = [lastCloseUpOf(before), closeUpIn(transfer)];
+  const lastCloseUp = taken ? laterOf(known, taken) : known;
+  return tool === before && lastCloseUp === known ? tool : { ...tool, lastCloseUp };
+}
+
 /** A repair ends with the next hand-over. A correction is none, so it leaves the tool in repair. */
 function withoutEndedRepair(tool: Tool): Tool {
   const handedOverAt = lastHandOverOf(tool)?.at ?? 0;
@@ -218,7 +234,8 @@ export function applyTransfer(before: Tool, transfer: Ordered<CapturedTransfer>)
   const { orderedAt: at, byMemberId, lat, lng, isCorrection } = transfer;
   if (isCorrection) return withCondition(tool, {});
   const seen = laterOf(tool.condition.seen, { at, byMemberId, lat, lng });
-  return withCondition(withoutEndedRepair(withLateHandOver(tool, transfer)), { seen });
+  const handedOver = withLateHandOver(withCloseUp(tool, before, transfer), transfer);
+  return withCondition(withoutEndedRepair(handedOver), { seen });
 }
 
 function captureTransfer(

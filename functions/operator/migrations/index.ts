@@ -1,5 +1,6 @@
 import { composeCodeClaims } from "./compose-code-claims";
 import { dateServiceRows } from "./date-service-rows";
+import { markGroupPhotos } from "./mark-group-photos";
 import { noteLastPasses } from "./note-last-passes";
 import { placeLateRecounts } from "./place-late-recounts";
 import type { MigrationStep } from "./step";
@@ -13,6 +14,7 @@ export const MIGRATION_STEPS: MigrationStep[] = [
   ...tidyNames,
   dateServiceRows,
   noteLastPasses,
+  markGroupPhotos,
   // Last, because a step that rewrites a row of the feed drops its tags.
   tagFeedRows,
 ];

@@ -1,5 +1,6 @@
 import { indexCodes, lookUpCode } from "@/domain/code-lookup";
-import { freeFieldFor, mayAttachTo } from "@/domain/scanning/scanned-code";
+import { attachableFieldsOf, mayAttachTo } from "@/domain/scanning/attaching";
+import { freeFieldFor } from "@/domain/scanning/scanned-code";
 import { trayOf, withoutTools, withScan } from "@/domain/scanning/tray";
 import { aMember, aRetiredTool, aTool } from "@/tests/support/builders";
 
@@ -72,14 +73,18 @@ describe("attaching a code", () => {
   });
 
   test("is for a field employee's own tool", () => {
-    expect(mayAttachTo(aMember(), aTool())).toBe(true);
+    expect(mayAttachTo(aMember(), aTool({ tagCode: "QR-1" }))).toBe(true);
   });
 
-  test("is not for a tool that someone else added", () => {
-    expect(mayAttachTo(aMember(), aTool({ createdBy: "ben" }))).toBe(false);
+  test("is not for a tagged tool that someone else added", () => {
+    expect(mayAttachTo(aMember(), aTool({ tagCode: "QR-1", createdBy: "ben" }))).toBe(false);
   });
 
-  test("is not for a tool that is still queued", () => {
-    expect(mayAttachTo(aMember(), aTool({ revision: 0 }))).toBe(false);
+  test("gives someone else's tool only its first tag", () => {
+    expect(attachableFieldsOf(aMember(), aTool({ createdBy: "ben" }))).toEqual(["tagCode"]);
+  });
+
+  test("is not for a tagged tool that is still queued", () => {
+    expect(mayAttachTo(aMember(), aTool({ tagCode: "QR-1", revision: 0 }))).toBe(false);
   });
 });

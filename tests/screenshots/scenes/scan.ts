@@ -84,6 +84,7 @@ export const scenes: Scene[] = [
     async steps(page) {
       await startAttaching(page);
       await page.getByRole("dialog").getByRole("button", { name: "Hammer drill" }).first().click();
+      await page.getByRole("dialog").getByText("Serial number").click();
       await page.context().setOffline(true);
       await press(page, "Attach");
       await page.getByRole("alert").waitFor();

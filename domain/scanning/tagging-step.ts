@@ -1,0 +1,53 @@
+import { tidyCode } from "@/domain/code-lookup";
+import { t } from "@/domain/language/words";
+import type { Tool } from "@/domain/tools/tool";
+
+import { type ScannedCode, whyTooLong } from "./scanned-code";
+
+/** Where Tag and photograph is in its round: scan a sticker, pick the tool, shoot, next. */
+export type TaggingStep =
+  | { name: "scan"; message?: string }
+  /** With no sticker, the tool gets only a photo. */
+  | { name: "pick"; sticker: ScannedCode | null }
+  | { name: "shoot"; tool: Tool };
+
+export function canTakeFirstTag(tool: Tool): boolean {
+  return tool.status !== "retired" && tool.tagCode === null;
+}
+
+export function canTakeFirstPhoto(tool: Tool): boolean {
+  return tool.status !== "retired" && tool.photoKeys.length === 0;
+}
+
+function scanAgain(message: string): TaggingStep {
+  return { name: "scan", message };
+}
+
+/** What follows once it is known which tool is meant. */
+export function stepForTool(tool: Tool): TaggingStep {
+  const { name, status } = tool;
+  if (canTakeFirstPhoto(tool)) return { name: "shoot", tool };
+  if (status === "retired") return scanAgain(t("{{name}} is retired.", { name }));
+  return stepAfterPhoto(tool);
+}
+
+export function stepAfterPhoto({ name }: Tool): TaggingStep {
+  return scanAgain(t("Done: {{name}}. Scan the next sticker.", { name }));
+}
+
+/** `matches` are the tools that have the code, and `isComplete` says that every tool has loaded. */
+export function stepAfterScan(
+  code: ScannedCode,
+  matches: readonly Tool[],
+  isComplete: boolean,
+): TaggingStep {
+  const [match, another] = matches;
+  if (another) return scanAgain(t("Several tools have this code. Scan another sticker."));
+  if (match) return stepForTool(match);
+  if (!isComplete) return scanAgain(t("Still loading your tools"));
+  if (code.source === "plate" || tidyCode(code.text) === "") {
+    return scanAgain(t("No tool has this code"));
+  }
+  const problem = whyTooLong(code);
+  return problem ? scanAgain(problem) : { name: "pick", sticker: code };
+}
