@@ -22,8 +22,10 @@ import type { Tool } from "@/domain/tools/tool";
 import { toolNumberOf } from "@/domain/tools/tool-number";
 import { useCodeLookup } from "@/hooks/use-code-lookup";
 import { useCompanyView } from "@/hooks/use-company-view";
+import { useServices } from "@/hooks/use-services";
 
 export function TaggingScreen({ navigation }: ScreenProps<"Tagging">): ReactElement {
+  const { webUrl } = useServices().settings;
   const lookUp = useCodeLookup();
   const isComplete = useCompanyView((view) => view.isComplete);
   const { savePhoto } = useSaveTagging();
@@ -45,7 +47,7 @@ export function TaggingScreen({ navigation }: ScreenProps<"Tagging">): ReactElem
   function read(code: ScannedCode): void {
     if (lastOpened.isStillInView({ code, tool: null })) return;
     void notificationAsync(NotificationFeedbackType.Success);
-    goTo(stepAfterScan(code, lookUp(code.text).matches, isComplete), code);
+    goTo(stepAfterScan(code, { matches: lookUp(code.text).matches, isComplete, webUrl }), code);
   }
 
   async function keepPhoto(tool: Tool, uri: string): Promise<void> {

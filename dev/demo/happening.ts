@@ -50,6 +50,7 @@ export type Deed =
   | { kind: "costCorrection"; costCents: number }
   | { kind: "holderCorrection"; to: Holder; reason: string }
   | { kind: "answer"; result: CheckResult }
+  | { kind: "tagging"; tagCode: string; photoKey: null }
   | { kind: "note"; text: string }
   | { kind: "stock"; type: StockChangeType; change: number; counted?: number };
 
@@ -90,6 +91,10 @@ export function failedInspection(text: string): Deed {
 
 export function rented(vendor: string, backInDays: number): Deed {
   return { kind: "rental", vendor, backInDays };
+}
+
+export function tagged(tagCode: string): Deed {
+  return { kind: "tagging", tagCode, photoKey: null };
 }
 
 export function returnedToVendor(): Deed {

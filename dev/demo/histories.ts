@@ -15,6 +15,7 @@ import {
   returnedToVendor,
   sentTo,
   serviced,
+  tagged,
 } from "./happening";
 
 const FRAMING_LOAD: Happening = [
@@ -31,6 +32,7 @@ const MARCOS_LOAD: Happening = [
 
 /** What happened to each tool, in the order that the server heard of it. */
 export const HISTORIES: Record<string, Happening[]> = {
+  sledgehammer: [[workdaysAgo(4, 7, 20), "marco", tagged("QR-0017")]],
   "hammer-drill": [
     [workdaysAgo(14, 6, 48), "tom", handedTo("tom", "main-yard")],
     [workdaysAgo(11, 15, 20), "tom", noted("The battery with red tape only holds half a charge.")],

@@ -50,7 +50,7 @@ const ROWS: Row[] = [
   ["rotary-laser", "laser", "Bosch", "GRL4000", "118330642", site("mill-street")],
   ["rotary-laser-2", "laser", "Hilti", "PR 30-HVS", "140227719", YARD],
   ["level", "level", "Stabila", "196", null, crew("marco")],
-  ["level-2", "level", "Empire", "E75.48", null, crew("ray")],
+  ["level-2", "level", "Stabila", "196", null, crew("ray")],
   ["ladder", "ladder", "Werner", "6206", null, site("harbor-clinic")],
   ["ladder-2", "ladder", "Louisville", "FS1506", null, NOBODY],
   ["jackhammer", "jackhammer", "Hilti", "TE 2000", "220914583", YARD],
@@ -82,6 +82,7 @@ const PARTICULARS: Record<string, Partial<DemoTool>> = {
   "concrete-mixer": { tagCode: "TH-00001" },
   jackhammer: { tagCode: "https://tags.example/t?id=17" },
   "impact-driver": { addedBy: "marco", added: workdaysAgo(12, 6, 50) },
+  "level-2": { subject: null },
   "impact-driver-3": { added: minutesAgo(170) },
   "deck-screws": {
     tagCode: "712345000125",

@@ -1,4 +1,5 @@
 import { tidyCode } from "@/domain/code-lookup";
+import { isToolLink } from "@/domain/labels/label-links";
 import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 
@@ -35,17 +36,26 @@ export function stepAfterPhoto({ name }: Tool): TaggingStep {
   return scanAgain(t("Done: {{name}}. Scan the next sticker.", { name }));
 }
 
-/** `matches` are the tools that have the code, and `isComplete` says that every tool has loaded. */
+interface ScanFacts {
+  /** The tools that have the code. */
+  matches: readonly Tool[];
+  /** False until every tool has loaded. */
+  isComplete: boolean;
+  webUrl: string;
+}
+
 export function stepAfterScan(
   code: ScannedCode,
-  matches: readonly Tool[],
-  isComplete: boolean,
+  { matches, isComplete, webUrl }: ScanFacts,
 ): TaggingStep {
   const [match, another] = matches;
   if (another) return scanAgain(t("Several tools have this code. Scan another sticker."));
   if (match) return stepForTool(match);
   if (!isComplete) return scanAgain(t("Still loading your tools"));
-  if (code.source === "plate" || tidyCode(code.text) === "") {
+
+  // A plate is no sticker, and a label that was printed for one tool can't go on another.
+  const text = tidyCode(code.text);
+  if (code.source === "plate" || text === "" || isToolLink(webUrl, text)) {
     return scanAgain(t("No tool has this code"));
   }
   const problem = whyTooLong(code);

@@ -33,7 +33,6 @@ export const BRAND_PAINTS = {
   DAP: blue,
   DeWalt: yellow,
   Diablo: red,
-  Empire: blue,
   Generac: orange,
   Hilti: red,
   Honda: red,

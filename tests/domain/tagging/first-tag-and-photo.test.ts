@@ -64,6 +64,7 @@ describe("a first photo", () => {
 
 describe("a scanned sticker", () => {
   const sticker = { text: "QR-1", source: "barcode", symbology: "qr" };
+  const facts = { matches: [], isComplete: true, webUrl: "https://toolhand.example" };
 
   test.each([
     ["no tool", [], "pick"],
@@ -71,11 +72,19 @@ describe("a scanned sticker", () => {
     ["a tool with a photo", [aTool({ photoKeys: [aPhotoKey()] })], "scan"],
     ["two tools", [imported, aTool({ id: "saw" })], "scan"],
   ])("that belongs to %s leads to the right step", (_whose, matches, step) => {
-    expect(stepAfterScan(sticker, matches, true).name).toBe(step);
+    expect(stepAfterScan(sticker, { ...facts, matches }).name).toBe(step);
+  });
+
+  test("that was printed for another company's tool is offered to none", () => {
+    const label = { ...sticker, text: "https://toolhand.example/tools/theirs" };
+
+    expect(stepAfterScan(label, facts).message).toBe("No tool has this code");
   });
 
   test("is not taken for new while tools are still loading", () => {
-    expect(stepAfterScan(sticker, [], false).message).toBe("Still loading your tools");
+    expect(stepAfterScan(sticker, { ...facts, isComplete: false }).message).toBe(
+      "Still loading your tools",
+    );
   });
 });
 
