@@ -74,6 +74,7 @@ test("the counts leave retired tools out", () => {
     inService: 1,
     lowStock: 1,
     needsHolder: 1,
+    noPhoto: 5,
   });
 });
 
