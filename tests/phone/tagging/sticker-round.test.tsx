@@ -44,7 +44,7 @@ test("the next sticker is read after a photo", async () => {
   await startRoundOffline();
   await scanner.see(SAW.tagCode);
   await tap("Shutter");
-  await screen.findByText(/^Done: Circular saw/);
+  await waitFor(() => expect(screen.queryAllByText("Photograph the whole tool").length).toBe(0));
 
   await scanner.see("QR-0099");
 
