@@ -24,12 +24,7 @@ function listOf(names: readonly string[]): string {
   return more > 0 ? t("{{shown}} and {{more}} more", { shown, more }) : shown;
 }
 
-function noticesOf({
-  newCategories,
-  newProjects,
-  unknownCrew,
-  columnsLeftOut,
-}: ImportPreview): Notice[] {
+function noticesOf({ newCategories, columnsLeftOut }: ImportPreview): Notice[] {
   return [
     {
       names: newCategories,
@@ -39,27 +34,6 @@ function noticesOf({
       }),
       icon: "category",
       tone: "green",
-    },
-    {
-      names: newProjects,
-      title: t("{{count}} new projects", {
-        count: newProjects.length,
-        defaultValue_one: "{{count}} new project",
-      }),
-      icon: "apartment",
-      tone: "green",
-    },
-    {
-      names: unknownCrew,
-      title: t("{{count}} names not found in your crew", {
-        count: unknownCrew.length,
-        defaultValue_one: "{{count}} name not found in your crew",
-      }),
-      icon: "person-off",
-      tone: "amber",
-      subtitle: t("{{names}}. Their tools stay unassigned, unless the row names a project.", {
-        names: listOf(unknownCrew),
-      }),
     },
     {
       names: columnsLeftOut,

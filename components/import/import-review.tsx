@@ -8,7 +8,7 @@ import { ScreenList } from "@/components/ui/layout/screen-list";
 import { ListRow } from "@/components/ui/list-row";
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
 import type { ImportedTool } from "@/domain/import/imported-tool";
-import { guessColumns } from "@/domain/import/headings";
+import { guessColumns } from "@/domain/import/guess-columns";
 import { previewImport } from "@/domain/import/preview";
 import type { RowError } from "@/domain/import/sheet";
 import { t } from "@/domain/language/words";

@@ -1,47 +1,41 @@
-import { problemOf } from "@/domain/app-error";
-import type { Member } from "@/domain/company/member";
+import { t } from "@/domain/language/words";
 import type { Mirror } from "@/domain/mirror/mirror";
-import { fold } from "@/domain/tool-search";
+import { claimOf, codesOf } from "@/domain/tools/codes";
 
+import { type CellWarning, RowCells } from "./cells/row-cells";
+import { type Choices, NO_CHOICES } from "./choices";
 import type { Columns } from "./columns";
-import { isPlainQuantity } from "./headings";
-import { holdersNamedBy, type ImportedTool } from "./imported-tool";
-import { readRow, type RowContext } from "./read-row";
+import { joinCountedItems } from "./counted-items";
+import { type ImportedTool, importedToolSchema } from "./imported-tool";
+import { readRow, standInName } from "./read-row";
 import { rowErrorOf, withoutRepeatedCodes } from "./repeated-codes";
-import { columnName, firstValueIn, type RowError, type Sheet } from "./sheet";
-import { joinSplitItems } from "./split-items";
+import { columnName, FAULT_MESSAGES, firstValueIn, type RowError, type Sheet } from "./sheet";
+import { type DayQuestion, type NewName, SheetReading, type StatusWord } from "./sheet-reading";
 import { splitNumberIn } from "./status-cell";
+import { strayRows } from "./stray-rows";
 
-/** What importing a sheet would do. */
+/** What a sheet holds, as the admin's choices have it read. */
 export interface ImportPreview {
   tools: ImportedTool[];
   errors: RowError[];
+  warnings: CellWarning[];
+  /** Rows that the admin unticked, or that look like no tool and that they have not ticked. */
+  unticked: RowError[];
+  /** For each later row of a counted item, the item's first row. */
+  firstRows: ReadonlyMap<number, number>;
+  /** How many of the errors each one-tap mend would cure. */
+  mendable: { names: number; codes: number };
   newCategories: string[];
-  newProjects: string[];
-  /** People who are not in the company, or whose name two members share. */
-  unknownCrew: string[];
+  newNames: NewName[];
+  statusWords: StatusWord[];
+  dayQuestions: DayQuestion[];
   columnsLeftOut: string[];
 }
 
-export type KnownCompany = Pick<Mirror, "tools" | "members" | "projects" | "categories">;
-
-/** "Reyes, Ana" and "ana reyes" are the same person. */
-function personKey(text: string): string {
-  return text.includes("@")
-    ? text.toLowerCase()
-    : fold(text).split(" ").filter(Boolean).sort().join(" ");
-}
-
-function memberIdsByKey(members: Iterable<Member>): Map<string, string | null> {
-  const ids = new Map<string, string | null>();
-  for (const { id, name, email } of [...members].filter(({ active }) => active)) {
-    for (const key of new Set([name, email].map(personKey))) ids.set(key, ids.has(key) ? null : id);
-  }
-  return ids;
-}
+type KnownCompany = Pick<Mirror, "members" | "people" | "projects" | "categories">;
 
 /** Each name once, in its first spelling, leaving out those that are known. */
-export function newNames(
+function newNames(
   names: readonly (string | null)[],
   known: readonly { nameLower: string }[] = [],
 ): string[] {
@@ -55,56 +49,78 @@ export function newNames(
   return fresh;
 }
 
-export function projectsNamedBy(tools: readonly ImportedTool[]): string[] {
-  return tools
-    .flatMap(holdersNamedBy)
-    .flatMap((holder) => (holder.type === "new" ? holder.name : []));
+interface ReadRows extends Pick<ImportPreview, "tools" | "errors" | "warnings" | "unticked"> {
+  nameableCount: number;
+}
+
+function readRows(reading: SheetReading): ReadRows {
+  const { sheet, columns, choices, isOwnExport } = reading;
+  const ticks = new Map(choices.ticks);
+  const strays = strayRows(isOwnExport ? [] : sheet.rows, columns.indexOf("name"));
+  const read: ReadRows = { tools: [], errors: [], warnings: [], unticked: [], nameableCount: 0 };
+
+  for (const sheetRow of sheet.rows) {
+    const { row, fault } = sheetRow;
+    const cells = new RowCells(sheetRow, reading);
+    const name = cells.name("name") ?? (choices.namesByModel ? standInName(cells) : null);
+
+    if (fault && !(fault === "runsOn" && isOwnExport)) {
+      read.errors.push({ row, message: FAULT_MESSAGES[fault]() });
+    } else if (!(ticks.get(row) ?? !strays.has(row))) {
+      read.unticked.push({ row, message: strays.get(row) ?? t("You unticked this row.") });
+    } else if (name === null) {
+      read.errors.push({ row, message: t("The name is missing.") });
+      if (standInName(cells)) read.nameableCount += 1;
+    } else {
+      read.tools.push(importedToolSchema.parse(readRow(cells, name)));
+      read.warnings.push(...cells.warnings.values());
+    }
+  }
+  return read;
+}
+
+/** Leaves each code on the first tool that has it. */
+function withCodesOnce(tools: readonly ImportedTool[]): ImportedTool[] {
+  const claims = new Set<string>();
+  return tools.map((tool) => {
+    const mended = { ...tool };
+    for (const code of codesOf(tool)) {
+      if (claims.has(claimOf(code))) mended[code.field] = null;
+      claims.add(claimOf(code));
+    }
+    return mended;
+  });
 }
 
 export function previewImport(
   sheet: Sheet,
   columns: Columns,
   company: KnownCompany,
+  choices: Choices = NO_CHOICES,
 ): ImportPreview {
-  const memberIds = memberIdsByKey(company.members.values());
-  const strangers: string[] = [];
-  const context: RowContext = {
-    columns,
-    isMixedQuantity:
-      isPlainQuantity(sheet.headings[columns.indexOf("stockAmount")]) &&
-      (columns.includes("stockUnit") || columns.includes("reorderLevel")),
-    memberIdFor(person) {
-      const id = memberIds.get(personKey(person)) ?? null;
-      if (id === null) strangers.push(person);
-      return id;
-    },
-  };
-
-  const valid: ImportedTool[] = [];
-  const invalid: RowError[] = [];
-  for (const row of sheet.rows) {
-    try {
-      valid.push(readRow(row, context));
-    } catch (error) {
-      invalid.push({ row: row.row, message: problemOf(error).message });
-    }
-  }
+  const reading = new SheetReading(sheet, columns, choices, company);
+  const read = readRows(reading);
 
   const statusCells = new Map(
     sheet.rows.map(({ row, cells }) => [row, cells[columns.indexOf("status")]]),
   );
-  const joined = joinSplitItems(valid, (row) => splitNumberIn(statusCells.get(row) ?? ""));
+  const counted = joinCountedItems(read.tools, (row) => splitNumberIn(statusCells.get(row) ?? ""));
+  const joined = choices.dropsRepeatedCodes ? withCodesOnce(counted.tools) : counted.tools;
   const { tools, repeats } = withoutRepeatedCodes(joined, []);
-  const activeProjects = [...company.projects.values()].filter(({ status }) => status === "active");
   return {
     tools,
-    errors: [...invalid, ...repeats.map(rowErrorOf)].sort((a, b) => a.row - b.row),
+    errors: [...read.errors, ...repeats.map(rowErrorOf)].sort((a, b) => a.row - b.row),
+    warnings: read.warnings,
+    unticked: read.unticked,
+    firstRows: counted.firstRows,
+    mendable: { names: read.nameableCount, codes: repeats.length },
     newCategories: newNames(
       tools.map(({ category }) => category),
       [...company.categories.values()],
     ),
-    newProjects: newNames(projectsNamedBy(tools), activeProjects),
-    unknownCrew: newNames(strangers),
+    newNames: [...reading.newNames.values()],
+    statusWords: [...reading.statusWords.values()],
+    dayQuestions: reading.dayQuestions,
     columnsLeftOut: columns.flatMap((field, column) =>
       field === null && firstValueIn(sheet, column) ? [columnName(sheet, column)] : [],
     ),

@@ -1,145 +1,130 @@
-import { AppError } from "@/domain/app-error";
+import { z } from "zod";
+
+import { dueDayField } from "@/domain/due/return-dates";
+import { SCHEDULED_TYPES, type ScheduledType } from "@/domain/due/schedule";
+import { idField, tidyName } from "@/domain/fields";
 import { t } from "@/domain/language/words";
-import type { CodeField } from "@/domain/tools/codes";
-import { NO_COST } from "@/domain/tools/cost";
-import { typedAmountField } from "@/domain/typed-amount";
+import { MAX_NAME_LENGTH, MAX_TEXT_LENGTH } from "@/domain/limits";
+import { stockAmountField } from "@/domain/stock/stock";
+import { toolCostSchema } from "@/domain/tools/cost";
 
-import { type Columns, FIELD_LABELS, type ImportField, importFieldSchema } from "./columns";
-import { type ImportedTool, importedToolSchema } from "./imported-tool";
-import { FAULT_MESSAGES, type SheetRow } from "./sheet";
-import { readStatusCell, saysComesBack } from "./status-cell";
+import { HOLDER_COLUMNS } from "./cells/holder-cell";
+import { unitIn } from "./cells/number-cell";
+import type { RowCells } from "./cells/row-cells";
+import { isFiller } from "./cells/text-cell";
+import { SERVICE_FIELDS } from "./columns";
+import { importedAmountField, type ImportedTool, type NamedHolder, pastDayField } from "./imported-tool";
+import { saysComesBack } from "./status-cell";
 
-/** What people write where there is nothing to write. */
-const NOTHING = /^(#?n[/\\.]?a\.?|nil|null|none|unknown|unassigned|tbd|no serial|[-–—_?.]+)$/i;
-const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
-const SPREADSHEET_ERROR = /^#(REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#{3,})$/;
-const RULED_LINE = /^[-=_*`]*$/;
-const TOTALS_LINE = /^(grand |sub ?)?totals?:?$/i;
-const COUNTING_UNIT = /^(ea\.?|each|units?|pcs?\.?|pieces?|items?)?$/i;
+const centsField = z.number().transform((amount): number | null => Math.round(amount * 100)).pipe(toolCostSchema.shape.costCents);
 
-const ROUNDED_MESSAGES: Record<CodeField, (code: string) => string> = {
-  serialNumber: (code) =>
-    t(
-      "The spreadsheet rounded this serial number to {{code}}. Format the column as text and type it again.",
-      { code },
-    ),
-  internalNumber: (code) =>
-    t(
-      "The spreadsheet rounded this internal number to {{code}}. Format the column as text and type it again.",
-      { code },
-    ),
-  tagCode: (code) =>
-    t(
-      "The spreadsheet rounded this tag code to {{code}}. Format the column as text and type it again.",
-      { code },
-    ),
-};
-
-export interface RowContext {
-  columns: Columns;
-  /** The stock column counts ordinary tools too, so a row must show that it is a consumable. */
-  isMixedQuantity: boolean;
-  memberIdFor: (nameOrEmail: string) => string | null;
+/** For a row with no name: the best that its other cells offer. */
+export function standInName(cells: RowCells): string | null {
+  const fields = ["model", "description", "category", "brand", "internalNumber", "tagCode", "serialNumber"] as const;
+  const field = fields.find((each) => cells.text(each));
+  return field ? cells.name(field) : null;
 }
 
-type TextOf = (field: ImportField) => string;
-
-function refuse(message: string): never {
-  throw new AppError("invalid", message);
+/** Also holds a name that was too long, and the columns that the admin keeps. */
+function descriptionIn(cells: RowCells): string {
+  const { columns, sheet } = cells.reading;
+  const extras = cells.row.cells.flatMap((cell, column) =>
+    columns[column] === "extra" && !isFiller(cell) ? [sheet.headings[column], cell].filter(Boolean).join(": ") : [],
+  );
+  const name = tidyName(cells.text("name"));
+  const lines = [name.length > MAX_NAME_LENGTH && name, cells.text("description"), ...extras];
+  return cells.cut("description", lines.filter(Boolean).join("\n"), MAX_TEXT_LENGTH);
 }
 
-/** A row of our own export holds exactly what the company had, so nothing in it is second-guessed. */
-function isOwnExport({ cells }: SheetRow, columns: Columns): boolean {
-  return Boolean(cells[columns.indexOf("status")]);
+/** Some trackers list several categories in one cell. */
+function categoryIn(cells: RowCells): string | null {
+  const text = cells.text("category");
+  const [first = ""] = text.split(/[,;|]/, 1);
+  if (text.length <= MAX_NAME_LENGTH || first.length > MAX_NAME_LENGTH) return cells.name("category");
+  cells.warn("category", t("Only the first is kept."));
+  return first;
 }
 
-function textIn(row: SheetRow, columns: Columns, field: ImportField): string {
-  const text = row.cells[columns.indexOf(field)] ?? "";
-  if (field === "description" || isOwnExport(row, columns)) return text;
-
-  if (SPREADSHEET_ERROR.test(text))
-    refuse(
-      t("{{field}} holds the spreadsheet error {{text}}.", { field: FIELD_LABELS[field](), text }),
-    );
-  if (field === "name" && TOTALS_LINE.test(text))
-    refuse(t("This looks like a line of totals, not a tool."));
-  if ((field === "name" ? RULED_LINE : NOTHING).test(text)) return "";
-  return text
-    .split("\n")
-    .map((line) => line.trim())
-    .join(" ");
+function isPerson(holder: NamedHolder): boolean {
+  return holder.type === "new" ? holder.kind === "person" : holder.type !== "project";
 }
 
-function codeIn(textOf: TextOf, field: CodeField): string {
-  const code = textOf(field);
-  if (!ROUNDED_NUMBER.test(code)) return code;
-  return refuse(ROUNDED_MESSAGES[field](code));
+function holdersIn(cells: RowCells): Pick<ImportedTool, "holder" | "at"> {
+  const found: { person?: NamedHolder; place?: NamedHolder } = {};
+  for (const { field, kind } of HOLDER_COLUMNS) {
+    const name = cells.text(field);
+    const holder = name ? cells.reading.holderNamed(name, kind) : null;
+    if (!holder) continue;
+    const role = isPerson(holder) ? "person" : "place";
+    found[role] ??= holder;
+    if (JSON.stringify(found[role]) !== JSON.stringify(holder)) {
+      cells.warn(field, t("A tool has one person and one place, so {{name}} is left out.", { name }));
+    }
+  }
+  const { person, place = null } = found;
+  return person ? { holder: person, at: place } : { holder: place, at: null };
 }
 
-function amountIn(textOf: TextOf, field: "stockAmount" | "reorderLevel"): number | null {
-  const { data, error } = typedAmountField.safeParse(textOf(field));
-  return error ? refuse(`${FIELD_LABELS[field]()}: ${error.issues[0]?.message}`) : data;
-}
-
-function stockIn(
-  textOf: TextOf,
-  { isMixedQuantity }: RowContext,
-  holder: ImportedTool["holder"],
-): ImportedTool["stock"] {
-  const unit = textOf("stockUnit");
-  const reorderLevel = amountIn(textOf, "reorderLevel") ?? 0;
-  if (isMixedQuantity && reorderLevel === 0 && COUNTING_UNIT.test(unit)) return null;
-
-  const amount = amountIn(textOf, "stockAmount");
+function stockIn(cells: RowCells, holder: NamedHolder | null): ImportedTool["stock"] {
+  const amount = cells.number("stockAmount", importedAmountField);
   if (amount === null) return null;
   return {
     amounts: [{ holder, amount }],
-    unit: unit || t("pcs"),
-    reorderLevel,
-    comesBack: saysComesBack(textOf("status")),
+    unit: cells.name("stockUnit") ?? unitIn(cells.text("stockAmount")),
+    reorderLevel: cells.number("reorderLevel", stockAmountField),
+    comesBack: cells.reading.isOwnExport && cells.text("status") ? saysComesBack(cells.text("status")) : null,
   };
 }
 
-/** The tool that a row describes. It refuses with what is wrong with the row. */
-export function readRow(row: SheetRow, context: RowContext): ImportedTool {
-  const isFalseAlarm = row.fault === "runsOn" && isOwnExport(row, context.columns);
-  if (row.fault && !isFalseAlarm) refuse(FAULT_MESSAGES[row.fault]());
-  const textOf: TextOf = (field) => textIn(row, context.columns, field);
-  const name = textOf("name");
-  if (name === "") refuse(t("The name is missing."));
+function rentalIn(cells: RowCells): ImportedTool["rental"] {
+  const returnBy = cells.day("returnBy", dueDayField);
+  const vendor = cells.name("rentedFrom") ?? (returnBy && cells.name("supplier"));
+  if (vendor && returnBy) return { vendor, returnBy };
+  if (!vendor && !returnBy) return null;
+  return cells.warn(vendor ? "rentedFrom" : "returnBy", t("A rental needs both a vendor and an end date, so it is left out."));
+}
 
-  const memberId = textOf("crewMember") ? context.memberIdFor(textOf("crewMember")) : null;
-  const place = textOf("project")
-    ? ({ type: "new", kind: "job", name: textOf("project") } as const)
-    : null;
-  const holder = memberId ? ({ type: "member", id: memberId } as const) : place;
-  const { data, error } = importedToolSchema.safeParse({
-    row: row.row,
+function byServiceType<Value>(
+  read: (fields: (typeof SERVICE_FIELDS)[ScheduledType]) => Value | null,
+): Partial<Record<ScheduledType, Value>> {
+  const values: Partial<Record<ScheduledType, Value>> = {};
+  for (const type of SCHEDULED_TYPES) {
+    const value = read(SERVICE_FIELDS[type]);
+    if (value !== null) values[type] = value;
+  }
+  return values;
+}
+
+/** The tool that a row describes. Any quantity gives it a stock, until `joinCountedItems` has seen every row. */
+export function readRow(cells: RowCells, name: string): ImportedTool {
+  const { holder, at } = holdersIn(cells);
+  const status = cells.text("status");
+  return {
+    row: cells.row.row,
+    id: cells.text("id") ? (idField.safeParse(cells.text("id")).data ?? null) : null,
     name,
-    category: textOf("category"),
-    description: textOf("description"),
-    brand: textOf("brand"),
-    model: textOf("model"),
-    serialNumber: codeIn(textOf, "serialNumber"),
-    internalNumber: codeIn(textOf, "internalNumber"),
-    tagCode: codeIn(textOf, "tagCode"),
-    id: null,
+    category: categoryIn(cells),
+    description: descriptionIn(cells),
+    brand: cells.name("brand"),
+    model: cells.name("model"),
+    serialNumber: cells.code("serialNumber"),
+    internalNumber: cells.code("internalNumber"),
+    tagCode: cells.code("tagCode"),
     holder,
-    at: null,
-    stock: stockIn(textOf, context, holder),
-    status: textOf("status") ? readStatusCell(textOf("status")) : null,
-    problem: null,
-    lostOn: null,
-    caseNumber: null,
-    rental: null,
-    cost: NO_COST,
-    intervals: {},
-    lastDates: {},
-    nextDates: {},
-  } satisfies ImportedTool);
-  if (!error) return data;
-
-  const [issue] = error.issues;
-  const field = importFieldSchema.catch("stockAmount").parse(issue?.path.at(-1));
-  return refuse(`${FIELD_LABELS[field]()}: ${issue?.message}`);
+    at,
+    stock: stockIn(cells, holder),
+    status: status ? cells.reading.statusNamed(status) : null,
+    problem: cells.cut("problem", cells.text("problem"), MAX_TEXT_LENGTH),
+    lostOn: cells.day("lostOn", pastDayField),
+    caseNumber: cells.name("caseNumber"),
+    rental: rentalIn(cells),
+    cost: {
+      costCents: cells.number("cost", centsField),
+      purchasedOn: cells.day("purchasedOn", pastDayField),
+      supplier: cells.name("supplier"),
+    },
+    intervals: byServiceType(({ interval }) => cells.interval(interval)),
+    lastDates: byServiceType(({ last }) => cells.day(last, pastDayField)),
+    nextDates: byServiceType(({ next }) => cells.day(next, dueDayField)),
+  };
 }

@@ -8,6 +8,9 @@ const rowFaultSchema = z.enum([
   "tooManyCells",
   "aboveHeader",
   "headingsAgain",
+  "splitHeader",
+  "secondList",
+  "noHeader",
 ]);
 
 export const FAULT_MESSAGES: Record<z.infer<typeof rowFaultSchema>, () => string> = {
@@ -26,6 +29,9 @@ export const FAULT_MESSAGES: Record<z.infer<typeof rowFaultSchema>, () => string
     ),
   aboveHeader: () => t("This row is above the header row. If it is a tool, move it below."),
   headingsAgain: () => t("This looks like a row of headings, not a tool."),
+  splitHeader: () => t("The header is split over two lines, so this row was read as part of it."),
+  secondList: () => t("This row is in a second list, with other columns. To import that list, pick its header row."),
+  noHeader: () => t("This file needs a header row. This row stands in for one, so if it is a tool, add a header above it."),
 };
 
 export const sheetRowSchema = z.object({
@@ -37,7 +43,16 @@ export const sheetRowSchema = z.object({
 });
 export type SheetRow = z.infer<typeof sheetRowSchema>;
 
-/** A file as headings and rows of text, with titles and empty rows left out. */
+/** A CSV file or one sheet of a workbook, before its header is picked: every row that holds anything. */
+export const tableSchema = z.object({
+  name: z.string(),
+  rows: z.array(sheetRowSchema),
+  /** Set for a sheet that is too large to import. It then has no rows. */
+  excess: z.enum(["rows", "columns"]).nullable(),
+});
+export type Table = z.infer<typeof tableSchema>;
+
+/** A table as headings and rows of text, with titles and empty rows left out. */
 export const sheetSchema = z.object({
   headings: z.array(z.string()),
   rows: z.array(sheetRowSchema),

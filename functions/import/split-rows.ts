@@ -1,13 +1,14 @@
 import Papa from "papaparse";
 
-import { unguarded } from "@/domain/csv";
-import { type SheetRow } from "@/domain/import/sheet";
+import { AppError } from "@/domain/app-error";
+import type { SheetRow } from "@/domain/import/sheet";
+import { t } from "@/domain/language/words";
+import { MAX_IMPORT_COLUMNS } from "@/domain/limits";
 
-/** Each one makes the parser read to the end of the file, so only so many are put up with. */
-export const MAX_OPEN_QUOTES = 25;
+import { tidyCell } from "./tidy-cell";
 
-const NO_BREAK_SPACE = "\u00A0";
-const INVISIBLE = /[\u200B\u2060\uFEFF\x1A]/g;
+/** The parser is shown only this much at a time, so that no row can cost it more. */
+const LONGEST_ROW = 64 * 1024;
 
 /** A quoted cell typed after a space, as in `Drill, "DW-1"`. */
 const QUOTED_AFTER_SPACE = /^ +"([^"]*)" *$/;
@@ -22,48 +23,40 @@ function swallowsRows(cells: readonly string[], delimiter: string): boolean {
   });
 }
 
-function tidy(cell: string): string {
-  const visible = cell.replace(INVISIBLE, "").replaceAll(NO_BREAK_SPACE, " ");
-  return unguarded(visible.replace(QUOTED_AFTER_SPACE, "$1").trim());
+interface FirstRow extends Omit<SheetRow, "row"> {
+  length: number;
 }
 
-/**
- * The rows that hold anything, up to `limit` of them. A row with an open quote is cut off at the
- * end of its line and marked, so that it cannot swallow the rows after it.
- */
-export function splitRows(text: string, delimiter: string, limit = Infinity): SheetRow[] {
-  const rows: SheetRow[] = [];
-  let rowNumber = 0;
-
-  /** Gives back the text after the line of the first open quote, or "" when done. */
-  function readToOpenQuote(part: string): string {
-    let rowStart = 0;
-    let rest = "";
-    Papa.parse<string[]>(part, {
-      delimiter,
-      newline: "\n",
-      fastMode: false,
-      step({ data, errors, meta }, parser) {
-        rowNumber += 1;
-        if (errors.length > 0) {
-          const [line = ""] = part.slice(rowStart).split("\n", 1);
-          rows.push({ row: rowNumber, cells: line.split(delimiter).map(tidy), fault: "openQuote" });
-          rest = part.slice(rowStart + line.length + 1);
-          return parser.abort();
-        }
-        const cells = data.map(tidy);
-        const fault = swallowsRows(cells, delimiter) ? "runsOn" : null;
-        if (cells.some(Boolean)) rows.push({ row: rowNumber, cells, fault });
-        if (rows.length >= limit) parser.abort();
-        rowStart = meta.cursor;
-      },
-    });
-    return rest;
+/** A row with an open quote is cut off at the end of its line, so that it cannot swallow the rows after it. */
+function firstRowOf(text: string, delimiter: string): FirstRow {
+  const { data, errors, meta } = Papa.parse<string[]>(text, { delimiter, newline: "\n", fastMode: false, preview: 1 });
+  if (errors.length > 0) {
+    const [line = ""] = text.split("\n", 1);
+    return { cells: line.split(delimiter).map(tidyCell), fault: "openQuote", length: line.length + 1 };
   }
+  const cells = (data[0] ?? []).map((cell) => cell && tidyCell(cell.replace(QUOTED_AFTER_SPACE, "$1")));
+  return { cells, fault: swallowsRows(cells, delimiter) ? "runsOn" : null, length: meta.cursor };
+}
 
-  let rest = text;
-  for (let openQuotes = 0; rest && openQuotes < MAX_OPEN_QUOTES; openQuotes += 1) {
-    rest = readToOpenQuote(rest);
+/** Gives one row at a time, so that its caller can stop at a limit. */
+export function* splitRows(text: string, delimiter: string): Generator<SheetRow> {
+  // A spreadsheet may save a million of these, which are too many to hand to the parser.
+  const emptyRow = new RegExp(`[ ${delimiter}]*\n`, "y");
+  let start = 0;
+  for (let row = 1; start < text.length; row += 1) {
+    emptyRow.lastIndex = start;
+    if (emptyRow.test(text)) {
+      start = emptyRow.lastIndex;
+      continue;
+    }
+    const { cells, fault, length } = firstRowOf(text.slice(start, start + LONGEST_ROW), delimiter);
+    if (length >= LONGEST_ROW) {
+      throw new AppError(
+        "too-many",
+        t("Row {{row}} is too long. It can have at most {{columns}} columns and {{characters}} characters.", { row, columns: MAX_IMPORT_COLUMNS, characters: LONGEST_ROW }),
+      );
+    }
+    yield { row, cells, fault };
+    start += length;
   }
-  return rows;
 }

@@ -1,12 +1,22 @@
-import { guessColumns } from "@/domain/import/headings";
+import { NO_CHOICES } from "@/domain/import/choices";
+import { guessColumns } from "@/domain/import/guess-columns";
+import { sheetOf } from "@/domain/import/list-rows";
 import { previewImport } from "@/domain/import/preview";
 import { EMPTY_MIRROR } from "@/domain/mirror/mirror";
-import { readSheet } from "@/functions/import/read-sheet";
+import { readCsv } from "@/functions/import/read-csv";
+
+/** A CSV's rows under its guessed header. */
+export const readSheet = (file) => sheetOf(readCsv(Buffer.from(file)).rows);
 
 /** What importing this text or these bytes would do, with the guessed columns. */
-export function previewOf(file, company = {}) {
-  const sheet = readSheet(Buffer.from(file));
-  return previewImport(sheet, guessColumns(sheet), { ...EMPTY_MIRROR, ...company });
+export function previewOf(file, company = {}, choices = {}) {
+  const sheet = readSheet(file);
+  return previewImport(
+    sheet,
+    guessColumns(sheet),
+    { ...EMPTY_MIRROR, ...company },
+    { ...NO_CHOICES, ...choices },
+  );
 }
 
 /** One field of each tool that the file would add. */

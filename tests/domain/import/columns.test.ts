@@ -1,6 +1,6 @@
 import { withColumn } from "@/domain/import/columns";
-import { guessColumns } from "@/domain/import/headings";
-import { importedValues, previewOf } from "@/tests/support/import";
+import { guessColumns } from "@/domain/import/guess-columns";
+import { previewOf, readSheet } from "@/tests/support/import";
 
 const guess = (...headings) => guessColumns({ headings, rows: [] });
 
@@ -16,7 +16,22 @@ test.each([
   ["Asset #", "internalNumber"],
   ["Barcode", "tagCode"],
   ["Make", "brand"],
-  ["Location", "project"],
+  ["Location", "holder"],
+  ["Job site", "project"],
+  ["Who has it", "crewMember"],
+  ["Employee name", "crewMember"],
+  ["acme.serial_number", "serialNumber"],
+  ["Model/Part No", "model"],
+  ["Asset Tag ID", "tagCode"],
+  ["NumeroSerie", "serialNumber"],
+  ["Fecha de compra", "purchasedOn"],
+  ["Désignation", "name"],
+  ["N° de série", "serialNumber"],
+  ["Prix d'achat", "cost"],
+  ["Cal. due", "nextCalibration"],
+  ["Total cost", null],
+  ["Checked by", null],
+  ["In service date", null],
   ["Assigned To", "crewMember"],
   ["Tags", null],
 ])("the heading %s is guessed as %s", (heading, field) => {
@@ -36,25 +51,37 @@ test("giving a field to another column takes it from the first", () => {
 });
 
 test("columns that are left out are listed", () => {
-  expect(previewOf("Name,Tags,,Price\nDrill,red,x,90").columnsLeftOut).toEqual([
+  expect(previewOf("Name,Tags,,Colour\nDrill,red,x,90").columnsLeftOut).toEqual([
     "Tags",
     "Column 3",
-    "Price",
+    "Colour",
   ]);
 });
 
-test("a plain Quantity column makes no consumables", () => {
-  expect(importedValues("stock", "Name,Quantity\nShovel,3")).toEqual([null]);
+test.each([
+  ["1, 2, 3 is a line number", "Item,Description\n1,Saw\n2,Drill\n3,Level", [null, "name"]],
+  ["tags may run 1, 2, 3", "Tag,Name\n1,Saw\n2,Drill\n3,Level", ["tagCode", "name"]],
+  ["codes are not names", "Tool,Description\nT-8,Saw\nT-3,Drill", ["internalNumber", "name"]],
+  [
+    "of two tags the unique one wins",
+    "Tag,New tag,Name\nA1,71,Saw\nA1,75,Drill",
+    [null, "tagCode", "name"],
+  ],
+  [
+    "a category that never varies loses",
+    "Name,Category,Group\nSaw,Asset,Saws\nDrill,Asset,Drills",
+    ["name", null, "category"],
+  ],
+  [
+    "with no heading for names, the words are the names",
+    "Modelo,Tipo\nT-1,Taladro\nE-2,Sierra",
+    ["model", "name"],
+  ],
+  ["unknown headings still give names", "Nummer,Werkzeug\nW-7,Hammer\nW-9,Zange", [null, "name"]],
+])("%s", (_, file, columns) => {
+  expect(guessColumns(readSheet(file))).toEqual(columns);
 });
 
-test("a Stock column makes consumables of the rows that fill it", () => {
-  const stock = importedValues("stock", "Name,Stock\nScrews,12\nDrill,");
-
-  expect(stock).toEqual([{ amount: 12, unit: "pcs", reorderLevel: 0, comesBack: false }, null]);
-});
-
-test("in a list that counts everything, only a row with a real unit or a reorder level is a consumable", () => {
-  const file = "Name,Quantity,Unit,Min Level\nDrill,1,each,\nScrews,12,boxes,\nBlades,30,each,10";
-
-  expect(importedValues("stock", file).map((stock) => stock?.amount)).toEqual([undefined, 12, 30]);
+test("any number of columns can be kept in the description", () => {
+  expect(withColumn(["extra", null], 1, "extra")).toEqual(["extra", "extra"]);
 });

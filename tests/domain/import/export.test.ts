@@ -1,9 +1,8 @@
 import { toCsv } from "@/domain/csv";
 import { inventoryCsv, skippedRowsCsv } from "@/domain/import/exports";
 import { byId, EMPTY_MIRROR } from "@/domain/mirror/mirror";
-import { readSheet } from "@/functions/import/read-sheet";
 import { aCategory, aProject, aStock, aTool, at } from "@/tests/support/builders";
-import { importedValues, previewOf } from "@/tests/support/import";
+import { importedValues, previewOf, readSheet } from "@/tests/support/import";
 import { aBrokenTool, aMissingTool } from "@/tests/support/problem-builders";
 
 const cellOf = (value) => toCsv([[value]]).trim();

@@ -1,16 +1,15 @@
 import { IMPORT_FIELDS } from "@/domain/import/columns";
 import { inventoryCsv } from "@/domain/import/exports";
-import { guessColumns } from "@/domain/import/headings";
+import { guessColumns } from "@/domain/import/guess-columns";
 import { importRunSchema } from "@/domain/import/import-run";
 import { rowErrorOf } from "@/domain/import/repeated-codes";
 import { DEFAULT_LOCALE, LANGUAGE_CODES, setLocaleSource } from "@/domain/language/locale";
 import { EMPTY_MIRROR } from "@/domain/mirror/mirror";
 import { retireReasonSchema } from "@/domain/tools/tool";
 import { fileHashOf } from "@/functions/import/file-hash";
-import { readSheet } from "@/functions/import/read-sheet";
 import { hashOf } from "@/functions/shared/hash";
 import { aTool } from "@/tests/support/builders";
-import { importedValues, previewOf } from "@/tests/support/import";
+import { importedValues, previewOf, readSheet } from "@/tests/support/import";
 
 const readIn = (language) => setLocaleSource(() => ({ language, region: "US" }));
 afterEach(() => setLocaleSource(() => DEFAULT_LOCALE));

@@ -8,7 +8,7 @@ test("the command prints a file's tools and errors as JSON", () => {
 
   expect({ first: tools[0].serialNumber, skipped: errors.map(({ row }) => row) }).toEqual({
     first: "MK-77120",
-    skipped: [7, 8, 9],
+    skipped: [7, 9],
   });
 });
 

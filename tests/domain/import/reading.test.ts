@@ -1,5 +1,8 @@
 import iconv from "iconv-lite";
 
+import { sheetOf } from "@/domain/import/list-rows";
+import { readCsv } from "@/functions/import/read-csv";
+import { readTables } from "@/functions/import/read-tables";
 import { aToolList, importedValues, previewOf } from "@/tests/support/import";
 
 const namesAndSerials = (file) =>
@@ -31,6 +34,10 @@ test.each([
   ["empty headings", ",Name,,Serial,\n1,Drill,x,A1,\n2,Saw,y,A2,"],
   ["a repeated heading", "Name,Serial,Serial\nDrill,,A1\nSaw,,A2"],
   ["its header repeated on each page", "Name,Serial\nDrill,A1\nName,Serial\nSaw,A2"],
+  [
+    "its header repeated beside a page number",
+    ",Name,Serial\n,Drill,A1\nPage 2,Name,Serial\n,Saw,A2",
+  ],
   ["its header repeated in capitals", "Name,Serial\nDrill,A1\nNAME,SERIAL\nSaw,A2"],
   ["a title with a comma", "Tool list, spring\n\nName,Serial\nDrill,A1\nSaw,A2"],
   ["labels above the header", "Company:,Acme\nCounted:,Monday\nName,Serial\nDrill,A1\nSaw,A2"],
@@ -69,12 +76,29 @@ test.each([
   expect(importedValues("name", file)).toEqual(["Drill"]);
 });
 
-test.each([
-  ["longer", "Tool,Serial\nDrill,A1\n\nItem,Qty,Unit\nScrews,5,boxes"],
-  ["shorter", "Tool,Serial,Location\nDrill,A1,Yard\n\nItem,Qty\nScrews,5"],
-  ["partly unknown", "Tool,Serial,Location\nDrill,A1,Yard\n\nItem,Qty,Cost\nScrews,5,12.50"],
-])("a file with a second list, under a %s header, is refused with both rows", (_, file) => {
-  expect(() => previewOf(file)).toThrow("Rows 1 and 4 are both header rows");
+describe("a second list with other columns", () => {
+  const file = "Tool,Serial,Brand,Location\nDrill,A1,Acme,Yard\n\nItem,Qty,Cost\nScrews,5,12.50";
+
+  test("is not read under the first list's header", () => {
+    expect(previewOf(file)).toMatchObject({
+      tools: [{ name: "Drill" }],
+      errors: [{ row: 4 }, { row: 5 }],
+    });
+  });
+
+  test("is read once its header row is picked", () => {
+    expect(sheetOf(readCsv(Buffer.from(file)).rows, 4).rows.at(-1)).toMatchObject({
+      row: 5,
+      fault: null,
+    });
+  });
+});
+
+test("a header that is split over two lines is joined, and said to be", () => {
+  expect(previewOf("Name,Brand\n,Serial,Next check\nGauge,Acme,G1,2027-03-02")).toMatchObject({
+    tools: [{ serialNumber: "G1", nextDates: { inspection: "2027-03-02" } }],
+    errors: [{ row: 2, message: expect.stringContaining("split over two lines") }],
+  });
 });
 
 test.each([
@@ -143,24 +167,39 @@ test.each([
   ["names alone", "Drill\nSaw"],
   ["a category that is also a heading", "Ladder,Equipment,L-1\nSaw,Saws,S-1"],
 ])("a file of %s with no header is told that it needs one", (_, file) => {
-  expect(() => previewOf(file)).toThrow("needs a header row");
+  expect(previewOf(file).errors).toEqual([
+    { row: 1, message: expect.stringContaining("needs a header row") },
+  ]);
 });
+
+const filledWith = (text) => `Name,Serial\n${text.repeat(5_000_000 / text.length)}`;
 
 test.each([
   ["an empty file", "", "empty"],
   ["a header alone", "Name,Serial\n", "no tools"],
-  ["an .xlsx", Buffer.from("504b030414000600", "hex"), "Save As > CSV"],
+  ["a damaged .xlsx", Buffer.from("504b030414000600", "hex"), "can't be read"],
+  ["an .xls", Buffer.from("d0cf11e0a1b11ae1", "hex"), "save it as .xlsx"],
   ["a picture", Buffer.from("89504e470d0a1a0a0000000d", "hex"), "not a CSV"],
-  ["2,001 rows", aToolList(2001), "has 2,001 rows, and an import takes at most 2,000"],
+  ["2,001 rows", aToolList(2001), "too many rows: an import takes at most 2,000"],
+  ["201 columns", `Name\n${"a,".repeat(201)}`, "too many columns"],
   [
     "a file over 5 MB",
     Buffer.alloc(6 * 1024 * 1024, "a"),
     "is 6 MB, and an import takes at most 5 MB",
   ],
-])("%s is refused with the reason", (_, file, reason) => {
-  expect(() => previewOf(file)).toThrow(reason);
+  ["millions of short rows", filledWith("a\n"), "too many rows"],
+  ["a row of millions of cells", filledWith("a,"), "Row 2 is too long"],
+  ["a row of millions of quotes", filledWith('"a'), "Row 2 is too long"],
+])("%s is refused with the reason", async (_, file, reason) => {
+  await expect(readTables(Buffer.from(file))).rejects.toThrow(reason);
 });
 
 test("2,000 rows are taken", () => {
   expect(previewOf(aToolList(2000)).tools).toHaveLength(2000);
+});
+
+test("a million empty rows after the list are no reason to refuse it", () => {
+  expect(importedValues("name", `Name,Serial\nDrill,A1\n${",\n".repeat(1_000_000)}`)).toEqual([
+    "Drill",
+  ]);
 });
