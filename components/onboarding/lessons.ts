@@ -21,19 +21,32 @@ export const LESSONS: Record<Role, Lesson[]> = {
     {
       illustration: "crew",
       title: () => t("Bring in the crew"),
-      text: () => t("Invite people by email from Crew. Open anyone there to see what they hold."),
+      text: () =>
+        t(
+          "Invite people by email from Crew, or add someone who has no email. Both can hold tools.",
+        ),
     },
     {
       illustration: "projects",
       title: () => t("Know what's on each job"),
       text: () =>
-        t("A project holds tools just as a person does. Archive it when the job is done."),
+        t(
+          "Jobs, yards and vehicles hold tools just as people do. Open one to count what is there.",
+        ),
     },
     {
       illustration: "history",
       title: () => t("Decide who hands over"),
       text: () =>
         t("Turn off Field transfers in Settings, and each hand-over waits for you to confirm it."),
+    },
+    {
+      illustration: "allDone",
+      title: () => t("Get your tools back"),
+      text: () =>
+        t(
+          "To do lists what is broken, missing, disputed or due, each with the button that settles it.",
+        ),
     },
     {
       illustration: "activity",
@@ -56,7 +69,7 @@ export const LESSONS: Record<Role, Lesson[]> = {
       title: () => t("Hand it over"),
       text: () =>
         t(
-          "Open the tool, tap Transfer, pick who gets it and take a photo. It proves the shape it was in.",
+          "Open the tool, tap Take it, Return or Transfer, and take a photo. It proves the shape it was in.",
         ),
     },
     {
@@ -72,14 +85,18 @@ export const LESSONS: Record<Role, Lesson[]> = {
       title: () => t("No signal? Carry on"),
       text: () =>
         t(
-          "Your work is kept on the phone, marked Pending sync. Open the app in range and it goes out.",
+          "Your work is kept on the phone, marked Pending sync. It goes out once you are in range.",
         ),
     },
     {
       illustration: "service",
       title: () => t("Say when it's broken"),
-      text: () =>
-        t("Log service or add a note on the tool, so the next person knows before they need it."),
+      text: () => t("Tap Report problem on the tool, so the office and the next person know."),
+    },
+    {
+      illustration: "allDone",
+      title: () => t("Check To do"),
+      text: () => t("It shows the tools that were handed to you, and what is due back."),
     },
   ],
 };
