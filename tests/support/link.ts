@@ -94,8 +94,16 @@ export class Link {
 
   /** A list that fills with all that the service sends to the device from now on. */
   recordReplies(service: Service) {
+    return this.record(`reply-from-${service}`);
+  }
+
+  recordRequests(service: Service) {
+    return this.record(`request-to-${service}`);
+  }
+
+  private record(event: string) {
     const chunks: Buffer[] = [];
-    this.events.on(`reply-from-${service}`, (chunk) => chunks.push(chunk));
+    this.events.on(event, (chunk) => chunks.push(chunk));
     return chunks;
   }
 
@@ -166,6 +174,7 @@ export class Link {
         connection.losesReplies = true;
       }
       this.bytesSent[connection.service] += chunk.length;
+      this.events.emit(`request-to-${connection.service}`, chunk);
       yield chunk;
     }
   }
