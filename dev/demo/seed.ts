@@ -1,6 +1,8 @@
+import { NO_COST } from "@/domain/tools/cost";
 import { holderOf } from "@/domain/tools/tool";
 import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData } from "@/functions/collections";
+import { fingerprintOf, undoLogOf } from "@/functions/import/undo-log";
 import { saveVerdicts } from "@/functions/records/records";
 import { mailScheduleOf, scheduleForNextMorning } from "@/functions/reminders/mail-schedule";
 import { doneBy, logActivity } from "@/functions/shared/activity";
@@ -33,14 +35,34 @@ function logArrivals(writer: Writer, data: CompanyData, stories: ToolStory[]): v
       to: holderOf(tool),
     });
   }
+}
 
-  const importTimes = stories.filter(wasImported).map(({ tool }) => tool.createdAt);
-  logActivity(writer, data, "hand-tools", {
-    ...doneBy(ADMIN_ID, null, Math.max(...importTimes)),
+function logImport(writer: Writer, data: CompanyData, stories: ToolStory[]): void {
+  const tools = stories.filter(wasImported).map(({ asAdded }) => asAdded);
+  const id = "hand-tools";
+  const fileName = "hand-tools.csv";
+  const at = Math.max(...tools.map(({ createdAt }) => createdAt));
+  const counts = { toolCount: tools.length, changedCount: 0 };
+
+  const { run, writtenTools } = undoLogOf(data, id);
+  writer.set(run, {
+    ...counts,
+    id,
+    companyId: data.company.id,
+    fileName,
+    at,
+    partCount: 1,
+    undo: null,
+  });
+  for (const tool of tools) {
+    const fingerprint = fingerprintOf(tool, DEMO_COSTS.get(tool.id) ?? NO_COST);
+    writer.set(writtenTools.doc(tool.id), { toolId: tool.id, part: 1, before: null, fingerprint });
+  }
+  logActivity(writer, data, id, {
+    ...doneBy(ADMIN_ID, null, at),
+    ...counts,
     kind: "import",
-    text: "hand-tools.csv",
-    toolCount: importTimes.length,
-    changedCount: 0,
+    text: fileName,
     isUndo: false,
   });
 }
@@ -69,6 +91,7 @@ export async function seedDemoCompany(backend: Backend): Promise<void> {
   for (const story of stories) saveStory(batch, data, story);
   for (const [toolId, cost] of DEMO_COSTS) batch.set(data.toolCosts.doc(toolId), cost);
   logArrivals(batch, data, stories);
+  logImport(batch, data, stories);
   await batch.commit();
   await buyPro(backend, now);
 

@@ -49,7 +49,7 @@ export function fixedDateOf(tool: Tool, type: ScheduledType): string | null {
   return isMet ? null : fixed.day;
 }
 
-function serviceDueOf(tool: Tool, kind: ScheduledType, categories: Categories): Due | null {
+export function serviceDueOf(tool: Tool, kind: ScheduledType, categories: Categories): Due | null {
   const fixedDate = fixedDateOf(tool, kind);
   if (fixedDate) return { kind, day: fixedDate };
   const interval = intervalOf(tool, kind, categories);

@@ -1,10 +1,11 @@
 import { type CsvCell, toCsv } from "@/domain/csv";
-import { fixedDateOf, intervalOf, lastPassedOn } from "@/domain/due/due";
-import { dayAfter, describeInterval } from "@/domain/due/interval";
+import { intervalOf, lastPassedOn, serviceDueOf } from "@/domain/due/due";
+import { describeInterval } from "@/domain/due/interval";
 import { SCHEDULED_TYPES } from "@/domain/due/schedule";
 import { type Directory, holderName, isPerson } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import type { CompanyView } from "@/domain/mirror/company-view";
+import { compareText } from "@/domain/records/ordering";
 import { amountsOf } from "@/domain/stock/amounts";
 import { NO_COST, type ToolCost } from "@/domain/tools/cost";
 import { brokenReportOf, disputeOf, missingReportOf } from "@/domain/tools/problems";
@@ -54,10 +55,9 @@ function serviceCellsOf(tool: Tool, { categories }: Names): Cells {
   for (const type of SCHEDULED_TYPES) {
     const fields = SERVICE_FIELDS[type];
     const interval = intervalOf(tool, type, categories);
-    const last = lastPassedOn(tool, type);
     cells[fields.interval] = interval && describeInterval(interval);
-    cells[fields.last] = last;
-    cells[fields.next] = fixedDateOf(tool, type) ?? (last && interval && dayAfter(last, interval));
+    cells[fields.last] = lastPassedOn(tool, type);
+    cells[fields.next] = serviceDueOf(tool, type, categories)?.day;
   }
   return cells;
 }
@@ -102,9 +102,12 @@ export function cellsOf(
 }
 
 /** A counted item that is in several places as one tool for each, with that holder's amount. */
-function partsOf(tool: Tool): Tool[] {
+function partsOf(tool: Tool, names: Names): Tool[] {
   const { stock } = tool;
-  const amounts = amountsOf(tool);
+  const amounts = amountsOf(tool).sort(
+    (a, b) =>
+      b.amount - a.amount || compareText(holderName(a.holder, names), holderName(b.holder, names)),
+  );
   if (!stock || amounts.length < 2) return [tool];
   return amounts.map(({ holder, amount }) =>
     withStatus({
@@ -122,7 +125,8 @@ export function inventoryCsv(
   names: Names,
   costs: ReadonlyMap<string, ToolCost> = new Map(),
 ): string {
-  const rows = tools.map(partsOf).flatMap((parts, index) => {
+  const rows = tools.flatMap((tool, index) => {
+    const parts = partsOf(tool, names);
     const splitNumber = parts.length > 1 ? index + 1 : null;
     return parts.map((part) => cellsOf(part, costs.get(part.id) ?? NO_COST, names, splitNumber));
   });

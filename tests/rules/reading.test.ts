@@ -23,6 +23,8 @@ const COLLECTIONS = [
   ["companies/acme/invites", ["an admin"]],
   ["companies/acme/imports", ["an admin"]],
   ["companies/acme/toolCosts", ["an admin"]],
+  ["companies/acme/imports/one/writtenTools", []],
+  ["companies/acme/imports/one/addedNames", []],
   ["companies/acme/codes", []],
   ["companies/acme/counters", []],
   ["companies/acme/mailSchedules", []],

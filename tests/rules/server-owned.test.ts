@@ -17,6 +17,8 @@ const COLLECTIONS = [
   "companies/acme/activity",
   "companies/acme/invites",
   "companies/acme/imports",
+  "companies/acme/imports/one/writtenTools",
+  "companies/acme/imports/one/addedNames",
   "companies/acme/toolCosts",
   "companies/acme/codes",
   "companies/acme/counters",

@@ -1,4 +1,4 @@
-import { dueOn, intervalOf, lastPassedOn } from "@/domain/due/due";
+import { intervalOf, lastPassedOn, serviceDueOf } from "@/domain/due/due";
 import { latestPasses, SCHEDULED_TYPES, type ScheduledType } from "@/domain/due/schedule";
 import {
   type Holder,
@@ -40,9 +40,10 @@ type Step = (tool: Tool, row: ImportedTool, context: ImportContext) => Tool;
 const FROM_SHEET = "import";
 
 function withFields<Thing extends object>(thing: Thing, fields: Partial<Thing>): Thing {
-  const isSame = Object.entries(fields).every(
-    ([key, value]) => JSON.stringify(value) === JSON.stringify(Reflect.get(thing, key)),
-  );
+  const isSame = Object.entries(fields).every(([key, value]) => {
+    const known: unknown = Reflect.get(thing, key);
+    return value === known || JSON.stringify(value) === JSON.stringify(known);
+  });
   return isSame ? thing : { ...thing, ...fields };
 }
 
@@ -219,7 +220,7 @@ const withNextDate: ScheduleStep = (tool, type, row, { names, today }) => {
 
   const passedOn = lastPassedOn(tool, type) ?? "";
   const hasPassedSince = passedOn >= day || passedOn > (row.lastDates[type] ?? today);
-  const due = dueOn(tool, names.categories).find(({ kind }) => kind === type);
+  const due = serviceDueOf(tool, type, names.categories);
   if (hasPassedSince || day === due?.day) return tool;
   return { ...tool, fixedDates: { ...tool.fixedDates, [type]: { day, enteredOn: today } } };
 };
@@ -238,10 +239,16 @@ const withSchedules: Step = (tool, row, context) => {
 const withDates: Step = (tool, row, context) =>
   tool.stock ? tool : withSchedules(withRental(tool, row, context), row, context);
 
+const STEPS = [withDetails, withHolder, withStock, withDates, withStanding];
+
+/** Quicker than `applyRow`, since it stops at the first change. */
+export function changesNothing(tool: Tool, row: ImportedTool, context: ImportContext): boolean {
+  return STEPS.every((step) => step(tool, row, context) === tool);
+}
+
 /** The tool as the row leaves it, or the same object if the row has no news. */
 export function applyRow(tool: Tool, row: ImportedTool, context: ImportContext): Tool {
-  const steps = [withDetails, withHolder, withStock, withDates, withStanding];
-  const after = steps.reduce((result, step) => step(result, row, context), tool);
+  const after = STEPS.reduce((result, step) => step(result, row, context), tool);
   return after === tool ? tool : withStatus(after);
 }
 

@@ -4,7 +4,7 @@ import { claimOf, CODE_FIELDS, codesOf, normalizeCode } from "@/domain/tools/cod
 import { NO_COST, type ToolCost } from "@/domain/tools/cost";
 import type { Tool } from "@/domain/tools/tool";
 
-import { applyCost, applyRow, type ImportContext, isTrackedByCrew } from "./apply-row";
+import { applyCost, changesNothing, type ImportContext, isTrackedByCrew } from "./apply-row";
 
 export interface Inventory {
   tools: readonly Tool[];
@@ -102,7 +102,7 @@ export function matchRows(
   const costOf = ({ id }: Tool): ToolCost => costs.get(id) ?? NO_COST;
   const unmatched = (): ImportedTool[] => rows.filter((row) => !matches.has(row));
   const isUnchanged = (row: ImportedTool, tool: Tool): boolean =>
-    applyCost(costOf(tool), row) === costOf(tool) && applyRow(tool, row, context) === tool;
+    applyCost(costOf(tool), row) === costOf(tool) && changesNothing(tool, row, context);
 
   function pair(row: ImportedTool, tool: Tool | undefined): void {
     if (tool && free.delete(tool.id)) matches.set(row, tool);

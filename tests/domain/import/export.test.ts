@@ -3,6 +3,7 @@ import { inventoryCsv, skippedRowsCsv } from "@/domain/import/exports";
 import { byId, EMPTY_MIRROR } from "@/domain/mirror/mirror";
 import { aCategory, aProject, aStock, aTool, at } from "@/tests/support/builders";
 import { importedValues, previewOf, readSheet } from "@/tests/support/import";
+import { anInventory } from "@/tests/support/importing";
 import { aBrokenTool, aMissingTool } from "@/tests/support/problem-builders";
 
 const cellOf = (value) => toCsv([[value]]).trim();
@@ -53,7 +54,12 @@ test.each([10, 0, -3, 2.5])("a stock of %d comes back unchanged from an export",
     stock: aStock({ amount, unit: "each", reorderLevel: 0 }),
   });
 
-  expect(stock).toEqual({ amount, unit: "each", reorderLevel: 0, comesBack: false });
+  expect(stock).toEqual({
+    amounts: [{ holder: null, amount }],
+    unit: "each",
+    reorderLevel: 0,
+    comesBack: false,
+  });
 });
 
 test("a category and a project come back by name", () => {
@@ -64,21 +70,23 @@ test("a category and a project come back by name", () => {
     names,
   );
 
-  expect(tool).toMatchObject({ category: "Drills", project: "Harbor Clinic" });
+  expect(tool).toMatchObject({ category: "Drills", holder: { name: "Harbor Clinic" } });
 });
 
 test("a retired tool comes back retired, for the same reason", () => {
   const tool = exportedAndImported({ retirement: { reason: "stolen", at: at("07:00") } });
 
-  expect(tool.retiredAs).toBe("stolen");
+  expect(tool.status.retiredAs).toBe("stolen");
 });
 
 test("a tool in service comes back in service", () => {
-  expect(exportedAndImported({ inServiceSince: at("07:00") }).isInService).toBe(true);
+  expect(exportedAndImported({ inServiceSince: at("07:00") }).status.isInService).toBe(true);
 });
 
 test("another tracker's status of In service does not send a tool to repair", () => {
-  expect(importedValues("isInService", "Name,Status\nDrill,In service")).toEqual([false]);
+  expect(importedValues("status", "Name,Status\nDrill,In service")).toMatchObject([
+    { isInService: false },
+  ]);
 });
 
 test("skipped rows are saved under their headings, with the reason", () => {
@@ -90,9 +98,15 @@ test("skipped rows are saved under their headings, with the reason", () => {
 });
 
 test("an export says which tools are broken or missing", () => {
-  const lines = inventoryCsv([aBrokenTool(), aMissingTool(), aTool()], EMPTY_MIRROR)
-    .trim()
-    .split("\r\n");
+  const file = inventoryCsv([aBrokenTool(), aMissingTool(), aTool()], anInventory());
 
-  expect(lines.map((line) => line.split(",").at(-1))).toEqual(["Problem", "Broken", "Missing", ""]);
+  expect(importedValues("status", file)).toMatchObject([
+    { isBroken: true, isMissing: false },
+    { isBroken: false, isMissing: true },
+    { isBroken: false, isMissing: false },
+  ]);
+});
+
+test("an export has no column for what no tool has", () => {
+  expect(inventoryCsv([aTool()], anInventory())).not.toMatch(/Cost|Rented|inspection/);
 });
