@@ -16,6 +16,7 @@ export const MAX_STOCK_AMOUNT = 1_000_000;
 
 export const FREE_TOOL_LIMIT = 25;
 export const MAX_FREE_TOOLS_WITH_RETIRED = 2500;
+export const MAX_PEOPLE = 10_000;
 export const MAX_PROJECTS = 10_000;
 export const MAX_CATEGORIES = 2500;
 export const MAX_SEATS = 10_000;

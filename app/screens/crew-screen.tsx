@@ -5,7 +5,9 @@ import { CrewNotices } from "@/components/crew/crew-notices";
 import { MemberRow } from "@/components/crew/member-row";
 import { HoldersHero } from "@/components/holders/holders-hero";
 import { NoMatches } from "@/components/holders/no-matches";
+import { AddPersonSheet } from "@/components/people/add-person-sheet";
 import { SyncBanner } from "@/components/sync/sync-banner";
+import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SearchBox } from "@/components/ui/fields/search-box";
 import { FloatingButton } from "@/components/ui/floating-button";
@@ -22,12 +24,13 @@ import { useHoldings } from "@/hooks/use-holdings";
 export function CrewScreen(): ReactElement {
   const navigation = useNavigation();
   const me = useMe();
-  const { members } = useDirectory();
-  const holdings = useHoldings("member");
+  const { members, people } = useDirectory();
+  const holdings = new Map([...useHoldings("member"), ...useHoldings("person")]);
+  const [isAdding, setAdding] = useState(false);
   const [search, setSearch] = useState("");
 
-  const crew = inCrewOrder(activeOf(members.values()), me.id);
-  const adminCount = crew.filter(isAdmin).length;
+  const crew = inCrewOrder(activeOf([...members.values(), ...people.values()]), me.id);
+  const adminCount = activeOf(members.values()).filter(isAdmin).length;
   const isAlone = crew.length === 1;
   const toolCount = countHeldBy(crew, holdings);
 
@@ -71,6 +74,13 @@ export function CrewScreen(): ReactElement {
                 onChangeText={setSearch}
               />
             )}
+            <Button
+              label={t("Add person")}
+              icon="add"
+              variant="tinted"
+              size="medium"
+              onPress={() => setAdding(true)}
+            />
           </>
         }
         ListEmptyComponent={<NoMatches onClear={() => setSearch("")} />}
@@ -85,6 +95,12 @@ export function CrewScreen(): ReactElement {
             />
           ) : null
         }
+      />
+      <AddPersonSheet
+        visible={isAdding}
+        name={search}
+        onAdded={(memberId) => navigation.navigate("Member", { memberId })}
+        onClose={() => setAdding(false)}
       />
     </Screen>
   );

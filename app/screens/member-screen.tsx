@@ -4,6 +4,7 @@ import type { ScreenProps } from "@/app/routes";
 import { MemberCard } from "@/components/crew/member-card";
 import { MissingHolder } from "@/components/holders/missing-holder";
 import { HolderTools } from "@/components/inventory/holder-tools";
+import { PersonCard } from "@/components/people/person-card";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { nameOfMember } from "@/domain/company/member";
 import { t } from "@/domain/language/words";
@@ -12,21 +13,24 @@ import { usePageTitle } from "@/hooks/use-page-title";
 
 export function MemberScreen({ route }: ScreenProps<"Member">): ReactElement {
   const member = useCompanyView((view) => view.members.get(route.params.memberId));
-  usePageTitle(member && nameOfMember(member));
-  if (!member) return <MissingHolder kind="member" />;
+  const person = useCompanyView((view) => view.people.get(route.params.memberId));
+  const shown = member ?? person;
+  usePageTitle(member ? nameOfMember(member) : person?.name);
+  if (!shown) return <MissingHolder kind="member" />;
 
   return (
     <HolderTools
       title={t("Crew member")}
-      holder={{ type: "member", id: member.id }}
+      holder={{ type: member ? "member" : "person", id: shown.id }}
       header={
         <>
           <SyncBanner />
-          <MemberCard member={member} />
+          {member && <MemberCard member={member} />}
+          {person && <PersonCard person={person} />}
         </>
       }
       emptyText={
-        member.active
+        shown.active
           ? t("Tools show up here as they are handed over.")
           : t("Nothing is left to collect.")
       }

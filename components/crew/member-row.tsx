@@ -7,6 +7,7 @@ import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
 import { type Member, nameOfMember } from "@/domain/company/member";
 import { describeHolding } from "@/domain/holders/holdings";
+import type { Person } from "@/domain/holders/person";
 import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 import { useMe } from "@/hooks/use-company-view";
@@ -15,25 +16,27 @@ import { useLayout } from "@/hooks/use-layout";
 import { standingOf } from "./standing";
 
 interface MemberRowProps {
-  member: Member;
+  member: Member | Person;
   tools: readonly Tool[];
 }
 
 export function MemberRow({ member, tools }: MemberRowProps): ReactElement {
   const navigation = useNavigation();
   const { isCompact, isTablet } = useLayout();
-  const name =
-    useMe().id === member.id ? t("{{name}} (you)", { name: member.name }) : nameOfMember(member);
-  const holding = describeHolding(tools);
+  const hasLogin = "role" in member;
+  const ownName = hasLogin ? nameOfMember(member) : member.name;
+  const name = useMe().id === member.id ? t("{{name}} (you)", { name: member.name }) : ownName;
   const { label, tone } = standingOf(member);
+  const firmOrPhone = hasLogin ? null : (member.firm ?? member.phone);
+  const facts = [describeHolding(tools), label, firmOrPhone].filter(Boolean);
 
   return (
     <Card padding="none">
       <ListRow
-        aria-label={`${name}, ${holding}, ${label}`}
+        aria-label={[name, ...facts].join(", ")}
         title={name}
-        subtitle={`${holding} · ${label}`}
-        leading={<Avatar name={nameOfMember(member)} tone={tone} />}
+        subtitle={facts.join(" · ")}
+        leading={<Avatar name={ownName} tone={tone} />}
         trailing={!isCompact && <ToolStack tools={tools} max={isTablet ? 8 : 2} size={44} />}
         onPress={() => navigation.navigate("Member", { memberId: member.id })}
       />

@@ -38,17 +38,7 @@ export function RemovalWarnings({
           }
         />
       )}
-      {toolCount > 0 && (
-        <Banner
-          tone="amber"
-          icon="handyman"
-          title={t("{{count}} tools will need a holder", {
-            count: toolCount,
-            defaultValue_one: "{{count}} tool will need a holder",
-          })}
-          text={t("An admin can move them all in one transfer.")}
-        />
-      )}
+      <ToolsLeftBanner toolCount={toolCount} />
       {inviteCount > 0 && (
         <Banner
           tone="amber"
@@ -63,5 +53,20 @@ export function RemovalWarnings({
         />
       )}
     </>
+  );
+}
+
+export function ToolsLeftBanner({ toolCount }: { toolCount: number }): ReactElement | null {
+  if (toolCount === 0) return null;
+  return (
+    <Banner
+      tone="amber"
+      icon="handyman"
+      title={t("{{count}} tools will need a holder", {
+        count: toolCount,
+        defaultValue_one: "{{count}} tool will need a holder",
+      })}
+      text={t("An admin can move them all in one transfer.")}
+    />
   );
 }

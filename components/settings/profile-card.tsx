@@ -8,6 +8,7 @@ import { useCall } from "@/hooks/use-call";
 import { useMe } from "@/hooks/use-company-view";
 
 import { NameSheet } from "./name-sheet";
+import { OwnPhoneButton } from "./own-phone-button";
 
 export function ProfileCard(): ReactElement {
   const call = useCall();
@@ -22,6 +23,7 @@ export function ProfileCard(): ReactElement {
         size="medium"
         onPress={() => setRenaming(true)}
       />
+      <OwnPhoneButton />
       <NameSheet
         visible={isRenaming}
         title={t("What should the crew call you?")}

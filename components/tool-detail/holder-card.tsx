@@ -1,10 +1,13 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { HOLDER_ICONS, holderIconOf, OPEN_HOLDER_PAGE } from "@/components/holders/holder-looks";
+import { PhoneButtons } from "@/components/people/phone-buttons";
 import { WorkplaceRow } from "@/components/projects/workplace-row";
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
+import { phoneOf } from "@/domain/holders/holder";
 import { formatSince } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
 import { holderOf, needsHolder, type Tool } from "@/domain/tools/tool";
@@ -39,19 +42,30 @@ export function HolderCard({ tool }: { tool: Tool }): ReactElement | null {
   const open = (): void => navigation.dispatch(OPEN_HOLDER_PAGE[holder.type](holder.id));
   const heldBy =
     holder.id === me.id ? t("Held by you") : t("Held by {{name}}", { name: nameOf(holder) });
+  const phone = holder.id === me.id ? null : phoneOf(holder, directory);
   const subtitle = isRetired ? t("Had it last") : since;
 
   return (
     <Card padding="none">
-      <ListRow
-        icon={holderIconOf(holder, directory)}
-        tone={isStranded ? "amber" : "blue"}
-        title={nameOf(holder)}
-        subtitle={subtitle}
-        aria-label={`${heldBy}. ${subtitle}`}
-        onPress={open}
-      />
+      <View style={styles.row}>
+        <View style={styles.holder}>
+          <ListRow
+            icon={holderIconOf(holder, directory)}
+            tone={isStranded ? "amber" : "blue"}
+            title={nameOf(holder)}
+            subtitle={subtitle}
+            aria-label={`${heldBy}. ${subtitle}`}
+            onPress={open}
+          />
+        </View>
+        {!!phone && <PhoneButtons name={nameOf(holder)} phone={phone} />}
+      </View>
       {!isRetired && !!tool.atId && <WorkplaceRow projectId={tool.atId} />}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "center" },
+  holder: { flex: 1 },
+});

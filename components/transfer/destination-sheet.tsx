@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { AddPersonSheet } from "@/components/people/add-person-sheet";
 import { AddPlaceSheet } from "@/components/projects/add-place-sheet";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
@@ -9,8 +10,6 @@ import { allDestinations } from "@/domain/holders/destinations";
 import { type Holder, holderKey } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { useDirectory } from "@/hooks/use-company-view";
-
-import { NewPersonSheet } from "./new-person-sheet";
 
 interface DestinationChoice {
   optionFor: (to: Holder) => PickerOption;
@@ -49,10 +48,10 @@ export function DestinationSheet({
       <Sheet visible={visible} title={title} scroll={false} onClose={onClose}>
         <DestinationList {...choice} onChange={choose} onAdd={add} />
       </Sheet>
-      <NewPersonSheet
+      <AddPersonSheet
         visible={addition?.kind === "person"}
         name={addition?.name ?? ""}
-        onAdded={onChange}
+        onAdded={(id) => onChange({ type: "person", id })}
         onClose={() => setAddition(null)}
       />
       <AddPlaceSheet

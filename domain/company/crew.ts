@@ -1,7 +1,9 @@
 import type { Member } from "./member";
 import { isAdmin } from "./permissions";
 
-export function activeOf(members: Iterable<Member>): Member[] {
+export function activeOf<Someone extends Pick<Member, "active">>(
+  members: Iterable<Someone>,
+): Someone[] {
   return [...members].filter((member) => member.active);
 }
 
@@ -12,7 +14,10 @@ export function isLastAdmin(memberId: string, members: Iterable<Member>): boolea
 }
 
 /** The viewer first, and then by name. */
-export function inCrewOrder(members: Iterable<Member>, viewerId: string): Member[] {
+export function inCrewOrder<Someone extends Pick<Member, "id" | "name">>(
+  members: Iterable<Someone>,
+  viewerId: string,
+): Someone[] {
   return [...members].sort(
     (a, b) => Number(b.id === viewerId) - Number(a.id === viewerId) || a.name.localeCompare(b.name),
   );

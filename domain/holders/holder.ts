@@ -133,3 +133,8 @@ export function whereabouts(holder: Holder, directory: Directory, viewerId?: str
 export function isGone({ type, id }: Holder, directory: Directory): boolean {
   return type !== "none" && HOLDER_RULES[type].isGone(id, directory);
 }
+
+export function phoneOf({ type, id }: Holder, { members, people }: Directory): string | null {
+  if (type === "none") return null;
+  return (members.get(id) ?? people.get(id))?.phone ?? null;
+}

@@ -7,8 +7,14 @@ import { roleSchema } from "@/domain/company/member";
 import { timeZoneField } from "@/domain/company/time-zone";
 import { intervalSchema } from "@/domain/due/interval";
 import { scheduledTypeSchema } from "@/domain/due/schedule";
-import { emailField, idField, nameField, optionalNameField } from "@/domain/fields";
-import { newPersonSchema } from "@/domain/holders/person";
+import {
+  emailField,
+  idField,
+  nameField,
+  optionalNameField,
+  optionalPhoneField,
+} from "@/domain/fields";
+import { newPersonSchema, personDetailsSchema } from "@/domain/holders/person";
 import { newProjectSchema, projectDetailsSchema, projectSchema } from "@/domain/holders/project";
 import { LANGUAGE_CODES } from "@/domain/language/locale";
 import { t } from "@/domain/language/words";
@@ -68,6 +74,16 @@ export const companyOperations = {
 
   /** Two people may share a name. */
   addPerson: { access: "member", input: newPersonSchema, output: nothing },
+  editPerson: {
+    access: "member",
+    input: z.object({ personId: idField, changes: personDetailsSchema.partial() }),
+    output: nothing,
+  },
+  setPersonActive: {
+    access: "admin",
+    input: z.object({ personId: idField, active: z.boolean() }),
+    output: nothing,
+  },
 
   /** If an active project has the name already, the new one is stored as the same as that one. */
   addProject: { access: "member", input: newProjectSchema, output: nothing },
@@ -102,6 +118,11 @@ export const companyOperations = {
   deleteCategory: { access: "admin", input: z.object({ categoryId: idField }), output: nothing },
 
   renameSelf: { access: "member", input: z.object({ name: nameField }), output: nothing },
+  setOwnPhone: {
+    access: "member",
+    input: z.object({ phone: optionalPhoneField }),
+    output: nothing,
+  },
   renameCompany: { access: "admin", input: z.object({ name: nameField }), output: nothing },
   setCurrency: { access: "admin", input: z.object({ currency: currencySchema }), output: nothing },
   setReceipts: {

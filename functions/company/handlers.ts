@@ -8,8 +8,8 @@ import { sendInvite } from "@/functions/invites/send-invite";
 import { setCategoryInterval } from "@/functions/tools/schedules";
 
 import { addCategory, deleteCategory, renameCategory } from "./categories";
-import { removeMember, setRole } from "./members";
-import { addPerson } from "./people";
+import { removeMember, setOwnPhone, setRole } from "./members";
+import { addPerson, editPerson, setPersonActive } from "./people";
 import { addProject, editProject, setProjectStatus } from "./projects";
 import {
   renameCompany,
@@ -28,8 +28,11 @@ export const companyHandlers: HandlersFor<keyof typeof companyOperations> = {
   listOwnInvites,
   joinCompany,
   setRole,
+  setOwnPhone,
   removeMember,
   addPerson,
+  editPerson,
+  setPersonActive,
   addProject,
   editProject,
   setProjectStatus,

@@ -71,3 +71,9 @@ export const removeMember: Handler<"removeMember"> = async (backend, caller, { m
   await withdrawRequestsOf(backend, { companyId: caller.companyId, userId: memberId });
   return {};
 };
+
+export const setOwnPhone: Handler<"setOwnPhone"> = ({ db }, { companyId, userId }, { phone }) =>
+  db.runTransaction(async (transaction) => {
+    updateMirrored(transaction, companyData(db, companyId).members.doc(userId), { phone });
+    return {};
+  });

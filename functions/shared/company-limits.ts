@@ -3,7 +3,12 @@ import type { Query, Transaction } from "firebase-admin/firestore";
 import { AppError } from "@/domain/app-error";
 import { hasRoomFor } from "@/domain/company/company";
 import { t } from "@/domain/language/words";
-import { MAX_CATEGORIES, MAX_FREE_TOOLS_WITH_RETIRED, MAX_PROJECTS } from "@/domain/limits";
+import {
+  MAX_CATEGORIES,
+  MAX_FREE_TOOLS_WITH_RETIRED,
+  MAX_PEOPLE,
+  MAX_PROJECTS,
+} from "@/domain/limits";
 import type { CompanyData } from "@/functions/collections";
 
 import { readCompany } from "./company";
@@ -73,6 +78,13 @@ export async function requireRoomForTools(
 }
 
 const LIST_LIMITS = {
+  people: {
+    limit: MAX_PEOPLE,
+    refusal: () =>
+      t("A company can have {{limit}} people with no login, removed ones included.", {
+        limit: MAX_PEOPLE,
+      }),
+  },
   projects: {
     limit: MAX_PROJECTS,
     refusal: () =>
