@@ -175,9 +175,10 @@ function LoadPartRow(props: ToolRowProps): ReactElement {
   );
 }
 
-/** The row's own photo, or else its tool's. */
+/** The row's own photo, or else that of its first tool. */
 function RowPhoto({ row, size }: { row: Activity; size: number }): ReactElement {
-  const tool = useTool(row.toolId);
+  const firstLine = "load" in row ? row.load[0] : undefined;
+  const tool = useTool(firstLine?.toolId ?? row.toolId);
   const [photoKey] = row.photoKeys;
   if (photoKey) return <Photo photoKey={photoKey} recordedAt={row.happenedAt} size={size} />;
   return <Photo photoKey={tool ? coverKeyOf(tool) : null} size={size} />;

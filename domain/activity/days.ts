@@ -20,8 +20,12 @@ export interface FeedEntry {
 
 type Line = Pick<FeedEntry, "row" | "isPartOfLoad">;
 
+function isAsExpected(row: Activity): boolean {
+  if (row.kind === "service") return row.outcome !== "failed";
+  return "finding" in row && row.finding?.type === "seen";
+}
+
 function differencesFirst(a: Activity, b: Activity): number {
-  const isAsExpected = (row: Activity): boolean => "finding" in row && row.finding?.type === "seen";
   return Number(isAsExpected(a)) - Number(isAsExpected(b));
 }
 

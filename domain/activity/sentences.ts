@@ -195,11 +195,19 @@ export function amountLineOf(row: Activity, directory: Directory): string | null
   return "quantity" in row && row.quantity ? describeStock(row.quantity) : null;
 }
 
-/** The user's own words, what an edit changed, what a count found, or a loss's day and case. */
+function roundResultOf({ load }: RowOf<"service">): string | null {
+  const failed = load.filter(({ outcome }) => outcome === "failed").length;
+  if (failed === 0) return null;
+  return t("{{passed}} passed, {{failed}} failed", { passed: load.length - failed, failed });
+}
+
+/** The user's own words, what an edit changed, what a count or inspection found, or a loss's day and case. */
 export function detailOf(row: Activity): string | null {
   switch (row.kind) {
     case "count":
       return countResultOf(row);
+    case "service":
+      return isLoad(row) ? roundResultOf(row) : row.text;
     case "edited":
       return row.changes.map(describeChange).join("; ");
     case "field_set":

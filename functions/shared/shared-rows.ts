@@ -9,7 +9,7 @@ import { hashOf } from "./hash";
 import type { Writer } from "./writer";
 
 /*
- * The transfers of one Save share a row of the feed. So do the checks of one Save, the lines of one
+ * The transfers, checks or inspections of one Save share a row of the feed. So do the lines of one
  * count and the tools of one change to many. Such a row has no tool of its own, and lists its tools in `load`.
  */
 
@@ -38,6 +38,13 @@ export function shareOf(row: NewActivity, toolId: string, batchId: string | null
   if (row.kind === "retired" || row.kind === "restored") {
     const how = row.kind === "retired" ? JSON.stringify([row.reason, row.loss]) : null;
     return { key: [batchId, how], row: { ...row, toolId: null, load: [{ toolId }] } };
+  }
+  if (row.kind === "service") {
+    // A cost needs a row that a correction can take over, so that it is in the feed once.
+    if (row.costCents !== null || row.correctedId) return null;
+    const load = [{ toolId, outcome: row.outcome, photoKeys, text }];
+    const whole = { toolId: null, outcome: null, photoKeys: [], text: null, load };
+    return { key: [batchId, row.type, row.date], row: { ...row, ...whole } };
   }
 
   // A tool's close-up comes first among its photos, so the last one shows the whole load.

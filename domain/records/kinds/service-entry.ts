@@ -127,6 +127,17 @@ export const serviceActivitySchema = z.object({
   outcome: serviceOutcomeSchema.nullable().default(null),
   /** Set once the row shows a correction: the id of the original entry. */
   correctedId: z.string().nullable().default(null),
+  /** The tools of a Save that had several. The row's own `toolId` is then null. */
+  load: z
+    .array(
+      z.object({
+        toolId: z.string(),
+        outcome: serviceOutcomeSchema.nullable(),
+        photoKeys: z.array(z.string()),
+        text: z.string().nullable(),
+      }),
+    )
+    .default([]),
 });
 
 /** When the day ended in the company's time zone, or null if it had not ended by then. */
@@ -284,6 +295,7 @@ export const serviceRules: RecordRules<
       correctedId: entry.corrects?.id ?? null,
       happenedAt: listedTimeOf(entry, versions),
       photoKeys: shownPhotosOf(entry),
+      load: [],
     };
   },
 };
