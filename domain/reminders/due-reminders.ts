@@ -6,7 +6,7 @@ import type { CompanyView } from "@/domain/mirror/company-view";
 import { sideBySide, type ToDoFacts } from "@/domain/to-do/kinds/row-kind";
 import { describeRow, kindsConcerning, toDoOf, type ToDoRow } from "@/domain/to-do/to-do";
 
-import { isWeekday, toDoFactsAt } from "./mornings";
+import { isWeekday, isWorthReminding, toDoFactsAt } from "./mornings";
 
 /** By the phone's own clock, so that someone in another zone than the company is not woken. */
 const REMIND_AT = { hours: 7, minutes: 0, seconds: 0, milliseconds: 0 };
@@ -29,7 +29,7 @@ function morningAfter(now: number, days: number): number {
 function dueRowsOf(facts: ToDoFacts): ToDoRow[] {
   return toDoOf(facts)
     .filter(({ name }) => name === "overdue" || name === "due")
-    .flatMap(({ rows }) => rows);
+    .flatMap(({ rows }) => rows.filter(isWorthReminding));
 }
 
 function countOf(rows: readonly ToDoRow[]): number {

@@ -11,7 +11,7 @@ import {
 } from "@/domain/to-do/to-do";
 import type { Tool } from "@/domain/tools/tool";
 
-import { weekdayAfter } from "./mornings";
+import { isWorthReminding, weekdayAfter } from "./mornings";
 
 /** Shared evenly between the sections, so that a long one does not crowd out the rest. */
 const ROWS_TO_SHARE = 10;
@@ -30,7 +30,9 @@ export interface MailLinks {
 function isAnythingDueOrWrong(facts: ToDoFacts): boolean {
   const eveOfNextMail = plusDays(weekdayAfter(facts.today), -1);
   const sections = toDoOf({ ...facts, today: eveOfNextMail });
-  return sections.some(({ name }) => !QUIET_SECTIONS.includes(name));
+  return sections.some(
+    ({ name, rows }) => !QUIET_SECTIONS.includes(name) && rows.some(isWorthReminding),
+  );
 }
 
 /** A row can quote a comment of many lines. */

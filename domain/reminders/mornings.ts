@@ -6,6 +6,7 @@ import { plusDays } from "@/domain/due/interval";
 import { startOf } from "@/domain/language/dates";
 import type { CompanyView } from "@/domain/mirror/company-view";
 import type { ToDoFacts } from "@/domain/to-do/kinds/row-kind";
+import type { ToDoRow } from "@/domain/to-do/to-do";
 
 const MAIL_FROM = "06:00";
 const MAIL_UNTIL = "12:00";
@@ -45,6 +46,11 @@ export function nextMailMorning(timeZone: string, now: number): MailMorning {
   const morning = mailMorningOf(timeZone, today);
   const isStillToCome = isWeekday(today) && now < morning.startsAt;
   return isStillToCome ? morning : mailMorningOf(timeZone, weekdayAfter(today));
+}
+
+/** A tool that has never passed has no day on which it is due, so no morning is the one to bring it up. */
+export function isWorthReminding(row: ToDoRow): boolean {
+  return row.kind !== "serviceDue" || row.day !== null;
 }
 
 /** What the viewer's To do is made from at a moment, leaving out unsent work and answered requests. */

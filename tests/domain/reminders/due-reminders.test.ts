@@ -52,6 +52,13 @@ test("a broken tool raises no reminder", () => {
   expect(remindersFor(ana, [aBrokenTool({ holderType: "member", holderId: ana.id })])).toEqual([]);
 });
 
+test("a tool that has never been inspected raises no reminder", () => {
+  const intervals = { inspection: { count: 6, unit: "months" } };
+  const harness = aTool({ holderType: "member", holderId: ana.id, intervals });
+
+  expect(remindersFor(ana, [harness])).toEqual([]);
+});
+
 test("an admin's phone reminds them of their own tools only", () => {
   const tools = [aLift("2027-01-05", ana), aLift("2027-01-06", olga)];
 

@@ -53,6 +53,12 @@ test("what is only coming up sends no mail", () => {
   expect(mailTo(ana, [aLift("2027-01-06")])).toBeNull();
 });
 
+test("a tool that has never been inspected sends no mail", () => {
+  const harness = aTool({ intervals: { inspection: { count: 6, unit: "months" } } });
+
+  expect(mailTo(olga, [harness])).toBeNull();
+});
+
 test("Friday's mail is sent for what falls due at the weekend", () => {
   expect(mailTo(ana, [aLift("2027-01-10")], FRIDAY).subject).toBe("Due this weekend at Acme");
 });
