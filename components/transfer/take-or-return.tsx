@@ -7,16 +7,18 @@ import { Button } from "@/components/ui/button";
 import { useToast } from "@/components/ui/toast";
 import { AppError } from "@/domain/app-error";
 import { needsApproval } from "@/domain/company/permissions";
-import type { Holder } from "@/domain/holders/holder";
+import { type Holder, toHolder, whereabouts } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { transferOf } from "@/domain/records/hand-over";
 import { holderAfterOwnRequests } from "@/domain/records/requests";
+import { sideBySide } from "@/domain/to-do/kinds/row-kind";
 import type { Tool } from "@/domain/tools/tool";
 import { toolNumberOf } from "@/domain/tools/tool-number";
 import { handOverWarnings } from "@/domain/tools/warnings";
 import {
   useCompany,
   useCompanyView,
+  useDirectory,
   useHolderName,
   useMe,
   useStandingFacts,
@@ -27,6 +29,7 @@ import { useSession } from "@/hooks/use-session";
 import { savedMessage } from "./saved-message";
 import { useLocation } from "./use-location";
 import { useReturnDestination } from "./use-recent-destinations";
+import { useWorkplaceId } from "./use-workplace";
 
 interface Route {
   from: Holder;
@@ -77,6 +80,8 @@ export function HandOverCamera({ tool, from, to, onClose }: HandOverCameraProps)
   const isRequest = needsApproval(me, useCompany());
   const warnings = handOverWarnings([tool], useStandingFacts());
   const nameOf = useHolderName();
+  const directory = useDirectory();
+  const atId = useWorkplaceId(to);
   const place = useLocation();
   const keepPhotos = useKeepPhotos();
   const fieldWork = useFieldWork();
@@ -85,13 +90,14 @@ export function HandOverCamera({ tool, from, to, onClose }: HandOverCameraProps)
   async function save(uri: string): Promise<void> {
     const { keys: photoKeys, problem } = await keepPhotos([uri]);
     if (problem) throw new AppError(problem.code, problem.message);
-    const handOver = { to, atId: null, photoKeys, toolPhotos: {}, comment: null };
+    const handOver = { to, atId, photoKeys, toolPhotos: {}, comment: null };
     await fieldWork.saveRecords([transferOf(tool.id, handOver, { formId, place: place.read() })]);
     toast(savedMessage(1, isRequest));
   }
 
   const isTaking = to.id === me.id;
   const origin = isTaking && from.type !== "none" && t("from {{name}}", { name: nameOf(from) });
+  const workplace = atId && whereabouts(toHolder("project", atId), directory);
   const approval = { label: t("An admin has to confirm it"), tone: "amber" } as const;
 
   return (
@@ -102,7 +108,7 @@ export function HandOverCamera({ tool, from, to, onClose }: HandOverCameraProps)
           ? t("Return {{name}}", { name: tool.name })
           : `${tool.name} → ${nameOf(to)}`
       }
-      subtitle={[toolNumberOf(tool), origin].filter(Boolean).join(" · ")}
+      subtitle={sideBySide(toolNumberOf(tool), origin, workplace)}
       warnings={isRequest ? [...warnings, approval] : warnings}
       prompt={
         isTaking

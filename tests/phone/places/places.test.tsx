@@ -110,6 +110,26 @@ test("where a person is working is remembered for the next hand-over to them", a
   );
 });
 
+test("Take it notes where you were working at your last transfer to yourself", async () => {
+  const { company, drill } = await aJobSite();
+  for (const name of ["Airport", "Bakery"]) await company.addProject({ name });
+  const wharf = await company.addProject({ name: "Wharf" });
+  const ladder = await company.addTool({ name: "Ladder" });
+  await openAppAs(company.field, { at: `transfer/${drill.id}` });
+  await tap("Me", "radio");
+  await tap(/^Working at/);
+  await screen.findByRole("radio", { name: "No place" });
+  await tap("Wharf", "radio");
+  await saveTransfer();
+  await restartApp({ at: `tools/${ladder.id}` });
+
+  await tap("Take it");
+  await screen.findByText(/At Wharf/);
+  await tap("Shutter");
+
+  await waitFor(async () => expect((await company.readTool(ladder.id)).atId).toBe(wharf.id));
+});
+
 test("a tool that a person has at a place is on that place's page, and names it", async () => {
   const { company, clinic } = await aJobSite();
   await company.addTool({
