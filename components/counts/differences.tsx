@@ -18,7 +18,7 @@ import { describeLastSeen } from "@/domain/counts/last-seen";
 import { holderName, isGone } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { sideBySide } from "@/domain/to-do/kinds/row-kind";
-import { missingReportOf } from "@/domain/tools/problems";
+import { disputeOf, missingReportOf } from "@/domain/tools/problems";
 import { holderOf, type Tool } from "@/domain/tools/tool";
 import { toolNumberOf } from "@/domain/tools/tool-number";
 import { useCompanyView, useDirectory, useWhereabouts } from "@/hooks/use-company-view";
@@ -70,6 +70,11 @@ interface DifferenceProps {
   control: Control<Mends>;
 }
 
+function whyAway(tool: Tool, now: number): string {
+  if (disputeOf(tool)) return t("Disputed");
+  return tool.status === "in_service" ? t("In repair") : describeLastSeen(tool, now);
+}
+
 export function NotSeenTools({ count, control }: DifferenceProps): ReactElement {
   const now = useNow();
   const tools = count.notSeen.filter(({ stock }) => !stock);
@@ -80,8 +85,7 @@ export function NotSeenTools({ count, control }: DifferenceProps): ReactElement 
   );
 
   function renderTool(tool: Tool): ReactElement {
-    const whyAway = tool.status === "in_service" ? t("In repair") : describeLastSeen(tool, now);
-    const subtitle = sideBySide(toolNumberOf(tool), whyAway);
+    const subtitle = sideBySide(toolNumberOf(tool), whyAway(tool, now));
     return missingReportOf(tool) ? (
       <ToolRow tool={tool} subtitle={subtitle} trailing={<StatusPill status="missing" />} />
     ) : (

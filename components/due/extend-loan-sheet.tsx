@@ -6,7 +6,7 @@ import { parseInput } from "@/domain/app-error";
 import { describeDueBack } from "@/domain/due/due-words";
 import { upcomingDayField } from "@/domain/due/return-dates";
 import { t } from "@/domain/language/words";
-import type { Tool } from "@/domain/tools/tool";
+import { loanOf, type Tool } from "@/domain/tools/tool";
 import { useAction } from "@/hooks/use-action";
 import { useToday } from "@/hooks/use-company-view";
 
@@ -20,11 +20,11 @@ interface ExtendLoanSheetProps {
 }
 
 function extensionsOf(tools: readonly Tool[], day: string): ToolUpdate[] {
-  return tools.flatMap(({ id, lastTransfer }): ToolUpdate[] =>
-    lastTransfer
-      ? [{ toolId: id, update: { type: "loan_extended", transferId: lastTransfer.id, day } }]
-      : [],
-  );
+  return tools.flatMap((tool): ToolUpdate[] => {
+    const transferId = loanOf(tool)?.transferId;
+    if (!transferId) return [];
+    return [{ toolId: tool.id, update: { type: "loan_extended", transferId, day } }];
+  });
 }
 
 export function ExtendLoanSheet({ visible, tools, onClose }: ExtendLoanSheetProps): ReactElement {

@@ -1,9 +1,9 @@
 import { compareText } from "@/domain/records/ordering";
 import type { Category } from "@/domain/tools/category";
-import type { Tool } from "@/domain/tools/tool";
+import { loanOf, type Tool } from "@/domain/tools/tool";
 
 import { dayAfter, type Interval, plusDays } from "./interval";
-import { SCHEDULED_TYPES, type ScheduledType } from "./schedule";
+import { isScheduledType, SCHEDULED_TYPES, type ScheduledType } from "./schedule";
 
 // Nothing here is stored, so a change to a category's interval writes no tool.
 
@@ -78,7 +78,8 @@ export function dueOn(tool: Tool, categories: Categories): Due[] {
     const due = serviceDueOf(tool, type, categories);
     if (due) all.push(due);
   }
-  if (tool.lastTransfer?.loan) all.push({ kind: "loan", day: tool.lastTransfer.loan.backBy });
+  const loan = loanOf(tool);
+  if (loan) all.push({ kind: "loan", day: loan.backBy });
   if (tool.rental) all.push({ kind: "rental", day: tool.rental.returnBy });
   // Nobody is chased for a tool that has gone back to its vendor.
   return vendorReturnOf(tool) ? [] : all.sort((a, b) => compareText(a.day ?? "", b.day ?? ""));
@@ -91,9 +92,10 @@ export function isSoon(day: string, today: string): boolean {
   return day <= plusDays(today, DAYS_AHEAD);
 }
 
-/** What the tool has been late for the longest, if anything. */
+/** What the tool is late for, if anything. A service comes before a return, since it is about safety. */
 export function overdueKindOf(tool: Tool, { categories, today }: DueFacts): DueKind | null {
-  return dueOn(tool, categories).find(({ day }) => day !== null && day < today)?.kind ?? null;
+  const late = dueOn(tool, categories).filter(({ day }) => day !== null && day < today);
+  return (late.find(({ kind }) => isScheduledType(kind)) ?? late[0])?.kind ?? null;
 }
 
 export function isOverdue(tool: Tool, facts: DueFacts): boolean {

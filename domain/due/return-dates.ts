@@ -15,11 +15,14 @@ export const dueDayField = z.iso
   .date({ error: () => t("Pick a day."), abort: true })
   .refine((day) => day >= "2000" && day < "2200", { error: () => t("Check the year.") });
 
-/** Part of a tool's last transfer, so the next transfer replaces it and an earlier one can't. */
+/** Part of a tool's last hand-over, so the next hand-over replaces it and an earlier one can't. */
 export const loanSchema = z.object({
-  backBy: z.string(),
-  /** Where the tool came from. */
+  transferId: z.string(),
+  /** The member who made the hand-over. */
+  lentBy: z.string(),
   from: holderSchema,
+  to: holderSchema,
+  backBy: z.string(),
   /** When `backBy` was set, by the transfer or by the latest extension. */
   setAt: instant,
 });

@@ -1,3 +1,4 @@
+import { vendorReturnOf } from "@/domain/due/due";
 import type { Tool } from "@/domain/tools/tool";
 
 import { type AskedCountRow, askedCountRules } from "./kinds/counts";
@@ -88,7 +89,9 @@ type ToolSorter = (tool: Tool) => readonly RowKind[];
 
 export function kindsConcerning(tool: Tool, context: ToDoContext): RowKind[] {
   if (tool.status === "retired") return [];
-  return ROW_KINDS.filter((kind) => ROW_RULES[kind].concerns(tool, context));
+  // Nobody can fix, find or confirm a tool that has gone back to its vendor.
+  const kinds: RowKind[] = vendorReturnOf(tool) ? ["vendorReturn"] : ROW_KINDS;
+  return kinds.filter((kind) => ROW_RULES[kind].concerns(tool, context));
 }
 
 /** Remembers its answers, so that a change to one tool does not test all the others again. */

@@ -4,6 +4,9 @@ import { holderKey } from "@/domain/holders/holder";
 import { laterOf, type Report } from "./condition";
 import { holdersOf, type Tool } from "./tool";
 
+// A counted item has no one holder, so it can't be missing, disputed or waiting for a receipt,
+// even if it was while it was still a single tool.
+
 /** The report or failed inspection that no repair has fixed since. A transfer never ends it. */
 export function brokenReportOf({ condition }: Tool): Report | null {
   const { reportedBroken, failed, fixedAt } = condition;
@@ -14,7 +17,7 @@ export function brokenReportOf({ condition }: Tool): Report | null {
 /** The search that did not find the tool where it is on record, if nobody has seen it since. */
 export function missingReportOf(tool: Tool): Report | null {
   const { notFound } = tool.condition;
-  if (Object.keys(notFound).length === 0) return null;
+  if (tool.stock || Object.keys(notFound).length === 0) return null;
   return (
     holdersOf(tool)
       .map((holder) => notFound[holderKey(holder)])
@@ -28,7 +31,8 @@ export function isMissing(tool: Tool): boolean {
 }
 
 /** The holder's word that the last transfer never reached them. */
-export function disputeOf({ condition, holderId, lastTransfer }: Tool): Report | null {
+export function disputeOf({ condition, holderId, lastTransfer, stock }: Tool): Report | null {
+  if (stock) return null;
   const answer = condition.answers[holderId ?? ""];
   return answer && answer.deniedTransferId === lastTransfer?.id ? answer : null;
 }
@@ -40,7 +44,7 @@ export function awaitsReceipt(
 ): boolean {
   if (!receiptsEnabled || !tool.lastTransfer?.asksReceipt || tool.status === "retired")
     return false;
-  if (tool.lastTransfer.orderedAt < receiptsSince) return false;
+  if (tool.stock || tool.lastTransfer.orderedAt < receiptsSince) return false;
   const hasSeenIt = tool.condition.answers[tool.holderId ?? ""]?.deniedTransferId === null;
   return !hasSeenIt && !disputeOf(tool);
 }

@@ -1,12 +1,13 @@
 import { z } from "zod";
 
-import { loanSchema, rentalSchema } from "@/domain/due/return-dates";
+import { type Loan, loanSchema, rentalSchema } from "@/domain/due/return-dates";
 import { fixedDatesSchema, intervalsSchema, passSchema } from "@/domain/due/schedule";
 import {
   type Directory,
   type Holder,
   holderTypeSchema,
   isGone,
+  isPerson,
   toHolder,
 } from "@/domain/holders/holder";
 import { instant } from "@/domain/instant";
@@ -56,6 +57,9 @@ export function describeLoss({ day, caseNumber }: Loss): string {
 const pastHandOverSchema = z.object({ at: instant, photoKey: z.string().nullable() });
 export type PastHandOver = z.infer<typeof pastHandOverSchema>;
 
+const lastHandOverSchema = pastHandOverSchema.extend({ loan: loanSchema.optional() });
+type LastHandOver = z.infer<typeof lastHandOverSchema>;
+
 export const toolSchema = z.object({
   id: z.string(),
   companyId: z.string(),
@@ -88,8 +92,8 @@ export const toolSchema = z.object({
       asksReceipt: z.boolean().default(false),
       /** Absent unless it has a Back by day. */
       loan: loanSchema.optional(),
-      /** Set if it was the office's correction, which has no photo and ends no repair. */
-      correction: z.object({ lastHandOver: pastHandOverSchema.nullable() }).optional(),
+      /** Set if it was the office's correction, which has no photo and is no hand-over. */
+      correction: z.object({ lastHandOver: lastHandOverSchema.nullable() }).optional(),
       /** Where it was made, if the phone knew. */
       location: z.object({ lat: z.number(), lng: z.number() }).optional(),
     })
@@ -168,9 +172,23 @@ export function withCondition(tool: Tool, facts: Partial<Condition>): Tool {
 }
 
 /** The tool's latest transfer that was not a correction. */
-export function lastHandOverOf({ lastTransfer }: Tool): PastHandOver | null {
-  if (lastTransfer?.correction) return lastTransfer.correction.lastHandOver;
-  return lastTransfer && { at: lastTransfer.orderedAt, photoKey: lastTransfer.photoKey };
+export function lastHandOverOf({ lastTransfer }: Tool): LastHandOver | null {
+  if (!lastTransfer) return null;
+  const { correction, orderedAt: at, photoKey, loan } = lastTransfer;
+  return correction ? correction.lastHandOver : { at, photoKey, ...(loan && { loan }) };
+}
+
+/**
+ * The loan that the tool is out on. A correction leaves it open if it confirms the borrower, or names
+ * another person as the borrower. Any other correction says that the tool has come back.
+ */
+export function loanOf(tool: Tool): Loan | null {
+  const loan = lastHandOverOf(tool)?.loan;
+  if (!loan) return null;
+  const holder = holderOf(tool);
+  if (!tool.lastTransfer?.correction || holder.id === loan.to.id) return loan;
+  const isBack = !isPerson(holder) || holder.id === loan.from.id || holder.id === loan.lentBy;
+  return isBack ? null : loan;
 }
 
 /** A tool that has not been handed over since the first release has only its last hand-over to go by. */
@@ -194,20 +212,14 @@ export function countActive(tools: readonly Tool[]): number {
 }
 
 /** The time of the latest event that the tool shows. */
-export function lastEventAt({
-  createdAt,
-  inServiceSince,
-  lastTransfer,
-  condition,
-  stock,
-  rentalSetAt = 0,
-  vendorReturn,
-}: Tool): number {
+export function lastEventAt(tool: Tool): number {
+  const { createdAt, inServiceSince, lastTransfer, condition, stock } = tool;
+  const { rentalSetAt = 0, vendorReturn } = tool;
   return Math.max(
     createdAt,
     inServiceSince ?? 0,
     lastTransfer?.orderedAt ?? 0,
-    lastTransfer?.loan?.setAt ?? 0,
+    lastHandOverOf(tool)?.loan?.setAt ?? 0,
     rentalSetAt,
     vendorReturn?.at ?? 0,
     lastConditionEventAt(condition),

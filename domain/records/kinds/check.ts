@@ -70,7 +70,13 @@ export const checkActivitySchema = checkDetails.extend({
   kind: z.literal("check"),
   /** The tools of a Save that had several. The row's own `toolId` is then null. */
   load: z
-    .array(checkDetails.extend({ toolId: z.string(), photoKeys: z.array(z.string()), text: z.string().nullable() }))
+    .array(
+      checkDetails.extend({
+        toolId: z.string(),
+        photoKeys: z.array(z.string()),
+        text: z.string().nullable(),
+      }),
+    )
     .default([]),
 });
 
@@ -88,10 +94,12 @@ function applyCheck(tool: Tool, check: Ordered<CapturedCheck>): Tool {
   });
 
   if (result !== "not_here") {
+    // To come across a tool while counting a yard is not to say that you have it.
+    const isCountOfAnother = check.countId !== null && check.whereId !== byMemberId;
     return withCondition(tool, {
       seen: laterOf(seen, { at, byMemberId, lat, lng }),
       reportedBroken: result === "broken" ? laterOf(reportedBroken, report) : reportedBroken,
-      answers: answering(null),
+      answers: isCountOfAnother ? answers : answering(null),
     });
   }
   // A receiver's "not here" makes a dispute, not a missing tool.

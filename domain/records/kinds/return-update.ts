@@ -2,10 +2,11 @@ import { z } from "zod";
 
 import type { Member } from "@/domain/company/member";
 import { isAdmin, mayChange } from "@/domain/company/permissions";
+import type { Loan } from "@/domain/due/return-dates";
 import { idField } from "@/domain/fields";
 import { t } from "@/domain/language/words";
 import { laterOf } from "@/domain/tools/condition";
-import type { Tool } from "@/domain/tools/tool";
+import { lastHandOverOf, type Tool } from "@/domain/tools/tool";
 
 import {
   APPLIED,
@@ -40,13 +41,13 @@ export const capturedReturnSchema = recordBase.extend(returnActivitySchema.shape
 type CapturedReturn = z.infer<typeof capturedReturnSchema>;
 
 /** Whoever lent the tool, or an admin. */
-export function mayExtendLoan(member: Member, { lastTransfer }: Tool): boolean {
-  return isAdmin(member) || lastTransfer?.byMemberId === member.id;
+export function mayExtendLoan(member: Member, tool: Tool): boolean {
+  return isAdmin(member) || lastHandOverOf(tool)?.loan?.lentBy === member.id;
 }
 
-function isOfEndedLoan(update: ReturnUpdate, { lastTransfer }: Tool): boolean {
+function isOfEndedLoan(update: ReturnUpdate, tool: Tool): boolean {
   if (update.type !== "loan_extended") return false;
-  return !lastTransfer?.loan || lastTransfer.id !== update.transferId;
+  return lastHandOverOf(tool)?.loan?.transferId !== update.transferId;
 }
 
 function judgeUpdate({ update }: CapturedReturn, { tool, author }: JudgingFacts): Decision {
@@ -64,19 +65,28 @@ function judgeUpdate({ update }: CapturedReturn, { tool, author }: JudgingFacts)
   }
 }
 
+/** After a correction, the loan is kept with the hand-over that came before it. */
+function withLoan(tool: Tool, loan: Loan): Tool {
+  const { lastTransfer } = tool;
+  if (!lastTransfer) return tool;
+  const handOver = lastTransfer.correction?.lastHandOver;
+  const changed = handOver ? { correction: { lastHandOver: { ...handOver, loan } } } : { loan };
+  return { ...tool, lastTransfer: { ...lastTransfer, ...changed } };
+}
+
 /** The latest update of each sort counts, in whatever order they arrive. */
 function applyUpdate(tool: Tool, record: Ordered<CapturedReturn>): Tool {
   const { update, orderedAt: at, byMemberId } = record;
-  const { lastTransfer, rentalSetAt = 0 } = tool;
+  const { rentalSetAt = 0 } = tool;
   if (tool.status === "retired" || isOfEndedLoan(update, tool)) return tool;
 
   if (update.type === "returned_to_vendor") {
     return { ...tool, vendorReturn: laterOf(tool.vendorReturn, { at, byMemberId }) };
   }
   if (update.type === "loan_extended") {
-    if (!lastTransfer?.loan || at < lastTransfer.loan.setAt) return tool;
-    const loan = { ...lastTransfer.loan, backBy: update.day, setAt: at };
-    return { ...tool, lastTransfer: { ...lastTransfer, loan } };
+    const loan = lastHandOverOf(tool)?.loan;
+    if (!loan || at < loan.setAt) return tool;
+    return withLoan(tool, { ...loan, backBy: update.day, setAt: at });
   }
   if (at < rentalSetAt) return tool;
   const rental = update.type === "rented" ? { vendor: update.vendor, returnBy: update.day } : null;

@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { needsApproval } from "@/domain/company/permissions";
-import { dueDayField } from "@/domain/due/return-dates";
+import { dueDayField, type Loan } from "@/domain/due/return-dates";
 import { idField, optionalTextField, textField } from "@/domain/fields";
 import {
   type Holder,
@@ -171,9 +171,15 @@ export function hasMovedSince(tool: Tool, event: PlaceInTime): boolean {
   return tool.holderType !== "none" && event.orderedAt < tool.createdAt;
 }
 
+function loanFieldOf(transfer: Ordered<CapturedTransfer>): { loan?: Loan } {
+  const { id: transferId, byMemberId: lentBy, backBy, orderedAt: setAt } = transfer;
+  if (!backBy) return {};
+  const [from, to] = [originOf(transfer), destinationOf(transfer)];
+  return { loan: { transferId, lentBy, from, to, backBy, setAt } };
+}
+
 function moved(tool: Tool, transfer: Ordered<CapturedTransfer>): Tool {
-  const { id, orderedAt, capturedAt, photoKeys, byMemberId, batchId, asksReceipt, backBy } =
-    transfer;
+  const { id, orderedAt, capturedAt, photoKeys, byMemberId, batchId, asksReceipt } = transfer;
   const { lat, lng } = transfer;
   return withStatus({
     ...tool,
@@ -191,7 +197,7 @@ function moved(tool: Tool, transfer: Ordered<CapturedTransfer>): Tool {
       byMemberId,
       batchId,
       asksReceipt,
-      ...(backBy && { loan: { backBy, from: originOf(transfer), setAt: orderedAt } }),
+      ...loanFieldOf(transfer),
       ...(lat !== null && lng !== null && { location: { lat, lng } }),
       ...(transfer.isCorrection && { correction: { lastHandOver: lastHandOverOf(tool) } }),
     },
@@ -199,10 +205,11 @@ function moved(tool: Tool, transfer: Ordered<CapturedTransfer>): Tool {
 }
 
 /** A hand-over that arrives after a later correction may still be the tool's last one. */
-function withLateHandOver(tool: Tool, { orderedAt, photoKeys }: Ordered<CapturedTransfer>): Tool {
+function withLateHandOver(tool: Tool, transfer: Ordered<CapturedTransfer>): Tool {
   const { lastTransfer } = tool;
   if (!lastTransfer?.correction) return tool;
-  const handOver = { at: orderedAt, photoKey: photoKeys[0] ?? null };
+  const { orderedAt: at, photoKeys } = transfer;
+  const handOver = { at, photoKey: photoKeys[0] ?? null, ...loanFieldOf(transfer) };
   const lastHandOver = laterOf(lastTransfer.correction.lastHandOver, handOver);
   if (lastHandOver !== handOver) return tool;
   return { ...tool, lastTransfer: { ...lastTransfer, correction: { lastHandOver } } };

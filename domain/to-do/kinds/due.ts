@@ -6,8 +6,8 @@ import { holderName, survivorOf, toHolder } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { compareText } from "@/domain/records/ordering";
 import type { SectionName } from "@/domain/to-do/sections";
-import { missingReportOf } from "@/domain/tools/problems";
-import type { Tool } from "@/domain/tools/tool";
+import { disputeOf, missingReportOf } from "@/domain/tools/problems";
+import { loanOf, type Tool } from "@/domain/tools/tool";
 import { toolNumberOf } from "@/domain/tools/tool-number";
 
 import { answersFor, whereUnlessOwn } from "./problems";
@@ -50,6 +50,11 @@ interface DueTool {
   tool: Tool;
   day: string | null;
   section: SectionName;
+}
+
+/** A receiver who says that they never got the tool is not chased for its dates. */
+function answersForDates(tool: Tool, context: ToDoContext): boolean {
+  return answersFor(tool, context) && (isAdmin(context.me) || !disputeOf(tool));
 }
 
 function dueSoonOn(tool: Tool, { categories, today }: ToDoContext): Due[] {
@@ -123,7 +128,7 @@ function serviceRowsOf(
 export const serviceDueRules: RowRules<ServiceDueRow> = {
   // A missing tool can't be inspected, and has a row of its own.
   concerns: (tool, context) =>
-    answersFor(tool, context) &&
+    answersForDates(tool, context) &&
     dueSoonOn(tool, context).some(({ kind }) => isScheduledType(kind)) &&
     !missingReportOf(tool),
   rowsOf: (tools, facts) => SCHEDULED_TYPES.flatMap((type) => serviceRowsOf(tools, type, facts)),
@@ -146,20 +151,23 @@ export const serviceDueRules: RowRules<ServiceDueRow> = {
   },
 };
 
-function loanIdOf({ tool: { lastTransfer, holderId }, day }: DueTool): string {
-  return `${lastTransfer?.batchId ?? lastTransfer?.id}/${holderId}/${day}`;
+function loanIdOf({ tool, day }: DueTool): string {
+  const { lastTransfer, holderId } = tool;
+  return [lastTransfer?.batchId ?? lastTransfer?.id, loanOf(tool)?.lentBy, holderId, day].join("/");
 }
 
-function describeLoanOrigin({ lastTransfer }: Tool, context: ToDoContext): string | null {
-  const from = lastTransfer?.loan && survivorOf(lastTransfer.loan.from, context);
+function describeLoanOrigin(tool: Tool, context: ToDoContext): string | null {
+  const loan = loanOf(tool);
+  const from = loan && survivorOf(loan.from, context);
   if (!from?.id || from.id === context.me.id) return null;
   return t("From {{name}}", { name: holderName(from, context) });
 }
 
 export const loanDueRules: RowRules<LoanDueRow> = {
-  concerns: (tool, context) =>
-    tool.lastTransfer?.loan !== undefined &&
-    (answersFor(tool, context) || tool.lastTransfer.byMemberId === context.me.id),
+  concerns(tool, context) {
+    const loan = loanOf(tool);
+    return loan !== null && (answersForDates(tool, context) || loan.lentBy === context.me.id);
+  },
   rowsOf: (tools, facts) =>
     groupsOf(dueToolsOf(tools, "loan", facts), loanIdOf).flatMap((load): LoanDueRow[] => {
       const [{ day, section }] = load;
@@ -182,7 +190,7 @@ export const loanDueRules: RowRules<LoanDueRow> = {
 };
 
 export const rentalDueRules: RowRules<RentalDueRow> = {
-  concerns: (tool, context) => Boolean(tool.rental) && answersFor(tool, context),
+  concerns: (tool, context) => Boolean(tool.rental) && answersForDates(tool, context),
   rowsOf: (tools, facts) =>
     dueToolsOf(tools, "rental", facts).flatMap(({ tool, day, section }): RentalDueRow[] =>
       day ? [{ kind: "rentalDue", id: tool.id, section, count: 1, day, tool }] : [],

@@ -1,4 +1,5 @@
 import { dueOn, vendorReturnOf } from "@/domain/due/due";
+import { mayExtendLoan } from "@/domain/records/kinds/return-update";
 import { applyRecord, captureRecord, judgeRecord } from "@/domain/records/records";
 import { aCompany, aReturnUpdate, aStock, at, aTool, aTransfer } from "@/tests/support/builders";
 import { ana, ben, olga } from "@/tests/support/to-do";
@@ -58,6 +59,45 @@ describe("a loan", () => {
     expect(
       captureRecord({ kind: "transfer", to, backBy: "2027-01-05" }, {}, tool).backBy,
     ).toBeNull();
+  });
+});
+
+describe("a loan from the yard to Ben", () => {
+  const route = { fromType: "project", fromId: "yard", toType: "member", toId: "ben" };
+  const loan = aTransfer({ ...route, id: "loan", capturedAt: at("09:00"), backBy: "2027-01-05" });
+  const correctedTo = (toType, toId) =>
+    aTransfer({ capturedAt: at("10:00"), byMemberId: "olga", isCorrection: true, toType, toId });
+  const extension = updateAt("09:30", {
+    type: "loan_extended",
+    transferId: "loan",
+    day: "2027-01-08",
+  });
+
+  test.each([
+    ["Ben", "member", "ben"],
+    ["another person", "person", "tom"],
+  ])("goes on when its holder is corrected to %s", (_who, type, id) => {
+    expect(dueAfter(loan, correctedTo(type, id))).toEqual([{ kind: "loan", day: "2027-01-05" }]);
+  });
+
+  test.each([
+    ["its lender", "member", "ana"],
+    ["a place", "project", "yard"],
+    ["nobody", "none", null],
+  ])("ends when its holder is corrected to %s", (_who, type, id) => {
+    expect(dueAfter(loan, correctedTo(type, id))).toEqual([]);
+  });
+
+  test("is the same when it and its extension arrive after a correction", () => {
+    const correction = correctedTo("person", "tom");
+
+    expect(toolAfter(correction, loan, extension)).toEqual(toolAfter(loan, extension, correction));
+  });
+
+  test("can still be extended by its lender after a correction", () => {
+    const corrected = toolAfter(loan, correctedTo("person", "tom"));
+
+    expect(mayExtendLoan(ana, corrected)).toBe(true);
   });
 });
 

@@ -31,6 +31,16 @@ test("a broken tool that is in repair is not said to go back to work", () => {
   ]);
 });
 
+test("a late return does not hide an overdue inspection", () => {
+  const lift = aTool({
+    name: "Lift",
+    rental: { vendor: "Sunbelt", returnBy: "2027-01-01" },
+    fixedDates: { inspection: { day: "2027-01-03", enteredOn: "2026-12-01" } },
+  });
+
+  expect(sentencesFor(lift)).toEqual(["Lift is overdue for inspection."]);
+});
+
 test("a load leaves out its missing tools", () => {
   const [broken, missing] = [aBrokenTool(), aMissingTool()];
 
