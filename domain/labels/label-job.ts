@@ -8,7 +8,9 @@ import { LABEL_PAPERS, labelsPerPage, paperIdSchema } from "./label-paper";
 const COUNT_ERROR = {
   error: () => t("Enter a whole number from 1 to {{limit}}.", { limit: MAX_LABELS_A_PDF }),
 };
-const START_ERROR = { error: () => t("The sheet has no such label. Pick one from the picture.") };
+const START_ERROR = {
+  error: () => t("The sheet has no such label. Type a number from the picture."),
+};
 
 export const labelCountField = z
   .int(COUNT_ERROR)

@@ -27,12 +27,16 @@ const printToolLabels: Handler<"printToolLabels"> = async (
     (reader) => reader.getAll(...toolIds.map((id) => data.tools.doc(id))),
     { readOnly: true },
   );
-  const tools = stored.flatMap((snapshot) => snapshot.data() ?? []);
+  const tools = stored.flatMap((snapshot) => snapshot.data() ?? []).filter((tool) => !tool.undone);
   if (tools.length < toolIds.length) {
-    const message = t("{{count}} of these tools haven't synced yet. Check Pending sync.", {
-      count: toolIds.length - tools.length,
-      defaultValue_one: "One of these tools hasn't synced yet. Check Pending sync.",
-    });
+    const message = t(
+      "{{count}} of these tools haven't synced yet, or were removed. Check Pending sync, then pick again.",
+      {
+        count: toolIds.length - tools.length,
+        defaultValue_one:
+          "One of these tools hasn't synced yet, or was removed. Check Pending sync, then pick again.",
+      },
+    );
     throw new AppError("not-found", message);
   }
   const labels = tools.map((tool) => toolLabelOf(settings.webUrl, tool));

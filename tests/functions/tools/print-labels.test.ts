@@ -39,6 +39,12 @@ test("another company's tool gets no label", async () => {
   expect(await outcomeOf(printFor(company.admin, tools))).toBe("not-found");
 });
 
+test("a tool whose import was undone gets no label", async () => {
+  const tools = await company.addTools([{ undone: { at: backend.now(), wasActive: true } }]);
+
+  expect(await outcomeOf(printFor(company.admin, tools))).toBe("not-found");
+});
+
 test("two admins who print at once get different numbers", async () => {
   const sheets = await Promise.all(times(2, () => printBlanks(company, 5)));
 
