@@ -90,7 +90,8 @@ export function isInMirror(item: QueueItem, mirror: Mirror): boolean {
   const { progress } = item;
   if (progress.stage !== "accepted") return false;
   const showsEffectOn = (toolId: string): boolean =>
-    (mirror.toolsById.get(toolId)?.revision ?? -1) >= progress.toolRevision;
+    ((mirror.toolsById.get(toolId) ?? mirror.undoneTools.get(toolId))?.revision ?? -1) >=
+    progress.toolRevision;
 
   switch (item.type) {
     case "record": {

@@ -38,8 +38,10 @@ export async function bringBackHolders(
   holders: readonly Holder[],
 ): Promise<void> {
   const documents = documentsOf(data, holders);
-  if (documents.length > 0)
+  const stored = await Promise.all(documents.map((document) => document.get()));
+  if (stored.some((each) => each.get("isDeleted"))) {
     await db.runTransaction((transaction) => undelete(transaction, documents));
+  }
 }
 
 /** The tool comes back without any code that another has taken. With no room on the plan, it stays away. */

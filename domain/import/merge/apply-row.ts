@@ -99,6 +99,11 @@ const withHolder: Step = (tool, row, { names }) => {
 /** An item's rows give all of its amounts. A lone amount with no holder gives only its total. */
 function withAmounts(tool: Tool, { amounts }: ImportedStock, { names, at }: ImportContext): Tool {
   const stated = amounts.map(({ holder, amount }) => ({ holder: names.holderFor(holder), amount }));
+  const addsToGoneHolder = stated.some(
+    ({ holder, amount }) => amount > amountAt(tool, holder) && !mayGoTo(holder, tool, names),
+  );
+  if (addsToGoneHolder) return tool;
+
   const [first] = stated;
   if (stated.length === 1 && first?.holder.type === "none") {
     const gap = sumOf([first.amount, -(tool.stock?.amount ?? 0)]);

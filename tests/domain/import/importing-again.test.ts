@@ -186,6 +186,12 @@ describe("an archived job", () => {
     expect(afterImport(file, anInventory({ projects })).projects).toEqual(projects);
   });
 
+  test("has no amount moved to it", () => {
+    const cords = afterImport("Name,Qty\nCord,14", anInventory({ projects }));
+
+    expect(marksOf("Name,Qty,Project\nCord,14,Harbor Clinic", cords)).toEqual(["same"]);
+  });
+
   test("has no tool moved to it", () => {
     expect(marksOf(file, anInventory({ projects, tools: [aTool()] }))).toEqual(["same"]);
   });
