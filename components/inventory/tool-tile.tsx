@@ -5,7 +5,6 @@ import { Photo } from "@/components/photos/photo";
 import { ToolStatusPill } from "@/components/tool/tool-status-pill";
 import { useBorrowedPhoto } from "@/components/tool/use-borrowed-photo";
 import { CheckMark } from "@/components/ui/check-mark";
-import { Pill } from "@/components/ui/pill";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import type { Holder } from "@/domain/holders/holder";
@@ -46,12 +45,14 @@ export const ToolTile = memo(function ToolTile(props: PickableTool): ReactElemen
           {tool.name}
         </Text>
         <HolderLine tool={tool} lines={tool.stock ? 2 : 1} />
+        {!!borrowedKey && (
+          <Text variant="caption" tone="muted">
+            {t("Photo of the same model")}
+          </Text>
+        )}
       </View>
       <View style={styles.overPhoto}>
         <ToolStatusPill tool={tool} />
-        {!!borrowedKey && (
-          <Pill label={t("Same model")} tone="grey" icon="content-copy" style={styles.borrowed} />
-        )}
         <View style={styles.photoFoot}>
           {figure !== null && (
             <View style={styles.figure}>
@@ -100,7 +101,6 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     padding: spacing.sm,
   },
-  borrowed: { alignSelf: "center" },
   photoFoot: { flexDirection: "row", alignItems: "flex-end", gap: spacing.xs },
   figure: {
     flexShrink: 1,
