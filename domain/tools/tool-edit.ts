@@ -19,6 +19,8 @@ export function applyEdit(tool: Tool, { stock, ...fields }: ToolEdit): Tool {
   return {
     ...edited,
     nameLower: edited.name.toLowerCase(),
+    // A counted item has no "at" place.
+    atId: stock ? null : tool.atId,
     stock: stock === undefined ? tool.stock : editStock(tool.stock, stock),
   };
 }

@@ -191,6 +191,15 @@ export function loanOf(tool: Tool): Loan | null {
   return isBack ? null : loan;
 }
 
+/** After a correction, the loan is kept with the hand-over that came before it. */
+export function withLoan(tool: Tool, loan: Loan): Tool {
+  const { lastTransfer } = tool;
+  if (!lastTransfer) return tool;
+  const handOver = lastTransfer.correction?.lastHandOver;
+  const changed = handOver ? { correction: { lastHandOver: { ...handOver, loan } } } : { loan };
+  return { ...tool, lastTransfer: { ...lastTransfer, ...changed } };
+}
+
 /** A tool that has not been handed over since the first release has only its last hand-over to go by. */
 export function lastCloseUpOf(tool: Tool): PastHandOver | null {
   return tool.lastCloseUp === undefined ? lastHandOverOf(tool) : tool.lastCloseUp;

@@ -2,13 +2,20 @@ import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 
 import { AppError, problemOf } from "@/domain/app-error";
 import { nameOfMember } from "@/domain/company/member";
+import { type Holder, holderKey } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import type { Owner } from "@/domain/photos/photo-keys";
-import { applyTransfer, type Transfer, transferSchema } from "@/domain/records/kinds/transfer";
-import { withAmountStated } from "@/domain/records/records";
+import {
+  applyTransfer,
+  type Transfer,
+  transferRules,
+  transferSchema,
+} from "@/domain/records/kinds/transfer";
+import { withAmountStated, withHolders } from "@/domain/records/records";
 import type { Handler } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
 import { companyData, type CompanyData } from "@/functions/collections";
+import { holderDocument, survivorIn } from "@/functions/shared/holders";
 import { readTool, saveTool } from "@/functions/shared/tools";
 
 import { recordOf, saveVerdicts } from "./records";
@@ -26,6 +33,21 @@ async function readRequest(
   const request = transferSchema.safeParse((await transaction.get(document)).data());
   if (!request.success) throw new AppError("not-found", t("That request was not found."));
   return request.data;
+}
+
+/** A holder that a request names can be merged into another while the request waits. */
+async function withSurvivingHolders(
+  transaction: Transaction,
+  data: CompanyData,
+  request: Transfer,
+): Promise<Transfer> {
+  const survivors = new Map<string, Holder>();
+  for (const holder of transferRules.holdersNamedBy(request)) {
+    const document = holderDocument(data, holder);
+    const stored = document && (await transaction.get(document));
+    survivors.set(holderKey(holder), survivorIn(stored?.data(), holder));
+  }
+  return withHolders(request, (holder) => survivors.get(holderKey(holder)) ?? holder);
 }
 
 async function describeOutcome(
@@ -67,9 +89,10 @@ function answerRequest(
       throw new AppError("tool-retired", t("This tool is retired. Restore it first, or decline."));
     }
 
-    const after = state === "applied" ? applyTransfer(before, request) : before;
+    const transfer = await withSurvivingHolders(transaction, data, request);
+    const after = state === "applied" ? applyTransfer(before, transfer) : before;
     const tool = after === before ? before : saveTool(transaction, data, after);
-    const stated = state === "applied" ? withAmountStated(request, before) : request;
+    const stated = state === "applied" ? withAmountStated(transfer, before) : transfer;
     const record = { ...stated, ...answer, decidedBy: userId, toolRevision: tool.revision };
     saveVerdicts(transaction, data, [{ record, tool }], backend.now());
     return { state };

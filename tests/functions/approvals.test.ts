@@ -53,6 +53,14 @@ describe("a request", () => {
     expect(await openRequests()).toEqual([]);
   });
 
+  test("for a place that was merged meanwhile takes the tool to the survivor", async () => {
+    await company.addProject({ id: "clinic", sameAs: "yard" });
+
+    await confirm();
+
+    expect(await holder()).toBe("yard");
+  });
+
   test("can't be withdrawn by anyone but its author", async () => {
     expect(await outcomeOf(withdraw(company.admin))).toBe("not-allowed");
   });

@@ -2,11 +2,10 @@ import { z } from "zod";
 
 import type { Member } from "@/domain/company/member";
 import { isAdmin, mayChange } from "@/domain/company/permissions";
-import type { Loan } from "@/domain/due/return-dates";
 import { idField } from "@/domain/fields";
 import { t } from "@/domain/language/words";
 import { laterOf } from "@/domain/tools/condition";
-import { lastHandOverOf, type Tool } from "@/domain/tools/tool";
+import { lastHandOverOf, type Tool, withLoan } from "@/domain/tools/tool";
 
 import {
   APPLIED,
@@ -63,15 +62,6 @@ function judgeUpdate({ update }: CapturedReturn, { tool, author }: JudgingFacts)
     case "returned_to_vendor":
       return tool.rental ? APPLIED : refusal("not-rented");
   }
-}
-
-/** After a correction, the loan is kept with the hand-over that came before it. */
-function withLoan(tool: Tool, loan: Loan): Tool {
-  const { lastTransfer } = tool;
-  if (!lastTransfer) return tool;
-  const handOver = lastTransfer.correction?.lastHandOver;
-  const changed = handOver ? { correction: { lastHandOver: { ...handOver, loan } } } : { loan };
-  return { ...tool, lastTransfer: { ...lastTransfer, ...changed } };
 }
 
 /** The latest update of each sort counts, in whatever order they arrive. */

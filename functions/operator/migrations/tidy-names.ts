@@ -2,9 +2,9 @@ import { type DocumentData, FieldPath, type Transaction } from "firebase-admin/f
 
 import { tidyName } from "@/domain/fields";
 import { toHolder } from "@/domain/holders/holder";
+import { withMergedHolder } from "@/domain/holders/merged-holder";
 import { findActiveProject, projectSchema } from "@/domain/holders/project";
 import { findNamed, isListed } from "@/domain/named";
-import { mergeAmounts } from "@/domain/stock/amount-changes";
 import { categorySchema } from "@/domain/tools/category";
 import { toolSchema } from "@/domain/tools/tool";
 import { type CompanyData, readableIn, updateMirrored } from "@/functions/collections";
@@ -52,15 +52,14 @@ async function moveProjectTools(
   { fromId, toId }: Merge,
 ): Promise<void> {
   const held = await transaction.get(data.tools.where("holderId", "==", fromId));
+  const withPeople = await transaction.get(data.tools.where("atId", "==", fromId));
   const counted = await readCountedItems(transaction, data);
   const [from, to] = [toHolder("project", fromId), toHolder("project", toId)];
 
-  for (const tool of readableIn(held)) {
-    if (!tool.stock) saveTool(transaction, data, { ...tool, holderId: toId });
-  }
-  for (const item of counted) {
-    const merged = mergeAmounts(item, from, to, held.readTime.toMillis());
-    if (merged !== item) saveTool(transaction, data, merged);
+  const single = [...readableIn(held), ...readableIn(withPeople)].filter(({ stock }) => !stock);
+  for (const tool of [...single, ...counted]) {
+    const merged = withMergedHolder(tool, from, to, held.readTime.toMillis());
+    if (merged !== tool) saveTool(transaction, data, merged);
   }
 }
 

@@ -15,6 +15,10 @@ test("a tool that becomes a consumable starts at the amount given", () => {
   expect(applyEdit(aTool(), { stock }).stock).toMatchObject(stock);
 });
 
+test("a tool that becomes a consumable is no longer at its holder's workplace", () => {
+  expect(applyEdit(aTool({ atId: "clinic" }), { stock: aStock() }).atId).toBeNull();
+});
+
 test("an edit that leaves out the stock keeps it", () => {
   expect(applyEdit(aTool({ stock: aStock() }), { name: "Screws" }).stock).toEqual(aStock());
 });
