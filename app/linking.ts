@@ -50,6 +50,7 @@ const ADDRESSES: LinkingOptions<StackParams>["config"] = {
     Project: "projects/:projectId",
     ProjectForm: "project-form",
     HolderHistory: "history/:holderId",
+    Reports: { path: "reports", ...TOOL_IDS },
     Import: "import",
     Settings: "settings",
     Categories: "categories",

@@ -31,6 +31,7 @@ import { PendingSyncScreen } from "./screens/pending-sync-screen";
 import { PlanScreen } from "./screens/plan-screen";
 import { ProjectFormScreen } from "./screens/project-form-screen";
 import { ProjectScreen } from "./screens/project-screen";
+import { ReportsScreen } from "./screens/reports-screen";
 import { ScanScreen } from "./screens/scan-screen";
 import { ServiceEntryScreen } from "./screens/service-entry-screen";
 import { SettingsScreen } from "./screens/settings-screen";
@@ -98,6 +99,7 @@ export function RootNavigator(): ReactElement {
           <>
             <Stack.Screen name="Approvals" component={ApprovalsScreen} />
             <Stack.Screen name="Invite" component={InviteScreen} />
+            <Stack.Screen name="Reports" component={ReportsScreen} />
             <Stack.Screen name="Import" component={ImportScreen} />
             <Stack.Screen name="Categories" component={CategoriesScreen} />
             <Stack.Screen name="Labels" component={LabelsScreen} />

@@ -6,6 +6,7 @@ import type { BlockedWork } from "@/domain/company/company";
 import type { ScheduledType } from "@/domain/due/schedule";
 import type { StopLink } from "@/domain/operations/reminders";
 import type { HistoryTab } from "@/domain/records/history";
+import type { ReportAddress } from "@/domain/reports/request";
 import type { FilterAddress } from "@/domain/tool-search";
 import type { CodeField } from "@/domain/tools/codes";
 import type { SortAddress } from "@/domain/tools/tool-sort";
@@ -52,6 +53,7 @@ export type StackParams = {
   Project: { projectId: string };
   ProjectForm: { projectId?: string } | undefined;
   HolderHistory: { holderId: string };
+  Reports: ReportAddress | undefined;
   Import: undefined;
   Settings: undefined;
   Categories: undefined;

@@ -41,6 +41,9 @@ export const MAX_IMPORT_ROWS = 2000;
 export const MAX_IMPORT_COLUMNS = 200;
 export const MAX_IMPORT_BYTES = 5 * MEGABYTE;
 export const MAX_ACTIVITY_EXPORT_ROWS = 50_000;
+/** A PDF is laid out whole in the function's memory. */
+export const MAX_REPORT_PDF_ROWS = 2000;
+export const MAX_REPORT_PDF_PHOTOS = 500;
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MS = 10 * MINUTE_MS;

@@ -26,6 +26,13 @@ export function findNamed<Thing extends Named>(
   return [...things].find((thing) => thing.nameLower === nameLower && isListed(thing));
 }
 
+/** For each one that turned out to be another: that other's id. */
+export function sameAsAmong(
+  things: readonly { id: string; sameAs: string | null }[],
+): Map<string, string> {
+  return new Map(things.flatMap(({ id, sameAs }) => (sameAs ? [[id, sameAs]] : [])));
+}
+
 /** The id that stands for this one now, which is mostly the id itself. */
 export function survivingId(id: string, known: { sameAs: ReadonlyMap<string, string> }): string {
   const other = known.sameAs.get(id);

@@ -23,6 +23,8 @@ export interface Bucket {
   signDownload(key: string, lifetimeMs: number): Promise<string>;
   /** Rejects when the bucket can't say. */
   has(key: string): Promise<boolean>;
+  /** Null if there is no such object. */
+  read(key: string): Promise<Uint8Array | null>;
   deleteAllUnder(prefix: string): Promise<void>;
 }
 

@@ -11,6 +11,8 @@ const DEPENDENCIES = {
   "firebase-functions": project.devDependencies["firebase-functions"],
   // It reads its fonts from its own folder, so it can't be bundled.
   pdfmake: project.devDependencies.pdfmake,
+  // It has native code.
+  sharp: project.devDependencies.sharp,
 };
 
 const MANIFEST = {

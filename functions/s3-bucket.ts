@@ -2,6 +2,7 @@ import {
   DeleteObjectCommand,
   GetObjectCommand,
   HeadObjectCommand,
+  NoSuchKey,
   NotFound,
   paginateListObjectsV2,
   PutObjectCommand,
@@ -58,6 +59,18 @@ export function createS3Bucket(settings: BucketSettings): Bucket {
         return true;
       } catch (error) {
         if (error instanceof NotFound) return false;
+        throw error;
+      }
+    },
+
+    async read(key) {
+      const abortSignal = AbortSignal.timeout(LOOK_UP_DEADLINE_MS);
+      const download = new GetObjectCommand({ Bucket: name, Key: key });
+      try {
+        const { Body } = await client.send(download, { abortSignal });
+        return (await Body?.transformToByteArray()) ?? null;
+      } catch (error) {
+        if (error instanceof NoSuchKey) return null;
         throw error;
       }
     },

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 
 import { CountCard } from "@/components/counts/count-card";
 import { HistoryLink } from "@/components/holders/history-link";
+import { SheetLink } from "@/components/reports/sheet-link";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import type { ScreenHeaderProps } from "@/components/ui/layout/screen-header";
@@ -63,6 +64,7 @@ export function HolderTools({
               {header}
               {holder.type !== "none" && <CountCard holder={holder} />}
               {holder.id !== null && <HistoryLink holderId={holder.id} />}
+              {holder.id !== null && tools.length > 0 && <SheetLink holderId={holder.id} />}
               {tools.length > 0 && (
                 <GridToolbar summary={summary} tools={tools} selection={selection} />
               )}

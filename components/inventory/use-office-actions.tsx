@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from "react";
 
 import { PrintLabelsSheet } from "@/components/labels/print-labels-sheet";
+import { useLossReportAction } from "@/components/reports/use-loss-report-action";
 import { RestoreSheet } from "@/components/tool-changes/restore-sheet";
 import { RetireSheet } from "@/components/tool-changes/retire-sheet";
 import { SetFieldSheet } from "@/components/tool-changes/set-field-sheet";
@@ -26,6 +27,7 @@ interface OfficeActions {
 export function useOfficeActions(picked: readonly Tool[], onDone: () => void): OfficeActions {
   const isOffered = isAdmin(useMe()) && picked.length > 0;
   const exportTools = useExportTools(picked, null);
+  const lossReport = useLossReportAction(picked);
   const [open, setOpen] = useState<OfficeSheet | null>(null);
   // As they were when the sheet opened, so that its counts hold still while they change.
   const [tools, setTools] = useState<readonly Tool[]>([]);
@@ -49,6 +51,7 @@ export function useOfficeActions(picked: readonly Tool[], onDone: () => void): O
     { label: t("Set category, brand or model"), icon: "edit", ...opening("setField", picked) },
     { label: t("Print labels"), icon: "qr-code-2", ...opening("labels", picked) },
     { label: t("Export"), icon: "file-download", onPress: () => void exportTools.run() },
+    lossReport,
     retired.length > 0 && {
       label: t("Restore"),
       icon: "unarchive",

@@ -8,6 +8,7 @@ export const PLACE_ICONS = {
   Crew: "groups",
   Projects: "apartment",
   Activity: "history",
+  Reports: "summarize",
   Import: "upload-file",
   Settings: "settings",
 } as const satisfies Record<string, IconName>;
@@ -19,8 +20,8 @@ export function isPlace(name: string | undefined): name is Place {
 }
 
 /** The other places are screens on top of the tabs. */
-export function isTab(place: Place): place is Exclude<Place, "Import" | "Settings"> {
-  return place !== "Import" && place !== "Settings";
+export function isTab(place: Place): place is Exclude<Place, "Reports" | "Import" | "Settings"> {
+  return place !== "Reports" && place !== "Import" && place !== "Settings";
 }
 
 export const PLACE_LABELS: Record<Place, () => string> = {
@@ -29,6 +30,7 @@ export const PLACE_LABELS: Record<Place, () => string> = {
   Crew: () => t("Crew"),
   Projects: () => t("Projects"),
   Activity: () => t("Activity"),
+  Reports: () => t("Reports"),
   Import: () => t("Import"),
   Settings: () => t("Settings"),
 };

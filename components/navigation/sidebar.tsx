@@ -21,7 +21,9 @@ const ALL_PLACES = Object.keys(PLACE_ICONS).filter(isPlace);
 
 const PLACES: Record<Role, Place[]> = {
   admin: ALL_PLACES,
-  field: ALL_PLACES.filter((place) => place !== "Activity" && place !== "Import"),
+  field: ALL_PLACES.filter(
+    (place) => place !== "Activity" && place !== "Reports" && place !== "Import",
+  ),
 };
 
 export function Sidebar({ current }: { current: Place | undefined }): ReactElement {

@@ -78,6 +78,11 @@ export function CompanyRows(): ReactElement {
           onPress={() => navigation.navigate("Labels")}
         />
         <ListRow
+          icon="summarize"
+          title={t("Reports")}
+          onPress={() => navigation.navigate("Reports")}
+        />
+        <ListRow
           icon="upload-file"
           title={t("Import tools")}
           onPress={() => navigation.navigate("Import")}

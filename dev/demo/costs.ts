@@ -29,6 +29,8 @@ const ROWS: Row[] = [
   ["concrete-mixer", 399, "2024-05-20", STORE],
   ["shop-vacuum-2", 659, "2024-08-13", DEALER],
   ["work-light", 229, "2025-09-29", STORE],
+  ["stolen-generator", 2349, "2024-01-29", DEALER],
+  ["stolen-saw", 619, "2023-11-06", STORE],
   ["saw-blades", 9.97, "2025-11-03", STORE],
 ];
 

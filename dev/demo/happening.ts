@@ -5,6 +5,7 @@ import type { ServiceOutcome, ServiceType } from "@/domain/records/kinds/service
 import type { StockChangeType } from "@/domain/records/kinds/stock-change";
 import type { Portion } from "@/domain/records/kinds/transfer";
 import type { ReportedResult } from "@/domain/records/problem-entries";
+import { usualOutcomeOf } from "@/domain/records/service-log";
 
 import type { Moment } from "./calendar";
 import { crew, type PersonId, site, type SiteId } from "./company";
@@ -43,7 +44,7 @@ export type Deed =
       type: ServiceType;
       text: string;
       costCents: number | null;
-      outcome?: ServiceOutcome;
+      outcome: ServiceOutcome | null;
     }
   | { kind: "rental"; vendor: string; backInDays: number }
   | { kind: "returnUpdate"; update: ReturnUpdate }
@@ -77,7 +78,7 @@ export function reported(result: ReportedResult, comment: string): Deed {
 }
 
 export function serviced(type: ServiceType, text: string, costCents: number | null = null): Deed {
-  return { kind: "service", type, text, costCents };
+  return { kind: "service", type, outcome: usualOutcomeOf(type), text, costCents };
 }
 
 /** Corrects the tool's latest service entry. */

@@ -133,6 +133,8 @@ export const HISTORIES: Record<string, Happening[]> = {
     [workdaysAgo(5, 12, 10), "keisha", handedTo("marco", "harbor-clinic", { backInDays: 0 })],
     [workdaysAgo(5, 12, 25), "marco", answered("here")],
   ],
+  "stolen-generator": [[workdaysAgo(14, 6, 55), "jose", sentTo("northgate-garage")]],
+  "stolen-saw": [[workdaysAgo(13, 7, 20), "jose", sentTo("northgate-garage")]],
   "old-grinder": [
     [workdaysAgo(7, 10, 20), "tom", serviced("inspection", "Bearings are gone. Not worth fixing.")],
     [

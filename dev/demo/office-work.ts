@@ -1,3 +1,4 @@
+import { dayOf } from "@/domain/language/dates";
 import type { Backend } from "@/functions/backend";
 import { confirmTransfer, declineTransfer, withdrawRequest } from "@/functions/records/approvals";
 import { changeTools } from "@/functions/tools/change-tools";
@@ -12,6 +13,16 @@ export async function doOfficeWork(backend: Backend, now: number): Promise<void>
   const jose = { ...ownerOf("jose"), member: demoMember("jose", now) };
   const at = (moment: Moment): Backend => ({ ...backend, now: () => moment(now) });
 
+  const breakIn = workdaysAgo(10, 8, 15);
+  await changeTools(at(breakIn), admin, {
+    toolIds: ["stolen-generator", "stolen-saw"],
+    change: {
+      type: "retire",
+      reason: "stolen",
+      loss: { day: dayOf(breakIn(now)), caseNumber: "PD-48213" },
+    },
+    batchId: "break-in",
+  });
   await changeTools(at(workdaysAgo(7, 11, 5)), admin, {
     toolIds: ["old-grinder"],
     change: { type: "retire", reason: "worn_out" },

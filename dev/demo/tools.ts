@@ -72,6 +72,8 @@ const ROWS: Row[] = [
   ["work-light-3", "light", "Makita", "DML811", "MK-41876", crew("priya")],
   ["reciprocating-saw-3", "recipSaw", "DeWalt", "DCS382", "DW-6618", crew("priya")],
   ["extension-cords", "cordReel", "Southwire", null, null, YARD],
+  ["stolen-generator", "generator", "Honda", "EU3000", "EZGF-1180452", YARD],
+  ["stolen-saw", "mitreSaw", "Makita", "LS1019", "MK-66093", YARD],
 ];
 
 const PARTICULARS: Record<string, Partial<DemoTool>> = {

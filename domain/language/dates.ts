@@ -13,6 +13,7 @@ const STYLES = {
   date: { year: "numeric", month: "short", day: "numeric" },
   dayThisYear: { weekday: "short", month: "short", day: "numeric" },
   weekday: { weekday: "long" },
+  month: { year: "numeric", month: "long" },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 // Making a formatter is slow on a phone, so each is kept. It holds on to the time zone that it was made in.
@@ -44,6 +45,11 @@ export function formatTime(time: number): string {
 /** "Jan 4, 2027". */
 export function formatDate(time: number): string {
   return write(time, "date");
+}
+
+/** "January 2027". */
+export function formatMonth(time: number): string {
+  return write(time, "month");
 }
 
 /** "Today", "Yesterday", "Mon, Jan 4" or "Jan 4, 2026". */

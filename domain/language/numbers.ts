@@ -46,6 +46,12 @@ export function formatCents(cents: number, currency: string): string {
   return formatterFor({ style: "currency", currency, minimumFractionDigits }).format(cents / 100);
 }
 
+/** "$1,251", for a headline. */
+export function formatRoundedCents(cents: number, currency: string): string {
+  const whole = { minimumFractionDigits: 0, maximumFractionDigits: 0 };
+  return formatterFor({ style: "currency", currency, ...whole }).format(cents / 100);
+}
+
 /** Blank for no amount. */
 export function formatCentsForTyping(cents: number | null, currency: string): string {
   return cents === null ? "" : formatForTyping(cents / 100, decimalsOf(cents, currency));

@@ -4,7 +4,7 @@ import { dayIn } from "@/domain/company/time-zone";
 import { withLastCount } from "@/domain/counts/saved-count";
 import { type Directory, survivorOf } from "@/domain/holders/holder";
 import { findActiveProject } from "@/domain/holders/project";
-import { findNamed, isListed, survivingId } from "@/domain/named";
+import { findNamed, isListed, sameAsAmong, survivingId } from "@/domain/named";
 import type { Owner } from "@/domain/photos/photo-keys";
 import {
   type NewToolItem,
@@ -247,9 +247,7 @@ export function viewOf(
   const people = [...mirror.people.values()];
   const projects = [...mirror.projects.values()];
   const categories = [...mirror.categories.values()];
-  const sameAs = new Map<string, string>();
-  for (const each of [...people, ...projects, ...categories])
-    if (each.sameAs) sameAs.set(each.id, each.sameAs);
+  const sameAs = sameAsAmong([...people, ...projects, ...categories]);
   const directory = {
     members,
     people: byId(people.filter(isListed)),

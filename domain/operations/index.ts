@@ -12,6 +12,7 @@ import { labelOperations } from "./labels";
 import { photoOperations } from "./photos";
 import { planOperations } from "./plan";
 import { reminderOperations } from "./reminders";
+import { reportOperations } from "./reports";
 import { signInOperations } from "./sign-in";
 import { supportOperations } from "./support";
 import { toolOperations } from "./tools";
@@ -27,6 +28,7 @@ export const operations = {
   ...planOperations,
   ...supportOperations,
   ...reminderOperations,
+  ...reportOperations,
 };
 
 type All = typeof operations;

@@ -1,3 +1,4 @@
+import type { Company } from "@/domain/company/company";
 import { type DueFacts, isOverdue } from "@/domain/due/due";
 import { type Directory, isStorage } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
@@ -26,7 +27,7 @@ export const STANDINGS = [
 export type Standing = (typeof STANDINGS)[number];
 
 /** All that a standing depends on beside the tool itself. */
-export type StandingFacts = Directory & DueFacts & Pick<CompanyView, "company">;
+export type StandingFacts = Directory & DueFacts & { company: Company };
 
 /** A tool at a yard is there for anyone to take, although its stored status is "assigned". */
 function isFreeToTake(tool: Tool, directory: Directory): boolean {

@@ -23,6 +23,7 @@ import { planHandlers } from "@/functions/plan/handlers";
 import { confirmTransfer, declineTransfer, withdrawRequest } from "@/functions/records/approvals";
 import { judgeRecords } from "@/functions/records/judge-records";
 import { setMorningMail, stopMorningMail } from "@/functions/reminders/mail-switch";
+import { reportHandlers } from "@/functions/reports/handlers";
 import { forReader } from "@/functions/shared/reader-locale";
 import { createCompany } from "@/functions/sign-in/create-company";
 import { requestSignInCode } from "@/functions/sign-in/request-code";
@@ -63,6 +64,7 @@ const handlers: HandlersFor<OperationName> = {
   ...importHandlers,
   ...labelHandlers,
   ...planHandlers,
+  ...reportHandlers,
 };
 
 /** Typed by name, so that the compiler can pair each operation with its own handler. */

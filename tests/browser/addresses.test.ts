@@ -201,7 +201,7 @@ test("a field employee who opens an admin's address gets a page of their own", a
   const page = await openAppAs(company.field, { viewport: DESKTOP, path: "/activity" });
   await expectPage(page, "Inventory", "/inventory");
 
-  for (const address of ["/activity", "/import"]) {
+  for (const address of ["/activity", "/reports", "/import"]) {
     await page.goto(address);
     await expectPage(page, "Inventory", "/inventory");
     await expect(place(page, "Inventory")).toHaveAttribute("aria-current", "page");

@@ -37,6 +37,7 @@ const ADMINS_PAGES: Row[] = [
   ["Projects", "/projects", "Projects", "Harbor Clinic"],
   ["Project", "/projects/clinic", "Harbor Clinic", "Hammer drill"],
   ["ProjectForm", "/project-form", "Project details", "Save project"],
+  ["Reports", "/reports", "Reports", "For the police and the insurer"],
   ["Import", "/import", "Import tools", "Pick a CSV file"],
   ["Settings", "/settings", "Settings", "Field transfers"],
   ["Categories", "/categories", "Categories", "Drills"],

@@ -37,6 +37,7 @@ function recordingBucket() {
     deletedPrefixes,
     storedKeys,
     has: async (key: string) => storedKeys.has(key),
+    read: async () => null,
     signUpload: async (key, bytes) => `https://bucket.test/${key}?upload=${bytes}`,
     signDownload: async (key) => `https://bucket.test/${key}?download`,
     deleteAllUnder: async (prefix) => void deletedPrefixes.push(prefix),

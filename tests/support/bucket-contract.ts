@@ -46,6 +46,16 @@ export function testBucketContract() {
     expect(await bucket.has(aKey())).toBe(false);
   });
 
+  test("the server reads an uploaded photo's bytes", async () => {
+    const bytes = await bucket.read(await aStoredPhoto());
+
+    expect(Buffer.from(bytes).toString()).toBe(PHOTO);
+  });
+
+  test("the server reads nothing for a photo that was never uploaded", async () => {
+    expect(await bucket.read(aKey())).toBeNull();
+  });
+
   test("a second upload to a key gets 412 and changes nothing", async () => {
     const key = await aStoredPhoto();
 

@@ -1,0 +1,37 @@
+import { openAppAs, tap, waitFor } from "@/tests/phone/support";
+import { aJobSite } from "@/tests/phone/support/hand-over";
+import { shareSheet } from "@/tests/phone/support/native/share-sheet";
+
+test("a selection leads to its loss report, which is shared as a PDF", async () => {
+  const { company } = await aJobSite();
+  await openAppAs(company.admin, { at: "inventory" });
+  await tap("Select");
+  await tap("Hammer drill");
+  await tap("More actions");
+  await tap("Loss report");
+
+  await tap("Save PDF");
+
+  await waitFor(() =>
+    expect(shareSheet.files).toMatchObject([
+      { mimeType: "application/pdf", text: expect.stringMatching(/^%PDF-/) },
+    ]),
+  );
+});
+
+test("a person's page leads to their sheet, which is shared as a CSV", async () => {
+  const { company } = await aJobSite();
+  await openAppAs(company.admin, { at: `crew/${company.field.id}` });
+  await tap("Sheet to sign");
+
+  await tap("Save CSV");
+
+  await waitFor(() =>
+    expect(shareSheet.files).toMatchObject([
+      {
+        name: expect.stringContaining("who-has-what-ana-reyes"),
+        text: expect.stringContaining("Hammer drill"),
+      },
+    ]),
+  );
+});
