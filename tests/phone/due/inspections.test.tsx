@@ -1,3 +1,4 @@
+import { splitByTool } from "@/domain/activity/loads";
 import { plusDays } from "@/domain/due/interval";
 import { dayOf } from "@/domain/language/dates";
 import { brokenReportOf } from "@/domain/tools/problems";
@@ -77,8 +78,8 @@ test("a failed tool's photo and comment go with its entry alone", async () => {
   await tap("Save: 1 passed, 1 failed");
 
   await waitFor(async () => {
-    const rows = (await company.list("activity")).sort((a, b) => a.toolId.localeCompare(b.toolId));
-    expect(rows).toMatchObject([
+    const rows = (await company.list("activity")).flatMap(splitByTool);
+    expect(rows.sort((a, b) => a.toolId.localeCompare(b.toolId))).toMatchObject([
       { outcome: "passed", photoKeys: [] },
       { outcome: "failed", text: "Guard sticks.", photoKeys: [expect.any(String)] },
     ]);

@@ -111,11 +111,12 @@ test("where a person is working is remembered for the next hand-over to them", a
 });
 
 test("Take it notes where you were working at your last transfer to yourself", async () => {
-  const { company, drill } = await aJobSite();
+  const { company } = await aJobSite();
   for (const name of ["Airport", "Bakery"]) await company.addProject({ name });
   const wharf = await company.addProject({ name: "Wharf" });
+  const saw = await company.addTool({ name: "Saw" });
   const ladder = await company.addTool({ name: "Ladder" });
-  await openAppAs(company.field, { at: `transfer/${drill.id}` });
+  await openAppAs(company.field, { at: `transfer/${saw.id}` });
   await tap("Me", "radio");
   await tap(/^Working at/);
   await screen.findByRole("radio", { name: "No place" });
