@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
-import { Linking, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
-import { useToast } from "@/components/ui/toast";
 import { t } from "@/domain/language/words";
 import { spacing } from "@/theme";
+
+import { usePhoneApp } from "./use-phone-app";
 
 interface PhoneButtonsProps {
   name: string;
@@ -13,13 +14,7 @@ interface PhoneButtonsProps {
 
 /** Call and Text, which open the phone's own apps. */
 export function PhoneButtons({ name, phone }: PhoneButtonsProps): ReactElement {
-  const toast = useToast();
-
-  function open(scheme: "tel" | "sms"): void {
-    Linking.openURL(`${scheme}:${phone.replace(/[^\d+]/g, "")}`).catch(() =>
-      toast(t("Their number is {{phone}}.", { phone })),
-    );
-  }
+  const openPhoneApp = usePhoneApp();
 
   return (
     <View style={styles.row}>
@@ -27,13 +22,13 @@ export function PhoneButtons({ name, phone }: PhoneButtonsProps): ReactElement {
         icon="call"
         variant="tinted"
         label={t("Call {{name}}", { name })}
-        onPress={() => open("tel")}
+        onPress={() => openPhoneApp("tel", phone)}
       />
       <IconButton
         icon="sms"
         variant="tinted"
         label={t("Text {{name}}", { name })}
-        onPress={() => open("sms")}
+        onPress={() => openPhoneApp("sms", phone)}
       />
     </View>
   );

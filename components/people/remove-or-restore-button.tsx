@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 
+import { CountFirstButton } from "@/components/counts/count-first-button";
 import { ToolsLeftBanner } from "@/components/crew/removal-warnings";
 import { Button } from "@/components/ui/button";
 import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
@@ -61,6 +62,7 @@ export function RemoveOrRestoreButton({
         onClosed={save.clearProblem}
       >
         {isRemoving && <ToolsLeftBanner toolCount={toolCount} />}
+        {isRemoving && <CountFirstButton holderId={person.id} onPress={() => setOpen(false)} />}
       </ConfirmSheet>
     </>
   );

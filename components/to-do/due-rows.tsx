@@ -8,9 +8,10 @@ import { t } from "@/domain/language/words";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
 import { mayExtendLoan } from "@/domain/records/kinds/return-update";
 import type { ToDoRow } from "@/domain/to-do/to-do";
-import type { Tool } from "@/domain/tools/tool";
+import { holderOf, type Tool } from "@/domain/tools/tool";
 import { useMe } from "@/hooks/use-company-view";
 
+import { CallButton } from "./call-button";
 import { LineButton, ToDoLine } from "./to-do-line";
 
 /** As many as one Save takes. The row then shows the rest. */
@@ -43,6 +44,7 @@ export function LoanDueLine({ row }: { row: ToDoRow<"loanDue"> }): ReactElement 
       picture={first}
       onPress={() => navigation.navigate("ToolDetail", { toolId: first.id })}
     >
+      <CallButton holder={holderOf(first)} />
       {mayExtendLoan(me, first) && <ExtendLoanButton tools={row.tools} />}
       <LineButton
         label={t("Transfer")}

@@ -10,6 +10,7 @@ import type { ToDoRow } from "@/domain/to-do/to-do";
 import { holderOf } from "@/domain/tools/tool";
 import { useDirectory } from "@/hooks/use-company-view";
 
+import { CallButton } from "./call-button";
 import { LineButton, ToDoLine } from "./to-do-line";
 
 function useOpenHolder(holder: Holder): () => void {
@@ -69,6 +70,7 @@ export function UnconfirmedLine({ row }: { row: ToDoRow<"unconfirmed"> }): React
   const openReceiver = useOpenHolder(holderOf(first));
   return (
     <ToDoLine row={row} picture={first} onPress={openReceiver}>
+      <CallButton holder={holderOf(first)} />
       <CorrectButton tools={row.tools} />
     </ToDoLine>
   );

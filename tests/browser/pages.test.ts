@@ -18,6 +18,7 @@ const ADMINS_PAGES: Row[] = [
   ["Inventory", "/inventory", "Inventory", "Deck screws"],
   ["Inventory", "/inventory?view=table", "Inventory", "Moved"],
   ["Scan", "/scan", "Scan", "Type a code"],
+  ["Tagging", "/tag-and-photograph", "Tag and photograph", "Tag and photograph"],
   ["AddTool", "/add-tool", "Add tool", "Save tool"],
   ["ToolDetail", "/tools/drill", "Hammer drill", "Scuffed"],
   ["ToolDetail", "/tools/drill?tab=service", "Hammer drill", "Guard and cord checked."],
@@ -28,6 +29,10 @@ const ADMINS_PAGES: Row[] = [
   ["Note", "/tools/drill/note", "Add note", "Save note"],
   ["Transfer", "/transfer/drill", "Transfer", "Save transfer"],
   ["Transfer", "/transfer/drill,saw", "Transfer", "Save 2 transfers"],
+  ["CorrectHolder", "/correct-holder/drill", "Correct holder", "Save correction"],
+  ["Inspect", "/inspect/drill,saw", "Log service", "Circular saw"],
+  ["Count", "/count/clinic", "Count", "Hammer drill"],
+  ["HolderHistory", "/history/clinic", "History", "Hammer drill"],
   ["PendingSync", "/pending-sync", "Pending sync", "Everything is sent"],
   ["ToDo", "/to-do", "To do", "transfer request"],
   ["Approvals", "/approvals", "Approvals", "Circular saw"],
@@ -52,6 +57,7 @@ const ADMINS_PAGES: Row[] = [
 
 const VISITORS_PAGES: Row[] = [
   ["SignIn", "/sign-in", "Sign in", "Email me a code"],
+  ["StopMail", "/stop-mail", "Morning email", "Stop the email"],
   ["Join", "/join/:code", "Join a company", "Join Acme Builders"],
 ];
 
