@@ -4,20 +4,24 @@ import { type ReactElement, useState } from "react";
 import { CategoryRow } from "@/components/categories/category-row";
 import { DeleteCategorySheet } from "@/components/categories/delete-category-sheet";
 import { CategoryScheduleSheet } from "@/components/due/schedule-sheets";
+import { MergeSheet } from "@/components/merging/merge-sheet";
 import { NameSheet } from "@/components/settings/name-sheet";
 import { NeedsSignal } from "@/components/sync/needs-signal";
+import { categoryOptions } from "@/components/tool/picker-options";
 import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import { ScreenList } from "@/components/ui/layout/screen-list";
+import { MenuSheet } from "@/components/ui/sheets/menu-sheet";
 import { Text } from "@/components/ui/text";
 import { t } from "@/domain/language/words";
+import { LONG_CALL } from "@/domain/operations/company";
 import { type Category, countByCategory } from "@/domain/tools/category";
 import { useCall } from "@/hooks/use-call";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { useFieldWork } from "@/hooks/use-outbox";
 
-type CategorySheet = "name" | "schedule" | "delete";
+type CategorySheet = "name" | "schedule" | "menu" | "merge" | "delete";
 
 export function CategoriesScreen(): ReactElement {
   const call = useCall();
@@ -54,7 +58,7 @@ export function CategoriesScreen(): ReactElement {
             toolCount={counts.get(item.id) ?? 0}
             onRename={() => open("name", item)}
             onSchedule={() => open("schedule", item)}
-            onDelete={() => open("delete", item)}
+            onMore={() => open("menu", item)}
           />
         )}
         ListHeaderComponent={
@@ -90,6 +94,29 @@ export function CategoriesScreen(): ReactElement {
       <CategoryScheduleSheet
         visible={sheet === "schedule"}
         categoryId={chosen.id}
+        onClose={() => setSheet(null)}
+      />
+      <MenuSheet
+        visible={sheet === "menu"}
+        title={chosen.name}
+        actions={[
+          { label: t("Merge"), icon: "merge", onPress: () => setSheet("merge") },
+          {
+            label: t("Delete"),
+            icon: "delete-outline",
+            destructive: true,
+            onPress: () => setSheet("delete"),
+          },
+        ]}
+        onClose={() => setSheet(null)}
+      />
+      <MergeSheet
+        visible={sheet === "merge"}
+        merged={chosen}
+        options={categoryOptions(categories.values())}
+        onMerge={(survivorId) =>
+          call("mergeCategories", { categoryId: chosen.id, survivorId }, LONG_CALL)
+        }
         onClose={() => setSheet(null)}
       />
       <DeleteCategorySheet

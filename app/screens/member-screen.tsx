@@ -8,12 +8,14 @@ import { PersonCard } from "@/components/people/person-card";
 import { SyncBanner } from "@/components/sync/sync-banner";
 import { nameOfMember } from "@/domain/company/member";
 import { t } from "@/domain/language/words";
+import { survivingId } from "@/domain/named";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { usePageTitle } from "@/hooks/use-page-title";
 
 export function MemberScreen({ route }: ScreenProps<"Member">): ReactElement {
-  const member = useCompanyView((view) => view.members.get(route.params.memberId));
-  const person = useCompanyView((view) => view.people.get(route.params.memberId));
+  const id = useCompanyView((view) => survivingId(route.params.memberId, view));
+  const member = useCompanyView((view) => view.members.get(id));
+  const person = useCompanyView((view) => view.people.get(id));
   const shown = member ?? person;
   usePageTitle(member ? nameOfMember(member) : person?.name);
   if (!shown) return <MissingHolder kind="member" />;

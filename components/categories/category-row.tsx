@@ -17,7 +17,7 @@ interface CategoryRowProps {
   toolCount: number;
   onRename: () => void;
   onSchedule: () => void;
-  onDelete: () => void;
+  onMore: () => void;
 }
 
 export function CategoryRow({
@@ -25,7 +25,7 @@ export function CategoryRow({
   toolCount,
   onRename,
   onSchedule,
-  onDelete,
+  onMore,
 }: CategoryRowProps): ReactElement {
   const count = t("{{count}} tools", { count: toolCount, defaultValue_one: "{{count}} tool" });
   const isSynced = useIsSynced("categories", id);
@@ -60,9 +60,9 @@ export function CategoryRow({
                 onPress={onSchedule}
               />
               <IconButton
-                icon="delete-outline"
-                label={t("Delete {{name}}", { name })}
-                onPress={onDelete}
+                icon="more-horiz"
+                label={t("Merge or delete {{name}}", { name })}
+                onPress={onMore}
               />
             </View>
           }

@@ -4,6 +4,7 @@ import { standingOf } from "@/components/crew/standing";
 import { Identity, IDENTITY_PICTURE_SIZE } from "@/components/holders/identity";
 import { IdentityCard } from "@/components/holders/identity-card";
 import { TransferAllButton } from "@/components/holders/transfer-all-button";
+import { MergeHolderButton } from "@/components/merging/merge-holder-button";
 import { Avatar } from "@/components/ui/avatar";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
@@ -44,6 +45,7 @@ export function PersonCard({ person }: { person: Person }): ReactElement {
             {!person.active && tools.length > 0 && <TransferAllButton tools={tools} />}
             <ButtonRow>
               <EditButton person={person} />
+              {isAdmin(me) && <MergeHolderButton type="person" merged={person} />}
               {isAdmin(me) && <RemoveOrRestoreButton person={person} toolCount={tools.length} />}
             </ButtonRow>
           </>

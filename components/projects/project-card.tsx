@@ -4,11 +4,12 @@ import type { ReactElement } from "react";
 import { Identity, IDENTITY_PICTURE_SIZE } from "@/components/holders/identity";
 import { IdentityCard } from "@/components/holders/identity-card";
 import { TransferAllButton } from "@/components/holders/transfer-all-button";
+import { MergeHolderButton } from "@/components/merging/merge-holder-button";
 import { Button } from "@/components/ui/button";
 import { ButtonRow } from "@/components/ui/button-row";
 import { MapLink } from "@/components/ui/map-link";
 import { Pill } from "@/components/ui/pill";
-import { mayChange } from "@/domain/company/permissions";
+import { isAdmin, mayChange } from "@/domain/company/permissions";
 import { withoutPeoplesTools } from "@/domain/holders/holdings";
 import type { Project } from "@/domain/holders/project";
 import { t } from "@/domain/language/words";
@@ -42,6 +43,7 @@ export function ProjectCard({ project }: { project: Project }): ReactElement {
 function ProjectActions({ project }: { project: Project }): ReactElement {
   const navigation = useNavigation();
   const tools = withoutPeoplesTools(useHoldings("project").get(project.id) ?? []);
+  const me = useMe();
   const isArchived = project.status === "archived";
   return (
     <>
@@ -53,6 +55,7 @@ function ProjectActions({ project }: { project: Project }): ReactElement {
           size="medium"
           onPress={() => navigation.navigate("ProjectForm", { projectId: project.id })}
         />
+        {isAdmin(me) && <MergeHolderButton type="project" merged={project} />}
         {isArchived ? (
           <RestoreButton project={project} />
         ) : (

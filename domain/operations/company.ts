@@ -14,6 +14,7 @@ import {
   optionalNameField,
   optionalPhoneField,
 } from "@/domain/fields";
+import { HOLDER_KINDS } from "@/domain/holders/holder";
 import { newPersonSchema, personDetailsSchema } from "@/domain/holders/person";
 import { newProjectSchema, projectDetailsSchema, projectSchema } from "@/domain/holders/project";
 import { LANGUAGE_CODES } from "@/domain/language/locale";
@@ -79,6 +80,14 @@ export const companyOperations = {
     input: z.object({ personId: idField, changes: personDetailsSchema.partial() }),
     output: nothing,
   },
+  mergeHolders: {
+    access: "admin",
+    input: z.object({
+      merged: z.object({ type: z.enum(["person", "project"]), id: idField }),
+      survivor: z.object({ type: z.enum(HOLDER_KINDS), id: idField }),
+    }),
+    output: nothing,
+  },
   setPersonActive: {
     access: "admin",
     input: z.object({ personId: idField, active: z.boolean() }),
@@ -113,6 +122,11 @@ export const companyOperations = {
       type: scheduledTypeSchema,
       interval: intervalSchema.nullable(),
     }),
+    output: nothing,
+  },
+  mergeCategories: {
+    access: "admin",
+    input: z.object({ categoryId: idField, survivorId: idField }),
     output: nothing,
   },
   deleteCategory: { access: "admin", input: z.object({ categoryId: idField }), output: nothing },

@@ -2,14 +2,13 @@ import type { Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
 import { t } from "@/domain/language/words";
-import { findNamed } from "@/domain/named";
+import { MAX_TOOLS_A_CALL } from "@/domain/limits";
+import { findNamed, isListed } from "@/domain/named";
 import { buildCategory, type Category, categoryNameTaken } from "@/domain/tools/category";
 import type { Handler } from "@/functions/api/handler";
 import { companyData, type CompanyData, readableIn, updateMirrored } from "@/functions/collections";
 import { requireRoomIn } from "@/functions/shared/company-limits";
 import { saveTool } from "@/functions/shared/tools";
-
-const TOOLS_A_STEP = 200;
 
 /** Another category that has this one's name. */
 async function findNamesake(
@@ -68,32 +67,61 @@ export const renameCategory: Handler<"renameCategory"> = ({ db }, { companyId },
   });
 };
 
-/** The category goes only with its last tools, so a call that stops half-way can be made again. */
+/**
+ * Moves some of a category's tools to the survivor, or with none to no category. The category goes
+ * only with its last tools, so a call that stops half-way can be made again.
+ */
 async function emptyOneStep(
   transaction: Transaction,
   data: CompanyData,
   categoryId: string,
-): Promise<{ isDeleted: boolean }> {
+  survivorId: string | null,
+): Promise<{ isGone: boolean }> {
   const inCategory = data.tools.where("categoryId", "==", categoryId);
   const document = data.categories.doc(categoryId);
-  const [category, page] = await Promise.all([
+  const [stored, page, survivor] = await Promise.all([
     transaction.get(document),
-    transaction.get(inCategory.limit(TOOLS_A_STEP)),
+    transaction.get(inCategory.limit(MAX_TOOLS_A_CALL)),
+    readSurvivingCategory(transaction, data, survivorId),
   ]);
-  const tools = readableIn(page);
-  for (const tool of tools) saveTool(transaction, data, { ...tool, categoryId: null });
+  if (survivorId && !survivor) {
+    throw new AppError("not-found", t("That category is gone. Pick another."));
+  }
+  // Another admin has merged the two the other way round.
+  if (survivor?.id === categoryId) return { isGone: true };
 
-  const isDeleted = page.size < TOOLS_A_STEP || tools.length === 0;
-  if (isDeleted && category.exists) updateMirrored(transaction, document, { isDeleted });
-  return { isDeleted };
+  const tools = readableIn(page);
+  for (const tool of tools)
+    saveTool(transaction, data, { ...tool, categoryId: survivor?.id ?? null });
+
+  const isGone = page.size < MAX_TOOLS_A_CALL || tools.length === 0;
+  const category = stored.data();
+  if (!isGone || !category || !isListed(category)) return { isGone };
+
+  updateMirrored(transaction, document, survivor ? { sameAs: survivor.id } : { isDeleted: true });
+  if (survivor && category.intervals) {
+    // So that no tool stops being inspected.
+    const intervals = { ...category.intervals, ...survivor.intervals };
+    transaction.set(data.categories.doc(survivor.id), { ...survivor, intervals });
+  }
+  return { isGone };
 }
 
-export const deleteCategory: Handler<"deleteCategory"> = async ({ db }, caller, { categoryId }) => {
-  const data = companyData(db, caller.companyId);
+async function emptyCategory(
+  data: CompanyData,
+  categoryId: string,
+  survivorId: string | null,
+): Promise<Record<string, never>> {
   while (true) {
-    const step = await db.runTransaction((transaction) =>
-      emptyOneStep(transaction, data, categoryId),
+    const step = await data.company.firestore.runTransaction((transaction) =>
+      emptyOneStep(transaction, data, categoryId, survivorId),
     );
-    if (step.isDeleted) return {};
+    if (step.isGone) return {};
   }
-};
+}
+
+export const deleteCategory: Handler<"deleteCategory"> = ({ db }, { companyId }, { categoryId }) =>
+  emptyCategory(companyData(db, companyId), categoryId, null);
+
+export const mergeCategories: Handler<"mergeCategories"> = ({ db }, { companyId }, input) =>
+  emptyCategory(companyData(db, companyId), input.categoryId, input.survivorId);

@@ -7,8 +7,9 @@ import { revokeInvite } from "@/functions/invites/revoke-invite";
 import { sendInvite } from "@/functions/invites/send-invite";
 import { setCategoryInterval } from "@/functions/tools/schedules";
 
-import { addCategory, deleteCategory, renameCategory } from "./categories";
+import { addCategory, deleteCategory, mergeCategories, renameCategory } from "./categories";
 import { removeMember, setOwnPhone, setRole } from "./members";
+import { mergeHolders } from "./merge-holders";
 import { addPerson, editPerson, setPersonActive } from "./people";
 import { addProject, editProject, setProjectStatus } from "./projects";
 import {
@@ -36,7 +37,9 @@ export const companyHandlers: HandlersFor<keyof typeof companyOperations> = {
   addProject,
   editProject,
   setProjectStatus,
+  mergeHolders,
   addCategory,
+  mergeCategories,
   renameCategory,
   setCategoryInterval,
   deleteCategory,

@@ -1,0 +1,89 @@
+import type { DocumentData, Transaction } from "firebase-admin/firestore";
+
+import { AppError } from "@/domain/app-error";
+import { type Holder, isPerson, isSameHolder } from "@/domain/holders/holder";
+import { withMergedHolder } from "@/domain/holders/merged-holder";
+import { t } from "@/domain/language/words";
+import { MAX_TOOLS_A_CALL } from "@/domain/limits";
+import type { Handler } from "@/functions/api/handler";
+import type { Backend } from "@/functions/backend";
+import { type CompanyData, companyData, updateMirrored } from "@/functions/collections";
+import { holderDocument, readSurvivingHolder } from "@/functions/shared/holders";
+import { readCountedItems, saveTool } from "@/functions/shared/tools";
+
+/** What the survivor takes over, where it has none of its own. */
+const INHERITED_FIELDS = {
+  member: ["phone", "countAsk"],
+  person: ["phone", "firm", "countAsk"],
+  project: ["address", "countAsk"],
+  none: [],
+};
+
+function inherited(survivor: Holder, own: DocumentData = {}, merged: DocumentData = {}): object {
+  const fields = INHERITED_FIELDS[survivor.type].filter((field) => !own[field] && merged[field]);
+  return Object.fromEntries(fields.map((field) => [field, merged[field]]));
+}
+
+/** The holder is marked only with its last tools, so a merge that stops half-way can be made again. */
+async function mergeOneStep(
+  transaction: Transaction,
+  data: CompanyData,
+  { merged, chosen, at }: { merged: Holder; chosen: Holder; at: number },
+): Promise<{ isDone: boolean }> {
+  const current = await readSurvivingHolder(transaction, data, merged);
+  const survivor = await readSurvivingHolder(transaction, data, chosen);
+  const [from, to] = [holderDocument(data, merged), holderDocument(data, survivor)];
+  if (!from || !to || isSameHolder(current, survivor)) return { isDone: true };
+  if (!isSameHolder(current, merged)) {
+    throw new AppError("conflict", t("That one has just been merged into another."));
+  }
+
+  const pages = await Promise.all(
+    ["holderId", "atId"].map((field) =>
+      transaction.get(data.tools.where(field, "==", merged.id).limit(MAX_TOOLS_A_CALL)),
+    ),
+  );
+  const isDone = pages.every(({ size }) => size < MAX_TOOLS_A_CALL);
+  const counted = isDone ? await readCountedItems(transaction, data) : [];
+  const [mergedNow, survivorNow] = await transaction.getAll(from, to);
+  const mergedEarlier = await transaction.get(from.parent.where("sameAs", "==", merged.id));
+
+  const listed = [...pages.flatMap(({ docs }) => docs.map((each) => each.data())), ...counted];
+  for (const tool of new Map(listed.map((each) => [each.id, each])).values()) {
+    const moved = withMergedHolder(tool, merged, survivor, at);
+    if (moved !== tool) saveTool(transaction, data, moved);
+  }
+  if (!isDone) return { isDone };
+
+  const mark = { sameAs: survivor.id, ...(isPerson(merged) && { sameAsType: survivor.type }) };
+  for (const document of [from, ...mergedEarlier.docs.map(({ ref }) => ref)]) {
+    updateMirrored(transaction, document, mark);
+  }
+  updateMirrored(transaction, to, inherited(survivor, survivorNow?.data(), mergedNow?.data()));
+  return { isDone };
+}
+
+/** Makes a person or a place the same as another, which gets its tools. */
+export async function mergeHolder(
+  { db, now }: Backend,
+  companyId: string,
+  merged: Holder,
+  survivor: Holder,
+): Promise<void> {
+  const data = companyData(db, companyId);
+  while (true) {
+    const step = await db.runTransaction((transaction) =>
+      mergeOneStep(transaction, data, { merged, chosen: survivor, at: now() }),
+    );
+    if (step.isDone) return;
+  }
+}
+
+export const mergeHolders: Handler<"mergeHolders"> = async (backend, caller, input) => {
+  const { merged, survivor } = input;
+  if (isPerson(merged) !== isPerson(survivor)) {
+    throw new AppError("invalid", t("A person and a place can't be merged."));
+  }
+  await mergeHolder(backend, caller.companyId, merged, survivor);
+  return {};
+};
