@@ -10,6 +10,7 @@ import { CountWork } from "./counts/count-work";
 import { OpenCounts } from "./counts/open-counts";
 import { FailureCounts } from "./failure-counts";
 import { FieldWork } from "./field-work";
+import { KeptImport } from "./drafts/kept-import";
 import { mirrorFolder } from "./folders";
 import { logUnexpected } from "./log";
 import { Histories } from "./mirror/histories";
@@ -38,6 +39,7 @@ export class Workspace {
   readonly histories: Histories;
   readonly thumbnails: Thumbnails;
   readonly preferences: Preferences;
+  readonly keptImport: KeptImport;
 
   private readonly clock: Clock;
   private readonly mirrorFiles: MirrorFiles;
@@ -66,6 +68,7 @@ export class Workspace {
     this.histories = new Histories(services, owner);
     this.thumbnails = new Thumbnails(services, owner);
     this.preferences = new Preferences(services.files, owner);
+    this.keptImport = new KeptImport(services.files, owner);
     this.mirrorFiles = new MirrorFiles(services, mirrorFolder(owner), this.mirror);
   }
 

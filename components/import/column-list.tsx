@@ -1,64 +1,62 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 
+import { Section } from "@/components/ui/layout/section";
 import { ListRow } from "@/components/ui/list-row";
-import { Pill } from "@/components/ui/pill";
 import { RowGroup } from "@/components/ui/row-group";
-import { PickerSheet } from "@/components/ui/sheets/picker-sheet";
-import { type Columns, FIELD_LABELS, IMPORT_FIELDS, withColumn } from "@/domain/import/columns";
-import { columnName, firstValueIn, type Sheet } from "@/domain/import/sheet";
+import { FIELD_LABELS, IMPORT_FIELDS, type ImportField } from "@/domain/import/columns";
+import { columnName, firstValueIn } from "@/domain/import/sheet";
 import { t } from "@/domain/language/words";
+
+import { PickerChip } from "./picker-chip";
+import type { Reviewing } from "./use-reviewing";
 
 const LEAVE_OUT = "leaveOut";
 const LONGEST_SAMPLE = 40;
+const FIELDS_OFFERED = [...new Set<ImportField>(["extra", ...IMPORT_FIELDS])];
 
-interface ColumnListProps {
-  sheet: Sheet;
-  columns: Columns;
-  isLocked: boolean;
-  onChange: (columns: Columns) => void;
+export function ColumnChip({
+  column,
+  reviewing,
+}: {
+  column: number;
+  reviewing: Reviewing;
+}): ReactElement {
+  const name = columnName(reviewing.sheet, column);
+  const field = reviewing.review.columns[column];
+  return (
+    <PickerChip
+      subject={name}
+      label={field ? FIELD_LABELS[field]() : t("Left out")}
+      tone={field ? "blue" : "grey"}
+      question={t("What is in “{{column}}”?", { column: name })}
+      options={[
+        { value: LEAVE_OUT, label: t("Leave this column out") },
+        ...FIELDS_OFFERED.map((value) => ({ value, label: FIELD_LABELS[value]() })),
+      ]}
+      value={field ?? LEAVE_OUT}
+      disabled={reviewing.isLocked}
+      onSelect={(value) => reviewing.setColumn(column, value === LEAVE_OUT ? null : value)}
+    />
+  );
 }
 
-export function ColumnList({ sheet, columns, isLocked, onChange }: ColumnListProps): ReactElement {
-  const [picker, setPicker] = useState({ column: 0, isOpen: false });
-
-  function choose(value: string): void {
-    const field = IMPORT_FIELDS.find((each) => each === value) ?? null;
-    onChange(withColumn(columns, picker.column, field));
-  }
-
+export function ColumnList({ reviewing }: { reviewing: Reviewing }): ReactElement {
+  const { sheet } = reviewing;
   return (
-    <>
+    <Section label={t("Columns")}>
       <RowGroup>
-        {columns.map((field, column) => {
-          const name = columnName(sheet, column);
-          const use = field ? FIELD_LABELS[field]() : t("Left out");
-          return (
-            <ListRow
-              key={column}
-              title={name}
-              subtitle={
-                firstValueIn(sheet, column)?.slice(0, LONGEST_SAMPLE) ??
-                t("Empty", { context: "column" })
-              }
-              aria-label={`${name}, ${use}`}
-              trailing={<Pill label={use} tone={field ? "blue" : "grey"} dot={false} />}
-              disabled={isLocked}
-              onPress={() => setPicker({ column, isOpen: true })}
-            />
-          );
-        })}
+        {sheet.headings.map((_, column) => (
+          <ListRow
+            key={column}
+            title={columnName(sheet, column)}
+            subtitle={
+              firstValueIn(sheet, column)?.slice(0, LONGEST_SAMPLE) ??
+              t("Empty", { context: "column" })
+            }
+            action={<ColumnChip column={column} reviewing={reviewing} />}
+          />
+        ))}
       </RowGroup>
-      <PickerSheet
-        visible={picker.isOpen}
-        title={t("What is in “{{column}}”?", { column: columnName(sheet, picker.column) })}
-        options={[
-          { value: LEAVE_OUT, label: t("Leave this column out") },
-          ...IMPORT_FIELDS.map((field) => ({ value: field, label: FIELD_LABELS[field]() })),
-        ]}
-        value={columns[picker.column] ?? LEAVE_OUT}
-        onSelect={choose}
-        onClose={() => setPicker({ ...picker, isOpen: false })}
-      />
-    </>
+    </Section>
   );
 }

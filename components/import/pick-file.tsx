@@ -26,7 +26,7 @@ export function PickFile({ pick }: { pick: Action<[]> }): ReactElement {
       short
       footer={
         <Button
-          label={t("Pick a CSV file")}
+          label={t("Pick a file")}
           icon="upload-file"
           loading={pick.isRunning}
           onPress={() => void pick.run()}
@@ -52,7 +52,7 @@ export function PickFile({ pick }: { pick: Action<[]> }): ReactElement {
       <RowGroup>
         <ListRow
           icon="table-chart"
-          title={t("Save your spreadsheet as CSV")}
+          title={t("An Excel workbook or a CSV file")}
           subtitle={t("From Excel, Google Sheets or another tracker")}
         />
         <ListRow

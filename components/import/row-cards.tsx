@@ -1,35 +1,47 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Card } from "@/components/ui/card";
 import { ListRow } from "@/components/ui/list-row";
-import type { ImportedTool } from "@/domain/import/imported-tool";
+import { Text } from "@/components/ui/text";
+import { FIELD_LABELS } from "@/domain/import/columns";
 import type { RowError } from "@/domain/import/sheet";
 import { t } from "@/domain/language/words";
-import { describeStock, sumOf } from "@/domain/stock/stock";
-import { codesOf } from "@/domain/tools/codes";
-import { describeCode } from "@/domain/tools/tool-number";
-import { useHolderName } from "@/hooks/use-company-view";
+import { spacing, tones, touch } from "@/theme";
 
-export function ImportedToolCard({ tool }: { tool: ImportedTool }): ReactElement {
-  const nameOf = useHolderName();
-  const facts = [
-    [tool.brand, tool.model].filter(Boolean).join(" "),
-    tool.category,
-    ...codesOf(tool).map(describeCode),
-    tool.stock &&
-      describeStock({
-        unit: tool.stock.unit ?? t("pcs"),
-        amount: sumOf(tool.stock.amounts.map(({ amount }) => amount)),
-      }),
-    tool.holder && (tool.holder.type === "new" ? tool.holder.name : nameOf(tool.holder)),
-  ];
+import { type ReviewRowProps, RowNotes, RowPill, RowTick } from "./row-parts";
+
+/** A row of the sheet, where there is no room for a table. */
+export function ReviewRowCard({ item, reviewing }: ReviewRowProps): ReactElement {
+  const { columns } = reviewing.review;
+  const rowName = t("Row {{row}}", { row: item.row });
+  const name = item.planned?.tool.name ?? item.cells[columns.indexOf("name")];
+  const facts = item.cells.filter(
+    (_, column) => columns[column] && columns[column] !== "name" && columns[column] !== "id",
+  );
+
   return (
     <Card padding="none">
-      <ListRow
-        title={tool.name}
-        subtitle={facts.filter(Boolean).join(" · ")}
-        value={t("Row {{row}}", { row: tool.row })}
-      />
+      <View style={styles.line}>
+        <RowTick item={item} reviewing={reviewing} />
+        <View style={styles.words}>
+          <Text variant="strong" numberOfLines={2}>
+            {name || rowName}
+          </Text>
+          <Text variant="label" tone="muted" numberOfLines={2}>
+            {[name && rowName, ...facts].filter(Boolean).join(" · ")}
+          </Text>
+          {item.planned?.changes.map(({ field, before, after }) => (
+            <Text key={field} variant="label" color={tones.amber.text} numberOfLines={2}>
+              {`${FIELD_LABELS[field]()}: ${before || "–"} → ${after || "–"}`}
+            </Text>
+          ))}
+        </View>
+        <View>
+          <RowPill item={item} />
+        </View>
+      </View>
+      <RowNotes item={item} style={styles.notes} />
     </Card>
   );
 }
@@ -46,3 +58,9 @@ export function SkippedRowCard({ error }: { error: RowError }): ReactElement {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  line: { flexDirection: "row", alignItems: "center", paddingRight: spacing.md },
+  words: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.sm },
+  notes: { paddingLeft: touch.target, paddingRight: spacing.md, paddingBottom: spacing.md },
+});

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { idField, textField } from "@/domain/fields";
 import { importRunSchema, ROWS_A_CALL, undoTallySchema } from "@/domain/import/import-run";
 import { importedToolSchema } from "@/domain/import/imported-tool";
-import { rowErrorSchema, sheetSchema } from "@/domain/import/sheet";
+import { rowErrorSchema, tableSchema } from "@/domain/import/sheet";
 import { t } from "@/domain/language/words";
 import { claimOf, codesOf } from "@/domain/tools/codes";
 
@@ -27,7 +27,7 @@ export const importOperations = {
     access: "admin",
     input: z.object({ base64: z.string() }),
     output: z.object({
-      sheet: sheetSchema,
+      tables: z.array(tableSchema),
     }),
   },
   /** Takes the next rows of an import. */
