@@ -1,4 +1,10 @@
-import { type Columns, DAY_FIELDS, IMPORT_FIELDS, type ImportField } from "./columns";
+import {
+  type Columns,
+  DAY_FIELDS,
+  IMPORT_FIELDS,
+  type ImportField,
+  SERVICE_FIELDS,
+} from "./columns";
 import { isDay } from "./cells/day-cell";
 import { isFiller } from "./cells/text-cell";
 import { type Heading, readHeading } from "./headings";
@@ -101,6 +107,17 @@ function exportedColumns(headings: readonly string[]): Columns {
   return fields.map((field, column) => (fields.lastIndexOf(field) === column ? field : null));
 }
 
+/** On a list with one type of service, a plain "Due" or "Interval" is about that type. */
+function plainServiceFieldOf(text: string, columns: Columns): ImportField | null {
+  const [service, other] = Object.values(SERVICE_FIELDS).filter((fields) =>
+    Object.values(fields).some((field) => columns.includes(field)),
+  );
+  const { isAbout } = readHeading(text);
+  if (!service || other || !/^\S+( date| \(.*\))?$/i.test(text)) return null;
+  const field = (isAbout("next") && service.next) || (isAbout("interval") && service.interval);
+  return field && !columns.includes(field) ? field : null;
+}
+
 /** Guesses from each column's heading and values. The name picks first, since a tool must have one. */
 export function guessColumns(sheet: Sheet): Columns {
   const { headings } = sheet;
@@ -113,6 +130,8 @@ export function guessColumns(sheet: Sheet): Columns {
   for (const { column, field } of candidates) {
     if (field === "extra" || !columns.includes(field)) columns[column] ??= field;
   }
+  for (const [column, text] of headings.entries())
+    columns[column] ??= plainServiceFieldOf(text, columns);
   if (columns.includes("stockAmount")) return columns;
   return columns.map((field) => (field === "stockUnit" || field === "reorderLevel" ? null : field));
 }

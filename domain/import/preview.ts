@@ -1,6 +1,5 @@
 import { t } from "@/domain/language/words";
 import type { Mirror } from "@/domain/mirror/mirror";
-import { claimOf, codesOf } from "@/domain/tools/codes";
 
 import { type CellWarning, RowCells } from "./cells/row-cells";
 import { type Choices, NO_CHOICES } from "./choices";
@@ -8,7 +7,7 @@ import type { Columns } from "./columns";
 import { joinCountedItems } from "./counted-items";
 import { type ImportedTool, importedToolSchema } from "./imported-tool";
 import { readRow, standInName } from "./read-row";
-import { rowErrorOf, withoutRepeatedCodes } from "./repeated-codes";
+import { withCodesOnce, withoutRepeatedCodes } from "./repeated-codes";
 import { columnName, FAULT_MESSAGES, firstValueIn, type RowError, type Sheet } from "./sheet";
 import { type DayQuestion, type NewName, SheetReading, type StatusWord } from "./sheet-reading";
 import { splitNumberIn } from "./status-cell";
@@ -79,19 +78,6 @@ function readRows(reading: SheetReading): ReadRows {
   return read;
 }
 
-/** Leaves each code on the first tool that has it. */
-function withCodesOnce(tools: readonly ImportedTool[]): ImportedTool[] {
-  const claims = new Set<string>();
-  return tools.map((tool) => {
-    const mended = { ...tool };
-    for (const code of codesOf(tool)) {
-      if (claims.has(claimOf(code))) mended[code.field] = null;
-      claims.add(claimOf(code));
-    }
-    return mended;
-  });
-}
-
 export function previewImport(
   sheet: Sheet,
   columns: Columns,
@@ -106,10 +92,10 @@ export function previewImport(
   );
   const counted = joinCountedItems(read.tools, (row) => splitNumberIn(statusCells.get(row) ?? ""));
   const joined = choices.dropsRepeatedCodes ? withCodesOnce(counted.tools) : counted.tools;
-  const { tools, repeats } = withoutRepeatedCodes(joined, []);
+  const { tools, repeats } = withoutRepeatedCodes(joined);
   return {
     tools,
-    errors: [...read.errors, ...repeats.map(rowErrorOf)].sort((a, b) => a.row - b.row),
+    errors: [...read.errors, ...repeats].sort((a, b) => a.row - b.row),
     warnings: read.warnings,
     unticked: read.unticked,
     firstRows: counted.firstRows,

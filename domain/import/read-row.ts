@@ -13,14 +13,30 @@ import { unitIn } from "./cells/number-cell";
 import type { RowCells } from "./cells/row-cells";
 import { isFiller } from "./cells/text-cell";
 import { SERVICE_FIELDS } from "./columns";
-import { importedAmountField, type ImportedTool, type NamedHolder, pastDayField } from "./imported-tool";
+import {
+  importedAmountField,
+  type ImportedTool,
+  type NamedHolder,
+  pastDayField,
+} from "./imported-tool";
 import { saysComesBack } from "./status-cell";
 
-const centsField = z.number().transform((amount): number | null => Math.round(amount * 100)).pipe(toolCostSchema.shape.costCents);
+const centsField = z
+  .number()
+  .transform((amount): number | null => Math.round(amount * 100))
+  .pipe(toolCostSchema.shape.costCents);
 
 /** For a row with no name: the best that its other cells offer. */
 export function standInName(cells: RowCells): string | null {
-  const fields = ["model", "description", "category", "brand", "internalNumber", "tagCode", "serialNumber"] as const;
+  const fields = [
+    "model",
+    "description",
+    "category",
+    "brand",
+    "internalNumber",
+    "tagCode",
+    "serialNumber",
+  ] as const;
   const field = fields.find((each) => cells.text(each));
   return field ? cells.name(field) : null;
 }
@@ -29,7 +45,9 @@ export function standInName(cells: RowCells): string | null {
 function descriptionIn(cells: RowCells): string {
   const { columns, sheet } = cells.reading;
   const extras = cells.row.cells.flatMap((cell, column) =>
-    columns[column] === "extra" && !isFiller(cell) ? [sheet.headings[column], cell].filter(Boolean).join(": ") : [],
+    columns[column] === "extra" && !isFiller(cell)
+      ? [sheet.headings[column], cell].filter(Boolean).join(": ")
+      : [],
   );
   const name = tidyName(cells.text("name"));
   const lines = [name.length > MAX_NAME_LENGTH && name, cells.text("description"), ...extras];
@@ -40,7 +58,8 @@ function descriptionIn(cells: RowCells): string {
 function categoryIn(cells: RowCells): string | null {
   const text = cells.text("category");
   const [first = ""] = text.split(/[,;|]/, 1);
-  if (text.length <= MAX_NAME_LENGTH || first.length > MAX_NAME_LENGTH) return cells.name("category");
+  if (text.length <= MAX_NAME_LENGTH || first.length > MAX_NAME_LENGTH)
+    return cells.name("category");
   cells.warn("category", t("Only the first is kept."));
   return first;
 }
@@ -52,13 +71,20 @@ function isPerson(holder: NamedHolder): boolean {
 function holdersIn(cells: RowCells): Pick<ImportedTool, "holder" | "at"> {
   const found: { person?: NamedHolder; place?: NamedHolder } = {};
   for (const { field, kind } of HOLDER_COLUMNS) {
-    const name = cells.text(field);
+    const text = cells.text(field);
+    // Under "Truck #", 4 is Truck 4.
+    const [word = ""] = /\p{L}+/u.exec(cells.reading.headingOf(field)) ?? [];
+    const isBareNumber = kind === "vehicle" && /^\d+$/.test(text) && !cells.reading.isOwnExport;
+    const name = isBareNumber ? `${word} ${text}` : text;
     const holder = name ? cells.reading.holderNamed(name, kind) : null;
     if (!holder) continue;
     const role = isPerson(holder) ? "person" : "place";
     found[role] ??= holder;
     if (JSON.stringify(found[role]) !== JSON.stringify(holder)) {
-      cells.warn(field, t("A tool has one person and one place, so {{name}} is left out.", { name }));
+      cells.warn(
+        field,
+        t("A tool has one person and one place, so {{name}} is left out.", { name }),
+      );
     }
   }
   const { person, place = null } = found;
@@ -72,7 +98,10 @@ function stockIn(cells: RowCells, holder: NamedHolder | null): ImportedTool["sto
     amounts: [{ holder, amount }],
     unit: cells.name("stockUnit") ?? unitIn(cells.text("stockAmount")),
     reorderLevel: cells.number("reorderLevel", stockAmountField),
-    comesBack: cells.reading.isOwnExport && cells.text("status") ? saysComesBack(cells.text("status")) : null,
+    comesBack:
+      cells.reading.isOwnExport && cells.text("status")
+        ? saysComesBack(cells.text("status"))
+        : null,
   };
 }
 
@@ -81,7 +110,10 @@ function rentalIn(cells: RowCells): ImportedTool["rental"] {
   const vendor = cells.name("rentedFrom") ?? (returnBy && cells.name("supplier"));
   if (vendor && returnBy) return { vendor, returnBy };
   if (!vendor && !returnBy) return null;
-  return cells.warn(vendor ? "rentedFrom" : "returnBy", t("A rental needs both a vendor and an end date, so it is left out."));
+  return cells.warn(
+    vendor ? "rentedFrom" : "returnBy",
+    t("A rental needs both a vendor and an end date, so it is left out."),
+  );
 }
 
 function byServiceType<Value>(

@@ -18,7 +18,8 @@ function isInCapitals(text: string): boolean {
 
 /** Words alone on their row above a fuller one, written as no tool is: "HAND TOOLS", "Saws:", "Ladders". */
 function isSectionTitle(row: SheetRow, next: SheetRow | undefined, nameColumn: number): boolean {
-  const title = row.cells[nameColumn];
+  // A title may also stand in a first column of codes.
+  const title = row.cells[nameColumn] || (/\d/.test(next?.cells[0] ?? "") && row.cells[0]);
   if (!title || /\d/.test(title) || filledCells(row).length > 1) return false;
   if (!next || filledCells(next).length < 2) return false;
   return (
@@ -35,7 +36,8 @@ export function strayRows(rows: readonly SheetRow[], nameColumn: number): Map<nu
     const name = row.cells[nameColumn] ?? "";
     const label = /\p{L}/u.test(name) ? name : (filledCells(row)[0] ?? "");
     if (isTotal(label)) reasons.set(row.row, t("This looks like a line of totals, not a tool."));
-    else if (isSectionTitle(row, rows[position + 1], nameColumn)) reasons.set(row.row, t("This looks like a heading, not a tool."));
+    else if (isSectionTitle(row, rows[position + 1], nameColumn))
+      reasons.set(row.row, t("This looks like a heading, not a tool."));
   }
   return reasons;
 }

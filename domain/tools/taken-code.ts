@@ -8,7 +8,7 @@ import type { Tool } from "./tool";
 const LONGEST_QUOTED_CODE = 60;
 
 /** What has a code already: one of the company's tools, or an earlier row of an import. */
-export const codeOwnerSchema = z.union([
+const codeOwnerSchema = z.union([
   z.object({ name: z.string(), isRetired: z.boolean() }),
   z.object({ row: z.number() }),
 ]);

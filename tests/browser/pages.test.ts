@@ -43,7 +43,7 @@ const ADMINS_PAGES: Row[] = [
   ["Project", "/projects/clinic", "Harbor Clinic", "Hammer drill"],
   ["ProjectForm", "/project-form", "Project details", "Save project"],
   ["Reports", "/reports", "Reports", "For the police and the insurer"],
-  ["Import", "/import", "Import tools", "Pick a CSV file"],
+  ["Import", "/import", "Import tools", "Pick a file"],
   ["Settings", "/settings", "Settings", "Field transfers"],
   ["Categories", "/categories", "Categories", "Drills"],
   ["Labels", "/labels", "Labels", "Blank labels"],

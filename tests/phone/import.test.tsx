@@ -2,13 +2,22 @@ import { testBackend } from "@/tests/support/backend";
 import { makeCompany } from "@/tests/support/company";
 import { aToolList } from "@/tests/support/import";
 
-import { documentPicker, network, openAppAs, screen, shareSheet, tap, waitFor } from "./support";
+import {
+  documentPicker,
+  network,
+  openAppAs,
+  restartApp,
+  screen,
+  shareSheet,
+  tap,
+  waitFor,
+} from "./support";
 
 const backend = testBackend();
 
 async function pick(content) {
   documentPicker.willPick({ name: "tools.csv", content });
-  await tap("Pick a CSV file");
+  await tap("Pick a file");
 }
 
 async function openImportOf(content, companyFields = {}) {
@@ -31,18 +40,52 @@ test("acceptance 11: of 10 rows, 8 become tools and the 2 with no name are repor
 test("a column that was left out can be given a field", async () => {
   await openImportOf("Name,Plate\nDrill,DW-1");
 
-  await tap("Columns", "tab");
+  await tap("Choices", "tab");
   await tap("Plate, Left out");
   await tap("Serial number", "radio");
-  await tap("1 tool", "tab");
+  await tap("To import · 1", "tab");
 
-  expect(await screen.findByText("Serial DW-1")).toBeOnTheScreen();
+  expect(await screen.findByText("Row 2 · DW-1")).toBeOnTheScreen();
+});
+
+test("a review is as it was left after a restart", async () => {
+  await openImportOf(aToolList(3));
+  await tap("Import row 3", "checkbox");
+  await screen.findByRole("button", { name: "Import 2 tools" });
+
+  await restartApp({ at: "import" });
+
+  expect(await screen.findByRole("button", { name: "Import 2 tools" })).toBeOnTheScreen();
+});
+
+test("a new name comes in as what the admin says it is", async () => {
+  const company = await openImportOf("Name,Location\nDrill,Old Blue");
+
+  await tap("Choices", "tab");
+  await tap("Old Blue, Job");
+  await tap("Vehicle", "radio");
+  await tap("Import 1 tool");
+
+  await screen.findByText("1 tool imported");
+  expect(await company.list("projects")).toContainEqual(
+    expect.objectContaining({ name: "Old Blue", kind: "vehicle" }),
+  );
+});
+
+test("a free company can try a long list with 25 tools", async () => {
+  const company = await openImportOf(aToolList(30));
+
+  await tap(/The free plan holds 25 tools/);
+  await tap("Import 25 tools");
+
+  await screen.findByText("25 tools imported");
+  expect(await company.countActiveTools()).toBe(25);
 });
 
 test("skipped rows go to the share sheet", async () => {
   await openImportOf("Name,Serial\nDrill,A1\n,A2");
 
-  await tap("1 skipped", "tab");
+  await tap("Skipped · 1", "tab");
   await tap("Save skipped rows");
 
   await waitFor(() => expect(shareSheet.files[0]?.text).toContain("3,The name is missing.,,A2"));

@@ -10,8 +10,9 @@ const NOTATIONS: Record<DecimalMark, RegExp> = {
   ",": /^-?(\d+|\d{1,3}([. '’]\d{3})+)(,\d+)?$/,
 };
 
-/** A number between a currency and a unit: "US$ 1,250.00", "12 boxes". */
-const NUMBER_AMONG_WORDS = /^(-?)(?:[a-z]{0,3}\s?\p{Sc}|[A-Z]{3})?\s*(-?[.,]?\d(?:[\d\s.,'’]*\d)?)\s*([\p{L}\p{Sc}\s./]*)$/iu;
+/** A number between a currency and a unit: "US$ 1,250.00", "12 boxes", "$120 (used)". */
+const NUMBER_AMONG_WORDS =
+  /^(-?)(?:[a-z]{0,3}\s?\p{Sc}|[A-Z]{3})?\s*(-?[.,]?\d(?:[\d\s.,'’]*\d)?)\s*([\p{L}\p{Sc}\s./]*)(?:\(.*\))?$/iu;
 
 function digitsIn(cell: string): string {
   const [, sign = "", digits = ""] = NUMBER_AMONG_WORDS.exec(cell.slice(0, LONGEST_NUMBER)) ?? [];
@@ -36,7 +37,8 @@ export function decimalMarkOf(cells: readonly string[]): DecimalMark | null {
 /** Null for what is no number, or could be two. */
 export function readNumber(cell: string, mark: DecimalMark | null): number | null {
   const digits = digitsIn(cell);
-  if (!mark || !NOTATIONS[mark].test(digits)) return typedAmountField.safeParse(digits).data ?? null;
+  if (!mark || !NOTATIONS[mark].test(digits))
+    return typedAmountField.safeParse(digits).data ?? null;
   const [whole = "", fraction = "0"] = digits.split(mark);
   return Number(`${whole.replace(/[^\d-]/g, "")}.${fraction}`);
 }

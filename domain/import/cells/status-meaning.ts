@@ -7,7 +7,13 @@ import { SHOWN_STATUS_LABELS } from "@/domain/tools/standing";
 import { RETIRE_REASON_LABELS, retireReasonSchema, STATUS_LABELS } from "@/domain/tools/tool";
 
 /** What a word in another list's status column can mean. */
-export const statusMeaningSchema = z.enum(["fine", "broken", "inRepair", "missing", ...retireReasonSchema.options]);
+export const statusMeaningSchema = z.enum([
+  "fine",
+  "broken",
+  "inRepair",
+  "missing",
+  ...retireReasonSchema.options,
+]);
 export type StatusMeaning = z.infer<typeof statusMeaningSchema>;
 
 export function describeMeaning(meaning: StatusMeaning): string {
@@ -22,12 +28,24 @@ const STATUS_WORDS: [StatusMeaning, RegExp][] = [
   ["fine", /\b(not?|sin|non|pas) (broken|damage|lost|missing|repair|dano|defect)/],
   ["stolen", /\b(stolen|theft|robad[oa]|robo|hurt(o|ad[oa])|volee?)s?\b/],
   ["sold", /\b(sold|vendid[oa]|vendue?)s?\b/],
-  ["missing", /\b(missing|not found|cant find|faltante|falta|extraviad[oa]|no (encontrad|localizad)[oa]|manquante?|introuvable)s?\b/],
+  [
+    "missing",
+    /\b(missing|not found|cant find|faltante|falta|extraviad[oa]|no (encontrad|localizad)[oa]|manquante?|introuvable)s?\b/,
+  ],
   ["lost", /\b(lost|perdid[oa]|perdue?)s?\b/],
   ["returned", /\b(returned to (vendor|supplier)|off (hire|rent)|devuelt[oa] al proveedor)/],
-  ["worn_out", /\b(retired|scrap|dispos(ed|al)|discarded|worn out|written off|beyond repair|decommission|archived|baja\b|desechad|rebut|reformee?\b)/],
-  ["broken", /\b(broken?|damaged|defect\w+|faulty|failed|dead|unserviceable|inoperable|not? (work|funcion|sirve)\w*|out of (service|order)|(needs?|awaiting) repair|repairs? (needed|required)|(danad|averiad|descompuest|rot)[oa]|fuera de servicio|(por|para|a) repar[ae]r|cassee?|brisee?|en panne|hors service|hs|endommagee?)s?\b/],
-  ["inRepair", /\b(repairs?|being repaired|(in|under) maintenance|out for (service|calibration)|reparacion|reparation|en (mantenimiento|maintenance)|sav)\b|^maintenance$/],
+  [
+    "worn_out",
+    /\b(retired|scrap|dispos(ed|al)|discarded|worn out|written off|beyond repair|decommission|archived|baja\b|desechad|rebut|reformee?\b)/,
+  ],
+  [
+    "broken",
+    /\b(broken?|damaged|defect\w+|faulty|failed|dead|unserviceable|inoperable|not? (work|funcion|sirve)\w*|out of (service|order)|(needs?|awaiting) repair|repairs? (needed|required)|(danad|averiad|descompuest|rot|mal)[oa]|fuera de servicio|(por|para|a) repar[ae]r|cassee?|brisee?|en panne|hors service|hs|endommagee?)s?\b/,
+  ],
+  [
+    "inRepair",
+    /\b(repairs?|being repaired|(in|under) maintenance|out for (service|calibration)|reparacion|reparation|en (mantenimiento|maintenance)|sav)\b|^(maintenance|service)$/,
+  ],
 ];
 
 export function guessStatus(cell: string): StatusMeaning {

@@ -2,8 +2,9 @@ import { fold } from "@/domain/tool-search";
 
 const LONGEST_FILLER = 30;
 const FILLER =
-  /^(n ?[ad]|s ?[nod]|nil|null|none|unknown|unk|unassigned|tb[acd]|x{2,}|(no|not|sin|sans) (serial|tag|number|brand|model|known|available|applicable|assigned|aplica|tiene|serie|numero|marca|modelo|asignar|datos?|objet)( number)?|ningun[oa]|desconocid[oa]|aucune?|inconnue?|neant)?$/;
-const CODE_FILLER = /^(x|0+|no|missing|various|varios|illegible|ilegible|unreadable|worn off|pending|pendiente)$/i;
+  /^(n ?[ad]|s ?[nod]|s m|nil|null|none|unknown|unk|unassigned|tb[acd]|x{2,}|(no|not|sin|sans) (serial|tag|number|brand|model|known|available|applicable|assigned|aplica|tiene|serie|numero|marca|modelo|asignar|datos?|objet)( number)?|ningun[oa]|desconocid[oa]|aucune?|inconnue?|neant)?$/;
+const CODE_FILLER =
+  /^(x|0+|no|missing|various|varios|illegible|ilegible|unreadable|worn off|pending|pendiente)$/i;
 
 /** An empty cell, or what people write where there is nothing to write: "N/A", "-", "xxx". */
 export function isFiller(text: string): boolean {
@@ -19,5 +20,7 @@ export function isCodeFiller(text: string): boolean {
 export function shortened(text: string, limit: number): string {
   if (text.length <= limit) return text;
   const lastSpace = text.lastIndexOf(" ", limit);
-  return text.slice(0, lastSpace > limit / 2 ? lastSpace : limit).replace(/[\s,;\uD800-\uDBFF]$/, "");
+  return text
+    .slice(0, lastSpace > limit / 2 ? lastSpace : limit)
+    .replace(/[\s,;\uD800-\uDBFF]$/, "");
 }

@@ -30,6 +30,8 @@ test.each([
   ["Prix d'achat", "cost"],
   ["Cal. due", "nextCalibration"],
   ["Total cost", null],
+  ["Stock No.", "internalNumber"],
+  ["Number in stock", "stockAmount"],
   ["Checked by", null],
   ["In service date", null],
   ["Assigned To", "crewMember"],
@@ -80,6 +82,10 @@ test.each([
   ["unknown headings still give names", "Nummer,Werkzeug\nW-7,Hammer\nW-9,Zange", [null, "name"]],
 ])("%s", (_, file, columns) => {
   expect(guessColumns(readSheet(file))).toEqual(columns);
+});
+
+test("beside one type of service, a plain due date is that type's", () => {
+  expect(guess("Last calibrated", "Due date")).toEqual(["lastCalibration", "nextCalibration"]);
 });
 
 test("any number of columns can be kept in the description", () => {

@@ -42,6 +42,10 @@ test("the admin can say that a new name is someone who exists", () => {
   expect(tools[0].holder).toEqual(ANA);
 });
 
+test("a truck's bare number is named after its column", () => {
+  expect(importedValues("holder", "Name,Truck #\nDrill,4")).toMatchObject([{ name: "Truck 4" }]);
+});
+
 test("two spellings of a name are one new holder", () => {
   expect(previewOf("Name,Location\nDrill,Truck #4\nSaw,truck 4").newNames).toHaveLength(1);
 });

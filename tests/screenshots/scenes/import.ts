@@ -5,12 +5,16 @@ import { testBackend } from "@/tests/support/backend";
 import { makeCompany } from "@/tests/support/company";
 
 const TOOL_LIST = readFileSync("dev/demo/tool-list.csv");
+const UNCLEAR_LIST = `Tool,Where,Status,Bought,Colour
+Band saw,Truck 4,Broken,03/02/2026,Red
+Rotary laser,Chuy Hernández,Stolen,,
+${"Shovel,2412 Mercy Hospital,OK,,\n".repeat(30)}`;
 const newAdmin = async () => (await makeCompany(testBackend(), { toolLimit: null })).admin.email;
 const screen = { as: "dana@demo.test", path: "/import" };
 
 async function pick(page, buffer) {
   const chooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: "Pick a CSV file" }).click();
+  await page.getByRole("button", { name: "Pick a file" }).click();
   await (await chooser).setFiles({ name: "Tool list 2026.csv", mimeType: "text/csv", buffer });
 }
 
@@ -21,12 +25,30 @@ const previewTab = (name) => async (page) => {
 
 export const scenes: Scene[] = [
   { ...screen, name: "pick a file" },
-  { ...screen, name: "preview", steps: previewTab("5 tools") },
-  { ...screen, name: "skipped rows", steps: previewTab("3 skipped") },
-  { ...screen, name: "columns", steps: previewTab("Columns") },
+  { ...screen, name: "preview", steps: previewTab("To import · 6") },
+  { ...screen, name: "skipped rows", steps: previewTab("Skipped · 2") },
   {
     ...screen,
-    name: "a workbook",
+    as: async () => (await makeCompany(testBackend())).admin.email,
+    name: "choices",
+    async steps(page) {
+      await pick(page, Buffer.from(UNCLEAR_LIST));
+      await page.getByRole("tab").last().click();
+    },
+  },
+  {
+    ...screen,
+    name: "a workbook after a reload",
+    async steps(page) {
+      await pick(page, readFileSync("tests/domain/import/saved-by-libreoffice.xlsx"));
+      await page.getByText("Sheet: Tools").waitFor();
+      await page.reload();
+      await page.getByRole("button", { name: "Import 2 tools" }).waitFor();
+    },
+  },
+  {
+    ...screen,
+    name: "a damaged workbook",
     async steps(page) {
       await pick(page, Buffer.from("504b0304", "hex"));
       await page.getByText("That file wasn't read").waitFor();
