@@ -74,7 +74,7 @@ function holdersIn(cells: RowCells): Pick<ImportedTool, "holder" | "at"> {
     const text = cells.text(field);
     // Under "Truck #", 4 is Truck 4.
     const [word = ""] = /\p{L}+/u.exec(cells.reading.headingOf(field)) ?? [];
-    const isBareNumber = kind === "vehicle" && /^\d+$/.test(text) && !cells.reading.isOwnExport;
+    const isBareNumber = kind === "vehicle" && /^\d+$/.test(text) && !cells.isExported;
     const name = isBareNumber ? `${word} ${text}` : text;
     const holder = name ? cells.reading.holderNamed(name, kind) : null;
     if (!holder) continue;
@@ -98,10 +98,7 @@ function stockIn(cells: RowCells, holder: NamedHolder | null): ImportedTool["sto
     amounts: [{ holder, amount }],
     unit: cells.name("stockUnit") ?? unitIn(cells.text("stockAmount")),
     reorderLevel: cells.number("reorderLevel", stockAmountField),
-    comesBack:
-      cells.reading.isOwnExport && cells.text("status")
-        ? saysComesBack(cells.text("status"))
-        : null,
+    comesBack: cells.isExported ? saysComesBack(cells.text("status")) : null,
   };
 }
 

@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 import { t } from "@/domain/language/words";
 
 import { CODE_LABELS, type ToolCode } from "./codes";
@@ -8,11 +6,7 @@ import type { Tool } from "./tool";
 const LONGEST_QUOTED_CODE = 60;
 
 /** What has a code already: one of the company's tools, or an earlier row of an import. */
-const codeOwnerSchema = z.union([
-  z.object({ name: z.string(), isRetired: z.boolean() }),
-  z.object({ row: z.number() }),
-]);
-export type CodeOwner = z.infer<typeof codeOwnerSchema>;
+export type CodeOwner = { name: string; isRetired: boolean } | { row: number };
 
 export function asCodeOwner({ name, status }: Tool): CodeOwner {
   return { name, isRetired: status === "retired" };

@@ -32,19 +32,34 @@ export class RowCells {
     readonly reading: SheetReading,
   ) {}
 
+  /** Our export gives every row a status. A row with none was added by hand. */
+  get isExported(): boolean {
+    const { isOwnExport, columns } = this.reading;
+    return isOwnExport && Boolean(this.row.cells[columns.indexOf("status")]);
+  }
+
   warn(field: ImportField, problem: string): null {
-    this.warnings.set(field, { row: this.row.row, field, message: `${FIELD_LABELS[field]()}: ${problem}` });
+    this.warnings.set(field, {
+      row: this.row.row,
+      field,
+      message: `${FIELD_LABELS[field]()}: ${problem}`,
+    });
     return null;
   }
 
   text(field: ImportField): string {
     const column = this.reading.columns.indexOf(field);
     const text = column < 0 ? "" : (this.row.cells[column] ?? "");
-    if (text === "" || this.reading.isOwnExport) return text;
+    if (text === "" || this.isExported) return text;
     if (SPREADSHEET_ERROR.test(text)) return this.leaveOut(field, text) ?? "";
     if (field === "description") return text;
     const isBlank = field === "name" ? RULED_LINE.test(text) : isFiller(text);
-    return isBlank ? "" : text.split("\n").map((line) => line.trim()).join(" ");
+    return isBlank
+      ? ""
+      : text
+          .split("\n")
+          .map((line) => line.trim())
+          .join(" ");
   }
 
   cut(field: ImportField, text: string, limit: number): string {
@@ -60,23 +75,37 @@ export class RowCells {
     const code = this.text(field);
     if (code.length > MAX_CODE_LENGTH) return this.leaveOut(field, code);
     if (ROUNDED_NUMBER.test(code)) {
-      return this.warn(field, t("The spreadsheet rounded it to {{code}}, so it is left out. Format the column as text and type it again.", { code }));
+      return this.warn(
+        field,
+        t(
+          "The spreadsheet rounded it to {{code}}, so it is left out. Format the column as text and type it again.",
+          { code },
+        ),
+      );
     }
-    return !this.reading.isOwnExport && isCodeFiller(code) ? null : code || null;
+    return !this.isExported && isCodeFiller(code) ? null : code || null;
   }
 
   /** The schema takes the number that the cell holds, and gives the value to keep. */
   number(field: ImportField, schema: z.ZodType<number | null>): number | null {
-    return this.read(field, (text) => schema.safeParse(readNumber(text, this.reading.decimalMarkOf(field))).data);
+    return this.read(
+      field,
+      (text) => schema.safeParse(readNumber(text, this.reading.decimalMarkOf(field))).data,
+    );
   }
 
   day(field: ImportField, schema: z.ZodType<string>): string | null {
     const order = this.reading.dayOrderOf(field);
     if (!order && readsTwoWays(this.text(field))) {
-      return this.warn(field, t("Say whether the day or the month comes first in {{text}}.", { text: this.text(field) }));
+      return this.warn(
+        field,
+        t("Say whether the day or the month comes first in {{text}}.", { text: this.text(field) }),
+      );
     }
     return this.read(field, (text) => {
-      const day = order ? readDay(text, order) : (readDay(text, "monthFirst") ?? readDay(text, "dayFirst"));
+      const day = order
+        ? readDay(text, order)
+        : (readDay(text, "monthFirst") ?? readDay(text, "dayFirst"));
       return schema.safeParse(day).data;
     });
   }
@@ -85,12 +114,18 @@ export class RowCells {
     return this.read(field, (text) => readInterval(text, this.reading.headingOf(field)));
   }
 
-  private read<Value>(field: ImportField, parse: (text: string) => Value | null | undefined): Value | null {
+  private read<Value>(
+    field: ImportField,
+    parse: (text: string) => Value | null | undefined,
+  ): Value | null {
     const text = this.text(field);
     return text === "" ? null : (parse(text) ?? this.leaveOut(field, text));
   }
 
   private leaveOut(field: ImportField, text: string): null {
-    return this.warn(field, t("“{{text}}” can't be read, and is left out.", { text: shortened(text, LONGEST_QUOTE) }));
+    return this.warn(
+      field,
+      t("“{{text}}” can't be read, and is left out.", { text: shortened(text, LONGEST_QUOTE) }),
+    );
   }
 }
