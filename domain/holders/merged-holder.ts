@@ -2,7 +2,7 @@ import { mergeAmounts } from "@/domain/stock/amount-changes";
 import { type Condition, laterOf } from "@/domain/tools/condition";
 import { holderOf, isWith, lastHandOverOf, type Tool, withLoan } from "@/domain/tools/tool";
 
-import { type Holder, holderKey, toHolder } from "./holder";
+import { type Holder, holderKey, type HolderType, toHolder } from "./holder";
 
 type Searches = Condition["notFound"];
 
@@ -28,4 +28,20 @@ export function withMergedHolder(tool: Tool, merged: Holder, survivor: Holder, a
 
   const loan = lastHandOverOf(tool)?.loan;
   return loan ? withLoan(moved, { ...loan, to: surviving(loan.to) }) : moved;
+}
+
+// The last count goes with the ask, or else an ask that it answered would be owed again.
+const INHERITED_FIELDS: Record<HolderType, string[]> = {
+  member: ["phone", "countAsk", "lastCount"],
+  person: ["phone", "firm", "countAsk", "lastCount"],
+  project: ["address", "countAsk", "lastCount"],
+  none: [],
+};
+
+type Fields = Record<string, unknown>;
+
+/** What the survivor takes over from the merged holder, where it has none of its own. */
+export function inheritedFields(survivor: Holder, own: Fields = {}, merged: Fields = {}): Fields {
+  const fields = INHERITED_FIELDS[survivor.type].filter((field) => !own[field] && merged[field]);
+  return Object.fromEntries(fields.map((field) => [field, merged[field]]));
 }

@@ -1,8 +1,8 @@
-import type { DocumentData, Transaction } from "firebase-admin/firestore";
+import type { Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
 import { type Holder, isPerson, isSameHolder } from "@/domain/holders/holder";
-import { withMergedHolder } from "@/domain/holders/merged-holder";
+import { inheritedFields, withMergedHolder } from "@/domain/holders/merged-holder";
 import { t } from "@/domain/language/words";
 import { MAX_TOOLS_A_CALL } from "@/domain/limits";
 import type { Handler } from "@/functions/api/handler";
@@ -10,19 +10,6 @@ import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData, updateMirrored } from "@/functions/collections";
 import { holderDocument, readSurvivingHolder } from "@/functions/shared/holders";
 import { readCountedItems, saveTool } from "@/functions/shared/tools";
-
-/** What the survivor takes over, where it has none of its own. */
-const INHERITED_FIELDS = {
-  member: ["phone", "countAsk"],
-  person: ["phone", "firm", "countAsk"],
-  project: ["address", "countAsk"],
-  none: [],
-};
-
-function inherited(survivor: Holder, own: DocumentData = {}, merged: DocumentData = {}): object {
-  const fields = INHERITED_FIELDS[survivor.type].filter((field) => !own[field] && merged[field]);
-  return Object.fromEntries(fields.map((field) => [field, merged[field]]));
-}
 
 /** The holder is marked only with its last tools, so a merge that stops half-way can be made again. */
 async function mergeOneStep(
@@ -59,7 +46,11 @@ async function mergeOneStep(
   for (const document of [from, ...mergedEarlier.docs.map(({ ref }) => ref)]) {
     updateMirrored(transaction, document, mark);
   }
-  updateMirrored(transaction, to, inherited(survivor, survivorNow?.data(), mergedNow?.data()));
+  updateMirrored(
+    transaction,
+    to,
+    inheritedFields(survivor, survivorNow?.data(), mergedNow?.data()),
+  );
   return { isDone };
 }
 

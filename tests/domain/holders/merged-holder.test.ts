@@ -1,4 +1,5 @@
-import { withMergedHolder } from "@/domain/holders/merged-holder";
+import { countOwedSince } from "@/domain/counts/count-ask";
+import { inheritedFields, withMergedHolder } from "@/domain/holders/merged-holder";
 import { applyRecord } from "@/domain/records/records";
 import { isMissing } from "@/domain/tools/problems";
 import { holderOf, loanOf } from "@/domain/tools/tool";
@@ -37,4 +38,13 @@ test("a merge leaves another holder's tool alone", () => {
   const tool = aTool({ holderType: "member", holderId: "ana" });
 
   expect(merge(tool)).toBe(tool);
+});
+
+test("a count that was asked for and done is not owed again after a merge", () => {
+  const countAsk = { memberId: "ben", repeat: "once", askedBy: "olga", askedAt: at("08:00") };
+  const lastCount = { id: "count", at: at("09:00"), byMemberId: "ben" };
+
+  const inherited = inheritedFields(pierNine, {}, { countAsk, lastCount });
+
+  expect(countOwedSince(inherited, at("12:00"), null)).toBeNull();
 });
