@@ -72,7 +72,8 @@ test("deleting a category says what becomes of its tools", async () => {
   await company.addTools([{ categoryId: drills.id }, { categoryId: drills.id }]);
   await openAppAs(company.admin, { at: "categories" });
 
-  await tap("Delete Drills");
+  await tap("Merge or delete Drills");
+  await tap("Delete");
   await screen.findByText("Its 2 tools will stay in the inventory, with no category.");
   await tap("Delete category");
 

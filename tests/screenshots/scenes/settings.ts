@@ -42,7 +42,13 @@ export const scenes: Scene[] = [
     name: "categories long names offline",
     as: adminOfLongNames,
     path: "/categories",
-    steps: inOrder(loseSignal, see("No signal"), press(/^Delete Concrete/), see("Delete category")),
+    steps: inOrder(
+      loseSignal,
+      see("No signal"),
+      press(/^Merge or delete Concrete/),
+      press("Delete"),
+      see("Delete category"),
+    ),
   },
   { name: "delete account", as: marco, path: "/delete-account", steps: see("You still hold") },
   {
