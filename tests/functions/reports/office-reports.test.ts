@@ -1,6 +1,6 @@
 import { toolRecordSchema } from "@/domain/records/records";
 import { NO_COST } from "@/domain/tools/cost";
-import { outcomeOf, QUIET_PROJECT, testBackend } from "@/tests/support/backend";
+import { outcomeOf, QUIET_PROJECT, testBackend, times } from "@/tests/support/backend";
 import { aCheck, aCorrectionOf, aRepair, aServiceEntry, aTransfer } from "@/tests/support/builders";
 import { makeCompany, photoBy } from "@/tests/support/company";
 import { recordDocument, sendRecord } from "@/tests/support/records";
@@ -23,10 +23,12 @@ beforeEach(async () => {
 const ask = (operation, request = {}) => backend.call(company.admin, operation, request);
 
 async function storeJudged(...records) {
+  const batch = backend.db.batch();
   for (const built of records) {
     const record = { ...built, companyId: company.id };
-    await recordDocument(backend, record).set(toolRecordSchema.encode(record));
+    batch.set(recordDocument(backend, record), toolRecordSchema.encode(record));
   }
+  await batch.commit();
 }
 
 const setCost = (toolId, costCents) =>
@@ -55,6 +57,17 @@ test("a month starts where the last applied transfer left the tool, at a place s
     ["Harbor Clinic", 20],
     ["Mill Street", 9],
   ]);
+});
+
+test("a transfer behind a whole page of newer ones still counts", async () => {
+  const newer = times(2000, (number) =>
+    aTransfer({ toId: "mill", capturedAt: inChicago("02-20 08:00") + number }),
+  );
+  await storeJudged(aTransfer({ capturedAt: inChicago("02-11 08:00") }), ...newer);
+
+  const report = await ask("readReport", { kind: "jobs", days: FEBRUARY, jobId: "clinic" });
+
+  expect(cellsUnder(report, "Tool-days")).toEqual([[10]]);
 });
 
 test("a tool whose import was undone was never on its job", async () => {
