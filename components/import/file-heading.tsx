@@ -1,10 +1,12 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { IconButton } from "@/components/ui/icon-button";
+import { ConfirmSheet } from "@/components/ui/sheets/confirm-sheet";
 import { Text } from "@/components/ui/text";
 import { shortened } from "@/domain/import/cells/text-cell";
 import { filledCells } from "@/domain/import/header-row";
+import { startReview } from "@/domain/import/review";
 import { t } from "@/domain/language/words";
 import { useLayout } from "@/hooks/use-layout";
 import { spacing } from "@/theme";
@@ -29,6 +31,13 @@ export function FileHeading({ reviewing, onPickAnother }: FileHeadingProps): Rea
     label: t("Row {{row}}", { row: each.row }),
     subtitle: shortened(filledCells(each).join(" · "), LONGEST_SAMPLE),
   }));
+
+  const [isAsking, setAsking] = useState(false);
+  function close(): void {
+    const isUntouched = JSON.stringify(review) === JSON.stringify(startReview(file, review.table));
+    if (isUntouched) onPickAnother();
+    else setAsking(true);
+  }
 
   const chips = (
     <View style={styles.chips}>
@@ -80,10 +89,18 @@ export function FileHeading({ reviewing, onPickAnother }: FileHeadingProps): Rea
           icon="close"
           label={t("Pick another file")}
           disabled={isLocked}
-          onPress={onPickAnother}
+          onPress={close}
         />
       </View>
       {!isTablet && chips}
+      <ConfirmSheet
+        visible={isAsking}
+        title={t("Discard your choices for this file?")}
+        confirmLabel={t("Discard")}
+        destructive
+        onConfirm={onPickAnother}
+        onClose={() => setAsking(false)}
+      />
     </View>
   );
 }

@@ -28,7 +28,7 @@ export function ReviewRowCard({ item, reviewing }: ReviewRowProps): ReactElement
           <Text variant="strong" numberOfLines={2}>
             {name || rowName}
           </Text>
-          <Text variant="label" tone="muted" numberOfLines={2}>
+          <Text variant="label" tone="muted" numberOfLines={4}>
             {[name && rowName, ...facts].filter(Boolean).join(" · ")}
           </Text>
           {item.planned?.changes.map(({ field, before, after }) => (

@@ -58,6 +58,16 @@ test("a review is as it was left after a restart", async () => {
   expect(await screen.findByRole("button", { name: "Import 2 tools" })).toBeOnTheScreen();
 });
 
+test("closing a review asks before it throws choices away", async () => {
+  await openImportOf(aToolList(3));
+  await tap("Import row 3", "checkbox");
+
+  await tap("Pick another file");
+  await tap("Discard");
+
+  expect(await screen.findByRole("button", { name: "Pick a file" })).toBeOnTheScreen();
+});
+
 test("a new name comes in as what the admin says it is", async () => {
   const company = await openImportOf("Name,Location\nDrill,Old Blue");
 

@@ -59,7 +59,9 @@ export const scenes: Scene[] = [
     as: newAdmin,
     name: "done",
     async steps(page) {
-      await pick(page, Buffer.from("Name,Make\nShovel,Razor-Back\nRake,Ames\n,Ames"));
+      // Every width uses the same company, where the same list again would add nothing.
+      const { width } = page.viewportSize();
+      await pick(page, Buffer.from(`Name,Model\nShovel,S${width}\nRake,R${width}\n,R2`));
       await page.getByRole("button", { name: "Import 2 tools" }).click();
       await page.getByRole("heading", { name: "2 tools imported" }).waitFor();
     },
