@@ -49,7 +49,7 @@ export type StackParams = {
   Approvals: undefined;
   CorrectHolder: { toolIds: string[] };
   Member: { memberId: string };
-  Invite: { removedMemberId?: string } | undefined;
+  Invite: { removedMemberId?: string; personId?: string } | undefined;
   Project: { projectId: string };
   ProjectForm: { projectId?: string } | undefined;
   HolderHistory: { holderId: string };

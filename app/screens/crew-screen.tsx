@@ -20,12 +20,14 @@ import { t } from "@/domain/language/words";
 import { mentions } from "@/domain/tool-search/mentions";
 import { useDirectory, useMe } from "@/hooks/use-company-view";
 import { useHoldings } from "@/hooks/use-holdings";
+import { useNamesakeDetails } from "@/hooks/use-namesake-details";
 
 export function CrewScreen(): ReactElement {
   const navigation = useNavigation();
   const me = useMe();
   const { members, people } = useDirectory();
   const holdings = new Map([...useHoldings("member"), ...useHoldings("person")]);
+  const namesakeDetails = useNamesakeDetails();
   const [isAdding, setAdding] = useState(false);
   const [search, setSearch] = useState("");
 
@@ -53,7 +55,13 @@ export function CrewScreen(): ReactElement {
       <ScreenList
         data={crew.filter(({ name }) => mentions(name, search))}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <MemberRow member={item} tools={holdings.get(item.id) ?? []} />}
+        renderItem={({ item }) => (
+          <MemberRow
+            member={item}
+            tools={holdings.get(item.id) ?? []}
+            namesakeDetail={namesakeDetails.get(item.id)}
+          />
+        )}
         ListHeaderComponent={
           <>
             <HoldersHero

@@ -14,8 +14,16 @@ import { useDirectory } from "@/hooks/use-company-view";
 
 export function InviteScreen({ route, navigation }: ScreenProps<"Invite">): ReactElement {
   const invites = useInvites();
-  const returning = useDirectory().members.get(route.params?.removedMemberId ?? "");
+  const { members, people } = useDirectory();
+  const returning = members.get(route.params?.removedMemberId ?? "");
+  const person = people.get(route.params?.personId ?? "");
   const [sent, setSent] = useState<OutputOf<"sendInvite"> | null>(null);
+
+  function showSent(invite: OutputOf<"sendInvite">): void {
+    setSent(invite);
+    // The next address that is typed is someone else's.
+    if (person) navigation.setParams({ personId: undefined });
+  }
 
   return (
     <Screen title={t("Invite crew")}>
@@ -41,7 +49,7 @@ export function InviteScreen({ route, navigation }: ScreenProps<"Invite">): Reac
           onPress={() => navigation.navigate("Plan")}
         />
       )}
-      <InviteForm email={returning?.email ?? ""} onSent={setSent} />
+      <InviteForm email={returning?.email ?? ""} person={person} onSent={showSent} />
       {sent && <SentInviteCard key={sent.code} {...sent} />}
       <WaitingInvites {...invites} onChanged={() => setSent(null)} />
     </Screen>

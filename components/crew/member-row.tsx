@@ -18,9 +18,11 @@ import { standingOf } from "./standing";
 interface MemberRowProps {
   member: Member | Person;
   tools: readonly Tool[];
+  /** What tells them from someone of the same name. */
+  namesakeDetail: string | undefined;
 }
 
-export function MemberRow({ member, tools }: MemberRowProps): ReactElement {
+export function MemberRow({ member, tools, namesakeDetail }: MemberRowProps): ReactElement {
   const navigation = useNavigation();
   const { isCompact, isTablet } = useLayout();
   const hasLogin = "role" in member;
@@ -28,7 +30,7 @@ export function MemberRow({ member, tools }: MemberRowProps): ReactElement {
   const name = useMe().id === member.id ? t("{{name}} (you)", { name: member.name }) : ownName;
   const { label, tone } = standingOf(member);
   const firmOrPhone = hasLogin ? null : (member.firm ?? member.phone);
-  const facts = [describeHolding(tools), label, firmOrPhone].filter(Boolean);
+  const facts = [describeHolding(tools), label, namesakeDetail ?? firmOrPhone].filter(Boolean);
 
   return (
     <Card padding="none">

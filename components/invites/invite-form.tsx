@@ -1,14 +1,16 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import type { ReactElement } from "react";
-import { Controller, useForm, useFormState } from "react-hook-form";
+import { type ReactElement, useState } from "react";
+import { Controller, useForm, useFormState, useWatch } from "react-hook-form";
 import { Keyboard } from "react-native";
 
+import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
 import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
 import { Text } from "@/components/ui/text";
+import type { Person } from "@/domain/holders/person";
 import { currentLocale, LANGUAGE_CODES, LANGUAGES } from "@/domain/language/locale";
 import { t } from "@/domain/language/words";
 import { INVITE_LIFETIME_DAYS } from "@/domain/limits";
@@ -18,6 +20,7 @@ import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 
 import { ContactButton } from "./contact-button";
+import { PasteAddressesButton } from "./paste-addresses-button";
 
 const LANGUAGE_OPTIONS = LANGUAGE_CODES.map((value) => ({
   value,
@@ -26,19 +29,24 @@ const LANGUAGE_OPTIONS = LANGUAGE_CODES.map((value) => ({
 
 interface InviteFormProps {
   email: string;
+  /** The person with no login who is being invited, if the admin came from their page. */
+  person: Person | undefined;
   onSent: (invite: OutputOf<"sendInvite">) => void;
 }
 
-export function InviteForm({ email, onSent }: InviteFormProps): ReactElement {
+export function InviteForm({ email, person, onSent }: InviteFormProps): ReactElement {
   const call = useCall();
   const form = useForm({
     resolver: zodResolver(operations.sendInvite.input),
-    defaultValues: { email, language: currentLocale().language },
+    defaultValues: { email, name: "", language: currentLocale().language },
   });
-  const guard = useDiscardGuard(Boolean(useFormState({ control: form.control }).dirtyFields.email));
+  const [pasted, setPasted] = useState("");
+  const language = useWatch({ control: form.control, name: "language" });
+  const { dirtyFields } = useFormState({ control: form.control });
+  const guard = useDiscardGuard([dirtyFields.email, dirtyFields.name, pasted].some(Boolean));
   const send = useAction(async (invite: InputOf<"sendInvite">) => {
-    onSent(await call("sendInvite", invite, MAIL_CALL));
-    form.reset({ ...invite, email: "" });
+    onSent(await call("sendInvite", { ...invite, personId: person?.id }, MAIL_CALL));
+    form.reset({ ...invite, email: "", name: "" });
     Keyboard.dismiss();
   });
   const submit = form.handleSubmit((values) => send.run(values));
@@ -50,6 +58,14 @@ export function InviteForm({ email, onSent }: InviteFormProps): ReactElement {
 
   return (
     <Card>
+      {person && (
+        <Banner
+          tone="blue"
+          icon="person"
+          title={t("Invite {{name}}", { name: person.name })}
+          text={t("When they join, they keep their tools and history.")}
+        />
+      )}
       <FormTextField
         control={form.control}
         name="email"
@@ -69,6 +85,19 @@ export function InviteForm({ email, onSent }: InviteFormProps): ReactElement {
         onSubmitEditing={() => void submit()}
       />
       <ContactButton onPicked={fillIn} />
+      {!person && (
+        <FormTextField
+          control={form.control}
+          name="name"
+          label={t("Name (optional)")}
+          hint={t(
+            "With a name, they can hold tools before they join. If they are in Crew already, invite them from their page.",
+          )}
+          readOnly={send.isRunning}
+          autoCapitalize="words"
+          autoComplete="off"
+        />
+      )}
       <Text variant="label" tone="soft">
         {t("Language of the invite")}
       </Text>
@@ -89,6 +118,7 @@ export function InviteForm({ email, onSent }: InviteFormProps): ReactElement {
         loading={send.isRunning}
         onPress={() => void submit()}
       />
+      {!person && <PasteAddressesButton language={language} pasted={pasted} onChange={setPasted} />}
       <DiscardGuard
         guard={guard}
         isSaving={send.isRunning}

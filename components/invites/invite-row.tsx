@@ -5,6 +5,8 @@ import { ListRow } from "@/components/ui/list-row";
 import { type Invite, inviteStateOf } from "@/domain/company/invite";
 import { formatSince } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
+import { survivingId } from "@/domain/named";
+import { useDirectory } from "@/hooks/use-company-view";
 import type { Tone } from "@/theme";
 
 import { InviteSheet } from "./invite-sheet";
@@ -55,9 +57,17 @@ export function InviteRow(props: InviteRowProps): ReactElement {
   const { invite, onChanged } = props;
   const [isOpen, setOpen] = useState(false);
   const description = describe(props);
+  const directory = useDirectory();
+  const person = directory.people.get(survivingId(invite.personId ?? "", directory));
+  const subtitle = [person?.name, description.subtitle].filter(Boolean).join(" · ");
   return (
     <>
-      <ListRow {...description} title={invite.email} onPress={() => setOpen(true)} />
+      <ListRow
+        {...description}
+        title={invite.email}
+        subtitle={subtitle}
+        onPress={() => setOpen(true)}
+      />
       <InviteSheet
         visible={isOpen}
         invite={invite}

@@ -1,3 +1,4 @@
+import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 
 import { standingOf } from "@/components/crew/standing";
@@ -22,6 +23,7 @@ import { PhoneButtons } from "./phone-buttons";
 import { RemoveOrRestoreButton } from "./remove-or-restore-button";
 
 export function PersonCard({ person }: { person: Person }): ReactElement {
+  const navigation = useNavigation();
   const me = useMe();
   const tools = useHoldings("person").get(person.id) ?? [];
   const { name, firm, phone } = person;
@@ -43,6 +45,14 @@ export function PersonCard({ person }: { person: Person }): ReactElement {
         mayChange(me, person) && (
           <>
             {!person.active && tools.length > 0 && <TransferAllButton tools={tools} />}
+            {person.active && isAdmin(me) && (
+              <Button
+                label={t("Invite")}
+                icon="person-add"
+                size="medium"
+                onPress={() => navigation.navigate("Invite", { personId: person.id })}
+              />
+            )}
             <ButtonRow>
               <EditButton person={person} />
               {isAdmin(me) && <MergeHolderButton type="person" merged={person} />}

@@ -1,6 +1,7 @@
 import { PROJECT_ICONS } from "@/components/holders/holder-looks";
 import type { PickerOption } from "@/components/ui/sheets/picker-sheet";
 import { type Member, nameOfMember } from "@/domain/company/member";
+import { namesakeDetails } from "@/domain/holders/namesakes";
 import type { Person } from "@/domain/holders/person";
 import type { Project } from "@/domain/holders/project";
 import { t } from "@/domain/language/words";
@@ -17,15 +18,20 @@ export function categoryOptions(categories: Iterable<Category>): PickerOption[] 
   return inOrder(Array.from(categories, ({ id, name }) => ({ value: id, label: name })));
 }
 
-export function memberOptions(members: Iterable<Member | Person>): PickerOption[] {
-  return inOrder(
-    Array.from(members, (member) => ({
+export function memberOptions(members: readonly (Member | Person)[]): PickerOption[] {
+  const details = namesakeDetails(members);
+  const options = inOrder(
+    members.map((member) => ({
       value: member.id,
       label: "email" in member ? nameOfMember(member) : member.name,
       subtitle: member.active ? undefined : t("Removed"),
       avatar: true,
     })),
   );
+  return options.map((option) => ({
+    ...option,
+    subtitle: [details.get(option.value), option.subtitle].filter(Boolean).join(" · ") || undefined,
+  }));
 }
 
 export function projectOptions(projects: Iterable<Project>): PickerOption[] {

@@ -21,6 +21,7 @@ import {
 import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 import { useDirectory, useMe } from "@/hooks/use-company-view";
+import { useNamesakeDetails } from "@/hooks/use-namesake-details";
 import { colors } from "@/theme";
 
 import { DestinationSheet } from "./destination-sheet";
@@ -44,6 +45,7 @@ export function DestinationField({
   const directory = useDirectory();
   const me = useMe();
   const recent = useRecentDestinations();
+  const namesakeDetails = useNamesakeDetails();
   const [isSearching, setSearching] = useState(false);
 
   const isCorrection = purpose === "correction";
@@ -62,10 +64,13 @@ export function DestinationField({
     const isOnRecord = onRecord !== null && isSameHolder(to, onRecord);
     const detail = isMe ? me.name : kind;
     const description = isLastUsed ? t("{{detail}} · last used", { detail }) : detail;
+    const namesakeDetail = to.id && !isMe ? namesakeDetails.get(to.id) : undefined;
     return {
       value: holderKey(to),
       label: isMe ? t("Me") : holderName(to, directory),
-      subtitle: isOnRecord ? t("Holder on record") : description,
+      subtitle: [namesakeDetail, isOnRecord ? t("Holder on record") : description]
+        .filter(Boolean)
+        .join(" · "),
       icon: holderIconOf(to, directory),
       avatar: isPerson(to) && !isMe,
     };

@@ -2,6 +2,7 @@ import type { User } from "@/domain/account/user";
 import type { Company } from "@/domain/company/company";
 import type { Member } from "@/domain/company/member";
 import type { Holder } from "@/domain/holders/holder";
+import { buildPerson, type Person } from "@/domain/holders/person";
 import type { Project } from "@/domain/holders/project";
 import { DEFAULT_LOCALE } from "@/domain/language/locale";
 import type { Owner } from "@/domain/photos/photo-keys";
@@ -112,6 +113,12 @@ export function site(id: SiteId): Holder {
 export function ownerOf(userId: PersonId): Owner {
   return { companyId: DEMO_COMPANY_ID, userId };
 }
+
+/** A subcontractor's labourer, who holds a tool and has no login. */
+export const CHUY: Person = buildPerson(
+  { id: "chuy", name: "Chuy Ortega", phone: "253 555 0142", firm: "Ruiz Drywall" },
+  ownerOf(ADMIN_ID),
+);
 
 export const PROJECTS: Project[] = Object.entries(SITES).map(
   ([id, { name, kind, address, status }]) => ({

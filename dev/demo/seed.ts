@@ -11,7 +11,7 @@ import { saveTool } from "@/functions/shared/tools";
 import type { Writer } from "@/functions/shared/writer";
 import { saveUser } from "@/functions/sign-in/accounts";
 
-import { ADMIN_ID, CATEGORIES, demoCompany, demoMembers, PROJECTS, USERS } from "./company";
+import { ADMIN_ID, CATEGORIES, CHUY, demoCompany, demoMembers, PROJECTS, USERS } from "./company";
 import { DEMO_COSTS } from "./costs";
 import { makeCounts } from "./counts";
 import { doOfficeWork } from "./office-work";
@@ -86,6 +86,7 @@ export async function seedDemoCompany(backend: Backend): Promise<void> {
     batch.set(mailScheduleOf(data), scheduleForNextMorning(company.timeZone, now));
   for (const user of USERS) saveUser(batch, backend.db, user);
   for (const member of demoMembers(now)) batch.set(data.members.doc(member.id), member);
+  batch.set(data.people.doc(CHUY.id), CHUY);
   for (const project of PROJECTS) batch.set(data.projects.doc(project.id), project);
   for (const category of CATEGORIES) batch.set(data.categories.doc(category.id), category);
   for (const story of stories) saveStory(batch, data, story);

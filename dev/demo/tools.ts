@@ -2,7 +2,7 @@ import { type Holder, NOBODY } from "@/domain/holders/holder";
 import type { ToolFacts } from "@/domain/tools/new-tool";
 
 import { minutesAgo, type Moment, workdaysAgo } from "./calendar";
-import { ADMIN_ID, crew, type PersonId, site } from "./company";
+import { ADMIN_ID, CHUY, crew, type PersonId, site } from "./company";
 import type { Brand } from "./pictures/paints";
 import { TOOL_KINDS, type ToolKind } from "./tool-kinds";
 
@@ -66,7 +66,7 @@ const ROWS: Row[] = [
   ["caulk", "caulk", "DAP", null, null, site("harbor-clinic")],
   ["adhesive", "adhesive", "Sika", null, null, YARD],
   ["sledgehammer", "sledgehammer", "DeWalt", null, null, NOBODY],
-  ["wheelbarrow", "wheelbarrow", "Ridgid", null, null, site("mill-street")],
+  ["wheelbarrow", "wheelbarrow", "Ridgid", null, null, { type: "person", id: CHUY.id }],
   ["circular-saw-3", "circularSaw", "Bosch", "GKS18V-25", "331904512", crew("priya")],
   ["impact-driver-4", "impactDriver", "Ryobi", "PBLID02", "CS22918N077", crew("priya")],
   ["work-light-3", "light", "Makita", "DML811", "MK-41876", crew("priya")],

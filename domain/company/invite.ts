@@ -12,6 +12,8 @@ export const inviteSchema = z.object({
   companyId: z.string(),
   email: z.string(),
   role: roleSchema,
+  /** The person with no login whose tools and history go to whoever joins. */
+  personId: z.string().nullable().default(null),
   /** What its email is written in. */
   language: languageField.default("en"),
   invitedBy: z.string(),

@@ -36,8 +36,15 @@ export const companyOperations = {
   /** Also resends: an address has one waiting invite, whose link stays the same. */
   sendInvite: {
     access: "admin",
-    /** With no language, an invite that is sent again keeps its own. */
-    input: z.object({ email: emailField, language: z.enum(LANGUAGE_CODES).optional() }),
+    input: z.object({
+      email: emailField,
+      /** With no language, an invite that is sent again keeps its own. */
+      language: z.enum(LANGUAGE_CODES).optional(),
+      /** The person with no login who is invited. An invite that is sent again keeps its own. */
+      personId: idField.optional(),
+      /** Makes such a person, unless the invite has one. */
+      name: optionalNameField.optional(),
+    }),
     output: z.object({ code: z.string(), email: z.string(), mail: mailOutcomeSchema }),
   },
   revokeInvite: { access: "admin", input: z.object({ code: idField }), output: nothing },

@@ -1,4 +1,5 @@
 import { AppError } from "@/domain/app-error";
+import type { Invite } from "@/domain/company/invite";
 import { t } from "@/domain/language/words";
 import type { ParsedInputOf } from "@/domain/operations";
 import { hasFreeSeat } from "@/domain/plan/subscription";
@@ -6,24 +7,26 @@ import { closeCompany } from "@/functions/account/close-company";
 import type { Handler } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
 import { companyData, usersIn } from "@/functions/collections";
+import { mergeHolder } from "@/functions/company/merge-holders";
 import { readActiveMembers } from "@/functions/shared/company";
 import { subscriptionOf } from "@/functions/shared/seats";
 import { readUser } from "@/functions/sign-in/accounts";
 
 import { readCompanyToDrop } from "./company-to-drop";
+import { readInvitedPerson } from "./invited-person";
 import { hasJoinedBy, invitesOf, readInvite, requireUsableBy } from "./invites";
 
-/** It returns "noSeat", because throwing would roll back the mark that tells admins why. */
+/** The used invite, or "noSeat", because throwing would roll back the mark that tells admins why. */
 function redeem(
   backend: Backend,
   userId: string,
   { code, memberName, dropsCompany }: ParsedInputOf<"joinCompany">,
-): Promise<"joined" | "noSeat"> {
+): Promise<Invite | "noSeat"> {
   const { db } = backend;
   return db.runTransaction(async (transaction) => {
     const user = await readUser(transaction, db, userId);
     const invite = await readInvite(transaction, db, code);
-    if (hasJoinedBy(invite, user)) return "joined";
+    if (hasJoinedBy(invite, user)) return invite;
     requireUsableBy(invite, user, backend.now());
     const ownCompany = await readCompanyToDrop(transaction, db, user);
     if (ownCompany && !dropsCompany) {
@@ -44,6 +47,9 @@ function redeem(
       return "noSeat";
     }
 
+    const person = await readInvitedPerson(transaction, data, invite);
+    const used = { ...invite, usedBy: userId, personId: person?.id ?? null };
+
     if (ownCompany) await closeCompany(transaction, companyData(db, ownCompany.id), userId);
     transaction.set(data.members.doc(userId), {
       id: userId,
@@ -57,18 +63,31 @@ function redeem(
       createdAt: backend.now(),
       updatedAt: backend.now(),
     });
-    transaction.update(invitesOf(data).doc(code), { usedBy: userId });
+    transaction.set(invitesOf(data).doc(code), used);
     transaction.update(usersIn(db).doc(userId), { companyId });
-    return "joined";
+    return used;
   });
 }
 
 export const joinCompany: Handler<"joinCompany"> = async (backend, { userId }, input) => {
-  if ((await redeem(backend, userId, input)) === "joined") return {};
-  throw new AppError(
-    "seat-limit",
-    t(
-      "Every seat on this company's plan is taken. Your invite is still good: ask the office to add a seat, then try again.",
-    ),
-  );
+  const invite = await redeem(backend, userId, input);
+  if (invite === "noSeat") {
+    throw new AppError(
+      "seat-limit",
+      t(
+        "Every seat on this company's plan is taken. Your invite is still good: ask the office to add a seat, then try again.",
+      ),
+    );
+  }
+
+  // A join that is repeated merges again, which finishes a merge that was cut short.
+  if (invite.personId) {
+    await mergeHolder(
+      backend,
+      invite.companyId,
+      { type: "person", id: invite.personId },
+      { type: "member", id: userId },
+    );
+  }
+  return {};
 };

@@ -151,6 +151,14 @@ test("there is a place of each kind", async () => {
   expect(new Set(kinds)).toEqual(new Set(["job", "yard", "vehicle"]));
 });
 
+test("a person with no login holds a tool", async () => {
+  const [person] = await readAll(data.people);
+
+  expect(tools).toContainEqual(
+    expect.objectContaining({ holderType: "person", holderId: person.id }),
+  );
+});
+
 test("a tool is overdue in each way, maintenance aside", async () => {
   const categories = new Map((await readAll(data.categories)).map((each) => [each.id, each]));
 

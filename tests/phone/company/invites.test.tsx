@@ -39,3 +39,28 @@ test("someone who made an empty company by mistake drops it and joins", async ()
 
   expect(await screen.findByText("Rotary laser")).toBeOnTheScreen();
 });
+
+test("an invite from a person's page is linked to them", async () => {
+  const chuy = await company.addPerson({ name: "Chuy" });
+  await openAppAs(company.admin, { at: `crew/${chuy.id}` });
+
+  await tap("Invite");
+  await fillIn("Email", "chuy@example.com");
+  await tap("Send invite");
+
+  expect(await screen.findByText(/^Chuy · /)).toBeOnTheScreen();
+});
+
+test("pasted addresses that were not invited say why, and stay in the box", async () => {
+  await openAppAs(company.admin, { at: "invite" });
+
+  await tap("Paste many addresses");
+  await fillIn("Addresses", `Sam Lee <sam@example.com>, ${company.field.email}, luis`);
+  await tap("Send invites");
+
+  await waitFor(() =>
+    expect(screen.getByLabelText("Addresses")).toHaveProp("value", `${company.field.email}\nluis`),
+  );
+  expect(screen.getByText("Ana Reyes is already on your crew.")).toBeOnTheScreen();
+  expect(screen.getByText("This is not an email address.")).toBeOnTheScreen();
+});

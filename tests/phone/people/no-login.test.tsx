@@ -40,3 +40,12 @@ test("a member gives their phone number in Settings", async () => {
     expect.objectContaining({ id: company.field.id, phone: "555 010 0142" }),
   );
 });
+
+test("Crew tells a member from a person of the same name", async () => {
+  const { company } = await aJobSite();
+  await company.addPerson({ name: company.field.name });
+
+  await openAppAs(company.admin, { at: "crew" });
+
+  expect(await screen.findByText(company.field.email, { exact: false })).toBeOnTheScreen();
+});

@@ -30,6 +30,13 @@ export const scenes: Scene[] = [
   },
   { name: "tab long names", as: adminOfLongNames, path: "/crew", steps: see("couldn't join") },
   { name: "member", as: dana, path: "/crew/marco", steps: see(/\d+ tools/) },
+  { name: "no login", as: dana, path: "/crew/chuy", steps: see("Ruiz Drywall") },
+  {
+    name: "no login invite",
+    as: dana,
+    path: "/invite?personId=chuy",
+    steps: see("Invite Chuy Ortega"),
+  },
   { name: "member removed", as: dana, path: "/crew/ray", steps: see("Transfer 3 tools") },
   { name: "member empty", as: loneAdmin, path: "/crew", steps: press(/^Olga Marsh/) },
   { name: "member long names", as: adminOfLongNames, path: "/crew/long", steps: see("1 tool") },
@@ -64,6 +71,17 @@ export const scenes: Scene[] = [
     as: () => loneAdmin(),
     path: "/invite",
     steps: inOrder(sendInvite, see("Invite sent")),
+  },
+  {
+    name: "invite many",
+    as: () => loneAdmin(),
+    path: "/invite",
+    steps: inOrder(
+      press("Paste many addresses"),
+      type("Addresses", "Sam Lee <sam.lee@example.com>, luis@example.com, ana@example"),
+      press("Send invites"),
+      see("This is not an email address."),
+    ),
   },
   {
     name: "invite offline",
