@@ -7,7 +7,7 @@ import { memberSchema } from "@/domain/company/member";
 import { t } from "@/domain/language/words";
 import type { Handler } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
-import { companyData, usersIn } from "@/functions/collections";
+import { companyData, updateMirrored, usersIn } from "@/functions/collections";
 import { invitesSentTo } from "@/functions/invites/invites";
 import { withdrawRequestsOf } from "@/functions/records/approvals";
 import { addressDocument } from "@/functions/sign-in/accounts";
@@ -47,13 +47,22 @@ async function forgetUser(transaction: Transaction, db: Firestore, userId: strin
   }
   const memberships = await transaction.get(membershipsOf(db, userId));
   const invites = await transaction.get(invitesSentTo(db, user.email));
+  const members = memberships.docs.map((membership) => memberSchema.parse(membership.data()));
+  // The people with no login that they were before they joined.
+  const linkedPeople = await Promise.all(
+    members.map(({ companyId }) =>
+      transaction.get(companyData(db, companyId).people.where("sameAs", "==", userId)),
+    ),
+  );
 
-  for (const membership of memberships.docs) {
-    const member = memberSchema.parse(membership.data());
+  for (const member of members) {
     transaction.set(
       companyData(db, member.companyId).members.doc(member.id),
       asFormerMember(member),
     );
+  }
+  for (const person of linkedPeople.flatMap(({ docs }) => docs)) {
+    updateMirrored(transaction, person.ref, { name: "", phone: null, firm: null });
   }
   for (const invite of invites.docs) transaction.delete(invite.ref);
   transaction.delete(threadOf(db, userId));

@@ -132,3 +132,12 @@ test("a person's document under a user's id does not make them a member", async 
 
   expect(await outcomeOf(call)).toBe("not-a-member");
 });
+
+test("deleting an account erases the person that it was linked to", async () => {
+  const { id } = await company.addPerson({ name: "Chuy", phone: "555 010 0199", firm: "Ruiz" });
+  await join(await invite({ personId: id }));
+
+  await backend.call(user, "deleteAccount", { companyName: null });
+
+  expect(await company.list("people")).toMatchObject([{ name: "", phone: null, firm: null }]);
+});
