@@ -40,20 +40,10 @@ export async function findTakenCodes(
 }
 
 /**
- * Those of the codes that this tool holds the claim to. Two tools saved by the first release can
- * share a code whose accents are composed differently, and only one of them holds its claim.
+ * The codes that these tools are about to lose and hold the claims to. With no `after`, a tool loses
+ * them all. Two tools saved by the first release can share a code whose accents are composed
+ * differently, and only one of them holds its claim.
  */
-export async function findClaimedBy(
-  transaction: Transaction,
-  data: CompanyData,
-  toolId: string,
-  codes: readonly ToolCode[],
-): Promise<ToolCode[]> {
-  const taken = await findTakenCodes(transaction, data, codes);
-  return taken.filter((code) => code.toolId === toolId);
-}
-
-/** The codes that these tools hold the claims to and are about to lose. With no `after`, that is all of them. */
 export async function findDroppedCodes(
   transaction: Transaction,
   data: CompanyData,

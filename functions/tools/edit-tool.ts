@@ -13,7 +13,7 @@ import { requireOwnPhotos } from "@/functions/photos/sign-urls";
 import { doneBy, logActivity } from "@/functions/shared/activity";
 import {
   claimCodes,
-  findClaimedBy,
+  findDroppedCodes,
   releaseCodes,
   requireFreeCodes,
 } from "@/functions/shared/code-claims";
@@ -43,7 +43,7 @@ export const editTool: Handler<"editTool"> = (backend, caller, { toolId, changes
     checkPhotos(caller, before, after);
     const newCodes = codesOnlyOn(after, before);
     await requireFreeCodes(transaction, data, newCodes);
-    const droppedCodes = await findClaimedBy(transaction, data, toolId, codesOnlyOn(before, after));
+    const droppedCodes = await findDroppedCodes(transaction, data, [{ before, after }]);
 
     const changed = describeEdit(before, after, {
       before: (await readSurvivingCategory(transaction, data, before.categoryId))?.name ?? null,

@@ -8,7 +8,7 @@ async function aPhoneWithImportedTools() {
   const imported = await importFile(backend, site.company, "Name\nRake\nShovel");
   const phone = await phoneOf(site.ana);
   const toolNamed = (wanted) => phone.view.tools.find(({ name }) => name === wanted);
-  await waitUntil(() => toolNamed("Rake"));
+  await waitUntil("the rake is on the phone", () => toolNamed("Rake"));
   phone.link.hang();
   return { ...site, phone, toolNamed, undo: () => undoImport(backend, site.olga, imported) };
 }
@@ -18,7 +18,7 @@ test("a phone that was offline drops an undone import's tools for good", async (
   await undo();
 
   await phone.goOnline();
-  await waitUntil(() => !toolNamed("Rake"));
+  await waitUntil("the rake is gone", () => !toolNamed("Rake"));
   await phone.workspace.saveMirror();
   phone.link.hang();
   await phone.restart();
