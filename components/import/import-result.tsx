@@ -30,6 +30,10 @@ export function ImportResult({
   const navigation = useNavigation();
   const [isAsking, setAsking] = useState(false);
   const [undone, setUndone] = useState<UndoTally | null>(null);
+  const nextStep =
+    run.toolCount > 0
+      ? t("Each tool gets a photo at its first hand-over, or when you edit it.")
+      : t("Everything else is as it was.");
   const text =
     errors.length > 0
       ? t(
@@ -40,7 +44,7 @@ export function ImportResult({
               "{{count}} row was skipped. Save the skipped rows, correct them and import that file.",
           },
         )
-      : t("Each tool gets a photo at its first hand-over, or when you edit it.");
+      : nextStep;
 
   return (
     <Screen

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { Card } from "@/components/ui/card";
 import { Text } from "@/components/ui/text";
 import { FIELD_LABELS } from "@/domain/import/columns";
+import { changeIn } from "@/domain/import/merge/changes";
 import type { ReviewRow } from "@/domain/import/review-rows";
 import { columnName } from "@/domain/import/sheet";
 import { t } from "@/domain/language/words";
@@ -37,7 +38,8 @@ function widthsOf({ sheet, review }: Reviewing): number[] {
 
 function SheetCell({ item, reviewing, column }: ReviewRowProps & { column: number }): ReactElement {
   const field = reviewing.review.columns[column];
-  const change = item.planned?.changes.find((each) => each.field === field);
+  const change =
+    field && item.cells[column] ? changeIn(field, item.planned?.changes ?? []) : undefined;
   const isMarked = Boolean(change) || item.warnings.some((warning) => warning.field === field);
   return (
     <>

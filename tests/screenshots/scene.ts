@@ -30,6 +30,11 @@ export interface Scene {
   steps?(page: Page): Promise<unknown>;
 }
 
+/** For a scene whose steps work only once in a company: it gets a new user at each width. */
+export function withNewUserEachTime(newUser: () => Promise<string>, scene: Scene): Scene[] {
+  return VIEWPORTS.map(({ width }) => ({ ...scene, widths: [width], as: () => newUser() }));
+}
+
 const SCENES_FOLDER = path.join(__dirname, "scenes");
 const load = createRequire(__filename);
 

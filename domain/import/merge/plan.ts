@@ -1,26 +1,19 @@
-import { EXPORT_FIELDS, type ImportField } from "@/domain/import/columns";
-import { cellsOf } from "@/domain/import/exports";
+import { DEFAULT_CURRENCY } from "@/domain/company/currency";
 import type { ImportedTool } from "@/domain/import/imported-tool";
 import type { RowError } from "@/domain/import/sheet";
 import { startOf } from "@/domain/language/dates";
-import { describeHolders } from "@/domain/stock/amounts";
+import type { Mirror } from "@/domain/mirror/mirror";
 import { claimOf, codesOf, codesOnlyOn } from "@/domain/tools/codes";
 import { NO_COST, type ToolCost } from "@/domain/tools/cost";
 import { alreadyOn, asCodeOwner } from "@/domain/tools/taken-code";
 import type { Tool } from "@/domain/tools/tool";
 
 import { applyCost, applyRow, type ImportContext } from "./apply-row";
+import { type CellChange, changesBetween } from "./changes";
 import { codeOwnersAmong, type Inventory, matchRows } from "./match-rows";
-import { type CompanyNames, type Names, namesFor } from "./names";
+import { type CompanyNames, namesFor } from "./names";
 
 export type RowMark = "new" | "changed" | "same";
-
-/** Both are as an export writes them, and "" where there is nothing. */
-export interface CellChange {
-  field: ImportField;
-  before: string;
-  after: string;
-}
 
 export interface PlannedRow {
   tool: ImportedTool;
@@ -52,31 +45,18 @@ export function takenCodeError(
   return null;
 }
 
-const COMPARED_FIELDS = ["holder", ...EXPORT_FIELDS] as const;
-
-function textsOf(tool: Tool, cost: ToolCost, names: Names): string[] {
-  const directory = { ...names, sameAs: new Map() };
-  const cells = { ...cellsOf(tool, cost, directory), holder: describeHolders(tool, directory) };
-  return COMPARED_FIELDS.map((field) => String(cells[field] ?? ""));
-}
-
 function planUpdate(
   row: ImportedTool,
   tool: Tool,
   cost: ToolCost,
   context: ImportContext,
+  currency: string,
 ): PlannedRow {
   const planned = { tool: row, toolId: tool.id };
-  const [toolAfter, costAfter] = [applyRow(tool, row, context), applyCost(cost, row)];
-  if (toolAfter === tool && costAfter === cost) return { ...planned, mark: "same", changes: [] };
+  const after = { tool: applyRow(tool, row, context), cost: applyCost(cost, row) };
+  if (after.tool === tool && after.cost === cost) return { ...planned, mark: "same", changes: [] };
 
-  const was = textsOf(tool, cost, context.names);
-  const now = textsOf(toolAfter, costAfter, context.names);
-  const changes = COMPARED_FIELDS.map((field, position) => ({
-    field,
-    before: was[position] ?? "",
-    after: now[position] ?? "",
-  })).filter(({ before, after }) => before !== after);
+  const changes = changesBetween({ tool, cost }, after, context.names, currency);
   return { ...planned, mark: "changed", changes };
 }
 
@@ -93,10 +73,11 @@ function trialContext(
 
 export function planImport(
   rows: readonly ImportedTool[],
-  inventory: Inventory & CompanyNames,
+  inventory: Inventory & CompanyNames & Pick<Mirror, "company">,
   today: string,
 ): ImportPlan {
   const context = trialContext(rows, inventory, today);
+  const currency = inventory.company?.currency ?? DEFAULT_CURRENCY;
   const matches = matchRows(rows, inventory, context);
   const owners = codeOwnersAmong(inventory.tools);
   const lastImportAt = inventory.tools.reduce(
@@ -110,7 +91,9 @@ export function planImport(
     if (error) {
       plan.errors.push(error);
     } else if (tool) {
-      plan.rows.push(planUpdate(row, tool, inventory.costs.get(tool.id) ?? NO_COST, context));
+      plan.rows.push(
+        planUpdate(row, tool, inventory.costs.get(tool.id) ?? NO_COST, context, currency),
+      );
     } else {
       plan.rows.push({ tool: row, mark: "new", toolId: null, changes: [] });
     }

@@ -55,6 +55,15 @@ describe("matching", () => {
     ]);
   });
 
+  test("a move to another kind of place is listed once", () => {
+    const [row] = planOf(
+      "Name,Vehicle\nDrill,Truck 4",
+      afterImport("Name,Project\nDrill,Pier 9"),
+    ).rows;
+
+    expect(row.changes).toEqual([{ field: "holder", before: "Pier 9", after: "Truck 4" }]);
+  });
+
   test("namesakes are counted", () => {
     expect(marksOf("Name\nShovel\nShovel\nShovel", afterImport("Name\nShovel\nShovel"))).toEqual([
       "same",

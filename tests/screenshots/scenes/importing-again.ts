@@ -1,4 +1,4 @@
-import type { Scene } from "@/tests/screenshots/scene";
+import { type Scene, withNewUserEachTime } from "@/tests/screenshots/scene";
 import { testBackend } from "@/tests/support/backend";
 import { makeCompany } from "@/tests/support/company";
 import { importFile } from "@/tests/support/importing";
@@ -37,7 +37,7 @@ async function pickSecondList(page) {
 
 export const scenes: Scene[] = [
   { ...screen, name: "changed rows", steps: pickSecondList },
-  {
+  ...withNewUserEachTime(adminWhoHasImported, {
     ...screen,
     name: "updated",
     async steps(page) {
@@ -45,8 +45,8 @@ export const scenes: Scene[] = [
       await button(page, "Add 1 and update 2").click();
       await button(page, "Undo").waitFor();
     },
-  },
-  {
+  }),
+  ...withNewUserEachTime(adminWhoHasImported, {
     ...screen,
     name: "recent imports",
     async steps(page) {
@@ -58,5 +58,5 @@ export const scenes: Scene[] = [
       await button(page, "Import another file").click();
       await button(page, "Undo").scrollIntoViewIfNeeded();
     },
-  },
+  }),
 ];
