@@ -14,8 +14,8 @@ import { createReminderTriggers } from "./reminders/triggers";
 import { forReader } from "./shared/reader-locale";
 import { createSupportTriggers } from "./support/triggers";
 
-/** An import of 2,000 rows and the deletion of a company are the calls that need this much. */
-const API_OPTIONS = { timeoutSeconds: 300, memory: "512MiB" } as const;
+/** Deleting a company needs the time. The largest PDF takes half the memory, beside other calls. */
+const API_OPTIONS = { timeoutSeconds: 300, memory: "1GiB" } as const;
 
 /** An entry exports all of these. Firebase names a group's members `records-transfer` and so on. */
 export interface Functions {

@@ -19,13 +19,14 @@ import type { ToolControl } from "./use-tool-form";
 const NONE = "(none)";
 const NEW = "(new)";
 
-function optionsFor(me: Member, { members, projects }: Directory): PickerOption[] {
+function optionsFor(me: Member, { members, people, projects }: Directory): PickerOption[] {
+  const crew = [...members.values(), ...people.values()];
   return [
     { value: me.id, label: t("Me"), icon: HOLDER_ICONS.member },
     { value: NONE, label: t("Unassigned"), icon: HOLDER_ICONS.none, tone: "green" },
     { value: NEW, label: t("New project"), icon: "add" },
     ...projectOptions([...projects.values()].filter(({ status }) => status === "active")),
-    ...memberOptions([...members.values()].filter(({ id, active }) => active && id !== me.id)),
+    ...memberOptions(crew.filter(({ id, active }) => active && id !== me.id)),
   ];
 }
 
