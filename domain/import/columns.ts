@@ -69,9 +69,13 @@ export const SERVICE_FIELDS = {
 } as const satisfies Record<ScheduledType, Record<string, ImportField>>;
 
 export const DAY_FIELDS: readonly ImportField[] = [
-  "lostOn", "purchasedOn", "returnBy",
+  "lostOn",
+  "purchasedOn",
+  "returnBy",
   ...Object.values(SERVICE_FIELDS).flatMap(({ last, next }) => [last, next]),
 ];
+
+export const NUMBER_FIELDS: readonly ImportField[] = ["stockAmount", "reorderLevel", "cost"];
 
 export const FIELD_LABELS: Record<ImportField, () => string> = {
   name: () => t("Name"),

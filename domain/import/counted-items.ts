@@ -1,7 +1,11 @@
+import { SCHEDULED_TYPES } from "@/domain/due/schedule";
+import { t } from "@/domain/language/words";
 import { sumOf } from "@/domain/stock/stock";
 import { fold } from "@/domain/tool-search";
 import { claimOf, codesOf } from "@/domain/tools/codes";
 
+import { type CellWarning, cellWarning } from "./cells/row-cells";
+import { type ImportField, SERVICE_FIELDS } from "./columns";
 import { countsPieces, type ImportedStock, type ImportedTool } from "./imported-tool";
 
 /** Lists give a quantity of 1 to every ordinary tool. */
@@ -18,7 +22,11 @@ function likenessOf(tool: ImportedTool): string {
   const { name, brand, model, stock, status } = tool;
   const unit = stock && !countsPieces(stock.unit) ? stock.unit : null;
   const troubles = Object.entries(status ?? {}).filter(([, value]) => value);
-  return JSON.stringify([[name, brand, model, unit].map((text) => fold(text ?? "")), codesOf(tool).map(claimOf), troubles]);
+  return JSON.stringify([
+    [name, brand, model, unit].map((text) => fold(text ?? "")),
+    codesOf(tool).map(claimOf),
+    troubles,
+  ]);
 }
 
 function amountsByHolder(rows: readonly ImportedTool[]): ImportedStock["amounts"] {
@@ -30,25 +38,99 @@ function amountsByHolder(rows: readonly ImportedTool[]): ImportedStock["amounts"
   return [...amounts.values()];
 }
 
+/** A later row of a counted item fills in what the rows before it left blank. */
+function withBlanksFilled(item: ImportedTool, later: ImportedTool): ImportedTool {
+  return {
+    ...item,
+    description: item.description || later.description,
+    category: item.category ?? later.category,
+    problem: item.problem || later.problem,
+    rental: item.rental ?? later.rental,
+    stock: item.stock && {
+      ...item.stock,
+      reorderLevel: item.stock.reorderLevel ?? later.stock?.reorderLevel ?? null,
+    },
+    cost: {
+      costCents: item.cost.costCents ?? later.cost.costCents,
+      purchasedOn: item.cost.purchasedOn ?? later.cost.purchasedOn,
+      supplier: item.cost.supplier ?? later.cost.supplier,
+    },
+    intervals: { ...later.intervals, ...item.intervals },
+    lastDates: { ...later.lastDates, ...item.lastDates },
+    nextDates: { ...later.nextDates, ...item.nextDates },
+  };
+}
+
+/** What a counted item has only one of, however many rows it has. */
+function sharedValuesOf(tool: ImportedTool): Map<ImportField, unknown> {
+  return new Map<ImportField, unknown>([
+    ["category", tool.category?.toLowerCase()],
+    ["problem", tool.problem],
+    ["rentedFrom", tool.rental?.vendor],
+    ["returnBy", tool.rental?.returnBy],
+    ["reorderLevel", tool.stock?.reorderLevel],
+    ["cost", tool.cost.costCents],
+    ["purchasedOn", tool.cost.purchasedOn],
+    ["supplier", tool.cost.supplier],
+    ...SCHEDULED_TYPES.flatMap((type): [ImportField, unknown][] => [
+      [SERVICE_FIELDS[type].interval, tool.intervals[type]],
+      [SERVICE_FIELDS[type].last, tool.lastDates[type]],
+      [SERVICE_FIELDS[type].next, tool.nextDates[type]],
+    ]),
+  ]);
+}
+
+/** A warning for each cell of a row that its counted item can't keep. */
+function cellsLeftOut(tool: ImportedTool, item: ImportedTool): CellWarning[] {
+  const kept = sharedValuesOf(item);
+  const warnings = [...sharedValuesOf(tool)]
+    .filter(([field, value]) => value && JSON.stringify(value) !== JSON.stringify(kept.get(field)))
+    .map(([field]) =>
+      cellWarning(
+        tool.row,
+        field,
+        t("An earlier row of this item says otherwise, so it is left out."),
+      ),
+    );
+  if (!tool.at) return warnings;
+  return [
+    ...warnings,
+    cellWarning(
+      tool.row,
+      "stockAmount",
+      t("An amount has one holder, so it goes to the person and the place is left out."),
+    ),
+  ];
+}
+
 interface JoinedRows {
   tools: ImportedTool[];
+  warnings: CellWarning[];
   /** For each later row of a counted item, the item's first row. */
   firstRows: Map<number, number>;
 }
 
 /**
  * Makes one item of the rows that count the same thing, and single tools of the rest. Our own export
- * says which rows belong together, by a mark that they share.
+ * says which rows belong together, by a mark that they share. What a list holds as stock is used up,
+ * and is counted even when one is left.
  */
-export function joinCountedItems(rows: readonly ImportedTool[], markOf: (row: number) => string | null): JoinedRows {
+export function joinCountedItems(
+  rows: readonly ImportedTool[],
+  markOf: (row: number) => string | null,
+  isStock: boolean,
+): JoinedRows {
   const firstDescriptions = new Map<string, string>();
   function keyOf(tool: ImportedTool): string | number {
     if (!tool.stock) return tool.row;
-    if (tool.stock.comesBack !== null) return markOf(tool.row) ? `${markOf(tool.row)} ${tool.name}` : tool.row;
+    if (tool.stock.comesBack !== null)
+      return markOf(tool.row) ? `${markOf(tool.row)} ${tool.name}` : tool.row;
     // Cords described as "50 ft" and as "100 ft" are two items, but a blank description differs from none.
     const likeness = likenessOf(tool);
     if (!firstDescriptions.get(likeness)) firstDescriptions.set(likeness, tool.description);
-    return tool.description === firstDescriptions.get(likeness) ? likeness : likeness + tool.description;
+    return tool.description === firstDescriptions.get(likeness)
+      ? likeness
+      : likeness + tool.description;
   }
 
   const groups = new Map<string | number, ImportedTool[]>();
@@ -58,13 +140,18 @@ export function joinCountedItems(rows: readonly ImportedTool[], markOf: (row: nu
   }
 
   const firstRows = new Map<number, number>();
+  const warnings: CellWarning[] = [];
   const tools = [...groups.values()].flatMap((group): ImportedTool[] => {
-    const [first, ...later] = group;
-    if (!first?.stock || !group.some(isCounted)) return group.map((tool) => ({ ...tool, stock: null }));
-    for (const { row } of later) firstRows.set(row, first.row);
-    const description = group.find((tool) => tool.description)?.description ?? "";
-    const cost = group.find((tool) => tool.cost.costCents !== null)?.cost ?? first.cost;
-    return [{ ...first, description, cost, at: null, stock: { ...first.stock, amounts: amountsByHolder(group) } }];
+    const item = group.reduce(withBlanksFilled);
+    const isLastInStock = isStock && group.length === 1 && !item.serialNumber;
+    if (!item.stock || !(isLastInStock || group.some(isCounted)))
+      return group.map((tool) => ({ ...tool, stock: null }));
+    for (const { row } of group.slice(1)) firstRows.set(row, item.row);
+    warnings.push(...group.flatMap((tool) => cellsLeftOut(tool, item)));
+    const comesBack = item.stock.comesBack ?? (isStock ? false : null);
+    return [
+      { ...item, at: null, stock: { ...item.stock, comesBack, amounts: amountsByHolder(group) } },
+    ];
   });
-  return { tools: tools.sort((a, b) => a.row - b.row), firstRows };
+  return { tools: tools.sort((a, b) => a.row - b.row), warnings, firstRows };
 }

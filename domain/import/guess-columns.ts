@@ -3,10 +3,11 @@ import {
   DAY_FIELDS,
   IMPORT_FIELDS,
   type ImportField,
+  NUMBER_FIELDS,
   SERVICE_FIELDS,
 } from "./columns";
 import { isDay } from "./cells/day-cell";
-import { isFiller } from "./cells/text-cell";
+import { inNormalWidth, isFiller } from "./cells/text-cell";
 import { type Heading, readHeading } from "./headings";
 import { exportedFieldOf, isOwnExport } from "./own-export";
 import type { Sheet } from "./sheet";
@@ -25,6 +26,9 @@ function shareOf(values: readonly string[], test: (value: string, at: number) =>
 
 const hasDigit = (value: string): boolean => /\d/.test(value);
 const isCount = (value: string): boolean => /^-?\d[\d\s.,]*[a-zñ .]*$/i.test(value);
+const hasCents = (value: string): boolean => /[.,]\d\d$/.test(value);
+const isName = (value: string): boolean =>
+  /\p{L}/u.test(value) && !isDay(value) && !YES_OR_NO.test(value);
 const isWords = (value: string): boolean =>
   /\p{L}{2}/u.test(value) && (/\s/.test(value) || !hasDigit(value)) && !isDay(value);
 
@@ -53,12 +57,10 @@ function fitOf(field: ImportField, values: readonly string[], heading: Heading):
       return Math.max(shareOf(values, isWords), POOR_FIT) * (distinct === 1 ? 0.5 : 1);
     case "brand":
     case "supplier":
-    case "crewMember":
     case "stockUnit":
-      return shareOf(
-        values,
-        (value) => /\p{L}/u.test(value) && !isDay(value) && !YES_OR_NO.test(value),
-      );
+      return shareOf(values, isName);
+    case "crewMember":
+      return shareOf(values, isName) * Math.max(shareOf(values, isWords), 0.5);
     case "holder":
     case "project":
     case "yard":
@@ -87,12 +89,20 @@ interface Candidate {
 function candidatesOf({ headings, rows }: Sheet): Candidate[] {
   const step = Math.ceil(rows.length / ROWS_SAMPLED);
   const sample = rows.filter(({ fault }, at) => !fault && at % step === 0);
+  const hasUnits = headings.some((text) => readHeading(text).weights.stockUnit);
 
   return headings.flatMap((text, column) => {
     const heading = readHeading(text);
-    const values = sample.map(({ cells }) => cells[column] ?? "").filter((cell) => !isFiller(cell));
+    const values = sample
+      .map(({ cells }) => inNormalWidth(cells[column] ?? ""))
+      .filter((cell) => !isFiller(cell));
     const fullness = 0.7 + (0.3 * values.length) / Math.max(sample.length, 1);
+    // "Qty damaged" is not the quantity, nor "Repair cost" the cost.
+    const isAboutTrouble = heading.isKnown && guessStatus(text) !== "fine";
+    const isMoney = heading.isAbout("amount") && !hasUnits && values.every(hasCents);
     return IMPORT_FIELDS.flatMap((field) => {
+      if (isAboutTrouble && NUMBER_FIELDS.includes(field)) return [];
+      if (isMoney && field === "stockAmount") return [];
       const weight = heading.weights[field];
       const evidence = weight ? weight * fitOf(field, values, heading) : 0;
       return evidence < LEAST_EVIDENCE

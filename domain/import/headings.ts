@@ -34,6 +34,8 @@ const RULES: Rule[] = [
   [["reorder"], { reorderLevel: 4 }],
   [["quantity"], { stockAmount: 4 }],
   [["total"], {}],
+  [["cost", "number"], {}],
+  [["cost", "account"], {}],
   [["cost"], { cost: 4 }],
   [["value"], { cost: 2 }],
   [["purchase", "from"], { supplier: 4 }],

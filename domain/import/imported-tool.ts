@@ -39,7 +39,7 @@ const importedStockSchema = z.object({
     .max(MAX_IMPORT_ROWS),
   unit: optionalNameField,
   reorderLevel: stockAmountField.nullable(),
-  /** Only our own export says. */
+  /** Only our own export says, or a column headed as stock, which is used up. */
   comesBack: z.boolean().nullable(),
 });
 export type ImportedStock = z.infer<typeof importedStockSchema>;

@@ -5,6 +5,7 @@ import { type CellWarning, RowCells } from "./cells/row-cells";
 import { type Choices, NO_CHOICES } from "./choices";
 import type { Columns } from "./columns";
 import { joinCountedItems } from "./counted-items";
+import { readHeading } from "./headings";
 import { type ImportedTool, importedToolSchema } from "./imported-tool";
 import { readRow, standInName } from "./read-row";
 import { withCodesOnce, withoutRepeatedCodes } from "./repeated-codes";
@@ -90,13 +91,18 @@ export function previewImport(
   const statusCells = new Map(
     sheet.rows.map(({ row, cells }) => [row, cells[columns.indexOf("status")]]),
   );
-  const counted = joinCountedItems(read.tools, (row) => splitNumberIn(statusCells.get(row) ?? ""));
+  const isStock = readHeading(reading.headingOf("stockAmount")).isAbout("stock");
+  const counted = joinCountedItems(
+    read.tools,
+    (row) => splitNumberIn(statusCells.get(row) ?? ""),
+    isStock,
+  );
   const joined = choices.dropsRepeatedCodes ? withCodesOnce(counted.tools) : counted.tools;
   const { tools, repeats } = withoutRepeatedCodes(joined);
   return {
     tools,
     errors: [...read.errors, ...repeats].sort((a, b) => a.row - b.row),
-    warnings: read.warnings,
+    warnings: [...read.warnings, ...counted.warnings].sort((a, b) => a.row - b.row),
     unticked: read.unticked,
     firstRows: counted.firstRows,
     mendable: { names: read.nameableCount, codes: repeats.length },

@@ -3,12 +3,18 @@ import { MAX_NAME_LENGTH } from "@/domain/limits";
 import { fold } from "@/domain/tool-search";
 
 import { type DayOrder, dayOrderOf, readsTwoWays } from "./cells/day-cell";
-import { type FindHolder, guessKind, holderFinder, type KnownHolders, nameKeyOf } from "./cells/holder-cell";
+import {
+  type FindHolder,
+  guessKind,
+  holderFinder,
+  type KnownHolders,
+  nameKeyOf,
+} from "./cells/holder-cell";
 import { type DecimalMark, decimalMarkOf } from "./cells/number-cell";
 import { guessStatus, statusFrom, type StatusMeaning } from "./cells/status-meaning";
 import { shortened } from "./cells/text-cell";
 import type { Choices } from "./choices";
-import { type Columns, DAY_FIELDS, type ImportField } from "./columns";
+import { type Columns, DAY_FIELDS, type ImportField, NUMBER_FIELDS } from "./columns";
 import type { ImportedStatus, NamedHolder, NewHolderKind } from "./imported-tool";
 import { isOwnExport } from "./own-export";
 import type { Sheet } from "./sheet";
@@ -69,8 +75,12 @@ export class SheetReading {
     return this.dayOrders.get(field) ?? null;
   }
 
+  /** A column that doesn't tell follows the sheet's other numbers. */
   decimalMarkOf(field: ImportField): DecimalMark | null {
-    if (!this.decimalMarks.has(field)) this.decimalMarks.set(field, decimalMarkOf(this.valuesOf(field)));
+    if (!this.decimalMarks.has(field)) {
+      const sheetMark = decimalMarkOf(NUMBER_FIELDS.flatMap((each) => this.valuesOf(each)));
+      this.decimalMarks.set(field, decimalMarkOf(this.valuesOf(field)) ?? sheetMark);
+    }
     return this.decimalMarks.get(field) ?? (this.isOwnExport ? "." : null);
   }
 
@@ -85,7 +95,11 @@ export class SheetReading {
     const noted = this.newNames.get(key);
     if (noted) return noted.holder;
 
-    const guess: NamedHolder = { type: "new", kind: exportedKind ?? guessKind(name, columnKind), name };
+    const guess: NamedHolder = {
+      type: "new",
+      kind: exportedKind ?? guessKind(name, columnKind),
+      name,
+    };
     const chosen = this.chosenHolders.get(key);
     const holder = chosen === undefined ? guess : chosen;
     this.newNames.set(key, { key, name, holder });
@@ -95,7 +109,12 @@ export class SheetReading {
   statusNamed(text: string): ImportedStatus {
     if (this.isOwnExport) return readStatusCell(text);
     const key = fold(text).trim();
-    const word = this.statusWords.get(key) ?? { key, text, rowCount: 0, meaning: this.chosenStatuses.get(key) ?? guessStatus(text) };
+    const word = this.statusWords.get(key) ?? {
+      key,
+      text,
+      rowCount: 0,
+      meaning: this.chosenStatuses.get(key) ?? guessStatus(text),
+    };
     this.statusWords.set(key, { ...word, rowCount: word.rowCount + 1 });
     return statusFrom(word.meaning);
   }

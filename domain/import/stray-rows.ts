@@ -1,5 +1,6 @@
 import { t } from "@/domain/language/words";
 
+import { readNumber } from "./cells/number-cell";
 import { filledCells } from "./header-row";
 import { readHeading } from "./headings";
 import type { SheetRow } from "./sheet";
@@ -10,6 +11,23 @@ const TOTAL = /^(?:grand? |sub[- ]?|sous[- ])?tota(?:le?s?|ux)\b(?: g[eé]n[eé]
 function isTotal(text: string): boolean {
   const [match, ofWhat = "", colon] = TOTAL.exec(text) ?? [];
   return match !== undefined && (colon === ":" || readHeading(ofWhat).clarity === 1);
+}
+
+/** Smaller numbers, such as line numbers and counts, add up by chance. */
+const LEAST_SUM = 100;
+
+/** True if one of the row's numbers is the sum of two or more of those just above it. */
+function addsUp({ cells }: SheetRow, above: readonly SheetRow[]): boolean {
+  return cells.some((cell, column) => {
+    let rest = readNumber(cell, null) ?? 0;
+    if (rest < LEAST_SUM) return false;
+    let count = 0;
+    while (rest > 0.005 && count < above.length) {
+      count += 1;
+      rest -= readNumber(above.at(-count)?.cells[column] ?? "", null) ?? 0;
+    }
+    return count > 1 && Math.abs(rest) < 0.005;
+  });
 }
 
 function isInCapitals(text: string): boolean {
@@ -32,10 +50,15 @@ function isSectionTitle(row: SheetRow, next: SheetRow | undefined, nameColumn: n
 /** The rows that seem not to be tools, each with the reason. They start unticked. */
 export function strayRows(rows: readonly SheetRow[], nameColumn: number): Map<number, string> {
   const reasons = new Map<number, string>();
+  let sectionStart = 0;
   for (const [position, row] of rows.entries()) {
     const name = row.cells[nameColumn] ?? "";
     const label = /\p{L}/u.test(name) ? name : (filledCells(row)[0] ?? "");
-    if (isTotal(label)) reasons.set(row.row, t("This looks like a line of totals, not a tool."));
+    const mayBeTotal = TOTAL.test(label);
+    const isSum = mayBeTotal && addsUp(row, rows.slice(sectionStart, position));
+    if (mayBeTotal) sectionStart = position;
+    if (isSum || isTotal(label))
+      reasons.set(row.row, t("This looks like a line of totals, not a tool."));
     else if (isSectionTitle(row, rows[position + 1], nameColumn))
       reasons.set(row.row, t("This looks like a heading, not a tool."));
   }

@@ -5,11 +5,26 @@ import { plusDays } from "@/domain/due/interval";
 import { dayOf } from "@/domain/language/dates";
 import { fold } from "@/domain/tool-search";
 
+import { inNormalWidth } from "./text-cell";
+
 export const dayOrderSchema = z.enum(["monthFirst", "dayFirst"]);
 export type DayOrder = z.infer<typeof dayOrderSchema>;
 
 /** How each month starts in English, Spanish and French. */
-const MONTHS = [/^(jan|ene)/, /^fe[bv]/, /^mar/, /^a[pbv]r/, /^ma[yi]/, /^jui?n/, /^jui?l/, /^(aug|ago|aou)/, /^se[pt]/, /^oct/, /^nov/, /^d[ei]c/];
+const MONTHS = [
+  /^(jan|ene)/,
+  /^fe[bv]/,
+  /^mar/,
+  /^a[pbv]r/,
+  /^ma[yi]/,
+  /^jui?n/,
+  /^jui?l/,
+  /^(aug|ago|aou)/,
+  /^se[pt]/,
+  /^oct/,
+  /^nov/,
+  /^d[ei]c/,
+];
 const TIME_OF_DAY = /[T\s]\d{1,2}:\d{2}.*$/;
 const LONGEST_DATE = 50;
 
@@ -20,7 +35,11 @@ const DAY_COUNT = /^[345]\d{4}$/;
 function dayFrom(year: string, month: string | number, day: string): string | null {
   if (year.length !== 2 && year.length !== 4) return null;
   const century = Number(year) < 70 ? 2000 : 1900;
-  const parts = [Number(year) + (year.length === 2 ? century : 0), Number(month) - 1, Number(day)] as const;
+  const parts = [
+    Number(year) + (year.length === 2 ? century : 0),
+    Number(month) - 1,
+    Number(day),
+  ] as const;
   return isExists(...parts) ? dayOf(new Date(...parts)) : null;
 }
 
@@ -29,7 +48,9 @@ export function readDay(cell: string, order: DayOrder): string | null {
   if (cell.length > LONGEST_DATE) return null;
   if (DAY_COUNT.test(cell)) return plusDays(SPREADSHEET_EPOCH, Number(cell));
 
-  const text = cell.replace(TIME_OF_DAY, "").replace(/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3");
+  const text = inNormalWidth(cell)
+    .replace(TIME_OF_DAY, "")
+    .replace(/^(\d{4})(\d\d)(\d\d)$/, "$1-$2-$3");
   const [first, second, third, ...more] = text.match(/\d+/g) ?? [];
   if (!first || !second || more.length > 0) return null;
   const isYearFirst = first.length === 4;

@@ -11,16 +11,28 @@ import type { CodeField } from "@/domain/tools/codes";
 
 import { readDay, readsTwoWays } from "./day-cell";
 import { readInterval, readNumber } from "./number-cell";
-import { isCodeFiller, isFiller, shortened } from "./text-cell";
+import { isCodeFiller, isDitto, isFiller, shortened } from "./text-cell";
 
 const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
 const SPREADSHEET_ERROR = /^#(REF!|VALUE!|NAME\?|DIV\/0!|NUM!|NULL!|#{3,})$/;
 const RULED_LINE = /^[-=_*`]*$/;
 const LONGEST_QUOTE = 40;
+/** What a tool never takes from the row above it. */
+const OWN_FIELDS: readonly ImportField[] = [
+  "id",
+  "serialNumber",
+  "internalNumber",
+  "tagCode",
+  "description",
+];
 
 /** About a cell that was left out or cut short. Its tool is still imported. */
 export interface CellWarning extends RowError {
   field: ImportField;
+}
+
+export function cellWarning(row: number, field: ImportField, problem: string): CellWarning {
+  return { row, field, message: `${FIELD_LABELS[field]()}: ${problem}` };
 }
 
 /** Reads one row's cells as values. A cell that can't be read counts as blank, and leaves a warning. */
@@ -39,17 +51,12 @@ export class RowCells {
   }
 
   warn(field: ImportField, problem: string): null {
-    this.warnings.set(field, {
-      row: this.row.row,
-      field,
-      message: `${FIELD_LABELS[field]()}: ${problem}`,
-    });
+    this.warnings.set(field, cellWarning(this.row.row, field, problem));
     return null;
   }
 
   text(field: ImportField): string {
-    const column = this.reading.columns.indexOf(field);
-    const text = column < 0 ? "" : (this.row.cells[column] ?? "");
+    const text = this.cell(field);
     if (text === "" || this.isExported) return text;
     if (SPREADSHEET_ERROR.test(text)) return this.leaveOut(field, text) ?? "";
     if (field === "description") return text;
@@ -112,6 +119,16 @@ export class RowCells {
 
   interval(field: ImportField): Interval | null {
     return this.read(field, (text) => readInterval(text, this.reading.headingOf(field)));
+  }
+
+  private cell(field: ImportField): string {
+    const column = this.reading.columns.indexOf(field);
+    const cell = column < 0 ? "" : (this.row.cells[column] ?? "");
+    if (!isDitto(cell) || OWN_FIELDS.includes(field) || this.isExported) return cell;
+    const above = this.reading.sheet.rows.findLast(
+      ({ row, cells }) => row < this.row.row && !isDitto(cells[column] ?? ""),
+    );
+    return above?.cells[column] ?? "";
   }
 
   private read<Value>(

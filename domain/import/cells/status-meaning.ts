@@ -40,7 +40,12 @@ const STATUS_WORDS: [StatusMeaning, RegExp][] = [
   ],
   [
     "broken",
-    /\b(broken?|damaged|defect\w+|faulty|failed|dead|unserviceable|inoperable|not? (work|funcion|sirve)\w*|out of (service|order)|(needs?|awaiting) repair|repairs? (needed|required)|(danad|averiad|descompuest|rot|mal)[oa]|fuera de servicio|(por|para|a) repar[ae]r|cassee?|brisee?|en panne|hors service|hs|endommagee?)s?\b/,
+    /\b(broken?|damaged|defect\w+|faulty|failed|dead|out of (service|order)|(needs?|awaiting) repair|repairs? (needed|required)|(danad|averiad|descompuest|rot|mal)[oa]|fuera de servicio|(por|para|a) repar[ae]r|cassee?|brisee?|en panne|hors service|h ?s|endommagee?)s?\b/,
+  ],
+  // A word for working, denied: "won't start", "non-functional", "inservible", "ne marche pas".
+  [
+    "broken",
+    /\b(not? |non ?|ne |(does|do|wo|is)n ?t |in|un)(work|start|run|func[tc]ion|fonctionn|opera|usable|utili[sz]able|serviceable|servible|sirve|marche|demarre)/,
   ],
   [
     "inRepair",

@@ -16,6 +16,16 @@ export function isCodeFiller(text: string): boolean {
   return CODE_FILLER.test(text);
 }
 
+/** Stands for the cell above it. */
+export function isDitto(text: string): boolean {
+  return /^(["“”〃]|ditto|[ií]dem|same( as above)?)\.?$/i.test(text);
+}
+
+/** Some keyboards type 1,250 as the full-width １，２５０. */
+export function inNormalWidth(text: string): string {
+  return text.replace(/[\uFF01-\uFF5E]/g, (character) => character.normalize("NFKC"));
+}
+
 /** The start of a text, to the end of a word if it can be. */
 export function shortened(text: string, limit: number): string {
   if (text.length <= limit) return text;
