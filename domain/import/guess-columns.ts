@@ -7,6 +7,7 @@ import {
   SERVICE_FIELDS,
 } from "./columns";
 import { isDay } from "./cells/day-cell";
+import { HOLDER_COLUMNS } from "./cells/holder-cell";
 import { inNormalWidth, isFiller } from "./cells/text-cell";
 import { type Heading, readHeading } from "./headings";
 import { exportedFieldOf, isOwnExport } from "./own-export";
@@ -61,6 +62,9 @@ function fitOf(field: ImportField, values: readonly string[], heading: Heading):
       return shareOf(values, isName);
     case "crewMember":
       return shareOf(values, isName) * Math.max(shareOf(values, isWords), 0.5);
+    case "model":
+      // "Model year" holds years.
+      return heading.isAbout("year") ? shareOf(values, isWords) : 1;
     case "holder":
     case "project":
     case "yard":
@@ -89,6 +93,10 @@ interface Candidate {
 function candidatesOf({ headings, rows }: Sheet): Candidate[] {
   const step = Math.ceil(rows.length / ROWS_SAMPLED);
   const sample = rows.filter(({ fault }, at) => !fault && at % step === 0);
+  // Under "Yard", "Truck 1" and "Truck 2", 4 is how many each has, and not a holder's name.
+  const hasColumnPerHolder = headings.some(
+    (text) => hasDigit(text) && readHeading(text).isAbout("vehicle"),
+  );
   const hasUnits = headings.some((text) => readHeading(text).weights.stockUnit);
 
   return headings.flatMap((text, column) => {
@@ -100,7 +108,9 @@ function candidatesOf({ headings, rows }: Sheet): Candidate[] {
     // "Qty damaged" is not the quantity, nor "Repair cost" the cost.
     const isAboutTrouble = heading.isKnown && guessStatus(text) !== "fine";
     const isMoney = heading.isAbout("amount") && !hasUnits && values.every(hasCents);
+    const isTally = hasColumnPerHolder && values.every((value) => /^\d+$/.test(value));
     return IMPORT_FIELDS.flatMap((field) => {
+      if (isTally && HOLDER_COLUMNS.some((holder) => holder.field === field)) return [];
       if (isAboutTrouble && NUMBER_FIELDS.includes(field)) return [];
       if (isMoney && field === "stockAmount") return [];
       const weight = heading.weights[field];

@@ -143,6 +143,11 @@ export function readHeading(text: string): Heading {
   };
 }
 
+export function isLastNameHeading(text: string): boolean {
+  const { isAbout } = readHeading(text);
+  return isAbout("surname") || (isAbout("last") && isAbout("name"));
+}
+
 /** From 0 to 1. "Serial" is surely a heading, while "Yard" and "Power tools" may well be values. */
 export function headingLikeness(text: string): number {
   const { weights, isKnown, clarity } = readHeading(text);

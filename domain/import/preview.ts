@@ -114,7 +114,9 @@ export function previewImport(
     statusWords: [...reading.statusWords.values()],
     dayQuestions: reading.dayQuestions,
     columnsLeftOut: columns.flatMap((field, column) =>
-      field === null && firstValueIn(sheet, column) ? [columnName(sheet, column)] : [],
+      field === null && column !== reading.lastNameColumn && firstValueIn(sheet, column)
+        ? [columnName(sheet, column)]
+        : [],
     ),
   };
 }

@@ -68,10 +68,17 @@ function isPerson(holder: NamedHolder): boolean {
   return holder.type === "new" ? holder.kind === "person" : holder.type !== "project";
 }
 
+/** With the last name, where that has a column of its own. */
+function crewMemberIn(cells: RowCells): string {
+  const name = cells.text("crewMember");
+  const lastName = cells.row.cells[cells.reading.lastNameColumn] ?? "";
+  return name && !isFiller(lastName) ? `${name} ${lastName}` : name;
+}
+
 function holdersIn(cells: RowCells): Pick<ImportedTool, "holder" | "at"> {
   const found: { person?: NamedHolder; place?: NamedHolder } = {};
   for (const { field, kind } of HOLDER_COLUMNS) {
-    const text = cells.text(field);
+    const text = field === "crewMember" ? crewMemberIn(cells) : cells.text(field);
     // Under "Truck #", 4 is Truck 4.
     const [word = ""] = /\p{L}+/u.exec(cells.reading.headingOf(field)) ?? [];
     const isBareNumber = kind === "vehicle" && /^\d+$/.test(text) && !cells.isExported;

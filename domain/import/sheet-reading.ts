@@ -15,6 +15,7 @@ import { guessStatus, statusFrom, type StatusMeaning } from "./cells/status-mean
 import { shortened } from "./cells/text-cell";
 import type { Choices } from "./choices";
 import { type Columns, DAY_FIELDS, type ImportField, NUMBER_FIELDS } from "./columns";
+import { isLastNameHeading } from "./headings";
 import type { ImportedStatus, NamedHolder, NewHolderKind } from "./imported-tool";
 import { isOwnExport } from "./own-export";
 import type { Sheet } from "./sheet";
@@ -44,6 +45,8 @@ export interface DayQuestion {
 /** What is decided once for a whole sheet, by the admin or by a guess. It notes the names and statuses that rows ask about. */
 export class SheetReading {
   readonly isOwnExport: boolean;
+  /** The unused column just after the crew member's, if it holds last names, or else -1. */
+  readonly lastNameColumn: number;
   readonly dayQuestions: DayQuestion[] = [];
   readonly newNames = new Map<string, NewName>();
   readonly statusWords = new Map<string, StatusWord>();
@@ -61,6 +64,12 @@ export class SheetReading {
     company: KnownHolders,
   ) {
     this.isOwnExport = isOwnExport(sheet.headings);
+    const afterCrew = columns.indexOf("crewMember") + 1;
+    const hasLastNames =
+      afterCrew > 0 &&
+      columns[afterCrew] === null &&
+      isLastNameHeading(sheet.headings[afterCrew] ?? "");
+    this.lastNameColumn = hasLastNames ? afterCrew : -1;
     this.findHolder = holderFinder(company);
     this.chosenHolders = new Map(choices.holders);
     this.chosenStatuses = new Map(choices.statuses);

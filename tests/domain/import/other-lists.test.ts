@@ -92,3 +92,19 @@ test.each(["Doesn't work", "Non-functional", "Inservible", "No operativo", "Ne f
     expect(guessStatus(cell)).toBe("broken");
   },
 );
+
+test("two people with one first name are told apart by a column of last names", () => {
+  const file = "Tool,Employee First Name,Employee Last Name\nDrill 1,Juan,Perez\nSaw 2,Juan,Lopez";
+  expect(importedValues("holder", file)).toMatchObject([
+    { name: "Juan Perez" },
+    { name: "Juan Lopez" },
+  ]);
+});
+
+test("a count under a holder's name is not another holder", () => {
+  expect(importedValues("holder", "Item,Yard,Truck 1,Truck 2\nCord,10,4,3")).toEqual([null]);
+});
+
+test("a model year is not the model", () => {
+  expect(importedValues("model", "Name,Model Year\nLift,2020")).toEqual([null]);
+});
