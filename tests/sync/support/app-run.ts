@@ -87,7 +87,9 @@ export class AppRun {
         const call = { name, target: args[["copyIn", "download", "put"].includes(name) ? 1 : 0] };
         if (this.diesAt(call, "before")) return forever();
         this.calls.push(call);
-        const result = await method(...args);
+        // A dead app hears of neither success nor failure.
+        const result = method(...args);
+        await Promise.allSettled([result]);
         return this.diesAt(call, "after") ? forever() : result;
       },
     ]);
