@@ -1,8 +1,4 @@
-import {
-  type InitialState,
-  NavigationContainer,
-  useNavigationContainerRef,
-} from "@react-navigation/native";
+import { type InitialState, NavigationContainer } from "@react-navigation/native";
 import * as SplashScreen from "expo-splash-screen";
 import { type ReactElement, type ReactNode, useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -91,15 +87,13 @@ function Screens({ localeTag, isInCompany }: ScreensProps): ReactElement {
   const { webUrl } = useServices().settings;
   const { isWide } = useLayout();
   useMailLocale(localeTag);
-  const navigation = useNavigationContainerRef();
-  const [start, setStart] = useState<{ localeTag: string; state?: InitialState }>({ localeTag });
-  if (start.localeTag !== localeTag) setStart({ localeTag, state: navigation.getRootState() });
+  const [openScreens, setOpenScreens] = useState<InitialState>();
 
   return (
     <NavigationContainer
-      key={start.localeTag}
-      ref={navigation}
-      initialState={start.state}
+      key={localeTag}
+      initialState={openScreens}
+      onStateChange={setOpenScreens}
       theme={navigationTheme}
       linking={createLinking(webUrl, { hasSidebar: isWide, isInCompany })}
       documentTitle={{ formatter: formatDocumentTitle }}

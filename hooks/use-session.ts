@@ -4,6 +4,8 @@ import { useStore } from "zustand";
 import type { User } from "@/domain/account/user";
 import type { Session, SessionState } from "@/sync/session";
 
+import { WorkspaceContext } from "./use-workspace";
+
 export const SessionContext = createContext<Session | null>(null);
 
 export function useSession(): Session {
@@ -19,4 +21,8 @@ export function useSessionState(): SessionState {
 export function useUser(): User | null {
   const state = useSessionState();
   return "user" in state ? state.user : null;
+}
+
+export function useIsCompanyLoaded(): boolean {
+  return use(WorkspaceContext) !== null;
 }

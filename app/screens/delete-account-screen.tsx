@@ -1,4 +1,4 @@
-import { type ReactElement, use, useState } from "react";
+import { type ReactElement, useState } from "react";
 
 import { MemberDeletion } from "@/components/account/member-deletion";
 import { UserDeletion } from "@/components/account/user-deletion";
@@ -11,8 +11,7 @@ import { LONG_CALL } from "@/domain/operations/company";
 import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 import { useLeaveScreen } from "@/hooks/use-leave-screen";
-import { useSession, useUser } from "@/hooks/use-session";
-import { WorkspaceContext } from "@/hooks/use-workspace";
+import { useIsCompanyLoaded, useSession, useUser } from "@/hooks/use-session";
 
 /** The user loses their company part-way through, so the sheet lives here, above either body. */
 export function DeleteAccountScreen(): ReactElement {
@@ -22,7 +21,7 @@ export function DeleteAccountScreen(): ReactElement {
   const userId = useUser()?.id;
   const leave = useLeaveScreen();
   const hasCompany = Boolean(useUser()?.companyId);
-  const isLoaded = use(WorkspaceContext) !== null;
+  const isLoaded = useIsCompanyLoaded();
   const [isAsking, setAsking] = useState(false);
   const [companyName, setCompanyName] = useState<string | null>(null);
 

@@ -24,7 +24,11 @@ export function describeFinding(finding: Finding): string {
   }
 }
 
-export function countSentenceOf({ where }: CountActivity, by: string, directory: Directory): string {
+export function countSentenceOf(
+  { where }: CountActivity,
+  by: string,
+  directory: Directory,
+): string {
   const name = holderName(where, directory);
   return isPerson(where)
     ? t("{{by}} counted the tools with {{name}}", { by, name })

@@ -3,8 +3,16 @@ import { t } from "@/domain/language/words";
 import { MAX_IMPORT_BYTES, MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS } from "@/domain/limits";
 
 export const EXCESS_MESSAGES = {
-  rows: (): string => t("This list has too many rows: an import takes at most {{limit}}. Split it into smaller files.", { limit: MAX_IMPORT_ROWS }),
-  columns: (): string => t("This list has too many columns: an import takes at most {{limit}}. Delete those that you don't need.", { limit: MAX_IMPORT_COLUMNS }),
+  rows: (): string =>
+    t(
+      "This list has too many rows: an import takes at most {{limit}}. Split it into smaller files.",
+      { limit: MAX_IMPORT_ROWS },
+    ),
+  columns: (): string =>
+    t(
+      "This list has too many columns: an import takes at most {{limit}}. Delete those that you don't need.",
+      { limit: MAX_IMPORT_COLUMNS },
+    ),
 };
 
 function megabytes(bytes: number): number {

@@ -1,4 +1,11 @@
-import { filledCells, guessHeaderRow, hasDigits, HEADER_SEARCH_DEPTH, headingCountOf, repeats } from "./header-row";
+import {
+  filledCells,
+  guessHeaderRow,
+  hasDigits,
+  HEADER_SEARCH_DEPTH,
+  headingCountOf,
+  repeats,
+} from "./header-row";
 import type { Columns } from "./columns";
 import { guessColumns } from "./guess-columns";
 import { headingLikeness, readHeading } from "./headings";
@@ -24,7 +31,9 @@ function isLabelled({ cells }: SheetRow): boolean {
 function isHeadings(row: SheetRow): boolean {
   if (hasDigits(row) || isLabelled(row)) return false;
   const cells = filledCells(row);
-  const known = cells.filter((cell) => headingLikeness(cell) >= 0.5 && readHeading(cell).clarity === 1);
+  const known = cells.filter(
+    (cell) => headingLikeness(cell) >= 0.5 && readHeading(cell).clarity === 1,
+  );
   return (
     known.length > Math.max(cells.length * 0.7, 1) &&
     known.some((cell) => headingLikeness(cell) === 1) &&
@@ -37,7 +46,9 @@ function toolsAbove(header: SheetRow, above: readonly SheetRow[]): SheetRow[] {
   const nameColumn = fieldsOf(header).indexOf("name");
   const named = above.filter((row) => row.cells[nameColumn] && !isLabelled(row));
   // A word and a number, as in "count, 3", is a fact about the list.
-  const detailed = named.filter((row) => filledCells(row).filter((cell) => !/^\d{1,4}$/.test(cell)).length > 1);
+  const detailed = named.filter(
+    (row) => filledCells(row).filter((cell) => !/^\d{1,4}$/.test(cell)).length > 1,
+  );
   // A title with a comma in it is two cells, but then an empty row sets it apart.
   const isSetApart = above.at(-1)?.row !== header.row - 1;
   const isTitle = named.length <= MOST_TITLE_ROWS && detailed.length <= (isSetApart ? 1 : 0);
@@ -48,11 +59,15 @@ function toolsAbove(header: SheetRow, above: readonly SheetRow[]): SheetRow[] {
 function joinedHeadings(header: SheetRow, [next, ...rest]: readonly SheetRow[]): string[] | null {
   if (!next || next.row !== header.row + 1 || hasDigits(next)) return null;
   const more = filledCells(next);
-  const headingWords = more.map(readHeading).filter(
-    ({ clarity, isKnown, isAbout }, at) =>
-      headingLikeness(more[at] ?? "") === 1 ||
-      (isKnown ? clarity === 1 && (isAbout("number") || isAbout("date")) : isAbout("last") || isAbout("next")),
-  );
+  const headingWords = more
+    .map(readHeading)
+    .filter(
+      ({ clarity, isKnown, isAbout }, at) =>
+        headingLikeness(more[at] ?? "") === 1 ||
+        (isKnown
+          ? clarity === 1 && (isAbout("number") || isAbout("date"))
+          : isAbout("last") || isAbout("next")),
+    );
   if (headingWords.length < Math.max(more.length / 2, 2)) return null;
 
   const wrapped = [...header.cells, ...more];
@@ -60,7 +75,9 @@ function joinedHeadings(header: SheetRow, [next, ...rest]: readonly SheetRow[]):
   return Array.from({ length: Math.max(header.cells.length, next.cells.length) }, (_, column) => {
     const lower = next.cells[column];
     // A heading over several columns stands only in the first of them.
-    const upper = lower ? header.cells.slice(0, column + 1).findLast(Boolean) : header.cells[column];
+    const upper = lower
+      ? header.cells.slice(0, column + 1).findLast(Boolean)
+      : header.cells[column];
     return [upper, lower].filter(Boolean).join(" ");
   });
 }
@@ -88,7 +105,8 @@ function looksLikeATool(header: SheetRow, below: readonly SheetRow[]): boolean {
 }
 
 function readList(header: SheetRow, above: SheetRow[], below: SheetRow[]): Sheet {
-  if (isOwnExport(header.cells)) return { headings: header.cells, rows: below.filter((row) => !repeats(header, row)) };
+  if (isOwnExport(header.cells))
+    return { headings: header.cells, rows: below.filter((row) => !repeats(header, row)) };
 
   const joined = joinedHeadings(header, below);
   const headings = joined ?? header.cells;

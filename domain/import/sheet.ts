@@ -30,8 +30,14 @@ export const FAULT_MESSAGES: Record<z.infer<typeof rowFaultSchema>, () => string
   aboveHeader: () => t("This row is above the header row. If it is a tool, move it below."),
   headingsAgain: () => t("This looks like a row of headings, not a tool."),
   splitHeader: () => t("The header is split over two lines, so this row was read as part of it."),
-  secondList: () => t("This row is in a second list, with other columns. To import that list, pick its header row."),
-  noHeader: () => t("This file needs a header row. This row stands in for one, so if it is a tool, add a header above it."),
+  secondList: () =>
+    t(
+      "This row is in a second list, with other columns. To import that list, pick its header row.",
+    ),
+  noHeader: () =>
+    t(
+      "This file needs a header row. This row stands in for one, so if it is a tool, add a header above it.",
+    ),
 };
 
 export const sheetRowSchema = z.object({

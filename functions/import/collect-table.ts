@@ -21,8 +21,13 @@ export function collectTable(name: string, source: Iterable<SheetRow>): Table {
     else rows.push({ ...row, cells: row.cells.slice(0, MAX_IMPORT_COLUMNS) });
     if (rows.length > MOST_FILLED_ROWS || emptyCount > MOST_EMPTY_ROWS) return tooLarge("rows");
   }
-  if (rows.length > MAX_IMPORT_ROWS + 1 && sheetOf(rows).rows.length > MAX_IMPORT_ROWS) return tooLarge("rows");
+  if (rows.length > MAX_IMPORT_ROWS + 1 && sheetOf(rows).rows.length > MAX_IMPORT_ROWS)
+    return tooLarge("rows");
 
   if (isOwnExport(rows[0]?.cells ?? [])) return { name, rows, excess: null };
-  return { name, rows: rows.map((row) => ({ ...row, cells: row.cells.map(withoutMarkup) })), excess: null };
+  return {
+    name,
+    rows: rows.map((row) => ({ ...row, cells: row.cells.map(withoutMarkup) })),
+    excess: null,
+  };
 }

@@ -8,7 +8,10 @@ import { t } from "@/domain/language/words";
 const SAMPLE_BYTES = 32 * 1024;
 
 export function decodeFile(bytes: Buffer): string {
-  const start = Math.max(bytes.findIndex((byte) => byte > 127), 0);
+  const start = Math.max(
+    bytes.findIndex((byte) => byte > 127),
+    0,
+  );
   const sample = bytes.subarray(start, start + SAMPLE_BYTES);
   // A short list gives too little to tell one code page from another, so only Unicode is detected.
   const encoding = analyse(sample).find(({ name }) => name.startsWith("UTF"))?.name;

@@ -44,7 +44,10 @@ function* withFewOpenQuotes(rows: Iterable<SheetRow>): Generator<SheetRow> {
   for (const row of rows) {
     if (row.fault === "openQuote") broken.push(row.row);
     if (broken.length === MAX_OPEN_QUOTES) {
-      throw new AppError("invalid", t("Row {{row}}: {{problem}}", { row: broken[0], problem: FAULT_MESSAGES.openQuote() }));
+      throw new AppError(
+        "invalid",
+        t("Row {{row}}: {{problem}}", { row: broken[0], problem: FAULT_MESSAGES.openQuote() }),
+      );
     }
     yield row;
   }

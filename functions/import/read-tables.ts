@@ -23,5 +23,8 @@ export async function readTables(bytes: Buffer): Promise<Table[]> {
   const excess = tables[0]?.excess;
   if (excess) throw new AppError("too-many", EXCESS_MESSAGES[excess]());
   const isEmpty = all.every(({ rows }) => rows.length === 0);
-  throw new AppError("invalid", isEmpty ? t("This file is empty.") : t("This file has no tools under its header row."));
+  throw new AppError(
+    "invalid",
+    isEmpty ? t("This file is empty.") : t("This file has no tools under its header row."),
+  );
 }

@@ -12,7 +12,16 @@ import { measureWorkbook } from "./measure-workbook";
 import { tidyCell } from "./tidy-cell";
 
 /** ExcelJS makes an object for each cell of a range, and a rule on one whole column covers a million. */
-const UNUSED_PARTS = ["cols", "conditionalFormatting", "dataValidations", "drawing", "extLst", "hyperlinks", "picture", "tableParts"];
+const UNUSED_PARTS = [
+  "cols",
+  "conditionalFormatting",
+  "dataValidations",
+  "drawing",
+  "extLst",
+  "hyperlinks",
+  "picture",
+  "tableParts",
+];
 const MOST_MERGED_RANGES = 1000;
 const MOST_MERGED_CELLS = 50_000;
 
@@ -20,13 +29,20 @@ const MOST_MERGED_CELLS = 50_000;
 const EXACT_DIGITS = 15;
 
 function tooLarge(): AppError {
-  return new AppError("too-many", t("This workbook holds too much to import. Save the sheet with your tools as a file of its own, or as CSV."));
+  return new AppError(
+    "too-many",
+    t(
+      "This workbook holds too much to import. Save the sheet with your tools as a file of its own, or as CSV.",
+    ),
+  );
 }
 
 export function unreadableWorkbook(): AppError {
   return new AppError(
     "invalid",
-    t("This workbook can't be read. Open it in your spreadsheet, save it as .xlsx or CSV with no password, and pick that file."),
+    t(
+      "This workbook can't be read. Open it in your spreadsheet, save it as .xlsx or CSV with no password, and pick that file.",
+    ),
   );
 }
 
@@ -43,7 +59,8 @@ function textOf(value: CellValue, pattern: string | undefined): string {
   if (value === null || value === undefined) return "";
   if (typeof value === "number") return numberText(value, pattern);
   if (typeof value !== "object") return String(value);
-  if (value instanceof Date) return Number.isNaN(value.getTime()) ? "####" : value.toISOString().slice(0, 10);
+  if (value instanceof Date)
+    return Number.isNaN(value.getTime()) ? "####" : value.toISOString().slice(0, 10);
   if ("richText" in value) return value.richText.map(({ text }) => text).join("");
   if ("error" in value) return value.error;
   return textOf("hyperlink" in value ? value.text : value.result, pattern);
@@ -69,7 +86,10 @@ function* rowsOf(sheet: Worksheet, room: { characters: number }): Generator<Shee
 /** In a CSV, a cell beyond the header's last means a stray comma. Here it is only a column with no heading. */
 function withEvenRows(table: Table): Table {
   const length = Math.max(0, ...table.rows.map(widthOf));
-  const rows = table.rows.map((row) => ({ ...row, cells: Array.from({ length }, (_, column) => row.cells[column] ?? "") }));
+  const rows = table.rows.map((row) => ({
+    ...row,
+    cells: Array.from({ length }, (_, column) => row.cells[column] ?? ""),
+  }));
   return { ...table, rows };
 }
 

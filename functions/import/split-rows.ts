@@ -29,12 +29,23 @@ interface FirstRow extends Omit<SheetRow, "row"> {
 
 /** A row with an open quote is cut off at the end of its line, so that it cannot swallow the rows after it. */
 function firstRowOf(text: string, delimiter: string): FirstRow {
-  const { data, errors, meta } = Papa.parse<string[]>(text, { delimiter, newline: "\n", fastMode: false, preview: 1 });
+  const { data, errors, meta } = Papa.parse<string[]>(text, {
+    delimiter,
+    newline: "\n",
+    fastMode: false,
+    preview: 1,
+  });
   if (errors.length > 0) {
     const [line = ""] = text.split("\n", 1);
-    return { cells: line.split(delimiter).map(tidyCell), fault: "openQuote", length: line.length + 1 };
+    return {
+      cells: line.split(delimiter).map(tidyCell),
+      fault: "openQuote",
+      length: line.length + 1,
+    };
   }
-  const cells = (data[0] ?? []).map((cell) => cell && tidyCell(cell.replace(QUOTED_AFTER_SPACE, "$1")));
+  const cells = (data[0] ?? []).map(
+    (cell) => cell && tidyCell(cell.replace(QUOTED_AFTER_SPACE, "$1")),
+  );
   return { cells, fault: swallowsRows(cells, delimiter) ? "runsOn" : null, length: meta.cursor };
 }
 
@@ -53,7 +64,10 @@ export function* splitRows(text: string, delimiter: string): Generator<SheetRow>
     if (length >= LONGEST_ROW) {
       throw new AppError(
         "too-many",
-        t("Row {{row}} is too long. It can have at most {{columns}} columns and {{characters}} characters.", { row, columns: MAX_IMPORT_COLUMNS, characters: LONGEST_ROW }),
+        t(
+          "Row {{row}} is too long. It can have at most {{columns}} columns and {{characters}} characters.",
+          { row, columns: MAX_IMPORT_COLUMNS, characters: LONGEST_ROW },
+        ),
       );
     }
     yield { row, cells, fault };

@@ -8,7 +8,7 @@ import {
 } from "@/domain/records/records";
 import type { Tool } from "@/domain/tools/tool";
 import type { CompanyData } from "@/functions/collections";
-import { activityRow, doneBy, logActivity, type NewActivity } from "@/functions/shared/activity";
+import { doneBy, logActivity, type NewActivity } from "@/functions/shared/activity";
 import { logShares, type Share, shareOf } from "@/functions/shared/shared-rows";
 import type { Writer } from "@/functions/shared/writer";
 

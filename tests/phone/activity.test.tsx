@@ -69,7 +69,14 @@ test("an export holds every row, not only the first page", async () => {
   await waitFor(() => expect(shareSheet.files[0]?.text.match(/Checked/g)).toHaveLength(45));
 });
 
-const A_RETURN = { kind: "transfer", from: NOBODY, to: NOBODY, decidedBy: null } as const;
+const A_RETURN = {
+  kind: "transfer",
+  from: NOBODY,
+  to: NOBODY,
+  decidedBy: null,
+  quantity: null,
+  atIds: [],
+} as const;
 
 test("a row shows its tool's number", async () => {
   const company = await openFeedOf([]);
@@ -83,7 +90,13 @@ test("a row shows its tool's number", async () => {
 test("a load is one row that opens to its tools", async () => {
   const company = await openFeedOf([]);
   const tools = await company.addTools([{ name: "Saw" }, { name: "Ladder" }]);
-  const load = tools.map(({ id }) => ({ toolId: id, from: NOBODY, photoKeys: [] }));
+  const load = tools.map(({ id }) => ({
+    toolId: id,
+    from: NOBODY,
+    photoKeys: [],
+    quantity: null,
+    atIds: [],
+  }));
   await log(company, { ...A_RETURN, toolId: null, load });
 
   await tap(/Ana Reyes returned them/);

@@ -39,7 +39,10 @@ export function nameKeyOf(name: string): string {
 }
 
 export type KnownHolders = Pick<Mirror, "members" | "people" | "projects">;
-export type FindHolder = (name: string, columnKind: NewHolderKind | null) => NamedHolder | undefined;
+export type FindHolder = (
+  name: string,
+  columnKind: NewHolderKind | null,
+) => NamedHolder | undefined;
 
 /** Finds the one holder of the company that has a name. An archived project counts if no other does. */
 export function holderFinder({ members, people, projects }: KnownHolders): FindHolder {
@@ -62,8 +65,12 @@ export function holderFinder({ members, people, projects }: KnownHolders): FindH
   return (name, columnKind) => {
     const ranked = (byKey.get(nameKeyOf(name)) ?? [])
       .map((known) => {
-        const fitsColumn = columnKind !== null && (known.holder.type === "project") === (columnKind !== "person");
-        return { ...known, rank: (fitsColumn ? 4 : 0) + (known.isGone ? 0 : 2) + (known.name === name ? 1 : 0) };
+        const fitsColumn =
+          columnKind !== null && (known.holder.type === "project") === (columnKind !== "person");
+        return {
+          ...known,
+          rank: (fitsColumn ? 4 : 0) + (known.isGone ? 0 : 2) + (known.name === name ? 1 : 0),
+        };
       })
       .sort((a, b) => b.rank - a.rank);
     const [best, second] = ranked;

@@ -56,7 +56,5 @@ test("a blank label that the phone's camera opened can be attached to a tool", a
   await tap("Attach");
 
   await heading("Hammer drill");
-  expect(await company.list("tools")).toContainEqual(
-    expect.objectContaining({ id: drill.id, tagCode: "TH-00042" }),
-  );
+  await waitFor(async () => expect((await company.readTool(drill.id)).tagCode).toBe("TH-00042"));
 });
