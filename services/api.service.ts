@@ -38,7 +38,8 @@ export async function callOperation<Name extends OperationName>(
     operation,
     companyId,
     locale: currentLocale(),
-    input,
+    // The SDK sends a field that is undefined as null, which means something else. JSON leaves it out.
+    input: JSON.parse(JSON.stringify(input)),
   };
   const reply = api(call).catch(async (cause: Error) => {
     const error = await explainFailedCall(cause, firebase.firestore);
