@@ -16,6 +16,7 @@ import { SERVICE_TYPE_LABELS } from "@/domain/records/kinds/service-entry";
 import { sideBySide } from "@/domain/to-do/kinds/row-kind";
 import type { Tool } from "@/domain/tools/tool";
 import { useCompanyView, useMe, useToday } from "@/hooks/use-company-view";
+import { useLayout } from "@/hooks/use-layout";
 import { spacing } from "@/theme";
 
 import { ExtendLoanButton, RentalButtons } from "./return-buttons";
@@ -43,8 +44,11 @@ export function DueCard({ tool }: { tool: Tool }): ReactElement | null {
   );
 }
 
-function pillFor(day: string | null, today: string): ReactNode {
-  return day !== null && isSoon(day, today) && <TimeLeftPill day={day} />;
+/** A small phone has no room for it beside the row's words, which give the day anyway. */
+function SoonPill({ day }: { day: string | null }): ReactNode {
+  const today = useToday();
+  const { isCompact } = useLayout();
+  return !isCompact && day !== null && isSoon(day, today) && <TimeLeftPill day={day} />;
 }
 
 interface ServiceRowProps {
@@ -66,7 +70,7 @@ function ServiceRow({ tool, type, day }: ServiceRowProps): ReactElement {
         day ? t("Due {{day}}", { day: dueDayInSentence(day, today) }) : NEVER_PASSED_LABELS[type](),
         !fixedDateOf(tool, type) && interval && describeInterval(interval),
       )}
-      trailing={pillFor(day, today)}
+      trailing={<SoonPill day={day} />}
       onPress={() => navigation.navigate("Inspect", { toolIds: [tool.id], type })}
     />
   );
@@ -81,7 +85,7 @@ function LoanRow({ tool, day }: { tool: Tool; day: string }): ReactElement {
         icon="event"
         title={t("On loan")}
         subtitle={describeDueBack(day, today)}
-        trailing={pillFor(day, today)}
+        trailing={<SoonPill day={day} />}
       />
       {mayExtend && (
         <View style={styles.buttons}>
@@ -105,7 +109,7 @@ function RentalRow({ tool, rental }: { tool: Tool; rental: Rental }): ReactEleme
             ? t("Reported as returned. The office has yet to confirm it.")
             : describeDueBack(rental.returnBy, today)
         }
-        trailing={!isReportedBack && pillFor(rental.returnBy, today)}
+        trailing={!isReportedBack && <SoonPill day={rental.returnBy} />}
       />
       <View style={styles.buttons}>
         <RentalButtons tool={tool} />

@@ -42,6 +42,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: spacing.lg,
+    rowGap: spacing.sm,
     marginTop: spacing.xs,
   },
 });
