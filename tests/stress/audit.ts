@@ -167,7 +167,16 @@ export async function audit(company: DocumentReference, startingTools, log: Log,
   const outcomes = log.actions.map((action) => withOutcome(action, server));
   const happened = outcomes.filter(({ wasReportedSaved, stored }) => wasReportedSaved || stored);
   const misplaced = happened.filter(({ at, placedAt }) => Math.abs(placedAt - at) > ROUND_TRIP_MS);
-  const unknowable = new Set(misplaced.filter((action) => isUnknowable(action, outcomes, log)));
+  const isWithinAReading = ({ placedAt, at }) =>
+    Math.abs(placedAt - at) <= log.slowestClockReadingMs;
+  const unknowable = new Set(
+    misplaced.filter((action) => isWithinAReading(action) || isUnknowable(action, outcomes, log)),
+  );
+  for (const { kind, memberId, placedAt, at } of misplaced) {
+    const events = log.events.filter((event) => event.memberId === memberId);
+    const story = events.map((event) => `${event.kind} at ${event.at - at} ms`).join(", ");
+    console.log(`A ${kind} was placed ${placedAt - at} ms off. Its phone's events: ${story}`);
+  }
   const bestKnownTime = (action) => (unknowable.has(action) ? action.placedAt : action.at);
 
   const nameOf = (id) => (server.members.get(id) ?? server.projects.get(id))?.name;

@@ -63,6 +63,23 @@ export class Log {
   /** What the office decided, by the request's id. */
   readonly answers = new Map<string, "applied" | "declined">();
 
+  /** The longest that any phone waited for the server's time, and got it. */
+  slowestClockReadingMs = 0;
+
+  /** From now on, times each call that reads the server's clock. */
+  timeClockReadings() {
+    const send = globalThis.fetch;
+    globalThis.fetch = async (url, request) => {
+      const askedAt = performance.now();
+      const reply = await send(url, request);
+      if (typeof request?.body === "string" && request.body.includes('"readClock"')) {
+        const ms = Math.round(performance.now() - askedAt);
+        this.slowestClockReadingMs = Math.max(this.slowestClockReadingMs, ms);
+      }
+      return reply;
+    };
+  }
+
   note(kind: PhoneEvent["kind"], memberId: string) {
     this.events.push({ kind, memberId, at: Date.now() });
   }

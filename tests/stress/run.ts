@@ -75,9 +75,10 @@ async function stress(seed: number) {
     ...times(TOOLS, () => ({})),
     ...times(CONSUMABLES, () => ({ stock: aStock() })),
   ]);
+  const [log, random, memberIds] = [new Log(), seededRandom(seed), members.map(({ id }) => id)];
+  log.timeClockReadings();
   const phones = await Promise.all(members.map((member) => phoneOf(member)));
 
-  const [log, random, memberIds] = [new Log(), seededRandom(seed), members.map(({ id }) => id)];
   const crew = new Crew(log, random);
   const mishaps = new Mishaps(new Map(memberIds.map((id, n) => [id, phones[n]])), log, random);
   const office = new Office({ backend, company, memberIds }, log, random);
@@ -99,7 +100,8 @@ async function stress(seed: number) {
   console.log(`\n${log.actions.length} actions: ${describe(faults)}`);
   console.log(
     `Counted apart: ${unknowableCount} placed at a wrong time that no phone could know, because ` +
-      "its clock was changed and its app was restarted, both with no signal in between.",
+      "its clock was changed and its app was restarted, both with no signal in between, " +
+      `or because it waited up to ${log.slowestClockReadingMs} ms for the server's time.`,
   );
   return Object.values(faults).every((count) => count === 0);
 }
