@@ -1,7 +1,8 @@
 import { existsSync } from "node:fs";
 import path from "node:path";
 
-const COMMANDS = ["chromium", "chromium-browser", "google-chrome"];
+/** The headless shell comes first. A full browser spends over a second on each new window's toolbar. */
+const COMMANDS = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 const STAY_ON_THIS_MACHINE = [
   "--disable-background-networking",
@@ -13,7 +14,7 @@ const STAY_ON_THIS_MACHINE = [
 ];
 
 /** With these, a page that has the camera permission sees a test pattern. */
-const FAKE_CAMERA = ["--use-fake-device-for-media-stream"];
+const FAKE_CAMERA = ["--use-fake-device-for-media-stream", "--use-fake-ui-for-media-stream"];
 
 export function launchOptions(...extraArgs: string[]) {
   return {
