@@ -1,6 +1,9 @@
 import type { Page } from "@playwright/test";
 
-/** The texts that reach beyond a box that hides its overflow. What can be scrolled to is not cut off. */
+/**
+ * The texts that reach beyond a box that hides its overflow, or that have a word split over two
+ * lines. What can be scrolled to is not cut off.
+ */
 export function findCutOffText(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     const cutOff = new Set<string>();
@@ -23,6 +26,13 @@ export function findCutOffText(page: Page): Promise<string[]> {
         if (text.left < left - 1 || text.right > right + 1 || text.bottom > bottom + halfALine) {
           cutOff.add(textContent);
         }
+      }
+
+      for (const { 0: word, index } of textContent.matchAll(/\p{L}+/gu)) {
+        range.setStart(texts.currentNode, index);
+        range.setEnd(texts.currentNode, index + word.length);
+        const lines = new Set([...range.getClientRects()].map(({ top }) => top));
+        if (lines.size > 1) cutOff.add(textContent);
       }
     }
     return [...cutOff];

@@ -4,6 +4,7 @@ import { signIn, untilAppIsOpen } from "@/tests/browser/support/actions";
 import { stack } from "@/tests/support/stack";
 
 import { findCutOffText } from "./cut-off-text";
+import { enlargeText } from "./large-text";
 import type { Scene, SceneUser, Viewport } from "./scene";
 import { watchActivity } from "./stillness";
 
@@ -25,15 +26,14 @@ export class Photographer {
 
   constructor(
     private readonly browser: Browser,
-    private readonly deviceScaleFactor: number,
-    private readonly locale: string,
+    private readonly device: { scale: number; locale: string; hasLargeText: boolean },
   ) {}
 
   /** Returns what went wrong, and the text that is cut off. A failed scene still gets its picture. */
   async capture(scene: Scene, viewport: Viewport, file: string) {
     const page = await (scene.as
       ? this.openPageAs(scene.as, viewport)
-      : this.openPage({ viewport, locale: this.locale }));
+      : this.openPage({ viewport, locale: this.device.locale }));
     const untilStill = watchActivity(page);
     const problems: string[] = [];
     page.on("pageerror", (error) => problems.push(error.stack ?? error.message));
@@ -43,6 +43,7 @@ export class Photographer {
     });
 
     try {
+      if (this.device.hasLargeText) await enlargeText(page);
       await scene.prepare?.(page);
       await page.goto(scene.path ?? "/");
       await untilAppIsOpen(page);
@@ -62,7 +63,7 @@ export class Photographer {
   private async openPageAs(user: SceneUser, viewport: Viewport) {
     const storageState = await this.sessionOf(user);
     for (let attempt = 0; attempt < RESTORE_ATTEMPTS; attempt++) {
-      const page = await this.openPage({ viewport, storageState, locale: this.locale });
+      const page = await this.openPage({ viewport, storageState, locale: this.device.locale });
       const restored = await page.context().storageState({ indexedDB: true });
       if (countRecords(restored) === countRecords(storageState)) return page;
       console.warn("  The browser lost its session, and is given it again.");
@@ -92,7 +93,7 @@ export class Photographer {
     const context = await this.browser.newContext({
       ...options,
       baseURL: stack.url("app"),
-      deviceScaleFactor: this.deviceScaleFactor,
+      deviceScaleFactor: this.device.scale,
       reducedMotion: "reduce",
     });
     context.setDefaultTimeout(OPENING_TIMEOUT_MS);

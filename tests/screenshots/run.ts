@@ -29,6 +29,7 @@ const { values: options, positionals: patterns } = parseArgs({
     width: { type: "string", multiple: true },
     scale: { type: "string", default: "1" },
     language: { type: "string", default: "en" },
+    "large-text": { type: "boolean", default: false },
   },
 });
 
@@ -55,8 +56,11 @@ async function main() {
     findByEnglishNames(page, LANGUAGES[language].catalog);
     await page.close();
   }
-  const locale = tagOf({ ...DEFAULT_LOCALE, language });
-  const photographer = new Photographer(browser, Number(options.scale), locale);
+  const photographer = new Photographer(browser, {
+    scale: Number(options.scale),
+    locale: tagOf({ ...DEFAULT_LOCALE, language }),
+    hasLargeText: options["large-text"],
+  });
 
   const sheets = features.flatMap(({ feature, scenes }) =>
     viewports.map((viewport) => () => captureFeature(photographer, feature, scenes, viewport)),
