@@ -114,7 +114,7 @@ function AnswerableRequest({ request, sideBySide }: RequestCardProps): ReactElem
             dot={false}
           />
         )}
-        {tool && <WarningPills tool={tool} layout="row" />}
+        {tool && <WarningPills tool={tool} />}
         {!!request.comment && <Text tone="soft">{`“${request.comment}”`}</Text>}
         {tool &&
           warnings.map((warning) => <WarningBanner key={warning} warning={warning} tool={tool} />)}

@@ -87,7 +87,7 @@ export function NotSeenTools({ count, control }: DifferenceProps): ReactElement 
   function renderTool(tool: Tool): ReactElement {
     const subtitle = sideBySide(toolNumberOf(tool), whyAway(tool, now));
     return missingReportOf(tool) ? (
-      <ToolRow tool={tool} subtitle={subtitle} trailing={<StatusPill status="missing" />} />
+      <ToolRow tool={tool} subtitle={subtitle} pill={<StatusPill status="missing" />} />
     ) : (
       <ToolCheckbox tool={tool} subtitle={subtitle} {...picks.checkboxOf(tool)} />
     );

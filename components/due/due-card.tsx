@@ -16,7 +16,6 @@ import { SERVICE_TYPE_LABELS } from "@/domain/records/kinds/service-entry";
 import { sideBySide } from "@/domain/to-do/kinds/row-kind";
 import type { Tool } from "@/domain/tools/tool";
 import { useCompanyView, useMe, useToday } from "@/hooks/use-company-view";
-import { useLayout } from "@/hooks/use-layout";
 import { spacing } from "@/theme";
 
 import { ExtendLoanButton, RentalButtons } from "./return-buttons";
@@ -44,11 +43,9 @@ export function DueCard({ tool }: { tool: Tool }): ReactElement | null {
   );
 }
 
-/** A small phone has no room for it beside the row's words, which give the day anyway. */
 function SoonPill({ day }: { day: string | null }): ReactNode {
   const today = useToday();
-  const { isCompact } = useLayout();
-  return !isCompact && day !== null && isSoon(day, today) && <TimeLeftPill day={day} />;
+  return day !== null && isSoon(day, today) && <TimeLeftPill day={day} />;
 }
 
 interface ServiceRowProps {
@@ -70,7 +67,7 @@ function ServiceRow({ tool, type, day }: ServiceRowProps): ReactElement {
         day ? t("Due {{day}}", { day: dueDayInSentence(day, today) }) : NEVER_PASSED_LABELS[type](),
         !fixedDateOf(tool, type) && interval && describeInterval(interval),
       )}
-      trailing={<SoonPill day={day} />}
+      pill={<SoonPill day={day} />}
       onPress={() => navigation.navigate("Inspect", { toolIds: [tool.id], type })}
     />
   );
@@ -85,7 +82,7 @@ function LoanRow({ tool, day }: { tool: Tool; day: string }): ReactElement {
         icon="event"
         title={t("On loan")}
         subtitle={describeDueBack(day, today)}
-        trailing={<SoonPill day={day} />}
+        pill={<SoonPill day={day} />}
       />
       {mayExtend && (
         <View style={styles.buttons}>
@@ -109,7 +106,7 @@ function RentalRow({ tool, rental }: { tool: Tool; rental: Rental }): ReactEleme
             ? t("Reported as returned. The office has yet to confirm it.")
             : describeDueBack(rental.returnBy, today)
         }
-        trailing={!isReportedBack && <SoonPill day={rental.returnBy} />}
+        pill={!isReportedBack && <SoonPill day={rental.returnBy} />}
       />
       <View style={styles.buttons}>
         <RentalButtons tool={tool} />

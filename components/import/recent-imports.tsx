@@ -25,7 +25,7 @@ function RunRow({ run, onUndo }: { run: ImportRun; onUndo: () => void }): ReactE
         tone="grey"
         title={title}
         subtitle={describeUndo(undo)}
-        trailing={<Pill label={t("Undone")} tone="grey" />}
+        pill={<Pill label={t("Undone")} tone="grey" />}
       />
     );
   }

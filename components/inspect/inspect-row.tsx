@@ -15,6 +15,9 @@ import { toolNumberOf } from "@/domain/tools/tool-number";
 import { useWhereabouts } from "@/hooks/use-company-view";
 import { spacing } from "@/theme";
 
+/** With less room than this for the photo and words, Pass and Fail go under them. */
+const LEAST_TOOL_WIDTH = 200;
+
 interface InspectRowProps {
   control: Control<Round>;
   tool: Tool;
@@ -42,16 +45,21 @@ export function InspectRow({
   const caution = isFailed ? null : cautionOf(tool);
   return (
     <Card padding="none">
-      <ToolRow
-        tool={tool}
-        subtitle={[toolNumberOf(tool), whereabouts(holderOf(tool))].filter(Boolean).join("\n")}
-        action={
-          isFailed !== null && (
+      <View style={styles.line}>
+        <View style={styles.tool}>
+          <ToolRow
+            tool={tool}
+            subtitle={[toolNumberOf(tool), whereabouts(holderOf(tool))].filter(Boolean).join("\n")}
+            chevron={isFailed === null}
+            onPress={onOpen}
+          />
+        </View>
+        {isFailed !== null && (
+          <View style={styles.result}>
             <PassFail label={toolTitleOf(tool)} isFailed={isFailed} onChange={onChange} />
-          )
-        }
-        onPress={onOpen}
-      />
+          </View>
+        )}
+      </View>
       {isFailed && (
         <View style={styles.notice}>
           <Banner
@@ -73,5 +81,9 @@ export function InspectRow({
 }
 
 const styles = StyleSheet.create({
+  line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  // Side by side, the tool takes the spare width. On a line of its own, the result does.
+  tool: { flexGrow: 100, flexShrink: 1, flexBasis: LEAST_TOOL_WIDTH },
+  result: { flexGrow: 1, padding: spacing.sm },
   notice: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

@@ -45,7 +45,7 @@ export function Checklist(): ReactElement {
             icon={icon}
             tone="green"
             title={title()}
-            trailing={<Pill label={t("Done")} tone="green" icon="check" />}
+            pill={<Pill label={t("Done")} tone="green" icon="check" />}
           />
         ) : (
           <ListRow

@@ -19,17 +19,11 @@ export function WarningBanners({ tools }: { tools: readonly Tool[] }): ReactElem
   );
 }
 
-interface WarningPillsProps {
-  tool: Tool;
-  /** A column fits the end of a list's row. */
-  layout: "row" | "column";
-}
-
-export function WarningPills({ tool, layout }: WarningPillsProps): ReactElement | null {
+export function WarningPills({ tool }: { tool: Tool }): ReactElement | null {
   const warnings = handOverWarnings([tool], useStandingFacts());
   if (warnings.length === 0) return null;
   return (
-    <View style={styles[layout]}>
+    <View style={styles.pills}>
       {warnings.map(({ standing, tone, label }) => (
         <Pill key={standing} tone={tone} label={label} />
       ))}
@@ -38,6 +32,5 @@ export function WarningPills({ tool, layout }: WarningPillsProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
-  column: { maxWidth: "40%", alignItems: "flex-end", gap: spacing.xs },
+  pills: { maxWidth: "100%", flexDirection: "row", flexWrap: "wrap", gap: spacing.xs },
 });

@@ -52,8 +52,7 @@ export function ScanTray({ tray, onSortOut }: ScanTrayProps): ReactElement {
         <LoneCodeRow {...row} tone="amber" subtitle={t("Tap to sort it out")} onPress={onPress} />
       );
     if (tool.status !== "retired") {
-      const warnings = <WarningPills tool={tool} layout="column" />;
-      return <FoundToolRow {...row} tool={tool} trailing={warnings} />;
+      return <FoundToolRow {...row} tool={tool} pill={<WarningPills tool={tool} />} />;
     }
     return (
       <FoundToolRow

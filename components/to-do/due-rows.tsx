@@ -28,7 +28,7 @@ export function ServiceDueLine({ row }: { row: ToDoRow<"serviceDue"> }): ReactEl
     <ToDoLine
       row={row}
       picture={tools[0]}
-      trailing={showsPill && <TimeLeftPill day={day} />}
+      pill={showsPill && <TimeLeftPill day={day} />}
       onPress={() => navigation.navigate("Inspect", { toolIds: idsOf(tools), type })}
     />
   );

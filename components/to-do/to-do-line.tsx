@@ -8,7 +8,6 @@ import { IconTile } from "@/components/ui/icon-tile";
 import { ListRow } from "@/components/ui/list-row";
 import { describeRow, type ToDoRow } from "@/domain/to-do/to-do";
 import { coverKeyOf, type Tool } from "@/domain/tools/tool";
-import { useLayout } from "@/hooks/use-layout";
 import { useToDoContext } from "@/hooks/use-to-do";
 import { spacing, type Tone } from "@/theme";
 
@@ -20,25 +19,15 @@ interface ToDoLineProps {
   row: ToDoRow;
   /** A tool's photo, or an icon. */
   picture: Tool | { icon: IconName; tone: Tone };
-  /** Something to read, such as a pill. It goes beside the buttons, or else at the end of the line. */
-  trailing?: ReactNode;
+  pill?: ReactNode;
   onPress: () => void;
   /** The `LineButton`s that end the row. */
   children?: ReactNode;
 }
 
 /** How most kinds of row are drawn. */
-export function ToDoLine({
-  row,
-  picture,
-  trailing,
-  onPress,
-  children,
-}: ToDoLineProps): ReactElement {
+export function ToDoLine({ row, picture, pill, onPress, children }: ToDoLineProps): ReactElement {
   const { title, detail } = describeRow(row, useToDoContext());
-  const { isCompact } = useLayout();
-  // The side wraps under the words. On the smallest phones a pill alone needs that too.
-  const hasSide = Boolean(children || (isCompact && trailing));
   const leading =
     "icon" in picture ? (
       <IconTile {...picture} size={PICTURE_SIZE} />
@@ -52,17 +41,12 @@ export function ToDoLine({
           leading={leading}
           title={title}
           subtitle={detail}
-          trailing={!hasSide && trailing}
-          chevron={!children && !trailing}
+          pill={pill}
+          chevron={!children && !pill}
           onPress={onPress}
         />
       </View>
-      {hasSide && (
-        <View style={styles.side}>
-          {trailing}
-          {children}
-        </View>
-      )}
+      {!!children && <View style={styles.side}>{children}</View>}
     </View>
   );
 }

@@ -11,7 +11,7 @@ import { Touchable } from "./touchable";
 
 interface ListRowProps extends RowContentProps {
   value?: string;
-  /** Something to read at the row's end, such as a pill. */
+  /** Something to read at the row's end, such as a total. */
   trailing?: ReactNode;
   /** A control of its own. It sits beside the pressable part, where screen readers can reach it. */
   action?: ReactNode;

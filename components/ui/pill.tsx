@@ -26,7 +26,7 @@ export function Pill({ label, tone, icon, dot = true, style }: PillProps): React
           variant="caption"
           weight="semibold"
           color={text}
-          numberOfLines={1}
+          numberOfLines={2}
           maxFontSizeMultiplier={TIGHT_FONT_SCALE}
           style={styles.label}
         >
@@ -45,9 +45,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: 5,
-    paddingHorizontal: 10,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
-    borderRadius: radius.pill,
+    borderRadius: radius.card,
   },
   dot: { width: 6, height: 6, borderRadius: radius.pill },
   label: { flexShrink: 1 },

@@ -1,11 +1,14 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
-import type { Tone } from "@/theme";
+import { spacing, type Tone } from "@/theme";
 
 import type { IconName } from "./icon";
 import { IconTile } from "./icon-tile";
 import { Text } from "./text";
+
+/** With less room than this for the words, a pill goes under them. */
+const LEAST_WORDS_WIDTH = 130;
 
 export interface RowContentProps {
   title: string;
@@ -15,6 +18,7 @@ export interface RowContentProps {
   tone?: Tone;
   /** An avatar or a photo, in place of an icon. */
   leading?: ReactNode;
+  pill?: ReactNode;
   titleTone?: "default" | "brand" | "danger" | "muted";
 }
 
@@ -24,25 +28,30 @@ export function RowContent({
   icon,
   tone,
   leading,
+  pill,
   titleTone,
 }: RowContentProps): ReactElement {
   return (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} />)}
-      <View style={styles.words}>
-        <Text variant="strong" tone={titleTone} numberOfLines={2}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="label" tone="muted">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.words}>
+          <Text variant="strong" tone={titleTone} numberOfLines={2}>
+            {title}
           </Text>
-        )}
+          {!!subtitle && (
+            <Text variant="label" tone="muted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {pill}
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1 },
+  body: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: spacing.xs },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: LEAST_WORDS_WIDTH },
 });

@@ -27,6 +27,11 @@ function write(time: number, style: keyof typeof STYLES): string {
   return formatter.format(time);
 }
 
+/** Spanish writes weekdays and months in lower case, except where they begin a label. */
+function asLabel(date: string): string {
+  return date.charAt(0).toUpperCase() + date.slice(1);
+}
+
 /** A calendar day as it is stored: "2027-01-31". */
 export function dayOf(time: number | Date): string {
   return format(time, "yyyy-MM-dd");
@@ -49,7 +54,7 @@ export function formatDate(time: number): string {
 
 /** "January 2027". */
 export function formatMonth(time: number): string {
-  return write(time, "month");
+  return asLabel(write(time, "month"));
 }
 
 /** "Today", "Yesterday", "Mon, Jan 4" or "Jan 4, 2026". */
@@ -72,11 +77,11 @@ function inSentence(day: string): string {
 
 /** "Friday". */
 export function formatWeekday(time: number): string {
-  return write(time, "weekday");
+  return asLabel(write(time, "weekday"));
 }
 
 export function formatWeekdayInSentence(time: number): string {
-  return inSentence(formatWeekday(time));
+  return inSentence(write(time, "weekday"));
 }
 
 export function formatDateInSentence(time: number): string {

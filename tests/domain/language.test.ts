@@ -1,4 +1,4 @@
-import { formatDate } from "@/domain/language/dates";
+import { formatDate, formatWeekday } from "@/domain/language/dates";
 import { DEFAULT_LOCALE, LANGUAGES, localeFor, setLocaleSource } from "@/domain/language/locale";
 import { formatNumber } from "@/domain/language/numbers";
 import { t } from "@/domain/language/words";
@@ -70,4 +70,10 @@ test.each([
   readAs(language, region);
 
   expect(formatDate(new Date(2027, 0, 4).getTime())).toBe(written);
+});
+
+test("a weekday that stands alone in Spanish begins with a capital", () => {
+  readAs("es", "MX");
+
+  expect(formatWeekday(new Date(2027, 0, 4).getTime())).toBe("Lunes");
 });

@@ -52,7 +52,7 @@ export function ScreenHeader({
           role="heading"
           variant="heading"
           align="center"
-          numberOfLines={1}
+          numberOfLines={subtitle ? 1 : 2}
           maxFontSizeMultiplier={TIGHT_FONT_SCALE}
         >
           {title}

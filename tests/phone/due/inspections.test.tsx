@@ -120,7 +120,7 @@ test("in Spanish, a late calibration on To do is ended by its Save", async () =>
   setPhoneLocale("es", "MX");
   await openAppAs(company.field, { at: "to-do" });
 
-  await tap(/3 días tarde/);
+  await tap(/3 días de atraso/);
   await tap("Guardar: 1 pasa");
 
   await waitFor(() => expect(screen.queryAllByText("Laser").length).toBe(0));

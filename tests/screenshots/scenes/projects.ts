@@ -34,6 +34,12 @@ export const scenes: Scene[] = [
     steps: inOrder(press("Archive"), see("It still holds")),
   },
   {
+    name: "merge",
+    as: dana,
+    path: "/projects/harbor-clinic",
+    steps: inOrder(press("Merge"), see("The one to keep")),
+  },
+  {
     name: "form edit",
     as: adminOfLongNames,
     path: "/projects/long",
