@@ -5,7 +5,8 @@ import { Chip } from "@/components/ui/chip";
 import { ChipRow } from "@/components/ui/chip-row";
 import { notSeenSpanSchema } from "@/domain/counts/last-seen";
 import { t } from "@/domain/language/words";
-import { useCompanyView } from "@/hooks/use-company-view";
+import { usefulChips } from "@/domain/tool-search";
+import { useCompanyView, useToday } from "@/hooks/use-company-view";
 
 import { ChoiceChip } from "./choice-chip";
 import { HolderChips } from "./holder-chips";
@@ -14,7 +15,9 @@ import type { FilterControl } from "./use-inventory-filter";
 
 export function FilterChips({ filter, onChange }: FilterControl): ReactElement {
   const categories = useCompanyView((view) => view.categories);
-  const { noTag, noPhoto, showRetired } = filter;
+  const tools = useCompanyView((view) => view.tools);
+  const useful = usefulChips(tools, useToday());
+  const { notSeenFor, noTag, noPhoto, showRetired } = filter;
 
   return (
     <ChipRow>
@@ -27,22 +30,28 @@ export function FilterChips({ filter, onChange }: FilterControl): ReactElement {
       />
       <HolderChips value={filter.holder} onChange={(holder) => onChange({ holder })} />
       <StandingChip value={filter.status} onChange={(status) => onChange({ status })} />
-      <ChoiceChip
-        label={t("Last seen")}
-        any={{ label: t("Any time") }}
-        options={notSeenSpanSchema.options.map((days) => ({
-          value: days,
-          label: t("Not seen for {{days}} days", { days }),
-        }))}
-        value={filter.notSeenFor}
-        onChange={(notSeenFor) => onChange({ notSeenFor })}
-      />
-      <Chip label={t("No tag")} selected={noTag} onPress={() => onChange({ noTag: !noTag })} />
-      <Chip
-        label={t("No photo")}
-        selected={noPhoto}
-        onPress={() => onChange({ noPhoto: !noPhoto })}
-      />
+      {(useful.notSeenFor || notSeenFor !== null) && (
+        <ChoiceChip
+          label={t("Last seen")}
+          any={{ label: t("Any time") }}
+          options={notSeenSpanSchema.options.map((days) => ({
+            value: days,
+            label: t("Not seen for {{days}} days", { days }),
+          }))}
+          value={notSeenFor}
+          onChange={(days) => onChange({ notSeenFor: days })}
+        />
+      )}
+      {(useful.noTag || noTag) && (
+        <Chip label={t("No tag")} selected={noTag} onPress={() => onChange({ noTag: !noTag })} />
+      )}
+      {(useful.noPhoto || noPhoto) && (
+        <Chip
+          label={t("No photo")}
+          selected={noPhoto}
+          onPress={() => onChange({ noPhoto: !noPhoto })}
+        />
+      )}
       <Chip
         label={t("Show retired")}
         selected={showRetired}

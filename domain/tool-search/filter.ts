@@ -44,6 +44,27 @@ export function isNarrowed(filter: ToolFilter): boolean {
   );
 }
 
+function notSeenCheck(span: NotSeenSpan, today: string): (tool: Tool) => boolean {
+  const since = addDays(startOf(today), 1 - Number(span)).getTime();
+  return (tool) => !wasSeenSince(tool, since);
+}
+
+/** Which of the rarer chips a company has a use for. One that tags nothing needs no "No tag". */
+export function usefulChips(
+  tools: readonly Tool[],
+  today: string,
+): Record<"notSeenFor" | "noTag" | "noPhoto", boolean> {
+  const some = (check: (tool: Tool) => boolean): boolean =>
+    tools.some((tool) => tool.status !== "retired" && check(tool));
+  const noPhoto = some((tool) => coverKeyOf(tool) === null);
+  const isTagging = noPhoto || some((tool) => tool.tagCode !== null);
+  return {
+    notSeenFor: some(notSeenCheck("30", today)),
+    noTag: isTagging && some((tool) => tool.tagCode === null),
+    noPhoto,
+  };
+}
+
 /** Applies the chips. The text is the job of `createToolSearch`. */
 export function filterTools(
   tools: readonly Tool[],
@@ -56,10 +77,7 @@ export function filterTools(
     kept = kept.filter((tool) => isWith(tool, holder));
   }
   if (categoryId) kept = kept.filter((tool) => tool.categoryId === categoryId);
-  if (filter.notSeenFor) {
-    const since = addDays(startOf(facts.today), 1 - Number(filter.notSeenFor)).getTime();
-    kept = kept.filter((tool) => !wasSeenSince(tool, since));
-  }
+  if (filter.notSeenFor) kept = kept.filter(notSeenCheck(filter.notSeenFor, facts.today));
   if (filter.noTag) kept = kept.filter((tool) => tool.tagCode === null);
   if (filter.noPhoto) kept = kept.filter((tool) => coverKeyOf(tool) === null);
   if (status) return kept.filter((tool) => hasStanding(tool, status, facts));

@@ -5,12 +5,14 @@ import {
   filterTools,
   isNarrowed,
   NO_FILTER,
+  usefulChips,
 } from "@/domain/tool-search";
 import { standingsAmong } from "@/domain/tools/standing";
 import { toolNumberOf } from "@/domain/tools/tool-number";
 import {
   aCompany,
   aMember,
+  aPhotoKey,
   aProject,
   aRetiredTool,
   aStock,
@@ -75,6 +77,35 @@ test("the counts leave retired tools out", () => {
     lowStock: 1,
     needsHolder: 1,
     noPhoto: 5,
+  });
+});
+
+describe("the rarer chips", () => {
+  const plain = aTool({ photoKeys: [aPhotoKey()] });
+  const { today } = directory;
+
+  test("a company of fresh, photographed tools with no tags gets none", () => {
+    expect(usefulChips([plain], today)).toEqual({
+      notSeenFor: false,
+      noTag: false,
+      noPhoto: false,
+    });
+  });
+
+  test("an imported tool brings No tag and No photo", () => {
+    expect(usefulChips([aTool()], today)).toMatchObject({ noTag: true, noPhoto: true });
+  });
+
+  test("the first tag brings No tag", () => {
+    expect(usefulChips([plain, { ...plain, tagCode: "QR-1" }], today).noTag).toBe(true);
+  });
+
+  test("a tool that goes unseen for 30 days brings Last seen", () => {
+    expect(usefulChips([plain], "2027-02-04").notSeenFor).toBe(true);
+  });
+
+  test("a retired tool brings none", () => {
+    expect(usefulChips([aRetiredTool()], today).noPhoto).toBe(false);
   });
 });
 
