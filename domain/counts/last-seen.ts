@@ -15,6 +15,12 @@ export function lastSeenAt(tool: Tool): number | null {
   return Math.max(...sightings.map((at) => at ?? 0)) || null;
 }
 
+/** False if the tool's page would only repeat the day since which its holder has had it. */
+export function wasSeenApartFromItsMove(tool: Tool): boolean {
+  const seenAt = lastSeenAt(tool);
+  return seenAt !== null && seenAt !== tool.lastTransfer?.orderedAt;
+}
+
 /** The numbers of days that Inventory's filter offers. */
 export const notSeenSpanSchema = z.enum(["30", "90"]);
 export type NotSeenSpan = z.infer<typeof notSeenSpanSchema>;
