@@ -6,10 +6,11 @@ import { SheetLink } from "@/components/reports/sheet-link";
 import { EmptyState } from "@/components/ui/empty-state";
 import { Screen } from "@/components/ui/layout/screen";
 import type { ScreenHeaderProps } from "@/components/ui/layout/screen-header";
-import type { Holder } from "@/domain/holders/holder";
+import type { CountedHolder } from "@/domain/counts/saved-count";
 import { t } from "@/domain/language/words";
 import { filterTools, NO_FILTER } from "@/domain/tool-search";
 import { useCompanyView, useStandingFacts } from "@/hooks/use-company-view";
+import { useLayout } from "@/hooks/use-layout";
 
 import { GridSkeleton } from "./grid-skeleton";
 import { GridToolbar } from "./grid-toolbar";
@@ -19,7 +20,7 @@ import { ToolGrid } from "./tool-grid";
 import { useToolSelection } from "./use-tool-selection";
 
 interface HolderToolsProps extends ScreenHeaderProps {
-  holder: Holder;
+  holder: CountedHolder;
   header: ReactNode;
   emptyText: string;
   /** Sheets that the header opens. */
@@ -37,12 +38,15 @@ export function HolderTools({
   const allTools = useCompanyView((view) => view.tools);
   const isComplete = useCompanyView((view) => view.isComplete);
   const facts = useStandingFacts();
+  const { isTablet } = useLayout();
   const selection = useToolSelection();
 
   const tools = filterTools(allTools, { ...NO_FILTER, holder }, facts);
   const summary = t("{{count}} tools", { count: tools.length, defaultValue_one: "{{count}} tool" });
   const nothing = isComplete ? (
-    <EmptyState illustration="tools" title={t("No tools here")} text={emptyText} compact />
+    <EmptyState illustration="tools" title={t("No tools here")} text={emptyText} compact>
+      <HistoryLink holderId={holder.id} />
+    </EmptyState>
   ) : (
     <GridSkeleton />
   );
@@ -50,6 +54,7 @@ export function HolderTools({
   return (
     <Screen
       {...screen}
+      action={!isTablet && tools.length > 0 && <SheetLink holderId={holder.id} asIcon />}
       body="list"
       width="grid"
       footer={selection.picked && <SelectionBar {...selection} holder={holder} />}
@@ -62,11 +67,12 @@ export function HolderTools({
           header={
             <>
               {header}
-              {holder.type !== "none" && <CountCard holder={holder} />}
-              {holder.id !== null && <HistoryLink holderId={holder.id} />}
-              {holder.id !== null && tools.length > 0 && <SheetLink holderId={holder.id} />}
+              <CountCard holder={holder} />
               {tools.length > 0 && (
-                <GridToolbar summary={summary} tools={tools} selection={selection} />
+                <GridToolbar summary={summary} tools={tools} selection={selection}>
+                  {isTablet && <SheetLink holderId={holder.id} />}
+                  <HistoryLink holderId={holder.id} />
+                </GridToolbar>
               )}
             </>
           }
