@@ -1,13 +1,13 @@
 import type { IconName } from "@/components/ui/icon";
 import { t } from "@/domain/language/words";
 
-/** The icon of each place that the tabs or the sidebar lead to. */
+/** The icon of each place that the tabs or the sidebar lead to, in the sidebar's order. */
 export const PLACE_ICONS = {
-  Inventory: "handyman",
+  Activity: "history",
   ToDo: "task-alt",
+  Inventory: "handyman",
   Crew: "groups",
   Projects: "apartment",
-  Activity: "history",
   Reports: "summarize",
   Import: "upload-file",
   Settings: "settings",
