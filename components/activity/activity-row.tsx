@@ -13,7 +13,13 @@ import type { Activity, ActivityKind } from "@/domain/activity/activity";
 import { earlierDateOf, type FeedEntry, timingNoteOf } from "@/domain/activity/days";
 import { isLoad, splitByTool } from "@/domain/activity/loads";
 import { overtakenLoadNoteOf, overtakenNoteOf } from "@/domain/activity/overtaken";
-import { amountLineOf, detailOf, KIND_LABELS, sentenceOf } from "@/domain/activity/sentences";
+import {
+  amountLineOf,
+  detailOf,
+  KIND_LABELS,
+  reportsProblem,
+  sentenceOf,
+} from "@/domain/activity/sentences";
 import { type Directory, holderName } from "@/domain/holders/holder";
 import { formatTime } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
@@ -30,7 +36,7 @@ const KIND_TONES: Record<ActivityKind, Tone> = {
   transfer: "blue",
   request: "amber",
   correction: "grey",
-  check: "amber",
+  check: "green",
   count: "green",
   declined: "red",
   refused: "red",
@@ -44,6 +50,11 @@ const KIND_TONES: Record<ActivityKind, Tone> = {
   field_set: "grey",
   retired: "grey",
 };
+
+function KindPill({ row }: { row: Activity }): ReactElement {
+  if (reportsProblem(row)) return <Pill label={t("Problem")} tone="red" />;
+  return <Pill label={KIND_LABELS[row.kind]()} tone={KIND_TONES[row.kind]} />;
+}
 
 export interface ActivityRowProps {
   entry: FeedEntry;
@@ -222,7 +233,7 @@ function RowWords({ title, number, children, ...props }: RowWordsProps): ReactEl
         <View style={styles.fill}>
           <RowTitle title={title} number={number} />
         </View>
-        <Pill label={KIND_LABELS[row.kind]()} tone={KIND_TONES[row.kind]} />
+        <KindPill row={row} />
       </View>
       <Text tone="soft">{sentenceOf(row, directory, currency)}</Text>
       {timingNote && <Note {...timingNote} />}

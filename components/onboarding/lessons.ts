@@ -41,6 +41,14 @@ export const LESSONS: Record<Role, Lesson[]> = {
         t("Turn off Field transfers in Settings, and each hand-over waits for you to confirm it."),
     },
     {
+      illustration: "service",
+      title: () => t("Set what is due"),
+      text: () =>
+        t(
+          "Schedule inspections under Categories in Settings. To lend a tool, pick a Back by day as you hand it over.",
+        ),
+    },
+    {
       illustration: "allDone",
       title: () => t("Get your tools back"),
       text: () =>
@@ -53,7 +61,7 @@ export const LESSONS: Record<Role, Lesson[]> = {
       title: () => t("See it as it happens"),
       text: () =>
         t(
-          "Activity shows every transfer with its condition photos, on your phone or at your desk.",
+          "Activity shows every transfer with its photos. Reports has sheets to sign, use by job and QR labels.",
         ),
     },
   ],
@@ -69,7 +77,7 @@ export const LESSONS: Record<Role, Lesson[]> = {
       title: () => t("Hand it over"),
       text: () =>
         t(
-          "Open the tool, tap Take it, Return or Transfer, and take a photo. It proves the shape it was in.",
+          "Tap Take it or Return, and the photo saves it. To give it to someone else, tap Transfer.",
         ),
     },
     {
@@ -94,9 +102,14 @@ export const LESSONS: Record<Role, Lesson[]> = {
       text: () => t("Tap Report problem on the tool, so the office and the next person know."),
     },
     {
+      illustration: "notes",
+      title: () => t("Count what is there"),
+      text: () => t("Open a job or a vehicle, tap Count, and scan or tap each tool that you see."),
+    },
+    {
       illustration: "allDone",
       title: () => t("Check To do"),
-      text: () => t("It shows the tools that were handed to you, and what is due back."),
+      text: () => t("Confirm the tools that were handed to you, and see what is due back."),
     },
   ],
 };

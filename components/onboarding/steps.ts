@@ -20,7 +20,7 @@ export const STEPS: Record<SetupStep, StepWords> = {
     icon: "apartment",
     title: () => t("Add a project"),
     shortTitle: () => t("Add project"),
-    hint: () => t("A job site, a yard or a van"),
+    hint: () => t("A job, a yard or a vehicle"),
   },
   crew: {
     icon: "group-add",

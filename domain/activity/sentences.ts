@@ -38,6 +38,11 @@ export const KIND_LABELS: Record<ActivityKind, () => string> = {
 
 type RowOf<Kind extends ActivityKind> = Extract<Activity, { kind: Kind }>;
 
+/** A report or a receipt that says of any of its tools that it is broken or missing. */
+export function reportsProblem(row: Activity): boolean {
+  return row.kind === "check" && [row, ...row.load].some(({ result }) => result !== "here");
+}
+
 function serviceSentenceOf(row: RowOf<"service">, by: string, currency: string): string {
   if (row.correctedId) {
     return t("{{by}} corrected a service entry to “{{entry}}”", {
@@ -46,7 +51,10 @@ function serviceSentenceOf(row: RowOf<"service">, by: string, currency: string):
     });
   }
   if (row.outcome === "failed") {
-    return t("{{by}} logged a Fail: {{entry}}", { by, entry: serviceTitleOf(row, currency) });
+    return t("{{by}} logged “{{entry}}”, and it failed", {
+      by,
+      entry: serviceTitleOf(row, currency),
+    });
   }
   const cost = row.costCents ? formatCents(row.costCents, currency) : null;
   if (row.outcome === "fixed") {
