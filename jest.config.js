@@ -17,8 +17,8 @@ const NEED_COMPILING = [
   ES_MODULES,
 ];
 
-const ESBUILD = "<rootDir>/tests/support/transform.js";
-const RETRY_ON_CI = "<rootDir>/tests/support/retry-on-ci.ts";
+const ESBUILD = "<rootDir>/tests/support/jest/transform.js";
+const RETRY_ON_CI = "<rootDir>/tests/support/jest/retry-on-ci.ts";
 const DEMAND_INDEXES = "<rootDir>/tests/support/indexes/demand-indexes.ts";
 
 function nodeProject(name) {
@@ -30,7 +30,7 @@ function nodeProject(name) {
     transformIgnorePatterns: [`/node_modules/(?!${ES_MODULES})`],
     moduleNameMapper: {
       "^@/(.*)$": "<rootDir>/$1",
-      "^pdfmake$": "<rootDir>/tests/support/pdfmake.js",
+      "^pdfmake$": "<rootDir>/tests/support/jest/pdfmake.js",
     },
   };
 }

@@ -12,7 +12,7 @@ import { countDone } from "@/domain/company/onboarding";
 import { isAdmin } from "@/domain/company/permissions";
 import { t } from "@/domain/language/words";
 import { useCompanyView } from "@/hooks/use-company-view";
-import { useDeviceFlag } from "@/hooks/use-device-flag";
+import { useDeviceFlag } from "./use-device-flag";
 import { useLayout } from "@/hooks/use-layout";
 import { colors, radius, spacing, touch } from "@/theme";
 

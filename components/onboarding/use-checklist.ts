@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from "react";
 
 import { type ChecklistItem, checklistOf, type SetupStep } from "@/domain/company/onboarding";
 import { useCompanyView, useDirectory } from "@/hooks/use-company-view";
-import { useDeviceFlag } from "@/hooks/use-device-flag";
+import { useDeviceFlag } from "./use-device-flag";
 import { useServices } from "@/hooks/use-services";
 import { useWorkspace } from "@/hooks/use-workspace";
 import { watchWaitingInvites } from "@/services/invites.service";

@@ -21,7 +21,6 @@ interface PhotoFieldProps<Values extends FieldValues, Parsed> {
   name: FieldPathByValue<Values, string[]>;
   draft: FormDraft;
   label: string;
-  hint?: string;
   max: number;
   /** Condition photos are evidence, so they come from the camera alone. */
   source?: "camera" | "cameraOrLibrary";
@@ -34,7 +33,6 @@ export function PhotoField<Values extends FieldValues, Parsed = Values>({
   name,
   draft,
   label,
-  hint,
   max,
   source = "camera",
   hasCover = false,
@@ -58,7 +56,6 @@ export function PhotoField<Values extends FieldValues, Parsed = Values>({
       label={
         max > 1 ? t("{{label}} · {{taken}} of {{max}}", { label, taken: keys.length, max }) : label
       }
-      hint={hint}
       error={error}
       ref={focusTarget}
     >

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { radius, TIGHT_FONT_SCALE, tones, type Tone } from "@/theme";
+import { radius, TIGHT_FONT_SCALE, tones } from "@/theme";
 
 import { Text } from "./text";
 
@@ -9,14 +9,13 @@ const HIGHEST_SHOWN = 99;
 
 interface BadgeProps {
   count: number;
-  tone?: Tone;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ count, tone = "red", style }: BadgeProps): ReactElement | null {
+export function Badge({ count, style }: BadgeProps): ReactElement | null {
   if (count <= 0) return null;
   return (
-    <View style={[styles.badge, { backgroundColor: tones[tone].text }, style]}>
+    <View style={[styles.badge, style]}>
       <Text variant="caption" weight="bold" tone="inverse" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
         {count > HIGHEST_SHOWN ? `${HIGHEST_SHOWN}+` : count}
       </Text>
@@ -32,5 +31,6 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingHorizontal: 6,
     borderRadius: radius.pill,
+    backgroundColor: tones.red.text,
   },
 });

@@ -15,11 +15,10 @@ const MAP_SEARCH = Platform.select({
 interface MapLinkProps {
   /** A street address, or "latitude,longitude". */
   place: string;
-  label?: string;
 }
 
 /** Opens a place in the device's own maps app. */
-export function MapLink({ place, label = t("Map") }: MapLinkProps): ReactElement {
+export function MapLink({ place }: MapLinkProps): ReactElement {
   const toast = useToast();
   function open(): void {
     Linking.openURL(MAP_SEARCH + encodeURIComponent(place)).catch(() => {
@@ -27,6 +26,6 @@ export function MapLink({ place, label = t("Map") }: MapLinkProps): ReactElement
     });
   }
   return (
-    <Button role="link" label={label} icon="place" variant="link" size="medium" onPress={open} />
+    <Button role="link" label={t("Map")} icon="place" variant="link" size="medium" onPress={open} />
   );
 }

@@ -9,7 +9,7 @@ import { useServices } from "@/hooks/use-services";
 const UNFIT_FOR_A_FILE_NAME = /[\s/\\:*?"<>|#%]+/g;
 
 /** Like "toolhand-inventory-2027-01-31.csv". */
-export function fileNameOf(format: FileFormat, subject: string): string {
+function fileNameOf(format: FileFormat, subject: string): string {
   return `toolhand-${subject}-${dayOf(Date.now())}.${format}`.replace(UNFIT_FOR_A_FILE_NAME, "-");
 }
 

@@ -3,7 +3,7 @@ import { type Directory, holderName, isPerson } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { describeStock } from "@/domain/stock/stock";
 
-export function describeFinding(finding: Finding): string {
+function describeFinding(finding: Finding): string {
   switch (finding.type) {
     case "seen":
       return t("Seen");

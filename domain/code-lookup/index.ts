@@ -1,4 +1,4 @@
-export { type Coded, type CodeIndex, indexCodes, updateIndex } from "./code-index";
+export { indexCodes, updateIndex } from "./code-index";
 export { isRetailBarcode, tidyCode } from "./label";
 export {
   codeFoundBy,

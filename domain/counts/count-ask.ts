@@ -6,14 +6,14 @@ import { dayIn, startIn } from "@/domain/company/time-zone";
 import { instant } from "@/domain/instant";
 import { dayOf, startOf } from "@/domain/language/dates";
 
-export const lastCountSchema = z.object({ id: z.string(), at: instant, byMemberId: z.string() });
+const lastCountSchema = z.object({ id: z.string(), at: instant, byMemberId: z.string() });
 export type LastCount = z.infer<typeof lastCountSchema>;
 
 export const repeatSchema = z.enum(["once", "weekly", "monthly"]);
 export type Repeat = z.infer<typeof repeatSchema>;
 
 /** An admin has asked this member to count a holder's tools. */
-export const countAskSchema = z.object({
+const countAskSchema = z.object({
   memberId: z.string(),
   repeat: repeatSchema,
   askedBy: z.string(),

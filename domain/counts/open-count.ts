@@ -34,7 +34,6 @@ export type Tick = z.infer<typeof tickSchema>;
 
 /** A code that led to no one tool. */
 const unknownCodeSchema = z.object({ code: scannedCodeSchema, when: tickTimeSchema });
-export type UnknownCode = z.infer<typeof unknownCodeSchema>;
 
 /** All of an open count but its ticks. */
 export const countHeadSchema = z.object({

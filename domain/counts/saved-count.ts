@@ -26,7 +26,6 @@ export const savedCountSchema = z.object({
   /** When the count that this one answers was asked for. */
   followsAt: z.int().nullable(),
 });
-export type SavedCount = z.infer<typeof savedCountSchema>;
 
 /** "Count Truck 4", "Count Ana’s tools" or "Count your tools". */
 export function countTitleOf(

@@ -22,7 +22,6 @@ export const fixedDatesSchema = z.partialRecord(
   scheduledTypeSchema,
   z.object({ day: z.string(), enteredOn: z.string() }),
 );
-export type FixedDates = z.infer<typeof fixedDatesSchema>;
 
 /** A service entry that the tool passed. `entryId` is that of the original, also after a correction. */
 export const passSchema = z.object({

@@ -5,7 +5,7 @@ import { t } from "@/domain/language/words";
 import { MAX_IMPORT_COLUMNS } from "@/domain/limits";
 
 /** What a column of a sheet can mean. */
-export const importFieldSchema = z.enum([
+const importFieldSchema = z.enum([
   "name",
   "category",
   "description",

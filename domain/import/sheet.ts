@@ -40,7 +40,7 @@ export const FAULT_MESSAGES: Record<z.infer<typeof rowFaultSchema>, () => string
     ),
 };
 
-export const sheetRowSchema = z.object({
+const sheetRowSchema = z.object({
   /** The row's number as a spreadsheet shows it. */
   row: z.number(),
   cells: z.array(z.string()),

@@ -36,7 +36,7 @@ export function hasCents(currency: string): boolean {
  * Money is stored in hundredths whatever the currency, so a change of currency keeps each figure.
  * Cents that were logged before a change to a currency without them are not rounded away.
  */
-export function decimalsOf(cents: number, currency: string): number {
+function decimalsOf(cents: number, currency: string): number {
   return hasCents(currency) || cents % 100 !== 0 ? 2 : 0;
 }
 

@@ -122,7 +122,7 @@ function authorKeyOf({ kind, byMemberId }: AmountEvent): string {
 }
 
 /** A phone whose reply was lost still has the event in its queue, and must not show it twice. */
-export function isInAmounts({ stock }: Tool, event: AmountEvent): boolean {
+function isInAmounts({ stock }: Tool, event: AmountEvent): boolean {
   if (!stock) return false;
   return (
     stock.recentChangeIds.includes(event.id) ||

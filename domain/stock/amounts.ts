@@ -19,7 +19,7 @@ interface Item {
   stock: Stock | null;
 }
 
-export function emptyBalance(holder: Holder): Balance {
+function emptyBalance(holder: Holder): Balance {
   return { holder, amount: 0, countedAt: 0, formerIds: [], mergedAt: 0 };
 }
 

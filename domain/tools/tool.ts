@@ -24,7 +24,7 @@ import {
   withoutEnded,
 } from "./condition";
 
-export const toolStatusSchema = z.enum(["available", "assigned", "in_service", "retired"]);
+const toolStatusSchema = z.enum(["available", "assigned", "in_service", "retired"]);
 export type ToolStatus = z.infer<typeof toolStatusSchema>;
 
 export const STATUS_LABELS: Record<ToolStatus, () => string> = {

@@ -11,7 +11,7 @@ import { storeRecords } from "@/services/records.service";
 // The exchanges with the server that take items forward. Each rejects if it should be tried again.
 
 /** Whether trying again can't help. A removed member's work is kept, in case they are invited back. */
-export function isFinal(problem: Problem): boolean {
+function isFinal(problem: Problem): boolean {
   return !isRetryable(problem) && problem.code !== "not-a-member";
 }
 

@@ -18,7 +18,7 @@ export const uploadUrl = (key: string) => bucket.signUpload(key, PHOTO.length, A
 export const put = (url: string, request: RequestInit = {}) =>
   fetch(url, { method: "PUT", body: PHOTO, headers: UPLOAD_HEADERS, ...request });
 
-export const read = async (key: string) => fetch(await bucket.signDownload(key, AN_HOUR));
+const read = async (key: string) => fetch(await bucket.signDownload(key, AN_HOUR));
 
 export async function aStoredPhoto(key = aKey()) {
   expect((await put(await uploadUrl(key))).status).toBe(200);

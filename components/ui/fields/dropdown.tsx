@@ -6,12 +6,12 @@ import { Icon, type IconName } from "@/components/ui/icon";
 import { ListRow } from "@/components/ui/list-row";
 import { PickerSheet } from "@/components/ui/sheets/picker-sheet";
 import { Text } from "@/components/ui/text";
-import { useVoiceOver } from "@/components/ui/use-voice-over";
 import { t } from "@/domain/language/words";
 import { colors, radius, spacing, typography } from "@/theme";
 
 import { Field, inputStyles, type FieldProps } from "./field";
 import { SelectField } from "./select-field";
+import { useVoiceOver } from "./use-voice-over";
 
 export interface DropdownOption<Value extends string> {
   value: Value;

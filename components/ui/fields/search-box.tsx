@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type Ref } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
 
 import { Icon } from "@/components/ui/icon";
@@ -13,7 +13,6 @@ interface SearchBoxProps extends Omit<TextInputProps, "style" | "onFocus" | "onB
   onChangeText: (text: string) => void;
   /** What a screen reader says. */
   label?: string;
-  ref?: Ref<TextInput>;
 }
 
 export function SearchBox({ label = t("Search"), ...input }: SearchBoxProps): ReactElement {

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { use, type ReactElement, type Ref } from "react";
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { use, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useLayout } from "@/hooks/use-layout";
@@ -8,9 +8,7 @@ import { spacing } from "@/theme";
 import { GutterContext } from "./gutter-context";
 import { ScreenColumnContext } from "./screen-column";
 
-type ScreenListProps<Item> = Omit<FlashListProps<Item>, "contentContainerStyle"> & {
-  ref?: Ref<FlashListRef<Item>>;
-};
+type ScreenListProps<Item> = Omit<FlashListProps<Item>, "contentContainerStyle">;
 
 /** The body of a `<Screen body="list">`. */
 export function ScreenList<Item>(props: ScreenListProps<Item>): ReactElement {

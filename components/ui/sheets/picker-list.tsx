@@ -33,7 +33,6 @@ export interface PickerListProps<Value extends string> {
   onCreate?: (name: string) => void;
   createLabel?: (name: string) => string;
   searchPlaceholder?: string;
-  emptyText?: string;
   /** Stays under the list, and is told what was typed. */
   footer?: (typed: string) => ReactNode;
 }
@@ -50,7 +49,6 @@ export function PickerList<Value extends string>({
   createLabel,
   footer,
   searchPlaceholder = t("Search"),
-  emptyText = t("Nothing to choose from yet."),
 }: PickerListProps<Value>): ReactElement {
   const [query, setQuery] = useState("");
   const typed = query.trim();
@@ -100,7 +98,7 @@ export function PickerList<Value extends string>({
           createRow ? null : (
             <Text tone="muted" align="center" style={styles.empty}>
               {typed === ""
-                ? emptyText
+                ? t("Nothing to choose from yet.")
                 : t("Nothing matches “{{typed}}”. Try fewer letters.", { typed })}
             </Text>
           )

@@ -51,7 +51,7 @@ export const conditionPhotosField = z
 
 export const correctionReasonField = textField.min(1, { error: () => t("Say why.") });
 
-export const portionSchema = z.object({ from: holderSchema, amount: positiveAmountField });
+const portionSchema = z.object({ from: holderSchema, amount: positiveAmountField });
 export type Portion = z.infer<typeof portionSchema>;
 
 const moveEntry = entryBase.extend({

@@ -12,7 +12,7 @@ import {
   within,
 } from "@/tests/phone/support";
 import { queueIsEmpty } from "@/tests/phone/support/hand-over";
-import { aHandedLoad } from "@/tests/support/handed-load";
+import { aHandedLoad } from "./handed-load";
 
 async function mark(toolName: string, answer: string) {
   const choices = within(await screen.findByLabelText(toolName));

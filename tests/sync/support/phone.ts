@@ -30,7 +30,7 @@ interface Thing {
 const phones = new Set<Phone>();
 
 /** A member or project, as the holder of a tool. */
-export const asHolder = (holder: Thing): Holder => ({
+const asHolder = (holder: Thing): Holder => ({
   type: "role" in holder ? "member" : "project",
   id: holder.id,
 });

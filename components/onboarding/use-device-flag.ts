@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { logUnexpected } from "@/sync/log";
 import type { DeviceFlag } from "@/sync/preferences/preferences";
 
-import { useWorkspace } from "./use-workspace";
+import { useWorkspace } from "@/hooks/use-workspace";
 
 /** The flag is undefined until the disk has answered. */
 export function useDeviceFlag(

@@ -1,8 +1,8 @@
-import { testBackend } from "./backend";
-import { aCheck, aTransfer } from "./builders";
-import { makeCompany } from "./company";
-import { sendRecord } from "./records";
-import { uploadedPhotoBy } from "./uploaded-photo";
+import { testBackend } from "@/tests/support/backend";
+import { aCheck, aTransfer } from "@/tests/support/builders";
+import { makeCompany } from "@/tests/support/company";
+import { sendRecord } from "@/tests/support/records";
+import { uploadedPhotoBy } from "@/tests/support/uploaded-photo";
 
 /** A company in which Ben has handed Ana a hammer drill and a saw, more than two days ago. */
 export async function aHandedLoad() {
