@@ -11,7 +11,7 @@ import { requireRoomIn } from "@/functions/shared/company-limits";
 import { saveTool } from "@/functions/shared/tools";
 
 /** Another category that has this one's name. */
-async function findNamesake(
+export async function findCategoryNamesake(
   transaction: Transaction,
   data: CompanyData,
   { id, name, nameLower }: Category,
@@ -44,7 +44,7 @@ export const addCategory: Handler<"addCategory"> = ({ db }, { companyId }, given
     if ((await transaction.get(data.categories.doc(category.id))).exists) return {};
     await requireRoomIn(transaction, data, "categories", 1);
 
-    const namesake = await findNamesake(transaction, data, category);
+    const namesake = await findCategoryNamesake(transaction, data, category);
     transaction.set(data.categories.doc(category.id), {
       ...category,
       sameAs: namesake?.id ?? null,
@@ -60,7 +60,7 @@ export const renameCategory: Handler<"renameCategory"> = ({ db }, { companyId },
     if (!before) throw new AppError("not-found", t("This category has been deleted."));
 
     const renamed = buildCategory({ id: before.id, name: input.name }, companyId);
-    const namesake = await findNamesake(transaction, data, renamed);
+    const namesake = await findCategoryNamesake(transaction, data, renamed);
     if (namesake) throw categoryNameTaken(namesake);
     transaction.set(data.categories.doc(renamed.id), { ...before, ...renamed });
     return {};

@@ -17,7 +17,7 @@ import { requireRoomIn } from "@/functions/shared/company-limits";
 import { requireUnusedHolderId } from "@/functions/shared/holders";
 
 /** Another active project that has this one's name. */
-async function findNamesake(
+export async function findProjectNamesake(
   transaction: Transaction,
   data: CompanyData,
   { id, name, nameLower }: Project,
@@ -40,7 +40,7 @@ export const addProject: Handler<"addProject"> = ({ db }, caller, given) => {
     await requireRoomIn(transaction, data, "projects", 1);
 
     await requireUnusedHolderId(transaction, data, project.id);
-    const namesake = await findNamesake(transaction, data, project);
+    const namesake = await findProjectNamesake(transaction, data, project);
     transaction.set(data.projects.doc(project.id), { ...project, sameAs: namesake?.id ?? null });
     if (namesake && !namesake.address && project.address && mayChange(caller.member, namesake)) {
       transaction.set(data.projects.doc(namesake.id), { ...namesake, address: project.address });
@@ -70,7 +70,7 @@ function changeProject(
     const changed = { ...before, ...changes };
     const project = { ...changed, nameLower: changed.name.toLowerCase() };
     const namesake =
-      project.status === "active" && (await findNamesake(transaction, data, project));
+      project.status === "active" && (await findProjectNamesake(transaction, data, project));
     if (namesake) throw projectNameTaken(namesake);
     transaction.set(data.projects.doc(projectId), project);
     return {};

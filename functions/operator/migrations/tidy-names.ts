@@ -3,11 +3,13 @@ import { type DocumentData, FieldPath, type Transaction } from "firebase-admin/f
 import { tidyName } from "@/domain/fields";
 import { toHolder } from "@/domain/holders/holder";
 import { withMergedHolder } from "@/domain/holders/merged-holder";
-import { findActiveProject, projectSchema } from "@/domain/holders/project";
-import { findNamed, isListed } from "@/domain/named";
+import { projectSchema } from "@/domain/holders/project";
+import { isListed } from "@/domain/named";
 import { categorySchema } from "@/domain/tools/category";
 import { toolSchema } from "@/domain/tools/tool";
 import { type CompanyData, readableIn, updateMirrored } from "@/functions/collections";
+import { findCategoryNamesake } from "@/functions/company/categories";
+import { findProjectNamesake } from "@/functions/company/projects";
 import { readCountedItems, saveTool } from "@/functions/shared/tools";
 
 import type { MigrationStep } from "./step";
@@ -85,11 +87,9 @@ const tidyProjectNames: MigrationStep = {
   mayNeedChange: hasUntidyName,
   async migrate(transaction, data, document) {
     const project = withTidyName(projectSchema.parse(document.data()));
-    const { id, name, nameLower } = project;
-    const sameName = await transaction.get(data.projects.where("nameLower", "==", nameLower));
-    const others = readableIn(sameName).filter((other) => other.id !== id);
+    const { id } = project;
     const isInUse = isListed(project) && project.status === "active";
-    const survivor = isInUse ? findActiveProject(others, name) : undefined;
+    const survivor = isInUse ? await findProjectNamesake(transaction, data, project) : undefined;
 
     const address = tidiedOrNull(project.address);
     if (survivor) await moveProjectTools(transaction, data, { fromId: id, toId: survivor.id });
@@ -111,10 +111,10 @@ const tidyCategoryNames: MigrationStep = {
   mayNeedChange: hasUntidyName,
   async migrate(transaction, data, document) {
     const category = withTidyName(categorySchema.parse(document.data()));
-    const { id, name, nameLower } = category;
-    const sameName = await transaction.get(data.categories.where("nameLower", "==", nameLower));
-    const others = readableIn(sameName).filter((other) => other.id !== id);
-    const survivor = isListed(category) ? findNamed(others, name) : undefined;
+    const { id } = category;
+    const survivor = isListed(category)
+      ? await findCategoryNamesake(transaction, data, category)
+      : undefined;
 
     if (survivor) {
       await moveCategoryTools(transaction, data, { fromId: id, toId: survivor.id });
