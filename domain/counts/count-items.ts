@@ -67,7 +67,7 @@ function seenLine(count: OpenCount, tick: Tick): Line {
   if (!amount) return checkLine(count, tick, "here");
   const ids = { id: `${count.id}-${toolId}`, toolId, countId: count.id };
   const recount = stockChangeFor("recounted", amount.counted, {
-    holder: count.holder,
+    holder: amount.holder,
     amount: amount.expected,
   });
   return { tick, entry: { kind: "stock", ...ids, ...recount } };

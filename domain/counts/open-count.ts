@@ -22,8 +22,10 @@ export type TickTime = z.infer<typeof tickTimeSchema>;
 export const tickSchema = z.object({
   toolId: z.string(),
   when: tickTimeSchema,
-  /** For a counted item. */
-  amount: z.object({ counted: z.number(), expected: z.number() }).nullable(),
+  /** For a counted item. It names its holder, which may be merged into another before the Save. */
+  amount: z
+    .object({ holder: countedHolderSchema, counted: z.number(), expected: z.number() })
+    .nullable(),
   /** The time of the tool's last event in the mirror. */
   followsAt: z.number().nullable(),
   /** This phone's own queued work on the tool. */

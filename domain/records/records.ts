@@ -3,9 +3,9 @@ import { z } from "zod";
 import { countActivitySchema } from "@/domain/counts/count-row";
 import { type Directory, type Holder, survivorOf } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
-import { amountMovedBy } from "@/domain/stock/amount-changes";
+import { amountMovedBy, holderChangedBy } from "@/domain/stock/amount-changes";
 import type { ToolCode } from "@/domain/tools/codes";
-import { holderOf, type Tool } from "@/domain/tools/tool";
+import type { Tool } from "@/domain/tools/tool";
 
 import {
   capturedCheckSchema,
@@ -200,7 +200,7 @@ export function logKindsOf(kind: RecordKind): RecordKind[] {
 export function withAmountStated<Given extends OrderedRecord>(record: Given, before: Tool): Given {
   if (!before.stock) return record;
   if (record.kind === "transfer") return { ...record, amount: amountMovedBy(record, before) };
-  if (record.kind === "stock") return { ...record, holder: record.holder ?? holderOf(before) };
+  if (record.kind === "stock") return { ...record, holder: holderChangedBy(record, before) };
   return record;
 }
 

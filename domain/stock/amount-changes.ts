@@ -2,12 +2,13 @@ import { type Holder, toHolder, type HolderType } from "@/domain/holders/holder"
 import { oldestFirst, type PlaceInTime } from "@/domain/records/ordering";
 import { holderOf, type Tool, withStatus } from "@/domain/tools/tool";
 
-import { amountAt, amountsOf, balanceAt, balancesOf, isBalanceOf } from "./amounts";
+import { allBalancesOf, amountAt, amountsOf, balanceAt, hasMergedBalance } from "./amounts";
 import { type Balance, roundAmount, sumOf } from "./stock";
 
 /*
  * A holder's amount is its latest recount plus every Used, Restocked and transfer after it, in
- * whatever order they arrive.
+ * whatever order they arrive. A merge has its place in time too: two holders have an amount each
+ * until then, and one between them afterwards.
  */
 
 interface Made extends PlaceInTime {
@@ -34,72 +35,98 @@ interface TransferEvent extends Made {
 
 export type AmountEvent = StockEvent | TransferEvent;
 
-function isWorthKeeping({ amount, countedAt, formerIds }: Balance, position: number): boolean {
+function isWorthKeeping({ amount, countedAt, merge }: Balance, position: number): boolean {
   const isStartingHolder = position === 0;
-  return isStartingHolder || amount !== 0 || countedAt > 0 || formerIds.length > 0;
+  return isStartingHolder || amount !== 0 || countedAt > 0 || merge !== undefined;
 }
 
 /** The total follows from the balances, and the item's own holder is the one that has the most. */
 function withBalances(tool: Tool, all: readonly Balance[]): Tool {
   if (!tool.stock) return tool;
-  const balances = all.filter(isWorthKeeping);
-  const stock = { ...tool.stock, balances, amount: sumOf(balances.map(({ amount }) => amount)) };
-  const main = amountsOf({ ...tool, stock })[0]?.holder ?? holderOf(tool);
-  return withStatus({ ...tool, stock, holderType: main.type, holderId: main.id, atId: null });
+  const item = { ...tool, stock: { ...tool.stock, balances: all.filter(isWorthKeeping) } };
+  const amounts = amountsOf(item);
+  const stock = { ...item.stock, amount: sumOf(amounts.map(({ amount }) => amount)) };
+  const { type, id } = (amounts[0] ?? balanceAt(item, holderOf(tool))).holder;
+  return withStatus({ ...tool, stock, holderType: type, holderId: id, atId: null });
 }
 
+/** What a merged holder's balance gains or loses, the survivor's does too, as of the merge. */
 function withBalance(tool: Tool, balance: Balance): Tool {
-  const balances = [...balancesOf(tool)];
-  const position = balances.findIndex((each) => isBalanceOf(each, balance.holder));
-  balances[position === -1 ? balances.length : position] = balance;
-  return withBalances(tool, balances);
+  const balances = [...allBalancesOf(tool)];
+  const position = balances.findIndex(({ holder }) => holder.id === balance.holder.id);
+  const before = balances[position];
+  balances[before ? position : balances.length] = balance;
+  const changed = withBalances(tool, balances);
+  if (!balance.merge) return changed;
+
+  const broughtBefore = before?.merge ? before.amount : 0;
+  return addAt(changed, balance.merge.into, balance.amount - broughtBefore, balance.merge.at);
 }
 
 /** A change made before the holder's latest recount is in that count already. */
 export function addAt(tool: Tool, holder: Holder, change: number, madeAt: number): Tool {
-  const balance = balanceAt(tool, holder);
+  const balance = balanceAt(tool, holder, madeAt);
   if (madeAt < balance.countedAt) return withBalance(tool, balance);
   return withBalance(tool, { ...balance, amount: roundAmount(balance.amount + change) });
 }
 
+/** Whether what was done at this holder, at this time, belongs to the balance. */
+function landsIn(tool: Tool, balance: Balance, holder: Holder, madeAt: number): boolean {
+  return balanceAt(tool, holder, madeAt).holder.id === balance.holder.id;
+}
+
 /** What an event that has been applied added to this balance. */
-function changeTo(balance: Balance, event: AmountEvent): number {
+function changeTo(tool: Tool, balance: Balance, event: AmountEvent): number {
+  const isHere = (holder: Holder): boolean => landsIn(tool, balance, holder, event.orderedAt);
   if (event.kind === "stock") {
-    const isHere = !event.holder || isBalanceOf(balance, event.holder);
-    return isHere && event.counted === undefined ? event.change : 0;
+    const isChangeHere = event.counted === undefined && (!event.holder || isHere(event.holder));
+    return isChangeHere ? event.change : 0;
   }
   const amount = event.amount ?? 0;
-  const arrived = isBalanceOf(balance, toHolder(event.toType, event.toId)) ? amount : 0;
-  const left = isBalanceOf(balance, toHolder(event.fromType, event.fromId)) ? amount : 0;
+  const arrived = isHere(toHolder(event.toType, event.toId)) ? amount : 0;
+  const left = isHere(toHolder(event.fromType, event.fromId)) ? amount : 0;
   return arrived - left;
 }
 
-export function isRecountOf(balance: Balance, event: AmountEvent): boolean {
+export function isRecountOf(tool: Tool, balance: Balance, event: AmountEvent): boolean {
   if (event.kind !== "stock" || event.counted === undefined) return false;
-  return !!event.holder && isBalanceOf(balance, event.holder);
+  return !!event.holder && landsIn(tool, balance, event.holder, event.orderedAt);
 }
 
-/** Sets a balance to what was counted, plus what the `later` events did to it. */
+/** Sets a balance to what was counted, plus what the `later` events and later merges added to it. */
 export function withRecount(
   tool: Tool,
   balance: Balance,
   { counted, orderedAt }: { counted: number; orderedAt: number },
   later: readonly AmountEvent[],
 ): Tool {
-  const amount = sumOf([counted, ...later.map((event) => changeTo(balance, event))]);
+  const mergedInSince = allBalancesOf(tool).filter(
+    ({ merge }) => merge && merge.into.id === balance.holder.id && merge.at >= orderedAt,
+  );
+  const amount = sumOf([
+    counted,
+    ...later.map((event) => changeTo(tool, balance, event)),
+    ...mergedInSince.map((merged) => merged.amount),
+  ]);
   return withBalance(tool, { ...balance, amount, countedAt: orderedAt });
+}
+
+/** A record of the first release names no holder. It applies where the item is, or was until a merge. */
+export function holderChangedBy({ holder, orderedAt }: StockEvent, tool: Tool): Holder {
+  if (holder) return holder;
+  const [start] = allBalancesOf(tool);
+  const wasAtStart = start?.merge && start.amount > 0 && orderedAt <= start.merge.at;
+  return wasAtStart ? start.holder : holderOf(tool);
 }
 
 function placeStockChange(tool: Tool, event: StockEvent, later: readonly AmountEvent[]): Tool {
   const { holder, change, counted, orderedAt } = event;
-  const balance = balanceAt(tool, holder ?? holderOf(tool));
-  // A recount from before a merge saw one of the two amounts, so only the gap that it found counts.
-  if (counted === undefined || orderedAt < balance.mergedAt)
-    return addAt(tool, balance.holder, change, orderedAt);
+  const balance = balanceAt(tool, holderChangedBy(event, tool), orderedAt);
+  if (counted === undefined) return addAt(tool, balance.holder, change, orderedAt);
 
   const isOutdated =
     orderedAt < balance.countedAt ||
-    later.some((other) => isRecountOf(balance, other) && oldestFirst(event, other) < 0);
+    later.some((other) => isRecountOf(tool, balance, other) && oldestFirst(event, other) < 0);
   if (isOutdated) return tool;
   if (holder) return withRecount(tool, balance, { counted, orderedAt }, later);
 
@@ -174,24 +201,13 @@ export function moveAmount(tool: Tool, transfer: TransferEvent): Tool {
 
 /** The item once `merged` has turned out, at time `at`, to be `survivor`. Their amounts add up. */
 export function mergeAmounts(tool: Tool, merged: Holder, survivor: Holder, at: number): Tool {
-  const balances = balancesOf(tool);
-  const gone = balances.find(({ holder }) => holder.id === merged.id);
-  if (!gone || merged.id === null) return tool;
+  const balances = allBalancesOf(tool);
+  const isOfEither = ({ holder, merge }: Balance): boolean =>
+    [merged.id, survivor.id].includes((merge?.into ?? holder).id);
+  if (hasMergedBalance(tool, merged) || !balances.some(isOfEither)) return tool;
 
-  const kept = balances.find(({ holder }) => holder.id === survivor.id);
-  const formerIds = [...(kept?.formerIds ?? []), ...gone.formerIds, merged.id];
-  const joined: Balance = kept
-    ? {
-        holder: survivor,
-        amount: roundAmount(kept.amount + gone.amount),
-        countedAt: Math.min(kept.countedAt, gone.countedAt),
-        formerIds,
-        mergedAt: at,
-      }
-    : { ...gone, holder: survivor, formerIds };
-  const onceEach = new Set(
-    balances.map((each) => (each === gone || each === kept ? joined : each)),
-  );
-  const { type, id } = tool.holderId === merged.id ? survivor : holderOf(tool);
-  return withBalances({ ...tool, holderType: type, holderId: id }, [...onceEach]);
+  // A merge that stopped half-way may have been the other way round.
+  const standing = balances.filter(({ holder, merge }) => !merge || holder.id !== survivor.id);
+  const closed = { ...balanceAt(tool, merged), merge: { into: survivor, at } };
+  return withBalance(withBalances(tool, standing), closed);
 }

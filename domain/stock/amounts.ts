@@ -20,24 +20,32 @@ interface Item {
 }
 
 function emptyBalance(holder: Holder): Balance {
-  return { holder, amount: 0, countedAt: 0, formerIds: [], mergedAt: 0 };
+  return { holder, amount: 0, countedAt: 0 };
 }
 
-/** Every balance on record, empty ones included. Until its first change, an item is all in one place. */
-export function balancesOf({ holderType, holderId, stock }: Item): Balance[] {
+/** Every balance on record, empty and merged ones included. Until its first change, an item is all in one place. */
+export function allBalancesOf({ holderType, holderId, stock }: Item): Balance[] {
   if (!stock) return [];
   if (stock.balances) return stock.balances;
   const start = emptyBalance(toHolder(holderType, holderId));
   return [{ ...start, amount: stock.amount, countedAt: stock.tally?.countedAt ?? 0 }];
 }
 
-/** Whether the balance is this holder's, or that of the holder that it was merged into. */
-export function isBalanceOf(balance: Balance, { id }: Holder): boolean {
-  return balance.holder.id === id || (id !== null && balance.formerIds.includes(id));
+/** The balances that add up to the item's total. */
+export function balancesOf(item: Item): Balance[] {
+  return allBalancesOf(item).filter(({ merge }) => !merge);
 }
 
-export function balanceAt(item: Item, holder: Holder): Balance {
-  return balancesOf(item).find((balance) => isBalanceOf(balance, holder)) ?? emptyBalance(holder);
+/** The holder's own balance, or that of the holder that it had been merged into by `time`. */
+export function balanceAt(item: Item, holder: Holder, time: number = Infinity): Balance {
+  const own = allBalancesOf(item).find((balance) => balance.holder.id === holder.id);
+  if (own?.merge && own.merge.at < time) return balanceAt(item, own.merge.into, time);
+  return own ?? emptyBalance(holder);
+}
+
+/** Whether the item itself knows when this holder was merged, and into which. */
+export function hasMergedBalance(item: Item, { id }: Holder): boolean {
+  return allBalancesOf(item).some(({ holder, merge }) => merge && holder.id === id);
 }
 
 /** Below zero where more was taken or used than was on record. It is 0 for a tool that is not counted. */

@@ -25,17 +25,15 @@ const balanceSchema = z.object({
   amount: z.number(),
   /** When its latest recount was made, or 0. */
   countedAt: z.number(),
-  /** The holders that were merged into this one. Their stored records still have these ids. */
-  formerIds: z.array(z.string()),
-  /** When another holder's balance was last added to it by a merge, or 0. */
-  mergedAt: z.number(),
+  /** Set once its holder was merged into another. The amount is then what it brought to that one. */
+  merge: z.object({ into: holderSchema, at: z.number() }).optional(),
 });
 export type Balance = z.infer<typeof balanceSchema>;
 
 export const stockSchema = z.object({
   /** The total at all holders. */
   amount: z.number(),
-  /** The starting holder's comes first. Absent until the first change: read it with `balancesOf`. */
+  /** The starting holder's comes first. Absent until the first change: read it with `allBalancesOf`. */
   balances: z.array(balanceSchema).optional(),
   unit: z.string(),
   reorderLevel: z.number(),
@@ -84,6 +82,11 @@ export function lastStockEventAt(stock: Stock | null): number {
   return Math.max(countedAt, changedAt);
 }
 
+/** It is 0 if none of the item's holders has been merged. */
+export function lastMergeAt(stock: Stock | null): number {
+  return Math.max(0, ...(stock?.balances ?? []).map(({ merge }) => merge?.at ?? 0));
+}
+
 export const quantitySchema = stockSchema.pick({ amount: true, unit: true });
 export type Quantity = z.infer<typeof quantitySchema>;
 
@@ -103,5 +106,6 @@ export function isLowStock(stock: Stock | null): boolean {
 }
 
 export function needsRecount(stock: Stock | null): boolean {
-  return stock !== null && (stock.balances ?? [stock]).some(({ amount }) => amount < 0);
+  if (!stock?.balances) return stock !== null && stock.amount < 0;
+  return stock.balances.some(({ amount, merge }) => amount < 0 && !merge);
 }

@@ -14,7 +14,7 @@ import { instant } from "@/domain/instant";
 import { formatDate, startOf } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
 import { amountAt, amountsOf } from "@/domain/stock/amounts";
-import { lastStockEventAt, stockSchema } from "@/domain/stock/stock";
+import { lastMergeAt, lastStockEventAt, stockSchema } from "@/domain/stock/stock";
 
 import {
   type Condition,
@@ -233,6 +233,7 @@ export function lastEventAt(tool: Tool): number {
     vendorReturn?.at ?? 0,
     lastConditionEventAt(condition),
     lastStockEventAt(stock),
+    lastMergeAt(stock),
   );
 }
 

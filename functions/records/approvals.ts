@@ -12,10 +12,11 @@ import {
   transferSchema,
 } from "@/domain/records/kinds/transfer";
 import { withAmountStated, withHolders } from "@/domain/records/records";
+import type { Tool } from "@/domain/tools/tool";
 import type { Handler } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
 import { companyData, type CompanyData } from "@/functions/collections";
-import { holderDocument, survivorIn } from "@/functions/shared/holders";
+import { holderDocument, survivorFor } from "@/functions/shared/holders";
 import { readTool, saveTool } from "@/functions/shared/tools";
 
 import { recordOf, saveVerdicts } from "./records";
@@ -40,12 +41,13 @@ async function withSurvivingHolders(
   transaction: Transaction,
   data: CompanyData,
   request: Transfer,
+  tool: Tool,
 ): Promise<Transfer> {
   const survivors = new Map<string, Holder>();
   for (const holder of transferRules.holdersNamedBy(request)) {
     const document = holderDocument(data, holder);
     const stored = document && (await transaction.get(document));
-    survivors.set(holderKey(holder), survivorIn(stored?.data(), holder));
+    survivors.set(holderKey(holder), survivorFor(tool, stored?.data(), holder));
   }
   return withHolders(request, (holder) => survivors.get(holderKey(holder)) ?? holder);
 }
@@ -89,7 +91,7 @@ function answerRequest(
       throw new AppError("tool-retired", t("This tool is retired. Restore it first, or decline."));
     }
 
-    const transfer = await withSurvivingHolders(transaction, data, request);
+    const transfer = await withSurvivingHolders(transaction, data, request, before);
     const after = state === "applied" ? applyTransfer(before, transfer) : before;
     const tool = after === before ? before : saveTool(transaction, data, after);
     const stated = state === "applied" ? withAmountStated(transfer, before) : transfer;

@@ -36,7 +36,7 @@ import {
 import { activityRow } from "@/functions/shared/activity";
 import { bringBackHolders, bringBackTool } from "@/functions/shared/bring-back";
 import { claimCodes, claimDocument } from "@/functions/shared/code-claims";
-import { holderDocument, survivorIn } from "@/functions/shared/holders";
+import { holderDocument, survivorFor } from "@/functions/shared/holders";
 import { type Reader, runOptimistically } from "@/functions/shared/optimistic";
 import { saveTool } from "@/functions/shared/tools";
 import type { Writer } from "@/functions/shared/writer";
@@ -63,10 +63,11 @@ function withSurvivingHolders(
   data: CompanyData,
   read: Reader,
   record: ArrivedRecord,
+  tool: Tool | undefined,
 ): ArrivedRecord {
   return withHolders(record, (holder) => {
     const document = holderDocument(data, holder);
-    return document ? survivorIn(read(document), holder) : holder;
+    return document ? survivorFor(tool, read(document), holder) : holder;
   });
 }
 
@@ -136,7 +137,7 @@ async function judgeOne(
   const toolDocument = data.tools.doc(arrived.toolId);
   let tool = unlessUnreadable(toolDocument, () => toolSchema.optional().parse(read(toolDocument)));
   let record = {
-    ...withSurvivingHolders(data, read, arrived),
+    ...withSurvivingHolders(data, read, arrived, tool),
     orderedAt: trueTimeOf(arrived),
   };
   const log = await readLog(data, record);

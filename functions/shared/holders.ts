@@ -12,6 +12,8 @@ import {
 import { t } from "@/domain/language/words";
 import { sameAsField } from "@/domain/named";
 import { refusalMessageOf } from "@/domain/records/records";
+import { hasMergedBalance } from "@/domain/stock/amounts";
+import type { Tool } from "@/domain/tools/tool";
 import type { CompanyData } from "@/functions/collections";
 
 /** Null for nobody. */
@@ -42,6 +44,15 @@ const mergedSchema = z.object({ sameAs: sameAsField, sameAsType: holderTypeSchem
 export function survivorIn(stored: DocumentData | undefined, holder: Holder): Holder {
   const { sameAs, sameAsType } = mergedSchema.parse(stored ?? {});
   return sameAs ? toHolder(sameAsType ?? holder.type, sameAs) : holder;
+}
+
+/** As `survivorIn`. A counted item follows its own merges, since it matters which of the two a late record names. */
+export function survivorFor(
+  tool: Tool | undefined,
+  stored: DocumentData | undefined,
+  holder: Holder,
+): Holder {
+  return tool && hasMergedBalance(tool, holder) ? holder : survivorIn(stored, holder);
 }
 
 /** Phones choose these ids, and find a holder by its id alone. So no two kinds may share one. */

@@ -48,6 +48,7 @@ export class CountWork {
   tick(holder: CountedHolder, tool: Tool, counted?: number): Promise<void> {
     return this.change(holder, (count, when) => {
       const amount = tool.stock && {
+        holder,
         counted: parseInput(stockAmountField, counted),
         expected: amountAt(this.view.toolById(tool.id) ?? tool, holder),
       };

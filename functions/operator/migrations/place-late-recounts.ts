@@ -5,7 +5,7 @@ import type { Transaction } from "firebase-admin/firestore";
 import { withFieldCode } from "@/domain/activity/field-change";
 import { logKindsOf, toolRecordSchema } from "@/domain/records/records";
 import { type AmountEvent, isRecountOf, withRecount } from "@/domain/stock/amount-changes";
-import { balancesOf } from "@/domain/stock/amounts";
+import { allBalancesOf } from "@/domain/stock/amounts";
 import { type Tool, toolSchema } from "@/domain/tools/tool";
 import type { CompanyData } from "@/functions/collections";
 import { recordsOf } from "@/functions/records/records";
@@ -66,7 +66,7 @@ async function readAmountLog(
  * belongs to the balance that the item started with, unless that has been counted again since.
  */
 function withOldRecountPlaced(tool: Tool, log: readonly AmountEvent[]): Tool {
-  const [start] = balancesOf(tool);
+  const [start] = allBalancesOf(tool);
   const recount = log
     .filter((event) => event.kind === "stock")
     .findLast(({ holder, counted }) => !holder && counted !== undefined);
@@ -74,7 +74,7 @@ function withOldRecountPlaced(tool: Tool, log: readonly AmountEvent[]): Tool {
 
   const { counted, orderedAt } = recount;
   const later = log.filter((event) => event.orderedAt >= orderedAt);
-  if (later.some((event) => isRecountOf(start, event))) return tool;
+  if (later.some((event) => isRecountOf(tool, start, event))) return tool;
   return withRecount(tool, start, { counted, orderedAt }, later);
 }
 
@@ -88,7 +88,7 @@ export const placeLateRecounts: MigrationStep = {
     if (!tool.stock) return false;
 
     const placed = withOldRecountPlaced(tool, await readAmountLog(transaction, data, tool.id));
-    if (isDeepStrictEqual(balancesOf(placed), balancesOf(tool))) return false;
+    if (isDeepStrictEqual(allBalancesOf(placed), allBalancesOf(tool))) return false;
 
     saveTool(transaction, data, placed);
     return true;

@@ -10,7 +10,7 @@ import { mergeAmounts } from "@/domain/stock/amount-changes";
 import { amountsOf, describeHolders } from "@/domain/stock/amounts";
 import { portionErrorOf, portionsOf } from "@/domain/stock/portions";
 import { hasStanding } from "@/domain/tools/standing";
-import { holdersOf, needsHolder } from "@/domain/tools/tool";
+import { holdersOf, lastEventAt, needsHolder } from "@/domain/tools/tool";
 import {
   aCompany,
   aProject,
@@ -211,6 +211,75 @@ describe("merged holders", () => {
 
   test("are recounted as one after the merge", () => {
     expect(amounts(arrive(cords, [counted(4, CLINIC, at("13:00"))], log)).clinic).toBe(4);
+  });
+
+  test("do not lose again what one of them was recounted after", () => {
+    const recounts = [counted(3, CLINIC, at("09:45")), counted(4, TRUCK, at("11:00"), -1)];
+    const merged = mergeAmounts(after(...log, ...recounts), TRUCK, CLINIC, at("12:00"));
+
+    expect(amounts(arrive(merged, [used(1, TRUCK, at("10:00"))])).clinic).toBe(7);
+  });
+
+  test("are not added up twice when the merge is made again", () => {
+    expect(mergeAmounts(cords, TRUCK, CLINIC, at("13:00"))).toBe(cords);
+  });
+
+  test("keep their amounts when a half-made merge is made the other way round", () => {
+    expect(amounts(mergeAmounts(cords, CLINIC, TRUCK, at("13:00")))).toEqual({ yard: 6, truck: 8 });
+  });
+
+  test("need no recount when one made up for what the other lacked", () => {
+    const short = after(...log, used(6, TRUCK, at("10:00")));
+
+    const merged = mergeAmounts(short, TRUCK, CLINIC, at("12:00"));
+
+    expect(hasStanding(merged, "needsRecount", facts)).toBe(false);
+  });
+
+  test("were merged before whatever a phone that has heard of it does", () => {
+    expect(lastEventAt(cords)).toBe(at("12:00"));
+  });
+
+  test("leave out a late record of the first release that a recount has covered", () => {
+    const merged = mergeAmounts(after(counted(9, YARD, at("11:00"))), YARD, CLINIC, at("12:00"));
+
+    expect(amounts(arrive(merged, [used(3, null, at("10:00"))]))).toEqual({ clinic: 9 });
+  });
+
+  test("have the same amounts whether work arrives before their merges or after", () => {
+    const holder = fc.constantFrom(YARD, TRUCK, CLINIC, ANA);
+    const deed = fc.record({
+      kind: fc.constantFrom("move", "use", "recount"),
+      amount: fc.integer({ min: 1, max: 20 }),
+      here: holder,
+      there: holder,
+      arrival: fc.nat(),
+    });
+    const deeds = fc.array(deed, { maxLength: 10, size: "max" });
+    const recordsFrom = (time, all) =>
+      all.map(({ kind, amount, here, there, arrival }, index) => {
+        const madeAt = at(time) + index;
+        if (kind === "move") return { ...moved(amount, here, there, madeAt), arrival };
+        return { ...(kind === "use" ? used : counted)(amount, here, madeAt), arrival };
+      });
+    const mergeTruck = (item) => mergeAmounts(item, TRUCK, CLINIC, at("12:00"));
+    const mergeClinic = (item) => mergeAmounts(item, CLINIC, YARD, at("14:00"));
+
+    fc.assert(
+      fc.property(deeds, deeds, deeds, (first, second, third) => {
+        const early = recordsFrom("11:00", first);
+        const between = recordsFrom("13:00", second);
+        const late = recordsFrom("15:00", third);
+        const onceMerged = arrive(mergeTruck(after(...log, ...early)), between);
+        const inOrder = arrive(mergeClinic(onceMerged), late);
+
+        const shuffled = [...early, ...between, ...late].sort((a, b) => a.arrival - b.arrival);
+        const afterMerges = arrive(mergeClinic(mergeTruck(after(...log))), shuffled);
+
+        expect(amounts(afterMerges)).toEqual(amounts(inOrder));
+      }),
+      { seed: 1, numRuns: 300 },
+    );
   });
 });
 

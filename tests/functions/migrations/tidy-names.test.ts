@@ -1,3 +1,4 @@
+import { balancesOf } from "@/domain/stock/amounts";
 import { migrateCompany } from "@/functions/operator/migrate";
 import { tidyNames } from "@/functions/operator/migrations/tidy-names";
 import { QUIET_PROJECT, testBackend } from "@/tests/support/backend";
@@ -72,7 +73,7 @@ describe("a project whose tidied name is another's", () => {
 
     await run();
 
-    const { balances } = (await company.readTool("cords")).stock;
+    const balances = balancesOf(await company.readTool("cords"));
     expect(balances).toMatchObject([{ holder: { id: "plain" }, amount: 10 }]);
   });
 

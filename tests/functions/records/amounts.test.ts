@@ -89,6 +89,31 @@ test("a request with no amount moves what its origin has, and a late recount kno
   expect(await readAmounts()).toEqual({ yard: 1, truck: 14 });
 });
 
+describe("once the yard is merged into the truck", () => {
+  const merge = () =>
+    backend.call(company.admin, "mergeHolders", { merged: YARD, survivor: TRUCK });
+  const readTotal = async () => (await company.readTool("cords")).stock.amount;
+
+  test("a late recount of the yard leaves the truck's own amount alone", async () => {
+    await load(company.admin, "09:00");
+    await merge();
+
+    await recountYard("10:00", 7);
+
+    expect(await readTotal()).toBe(11);
+  });
+
+  test("a request from before the yard's recount is not taken off again", async () => {
+    const request = await load(company.field, "09:00");
+    await recountYard("10:00", 10);
+    await merge();
+
+    await confirm(request);
+
+    expect(await readTotal()).toBe(14);
+  });
+});
+
 test("an amount can't come from a holder that the company does not have", async () => {
   const { refusalCode } = await load(company.admin, "10:00", { fromId: "nowhere" });
 
