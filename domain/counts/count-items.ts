@@ -1,10 +1,16 @@
 import { AppError, parseInput } from "@/domain/app-error";
 import { holderName } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
-import { MAX_TOOLS_A_COUNT } from "@/domain/limits";
+import { MAX_TOOLS_A_COUNT, MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
 import type { CompanyView } from "@/domain/mirror/company-view";
-import { lastKnownEventAt, recordItemAt } from "@/domain/queue/new-items";
-import { type QueueItem, type SaveMoment, toolIdOf, WAITING } from "@/domain/queue/queue-item";
+import { lastKnownEventAt, recordItemAt, withGroupPhotosMarked } from "@/domain/queue/new-items";
+import {
+  type QueueItem,
+  type RecordItem,
+  type SaveMoment,
+  toolIdOf,
+  WAITING,
+} from "@/domain/queue/queue-item";
 import type { CheckResult } from "@/domain/records/kinds/check";
 import { NO_COORDINATES } from "@/domain/records/location";
 import { type RecordEntry, recordEntrySchema } from "@/domain/records/records";
@@ -53,13 +59,18 @@ export function tickOf(
 interface Line {
   entry: RecordEntry;
   tick: Tick;
+  batchId: string;
 }
 
 function checkLine({ id, holder }: OpenCount, tick: Tick, result: CheckResult): Line {
   const { toolId } = tick;
   const noEvidence = { photoKeys: [], comment: null, ...NO_COORDINATES };
   const ids = { id: `${id}-${toolId}`, toolId, countId: id };
-  return { tick, entry: { kind: "check", ...ids, result, where: holder, ...noEvidence } };
+  return {
+    tick,
+    batchId: `${id}-check`,
+    entry: { kind: "check", ...ids, result, where: holder, ...noEvidence },
+  };
 }
 
 function seenLine(count: OpenCount, tick: Tick): Line {
@@ -70,14 +81,21 @@ function seenLine(count: OpenCount, tick: Tick): Line {
     holder: amount.holder,
     amount: amount.expected,
   });
-  return { tick, entry: { kind: "stock", ...ids, ...recount } };
+  return { tick, batchId: `${count.id}-stock`, entry: { kind: "stock", ...ids, ...recount } };
 }
 
-function moveLine({ id, holder }: OpenCount, tick: Tick, photoKeys: string[]): Line {
+/** A large move is made of several loads, because a load has one row in the feed and one receipt. */
+function moveLine(
+  { id, holder }: OpenCount,
+  tick: Tick,
+  position: number,
+  photoKeys: string[],
+): Line {
   const { toolId } = tick;
   const evidence = { photoKeys, comment: null, ...NO_COORDINATES };
   return {
     tick,
+    batchId: `${id}-transfer-${Math.floor(position / MAX_TOOLS_A_TRANSFER)}`,
     entry: { kind: "transfer", id: `${id}_${toolId}`, toolId, to: holder, ...evidence },
   };
 }
@@ -103,20 +121,20 @@ function linesOf(
   return [
     ...missing.map((tool) => checkLine(count, searchFor(tool), "not_here")),
     ...ticksOf([...tally.seen, ...tally.extra]).map((tick) => seenLine(count, tick)),
-    ...ticksOf(moved).map((tick) => moveLine(count, tick, mends.photoKeys)),
+    ...ticksOf(moved).map((tick, position) => moveLine(count, tick, position, mends.photoKeys)),
   ].sort((a, b) => a.tick.when.order - b.tick.when.order);
 }
 
 function lineItem(
-  { entry, tick }: Line,
+  { entry, tick, batchId }: Line,
   countId: string,
   sequence: number,
   view: CompanyView,
-): QueueItem {
+): RecordItem {
   const { when, followsAt, followsItemIds } = tick;
   const { time, runId, uptimeMs, errorMs } = when;
   const moment = { sequence, capturedAt: time, clock: { runId, uptimeMs, errorMs } };
-  const links = { followsAt, batchId: `${countId}-${entry.kind}` };
+  const links = { followsAt, batchId };
   const item = recordItemAt(parseInput(recordEntrySchema, entry), view, moment, links);
   return { ...item, countLine: { countId, followsItemIds } };
 }
@@ -143,8 +161,9 @@ export function countItems(
     ? lastAskedAt(countAsk, moment.capturedAt, view.company.timeZone)
     : null;
 
+  const lineItems = lines.map((line, index) => lineItem(line, id, moment.sequence + index, view));
   return [
-    ...lines.map((line, index) => lineItem(line, id, moment.sequence + index, view)),
+    ...withGroupPhotosMarked(lineItems),
     {
       ...moment,
       sequence: moment.sequence + lines.length,

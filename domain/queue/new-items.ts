@@ -73,6 +73,11 @@ export function recordItemAt(
   return recordItem(captureRecord(entry, stamp, tool, view.company.timeZone), view, moment);
 }
 
+export function withGroupPhotosMarked(items: readonly RecordItem[]): RecordItem[] {
+  const groupPhotos = groupPhotosIn(items.map(({ record }) => record));
+  return items.map((item) => ({ ...item, record: withGroupPhotoMarked(item.record, groupPhotos) }));
+}
+
 /** The records of one Save. If there are several, they share a batch id. */
 export function recordItems(
   entries: readonly RecordEntry[],
@@ -84,8 +89,7 @@ export function recordItems(
   const items = entries.map((entry) =>
     recordItemAt(entry, view, moment, { followsAt: lastKnownEventAt(view, entry.toolId), batchId }),
   );
-  const groupPhotos = groupPhotosIn(items.map(({ record }) => record));
-  return items.map((item) => ({ ...item, record: withGroupPhotoMarked(item.record, groupPhotos) }));
+  return withGroupPhotosMarked(items);
 }
 
 /** A refused record with new content. It keeps its id and its time, and leaves any batch. */

@@ -1,4 +1,10 @@
-import { outcomeOf, testBackend } from "@/tests/support/backend";
+import { randomUUID } from "node:crypto";
+
+import { countLineOf } from "@/domain/counts/count-row";
+import { MAX_TOOLS_A_COUNT } from "@/domain/limits";
+import { doneBy } from "@/functions/shared/activity";
+import { logShares, shareOf } from "@/functions/shared/shared-rows";
+import { outcomeOf, testBackend, times } from "@/tests/support/backend";
 import { makeCompany } from "@/tests/support/company";
 
 const backend = testBackend();
@@ -46,6 +52,20 @@ test("a count of a merged place is its survivor's", async () => {
   await save("count", 1000, { type: "project", id: twin.id });
 
   expect((await read()).lastCount.id).toBe("count");
+});
+
+test("the largest count, all of amounts, fits in its row of the feed", async () => {
+  const { company, holder } = await aTruck();
+  const finding = { type: "amount", counted: 12, change: -2, unit: "boxes of 250 screws" };
+  const line = { ...doneBy(company.field.id, null, 1000), ...countLineOf("c", holder, finding) };
+  const shares = times(MAX_TOOLS_A_COUNT, () => shareOf(line, randomUUID(), null));
+  const batch = backend.db.batch();
+
+  logShares(batch, company.data, shares);
+  await batch.commit();
+
+  const [{ load }] = await company.list("activity");
+  expect(load).toHaveLength(MAX_TOOLS_A_COUNT);
 });
 
 test("a field employee can't ask for a count", async () => {
