@@ -5,13 +5,14 @@ import { StyleSheet, View } from "react-native";
 import { SERVICE_TYPE_ICONS } from "@/components/service/service-fields";
 import { ListRow } from "@/components/ui/list-row";
 import { RowGroup } from "@/components/ui/row-group";
+import { mayChange } from "@/domain/company/permissions";
 import { canBeDue, dueOn, fixedDateOf, intervalOf, isSoon, vendorReturnOf } from "@/domain/due/due";
 import { describeDueBack, dueDayInSentence, NEVER_PASSED_LABELS } from "@/domain/due/due-words";
 import { describeInterval } from "@/domain/due/interval";
 import type { Rental } from "@/domain/due/return-dates";
 import { isScheduledType, type ScheduledType } from "@/domain/due/schedule";
 import { t } from "@/domain/language/words";
-import { mayExtendLoan } from "@/domain/records/kinds/return-update";
+import { mayExtendLoan, mayReportVendorReturn } from "@/domain/records/kinds/return-update";
 import { SERVICE_TYPE_LABELS } from "@/domain/records/kinds/service-entry";
 import { sideBySide } from "@/domain/to-do/kinds/row-kind";
 import type { Tool } from "@/domain/tools/tool";
@@ -95,6 +96,7 @@ function LoanRow({ tool, day }: { tool: Tool; day: string }): ReactElement {
 
 function RentalRow({ tool, rental }: { tool: Tool; rental: Rental }): ReactElement {
   const today = useToday();
+  const me = useMe();
   const isReportedBack = vendorReturnOf(tool) !== null;
   return (
     <View>
@@ -108,9 +110,11 @@ function RentalRow({ tool, rental }: { tool: Tool; rental: Rental }): ReactEleme
         }
         pill={!isReportedBack && <SoonPill day={rental.returnBy} />}
       />
-      <View style={styles.buttons}>
-        <RentalButtons tool={tool} />
-      </View>
+      {(mayChange(me, tool) || (!isReportedBack && mayReportVendorReturn(me, tool))) && (
+        <View style={styles.buttons}>
+          <RentalButtons tool={tool} />
+        </View>
+      )}
     </View>
   );
 }

@@ -4,6 +4,7 @@ import { LineButton } from "@/components/to-do/to-do-line";
 import { isAdmin, mayChange } from "@/domain/company/permissions";
 import { vendorReturnOf } from "@/domain/due/due";
 import { t } from "@/domain/language/words";
+import { mayReportVendorReturn } from "@/domain/records/kinds/return-update";
 import type { Tool } from "@/domain/tools/tool";
 import { useMe } from "@/hooks/use-company-view";
 
@@ -34,7 +35,7 @@ export function RentalButtons({ tool }: { tool: Tool }): ReactElement {
           onPress={() => setOpen("rental")}
         />
       )}
-      {(isAdmin(me) || !isReportedBack) && (
+      {(isReportedBack ? isAdmin(me) : mayReportVendorReturn(me, tool)) && (
         <LineButton
           label={isReportedBack ? t("Retire") : t("Returned to vendor")}
           onPress={() => setOpen("return")}

@@ -17,7 +17,7 @@ interface VendorReturnSheetProps {
   onClose: () => void;
 }
 
-/** From an admin this retires the tool. From anyone else it asks the office to. */
+/** From an admin this retires the tool. From its holder it asks the office to. */
 export function VendorReturnSheet({
   visible,
   tool,

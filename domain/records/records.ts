@@ -221,6 +221,8 @@ const REFUSAL_MESSAGES = new Map<string | undefined, () => string>(
     "not-own-loan": () => t("Only an admin or whoever lent a tool can extend the loan."),
     "not-own-tool": () => t("Only an admin or whoever added a tool can change its rental."),
     "not-rented": () => t("This tool is no longer marked as rented."),
+    "not-holder": () =>
+      t("Only an admin or whoever has a tool can say that it went back to its vendor."),
     "tag-taken": () => t("This sticker is already on another tool. Use a new one."),
     "has-tag": () =>
       t(

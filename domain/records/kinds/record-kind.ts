@@ -61,6 +61,7 @@ export type RefusalCode =
   | "not-own-loan"
   | "not-own-tool"
   | "not-rented"
+  | "not-holder"
   | "tag-taken"
   | "has-tag"
   | "has-photos"

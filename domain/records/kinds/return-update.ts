@@ -44,6 +44,12 @@ export function mayExtendLoan(member: Member, tool: Tool): boolean {
   return isAdmin(member) || lastHandOverOf(tool)?.loan?.lentBy === member.id;
 }
 
+/** Its holder, or an admin. For a place or a person with no login, whoever took the tool there speaks. */
+export function mayReportVendorReturn(member: Member, tool: Tool): boolean {
+  const answersId = tool.holderType === "member" ? tool.holderId : tool.lastTransfer?.byMemberId;
+  return isAdmin(member) || answersId === member.id;
+}
+
 function isOfEndedLoan(update: ReturnUpdate, tool: Tool): boolean {
   if (update.type !== "loan_extended") return false;
   return lastHandOverOf(tool)?.loan?.transferId !== update.transferId;
@@ -60,7 +66,8 @@ function judgeUpdate({ update }: CapturedReturn, { tool, author }: JudgingFacts)
     case "not_rented":
       return mayChange(author, tool) ? APPLIED : refusal("not-own-tool");
     case "returned_to_vendor":
-      return tool.rental ? APPLIED : refusal("not-rented");
+      if (!tool.rental) return refusal("not-rented");
+      return mayReportVendorReturn(author, tool) ? APPLIED : refusal("not-holder");
   }
 }
 

@@ -136,6 +136,29 @@ describe("a rental", () => {
     });
   });
 
+  test.each([
+    ["its holder", "applied", ben],
+    ["an admin", "applied", olga],
+    ["whoever handed it to its holder", "refused", ana],
+  ])("said to have gone back by %s is %s", (_who, state, author) => {
+    const toBen = aTransfer({ capturedAt: at("09:00"), toType: "member", toId: "ben" });
+
+    expect(verdictOn(wentBack("10:00"), toolAfter(rented("08:00"), toBen), author).state).toBe(
+      state,
+    );
+  });
+
+  test.each([
+    ["whoever took it there", "applied", ana],
+    ["anyone else", "refused", ben],
+  ])("at a job, said to have gone back by %s is %s", (_who, state, author) => {
+    const toJob = aTransfer({ capturedAt: at("09:00"), toType: "project", toId: "clinic" });
+
+    expect(verdictOn(wentBack("10:00"), toolAfter(rented("08:00"), toJob), author).state).toBe(
+      state,
+    );
+  });
+
   test("that the office has already returned takes its holder's late word without a refusal", () => {
     const tool = aTool({ retirement: { reason: "returned", at: at("10:00") } });
 
