@@ -22,16 +22,25 @@ const smtpErrorSchema = z
     command: z.string(),
     responseCode: z.number(),
     syscall: z.string(),
+    timeoutType: z.string(),
   })
   .partial()
   .catch({});
 
-function outcomeOf(error: z.infer<typeof smtpErrorSchema>): MailOutcome {
-  const { code, command, responseCode, syscall } = error;
-  if (responseCode === undefined) {
-    const neverConnected = syscall === "connect" || code === "EDNS" || code === "ERR_INVALID_URL";
-    return neverConnected ? "failed" : "unconfirmed";
-  }
+type SmtpError = z.infer<typeof smtpErrorSchema>;
+
+/** Connecting gives up before the deadline does, so that its error can say that nothing was sent. */
+const CONNECTING_SHARE_OF_DEADLINE = 0.75;
+const CONNECTING_TIMEOUTS = ["CONNECT_TIMEOUT", "GREETING_TIMEOUT", "UPGRADE_TIMEOUT"];
+
+function neverConnected({ code, syscall, timeoutType = "" }: SmtpError): boolean {
+  if (CONNECTING_TIMEOUTS.includes(timeoutType)) return true;
+  return syscall === "connect" || code === "EDNS" || code === "ERR_INVALID_URL";
+}
+
+function outcomeOf(error: SmtpError): MailOutcome {
+  const { command, responseCode } = error;
+  if (responseCode === undefined) return neverConnected(error) ? "failed" : "unconfirmed";
   // A refused login or sender is a fault in the settings, and the mail can go once they are fixed.
   const isAboutThisMail = command === "RCPT TO" || command === "DATA";
   return responseCode >= 500 && isAboutThisMail ? "refused" : "failed";
@@ -59,8 +68,8 @@ export function createSmtpMailer(
         // Made for each mail, so that a bad URL stops mail and nothing else.
         const transport = createTransport({
           url: withLoginEscaped(url),
-          connectionTimeout: deadlineMs,
-          greetingTimeout: deadlineMs,
+          connectionTimeout: deadlineMs * CONNECTING_SHARE_OF_DEADLINE,
+          greetingTimeout: deadlineMs * CONNECTING_SHARE_OF_DEADLINE,
           socketTimeout: deadlineMs,
         });
         const headers = unsubscribeUrl ? oneClickHeaders(unsubscribeUrl) : {};

@@ -113,8 +113,8 @@ describe("a server that refuses", () => {
 });
 
 describe("a server that hangs", () => {
-  test("before its greeting is not waited for", async () => {
-    expect(await sendVia({ onConnect: neverAnswer })).toBe("unconfirmed");
+  test("before its greeting can be tried again", async () => {
+    expect(await sendVia({ onConnect: neverAnswer })).toBe("failed");
   });
 
   test("after taking the message may still deliver it", async () => {
