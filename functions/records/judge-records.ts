@@ -33,6 +33,7 @@ import {
   typed,
   unlessUnreadable,
 } from "@/functions/collections";
+import { finishMergesOf } from "@/functions/company/merge-holders";
 import { activityRow } from "@/functions/shared/activity";
 import { bringBackHolders, bringBackTool } from "@/functions/shared/bring-back";
 import { claimCodes, claimDocument } from "@/functions/shared/code-claims";
@@ -249,6 +250,19 @@ export const judgeRecords: Handler<"judgeRecords"> = async (backend, { companyId
   return { verdicts: records.map((record) => ({ id: record.id, ...verdictSchema.parse(record) })) };
 };
 
+/** Only a trigger looks for a merge afterwards: it is run again if it fails, and no phone waits for it. */
+async function judgeAndFollowMerges(
+  backend: Backend,
+  data: CompanyData,
+  stored: readonly DocumentData[],
+): Promise<void> {
+  const moves = (await verdictsOn(backend, data, stored)).filter(
+    ({ kind, state }) => state === "applied" && (kind === "transfer" || kind === "stock"),
+  );
+  const holders = moves.flatMap((record) => rulesOf(record.kind).holdersNamedBy(record));
+  await finishMergesOf(backend, data.company.id, holders);
+}
+
 /** What a trigger does when a record is created or deleted. Its own copy, `created`, saves a read. */
 export async function processRecord(
   backend: Backend,
@@ -260,14 +274,14 @@ export async function processRecord(
   if (!stored) {
     await activityRow(data, address.kind, address.id).delete();
   } else if (!stored.batchId) {
-    await verdictsOn(backend, data, [stored]);
+    await judgeAndFollowMerges(backend, data, [stored]);
   } else if (stored.leadsBatch) {
     const storedTogether = await recordsOf(data, address.kind)
       .where("batchId", "==", stored.batchId)
       .where("createdAt", "==", stored.createdAt)
       .limit(MAX_RECORDS_A_CALL)
       .get();
-    await verdictsOn(
+    await judgeAndFollowMerges(
       backend,
       data,
       storedTogether.docs.map((each) => each.data()),

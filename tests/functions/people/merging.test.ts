@@ -1,8 +1,9 @@
 import { amountsOf } from "@/domain/stock/amounts";
+import { processRecord } from "@/functions/records/judge-records";
 import { outcomeOf, QUIET_PROJECT, testBackend, times } from "@/tests/support/backend";
 import { aStock, aTransfer } from "@/tests/support/builders";
 import { makeCompany } from "@/tests/support/company";
-import { sendRecord } from "@/tests/support/records";
+import { recordDocument, sendRecord, storeRecord } from "@/tests/support/records";
 
 const backend = testBackend({ projectId: QUIET_PROJECT });
 
@@ -70,6 +71,29 @@ test("work queued for a person who was merged into a member lands on the member"
   await handTo(tool, person);
 
   expect(await company.readTool(tool.id)).toMatchObject(heldBy(member));
+});
+
+test("a transfer that is being judged as its destination is merged lands on the survivor", async () => {
+  const tool = await company.addTool();
+  const transfer = await storeRecord(
+    backend,
+    company.field,
+    aTransfer({ toolId: tool.id, toId: pier.id }),
+  );
+  const created = (await recordDocument(backend, transfer).get()).data();
+  const read = backend.db.getAll.bind(backend.db);
+  const mergingAfterRead = jest
+    .spyOn(backend.db, "getAll")
+    .mockImplementationOnce(async (...documents) => {
+      const snapshots = await read(...documents);
+      await merge(pier, wharf);
+      return snapshots;
+    });
+
+  await processRecord(backend, transfer, created);
+
+  mergingAfterRead.mockRestore();
+  expect(await company.readTool(tool.id)).toMatchObject(heldBy(wharf));
 });
 
 test("merging two places the other way round as well leaves the first survivor", async () => {
