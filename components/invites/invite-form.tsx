@@ -20,7 +20,9 @@ import { useAction } from "@/hooks/use-action";
 import { useCall } from "@/hooks/use-call";
 
 import { ContactButton } from "./contact-button";
+import { NamesakeChoice } from "./namesake-choice";
 import { PasteAddressesButton } from "./paste-addresses-button";
+import { useNamesakes } from "./use-namesakes";
 
 const LANGUAGE_OPTIONS = LANGUAGE_CODES.map((value) => ({
   value,
@@ -42,10 +44,14 @@ export function InviteForm({ email, person, onSent }: InviteFormProps): ReactEle
   });
   const [pasted, setPasted] = useState("");
   const language = useWatch({ control: form.control, name: "language" });
+  const name = useWatch({ control: form.control, name: "name" }) ?? "";
+  const questionFor = useNamesakes();
+  const namesakes = questionFor(name, name);
   const { dirtyFields } = useFormState({ control: form.control });
   const guard = useDiscardGuard([dirtyFields.email, dirtyFields.name, pasted].some(Boolean));
   const send = useAction(async (invite: InputOf<"sendInvite">) => {
-    onSent(await call("sendInvite", { ...invite, personId: person?.id }, MAIL_CALL));
+    const personId = person?.id ?? namesakes.personId ?? undefined;
+    onSent(await call("sendInvite", { ...invite, personId }, MAIL_CALL));
     form.reset({ ...invite, email: "", name: "" });
     Keyboard.dismiss();
   });
@@ -90,13 +96,14 @@ export function InviteForm({ email, person, onSent }: InviteFormProps): ReactEle
           control={form.control}
           name="name"
           label={t("Name (optional)")}
-          hint={t(
-            "With a name, they can hold tools before they join. If they are in Crew already, invite them from their page.",
-          )}
+          hint={t("With a name, they can hold tools before they join.")}
           readOnly={send.isRunning}
           autoCapitalize="words"
           autoComplete="off"
         />
+      )}
+      {namesakes.people.length > 0 && !send.isRunning && (
+        <NamesakeChoice label={t("Is it someone who is in Crew already?")} question={namesakes} />
       )}
       <Text variant="label" tone="soft">
         {t("Language of the invite")}

@@ -17,6 +17,8 @@ import { useCall } from "@/hooks/use-call";
 import type { Tone } from "@/theme";
 
 import { MAIL_PROBLEMS } from "./mail-problems";
+import { NamesakeChoice } from "./namesake-choice";
+import { useNamesakes } from "./use-namesakes";
 
 interface Outcome {
   text: string;
@@ -45,11 +47,17 @@ export function PasteAddressesButton({
   const call = useCall();
   const [isOpen, setOpen] = useState(false);
   const [outcomes, setOutcomes] = useState<readonly Outcome[]>([]);
+  const questionFor = useNamesakes();
+  const addresses = readPastedAddresses(pasted);
+  const questions = addresses
+    .flatMap(({ email, name }) => (email && name ? { email, ...questionFor(email, name) } : []))
+    .filter(({ people }) => people.length > 0);
 
   async function invite({ text, email, name }: PastedAddress): Promise<Outcome> {
     if (!email) return { text, kind: "notInvited", message: t("This is not an email address.") };
+    const personId = questions.find((each) => each.email === email)?.personId ?? undefined;
     try {
-      const { mail } = await call("sendInvite", { email, name, language }, MAIL_CALL);
+      const { mail } = await call("sendInvite", { email, name, personId, language }, MAIL_CALL);
       return mail === "sent"
         ? { text, kind: "sent", message: t("Invite sent") }
         : { text, kind: "notMailed", message: MAIL_PROBLEMS[mail].title() };
@@ -59,7 +67,6 @@ export function PasteAddressesButton({
   }
 
   const send = useAction(async () => {
-    const addresses = readPastedAddresses(pasted);
     if (addresses.length === 0) throw new AppError("invalid", t("Paste at least one address."));
     Keyboard.dismiss();
 
@@ -107,6 +114,14 @@ export function PasteAddressesButton({
                 onChange(text);
               }}
             />
+            {!send.isRunning &&
+              questions.map(({ email, ...question }) => (
+                <NamesakeChoice
+                  key={email}
+                  label={t("Who is {{email}}?", { email })}
+                  question={question}
+                />
+              ))}
             <Button
               label={t("Send invites")}
               icon="send"

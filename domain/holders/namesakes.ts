@@ -1,5 +1,6 @@
 import type { Member } from "@/domain/company/member";
 import { t } from "@/domain/language/words";
+import { fold } from "@/domain/tool-search/fold";
 
 import type { Person } from "./person";
 
@@ -36,4 +37,28 @@ export function namesakeDetails(crew: Iterable<Someone>): Map<string, string> {
     }
   }
   return details;
+}
+
+/** Finds the people with no login whom an invite's name may mean, whatever its case and accents. */
+export function peopleFinder(people: Iterable<Person>): (name: string) => Person[] {
+  const keyOf = (name: string): string => fold(name).trim();
+  const byName = new Map<string, Person[]>();
+  for (const person of people) {
+    const key = keyOf(person.name);
+    if (person.active && key) byName.set(key, [...(byName.get(key) ?? []), person]);
+  }
+  return (name) => byName.get(keyOf(name)) ?? [];
+}
+
+/**
+ * The id of the person whom an invite is for, or null for a new one. `chosenId` is the admin's answer,
+ * if any. Until there is one, a name that only one person has is taken to mean them.
+ */
+export function invitedAmong(
+  namesakes: readonly Person[],
+  chosenId: string | null | undefined,
+): string | null {
+  if (chosenId === null || namesakes.some(({ id }) => id === chosenId)) return chosenId ?? null;
+  const [first, second] = namesakes;
+  return first && !second ? first.id : null;
 }

@@ -1,4 +1,4 @@
-import { namesakeDetails } from "@/domain/holders/namesakes";
+import { invitedAmong, namesakeDetails, peopleFinder } from "@/domain/holders/namesakes";
 import { aMember, aPerson } from "@/tests/support/builders";
 
 const chuy = (id, fields = {}) => aPerson({ id, name: "Chuy", firm: null, phone: null, ...fields });
@@ -19,4 +19,28 @@ test("a member is told by their address, and a person by their firm", () => {
 
 test("people who are alike in everything are numbered, whatever order they come in", () => {
   expect(detailsOf(chuy("b"), chuy("a"))).toEqual({ a: "No. 1", b: "No. 2" });
+});
+
+describe("the name on an invite", () => {
+  const invited = (name, people, chosenId?) => invitedAmong(peopleFinder(people)(name), chosenId);
+
+  test("means the one person who has it, whatever its case and accents", () => {
+    expect(invited("jose pena ", [chuy("a"), chuy("b", { name: "José Peña" })])).toBe("b");
+  });
+
+  test("does not mean someone who was removed", () => {
+    expect(invited("Chuy", [chuy("a", { active: false })])).toBeNull();
+  });
+
+  test("that two people have means neither until the admin chooses", () => {
+    expect(invited("Chuy", [chuy("a"), chuy("b")])).toBeNull();
+  });
+
+  test.each(["b", null])("means what the admin chose: %s", (chosenId) => {
+    expect(invited("Chuy", [chuy("a"), chuy("b")], chosenId)).toBe(chosenId);
+  });
+
+  test("does not mean someone who was chosen under another name", () => {
+    expect(invited("Sam", [chuy("a")], "a")).toBeNull();
+  });
 });

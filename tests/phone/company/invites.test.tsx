@@ -1,3 +1,4 @@
+import { invitesOf } from "@/functions/invites/invites";
 import { fillIn, openAppAs, screen, tap, waitFor } from "@/tests/phone/support";
 import { testBackend } from "@/tests/support/backend";
 import { makeCompany } from "@/tests/support/company";
@@ -49,6 +50,40 @@ test("an invite from a person's page is linked to them", async () => {
   await tap("Send invite");
 
   expect(await screen.findByText(/^Chuy · /)).toBeOnTheScreen();
+});
+
+describe("an invite with the name of a person with no login", () => {
+  beforeEach(async () => {
+    await company.addPerson({ id: "chuy", name: "Chuy" });
+    await openAppAs(company.admin, { at: "invite" });
+  });
+
+  async function addressesInvitedAsChuy() {
+    const { docs } = await invitesOf(company.data).where("personId", "==", "chuy").get();
+    return docs.map((invite) => invite.data().email);
+  }
+
+  test("is offered as theirs", async () => {
+    await fillIn("Email", "chuy@example.com");
+    await fillIn("Name (optional)", "chuy");
+    await screen.findByRole("radio", { name: /Chuy/, checked: true });
+
+    await tap("Send invite");
+
+    await waitFor(async () => expect(await addressesInvitedAsChuy()).toEqual(["chuy@example.com"]));
+  });
+
+  test("can be someone new's, in a pasted list that also has theirs", async () => {
+    await tap("Paste many addresses");
+    await fillIn("Addresses", "Chuy <new@example.com>");
+    await tap("Someone new with the same name", "radio");
+    await fillIn("Addresses", "Chuy <new@example.com>, Chuy <chuy@example.com>");
+
+    await tap("Send invites");
+
+    await screen.findByText("Done");
+    expect(await addressesInvitedAsChuy()).toEqual(["chuy@example.com"]);
+  });
 });
 
 test("pasted addresses that were not invited say why, and stay in the box", async () => {
