@@ -1,8 +1,10 @@
 import type { Page } from "@playwright/test";
 
+import { amountAt } from "@/domain/stock/amounts";
 import { installDrawnCamera, showToCamera } from "@/tests/screenshots/drawn-camera";
 import { testBackend } from "@/tests/support/backend";
 import { frameWithBarcode, type Symbology } from "@/tests/support/barcode";
+import { aStock } from "@/tests/support/builders";
 import { makeCompany } from "@/tests/support/company";
 
 import { expect, test } from "./support";
@@ -52,6 +54,31 @@ test("barcodes held up one after another with no signal reach the office as one 
       load.map(({ finding }) => finding.type).sort(),
     );
   await expect.poll(findingsByRow).toEqual([["notSeen", "seen", "seen", "seen"]]);
+});
+
+test("a counted item's barcode asks how many there are, and the answer needs no signal", async ({
+  openAppAs,
+}) => {
+  const company = await aTruck();
+  const onTruck = { holderType: "project", holderId: "truck", stock: aStock({ amount: 14 }) };
+  await company.addTool({ id: "cords", name: "Cord", tagCode: "CORD-50", ...onTruck });
+  const page = await openAppAs(company.field);
+  await installDrawnCamera(page);
+  await page.goto("/count/truck");
+  await holdUp(page, "code128", "CORD-50");
+  const question = page.getByRole("dialog").filter({ hasText: "How many are there?" }).last();
+  await question.waitFor();
+  await page.context().setOffline(true);
+
+  await question.getByRole("button", { name: "One less of Cord" }).click();
+  await question.getByRole("button", { name: "Done" }).click();
+  await page.getByRole("button", { name: "Finish" }).click();
+  await page.getByRole("button", { name: "Save count" }).click();
+  await expect(page.getByText("Count saved")).toBeVisible();
+  await page.context().setOffline(false);
+
+  const truck = { type: "project", id: "truck" } as const;
+  await expect.poll(async () => amountAt(await company.readTool("cords"), truck)).toBe(13);
 });
 
 test("a USB scanner goes on working after a photo was clicked", async ({ openAppAs }) => {
