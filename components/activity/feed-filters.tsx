@@ -4,6 +4,7 @@ import { ChoiceChip } from "@/components/inventory/choice-chip";
 import { HolderChips } from "@/components/inventory/holder-chips";
 import { Chip } from "@/components/ui/chip";
 import { ChipRow } from "@/components/ui/chip-row";
+import { Text } from "@/components/ui/text";
 import { type FeedFilter, KIND_GROUPS, kindGroupSchema } from "@/domain/activity/filter";
 import { findHolder } from "@/domain/holders/holder";
 import { dayOf, formatDay, startOf } from "@/domain/language/dates";
@@ -32,6 +33,7 @@ export function FeedFilters({ filter, now, onChange }: FeedFiltersProps): ReactE
     value,
     label: KIND_GROUPS[value].label(),
   }));
+  const pickedHolder = (holder && findHolder(holder, directory)) || null;
   const pickedDays = [...new Set([from, to])].flatMap((day) =>
     day ? formatDay(startOf(day), now) : [],
   );
@@ -63,10 +65,15 @@ export function FeedFilters({ filter, now, onChange }: FeedFiltersProps): ReactE
           onChange={(picked) => onChange({ ...filter, kind: picked ?? undefined })}
         />
         <HolderChips
-          value={(holder && findHolder(holder, directory)) || null}
+          value={pickedHolder}
           onChange={(picked) => onChange({ ...filter, holder: picked?.id ?? undefined })}
         />
       </ChipRow>
+      {pickedHolder?.type === "project" && (
+        <Text variant="label" tone="muted">
+          {t("A place’s activity leaves out service, notes, edits and retirements.")}
+        </Text>
+      )}
       <DateRangeSheet
         visible={isPicking}
         range={{ from: from ?? today, to: to ?? today }}

@@ -114,7 +114,7 @@ export function CorrectHolderForm({ tools: picked }: { tools: readonly Tool[] })
         error={errors.to?.message}
         onChange={setTo}
       />
-      <WorkplaceField to={to} value={atId} onChange={setAtId} />
+      <WorkplaceField to={to} tools={tools} value={atId} onChange={setAtId} />
       <FormTextField
         control={control}
         name="reason"

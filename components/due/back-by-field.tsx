@@ -25,6 +25,7 @@ export function BackByField({ control, tools, to }: BackByFieldProps): ReactElem
     <DayChips
       ref={focusTarget}
       label={t("Back by (optional)")}
+      hint={value && tools.some(({ stock }) => stock) ? t("Leaves out counted items") : undefined}
       value={value ?? null}
       error={fieldState.error?.message}
       onChange={onChange}

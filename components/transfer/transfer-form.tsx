@@ -149,13 +149,12 @@ export function TransferForm({
           max={onlyTool ? MAX_TRANSFER_PHOTOS : MAX_GROUP_PHOTOS}
         />
       </View>
-      {tools.some(({ stock }) => !stock) && (
-        <WorkplaceField
-          to={to}
-          value={atId}
-          onChange={(id) => form.setValue("atId", id, { shouldDirty: true })}
-        />
-      )}
+      <WorkplaceField
+        to={to}
+        tools={tools}
+        value={atId}
+        onChange={(id) => form.setValue("atId", id, { shouldDirty: true })}
+      />
       <BackByField control={form.control} tools={lineup.going} to={to} />
       <FormTextField
         control={form.control}

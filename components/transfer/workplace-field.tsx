@@ -8,6 +8,7 @@ import { Sheet } from "@/components/ui/sheets/sheet";
 import { type Holder, isPerson } from "@/domain/holders/holder";
 import type { Project } from "@/domain/holders/project";
 import { t } from "@/domain/language/words";
+import type { Tool } from "@/domain/tools/tool";
 import { useCompanyView } from "@/hooks/use-company-view";
 
 /** No id has brackets. */
@@ -19,16 +20,23 @@ interface WorkplaceChoice {
   onChange: (projectId: string | null) => void;
 }
 
+interface WorkplaceFieldProps extends WorkplaceChoice {
+  to: Holder | null;
+  tools: readonly Tool[];
+}
+
 /** Where the person who gets the tools is working. It shows only once a person is chosen. */
 export function WorkplaceField({
   to,
+  tools,
   value,
   onChange,
-}: WorkplaceChoice & { to: Holder | null }): ReactElement | null {
+}: WorkplaceFieldProps): ReactElement | null {
   const projects = useCompanyView((view) => view.projects);
   const [isOpen, setOpen] = useState(false);
   const active = [...projects.values()].filter(({ status }) => status === "active");
   if (!to || !isPerson(to) || active.length === 0) return null;
+  if (tools.every(({ stock }) => stock)) return null;
 
   function choose(projectId: string | null): void {
     setOpen(false);
@@ -40,6 +48,9 @@ export function WorkplaceField({
     <>
       <SelectField
         label={t("Working at (optional)")}
+        hint={
+          chosen && tools.some(({ stock }) => stock) ? t("Leaves out counted items") : undefined
+        }
         value={chosen?.name}
         icon={chosen && PROJECT_ICONS[chosen.kind]}
         onPress={() => setOpen(true)}
