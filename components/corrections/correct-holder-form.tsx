@@ -5,9 +5,9 @@ import { useController, useForm, useFormState } from "react-hook-form";
 import { useDraft } from "@/components/drafts/use-draft";
 import { ToolStack } from "@/components/holders/tool-stack";
 import { DestinationField } from "@/components/transfer/destination-field";
+import { LeftOutBanner } from "@/components/transfer/left-out-banner";
 import { OneToolCard } from "@/components/transfer/one-tool-card";
 import { WorkplaceField } from "@/components/transfer/workplace-field";
-import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
@@ -95,17 +95,7 @@ export function CorrectHolderForm({ tools: picked }: { tools: readonly Tool[] })
           />
         </Card>
       )}
-      {leftOut > 0 && (
-        <Banner
-          tone="blue"
-          icon="info-outline"
-          title={t("{{count}} tools left out", {
-            count: leftOut,
-            defaultValue_one: "{{count}} tool left out",
-          })}
-          text={whyLeftOut()}
-        />
-      )}
+      {leftOut > 0 && <LeftOutBanner count={leftOut} why={whyLeftOut()} />}
       <DestinationField
         ref={toRef}
         purpose="correction"

@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { segmentStyles } from "@/components/ui/segment-styles";
 import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { t } from "@/domain/language/words";
-import { colors, radius, shadows, spacing, TIGHT_FONT_SCALE, tones, touch } from "@/theme";
+import { colors, spacing, TIGHT_FONT_SCALE, tones, touch } from "@/theme";
 
 interface PassFailProps {
   /** Tells a screen reader what is being judged. */
@@ -20,7 +21,7 @@ const CHOICES = [
 
 export function PassFail({ label, isFailed, onChange }: PassFailProps): ReactElement {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
+    <View role="radiogroup" aria-label={label} style={segmentStyles.track}>
       {CHOICES.map((choice) => {
         const isChosen = choice.fails === isFailed;
         return (
@@ -30,12 +31,13 @@ export function PassFail({ label, isFailed, onChange }: PassFailProps): ReactEle
             aria-label={choice.label()}
             aria-checked={isChosen}
             onPress={() => onChange(choice.fails)}
-            style={styles.target}
+            style={[segmentStyles.target, styles.target]}
           >
             <View
               style={[
-                styles.choice,
-                isChosen && { backgroundColor: choice.fill, boxShadow: shadows.raised },
+                segmentStyles.face,
+                styles.face,
+                isChosen && [segmentStyles.chosen, { backgroundColor: choice.fill }],
               ]}
             >
               <Text
@@ -55,22 +57,6 @@ export function PassFail({ label, isFailed, onChange }: PassFailProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  track: {
-    flexDirection: "row",
-    paddingHorizontal: spacing.xs,
-    borderRadius: radius.button,
-    backgroundColor: colors.track,
-  },
-  target: {
-    flexGrow: 1,
-    minWidth: touch.main,
-    minHeight: touch.target,
-    paddingVertical: spacing.xs,
-  },
-  choice: {
-    flexGrow: 1,
-    justifyContent: "center",
-    paddingHorizontal: spacing.md,
-    borderRadius: radius.button - spacing.xs,
-  },
+  target: { minWidth: touch.main },
+  face: { paddingHorizontal: spacing.md },
 });

@@ -26,6 +26,7 @@ import { useCompanyView } from "@/hooks/use-company-view";
 import { useLayout } from "@/hooks/use-layout";
 
 import { DestinationField } from "./destination-field";
+import { LeftOutBanner } from "./left-out-banner";
 import { OneToolCard } from "./one-tool-card";
 import { savedMessage } from "./saved-message";
 import { SeveralToolsCard } from "./several-tools-card";
@@ -129,17 +130,7 @@ export function TransferForm({
         onChange={chooseDestination}
       />
       {alreadyThereNote && <Banner tone="blue" icon="info-outline" text={alreadyThereNote} />}
-      {leftOut > 0 && (
-        <Banner
-          tone="blue"
-          icon="info-outline"
-          title={t("{{count}} tools left out", {
-            count: leftOut,
-            defaultValue_one: "{{count}} tool left out",
-          })}
-          text={whyLeftOut(lineup)}
-        />
-      )}
+      {leftOut > 0 && <LeftOutBanner count={leftOut} why={whyLeftOut(lineup)} />}
       <View onLayout={({ nativeEvent }) => (photosTop.current = nativeEvent.layout.y)}>
         <PhotoField
           control={form.control}

@@ -1,8 +1,9 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
-import { colors, radius, shadows, spacing, TIGHT_FONT_SCALE, touch } from "@/theme";
+import { colors, TIGHT_FONT_SCALE } from "@/theme";
 
+import { segmentStyles } from "./segment-styles";
 import { Text } from "./text";
 import { Touchable } from "./touchable";
 
@@ -23,7 +24,7 @@ export function SegmentedTabs<Value extends string>({
 }: SegmentedTabsProps<Value>): ReactElement {
   const restingInk = onDark ? colors.textInverse : colors.textSoft;
   return (
-    <View role="tablist" style={[styles.track, onDark && styles.darkTrack, style]}>
+    <View role="tablist" style={[segmentStyles.track, onDark && styles.darkTrack, style]}>
       {options.map((option) => {
         const selected = option.value === value;
         return (
@@ -33,9 +34,9 @@ export function SegmentedTabs<Value extends string>({
             aria-label={option.label}
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[segmentStyles.target, styles.shrinking]}
           >
-            <View style={[styles.tab, selected && styles.selected]}>
+            <View style={[segmentStyles.face, selected && segmentStyles.chosen]}>
               <Text
                 variant="control"
                 color={selected ? colors.brandText : restingInk}
@@ -54,25 +55,6 @@ export function SegmentedTabs<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  track: {
-    flexDirection: "row",
-    paddingHorizontal: spacing.xs,
-    borderRadius: radius.button,
-    backgroundColor: colors.track,
-  },
   darkTrack: { backgroundColor: colors.scrim },
-  target: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minHeight: touch.target,
-    paddingVertical: spacing.xs,
-    borderRadius: radius.button,
-  },
-  tab: {
-    flexGrow: 1,
-    justifyContent: "center",
-    paddingHorizontal: spacing.sm,
-    borderRadius: radius.button - spacing.xs,
-  },
-  selected: { backgroundColor: colors.card, boxShadow: shadows.raised },
+  shrinking: { flexShrink: 1 },
 });
