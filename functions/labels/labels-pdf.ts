@@ -7,6 +7,7 @@ import { type Box, LABEL_PAPERS, labelBoxesOf, type PaperId } from "@/domain/lab
 import type { PrintedLabel } from "@/domain/labels/printed-label";
 import { t } from "@/domain/language/words";
 import type { PdfReply } from "@/domain/operations/pdf-reply";
+import { printable } from "@/functions/pdf/printable";
 import { drawPdf } from "@/functions/pdf/render-pdf";
 
 type Canvas = PDFKit.PDFDocument;
@@ -55,9 +56,13 @@ function drawWords(
   const numberTop = y + height - sizes.number * LINE_HEIGHT;
 
   canvas.font("bold", sizes.company);
-  canvas.text(company, x, y, { width, height: companyHeight, ellipsis: true });
+  canvas.text(printable(company), x, y, { width, height: companyHeight, ellipsis: true });
   canvas.font("normal", sizes.name);
-  canvas.text(label.name, x, nameTop, { width, height: numberTop - nameTop, ellipsis: true });
+  canvas.text(printable(label.name), x, nameTop, {
+    width,
+    height: numberTop - nameTop,
+    ellipsis: true,
+  });
   if (label.number === null) return;
 
   const fullWidth = canvas.font("bold", sizes.number).widthOfString(label.number);

@@ -19,6 +19,7 @@ import {
   shownColumnsOf,
 } from "@/domain/reports/report";
 import type { Bucket } from "@/functions/backend";
+import { printable } from "@/functions/pdf/printable";
 import { renderPdf } from "@/functions/pdf/render-pdf";
 
 import { readPictures } from "./pictures";
@@ -84,9 +85,9 @@ function headOf(
       {
         width: width * 0.68,
         stack: [
-          { text: company.name, bold: true, fontSize: 11, color: colors.brandDeep },
+          { text: printable(company.name), bold: true, fontSize: 11, color: colors.brandDeep },
           { text: title, bold: true, fontSize: 22, margin: [0, 2] },
-          { text: subtitle, fontSize: 12, color: colors.textSoft },
+          { text: printable(subtitle), fontSize: 12, color: colors.textSoft },
         ],
       },
       {
@@ -94,7 +95,7 @@ function headOf(
         alignment: "right",
         style: "small",
         stack: [
-          t("Prepared by {{name}}", { name: nameOfMember(author) }),
+          t("Prepared by {{name}}", { name: printable(nameOfMember(author)) }),
           `${formatDate(time)}, ${formatTime(time)}`,
           company.timeZone ?? "",
         ],
@@ -111,7 +112,7 @@ function figuresOf({ figures }: OfficeReport): Content {
     columns: figures.map(({ label, value }) => ({
       width: "auto",
       stack: [
-        { text: value, bold: true, fontSize: 15 },
+        { text: printable(value), bold: true, fontSize: 15 },
         { text: label, style: "small" },
       ],
     })),
@@ -142,11 +143,11 @@ function cellsOf(row: ReportRow, report: OfficeReport): TableCell[] {
     alignment: alignmentOf(column),
     stack: [
       {
-        text: clipped(text),
+        text: clipped(printable(text)),
         bold: position === 0 || isWarning || row === report.total,
         color: isWarning ? colors.danger : colors.text,
       },
-      ...linesBelow.map((line) => ({ text: clipped(line), style: "small" })),
+      ...linesBelow.map((line) => ({ text: clipped(printable(line)), style: "small" })),
     ],
   }));
 }
@@ -224,7 +225,7 @@ function signaturesOf({ note, signers }: OfficeReport): Content {
             {
               canvas: [{ type: "line", x1: 0, y1: 0, x2: SIGNATURE_WIDTH, y2: 0, lineWidth: 0.7 }],
             },
-            { text: signer, bold: true, marginTop: 4 },
+            { text: printable(signer), bold: true, marginTop: 4 },
             { text: t("Signature and date"), style: "small" },
           ],
         })),
@@ -251,7 +252,7 @@ export async function reportPdfOf(
   );
   const pageSize = pageSizeFor(report);
   const width = pageSize.width - 2 * MARGIN;
-  const companyName = letterhead.company.name;
+  const companyName = printable(letterhead.company.name);
 
   return renderPdf({
     info: { title: `${report.title} · ${report.subtitle}`, author: companyName },
