@@ -1,7 +1,7 @@
 import { format } from "date-fns/format";
 
 import { type CsvCell, toCsv } from "@/domain/csv";
-import { type Directory, holderName } from "@/domain/holders/holder";
+import { type Directory, type Holder, holderName } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import type { CompanyView } from "@/domain/mirror/company-view";
 import { CODE_FIELDS, CODE_LABELS } from "@/domain/tools/codes";
@@ -17,6 +17,13 @@ type Column = [heading: () => string, cellOf: (row: Activity, names: Names) => C
 /** In the viewer's time zone, written so that a spreadsheet reads it as a time in any country. */
 function formatStamp(time: number): string {
   return format(time, "yyyy-MM-dd HH:mm:ss");
+}
+
+/** A count's line for a counted item is a recount, and changes the stock as any other does. */
+function stockChangeIn(row: Activity): { change: number; holder: Holder | null } | null {
+  if (row.kind === "stock") return row;
+  if (row.kind !== "count" || row.finding?.type !== "amount") return null;
+  return { change: row.finding.change, holder: row.where };
 }
 
 const COLUMNS: Column[] = [
@@ -46,12 +53,15 @@ const COLUMNS: Column[] = [
     () => t("Cost"),
     (row) => (row.kind === "service" && row.costCents !== null ? row.costCents / 100 : null),
   ],
-  [() => t("Stock change"), (row) => (row.kind === "stock" ? row.change : null)],
+  [() => t("Stock change"), (row) => stockChangeIn(row)?.change],
   [() => t("Answered"), (row) => (isAnswer(row) ? formatStamp(row.at) : null)],
   [() => t("Amount moved"), (row) => ("quantity" in row ? row.quantity?.amount : null)],
   [
     () => t("Stock at"),
-    (row, names) => (row.kind === "stock" && row.holder ? holderName(row.holder, names) : null),
+    (row, names) => {
+      const holder = stockChangeIn(row)?.holder;
+      return holder && holderName(holder, names);
+    },
   ],
 ];
 

@@ -83,7 +83,7 @@ test.each([
   expect(shown.map(({ name }) => name)).toEqual(names);
 });
 
-test("an export has a line for each tool of a count, with what was found", () => {
+describe("the export of a count", () => {
   const names = {
     company: aCompany(),
     members: byId([aMember({ id: "ana", name: "Ana" })]),
@@ -96,10 +96,16 @@ test("an export has a line for each tool of a count, with what was found", () =>
   ];
   const row = anActivity({ kind: "count", toolId: null, where: TRUCK, finding: null, load });
 
-  const [, ...lines] = activityCsv([row], names).trim().split("\r\n");
+  const exportedLines = () => activityCsv([row], names).trim().split("\r\n").slice(1);
 
-  expect(lines).toEqual([
-    expect.stringMatching(/,drill,.*,Ana counted the tools at Truck 4,Seen,/),
-    expect.stringMatching(/,cord,.*Counted 3 cords, 1 short/),
-  ]);
+  test("has a line for each tool, with what was found", () => {
+    expect(exportedLines()).toEqual([
+      expect.stringMatching(/,drill,.*,Ana counted the tools at Truck 4,Seen,/),
+      expect.stringMatching(/,cord,.*Counted 3 cords, 1 short/),
+    ]);
+  });
+
+  test("has a counted item's gap as a stock change at that place", () => {
+    expect(exportedLines()[1]).toMatch(/,-1,,,Truck 4$/);
+  });
 });
