@@ -8,7 +8,7 @@ import type { Operations } from "./operation";
 import { pdfReply } from "./pdf-reply";
 
 export const labelOperations = {
-  /** A label for each tool, in the order given. It changes nothing. */
+  /** A label for each tool, in the order given. Those with no tag are marked as having a label. */
   printToolLabels: {
     access: "admin",
     input: z.object({

@@ -4,7 +4,7 @@ import { type NotSeenSpan, wasSeenSince } from "@/domain/counts/last-seen";
 import type { Holder } from "@/domain/holders/holder";
 import { startOf } from "@/domain/language/dates";
 import { hasStanding, type Standing, type StandingFacts } from "@/domain/tools/standing";
-import { coverKeyOf, isWith, type Tool } from "@/domain/tools/tool";
+import { coverKeyOf, hasNoTag, isWith, type Tool } from "@/domain/tools/tool";
 
 /** Each part that is set narrows the list, except `showRetired`, which widens it. */
 export interface ToolFilter {
@@ -57,10 +57,10 @@ export function usefulChips(
   const some = (check: (tool: Tool) => boolean): boolean =>
     tools.some((tool) => tool.status !== "retired" && check(tool));
   const noPhoto = some((tool) => coverKeyOf(tool) === null);
-  const isTagging = noPhoto || some((tool) => tool.tagCode !== null);
+  const isTagging = noPhoto || some((tool) => !hasNoTag(tool));
   return {
     notSeenFor: some(notSeenCheck("30", today)),
-    noTag: isTagging && some((tool) => tool.tagCode === null),
+    noTag: isTagging && some(hasNoTag),
     noPhoto,
   };
 }
@@ -78,7 +78,7 @@ export function filterTools(
   }
   if (categoryId) kept = kept.filter((tool) => tool.categoryId === categoryId);
   if (filter.notSeenFor) kept = kept.filter(notSeenCheck(filter.notSeenFor, facts.today));
-  if (filter.noTag) kept = kept.filter((tool) => tool.tagCode === null);
+  if (filter.noTag) kept = kept.filter(hasNoTag);
   if (filter.noPhoto) kept = kept.filter((tool) => coverKeyOf(tool) === null);
   if (status) return kept.filter((tool) => hasStanding(tool, status, facts));
   return filter.showRetired ? kept : kept.filter((tool) => tool.status !== "retired");

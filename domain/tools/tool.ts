@@ -72,6 +72,8 @@ export const toolSchema = z.object({
   serialNumber: z.string().nullable(),
   internalNumber: z.string().nullable(),
   tagCode: z.string().nullable(),
+  /** Set once a label was printed for it while it had no tag code. */
+  hasLabel: z.literal(true).optional(),
   photoKeys: z.array(z.string()),
   /** When edits added photos. Absent until one does. */
   addedPhotos: z.array(z.object({ key: z.string(), at: instant })).optional(),
@@ -208,6 +210,11 @@ export function lastCloseUpOf(tool: Tool): PastHandOver | null {
 /** A tool's own first photo, or else its last condition photo that is not a load's group photo. */
 export function coverKeyOf(tool: Tool): string | null {
   return tool.photoKeys[0] ?? lastCloseUpOf(tool)?.photoKey ?? null;
+}
+
+/** Whether it has neither a sticker nor a printed label. */
+export function hasNoTag({ tagCode, hasLabel }: Tool): boolean {
+  return tagCode === null && !hasLabel;
 }
 
 export function needsHolder(tool: Tool, directory: Directory): boolean {

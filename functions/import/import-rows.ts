@@ -135,6 +135,7 @@ function additionsFor(
     usedIds.add(freshId);
     const identity = former ?? { id: freshId, companyId: run.companyId, createdAt: context.at };
     const tool = { ...buildImportedTool(row, identity, context), revision: former?.revision ?? 0 };
+    if (former?.hasLabel) tool.hasLabel = true;
     return { before: null, tool, cost: applyCost(NO_COST, row) };
   });
 }

@@ -103,7 +103,12 @@ function reverse(
     saveTool(transaction, data, { ...rest, undone: { at, wasActive: tool.status !== "retired" } });
     return;
   }
-  const saved = saveTool(transaction, data, { ...before.tool, revision: tool.revision });
+  const { revision, hasLabel } = tool;
+  const saved = saveTool(transaction, data, {
+    ...before.tool,
+    revision,
+    ...(hasLabel && { hasLabel }),
+  });
   claimCodes(transaction, data, saved, codesOnlyOn(saved, tool));
   transaction.set(data.toolCosts.doc(tool.id), before.cost);
 }

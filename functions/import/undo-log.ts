@@ -49,8 +49,16 @@ function withSortedKeys(_key: string, value: unknown): unknown {
   return Object.fromEntries(Object.entries(value).sort(([a], [b]) => compareText(a, b)));
 }
 
-/** It leaves out the marks of a write, so that once a later import is undone, an earlier one can be. */
+/**
+ * It leaves out the marks of a write, so that once a later import is undone, an earlier one can be.
+ * Nor does printing a label stand in the way of an undo.
+ */
 export function fingerprintOf(...documents: object[]): string {
-  const contents = documents.map((document) => ({ ...document, revision: 0, updatedAt: 0 }));
+  const contents = documents.map((document) => ({
+    ...document,
+    revision: 0,
+    updatedAt: 0,
+    hasLabel: undefined,
+  }));
   return hashOf(JSON.stringify(contents, withSortedKeys));
 }

@@ -3,9 +3,12 @@ import type { Firestore } from "firebase-admin/firestore";
 import { AppError } from "@/domain/app-error";
 import { blankLabelOf, toolLabelOf } from "@/domain/labels/printed-label";
 import { t } from "@/domain/language/words";
+import { MAX_TOOLS_A_CALL } from "@/domain/limits";
+import { hasNoTag, type Tool } from "@/domain/tools/tool";
 import type { Handler } from "@/functions/api/handler";
-import { type CompanyData, companyData } from "@/functions/collections";
+import { type CompanyData, companyData, readByIds } from "@/functions/collections";
 import { readCompany } from "@/functions/shared/company";
+import { saveTool } from "@/functions/shared/tools";
 
 import { issueLabelNumbers } from "./label-numbers";
 import { labelsPdf } from "./labels-pdf";
@@ -15,6 +18,17 @@ async function readCompanyName(db: Firestore, data: CompanyData): Promise<string
     readOnly: true,
   });
   return company.name;
+}
+
+/** Takes the tools off the No tag list, so that the office sees which are still to do. */
+async function markLabelled(db: Firestore, data: CompanyData, tools: Tool[]): Promise<void> {
+  for (let start = 0; start < tools.length; start += MAX_TOOLS_A_CALL) {
+    const ids = tools.slice(start, start + MAX_TOOLS_A_CALL).map(({ id }) => id);
+    await db.runTransaction(async (transaction) => {
+      const current = await readByIds(transaction, data.tools, ids);
+      for (const tool of current.values()) saveTool(transaction, data, { ...tool, hasLabel: true });
+    });
+  }
 }
 
 const printToolLabels: Handler<"printToolLabels"> = async (
@@ -40,7 +54,9 @@ const printToolLabels: Handler<"printToolLabels"> = async (
     throw new AppError("not-found", message);
   }
   const labels = tools.map((tool) => toolLabelOf(settings.webUrl, tool));
-  return labelsPdf(await readCompanyName(db, data), labels, layout);
+  const reply = await labelsPdf(await readCompanyName(db, data), labels, layout);
+  await markLabelled(db, data, tools.filter(hasNoTag));
+  return reply;
 };
 
 const printBlankLabels: Handler<"printBlankLabels"> = async (

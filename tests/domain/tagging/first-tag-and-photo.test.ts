@@ -88,6 +88,10 @@ describe("a scanned sticker", () => {
   });
 });
 
+test("No tag leaves out a tool that has a printed label", () => {
+  expect(filterTools([aTool({ hasLabel: true })], { ...NO_FILTER, noTag: true }, {})).toEqual([]);
+});
+
 test.each([
   ["noTag", ["photographed"]],
   ["noPhoto", ["tagged"]],

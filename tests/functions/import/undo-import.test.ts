@@ -129,6 +129,41 @@ describe("an undo", () => {
   });
 });
 
+describe("a printed label", () => {
+  const print = ({ admin }, { id }) =>
+    backend.call(admin, "printToolLabels", {
+      toolIds: [id],
+      layout: { paperId: "avery5160", startAt: 1 },
+    });
+
+  test("does not stop an undo", async () => {
+    const { company, tool, undo } = await afterImporting(DRILL);
+    await print(company, tool);
+
+    expect(await undo()).toMatchObject({ removedCount: 1 });
+  });
+
+  test("is the tool's again when the list is imported again", async () => {
+    const { company, tool, tools, undo } = await afterImporting(DRILL);
+    await print(company, tool);
+    await undo();
+
+    await importFile(backend, company, DRILL);
+
+    expect(await tools()).toMatchObject([{ id: tool.id, hasLabel: true }]);
+  });
+
+  test("outlasts the undo of an import that changed its tool", async () => {
+    const { company, tool, tools, undo } = await afterImporting(DRILL);
+    const second = await importFile(backend, company, "Name,Serial\nHammer drill,S-1");
+    await print(company, tool);
+
+    await undo(second);
+
+    expect(await tools()).toMatchObject([{ name: "Drill", hasLabel: true }]);
+  });
+});
+
 describe("work that arrives after an undo", () => {
   test("brings its tool back, with the tool's project", async () => {
     const { tool, tools, listed, send, undo } = await afterImporting(DRILL);

@@ -27,6 +27,14 @@ test("tools are printed in the order that was asked for", async () => {
   expect(await textOf(pdf)).toMatch(/Welder.*Auger/s);
 });
 
+test("a tool with no tag is marked as having a label", async () => {
+  const tool = await company.addTool();
+
+  await printFor(company.admin, [tool]);
+
+  expect(await company.readTool(tool.id)).toMatchObject({ hasLabel: true, tagCode: null });
+});
+
 test("a field member can't print labels", async () => {
   const tools = await company.addTools([{}]);
 
