@@ -5,7 +5,7 @@ import { StyleSheet, View } from "react-native";
 import { useTransferLabel } from "@/components/transfer/use-transfer-label";
 import { Button } from "@/components/ui/button";
 import { IconButton } from "@/components/ui/icon-button";
-import { InlineError } from "@/components/ui/inline-error";
+import { useToast } from "@/components/ui/toast";
 import type { Holder } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
@@ -22,46 +22,45 @@ interface SelectionBarProps extends ToolSelection {
 
 export function SelectionBar({ picked, change, holder }: SelectionBarProps): ReactElement {
   const navigation = useNavigation();
+  const toast = useToast();
   const toolById = useCompanyView((view) => view.toolById);
 
   const withRetired = [...(picked ?? [])].flatMap((id) => toolById(id) ?? []);
   const tools = withRetired.filter((tool) => !tool.retirement);
   const label = useTransferLabel(tools.length);
-  const isTooMany = tools.length > MAX_TOOLS_A_TRANSFER;
   const stop = (): void => change({ type: "stop" });
 
+  // The office's actions take more tools than a transfer does, so a large selection is no error yet.
+  function transfer(): void {
+    if (tools.length > MAX_TOOLS_A_TRANSFER) {
+      const limit = MAX_TOOLS_A_TRANSFER;
+      toast(t("One transfer takes at most {{limit}} tools. Pick fewer.", { limit }), "error");
+      return;
+    }
+    navigation.navigate("Transfer", {
+      toolIds: tools.map(({ id }) => id),
+      fromId: holder?.id ?? undefined,
+    });
+  }
+
   return (
-    <>
-      {isTooMany && (
-        <InlineError
-          message={t("One transfer takes at most {{limit}} tools. Pick fewer.", {
-            limit: MAX_TOOLS_A_TRANSFER,
-          })}
-        />
-      )}
-      <View style={styles.row}>
-        <IconButton
-          icon="close"
-          label={t("Stop selecting")}
-          variant="neutral"
-          size="large"
-          onPress={stop}
-        />
-        <SelectionMenu tools={tools} withRetired={withRetired} onDone={stop} />
-        <Button
-          label={withRetired.length > 0 ? label : t("Pick tools")}
-          icon="swap-horiz"
-          disabled={tools.length === 0 || isTooMany}
-          onPress={() =>
-            navigation.navigate("Transfer", {
-              toolIds: tools.map(({ id }) => id),
-              fromId: holder?.id ?? undefined,
-            })
-          }
-          style={styles.main}
-        />
-      </View>
-    </>
+    <View style={styles.row}>
+      <IconButton
+        icon="close"
+        label={t("Stop selecting")}
+        variant="neutral"
+        size="large"
+        onPress={stop}
+      />
+      <SelectionMenu tools={tools} withRetired={withRetired} holder={holder} onDone={stop} />
+      <Button
+        label={withRetired.length > 0 ? label : t("Pick tools")}
+        icon="swap-horiz"
+        disabled={tools.length === 0}
+        onPress={transfer}
+        style={styles.main}
+      />
+    </View>
   );
 }
 

@@ -6,6 +6,7 @@ import { FoundSheet } from "@/components/problems/found-sheet";
 import { ProblemSheet } from "@/components/problems/problem-sheet";
 import { IconButton } from "@/components/ui/icon-button";
 import { type MenuAction, MenuSheet } from "@/components/ui/sheets/menu-sheet";
+import type { Holder } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { MAX_TOOLS_A_TRANSFER } from "@/domain/limits";
 import { canBeReported } from "@/domain/records/problem-entries";
@@ -20,17 +21,24 @@ interface SelectionMenuProps {
   /** The picked tools that are in use. */
   tools: readonly Tool[];
   withRetired: readonly Tool[];
+  /** The one holder whose tools are listed, if any. */
+  holder: Holder | null;
   /** Ends the selection. */
   onDone: () => void;
 }
 
 /** What can be done to the picked tools besides a transfer. */
-export function SelectionMenu({ tools, withRetired, onDone }: SelectionMenuProps): ReactElement {
+export function SelectionMenu({
+  tools,
+  withRetired,
+  holder,
+  onDone,
+}: SelectionMenuProps): ReactElement {
   const navigation = useNavigation();
   const [open, setOpen] = useState<SelectionSheet | null>(null);
   const close = (): void => setOpen(null);
   const correctHolder = useCorrectHolderAction(tools);
-  const office = useOfficeActions(withRetired, onDone);
+  const office = useOfficeActions(withRetired, holder, onDone);
   const reportable = tools.filter(canBeReported);
   const missing = tools.filter(isMissing);
 

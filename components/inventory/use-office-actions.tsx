@@ -7,6 +7,7 @@ import { RetireSheet } from "@/components/tool-changes/retire-sheet";
 import { SetFieldSheet } from "@/components/tool-changes/set-field-sheet";
 import type { MenuAction } from "@/components/ui/sheets/menu-sheet";
 import { isAdmin } from "@/domain/company/permissions";
+import type { Holder } from "@/domain/holders/holder";
 import { t } from "@/domain/language/words";
 import { MAX_TOOLS_A_CHANGE } from "@/domain/limits";
 import type { Tool } from "@/domain/tools/tool";
@@ -24,10 +25,14 @@ interface OfficeActions {
 }
 
 /** What only an admin can do to the picked tools. */
-export function useOfficeActions(picked: readonly Tool[], onDone: () => void): OfficeActions {
+export function useOfficeActions(
+  picked: readonly Tool[],
+  holder: Holder | null,
+  onDone: () => void,
+): OfficeActions {
   const isOffered = isAdmin(useMe()) && picked.length > 0;
   const exportTools = useExportTools(picked, null);
-  const lossReport = useLossReportAction(picked);
+  const lossReport = useLossReportAction(picked, holder);
   const [open, setOpen] = useState<OfficeSheet | null>(null);
   // As they were when the sheet opened, so that its counts hold still while they change.
   const [tools, setTools] = useState<readonly Tool[]>([]);

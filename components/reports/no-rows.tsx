@@ -16,7 +16,7 @@ const EMPTY: Record<ReportKind, { illustration: IllustrationName; text: () => st
   holders: { illustration: "crew", text: () => t("Tools show up here once they are handed over.") },
   jobs: {
     illustration: "projects",
-    text: () => t("No tool was used on these days. Try other dates."),
+    text: () => t("No tool was on a job on these days, counted items aside. Try other dates."),
   },
   service: {
     illustration: "service",

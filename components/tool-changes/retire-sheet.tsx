@@ -34,11 +34,16 @@ export function RetireSheet(props: ChangeSheetProps): ReactElement {
   const { tools } = props;
   const today = useToday();
   const [reason, setReason] = useState<RetireReason | null>(null);
-  const lossSchema = lossFieldsSchema.extend({ day: workDayField(today) });
+  // The day is null until one is picked, because a page can stay open past midnight.
+  const lossSchema = lossFieldsSchema.extend({
+    day: workDayField(today)
+      .nullable()
+      .transform((day) => day ?? today),
+  });
   const { control, trigger, getValues, reset } = useForm({
     resolver: zodResolver(lossSchema),
     mode: "onChange",
-    defaultValues: { day: today, caseNumber: "" },
+    defaultValues: { day: null, caseNumber: "" },
   });
   const areRented = tools.every((tool) => tool.rental);
   const reasons = retireReasonSchema.options.filter((each) => each !== "returned" || areRented);
@@ -93,7 +98,7 @@ export function RetireSheet(props: ChangeSheetProps): ReactElement {
             render={({ field, fieldState }) => (
               <DateField
                 label={t("Day of the loss")}
-                value={field.value}
+                value={field.value ?? today}
                 latest={today}
                 error={fieldState.error?.message}
                 onChange={field.onChange}

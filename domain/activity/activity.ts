@@ -3,7 +3,7 @@ import { z } from "zod";
 import { holderSchema } from "@/domain/holders/holder";
 import { instant } from "@/domain/instant";
 import { recordActivitySchema } from "@/domain/records/records";
-import { lossSchema, retireReasonSchema } from "@/domain/tools/tool";
+import { lossSchema, retirementSchema, retireReasonSchema } from "@/domain/tools/tool";
 
 import { storedChangeSchema } from "./field-change";
 
@@ -23,6 +23,9 @@ const row = z.object({
 
 const toolLine = z.object({ toolId: z.string() });
 
+/** The retirement that a restore ended. One that an import made has no row of its own. */
+const endedField = retirementSchema.nullable().default(null);
+
 export const activitySchema = row.and(
   z.discriminatedUnion("kind", [
     ...recordActivitySchema.options,
@@ -41,7 +44,11 @@ export const activitySchema = row.and(
       loss: lossSchema.nullable().default(null),
       load: z.array(toolLine).default([]),
     }),
-    z.object({ kind: z.literal("restored"), load: z.array(toolLine).default([]) }),
+    z.object({
+      kind: z.literal("restored"),
+      ended: endedField,
+      load: z.array(toolLine.extend({ ended: endedField })).default([]),
+    }),
     z.object({
       kind: z.literal("import"),
       /** The tools that it added and changed, or that an undo removed and changed back. */

@@ -3,7 +3,7 @@ import { z } from "zod";
 import { AppError } from "@/domain/app-error";
 import { countingSchema } from "@/domain/counts/count-ask";
 import { idField, nameField, optionalAddressField } from "@/domain/fields";
-import { updatedAtField } from "@/domain/instant";
+import { instant, updatedAtField } from "@/domain/instant";
 import { t } from "@/domain/language/words";
 import { findNamed, sameAsField } from "@/domain/named";
 import type { Owner } from "@/domain/photos/photo-keys";
@@ -26,6 +26,8 @@ export const projectSchema = z.object({
   kind: projectKindSchema.default("job"),
   address: z.string().nullable(),
   status: z.enum(["active", "archived"]),
+  /** When it was archived. The first release did not note it. */
+  archivedAt: instant.nullish(),
   createdBy: z.string(),
   sameAs: sameAsField,
   /** Set when the import that added it was undone. */

@@ -1,6 +1,6 @@
 import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
-import { SHORT_LABELS, shownCodeOf } from "@/domain/tools/tool-number";
+import { shownCodeOf, wholeNumberOf } from "@/domain/tools/tool-number";
 
 import { blankLabelLinkOf, toolLinkOf } from "./label-links";
 
@@ -17,8 +17,7 @@ export interface PrintedLabel {
 
 function printedNumberOf(tool: Tool): string | null {
   const shown = shownCodeOf(tool);
-  if (!shown || shown.code.length > LONGEST_PRINTED_CODE) return null;
-  return `${SHORT_LABELS[shown.field]()} ${shown.code}`;
+  return shown && shown.code.length <= LONGEST_PRINTED_CODE ? wholeNumberOf(tool) : null;
 }
 
 export function toolLabelOf(webUrl: string, tool: Tool): PrintedLabel {

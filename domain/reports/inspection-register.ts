@@ -1,4 +1,4 @@
-import { dueOn } from "@/domain/due/due";
+import { dueOn, lastPassedOn } from "@/domain/due/due";
 import { describeTimeLeft } from "@/domain/due/due-words";
 import { SCHEDULED_TYPES, type ScheduledType } from "@/domain/due/schedule";
 import { holderName } from "@/domain/holders/holder";
@@ -25,11 +25,22 @@ import type { WorkDone } from "./work-done";
 /** The types of service that a tool passes or fails. */
 export const INSPECTED_TYPES = SCHEDULED_TYPES.filter(canFail);
 
+interface Result extends Pick<WorkDone, "date" | "outcome"> {
+  /** Null for a date that came from an imported list. */
+  byMemberId: string | null;
+}
+
 interface Line {
   tool: Tool;
   type: ScheduledType;
-  last: WorkDone | undefined;
+  last: Result | undefined;
   nextDay: string | null;
+}
+
+/** An import gives a tool its last date, and makes no service entry. */
+function lastResultOf(tool: Tool, type: ScheduledType, logged?: WorkDone): Result | undefined {
+  const date = lastPassedOn(tool, type);
+  return date && date > (logged?.date ?? "") ? { date, outcome: null, byMemberId: null } : logged;
 }
 
 function linesOf(tool: Tool, work: readonly WorkDone[], { categories }: ReportFacts): Line[] {
@@ -38,7 +49,8 @@ function linesOf(tool: Tool, work: readonly WorkDone[], { categories }: ReportFa
   );
   const allDue = dueOn(tool, categories);
   return INSPECTED_TYPES.flatMap((type) => {
-    const last = latestFirst.find((each) => each.type === type);
+    const logged = latestFirst.find((each) => each.type === type);
+    const last = lastResultOf(tool, type, logged);
     const due = allDue.find(({ kind }) => kind === type);
     return last || due ? { tool, type, last, nextDay: due?.day ?? null } : [];
   });
@@ -50,9 +62,15 @@ function hasFailed({ last }: Line): boolean {
 
 function resultOf({ last }: Line): string {
   if (!last) return t("None on record");
-  // The first release stored no result.
+  // An import and the first release store no result.
   if (last.outcome === null) return t("No result noted");
   return last.outcome === "failed" ? t("Failed", { context: "inspection" }) : t("Passed");
+}
+
+function inspectorOf({ last }: Line, facts: ReportFacts): string | null {
+  if (!last) return null;
+  const { byMemberId: id } = last;
+  return id ? holderName({ type: "member", id }, facts) : t("From an imported list");
 }
 
 /** Every tool in use that has had an inspection or calibration, or is meant to. */
@@ -87,8 +105,7 @@ export function inspectionRegister(
       {
         heading: t("Done by"),
         format: "text",
-        cell: ({ last }) =>
-          last ? holderName({ type: "member", id: last.byMemberId }, facts) : null,
+        cell: (line) => inspectorOf(line, facts),
       },
       { heading: t("Next date"), format: "day", cell: ({ nextDay }) => nextDay, isWarning: isLate },
       {

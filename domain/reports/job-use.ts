@@ -54,19 +54,48 @@ interface Situation {
 type Step = Situation & { at: number };
 type Change = Partial<Situation> & { at: number };
 
+function earliestFirst(a: { at: number }, b: { at: number }): number {
+  return a.at - b.at;
+}
+
 /** The job that the holder is, or that a person has the tool at. */
 function jobOf(holderId: string | null, atId: string | null, facts: ReportFacts): string | null {
   const place = facts.projects.get(survivingId(atId ?? holderId ?? "", facts));
   return place?.kind === "job" ? place.id : null;
 }
 
+/** A job uses no tool after it is archived, also not one that is still on record there. */
+function closingTimeOf(jobId: string, { projects }: ReportFacts): number {
+  return projects.get(jobId)?.archivedAt ?? Infinity;
+}
+
+interface Retirement {
+  at: number;
+  loss?: { day: string } | null;
+}
+
 /** A lost tool's use ends with the day of the loss, however much later the office retired it. */
-function retiring(
-  { at, loss }: { at: number; loss?: { day: string } | null },
-  facts: ReportFacts,
-): Change {
-  const lostBy = loss ? startIn(facts.company.timeZone, plusDays(loss.day, 1)) : at;
-  return { at: Math.min(at, lostBy), isRetired: true };
+function endOfUse({ at, loss }: Retirement, { company }: ReportFacts): number {
+  return loss ? Math.min(at, startIn(company.timeZone, plusDays(loss.day, 1))) : at;
+}
+
+function retirementChangesOf(tool: Tool, rows: readonly Activity[], facts: ReportFacts): Change[] {
+  const restores = rows.filter((row) => row.kind === "restored").sort(earliestFirst);
+  const retirements: Retirement[] = [
+    ...rows.filter((row) => row.kind === "retired"),
+    ...restores.flatMap(({ ended }) => ended ?? []),
+    ...(tool.retirement ? [tool.retirement] : []),
+  ].sort(earliestFirst);
+
+  return retirements.flatMap((retirement, position) => {
+    const leaving = { at: endOfUse(retirement, facts), isRetired: true };
+    const restore = restores.find(({ at }) => at >= retirement.at);
+    if (!restore) return [leaving];
+    // To mend a loss's day or add its case number, the office restores the tool and retires it again.
+    const next = retirements[position + 1];
+    const isReplaced = next && endOfUse(next, facts) <= restore.at;
+    return isReplaced ? [] : [leaving, { at: restore.at, isRetired: false }];
+  });
 }
 
 function stepsOf(
@@ -81,13 +110,7 @@ function stepsOf(
       at: orderedAt,
       jobId: jobOf(toId, atId, facts),
     })),
-    ...retirements.map((row) =>
-      row.kind === "retired" ? retiring(row, facts) : { at: row.at, isRetired: false },
-    ),
-    // Twice, because a restore can lie between the day of a loss and the last retirement.
-    ...(tool.retirement
-      ? [retiring(tool.retirement, facts), { at: tool.retirement.at, isRetired: true }]
-      : []),
+    ...retirementChangesOf(tool, retirements, facts),
   ];
 
   const [first] = applied;
@@ -96,7 +119,7 @@ function stepsOf(
     : jobOf(tool.holderId, tool.atId, facts);
   let step: Step = { at: tool.createdAt, jobId, isRetired: false };
   const steps = [step];
-  for (const change of changes.sort((a, b) => a.at - b.at)) {
+  for (const change of changes.sort(earliestFirst)) {
     step = { ...step, ...change, at: Math.max(change.at, tool.createdAt) };
     steps.push(step);
   }
@@ -129,13 +152,19 @@ function calendarOf({ from, to }: DayRange, { company, now, today }: ReportFacts
 }
 
 /** A day counts once for each job where the tool spent any part of it. */
-function dayCountsOf(steps: readonly Step[], calendar: Calendar): Map<string | null, number> {
+function dayCountsOf(
+  steps: readonly Step[],
+  calendar: Calendar,
+  facts: ReportFacts,
+): Map<string | null, number> {
   const counts = new Map<string | null, number>();
   const firstUncounted = new Map<string, number>();
   steps.forEach(({ at, jobId, isRetired }, position) => {
+    if (jobId === null || isRetired) return;
     const start = Math.max(at, calendar.start);
-    const end = Math.min(steps[position + 1]?.at ?? Infinity, calendar.end);
-    if (jobId === null || isRetired || start >= end) return;
+    const nextStepAt = steps[position + 1]?.at ?? Infinity;
+    const end = Math.min(nextStepAt, calendar.end, closingTimeOf(jobId, facts));
+    if (start >= end) return;
     const firstDay = Math.max(calendar.dayNumberAt(start), firstUncounted.get(jobId) ?? 0);
     const dayAfter = calendar.dayNumberAt(end - 1) + 1;
     counts.set(jobId, (counts.get(jobId) ?? 0) + dayAfter - firstDay);
@@ -147,13 +176,15 @@ function dayCountsOf(steps: readonly Step[], calendar: Calendar): Map<string | n
 function jobChargedFor(
   repair: WorkDone,
   steps: readonly Step[],
-  { company }: ReportFacts,
+  facts: ReportFacts,
 ): string | null {
+  const { timeZone } = facts.company;
   // A back-dated entry of the first release took effect on the day that it was typed.
-  const dayStart = startIn(company.timeZone, repair.date);
-  const dayEnd = startIn(company.timeZone, plusDays(repair.date, 1));
+  const dayStart = startIn(timeZone, repair.date);
+  const dayEnd = startIn(timeZone, plusDays(repair.date, 1));
   const time = Math.min(Math.max(repair.effectiveAt, dayStart), dayEnd - 1);
-  return steps.findLast(({ at }) => at <= time)?.jobId ?? null;
+  const jobId = steps.findLast(({ at }) => at <= time)?.jobId;
+  return jobId && time < closingTimeOf(jobId, facts) ? jobId : null;
 }
 
 export function jobUseOf(history: UseHistory, days: DayRange, facts: ReportFacts): JobUse[] {
@@ -167,7 +198,7 @@ export function jobUseOf(history: UseHistory, days: DayRange, facts: ReportFacts
     const steps = tool.stock
       ? []
       : stepsOf(tool, moves.get(tool.id) ?? [], retirements.get(tool.id) ?? [], facts);
-    const dayCounts = dayCountsOf(steps, calendar);
+    const dayCounts = dayCountsOf(steps, calendar, facts);
     const charged = groupedBy(repairs.get(tool.id) ?? [], (each) =>
       jobChargedFor(each, steps, facts),
     );

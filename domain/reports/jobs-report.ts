@@ -20,6 +20,12 @@ import { costOfWork } from "./work-done";
 
 type Usage = Pick<JobUse, "dayCount" | "repairs">;
 
+interface JobLine extends Usage {
+  jobId: string | null;
+  name: string;
+  toolCount: number;
+}
+
 function addedUp(all: readonly Usage[]): Usage {
   return {
     dayCount: all.reduce((sum, { dayCount }) => sum + dayCount, 0),
@@ -71,7 +77,7 @@ function headOf(subtitle: string, { company }: ReportFacts): Omit<OfficeReport, 
     currency: company.currency,
     figures: [],
     note: t(
-      "A tool-day is one tool on a job for any part of a day, also when a person has it there. A repair goes to the job where the tool was when it was done. Counted items have no tool-days.",
+      "A tool-day is one tool on a job for any part of a day, also when a person has it there. A repair goes to the job where the tool was when it was done. Counted items are in many places at once, so no job has their days or repairs.",
     ),
   };
 }
@@ -82,14 +88,18 @@ export function jobsReport(
   facts: ReportFacts,
 ): OfficeReport {
   const total = addedUp(uses);
-  const lines = [...groupedBy(uses, ({ jobId }) => jobId)]
-    .map(([jobId, own]) => ({
-      jobId,
-      name: jobName(jobId, facts),
-      toolCount: countToolsUsed(own),
-      ...addedUp(own),
-    }))
+  const lineOf = (jobId: string | null, name: string, own: readonly JobUse[]): JobLine => ({
+    jobId,
+    name,
+    toolCount: countToolsUsed(own),
+    ...addedUp(own),
+  });
+  const ofSingleTools = uses.filter(({ tool }) => !tool.stock);
+  const ofCountedItems = uses.filter(({ tool }) => tool.stock);
+  const lines = [...groupedBy(ofSingleTools, ({ jobId }) => jobId)]
+    .map(([jobId, own]) => lineOf(jobId, jobName(jobId, facts), own))
     .sort((a, b) => b.dayCount - a.dayCount || compareNames(a.name, b.name));
+  if (ofCountedItems.length > 0) lines.push(lineOf(null, t("Counted items"), ofCountedItems));
 
   return {
     ...headOf(describeDayRange(days), facts),

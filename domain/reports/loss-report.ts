@@ -4,12 +4,12 @@ import { type Holder, holderName, whereabouts } from "@/domain/holders/holder";
 import { dayOf, formatTime } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
 import { NO_COORDINATES } from "@/domain/records/location";
-import { describeHolders } from "@/domain/stock/amounts";
+import { amountsOf, balanceAt, describeHolders } from "@/domain/stock/amounts";
 import { describeStock } from "@/domain/stock/stock";
 import type { Sighting } from "@/domain/tools/condition";
 import { type ToolCost, totalOf, wholeCostOf } from "@/domain/tools/cost";
 import { SHOWN_STATUS_LABELS, worstStandingOf } from "@/domain/tools/standing";
-import { RETIRE_REASON_LABELS, type Tool, toolCountText } from "@/domain/tools/tool";
+import { isWith, RETIRE_REASON_LABELS, type Tool, toolCountText } from "@/domain/tools/tool";
 
 import type { OfficeReport } from "./report";
 import { REPORT_TITLES } from "./request";
@@ -30,6 +30,8 @@ export interface LostTool {
   cost: ToolCost;
   /** Where the record of its last sighting puts it. A service entry names no place. */
   seenWith: Holder | null;
+  /** It is one holder's amount of a counted item. */
+  isShare?: boolean;
 }
 
 function lastSightingOf(tool: Tool): Sighting | null {
@@ -79,6 +81,11 @@ function lastSeenColumns(facts: ReportFacts): ColumnOf<LostTool>[] {
   ];
 }
 
+/** A counted item's last sighting may have been of another holder's amount. */
+function blankForShares(column: ColumnOf<LostTool>): ColumnOf<LostTool> {
+  return { ...column, cell: (lost) => (lost.isShare ? null : column.cell(lost)) };
+}
+
 function lossColumns(facts: ReportFacts): ColumnOf<LostTool>[] {
   return [
     {
@@ -113,7 +120,22 @@ function subtitleOf(lost: readonly LostTool[]): string {
     : toolCountText(lost.length);
 }
 
-export function lossReport(lost: readonly LostTool[], facts: ReportFacts): OfficeReport {
+/** A stolen trailer's four cords are claimed, and not the forty that the company has. */
+function shareAt(holder: Holder, lost: LostTool): LostTool {
+  const { tool } = lost;
+  if (!tool.stock || amountsOf(tool).length < 2 || !isWith(tool, holder)) return lost;
+  const balance = balanceAt(tool, holder);
+  const stock = { ...tool.stock, amount: balance.amount, balances: [balance] };
+  const share = { ...tool, stock, holderType: holder.type, holderId: holder.id };
+  return { ...lost, tool: share, isShare: true };
+}
+
+export function lossReport(
+  picked: readonly LostTool[],
+  facts: ReportFacts,
+  pickedAt: Holder | null = null,
+): OfficeReport {
+  const lost = picked.map((each) => (pickedAt ? shareAt(pickedAt, each) : each));
   const { currency } = facts.company;
   const costOf = ({ tool, cost }: LostTool): number | null => wholeCostOf(tool, cost);
   const costs = lost.map(costOf);
@@ -131,7 +153,7 @@ export function lossReport(lost: readonly LostTool[], facts: ReportFacts): Offic
     note: t("Costs are what was paid. A tool with no cost on record is not in the total."),
     hasPhotos: true,
     signers: [t("For the company")],
-    ...tableOf([...lost].sort(byToolName), picturedToolSubject, [
+    ...tableOf(lost.sort(byToolName), picturedToolSubject, [
       ...identityColumns(),
       ...lossColumns(facts),
       {
@@ -139,7 +161,7 @@ export function lossReport(lost: readonly LostTool[], facts: ReportFacts): Offic
         format: "text",
         cell: ({ tool }) => describeHolders(tool, facts),
       },
-      ...lastSeenColumns(facts),
+      ...lastSeenColumns(facts).map(blankForShares),
       { heading: t("Purchase cost"), format: "money", cell: costOf, total },
       {
         heading: t("Amount"),

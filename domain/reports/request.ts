@@ -37,6 +37,8 @@ export const reportRequestSchema = z.discriminatedUnion("kind", [
     kind: z.literal("loss"),
     toolIds: z.array(idField).max(MAX_REPORT_PDF_PHOTOS).nullable(),
     caseNumber: optionalNameField,
+    /** The holder from whose list the tools were picked. Of a counted item, only its amount was lost. */
+    holderId: idField.nullable().default(null),
   }),
 ]);
 export type ReportRequest = z.infer<typeof reportRequestSchema>;
@@ -90,7 +92,12 @@ export function requestAt(kind: ReportKind, address: ReportAddress, today: strin
     case "inspections":
       return { kind };
     case "loss":
-      return { kind, toolIds: address.toolIds ?? null, caseNumber: address.case ?? null };
+      return {
+        kind,
+        toolIds: address.toolIds ?? null,
+        caseNumber: address.case ?? null,
+        holderId: address.holder ?? null,
+      };
   }
 }
 

@@ -5,7 +5,7 @@ import { t } from "@/domain/language/words";
 import type { Category } from "@/domain/tools/category";
 import { totalOf } from "@/domain/tools/cost";
 import { coverKeyOf, type Tool } from "@/domain/tools/tool";
-import { toolNumberOf } from "@/domain/tools/tool-number";
+import { wholeNumberOf } from "@/domain/tools/tool-number";
 
 import {
   type Cell,
@@ -70,7 +70,7 @@ export function picturedToolSubject({ tool }: AboutTool): Subject {
 export function toolColumns(): ColumnOf<AboutTool>[] {
   return [
     { heading: t("Tool"), format: "text", cell: ({ tool }) => tool.name },
-    { heading: t("Code"), format: "text", below: "alone", cell: ({ tool }) => toolNumberOf(tool) },
+    { heading: t("Code"), format: "text", below: "alone", cell: ({ tool }) => wholeNumberOf(tool) },
   ];
 }
 

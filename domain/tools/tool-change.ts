@@ -3,6 +3,7 @@ import { z } from "zod";
 import { idField, optionalNameField } from "@/domain/fields";
 import { t } from "@/domain/language/words";
 import { serviceEntrySchema } from "@/domain/records/kinds/service-entry";
+import { amountsOf } from "@/domain/stock/amounts";
 
 import { type RetireReason, retireReasonSchema, type Tool, withStatus } from "./tool";
 
@@ -30,13 +31,14 @@ export type ToolChange = z.infer<typeof toolChangeSchema>;
 
 export const leftOutSchema = z.object({
   toolId: z.string(),
-  reason: z.enum(["not_on_server", "already_retired"]),
+  reason: z.enum(["not_on_server", "already_retired", "in_several_places"]),
 });
 export type LeftOut = z.infer<typeof leftOutSchema>;
 
 export const LEFT_OUT_REASONS: Record<LeftOut["reason"], () => string> = {
-  not_on_server: () => t("It hasn't synced yet."),
+  not_on_server: () => t("It hasn't synced yet, or was removed."),
   already_retired: () => t("It was already retired."),
+  in_several_places: () => t("It is in several places. Use Recount for the one that lost it."),
 };
 
 type Retiring = Extract<ToolChange, { type: "retire" }>;
@@ -49,9 +51,14 @@ function isRetiredJustSo({ retirement }: Tool, { reason, loss }: Retiring): bool
   );
 }
 
-/** An earlier retirement stands. One just like this is taken for a repeat, whose reply was lost. */
-export function isAlreadyRetired(tool: Tool, change: ToolChange): boolean {
-  return change.type === "retire" && tool.retirement !== null && !isRetiredJustSo(tool, change);
+/** Why the change can't be made to this tool, or null if it can. */
+export function leftOutReasonOf(tool: Tool, change: ToolChange): LeftOut["reason"] | null {
+  if (change.type !== "retire") return null;
+  // An earlier retirement stands. One just like this is taken for a repeat, whose reply was lost.
+  if (tool.retirement) return isRetiredJustSo(tool, change) ? null : "already_retired";
+  // Retiring a counted item takes it from every holder, and a loss report would claim all of it.
+  const places = amountsOf(tool).filter(({ amount }) => amount > 0);
+  return isLoss(change.reason) && places.length > 1 ? "in_several_places" : null;
 }
 
 /** The changed tool, or the same object if it is already as asked. */

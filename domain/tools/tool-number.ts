@@ -36,3 +36,9 @@ export function toolNumberOf(tool: ToolCodes): string | null {
   const code = shownCodeOf(tool);
   return code && describeCode(code);
 }
+
+/** The same with nothing cut, for paper and files. */
+export function wholeNumberOf(tool: ToolCodes): string | null {
+  const shown = shownCodeOf(tool);
+  return shown && `${SHORT_LABELS[shown.field]()} ${shown.code}`;
+}

@@ -54,6 +54,12 @@ export function describeLoss({ day, caseNumber }: Loss): string {
   return caseNumber ? t("{{date}}, case {{caseNumber}}", { date, caseNumber }) : date;
 }
 
+export const retirementSchema = z.object({
+  reason: retireReasonSchema,
+  at: instant,
+  loss: lossSchema.optional(),
+});
+
 const pastHandOverSchema = z.object({ at: instant, photoKey: z.string().nullable() });
 export type PastHandOver = z.infer<typeof pastHandOverSchema>;
 
@@ -113,9 +119,7 @@ export const toolSchema = z.object({
   rentalSetAt: instant.optional(),
   /** The latest word from a member that it is back with its vendor. */
   vendorReturn: z.object({ at: instant, byMemberId: z.string() }).nullish(),
-  retirement: z
-    .object({ reason: retireReasonSchema, at: instant, loss: lossSchema.optional() })
-    .nullable(),
+  retirement: retirementSchema.nullable(),
   /** Set for a counted item. Its holder above is then the one that has the most. */
   stock: stockSchema.nullable(),
   /** When an import last wrote it. */

@@ -84,4 +84,8 @@ export const setProjectStatus: Handler<"setProjectStatus"> = (
   backend,
   caller,
   { projectId, status },
-) => changeProject(backend, caller, projectId, { status });
+) =>
+  changeProject(backend, caller, projectId, {
+    status,
+    archivedAt: status === "archived" ? backend.now() : null,
+  });

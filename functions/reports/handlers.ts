@@ -58,8 +58,10 @@ async function workOut(
       const work = await readWork(data, (all) => all.where("type", "in", INSPECTED_TYPES));
       return inspectionRegister(await readToolsInUse(data), work, facts);
     }
-    case "loss":
-      return lossReport(await readLostTools(data, request), facts);
+    case "loss": {
+      const holder = request.holderId ? requireHolder(request.holderId, facts) : null;
+      return lossReport(await readLostTools(data, request), facts, holder);
+    }
   }
 }
 

@@ -48,11 +48,17 @@ export async function readByIds<Value>(
   ids: readonly string[],
 ): Promise<Map<string, Value>> {
   const values = new Map<string, Value>();
-  await pLimit(QUERIES_AT_ONCE).map(new Set(ids), async (id) => {
-    const stored = await collection.doc(id).get();
-    const value = unlessUnreadable(stored.ref, () => stored.data());
-    if (value) values.set(id, value);
-  });
+  const documents = [...new Set(ids)].map((id) => collection.doc(id));
+  for (let start = 0; start < documents.length; start += PAGE_SIZE) {
+    const page = await collection.firestore.runTransaction(
+      (reader) => reader.getAll(...documents.slice(start, start + PAGE_SIZE)),
+      { readOnly: true },
+    );
+    for (const stored of page) {
+      const value = unlessUnreadable(stored.ref, () => stored.data());
+      if (value) values.set(stored.id, value);
+    }
+  }
   return values;
 }
 

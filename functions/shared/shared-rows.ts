@@ -35,9 +35,13 @@ export function shareOf(row: NewActivity, toolId: string, batchId: string | null
     const whole = { toolId: null, before: null, load: [{ toolId, before: row.before }] };
     return { key: [batchId, row.field, row.after], row: { ...row, ...whole } };
   }
-  if (row.kind === "retired" || row.kind === "restored") {
-    const how = row.kind === "retired" ? JSON.stringify([row.reason, row.loss]) : null;
+  if (row.kind === "retired") {
+    const how = JSON.stringify([row.reason, row.loss]);
     return { key: [batchId, how], row: { ...row, toolId: null, load: [{ toolId }] } };
+  }
+  if (row.kind === "restored") {
+    const whole = { toolId: null, ended: null, load: [{ toolId, ended: row.ended }] };
+    return { key: [batchId], row: { ...row, ...whole } };
   }
   if (row.kind === "service") {
     // A cost needs a row that a correction can take over, so that it is in the feed once.

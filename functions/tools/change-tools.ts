@@ -5,8 +5,8 @@ import { t } from "@/domain/language/words";
 import type { Tool } from "@/domain/tools/tool";
 import {
   applyChange,
-  isAlreadyRetired,
   type LeftOut,
+  leftOutReasonOf,
   type ToolChange,
 } from "@/domain/tools/tool-change";
 import type { Handler } from "@/functions/api/handler";
@@ -66,7 +66,7 @@ function feedRowOf(
     case "retire":
       return { ...row, kind: "retired", reason: change.reason, loss: change.loss ?? null };
     case "restore":
-      return { ...row, kind: "restored" };
+      return { ...row, kind: "restored", ended: before.retirement };
   }
 }
 
@@ -81,8 +81,9 @@ export const changeTools: Handler<"changeTools"> = (backend, caller, input) => {
     const changed: { before: Tool; after: Tool }[] = [];
     for (const snapshot of await transaction.getAll(...documents)) {
       const before = snapshot.get("undone") ? undefined : snapshot.data();
-      if (!before || isAlreadyRetired(before, change)) {
-        leftOut.push({ toolId: snapshot.id, reason: before ? "already_retired" : "not_on_server" });
+      const reason = before && leftOutReasonOf(before, change);
+      if (!before || reason) {
+        leftOut.push({ toolId: snapshot.id, reason: reason ?? "not_on_server" });
         continue;
       }
       const after = applyChange(before, change, at);

@@ -51,7 +51,7 @@ test("the last 7 days leave out older work, also if it synced today", async () =
 });
 
 test("a kind leaves other kinds out", async () => {
-  await openFeedOf([{ text: "Chuck sticks" }, { kind: "restored", load: [] }]);
+  await openFeedOf([{ text: "Chuck sticks" }, { kind: "restored", ended: null, load: [] }]);
   await screen.findByText("“Chuck sticks”");
 
   await tap("Kind");

@@ -66,6 +66,24 @@ describe("Loss report", () => {
     });
   });
 
+  test("picked from a holder's list, a counted item has only that holder's amount", () => {
+    const cords = applyTransfer(aTool({ stock: aStock() }), aTransfer({ amount: 4 }));
+
+    const report = lossReport([lost(cords, 1000)], facts, { type: "project", id: "clinic" });
+
+    expect(cellsUnder(report, "Last holder", "Amount", "Purchase cost")).toEqual([
+      ["Harbor Clinic", "4 boxes", 4000],
+    ]);
+  });
+
+  test("a holder's amount is not said to have been seen when another's was", () => {
+    const cords = applyTransfer(aTool({ stock: aStock() }), aTransfer({ amount: 4 }));
+
+    const report = lossReport([lost(cords)], facts, { type: "none", id: null });
+
+    expect(cellsUnder(report, "Amount", "Last seen")).toEqual([["6 boxes", null]]);
+  });
+
   test("with no costs at all, the total is not zero", () => {
     expect(figuresOf(lossReport([lost(aTool())], facts))["Purchase cost"]).toBe("–");
   });
@@ -190,6 +208,20 @@ describe("Inspection register", () => {
 
     expect(registerOf(drill, [passed, correction])).toEqual([
       ["Passed", "Ana Reyes", "2027-04-04"],
+    ]);
+  });
+
+  test("a last date from an import is on record", () => {
+    expect(registerOf(drill, [])).toEqual([
+      ["No result noted", "From an imported list", "2027-04-04"],
+    ]);
+  });
+
+  test("a long serial number is given whole", () => {
+    const trailer = { ...drill, serialNumber: "4YMBU1214MG012345" };
+
+    expect(cellsUnder(inspectionRegister([trailer], [], facts), "Code")).toEqual([
+      ["Serial 4YMBU1214MG012345"],
     ]);
   });
 

@@ -1,3 +1,4 @@
+import { byId } from "@/domain/mirror/mirror";
 import { jobUseOf } from "@/domain/reports/job-use";
 import { jobsReport, jobToolsReport } from "@/domain/reports/jobs-report";
 import { workDoneIn } from "@/domain/reports/work-done";
@@ -5,6 +6,7 @@ import { applyTransfer } from "@/domain/records/kinds/transfer";
 import {
   aCorrectionOf,
   anActivity,
+  aProject,
   aRepair,
   aServiceEntry,
   aStock,
@@ -23,18 +25,20 @@ const sent = (toId, time, fields = {}) =>
 const repaired = (time, costCents, fields = {}) =>
   aRepair({ date: `2027-${time.slice(0, 5)}`, capturedAt: inChicago(time), costCents, ...fields });
 
+const archivedAt = (time) => byId([aProject({ status: "archived", archivedAt: inChicago(time) })]);
+
 function usesOf({
   tools = [aTool()],
   moves = [],
   retirements = [],
   log = [],
   days = FEBRUARY,
-  now,
+  ...facts
 }) {
   return jobUseOf(
     { tools, moves, retirements, work: workDoneIn(log) },
     days,
-    someReportFacts({ now }),
+    someReportFacts(facts),
   );
 }
 
@@ -181,6 +185,43 @@ describe("tool-days", () => {
     expect(toolDays({ tools: [aTool(atClinic)], retirements })).toEqual({ "Harbor Clinic": 8 });
   });
 
+  test("a tool that an import retired has no days until it is restored", () => {
+    const ended = { reason: "sold", at: inChicago("01-20 10:00") };
+    const retirements = [anActivity({ kind: "restored", at: inChicago("02-26 10:00"), ended })];
+
+    expect(toolDays({ tools: [aTool(atClinic)], retirements })).toEqual({ "Harbor Clinic": 3 });
+  });
+
+  describe("of a tool that was restored and retired again, to mend its loss", () => {
+    const lostOn = (day, time) =>
+      anActivity({ kind: "retired", at: inChicago(time), loss: { day, caseNumber: null } });
+    const restored = (time) => anActivity({ kind: "restored", at: inChicago(time) });
+    const tools = [aTool(atClinic)];
+    const lostOnThe3rd = [lostOn("2027-02-03", "02-05 10:00"), restored("02-15 10:00")];
+
+    test("end on the mended day", () => {
+      const retirements = [...lostOnThe3rd, lostOn("2027-02-04", "02-15 10:01")];
+
+      expect(toolDays({ tools, retirements })).toEqual({ "Harbor Clinic": 4 });
+    });
+
+    test("start again only when it is found", () => {
+      const again = [lostOn("2027-02-03", "02-15 10:01"), restored("02-27 10:00")];
+
+      expect(toolDays({ tools, retirements: [...lostOnThe3rd, ...again] })).toEqual({
+        "Harbor Clinic": 5,
+      });
+    });
+  });
+
+  test("archiving a job ends the days of a tool that a person had there", () => {
+    const tools = [aTool({ holderType: "member", holderId: "ana", atId: "clinic" })];
+
+    expect(toolDays({ tools, projects: archivedAt("02-10 16:00") })).toEqual({
+      "Harbor Clinic": 10,
+    });
+  });
+
   test("a counted item has none", () => {
     expect(toolDays({ tools: [aTool({ ...atClinic, stock: aStock() })] })).toEqual({});
   });
@@ -245,6 +286,22 @@ describe("repairs", () => {
     ];
 
     expect(repairCosts({ moves, log })).toEqual({ "Harbor Clinic": 4000, "Mill Street": null });
+  });
+
+  test("one made after the job was archived is not that job's", () => {
+    const history = { tools: [aTool(atClinic)], projects: archivedAt("01-25 16:00") };
+
+    expect(repairCosts({ ...history, log: [repaired("02-10 09:00", 900)] })).toEqual({
+      "Not on a job": 900,
+    });
+  });
+
+  test("a counted item's is listed apart, since nobody said where it was", () => {
+    const tools = [aTool({ ...atClinic, stock: aStock() })];
+
+    expect(repairCosts({ tools, log: [repaired("02-10 09:00", 900)] })).toEqual({
+      "Counted items": 900,
+    });
   });
 
   test("an inspection's cost is no repair", () => {

@@ -70,6 +70,17 @@ test("a transfer behind a whole page of newer ones still counts", async () => {
   expect(cellsUnder(report, "Tool-days")).toEqual([[10]]);
 });
 
+test("a job's days end when it is archived", async () => {
+  await company.addTool({ holderType: "project", holderId: "clinic" });
+  backend.setTime(inChicago("02-10 16:00"));
+  await ask("setProjectStatus", { projectId: "clinic", status: "archived" });
+  backend.setTime(inChicago("03-05 12:00"));
+
+  const report = await ask("readReport", { kind: "jobs", days: FEBRUARY, jobId: null });
+
+  expect(cellsUnder(report, "Job", "Tool-days")).toEqual([["Harbor Clinic (archived)", 10]]);
+});
+
 test("a tool whose import was undone was never on its job", async () => {
   const undone = { at: inChicago("02-10 08:00"), wasActive: true };
   await company.addTool({ holderType: "project", holderId: "clinic", undone });

@@ -67,6 +67,12 @@ test("a category that was deleted meanwhile is refused, and clears nothing", asy
   expect(await outcomeOf(change)).toBe("not-found");
 });
 
+test("a restore's row keeps the retirement that it ended", async () => {
+  await changeAll([await company.addTool(sold)], { type: "restore" });
+
+  expect(await company.list("activity")).toMatchObject([{ load: [{ ended: sold.retirement }] }]);
+});
+
 test("restoring more tools than the plan has room for restores none", async () => {
   const tools = await company.addTools([sold, sold]);
   await company.fillWithTools(24);
