@@ -29,7 +29,7 @@ function OtherColumns({ reviewing }: { reviewing: Reviewing }): ReactElement | n
   );
   if (others.length === 0) return null;
   return (
-    <Section label={t("Other columns: tap to keep in the description")}>
+    <Section label={t("Other columns: tap to keep in the description, which the crew can read")}>
       <View style={styles.chips}>
         {others.map(([column, field]) => (
           <Chip
