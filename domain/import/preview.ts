@@ -108,7 +108,7 @@ export function previewImport(
     mendable: { names: read.nameableCount, codes: repeats.length },
     newCategories: newNames(
       tools.map(({ category }) => category),
-      [...company.categories.values()],
+      [...company.categories.values()].filter(({ isDeleted }) => !isDeleted),
     ),
     newNames: [...reading.newNames.values()],
     statusWords: [...reading.statusWords.values()],

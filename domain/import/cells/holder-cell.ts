@@ -54,11 +54,13 @@ export function holderFinder({ members, people, projects }: KnownHolders): FindH
   for (const { id, name, email, active } of members.values()) {
     if (active) for (const each of new Set([name, email])) add(each, { type: "member", id });
   }
-  for (const { id, name, active, sameAs, sameAsType } of people.values()) {
+  for (const { id, name, active, sameAs, sameAsType, isDeleted } of people.values()) {
+    if (isDeleted) continue;
     if (sameAs) add(name, { type: sameAsType ?? "person", id: sameAs }, true);
     else if (active) add(name, { type: "person", id });
   }
-  for (const { id, name, status, sameAs } of projects.values()) {
+  for (const { id, name, status, sameAs, isDeleted } of projects.values()) {
+    if (isDeleted) continue;
     add(name, { type: "project", id: sameAs ?? id }, status === "archived" || Boolean(sameAs));
   }
 

@@ -10,6 +10,7 @@ import { holderOf } from "@/domain/tools/tool";
 import { applyChange } from "@/domain/tools/tool-change";
 import {
   aCheck,
+  aPerson,
   aProject,
   aRepair,
   aRetiredTool,
@@ -28,6 +29,26 @@ const afterBoth = (first, second) => afterImport(second, afterImport(first));
 /** The inventory after the crew has recorded this on its first tool. */
 const afterRecord = (inventory, record) =>
   withTools(inventory, [{ ...applyRecord(inventory.tools[0], record, []), revision: 9 }]);
+
+describe("after an undo", () => {
+  const deleted = (thing) => byId([{ ...thing, isDeleted: true }]);
+
+  test("a place that the undo removed comes back with its tools", () => {
+    const projects = deleted(aProject({ id: "pier", name: "Pier 9" }));
+
+    const { tools } = afterImport("Name,Project\nDrill,Pier 9", anInventory({ projects }));
+
+    expect(holderOf(tools[0])).toEqual({ type: "project", id: "pier" });
+  });
+
+  test("a person that the undo removed comes back with their tools", () => {
+    const people = deleted(aPerson({ id: "mike", name: "Mike Dunn" }));
+
+    const { tools } = afterImport("Name,Crew member\nDrill,Mike Dunn", anInventory({ people }));
+
+    expect(holderOf(tools[0])).toEqual({ type: "person", id: "mike" });
+  });
+});
 
 describe("matching", () => {
   test("the same file twice changes nothing", () => {
