@@ -9,6 +9,12 @@ import { z } from "zod";
 /** The clock and the uptime drift apart by less than this without anyone changing the clock. */
 const DRIFT_MS = 250;
 
+/** A longer round trip, as on a cold server or a weak signal, says little about the clock. */
+const SLOW_TRIP_MS = 1500;
+
+/** How far from the truth the error that a quick trip found can be. */
+const MARGIN_MS = SLOW_TRIP_MS / 2;
+
 export const readingSchema = z.object({
   /** What the clock said. */
   time: z.number(),
@@ -18,8 +24,17 @@ export const readingSchema = z.object({
 });
 export type ClockReading = z.infer<typeof readingSchema>;
 
-export const measurementSchema = readingSchema.extend({ errorMs: z.number() });
+export const measurementSchema = readingSchema.extend({
+  errorMs: z.number(),
+  /** Every round trip since the clock may have been changed was slow, so the error is a best guess. */
+  isRough: z.boolean().default(false),
+});
 export type ClockMeasurement = z.infer<typeof measurementSchema>;
+
+/** Rounding can give -0, which Firestore stores as a fraction and the rules then reject. */
+function inWholeMs(ms: number): number {
+  return Math.round(ms) || 0;
+}
 
 /** How far the clock moved beyond what the uptime explains. Below zero, it was set back. */
 function unexplainedMs(from: ClockReading, to: ClockReading): number {
@@ -39,19 +54,48 @@ export interface RoundTrip {
   answered: ClockReading;
 }
 
-export function durationOf({ asked, answered }: RoundTrip): number {
-  return Math.max(answered.uptimeMs - asked.uptimeMs, answered.time - asked.time);
+/** The server read its clock at some moment of each trip, so the error lies between these two. */
+function boundsShownBy(trips: readonly RoundTrip[]): { least: number; most: number } {
+  const leastOf = ({ serverTime, answered }: RoundTrip): number => serverTime - answered.time;
+  const durationOf = ({ asked, answered }: RoundTrip): number =>
+    Math.max(answered.uptimeMs - asked.uptimeMs, answered.time - asked.time);
+  return {
+    least: Math.max(...trips.map(leastOf)),
+    most: Math.min(...trips.map((trip) => leastOf(trip) + durationOf(trip))),
+  };
+}
+
+/** Likeliest first: the clock was left alone, it was moved by the jump that the app saw, or it is right. */
+function likelyErrors(before: ClockMeasurement | null, now: ClockReading): number[] {
+  if (!before) return [0];
+  const jumpMs = unexplainedMs(before, now);
+  const ifLeftAlone = jumpMs >= 0 ? [before.errorMs] : [];
+  const ifMoved = before.runId === now.runId ? [before.errorMs - jumpMs] : [];
+  return [...ifLeftAlone, ...ifMoved, 0];
 }
 
 /**
- * The server read its clock at some moment of the round trip, which gives a range of errors. The
- * known error, or else none at all, stands if it is in that range. So a slow trip changes nothing.
+ * What a trip shows, together with the earlier trips of the same measurement. A likely error that
+ * fits them is moved no further than they demand, so a slow trip never spoils what was known.
  */
-export function errorShownBy(trip: RoundTrip, knownErrorMs: number): number {
-  const least = trip.serverTime - trip.answered.time;
-  const most = least + durationOf(trip);
-  const standing = [knownErrorMs, 0].find((error) => least <= error && error <= most);
-  return standing ?? Math.round((least + most) / 2);
+export function measurementAfter(
+  before: ClockMeasurement | null,
+  trip: RoundTrip,
+  earlierTrips: readonly RoundTrip[] = [],
+): ClockMeasurement {
+  const now = trip.answered;
+  const onThisClock = earlierTrips.filter(({ answered }) => ranSteadily(answered, now));
+  const { least, most } = boundsShownBy([...onThisClock, trip]);
+  const likely = likelyErrors(before, now).find(
+    (error) => least - MARGIN_MS <= error && error <= most + MARGIN_MS,
+  );
+  const errorMs = Math.min(Math.max(likely ?? (least + most) / 2, least), most);
+  const wasKnown = before !== null && !before.isRough && ranSteadily(before, now);
+  return {
+    ...now,
+    errorMs: inWholeMs(errorMs),
+    isRough: !wasKnown && most - least > SLOW_TRIP_MS,
+  };
 }
 
 /** The time between two readings in a row. */
@@ -94,6 +138,12 @@ function placeJump(gaps: readonly Gap[], jumpMs: number): void {
   }
 }
 
+/** Whether the jumps that the app saw since this reading account for the whole of the error. */
+function wasRightAt(reading: ClockReading, after: ClockMeasurement): boolean {
+  const errorMs = after.errorMs + unexplainedMs(reading, after);
+  return reading.runId === after.runId && Math.abs(errorMs) < MARGIN_MS;
+}
+
 /** The clock's error at each of the readings, which were taken in order between two measurements. */
 export function errorsBetween(
   before: ClockMeasurement | null,
@@ -107,6 +157,10 @@ export function errorsBetween(
     const gaps = [gapBetween(before, readings[0] ?? after), ...gapsAfter];
     const seenMs = gaps.reduce((sum, gap) => sum + gap.jumpMs, 0);
     placeJump(gaps, before.errorMs - after.errorMs - seenMs);
+  } else {
+    // Nothing says how far the clock was moved. But if it was right before the jumps, they were no sleep.
+    const rightAt = readings.findIndex((reading) => wasRightAt(reading, after));
+    if (rightAt !== -1) for (const gap of gapsAfter.slice(rightAt)) gap.jumpMs = gap.unexplainedMs;
   }
 
   // Going back from the later measurement, each jump is undone in turn.
@@ -114,7 +168,7 @@ export function errorsBetween(
   const errors: number[] = [];
   for (const gap of gapsAfter.reverse()) {
     errorMs += gap.jumpMs;
-    errors.push(Math.round(errorMs));
+    errors.push(inWholeMs(errorMs));
   }
   return errors.reverse();
 }

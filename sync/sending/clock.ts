@@ -2,9 +2,8 @@ import type { Owner } from "@/domain/photos/photo-keys";
 import {
   type ClockMeasurement,
   type ClockReading,
-  durationOf,
   errorsBetween,
-  errorShownBy,
+  measurementAfter,
   measurementSchema,
   ranSteadily,
   type RoundTrip,
@@ -18,8 +17,8 @@ import { logUnexpected } from "@/sync/log";
 import type { Queue } from "@/sync/outbox/queue";
 import type { SyncServices } from "@/sync/sync-services";
 
-/** A longer round trip, as on a cold server, says too little about the clock to change its error. */
-const SLOW_TRIP_MS = 1500;
+/** On a signal that is always slow, work must still go out. */
+const MOST_TRIPS = 3;
 
 const measurementFile = fileFormat(1, measurementSchema);
 
@@ -63,26 +62,22 @@ export class Clock {
   momentOfSave(): SaveMoment {
     const { time, runId, uptimeMs } = this.read();
     const sequence = (this.queue.items.at(-1)?.sequence ?? 0) + 1;
-    return { sequence, capturedAt: time, clock: { runId, uptimeMs, errorMs: this.knownError() } };
+    const watched = this.watchedMeasurement();
+    const errorMs = watched && !watched.isRough ? watched.errorMs : null;
+    return { sequence, capturedAt: time, clock: { runId, uptimeMs, errorMs } };
   }
 
   /** Null unless the clock has been watched ever since it was last measured. */
   serverTime(): number | null {
-    const errorMs = this.knownError();
-    return errorMs === null ? null : this.services.now() + errorMs;
+    const watched = this.watchedMeasurement();
+    return watched && this.services.now() + watched.errorMs;
   }
 
   /** Measures the clock against the server's, and gives its error to each item and tick that lacks one. */
   async measure(): Promise<void> {
     const before = this.measurement;
-    const knownErrorMs = before?.errorMs ?? 0;
-    let trip = await this.askServer();
-    const isVague = durationOf(trip) > SLOW_TRIP_MS;
-    if (isVague && this.knownError() !== errorShownBy(trip, knownErrorMs))
-      trip = await this.askServer();
-
+    const after = await this.takeMeasurement(before);
     if (this.isClosed) return;
-    const after = { ...trip.answered, errorMs: errorShownBy(trip, knownErrorMs) };
     this.measurement = after;
     const errorsAt = (readings: readonly ClockReading[]): number[] =>
       errorsBetween(before, readings, after);
@@ -107,9 +102,22 @@ export class Clock {
     this.isClosed = true;
   }
 
-  private knownError(): number | null {
+  /** The last measurement, unless the clock may have been changed since. */
+  private watchedMeasurement(): ClockMeasurement | null {
     const { measurement } = this;
-    return measurement && ranSteadily(measurement, this.read()) ? measurement.errorMs : null;
+    return measurement && ranSteadily(measurement, this.read()) ? measurement : null;
+  }
+
+  /** After a break it asks again while the trips are slow. If all are, each Save adds one more. */
+  private async takeMeasurement(before: ClockMeasurement | null): Promise<ClockMeasurement> {
+    const trips: RoundTrip[] = [];
+    while (true) {
+      const trip = await this.askServer();
+      const after = measurementAfter(before, trip, trips);
+      trips.push(trip);
+      const hadBreak = !before || !ranSteadily(before, after);
+      if (!after.isRough || !hadBreak || trips.length === MOST_TRIPS || this.isClosed) return after;
+    }
   }
 
   private read(): ClockReading {

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { errorsBetween, errorShownBy } from "@/domain/queue/clock-error";
+import { errorsBetween, measurementAfter } from "@/domain/queue/clock-error";
 import { at } from "@/tests/support/builders";
 
 const HOUR = 3_600_000;
@@ -16,23 +16,78 @@ const read = (trueTime, { fastBy = 0, runId = trueTime } = {}) => ({
 const trueTimesOf = (before, readings, after) =>
   errorsBetween(before, readings, after).map((error, index) => readings[index].time + error);
 
-describe("a round trip", () => {
-  const trip = (durationMs, fastBy) => ({
-    asked: { time: at("09:00") + fastBy, uptimeMs: 0 },
-    serverTime: at("09:00") + durationMs / 2,
-    answered: { time: at("09:00") + fastBy + durationMs, uptimeMs: durationMs },
-  });
+/** Asked at 09:00. It takes `outMs` to reach the server, and `backMs` to come back. */
+function trip(outMs, backMs, { fastBy = 0, runId = "run" } = {}) {
+  const asked = read("09:00", { fastBy, runId });
+  const durationMs = outMs + backMs;
+  const answered = { runId, time: asked.time + durationMs, uptimeMs: asked.uptimeMs + durationMs };
+  return { asked, serverTime: at("09:00") + outMs, answered };
+}
 
+const measured = (fastBy, fields = {}) => ({
+  ...read("08:00", { fastBy, runId: "run" }),
+  ...fields,
+});
+
+describe("a round trip", () => {
   test("finds a clock that is five seconds slow", () => {
-    expect(errorShownBy(trip(300, -5000), 0)).toBe(5000);
+    expect(measurementAfter(null, trip(150, 150, { fastBy: -5000 })).errorMs).toBe(5000);
   });
 
   test("finds no error in a clock that may be right", () => {
-    expect(errorShownBy(trip(300, 100), 0)).toBe(0);
+    expect(measurementAfter(null, trip(150, 150, { fastBy: 100 })).errorMs).toBe(0);
   });
 
-  test("that is slow leaves the known error standing", () => {
-    expect(errorShownBy(trip(14_000, -9000), 5000)).toBe(5000);
+  test("mends a rough measurement", () => {
+    const rough = measured(HOUR, { errorMs: 4000 - HOUR, isRough: true });
+
+    const after = measurementAfter(rough, trip(150, 150, { fastBy: HOUR }));
+
+    expect(after).toMatchObject({ errorMs: -HOUR, isRough: false });
+  });
+});
+
+describe("a slow round trip", () => {
+  test("leaves the known error standing", () => {
+    const after = measurementAfter(measured(-5000), trip(7000, 7000, { fastBy: -5000 }));
+
+    expect(after).toMatchObject({ errorMs: 5000, isRough: false });
+  });
+
+  test("that just misses the known error moves it only that little", () => {
+    const before = measured(HOUR, { errorMs: -HOUR - 100 });
+
+    const after = measurementAfter(before, trip(9000, 20, { fastBy: HOUR }));
+
+    expect(after.errorMs).toBe(-HOUR - 20);
+  });
+
+  test.each([
+    ["forward", 3 * HOUR],
+    ["back", -8000],
+  ])("takes the error from a jump %s that the app saw", (_direction, fastBy) => {
+    expect(measurementAfter(measured(0), trip(20, 9000, { fastBy })).errorMs).toBe(-fastBy);
+  });
+
+  test("after a restart gives only a rough measurement", () => {
+    const after = measurementAfter(measured(0), trip(9000, 20, { runId: "next" }));
+
+    expect(after.isRough).toBe(true);
+  });
+
+  test("is narrowed down by one that was slow the other way", () => {
+    const clock = { fastBy: HOUR };
+    const [first, second] = [trip(9000, 20, clock), trip(20, 9000, clock)];
+
+    const after = measurementAfter(null, second, [first]);
+
+    expect(after).toMatchObject({ errorMs: -HOUR, isRough: false });
+  });
+
+  test("is not narrowed down by one from before the clock was changed", () => {
+    const after = measurementAfter(null, trip(2000, 2000, { fastBy: HOUR }), [trip(20, 9000)]);
+
+    expect(after.errorMs).toBe(-HOUR);
   });
 });
 
@@ -67,6 +122,32 @@ describe("work between two measurements, with the app closed in between,", () =>
 
     expect(trueTimesOf(null, [read("09:00", fast)], read("15:00", fast))).toEqual([at("09:00")]);
   });
+});
+
+describe("work on a phone that has not yet measured its clock", () => {
+  const run = { runId: "run" };
+
+  test("keeps its time when the right clock is then set forward", () => {
+    const fast = { ...run, fastBy: 8000 };
+
+    const times = trueTimesOf(null, [read("09:00", run), read("09:10", fast)], read("09:20", fast));
+
+    expect(times).toEqual([at("09:00"), at("09:10")]);
+  });
+
+  test("is not moved by a sleep", () => {
+    const fast = { ...run, fastBy: 8000 };
+    const afterSleep = { ...read("10:00", fast), uptimeMs: at("09:01") };
+
+    expect(trueTimesOf(null, [read("09:00", fast)], afterSleep)).toEqual([at("09:00")]);
+  });
+});
+
+test("an error just below zero is a plain 0, which the rules take for a whole number", () => {
+  const after = read("10:00", { runId: "run", fastBy: -8000 });
+  const saved = { ...read("09:00", { runId: "run" }), uptimeMs: at("09:00") - 0.3 };
+
+  expect(errorsBetween(null, [saved], after)[0]).toBe(0);
 });
 
 describe("however often the clock is changed", () => {
