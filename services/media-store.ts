@@ -5,7 +5,7 @@ export type Presence = "stored" | "absent" | "unknown";
 
 export interface MediaStore {
   /** Resolves only once the photo is stored. Putting the same key again is harmless. */
-  put(localUri: string, key: string): Promise<void>;
+  put(localUri: string, key: string, stop?: AbortSignal): Promise<void>;
   getUrl(key: string): Promise<string>;
   /** Reports what is known of a photo, and then each change until it is stored. */
   watch(key: string, onChange: (presence: Presence) => void): Stop;

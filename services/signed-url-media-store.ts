@@ -8,7 +8,7 @@ import { UPLOAD_HEADERS } from "@/domain/operations/photos";
 import { ownerOfPhoto } from "@/domain/photos/photo-keys";
 
 import { callOperation } from "./api.service";
-import { tooSlow } from "./connection-errors";
+import { noConnection, tooSlow } from "./connection-errors";
 import type { FirebaseClient } from "./firebase";
 import type { MediaStore, Uploader } from "./media-store";
 import { createPhotoWatcher } from "./photo-watcher";
@@ -79,14 +79,24 @@ export function createSignedUrlMediaStore(
     callOperation(firebase, companyId, "signDownloads", { keys: requests.map(({ key }) => key) }),
   );
 
-  async function put(localUri: string, key: string): Promise<void> {
+  async function put(localUri: string, key: string, stop?: AbortSignal): Promise<void> {
     const bytes = await uploader.sizeOf(localUri);
+    if (stop?.aborted) throw noConnection();
     const url = await signUpload({ key, bytes });
-    const signal = AbortSignal.timeout(UPLOAD_GRACE_MS + Math.ceil(bytes / SLOWEST_BYTES_A_MS));
+    if (stop?.aborted) throw noConnection();
+
+    const upload = new AbortController();
+    const abort = (): void => upload.abort();
+    const deadline = setTimeout(abort, UPLOAD_GRACE_MS + Math.ceil(bytes / SLOWEST_BYTES_A_MS));
+    stop?.addEventListener("abort", abort);
     const status = await uploader
-      .put(localUri, url, { headers: UPLOAD_HEADERS, signal })
+      .put(localUri, url, { headers: UPLOAD_HEADERS, signal: upload.signal })
       .catch((error: unknown) => {
-        throw signal.aborted ? tooSlow() : bucketDown(error);
+        throw upload.signal.aborted ? tooSlow() : bucketDown(error);
+      })
+      .finally(() => {
+        clearTimeout(deadline);
+        stop?.removeEventListener("abort", abort);
       });
 
     const isStored = (status >= 200 && status < 300) || status === ALREADY_STORED;

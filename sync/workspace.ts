@@ -148,6 +148,7 @@ export class Workspace {
     this.live = null;
     this.connection.stop();
     this.clock.close();
+    this.outbox.photos.stopUploads();
     stopAll(this.stops)();
   }
 

@@ -35,6 +35,7 @@ export interface ResizedPhoto {
 export class OwnPhotos {
   private readonly folder: string;
   private readonly prefix: string;
+  private readonly uploads = new AbortController();
 
   constructor(
     private readonly services: SyncServices,
@@ -99,10 +100,15 @@ export class OwnPhotos {
     const [uri, problem] = await Promise.all([this.uriOf(key), this.check(key)]);
     if (!uri || problem) throw new AppError("bad-photo", describeRefusal(problem ?? PHOTO_MISSING));
 
-    await this.services.media.put(uri, key);
+    await this.services.media.put(uri, key, this.uploads.signal);
     // Without the mark the photo is only put again after a restart, so a full disk stops nothing.
     await Promise.allSettled([this.services.files.writeText(this.pathOf(key) + UPLOADED, "")]);
     this.store.setState(({ uploaded }) => ({ uploaded: new Set(uploaded).add(key) }));
+  }
+
+  /** Ends the uploads that are under way, and lets no other start. */
+  stopUploads(): void {
+    this.uploads.abort();
   }
 
   async remove(photoKeys: readonly string[]): Promise<void> {

@@ -1,6 +1,6 @@
 import { findLeftoverWork } from "@/sync/outbox/outbox";
 
-import { aSite, backend, phoneOf } from "./support";
+import { aSite, backend, phoneOf, waitUntil } from "./support";
 
 /** Ana's phone, with a transfer that a dead connection to the functions keeps from leaving. */
 async function withUnsentWork() {
@@ -30,6 +30,43 @@ describe("signing out", () => {
     await phone.drained();
 
     expect(await stored("transfer")).toMatchObject([{ byMemberId: ana.id }]);
+  });
+});
+
+describe("signing out during an upload", () => {
+  async function signOutWhileUploading() {
+    const { ana, drill, clinic } = await aSite();
+    const phone = await phoneOf(ana);
+    phone.link.hang("bucket");
+    const { photoKeys } = await phone.transfer(drill, clinic);
+    const { photos } = phone.workspace.outbox;
+    const outcome = photos.upload(photoKeys[0]).then(
+      () => "stored",
+      () => "stopped",
+    );
+    const isPut = ({ name, target }) => name === "put" && target.includes(photoKeys[0]);
+    await waitUntil("the photo is on its way", () => phone.app.calls.some(isPut));
+    await phone.signOut();
+    return { link: phone.link, outcome };
+  }
+
+  test("stops it", async () => {
+    const { link, outcome } = await signOutWhileUploading();
+
+    link.restore();
+
+    expect(await outcome).toBe("stopped");
+  });
+
+  test("logs no fault of the bucket", async () => {
+    const { link, outcome } = await signOutWhileUploading();
+    const warn = jest.spyOn(console, "warn");
+
+    link.cut();
+    await outcome;
+
+    expect(warn).not.toHaveBeenCalled();
+    warn.mockRestore();
   });
 });
 
