@@ -1,6 +1,15 @@
+import { withoutPadding } from "@/domain/tools/codes";
+
 import { fold } from "./fold";
 
 const SHORT_WORD = /^[a-z\d]{1,2}$/;
+const STARTS_WITH_DIGIT = /^\d/;
+
+/** The 4 of "Lot 4" is also found in "Lot 04". */
+function patternOf(word: string): string | RegExp {
+  if (!SHORT_WORD.test(word)) return word;
+  return STARTS_WITH_DIGIT.test(word) ? new RegExp(` 0*${withoutPadding(word)}`) : ` ${word}`;
+}
 
 /**
  * For a short list, such as the crew: every searched word is in the text, and a short one starts a
@@ -14,13 +23,14 @@ export function mentions(text: string, search: string): boolean {
 export function mentionTest(search: string): (foldedText: string) => boolean {
   const longestFirst = fold(search)
     .split(" ")
-    .sort((a, b) => b.length - a.length);
+    .sort((a, b) => b.length - a.length)
+    .map(patternOf);
   return (foldedText) => {
     let unused = ` ${foldedText}`;
-    for (const word of longestFirst) {
-      const wanted = SHORT_WORD.test(word) ? ` ${word}` : word;
-      if (!unused.includes(wanted)) return false;
-      unused = unused.replace(wanted, "|");
+    for (const wanted of longestFirst) {
+      const rest = unused.replace(wanted, "|");
+      if (rest === unused) return false;
+      unused = rest;
     }
     return true;
   };

@@ -1,5 +1,6 @@
 import { type Directory, holderName } from "@/domain/holders/holder";
 import type { Category } from "@/domain/tools/category";
+import { withoutPadding } from "@/domain/tools/codes";
 import { holderOf, holdersOf, type Tool } from "@/domain/tools/tool";
 
 import { type Names, namesHolder, type SearchIndex, SHORT_NUMBER, toolsWith } from "./terms";
@@ -34,7 +35,9 @@ function namesIn({ members, people: others, projects, categories }: Catalog): Na
   const namesOf = (things: ReadonlyMap<string, { name: string }>): string[] =>
     Array.from(things.values(), ({ name }) => whole(foldWords(name)));
   const people = [...namesOf(members), ...namesOf(others)];
-  return { people, holders: [...people, ...namesOf(projects)], categories: namesOf(categories) };
+  const holders = [...people, ...namesOf(projects)];
+  const unpaddedHolders = holders.map(withoutPadding);
+  return { people, holders, unpaddedHolders, categories: namesOf(categories) };
 }
 
 function isPartOfName({ holders, categories }: Names, word: string): boolean {
@@ -139,7 +142,7 @@ export function createToolSearch(): ToolSearch {
   }
 
   function isHolderName(catalog: Catalog, query: string): boolean {
-    return namesHolder(wordsOf(query), indexOf(catalog).names.holders);
+    return namesHolder(wordsOf(query), indexOf(catalog).names);
   }
 
   return { find, correct, isHolderName, prepare };

@@ -1,3 +1,5 @@
+import { withoutPadding } from "@/domain/tools/codes";
+
 import { detailsIn, holderIn, nameIn, placeIn, type ToolText, whole } from "./tool-text";
 import type { Vocabulary } from "./vocabulary";
 
@@ -15,6 +17,8 @@ export interface Names {
   people: string[];
   /** The people and the places. */
   holders: string[];
+  /** The same in the same order, with Lot 04 as "lot 4". */
+  unpaddedHolders: string[];
   categories: string[];
 }
 
@@ -41,24 +45,32 @@ function isNumberedLikeHolder([word = "", numbering = ""]: string[], holders: st
 }
 
 /** The most words, from the first on, that read as a holder's name. One word alone never does. */
-function leadingHolderName(words: string[], holders: string[]): string[] {
+function leadingHolderName(words: string[], { holders, unpaddedHolders }: Names): string[] {
   for (let count = words.length; count > 0; count--) {
     const phrase = words.slice(0, count).join(" ");
-    if (phrase.includes(" ") && isWordOf(holders, phrase)) return words.slice(0, count);
+    if (phrase.includes(" ") && isWordOf(unpaddedHolders, withoutPadding(phrase)))
+      return words.slice(0, count);
   }
   return isNumberedLikeHolder(words, holders) ? words.slice(0, 2) : [];
 }
 
-/** The holder's tools, and tools that are called so themselves. Lot 4 is not Lot 4 North. */
-function holderTest(phrase: string, holders: string[]): Test {
+/** Lot 4 is not Lot 4 North. It is Lot 04, unless there is a Lot 4 too. */
+function holdersMeantBy(phrase: string, { holders, unpaddedHolders }: Names): string[] {
+  if (holders.includes(whole(phrase))) return [whole(phrase)];
+  const unpadded = whole(withoutPadding(phrase));
+  const namesakes = holders.filter((_, at) => unpaddedHolders[at] === unpadded);
+  if (namesakes.length > 0) return namesakes;
+  return holders.filter((_, at) => unpaddedHolders[at]?.includes(unpadded));
+}
+
+/** The holder's tools, and tools that are called so themselves. */
+function holderTest(phrase: string, names: Names): Test {
   const wanted = whole(phrase);
-  const meant = holders.includes(wanted)
-    ? [wanted]
-    : holders.filter((name) => name.includes(wanted));
+  const meant = holdersMeantBy(phrase, names);
   const words = phrase.split(" ");
-  const [firstWord = ""] = words;
+  const plainWord = words.find((word) => !DIGIT.test(word)) ?? "";
   return (tool) =>
-    tool.text.includes(firstWord) &&
+    tool.text.includes(plainWord) &&
     (meant.includes(holderIn(tool)) ||
       meant.includes(placeIn(tool)) ||
       detailsIn(tool).includes(wanted) ||
@@ -111,19 +123,19 @@ function numberingTest(previous: string, word: string, tools: ToolText[]): Test 
 }
 
 /** True for "Bob" or "Lot 4", which are not misread codes even when they find nothing. */
-export function namesHolder(words: string[], holders: string[]): boolean {
-  return isWordOf(holders, words.join(" ")) || leadingHolderName(words, holders).length > 0;
+export function namesHolder(words: string[], names: Names): boolean {
+  return isWordOf(names.holders, words.join(" ")) || leadingHolderName(words, names).length > 0;
 }
 
 /** The tools that have every word, in the order of the index. */
 export function toolsWith(words: string[], index: SearchIndex): ToolText[] {
-  const { holders } = index.names;
+  const { names } = index;
   let found = index.tools;
   let at = 0;
   while (at < words.length && found.length > 0) {
-    const holderName = leadingHolderName(words.slice(at), holders);
+    const holderName = leadingHolderName(words.slice(at), names);
     if (holderName.length > 0) {
-      found = found.filter(holderTest(holderName.join(" "), holders));
+      found = found.filter(holderTest(holderName.join(" "), names));
       at += holderName.length;
     } else {
       const [previous, word] = [words[at - 1] ?? "", words[at] ?? ""];

@@ -66,6 +66,31 @@ describe("a place's name", () => {
   });
 });
 
+describe("zeros before a place's number", () => {
+  function placesFound(query, places) {
+    const tools = places.map((place) => atPlace(place, { name: "Saw" }));
+    return search(query, tools, { places }).tools.map(({ holderId }) => holderId);
+  }
+
+  test.each([
+    ["lot 4", "Lot 04"],
+    ["lot 04", "Lot 4"],
+    ["saw lot4", "Lot 004"],
+    ["24-17", "24-017 Clinic"],
+    ["0412", "0412 Main Street"],
+  ])("need not match: %j finds %s", (query, place) => {
+    expect(placesFound(query, [place, "Lot 40", "Lot 104", "Lot 04 North"])).toEqual([place]);
+  });
+
+  test("tell two places apart if nothing else does", () => {
+    expect(placesFound("lot 04", ["Lot 4", "Lot 04"])).toEqual(["Lot 04"]);
+  });
+
+  test("need not be typed in a list of places", () => {
+    expect(["Lot 04", "Lot 14"].filter((name) => mentions(name, "lot 4"))).toEqual(["Lot 04"]);
+  });
+});
+
 describe("a numbered tool", () => {
   const drills = Array.from({ length: 31 }, (_, at) =>
     atPlace("Lot 3", { name: `Drill ${at + 1}`, serialNumber: `31-3-1${at}` }),
