@@ -81,6 +81,8 @@ export interface Device {
   openSettings: (() => Promise<void>) | null;
   /** Loads the newest version of the app. A phone gets that from its app store. */
   reload: (() => void) | null;
+  /** The app's page in this phone's store. */
+  storeUrl: string | null;
   /** Has a browser ask before a reload or a closed tab, until the result is called. */
   askBeforeClosing: (() => () => void) | null;
   /** Calls `focusField` whenever typing would otherwise go to no field, until the result is called. */

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { Linking } from "react-native";
 
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
@@ -8,7 +9,7 @@ import { useServices } from "@/hooks/use-services";
 
 /** Takes the place of the whole app while the server refuses it as too old. */
 export function UpdateScreen(): ReactElement {
-  const { reload } = useServices().device;
+  const { reload, storeUrl } = useServices().device;
 
   return (
     <AuthLayout
@@ -35,6 +36,13 @@ export function UpdateScreen(): ReactElement {
           icon="warning"
           title={t("Don't delete the app")}
           text={t("That would delete its unsent work too.")}
+        />
+      )}
+      {storeUrl !== null && (
+        <Button
+          label={t("Open the app store")}
+          icon="open-in-new"
+          onPress={() => void Linking.openURL(storeUrl).catch(console.warn)}
         />
       )}
     </AuthLayout>

@@ -33,6 +33,7 @@ export const browserDevice: Device = {
   pickContact: null,
   openSettings: null,
   reload: () => location.reload(),
+  storeUrl: null,
   askBeforeClosing,
   claimStrayTyping,
   locatesBarcodes: false,

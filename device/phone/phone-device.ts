@@ -2,8 +2,9 @@
 import "intl-pluralrules";
 
 import pLimit from "p-limit";
+import Constants from "expo-constants";
 import { File } from "expo-file-system";
-import { Keyboard, Linking, Share } from "react-native";
+import { Keyboard, Linking, Platform, Share } from "react-native";
 
 import type { Device } from "@/device/device";
 
@@ -17,6 +18,8 @@ import { removeCached } from "./remove-cached";
 import { securePersistence } from "./session-persistence";
 import { shareFile } from "./share-file";
 import { phoneUploader } from "./uploader";
+
+const { ios, android } = Constants.expoConfig ?? {};
 
 export const phoneDevice: Device = {
   hasOneWindow: true,
@@ -35,6 +38,7 @@ export const phoneDevice: Device = {
   pickContact,
   openSettings: () => Linking.openSettings(),
   reload: null,
+  storeUrl: (Platform.OS === "ios" ? ios?.appStoreUrl : android?.playStoreUrl) ?? null,
   askBeforeClosing: null,
   claimStrayTyping(focusField) {
     const listener = Keyboard.addListener("keyboardDidHide", focusField);

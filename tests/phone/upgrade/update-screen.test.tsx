@@ -1,4 +1,4 @@
-import { network, openApp, restartApp, fillIn, screen, tap } from "@/tests/phone/support";
+import { links, network, openApp, restartApp, fillIn, screen, tap } from "@/tests/phone/support";
 import { aJobSite, handOverTo, queueIsEmpty } from "@/tests/phone/support/hand-over";
 
 const refuseAsTooOld = () =>
@@ -29,6 +29,17 @@ test("a device that can reload the app offers to", async () => {
   await tap("Reload");
 
   expect(reload).toHaveBeenCalledTimes(1);
+});
+
+test("a phone offers the app's page in its store", async () => {
+  const storeUrl = "https://store.test/toolhand";
+  await openApp({ device: { storeUrl } });
+  refuseAsTooOld();
+  await askForCode();
+
+  await tap("Open the app store");
+
+  expect(links.opened).toEqual([storeUrl]);
 });
 
 test("work saved on an app that is too old goes out after the update", async () => {
