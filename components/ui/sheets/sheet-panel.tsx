@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetView, useBottomSheetGestureHandlers } from "@gorhom/bottom-sheet";
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -25,6 +25,12 @@ export function SheetPanel(props: SheetPanelProps): ReactElement {
   const { isTablet } = useLayout();
   const { top, bottom } = useSafeAreaInsets();
 
+  /** People tap outside a field to put the keyboard away, and closing would drop what they typed. */
+  function onBackdropPress(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else props.onClose();
+  }
+
   return (
     // The bottom sheet's own keyboard handling needs its own text input, which a dialog can't hold.
     <KeyboardAvoidingView
@@ -43,7 +49,7 @@ export function SheetPanel(props: SheetPanelProps): ReactElement {
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={props.onClose}
+        onPress={onBackdropPress}
         style={StyleSheet.absoluteFill}
       />
     </KeyboardAvoidingView>
