@@ -45,5 +45,7 @@ export function bundleOptions({ entry, folder }: BundleTarget): BuildOptions {
     external: Object.keys(DEPENDENCIES),
     sourcemap: true,
     sourcesContent: false,
+    // A slip in a library's own package.json is nothing that we can mend.
+    logOverride: { "package.json": "silent" },
   };
 }

@@ -1,6 +1,8 @@
 import type { Company } from "@/domain/company/company";
 import type { Member } from "@/domain/company/member";
 import { type Directory, type Holder, NOBODY } from "@/domain/holders/holder";
+import { plusDays } from "@/domain/due/interval";
+import { dayOf } from "@/domain/language/dates";
 import type { Project } from "@/domain/holders/project";
 import { photoKeyFor } from "@/domain/photos/photo-keys";
 import type { Category } from "@/domain/tools/category";
@@ -67,7 +69,7 @@ export function generateCompany(options: CompanyOptions): GeneratedCompany {
       holder: generateHolder(random, members, projects),
       at: at("06:00") - (toolCount - position) * TIME_BETWEEN_TOOLS_MS,
     });
-    return withWear(random, tool);
+    return withWear(random, tool.stock ? tool : withDueDates(random, tool));
   });
 
   return {
@@ -148,6 +150,22 @@ function generateHolder(random: Random, members: Member[], projects: Project[]):
   return random.chance(0.5)
     ? { type: "member", id: random.pick(members).id }
     : { type: "project", id: random.pickCommon(projects).id };
+}
+
+/** One tool in ten is inspected yearly, and one in a hundred is rented. */
+function withDueDates(random: Random, tool: Tool): Tool {
+  const today = dayOf(at("06:00"));
+  if (random.chance(0.01)) {
+    const returnBy = plusDays(today, random.between(0, 60));
+    return { ...tool, rental: { vendor: "Northside Rentals", returnBy } };
+  }
+  if (!random.chance(0.1)) return tool;
+  const day = plusDays(today, -random.between(0, 380));
+  return {
+    ...tool,
+    intervals: { inspection: { count: 12, unit: "months" } },
+    passes: [{ type: "inspection", entryId: `pass-${tool.id}`, day }],
+  };
 }
 
 function withWear(random: Random, tool: Tool): Tool {
