@@ -1,10 +1,17 @@
 import { mergeAmounts } from "@/domain/stock/amount-changes";
 import { type Condition, laterOf } from "@/domain/tools/condition";
-import { holderOf, isWith, lastHandOverOf, type Tool, withLoan } from "@/domain/tools/tool";
+import {
+  holderOf,
+  isWith,
+  lastHandOverOf,
+  type Tool,
+  withCondition,
+  withLoan,
+} from "@/domain/tools/tool";
 
 import { type Holder, holderKey, type HolderType, toHolder } from "./holder";
 
-type Searches = Condition["notFound"];
+type Searches = NonNullable<Condition["notFound"]>;
 
 function mergeSearches(searches: Searches, merged: Holder, survivor: Holder): Searches {
   const { [holderKey(merged)]: search, ...others } = searches;
@@ -23,8 +30,8 @@ export function withMergedHolder(tool: Tool, merged: Holder, survivor: Holder, a
   const surviving = (holder: Holder): Holder => (holder.id === merged.id ? survivor : holder);
   const { type: holderType, id: holderId } = surviving(holderOf(tool));
   const atId = surviving(toHolder("project", tool.atId)).id;
-  const notFound = mergeSearches(tool.condition.notFound, merged, survivor);
-  const moved = { ...tool, holderType, holderId, atId, condition: { ...tool.condition, notFound } };
+  const notFound = mergeSearches(tool.condition.notFound ?? {}, merged, survivor);
+  const moved = withCondition({ ...tool, holderType, holderId, atId }, { notFound });
 
   const loan = lastHandOverOf(tool)?.loan;
   return loan ? withLoan(moved, { ...loan, to: surviving(loan.to) }) : moved;

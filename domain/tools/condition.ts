@@ -30,17 +30,17 @@ export type Sighting = z.infer<typeof sightingSchema>;
 export const conditionSchema = z.object({
   /** A check that found it, a service entry, or a transfer that is not a correction. */
   seen: sightingSchema.nullable().default(null),
-  /** A search that did not find it, by the `holderKey` of what was searched. */
-  notFound: z.record(z.string(), reportSchema).default({}),
   reportedBroken: reportSchema.nullable().default(null),
   /** An inspection or calibration that it failed. */
   failed: reportSchema.nullable().default(null),
   /** A repair marked Fixed. */
   fixedAt: instant.nullable().default(null),
+  /** A search that did not find it, by the `holderKey` of what was searched. */
+  notFound: z.record(z.string(), reportSchema).optional(),
   /** By member id: that they had it, or with `deniedTransferId` that they never got it. */
   answers: z
     .record(z.string(), reportSchema.extend({ deniedTransferId: z.string().nullable() }))
-    .default({}),
+    .optional(),
 });
 export type Condition = z.infer<typeof conditionSchema>;
 
@@ -68,27 +68,30 @@ export function laterOf<Event extends { at: number }>(
 
 function after<Event extends { at: number }>(
   time: number,
-  events: Record<string, Event>,
-): Record<string, Event> {
-  return Object.fromEntries(Object.entries(events).filter(([, { at }]) => at > time));
+  events: Record<string, Event> = {},
+): Record<string, Event> | null {
+  const later = Object.entries(events).filter(([, { at }]) => at > time);
+  return later.length > 0 ? Object.fromEntries(later) : null;
 }
 
-/** Drops the searches and answers that a later sighting or transfer has ended for good. */
+/**
+ * Drops the searches and answers that a later sighting or transfer has ended for good. Most tools have
+ * none, and then leave the field out, because every phone holds every tool in memory.
+ */
 export function withoutEnded(condition: Condition, lastTransferAt: number): Condition {
-  return {
-    ...condition,
-    notFound: after(condition.seen?.at ?? 0, condition.notFound),
-    answers: after(lastTransferAt, condition.answers),
-  };
+  const { notFound: allSearches, answers: allAnswers, ...rest } = condition;
+  const notFound = after(condition.seen?.at ?? 0, allSearches);
+  const answers = after(lastTransferAt, allAnswers);
+  return { ...rest, ...(notFound && { notFound }), ...(answers && { answers }) };
 }
 
 export function lastConditionEventAt({
   seen,
-  notFound,
+  notFound = {},
   reportedBroken,
   failed,
   fixedAt,
-  answers,
+  answers = {},
 }: Condition): number {
   const events = [
     seen,

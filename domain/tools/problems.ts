@@ -17,7 +17,7 @@ export function brokenReportOf({ condition }: Tool): Report | null {
 /** The search that did not find the tool where it is on record, if nobody has seen it since. */
 export function missingReportOf(tool: Tool): Report | null {
   const { notFound } = tool.condition;
-  if (tool.stock || Object.keys(notFound).length === 0) return null;
+  if (tool.stock || !notFound) return null;
   return (
     holdersOf(tool)
       .map((holder) => notFound[holderKey(holder)])
@@ -33,7 +33,7 @@ export function isMissing(tool: Tool): boolean {
 /** The holder's word that the last transfer never reached them. */
 export function disputeOf({ condition, holderId, lastTransfer, stock }: Tool): Report | null {
   if (stock) return null;
-  const answer = condition.answers[holderId ?? ""];
+  const answer = condition.answers?.[holderId ?? ""];
   return answer && answer.deniedTransferId === lastTransfer?.id ? answer : null;
 }
 
@@ -45,6 +45,6 @@ export function awaitsReceipt(
   if (!receiptsEnabled || !tool.lastTransfer?.asksReceipt || tool.status === "retired")
     return false;
   if (tool.stock || tool.lastTransfer.orderedAt < receiptsSince) return false;
-  const hasSeenIt = tool.condition.answers[tool.holderId ?? ""]?.deniedTransferId === null;
+  const hasSeenIt = tool.condition.answers?.[tool.holderId ?? ""]?.deniedTransferId === null;
   return !hasSeenIt && !disputeOf(tool);
 }

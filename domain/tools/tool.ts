@@ -106,7 +106,10 @@ export const toolSchema = z.object({
       location: z.object({ lat: z.number(), lng: z.number() }).optional(),
     })
     .nullable(),
-  /** The latest hand-over with a photo of this tool alone. Read it with `lastCloseUpOf`. */
+  /**
+   * The latest hand-over with a photo of this tool alone. Absent when that is the last hand-over, as it
+   * is for most tools, so read it with `lastCloseUpOf`.
+   */
   lastCloseUp: pastHandOverSchema.nullish(),
   inServiceSince: instant.nullable(),
   condition: conditionSchema.default(NOTHING_KNOWN),
@@ -206,9 +209,17 @@ export function withLoan(tool: Tool, loan: Loan): Tool {
   return { ...tool, lastTransfer: { ...lastTransfer, ...changed } };
 }
 
-/** A tool that has not been handed over since the first release has only its last hand-over to go by. */
 export function lastCloseUpOf(tool: Tool): PastHandOver | null {
   return tool.lastCloseUp === undefined ? lastHandOverOf(tool) : tool.lastCloseUp;
+}
+
+export function withLastCloseUp(tool: Tool, closeUp: PastHandOver | null): Tool {
+  const { lastCloseUp: _replaced, ...rest } = tool;
+  if (!closeUp) return { ...rest, lastCloseUp: null };
+  const { at, photoKey } = closeUp;
+  const last = lastHandOverOf(tool);
+  const isLastHandOver = at === last?.at && photoKey === last.photoKey;
+  return isLastHandOver ? rest : { ...rest, lastCloseUp: { at, photoKey } };
 }
 
 /** A tool's own first photo, or else its last condition photo that is not a load's group photo. */

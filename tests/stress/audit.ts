@@ -158,7 +158,9 @@ const millisOf = (time) => time?.toMillis?.() ?? time ?? 0;
 function problemsOf({ condition, holderId }) {
   return {
     isBroken: millisOf(condition.reportedBroken?.at) > millisOf(condition.fixedAt),
-    isMissing: Object.keys(condition.notFound).some((key) => key.includes(holderId ?? "none")),
+    isMissing: Object.keys(condition.notFound ?? {}).some((key) =>
+      key.includes(holderId ?? "none"),
+    ),
   };
 }
 

@@ -68,7 +68,7 @@ const withDetails: Step = (tool, row, { names }) =>
 export function isTrackedByCrew({ lastTransfer, condition, stock }: Tool): boolean {
   return (
     lastTransfer !== null ||
-    Object.values(condition.notFound).some(isByMember) ||
+    Object.values(condition.notFound ?? {}).some(isByMember) ||
     (stock !== null && stock.recentChangeIds.length > 0)
   );
 }
@@ -155,7 +155,7 @@ const withBroken: Step = (tool, row, context) => {
 
 /** The report names the holder that was searched, so it follows a tool that the sheet moves. */
 const withMissing: Step = (tool, row, context) => {
-  const reports = Object.values(tool.condition.notFound);
+  const reports = Object.values(tool.condition.notFound ?? {});
   if (tool.condition.seen || isTrackedByCrew(tool)) return tool;
   const isMissing = row.status?.isMissing ?? reports.length > 0;
   const searched = holderKey(holderOf(tool));

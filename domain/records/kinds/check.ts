@@ -86,7 +86,7 @@ export function whereOf({ whereType, whereId }: CapturedCheck): Holder {
 
 function applyCheck(tool: Tool, check: Ordered<CapturedCheck>): Tool {
   const { result, transferId, byMemberId, orderedAt: at, lat, lng } = check;
-  const { seen, notFound, reportedBroken, answers } = tool.condition;
+  const { seen, notFound = {}, reportedBroken, answers = {} } = tool.condition;
   const report = reportOf(check, at, check.comment);
   const answering = (deniedTransferId: string | null): Condition["answers"] => ({
     ...answers,

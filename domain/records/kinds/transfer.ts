@@ -27,6 +27,7 @@ import {
   type PastHandOver,
   type Tool,
   withCondition,
+  withLastCloseUp,
   withStatus,
 } from "@/domain/tools/tool";
 
@@ -224,7 +225,7 @@ export function closeUpIn(transfer: Ordered<CapturedTransfer>): PastHandOver | n
 function withCloseUp(tool: Tool, before: Tool, transfer: Ordered<CapturedTransfer>): Tool {
   const [known, taken] = [lastCloseUpOf(before), closeUpIn(transfer)];
   const lastCloseUp = taken ? laterOf(known, taken) : known;
-  return tool === before && lastCloseUp === known ? tool : { ...tool, lastCloseUp };
+  return tool === before && lastCloseUp === known ? tool : withLastCloseUp(tool, lastCloseUp);
 }
 
 /** A repair ends with the next hand-over. A correction is none, so it leaves the tool in repair. */
@@ -241,7 +242,7 @@ export function applyTransfer(before: Tool, transfer: Ordered<CapturedTransfer>)
   const { orderedAt: at, byMemberId, lat, lng, isCorrection } = transfer;
   if (isCorrection) return withCondition(tool, {});
   const seen = laterOf(tool.condition.seen, { at, byMemberId, lat, lng });
-  const handedOver = withLateHandOver(withCloseUp(tool, before, transfer), transfer);
+  const handedOver = withCloseUp(withLateHandOver(tool, transfer), before, transfer);
   return withCondition(withoutEndedRepair(handedOver), { seen });
 }
 

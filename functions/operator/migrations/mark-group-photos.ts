@@ -3,7 +3,7 @@ import type { Query } from "firebase-admin/firestore";
 import { groupPhotosIn, withGroupPhotoMarked } from "@/domain/records/group-photos";
 import { closeUpIn, type Transfer, transferSchema } from "@/domain/records/kinds/transfer";
 import { oldestFirst } from "@/domain/records/ordering";
-import { coverKeyOf, toolSchema } from "@/domain/tools/tool";
+import { coverKeyOf, toolSchema, withLastCloseUp } from "@/domain/tools/tool";
 import { readableIn, typed } from "@/functions/collections";
 import { recordOf, recordsOf } from "@/functions/records/records";
 import { saveTool } from "@/functions/shared/tools";
@@ -42,7 +42,7 @@ export const markGroupPhotos: MigrationStep = {
 
     const applied = marked.filter(({ state }) => state === "applied").sort(oldestFirst);
     const lastCloseUp = applied.flatMap((transfer) => closeUpIn(transfer) ?? []).at(-1) ?? null;
-    const mended = { ...tool, lastCloseUp };
+    const mended = withLastCloseUp(tool, lastCloseUp);
     if (coverKeyOf(mended) !== coverKeyOf(tool)) saveTool(transaction, data, mended);
     return true;
   },

@@ -76,7 +76,7 @@ const singleTool = fc
       condition: {
         ...NOTHING_KNOWN,
         reportedBroken: broken,
-        notFound: missing ? { [holderKey(holder)]: missing } : {},
+        ...(missing && { notFound: { [holderKey(holder)]: missing } }),
       },
       passes: Object.entries(lastDays).map(([type, day]) => ({ type, day, entryId: type })),
     }),
