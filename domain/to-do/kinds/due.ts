@@ -1,5 +1,12 @@
 import { isAdmin } from "@/domain/company/permissions";
-import { type Due, type DueKind, dueOn, isSoon, vendorReturnOf } from "@/domain/due/due";
+import {
+  type Due,
+  type DueFacts,
+  type DueKind,
+  dueOn,
+  isSoon,
+  vendorReturnOf,
+} from "@/domain/due/due";
 import { describeDueBack, dueDayInSentence, NEVER_PASSED_LABELS } from "@/domain/due/due-words";
 import { isScheduledType, SCHEDULED_TYPES, type ScheduledType } from "@/domain/due/schedule";
 import { holderName, survivorOf, toHolder } from "@/domain/holders/holder";
@@ -57,8 +64,15 @@ function answersForDates(tool: Tool, context: ToDoContext): boolean {
   return answersFor(tool, context) && (isAdmin(context.me) || !disputeOf(tool));
 }
 
-function dueSoonOn(tool: Tool, { categories, today }: ToDoContext): Due[] {
-  return dueOn(tool, categories).filter(({ day }) => day === null || isSoon(day, today));
+// A change to one tool builds every row again, so the dates of the other tools are kept.
+const knownDates = new WeakMap<Tool, DueFacts & { dueSoon: Due[] }>();
+
+function dueSoonOn(tool: Tool, { categories, today }: DueFacts): Due[] {
+  const known = knownDates.get(tool);
+  if (known?.categories === categories && known.today === today) return known.dueSoon;
+  const dueSoon = dueOn(tool, categories).filter(({ day }) => day === null || isSoon(day, today));
+  knownDates.set(tool, { categories, today, dueSoon });
+  return dueSoon;
 }
 
 /** The crew see what is late and what is due today under one heading. */
@@ -71,11 +85,10 @@ function sectionFor(day: string | null, { me, today }: ToDoContext): SectionName
 /** Earliest first, and last those that have no day. */
 function dueToolsOf(tools: readonly Tool[], kind: DueKind, context: ToDoContext): DueTool[] {
   return tools
-    .flatMap((tool) =>
-      dueSoonOn(tool, context)
-        .filter((due) => due.kind === kind)
-        .map(({ day }) => ({ tool, day, section: sectionFor(day, context) })),
-    )
+    .flatMap((tool) => {
+      const due = dueSoonOn(tool, context).find((one) => one.kind === kind);
+      return due ? { tool, day: due.day, section: sectionFor(due.day, context) } : [];
+    })
     .sort((a, b) => Number(!a.day) - Number(!b.day) || compareText(a.day ?? "", b.day ?? ""));
 }
 

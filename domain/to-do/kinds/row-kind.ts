@@ -62,9 +62,10 @@ export function groupsOf<Thing>(
 ): Several<Thing>[] {
   const groups = new Map<string, Several<Thing>>();
   for (const thing of things) {
-    const group = groups.get(keyOf(thing));
+    const key = keyOf(thing);
+    const group = groups.get(key);
     if (group) group.push(thing);
-    else groups.set(keyOf(thing), [thing]);
+    else groups.set(key, [thing]);
   }
   return [...groups.values()];
 }
