@@ -7,6 +7,7 @@ export { spacing } from "./spacing";
 export {
   fonts,
   TIGHT_FONT_SCALE,
+  TIGHTEST_FONT_SCALE,
   typography,
   type FontWeight,
   type TextVariant,

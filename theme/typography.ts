@@ -39,3 +39,6 @@ export type TextVariant = keyof typeof typography;
 
 /** How far system text may enlarge words that share one row, such as tabs and counts. */
 export const TIGHT_FONT_SCALE = 1.4;
+
+/** The same, where one long word has only a third of the screen or less. */
+export const TIGHTEST_FONT_SCALE = 1.2;

@@ -10,7 +10,7 @@ import { t } from "@/domain/language/words";
 import { toolTitleOf } from "@/domain/to-do/kinds/row-kind";
 import { coverKeyOf, type Tool } from "@/domain/tools/tool";
 import { toolNumberOf } from "@/domain/tools/tool-number";
-import { colors, radius, shadows, spacing } from "@/theme";
+import { colors, radius, shadows, spacing, TIGHTEST_FONT_SCALE } from "@/theme";
 
 export const COUNT_TILE_GAP = spacing.sm;
 
@@ -31,10 +31,15 @@ export function CountTile({ tool, isTicked, onPress }: CountTileProps): ReactEle
     >
       <Photo photoKey={coverKeyOf(tool)} style={styles.photo} />
       <View style={styles.words}>
-        <Text variant="control" numberOfLines={2}>
+        <Text variant="control" numberOfLines={2} maxFontSizeMultiplier={TIGHTEST_FONT_SCALE}>
           {tool.name}
         </Text>
-        <Text variant="caption" tone="muted" numberOfLines={1}>
+        <Text
+          variant="caption"
+          tone="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={TIGHTEST_FONT_SCALE}
+        >
           {toolNumberOf(tool) ?? t("No tag")}
         </Text>
       </View>

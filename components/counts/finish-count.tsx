@@ -67,7 +67,7 @@ export function FinishCount({
       footer={
         <>
           <InlineError message={save.problem?.message ?? ticking.error} />
-          <ButtonRow>
+          <ButtonRow shares="byLabel">
             <Button
               label={t("Keep counting")}
               variant="neutral"

@@ -37,7 +37,7 @@ export function RentalButtons({ tool }: { tool: Tool }): ReactElement {
       )}
       {(isReportedBack ? isAdmin(me) : mayReportVendorReturn(me, tool)) && (
         <LineButton
-          label={isReportedBack ? t("Retire") : t("Returned to vendor")}
+          label={isReportedBack ? t("Retire") : t("Returned to vendor", { context: "button" })}
           onPress={() => setOpen("return")}
         />
       )}

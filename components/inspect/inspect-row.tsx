@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
   // Side by side, the tool takes the spare width. On a line of its own, the result does.
   tool: { flexGrow: 100, flexShrink: 1, flexBasis: LEAST_TOOL_WIDTH },
-  result: { flexGrow: 1, padding: spacing.sm },
+  result: { flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
   notice: { paddingHorizontal: spacing.md, paddingBottom: spacing.md },
 });

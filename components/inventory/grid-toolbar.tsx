@@ -49,9 +49,11 @@ const styles = StyleSheet.create({
   // Its links are tall enough for a glove, and need no more room above and below.
   toolbar: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
-    gap: spacing.md,
+    justifyContent: "flex-end",
+    columnGap: spacing.md,
     marginVertical: -spacing.md,
   },
-  summary: { flex: 1 },
+  summary: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
 });

@@ -9,7 +9,7 @@ import { holderOf, type Tool } from "@/domain/tools/tool";
 import { useCompanyView } from "@/hooks/use-company-view";
 import { spacing } from "@/theme";
 
-export function HolderLine({ tool, lines = 1 }: { tool: Tool; lines?: number }): ReactElement {
+export function HolderLine({ tool, lines }: { tool: Tool; lines: number }): ReactElement {
   const name = useCompanyView((view) => describeHolders(tool, view, view.me.id));
   const icon = useCompanyView((view) => holderIconOf(holderOf(tool), view));
   return (

@@ -41,10 +41,10 @@ export const ToolTile = memo(function ToolTile(props: PickableTool): ReactElemen
         style={styles.photo}
       />
       <View style={styles.words}>
-        <Text variant="strong" numberOfLines={2}>
+        <Text variant="strong" numberOfLines={2} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
           {tool.name}
         </Text>
-        <HolderLine tool={tool} lines={tool.stock ? 2 : 1} />
+        <HolderLine tool={tool} lines={2} />
         {!!borrowedKey && (
           <Text variant="caption" tone="muted">
             {t("Photo of the same model")}

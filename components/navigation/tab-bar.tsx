@@ -10,13 +10,11 @@ import { Text } from "@/components/ui/text";
 import { Touchable } from "@/components/ui/touchable";
 import { t } from "@/domain/language/words";
 import { countToDo } from "@/domain/to-do/to-do";
-import { useLayout } from "@/hooks/use-layout";
-import { colors, radius, spacing, TIGHT_FONT_SCALE, touch } from "@/theme";
+import { colors, radius, spacing, TIGHTEST_FONT_SCALE, touch } from "@/theme";
 
 import { isPlace, PLACE_ICONS, PLACE_LABELS } from "./places";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { isCompact } = useLayout();
   const toDoCount = countToDo(useSharedToDo());
 
   function open({ key, name, params }: Route<string>): void {
@@ -40,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               waiting > 0 ? t("{{name}}, {{waiting}} waiting", { name: label, waiting }) : label
             }
             onPress={() => open(route)}
-            style={[styles.tab, isCompact ? styles.sizedByLabel : styles.equal]}
+            style={styles.tab}
           >
             {isCurrent && <View style={styles.marker} />}
             <View>
@@ -51,10 +49,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             </View>
             <Text
               variant="caption"
-              weight={isCurrent ? "bold" : "medium"}
+              weight="semibold"
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+              maxFontSizeMultiplier={TIGHTEST_FONT_SCALE}
             >
               {label}
             </Text>
@@ -72,10 +70,11 @@ const styles = StyleSheet.create({
     borderTopColor: colors.border,
     backgroundColor: colors.card,
   },
-  equal: { flex: 1 },
-  // On the smallest phones, a fifth of the bar is too narrow for the longest label.
-  sizedByLabel: { flexGrow: 1, flexShrink: 1, minWidth: touch.target },
+  // On a small phone or with large text, a fifth of the bar is too narrow for the longest label.
   tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: touch.target,
     minHeight: touch.main,
     alignItems: "center",
     justifyContent: "center",

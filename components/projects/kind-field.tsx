@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { PROJECT_ICONS } from "@/components/holders/holder-looks";
 import { Chip } from "@/components/ui/chip";
-import { ChipRow } from "@/components/ui/chip-row";
 import { Field } from "@/components/ui/fields/field";
 import { PROJECT_KIND_LABELS, type ProjectKind, projectKindSchema } from "@/domain/holders/project";
 import { t } from "@/domain/language/words";
+import { spacing } from "@/theme";
 
 const HINTS: Record<ProjectKind, () => string> = {
   job: () => t("A site where the crew works."),
@@ -21,7 +22,7 @@ interface KindFieldProps {
 export function KindField({ value, onChange }: KindFieldProps): ReactElement {
   return (
     <Field label={t("Kind")} hint={HINTS[value]()}>
-      <ChipRow>
+      <View style={styles.chips}>
         {projectKindSchema.options.map((kind) => (
           <Chip
             key={kind}
@@ -32,7 +33,11 @@ export function KindField({ value, onChange }: KindFieldProps): ReactElement {
             onPress={() => onChange(kind)}
           />
         ))}
-      </ChipRow>
+      </View>
     </Field>
   );
 }
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.sm },
+});

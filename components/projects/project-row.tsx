@@ -29,8 +29,8 @@ export function ProjectRow({ project, tools }: ProjectRowProps): ReactElement {
   const remark = useIsSynced("projects", project.id) ? project.address : t("Pending sync");
 
   const glimpse = (
-    <View style={styles.row}>
-      <ToolStack tools={tools} max={isCompact ? 3 : 5} size={52} />
+    <View style={[styles.row, styles.wrapping]}>
+      <ToolStack tools={tools} max={isCompact ? 3 : 4} size={52} />
       <Pill label={holding} tone={tools.length > 0 ? "blue" : "grey"} dot={false} />
     </View>
   );
@@ -56,4 +56,5 @@ export function ProjectRow({ project, tools }: ProjectRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  wrapping: { flexWrap: "wrap", rowGap: spacing.sm },
 });

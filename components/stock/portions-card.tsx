@@ -137,7 +137,7 @@ const styles = StyleSheet.create({
   },
   item: {
     flexGrow: 1,
-    flexBasis: 160,
+    flexBasis: 180,
     flexDirection: "row",
     alignItems: "center",
     gap: spacing.sm,

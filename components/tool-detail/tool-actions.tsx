@@ -31,8 +31,8 @@ export function ToolActions({ tool, onTransfer, onRestore }: ToolActionsProps): 
   if (tool.status === "retired") {
     return (
       <ButtonRow>
-        <Button label={t("Add note")} icon="edit-note" variant="tinted" onPress={addNote} />
-        {isAdmin(me) && <Button label={t("Restore")} icon="unarchive" onPress={onRestore} />}
+        <Button label={t("Add note")} variant="tinted" onPress={addNote} />
+        {isAdmin(me) && <Button label={t("Restore")} onPress={onRestore} />}
       </ButtonRow>
     );
   }
@@ -43,7 +43,7 @@ export function ToolActions({ tool, onTransfer, onRestore }: ToolActionsProps): 
       {!tool.stock && <TakeOrReturn tool={tool} onOpen={onTransfer} />}
       <Button
         label={isRequest ? t("Request transfer") : t("Transfer")}
-        icon="swap-horiz"
+        icon={isRequest ? undefined : "swap-horiz"}
         onPress={transfer}
       />
     </ButtonRow>

@@ -33,7 +33,7 @@ export function ToolFacts({ tool, onShowDetails }: ToolFactsProps): ReactElement
   const make = [tool.brand, tool.model].filter(Boolean).join(" ");
   // Spaces that don't break keep each code on the line of its label.
   const shortCodes = codes.map((code) => describeCode(code).replace(" ", "\u00A0"));
-  const labels = [category?.name, ...shortCodes].filter(Boolean).join(" · ");
+  const labels = [make, category?.name, ...shortCodes].filter(Boolean).join(" · ");
 
   const isLong =
     description.length > SHOWN_CHARACTERS || description.split("\n").length > SHOWN_LINES;
@@ -47,11 +47,6 @@ export function ToolFacts({ tool, onShowDetails }: ToolFactsProps): ReactElement
         </Text>
         <StatusPill status={standing} />
       </View>
-      {!!make && (
-        <Text variant="control" tone="soft" selectable>
-          {make}
-        </Text>
-      )}
       {!!labels && (
         <Text variant="label" tone="muted" selectable>
           {labels}

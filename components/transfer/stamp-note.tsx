@@ -30,13 +30,18 @@ export function StampNote({ place, isCorrection }: StampNoteProps): ReactElement
         {isCorrection ? t("It keeps the time of the hand-over.") : NOTES[place.state]()}
       </Text>
       {place.ask && !isCorrection && (
-        <Button label={t("Add place")} icon="place" variant="link" onPress={place.ask} />
+        <Button
+          label={t("Add place", { context: "whereItHappened" })}
+          icon="place"
+          variant="link"
+          onPress={place.ask}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
-  words: { flex: 1 },
+  note: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
 });

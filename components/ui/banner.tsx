@@ -8,6 +8,9 @@ import { Text } from "./text";
 import { Touchable } from "./touchable";
 import { useAnnouncement } from "./use-announcement";
 
+/** With less room than this for the icon and words, the button goes under them. */
+const LEAST_MESSAGE_WIDTH = 200;
+
 interface BannerProps {
   tone: Tone;
   icon: IconName;
@@ -61,7 +64,7 @@ export function Banner({
 
   if (!onPress)
     return (
-      <View style={style}>
+      <View style={[style, styles.wrapping]}>
         <View accessible role={isAlert ? "alert" : "status"} style={styles.message}>
           {content}
         </View>
@@ -85,7 +88,15 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     borderWidth: 1,
   },
-  message: { flex: 1, flexDirection: "row", alignItems: "center", gap: spacing.md },
+  wrapping: { flexWrap: "wrap", justifyContent: "flex-end", rowGap: spacing.sm },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: LEAST_MESSAGE_WIDTH,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+  },
   words: { flex: 1 },
   action: { marginTop: spacing.xs, textDecorationLine: "underline" },
 });

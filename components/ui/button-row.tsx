@@ -12,12 +12,9 @@ interface ButtonRowProps {
   children: ReactNode;
 }
 
-/** The part of the row that equal buttons divide. The rest is for the gaps and the longer labels. */
-const EQUAL_PERCENT = 90;
-
 export function ButtonRow({ shares = "equal", children }: ButtonRowProps): ReactElement {
-  const minWidth = `${EQUAL_PERCENT / Children.toArray(children).length}%` as const;
-  const share = shares === "equal" ? [styles.equal, { minWidth }] : styles.byLabel;
+  const isPair = Children.toArray(children).length === 2;
+  const share = shares === "equal" ? [styles.equal, isPair && styles.half] : styles.byLabel;
   return (
     <View style={[styles.row, shares === "equal" && styles.wrapping]}>
       {Children.map(children, (child) => child && <View style={share}>{child}</View>)}
@@ -26,8 +23,9 @@ export function ButtonRow({ shares = "equal", children }: ButtonRowProps): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", columnGap: spacing.md, rowGap: spacing.sm },
+  row: { flexDirection: "row", alignItems: "center", columnGap: spacing.md, rowGap: spacing.sm },
   wrapping: { flexWrap: "wrap" },
   equal: { flexGrow: 1, flexShrink: 1 },
+  half: { minWidth: "45%" },
   byLabel: { flexGrow: 1, flexShrink: 1, minWidth: "37%" },
 });

@@ -8,7 +8,7 @@ import { IconTile } from "./icon-tile";
 import { Text } from "./text";
 
 /** With less room than this for the words, a pill goes under them. */
-const LEAST_WORDS_WIDTH = 130;
+const LEAST_WORDS_WIDTH = 140;
 
 export interface RowContentProps {
   title: string;

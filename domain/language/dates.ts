@@ -57,12 +57,16 @@ export function formatMonth(time: number): string {
   return asLabel(write(time, "month"));
 }
 
+function writeDay(time: number, now: number): string {
+  return write(time, isSameYear(time, now) ? "dayThisYear" : "date");
+}
+
 /** "Today", "Yesterday", "Mon, Jan 4" or "Jan 4, 2026". */
 export function formatDay(time: number, now: number): string {
   const daysAgo = differenceInCalendarDays(now, time);
   if (daysAgo === 0) return t("Today");
   if (daysAgo === 1) return t("Yesterday");
-  return isSameYear(time, now) ? write(time, "dayThisYear") : formatDate(time);
+  return asLabel(writeDay(time, now));
 }
 
 /** "Today, 7:41 AM". */
@@ -92,7 +96,7 @@ export function formatDateInSentence(time: number): string {
 export function formatDayInSentence(time: number, now: number): string {
   const daysAgo = differenceInCalendarDays(now, time);
   if (daysAgo === 0) return t("today");
-  return daysAgo === 1 ? t("yesterday") : inSentence(formatDay(time, now));
+  return daysAgo === 1 ? t("yesterday") : inSentence(writeDay(time, now));
 }
 
 /** For the middle of a sentence: "yesterday, 3:40 PM". */

@@ -50,7 +50,7 @@ export const scenes: Scene[] = [
     name: "one tool",
     async steps(page) {
       await scan(page, "ZX-9000", "No tool has this code");
-      await press(page, "Dismiss");
+      await page.getByRole("dialog").getByRole("button", { name: "Dismiss" }).click();
     },
   },
   { ...atScan, name: "empty tray", steps: pickSeveral },

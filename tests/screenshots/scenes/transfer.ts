@@ -90,7 +90,10 @@ export const scenes: Scene[] = [
       await backOutOfCamera(page);
       await showToCamera(page, await frameWithBarcode("qrcode", "QR-0012"));
       await page.getByText("Use Toolhand's camera").click();
-      await page.getByRole("button", { name: "Shutter", disabled: false }).waitFor();
+      await page
+        .getByRole("dialog")
+        .getByRole("button", { name: "Shutter", disabled: false })
+        .waitFor();
     },
   },
   { name: "several", as, path: SEVERAL, steps: toMe },
