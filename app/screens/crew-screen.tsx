@@ -7,10 +7,10 @@ import { HoldersHero } from "@/components/holders/holders-hero";
 import { NoMatches } from "@/components/holders/no-matches";
 import { AddPersonSheet } from "@/components/people/add-person-sheet";
 import { SyncBanner } from "@/components/sync/sync-banner";
-import { Button } from "@/components/ui/button";
 import { EmptyState } from "@/components/ui/empty-state";
 import { SearchBox } from "@/components/ui/fields/search-box";
 import { FloatingButton } from "@/components/ui/floating-button";
+import { IconButton } from "@/components/ui/icon-button";
 import { Screen } from "@/components/ui/layout/screen";
 import { ScreenList } from "@/components/ui/layout/screen-list";
 import { activeOf, inCrewOrder } from "@/domain/company/crew";
@@ -66,6 +66,14 @@ export function CrewScreen(): ReactElement {
           <>
             <HoldersHero
               title={t("Crew")}
+              action={
+                <IconButton
+                  icon="add"
+                  label={t("Add person")}
+                  variant="onHero"
+                  onPress={() => setAdding(true)}
+                />
+              }
               counts={[
                 { label: isAlone ? t("Person") : t("People"), value: crew.length },
                 { label: adminCount === 1 ? t("Admin") : t("Admins"), value: adminCount },
@@ -82,13 +90,6 @@ export function CrewScreen(): ReactElement {
                 onChangeText={setSearch}
               />
             )}
-            <Button
-              label={t("Add person")}
-              icon="add"
-              variant="tinted"
-              size="medium"
-              onPress={() => setAdding(true)}
-            />
           </>
         }
         ListEmptyComponent={<NoMatches onClear={() => setSearch("")} />}

@@ -6,10 +6,10 @@ import { Keyboard } from "react-native";
 import { Banner } from "@/components/ui/banner";
 import { Button } from "@/components/ui/button";
 import { Card } from "@/components/ui/card";
+import { Field } from "@/components/ui/fields/field";
 import { FormTextField } from "@/components/ui/fields/form-text-field";
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
 import { DiscardGuard, useDiscardGuard } from "@/components/ui/sheets/discard-guard";
-import { Text } from "@/components/ui/text";
 import type { Person } from "@/domain/holders/person";
 import { currentLocale, LANGUAGE_CODES, LANGUAGES } from "@/domain/language/locale";
 import { t } from "@/domain/language/words";
@@ -76,7 +76,7 @@ export function InviteForm({ email, person, onSent }: InviteFormProps): ReactEle
         control={form.control}
         name="email"
         label={t("Email")}
-        placeholder="name@company.com"
+        placeholder={t("name@company.com")}
         hint={t("They join as field crew. The link lasts {{days}} days.", {
           days: INVITE_LIFETIME_DAYS,
         })}
@@ -105,20 +105,19 @@ export function InviteForm({ email, person, onSent }: InviteFormProps): ReactEle
       {namesakes.people.length > 0 && !send.isRunning && (
         <NamesakeChoice label={t("Is it someone who is in Crew already?")} question={namesakes} />
       )}
-      <Text variant="label" tone="soft">
-        {t("Language of the invite")}
-      </Text>
-      <Controller
-        control={form.control}
-        name="language"
-        render={({ field }) => (
-          <SegmentedTabs
-            options={LANGUAGE_OPTIONS}
-            value={field.value ?? currentLocale().language}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <Field label={t("Language of the invite")}>
+        <Controller
+          control={form.control}
+          name="language"
+          render={({ field }) => (
+            <SegmentedTabs
+              options={LANGUAGE_OPTIONS}
+              value={field.value ?? currentLocale().language}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Field>
       <Button
         label={t("Send invite")}
         icon="send"

@@ -44,7 +44,7 @@ export function EmailForm({ lastEmail, onAwaitCode }: EmailFormProps): ReactElem
         control={form.control}
         name="email"
         label={t("Email")}
-        placeholder="name@company.com"
+        placeholder={t("name@company.com")}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

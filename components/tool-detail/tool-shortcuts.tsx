@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.xs,
     minHeight: touch.main,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 6,
   },
 });

@@ -87,6 +87,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: spacing.md,
+    paddingHorizontal: spacing.lg,
     paddingTop: 56,
     paddingBottom: CARD_OVERLAP + spacing.xxl,
     borderBottomLeftRadius: radius.hero,

@@ -48,8 +48,13 @@ export const scenes: Scene[] = [
   {
     name: "form name taken",
     as: dana,
-    path: "/project-form",
-    steps: inOrder(saveAs("mill street"), see("already called")),
+    path: "/projects",
+    steps: inOrder(
+      see("Harbor Clinic"),
+      press("New project"),
+      saveAs("mill street"),
+      see("already called"),
+    ),
   },
   {
     name: "form offline",

@@ -38,7 +38,7 @@ export const scenes: Scene[] = [
   },
   { name: "category", ...ADD, steps: (page) => button(page, /^Category,/).click() },
   { name: "holder", ...ADD, steps: (page) => button(page, /^Who has it,/).click() },
-  { name: "errors", ...ADD, steps: (page) => button(page, "Save tool").click() },
+  { name: "errors", ...ADD, steps: (page) => button(page, /^Save tool$/).click() },
   {
     name: "scanned code",
     ...ADD,
