@@ -53,7 +53,7 @@ export function Sheet({
             <ScrollView
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
-              contentContainerStyle={styles.body}
+              contentContainerStyle={[styles.body, !!footer && styles.bodyAboveFooter]}
             >
               {children}
             </ScrollView>
@@ -76,5 +76,6 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1, minWidth: 0, paddingTop: 13, paddingBottom: spacing.xs },
   body: { gap: spacing.lg, padding: spacing.xl, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, padding: spacing.xl, paddingTop: 0 },
+  bodyAboveFooter: { paddingBottom: spacing.md },
+  footer: { gap: spacing.sm, padding: spacing.xl, paddingTop: spacing.sm },
 });
