@@ -157,7 +157,7 @@ describe("with no signal", () => {
     await tap("Terminar");
     await tap("Guardar conteo");
 
-    expect(await screen.findByText("Último conteo: hoy, por Ana Reyes")).toBeOnTheScreen();
+    expect(await screen.findByText("Ana Reyes contó hoy")).toBeOnTheScreen();
   });
 });
 
