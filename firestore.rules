@@ -206,7 +206,7 @@ service cloud.firestore {
       }
 
       function isCode(value) {
-        return value is string && value == value.trim() && value.size() > 0 && value.replace('(?s).', 'x').size() <= 1000;
+        return value == value.trim() && value.size() > 0 && value.replace('(?s).', 'x').size() <= 1000;
       }
 
       // That the tool has no tag or photo yet is checked by the server when it judges the tagging.

@@ -46,6 +46,7 @@ describe("a return update", () => {
     ["a path for a transfer", { type: "loan_extended", transferId: "a/b", day }],
     ["a day that does not exist", { type: "rented", vendor: "Valley Rentals", day: "2027-02-30" }],
     ["an empty vendor", { type: "rented", vendor: "", day }],
+    ["too long a vendor", { type: "rented", vendor: "x".repeat(401), day }],
     ["a list for a vendor", { type: "rented", vendor: ["Valley Rentals"], day }],
     ["a field of another type", { type: "not_rented", day }],
   ])("is denied with %s", (_what, update) => assertFails(send(aReturnUpdate(), { update })));

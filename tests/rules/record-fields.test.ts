@@ -9,6 +9,7 @@ import {
   MAX_TEXT_LENGTH,
   MAX_TRANSFER_PHOTOS,
 } from "@/domain/limits";
+import { checkResultSchema } from "@/domain/records/kinds/check";
 import { serviceTypeSchema } from "@/domain/records/kinds/service-entry";
 import {
   aCheck,
@@ -83,6 +84,10 @@ describe("a transfer", () => {
     ["the most photos", { photoKeys: Array(MAX_TRANSFER_PHOTOS).fill(own) }],
     ["nobody as its destination", { toType: "none", toId: null }],
     ["a member at each end", { fromType: "member", fromId: "ana", toType: "member", toId: "ben" }],
+    [
+      "a person with no login at each end",
+      { fromType: "person", fromId: "chuy", toType: "person", toId: "rosa" },
+    ],
     ["a comment", { comment: "Case is cracked." }],
     ["a place", { lat: 47.6062, lng: -122.3321 }],
     ["the furthest place north-east", { lat: 90, lng: 180 }],
@@ -104,6 +109,7 @@ describe("a transfer", () => {
     ["nobody with an id", { toType: "none", toId: "clinic" }],
     ["a path for a destination", { toId: "clinic/rooms/one" }],
     ["an origin with no id", { fromType: "member", fromId: null }],
+    ["text for whether it asks for a receipt", { asksReceipt: "yes" }],
     ["too long a comment", { comment: tooLong }],
     ["a latitude past the north pole", { lat: 90.1 }],
     ["a latitude past the south pole", { lat: -90.1 }],
@@ -112,6 +118,31 @@ describe("a transfer", () => {
     ["text for a longitude", { lng: "12" }],
   ])("is denied with %s", (_what, fields) => assertFails(send(aTransfer(), fields)));
 });
+
+// Firestore denies a request for which the rules evaluate more than 1,000 expressions.
+test("a transfer with every field filled in is accepted", () =>
+  assertSucceeds(
+    send(
+      aTransfer({
+        fromType: "person",
+        fromId: "chuy",
+        fromAtId: "mill",
+        toType: "member",
+        toId: "ben",
+        atId: "clinic",
+        amount: 2,
+        asksReceipt: true,
+        backBy: "2027-01-15",
+        photoKeys: Array(MAX_TRANSFER_PHOTOS).fill(own),
+        groupPhotoOnly: true,
+        comment: "Case is cracked.",
+        lat: 47.6062,
+        lng: -122.3321,
+        followsAt: 1,
+        batchId: "load",
+      }),
+    ),
+  ));
 
 describe("a service entry", () => {
   test.each([
@@ -122,6 +153,9 @@ describe("a service entry", () => {
     ["a cost of nothing", { costCents: 0 }],
     ["the highest cost", { costCents: MAX_COST_CENTS }],
     ["a photo", { photoKey: own }],
+    ["the end of a day gone by", { dayEndedAt: new Date() }],
+    ["a repair that fixed the tool", { type: "repair", outcome: "fixed" }],
+    ["a failed inspection", { type: "inspection", outcome: "failed" }],
   ])("is accepted with %s", (_what, fields) => assertSucceeds(send(aServiceEntry(), fields)));
 
   test.each([
@@ -136,6 +170,10 @@ describe("a service entry", () => {
     ["too high a cost", { costCents: MAX_COST_CENTS + 1 }],
     ["too long a text", { text: tooLong }],
     ["another member's photo", { photoKey: bens }],
+    ["a number for the end of its day", { dayEndedAt: 1 }],
+    ["a failed repair", { type: "repair", outcome: "failed" }],
+    ["an inspection that fixed the tool", { type: "inspection", outcome: "fixed" }],
+    ["an outcome and too long a text", { outcome: "passed", text: tooLong }],
     ["text for its in-service switch", { setsInService: "yes" }],
   ])("is denied with %s", (_what, fields) => assertFails(send(aServiceEntry(), fields)));
 });
@@ -155,6 +193,7 @@ describe("a correction of a service entry", () => {
     ["a number for its original's day", { date: 4 }],
     ["text for its time", { effectiveAt: "noon" }],
     ["another company's photo kept", { keptPhotoKey: "companies/rival/ben/photo.jpg" }],
+    ["a kept photo that climbs out", { keptPhotoKey: "companies/acme/../photo.jpg" }],
     ["an extra field", { byMemberId: "ana" }],
   ])("is denied with %s", (_what, fields) => assertFails(sendCorrection(fields)));
 });
@@ -223,6 +262,10 @@ describe("a note's text", () => {
 });
 
 describe("a check", () => {
+  test.each(checkResultSchema.options)("is accepted as %s", (result) =>
+    assertSucceeds(send(aCheck(), { result })),
+  );
+
   test("is accepted with a photo and a comment", () =>
     assertSucceeds(send(aCheck(), { photoKeys: [aPhotoKey()], comment: "Cracked." })));
 
@@ -231,5 +274,7 @@ describe("a check", () => {
     ["another member's photo", { photoKeys: [aPhotoKey("photo", "ben")] }],
     ["a searched project that has no id", { whereType: "project" }],
     ["a path for a transfer id", { transferId: "a/b" }],
+    ["a path for a count id", { countId: "a/b" }],
+    ["empty text for its photos", { photoKeys: "" }],
   ])("is denied with %s", (_what, fields) => assertFails(send(aCheck(), fields)));
 });

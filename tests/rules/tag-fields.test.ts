@@ -23,6 +23,7 @@ describe("a tagging", () => {
     ["neither a code nor a photo", { tagCode: null }],
     ["both", { photoKey: aPhotoKey() }],
     ["someone else's photo", { tagCode: null, photoKey: aPhotoKey("photo", "ben") }],
+    ["an empty code", { tagCode: "" }],
     ["a blank code", { tagCode: " " }],
     ["too long a code", { tagCode: "x".repeat(1001) }],
     ["a list for a code", { tagCode: ["QR-1"] }],
