@@ -1,10 +1,17 @@
 import { activityCsv } from "@/domain/activity/activity-csv";
 import { countOwedSince } from "@/domain/counts/count-ask";
-import { tallyOf } from "@/domain/counts/open-count";
+import { expectedAt, findCount, tallyOf } from "@/domain/counts/open-count";
 import { byId } from "@/domain/mirror/mirror";
 import { filterTools, NO_FILTER } from "@/domain/tool-search";
 import { NOTHING_KNOWN } from "@/domain/tools/condition";
-import { aCompany, aMember, anActivity, aProject, aTool } from "@/tests/support/builders";
+import {
+  aCompany,
+  aMember,
+  anActivity,
+  aProject,
+  aRetiredTool,
+  aTool,
+} from "@/tests/support/builders";
 
 const TRUCK = { type: "project", id: "truck" } as const;
 const inChicago = (time: string) => Date.parse(`${time}-06:00`);
@@ -41,9 +48,25 @@ describe("a count asked for on Sunday, January 31", () => {
     expect(isOwed("weekly", "2027-02-02T08:00", "2027-02-07T00:00")).toBe(true);
   });
 
+  test("every month is not owed again after three weeks", () => {
+    expect(isOwed("monthly", "2027-02-02T08:00", "2027-02-21T08:00")).toBe(false);
+  });
+
   test("every month is owed again on the last day of February", () => {
     expect(isOwed("monthly", "2027-02-02T08:00", "2027-02-28T06:00")).toBe(true);
   });
+});
+
+test("a count does not expect a retired tool", () => {
+  expect(expectedAt(TRUCK, [aRetiredTool({ holderType: "project", holderId: "truck" })])).toEqual(
+    [],
+  );
+});
+
+test("an open count follows its place through a merge", () => {
+  const count = { holder: { type: "project", id: "van" } };
+
+  expect(findCount([count], TRUCK, { sameAs: new Map([["van", "truck"]]) })).toBe(count);
 });
 
 describe("a ticked tool that the phone then hears is at the yard", () => {

@@ -48,3 +48,7 @@ test("a count that was asked for and done is not owed again after a merge", () =
 
   expect(countOwedSince(inherited, at("12:00"), null)).toBeNull();
 });
+
+test("the survivor keeps its own address", () => {
+  expect(inheritedFields(pierNine, { address: "9 Pier Road" }, { address: "Pier" })).toEqual({});
+});

@@ -124,6 +124,14 @@ describe("matching", () => {
     expect(tools).toMatchObject([{ id: "drill", serialNumber: "A1" }]);
   });
 
+  test("a row that shares one code, but not the name or the serial, is skipped", () => {
+    const inventory = having(aTool({ serialNumber: "A1", tagCode: "T7" }));
+
+    const { errors } = planOf("Name,Serial,Barcode\nLadder,B2,T7", inventory);
+
+    expect(errors).toEqual([{ row: 2, message: "Tag code T7 is already on Hammer drill." }]);
+  });
+
   test("a row with the codes of two tools is skipped", () => {
     const inventory = having(
       aTool({ serialNumber: "A1" }),
@@ -142,6 +150,12 @@ describe("a second sheet", () => {
     const inventory = afterImport(`${headings}\nDrill,A1,Hilti,Drills,Pier 9,$229,Broken`);
 
     expect(marksOf(`${headings}\nDrill,A1,,,,,`, inventory)).toEqual(["same"]);
+  });
+
+  test("erases no code with a blank cell", () => {
+    const drill = aTool({ serialNumber: "A1", internalNumber: "17", tagCode: "T7" });
+
+    expect(marksOf("Name,Serial,Barcode\nHammer drill,,", having(drill))).toEqual(["same"]);
   });
 
   test("moves a tool that nobody has handed over", () => {
@@ -184,6 +198,14 @@ describe("a second sheet", () => {
     ["an amount", "Name,Qty\nCord,14", aStockChange()],
   ])("never overrides %s", (_what, file, record) => {
     expect(marksOf(file, afterRecord(afterImport(file), record))).toEqual(["same"]);
+  });
+
+  test("does not report a tool as broken that the crew has fixed", () => {
+    const fix = aRepair({ setsInService: false, outcome: "fixed" });
+
+    expect(marksOf("Name,Status\nHammer drill,Broken", afterRecord(having(aTool()), fix))).toEqual([
+      "same",
+    ]);
   });
 
   test("does not bring back a due date that the crew has met", () => {

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 
-import { errorsBetween, measurementAfter } from "@/domain/queue/clock-error";
+import { errorsBetween, measurementAfter, ranSteadily } from "@/domain/queue/clock-error";
 import { at } from "@/tests/support/builders";
 
 const HOUR = 3_600_000;
@@ -36,6 +36,12 @@ describe("a round trip", () => {
 
   test("finds no error in a clock that may be right", () => {
     expect(measurementAfter(null, trip(150, 150, { fastBy: 100 })).errorMs).toBe(0);
+  });
+
+  test("forgets the known error of a clock that was set right while the app was closed", () => {
+    const after = measurementAfter(measured(-5000), trip(150, 150, { fastBy: 100, runId: "next" }));
+
+    expect(after.errorMs).toBe(0);
   });
 
   test("mends a rough measurement", () => {
@@ -75,6 +81,16 @@ describe("a slow round trip", () => {
     expect(after.isRough).toBe(true);
   });
 
+  test("after a restart leaves the known error standing", () => {
+    const after = measurementAfter(measured(HOUR), trip(9000, 20, { fastBy: HOUR, runId: "next" }));
+
+    expect(after.errorMs).toBe(-HOUR);
+  });
+
+  test("leaves a rough measurement rough", () => {
+    expect(measurementAfter(measured(0, { isRough: true }), trip(9000, 20)).isRough).toBe(true);
+  });
+
   test("is narrowed down by one that was slow the other way", () => {
     const clock = { fastBy: HOUR };
     const [first, second] = [trip(9000, 20, clock), trip(20, 9000, clock)];
@@ -89,6 +105,10 @@ describe("a slow round trip", () => {
 
     expect(after.errorMs).toBe(-HOUR);
   });
+});
+
+test("a clock that reads the same after a restart may still have been changed", () => {
+  expect(ranSteadily(read("09:00"), read("09:00", { runId: "next run" }))).toBe(false);
 });
 
 describe("work between two measurements, with the app closed in between,", () => {
@@ -115,6 +135,14 @@ describe("work between two measurements, with the app closed in between,", () =>
     );
 
     expect(times).toEqual([at("09:00"), at("09:30")]);
+  });
+
+  test("keeps its spacing when the clock was set forward both before and after it", () => {
+    const saves = ["09:00", "09:30"].map((time) => read(time, { fastBy: 10 * HOUR }));
+
+    const [first, second] = trueTimesOf(read("08:00"), saves, read("10:00", { fastBy: 20 * HOUR }));
+
+    expect(second - first).toBe(HOUR / 2);
   });
 
   test("takes the later measurement on a phone that has no earlier one", () => {

@@ -43,6 +43,7 @@ test.each([
   ["broken", "a report", [broken("09:00")]],
   ["broken", "a failed inspection", [failed("09:00")]],
   ["broken", "a report and a return", [broken("09:00"), returned("10:00")]],
+  ["broken", "a fix and a new report", [fixed("09:00"), broken("10:00")]],
   ["available", "a report and a fix", [broken("09:00"), fixed("10:00")]],
   ["available", "a fix and an earlier report that syncs late", [fixed("10:00"), broken("09:00")]],
   ["available", "going out for repair and a fix", [sentOut("09:00"), fixed("10:00")]],
@@ -66,6 +67,21 @@ test.each([
   ],
   ["notReceived", "a transfer to another member", [toBen("08:00")]],
   ["notReceived", "a transfer and someone else's sighting", [toBen("08:00"), here("09:00")]],
+  [
+    "notReceived",
+    "an answer and a second hand-over",
+    [toBen("08:00"), here("09:00", { byMemberId: "ben" }), toBen("10:00", { id: "again" })],
+  ],
+  [
+    "notReceived",
+    "the denial of an earlier hand-over",
+    [toBen("08:00"), toBen("09:00", { id: "again" }), denied("10:00")],
+  ],
+  [
+    "missing",
+    "a denial and a search",
+    [toBen("08:00"), denied("09:00"), notHere("10:00", { whereType: "member", whereId: "ben" })],
+  ],
   ["assigned", "the receiver's answer", [toBen("08:00"), here("09:00", { byMemberId: "ben" })]],
   ["disputed", "the receiver's denial", [toBen("08:00"), denied("09:00")]],
   [

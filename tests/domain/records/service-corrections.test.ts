@@ -6,7 +6,9 @@ import {
   totalsOf,
   withCorrectionLink,
 } from "@/domain/records/service-log";
+import { brokenReportOf } from "@/domain/tools/problems";
 import {
+  aCheck,
   aCorrectionOf,
   aMember,
   aPhotoKey,
@@ -96,6 +98,15 @@ describe("a correction", () => {
     const tool = toolAfter([original, aCorrectionOf(original, { setsInService: true })]);
 
     expect(tool.inServiceSince).toBe(at("08:00"));
+  });
+
+  test("that takes back Fixed leaves the tool broken", () => {
+    const report = aCheck({ result: "broken", capturedAt: at("07:00") });
+    const fix = { ...repair, setsInService: false, outcome: "fixed" };
+
+    const tool = toolAfter([report, fix, aCorrectionOf(fix, { outcome: null })]);
+
+    expect(brokenReportOf(tool)).not.toBeNull();
   });
 
   test("leaves a tool in repair that another entry also sent out", () => {

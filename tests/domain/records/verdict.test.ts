@@ -1,6 +1,7 @@
 import { applyRecord, judgeRecord } from "@/domain/records/records";
 import { NOTHING_KNOWN } from "@/domain/tools/condition";
 import {
+  aCheck,
   aCompany,
   aMember,
   aNote,
@@ -44,12 +45,15 @@ describe("with field transfers off", () => {
 describe("a retired tool", () => {
   const tool = aRetiredTool({ stock: aStock() });
 
-  test.each([aTransfer(), aServiceEntry(), aStockChange()])("refuses a $kind record", (record) => {
-    expect(judge(record, { tool })).toEqual({
-      state: "refused",
-      refusalCode: "tool-retired",
-    });
-  });
+  test.each([aTransfer(), aServiceEntry(), aStockChange(), aCheck()])(
+    "refuses a $kind record",
+    (record) => {
+      expect(judge(record, { tool })).toEqual({
+        state: "refused",
+        refusalCode: "tool-retired",
+      });
+    },
+  );
 
   test("refuses a request at once", () => {
     const company = aCompany({ fieldTransfersEnabled: false });

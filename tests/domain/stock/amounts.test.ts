@@ -3,7 +3,7 @@ import fc from "fast-check";
 import { inventoryCsv } from "@/domain/import/exports";
 import { byId, EMPTY_MIRROR } from "@/domain/mirror/mirror";
 import { crossedTransferIds } from "@/domain/records/kinds/transfer";
-import { applyRecord, withAmountStated } from "@/domain/records/records";
+import { applyRecord, captureRecord, withAmountStated } from "@/domain/records/records";
 import { routineRequests, warningsOf } from "@/domain/records/requests";
 import { timelineOf } from "@/domain/records/transfer-timeline";
 import { mergeAmounts } from "@/domain/stock/amount-changes";
@@ -96,6 +96,12 @@ test("a late transfer changes only the end that has not been recounted since", (
   const cords = after(counted(10, YARD, at("10:00")), moved(4, YARD, TRUCK, at("09:00")));
 
   expect(amounts(cords)).toEqual({ yard: 10, truck: 4 });
+});
+
+test("a phone, which has no log, ignores a recount that is older than the last one", () => {
+  const cords = after(counted(10, YARD, at("10:00")));
+
+  expect(amounts(applyRecord(cords, counted(7, YARD, at("09:00"))))).toEqual({ yard: 10 });
 });
 
 test("any order of arrival gives the amounts of a ledger kept in order of time", () => {
@@ -209,6 +215,13 @@ describe("merged holders", () => {
     expect(amounts(arrive(cords, [counted(4, TRUCK, at("10:00"), -1)], log)).clinic).toBe(7);
   });
 
+  test("lose what was used at one of them before the other was recounted", () => {
+    const recounted = after(...log, counted(3, CLINIC, at("11:00")));
+    const merged = mergeAmounts(recounted, TRUCK, CLINIC, at("12:00"));
+
+    expect(amounts(applyRecord(merged, used(1, TRUCK, at("10:00")))).clinic).toBe(7);
+  });
+
   test("are recounted as one after the merge", () => {
     expect(amounts(arrive(cords, [counted(4, CLINIC, at("13:00"))], log)).clinic).toBe(4);
   });
@@ -294,6 +307,12 @@ describe("transfers of amounts", () => {
     const requests = [second, first].map((each) => ({ ...each, state: "pending" }));
 
     expect(timelineOf(requests, {}).map(({ from }) => from)).toEqual([YARD, YARD]);
+  });
+
+  test("ask for no receipt", () => {
+    const entry = { kind: "transfer", to: ANA, portion: { from: YARD, amount: 1 } };
+
+    expect(captureRecord(entry, { byMemberId: "ben" }, CORDS).asksReceipt).toBe(false);
   });
 
   test("do not overtake an earlier request", () => {

@@ -1,6 +1,7 @@
 import { applyRecord } from "@/domain/records/records";
+import { countToDo, toDoOf } from "@/domain/to-do/to-do";
 import { at, aTool, aTransfer } from "@/tests/support/builders";
-import { ana, ben, olga, rowsFor } from "@/tests/support/to-do";
+import { ana, ben, olga, rowsFor, toDoFactsFor } from "@/tests/support/to-do";
 
 // Today is Monday, January 4.
 
@@ -24,6 +25,10 @@ test.each([
   const sectionsFor = (me) => rowsFor(me, { tools: [dueOn(day)] }).map(({ section }) => section);
 
   expect([ben, olga].map(sectionsFor)).toEqual(sections);
+});
+
+test("what is only coming up adds nothing to the badge", () => {
+  expect(countToDo(toDoOf(toDoFactsFor(ben, { tools: [dueOn("2027-01-18")] })))).toBe(0);
 });
 
 test("other crew are not told of a tool's service or rental", () => {

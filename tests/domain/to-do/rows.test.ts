@@ -128,6 +128,16 @@ test("tools that need a holder are grouped by the holder that is gone", () => {
   ]);
 });
 
+test.each([
+  ["active", 1],
+  ["archived", 0],
+])("a count that was asked for at an %s project makes %i rows", (status, rowCount) => {
+  const countAsk = { memberId: "ana", repeat: "once", askedBy: "olga", askedAt: at("08:00") };
+  const directory = aDirectory({ projects: [aProject({ status, countAsk })] });
+
+  expect(rowsFor(ana, directory)).toHaveLength(rowCount);
+});
+
 test("low stock is one row for the office, which names the items", () => {
   const tools = ["Screws", "Caulk"].map((name) =>
     aTool({ id: name, name, stock: aStock({ amount: 1 }) }),

@@ -115,6 +115,38 @@ describe("an undo", () => {
     expect(await undo()).toMatchObject({ removedCount: 0, sparedCount: 1 });
   });
 
+  test("spares a tool whose old code has gone to another", async () => {
+    const { company, undo } = await afterImporting("Name,Serial,Barcode\nDrill,S-1,T-1");
+    const second = await importFile(backend, company, "Name,Serial,Barcode\nDrill,S-2,T-1");
+    await importFile(backend, company, "Name,Serial\nSaw,S-1");
+
+    expect(await undo(second)).toMatchObject({ revertedCount: 0, sparedCount: 1 });
+  });
+
+  test("spares a tool whose old category has been deleted", async () => {
+    const { company, tool, undo } = await afterImporting(DRILL);
+    const second = await importFile(backend, company, "Name,Serial,Category\nDrill,S-1,Power");
+    await backend.call(company.admin, "deleteCategory", { categoryId: tool.categoryId });
+
+    expect(await undo(second)).toMatchObject({ revertedCount: 0, sparedCount: 1 });
+  });
+
+  test("spares a tool that it retired if the plan has filled up since", async () => {
+    const { company, undo } = await afterImporting(DRILL);
+    const second = await importFile(backend, company, "Name,Serial,Status\nDrill,S-1,Stolen");
+    await importFile(backend, company, `Name\n${"Shovel\n".repeat(25)}`);
+
+    expect(await undo(second)).toMatchObject({ revertedCount: 0, sparedCount: 1 });
+  });
+
+  test("puts back the cost that the import changed", async () => {
+    const { company, tool, undo } = await afterImporting("Name,Cost\nDrill,$229");
+
+    await undo(await importFile(backend, company, "Name,Cost\nDrill,$300"));
+
+    expect((await readInventory(company)).costs.get(tool.id).costCents).toBe(22_900);
+  });
+
   test("can be asked for twice", async () => {
     const { undo } = await afterImporting(DRILL);
 
