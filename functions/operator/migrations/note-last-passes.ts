@@ -1,3 +1,4 @@
+import { latestPasses } from "@/domain/due/schedule";
 import { passesIn } from "@/domain/records/kinds/service-entry";
 import { toolRecordSchema } from "@/domain/records/records";
 import { toolSchema } from "@/domain/tools/tool";
@@ -20,7 +21,9 @@ export const noteLastPasses: MigrationStep = {
         .where("toolId", "==", tool.id)
         .where("state", "==", "applied"),
     );
-    const passes = passesIn(readableIn(applied).filter((record) => record.kind === "service"));
+    const logged = passesIn(readableIn(applied).filter((record) => record.kind === "service"));
+    // A date from an imported list is on the tool alone, with no entry in the log.
+    const passes = latestPasses([...(tool.passes ?? []), ...logged]);
     if (JSON.stringify(passes) === JSON.stringify(tool.passes ?? [])) return false;
 
     saveTool(transaction, data, { ...tool, passes });

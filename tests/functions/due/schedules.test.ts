@@ -4,6 +4,7 @@ import { toolRecordSchema } from "@/domain/records/records";
 import { QUIET_PROJECT, testBackend } from "@/tests/support/backend";
 import { aCorrectionOf, aServiceEntry, aStock } from "@/tests/support/builders";
 import { makeCompany } from "@/tests/support/company";
+import { importFile } from "@/tests/support/importing";
 import { recordDocument, sendRecord } from "@/tests/support/records";
 
 const backend = testBackend({ projectId: QUIET_PROJECT });
@@ -113,6 +114,16 @@ describe("migrating the first release's service entries", () => {
     await run();
 
     expect(await readPasses()).toMatchObject([{ day: "2026-04-01" }]);
+  });
+
+  test("keeps a last date that came from an imported list", async () => {
+    await importFile(backend, company, "Name,Last inspection\nHarness,2026-07-06");
+
+    await run();
+
+    expect(await company.list("tools")).toContainEqual(
+      expect.objectContaining({ passes: [expect.objectContaining({ day: "2026-07-06" })] }),
+    );
   });
 
   test("writes nothing the second time", async () => {
