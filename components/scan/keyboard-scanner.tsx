@@ -29,6 +29,8 @@ export function KeyboardScanner({ onCode }: { onCode: (code: ScannedCode) => voi
       autoCorrect={false}
       inputMode="none"
       submitBehavior="submit"
+      // react-native-web knows only this older name, and would drop the focus in the middle of the next code.
+      blurOnSubmit={false}
       onSubmitEditing={({ nativeEvent }) => submit(nativeEvent.text)}
       style={styles.unseen}
     />

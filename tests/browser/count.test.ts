@@ -81,6 +81,16 @@ test("a counted item's barcode asks how many there are, and the answer needs no 
   await expect.poll(async () => amountAt(await company.readTool("cords"), truck)).toBe(13);
 });
 
+test("a USB scanner's field keeps the focus between two codes", async ({ openAppAs }) => {
+  const page = await openAppAs((await aTruck()).field, { path: "/count/truck" });
+  await page.getByText("0 of 4").waitFor();
+
+  await page.keyboard.type("QR-0012\n");
+  await page.getByText("1 of 4").waitFor();
+
+  await expect(page.getByRole("textbox", { name: "Code from a USB scanner" })).toBeFocused();
+});
+
 test("a USB scanner goes on working after a photo was clicked", async ({ openAppAs }) => {
   const page = await openAppAs((await aTruck()).field, { path: "/count/truck" });
   await page.getByRole("checkbox", { name: "Level" }).click();
