@@ -6,7 +6,8 @@ import { Text } from "@/components/ui/text";
 import { formatMoment } from "@/domain/language/dates";
 import { t } from "@/domain/language/words";
 import type { EntryOf } from "@/domain/records/history";
-import { useHolderName } from "@/hooks/use-company-view";
+import { whereOf } from "@/domain/records/kinds/check";
+import { useHolderName, useWhereabouts } from "@/hooks/use-company-view";
 import { spacing } from "@/theme";
 
 import { EntryHeading } from "./entry-heading";
@@ -33,13 +34,15 @@ interface CheckCardProps {
 
 export function CheckCard({ check, now, onView }: CheckCardProps): ReactElement {
   const nameOf = useHolderName();
-  const { photoKeys, orderedAt, byMemberId, comment, lat, lng } = check;
+  const whereabouts = useWhereabouts();
+  const { photoKeys, orderedAt, byMemberId, countId, comment, lat, lng } = check;
   const title = titleOf(check);
   const caption = `${formatMoment(orderedAt, now)} · ${nameOf({ type: "member", id: byMemberId })}`;
+  const lines = countId ? [whereabouts(whereOf(check)), caption] : [caption];
 
   return (
     <>
-      <EntryHeading title={title} lines={[caption]} state={check.state}>
+      <EntryHeading title={title} lines={lines} state={check.state}>
         <EntryPhoto
           album={{ photoKeys, recordedAt: orderedAt, title, caption }}
           label={t("View photo: {{title}}", { title })}

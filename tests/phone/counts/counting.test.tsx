@@ -285,6 +285,17 @@ test("a tool's page says when it was last seen", async () => {
   expect(await screen.findByText("Last seen today by Ana Reyes")).toBeOnTheScreen();
 });
 
+test("a tool's history says where a count saw it", async () => {
+  await startCountingOffline((await aTruck()).field);
+  await scanner.see("QR-0012");
+  await tap("Finish");
+  await saveCount();
+
+  await tap(/Circular saw/);
+
+  expect(await screen.findByText(/^At Truck 4/)).toBeOnTheScreen();
+});
+
 test("an admin asks a member for a count every week", async () => {
   const company = await aTruck();
   await openAppAs(company.admin, { at: "projects/truck" });
