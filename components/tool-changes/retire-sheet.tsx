@@ -16,8 +16,13 @@ import {
   type RetireReason,
   retireReasonSchema,
 } from "@/domain/tools/tool";
-import { isLoss, lossFieldsSchema, type ToolChange } from "@/domain/tools/tool-change";
-import { useToday } from "@/hooks/use-company-view";
+import {
+  dayReportedMissing,
+  isLoss,
+  lossFieldsSchema,
+  type ToolChange,
+} from "@/domain/tools/tool-change";
+import { useCompany, useToday } from "@/hooks/use-company-view";
 import { spacing } from "@/theme";
 
 import { ChangeSheet, type ChangeSheetProps } from "./change-sheet";
@@ -33,12 +38,14 @@ const REASON_ICONS: Record<RetireReason, IconName> = {
 export function RetireSheet(props: ChangeSheetProps): ReactElement {
   const { tools } = props;
   const today = useToday();
+  const { timeZone } = useCompany();
+  const likelyDay = dayReportedMissing(tools, timeZone) ?? today;
   const [reason, setReason] = useState<RetireReason | null>(null);
   // The day is null until one is picked, because a page can stay open past midnight.
   const lossSchema = lossFieldsSchema.extend({
     day: workDayField(today)
       .nullable()
-      .transform((day) => day ?? today),
+      .transform((day) => day ?? likelyDay),
   });
   const { control, trigger, getValues, reset } = useForm({
     resolver: zodResolver(lossSchema),
@@ -98,7 +105,7 @@ export function RetireSheet(props: ChangeSheetProps): ReactElement {
             render={({ field, fieldState }) => (
               <DateField
                 label={t("Day of the loss")}
-                value={field.value ?? today}
+                value={field.value ?? likelyDay}
                 latest={today}
                 error={fieldState.error?.message}
                 onChange={field.onChange}

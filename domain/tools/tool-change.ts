@@ -1,10 +1,12 @@
 import { z } from "zod";
 
+import { dayIn } from "@/domain/company/time-zone";
 import { idField, optionalNameField } from "@/domain/fields";
 import { t } from "@/domain/language/words";
 import { serviceEntrySchema } from "@/domain/records/kinds/service-entry";
 import { amountsOf } from "@/domain/stock/amounts";
 
+import { missingReportOf } from "./problems";
 import { type RetireReason, retireReasonSchema, type Tool, withStatus } from "./tool";
 
 export const lossFieldsSchema = z.object({
@@ -14,6 +16,13 @@ export const lossFieldsSchema = z.object({
 
 export function isLoss(reason: RetireReason | null): boolean {
   return reason === "lost" || reason === "stolen";
+}
+
+/** The day on which all of the tools were reported missing, if they share one. */
+export function dayReportedMissing(tools: readonly Tool[], timeZone: string | null): string | null {
+  const times = tools.map((tool) => missingReportOf(tool)?.at ?? null);
+  const [day, ...others] = new Set(times.map((at) => (at === null ? null : dayIn(timeZone, at))));
+  return day && others.length === 0 ? day : null;
 }
 
 /** What an admin can do to one tool or to many at once. */
