@@ -1,3 +1,4 @@
+import { vendorReturnOf } from "@/domain/due/due";
 import {
   type Holder,
   HOLDER_KINDS,
@@ -55,6 +56,12 @@ export function holdersReport(tools: readonly Tool[], facts: ReportFacts): Offic
 /** Nobody should sign for a tool without being told of these. */
 const PROBLEMS: Standing[] = ["missing", "disputed", "in_service", "broken"];
 
+function problemOf(tool: Tool, facts: ReportFacts): string | null {
+  if (vendorReturnOf(tool)) return t("Returned to vendor");
+  const standing = PROBLEMS.find((each) => hasStanding(tool, each, facts));
+  return standing ? SHOWN_STATUS_LABELS[standing]() : null;
+}
+
 /** For a person, the place where they have the tool. For a place, the person who has it there. */
 function otherHolderColumn(holder: Holder, facts: ReportFacts): ColumnOf<AboutTool> {
   return {
@@ -76,7 +83,7 @@ export function holderSheet(
   const name = holderName(holder, facts);
   const lines = tools
     .filter((tool) => !tool.retirement && isWith(tool, holder))
-    .map((tool) => ({ tool, problem: PROBLEMS.find((each) => hasStanding(tool, each, facts)) }))
+    .map((tool) => ({ tool, problem: problemOf(tool, facts) }))
     .sort(byToolName);
 
   return {
@@ -99,8 +106,8 @@ export function holderSheet(
       {
         heading: t("Problem"),
         format: "text",
-        cell: ({ problem }) => (problem ? SHOWN_STATUS_LABELS[problem]() : null),
-        isWarning: ({ problem }) => problem !== undefined,
+        cell: ({ problem }) => problem,
+        isWarning: ({ problem }) => problem !== null,
       },
     ]),
   };

@@ -46,6 +46,15 @@ describe("Who has what", () => {
     expect(cellsUnder(holderSheet(clinic, [screws], facts), "Amount")).toEqual([["4 boxes"]]);
   });
 
+  test("a sheet says that a rental is said to have gone back", () => {
+    const rental = { vendor: "Sunbelt", returnBy: "2027-01-05" };
+    const wentBack = { ...anasDrill, rental, vendorReturn: { at: 1, byMemberId: "ana" } };
+
+    expect(cellsUnder(holderSheet(clinic, [wentBack], facts), "Problem")).toEqual([
+      ["Returned to vendor"],
+    ]);
+  });
+
   test("a sheet leaves out retired tools", () => {
     const retired = aRetiredTool({ holderType: "project", holderId: "clinic" });
 
