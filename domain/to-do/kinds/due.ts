@@ -169,10 +169,13 @@ function loanIdOf({ tool, day }: DueTool): string {
   return [lastTransfer?.batchId ?? lastTransfer?.id, loanOf(tool)?.lentBy, holderId, day].join("/");
 }
 
-function describeLoanOrigin(tool: Tool, context: ToDoContext): string | null {
-  const loan = loanOf(tool);
-  const from = loan && survivorOf(loan.from, context);
+/** A load that was gathered from several holders has no one origin. */
+function describeLoanOrigin(tools: readonly Tool[], context: ToDoContext): string | null {
+  const [from, ...others] = tools
+    .flatMap((tool) => loanOf(tool) ?? [])
+    .map((loan) => survivorOf(loan.from, context));
   if (!from?.id || from.id === context.me.id) return null;
+  if (others.some(({ id }) => id !== from.id)) return null;
   return t("From {{name}}", { name: holderName(from, context) });
 }
 
@@ -197,7 +200,7 @@ export const loanDueRules: RowRules<LoanDueRow> = {
           }),
     detail: sideBySide(
       describeDueBack(day, context.today),
-      whereUnlessOwn(tools[0], context) ?? describeLoanOrigin(tools[0], context),
+      whereUnlessOwn(tools[0], context) ?? describeLoanOrigin(tools, context),
     ),
   }),
 };

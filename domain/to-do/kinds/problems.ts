@@ -49,7 +49,9 @@ export function whereUnlessOwn(tool: Tool, context: ToDoContext): string | null 
 }
 
 export const missingRules: RowRules<ProblemRow<"missing">> = {
-  concerns: (tool, context) => answersFor(tool, context) && missingReportOf(tool) !== null,
+  // A dispute already says that the tool is not with its holder, and has the row that can settle it.
+  concerns: (tool, context) =>
+    answersFor(tool, context) && missingReportOf(tool) !== null && !disputeOf(tool),
   rowsOf: problemRows("missing", "missingOrDisputed", missingReportOf),
   describe: ({ tool, report }, context) => ({
     title: toolTitleOf(tool),

@@ -8,10 +8,10 @@ import { ana, ben, olga, rowsFor, toDoFactsFor } from "@/tests/support/to-do";
 const WITH_BEN = { holderType: "member", holderId: "ben" };
 const dueOn = (day, id = day) =>
   aTool({ id, ...WITH_BEN, fixedDates: { calibration: { day, enteredOn: "2026-01-01" } } });
-const lentByAna = (id) =>
+const lentByAna = (id, fields = {}) =>
   applyRecord(
     aTool({ id }),
-    aTransfer({ toType: "member", toId: "ben", batchId: "load", backBy: "2027-01-03" }),
+    aTransfer({ toType: "member", toId: "ben", batchId: "load", backBy: "2027-01-03", ...fields }),
   );
 const rented = (fields = {}) =>
   aTool({ ...WITH_BEN, rental: { vendor: "Valley Rentals", returnBy: "2027-01-05" }, ...fields });
@@ -57,6 +57,16 @@ test.each([
   expect(rowsFor(me, { tools: [lentByAna("drill"), lentByAna("saw")] })).toMatchObject([
     { title: "2 tools on loan", detail: expect.stringContaining("Due back yesterday") },
   ]);
+});
+
+test.each([
+  ["one holder names them", "ana", "Due back yesterday · From Ana Reyes"],
+  ["two holders names neither", "olga", "Due back yesterday"],
+])("a load that was lent from %s", (_what, sawsHolderId, detail) => {
+  const from = (fromId) => ({ fromType: "member", fromId });
+  const tools = [lentByAna("drill", from("ana")), lentByAna("saw", from(sawsHolderId))];
+
+  expect(rowsFor(ben, { tools })).toMatchObject([{ detail }]);
 });
 
 test("a rental names its vendor", () => {

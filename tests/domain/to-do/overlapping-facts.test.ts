@@ -72,6 +72,12 @@ describe("a dispute", () => {
     expect(kindsFor(olga, toolAfter(toBen, denial, seen))).toEqual(["disputed"]);
   });
 
+  test("stays the tool's one row when a count marks the tool missing", () => {
+    const notSeen = checkByBen("10:00", { result: "not_here", countId: "count" });
+
+    expect(kindsFor(olga, toolAfter(toBen, denial, notSeen))).toEqual(["disputed"]);
+  });
+
   test("over a loan does not ask the receiver to bring the tool back", () => {
     expect(kindsFor(ben, toolAfter(lentToBen, denial))).toEqual(["disputed"]);
   });
