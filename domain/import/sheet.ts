@@ -59,11 +59,10 @@ export const tableSchema = z.object({
 export type Table = z.infer<typeof tableSchema>;
 
 /** A table as headings and rows of text, with titles and empty rows left out. */
-export const sheetSchema = z.object({
-  headings: z.array(z.string()),
-  rows: z.array(sheetRowSchema),
-});
-export type Sheet = z.infer<typeof sheetSchema>;
+export interface Sheet {
+  headings: string[];
+  rows: SheetRow[];
+}
 
 export const rowErrorSchema = z.object({ row: z.number(), message: z.string() });
 export type RowError = z.infer<typeof rowErrorSchema>;

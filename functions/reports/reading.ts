@@ -31,7 +31,7 @@ const QUERIES_AT_ONCE = 50;
 const serviceRecordSchema = capturedServiceSchema.extend(verdictSchema.shape);
 
 /** In pages, because Firestore's copy of a document takes many times the memory of its value. */
-export async function readPaged<Value>(query: Query<Value>): Promise<Value[]> {
+async function readPaged<Value>(query: Query<Value>): Promise<Value[]> {
   const values: Value[] = [];
   let last: QueryDocumentSnapshot<Value> | undefined;
   do {
@@ -43,7 +43,7 @@ export async function readPaged<Value>(query: Query<Value>): Promise<Value[]> {
 }
 
 /** An id that has no document is left out. */
-export async function readByIds<Value>(
+async function readByIds<Value>(
   collection: CollectionReference<Value>,
   ids: readonly string[],
 ): Promise<Map<string, Value>> {
