@@ -46,7 +46,8 @@ async function readServer(company: DocumentReference) {
 }
 
 /** An action beside what the server made of it. A tool or project has no state or time of arrival. */
-function withOutcome(action: Action, server) {
+function withOutcome(action: Action, server, log: Log) {
+  const merge = log.merges.get(action.holderName);
   const stored = server[COLLECTIONS[action.kind]].get(action.id);
   const arrival =
     action.kind === "newTool"
@@ -54,6 +55,8 @@ function withOutcome(action: Action, server) {
       : stored?.createdAt;
   return {
     ...action,
+    holderName: merge?.survivorName ?? action.holderName,
+    missedMerge: merge && arrival?.toMillis() > merge.at,
     stored,
     state: stored && (stored.state ?? "applied"),
     placedAt: (stored?.orderedAt ?? stored?.createdAt)?.toMillis(),
@@ -113,6 +116,13 @@ function isUnknowable(action, outcomes, log: Log) {
   return kinds.includes("clockChange") && kinds.includes("restart");
 }
 
+function describeMisplaced({ kind, memberId, placedAt, at }, log: Log) {
+  const events = log.events
+    .filter((event) => event.memberId === memberId)
+    .map((event) => `${event.kind} at ${event.at - at} ms`);
+  return `A ${kind} was placed ${placedAt - at} ms off. Its phone's events: ${events.join(", ")}`;
+}
+
 function replay(start, actions) {
   const tool = { holderName: undefined, isInRepair: false, amounts: replayAmounts(start, actions) };
   for (const { kind, holderName } of actions.filter(({ state }) => state === "applied")) {
@@ -166,23 +176,18 @@ function problemsOf({ condition, holderId }) {
 
 export async function audit(company: DocumentReference, startingTools, log: Log, phones: Phone[]) {
   const server = await readServer(company);
-  const outcomes = log.actions.map((action) => withOutcome(action, server));
+  const outcomes = log.actions.map((action) => withOutcome(action, server, log));
   const happened = outcomes.filter(({ wasReportedSaved, stored }) => wasReportedSaved || stored);
   const misplaced = happened.filter(({ at, placedAt }) => Math.abs(placedAt - at) > ROUND_TRIP_MS);
-  const isWithinAReading = ({ placedAt, at }) =>
-    Math.abs(placedAt - at) <= log.slowestClockReadingMs;
-  const unknowable = new Set(
-    misplaced.filter((action) => isWithinAReading(action) || isUnknowable(action, outcomes, log)),
-  );
-  for (const { kind, memberId, placedAt, at } of misplaced) {
-    const events = log.events.filter((event) => event.memberId === memberId);
-    const story = events.map((event) => `${event.kind} at ${event.at - at} ms`).join(", ");
-    console.log(`A ${kind} was placed ${placedAt - at} ms off. Its phone's events: ${story}`);
-  }
+  const unknowable = new Set(misplaced.filter((action) => isUnknowable(action, outcomes, log)));
+  for (const action of misplaced.filter((each) => !unknowable.has(each)))
+    console.log(describeMisplaced(action, log));
   const bestKnownTime = (action) => (unknowable.has(action) ? action.placedAt : action.at);
 
   const nameOf = (id) => (server.members.get(id) ?? server.projects.get(id))?.name;
-  const tools = [...server.tools.values()].map((tool) => {
+  const undone = [...server.tools.values()].filter((tool) => tool.undone);
+  const listed = [...server.tools.values()].filter((tool) => !tool.undone);
+  const tools = listed.map((tool) => {
     const history = happened
       .filter(({ toolId, stored }) => toolId === tool.id && stored)
       .sort((a, b) => bestKnownTime(a) - bestKnownTime(b));
@@ -207,7 +212,10 @@ export async function audit(company: DocumentReference, startingTools, log: Log,
       ({ expected, copies }) => !copies.every((copy) => copy && isRight(copy, expected)),
     );
 
-  const loggedIds = new Set([...log.actions, ...startingTools].map(({ id }) => id));
+  const loggedIds = new Set([
+    ...[...log.actions, ...startingTools].map(({ id }) => id),
+    ...log.importedIds,
+  ]);
   const storedIds = [
     "transfers",
     "serviceEntries",
@@ -235,6 +243,12 @@ export async function audit(company: DocumentReference, startingTools, log: Log,
         count(happened, (action) => timesInFeed(action, server) > 1) +
         (projectNames.length - new Set(projectNames).size),
       stuck: phones.flatMap(({ queue }) => queue).length,
+      "wrongly undone tools": count(
+        undone,
+        ({ id }) =>
+          happened.some(({ toolId, stored }) => toolId === id && stored) ||
+          phones.some(({ view }) => view.toolById(id)),
+      ),
       "wrong holders": countWrong(
         ({ holderId, stock }, { holderName }) =>
           (!!stock || nameOf(holderId) === holderName) && !server.projects.get(holderId)?.sameAs,
@@ -262,6 +276,10 @@ export async function audit(company: DocumentReference, startingTools, log: Log,
         history.some(({ placedAt }, index) => placedAt < history[index - 1]?.placedAt),
       ),
       "missing photos": await countMissingPhotos(happened),
+    },
+    lateWork: {
+      "hand-overs to a merged place": count(happened, ({ missedMerge }) => missedMerge),
+      "undone tools brought back": count(listed, ({ id }) => log.undoneIds.has(id)),
     },
     unknowableCount: unknowable.size,
   };

@@ -11,7 +11,7 @@ import type { Random } from "@/tests/support/random";
 import type { Phone } from "@/tests/sync/support/phone";
 
 import { NOBODYS_NAME } from "./amounts";
-import { type Action, type Log, ROUND_TRIP_MS } from "./log";
+import { type Action, DUPLICATE_PLACE, type Log, ROUND_TRIP_MS } from "./log";
 
 /** How often each is done, against the others. */
 const JOBS = {
@@ -36,6 +36,9 @@ const JOB_LOTTERY = Object.entries(JOBS).flatMap(([job, tickets]) => Array(ticke
 
 /** Few enough that two phones often add the same one. */
 const NEW_PROJECT_NAMES = 25;
+
+/** High enough that hand-overs to a duplicate place are often still queued when it is merged. */
+const CHANCE_OF_A_DUPLICATE = 0.25;
 
 /** Phones add the lots, so one lot can have several ids. */
 const STOCKED_PLACES = ["Site 1", "Lot 1", "Lot 2", "Lot 3"];
@@ -62,7 +65,7 @@ export class Crew {
 
   async handOver(phone: Phone, toolCount = 1) {
     const tools = this.pickTools(phone, toolCount, (tool) => !tool.stock);
-    const to = this.random.pick([...phone.view.members.values(), ...phone.view.projects.values()]);
+    const to = this.pickDestination(phone);
     const photos = await takePhotos(phone, tools.length > 0 ? this.random.between(1, 3) : 0);
     const label = randomUUID();
     const returnDay = this.random.pick([this.aReturnDay(), undefined]);
@@ -144,7 +147,9 @@ export class Crew {
     const { members, people, projects } = phone.view;
     const nameOf = (id) => (members.get(id) ?? people.get(id) ?? projects.get(id))?.name;
     const [label, result] = [randomUUID(), this.random.pick(["here", "broken", "not_here"])];
-    const tools = this.pickTools(phone, this.random.between(1, 3), (tool) => !tool.stock);
+    // A search of a place that is then merged into the tool's real place has no one right outcome.
+    const suits = (tool) => !tool.stock && !nameOf(tool.holderId)?.startsWith(DUPLICATE_PLACE);
+    const tools = this.pickTools(phone, this.random.between(1, 3), suits);
     const seen = { result, comment: label, photoKeys: [], ...NO_COORDINATES };
     const entries = checkEntries(tools, seen, randomUUID());
     await this.save(
@@ -277,6 +282,14 @@ export class Crew {
 
   private aReturnDay() {
     return `2040-01-${this.random.between(10, 31)}`;
+  }
+
+  private pickDestination({ view }: Phone) {
+    const all = [...view.members.values(), ...view.projects.values()];
+    const duplicate = all.find(({ name }) => name.startsWith(DUPLICATE_PLACE));
+    return duplicate && this.random.chance(CHANCE_OF_A_DUPLICATE)
+      ? duplicate
+      : this.random.pick(all);
   }
 
   /** One of a few, so that recounts and transfers often meet at a holder. */

@@ -1,10 +1,12 @@
 import { updateMirrored, usersIn } from "@/functions/collections";
-import { outcomeOf } from "@/tests/support/backend";
+import { outcomeOf, times } from "@/tests/support/backend";
+import { importFile, undoImport } from "@/tests/support/importing";
 import type { Random } from "@/tests/support/random";
 
-import type { Log } from "./log";
+import { DUPLICATE_PLACE, type Log } from "./log";
 
 const GRPC_UNKNOWN = 2;
+const TOOLS_AN_IMPORT = 10;
 
 /** The emulator can fail a commit while a phone's listener is being cut off. An admin would try again. */
 async function insist(work, triesLeft = 3) {
@@ -16,13 +18,15 @@ async function insist(work, triesLeft = 3) {
   }
 }
 
-/** Switches approvals on and off, answers requests, and removes members and takes them back. */
+/** Switches approvals on and off, answers requests, removes members, merges places and undoes imports. */
 export class Office {
-  readonly counts = { answers: 0, removals: 0 };
+  readonly counts = { answers: 0, removals: 0, merges: 0, "undone imports": 0 };
   private removedId: string | null = null;
+  private duplicate = null;
+  private lastImport = null;
 
   constructor(
-    private readonly site: { backend; company; memberIds: string[] },
+    private readonly site: { backend; company; memberIds: string[]; projects },
     private readonly log: Log,
     private readonly random: Random,
   ) {}
@@ -30,6 +34,8 @@ export class Office {
   async doSomething() {
     if (this.random.chance(0.25))
       await (this.removedId ? this.takeBackRemoved() : this.removeSomeone());
+    if (this.random.chance(0.3)) await (this.duplicate ? this.merge() : this.addDuplicate());
+    if (this.random.chance(0.3)) await (this.lastImport ? this.undoImport() : this.importTools());
     await this.call("setFieldTransfers", { enabled: this.random.chance(0.75) });
     await this.answerRequests();
   }
@@ -53,6 +59,42 @@ export class Office {
     this.counts.removals += 1;
     this.log.note("removal", this.removedId);
     await this.call("removeMember", { memberId: this.removedId });
+  }
+
+  private async addDuplicate() {
+    const name = `${DUPLICATE_PLACE} ${this.counts.merges}`;
+    this.duplicate = await this.site.company.addProject({ name });
+  }
+
+  private async merge() {
+    const { id, name } = this.duplicate;
+    const survivor = this.random.pick(this.site.projects);
+    await this.call("mergeHolders", {
+      merged: { type: "project", id },
+      survivor: { type: "project", id: survivor.id },
+    });
+    this.log.merges.set(name, { survivorName: survivor.name, at: Date.now() });
+    this.counts.merges += 1;
+    this.duplicate = null;
+  }
+
+  private async importTools() {
+    const { backend, company } = this.site;
+    const names = times(TOOLS_AN_IMPORT, (n) => `Rake ${this.log.importedIds.size + n}`);
+    this.lastImport = await insist(() =>
+      importFile(backend, company, ["Name", ...names].join("\n")),
+    );
+    for (const { id, name } of await company.list("tools"))
+      if (names.includes(name)) this.log.importedIds.add(id);
+  }
+
+  private async undoImport() {
+    const { backend, company } = this.site;
+    await insist(() => undoImport(backend, company.admin, this.lastImport));
+    for (const { id, undone } of await company.list("tools"))
+      if (undone) this.log.undoneIds.add(id);
+    this.counts["undone imports"] += 1;
+    this.lastImport = null;
   }
 
   private call(operation: string, input: object) {

@@ -44,7 +44,9 @@ async function letPhonesFinish(company, phones: Phone[]) {
   await Promise.allSettled(phones.map((phone) => phone.drained(DRAIN_LIMIT_MS)));
   const tools = await company.list("tools");
   const isCurrent = ({ view }: Phone) =>
-    tools.every(({ id, revision }) => view.toolById(id)?.revision === revision);
+    tools.every(({ id, revision, undone }) =>
+      undone ? !view.toolById(id) : view.toolById(id)?.revision === revision,
+    );
   await Promise.allSettled([
     waitUntil("every phone is current", () => phones.every(isCurrent), CATCH_UP_LIMIT_MS),
   ]);
@@ -70,18 +72,19 @@ async function stress(seed: number) {
       company.addMember({ name: `Hand ${n}`, role: n < ADMINS_PHONES ? "admin" : "field" }),
     ),
   );
-  await Promise.all(times(PROJECTS, (n) => company.addProject({ name: `Site ${n}` })));
+  const projects = await Promise.all(
+    times(PROJECTS, (n) => company.addProject({ name: `Site ${n}` })),
+  );
   const tools = await company.addTools([
     ...times(TOOLS, () => ({})),
     ...times(CONSUMABLES, () => ({ stock: aStock() })),
   ]);
-  const [log, random, memberIds] = [new Log(), seededRandom(seed), members.map(({ id }) => id)];
-  log.timeClockReadings();
   const phones = await Promise.all(members.map((member) => phoneOf(member)));
 
+  const [log, random, memberIds] = [new Log(), seededRandom(seed), members.map(({ id }) => id)];
   const crew = new Crew(log, random);
   const mishaps = new Mishaps(new Map(memberIds.map((id, n) => [id, phones[n]])), log, random);
-  const office = new Office({ backend, company, memberIds }, log, random);
+  const office = new Office({ backend, company, memberIds, projects }, log, random);
   for (let reported = 0; crew.saveCount < SAVES;) {
     if (random.chance(CHANCE_OF_A_MISHAP)) mishaps.strike();
     if (random.chance(CHANCE_OF_OFFICE_WORK)) await office.doSomething();
@@ -96,12 +99,17 @@ async function stress(seed: number) {
   await mishaps.endAll();
   await letPhonesFinish(company, phones);
 
-  const { faults, unknowableCount } = await audit(company.data.company, tools, log, phones);
+  const { faults, lateWork, unknowableCount } = await audit(
+    company.data.company,
+    tools,
+    log,
+    phones,
+  );
   console.log(`\n${log.actions.length} actions: ${describe(faults)}`);
+  console.log(`Work that came late: ${describe(lateWork)}`);
   console.log(
     `Counted apart: ${unknowableCount} placed at a wrong time that no phone could know, because ` +
-      "its clock was changed and its app was restarted, both with no signal in between, " +
-      `or because it waited up to ${log.slowestClockReadingMs} ms for the server's time.`,
+      "its clock was changed and its app was restarted, both with no signal in between.",
   );
   return Object.values(faults).every((count) => count === 0);
 }
