@@ -1,6 +1,8 @@
+import { randomUUID } from "node:crypto";
+
 import { updateMirrored, usersIn } from "@/functions/collections";
 import { outcomeOf, times } from "@/tests/support/backend";
-import { importFile, undoImport } from "@/tests/support/importing";
+import { planOf, readInventory, sendPlan, undoImport } from "@/tests/support/importing";
 import type { Random } from "@/tests/support/random";
 
 import { DUPLICATE_PLACE, type Log } from "./log";
@@ -81,9 +83,12 @@ export class Office {
   private async importTools() {
     const { backend, company } = this.site;
     const names = times(TOOLS_AN_IMPORT, (n) => `Rake ${this.log.importedIds.size + n}`);
-    this.lastImport = await insist(() =>
-      importFile(backend, company, ["Name", ...names].join("\n")),
-    );
+    const plan = planOf(["Name", ...names].join("\n"), await readInventory(company));
+    const run = { id: randomUUID() };
+    const outcome = await outcomeOf(insist(() => sendPlan(backend, company.admin, plan, run.id)));
+    // A commit that the emulator fails may have landed, and the next try then meets its tools.
+    if (!["ok", "conflict"].includes(outcome)) throw new Error(`An import ended in "${outcome}".`);
+    this.lastImport = { run };
     for (const { id, name } of await company.list("tools"))
       if (names.includes(name)) this.log.importedIds.add(id);
   }
