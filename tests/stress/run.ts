@@ -52,6 +52,12 @@ async function letPhonesFinish(company, phones: Phone[]) {
   ]);
 }
 
+/** A clock that is changed more than once before it was ever measured leaves nothing to go by. */
+function firstClockMeasurement({ disk }: Phone) {
+  const isMeasured = () => disk.find(/clock\.json$/).length > 0;
+  return waitUntil("the phone has measured its clock", isMeasured, DRAIN_LIMIT_MS);
+}
+
 async function waitForTheServer(phones: Phone[], mishaps: Mishaps) {
   const giveUpAt = performance.now() + LONGEST_WAIT_MS;
   const backlog = () =>
@@ -80,6 +86,7 @@ async function stress(seed: number) {
     ...times(CONSUMABLES, () => ({ stock: aStock() })),
   ]);
   const phones = await Promise.all(members.map((member) => phoneOf(member)));
+  await Promise.all(phones.map(firstClockMeasurement));
 
   const [log, random, memberIds] = [new Log(), seededRandom(seed), members.map(({ id }) => id)];
   const crew = new Crew(log, random);
