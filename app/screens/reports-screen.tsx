@@ -28,8 +28,8 @@ export function ReportsScreen({ route, navigation }: ScreenProps<"Reports">): Re
   }
   return (
     <Screen title={t("Reports")}>
-      <CostTotals />
       <ReportCards current={null} onPick={(report) => open({ report })} />
+      <CostTotals />
     </Screen>
   );
 }

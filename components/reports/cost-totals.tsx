@@ -11,25 +11,26 @@ import { useLayout } from "@/hooks/use-layout";
 import { FiguresCard } from "./figures-card";
 import { useServerAnswer } from "./use-server-answer";
 
-/** What heads the Reports page: the hero beside a sidebar, and a card under a phone's header. */
-export function CostTotals(): ReactElement {
+/** The hero beside a sidebar, and a card on a phone. A company that enters no costs gets no figures. */
+export function CostTotals(): ReactElement | null {
   const call = useCall();
   const { name, currency, activeToolCount } = useCompany();
   const { isWide } = useLayout();
   const { value: totals } = useServerAnswer("totals", () => call("readCostTotals", {}));
 
-  const money = (cents: number | null = null): string =>
+  const money = (cents: number | null): string =>
     cents === null ? NO_VALUE : formatRoundedCents(cents, currency);
-  const figures = [
-    { label: t("What tools cost"), value: money(totals?.toolCents) },
-    {
-      label: t("With no cost"),
-      value: totals
-        ? formatNumber(Math.max(activeToolCount - totals.costedToolCount, 0))
-        : NO_VALUE,
-    },
-    { label: t("Repairs this year"), value: money(totals?.repairCents) },
-  ];
-  if (!isWide) return <FiguresCard figures={figures} />;
-  return <Hero eyebrow={name} title={t("Reports")} counts={figures} />;
+  const hasCosts = totals && (totals.costedToolCount > 0 || Boolean(totals.repairCents));
+  const figures = hasCosts
+    ? [
+        { label: t("What tools cost"), value: money(totals.toolCents) },
+        {
+          label: t("With no cost"),
+          value: formatNumber(Math.max(activeToolCount - totals.costedToolCount, 0)),
+        },
+        { label: t("Repairs this year"), value: money(totals.repairCents) },
+      ]
+    : undefined;
+  if (isWide) return <Hero eyebrow={name} title={t("Reports")} counts={figures} />;
+  return figures ? <FiguresCard figures={figures} /> : null;
 }
