@@ -37,7 +37,8 @@ export function RentalButtons({ tool }: { tool: Tool }): ReactElement {
       )}
       {(isReportedBack ? isAdmin(me) : mayReportVendorReturn(me, tool)) && (
         <LineButton
-          label={isReportedBack ? t("Retire") : t("Returned to vendor", { context: "button" })}
+          label={isReportedBack ? t("Retire") : t("Returned")}
+          aria-label={isReportedBack ? t("Retire") : t("Returned to vendor")}
           onPress={() => setOpen("return")}
         />
       )}

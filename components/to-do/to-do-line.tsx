@@ -25,6 +25,11 @@ interface ToDoLineProps {
   children?: ReactNode;
 }
 
+/** A space that doesn't break keeps a tool's number on the line of its "No.". */
+function withNumberKeptWhole(title: string): string {
+  return title.replace(/ (?=\d+$)/, "\u00A0");
+}
+
 /** How most kinds of row are drawn. */
 export function ToDoLine({ row, picture, pill, onPress, children }: ToDoLineProps): ReactElement {
   const { title, detail } = describeRow(row, useToDoContext());
@@ -39,7 +44,7 @@ export function ToDoLine({ row, picture, pill, onPress, children }: ToDoLineProp
       <View style={styles.words}>
         <ListRow
           leading={leading}
-          title={title}
+          title={withNumberKeptWhole(title)}
           subtitle={detail}
           pill={pill}
           chevron={!children && !pill}
