@@ -7,6 +7,7 @@ import { t } from "@/domain/language/words";
 import { amountAt } from "@/domain/stock/amounts";
 import { describeStock, roundAmount } from "@/domain/stock/stock";
 import type { Tool } from "@/domain/tools/tool";
+import { useLayout } from "@/hooks/use-layout";
 import { spacing } from "@/theme";
 
 import { ToolCheckbox } from "./tool-checkbox";
@@ -21,6 +22,7 @@ interface AmountRowProps {
 
 /** Asks how many there are. The box says that the amount shown is right, and any change ticks it too. */
 export function AmountRow({ tool, count, ticking }: AmountRowProps): ReactElement | null {
+  const { isTablet } = useLayout();
   const ticked = count.ticks.get(tool.id)?.amount;
   // Taps can come faster than they are written.
   const [unwritten, setUnwritten] = useState<number | null>(null);
@@ -36,16 +38,18 @@ export function AmountRow({ tool, count, ticking }: AmountRowProps): ReactElemen
   }
 
   return (
-    <View>
-      <ToolCheckbox
-        tool={tool}
-        subtitle={t("Expected: {{amount}}", {
-          amount: describeStock({ amount: expected, unit: tool.stock.unit }),
-        })}
-        checked={!!ticked}
-        onPress={() => (ticked ? ticking.untick(tool) : change(counted))}
-      />
-      <View style={styles.answer}>
+    <View style={isTablet && styles.oneLine}>
+      <View style={isTablet && styles.fill}>
+        <ToolCheckbox
+          tool={tool}
+          subtitle={t("Expected: {{amount}}", {
+            amount: describeStock({ amount: expected, unit: tool.stock.unit }),
+          })}
+          checked={!!ticked}
+          onPress={() => (ticked ? ticking.untick(tool) : change(counted))}
+        />
+      </View>
+      <View style={[styles.answer, isTablet && styles.answerBeside]}>
         <View>{ticked && <GapPill gap={roundAmount(counted - expected)} />}</View>
         <Stepper name={tool.name} value={counted} onChange={change} />
       </View>
@@ -69,4 +73,7 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingTop: 0,
   },
+  oneLine: { flexDirection: "row", alignItems: "center" },
+  fill: { flex: 1 },
+  answerBeside: { minWidth: 280, paddingTop: spacing.md },
 });

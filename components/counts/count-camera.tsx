@@ -31,7 +31,7 @@ export function CountCamera({ isPaused, outcome, onCode }: CountCameraProps): Re
   const isFocused = useIsFocused();
   const lookUp = useCodeLookup();
   const { openSettings } = useServices().device;
-  const { height, gutter } = useLayout();
+  const { height, gutter, isTablet } = useLayout();
   useAnnouncement(outcome?.text);
   const { state } = camera;
   const status = (
@@ -61,7 +61,7 @@ export function CountCamera({ isPaused, outcome, onCode }: CountCameraProps): Re
   }
 
   return (
-    <View style={[styles.picture, { height: height * SHARE_OF_SCREEN }]}>
+    <View style={[styles.picture, isTablet && styles.inset, { height: height * SHARE_OF_SCREEN }]}>
       {isFocused && state === "granted" && (
         <CodeCamera
           camera={camera}
@@ -89,6 +89,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: colors.dark,
   },
+  inset: { marginTop: spacing.lg, marginHorizontal: spacing.xxl, borderRadius: radius.card },
   frame: {
     flex: 1,
     width: "54%",

@@ -41,6 +41,7 @@ export function ReportView({ kind, address, onChange, onOpen }: ReportViewProps)
   const report = answer.value?.rows.length ? answer.value : undefined;
   const bars = report ? barsOf(report) : null;
   const chips = <ReportChips kind={kind} address={address} onChange={onChange} />;
+  const figures = !!report?.figures.length && <FiguresCard figures={report.figures} />;
   const saveButtons = report && <SaveButtons request={request} report={report} />;
 
   function openerOf({ toolId, holderId }: ReportRow): (() => void) | undefined {
@@ -56,12 +57,13 @@ export function ReportView({ kind, address, onChange, onOpen }: ReportViewProps)
       {isWide ? (
         <View style={styles.controls}>
           <View style={styles.chips}>{chips}</View>
+          {figures}
           {saveButtons}
         </View>
       ) : (
         chips
       )}
-      {report && report.figures.length > 0 && <FiguresCard figures={report.figures} />}
+      {!isWide && figures}
       {report && <ReportHeadings report={report} />}
     </>
   );

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from "react";
 
 import { MemberIdentity } from "@/components/crew/member-identity";
 import { Button } from "@/components/ui/button";
+import { ButtonRow } from "@/components/ui/button-row";
 import { Card } from "@/components/ui/card";
 import { t } from "@/domain/language/words";
 import { useCall } from "@/hooks/use-call";
@@ -17,13 +18,15 @@ export function ProfileCard(): ReactElement {
   return (
     <Card>
       <MemberIdentity member={me} />
-      <Button
-        label={t("Change your name")}
-        variant="tinted"
-        size="medium"
-        onPress={() => setRenaming(true)}
-      />
-      <OwnPhoneButton />
+      <ButtonRow>
+        <Button
+          label={t("Change your name")}
+          variant="tinted"
+          size="medium"
+          onPress={() => setRenaming(true)}
+        />
+        <OwnPhoneButton />
+      </ButtonRow>
       <NameSheet
         visible={isRenaming}
         title={t("What should the crew call you?")}
