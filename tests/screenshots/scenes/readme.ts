@@ -40,9 +40,15 @@ export const scenes: Scene[] = [
     prepare: installDrawnCamera,
     async steps(page) {
       await showToCamera(page, await aimedAtAGenerator());
-      await page.getByRole("checkbox", { name: "Generator" }).click();
+      await page.getByRole("checkbox").first().click();
       await see(/^1 of /)(page);
     },
   },
-  { name: "office", as: "dana@demo.test", widths: [1280], path: "/to-do", steps: see("Overdue") },
+  {
+    name: "office",
+    as: "dana@demo.test",
+    widths: [1280],
+    path: "/activity",
+    steps: see("3 tools"),
+  },
 ];
