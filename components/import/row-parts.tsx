@@ -77,8 +77,8 @@ export function RowNotes({
           {t("One item with row {{row}}.", { row: firstRow })}
         </Text>
       )}
-      {warnings.map(({ field, message }) => (
-        <Text key={field} variant="label" color={tones.amber.text}>
+      {warnings.map(({ message }) => (
+        <Text key={message} variant="label" color={tones.amber.text}>
           {message}
         </Text>
       ))}

@@ -45,7 +45,6 @@ function withBlanksFilled(item: ImportedTool, later: ImportedTool): ImportedTool
     description: item.description || later.description,
     category: item.category ?? later.category,
     problem: item.problem || later.problem,
-    rental: item.rental ?? later.rental,
     stock: item.stock && {
       ...item.stock,
       reorderLevel: item.stock.reorderLevel ?? later.stock?.reorderLevel ?? null,
@@ -55,9 +54,6 @@ function withBlanksFilled(item: ImportedTool, later: ImportedTool): ImportedTool
       purchasedOn: item.cost.purchasedOn ?? later.cost.purchasedOn,
       supplier: item.cost.supplier ?? later.cost.supplier,
     },
-    intervals: { ...later.intervals, ...item.intervals },
-    lastDates: { ...later.lastDates, ...item.lastDates },
-    nextDates: { ...later.nextDates, ...item.nextDates },
   };
 }
 
@@ -66,41 +62,46 @@ function sharedValuesOf(tool: ImportedTool): Map<ImportField, unknown> {
   return new Map<ImportField, unknown>([
     ["category", tool.category?.toLowerCase()],
     ["problem", tool.problem],
-    ["rentedFrom", tool.rental?.vendor],
-    ["returnBy", tool.rental?.returnBy],
     ["reorderLevel", tool.stock?.reorderLevel],
     ["cost", tool.cost.costCents],
     ["purchasedOn", tool.cost.purchasedOn],
     ["supplier", tool.cost.supplier],
-    ...SCHEDULED_TYPES.flatMap((type): [ImportField, unknown][] => [
-      [SERVICE_FIELDS[type].interval, tool.intervals[type]],
-      [SERVICE_FIELDS[type].last, tool.lastDates[type]],
-      [SERVICE_FIELDS[type].next, tool.nextDates[type]],
-    ]),
   ]);
+}
+
+const NO_DATES = { rental: null, intervals: {}, lastDates: {}, nextDates: {} };
+
+/** The fields of a row that only a single tool has. */
+function dateFieldsOf({ rental, intervals, lastDates, nextDates }: ImportedTool): ImportField[] {
+  const serviceFields = SCHEDULED_TYPES.flatMap((type) => {
+    const { interval, last, next } = SERVICE_FIELDS[type];
+    return [intervals[type] && interval, lastDates[type] && last, nextDates[type] && next];
+  });
+  return [rental && ("returnBy" as const), ...serviceFields].flatMap((field) => field || []);
 }
 
 /** A warning for each cell of a row that its counted item can't keep. */
 function cellsLeftOut(tool: ImportedTool, item: ImportedTool): CellWarning[] {
+  const warn = (fields: ImportField[], problem: () => string): CellWarning[] =>
+    fields.map((field) => cellWarning(tool.row, field, problem()));
   const kept = sharedValuesOf(item);
-  const warnings = [...sharedValuesOf(tool)]
-    .filter(([field, value]) => value && JSON.stringify(value) !== JSON.stringify(kept.get(field)))
-    .map(([field]) =>
-      cellWarning(
-        tool.row,
-        field,
-        t("An earlier row of this item says otherwise, so it is left out."),
-      ),
-    );
-  if (!tool.at) return warnings;
+  const disagreeing = [...sharedValuesOf(tool)]
+    .filter(([field, value]) => value && value !== kept.get(field))
+    .map(([field]) => field);
   return [
-    ...warnings,
-    cellWarning(
-      tool.row,
-      "stockAmount",
+    ...warn(disagreeing, () => t("An earlier row of this item says otherwise, so it is left out.")),
+    ...warn(dateFieldsOf(tool), () =>
+      t("A counted item has no rental or service dates, so it is left out."),
+    ),
+    ...warn(tool.at ? ["stockAmount"] : [], () =>
       t("An amount has one holder, so it goes to the person and the place is left out."),
     ),
   ];
+}
+
+function asSingleTool(tool: ImportedTool): ImportedTool {
+  const isOnePiece = tool.stock?.amounts[0]?.amount === 1;
+  return { ...tool, stock: null, ...(isOnePiece && { isOnePiece }) };
 }
 
 interface JoinedRows {
@@ -144,14 +145,12 @@ export function joinCountedItems(
   const tools = [...groups.values()].flatMap((group): ImportedTool[] => {
     const item = group.reduce(withBlanksFilled);
     const isLastInStock = isStock && group.length === 1 && !item.serialNumber;
-    if (!item.stock || !(isLastInStock || group.some(isCounted)))
-      return group.map((tool) => ({ ...tool, stock: null }));
+    if (!item.stock || !(isLastInStock || group.some(isCounted))) return group.map(asSingleTool);
     for (const { row } of group.slice(1)) firstRows.set(row, item.row);
     warnings.push(...group.flatMap((tool) => cellsLeftOut(tool, item)));
     const comesBack = item.stock.comesBack ?? (isStock ? false : null);
-    return [
-      { ...item, at: null, stock: { ...item.stock, comesBack, amounts: amountsByHolder(group) } },
-    ];
+    const stock = { ...item.stock, comesBack, amounts: amountsByHolder(group) };
+    return [{ ...item, ...NO_DATES, at: null, stock }];
   });
   return { tools: tools.sort((a, b) => a.row - b.row), warnings, firstRows };
 }

@@ -10,17 +10,18 @@ import { amountsOf } from "@/domain/stock/amounts";
 import { NO_COST, type ToolCost } from "@/domain/tools/cost";
 import { brokenReportOf, disputeOf, missingReportOf } from "@/domain/tools/problems";
 import { SHOWN_STATUS_LABELS } from "@/domain/tools/standing";
-import { holderOf, type Tool, withStatus } from "@/domain/tools/tool";
+import { holderOf, loanOf, type Tool, withStatus } from "@/domain/tools/tool";
 
 import { EXPORT_FIELDS, type ExportField, exportHeadingOf, SERVICE_FIELDS } from "./columns";
 import type { RowError, Sheet } from "./sheet";
 import { statusCellOf } from "./status-cell";
 
 type Names = Directory & Pick<CompanyView, "categories">;
-type Cells = Partial<Record<ExportField, CsvCell>>;
+/** A loan is part of a hand-over, so its `backBy` is there to be read, and no import takes it. */
+type Cells = Partial<Record<ExportField | "backBy", CsvCell>>;
 
 /** Any other column is left out when no tool has anything for it. */
-const ALWAYS_EXPORTED: readonly ExportField[] = [
+const ALWAYS_EXPORTED: readonly (keyof Cells)[] = [
   "name",
   "category",
   "description",
@@ -98,6 +99,7 @@ export function cellsOf(
     rentedFrom: tool.rental?.vendor,
     returnBy: tool.rental?.returnBy,
     ...serviceCellsOf(tool, names),
+    backBy: loanOf(tool)?.backBy,
   };
 }
 
@@ -130,11 +132,11 @@ export function inventoryCsv(
     const splitNumber = parts.length > 1 ? index + 1 : null;
     return parts.map((part) => cellsOf(part, costs.get(part.id) ?? NO_COST, names, splitNumber));
   });
-  const fields = EXPORT_FIELDS.filter(
+  const fields = [...EXPORT_FIELDS, "backBy" as const].filter(
     (field) => ALWAYS_EXPORTED.includes(field) || rows.some((cells) => (cells[field] ?? "") !== ""),
   );
   return toCsv([
-    fields.map(exportHeadingOf),
+    fields.map((field) => (field === "backBy" ? t("Back by") : exportHeadingOf(field))),
     ...rows.map((cells) => fields.map((field) => cells[field] ?? null)),
   ]);
 }
@@ -143,7 +145,7 @@ export function inventoryCsv(
 export function skippedRowsCsv(sheet: Sheet, errors: readonly RowError[]): string {
   const cellsByRow = new Map(sheet.rows.map(({ row, cells }) => [row, cells]));
   return toCsv([
-    [t("Row"), t("Problem"), ...sheet.headings],
+    [t("Row"), t("Reason"), ...sheet.headings],
     ...errors.map(({ row, message }) => [row, message, ...(cellsByRow.get(row) ?? [])]),
   ]);
 }

@@ -97,7 +97,12 @@ function candidatesOf({ headings, rows }: Sheet): Candidate[] {
   const hasColumnPerHolder = headings.some(
     (text) => hasDigit(text) && readHeading(text).isAbout("vehicle"),
   );
-  const hasUnits = headings.some((text) => readHeading(text).weights.stockUnit);
+  const all = headings.map(readHeading);
+  const hasUnits = all.some(({ weights }) => weights.stockUnit);
+  const hasQuantities = all.some(({ isAbout }) => isAbout("quantity"));
+  const isRentalBill = all.some(
+    ({ isAbout }) => isAbout("rental") || isAbout("end") || isAbout("billing"),
+  );
 
   return headings.flatMap((text, column) => {
     const heading = readHeading(text);
@@ -107,11 +112,19 @@ function candidatesOf({ headings, rows }: Sheet): Candidate[] {
     const fullness = 0.7 + (0.3 * values.length) / Math.max(sample.length, 1);
     // "Qty damaged" is not the quantity, nor "Repair cost" the cost.
     const isAboutTrouble = heading.isKnown && guessStatus(text) !== "fine";
-    const isMoney = heading.isAbout("amount") && !hasUnits && values.every(hasCents);
+    const isMoney =
+      heading.isAbout("amount") && !hasUnits && (isRentalBill || values.every(hasCents));
+    // On a bill or beside a quantity, an Amount is the rent or the row's total, and not what one tool cost.
+    const isCharge =
+      heading.isAbout("sum") &&
+      (isRentalBill || hasQuantities) &&
+      !heading.isAbout("purchase") &&
+      !heading.isAbout("each");
     const isTally = hasColumnPerHolder && values.every((value) => /^\d+$/.test(value));
     return IMPORT_FIELDS.flatMap((field) => {
       if (isTally && HOLDER_COLUMNS.some((holder) => holder.field === field)) return [];
       if (isAboutTrouble && NUMBER_FIELDS.includes(field)) return [];
+      if (isCharge && field === "cost") return [];
       if (isMoney && field === "stockAmount") return [];
       const weight = heading.weights[field];
       const evidence = weight ? weight * fitOf(field, values, heading) : 0;

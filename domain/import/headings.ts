@@ -40,6 +40,7 @@ const RULES: Rule[] = [
   [["value"], { cost: 2 }],
   [["purchase", "from"], { supplier: 4 }],
   [["purchase", "place"], { supplier: 3 }],
+  [["purchase", "sum"], { cost: 4 }],
   [["purchase"], { purchasedOn: 4 }],
   [["date"], {}],
   [["serial"], { serialNumber: 4 }],

@@ -66,6 +66,10 @@ export const importedToolSchema = toolFactsSchema.extend({
   /** The place where the person who holds it has it. */
   at: namedHolderSchema.nullable(),
   stock: importedStockSchema.nullable(),
+  /** Its quantity is 1. That makes no counted item, but can be what is left of one. */
+  isOnePiece: z.literal(true).optional(),
+  /** Another row of this name gives no amount, so its amounts may not be all that there are. */
+  hasRowsLeftOut: z.literal(true).optional(),
   status: importedStatusSchema.nullable(),
   /** The comment on a tool that is broken or missing. */
   problem: optionalTextField,

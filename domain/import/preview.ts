@@ -1,5 +1,6 @@
 import { t } from "@/domain/language/words";
 import type { Mirror } from "@/domain/mirror/mirror";
+import { fold } from "@/domain/tool-search";
 
 import { type CellWarning, RowCells } from "./cells/row-cells";
 import { type Choices, NO_CHOICES } from "./choices";
@@ -79,6 +80,21 @@ function readRows(reading: SheetReading): ReadRows {
   return read;
 }
 
+/** An unticked row, or one with a blank quantity, must not take away the amount that it stands for. */
+function withGapsMarked(tools: readonly ImportedTool[], reading: SheetReading): ImportedTool[] {
+  const rowsWithAmounts = new Set(tools.filter(({ stock }) => stock).map(({ row }) => row));
+  if (rowsWithAmounts.size === 0) return [...tools];
+  const nameColumn = reading.columns.indexOf("name");
+  const namesLeftOut = new Set(
+    reading.sheet.rows
+      .filter(({ row }) => !rowsWithAmounts.has(row))
+      .map(({ cells }) => fold(cells[nameColumn] ?? "")),
+  );
+  return tools.map((tool) =>
+    tool.stock && namesLeftOut.has(fold(tool.name)) ? { ...tool, hasRowsLeftOut: true } : tool,
+  );
+}
+
 export function previewImport(
   sheet: Sheet,
   columns: Columns,
@@ -93,7 +109,7 @@ export function previewImport(
   );
   const isStock = readHeading(reading.headingOf("stockAmount")).isAbout("stock");
   const counted = joinCountedItems(
-    read.tools,
+    withGapsMarked(read.tools, reading),
     (row) => splitNumberIn(statusCells.get(row) ?? ""),
     isStock,
   );

@@ -9,12 +9,14 @@ import { stockAmountField } from "@/domain/stock/stock";
 import { toolCostSchema } from "@/domain/tools/cost";
 
 import { HOLDER_COLUMNS } from "./cells/holder-cell";
-import { unitIn } from "./cells/number-cell";
+import { quantityWordsIn } from "./cells/number-cell";
 import type { RowCells } from "./cells/row-cells";
 import { isFiller } from "./cells/text-cell";
 import { SERVICE_FIELDS } from "./columns";
 import {
+  countsPieces,
   importedAmountField,
+  type ImportedStatus,
   type ImportedTool,
   type NamedHolder,
   pastDayField,
@@ -82,12 +84,16 @@ function holdersIn(cells: RowCells): Pick<ImportedTool, "holder" | "at"> {
     // Under "Truck #", 4 is Truck 4.
     const [word = ""] = /\p{L}+/u.exec(cells.reading.headingOf(field)) ?? [];
     const isBareNumber = kind === "vehicle" && /^\d+$/.test(text) && !cells.isExported;
-    const name = isBareNumber ? `${word} ${text}` : text;
-    const holder = name ? cells.reading.holderNamed(name, kind) : null;
-    if (!holder) continue;
-    const role = isPerson(holder) ? "person" : "place";
-    found[role] ??= holder;
-    if (JSON.stringify(found[role]) !== JSON.stringify(holder)) {
+    const leftOut = [];
+    for (const name of cells.reading.holderNamesIn(isBareNumber ? `${word} ${text}` : text, kind)) {
+      const holder = cells.reading.holderNamed(name, kind);
+      if (!holder) continue;
+      const role = isPerson(holder) ? "person" : "place";
+      found[role] ??= holder;
+      if (JSON.stringify(found[role]) !== JSON.stringify(holder)) leftOut.push(name);
+    }
+    if (leftOut.length > 0) {
+      const name = leftOut.join(" / ");
       cells.warn(
         field,
         t("A tool has one person and one place, so {{name}} is left out.", { name }),
@@ -99,14 +105,43 @@ function holdersIn(cells: RowCells): Pick<ImportedTool, "holder" | "at"> {
 }
 
 function stockIn(cells: RowCells, holder: NamedHolder | null): ImportedTool["stock"] {
-  const amount = cells.number("stockAmount", importedAmountField);
-  if (amount === null) return null;
+  const amount = cells.quantity("stockAmount", importedAmountField);
+  const unit = cells.name("stockUnit");
+  const reorderLevel = cells.quantity("reorderLevel", stockAmountField);
+  if (amount === null) {
+    if (!countsPieces(unit)) cells.warn("stockUnit", needsQuantity());
+    if (reorderLevel) cells.warn("reorderLevel", needsQuantity());
+    return null;
+  }
   return {
     amounts: [{ holder, amount }],
-    unit: cells.name("stockUnit") ?? unitIn(cells.text("stockAmount")),
-    reorderLevel: cells.number("reorderLevel", stockAmountField),
+    unit: unit ?? quantityWordsIn(cells.text("stockAmount")).unit,
+    reorderLevel,
     comesBack: cells.isExported ? saysComesBack(cells.text("status")) : null,
   };
+}
+
+function needsQuantity(): string {
+  return t("The row has no quantity, so it is left out.");
+}
+
+function troubleIn(
+  cells: RowCells,
+  status: ImportedStatus | null,
+): Pick<ImportedTool, "problem" | "lostOn" | "caseNumber"> {
+  const problem = cells.cut("problem", cells.text("problem"), MAX_TEXT_LENGTH);
+  const lostOn = cells.day("lostOn", pastDayField);
+  const caseNumber = cells.name("caseNumber");
+  if (problem && !status?.isBroken && !status?.isMissing) {
+    cells.warn("problem", t("The tool is not broken or missing, so it is left out."));
+  }
+  if ((lostOn || caseNumber) && !(lostOn && status?.retiredAs)) {
+    cells.warn(
+      lostOn ? "lostOn" : "caseNumber",
+      t("A loss needs both a date and a status such as Stolen, so it is left out."),
+    );
+  }
+  return { problem, lostOn, caseNumber };
 }
 
 function rentalIn(cells: RowCells): ImportedTool["rental"] {
@@ -134,7 +169,8 @@ function byServiceType<Value>(
 /** The tool that a row describes. Any quantity gives it a stock, until `joinCountedItems` has seen every row. */
 export function readRow(cells: RowCells, name: string): ImportedTool {
   const { holder, at } = holdersIn(cells);
-  const status = cells.text("status");
+  const stock = stockIn(cells, holder);
+  const status = cells.text("status") ? cells.reading.statusNamed(cells.text("status")) : null;
   return {
     row: cells.row.row,
     id: cells.text("id") ? (idField.safeParse(cells.text("id")).data ?? null) : null,
@@ -148,14 +184,12 @@ export function readRow(cells: RowCells, name: string): ImportedTool {
     tagCode: cells.code("tagCode"),
     holder,
     at,
-    stock: stockIn(cells, holder),
-    status: status ? cells.reading.statusNamed(status) : null,
-    problem: cells.cut("problem", cells.text("problem"), MAX_TEXT_LENGTH),
-    lostOn: cells.day("lostOn", pastDayField),
-    caseNumber: cells.name("caseNumber"),
+    stock,
+    status,
+    ...troubleIn(cells, status),
     rental: rentalIn(cells),
     cost: {
-      costCents: cells.number("cost", centsField),
+      costCents: cells.price("cost", stock?.unit ?? "", centsField),
       purchasedOn: cells.day("purchasedOn", pastDayField),
       supplier: cells.name("supplier"),
     },

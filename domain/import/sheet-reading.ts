@@ -9,6 +9,7 @@ import {
   holderFinder,
   type KnownHolders,
   nameKeyOf,
+  namesIn,
 } from "./cells/holder-cell";
 import { type DecimalMark, decimalMarkOf } from "./cells/number-cell";
 import { guessStatus, statusFrom, type StatusMeaning } from "./cells/status-meaning";
@@ -91,6 +92,16 @@ export class SheetReading {
       this.decimalMarks.set(field, decimalMarkOf(this.valuesOf(field)) ?? sheetMark);
     }
     return this.decimalMarks.get(field) ?? (this.isOwnExport ? "." : null);
+  }
+
+  /** A cell can name several holders, unless the company has one of that whole name. */
+  holderNamesIn(text: string, columnKind: NewHolderKind | null): string[] {
+    if (text === "") return [];
+    if (this.isOwnExport || this.findHolder(text, columnKind)) return [text];
+    return namesIn(text, columnKind, (name) => {
+      const known = this.findHolder(name, columnKind);
+      return known ? known.type !== "project" : guessKind(name, null) === "person";
+    });
   }
 
   holderNamed(text: string, columnKind: NewHolderKind | null): NamedHolder | null {

@@ -43,7 +43,8 @@ function placeNameOf(holder: NamedHolder | null): string | null {
   return holder?.type === "new" && holder.kind !== "person" ? holder.name : null;
 }
 
-function printed({ row: _row, stock, status, ...tool }: ImportedTool): object {
+function printed({ stock, status, ...imported }: ImportedTool): object {
+  const { row: _row, isOnePiece: _isOnePiece, hasRowsLeftOut: _hasRowsLeftOut, ...tool } = imported;
   const place = placeNameOf(tool.holder);
   const personOrNobody = tool.holder ? "person" : "none";
   return {

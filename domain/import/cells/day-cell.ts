@@ -26,11 +26,19 @@ const MONTHS = [
   /^d[ei]c/,
 ];
 const TIME_OF_DAY = /[T\s]\d{1,2}:\d{2}.*$/;
+/** Weekdays and small words. Any other, as in "failed 3/4/26", may change what the date means. */
+const PLAIN_WORD =
+  /^(mon|tue|wed|thu|fri|sat|sun|lun|mar|mie|mer|jue|jeu|vie|ven|sab|sam|dom|dim)|^(st|nd|rd|th|er|de|del|of|the|le|el|on|at|a|las?|z)$/;
 const LONGEST_DATE = 50;
 
 /** A date that lost its format is a count of days, which spreadsheets start here. */
 const SPREADSHEET_EPOCH = "1899-12-30";
 const DAY_COUNT = /^[345]\d{4}$/;
+
+/** From 1 to 12, or 0 for any other word. */
+function monthOf(word: string): number {
+  return MONTHS.findIndex((start) => start.test(word)) + 1;
+}
 
 function dayFrom(year: string, month: string | number, day: string): string | null {
   if (year.length !== 2 && year.length !== 4) return null;
@@ -54,15 +62,16 @@ export function readDay(cell: string, order: DayOrder): string | null {
   const [first, second, third, ...more] = text.match(/\d+/g) ?? [];
   if (!first || !second || more.length > 0) return null;
   const isYearFirst = first.length === 4;
+  const words = fold(text).match(/[a-z]+/g) ?? [];
   if (third) {
+    if (!words.every((word) => PLAIN_WORD.test(word))) return null;
     if (isYearFirst) return dayFrom(first, second, third);
     return order === "dayFirst" ? dayFrom(third, second, first) : dayFrom(third, first, second);
   }
 
+  if (!words.every((word) => PLAIN_WORD.test(word) || monthOf(word))) return null;
   // The last, because "martes" and "mardi" start as March does.
-  const month = (fold(text).match(/[a-z]+/g) ?? [])
-    .map((word) => MONTHS.findIndex((start) => start.test(word)) + 1)
-    .findLast(Boolean);
+  const month = words.map(monthOf).findLast(Boolean);
   if (!month) return null;
   return isYearFirst ? dayFrom(first, month, second) : dayFrom(second, month, first);
 }

@@ -32,6 +32,24 @@ export function guessKind(name: string, columnKind: NewHolderKind | null): NewHo
   return columnKind ?? (isPersonal ? "person" : "job");
 }
 
+/** It leaves "3/4", "A&B" and what is in brackets whole. */
+const BETWEEN_NAMES = /(?:(?:\sw)?\s?[/;]\s?|\s(?:[&+]|and|y|et)\s)(?=\p{L})(?![^(]*\))/iu;
+
+/** The names in "Mike/Joe" or "Ana and Luis". "Smith & Sons" and "Shop/Shelf 2" are one name each. */
+export function namesIn(
+  cell: string,
+  columnKind: NewHolderKind | null,
+  isPerson: (name: string) => boolean,
+): string[] {
+  const names = cell.split(BETWEEN_NAMES);
+  if (names.length === 1) return names;
+  const areSeveral =
+    columnKind === "person"
+      ? /[/;]/.test(cell) || names.some(isPerson)
+      : columnKind === null && names.every(isPerson);
+  return areSeveral ? names : [cell];
+}
+
 /** "Reyes, Ana" and "ana reyes" are one name, and so are "Truck #4" and "truck 4". */
 export function nameKeyOf(name: string): string {
   if (name.includes("@")) return name.toLowerCase();

@@ -1,7 +1,9 @@
+import { currencySchema } from "@/domain/company/currency";
 import { type Interval, intervalSchema } from "@/domain/due/interval";
 import { fold } from "@/domain/tool-search";
 import { typedAmountField } from "@/domain/typed-amount";
 
+import { guessStatus } from "./status-meaning";
 import { inNormalWidth } from "./text-cell";
 
 export type DecimalMark = "." | ",";
@@ -12,26 +14,58 @@ const NOTATIONS: Record<DecimalMark, RegExp> = {
   ",": /^-?(\d+|\d{1,3}([. '’]\d{3})+)(,\d+)?$/,
 };
 
-/** A number between a currency and a unit: "US$ 1,250.00", "12 boxes", "$120 (used)". */
-const NUMBER_AMONG_WORDS =
-  /^(-?)(?:[a-z]{0,3}\s?\p{Sc}|[A-Z]{3})?\s*(-?[.,]?\d(?:[\d\s.,'’]*\d)?)\s*([\p{L}\p{Sc}\s./]*)(?:\(.*\))?$/iu;
+const CURRENCY = `[a-z]{0,3}\\s?\\p{Sc}|${currencySchema.options.join("|")}`;
+
+/** A number after a currency, and whatever follows it: "US$ 1,250.00", "12 boxes", "2 (1 broken)". */
+const NUMBER_AMONG_WORDS = new RegExp(
+  `^(-?)(${CURRENCY})?\\s*(-?[.,]?\\d(?:[\\d\\s.,'’]*\\d)?)\\s*([\\p{L}\\p{Sc}\\s./]*)(\\(.*\\))?$`,
+  "iu",
+);
 
 const THOUSANDS = /^(k|mil|mille|thousand)(?!\p{L})\s*/iu;
+const ANY_CURRENCY = new RegExp(`(?:${CURRENCY})(?!\\p{L})`, "giu");
+/** Words for money, and for "each". */
+const PRICE_WORD =
+  /^(dollars?|dolar(es)?|dlls|euros?|pesos?|soles|m|n|mn|ht|ttc|each|ea|apiece|per|por|par|c|u|cada|un[oa]|chacune?|l|la|unit|unite|unidad|pcs?|piece|pieza)?$/;
+const UNIT = /^((sq|cu|lin|square|cubic|linear|board)\.? )?\p{L}+(\/u)?\.?$/iu;
+const NO_UNIT = /^(app?rox|left|total|new|used|spare|extra)\.?$/i;
 
-/** The parts of "$1.2k each". The digits are empty if the cell holds no number. */
-function partsOf(cell: string): { digits: string; scale: number; unit: string } {
-  const [, sign = "", digits = "", words = ""] =
-    NUMBER_AMONG_WORDS.exec(inNormalWidth(cell.slice(0, LONGEST_NUMBER))) ?? [];
+interface NumberParts {
+  currency: string;
+  /** Empty if the cell holds no number. */
+  digits: string;
+  scale: number;
+  words: string;
+  bracket: string;
+}
+
+/** The parts of "$1.2k each (used)". */
+function partsOf(cell: string): NumberParts {
+  const match = cell.length > LONGEST_NUMBER ? null : NUMBER_AMONG_WORDS.exec(inNormalWidth(cell));
+  const [, sign = "", currency = "", digits = "", words = "", bracket = ""] = match ?? [];
   return {
+    currency,
     digits: sign + digits.replace(/\s/g, " "),
     scale: THOUSANDS.test(words) ? 1000 : 1,
-    unit: words.replace(THOUSANDS, ""),
+    words: words.replace(THOUSANDS, "").trim(),
+    bracket,
   };
 }
 
-/** "boxes" in "12 boxes". */
-export function unitIn(cell: string): string {
-  return partsOf(cell).unit;
+/** What a quantity says beside its number: "boxes" is a unit, while "on order" and "(1 broken)" are remarks. */
+export function quantityWordsIn(cell: string): { unit: string; remark: string } {
+  const { currency, words, bracket } = partsOf(cell);
+  const isUnit = UNIT.test(words) && !NO_UNIT.test(words) && guessStatus(words) === "fine";
+  const remark = [currency, !isUnit && words, bracket].filter(Boolean).join(" ");
+  return { unit: isUnit ? words : "", remark };
+}
+
+/** True of "$12 each", and of "$12/box" on a row of boxes. False of "300 for both" and "$90/day". */
+export function isPriceOfOne(cell: string, unit: string): boolean {
+  const { words, bracket } = partsOf(cell);
+  return fold(`${words} ${bracket}`.replace(ANY_CURRENCY, " "))
+    .split(" ")
+    .every((word) => PRICE_WORD.test(word) || fold(unit).startsWith(word));
 }
 
 /** One "12,50" in a column shows that its "1.250" is over a thousand. Null if the cells don't tell. */
@@ -70,11 +104,11 @@ const PERIODS: [words: RegExp, length: Interval][] = [
 
 /** The count and the period of "Every 6 months (by law)". */
 const COUNT_AND_PERIOD =
-  /^(?:every|each|once an?|once per|cada|chaque|tou(?:te)?s les)?\s*(\d+(?:[.,]\d+)?)?([^\d(]*)(?:\(.*\))?$/i;
+  /^(?:every|each|once an?|once per|cada|chaque|tou(?:te)?s les)?\s*(\d+(?:[.,]\d+)?)?([^\d(]*)(?:\([^\d]*\))?$/i;
 
 /**
  * "Every 6 months", "Annual", or "90" under a heading that says "days". Null if the cell says any
- * more, since "twice a year" and "250 hours or 6 months" are not what their number and period make.
+ * more, since "twice a year" and "6 months (or 250 hours)" are not what their number and period make.
  */
 export function readInterval(cell: string, heading: string): Interval | null {
   const match = cell.length > LONGEST_NUMBER ? null : COUNT_AND_PERIOD.exec(inNormalWidth(cell));

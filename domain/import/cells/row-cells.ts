@@ -10,7 +10,7 @@ import { MAX_CODE_LENGTH, MAX_NAME_LENGTH } from "@/domain/limits";
 import type { CodeField } from "@/domain/tools/codes";
 
 import { readDay, readsTwoWays } from "./day-cell";
-import { readInterval, readNumber } from "./number-cell";
+import { isPriceOfOne, quantityWordsIn, readInterval, readNumber } from "./number-cell";
 import { isCodeFiller, isDitto, isFiller, shortened } from "./text-cell";
 
 const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
@@ -93,11 +93,19 @@ export class RowCells {
     return !this.isExported && isCodeFiller(code) ? null : code || null;
   }
 
+  /** It keeps its number whatever else the cell says, since "14 (1 broken)" is still 14. */
+  quantity(field: ImportField, schema: z.ZodType<number>): number | null {
+    return this.read(field, (text) => {
+      const { remark } = quantityWordsIn(text);
+      if (remark) this.leaveOut(field, remark);
+      return schema.safeParse(this.numberIn(field, text)).data;
+    });
+  }
+
   /** The schema takes the number that the cell holds, and gives the value to keep. */
-  number(field: ImportField, schema: z.ZodType<number | null>): number | null {
-    return this.read(
-      field,
-      (text) => schema.safeParse(readNumber(text, this.reading.decimalMarkOf(field))).data,
+  price(field: ImportField, unit: string, schema: z.ZodType<number | null>): number | null {
+    return this.read(field, (text) =>
+      isPriceOfOne(text, unit) ? schema.safeParse(this.numberIn(field, text)).data : null,
     );
   }
 
@@ -129,6 +137,10 @@ export class RowCells {
       ({ row, cells }) => row < this.row.row && !isDitto(cells[column] ?? ""),
     );
     return above?.cells[column] ?? "";
+  }
+
+  private numberIn(field: ImportField, text: string): number | null {
+    return readNumber(text, this.reading.decimalMarkOf(field));
   }
 
   private read<Value>(

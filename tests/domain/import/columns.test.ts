@@ -36,6 +36,7 @@ test.each([
   ["In service date", null],
   ["Assigned To", "crewMember"],
   ["Tags", null],
+  ["Purchase amount", "cost"],
 ])("the heading %s is guessed as %s", (heading, field) => {
   expect(guess(heading)).toEqual([field]);
 });

@@ -1,7 +1,8 @@
 import { toCsv } from "@/domain/csv";
 import { inventoryCsv, skippedRowsCsv } from "@/domain/import/exports";
 import { byId, EMPTY_MIRROR } from "@/domain/mirror/mirror";
-import { aCategory, aProject, aStock, aTool, at } from "@/tests/support/builders";
+import { applyTransfer } from "@/domain/records/kinds/transfer";
+import { aCategory, aProject, aStock, aTool, aTransfer, at } from "@/tests/support/builders";
 import { importedValues, previewOf, readSheet } from "@/tests/support/import";
 import { anInventory } from "@/tests/support/importing";
 import { aBrokenTool, aMissingTool } from "@/tests/support/problem-builders";
@@ -94,7 +95,7 @@ test("skipped rows are saved under their headings, with the reason", () => {
 
   const saved = skippedRowsCsv(readSheet(Buffer.from(file)), previewOf(file).errors);
 
-  expect(saved.trim()).toBe("Row,Problem,Name,Serial\r\n3,The name is missing.,,A2");
+  expect(saved.trim()).toBe("Row,Reason,Name,Serial\r\n3,The name is missing.,,A2");
 });
 
 test("an export says which tools are broken or missing", () => {
@@ -109,4 +110,12 @@ test("an export says which tools are broken or missing", () => {
 
 test("an export has no column for what no tool has", () => {
   expect(inventoryCsv([aTool()], anInventory())).not.toMatch(/Cost|Rented|inspection/);
+});
+
+test("an export says when a lent tool is due back", () => {
+  const lent = applyTransfer(aTool(), aTransfer({ backBy: "2027-01-15" }));
+
+  const { headings, rows } = readSheet(inventoryCsv([lent], anInventory()));
+
+  expect(rows[0].cells[headings.indexOf("Back by")]).toBe("2027-01-15");
 });
