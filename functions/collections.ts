@@ -9,7 +9,7 @@ import {
   type Transaction,
 } from "firebase-admin/firestore";
 import * as logger from "firebase-functions/logger";
-import type { z } from "zod";
+import { z } from "zod";
 
 import { type User, userSchema } from "@/domain/account/user";
 import { type Activity, activitySchema } from "@/domain/activity/activity";
@@ -99,6 +99,9 @@ export function usersIn(db: Firestore): CollectionReference<User> {
   return typed(db.collection("users"), userSchema);
 }
 
+const codeClaimSchema = z.object({ companyId: z.string(), toolId: z.string() });
+export type CodeClaim = z.infer<typeof codeClaimSchema>;
+
 export interface CompanyData {
   company: DocumentReference<Company>;
   members: CollectionReference<Member>;
@@ -108,6 +111,8 @@ export interface CompanyData {
   tools: CollectionReference<Tool>;
   /** By tool id. Only an admin may be told what is here. */
   toolCosts: CollectionReference<ToolCost>;
+  /** Which tool has each code. Find one with `claimDocument`. */
+  codes: CollectionReference<CodeClaim>;
   /** A copy of each transfer that needed approval, so that no phone has to listen to all transfers. */
   requests: CollectionReference<TransferRequest>;
   activity: CollectionReference<Activity>;
@@ -123,6 +128,7 @@ export function companyData(db: Firestore, companyId: string): CompanyData {
     categories: mirrored(company.collection("categories"), categorySchema),
     tools: typed(company.collection("tools"), toolSchema),
     toolCosts: typed(company.collection("toolCosts"), toolCostSchema),
+    codes: typed(company.collection("codes"), codeClaimSchema),
     requests: mirrored(company.collection("requests"), requestSchema),
     activity: typed(company.collection("activity"), activitySchema),
   };

@@ -8,11 +8,12 @@ import type { Reviewing } from "./use-reviewing";
 
 /** One tap for each kind of error that can be mended without the spreadsheet. */
 export function RowMends({ reviewing }: { reviewing: Reviewing }): ReactElement | null {
-  const { preview, review, choose } = reviewing;
+  const { preview, review, job, choose } = reviewing;
   const { namesByModel, dropsRepeatedCodes } = review.choices;
   const offersNames =
     namesByModel || (preview.mendable.names > 0 && review.columns.includes("name"));
-  const offersCodes = dropsRepeatedCodes || preview.mendable.codes > 0;
+  const offersCodes =
+    dropsRepeatedCodes || preview.mendable.codes > 0 || Boolean(job.plan?.errors.length);
   if (!offersNames && !offersCodes) return null;
 
   return (

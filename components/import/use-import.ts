@@ -2,6 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useState } from "react";
 
 import { problemOf } from "@/domain/app-error";
+import type { Choices } from "@/domain/import/choices";
 import type { ImportRun } from "@/domain/import/import-run";
 import type { ImportedTool } from "@/domain/import/imported-tool";
 import { type ImportPlan, planImport } from "@/domain/import/merge/plan";
@@ -26,21 +27,26 @@ export interface Import {
 }
 
 /** It follows the mirror, so after an import is cut off, the rows that went in turn Same. */
-function useLivePlan(rows: readonly ImportedTool[] | null): ImportPlan | null {
+function useLivePlan(rows: readonly ImportedTool[] | null, choices: Choices): ImportPlan | null {
   const mirror = useCompanyView((view) => view.mirror);
   const today = useCompanyView((view) => view.today);
   const costs = useToolCosts();
-  return rows && costs && mirror.isComplete ? planImport(rows, { ...mirror, costs }, today) : null;
+  if (!rows || !costs || !mirror.isComplete) return null;
+  return planImport(rows, { ...mirror, costs }, today, choices);
 }
 
-export function useImport(fileName: string, rows: readonly ImportedTool[]): Import {
+export function useImport(
+  fileName: string,
+  rows: readonly ImportedTool[],
+  choices: Choices,
+): Import {
   const navigation = useNavigation();
   const call = useCall();
   const runId = useNewId();
   const [startedPlan, setStartedPlan] = useState<ImportPlan | null>(null);
   const [sentCount, setSentCount] = useState(0);
   const [result, setResult] = useState<Import["result"]>(null);
-  const livePlan = useLivePlan(startedPlan ? null : rows);
+  const livePlan = useLivePlan(startedPlan ? null : rows, choices);
 
   async function send(plan: ImportPlan): Promise<void> {
     const outcome = await sendRows(plan, { runId, fileName }, async (part) => {

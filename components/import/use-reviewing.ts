@@ -43,7 +43,7 @@ export function useReviewing(
     [file, table, headerRow],
   );
   const preview = usePreview(sheet, review);
-  const job = useImport(file.name, preview.tools);
+  const job = useImport(file.name, preview.tools, choices);
   const choose: Reviewing["choose"] = (more) =>
     onChange({ ...review, choices: { ...choices, ...more } });
 

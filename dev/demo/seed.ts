@@ -54,10 +54,14 @@ function logImport(writer: Writer, data: CompanyData, stories: ToolStory[]): voi
     partCount: 1,
     undo: null,
   });
-  for (const tool of tools) {
-    const fingerprint = fingerprintOf(tool, DEMO_COSTS.get(tool.id) ?? NO_COST);
-    writer.set(writtenTools.doc(tool.id), { toolId: tool.id, part: 1, before: null, fingerprint });
-  }
+  writer.set(writtenTools.doc(id), {
+    part: 1,
+    tools: tools.map((tool) => ({
+      toolId: tool.id,
+      before: null,
+      fingerprint: fingerprintOf(tool, DEMO_COSTS.get(tool.id) ?? NO_COST),
+    })),
+  });
   logActivity(writer, data, id, {
     ...doneBy(ADMIN_ID, null, at),
     ...counts,

@@ -1,4 +1,5 @@
 import type { CompanyView } from "@/domain/mirror/company-view";
+import { lastHandOverOf } from "@/domain/tools/tool";
 
 export type SetupStep = "tools" | "project" | "crew" | "transfer";
 
@@ -17,7 +18,7 @@ export function checklistOf(facts: SetupFacts): ChecklistItem[] {
     { step: "tools", isDone: tools.length > 0 },
     { step: "project", isDone: projects.size > 0 },
     { step: "crew", isDone: members.size > 1 || hasSentInvite },
-    { step: "transfer", isDone: tools.some((tool) => tool.lastTransfer !== null) },
+    { step: "transfer", isDone: tools.some((tool) => lastHandOverOf(tool) !== null) },
   ];
 }
 

@@ -52,7 +52,7 @@ export interface Mirror {
   /** Sorted by name, retired tools included. */
   tools: readonly Tool[];
   toolsById: ReadonlyMap<string, Tool>;
-  /** Those of an import that was undone. They are kept only to compare the mirror with the server. */
+  /** Those of an import that was undone. They are in no list, but an import can bring one back. */
   undoneTools: ReadonlyMap<string, Tool>;
   /** False until the first load has brought everything. */
   isComplete: boolean;

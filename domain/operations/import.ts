@@ -9,7 +9,7 @@ import { claimOf, codesOf } from "@/domain/tools/codes";
 
 import type { Operations } from "./operation";
 
-/** `toolId` is the company's tool that the row stands for, or null for a new one. */
+/** `toolId` is the tool that the row stands for, which an undo may have removed, or else null. */
 const matchedRowSchema = z.object({ tool: importedToolSchema, toolId: idField.nullable() });
 
 function repeatsNothing(rows: z.infer<typeof matchedRowSchema>[]): boolean {

@@ -66,6 +66,17 @@ export type PastHandOver = z.infer<typeof pastHandOverSchema>;
 const lastHandOverSchema = pastHandOverSchema.extend({ loan: loanSchema.optional() });
 type LastHandOver = z.infer<typeof lastHandOverSchema>;
 
+/** What a sheet's row is matched with a tool by. */
+export const identitySchema = z.object({
+  name: z.string(),
+  brand: z.string().nullable(),
+  model: z.string().nullable(),
+  serialNumber: z.string().nullable(),
+  internalNumber: z.string().nullable(),
+  tagCode: z.string().nullable(),
+});
+export type ToolIdentity = z.infer<typeof identitySchema>;
+
 export const toolSchema = z.object({
   id: z.string(),
   companyId: z.string(),
@@ -102,6 +113,8 @@ export const toolSchema = z.object({
       loan: loanSchema.optional(),
       /** Set if it was the office's correction, which has no photo and is no hand-over. */
       correction: z.object({ lastHandOver: lastHandOverSchema.nullable() }).optional(),
+      /** Set if an import made the correction. It gives way to any other transfer, however late. */
+      isImported: z.literal(true).optional(),
       /** Where it was made, if the phone knew. */
       location: z.object({ lat: z.number(), lng: z.number() }).optional(),
     })
@@ -127,6 +140,8 @@ export const toolSchema = z.object({
   stock: stockSchema.nullable(),
   /** When an import last wrote it. */
   importedAt: instant.optional(),
+  /** What it was before each edit since an import, oldest first. */
+  formerly: z.array(identitySchema).optional(),
   wasRetiredByImport: z.boolean().optional(),
   /** Set when the import that added it was undone. It is then in no list, and holds no code. */
   undone: z.object({ at: instant, wasActive: z.boolean() }).optional(),

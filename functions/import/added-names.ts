@@ -57,6 +57,7 @@ export async function addNames(
     categories: ids.flatMap((id) => names.categories.get(id) ?? []),
   };
   await Promise.all([
+    requireRoomIn(transaction, data, "people", added.people.length),
     requireRoomIn(transaction, data, "projects", added.projects.length),
     requireRoomIn(transaction, data, "categories", added.categories.length),
   ]);

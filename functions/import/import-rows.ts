@@ -1,30 +1,34 @@
-import type { Transaction } from "firebase-admin/firestore";
+import { GrpcStatus, type Transaction } from "firebase-admin/firestore";
+import { z } from "zod";
 
 import { AppError } from "@/domain/app-error";
 import { dayIn } from "@/domain/company/time-zone";
 import type { ImportRun } from "@/domain/import/import-run";
-import type { ImportedTool } from "@/domain/import/imported-tool";
 import {
   applyCost,
   applyRow,
   buildImportedTool,
   type ImportContext,
 } from "@/domain/import/merge/apply-row";
-import { codeOwnersAmong, matchRows } from "@/domain/import/merge/match-rows";
+import { importedMoveOf, withImportedMove } from "@/domain/import/merge/imported-move";
+import { codeOwnersAmong } from "@/domain/import/merge/match-rows";
 import { namesFor } from "@/domain/import/merge/names";
 import { takenCodeError } from "@/domain/import/merge/plan";
 import type { RowError } from "@/domain/import/sheet";
 import { t } from "@/domain/language/words";
-import { MAX_IMPORT_ROWS } from "@/domain/limits";
-import type { ParsedInputOf } from "@/domain/operations";
+import type { OutputOf, ParsedInputOf } from "@/domain/operations";
+import { type Transfer, transferSchema } from "@/domain/records/kinds/transfer";
 import { codesOf, codesOnlyOn } from "@/domain/tools/codes";
 import { NO_COST, type ToolCost } from "@/domain/tools/cost";
 import { countActive, type Tool } from "@/domain/tools/tool";
-import type { Handler } from "@/functions/api/handler";
+import type { Handler, MemberCaller } from "@/functions/api/handler";
+import type { Backend } from "@/functions/backend";
 import { type CompanyData, companyData, readableIn, readByIds } from "@/functions/collections";
+import { recordOf } from "@/functions/records/records";
 import { doneBy, logActivity } from "@/functions/shared/activity";
 import {
   claimCodes,
+  claimCodesIfFree,
   findDroppedCodes,
   findTakenCodes,
   releaseCodes,
@@ -34,7 +38,7 @@ import { requireRoomForTools } from "@/functions/shared/company-limits";
 import { saveTool } from "@/functions/shared/tools";
 
 import { addNames, readCompanyNames } from "./added-names";
-import { fingerprintOf, undoLogOf, type WrittenTool } from "./undo-log";
+import { fingerprintOf, logPagesOf, undoLogOf, type WrittenTool } from "./undo-log";
 
 type Call = ParsedInputOf<"importRows">;
 
@@ -42,14 +46,15 @@ interface Stored {
   /** Each tool that a row stands for, or whose id or code it has. */
   tools: ReadonlyMap<string, Tool>;
   costs: ReadonlyMap<string, ToolCost>;
-  /** The tools that undos removed last. */
-  undone: Tool[];
 }
 
 interface Write extends Pick<WrittenTool, "before"> {
   tool: Tool;
   cost: ToolCost;
+  move?: Transfer | null;
 }
+
+const alreadyExistsSchema = z.object({ code: z.literal(GrpcStatus.ALREADY_EXISTS) });
 
 /**
  * The app matches rows against its mirror. If that lacks the tools of another import, or of a call
@@ -68,36 +73,45 @@ async function requireCurrentPlan(
   );
 }
 
+async function readOwnerIds(
+  transaction: Transaction,
+  data: CompanyData,
+  { rows }: Call,
+): Promise<string[]> {
+  const codes = rows.flatMap(({ tool }) => codesOf(tool));
+  return (await findTakenCodes(transaction, data, codes)).map(({ toolId }) => toolId);
+}
+
 async function readStored(
   transaction: Transaction,
   data: CompanyData,
   { rows }: Call,
+  ownerIds: readonly string[],
 ): Promise<Stored> {
   const matchedIds = rows.flatMap(({ toolId }) => toolId ?? []);
   const exportedIds = rows.flatMap(({ tool }) => tool.id ?? []);
-  const lastUndone = data.tools.orderBy("undone.at", "desc").limit(MAX_IMPORT_ROWS);
-  const [taken, costs, undone] = await Promise.all([
-    findTakenCodes(
-      transaction,
-      data,
-      rows.flatMap(({ tool }) => codesOf(tool)),
-    ),
+  const [tools, costs] = await Promise.all([
+    readByIds(transaction, data.tools, [...matchedIds, ...exportedIds, ...ownerIds]),
     readByIds(transaction, data.toolCosts, matchedIds),
-    matchedIds.length < rows.length ? transaction.get(lastUndone).then(readableIn) : [],
   ]);
-  const ids = [...matchedIds, ...exportedIds, ...taken.map(({ toolId }) => toolId)];
-  return { tools: await readByIds(transaction, data.tools, ids), costs, undone };
+  return { tools, costs };
+}
+
+function partIdOf({ id, partCount }: ImportRun): string {
+  return `${id}-${partCount}`;
 }
 
 /** Checks each row against the tools as they are now, which may not be as the admin saw them. */
 function sortRows(
-  { rows }: Call,
+  { rows, fileName }: Call,
   stored: Stored,
+  run: ImportRun,
   context: ImportContext,
-): { newRows: ImportedTool[]; updates: Write[]; skipped: RowError[] } {
+): { newRows: Call["rows"]; updates: Write[]; skipped: RowError[] } {
   const live = [...stored.tools.values()].filter(({ undone }) => !undone);
   const owners = codeOwnersAmong(live);
-  const newRows: ImportedTool[] = [];
+  const part = { ...context, id: partIdOf(run), fileName };
+  const newRows: Call["rows"] = [];
   const updates: Write[] = [];
   const skipped: RowError[] = [];
   for (const { tool: row, toolId } of rows) {
@@ -108,9 +122,11 @@ function sortRows(
     } else if (own) {
       const before = { tool: own, cost: stored.costs.get(own.id) ?? NO_COST };
       const [tool, cost] = [applyRow(own, row, context), applyCost(before.cost, row)];
-      if (tool !== own || cost !== before.cost) updates.push({ before, tool, cost });
+      if (tool === own && cost === before.cost) continue;
+      const move = importedMoveOf(own, tool, part);
+      updates.push({ before, tool: move ? withImportedMove(tool, move) : tool, cost, move });
     } else {
-      newRows.push(row);
+      newRows.push({ tool: row, toolId });
     }
   }
   return { newRows, updates, skipped };
@@ -121,17 +137,15 @@ function sortRows(
  * finds it. One from another company's export keeps its id, so that the same file matches it next time.
  */
 function additionsFor(
-  rows: readonly ImportedTool[],
+  rows: Call["rows"],
   stored: Stored,
   run: ImportRun,
   context: ImportContext,
 ): Write[] {
-  const formerTools = matchRows(rows, { tools: stored.undone, costs: new Map() }, context);
   const usedIds = new Set(stored.tools.keys());
-  return rows.map((row) => {
-    const former = formerTools.get(row);
-    const freshId =
-      row.id && !usedIds.has(row.id) ? row.id : `${run.id}-${run.partCount}-${row.row}`;
+  return rows.map(({ tool: row, toolId }) => {
+    const former = stored.tools.get(toolId ?? "");
+    const freshId = row.id && !usedIds.has(row.id) ? row.id : `${partIdOf(run)}-${row.row}`;
     usedIds.add(freshId);
     const identity = former ?? { id: freshId, companyId: run.companyId, createdAt: context.at };
     const tool = { ...buildImportedTool(row, identity, context), revision: former?.revision ?? 0 };
@@ -140,42 +154,46 @@ function additionsFor(
   });
 }
 
+/** Gives what an undo needs to know of the write. */
 function saveWrite(
   transaction: Transaction,
   data: CompanyData,
-  { before, tool, cost }: Write,
-  { runId, part, at }: { runId: string; part: number; at: number },
-): void {
+  { before, tool, cost, move }: Write,
+  { at, readsClaims }: { at: number; readsClaims: boolean },
+): WrittenTool {
   const saved = saveTool(transaction, data, { ...tool, importedAt: at });
-  claimCodes(transaction, data, saved, before ? codesOnlyOn(tool, before.tool) : codesOf(tool));
+  const claim = readsClaims ? claimCodes : claimCodesIfFree;
+  claim(transaction, data, saved, before ? codesOnlyOn(tool, before.tool) : codesOf(tool));
   const replacesUndoneTool = !before && tool.revision > 0;
   if (replacesUndoneTool || cost !== (before?.cost ?? NO_COST)) {
     transaction.set(data.toolCosts.doc(tool.id), cost);
   }
-  transaction.set(undoLogOf(data, runId).writtenTools.doc(), {
-    toolId: tool.id,
-    part,
-    before,
-    fingerprint: fingerprintOf(saved, cost),
-  });
+  if (move) transaction.set(recordOf(data, move), transferSchema.encode(move));
+  return { toolId: tool.id, before, fingerprint: fingerprintOf(saved, cost) };
 }
 
 const NOT_STARTED = { toolCount: 0, changedCount: 0, partCount: 0, undo: null };
 
-export const importRows: Handler<"importRows"> = (backend, caller, input) => {
+function importPart(
+  backend: Backend,
+  caller: MemberCaller,
+  input: Call,
+  { readsClaims }: { readsClaims: boolean },
+): Promise<OutputOf<"importRows">> {
   const { runId, fileName } = input;
   const { companyId, userId } = caller;
   const data = companyData(backend.db, companyId);
-  const runDocument = undoLogOf(data, runId).run;
+  const undoLog = undoLogOf(data, runId);
 
   return backend.db.runTransaction(async (transaction) => {
+    const ownerIds = readsClaims ? await readOwnerIds(transaction, data, input) : [];
     const [storedRun, company, companyNames, stored] = await Promise.all([
-      transaction.get(runDocument),
+      transaction.get(undoLog.run),
       readCompany(transaction, data),
       readCompanyNames(transaction, data),
-      readStored(transaction, data, input),
+      readStored(transaction, data, input, ownerIds),
+      requireCurrentPlan(transaction, data, input),
     ]);
-    await requireCurrentPlan(transaction, data, input);
     const at = backend.now();
     const soFar = { ...(storedRun.data() ?? NOT_STARTED), id: runId, companyId, fileName, at };
     if (soFar.undo)
@@ -184,14 +202,15 @@ export const importRows: Handler<"importRows"> = (backend, caller, input) => {
     const rows = input.rows.map(({ tool }) => tool);
     const names = namesFor(rows, companyNames, caller, () => data.projects.doc().id);
     const context = { names, byMemberId: userId, at, today: dayIn(company.timeZone, at) };
-    const { newRows, updates, skipped } = sortRows(input, stored, context);
+    const { newRows, updates, skipped } = sortRows(input, stored, soFar, context);
     const additions = additionsFor(newRows, stored, soFar, context);
     const writes = [...additions, ...updates];
     if (writes.length === 0) return { run: soFar, skipped };
 
     const active = countActive(additions.map(({ tool }) => tool)) + input.placesNeededLater;
-    if (active > 0 || additions.length > 0) {
-      await requireRoomForTools(transaction, data, { active, stored: additions.length });
+    const neverStored = additions.filter(({ tool }) => tool.revision === 0);
+    if (company.toolLimit !== null && active + neverStored.length > 0) {
+      await requireRoomForTools(transaction, data, { active, stored: neverStored.length });
     }
     const droppedCodes = await findDroppedCodes(
       transaction,
@@ -207,9 +226,11 @@ export const importRows: Handler<"importRows"> = (backend, caller, input) => {
       partCount: soFar.partCount + 1,
     };
     releaseCodes(transaction, data, droppedCodes);
-    for (const write of writes)
-      saveWrite(transaction, data, write, { runId, part: run.partCount, at });
-    transaction.set(runDocument, run);
+    const written = writes.map((write) => saveWrite(transaction, data, write, { at, readsClaims }));
+    for (const page of logPagesOf(run.partCount, written)) {
+      transaction.set(undoLog.writtenTools.doc(), page);
+    }
+    transaction.set(undoLog.run, run);
     logActivity(transaction, data, runId, {
       ...doneBy(userId, null, at),
       kind: "import",
@@ -220,4 +241,11 @@ export const importRows: Handler<"importRows"> = (backend, caller, input) => {
     });
     return { run, skipped };
   });
-};
+}
+
+/** The app has checked the codes against its mirror, so they are looked up only if one was taken since. */
+export const importRows: Handler<"importRows"> = (backend, caller, input) =>
+  importPart(backend, caller, input, { readsClaims: false }).catch((error: unknown) => {
+    if (!alreadyExistsSchema.safeParse(error).success) throw error;
+    return importPart(backend, caller, input, { readsClaims: true });
+  });

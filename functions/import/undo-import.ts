@@ -10,7 +10,7 @@ import { NO_COST } from "@/domain/tools/cost";
 import { countActive, type Tool } from "@/domain/tools/tool";
 import type { Handler } from "@/functions/api/handler";
 import { type CompanyData, companyData, readableIn, readByIds } from "@/functions/collections";
-import { recordsOf } from "@/functions/records/records";
+import { recordOf, recordsOf } from "@/functions/records/records";
 import { doneBy, logActivity } from "@/functions/shared/activity";
 import {
   claimCodes,
@@ -111,6 +111,9 @@ function reverse(
   });
   claimCodes(transaction, data, saved, codesOnlyOn(saved, tool));
   transaction.set(data.toolCosts.doc(tool.id), before.cost);
+  if (tool.lastTransfer && tool.lastTransfer.id !== before.tool.lastTransfer?.id) {
+    transaction.delete(recordOf(data, { kind: "transfer", id: tool.lastTransfer.id }));
+  }
 }
 
 async function undoPart(
@@ -119,10 +122,11 @@ async function undoPart(
   { runId, part, at }: { runId: string; part: number; at: number },
   soFar: UndoTally,
 ): Promise<UndoTally> {
-  const written = await transaction.get(
+  const pages = await transaction.get(
     undoLogOf(data, runId).writtenTools.where("part", "==", part),
   );
-  const untouched = await readUntouched(transaction, data, readableIn(written));
+  const written = readableIn(pages).flatMap(({ tools }) => tools);
+  const untouched = await readUntouched(transaction, data, written);
   const reversals = await readPossible(transaction, data, untouched);
   const droppedCodes = await findDroppedCodes(
     transaction,
@@ -132,13 +136,13 @@ async function undoPart(
 
   releaseCodes(transaction, data, droppedCodes);
   for (const reversal of reversals) reverse(transaction, data, reversal, at);
-  for (const { ref } of written.docs) transaction.delete(ref);
+  for (const { ref } of pages.docs) transaction.delete(ref);
   const removedCount = reversals.filter(({ before }) => !before).length;
   return {
     ...soFar,
     removedCount: soFar.removedCount + removedCount,
     revertedCount: soFar.revertedCount + reversals.length - removedCount,
-    sparedCount: soFar.sparedCount + written.size - reversals.length,
+    sparedCount: soFar.sparedCount + written.length - reversals.length,
   };
 }
 

@@ -2,7 +2,6 @@ import type { CollectionReference, DocumentReference } from "firebase-admin/fire
 import { z } from "zod";
 
 import { type ImportRun, importRunSchema } from "@/domain/import/import-run";
-import { compareText } from "@/domain/records/ordering";
 import { toolCostSchema } from "@/domain/tools/cost";
 import { toolSchema } from "@/domain/tools/tool";
 import { type CompanyData, typed } from "@/functions/collections";
@@ -12,13 +11,15 @@ import { hashOf } from "@/functions/shared/hash";
 
 const writtenToolSchema = z.object({
   toolId: z.string(),
-  part: z.number(),
   /** Null for a tool that the import added. */
   before: z.object({ tool: toolSchema, cost: toolCostSchema }).nullable(),
   /** Of the tool and its cost, as the import left them. */
   fingerprint: z.string(),
 });
 export type WrittenTool = z.infer<typeof writtenToolSchema>;
+
+const logPageSchema = z.object({ part: z.number(), tools: z.array(writtenToolSchema) });
+type LogPage = z.infer<typeof logPageSchema>;
 
 export const NAME_LISTS = ["people", "projects", "categories"] as const;
 
@@ -30,7 +31,7 @@ const addedNameSchema = z.object({
 
 interface UndoLog {
   run: DocumentReference<ImportRun>;
-  writtenTools: CollectionReference<WrittenTool>;
+  writtenTools: CollectionReference<LogPage>;
   addedNames: CollectionReference<z.infer<typeof addedNameSchema>>;
 }
 
@@ -38,15 +39,24 @@ export function undoLogOf(data: CompanyData, runId: string): UndoLog {
   const run = typed(data.company.collection("imports"), importRunSchema).doc(runId);
   return {
     run,
-    writtenTools: typed(run.collection("writtenTools"), writtenToolSchema),
+    writtenTools: typed(run.collection("writtenTools"), logPageSchema),
     addedNames: typed(run.collection("addedNames"), addedNameSchema),
   };
+}
+
+/** Added tools share one document. Whole copies of updated ones would not fit, so each has its own. */
+export function logPagesOf(part: number, written: readonly WrittenTool[]): LogPage[] {
+  const added = written.filter(({ before }) => !before);
+  const updated = written.filter(({ before }) => before);
+  return [added, ...updated.map((each) => [each])].map((tools) => ({ part, tools }));
 }
 
 /** Firestore keeps a map's keys in no set order. */
 function withSortedKeys(_key: string, value: unknown): unknown {
   if (typeof value !== "object" || value === null || Array.isArray(value)) return value;
-  return Object.fromEntries(Object.entries(value).sort(([a], [b]) => compareText(a, b)));
+  const sorted: Record<string, unknown> = {};
+  for (const key of Object.keys(value).sort()) sorted[key] = Reflect.get(value, key);
+  return sorted;
 }
 
 /**

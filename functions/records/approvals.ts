@@ -16,6 +16,7 @@ import type { Tool } from "@/domain/tools/tool";
 import type { Handler } from "@/functions/api/handler";
 import type { Backend } from "@/functions/backend";
 import { companyData, type CompanyData } from "@/functions/collections";
+import { dropOvertakenMoves } from "@/functions/import/overtaken-moves";
 import { holderDocument, survivorFor } from "@/functions/shared/holders";
 import { readTool, saveTool } from "@/functions/shared/tools";
 
@@ -93,6 +94,7 @@ function answerRequest(
 
     const transfer = await withSurvivingHolders(transaction, data, request, before);
     const after = state === "applied" ? applyTransfer(before, transfer) : before;
+    await dropOvertakenMoves(transaction, data, before, after);
     const tool = after === before ? before : saveTool(transaction, data, after);
     const stated = state === "applied" ? withAmountStated(transfer, before) : transfer;
     const record = { ...stated, ...answer, decidedBy: userId, toolRevision: tool.revision };

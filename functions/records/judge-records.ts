@@ -34,6 +34,7 @@ import {
   unlessUnreadable,
 } from "@/functions/collections";
 import { finishMergesOf } from "@/functions/company/merge-holders";
+import { dropOvertakenMoves } from "@/functions/import/overtaken-moves";
 import { activityRow } from "@/functions/shared/activity";
 import { bringBackHolders, bringBackTool } from "@/functions/shared/bring-back";
 import { claimCodes, claimDocument } from "@/functions/shared/code-claims";
@@ -148,6 +149,7 @@ async function judgeOne(
     const after = applyRecord(tool, record, log);
     record = withAmountStated(record, tool);
     claimCodes(writer, data, after, codesOnlyOn(after, tool));
+    await dropOvertakenMoves(writer, data, tool, after);
     if (after !== tool) tool = saveTool(writer, data, after);
   }
   const verdict = { ...decision, reason: null, decidedBy: null, toolRevision: tool?.revision ?? 0 };

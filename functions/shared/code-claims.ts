@@ -1,26 +1,22 @@
 import type { DocumentReference, Transaction } from "firebase-admin/firestore";
-import { z } from "zod";
 
 import { AppError } from "@/domain/app-error";
 import { claimOf, codesOf, codesOnlyOn, type ToolCode } from "@/domain/tools/codes";
 import { alreadyOn, asCodeOwner } from "@/domain/tools/taken-code";
 import type { Tool } from "@/domain/tools/tool";
-import { type CompanyData, typed } from "@/functions/collections";
+import type { CodeClaim, CompanyData } from "@/functions/collections";
 
 import { hashOf } from "./hash";
 import { readTool } from "./tools";
 import type { Writer } from "./writer";
-
-const claimSchema = z.object({ companyId: z.string(), toolId: z.string() });
-type Claim = z.infer<typeof claimSchema>;
 
 export interface TakenCode extends ToolCode {
   toolId: string;
 }
 
 /** `claim` is a code as `claimOf` writes it. */
-export function claimDocument(data: CompanyData, claim: string): DocumentReference<Claim> {
-  return typed(data.company.collection("codes"), claimSchema).doc(hashOf(claim));
+export function claimDocument(data: CompanyData, claim: string): DocumentReference<CodeClaim> {
+  return data.codes.doc(hashOf(claim));
 }
 
 /** Those of the codes that some tool already has, in one round trip. */
@@ -76,6 +72,18 @@ export function claimCodes(
 ): void {
   for (const code of codes) {
     writer.set(claimDocument(data, claimOf(code)), { companyId: tool.companyId, toolId: tool.id });
+  }
+}
+
+/** For codes that have not been looked up. If one is taken, the commit fails as ALREADY_EXISTS. */
+export function claimCodesIfFree(
+  transaction: Transaction,
+  data: CompanyData,
+  { companyId, id: toolId }: Tool,
+  codes: readonly ToolCode[],
+): void {
+  for (const code of codes) {
+    transaction.create(claimDocument(data, claimOf(code)), { companyId, toolId });
   }
 }
 

@@ -2,6 +2,7 @@ import type { Transaction } from "firebase-admin/firestore";
 
 import { AppError } from "@/domain/app-error";
 import { t } from "@/domain/language/words";
+import { withFormerIdentity } from "@/domain/tools/identity";
 import type { Tool } from "@/domain/tools/tool";
 import {
   applyChange,
@@ -102,7 +103,7 @@ export const changeTools: Handler<"changeTools"> = (backend, caller, input) => {
     const tools: Tool[] = [];
     const shares: Share[] = [];
     for (const { before, after } of changed) {
-      const tool = saveTool(transaction, data, after);
+      const tool = saveTool(transaction, data, withFormerIdentity(before, after));
       const row = feedRowOf(change, before, doneBy(caller.userId, tool.id, at), categoryNames);
       const share = shareOf(row, tool.id, input.batchId);
       if (share) shares.push(share);

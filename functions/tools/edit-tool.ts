@@ -2,6 +2,7 @@ import { AppError } from "@/domain/app-error";
 import { mayChange } from "@/domain/company/permissions";
 import { t } from "@/domain/language/words";
 import { codesOnlyOn } from "@/domain/tools/codes";
+import { withFormerIdentity } from "@/domain/tools/identity";
 import { mergeEdit } from "@/domain/tools/merge-edit";
 import type { Tool } from "@/domain/tools/tool";
 import { applyEdit, describeEdit } from "@/domain/tools/tool-edit";
@@ -51,7 +52,8 @@ export const editTool: Handler<"editTool"> = (backend, caller, { toolId, changes
     });
     if (changed.length === 0) return { tool: before };
 
-    const tool = saveTool(transaction, data, withPhotoTimes(before, after, backend.now()));
+    const edited = withFormerIdentity(before, withPhotoTimes(before, after, backend.now()));
+    const tool = saveTool(transaction, data, edited);
     claimCodes(transaction, data, tool, newCodes);
     releaseCodes(transaction, data, droppedCodes);
     logActivity(transaction, data, revisionIdOf(tool), {

@@ -16,12 +16,12 @@ const TODAY = "2027-01-04";
 export const anInventory = ({ tools = [], ...fields } = {}) =>
   withTools({ ...EMPTY_MIRROR, sameAs: new Map(), costs: new Map(), ...fields }, tools);
 
-export const planOf = (file, inventory = anInventory()) =>
-  planImport(previewOf(file, inventory).tools, inventory, TODAY);
+export const planOf = (file, inventory = anInventory(), choices = {}) =>
+  planImport(previewOf(file, inventory, choices).tools, inventory, TODAY, choices);
 
 /** The inventory after the file is imported by the server's rules, but with no server. */
-export function afterImport(file, inventory = anInventory()) {
-  const { rows } = planOf(file, inventory);
+export function afterImport(file, inventory = anInventory(), choices = {}) {
+  const { rows } = planOf(file, inventory, choices);
   const owner = { companyId: "acme", userId: "olga" };
   const names = namesFor(
     rows.map(({ tool }) => tool),
@@ -38,7 +38,7 @@ export function afterImport(file, inventory = anInventory()) {
       ? applyRow(inventory.toolsById.get(id), row, context)
       : buildImportedTool(row, { id, companyId: "acme", createdAt: context.at }, context);
     costs.set(id, applyCost(costs.get(id) ?? NO_COST, row));
-    return { ...tool, revision: tool.revision + 1 };
+    return { ...tool, importedAt: context.at, revision: tool.revision + 1 };
   });
   const { people, projects, categories } = names;
   return withTools({ ...inventory, people, projects, categories, costs }, tools);

@@ -20,6 +20,16 @@ describe("signing out", () => {
     expect(phone.disk.find(/mirror/)).toEqual([]);
   });
 
+  test("removes a list that was being imported, which may hold costs", async () => {
+    const { phone } = await withUnsentWork();
+    await phone.workspace.keptImport.keepFile({ id: "list", name: "tools.csv", tables: [] });
+    const kept = phone.disk.find(/tables\.json/);
+
+    await phone.signOut();
+
+    expect([kept.length, phone.disk.find(/tables\.json/)]).toEqual([1, []]);
+  });
+
   test("keeps unsent work until the same user is back", async () => {
     const { phone, ana, stored } = await withUnsentWork();
     await phone.signOut();

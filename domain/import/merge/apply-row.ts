@@ -15,9 +15,16 @@ import { amountAt, balancesOf } from "@/domain/stock/amounts";
 import { sumOf } from "@/domain/stock/stock";
 import { type Report, reportOf } from "@/domain/tools/condition";
 import type { ToolCost } from "@/domain/tools/cost";
+import { IDENTITY_FIELDS } from "@/domain/tools/identity";
 import { buildTool } from "@/domain/tools/new-tool";
 import { brokenReportOf } from "@/domain/tools/problems";
-import { holderOf, type Tool, withCondition, withStatus } from "@/domain/tools/tool";
+import {
+  holderOf,
+  type Tool,
+  type ToolIdentity,
+  withCondition,
+  withStatus,
+} from "@/domain/tools/tool";
 
 import type { Names } from "./names";
 
@@ -51,23 +58,40 @@ function isByMember(report: Report | null): boolean {
   return report !== null && report.recordId !== FROM_SHEET;
 }
 
-const withDetails: Step = (tool, row, { names }) =>
-  withFields(tool, {
-    name: row.name,
-    nameLower: row.name.toLowerCase(),
+/**
+ * The row's name, brand, model and codes, where they are new to the tool. A value that an edit has
+ * replaced is old news, except in our export, whose rows are edits themselves.
+ */
+export function newIdentityIn(row: ImportedTool, tool: Tool): Partial<ToolIdentity> {
+  const known = row.id ? [tool] : [tool, ...(tool.formerly ?? [])];
+  const news: Partial<ToolIdentity> = {};
+  for (const field of IDENTITY_FIELDS) {
+    const value = row[field];
+    if (value !== null && known.every((each) => each[field] !== value)) news[field] = value;
+  }
+  return news;
+}
+
+const withDetails: Step = (tool, row, { names }) => {
+  const news = newIdentityIn(row, tool);
+  return withFields(tool, {
+    ...news,
+    ...(news.name && { nameLower: news.name.toLowerCase() }),
+    ...(tool.formerly && { formerly: tool.formerly.map((each) => ({ ...each, ...news })) }),
     categoryId: names.categoryIdOf(row.category) ?? tool.categoryId,
     description: row.description || tool.description,
-    brand: row.brand ?? tool.brand,
-    model: row.model ?? tool.model,
-    serialNumber: row.serialNumber ?? tool.serialNumber,
-    internalNumber: row.internalNumber ?? tool.internalNumber,
-    tagCode: row.tagCode ?? tool.tagCode,
   });
+};
+
+function wasMovedByMember({ lastTransfer }: Tool): boolean {
+  return lastTransfer !== null && !lastTransfer.isImported;
+}
 
 /** Whether a member has handed it over, searched for it in vain, or changed its amount. */
-export function isTrackedByCrew({ lastTransfer, condition, stock }: Tool): boolean {
+export function isTrackedByCrew(tool: Tool): boolean {
+  const { condition, stock } = tool;
   return (
-    lastTransfer !== null ||
+    wasMovedByMember(tool) ||
     Object.values(condition.notFound ?? {}).some(isByMember) ||
     (stock !== null && stock.recentChangeIds.length > 0)
   );
@@ -96,8 +120,16 @@ const withHolder: Step = (tool, row, { names }) => {
   });
 };
 
-/** An item's rows give all of its amounts. A lone amount with no holder gives only its total. */
-function withAmounts(tool: Tool, { amounts }: ImportedStock, { names, at }: ImportContext): Tool {
+/**
+ * An item's rows give all of its amounts, unless one of them was left out. A lone amount with no
+ * holder gives only its total.
+ */
+function withAmounts(
+  tool: Tool,
+  amounts: ImportedStock["amounts"],
+  { hasRowsLeftOut }: ImportedTool,
+  { names, at }: ImportContext,
+): Tool {
   const stated = amounts.map(({ holder, amount }) => ({ holder: names.holderFor(holder), amount }));
   const addsToGoneHolder = stated.some(
     ({ holder, amount }) => amount > amountAt(tool, holder) && !mayGoTo(holder, tool, names),
@@ -105,20 +137,20 @@ function withAmounts(tool: Tool, { amounts }: ImportedStock, { names, at }: Impo
   if (addsToGoneHolder) return tool;
 
   const [first] = stated;
-  if (stated.length === 1 && first?.holder.type === "none") {
+  if (stated.length === 1 && first?.holder.type === "none" && !hasRowsLeftOut) {
     const gap = sumOf([first.amount, -(tool.stock?.amount ?? 0)]);
     return gap === 0 ? tool : addAt(tool, holderOf(tool), gap, at);
   }
 
-  return [...stated, ...balancesOf(tool)].reduce((item, { holder }) => {
+  return [...stated, ...(hasRowsLeftOut ? [] : balancesOf(tool))].reduce((item, { holder }) => {
     const here = stated.filter((each) => isSameHolder(each.holder, holder));
     const gap = sumOf([...here.map(({ amount }) => amount), -amountAt(item, holder)]);
     return gap === 0 ? item : addAt(item, holder, gap, at);
   }, tool);
 }
 
-const withStock: Step = (tool, { stock: stated }, context) => {
-  if (!stated || (!tool.stock && isTrackedByCrew(tool))) return tool;
+/** Only a new item takes `comesBack` from its row, since a sheet can only hint at it. */
+function withStockDetails(tool: Tool, stated: ImportedStock): Tool {
   const before = tool.stock ?? {
     amount: 0,
     unit: t("pcs"),
@@ -130,10 +162,15 @@ const withStock: Step = (tool, { stock: stated }, context) => {
     ...before,
     unit: stated.unit ?? before.unit,
     reorderLevel: stated.reorderLevel ?? before.reorderLevel,
-    comesBack: stated.comesBack ?? before.comesBack,
   };
-  const item = withFields(tool, { stock });
-  return isTrackedByCrew(tool) ? item : withAmounts(item, stated, context);
+  return withFields(tool, { stock });
+}
+
+const withStock: Step = (tool, row, context) => {
+  const { stock: stated, isOnePiece, holder } = row;
+  if (isTrackedByCrew(tool)) return stated && tool.stock ? withStockDetails(tool, stated) : tool;
+  if (stated) return withAmounts(withStockDetails(tool, stated), stated.amounts, row, context);
+  return tool.stock && isOnePiece ? withAmounts(tool, [{ holder, amount: 1 }], row, context) : tool;
 };
 
 function sheetReport(
@@ -166,9 +203,9 @@ const withMissing: Step = (tool, row, context) => {
 
 /** A sheet's repair dates from when the tool was added, which tells it from one that a member logged. */
 const withRepair: Step = (tool, { status }) => {
-  const { inServiceSince, createdAt, condition, lastTransfer } = tool;
+  const { inServiceSince, createdAt, condition } = tool;
   const wasLogged = inServiceSince !== null && inServiceSince !== createdAt;
-  if (!status || wasLogged || condition.seen || lastTransfer) return tool;
+  if (!status || wasLogged || condition.seen || wasMovedByMember(tool)) return tool;
   return withFields(tool, { inServiceSince: status.isInService ? createdAt : null });
 };
 

@@ -2,6 +2,7 @@ import type { ImportedTool } from "@/domain/import/imported-tool";
 import { compareText } from "@/domain/records/ordering";
 import { claimOf, CODE_FIELDS, codesOf, normalizeCode } from "@/domain/tools/codes";
 import { NO_COST, type ToolCost } from "@/domain/tools/cost";
+import { IDENTITY_FIELDS } from "@/domain/tools/identity";
 import type { Tool } from "@/domain/tools/tool";
 
 import { applyCost, changesNothing, type ImportContext, isTrackedByCrew } from "./apply-row";
@@ -66,10 +67,13 @@ function isAnotherTool(row: ImportedTool, tool: Tool): boolean {
   );
 }
 
-/** Rows that share a code with a tool are paired by now, so two codes of one kind are two tools. */
 function couldBeNamesake(row: ImportedTool, tool: Tool): boolean {
-  if (CODE_FIELDS.some((field) => row[field] && tool[field])) return false;
-  return !differ(row.brand, tool.brand) && !differ(row.model, tool.model);
+  return !IDENTITY_FIELDS.some((field) => differ(row[field], tool[field]));
+}
+
+/** The tool as it is, and as it was before each edit, which is how a sheet may still have it. */
+function versionsOf(tool: Tool): Tool[] {
+  return [tool, ...(tool.formerly ?? []).map((identity) => ({ ...tool, ...identity }))];
 }
 
 /** An imported tool's id ends in its row's number. */
@@ -98,24 +102,28 @@ export function matchRows(
   context: ImportContext,
 ): Map<ImportedTool, Tool> {
   const matches = new Map<ImportedTool, Tool>();
+  if (tools.length === 0) return matches;
   const free = new Map(tools.map((tool) => [tool.id, tool]));
   const costOf = ({ id }: Tool): ToolCost => costs.get(id) ?? NO_COST;
   const unmatched = (): ImportedTool[] => rows.filter((row) => !matches.has(row));
   const isUnchanged = (row: ImportedTool, tool: Tool): boolean =>
     applyCost(costOf(tool), row) === costOf(tool) && changesNothing(tool, row, context);
 
-  function pair(row: ImportedTool, tool: Tool | undefined): void {
-    if (tool && free.delete(tool.id)) matches.set(row, tool);
+  function pair(row: ImportedTool, id: string | null | undefined): void {
+    const tool = free.get(id ?? "");
+    if (!tool) return;
+    free.delete(tool.id);
+    matches.set(row, tool);
   }
 
-  for (const row of rows) pair(row, free.get(row.id ?? ""));
+  for (const row of rows) pair(row, row.id);
 
   const owners = codeOwnersAmong(tools);
   for (const row of unmatched()) {
     const sharingCode = codesOf(row).flatMap((code) => owners.get(claimOf(code)) ?? []);
     pair(
       row,
-      sharingCode.find((tool) => !isAnotherTool(row, tool)),
+      sharingCode.find((tool) => versionsOf(tool).some((each) => !isAnotherTool(row, each)))?.id,
     );
   }
 
@@ -127,6 +135,7 @@ export function matchRows(
     }));
   const namesLeft = new Set(rowsLeft.map(({ traits }) => traits.name));
   const toolsLeft = [...free.values()]
+    .flatMap(versionsOf)
     .filter(({ name }) => namesLeft.has(plain(name)))
     .sort(inOrderAdded)
     // Where the crew has taken a tool says nothing about which row it came from.
@@ -143,12 +152,13 @@ export function matchRows(
     for (const candidate of rowsLeft.filter(({ thing }) => !matches.has(thing))) {
       const row = candidate.thing;
       const group = groups.get(keyOf(by, candidate)) ?? [];
+      const fits = (tool: Tool): boolean => free.has(tool.id) && couldBeNamesake(row, tool);
       const position = onlyUnchanged
         ? group
             .slice(0, MOST_NAMESAKES_TRIED)
-            .findIndex((tool) => couldBeNamesake(row, tool) && isUnchanged(row, tool))
-        : group.findIndex((tool) => couldBeNamesake(row, tool));
-      if (position !== -1) pair(row, group.splice(position, 1)[0]);
+            .findIndex((tool) => fits(tool) && isUnchanged(row, tool))
+        : group.findIndex(fits);
+      if (position !== -1) pair(row, group.splice(position, 1)[0]?.id);
     }
   }
   return matches;

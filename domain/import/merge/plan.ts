@@ -1,14 +1,15 @@
 import { DEFAULT_CURRENCY } from "@/domain/company/currency";
+import { type Choices, NO_CHOICES } from "@/domain/import/choices";
 import type { ImportedTool } from "@/domain/import/imported-tool";
 import type { RowError } from "@/domain/import/sheet";
 import { startOf } from "@/domain/language/dates";
 import type { Mirror } from "@/domain/mirror/mirror";
-import { claimOf, codesOf, codesOnlyOn } from "@/domain/tools/codes";
+import { claimOf, codesOf, codesOnlyOn, type ToolCode } from "@/domain/tools/codes";
 import { NO_COST, type ToolCost } from "@/domain/tools/cost";
 import { alreadyOn, asCodeOwner } from "@/domain/tools/taken-code";
 import type { Tool } from "@/domain/tools/tool";
 
-import { applyCost, applyRow, type ImportContext } from "./apply-row";
+import { applyCost, applyRow, type ImportContext, newIdentityIn } from "./apply-row";
 import { type CellChange, changesBetween } from "./changes";
 import { codeOwnersAmong, type Inventory, matchRows } from "./match-rows";
 import { type CompanyNames, namesFor } from "./names";
@@ -18,7 +19,7 @@ export type RowMark = "new" | "changed" | "same";
 export interface PlannedRow {
   tool: ImportedTool;
   mark: RowMark;
-  /** The company's tool that the row stands for. Null for a new one. */
+  /** The tool that the row stands for. A new row has one only if an undo removed it. */
   toolId: string | null;
   changes: CellChange[];
 }
@@ -33,16 +34,25 @@ export interface ImportPlan {
 }
 
 /** `own` is the tool that the row stands for, and `owners` is by the `claimOf` of each code. */
+function takenCodesOf(
+  row: ImportedTool,
+  own: Tool | undefined,
+  owners: ReadonlyMap<string, Tool>,
+): { code: ToolCode; owner: Tool }[] {
+  const codes = own ? codesOnlyOn({ ...own, ...newIdentityIn(row, own) }, own) : codesOf(row);
+  return codes.flatMap((code) => {
+    const owner = owners.get(claimOf(code));
+    return owner ? { code, owner } : [];
+  });
+}
+
 export function takenCodeError(
   row: ImportedTool,
   own: Tool | undefined,
   owners: ReadonlyMap<string, Tool>,
 ): RowError | null {
-  for (const code of own ? codesOnlyOn(row, own) : codesOf(row)) {
-    const owner = owners.get(claimOf(code));
-    if (owner) return { row: row.row, message: alreadyOn(code, asCodeOwner(owner)) };
-  }
-  return null;
+  const [taken] = takenCodesOf(row, own, owners);
+  return taken ? { row: row.row, message: alreadyOn(taken.code, asCodeOwner(taken.owner)) } : null;
 }
 
 function planUpdate(
@@ -71,14 +81,35 @@ function trialContext(
   return { names, byMemberId: "", at: startOf(today), today };
 }
 
-export function planImport(
+function withoutTakenCodes(
   rows: readonly ImportedTool[],
-  inventory: Inventory & CompanyNames & Pick<Mirror, "company">,
+  inventory: Inventory,
+  context: ImportContext,
+): ImportedTool[] {
+  const matches = matchRows(rows, inventory, context);
+  const owners = codeOwnersAmong(inventory.tools);
+  return rows.map((row) => {
+    const mended = { ...row };
+    for (const { code } of takenCodesOf(row, matches.get(row), owners)) mended[code.field] = null;
+    return mended;
+  });
+}
+
+export function planImport(
+  given: readonly ImportedTool[],
+  inventory: Inventory & CompanyNames & Pick<Mirror, "company" | "undoneTools">,
   today: string,
+  { dropsRepeatedCodes }: Pick<Choices, "dropsRepeatedCodes"> = NO_CHOICES,
 ): ImportPlan {
-  const context = trialContext(rows, inventory, today);
+  const context = trialContext(given, inventory, today);
+  const rows = dropsRepeatedCodes ? withoutTakenCodes(given, inventory, context) : given;
   const currency = inventory.company?.currency ?? DEFAULT_CURRENCY;
   const matches = matchRows(rows, inventory, context);
+  const formerTools = matchRows(
+    rows.filter((row) => !matches.has(row)),
+    { ...inventory, tools: [...inventory.undoneTools.values()] },
+    context,
+  );
   const owners = codeOwnersAmong(inventory.tools);
   const lastImportAt = inventory.tools.reduce(
     (last, { importedAt = 0 }) => Math.max(last, importedAt),
@@ -95,7 +126,8 @@ export function planImport(
         planUpdate(row, tool, inventory.costs.get(tool.id) ?? NO_COST, context, currency),
       );
     } else {
-      plan.rows.push({ tool: row, mark: "new", toolId: null, changes: [] });
+      const toolId = formerTools.get(row)?.id ?? null;
+      plan.rows.push({ tool: row, mark: "new", toolId, changes: [] });
     }
   }
   return plan;

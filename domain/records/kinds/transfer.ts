@@ -168,7 +168,8 @@ function routeFields(
 
 /** Whether the tool got its present holder after this event, by a transfer or when it was added. */
 export function hasMovedSince(tool: Tool, event: PlaceInTime): boolean {
-  if (tool.lastTransfer) return oldestFirst(event, tool.lastTransfer) < 0;
+  const { lastTransfer } = tool;
+  if (lastTransfer && !lastTransfer.isImported) return oldestFirst(event, lastTransfer) < 0;
   return tool.holderType !== "none" && event.orderedAt < tool.createdAt;
 }
 

@@ -5,6 +5,7 @@ import { importRunSchema } from "@/domain/import/import-run";
 import { byId, withTools } from "@/domain/mirror/mirror";
 import { applyRecord } from "@/domain/records/records";
 import { describeHolders } from "@/domain/stock/amounts";
+import { withFormerIdentity } from "@/domain/tools/identity";
 import { brokenReportOf, isMissing } from "@/domain/tools/problems";
 import { holderOf } from "@/domain/tools/tool";
 import { applyChange } from "@/domain/tools/tool-change";
@@ -144,7 +145,97 @@ describe("matching", () => {
   });
 });
 
+describe("a row whose code is on another tool", () => {
+  const inventory = having(aTool({ serialNumber: "A1", tagCode: "T7" }));
+  const file = "Name,Serial,Barcode\nSaw,B2,T7";
+  const mend = { dropsRepeatedCodes: true };
+
+  test("can come in without that code", () => {
+    expect(planOf(file, inventory, mend)).toMatchObject({
+      rows: [{ mark: "new", tool: { serialNumber: "B2", tagCode: null } }],
+      errors: [],
+    });
+  });
+
+  test("is the same when it is mended a second time", () => {
+    const { rows } = planOf(file, afterImport(file, inventory, mend), mend);
+
+    expect(rows).toMatchObject([{ mark: "same" }]);
+  });
+});
+
+describe("after an edit in the app", () => {
+  function afterEdit(inventory, fields) {
+    const [tool] = inventory.tools;
+    return withTools(inventory, [withFormerIdentity(tool, { ...tool, ...fields, revision: 9 })]);
+  }
+
+  test.each([
+    ["name", "Name\nShovel", { name: "Spade" }],
+    ["name, of a tool with a code", "Name,Serial\nShovel,A1", { name: "Spade" }],
+    ["brand", "Name,Brand\nShovel,Ames", { brand: "Fiskars" }],
+    ["tag", "Name,Barcode\nShovel,T1", { tagCode: "T9" }],
+  ])("to the %s, the same file changes nothing", (_what, file, fields) => {
+    expect(marksOf(file, afterEdit(afterImport(file), fields))).toEqual(["same"]);
+  });
+
+  test("a renamed tool stands for one row, though the sheet has both of its names", () => {
+    const inventory = afterEdit(afterImport("Name\nShovel"), { name: "Spade" });
+
+    expect(marksOf("Name\nShovel\nSpade", inventory).sort()).toEqual(["new", "same"]);
+  });
+
+  test("a renamed tool takes its row's other news, and keeps its name", () => {
+    const inventory = afterEdit(afterImport("Name\nShovel"), { name: "Spade" });
+
+    const { tools } = afterImport("Name,Brand\nShovel,Ames", inventory);
+
+    expect(tools).toMatchObject([{ name: "Spade", brand: "Ames" }]);
+  });
+
+  test("our export can give a tool its old name back", () => {
+    const imported = afterImport("Name\nShovel");
+    const file = inventoryCsv(imported.tools, imported);
+
+    const { tools } = afterImport(file, afterEdit(imported, { name: "Spade" }));
+
+    expect(tools).toMatchObject([{ name: "Shovel" }]);
+  });
+
+  test("a tool that no import wrote is not known by its old name", () => {
+    const inventory = afterEdit(having(aTool({ name: "Shovel" })), { name: "Spade" });
+
+    expect(marksOf("Name\nShovel", inventory)).toEqual(["new"]);
+  });
+});
+
 describe("a second sheet", () => {
+  const CORDS = "Name,Qty,Project\nCord,10,Pier 9\nCord,4,Oak School";
+
+  test("headed Stock leaves an item one that comes back", () => {
+    const { tools } = afterBoth("Name,Qty\nCord,14", "Name,Stock\nCord,12");
+
+    expect(tools).toMatchObject([{ stock: { amount: 12, comesBack: true } }]);
+  });
+
+  test("can bring a counted item down to 1", () => {
+    const { tools } = afterBoth("Name,Qty\nCord,14", "Name,Qty\nCord,1");
+
+    expect(tools).toMatchObject([{ stock: { amount: 1 } }]);
+  });
+
+  test("keeps the amount of a row that is unticked", () => {
+    const { rows } = planOf(CORDS, afterImport(CORDS), { ticks: [[3, false]] });
+
+    expect(rows).toMatchObject([{ mark: "same" }]);
+  });
+
+  test("keeps the amount of a row whose quantity is blank", () => {
+    const { tools } = afterBoth(CORDS, CORDS.replace("4", ""));
+
+    expect(tools.find(({ stock }) => stock).stock.amount).toBe(14);
+  });
+
   test("erases nothing with a blank cell", () => {
     const headings = "Name,Serial,Brand,Category,Project,Cost,Status";
     const inventory = afterImport(`${headings}\nDrill,A1,Hilti,Drills,Pier 9,$229,Broken`);

@@ -156,6 +156,22 @@ test("a code taken since the preview skips that row", async () => {
   expect(skipped).toEqual([{ row: 3, message: "Serial number S-2 is already on Old saw." }]);
 });
 
+test.each([
+  ["editTool", (toolId) => ({ toolId, changes: { name: "Spade" } })],
+  [
+    "changeTools",
+    (toolId) => ({ toolIds: [toolId], batchId: "b", change: { type: "brand", value: "Fiskars" } }),
+  ],
+])("after %s, the same file has nothing to send", async (operation, inputFor) => {
+  const company = await makeCompany(backend);
+  await importFile(backend, company, "Name,Brand\nShovel,Ames");
+  const [{ id }] = await company.list("tools");
+
+  await backend.call(company.admin, operation, inputFor(id));
+
+  expect(await importFile(backend, company, "Name,Brand\nShovel,Ames")).toBeNull();
+});
+
 test("a member removed since the preview leaves the tool unassigned", async () => {
   const company = await makeCompany(backend);
   const gone = await company.addMember({ active: false });
