@@ -28,7 +28,6 @@ import { recordOf } from "@/functions/records/records";
 import { doneBy, logActivity } from "@/functions/shared/activity";
 import {
   claimCodes,
-  claimCodesIfFree,
   findDroppedCodes,
   findTakenCodes,
   releaseCodes,
@@ -36,9 +35,10 @@ import {
 import { readCompany } from "@/functions/shared/company";
 import { requireRoomForTools } from "@/functions/shared/company-limits";
 import { saveTool } from "@/functions/shared/tools";
+import type { Writer } from "@/functions/shared/writer";
 
 import { addNames, readCompanyNames } from "./added-names";
-import { fingerprintOf, logPagesOf, undoLogOf, type WrittenTool } from "./undo-log";
+import { fingerprintOf, logPagesOf, runsOf, undoLogOf, type WrittenTool } from "./undo-log";
 
 type Call = ParsedInputOf<"importRows">;
 
@@ -65,7 +65,11 @@ async function requireCurrentPlan(
   data: CompanyData,
   { lastImportAt }: Call,
 ): Promise<void> {
-  const unseen = data.tools.where("importedAt", ">", new Date(lastImportAt)).limit(1);
+  const since = new Date(lastImportAt);
+  const laterRuns = await transaction.get(runsOf(data).where("at", ">", since).limit(1));
+  if (laterRuns.empty) return;
+  // A later run may have been undone, so its tools decide.
+  const unseen = data.tools.where("importedAt", ">", since).limit(1);
   if (readableIn(await transaction.get(unseen)).length === 0) return;
   throw new AppError(
     "conflict",
@@ -73,25 +77,26 @@ async function requireCurrentPlan(
   );
 }
 
-async function readOwnerIds(
+/** The ids of the tools that may be in the way: those that the rows give, and those that have their codes. */
+async function readRivalIds(
   transaction: Transaction,
   data: CompanyData,
   { rows }: Call,
 ): Promise<string[]> {
   const codes = rows.flatMap(({ tool }) => codesOf(tool));
-  return (await findTakenCodes(transaction, data, codes)).map(({ toolId }) => toolId);
+  const taken = await findTakenCodes(transaction, data, codes);
+  return [...rows.flatMap(({ tool }) => tool.id ?? []), ...taken.map(({ toolId }) => toolId)];
 }
 
 async function readStored(
   transaction: Transaction,
   data: CompanyData,
   { rows }: Call,
-  ownerIds: readonly string[],
+  rivalIds: readonly string[],
 ): Promise<Stored> {
   const matchedIds = rows.flatMap(({ toolId }) => toolId ?? []);
-  const exportedIds = rows.flatMap(({ tool }) => tool.id ?? []);
   const [tools, costs] = await Promise.all([
-    readByIds(transaction, data.tools, [...matchedIds, ...exportedIds, ...ownerIds]),
+    readByIds(transaction, data.tools, [...matchedIds, ...rivalIds]),
     readByIds(transaction, data.toolCosts, matchedIds),
   ]);
   return { tools, costs };
@@ -154,16 +159,28 @@ function additionsFor(
   });
 }
 
+/** The commit fails as ALREADY_EXISTS if a document that this sets is there already. */
+function creatingOnly(transaction: Transaction): Writer {
+  return {
+    set: (document, value) => transaction.create(document, value),
+    update: (document, fields) => transaction.update(document, fields),
+    delete: (document) => transaction.delete(document),
+  };
+}
+
 /** Gives what an undo needs to know of the write. */
 function saveWrite(
   transaction: Transaction,
   data: CompanyData,
   { before, tool, cost, move }: Write,
-  { at, readsClaims }: { at: number; readsClaims: boolean },
+  { at, looksFirst }: { at: number; looksFirst: boolean },
 ): WrittenTool {
-  const saved = saveTool(transaction, data, { ...tool, importedAt: at });
-  const claim = readsClaims ? claimCodes : claimCodesIfFree;
-  claim(transaction, data, saved, before ? codesOnlyOn(tool, before.tool) : codesOf(tool));
+  const ofNew = looksFirst ? transaction : creatingOnly(transaction);
+  const saved = saveTool(tool.revision === 0 ? ofNew : transaction, data, {
+    ...tool,
+    importedAt: at,
+  });
+  claimCodes(ofNew, data, saved, before ? codesOnlyOn(tool, before.tool) : codesOf(tool));
   const replacesUndoneTool = !before && tool.revision > 0;
   if (replacesUndoneTool || cost !== (before?.cost ?? NO_COST)) {
     transaction.set(data.toolCosts.doc(tool.id), cost);
@@ -178,7 +195,7 @@ function importPart(
   backend: Backend,
   caller: MemberCaller,
   input: Call,
-  { readsClaims }: { readsClaims: boolean },
+  { looksFirst }: { looksFirst: boolean },
 ): Promise<OutputOf<"importRows">> {
   const { runId, fileName } = input;
   const { companyId, userId } = caller;
@@ -186,12 +203,12 @@ function importPart(
   const undoLog = undoLogOf(data, runId);
 
   return backend.db.runTransaction(async (transaction) => {
-    const ownerIds = readsClaims ? await readOwnerIds(transaction, data, input) : [];
+    const rivalIds = looksFirst ? await readRivalIds(transaction, data, input) : [];
     const [storedRun, company, companyNames, stored] = await Promise.all([
       transaction.get(undoLog.run),
       readCompany(transaction, data),
       readCompanyNames(transaction, data),
-      readStored(transaction, data, input, ownerIds),
+      readStored(transaction, data, input, rivalIds),
       requireCurrentPlan(transaction, data, input),
     ]);
     const at = backend.now();
@@ -226,7 +243,7 @@ function importPart(
       partCount: soFar.partCount + 1,
     };
     releaseCodes(transaction, data, droppedCodes);
-    const written = writes.map((write) => saveWrite(transaction, data, write, { at, readsClaims }));
+    const written = writes.map((write) => saveWrite(transaction, data, write, { at, looksFirst }));
     for (const page of logPagesOf(run.partCount, written)) {
       transaction.set(undoLog.writtenTools.doc(), page);
     }
@@ -243,9 +260,9 @@ function importPart(
   });
 }
 
-/** The app has checked the codes against its mirror, so they are looked up only if one was taken since. */
+/** The app has checked the ids and codes against its mirror, so they are looked up only if one turns out taken. */
 export const importRows: Handler<"importRows"> = (backend, caller, input) =>
-  importPart(backend, caller, input, { readsClaims: false }).catch((error: unknown) => {
+  importPart(backend, caller, input, { looksFirst: false }).catch((error: unknown) => {
     if (!alreadyExistsSchema.safeParse(error).success) throw error;
-    return importPart(backend, caller, input, { readsClaims: true });
+    return importPart(backend, caller, input, { looksFirst: true });
   });

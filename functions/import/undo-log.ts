@@ -35,8 +35,12 @@ interface UndoLog {
   addedNames: CollectionReference<z.infer<typeof addedNameSchema>>;
 }
 
+export function runsOf(data: CompanyData): CollectionReference<ImportRun> {
+  return typed(data.company.collection("imports"), importRunSchema);
+}
+
 export function undoLogOf(data: CompanyData, runId: string): UndoLog {
-  const run = typed(data.company.collection("imports"), importRunSchema).doc(runId);
+  const run = runsOf(data).doc(runId);
   return {
     run,
     writtenTools: typed(run.collection("writtenTools"), logPageSchema),

@@ -75,18 +75,6 @@ export function claimCodes(
   }
 }
 
-/** For codes that have not been looked up. If one is taken, the commit fails as ALREADY_EXISTS. */
-export function claimCodesIfFree(
-  transaction: Transaction,
-  data: CompanyData,
-  { companyId, id: toolId }: Tool,
-  codes: readonly ToolCode[],
-): void {
-  for (const code of codes) {
-    transaction.create(claimDocument(data, claimOf(code)), { companyId, toolId });
-  }
-}
-
 export function releaseCodes(writer: Writer, data: CompanyData, codes: readonly ToolCode[]): void {
   for (const code of codes) writer.delete(claimDocument(data, claimOf(code)));
 }

@@ -147,6 +147,18 @@ test("a company that is over its limit can still update its tools", async () => 
   expect(run).toMatchObject({ toolCount: 0, changedCount: 1 });
 });
 
+test("a row that was copied in our export is a new tool, and leaves the first alone", async () => {
+  const company = await makeCompany(backend);
+  const { id } = await company.addTool({ name: "Old saw" });
+
+  await sendPlan(backend, company.admin, shovelPlan({ id }));
+
+  expect((await readInventory(company)).tools).toMatchObject([
+    { id, name: "Old saw" },
+    { name: "Shovel" },
+  ]);
+});
+
 test("a code taken since the preview skips that row", async () => {
   const company = await makeCompany(backend);
   await company.addTool({ name: "Old saw", serialNumber: "s-2" });
