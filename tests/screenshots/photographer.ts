@@ -75,6 +75,8 @@ export class Photographer {
   private sessionOf(user: SceneUser) {
     const session = this.sessions.get(user) ?? this.startSession(user);
     this.sessions.set(user, session);
+    // One slow sign-in must not fail every later scene of that user.
+    session.catch(() => this.sessions.delete(user));
     return session;
   }
 
