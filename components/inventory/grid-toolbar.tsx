@@ -39,8 +39,10 @@ export function GridToolbar({
           ? t("{{count}} selected", { count: picked.size, defaultValue_one: "{{count}} selected" })
           : summary}
       </Text>
-      {!picked && children}
-      <Button label={label} variant="link" onPress={() => change(step)} />
+      <View style={styles.links}>
+        {!picked && children}
+        <Button label={label} variant="link" onPress={() => change(step)} />
+      </View>
     </View>
   );
 }
@@ -52,8 +54,9 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "flex-end",
-    columnGap: spacing.md,
+    columnGap: spacing.xs,
     marginVertical: -spacing.md,
   },
+  links: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   summary: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
 });

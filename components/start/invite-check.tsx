@@ -28,7 +28,7 @@ export function InviteCheck({
   return (
     <Card>
       <Text tone="muted">
-        <Text variant="strong">{t("Joining a crew?")}</Text>
+        <Text variant="strong">{t("Joining a crew?")}</Text>{" "}
         {hasOffers ? t("You have an invite waiting.") : noOffer}
       </Text>
       <InlineError message={problem?.message} />

@@ -19,7 +19,7 @@ export const segmentStyles = StyleSheet.create({
   face: {
     flexGrow: 1,
     justifyContent: "center",
-    paddingHorizontal: spacing.xxs,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.button - spacing.xs,
   },
   chosen: { backgroundColor: colors.card, boxShadow: shadows.raised },
