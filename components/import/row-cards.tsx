@@ -25,9 +25,12 @@ export function ReviewRowCard({ item, reviewing }: ReviewRowProps): ReactElement
       <View style={styles.line}>
         <RowTick item={item} reviewing={reviewing} />
         <View style={styles.words}>
-          <Text variant="strong" numberOfLines={2}>
-            {name || rowName}
-          </Text>
+          <View style={styles.title}>
+            <Text variant="strong" numberOfLines={2} style={styles.name}>
+              {name || rowName}
+            </Text>
+            <RowPill item={item} />
+          </View>
           <Text variant="label" tone="muted" numberOfLines={4}>
             {[name && rowName, ...facts].filter(Boolean).join(" · ")}
           </Text>
@@ -36,9 +39,6 @@ export function ReviewRowCard({ item, reviewing }: ReviewRowProps): ReactElement
               {`${FIELD_LABELS[field]()}: ${before || "–"} → ${after || "–"}`}
             </Text>
           ))}
-        </View>
-        <View>
-          <RowPill item={item} />
         </View>
       </View>
       <RowNotes item={item} style={styles.notes} />
@@ -61,6 +61,8 @@ export function SkippedRowCard({ error }: { error: RowError }): ReactElement {
 
 const styles = StyleSheet.create({
   line: { flexDirection: "row", alignItems: "center", paddingRight: spacing.md },
-  words: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.sm },
+  words: { flex: 1, paddingVertical: spacing.md },
+  title: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: spacing.sm },
+  name: { flexGrow: 1, flexShrink: 1 },
   notes: { paddingLeft: touch.target, paddingRight: spacing.md, paddingBottom: spacing.md },
 });

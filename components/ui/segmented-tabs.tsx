@@ -27,6 +27,7 @@ export function SegmentedTabs<Value extends string>({
     <View role="tablist" style={[segmentStyles.track, onDark && styles.darkTrack, style]}>
       {options.map((option) => {
         const selected = option.value === value;
+        const canWrap = option.label.includes(" ");
         return (
           <Touchable
             key={option.value}
@@ -34,7 +35,7 @@ export function SegmentedTabs<Value extends string>({
             aria-label={option.label}
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            style={[segmentStyles.target, styles.shrinking]}
+            style={[segmentStyles.target, canWrap && styles.shrinking]}
           >
             <View style={[segmentStyles.face, selected && segmentStyles.chosen]}>
               <Text

@@ -25,7 +25,7 @@ async function adminAwaitingPhotos() {
 
 export const scenes: Scene[] = [
   { ...feed, name: "feed", steps: waitFor(/ it from /) },
-  { ...feed, name: "open load", steps: (page) => page.getByText("Show the tools").click() },
+  { ...feed, name: "open load", steps: (page) => page.getByText("Show the tools").first().click() },
   { ...feed, name: "awaited photos", as: adminAwaitingPhotos, steps: waitFor("Photo on its way") },
   { ...feed, name: "service only", path: "/activity?kind=service", steps: waitFor(/ logged /) },
   {
