@@ -16,7 +16,7 @@ import {
   shownColumnsOf,
 } from "@/domain/reports/report";
 import { useLayout } from "@/hooks/use-layout";
-import { colors, radius, spacing, touch } from "@/theme";
+import { colors, radius, spacing, TIGHTEST_FONT_SCALE, touch } from "@/theme";
 
 const PHOTO_SIZE = 56;
 const CHEVRON_SIZE = 20;
@@ -142,7 +142,7 @@ function CellText({ cell, position, isTotal, isUnderBar }: CellTextProps): React
   return (
     <View style={isLabelled ? labelledStyle : columnStyle(column, position)}>
       {isLabelled && (
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" maxFontSizeMultiplier={TIGHTEST_FONT_SCALE}>
           {column.heading}
         </Text>
       )}
