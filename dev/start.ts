@@ -12,6 +12,9 @@ import { emulatorLog } from "./stack/emulators";
 import type { InboxMessage } from "./stack/inbox-reader";
 import { runCommand } from "./stack/run-command";
 import { devFunctions } from "./stack/stack";
+import { isListening, waitUntil } from "./stack/wait";
+
+const METRO_TIMEOUT_MS = 5 * 60_000;
 
 async function main(): Promise<void> {
   const { lan, "morning-mail": showsMorningMail } = parseArgs({
@@ -29,8 +32,9 @@ async function main(): Promise<void> {
   const functionsBuild = await context(bundleOptions(devFunctions(stack)));
   await functionsBuild.watch();
   if (showsMorningMail) await stack.sendMorningMailNow();
-  printGuide(stack, lan);
 
+  console.log("Building the app. The first time, that takes a minute or two…");
+  untilAppAnswers(stack).then(() => printGuide(stack, lan), console.error);
   const endedWell = await runMetro(stack, lan);
   await stack.stop();
   process.exit(endedWell ? 0 : 1);
@@ -59,13 +63,23 @@ function runMetro(stack: StackAddresses, lan: boolean): Promise<boolean> {
   });
 }
 
+/** Metro serves the page at once, but builds its script only when that is first asked for. */
+async function untilAppAnswers(stack: StackAddresses): Promise<void> {
+  await waitUntil("Metro is listening", () => isListening(stack.port("app")), METRO_TIMEOUT_MS);
+  const page = await (await fetch(stack.url("app"))).text();
+  const script = /<script src="([^"]+)"/.exec(page)?.[1];
+  const reply = script && (await fetch(new URL(script, stack.url("app"))));
+  if (!reply || !reply.ok) throw new Error("The app could not be built. Metro says why above.");
+  await reply.arrayBuffer();
+}
+
 function printMail({ to, subject, text }: InboxMessage): void {
   console.log(`\nMail to ${to.join(", ")}: ${subject}\n${text.replace(/^/gm, "  | ")}\n`);
 }
 
 function printGuide(stack: StackAddresses, lan: boolean): void {
   const phone = lan
-    ? "scan the QR code below with a phone that has the development build"
+    ? "scan the QR code above with a phone that has the development build"
     : "run `npm run dev -- --lan` (see docs/development.md for the development build)";
   console.log(`
 Toolhand is running. Ctrl-C stops everything.
