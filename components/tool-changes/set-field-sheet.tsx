@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from "react";
 
 import { CategoryPicker } from "@/components/tool/category-picker";
+import { SwitchRow } from "@/components/ui/fields/switch-row";
 import { TextField } from "@/components/ui/fields/text-field";
 import { SegmentedTabs } from "@/components/ui/segmented-tabs";
-import { parseInput } from "@/domain/app-error";
-import { optionalNameField } from "@/domain/fields";
+import { AppError, parseInput } from "@/domain/app-error";
+import { nameField } from "@/domain/fields";
 import { t } from "@/domain/language/words";
 import { nameOrCountOf } from "@/domain/tools/tool";
 import type { ToolChange } from "@/domain/tools/tool-change";
@@ -42,17 +43,22 @@ export function SetFieldSheet(props: ChangeSheetProps): ReactElement {
   const [field, setField] = useState<Field>("category");
   const [category, setCategory] = useState<CategoryChoice>(NO_CATEGORY);
   const [typed, setTyped] = useState("");
-  const clears = field === "category" ? category.type === "none" : typed.trim() === "";
+  const [clears, setClears] = useState(false);
 
   function startOn(next: Field): void {
     setField(next);
     setCategory(NO_CATEGORY);
     setTyped("");
+    setClears(false);
   }
 
   async function readChange(): Promise<ToolChange> {
-    if (field === "category") return { type: field, categoryId: await storeCategory(category) };
-    return { type: field, value: parseInput(optionalNameField, typed) };
+    if (field === "category") {
+      if (clears) return { type: field, categoryId: null };
+      if (category.type === "none") throw new AppError("invalid", t("Pick a category."));
+      return { type: field, categoryId: await storeCategory(category) };
+    }
+    return { type: field, value: clears ? null : parseInput(nameField, typed) };
   }
 
   return (
@@ -72,15 +78,17 @@ export function SetFieldSheet(props: ChangeSheetProps): ReactElement {
         value={field}
         onChange={startOn}
       />
-      {field === "category" ? (
+      {!clears && field === "category" && (
         <CategoryPicker choice={category} onChange={setCategory} />
-      ) : (
+      )}
+      {!clears && field !== "category" && (
         <TextField
           label={field === "brand" ? t("New brand") : t("New model")}
           value={typed}
           onChangeText={setTyped}
         />
       )}
+      <SwitchRow title={t("Leave it empty")} value={clears} onValueChange={setClears} />
     </ChangeSheet>
   );
 }

@@ -38,6 +38,15 @@ test("a selection gets one brand", async () => {
   expect(await company.list("tools")).toMatchObject([{ brand: "Hilti" }, { brand: "Hilti" }]);
 });
 
+test("a selection's category is not cleared by a tap with nothing picked", async () => {
+  await pickTwoAs("admin");
+  await tap("Set category, brand or model");
+
+  await tap("Set the category");
+
+  expect(await screen.findByText("Pick a category.")).toBeOnTheScreen();
+});
+
 test("a field member is offered none of the office's actions", async () => {
   await pickTwoAs("field");
 

@@ -11,7 +11,7 @@ export const scenes: Scene[] = [
     name: "category",
     as,
     path,
-    steps: inOrder(openMenu, press("Set category, brand or model"), see("Clear the category")),
+    steps: inOrder(openMenu, press("Set category, brand or model"), see("Leave it empty")),
   },
   {
     name: "stolen",
