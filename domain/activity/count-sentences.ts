@@ -25,10 +25,11 @@ function describeFinding(finding: Finding): string {
 }
 
 export function countSentenceOf(
-  { where }: CountActivity,
+  { where, byMemberId }: CountActivity & { byMemberId: string },
   by: string,
   directory: Directory,
 ): string {
+  if (where.id === byMemberId) return t("{{by}} counted their own tools", { by });
   const name = holderName(where, directory);
   return isPerson(where)
     ? t("{{by}} counted the tools with {{name}}", { by, name })

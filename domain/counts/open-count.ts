@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { vendorReturnOf } from "@/domain/due/due";
 import type { Directory } from "@/domain/holders/holder";
 import { survivingId } from "@/domain/named";
 import { readingSchema } from "@/domain/queue/clock-error";
@@ -64,8 +65,11 @@ export function timesIn({ started, unknownCodes, ticks }: OpenCount): TickTime[]
   return [started, ...later].sort((a, b) => a.order - b.order);
 }
 
+/** Nobody looks for a rental that has gone back to its vendor, though the office has yet to retire it. */
 export function expectedAt(holder: CountedHolder, tools: readonly Tool[]): Tool[] {
-  return tools.filter((tool) => tool.status !== "retired" && isWith(tool, holder));
+  return tools.filter(
+    (tool) => tool.status !== "retired" && isWith(tool, holder) && !vendorReturnOf(tool),
+  );
 }
 
 /** A transfer that the phone hears of after a tick may still have been made before it. */

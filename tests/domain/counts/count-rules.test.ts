@@ -106,6 +106,17 @@ test.each([
   expect(shown.map(({ name }) => name)).toEqual(names);
 });
 
+test("a count does not look for a rental that has gone back", () => {
+  const rented = aTool({
+    holderType: "project",
+    holderId: "truck",
+    rental: { vendor: "Sunbelt", returnBy: "2027-01-20" },
+    vendorReturn: { at: inChicago("2027-01-19T15:00"), byMemberId: "ana" },
+  });
+
+  expect(expectedAt(TRUCK, [rented])).toEqual([]);
+});
+
 describe("the export of a count", () => {
   const names = {
     company: aCompany(),
@@ -126,6 +137,12 @@ describe("the export of a count", () => {
       expect.stringMatching(/,drill,.*,Ana counted the tools at Truck 4,Seen,/),
       expect.stringMatching(/,cord,.*Counted 3 cords, 1 short/),
     ]);
+  });
+
+  test("does not name someone twice who counts their own tools", () => {
+    const own = { ...row, where: { type: "member", id: "ana" } };
+
+    expect(activityCsv([own], names)).toContain("Ana counted their own tools");
   });
 
   test("has a counted item's gap as a stock change at that place", () => {
