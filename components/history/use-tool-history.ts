@@ -87,11 +87,15 @@ export function useToolHistory(toolId: string): ToolHistory {
   function tabOf(tab: HistoryTab): TabHistory {
     const kinds: RecordKind[] = tab === "transfer" ? ["transfer", "check"] : [tab];
     const hasOlder = (kind: RecordKind): boolean => PARTLY_LOADED.includes(extentOf(kind));
+    const entries = interleave(
+      kinds.map((kind) => ({ entries: entriesOf(kind), hasOlder: hasOlder(kind) })),
+    );
+    // A tab is known to be empty only once the server has answered for each of its kinds.
+    const unfinished: HistoryExtent[] =
+      entries.length === 0 ? ["unknown", ...PARTLY_LOADED] : PARTLY_LOADED;
     return {
-      entries: interleave(
-        kinds.map((kind) => ({ entries: entriesOf(kind), hasOlder: hasOlder(kind) })),
-      ),
-      extent: PARTLY_LOADED.find((extent) => kinds.map(extentOf).includes(extent)) ?? extentOf(tab),
+      entries,
+      extent: unfinished.find((extent) => kinds.map(extentOf).includes(extent)) ?? extentOf(tab),
       showOlder: () => kinds.forEach((kind) => histories.showOlder(toolId, kind)),
     };
   }
