@@ -3,7 +3,7 @@ import { testBackend, times } from "@/tests/support/backend";
 import { aStock } from "@/tests/support/builders";
 import { makeCompany, photoBy } from "@/tests/support/company";
 
-import { choosePhoto, DESKTOP, expect, test } from "./support";
+import { choosePhoto, DESKTOP, expect, signIn, test } from "./support";
 
 const backend = testBackend();
 
@@ -16,17 +16,18 @@ async function aCompanyWith(tools) {
 const ladders = (count) => times(count, (index) => ({ name: `Ladder ${100 + index}` }));
 
 test("the first screen of tiles asks for thumbnails alone, in one signing call", async ({
-  openAppAs,
+  openApp,
 }) => {
   const company = await makeCompany(backend);
   const tools = ladders(40).map((tool) => ({ ...tool, photoKeys: [photoBy(company.admin)] }));
   const thumbnails = tools.map(({ photoKeys }) => thumbnailKeyOf(photoKeys[0]));
-  const page = await openAppAs(company.field);
+  await company.addTools(tools);
+  const page = await openApp();
   const firstCall = page.waitForRequest((request) =>
     /signDownloads/.test(request.postData() ?? ""),
   );
 
-  await company.addTools(tools);
+  await signIn(page, company.field.email);
 
   const { keys } = (await firstCall).postDataJSON().data.input;
   expect(keys).toEqual(expect.arrayContaining(thumbnails.slice(0, 6)));
