@@ -2,7 +2,8 @@ import { z } from "zod";
 
 import { instant } from "@/domain/instant";
 
-export const ROWS_A_CALL = 200;
+/** The longest rows, each with the copy that an undo keeps, then still fit Firestore's 10 MB commit. */
+export const ROWS_A_CALL = 250;
 
 export const undoTallySchema = z.object({
   removedCount: z.number(),

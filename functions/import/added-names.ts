@@ -5,7 +5,7 @@ import { byId } from "@/domain/mirror/mirror";
 import type { Tool } from "@/domain/tools/tool";
 import { type CompanyData, readableIn, updateMirrored } from "@/functions/collections";
 import { recordsOf } from "@/functions/records/records";
-import { requireRoomIn } from "@/functions/shared/company-limits";
+import { requireListToFit } from "@/functions/shared/company-limits";
 import { readCountedItems } from "@/functions/shared/tools";
 
 import { fingerprintOf, NAME_LISTS, undoLogOf } from "./undo-log";
@@ -44,23 +44,28 @@ export async function readCompanyNames(
   return { members, people, projects, categories };
 }
 
-/** Stores those of the new names that the tools ended up with. It reads, then writes. */
-export async function addNames(
+interface NamesToAdd {
+  runId: string;
+  stored: CompanyNames;
+  names: Names;
+  tools: readonly Tool[];
+}
+
+/** Stores those of the new names that the tools ended up with. */
+export function addNames(
   transaction: Transaction,
   data: CompanyData,
-  { runId, names, tools }: { runId: string; names: Names; tools: readonly Tool[] },
-): Promise<void> {
+  { runId, stored, names, tools }: NamesToAdd,
+): void {
   const ids = [...new Set(tools.flatMap(nameIdsOn))].filter((id) => names.newIds.has(id));
   const added = {
     people: ids.flatMap((id) => names.people.get(id) ?? []),
     projects: ids.flatMap((id) => names.projects.get(id) ?? []),
     categories: ids.flatMap((id) => names.categories.get(id) ?? []),
   };
-  await Promise.all([
-    requireRoomIn(transaction, data, "people", added.people.length),
-    requireRoomIn(transaction, data, "projects", added.projects.length),
-    requireRoomIn(transaction, data, "categories", added.categories.length),
-  ]);
+  for (const list of NAME_LISTS) {
+    if (added[list].length > 0) requireListToFit(list, stored[list].size + added[list].length);
+  }
 
   for (const each of added.people) transaction.set(data.people.doc(each.id), each);
   for (const each of added.projects) transaction.set(data.projects.doc(each.id), each);

@@ -5,7 +5,7 @@ import { AppError } from "@/domain/app-error";
 import { t } from "@/domain/language/words";
 
 /** The detector is slow, so it gets this much, from the first byte that is not ASCII. */
-const SAMPLE_BYTES = 32 * 1024;
+const SAMPLE_BYTES = 8 * 1024;
 
 export function decodeFile(bytes: Buffer): string {
   const start = Math.max(

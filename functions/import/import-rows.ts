@@ -234,7 +234,8 @@ function importPart(
       data,
       updates.flatMap(({ before, tool }) => (before ? { before: before.tool, after: tool } : [])),
     );
-    await addNames(transaction, data, { runId, names, tools: writes.map(({ tool }) => tool) });
+    const tools = writes.map(({ tool }) => tool);
+    addNames(transaction, data, { runId, stored: companyNames, names, tools });
 
     const run: ImportRun = {
       ...soFar,

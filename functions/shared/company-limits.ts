@@ -102,6 +102,11 @@ const LIST_LIMITS = {
   },
 };
 
+export function requireListToFit(list: keyof typeof LIST_LIMITS, length: number): void {
+  const { limit, refusal } = LIST_LIMITS[list];
+  if (length > limit) throw new AppError("too-many", refusal());
+}
+
 export async function requireRoomIn(
   transaction: Transaction,
   data: CompanyData,
@@ -109,7 +114,5 @@ export async function requireRoomIn(
   newCount: number,
 ): Promise<void> {
   if (newCount === 0) return;
-  const { limit, refusal } = LIST_LIMITS[list];
-  const count = await countOf(transaction, data[list]);
-  if (count + newCount > limit) throw new AppError("too-many", refusal());
+  requireListToFit(list, (await countOf(transaction, data[list])) + newCount);
 }

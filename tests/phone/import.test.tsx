@@ -112,17 +112,17 @@ test("an import past the free limit leads to Plan, and is still there on coming 
 });
 
 test("an import whose reply was lost goes in once when tried again", async () => {
-  const company = await openImportOf(`Name\n${"Shovel\n".repeat(201)}`, { toolLimit: null });
-  await screen.findByText("201 rows");
+  const company = await openImportOf(`Name\n${"Shovel\n".repeat(251)}`, { toolLimit: null });
+  await screen.findByText("251 rows");
   void network.link.dropReplies({ only: "functions", after: "importRows" });
-  await tap("Import 201 tools");
+  await tap("Import 251 tools");
   await screen.findByText(/server is not answering/);
 
   network.link.restore();
   await tap("Import 1 tool");
 
-  await screen.findByText("201 tools imported");
-  expect(await company.countActiveTools()).toBe(201);
+  await screen.findByText("251 tools imported");
+  expect(await company.countActiveTools()).toBe(251);
 });
 
 test("a file that was imported before has nothing to import", async () => {

@@ -90,9 +90,9 @@ test("an interrupted import is finished without repeating a row", async () => {
 test("an import in several calls leaves one activity row", async () => {
   const company = await makeCompany(backend, { toolLimit: null });
 
-  await importFile(backend, company, aToolList(201));
+  await importFile(backend, company, aToolList(251));
 
-  expect(await company.list("activity")).toMatchObject([{ kind: "import", toolCount: 201 }]);
+  expect(await company.list("activity")).toMatchObject([{ kind: "import", toolCount: 251 }]);
 });
 
 test("the server writes no tool for a row that changes nothing", async () => {
@@ -131,9 +131,9 @@ test("an import that would pass the free limit creates nothing", async () => {
 });
 
 test("an import that would pass the limit in a later call creates nothing", async () => {
-  const company = await makeCompany(backend, { toolLimit: 200 });
+  const company = await makeCompany(backend, { toolLimit: 250 });
 
-  const outcome = await outcomeOf(importFile(backend, company, aToolList(201)));
+  const outcome = await outcomeOf(importFile(backend, company, aToolList(251)));
 
   expect([outcome, await company.list("tools")]).toEqual(["tool-limit", []]);
 });
