@@ -5,6 +5,8 @@ import type { Log } from "./log";
 
 const CLOCK_ERRORS_MS = [0, 0, 8000, 90_000, 3 * 3_600_000, 24 * 3_600_000];
 
+const DROP_AGAIN_MS = 200;
+
 const OUTAGES = {
   disconnects: (phone: Phone) => phone.link.cut(),
   hangs: (phone: Phone) => phone.link.hang(),
@@ -58,8 +60,11 @@ export class Mishaps {
 
   async restartKilledPhones() {
     for (const [memberId, phone] of [...this.phones].filter(([, { app }]) => app.death)) {
-      // Or else the dead run's Firestore would wait for a lost reply, and never shut down.
+      // Or else the dead run's Firestore would wait for a reply that never comes, and never shut down.
+      const dropping = setInterval(() => phone.link.dropConnections(), DROP_AGAIN_MS);
       phone.link.dropConnections();
+      await phone.app.death;
+      clearInterval(dropping);
       this.log.note("restart", memberId);
       await phone.restart();
     }

@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { GrpcStatus } from "firebase-admin/firestore";
+
 import { updateMirrored, usersIn } from "@/functions/collections";
 import { outcomeOf, times } from "@/tests/support/backend";
 import { planOf, readInventory, sendPlan, undoImport } from "@/tests/support/importing";
@@ -7,7 +9,7 @@ import type { Random } from "@/tests/support/random";
 
 import { DUPLICATE_PLACE, type Log } from "./log";
 
-const GRPC_UNKNOWN = 2;
+const EMULATOR_FAULTS = [GrpcStatus.UNKNOWN, GrpcStatus.CANCELLED];
 const TOOLS_AN_IMPORT = 10;
 
 /** The emulator can fail a commit while a phone's listener is being cut off. An admin would try again. */
@@ -15,7 +17,7 @@ async function insist(work, triesLeft = 3) {
   try {
     return await work();
   } catch (error) {
-    if (error.code !== GRPC_UNKNOWN || triesLeft === 0) throw error;
+    if (!EMULATOR_FAULTS.includes(error.code) || triesLeft === 0) throw error;
     return insist(work, triesLeft - 1);
   }
 }
@@ -65,7 +67,8 @@ export class Office {
 
   private async addDuplicate() {
     const name = `${DUPLICATE_PLACE} ${this.counts.merges}`;
-    this.duplicate = await this.site.company.addProject({ name });
+    const id = randomUUID();
+    this.duplicate = await insist(() => this.site.company.addProject({ id, name }));
   }
 
   private async merge() {

@@ -66,6 +66,10 @@ export class Link {
     this.closeConnections(({ service }) => !only || service === only);
   }
 
+  get hangs() {
+    return this.faults.get("firestore")?.kind === "hang";
+  }
+
   /** Connections open, but nothing gets through. */
   hang(only?: Service) {
     this.setFault({ kind: "hang" }, only);

@@ -194,7 +194,10 @@ export class Phone {
 
   async throwAway() {
     phones.delete(this);
-    await this.app?.kill();
+    const death = this.app?.kill();
+    // On a link that hangs, Firestore would never shut down.
+    if (this.link.hangs) this.link.cut();
+    await death;
     await deleteApp(this.account.auth.app);
     this.link.close();
     this.disk.erase();
