@@ -22,14 +22,14 @@ export async function adminOfLongNames() {
   await backend.call(company.admin, "renameSelf", { name });
   await company.addMember({ id: "long", name, email: `${"maximiliana.".repeat(4)}w@example.com` });
   await company.addProject({
-    id: "long",
+    id: "long-job",
     name: eightyLetters("Saint Bartholomew Regional Medical Center East Wing "),
     address: eightyLetters("14500 Northeast Industrial Parkway, Building C, "),
   });
   await company.addCategory({ name: eightyLetters("Concrete cutting, coring and finishing ") });
   await company.addTools([
     { holderType: "member", holderId: "long" },
-    { holderType: "project", holderId: "long" },
+    { holderType: "project", holderId: "long-job" },
   ]);
 
   await giveSeats(company, 3);

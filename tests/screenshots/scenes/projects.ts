@@ -26,7 +26,7 @@ export const scenes: Scene[] = [
   },
   { name: "tool at a place", as: dana, path: "/tools/work-light", steps: see("Logged by") },
   { name: "archived", as: dana, path: "/projects/lakeside-school", steps: see("Transfer 1 tool") },
-  { name: "long names", as: adminOfLongNames, path: "/projects/long", steps: see("1 tool") },
+  { name: "long names", as: adminOfLongNames, path: "/projects/long-job", steps: see("1 tool") },
   {
     name: "archive",
     as: dana,
@@ -42,7 +42,7 @@ export const scenes: Scene[] = [
   {
     name: "form edit",
     as: adminOfLongNames,
-    path: "/projects/long",
+    path: "/projects/long-job",
     steps: inOrder(press("Edit"), see("Edit project")),
   },
   {
