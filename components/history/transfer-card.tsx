@@ -33,7 +33,7 @@ export function TransferCard({
   onCompare,
 }: TransferCardProps): ReactElement {
   const navigation = useNavigation();
-  const { photoKeys, comment, lat, lng, state, orderedAt } = handOver.transfer;
+  const { photoKeys, comment, importedFrom, lat, lng, state, orderedAt } = handOver.transfer;
   const { route, workplace, when, who } = useTransferWords(now)(handOver);
   const quantity = quantityOf(handOver.transfer, useTool(handOver.transfer.toolId));
   const caption = [`${when} · ${who}`, comment].filter(Boolean).join("\n");
@@ -59,6 +59,9 @@ export function TransferCard({
         <Text tone="soft" selectable>
           {comment}
         </Text>
+      )}
+      {!!importedFrom && (
+        <Text tone="soft">{t("Imported from {{fileName}}", { fileName: importedFrom })}</Text>
       )}
       <TransferRemarks handOver={handOver} now={now} />
       {mayAnswer && (

@@ -1,5 +1,4 @@
 import { isSameHolder } from "@/domain/holders/holder";
-import { t } from "@/domain/language/words";
 import { applyTransfer, type Transfer } from "@/domain/records/kinds/transfer";
 import { NO_COORDINATES } from "@/domain/records/location";
 import { holderOf, type Tool } from "@/domain/tools/tool";
@@ -28,7 +27,8 @@ export function importedMoveOf(before: Tool, after: Tool, part: ImportPart): Tra
     toId: after.holderId,
     atId: after.atId,
     isCorrection: true,
-    comment: t("Imported from {{fileName}}", { fileName: part.fileName }),
+    importedFrom: part.fileName,
+    comment: null,
     photoKeys: [],
     amount: null,
     asksReceipt: false,

@@ -93,6 +93,8 @@ export const capturedTransferSchema = recordBase.extend({
   amount: z.number().nullable().default(null),
   /** The office is mending the record, and nothing changed hands. It has a reason and no photo. */
   isCorrection: z.boolean().default(false),
+  /** The name of the file, for a correction that an import made. Only the server writes it. */
+  importedFrom: z.string().optional(),
   /** The member who gets the tool is asked to confirm it. */
   asksReceipt: z.boolean().default(false),
   /** The day by which the tool should be back, which makes the transfer a loan. */

@@ -52,7 +52,7 @@ test("a sheet's move is in history as a correction", async () => {
       isCorrection: true,
       fromId: first.holderId,
       toId: (await drill()).holderId,
-      comment: "Imported from tools.csv",
+      importedFrom: "tools.csv",
     },
   ]);
 });
