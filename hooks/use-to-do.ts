@@ -30,12 +30,12 @@ export function useToDo(): ToDoSection[] {
   const items = useQueue((queue) => queue.items);
   const unreadable = useQueue((queue) => queue.unreadable);
   const dismissed = useStore(useWorkspace().preferences.dismissed);
-  const kindsOf = useMemo(() => cachedToolSorter(context), [context]);
+  const sortTools = useMemo(() => cachedToolSorter(context), [context]);
 
   const queueItems = [...items, ...unreadable];
   return toDoOf(
     { ...context, tools, requests: [...requests.values()], queueItems, dismissed },
-    kindsOf,
+    sortTools,
   );
 }
 

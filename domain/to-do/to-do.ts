@@ -84,8 +84,8 @@ export interface ToDoSection {
   rows: ToDoRow[];
 }
 
-/** Gives the kinds of row that a tool belongs in. */
-type ToolSorter = (tool: Tool) => readonly RowKind[];
+/** Gives the tools that belong in each kind of row. */
+type ToolSorter = (tools: readonly Tool[]) => Map<RowKind, Tool[]>;
 
 export function kindsConcerning(tool: Tool, context: ToDoContext): RowKind[] {
   if (tool.status === "retired") return [];
@@ -97,26 +97,34 @@ export function kindsConcerning(tool: Tool, context: ToDoContext): RowKind[] {
 /** Remembers its answers, so that a change to one tool does not test all the others again. */
 export function cachedToolSorter(context: ToDoContext): ToolSorter {
   const known = new WeakMap<Tool, RowKind[]>();
-  return (tool) => {
-    let kinds = known.get(tool);
-    if (!kinds) {
-      kinds = kindsConcerning(tool, context);
-      known.set(tool, kinds);
+  // Most tools are where they were in the last list, and a phone checks that far faster than the map.
+  const lastList: { tool: Tool; kinds: RowKind[] }[] = [];
+
+  function sortOne(tool: Tool): { tool: Tool; kinds: RowKind[] } {
+    const kinds = known.get(tool) ?? kindsConcerning(tool, context);
+    known.set(tool, kinds);
+    return { tool, kinds };
+  }
+
+  return (tools) => {
+    const toolsByKind = new Map<RowKind, Tool[]>(ROW_KINDS.map((kind) => [kind, []]));
+    for (let position = 0; position < tools.length; position++) {
+      const tool = tools[position];
+      let sorted = lastList[position];
+      if (tool && sorted?.tool !== tool) sorted = lastList[position] = sortOne(tool);
+      if (!sorted || sorted.kinds.length === 0) continue;
+      for (const kind of sorted.kinds) toolsByKind.get(kind)?.push(sorted.tool);
     }
-    return kinds;
+    return toolsByKind;
   };
 }
 
 /** A member's To do, as codes and values: the sections that have rows, most pressing first. */
 export function toDoOf(
   facts: ToDoFacts,
-  kindsOf: ToolSorter = (tool) => kindsConcerning(tool, facts),
+  sortTools: ToolSorter = cachedToolSorter(facts),
 ): ToDoSection[] {
-  const toolsByKind = new Map<RowKind, Tool[]>(ROW_KINDS.map((kind) => [kind, []]));
-  for (const tool of facts.tools) {
-    const kinds = kindsOf(tool);
-    if (kinds.length > 0) kinds.forEach((kind) => toolsByKind.get(kind)?.push(tool));
-  }
+  const toolsByKind = sortTools(facts.tools);
   const rows = ROW_KINDS.flatMap((kind): ToDoRow[] =>
     ROW_RULES[kind].rowsOf(toolsByKind.get(kind) ?? [], facts),
   );

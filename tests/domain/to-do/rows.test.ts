@@ -148,6 +148,14 @@ test("low stock is one row for the office, which names the items", () => {
   ]);
 });
 
+test("a cached sorter forgets a tool that has left the end of the list", () => {
+  const facts = toDoFactsFor(ana, { tools: [anasDrill, reported("broken")] });
+  const sorter = cachedToolSorter(facts);
+  toDoOf(facts, sorter);
+
+  expect(toDoOf({ ...facts, tools: [anasDrill] }, sorter)).toEqual([]);
+});
+
 test("a cached sorter follows a tool that has changed", () => {
   const facts = toDoFactsFor(ana, { tools: [anasDrill] });
   const sorter = cachedToolSorter(facts);
