@@ -209,7 +209,8 @@ test.each([
   const company = await makeCompany(backend);
   const batch = backend.db.batch();
   for (let count = 0; count < limit; count++) {
-    batch.set(company.data.company.collection(name).doc(), fields);
+    const document = company.data.company.collection(name).doc();
+    batch.set(document, { ...fields, id: document.id });
   }
   await batch.commit();
 
