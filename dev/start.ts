@@ -12,7 +12,7 @@ import { emulatorLog } from "./stack/emulators";
 import type { InboxMessage } from "./stack/inbox-reader";
 import { runCommand } from "./stack/run-command";
 import { devFunctions } from "./stack/stack";
-import { isListening, waitUntil } from "./stack/wait";
+import { waitUntil } from "./stack/wait";
 
 const METRO_TIMEOUT_MS = 5 * 60_000;
 
@@ -63,9 +63,17 @@ function runMetro(stack: StackAddresses, lan: boolean): Promise<boolean> {
   });
 }
 
+/** An open port is not enough, because Expo first opens it for a moment to see that it is free. */
+function isMetroRunning(stack: StackAddresses): Promise<boolean> {
+  return fetch(`${stack.url("app")}/status`, { signal: AbortSignal.timeout(2000) }).then(
+    ({ ok }) => ok,
+    () => false,
+  );
+}
+
 /** Metro serves the page at once, but builds its script only when that is first asked for. */
 async function untilAppAnswers(stack: StackAddresses): Promise<void> {
-  await waitUntil("Metro is listening", () => isListening(stack.port("app")), METRO_TIMEOUT_MS);
+  await waitUntil("Metro is running", () => isMetroRunning(stack), METRO_TIMEOUT_MS);
   const page = await (await fetch(stack.url("app"))).text();
   const script = /<script src="([^"]+)"/.exec(page)?.[1];
   const reply = script && (await fetch(new URL(script, stack.url("app"))));
