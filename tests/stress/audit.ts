@@ -235,6 +235,11 @@ export async function audit(company: DocumentReference, startingTools, log: Log,
       String(action.photos.map(({ key }) => key)) ||
     (action.state === "applied" && timesInFeed(action, server) === 0);
 
+  for (const { photos: _bytes, ...action } of happened.filter(isLost))
+    console.log("Lost:", JSON.stringify(action));
+  for (const item of phones.flatMap(({ queue }) => queue))
+    console.log("Stuck:", JSON.stringify(item));
+
   return {
     faults: {
       lost: count(happened, isLost),
