@@ -1,4 +1,4 @@
-import { type ReactElement, useDeferredValue } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { FirstLoadCard } from "@/components/inventory/first-load-card";
@@ -18,9 +18,6 @@ import { spacing } from "@/theme";
 /** A section keeps its column, because moving it would close a sheet that one of its rows has open. */
 const RIGHT_COLUMN: SectionName[] = ["yourRequests", "overdue", "due", "notReceived", "comingUp"];
 
-/** These are drawn at once, and the rest a moment later, so that a long list opens as fast as a short one. */
-const SECTIONS_AT_FIRST = 2;
-
 export function ToDoScreen(): ReactElement {
   const { isWide } = useLayout();
   const sections = useSharedToDo();
@@ -28,10 +25,8 @@ export function ToDoScreen(): ReactElement {
   const loadedCount = useCompanyView((view) => view.company.activeToolCount);
   const listsRefusedWork = sections.some(({ name }) => name === "notSent");
 
-  const isOpening = useDeferredValue(false, true);
-  const shown = isOpening ? sections.slice(0, SECTIONS_AT_FIRST) : sections;
   const isOnRight = ({ name }: ToDoSection): boolean => isWide && RIGHT_COLUMN.includes(name);
-  const columns = [shown.filter((section) => !isOnRight(section)), shown.filter(isOnRight)];
+  const columns = [sections.filter((section) => !isOnRight(section)), sections.filter(isOnRight)];
 
   return (
     <Screen hero width="grid">
