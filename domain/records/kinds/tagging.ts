@@ -50,11 +50,14 @@ function judgeTag(code: string, tool: Tool): Decision {
   return hasAnotherTag ? refusal("has-tag") : APPLIED;
 }
 
-/** Two phones can each take a tool's first photo. The later to arrive is kept behind the cover. */
-function judgePhoto({ followsAt }: CapturedTagging, tool: Tool): Decision {
-  const knownToAuthor = photosBefore(tool, Math.max(tool.createdAt, followsAt ?? 0));
-  const hasRoom = tool.photoKeys.length < MAX_TOOL_PHOTOS;
-  return knownToAuthor.length === 0 && hasRoom ? APPLIED : refusal("has-photos");
+/**
+ * Two phones can each take a tool's first photo, and the later to arrive is kept behind the cover.
+ * Only the photos that the tool was added with are sure to have been on every phone.
+ */
+function judgePhoto(tool: Tool): Decision {
+  const wasAddedWithPhotos = photosBefore(tool, tool.createdAt).length > 0;
+  const isFull = tool.photoKeys.length >= MAX_TOOL_PHOTOS;
+  return wasAddedWithPhotos || isFull ? refusal("has-photos") : APPLIED;
 }
 
 function applyTagging(
@@ -82,7 +85,7 @@ export const taggingRules: RecordRules<
   needsLogSince: () => null,
   judge(tagging, { tool }) {
     if (tool.status === "retired") return refusal("tool-retired");
-    return tagging.tagCode === null ? judgePhoto(tagging, tool) : judgeTag(tagging.tagCode, tool);
+    return tagging.tagCode === null ? judgePhoto(tool) : judgeTag(tagging.tagCode, tool);
   },
   apply: applyTagging,
   activityOf: ({ kind, state, tagCode }) => (state === "applied" ? { kind, tagCode } : null),

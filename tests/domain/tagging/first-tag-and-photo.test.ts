@@ -38,6 +38,12 @@ describe("a first photo", () => {
     expect(outcomeOf(aPhoto("second"), photographed)).toBe("applied");
   });
 
+  test("is accepted after another phone's, though its author has worked on the tool since that was taken", () => {
+    const afterOwnWork = { ...aPhoto("second"), followsAt: at("23:00") };
+
+    expect(outcomeOf(afterOwnWork, photographed)).toBe("applied");
+  });
+
   test("goes behind the one that arrived before it", () => {
     const { photoKeys } = applyRecord(photographed, aPhoto("second"));
 
