@@ -13,7 +13,7 @@ export interface ServerAnswer<Value> {
 
 /**
  * Asks when the question changes, and when the screen or the signal comes back. Meanwhile the last
- * answer to the same question stays. It is kept only in memory, since it may hold costs.
+ * answer to the same question stays, unless the asking fails. It is kept only in memory, since it may hold costs.
  */
 export function useServerAnswer<Value>(
   question: string,
@@ -33,7 +33,9 @@ export function useServerAnswer<Value>(
       (value) => isWanted && setAnswer({ question, value }),
       (error: unknown) => {
         logUnexpected(error);
-        if (isWanted) setFailure(problemOf(error));
+        if (!isWanted) return;
+        setAnswer(undefined);
+        setFailure(problemOf(error));
       },
     );
     return () => {
