@@ -14,7 +14,7 @@ import { keepBackgroundWorkUpdated, updateBackgroundWork } from "./background-wo
 import { loadLocale } from "./use-locale";
 
 function createSession({ firebase, media, device }: Services): Session {
-  const { files, lockFolder, uploader, thumbnailCapBytes } = device;
+  const { files, lockFolder, uploader, thumbnailCapBytes, removeSharedFiles } = device;
   return new Session({
     firebase,
     media,
@@ -22,6 +22,7 @@ function createSession({ firebase, media, device }: Services): Session {
     lockFolder,
     sizeOfUri: uploader.sizeOf,
     thumbnailCapBytes,
+    removeSharedFiles,
     now: () => Date.now(),
     uptimeMs: () => performance.now(),
     newId: randomUUID,

@@ -73,6 +73,8 @@ export interface Device {
   readBase64: (uri: string) => Promise<string>;
   /** The share sheet on a phone, a download in a browser. */
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Deletes the copies that `shareFile` made. A browser keeps none. */
+  removeSharedFiles: (() => Promise<void>) | null;
   /** Offers a message to the system's share sheet. */
   shareText: ((text: string) => Promise<unknown>) | null;
   /** Resolves with null if the user backs out. */

@@ -148,6 +148,7 @@ export class Session {
     this.store.setState(next, true);
     await workspace?.close();
     await removeMirrorsExcept(this.services.files, null).catch(logUnexpected);
+    await this.services.removeSharedFiles?.().catch(logUnexpected);
   }
 
   private change(task: () => Promise<void>): void {

@@ -12,6 +12,8 @@ export interface SyncServices {
   sizeOfUri: (uri: string) => Promise<number>;
   /** How much room kept thumbnails may take. */
   thumbnailCapBytes: number;
+  /** Deletes the device's copies of exports and reports, if it keeps any. */
+  removeSharedFiles: (() => Promise<void>) | null;
   now: () => number;
   /** Counts up while the app runs, whatever is done to the clock. */
   uptimeMs: () => number;

@@ -29,6 +29,7 @@ export const browserDevice: Device = {
   datePicker: { type: "input", Input: DateInput },
   readBase64,
   shareFile: downloadFile,
+  removeSharedFiles: null,
   shareText: null,
   pickContact: null,
   openSettings: null,

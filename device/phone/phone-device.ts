@@ -16,7 +16,7 @@ import { fillTransparency } from "./fill-transparency";
 import { readPlate } from "./plate-reader";
 import { removeCached } from "./remove-cached";
 import { securePersistence } from "./session-persistence";
-import { shareFile } from "./share-file";
+import { removeSharedFiles, shareFile } from "./share-file";
 import { phoneUploader } from "./uploader";
 
 const { ios, android } = Constants.expoConfig ?? {};
@@ -34,6 +34,7 @@ export const phoneDevice: Device = {
   datePicker,
   readBase64: (uri) => new File(uri).base64(),
   shareFile,
+  removeSharedFiles,
   shareText: (message) => Share.share({ message }),
   pickContact,
   openSettings: () => Linking.openSettings(),

@@ -1,4 +1,4 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 
 import type { SharedFile } from "@/device/device";
@@ -8,9 +8,19 @@ const FORMATS = {
   pdf: { encoding: "base64", mimeType: "application/pdf", UTI: "com.adobe.pdf" },
 } as const;
 
+/** The app that takes a file may read it long after the share sheet has closed, so it is kept here. */
+function sharedFolder(): Directory {
+  return new Directory(Paths.cache, "shared");
+}
+
 export async function shareFile({ name, format, content }: SharedFile): Promise<void> {
   const { encoding, mimeType, UTI } = FORMATS[format];
-  const file = new File(Paths.cache, name);
+  sharedFolder().create({ idempotent: true });
+  const file = new File(sharedFolder(), name);
   file.write(content, { encoding });
   await shareAsync(file.uri, { mimeType, UTI });
+}
+
+export async function removeSharedFiles(): Promise<void> {
+  if (sharedFolder().exists) sharedFolder().delete();
 }

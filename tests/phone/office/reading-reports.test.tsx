@@ -1,4 +1,4 @@
-import { openAppAs, tap, waitFor } from "@/tests/phone/support";
+import { disk, network, openAppAs, screen, tap, waitFor } from "@/tests/phone/support";
 import { aJobSite } from "@/tests/phone/support/hand-over";
 import { shareSheet } from "@/tests/phone/support/native/share-sheet";
 
@@ -34,4 +34,32 @@ test("a person's page leads to their sheet, which is shared as a CSV", async () 
       },
     ]),
   );
+});
+
+test("signing out deletes the reports that were shared", async () => {
+  const { company } = await aJobSite();
+  await openAppAs(company.admin, { at: `crew/${company.field.id}` });
+  await tap("Sheet to sign");
+  await tap("Save CSV");
+  await waitFor(() => expect(disk.cache()).toHaveLength(1));
+
+  await tap("Back");
+  await tap("Back");
+  await tap("Settings");
+  await tap("Sign out");
+  await tap("Sign out now");
+
+  await waitFor(() => expect(disk.cache()).toEqual([]));
+});
+
+test("a report that fails to load again is not left showing its old rows", async () => {
+  const { company } = await aJobSite();
+  await openAppAs(company.admin, { at: `crew/${company.field.id}` });
+  await tap("Sheet to sign");
+  await tap(/Hammer drill/);
+  network.link.answerWith(500, "functions");
+
+  await tap("Back");
+
+  expect(await screen.findByText("The report didn't load")).toBeOnTheScreen();
 });
