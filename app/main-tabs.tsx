@@ -47,11 +47,11 @@ export function MainTabs(): ReactElement {
         screenOptions={({ route }) => ({ headerShown: false, title: PAGES[route.name].title() })}
         tabBar={(props) => (isWide ? null : <TabBar {...props} />)}
       >
-        <Tabs.Screen name="Inventory" component={InventoryScreen} />
-        <Tabs.Screen name="ToDo" component={ToDoScreen} />
-        <Tabs.Screen name="Crew" component={CrewScreen} />
-        <Tabs.Screen name="Projects" component={ProjectsScreen} />
-        {isAdmin(me) && <Tabs.Screen name="Activity" component={ActivityScreen} />}
+        <Tabs.Screen name="Inventory" getComponent={() => InventoryScreen} />
+        <Tabs.Screen name="ToDo" getComponent={() => ToDoScreen} />
+        <Tabs.Screen name="Crew" getComponent={() => CrewScreen} />
+        <Tabs.Screen name="Projects" getComponent={() => ProjectsScreen} />
+        {isAdmin(me) && <Tabs.Screen name="Activity" getComponent={() => ActivityScreen} />}
       </Tabs.Navigator>
     </SharedToDo>
   );

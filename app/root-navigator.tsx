@@ -67,60 +67,62 @@ export function RootNavigator(): ReactElement {
         UNSTABLE_router={forwardRouter}
         layout={({ children }) => <SidebarLayout>{children}</SidebarLayout>}
       >
-        {status === "signedOut" && <Stack.Screen name="SignIn" component={SignInScreen} />}
-        {isConnecting && <Stack.Screen name="Connecting" component={ConnectingScreen} />}
+        {status === "signedOut" && <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />}
+        {isConnecting && <Stack.Screen name="Connecting" getComponent={() => ConnectingScreen} />}
         {workspace && (
           <>
-            <Stack.Screen name="Tabs" component={MainTabs} />
-            <Stack.Screen name="ToolDetail" component={ToolDetailScreen} />
-            <Stack.Screen name="LabelLink" component={LabelLinkScreen} />
-            <Stack.Screen name="PendingSync" component={PendingSyncScreen} />
-            <Stack.Screen name="Member" component={MemberScreen} />
-            <Stack.Screen name="Project" component={ProjectScreen} />
-            <Stack.Screen name="HolderHistory" component={HolderHistoryScreen} />
-            <Stack.Screen name="Settings" component={SettingsScreen} />
-            <Stack.Screen name="Plan" component={PlanScreen} />
-            <Stack.Screen name="Guide" component={GuideScreen} />
+            <Stack.Screen name="Tabs" getComponent={() => MainTabs} />
+            <Stack.Screen name="ToolDetail" getComponent={() => ToolDetailScreen} />
+            <Stack.Screen name="LabelLink" getComponent={() => LabelLinkScreen} />
+            <Stack.Screen name="PendingSync" getComponent={() => PendingSyncScreen} />
+            <Stack.Screen name="Member" getComponent={() => MemberScreen} />
+            <Stack.Screen name="Project" getComponent={() => ProjectScreen} />
+            <Stack.Screen name="HolderHistory" getComponent={() => HolderHistoryScreen} />
+            <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+            <Stack.Screen name="Plan" getComponent={() => PlanScreen} />
+            <Stack.Screen name="Guide" getComponent={() => GuideScreen} />
             <Stack.Group screenOptions={{ animation: "slide_from_bottom" }}>
-              <Stack.Screen name="Scan" component={ScanScreen} />
-              <Stack.Screen name="Tagging" component={TaggingScreen} />
-              <Stack.Screen name="Count" component={CountScreen} />
-              <Stack.Screen name="AddTool" component={AddToolScreen} />
-              <Stack.Screen name="EditTool" component={EditToolScreen} />
-              <Stack.Screen name="Transfer" component={TransferScreen} />
-              <Stack.Screen name="ServiceEntry" component={ServiceEntryScreen} />
-              <Stack.Screen name="Inspect" component={InspectScreen} />
-              <Stack.Screen name="Note" component={NoteScreen} />
-              <Stack.Screen name="ProjectForm" component={ProjectFormScreen} />
+              <Stack.Screen name="Scan" getComponent={() => ScanScreen} />
+              <Stack.Screen name="Tagging" getComponent={() => TaggingScreen} />
+              <Stack.Screen name="Count" getComponent={() => CountScreen} />
+              <Stack.Screen name="AddTool" getComponent={() => AddToolScreen} />
+              <Stack.Screen name="EditTool" getComponent={() => EditToolScreen} />
+              <Stack.Screen name="Transfer" getComponent={() => TransferScreen} />
+              <Stack.Screen name="ServiceEntry" getComponent={() => ServiceEntryScreen} />
+              <Stack.Screen name="Inspect" getComponent={() => InspectScreen} />
+              <Stack.Screen name="Note" getComponent={() => NoteScreen} />
+              <Stack.Screen name="ProjectForm" getComponent={() => ProjectFormScreen} />
             </Stack.Group>
           </>
         )}
         {role === "admin" && (
           <>
-            <Stack.Screen name="Approvals" component={ApprovalsScreen} />
-            <Stack.Screen name="Invite" component={InviteScreen} />
-            <Stack.Screen name="Reports" component={ReportsScreen} />
-            <Stack.Screen name="Import" component={ImportScreen} />
-            <Stack.Screen name="Categories" component={CategoriesScreen} />
-            <Stack.Screen name="Labels" component={LabelsScreen} />
+            <Stack.Screen name="Approvals" getComponent={() => ApprovalsScreen} />
+            <Stack.Screen name="Invite" getComponent={() => InviteScreen} />
+            <Stack.Screen name="Reports" getComponent={() => ReportsScreen} />
+            <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+            <Stack.Screen name="Categories" getComponent={() => CategoriesScreen} />
+            <Stack.Screen name="Labels" getComponent={() => LabelsScreen} />
             <Stack.Screen
               name="CorrectHolder"
-              component={CorrectHolderScreen}
+              getComponent={() => CorrectHolderScreen}
               options={{ animation: "slide_from_bottom" }}
             />
           </>
         )}
-        {user?.isSupportStaff && <Stack.Screen name="SupportDesk" component={SupportDeskScreen} />}
-        {status === "noCompany" && <Stack.Screen name="Start" component={StartScreen} />}
+        {user?.isSupportStaff && (
+          <Stack.Screen name="SupportDesk" getComponent={() => SupportDeskScreen} />
+        )}
+        {status === "noCompany" && <Stack.Screen name="Start" getComponent={() => StartScreen} />}
         {user && (
           <>
-            <Stack.Screen name="Support" component={SupportScreen} />
-            <Stack.Screen name="LeftoverWork" component={LeftoverWorkScreen} />
-            <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+            <Stack.Screen name="Support" getComponent={() => SupportScreen} />
+            <Stack.Screen name="LeftoverWork" getComponent={() => LeftoverWorkScreen} />
+            <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
           </>
         )}
-        <Stack.Screen name="Join" component={JoinScreen} />
-        <Stack.Screen name="StopMail" component={StopMailScreen} />
+        <Stack.Screen name="Join" getComponent={() => JoinScreen} />
+        <Stack.Screen name="StopMail" getComponent={() => StopMailScreen} />
       </Stack.Navigator>
     </WorkspaceContext>
   );

@@ -8,5 +8,6 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [appConfig.projectRoot];
 config.resolver.blockList.push(/[\\/]\.scratch[\\/]/);
 config.resolver.assetExts = appConfig.resolver.assetExts;
+config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
 
 module.exports = config;
