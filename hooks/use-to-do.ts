@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useDeferredValue, useMemo } from "react";
 import { useStore } from "zustand";
 
 import type { ToDoContext } from "@/domain/to-do/kinds/row-kind";
@@ -15,15 +15,18 @@ const RETEST_TOOLS_EVERY_MS = 15 * 60_000;
 export function useToDoContext(refreshEveryMs?: number): ToDoContext {
   const directory = useDirectory();
   const me = useMe();
-  const company = useCompany();
+  // Not all of the company, which changes with its number of tools and would have each one tested again.
+  const { name, timeZone, receiptsEnabled, receiptsSince } = useCompany();
   const categories = useCompanyView((view) => view.categories);
   const now = useNow(refreshEveryMs);
   const today = useToday();
+  const company = { name, timeZone, receiptsEnabled, receiptsSince };
   return { ...directory, me, company, categories, now, today };
 }
 
-/** The viewer's To do, from what this device holds. */
-export function useToDo(): ToDoSection[] {
+/** The viewer's To do, from what this device holds. Null at first, so that the app opens without waiting for it. */
+export function useToDo(): ToDoSection[] | null {
+  const hasOpened = useDeferredValue(true, false);
   const context = useToDoContext(RETEST_TOOLS_EVERY_MS);
   const tools = useCompanyView((view) => view.tools);
   const requests = useCompanyView((view) => view.mirror.requests);
@@ -32,6 +35,7 @@ export function useToDo(): ToDoSection[] {
   const dismissed = useStore(useWorkspace().preferences.dismissed);
   const sortTools = useMemo(() => cachedToolSorter(context), [context]);
 
+  if (!hasOpened) return null;
   const queueItems = [...items, ...unreadable];
   return toDoOf(
     { ...context, tools, requests: [...requests.values()], queueItems, dismissed },

@@ -20,7 +20,8 @@ const RIGHT_COLUMN: SectionName[] = ["yourRequests", "overdue", "due", "notRecei
 
 export function ToDoScreen(): ReactElement {
   const { isWide } = useLayout();
-  const sections = useSharedToDo();
+  const toDo = useSharedToDo();
+  const sections = toDo ?? [];
   const isComplete = useCompanyView((view) => view.isComplete);
   const loadedCount = useCompanyView((view) => view.company.activeToolCount);
   const listsRefusedWork = sections.some(({ name }) => name === "notSent");
@@ -33,7 +34,7 @@ export function ToDoScreen(): ReactElement {
       <ToDoHero sections={sections} />
       {!listsRefusedWork && <SyncBanner />}
       {!isComplete && <FirstLoadCard loadedCount={loadedCount} />}
-      {isComplete && sections.length === 0 && (
+      {isComplete && toDo?.length === 0 && (
         <EmptyState
           illustration="allDone"
           title={t("All caught up")}

@@ -29,7 +29,7 @@ const PLACES: Record<Role, Place[]> = {
 export function Sidebar({ current }: { current: Place | undefined }): ReactElement {
   const { top } = useSafeAreaInsets();
   const { role } = useMe();
-  const toDoCount = countToDo(useToDo());
+  const toDoCount = countToDo(useToDo() ?? []);
   const unreadReplies = useUnreadReplies();
   const counts: Partial<Record<Place, number>> = {
     ToDo: toDoCount,

@@ -15,7 +15,7 @@ import { colors, radius, spacing, TIGHTEST_FONT_SCALE, touch } from "@/theme";
 import { isPlace, PLACE_ICONS, PLACE_LABELS } from "./places";
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const toDoCount = countToDo(useSharedToDo());
+  const toDoCount = countToDo(useSharedToDo() ?? []);
 
   function open({ key, name, params }: Route<string>): void {
     navigation.emit({ type: "tabPress", target: key, canPreventDefault: true });

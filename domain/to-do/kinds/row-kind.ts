@@ -12,7 +12,7 @@ import { toolNumberOf } from "@/domain/tools/tool-number";
 /** Whose To do it is, in which company, and when. */
 export interface ToDoContext extends Directory {
   me: Member;
-  company: Company;
+  company: Pick<Company, "name" | "timeZone" | "receiptsEnabled" | "receiptsSince">;
   categories: ReadonlyMap<string, Category>;
   now: number;
   /** The calendar day in the company's time zone. */
