@@ -10,12 +10,12 @@ const NOT_IN_THE_WEB_APP =
   /^(\..*|node_modules|dist|docs|tests|functions|android|ios|firebase.*\.json|.*\.md|.*\.log)$/;
 
 /** Exports the dev web entry, unless the last export was made from the same sources. */
-export async function exportWebApp(name: string) {
+export async function exportWebApp(name: string, { minify = false } = {}) {
   const folder = path.join(DEV_ROOT, "dist", name);
   const stamp = path.join(folder, `sources-${hashOfSources()}`);
   if (existsSync(stamp)) return folder;
 
-  const options = ["--platform", "web", "--no-minify", "--max-workers", "2"];
+  const options = ["--platform", "web", "--max-workers", "2", ...(minify ? [] : ["--no-minify"])];
   const exported = await runCommand("expo", ["export", ...options, "--output-dir", folder], {
     cwd: DEV_ROOT,
     env: { ...process.env, EXPO_OFFLINE: "1" },
