@@ -1,6 +1,7 @@
 const { availableParallelism } = require("node:os");
 
 const { androidTestFiles } = require("./tests/phone/support/android-tests");
+const { filesToRun, testFilesIn } = require("./tests/support/jest/groups");
 
 /** Libraries that ship only as ES modules, which Jest can't load as they are. */
 const ES_MODULES = "iconv-lite/dist|p-limit|p-timeout|yocto-queue";
@@ -35,7 +36,7 @@ function nodeProject(name) {
   };
 }
 
-function phoneProject(platform, { files, environment }) {
+function phoneProject(platform, { files, groupCount, environment }) {
   const support = "<rootDir>/tests/phone/support";
   const babel = `${support}/babel-transform.js`;
   const caller = { name: "metro", bundler: "jest", platform };
@@ -44,8 +45,7 @@ function phoneProject(platform, { files, environment }) {
     id: `toolhand-${platform}`,
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ["<rootDir>/tests"],
-    testMatch: files.map((file) => `<rootDir>/tests/phone/${file}`),
+    ...filesToRun(platform, files, groupCount),
     testEnvironment: `${support}/${environment}`,
     setupFiles: [`${support}/setup-libraries.ts`, `${support}/setup-native-modules.ts`],
     setupFilesAfterEnv: [DEMAND_INDEXES, `${support}/setup-tests.ts`, RETRY_ON_CI],
@@ -71,14 +71,27 @@ function phoneProject(platform, { files, environment }) {
 
 module.exports = {
   projects: [
-    ...["domain", "rules", "dev", "s3"].map(nodeProject),
-    { ...nodeProject("functions"), setupFilesAfterEnv: [DEMAND_INDEXES] },
+    ...["rules", "dev", "s3"].map(nodeProject),
+    { ...nodeProject("domain"), ...filesToRun("domain", testFilesIn("domain"), 4) },
+    {
+      ...nodeProject("functions"),
+      ...filesToRun("functions", testFilesIn("functions"), 8),
+      setupFilesAfterEnv: [DEMAND_INDEXES],
+    },
     { ...nodeProject("sync"), setupFilesAfterEnv: [DEMAND_INDEXES, RETRY_ON_CI] },
-    phoneProject("ios", { files: ["**/*.test.{ts,tsx}"], environment: "environment.js" }),
-    phoneProject("android", { files: androidTestFiles(), environment: "android-environment.js" }),
+    phoneProject("ios", {
+      files: testFilesIn("phone"),
+      groupCount: 12,
+      environment: "environment.js",
+    }),
+    phoneProject("android", {
+      files: androidTestFiles(),
+      groupCount: 2,
+      environment: "android-environment.js",
+    }),
   ],
-  // One core is left to the emulators, which run at most six functions at once.
-  maxWorkers: Math.max(1, Math.min(availableParallelism() - 1, 6)),
+  // The emulator runs at most six functions at once.
+  maxWorkers: Math.min(availableParallelism(), 6),
   workerIdleMemoryLimit: "1.5GB",
   testTimeout: 120_000,
   // Firebase's clients keep timers and connections open after the last test.

@@ -39,7 +39,13 @@ const SUITES: Record<string, Suite> = {
 
 const ALL_BUT_SYNC: Suite = {
   emulators: ALL_EMULATORS,
-  run: () => allPass([runCommand("jest", ["--ignoreProjects", "s3", "sync"]), playwright([])]),
+  run() {
+    const env = { ...process.env, GROUP_TEST_FILES: "1" };
+    return allPass([
+      runCommand("jest", ["--ignoreProjects", "s3", "sync"], { env }),
+      playwright([]),
+    ]);
+  },
 };
 
 /** Resolves once the suite is under way, having taken its stack's address from the environment. */

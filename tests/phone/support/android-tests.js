@@ -1,7 +1,6 @@
-const { readdirSync, readFileSync } = require("node:fs");
-const path = require("node:path");
+const { readFileSync } = require("node:fs");
 
-const PHONE_TESTS = path.join(__dirname, "..");
+const { testFilesIn } = require("../../support/jest/groups");
 
 /**
  * Every phone test runs as iOS. It runs as Android too if its title has one of these words,
@@ -12,9 +11,7 @@ const ANDROID_WORDS =
 
 /** The files that may hold such a test. Loading the app for any other would be wasted. */
 function androidTestFiles() {
-  return readdirSync(PHONE_TESTS, { recursive: true })
-    .filter((file) => /\.test\.tsx?$/.test(file))
-    .filter((file) => ANDROID_WORDS.test(readFileSync(path.join(PHONE_TESTS, file), "utf8")));
+  return testFilesIn("phone").filter((file) => ANDROID_WORDS.test(readFileSync(file, "utf8")));
 }
 
 function runsOnAndroid(test) {
