@@ -101,6 +101,20 @@ function timesInFeed({ kind, id, toolId, label }, server) {
   );
 }
 
+/** It arrived after a later transfer had ended its loan, so it changes nothing and gets no row in the feed. */
+function extendsEndedLoan({ loanId, toolId, stored }, outcomes) {
+  if (!loanId || !stored) return false;
+  const loan = outcomes.find(({ id }) => id === loanId);
+  return outcomes.some(
+    (other) =>
+      COLLECTIONS[other.kind] === "transfers" &&
+      other.toolId === toolId &&
+      other.state === "applied" &&
+      other.placedAt > loan.placedAt &&
+      other.stored.toolRevision <= stored.toolRevision,
+  );
+}
+
 /** Since its phone last reached the server, the clock was changed and the app was also restarted. */
 function isUnknowable(action, outcomes, log: Log) {
   const arrivedBefore = outcomes.filter(
@@ -233,7 +247,9 @@ export async function audit(company: DocumentReference, startingTools, log: Log,
     !hasRightState(action, log) ||
     String(action.stored.photoKeys ?? action.stored.photoKey ?? []) !==
       String(action.photos.map(({ key }) => key)) ||
-    (action.state === "applied" && timesInFeed(action, server) === 0);
+    (action.state === "applied" &&
+      timesInFeed(action, server) === 0 &&
+      !extendsEndedLoan(action, outcomes));
 
   for (const { photos: _bytes, ...action } of happened.filter(isLost))
     console.log("Lost:", JSON.stringify(action));
@@ -284,6 +300,9 @@ export async function audit(company: DocumentReference, startingTools, log: Log,
     },
     lateWork: {
       "hand-overs to a merged place": count(happened, ({ missedMerge }) => missedMerge),
+      "extensions of a loan that had ended": count(happened, (action) =>
+        extendsEndedLoan(action, outcomes),
+      ),
       "undone tools brought back": count(listed, ({ id }) => log.undoneIds.has(id)),
     },
     unknowableCount: unknowable.size,
