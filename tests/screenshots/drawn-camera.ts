@@ -16,3 +16,11 @@ export async function installDrawnCamera(page: Page) {
 export function showToCamera(page: Page, png: Buffer) {
   return page.evaluate(`cameraPicture.src = "data:image/png;base64,${png.toString("base64")}"`);
 }
+
+/** Chromium is launched to grant the camera to every page. */
+export function refuseCamera(page: Page) {
+  return page.addInitScript(`
+    navigator.permissions.query = async () => ({ state: "denied" });
+    navigator.mediaDevices.getUserMedia = () => Promise.reject(new DOMException("", "NotAllowedError"));
+  `);
+}

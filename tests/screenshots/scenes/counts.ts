@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 
-import { installDrawnCamera, showToCamera } from "@/tests/screenshots/drawn-camera";
+import { installDrawnCamera, refuseCamera, showToCamera } from "@/tests/screenshots/drawn-camera";
 import type { Scene } from "@/tests/screenshots/scene";
 import { inOrder, press, see } from "@/tests/screenshots/steps";
 import { frameWithBarcode } from "@/tests/support/barcode";
@@ -20,7 +20,13 @@ const finish = inOrder(countSome, press("Finish"), see("Save count"));
 
 export const scenes: Scene[] = [
   { ...atCount, name: "counting", steps: countSome },
-  { name: "no camera", as: dana, path: "/count/truck-4", steps: see("Tap photos") },
+  {
+    name: "no camera",
+    as: dana,
+    path: "/count/truck-4",
+    prepare: refuseCamera,
+    steps: see("Tap photos"),
+  },
   { ...atCount, name: "leaving", steps: inOrder(countSome, press("Close"), see("Pause count")) },
   {
     ...atCount,

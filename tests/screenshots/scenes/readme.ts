@@ -40,7 +40,7 @@ export const scenes: Scene[] = [
     prepare: installDrawnCamera,
     async steps(page) {
       await showToCamera(page, await aimedAtAGenerator());
-      await page.getByRole("checkbox").first().click();
+      await page.getByRole("checkbox", { name: /Generator/ }).click();
       await see(/^1 of /)(page);
     },
   },

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 
-import { signIn } from "@/tests/browser/support/actions";
-import { installDrawnCamera, showToCamera } from "@/tests/screenshots/drawn-camera";
+import { enterEmailedCode } from "@/tests/browser/support/actions";
+import { installDrawnCamera, refuseCamera, showToCamera } from "@/tests/screenshots/drawn-camera";
 import type { Scene } from "@/tests/screenshots/scene";
 import { holdBackTools, inOrder } from "@/tests/screenshots/steps";
 import { testBackend } from "@/tests/support/backend";
@@ -95,7 +95,7 @@ export const scenes: Scene[] = [
     path: "/scan",
     prepare: inOrder(installDrawnCamera, holdBackTools),
     async steps(page) {
-      await signIn(page, await adminOfNamesakes());
+      await enterEmailedCode(page, await adminOfNamesakes());
       await scan(page, "4217", "Still loading your tools");
     },
   },
@@ -103,6 +103,7 @@ export const scenes: Scene[] = [
     name: "camera denied",
     as: "dana@demo.test",
     path: "/scan",
+    prepare: refuseCamera,
     steps: (page) => page.getByText("The camera is off").waitFor(),
   },
 ];
