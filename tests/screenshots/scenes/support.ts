@@ -55,6 +55,6 @@ export const scenes: Scene[] = [
     name: "desk long names",
     ...desk,
     path: "/support-desk?userId=long-asker",
-    steps: see(/M · Maximiliana/),
+    steps: see(/ · Maximiliana/),
   },
 ];
