@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useDeferredValue } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { FirstLoadCard } from "@/components/inventory/first-load-card";
@@ -18,16 +18,29 @@ import { spacing } from "@/theme";
 /** A section keeps its column, because moving it would close a sheet that one of its rows has open. */
 const RIGHT_COLUMN: SectionName[] = ["yourRequests", "overdue", "due", "notReceived", "comingUp"];
 
+/** About half a phone's screen. The page opens with these, and draws the others straight afterwards. */
+const OPENING_ROWS = 4;
+
+function openingOf(sections: readonly ToDoSection[]): ToDoSection[] {
+  const opening = sections.flatMap(({ rows }) => rows).slice(0, OPENING_ROWS);
+  return sections
+    .map(({ name }) => ({ name, rows: opening.filter(({ section }) => section === name) }))
+    .filter(({ rows }) => rows.length > 0);
+}
+
 export function ToDoScreen(): ReactElement {
   const { isWide } = useLayout();
   const toDo = useSharedToDo();
   const sections = toDo ?? [];
+  // At a desk, a column that came late would move the other.
+  const hasOpened = useDeferredValue(true, isWide);
   const isComplete = useCompanyView((view) => view.isComplete);
   const loadedCount = useCompanyView((view) => view.company.activeToolCount);
   const listsRefusedWork = sections.some(({ name }) => name === "notSent");
 
   const isOnRight = ({ name }: ToDoSection): boolean => isWide && RIGHT_COLUMN.includes(name);
-  const columns = [sections.filter((section) => !isOnRight(section)), sections.filter(isOnRight)];
+  const drawn = hasOpened ? sections : openingOf(sections);
+  const columns = [drawn.filter((section) => !isOnRight(section)), drawn.filter(isOnRight)];
 
   return (
     <Screen hero width="grid">
