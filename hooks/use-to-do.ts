@@ -1,8 +1,10 @@
-import { useDeferredValue, useMemo } from "react";
+import { useDeferredValue } from "react";
 import { useStore } from "zustand";
+import { shallow } from "zustand/shallow";
 
 import type { ToDoContext } from "@/domain/to-do/kinds/row-kind";
-import { cachedToolSorter, toDoOf, type ToDoSection } from "@/domain/to-do/to-do";
+import { cachedToolSorter, toDoOf, type ToDoSection, type ToolSorter } from "@/domain/to-do/to-do";
+import type { Workspace } from "@/sync/workspace";
 
 import { useCompany, useCompanyView, useDirectory, useMe, useToday } from "./use-company-view";
 import { useNow } from "./use-now";
@@ -24,6 +26,20 @@ export function useToDoContext(refreshEveryMs?: number): ToDoContext {
   return { ...directory, me, company, categories, now, today };
 }
 
+const sorters = new WeakMap<Workspace, { madeFrom: object; sortTools: ToolSorter }>();
+
+/** The sidebar and the tabs both show To do. They share a sorter, so each tool is tested once. */
+function sharedSorter(workspace: Workspace, context: ToDoContext): ToolSorter {
+  const { company, now, ...rest } = context;
+  const madeFrom = { ...rest, ...company, period: Math.floor(now / RETEST_TOOLS_EVERY_MS) };
+  const known = sorters.get(workspace);
+  if (known && shallow(known.madeFrom, madeFrom)) return known.sortTools;
+
+  const sortTools = cachedToolSorter(context);
+  sorters.set(workspace, { madeFrom, sortTools });
+  return sortTools;
+}
+
 /** The viewer's To do, from what this device holds. Null at first, so that the app opens without waiting for it. */
 export function useToDo(): ToDoSection[] | null {
   const hasOpened = useDeferredValue(true, false);
@@ -32,14 +48,14 @@ export function useToDo(): ToDoSection[] | null {
   const requests = useCompanyView((view) => view.mirror.requests);
   const items = useQueue((queue) => queue.items);
   const unreadable = useQueue((queue) => queue.unreadable);
-  const dismissed = useStore(useWorkspace().preferences.dismissed);
-  const sortTools = useMemo(() => cachedToolSorter(context), [context]);
+  const workspace = useWorkspace();
+  const dismissed = useStore(workspace.preferences.dismissed);
 
   if (!hasOpened) return null;
   const queueItems = [...items, ...unreadable];
   return toDoOf(
     { ...context, tools, requests: [...requests.values()], queueItems, dismissed },
-    sortTools,
+    sharedSorter(workspace, context),
   );
 }
 

@@ -85,7 +85,7 @@ export interface ToDoSection {
 }
 
 /** Gives the tools that belong in each kind of row. */
-type ToolSorter = (tools: readonly Tool[]) => Map<RowKind, Tool[]>;
+export type ToolSorter = (tools: readonly Tool[]) => Map<RowKind, Tool[]>;
 
 export function kindsConcerning(tool: Tool, context: ToDoContext): RowKind[] {
   if (tool.status === "retired") return [];
