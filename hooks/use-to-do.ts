@@ -30,12 +30,14 @@ const sorters = new WeakMap<Workspace, { madeFrom: object; sortTools: ToolSorter
 
 /** The sidebar and the tabs both show To do. They share a sorter, so each tool is tested once. */
 function sharedSorter(workspace: Workspace, context: ToDoContext): ToolSorter {
-  const { company, now, ...rest } = context;
+  // Each caller keeps a time of its own, and the two would keep replacing each other's sorter.
+  const now = Date.now();
+  const { company, now: _callersTime, ...rest } = context;
   const madeFrom = { ...rest, ...company, period: Math.floor(now / RETEST_TOOLS_EVERY_MS) };
   const known = sorters.get(workspace);
   if (known && shallow(known.madeFrom, madeFrom)) return known.sortTools;
 
-  const sortTools = cachedToolSorter(context);
+  const sortTools = cachedToolSorter({ ...context, now });
   sorters.set(workspace, { madeFrom, sortTools });
   return sortTools;
 }
