@@ -103,14 +103,21 @@ export class ItemSender {
     return "more";
   }
 
-  /** Verdicts come first, because other work may be waiting for them. */
+  /**
+   * Verdicts come first, because other work may be waiting for them. A count whose lines are all
+   * stored waits for none, and the office is waiting for it.
+   */
   private dueItems(): QueueItem[] {
     const { items } = this.parts.outbox.queue;
     const unheard = items.filter(
       ({ id, progress: { stage } }) =>
         stage === "sent" || (stage === "accepted" && this.unconfirmedIds.has(id)),
     );
-    return [...unheard, ...readyToSend(items)];
+    const ready = readyToSend(items);
+    const isOnlyCountLeft =
+      unheard.every(({ progress }) => progress.stage === "sent") &&
+      items.every(({ type, progress }) => type === "count" || progress.stage !== "waiting");
+    return isOnlyCountLeft ? [...ready, ...unheard] : [...unheard, ...ready];
   }
 
   /** A photo can be replaced only until its item has left. Says whether any item was refused. */

@@ -59,6 +59,20 @@ test("a count is one row of the feed, with what it found of each tool", async ()
   expect(Object.fromEntries(findings)).toEqual({ [saw.id]: "missing", [drill.id]: "extra" });
 });
 
+test("a count goes out without waiting for the verdicts on its lines", async () => {
+  const { ana, clinic, drill } = await aSite();
+  const holder = { type: "project", id: clinic.id } as const;
+  const phone = await phoneOf(ana);
+  await phone.workspace.countWork.tick(holder, phone.view.toolById(drill.id));
+  const requests = phone.link.recordRequests("functions");
+
+  await phone.workspace.countWork.save(holder, NO_MENDS);
+  await phone.drained();
+
+  const calls = String(Buffer.concat(requests)).match(/saveCount|judgeRecords/g);
+  expect([...new Set(calls)]).toEqual(["saveCount", "judgeRecords"]);
+});
+
 test("the checks of one Save share a row of the feed", async () => {
   const { saw, drill, phone, rowsOf } = await aCount();
   const report = {
