@@ -2,7 +2,7 @@ import * as mirrorService from "@/services/mirror.service";
 import { testBackend } from "@/tests/support/backend";
 import { makeCompany } from "@/tests/support/company";
 
-import { openAppAs, scanner, screen } from "./support";
+import { beginOpeningAs, scanner, screen } from "./support";
 import { heading, SAW } from "./support/scan";
 
 const { fetchPage } = mirrorService;
@@ -20,7 +20,7 @@ beforeEach(async () => {
   holdBackTools();
   const company = await makeCompany(testBackend());
   await company.addTool(SAW);
-  await openAppAs(company.field, { at: "scan" });
+  await beginOpeningAs(company.field, { at: "scan" });
   await scanner.see("QR-0012");
   await heading("Still loading your tools");
 });

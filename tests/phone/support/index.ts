@@ -20,6 +20,7 @@ export { plateReader } from "./native/plate-reader";
 export { scanner } from "./native/scanner";
 export { shareSheet } from "./native/share-sheet";
 export {
+  beginOpeningAs,
   closeApp,
   launchWithNoWindow,
   openApp,

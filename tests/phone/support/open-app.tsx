@@ -11,6 +11,7 @@ import type { Services } from "@/hooks/use-services";
 import { signInWithToken } from "@/services/auth.service";
 import { testBackend } from "@/tests/support/backend";
 
+import { collectionsNotYetHeard } from "./listeners";
 import { links } from "./native/links";
 import { network } from "./native/network";
 
@@ -29,8 +30,14 @@ export async function openApp(launch: Launch = {}) {
   await start(servicesFor(launch), launch);
 }
 
-/** Starts the app signed in as a member or user, and waits until their company has opened. */
+/** Starts the app signed in as a member or user, and waits until it hears of every change. */
 export async function openAppAs(user: { id: string }, launch: Launch = {}) {
+  await beginOpeningAs(user, launch);
+  await waitFor(() => expect(collectionsNotYetHeard()).toEqual([]));
+}
+
+/** The same, but it waits only for the first screen, while the company may still be loading. */
+export async function beginOpeningAs(user: { id: string }, launch: Launch = {}) {
   await closeApp();
   const services = servicesFor(launch);
   await signInWithToken(services.firebase, await testBackend().auth.createCustomToken(user.id));

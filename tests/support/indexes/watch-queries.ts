@@ -6,7 +6,7 @@ type OnQuery = (query: QueryShape) => void;
 
 const shapes = new WeakMap<object, QueryShape>();
 
-function shapeOf(query): QueryShape | undefined {
+export function shapeOf(query): QueryShape | undefined {
   const isCollection = query.path?.split("/").length % 2 === 1;
   if (isCollection) return { collection: query.id, scope: "COLLECTION", clauses: [] };
   return shapes.get(query);
