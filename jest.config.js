@@ -90,6 +90,7 @@ module.exports = {
       environment: "android-environment.js",
     }),
   ],
+  testSequencer: "<rootDir>/tests/support/jest/sequencer.js",
   // The emulator runs at most six functions at once.
   maxWorkers: Math.min(availableParallelism(), 6),
   workerIdleMemoryLimit: "1.5GB",
