@@ -12,9 +12,9 @@ import type { LocationStamp } from "./use-location";
 const NOTES: Record<LocationStamp["state"], () => string> = {
   notAllowed: () => t("The time is stamped when you save."),
   approximate: () =>
-    t("The time is stamped when you save. The place needs Precise Location turned on."),
-  searching: () => t("The time is stamped when you save. No place has been found yet."),
-  found: () => t("Time and place are stamped when you save."),
+    t("The time is stamped when you save. To add where you are, turn on Precise Location."),
+  searching: () => t("The time is stamped when you save. Your location has not been found yet."),
+  found: () => t("Time and location are stamped when you save."),
 };
 
 interface StampNoteProps {
@@ -30,12 +30,7 @@ export function StampNote({ place, isCorrection }: StampNoteProps): ReactElement
         {isCorrection ? t("It keeps the time of the hand-over.") : NOTES[place.state]()}
       </Text>
       {place.ask && !isCorrection && (
-        <Button
-          label={t("Add place", { context: "whereItHappened" })}
-          icon="place"
-          variant="link"
-          onPress={place.ask}
-        />
+        <Button label={t("Add location")} icon="place" variant="link" onPress={place.ask} />
       )}
     </View>
   );

@@ -28,7 +28,7 @@ const FIX_OPTIONS = {
 };
 
 export interface LocationStamp {
-  /** Only "found" stores a place. "approximate" is a permission for a place good to a mile or so. */
+  /** Only "found" stores a location. "approximate" is a permission for one good to a mile or so. */
   state: "notAllowed" | "approximate" | "searching" | "found";
   /** Asks for a precise location, or opens the settings for it. Null when neither would help. */
   ask: (() => void) | null;
@@ -55,7 +55,7 @@ function useFix(permission: LocationPermissionResponse | null): Fix | null {
   useEffect(() => {
     if (!permission?.granted) return;
     async function keep(search: Promise<Fix | null>): Promise<void> {
-      // Indoors, or with location switched off, there simply is no place.
+      // Indoors, or with location switched off, there simply is none.
       const found = await search.catch(() => null);
       const now = Date.now();
       if (found) setFix((held) => latestUsableFix(held, found, now));

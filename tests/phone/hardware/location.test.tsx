@@ -9,33 +9,33 @@ async function openFormWithApproximateLocation() {
   await (await aJobSite()).openTransferForm();
 }
 
-test("if the permission is for an approximate location, the form says that it stores no place", async () => {
+test("if the permission is for an approximate location, the form says that it stores none", async () => {
   await openFormWithApproximateLocation();
 
-  expect(await screen.findByText(/The place needs Precise Location/)).toBeOnTheScreen();
+  expect(await screen.findByText(/turn on Precise Location/)).toBeOnTheScreen();
 });
 
-test("with approximate location Add place opens the settings", async () => {
+test("with approximate location Add location opens the settings", async () => {
   await openFormWithApproximateLocation();
   await screen.findByText(/Precise Location/);
 
-  await tap("Add place");
+  await tap("Add location");
 
   expect(links.opened).toEqual(["app-settings:"]);
 });
 
-test("the form finds the place once precise location is turned on in the settings", async () => {
+test("the form finds where it is once precise location is turned on in the settings", async () => {
   await openFormWithApproximateLocation();
   await screen.findByText(/Precise Location/);
 
   gps.setPrecise(true);
   await act(async () => setAppState("active"));
 
-  expect(await screen.findByText(/Time and place are stamped/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Time and location are stamped/)).toBeOnTheScreen();
 });
 
-test("indoors the form says that it has found no place", async () => {
+test("indoors the form says that it has found no location", async () => {
   await (await aJobSite()).openTransferForm();
 
-  expect(await screen.findByText(/No place has been found yet/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Your location has not been found yet/)).toBeOnTheScreen();
 });
