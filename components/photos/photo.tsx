@@ -48,7 +48,10 @@ export function Photo({
     ? ({ role: "img", accessible: true, "aria-label": label } as const)
     : {};
   return (
-    <View {...description} style={[styles.frame, square, isFaded && styles.faded, style]}>
+    <View
+      {...description}
+      style={[styles.frame, square, isFaded && styles.faded, fit === "cover" && styles.tile, style]}
+    >
       <Icon
         name={photoKey ? "image" : "handyman"}
         size={size ? size * 0.45 : 44}
@@ -93,5 +96,7 @@ const styles = StyleSheet.create({
     overflow: "hidden",
     backgroundColor: colors.border,
   },
+  // A browser drops a click if the image under it is replaced meanwhile, so the frame takes it.
+  tile: { pointerEvents: "box-only" },
   faded: { opacity: 0.55 },
 });

@@ -1,7 +1,8 @@
 import { testBackend } from "@/tests/support/backend";
 import { makeCompany, photoBy } from "@/tests/support/company";
+import { stack } from "@/tests/support/stack";
 
-import { expect, test } from "./support";
+import { expect, signIn, test } from "./support";
 
 async function openViewer(openAppAs) {
   const company = await makeCompany(testBackend());
@@ -22,6 +23,26 @@ async function dragLeft(page) {
   await page.mouse.move(40, 300, { steps: 10 });
   await page.mouse.up();
 }
+
+test("a click opens a photo that fails to load while the button is down", async ({ openApp }) => {
+  const company = await makeCompany(testBackend());
+  await company.addTool({ id: "drill", photoKeys: [photoBy(company.admin)] });
+  const page = await openApp({ path: "/tools/drill" });
+  let letPhotosFail;
+  const mayFail = new Promise((resolve) => (letPhotosFail = resolve));
+  await page.route(`${stack.url("bucket")}/**`, (route) => mayFail.then(() => route.continue()));
+  await signIn(page, company.admin.email);
+  const tile = page.getByRole("button", { name: "Tool photo 1" });
+  await expect(tile.locator("img")).toHaveCount(2);
+
+  await tile.hover();
+  await page.mouse.down();
+  letPhotosFail();
+  await expect(tile.locator("img")).toHaveCount(0);
+  await page.mouse.up();
+
+  await expect(page.getByRole("button", { name: "Close photo" })).toBeVisible();
+});
 
 test("a drag turns the page of a whole photo", async ({ openAppAs }) => {
   const { page } = await openViewer(openAppAs);
