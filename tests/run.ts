@@ -3,6 +3,8 @@ import type { Purpose } from "@/dev/stack/ports";
 import { runCommand } from "@/dev/stack/run-command";
 import { ALL_EMULATORS, startStack } from "@/dev/stack/stack";
 
+import { exportWebApp } from "./browser/support/web-export";
+
 interface Suite {
   emulators: Emulator[];
   run(args: string[]): Promise<boolean>;
@@ -37,16 +39,21 @@ const SUITES: Record<string, Suite> = {
   browser: { emulators: ALL_EMULATORS, run: playwright },
 };
 
-const ALL_BUT_SYNC: Suite = {
-  emulators: ALL_EMULATORS,
-  run() {
-    const env = { ...process.env, GROUP_TEST_FILES: "1" };
-    return allPass([
-      runCommand("jest", ["--ignoreProjects", "s3", "sync"], { env }),
-      playwright([]),
-    ]);
-  },
-};
+/** The web app is bundled while the emulators start, when the machine has little else to do. */
+function allButSync(): Suite {
+  const exported = exportWebApp("tests");
+  return {
+    emulators: ALL_EMULATORS,
+    run() {
+      // A copy, because the next stack to start puts its own address in the environment.
+      const env = { ...process.env, GROUP_TEST_FILES: "1" };
+      return allPass([
+        runCommand("jest", ["--ignoreProjects", "s3", "sync"], { env }),
+        exported.then(() => runCommand("playwright", ["test"], { env })),
+      ]);
+    },
+  };
+}
 
 /** Resolves once the suite is under way, having taken its stack's address from the environment. */
 async function startSuite(suite: Suite, purpose: Purpose, args: string[] = []) {
@@ -63,9 +70,9 @@ async function startSuite(suite: Suite, purpose: Purpose, args: string[] = []) {
 
 /** The sync tests mostly wait, so they run beside the rest, on a stack of their own. */
 async function runEverything() {
+  const rest = await startSuite(allButSync(), "test");
   const sync = await startSuite(SUITES.sync, "syncTest");
-  const rest = await startSuite(ALL_BUT_SYNC, "test");
-  return allPass([sync.passes, rest.passes]);
+  return allPass([rest.passes, sync.passes]);
 }
 
 async function runSuite([name, ...args]: string[]) {

@@ -1,20 +1,19 @@
 const { default: Sequencer } = require("@jest/test-sequencer");
 
-const PLATFORMS = ["ios", "android"];
+/** The short files come last, so that the workers finish together. */
+const PROJECT_ORDER = ["functions", "domain", "ios", "android", "dev", "rules"];
 
 const projectOf = (test) => test.context.config.displayName.name;
+const rankOf = (test) => PROJECT_ORDER.indexOf(projectOf(test));
 
 /**
- * The order of a run. The first file of each platform compiles the app for all that follow. Were they
- * started together, each would compile it. So the tests that need no phone run in the meantime.
+ * The order of a run. One phone file goes ahead, and compiles the app for all that follow. Were they
+ * started together, each would compile it.
  */
 module.exports = class CompileOnceSequencer extends Sequencer {
   sort(tests) {
-    const sorted = super.sort(tests);
-    const compiling = PLATFORMS.flatMap(
-      (platform) => sorted.find((test) => projectOf(test) === platform) ?? [],
-    );
-    const needNoPhone = sorted.filter((test) => !PLATFORMS.includes(projectOf(test)));
-    return [...new Set([...compiling, ...needNoPhone, ...sorted])];
+    const sorted = super.sort(tests).sort((a, b) => rankOf(a) - rankOf(b));
+    const ahead = sorted.find((test) => projectOf(test) === "ios");
+    return ahead ? [ahead, ...sorted.filter((test) => test !== ahead)] : sorted;
   }
 };
