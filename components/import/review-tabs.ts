@@ -11,12 +11,12 @@ interface Tab {
 }
 
 const LABELS: Record<ReviewTab, (total: number) => string> = {
-  toImport: (total) => t("To import · {{total}}", { total }),
-  new: (total) => t("New · {{total}}", { total }),
-  changed: (total) => t("Changed · {{total}}", { total }),
-  same: (total) => t("Same · {{total}}", { total }),
-  warned: (total) => t("Warnings · {{total}}", { total }),
-  skipped: (total) => t("Skipped · {{total}}", { total }),
+  toImport: (total) => t("To import ({{total}})", { total }),
+  new: (total) => t("New ({{total}})", { total }),
+  changed: (total) => t("Changed ({{total}})", { total }),
+  same: (total) => t("Same ({{total}})", { total }),
+  warned: (total) => t("Warnings ({{total}})", { total }),
+  skipped: (total) => t("Skipped ({{total}})", { total }),
   choices: () => t("Choices"),
 };
 

@@ -26,7 +26,7 @@ export function FiguresCard({ figures }: { figures: readonly ReportFigure[] }): 
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: "row", flexWrap: "wrap" },
+  card: { flexDirection: "row", flexWrap: "wrap", columnGap: spacing.xl },
   bare: { flexDirection: "row", gap: spacing.xxl, paddingHorizontal: spacing.md },
   figure: { flexGrow: 1, gap: spacing.xxs },
 });

@@ -63,7 +63,8 @@ export function Chip({
 const styles = StyleSheet.create({
   target: {
     minHeight: touch.target,
-    maxWidth: 240,
+    // All that the narrowest phone has room for.
+    maxWidth: 288,
     justifyContent: "center",
     borderRadius: radius.pill,
     outlineOffset: -2,

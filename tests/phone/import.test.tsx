@@ -43,7 +43,7 @@ test("a column that was left out can be given a field", async () => {
   await tap("Choices", "tab");
   await tap("Plate, Left out");
   await tap("Serial number", "radio");
-  await tap("To import · 1", "tab");
+  await tap("To import (1)", "tab");
 
   expect(await screen.findByText("Row 2 · DW-1")).toBeOnTheScreen();
 });
@@ -95,7 +95,7 @@ test("a free company can try a long list with 25 tools", async () => {
 test("skipped rows go to the share sheet", async () => {
   await openImportOf("Name,Serial\nDrill,A1\n,A2");
 
-  await tap("Skipped · 1", "tab");
+  await tap("Skipped (1)", "tab");
   await tap("Save skipped rows");
 
   await waitFor(() => expect(shareSheet.files[0]?.text).toContain("3,The name is missing.,,A2"));

@@ -37,6 +37,12 @@ export const scenes: Scene[] = [
     path: "/invite?personId=chuy",
     steps: see("Invite Chuy Ortega"),
   },
+  {
+    name: "invite namesake",
+    as: dana,
+    path: "/invite",
+    steps: inOrder(type("Name (optional)", "Chuy Ortega"), see("Someone new with the same name")),
+  },
   { name: "member removed", as: dana, path: "/crew/ray", steps: see("Transfer 3 tools") },
   { name: "member empty", as: loneAdmin, path: "/crew", steps: press(/^Olga Marsh/) },
   { name: "member long names", as: adminOfLongNames, path: "/crew/long", steps: see("1 tool") },

@@ -25,8 +25,8 @@ const previewTab = (name) => async (page) => {
 
 export const scenes: Scene[] = [
   { ...screen, name: "pick a file" },
-  { ...screen, name: "preview", steps: previewTab("To import · 6") },
-  { ...screen, name: "skipped rows", steps: previewTab("Skipped · 2") },
+  { ...screen, name: "preview", steps: previewTab("To import (6)") },
+  { ...screen, name: "skipped rows", steps: previewTab("Skipped (2)") },
   {
     ...screen,
     as: async () => (await makeCompany(testBackend())).admin.email,

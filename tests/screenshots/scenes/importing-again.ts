@@ -13,10 +13,10 @@ T-1044,Cut-off saw,1,"$1,099",Truck 4,Broken
 T-1050,Level 48 in,1,$65,Truck 4,OK
 ,"Cord, 50 ft",14,$42,Main yard,OK`;
 
-async function adminWhoHasImported() {
+async function adminWhoHasImported(lists = [FIRST_LIST]) {
   const backend = testBackend();
   const company = await makeCompany(backend);
-  await importFile(backend, company, FIRST_LIST);
+  for (const list of lists) await importFile(backend, company, list);
   return company.admin.email;
 }
 
@@ -37,6 +37,14 @@ async function pickSecondList(page) {
 
 export const scenes: Scene[] = [
   { ...screen, name: "changed rows", steps: pickSecondList },
+  {
+    name: "history",
+    as: () => adminWhoHasImported([FIRST_LIST, SECOND_LIST]),
+    async steps(page) {
+      await page.getByText("Rotary laser").click();
+      await page.getByText("Imported from").scrollIntoViewIfNeeded();
+    },
+  },
   ...withNewUserEachTime(adminWhoHasImported, {
     ...screen,
     name: "updated",

@@ -28,4 +28,16 @@ export const scenes: Scene[] = [
     path: "/reports?report=service&from=2001-01-01&to=2001-01-31",
     steps: see("Nothing to report"),
   },
+  {
+    name: "failed",
+    as,
+    path: "/reports?report=jobs",
+    prepare: (page) =>
+      page.route("**/api*", (route) =>
+        route.request().postData()?.includes("readReport")
+          ? route.fulfill({ status: 500 })
+          : route.continue(),
+      ),
+    steps: see("Try again"),
+  },
 ];
