@@ -25,16 +25,26 @@ async function main(): Promise<void> {
   }).values;
 
   console.log("Starting the emulators and adding the demo company…");
+  // The demo company's own mail has links to the app, which lead nowhere until it answers.
+  let isAppUp = false;
   const stack = await startDemoStack("dev", {
     lanHost: lan ? lanAddress() : undefined,
-    onMail: printMail,
+    onMail(message) {
+      if (isAppUp) printMail(message);
+    },
   });
   const functionsBuild = await context(bundleOptions(devFunctions(stack)));
   await functionsBuild.watch();
-  if (showsMorningMail) await stack.sendMorningMailNow();
+
+  async function announceApp(): Promise<void> {
+    await untilAppAnswers(stack);
+    isAppUp = true;
+    printGuide(stack, lan);
+    if (showsMorningMail) await stack.sendMorningMailNow();
+  }
 
   console.log("Building the app. The first time, that takes a minute or two…");
-  untilAppAnswers(stack).then(() => printGuide(stack, lan), console.error);
+  announceApp().catch(console.error);
   const endedWell = await runMetro(stack, lan);
   await stack.stop();
   process.exit(endedWell ? 0 : 1);

@@ -28,7 +28,7 @@ const MESSAGES: DemoMessage[] = [
     threadId: "dana",
     from: "staff",
     at: workdaysAgo(1, 14, 12),
-    text: "Turn on “Needs a holder” in Inventory, select all three and transfer them together.",
+    text: "In Inventory, pick “Needs a holder” under Status, select all three and transfer them together.",
     isRead: true,
   },
   {
