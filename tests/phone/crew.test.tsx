@@ -12,6 +12,7 @@ import {
   screen,
   shareSheet,
   tap,
+  untilListening,
   waitFor,
 } from "./support";
 
@@ -77,6 +78,7 @@ test("a removed member's phone drops its copy of the company", async () => {
   const mirrorFiles = () => disk.documents().filter((file) => file.includes("/mirror/"));
   await openAppAs(company.field);
   await restartApp();
+  await untilListening();
   await waitFor(() => expect(mirrorFiles()).not.toEqual([]));
 
   await backend.call(company.admin, "removeMember", { memberId: company.field.id });

@@ -16,6 +16,7 @@ import {
   restartApp,
   screen,
   tap,
+  untilListening,
 } from "./support";
 
 const backend = testBackend();
@@ -61,6 +62,7 @@ test("an invite's e-mail leads through its link and sign-in to the new member re
   await signIn(email);
   await joinAs("Sam Lee");
   await heading("Inventory");
+  await untilListening();
 
   const sam = (await company.list("members")).find((member) => member.email === email);
   await sendRecord(

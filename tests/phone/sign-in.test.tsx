@@ -4,7 +4,7 @@ import { testBackend, uniqueId } from "@/tests/support/backend";
 import { makeCompany } from "@/tests/support/company";
 import { signInCodeSentTo } from "@/tests/support/stack";
 
-import { fillIn, network, openApp, restartApp, screen, tap } from "./support";
+import { fillIn, network, openApp, restartApp, screen, tap, untilListening } from "./support";
 
 const backend = testBackend();
 const aNewAddress = () => `${uniqueId("foreman")}@example.com`;
@@ -132,6 +132,7 @@ test("a member is still signed in to the server after a restart", async () => {
   await screen.findByText("No tools yet");
 
   await restartApp();
+  await untilListening();
   await company.addTool({ name: "Plate compactor" });
 
   expect(await screen.findByText("Plate compactor")).toBeOnTheScreen();

@@ -7,6 +7,7 @@ import {
   restartApp,
   screen,
   tap,
+  untilListening,
 } from "@/tests/phone/support";
 import {
   aJobSite,
@@ -95,6 +96,7 @@ test("an unreadable item is discarded with its photo", async () => {
 test("a removed member is told of an unreadable item", async () => {
   const { backend, company } = await anUnsentTransfer();
   await restartWithQueueFiles(halved);
+  await untilListening();
   await company.data.members.doc(company.field.id).update({ active: false });
   await makeUser(backend, { id: company.field.id, email: company.field.email });
 

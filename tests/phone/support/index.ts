@@ -26,4 +26,5 @@ export {
   openApp,
   openApp as restartApp,
   openAppAs,
+  untilListening,
 } from "./open-app";

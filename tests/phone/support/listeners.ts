@@ -36,11 +36,11 @@ sdk.onSnapshot = (target, options, onChange, onError) => {
   };
 };
 
-/** The collections that the app is about to listen to, or has only begun to. */
+/** The collections that a signed-in app is about to listen to, or has only begun to. */
 export function collectionsNotYetHeard() {
   const starting = [...listeners].filter(({ isStarting }) => isStarting);
   const followed = new Set([...listeners].map(({ collection }) => collection));
-  const toFollow = followed.has("companies") ? MIRRORED_NAMES : [];
+  const toFollow = ["users", ...(followed.has("companies") ? MIRRORED_NAMES : [])];
   return [
     ...starting.map(({ collection }) => collection),
     ...toFollow.filter((name) => !followed.has(name)),

@@ -33,7 +33,7 @@ export async function openApp(launch: Launch = {}) {
 /** Starts the app signed in as a member or user, and waits until it hears of every change. */
 export async function openAppAs(user: { id: string }, launch: Launch = {}) {
   await beginOpeningAs(user, launch);
-  await waitFor(() => expect(collectionsNotYetHeard()).toEqual([]));
+  await untilListening();
 }
 
 /** The same, but it waits only for the first screen, while the company may still be loading. */
@@ -42,7 +42,17 @@ export async function beginOpeningAs(user: { id: string }, launch: Launch = {}) 
   const services = servicesFor(launch);
   await signInWithToken(services.firebase, await testBackend().auth.createCustomToken(user.id));
   await start(services, launch);
-  await waitFor(() => expect(screen.queryAllByText("Opening Toolhand").length).toBe(0));
+  await untilFirstScreen();
+}
+
+/** After a restart with signal, call this before changing anything that the app must hear of. */
+export async function untilListening() {
+  await untilFirstScreen();
+  await waitFor(() => expect(collectionsNotYetHeard()).toEqual([]));
+}
+
+function untilFirstScreen() {
+  return waitFor(() => expect(screen.queryAllByText("Opening Toolhand").length).toBe(0));
 }
 
 /** Loads the app as the system does for a background task. */
